@@ -26,3 +26,13 @@ export function parseClockTime(text: string): number | null {
   const match = /^([01]\d|2[0-3]):?([0-5]\d)$/.exec(text.trim());
   return match ? Number(match[1]) * 60 + Number(match[2]) : null;
 }
+
+/**
+ * Formats the digits typed so far as a prefix of "hh:mm". A first digit above 2 gets a leading zero.
+ * Returns null when no time starts with those digits.
+ */
+export function maskClockTime(text: string): string | null {
+  const digits = text.replace(/\D/g, '').replace(/^[3-9]/, '0$&');
+  if (parseClockTime(digits.padEnd(4, '0')) === null) return null;
+  return digits.length > 2 ? `${digits.slice(0, 2)}:${digits.slice(2)}` : digits;
+}
