@@ -1,1 +1,4 @@
-export {};
+export * from './geometry';
+export * from './search';
+export { listFrequencies, listRunways } from './table';
+export * from './types';

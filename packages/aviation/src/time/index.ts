@@ -1,2 +1,3 @@
 export * from './calendarDate';
 export * from './format';
+export * from './zones';
