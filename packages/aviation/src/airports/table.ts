@@ -18,7 +18,6 @@ const airportByRowIndex = new Map<number, Airport>();
 
 export function loadAirportTable(): AirportTable {
   // An import statement would evaluate the table at startup and make tsc infer its literal type.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
   return (table ??= require('../../data/airports.json') as AirportTable);
 }
 
