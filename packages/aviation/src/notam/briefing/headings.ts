@@ -1,0 +1,51 @@
+const PAGE_MARKER = /^[-=*\s]*(?:PAGE|PG\.?)\s?:?\s?\d+(?:\s?(?:OF|\/|SUR)\s?\d+)?[-=*\s]*$|^- \d{1,3} -$/;
+const RULE = /^[-=*+_#~\s]{3,}$|^NNNN$/;
+const DECORATED_TITLE = /^[-=*+#]{2,}[^-=*+#].*[-=*+#]{2}$|^#{1,6} /;
+const AIRPORT_TITLE =
+  /^(?:(?:DEPARTURE|DESTINATION|ARRIVAL|ALTERNATE|AERODROME|AIRPORT|NOTAMS?(?: FOR)?)[\s:-]+){0,3}([A-Z]{4})(\s?\/\s?[A-Z]{3}\b|\s?\(|\s+-\s|:?$|\s)/;
+const TITLE_WORD =
+  /\b(?:NOTAMS?|BULLETIN|BRIEFING|PIB|OFP|PAGE|GENERATED|PRINTED|DETAILED INFO|EXTENDED AREA|INFORMATION|FIR|UIR)\b/;
+const SECTION_TITLE =
+  /^(?:(?:DEPARTURE|DESTINATION|ARRIVAL|ALTERNATES?|EN-?\s?ROUTE|AERODROMES?|AIRPORTS?|RUNWAYS?|NAV|WARNINGS?|OTHER|GENERAL|NIL|END)(?:\(S\))?[\s:]*){1,4}$/;
+/** Words that state a condition, so that a line that contains one is never a heading. */
+const CONDITION_WORD =
+  /\b(?:CLSD|CLOSED|U\/S|UNSERVICEABLE|AVBL|AVAILABLE|WIP|PPR|RWY|TWY|OBST|CTN|ACT|ACTIVATED|PROHIBITED|TRIGGER|REF|SEE|CHANGED|WITHDRAWN|CANCELL?ED|FICON|RSC|FREQ|DUE|NOT|WILL|SHALL|AIP|THE|IS|ARE|BE|CTC|CONTACT|TEL|RMK|WI|WITHIN)\b/;
+const MAX_HEADING_LENGTH = 100;
+
+export type LocationPredicate = (code: string) => boolean;
+
+/** A page number can interrupt a notice, so it is recognized anywhere. */
+export function isPageMarker(line: string): boolean {
+  return line.length <= MAX_HEADING_LENGTH && PAGE_MARKER.test(line);
+}
+
+/** Returns the airport that a heading such as "EGLL/LHR HEATHROW" or "== EGLL ==" introduces. */
+export function findHeadingLocation(line: string, isAirport: LocationPredicate): string | undefined {
+  const code = AIRPORT_TITLE.exec(line.replace(/^[-=*+#\s]+/, ''))?.[1];
+  return code !== undefined && isAirport(code) ? code : undefined;
+}
+
+/** Whether `line` is a heading by its form alone, even directly under the text of a notice. */
+export function isDecoration(line: string): boolean {
+  if (line.length > MAX_HEADING_LENGTH) return false;
+  return RULE.test(line) || (DECORATED_TITLE.test(line) && !CONDITION_WORD.test(line));
+}
+
+/** Whether `line`, in a paragraph of its own, reads as a page, section or airport heading. */
+function isHeading(line: string, isAirport: LocationPredicate): boolean {
+  if (isDecoration(line)) return true;
+  if (line.length > MAX_HEADING_LENGTH || CONDITION_WORD.test(line) || line.endsWith('.')) return false;
+  return (
+    TITLE_WORD.test(line) || SECTION_TITLE.test(line) || findHeadingLocation(line, isAirport) !== undefined
+  );
+}
+
+/** Whether the lines of one paragraph are a heading: the first is, and none states a condition. */
+export function isHeadingParagraph(lines: string[], isAirport: LocationPredicate): boolean {
+  return (
+    isHeading(lines[0] ?? '', isAirport) &&
+    lines.every(
+      (line) => line.length <= MAX_HEADING_LENGTH && !CONDITION_WORD.test(line) && !line.endsWith('.'),
+    )
+  );
+}

@@ -1,0 +1,196 @@
+import { REPORT_VALIDITY } from '../layouts/faa';
+import type { NotamLayout } from '../types';
+import {
+  findHeadingLocation,
+  isDecoration,
+  isHeadingParagraph,
+  isPageMarker,
+  type LocationPredicate,
+} from './headings';
+import { splitInputLines } from './normalizeInput';
+import { detectNoticeStart, isLaterStage, type NoticeStart, POSSIBLE_START } from './noticeStart';
+
+export interface Notice {
+  layout: NotamLayout;
+  rawText: string;
+  /** The airport of the nearest heading above, for layouts that name no location. */
+  headingLocation?: string;
+}
+
+interface Line {
+  rawText: string;
+  /** Trimmed and upper-cased. */
+  text: string;
+}
+
+/** The lines from one notice start to the next. Lines before the first start have no `layout`. */
+interface Block {
+  layout?: NotamLayout;
+  lines: Line[];
+}
+
+const BODY_ITEM = /(?:^|\s)E\)/;
+const FOOTER_END = /(?:^|\s)SOURCE: ?[A-Z0-9-]{3,8}$/;
+const NATS_VALIDITY = /^FROM: ?\d\d .* TO:/;
+const FAA_END = /\d{10} ?- ?(?:\d{10}(?: ?EST)?|PERM)$/;
+const LIMITS_END = /(?:^|\s)G\) ?(?:UNL|FL ?\d+|\d+ ?(?:FT|M) ?(?:AGL|AMSL)?)\)?$/;
+const TRAILER = /^(?:CREATED:|SOURCE:|SCHEDULE:|(?:\/\/ )?END PART|\)$|CANCELL?ED$)/;
+const RUNWAY_REPORT_START = /^RSC \d\d|^(?:[A-Z0-9]{3} )?(?:RWY|TWY|APRON) .{0,200}\bFICON\b/;
+const RSC_CONTINUATION = /^(?:ADDN NON-GRF|CRFI |RMK:)/;
+
+function findNextLine(lines: Line[], index: number): Line | undefined {
+  let nextIndex = index + 1;
+  while (lines[nextIndex]?.text === '') nextIndex += 1;
+  return lines[nextIndex];
+}
+
+function splitBlocks(lines: Line[]): Block[] {
+  let block: Block = { lines: [] };
+  const blocks = [block];
+  // The latest opening line of `block`, until its body begins.
+  let openStart: NoticeStart | undefined;
+  lines.forEach((line, index) => {
+    let start: NoticeStart | undefined;
+    if (POSSIBLE_START.test(line.text)) {
+      const previousText = lines[index - 1]?.text ?? '';
+      const nextLine = findNextLine(lines, index);
+      start = detectNoticeStart(line.text, {
+        nextLine: nextLine?.text ?? '',
+        isNextLineIndented: !line.rawText.startsWith(' ') && nextLine?.rawText.startsWith('  ') === true,
+        isAtBoundary:
+          previousText === '' ||
+          block.layout === undefined ||
+          isDecoration(previousText) ||
+          REPORT_VALIDITY.test(previousText),
+      });
+    }
+    if (start) {
+      if (!openStart || !isLaterStage(start, openStart)) {
+        block = { lines: [] };
+        blocks.push(block);
+      }
+      block.layout ??= start.layout;
+      openStart = start;
+    }
+    const isOpeningLine = start !== undefined || line.text === '' || /^(?:DU ?:|A\))/.test(line.text);
+    const hasBody =
+      block.layout === 'faa' ||
+      block.layout === 'lido' ||
+      (line.text.includes('/') && block.layout === 'snowtam');
+    if (openStart && (!isOpeningLine || hasBody || BODY_ITEM.test(line.text))) openStart = undefined;
+    block.lines.push(line);
+  });
+  return blocks;
+}
+
+/** Whether nothing but a trailer can follow `text` in a notice of `layout`. */
+function isFinalLine(text: string, layout: NotamLayout, isBeforeBlankLine: boolean): boolean {
+  if (FOOTER_END.test(text) || NATS_VALIDITY.test(text) || REPORT_VALIDITY.test(text)) return true;
+  if (!isBeforeBlankLine) return false;
+  return text.startsWith('SCHEDULE:') || (layout === 'faa' ? FAA_END : LIMITS_END).test(text);
+}
+
+/** Returns the index after the last line of the notice that starts at `startIndex`. */
+function findNoticeEnd(lines: Line[], startIndex: number, layout: NotamLayout): number {
+  let paragraphIndex = startIndex;
+  let hasRunwayReport = false;
+  let hasRunwayRemarks = false;
+  for (let index = startIndex; index < lines.length; index += 1) {
+    const text = lines[index]?.text ?? '';
+    if (text === '') continue;
+    if (index > startIndex && lines[index - 1]?.text === '') {
+      const isRunwayReport = RUNWAY_REPORT_START.test(text);
+      const continuesRunwayReport =
+        hasRunwayReport && (RSC_CONTINUATION.test(text) || (text.startsWith('RSC') && !hasRunwayRemarks));
+      const isOutdented = layout === 'lido' && !lines[index]?.rawText.startsWith('  ');
+      if (!continuesRunwayReport && (isRunwayReport || isOutdented || layout === 'text')) return index;
+      paragraphIndex = index;
+    }
+    hasRunwayReport ||= text.includes('RSC ');
+    hasRunwayRemarks ||= hasRunwayReport && RSC_CONTINUATION.test(text);
+    // A report has no opening line: its validity shows that the paragraph is a notice of its own.
+    if (layout !== 'text' && index > startIndex && REPORT_VALIDITY.test(text)) {
+      return paragraphIndex > startIndex ? paragraphIndex : index;
+    }
+    const isFinal = isFinalLine(text, layout, !lines[index + 1]?.text);
+    if (isFinal && !TRAILER.test(findNextLine(lines, index)?.text ?? '')) return index + 1;
+  }
+  return lines.length;
+}
+
+/**
+ * Returns the index of the first of the headings, if any, that end `lines`. At the end of the input a
+ * paragraph introduces nothing, so it stays in the notice.
+ */
+function findTrailingHeadings(lines: Line[], isEndOfInput: boolean, isAirport: LocationPredicate): number {
+  let endIndex = lines.length;
+  for (let index = lines.length - 1; index > 0; index -= 1) {
+    const text = lines[index]?.text ?? '';
+    if (index === endIndex - 1 && (text === '' || isDecoration(text))) {
+      endIndex = index;
+    } else if (lines[index - 1]?.text === '') {
+      const paragraph = lines.slice(index, endIndex).map((line) => line.text);
+      if (isEndOfInput && !text.startsWith('END OF')) break;
+      if (BODY_ITEM.test(text) || !isHeadingParagraph(paragraph, isAirport)) break;
+      endIndex = index;
+    }
+  }
+  return endIndex;
+}
+
+/** Splits a paste into notices and the headings between them. Every line that has text ends in one of the two. */
+export function splitBriefing(
+  input: string,
+  isAirport: LocationPredicate,
+): { notices: Notice[]; skippedLines: string[] } {
+  const notices: Notice[] = [];
+  const skippedLines: string[] = [];
+  const contentLines: Line[] = [];
+  let headingLocation: string | undefined;
+
+  const skipHeadings = (lines: Line[]): void => {
+    for (const { rawText, text } of lines) {
+      if (text === '') continue;
+      skippedLines.push(rawText.trim());
+      const location = findHeadingLocation(text, isAirport);
+      // Any other undecorated heading, such as that of an FIR, ends the section of the airport.
+      if (location !== undefined || !isDecoration(text)) headingLocation = location;
+    }
+  };
+  const addNotice = (lines: Line[], layout: NotamLayout): void => {
+    const endIndex = findTrailingHeadings(
+      lines,
+      lines[lines.length - 1] === contentLines[contentLines.length - 1],
+      isAirport,
+    );
+    const rawLines = lines.slice(0, endIndex).map((line) => line.rawText);
+    notices.push({ layout, rawText: rawLines.join('\n').trim(), headingLocation });
+    skipHeadings(lines.slice(endIndex));
+  };
+
+  for (const rawText of splitInputLines(input)) {
+    const text = rawText.trim().toUpperCase();
+    if (isPageMarker(text)) skippedLines.push(rawText.trim());
+    else contentLines.push({ rawText, text });
+  }
+  const blocks = splitBlocks(contentLines);
+  for (const { lines, layout } of blocks) {
+    let index = 0;
+    while (index < lines.length) {
+      if (lines[index]?.text === '') {
+        index += 1;
+        continue;
+      }
+      const openingLayout = index === 0 ? layout : undefined;
+      const endIndex = findNoticeEnd(lines, index, openingLayout ?? 'text');
+      const noticeLines = lines.slice(index, endIndex);
+      const texts = noticeLines.map((line) => line.text).filter(Boolean);
+      const isBetweenNotices =
+        openingLayout === undefined && (blocks.length > 1 || noticeLines.length < lines.length);
+      if (isBetweenNotices && isHeadingParagraph(texts, isAirport)) skipHeadings(noticeLines);
+      else addNotice(noticeLines, openingLayout ?? 'text');
+      index = endIndex;
+    }
+  }
+  return { notices, skippedLines };
+}

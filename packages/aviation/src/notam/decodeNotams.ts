@@ -1,0 +1,34 @@
+import { markSuperseded } from './briefing/markSuperseded';
+import { mergeParts } from './briefing/mergeParts';
+import { splitBriefing } from './briefing/splitBriefing';
+import { interpretNotam } from './interpretNotam';
+import { parseNotice } from './layouts/parseNotice';
+import type { DecodedBriefing, DecodedNotam, DecodeNotamOptions } from './types';
+
+/** The longest accepted input, in characters: 2 MB of NOTAM text. */
+export const MAX_NOTAM_INPUT_LENGTH = 2 * 1024 * 1024;
+
+/** Its message is written for the pilot. */
+export class NotamInputTooLargeError extends Error {
+  constructor() {
+    super('This text is larger than 2 MB. Decode the briefing in smaller parts.');
+    this.name = 'NotamInputTooLargeError';
+  }
+}
+
+/**
+ * Decodes every notice in `text`, in input order, and lists the headings between them.
+ *
+ * @throws NotamInputTooLargeError when `text` is longer than `MAX_NOTAM_INPUT_LENGTH`. No other text throws.
+ */
+export function decodeBriefing(text: string, { referenceTime }: DecodeNotamOptions = {}): DecodedBriefing {
+  if (text.length > MAX_NOTAM_INPUT_LENGTH) throw new NotamInputTooLargeError();
+  const { notices, skippedLines } = splitBriefing(text, () => false);
+  const notams = mergeParts(notices.map(parseNotice)).map((notam) => interpretNotam(notam, referenceTime));
+  return { notams: markSuperseded(notams), skippedLines };
+}
+
+/** Returns the notices of `decodeBriefing`. */
+export function decodeNotams(text: string, options?: DecodeNotamOptions): DecodedNotam[] {
+  return decodeBriefing(text, options).notams;
+}

@@ -1,0 +1,157 @@
+import { HOUR_MS } from '../time/format';
+import { MONTH_PATTERN, parseYearlessTime } from './dateTime';
+import {
+  interpretNotamBody,
+  type NotamInterpretation,
+  type NotamSeverity,
+  type TextSegment,
+} from './language';
+import { assessRunwayConditions } from './runwayConditions/describe';
+import { findFieldConditions } from './runwayConditions/fieldConditions';
+import { parseGrfSnowtam } from './runwayConditions/grfSnowtam';
+import { parseLegacySnowtam } from './runwayConditions/legacySnowtam';
+import type { RunwayCondition, SnowtamReport } from './runwayConditions/types';
+import { findScheduleInText } from './schedule/findSchedule';
+import { parseSchedule } from './schedule/parseSchedule';
+import type { NotamSchedule } from './schedule/types';
+import { SEVERITY_RANKS } from './severity';
+import type { DecodedNotam, NotamValidity, ParsedNotam } from './types';
+import { UNKNOWN_VALIDITY } from './validity';
+
+interface Content {
+  interpretation: NotamInterpretation;
+  runwayConditions: RunwayCondition[];
+  validity: NotamValidity;
+}
+
+const YEARLESS_TIME = String.raw`((?:${MONTH_PATTERN})\s+\d\d\s+\d{4})`;
+const RSC_VALIDITY = new RegExp(String.raw`VALID\s+${YEARLESS_TIME}\s+-\s+${YEARLESS_TIME}`, 'g');
+/** ICAO location prefixes of the states whose notices the FAA publishes, with schedules in the body. */
+const FAA_LOCATION = /^(?:K|P[AFGHOP]|T[IJ])/;
+
+/** Returns the validity from the earliest of `startTimes` to the latest of `endTimes`. */
+function spanValidity(startTimes: (Date | undefined)[], endTimes: (Date | undefined)[]): NotamValidity {
+  const sortTimes = (times: (Date | undefined)[]): Date[] =>
+    times.filter((time) => time !== undefined).sort((left, right) => left.getTime() - right.getTime());
+  return { ...UNKNOWN_VALIDITY, validFrom: sortTimes(startTimes)[0], validTo: sortTimes(endTimes).pop() };
+}
+
+function interpretPassages(passages: SnowtamReport['passages'], locations: string[]): NotamInterpretation {
+  const freeText = passages.filter((passage) => !passage.isDecoded).map((passage) => passage.text.trim());
+  const remarks = interpretNotamBody({ text: freeText.filter(Boolean).join('\n'), locations });
+  const decodedLines = passages.filter((passage) => passage.isDecoded).map((passage) => passage.text);
+  const decodedText = decodedLines.join('\n') + (remarks.plainText && decodedLines.length > 0 ? '\n' : '');
+  const decodedSegment: TextSegment = { kind: 'text', text: decodedText };
+  return {
+    ...remarks,
+    segments: [decodedSegment, ...remarks.segments],
+    plainText: decodedText + remarks.plainText,
+  };
+}
+
+function interpretSnowtam({ text, locations }: ParsedNotam, referenceTime: Date | undefined): Content {
+  const report = /^B\)/.test(text) ? parseLegacySnowtam(text) : parseGrfSnowtam(text);
+  // The SNOWTAM is issued with its latest observation; earlier ones are repeated for other runways.
+  const observationTimes = report.observationTimes.map((time) => parseYearlessTime(time, referenceTime));
+  const issuedAt = spanValidity([], observationTimes).validTo;
+  const validTo = issuedAt && new Date(issuedAt.getTime() + report.validityHours * HOUR_MS);
+  return {
+    interpretation: interpretPassages(report.passages, locations),
+    runwayConditions: report.runwayConditions,
+    validity: { ...UNKNOWN_VALIDITY, validFrom: issuedAt, validTo },
+  };
+}
+
+function findRscValidity(text: string, referenceTime: Date | undefined): NotamValidity {
+  const matches = [...text.matchAll(RSC_VALIDITY)];
+  return spanValidity(
+    matches.map((match) => parseYearlessTime(match[1] ?? '', referenceTime)),
+    matches.map((match) => parseYearlessTime(match[2] ?? '', referenceTime)),
+  );
+}
+
+function interpretBody(
+  { text, qLine, locations, validity }: ParsedNotam,
+  referenceTime: Date | undefined,
+): Content {
+  const runwayConditions = findFieldConditions(text);
+  return {
+    interpretation: interpretNotamBody({
+      text,
+      qCode: qLine?.code,
+      locations,
+      referenceTime: validity.validFrom ?? referenceTime,
+    }),
+    runwayConditions,
+    validity:
+      runwayConditions.length > 0 && !validity.validFrom ? findRscValidity(text, referenceTime) : validity,
+  };
+}
+
+/** Returns the fields in which the notice's action or its runway report overrides the reading of the text. */
+function getOverrides(notam: ParsedNotam, content: Content): Partial<NotamInterpretation> | undefined {
+  const { interpretation, runwayConditions } = content;
+  if (notam.action === 'cancel') {
+    return {
+      summary: `Cancels ${notam.referencedId ?? 'an earlier NOTAM'}`,
+      severity: 'information',
+      closures: [],
+    };
+  }
+  if (runwayConditions.length === 0) {
+    return interpretation.summary ? undefined : { summary: 'No text', severity: 'caution' };
+  }
+  const assessment = assessRunwayConditions(runwayConditions);
+  const hasClosure = interpretation.closures.length > 0;
+  const severities: NotamSeverity[] = hasClosure
+    ? [assessment.severity, interpretation.severity]
+    : [assessment.severity];
+  return {
+    summary: hasClosure ? `${assessment.summary}. ${interpretation.summary}` : assessment.summary,
+    severity: severities.sort((left, right) => SEVERITY_RANKS[left] - SEVERITY_RANKS[right])[0],
+    category: 'runway',
+    runways: [...new Set([...runwayConditions.map(({ runway }) => runway), ...interpretation.runways])],
+  };
+}
+
+function findSchedule({
+  scheduleText,
+  text,
+  layout,
+  locations,
+  validity,
+}: ParsedNotam): NotamSchedule | undefined {
+  if (scheduleText) return parseSchedule(scheduleText, validity);
+  const hasItemD = layout === 'nats' || (layout === 'icao' && !FAA_LOCATION.test(locations[0] ?? ''));
+  return hasItemD || layout === 'snowtam' ? undefined : findScheduleInText(text, layout, validity);
+}
+
+export function interpretNotam(notam: ParsedNotam, referenceTime: Date | undefined): DecodedNotam {
+  const interpret = notam.layout === 'snowtam' ? interpretSnowtam : interpretBody;
+  const content = interpret(notam, notam.createdAt ?? referenceTime);
+  const schedule = findSchedule(notam);
+  const scheduleWarnings =
+    schedule?.isParsed === false
+      ? [`The schedule “${schedule.rawText}” was not understood. Check the original.`]
+      : [];
+  return {
+    id: notam.id,
+    layout: notam.layout,
+    action: notam.action,
+    referencedId: notam.referencedId,
+    locations: notam.locations,
+    qLine: notam.qLine,
+    qCode: notam.qLine?.code,
+    lowerLimit: notam.lowerLimit,
+    upperLimit: notam.upperLimit,
+    parts: notam.parts,
+    rawText: notam.rawText,
+    text: notam.text,
+    schedule,
+    runwayConditions: content.runwayConditions,
+    warnings: notam.warnings.concat(scheduleWarnings),
+    ...content.validity,
+    ...content.interpretation,
+    ...getOverrides(notam, content),
+  };
+}

@@ -1,0 +1,92 @@
+import { describeRunwayCondition } from './describe';
+import type { RunwayCondition, RunwayThird, SnowtamReport } from './types';
+
+const SURFACES = [
+  'DRY SNOW ON TOP OF COMPACTED SNOW',
+  'WET SNOW ON TOP OF COMPACTED SNOW',
+  'WATER ON TOP OF COMPACTED SNOW',
+  'DRY SNOW ON TOP OF ICE',
+  'WET SNOW ON TOP OF ICE',
+  'SLUSH ON TOP OF ICE',
+  'SPECIALLY PREPARED WINTER RUNWAY',
+  'COMPACTED SNOW',
+  'STANDING WATER',
+  'SLIPPERY WET',
+  'DRY SNOW',
+  'WET SNOW',
+  'WET ICE',
+  'SLUSH',
+  'FROST',
+  'DRY',
+  'WET',
+  'ICE',
+  'NR',
+];
+
+function repeatForThirds(pattern: string): string {
+  return `((?:(?:${pattern})\\s?/\\s?){2}(?:${pattern}))`;
+}
+
+/** Time, runway, condition codes, coverage, depth, surface and the optional width of the assessed strip. */
+const RUNWAY_LINE = new RegExp(
+  [
+    String.raw`(\d{8})`,
+    String.raw`(\d\d[LRC]?)`,
+    repeatForThirds('[0-6]|NR'),
+    repeatForThirds(String.raw`\d{1,3}|NR`),
+    repeatForThirds(String.raw`\d{1,3}|NR`),
+    String.raw`${repeatForThirds(SURFACES.join('|'))}\b(?: (\d\d)(?![\d/A-Z]))?`,
+  ].join(' '),
+  'g',
+);
+const GRF_VALIDITY_HOURS = 8;
+
+function splitThirds(field = ''): (string | undefined)[] {
+  return field.split('/').map((value) => (value.trim() === 'NR' ? undefined : value.trim()));
+}
+
+function parseThirds(match: RegExpExecArray): RunwayThird[] {
+  const [coverages, depths, surfaces] = [splitThirds(match[4]), splitThirds(match[5]), splitThirds(match[6])];
+  return splitThirds(match[3]).map((code, index) => {
+    const [coverage, depth, surface] = [coverages[index], depths[index], surfaces[index]];
+    const contaminant = {
+      description: surface?.toLowerCase(),
+      coveragePercent: coverage === undefined ? undefined : Number(coverage),
+      depth: depth === undefined ? undefined : `${Number(depth)} mm`,
+    };
+    return {
+      conditionCode: code === undefined ? undefined : Number(code),
+      contaminants: (coverage ?? depth ?? surface) === undefined ? [] : [contaminant],
+    };
+  });
+}
+
+/** Parses the body of a SNOWTAM in the Global Reporting Format. */
+export function parseGrfSnowtam(body: string): SnowtamReport {
+  const text = body.replace(/\s+/g, ' ');
+  const report: SnowtamReport = {
+    runwayConditions: [],
+    observationTimes: [],
+    validityHours: GRF_VALIDITY_HOURS,
+    passages: [],
+  };
+  let endIndex = 0;
+  RUNWAY_LINE.lastIndex = 0;
+  for (let match = RUNWAY_LINE.exec(text); match; match = RUNWAY_LINE.exec(text)) {
+    const condition: RunwayCondition = {
+      runway: match[2] ?? '',
+      thirds: parseThirds(match),
+      isReportedByThird: true,
+    };
+    const width = match[7] ? ` The codes apply to a width of ${match[7]} m.` : '';
+    report.runwayConditions.push(condition);
+    report.observationTimes.push(match[1] ?? '');
+    report.passages.push(
+      { text: text.slice(endIndex, match.index), isDecoded: false },
+      { text: describeRunwayCondition(condition, match[1]) + width, isDecoded: true },
+    );
+    endIndex = RUNWAY_LINE.lastIndex;
+  }
+  report.passages.push({ text: text.slice(endIndex), isDecoded: false });
+  return report;
+}

@@ -1,0 +1,72 @@
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../../time/format';
+import { parseNotamTime } from '../dateTime';
+import type { DailyPeriod, TimeOfDay } from './types';
+
+export type ScheduleToken =
+  | { kind: 'weekday' | 'month' | 'day'; value: number }
+  | { kind: 'time'; time: TimeOfDay }
+  | { kind: 'period'; period: DailyPeriod }
+  | { kind: 'dateTime'; dateTime: Date }
+  | { kind: 'dash' | 'comma' | 'except' | 'daily' };
+
+const TOKEN =
+  /(S[RS])\b(?: ?(PLUS|MINUS|\+|-(?=\d\d?\b(?! \d{4})|\d\d?MIN)) ?(\d{1,3})(?: ?MINS?)?(?!\d))?|H24|\d\d:\d\d|\d+|[A-Z]+|[^\s.:]/g;
+const FILLER_WORDS = new Set(['AND', '&', 'EVERY', 'EV', 'ON', 'FM', 'FROM', 'BTN', 'UTC', 'Z']);
+const SUNRISE: TimeOfDay = { minutes: 0, sunEvent: 'sunrise' };
+const SUNSET: TimeOfDay = { minutes: 0, sunEvent: 'sunset' };
+
+let keywords: Map<string, ScheduleToken> | undefined;
+
+function createKeywords(): Map<string, ScheduleToken> {
+  const tokens = new Map<string, ScheduleToken>();
+  const define = (words: string, token: ScheduleToken): void =>
+    words.split(' ').forEach((word) => tokens.set(word.toUpperCase(), token));
+  WEEKDAY_NAMES.forEach((name, value) =>
+    define(`${name} ${name}S ${name.slice(0, 3)}`, { kind: 'weekday', value }),
+  );
+  MONTH_NAMES.forEach((name, index) =>
+    define(`${name} ${name.slice(0, 3)}`, { kind: 'month', value: index + 1 }),
+  );
+  define('- / TO TIL TILL UNTIL THRU', { kind: 'dash' });
+  define(', ;', { kind: 'comma' });
+  define('EXC EXCEPT EXCL', { kind: 'except' });
+  define('DAILY DLY', { kind: 'daily' });
+  define('H24', { kind: 'period', period: { start: { minutes: 0 }, end: { minutes: 24 * 60 } } });
+  define('HJ', { kind: 'period', period: { start: SUNRISE, end: SUNSET } });
+  define('HN', { kind: 'period', period: { start: SUNSET, end: SUNRISE } });
+  define('SUNRISE', { kind: 'time', time: SUNRISE });
+  define('SUNSET', { kind: 'time', time: SUNSET });
+  return tokens;
+}
+
+function readNumber(digits: string): ScheduleToken | undefined {
+  const value = Number(digits);
+  if (digits.length <= 2) return value >= 1 && value <= 31 ? { kind: 'day', value } : undefined;
+  if (digits.length === 4) {
+    const isValid = value <= 2400 && value % 100 < 60;
+    return isValid
+      ? { kind: 'time', time: { minutes: Math.floor(value / 100) * 60 + (value % 100) } }
+      : undefined;
+  }
+  const dateTime = parseNotamTime(digits);
+  return dateTime && { kind: 'dateTime', dateTime };
+}
+
+/** Returns undefined when `text` has a word or a number that a schedule cannot contain. */
+export function tokenizeSchedule(text: string): ScheduleToken[] | undefined {
+  keywords ??= createKeywords();
+  const tokens: ScheduleToken[] = [];
+  TOKEN.lastIndex = 0;
+  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+    const [word, sunCode, sign, offset = 0] = [match[0], match[1], match[2], match[3]];
+    if (sunCode) {
+      const minutes = sign === 'MINUS' || sign === '-' ? -Number(offset) : Number(offset);
+      tokens.push({ kind: 'time', time: { minutes, sunEvent: sunCode === 'SR' ? 'sunrise' : 'sunset' } });
+    } else if (!FILLER_WORDS.has(word)) {
+      const token = /^\d/.test(word) ? readNumber(word.replace(':', '')) : keywords.get(word);
+      if (!token) return undefined;
+      tokens.push(token);
+    }
+  }
+  return tokens;
+}
