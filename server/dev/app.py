@@ -1,0 +1,34 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+
+from dev.fakes import ConsoleMailer, create_fake_services
+from dev.seed import seed_database
+from dev.settings import DevSettings
+from downroute.app import create_app
+from downroute.core.mail import Mail
+from downroute.scheduler import create_scheduler
+
+
+def create_dev_app(settings: DevSettings) -> FastAPI:
+    mailer = ConsoleMailer()
+    services = create_fake_services(settings, mailer)
+
+    @asynccontextmanager
+    async def seed_and_run_scheduler(_app: FastAPI) -> AsyncIterator[None]:
+        await seed_database(settings, services)
+        scheduler = create_scheduler(settings, services)
+        scheduler.start()
+        yield
+        scheduler.shutdown()
+
+    router = APIRouter(prefix="/dev", include_in_schema=False, lifespan=seed_and_run_scheduler)
+
+    @router.get("/mail")
+    async def list_mail(email: str) -> list[Mail]:
+        return mailer.list_mail(email)
+
+    app = create_app(settings, services)
+    app.include_router(router)
+    return app

@@ -1,0 +1,33 @@
+"""The production entry point: real services, and settings from the environment."""
+
+from fastapi import FastAPI
+from limits.aio.storage import RedisStorage
+from passlib.context import CryptContext
+
+from downroute.app import create_app
+from downroute.core.celery_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue
+from downroute.core.logs import configure_json_logs
+from downroute.core.mail import SmtpMailer
+from downroute.services import Services
+from downroute.settings import ProductionSettings, load_settings
+
+
+def create_production_services(settings: ProductionSettings) -> Services:
+    return Services(
+        mailer=SmtpMailer(settings),
+        task_queue=CeleryTaskQueue(settings.redis_url),
+        rate_limit_storage=RedisStorage(
+            f"async+{settings.redis_url}",
+            implementation="redispy",
+            wrap_exceptions=True,
+            socket_connect_timeout=BROKER_TIMEOUT_SECONDS,
+            socket_timeout=BROKER_TIMEOUT_SECONDS,
+        ),
+        password_context=CryptContext(schemes=["argon2"]),
+    )
+
+
+def create_production_app() -> FastAPI:
+    configure_json_logs()
+    settings = load_settings(ProductionSettings)
+    return create_app(settings, create_production_services(settings))
