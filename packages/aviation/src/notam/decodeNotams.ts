@@ -3,6 +3,7 @@ import { mergeParts } from './briefing/mergeParts';
 import { splitBriefing } from './briefing/splitBriefing';
 import { interpretNotam } from './interpretNotam';
 import { parseNotice } from './layouts/parseNotice';
+import { isIcaoAirport } from './location';
 import type { DecodedBriefing, DecodedNotam, DecodeNotamOptions } from './types';
 
 /** The longest accepted input, in characters: 2 MB of NOTAM text. */
@@ -23,7 +24,7 @@ export class NotamInputTooLargeError extends Error {
  */
 export function decodeBriefing(text: string, { referenceTime }: DecodeNotamOptions = {}): DecodedBriefing {
   if (text.length > MAX_NOTAM_INPUT_LENGTH) throw new NotamInputTooLargeError();
-  const { notices, skippedLines } = splitBriefing(text, () => false);
+  const { notices, skippedLines } = splitBriefing(text, isIcaoAirport);
   const notams = mergeParts(notices.map(parseNotice)).map((notam) => interpretNotam(notam, referenceTime));
   return { notams: markSuperseded(notams), skippedLines };
 }

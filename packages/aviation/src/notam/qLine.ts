@@ -1,6 +1,9 @@
+import type { Position } from '../airports';
 import type { QLine } from './types';
 
-const AREA = /(\d\d)([0-5]\d)([NS])(\d{3})([0-5]\d)([EW])(\d{3})?/;
+const POSITION =
+  /(?:^|[^\d.])(\d\d)([0-5]\d)(?:\d\d(?:\.\d{1,4})?)?([NS]) ?(\d{3})([0-5]\d)(?:\d\d(?:\.\d{1,4})?)?([EW])/;
+const RADIUS = /\d[EW](\d{3})/;
 const LEVELS = /\/(\d{3})\/(\d{3})?(?:\/|$)/;
 
 function toDegrees(degrees = '', minutes = '', hemisphere = ''): number {
@@ -8,12 +11,19 @@ function toDegrees(degrees = '', minutes = '', hemisphere = ''): number {
   return hemisphere === 'S' || hemisphere === 'W' ? -magnitude : magnitude;
 }
 
+/** Returns the first position in `text`, such as "5129N00028W" or "404108.00N0733635.00W", to the minute. */
+export function findPosition(text: string): Position | undefined {
+  const match = POSITION.exec(text);
+  if (!match) return undefined;
+  return { lat: toDegrees(match[1], match[2], match[3]), lon: toDegrees(match[4], match[5], match[6]) };
+}
+
 /** Parses the value of item Q. Fields are recognized by form, since some publishers omit a separator. */
 export function parseQLine(text: string): QLine {
   const compactText = text.replace(/\s+/g, '');
   const [fir, code = '', ...qualifiers] = compactText.split('/', 5);
   const levels = LEVELS.exec(compactText);
-  const area = AREA.exec(compactText);
+  const radius = RADIUS.exec(compactText);
   return {
     fir: fir || undefined,
     code: /^Q[A-Z]{4}$/.test(code) ? code : undefined,
@@ -22,9 +32,7 @@ export function parseQLine(text: string): QLine {
     scope: qualifiers.find((field) => /^[AEW]{1,2}$/.test(field)),
     lowerFlightLevel: levels ? Number(levels[1]) : undefined,
     upperFlightLevel: levels?.[2] ? Number(levels[2]) : undefined,
-    center: area
-      ? { lat: toDegrees(area[1], area[2], area[3]), lon: toDegrees(area[4], area[5], area[6]) }
-      : undefined,
-    radiusNm: area?.[7] ? Number(area[7]) : undefined,
+    center: findPosition(compactText),
+    radiusNm: radius ? Number(radius[1]) : undefined,
   };
 }

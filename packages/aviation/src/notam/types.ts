@@ -1,3 +1,4 @@
+import type { Position } from '../airports';
 import type { NotamInterpretation } from './language';
 import type { RunwayCondition } from './runwayConditions/types';
 import type { NotamSchedule } from './schedule/types';
@@ -15,7 +16,7 @@ export interface QLine {
   scope?: string;
   lowerFlightLevel?: number;
   upperFlightLevel?: number;
-  center?: { lat: number; lon: number };
+  center?: Position;
   radiusNm?: number;
 }
 
