@@ -74,6 +74,14 @@ test('sign-out removes all stored data and calls every listener, also offline', 
   expect(listener).toHaveBeenCalledWith({ userId: 'alex', isDataKept: false });
 });
 
+test('sign-out calls a listener that is removed when the status changes', async () => {
+  const { client } = await startDevice(api);
+  const listener = jest.fn();
+  client.session.state.subscribe(client.addSignOutListener(listener));
+  await client.auth.signOut();
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test('sign-out aborts a request in progress', async () => {
   const device = await startDevice(api);
   api.intercept = async ({ url }) => (url === '/me' ? void (await device.client.auth.signOut()) : undefined);

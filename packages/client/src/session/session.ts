@@ -118,6 +118,8 @@ export class Session {
 
   private async closeAccount(event: SignOutEvent): Promise<void> {
     const { account } = this;
+    // The change of status unmounts the components that registered these listeners.
+    const listeners = [...this.signOutListeners];
     await this.sessionStorage.removeToken();
     this.revokeToken(account.token);
     this.state.setState({ status: 'signedOut', user: null, account: this.emptyAccount });
@@ -126,7 +128,7 @@ export class Session {
       await this.sessionStorage.removeUser();
     } finally {
       // A failed listener must not prevent the others from clearing their data.
-      await Promise.allSettled([...this.signOutListeners].map(async (listener) => listener(event)));
+      await Promise.allSettled(listeners.map(async (listener) => listener(event)));
     }
   }
 
