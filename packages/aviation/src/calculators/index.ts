@@ -1,1 +1,3 @@
+export * from './night';
 export * from './sun';
+export * from './wind';

@@ -1,1 +1,15 @@
-export {};
+export {
+  capitalizeFirst,
+  describeConditions,
+  describeWind,
+  formatDirection,
+  formatWind,
+  isCalm,
+} from './describe';
+export { getCategoryRank, getFlightCategory } from './flightCategory';
+export * from './forecast';
+export * from './metar';
+export * from './metarDescription';
+export * from './taf';
+export * from './types';
+export * from './units';
