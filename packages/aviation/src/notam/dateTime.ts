@@ -1,6 +1,6 @@
-import { DAY_MS } from '../time/format';
+import { DAY_MS, MINUTE_MS } from '../time/format';
 
-export const MONTH_CODES = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
+const MONTH_CODES = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
 export const MONTH_PATTERN = MONTH_CODES.join('|');
 
 /** Two-digit years from this value belong to the 20th century. */
@@ -14,7 +14,7 @@ const YEAR_LAST_TIME = /^(\d\d?)\s+([A-Z]{3})\s+(\d\d):(\d\d)\s+(\d{4})$/;
 type Field = string | number | undefined;
 
 /** Returns the one-based month for "03" or "MAR", and NaN for any other text. */
-export function parseMonth(text: Field): number {
+function parseMonth(text: Field): number {
   return Number(text) || MONTH_CODES.indexOf(String(text)) + 1 || NaN;
 }
 
@@ -24,10 +24,10 @@ function createTime(year: Field, month: Field, day: Field, hour: Field, minute: 
   const century = yearNumber >= 100 ? 0 : yearNumber >= CENTURY_PIVOT ? 1900 : 2000;
   const monthIndex = parseMonth(month) - 1;
   const minuteOfDay = Number(hour) * 60 + Number(minute);
-  const time = new Date(Date.UTC(century + yearNumber, monthIndex, Number(day)));
-  if (time.getUTCMonth() !== monthIndex || Number(minute) > 59 || minuteOfDay > 24 * 60) return undefined;
-  time.setUTCMinutes(minuteOfDay);
-  return time;
+  const dayMs = Date.UTC(century + yearNumber, monthIndex, Number(day));
+  const isInMonth = Number(day) >= 1 && dayMs < Date.UTC(century + yearNumber, monthIndex + 1, 1);
+  const isValid = monthIndex < 12 && isInMonth && Number(minute) < 60 && minuteOfDay <= 24 * 60;
+  return isValid ? new Date(dayMs + minuteOfDay * MINUTE_MS) : undefined;
 }
 
 /**

@@ -21,18 +21,21 @@ export function findPosition(text: string): Position | undefined {
 /** Parses the value of item Q. Fields are recognized by form, since some publishers omit a separator. */
 export function parseQLine(text: string): QLine {
   const compactText = text.replace(/\s+/g, '');
-  const [fir, code = '', ...qualifiers] = compactText.split('/', 5);
+  const fields = compactText.split('/', 5);
+  const code = fields[1] ?? '';
+  const qualifiers = fields.slice(2);
   const levels = LEVELS.exec(compactText);
-  const radius = RADIUS.exec(compactText);
+  const area = compactText.slice(compactText.lastIndexOf('/') + 1);
+  const radius = RADIUS.exec(area);
   return {
-    fir: fir || undefined,
+    fir: fields[0] || undefined,
     code: /^Q[A-Z]{4}$/.test(code) ? code : undefined,
     traffic: qualifiers.find((field) => /^[IV]{1,2}$/.test(field)),
     purpose: qualifiers.find((field) => /^[NBOM]{1,4}$/.test(field)),
     scope: qualifiers.find((field) => /^[AEW]{1,2}$/.test(field)),
     lowerFlightLevel: levels ? Number(levels[1]) : undefined,
     upperFlightLevel: levels?.[2] ? Number(levels[2]) : undefined,
-    center: findPosition(compactText),
+    center: findPosition(area),
     radiusNm: radius ? Number(radius[1]) : undefined,
   };
 }

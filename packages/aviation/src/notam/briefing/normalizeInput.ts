@@ -1,20 +1,26 @@
 const HTML_ENTITIES: Record<string, string> = { amp: '&', apos: "'", gt: '>', lt: '<', quot: '"', nbsp: ' ' };
+const ENTITY = /&(amp|apos|gt|lt|quot|nbsp);/gi;
+const NON_PLAIN_CHARACTER = /[^\n -~]/;
 
-/** A space before a complete ICAO or FAA header, in text that lost its line breaks. */
+/** A complete ICAO or FAA header after a space, in text that lost its line breaks. */
 const INLINE_HEADER =
-  / (?=\(?[A-Z]\d{4}\/\d\d NOTAM(?:N|[RC] [A-Z]\d{4}\/\d\d) {1,3}Q\)|![A-Z0-9]{3,4} \d\d?\/\d{3,4} )/gi;
+  / (\(?[A-Z]\d{4}\/\d\d NOTAM(?:N|[RC] [A-Z]\d{4}\/\d\d) {1,3}Q\)|![A-Z0-9]{3,4} \d\d?\/\d{3,4} )/gi;
 
-/** Undoes what editors, web pages and mail programs do to a briefing, and returns its lines. */
-export function splitInputLines(input: string): string[] {
-  return input
+function replaceSpecialCharacters(text: string): string {
+  return text
+    .replace(/\r{1,2}\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/[\0-\x08\x0e-\x1f\u00ad\u200b-\u200f\ufeff]/g, '')
     .replace(/[\t\u00a0\u2000-\u200a\u202f\u3000]/g, ' ')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[\u2018\u2019]/g, "'")
-    .replace(
-      /&(amp|apos|gt|lt|quot|nbsp);/gi,
-      (entity, name: string) => HTML_ENTITIES[name.toLowerCase()] ?? entity,
-    )
-    .replace(INLINE_HEADER, '\n')
-    .split(/\r{0,2}\n|[\r\v\f\u0085\u2028\u2029]/);
+    .replace(/[\u2018\u2019]/g, "'");
+}
+
+/** Undoes what editors, web pages and mail programs do to a briefing, and returns its lines. */
+export function splitInputLines(input: string): string[] {
+  let text = NON_PLAIN_CHARACTER.test(input) ? replaceSpecialCharacters(input) : input;
+  if (text.includes('&'))
+    text = text.replace(ENTITY, (entity, name: string) => HTML_ENTITIES[name.toLowerCase()] ?? entity);
+  if (text.includes(' !') || text.includes(' Q)') || text.includes(' q)'))
+    text = text.replace(INLINE_HEADER, '\n$1');
+  return text.split('\n');
 }

@@ -1,4 +1,4 @@
-import { REPORT_VALIDITY } from '../layouts/faa';
+import { hasReportValidity } from '../layouts/faa';
 import type { NotamLayout } from '../types';
 import {
   findHeadingLocation,
@@ -61,7 +61,7 @@ function splitBlocks(lines: Line[]): Block[] {
           previousText === '' ||
           block.layout === undefined ||
           isDecoration(previousText) ||
-          REPORT_VALIDITY.test(previousText),
+          hasReportValidity(previousText),
       });
     }
     if (start) {
@@ -85,7 +85,12 @@ function splitBlocks(lines: Line[]): Block[] {
 
 /** Whether nothing but a trailer can follow `text` in a notice of `layout`. */
 function isFinalLine(text: string, layout: NotamLayout, isBeforeBlankLine: boolean): boolean {
-  if (FOOTER_END.test(text) || NATS_VALIDITY.test(text) || REPORT_VALIDITY.test(text)) return true;
+  if (
+    (text.includes('SOURCE:') && FOOTER_END.test(text)) ||
+    NATS_VALIDITY.test(text) ||
+    hasReportValidity(text)
+  )
+    return true;
   if (!isBeforeBlankLine) return false;
   return text.startsWith('SCHEDULE:') || (layout === 'faa' ? FAA_END : LIMITS_END).test(text);
 }
@@ -109,7 +114,7 @@ function findNoticeEnd(lines: Line[], startIndex: number, layout: NotamLayout): 
     hasRunwayReport ||= text.includes('RSC ');
     hasRunwayRemarks ||= hasRunwayReport && RSC_CONTINUATION.test(text);
     // A report has no opening line: its validity shows that the paragraph is a notice of its own.
-    if (layout !== 'text' && index > startIndex && REPORT_VALIDITY.test(text)) {
+    if (layout !== 'text' && index > startIndex && hasReportValidity(text)) {
       return paragraphIndex > startIndex ? paragraphIndex : index;
     }
     const isFinal = isFinalLine(text, layout, !lines[index + 1]?.text);

@@ -8,9 +8,13 @@ const REPORT_TIME = String.raw`\d\d [A-Z]{3} \d\d:\d\d \d{4}`;
 const REPORT_NUMBER = /^([A-Z]{1,2}\d{1,5}\/\d\d|\d\d?\/\d{3,4})\s+-\s/;
 
 /** Matches "02 MAR 06:00 2026 UNTIL 31 MAR 22:00 2026", which ends a notice in the FAA report layout. */
-export const REPORT_VALIDITY = new RegExp(
+const REPORT_VALIDITY = new RegExp(
   String.raw`(${REPORT_TIME}|WIE) UNTIL (${REPORT_TIME}(?: ESTIMATED)?|UFN|PERM)\.?(?= CREATED:|$)`,
 );
+
+export function hasReportValidity(line: string): boolean {
+  return line.includes(' UNTIL ') && REPORT_VALIDITY.test(line);
+}
 
 /** Parses a domestic or FDC notice: "!JFK 01/123 JFK <body> 2603020600-2603312200". */
 export function parseFaaLayout(notice: string): LayoutFields {

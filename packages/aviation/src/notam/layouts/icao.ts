@@ -14,18 +14,20 @@ const NATS_TRAILER =
 const NATS_HEAD = /^Q\)(.*)(?:\s+A\)(.*))?/;
 const ACTIONS: Record<string, NotamAction> = { R: 'replace', C: 'cancel' };
 
+type Items = Record<string, string | undefined>;
+
 function parseLocations(itemA = ''): string[] {
   return itemA.match(/\b[A-Z][A-Z0-9]{2,3}\b/g) ?? [];
 }
 
 /** Returns the text before the first marker, and the value of each of the items Q and A to D in `head`. */
-function splitItems(head: string): { preamble: string; items: Record<string, string> } {
-  const [preamble = '', ...pieces] = head.split(ITEM_MARKER);
-  const items: Record<string, string> = {};
-  for (let index = 0; index < pieces.length; index += 2) {
+function splitItems(head: string): { preamble: string; items: Items } {
+  const pieces = head.split(ITEM_MARKER);
+  const items: Items = { Q: undefined, A: undefined, B: undefined, C: undefined, D: undefined };
+  for (let index = 1; index < pieces.length; index += 2) {
     items[pieces[index] ?? ''] ??= (pieces[index + 1] ?? '').trim();
   }
-  return { preamble, items };
+  return { preamble: pieces[0] ?? '', items };
 }
 
 /** Parses the ICAO layout and its SOFIA and autorouter variants, which differ in number line and dates. */
