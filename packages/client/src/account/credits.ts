@@ -1,0 +1,17 @@
+export const DATA_CREDITS = [
+  { subject: 'Airports, runways and frequencies', credit: 'OurAirports, public domain.' },
+  {
+    subject: 'Ground maps and time zone boundaries',
+    credit: '© OpenStreetMap contributors, under the Open Database License.',
+  },
+  {
+    subject: 'Abbreviations and Q codes',
+    credit:
+      'Terms follow ICAO Doc 8400, FAA JO 7340.2 and other public lists. Categories, order and explanations are model-labelled.',
+  },
+  { subject: 'Duty limits', credit: 'EASA ORO.FTL.205 and 14 CFR 117 table B.' },
+  {
+    subject: 'Typefaces',
+    credit: 'Fraunces, JetBrains Mono, Chakra Petch and DSEG, under the SIL Open Font License.',
+  },
+] as const;
