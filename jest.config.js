@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-// These dependencies ship only as ES modules and must be transformed.
-const ESM_DEPENDENCIES = 'metar-taf-parser|suncalc|react-error-boundary|';
+// These dependencies ship ES modules or assets, which Jest must transform.
+const ESM_DEPENDENCIES = 'metar-taf-parser|suncalc|react-error-boundary|dseg|';
 const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
   pattern.replace('(?!(', `(?!(${ESM_DEPENDENCIES}`),
 );

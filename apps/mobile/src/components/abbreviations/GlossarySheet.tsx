@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function GlossarySheet(): ReactElement | null {
+  return null;
+}

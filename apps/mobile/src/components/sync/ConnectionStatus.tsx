@@ -1,0 +1,31 @@
+import { useConnectionSummary } from '@downroute/client';
+import { colors, MIN_TOUCH_SIZE } from '@downroute/theme';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCanOpenApp } from '../../hooks/useAccess';
+import { Badge } from '../ui/Badge';
+import { Touchable } from '../ui/Touchable';
+
+export function ConnectionStatus(): ReactElement | null {
+  const navigation = useNavigation();
+  const summary = useConnectionSummary();
+  const canOpenApp = useCanOpenApp();
+  if (!summary || !canOpenApp) return null;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('UnsentChanges')}
+      aria-label={`Connection: ${summary.label}`}
+      style={styles.touchArea}
+    >
+      <Badge
+        label={summary.label}
+        icon={summary.needsAttention ? 'alert-circle-outline' : 'cloud-offline-outline'}
+        color={summary.needsAttention ? colors.danger : colors.gold}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });

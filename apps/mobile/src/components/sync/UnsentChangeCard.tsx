@@ -1,0 +1,116 @@
+import { formatAge } from '@downroute/aviation';
+import { listConflictDifferences, type QueuedWrite, useClient } from '@downroute/client';
+import { colors } from '@downroute/theme';
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement } from 'react';
+
+import { getCommunityEditAction } from '../../navigation/routes/communityEditors';
+import { getLogbookEditAction } from '../../navigation/routes/logbookEditors';
+import { getRosterEditAction } from '../../navigation/routes/rosterEditors';
+import { confirmAction } from '../../store/dialog';
+import { Badge, Button, Card, Column, Divider, Row, showErrorToast, Text } from '../ui';
+
+const STATUS_BADGES = {
+  pending: { label: 'Waiting', color: colors.gold },
+  rejected: { label: 'Not accepted', color: colors.danger },
+  conflict: { label: 'Conflict', color: colors.danger },
+};
+
+function ConflictChoice({ write }: { write: QueuedWrite }): ReactElement {
+  const { keepMine, keepTheirs } = useClient();
+  return (
+    <>
+      <Text variant="small">This was also changed on another device. Choose the version to keep.</Text>
+      {listConflictDifferences(write).map(({ label, localValue, serverValue }) => (
+        <Fragment key={label}>
+          <Divider />
+          <Text variant="label" color={colors.gold}>
+            {label}
+          </Text>
+          <Row align="flex-start">
+            <Column fill>
+              <Text variant="caption">Mine</Text>
+              <Text selectable>{localValue}</Text>
+            </Column>
+            <Column fill>
+              <Text variant="caption">Other device</Text>
+              <Text selectable>{serverValue}</Text>
+            </Column>
+          </Row>
+        </Fragment>
+      ))}
+      <Row wrap>
+        <Button
+          label="Keep mine"
+          variant="secondary"
+          isCompact
+          onPress={() => keepMine(write.id).catch(showErrorToast)}
+        />
+        <Button
+          label="Keep the other"
+          variant="secondary"
+          isCompact
+          onPress={() => keepTheirs(write.id).catch(showErrorToast)}
+        />
+      </Row>
+    </>
+  );
+}
+
+function RejectionChoice({ write }: { write: QueuedWrite }): ReactElement {
+  const navigation = useNavigation();
+  const { retryWrite, discardWrite } = useClient();
+  const editAction =
+    getRosterEditAction(write) ?? getLogbookEditAction(write) ?? getCommunityEditAction(write);
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Discard this change?',
+      message: write.label,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) await discardWrite(write.id).catch(showErrorToast);
+  }
+
+  return (
+    <>
+      <Text variant="small" color={colors.danger}>
+        {write.error?.message}
+      </Text>
+      <Row wrap>
+        {editAction && (
+          <Button
+            label="Edit"
+            variant="secondary"
+            isCompact
+            onPress={() => navigation.dispatch(editAction)}
+          />
+        )}
+        <Button
+          label="Retry"
+          variant="secondary"
+          isCompact
+          onPress={() => retryWrite(write.id).catch(showErrorToast)}
+        />
+        <Button label="Discard" variant="danger" isCompact onPress={confirmDiscard} />
+      </Row>
+    </>
+  );
+}
+
+export function UnsentChangeCard({ write, now }: { write: QueuedWrite; now: Date }): ReactElement {
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Column fill>
+          <Text variant="strong">{write.label}</Text>
+          <Text variant="caption">Saved {formatAge(new Date(write.createdAt), now)}</Text>
+        </Column>
+        <Badge {...STATUS_BADGES[write.status]} />
+      </Row>
+      {write.status === 'conflict' && <ConflictChoice write={write} />}
+      {write.status === 'rejected' && <RejectionChoice write={write} />}
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { findAirport } from '@downroute/aviation';
+import { colors, fontSizes } from '@downroute/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { fonts } from '../../constants/fonts';
+import { Icon } from './Icon';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface AirportFieldProps extends Omit<TextFieldProps, 'onChange' | 'onChangeText'> {
+  /** An ICAO or IATA code as typed. Read it with `findAirport`. */
+  value: string;
+  onChange: (code: string) => void;
+}
+
+export function AirportField({ value, onChange, hint, ...props }: AirportFieldProps): ReactElement {
+  const airport = value.length >= 3 ? findAirport(value) : undefined;
+  const fallbackHint = value.length === 4 ? 'No airport has this code' : hint;
+  return (
+    <TextField
+      value={value}
+      onChangeText={(text) => onChange(text.toUpperCase().replace(/[^A-Z]/g, ''))}
+      hint={airport?.name ?? fallbackHint}
+      placeholder="ICAO"
+      maxLength={4}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      selectTextOnFocus
+      style={styles.input}
+      trailing={airport && <Icon name="checkmark-circle" size={18} color={colors.success} />}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fonts.code, fontSize: fontSizes.heading, letterSpacing: 1 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { GlossarySheet } from '../components/abbreviations/GlossarySheet';
+import { useCanOpenApp } from '../hooks/useAccess';
+import { useAirportSaving } from '../hooks/useAirportSaving';
+import { useLogbookAutoLock } from '../hooks/useLogbookAutoLock';
+import { usePurchaseUpdates } from '../hooks/usePurchaseUpdates';
+import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
+import { useReminderScheduling } from '../hooks/useReminderScheduling';
+import { useWidgetUpdates } from '../hooks/useWidgetUpdates';
+
+function AccountEffects(): null {
+  useReminderScheduling();
+  useAirportSaving();
+  useLogbookAutoLock();
+  useRealtimeUpdates();
+  useWidgetUpdates();
+  usePurchaseUpdates();
+  return null;
+}
+
+/** Surrounds every screen with the work that runs while an account is open. */
+export function AppLayout({ children }: { children: ReactNode }): ReactElement {
+  const canOpenApp = useCanOpenApp();
+  return (
+    <>
+      {children}
+      {canOpenApp && <AccountEffects />}
+      {canOpenApp && <GlossarySheet />}
+    </>
+  );
+}

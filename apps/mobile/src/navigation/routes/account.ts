@@ -1,0 +1,5 @@
+import { DeleteAccountScreen } from '../../screens/account/DeleteAccountScreen';
+
+export const accountRoutes = {
+  DeleteAccount: { screen: DeleteAccountScreen, linking: 'account/delete' },
+};

@@ -1,0 +1,5 @@
+import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
+
+export const logbookRoutes = {
+  Documents: { screen: DocumentsScreen, linking: 'documents' },
+};

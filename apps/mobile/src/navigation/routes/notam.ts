@@ -1,0 +1,5 @@
+import { NotamDecoderScreen } from '../../screens/notam/NotamDecoderScreen';
+
+export const notamRoutes = {
+  NotamDecoder: { screen: NotamDecoderScreen, linking: 'tools/notam' },
+};

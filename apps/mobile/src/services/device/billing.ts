@@ -1,0 +1,3 @@
+import type { Billing } from '../billing';
+
+export const deviceBilling: Billing = {};

@@ -1,0 +1,3 @@
+import type { GroundMapStore } from '../groundMapStore';
+
+export const deviceGroundMapStore: GroundMapStore = {};

@@ -1,0 +1,3 @@
+import type { Location } from '../location';
+
+export const deviceLocation: Location = {};

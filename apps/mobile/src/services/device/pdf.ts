@@ -1,0 +1,3 @@
+import type { Pdf } from '../pdf';
+
+export const devicePdf: Pdf = {};

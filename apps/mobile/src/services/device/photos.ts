@@ -1,0 +1,3 @@
+import type { Photos } from '../photos';
+
+export const devicePhotos: Photos = {};

@@ -1,0 +1,3 @@
+import type { PlatformSignIn } from '../platformSignIn';
+
+export const devicePlatformSignIn: PlatformSignIn = {};

@@ -1,0 +1,3 @@
+import type { Push } from '../push';
+
+export const devicePush: Push = { registerDevice: () => Promise.resolve(null) };

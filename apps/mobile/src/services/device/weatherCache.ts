@@ -1,0 +1,3 @@
+import type { WeatherCache } from '../weatherCache';
+
+export const deviceWeatherCache: WeatherCache = {};

@@ -1,0 +1,3 @@
+import type { Widgets } from '../widgets';
+
+export const deviceWidgets: Widgets = {};

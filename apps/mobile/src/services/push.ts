@@ -1,0 +1,3 @@
+export interface Push {
+  registerDevice: () => Promise<null>;
+}

@@ -1,0 +1,3 @@
+import type { GroundMapStore } from '../../apps/mobile/src/services/groundMapStore';
+
+export const browserGroundMapStore: GroundMapStore = {};

@@ -1,0 +1,3 @@
+import type { Location } from '../../apps/mobile/src/services/location';
+
+export const browserLocation: Location = {};

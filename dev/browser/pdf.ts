@@ -1,0 +1,3 @@
+import type { Pdf } from '../../apps/mobile/src/services/pdf';
+
+export const browserPdf: Pdf = {};

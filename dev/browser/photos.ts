@@ -1,0 +1,3 @@
+import type { Photos } from '../../apps/mobile/src/services/photos';
+
+export const browserPhotos: Photos = {};

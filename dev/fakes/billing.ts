@@ -1,0 +1,5 @@
+import type { Billing } from '../../apps/mobile/src/services/billing';
+
+export function createFakeBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GroundMapStore } from '../../apps/mobile/src/services/groundMapStore';
+
+export function createFakeGroundMapStore(): GroundMapStore {
+  return {};
+}

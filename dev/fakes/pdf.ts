@@ -1,0 +1,5 @@
+import type { Pdf } from '../../apps/mobile/src/services/pdf';
+
+export function createFakePdf(): Pdf {
+  return {};
+}

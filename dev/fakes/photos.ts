@@ -1,0 +1,5 @@
+import type { Photos } from '../../apps/mobile/src/services/photos';
+
+export function createFakePhotos(): Photos {
+  return {};
+}

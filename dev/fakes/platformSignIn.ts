@@ -1,0 +1,5 @@
+import type { PlatformSignIn } from '../../apps/mobile/src/services/platformSignIn';
+
+export function createFakePlatformSignIn(): PlatformSignIn {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WeatherCache } from '../../apps/mobile/src/services/weatherCache';
+
+export function createFakeWeatherCache(): WeatherCache {
+  return {};
+}

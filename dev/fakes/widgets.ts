@@ -1,0 +1,5 @@
+import type { Widgets } from '../../apps/mobile/src/services/widgets';
+
+export function createFakeWidgets(): Widgets {
+  return {};
+}
