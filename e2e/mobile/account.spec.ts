@@ -1,0 +1,63 @@
+import type { Page } from '@playwright/test';
+
+import { createPilot, readEmailedCode } from '../support/api';
+import { registerPilot } from '../support/onboarding';
+import {
+  expect,
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  setOffline,
+  signIn,
+  test,
+} from '../support/preview';
+
+async function enterEmailedCode(page: Page, entryButton: string): Promise<void> {
+  const { email } = await createPilot();
+  await page.goto('/');
+  await fillField(page, 'Email', email);
+  await findButton(page, entryButton).click();
+  await findButton(page, 'Send code').click();
+  await expect.poll(() => readEmailedCode(email)).toBeDefined();
+  await fillField(page, 'Code', (await readEmailedCode(email))!);
+}
+
+test('a new pilot registers, finishes onboarding and opens Tools', async ({ page }) => {
+  await registerPilot(page);
+  await findButton(page, 'Skip').click();
+  await openTab(page, 'More');
+  await findButton(page, /Tools/).click();
+  await expect(findButton(page, 'NOTAM decoder')).toBeVisible();
+});
+
+test('an emailed code signs in', async ({ page }) => {
+  await enterEmailedCode(page, 'Email me a code');
+  await findButton(page, 'Sign in').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('a password reset signs in', async ({ page }) => {
+  await enterEmailedCode(page, 'Forgot password');
+  await fillField(page, 'New password', 'another-password');
+  await findButton(page, 'Set password and sign in').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('the cached session opens the app while the API is unreachable', async ({ page }) => {
+  await signIn(page, (await createPilot()).email);
+  await setOffline(page, true);
+  await page.reload();
+  await expect(findText(page, /^Offline/)).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('sign-out lasts across a restart', async ({ page }) => {
+  await signIn(page, (await createPilot()).email);
+  await openTab(page, 'More');
+  await findButton(page, /Sign out/).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+  await page.reload();
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+});
