@@ -1,6 +1,7 @@
 from dev.seed.accounts import seed_accounts
 from dev.seed.airports import seed_airports
 from dev.seed.community import seed_community
+from dev.seed.records import seed_records
 from dev.seed.subscriptions import seed_subscriptions
 from dev.settings import AIRPORT_TABLE_PATH
 from downroute.airports.importer import import_airport_table
@@ -16,6 +17,7 @@ async def seed_database(settings: Settings, services: Services) -> None:
         users = await seed_accounts(database, services)
         if users is None:
             return
+        await seed_records(database, users)
         await seed_airports(database, users)
         await seed_subscriptions(database, users)
         await seed_community(database, users)

@@ -5,19 +5,14 @@ from fastapi import APIRouter
 
 from downroute.accounts.sessions import CurrentUser
 from downroute.core.dependencies import Database
-from downroute.documents import models
+from downroute.documents import service
 from downroute.documents.schemas import Document, DocumentWrite
 from downroute.idempotency.decorator import idempotent
-from downroute.media.models import MediaPurpose
-from downroute.media.service import attach_media
-from downroute.sync.records import RecordStore
 from downroute.sync.schemas import BaseVersionQuery, Conflict
 
 router = APIRouter(
     prefix="/documents", tags=["documents"], responses={409: {"model": Conflict[Document]}}
 )
-
-document_store = RecordStore(models.Document, Document)
 
 
 @router.put("/{document_id}")
@@ -25,10 +20,7 @@ document_store = RecordStore(models.Document, Document)
 async def save_document(
     document_id: UUID, body: DocumentWrite, user: CurrentUser, database: Database
 ) -> Document:
-    await document_store.lock_for_write(database, user.id, document_id, body.base_version)
-    await attach_media(database, user.id, body.photo_id, MediaPurpose.DOCUMENT, "photoId")
-    values = body.model_dump(exclude={"base_version"})
-    return await document_store.write_record(database, user.id, document_id, values)
+    return await service.save_document(database, user.id, document_id, body)
 
 
 @router.delete("/{document_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -36,4 +28,4 @@ async def save_document(
 async def delete_document(
     document_id: UUID, base_version: BaseVersionQuery, user: CurrentUser, database: Database
 ) -> None:
-    await document_store.delete_record(database, user.id, document_id, base_version)
+    await service.document_store.delete_record(database, user.id, document_id, base_version)

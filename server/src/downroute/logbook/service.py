@@ -1,13 +1,24 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from downroute.airports.lookup import require_airports
 from downroute.logbook import models
-from downroute.logbook.schemas import LogEntry, LogEntryWrite, calculate_block_minutes
+from downroute.logbook.schemas import (
+    LogEntry,
+    LogEntryFields,
+    LogEntryWrite,
+    calculate_block_minutes,
+)
 from downroute.sync.records import ConflictError, RecordStore
 
 log_entry_store = RecordStore(models.LogEntry, LogEntry)
+
+
+def get_column_values(entry: LogEntryFields) -> dict[str, Any]:
+    block_min = calculate_block_minutes(entry.off_block, entry.on_block)
+    return {**entry.model_dump(exclude={"base_version"}), "block_min": block_min}
 
 
 async def save_log_entry(
@@ -20,6 +31,4 @@ async def save_log_entry(
         if other and other.id != entry_id:
             message = "This flight is already in your logbook."
             raise ConflictError("sector_already_logged", message, other)
-    values = entry.model_dump(exclude={"base_version"})
-    values["block_min"] = calculate_block_minutes(entry.off_block, entry.on_block)
-    return await log_entry_store.write_record(database, user_id, entry_id, values)
+    return await log_entry_store.write_record(database, user_id, entry_id, get_column_values(entry))
