@@ -1,1 +1,14 @@
-export {};
+export type { SkippedEvent, SkipReason } from './calendar/types';
+export * from './callOut';
+export * from './duty';
+export * from './dutyChain';
+export * from './elapsedTime';
+export * from './fdpTables';
+export * from './import/importPlan';
+export * from './import/parseRoster';
+export type { ImportWarning, ParsedDuty, ParsedRoster, RosterOptions } from './import/types';
+export * from './labels';
+export * from './localDays';
+export * from './maxFdp';
+export * from './reminders';
+export * from './rest';

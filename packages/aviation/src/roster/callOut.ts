@@ -1,0 +1,89 @@
+import { addCalendarDays, getLocalTime } from '../time';
+import { type CallOut, type Duty, getMinutesBetween, isStandbyType } from './duty';
+import { createAllDayPeriod, getLocalDateRange } from './localDays';
+
+export type CallOutAssignment = Pick<Duty, 'reportAt' | 'endAt' | 'isEndEstimated' | 'sectors'>;
+
+export interface CallOutResult {
+  flight: Duty;
+  /** New duties for the days of a multi-day standby before the call-out and after the flight. */
+  otherDays: Duty[];
+}
+
+/**
+ * Converts a standby or reserve duty into the assigned flight duty, under the same id.
+ *
+ * @throws RangeError if `standby` has another type.
+ */
+export function callOutStandby(
+  standby: Duty,
+  assignment: CallOutAssignment,
+  context: { now: Date; homeTimeZone: string; createId: () => string },
+): CallOutResult {
+  const { type: standbyType } = standby;
+  if (!isStandbyType(standbyType))
+    throw new RangeError(`standby.type is "${standbyType}", not standby or reserve`);
+  const { now, homeTimeZone, createId } = context;
+  const { firstDate, lastDate } = getLocalDateRange(standby, homeTimeZone);
+  const flightDates = getLocalDateRange(assignment, homeTimeZone);
+  const isBlock = standby.isAllDay && flightDates.firstDate >= firstDate && flightDates.firstDate <= lastDate;
+  const lastReplacedDate = flightDates.lastDate < lastDate ? flightDates.lastDate : lastDate;
+  const replaced = isBlock
+    ? createAllDayPeriod(flightDates.firstDate, lastReplacedDate, homeTimeZone)
+    : standby;
+  const otherRanges = [
+    [firstDate, addCalendarDays(flightDates.firstDate, -1)],
+    [addCalendarDays(lastReplacedDate, 1), lastDate],
+  ] as const;
+
+  return {
+    flight: {
+      ...standby,
+      ...assignment,
+      type: 'flight',
+      isAllDay: false,
+      isReportEstimated: false,
+      callOut: {
+        calledOutAt: now,
+        standbyType,
+        standbyStartAt: replaced.reportAt,
+        standbyEndAt: replaced.endAt,
+      },
+    },
+    otherDays: otherRanges
+      .filter(([from, to]) => isBlock && from <= to)
+      .map(([from, to]) => ({
+        ...standby,
+        ...createAllDayPeriod(from, to, homeTimeZone),
+        id: createId(),
+        source: 'manual',
+        importKey: null,
+        importUid: null,
+      })),
+  };
+}
+
+/** Restores the standby that a call-out replaced. Any other duty is returned as it is. */
+export function undoCallOut(duty: Duty, homeTimeZone: string): Duty {
+  if (!duty.callOut) return duty;
+  const { standbyType, standbyStartAt, standbyEndAt } = duty.callOut;
+  return {
+    ...duty,
+    type: standbyType,
+    reportAt: standbyStartAt,
+    endAt: standbyEndAt,
+    isAllDay: [standbyStartAt, standbyEndAt].every(
+      (time) => getLocalTime(time, homeTimeZone).minuteOfDay === 0,
+    ),
+    isAugmented: false,
+    isReportEstimated: false,
+    isEndEstimated: false,
+    sectors: [],
+    callOut: null,
+  };
+}
+
+/** Returns the time on standby, which runs until the report time or the standby's own end. */
+export function getStandbyMinutes({ standbyStartAt, standbyEndAt }: CallOut, reportAt: Date): number {
+  return Math.max(0, getMinutesBetween(standbyStartAt, reportAt < standbyEndAt ? reportAt : standbyEndAt));
+}
