@@ -1,1 +1,2 @@
-export {};
+export type { StoredDuty } from './dutyRecords';
+export * from './hooks';
