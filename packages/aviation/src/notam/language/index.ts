@@ -1,19 +1,79 @@
-import type { NotamBody, NotamInterpretation } from './types';
+import { getCategory, getSeverity } from './classify';
+import { splitClauses } from './clauses';
+import { type AnalyzedClause, findClosures, type StatedClosure } from './closures';
+import { markForeignText } from './foreignText';
+import { findMentions } from './mentions';
+import { markProcedureHeading } from './names';
+import { buildSegments, renderClause } from './render';
+import { buildSummary } from './summary';
+import { BOUNDARY, type Token, tokenize } from './tokens';
+import type { Closure, NotamBody, NotamInterpretation } from './types';
 
 export type * from './types';
 
-export function interpretNotamBody({ text }: NotamBody): NotamInterpretation {
+type WordStatistics = Pick<
+  NotamInterpretation,
+  'unknownTerms' | 'wordCount' | 'unknownWordCount' | 'foreignWordCount'
+>;
+
+function countWords(first: Token): WordStatistics {
+  const unknownWords: string[] = [];
+  let wordCount = 0;
+  let foreignWordCount = 0;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.shape !== 'word' || token.role === 'link') continue;
+    if (token.role === 'foreign') foreignWordCount++;
+    else wordCount++;
+    if (token.role === 'unknown') unknownWords.push(token.raw);
+  }
+  const unknownTerms = unknownWords.length > 1 ? [...new Set(unknownWords)] : unknownWords;
+  return { unknownTerms, wordCount, unknownWordCount: unknownWords.length, foreignWordCount };
+}
+
+function listAffected(clauses: readonly AnalyzedClause[], facility: Closure['facility']): string[] {
+  let affected: Set<string> | undefined;
+  for (const { mentions } of clauses) {
+    for (const mention of mentions) {
+      if (mention.facility !== facility || mention.isLandmark) continue;
+      for (const designator of mention.designators) (affected ??= new Set()).add(designator);
+    }
+  }
+  return affected ? [...affected] : [];
+}
+
+function toClosure({ facility, designator, extent }: StatedClosure): Closure {
+  return designator ? { facility, designator, extent } : { facility, extent };
+}
+
+/** Puts the body of one NOTAM into plain English and says what it affects. */
+export function interpretNotamBody({ text, qCode, locations }: NotamBody): NotamInterpretation {
+  const first = tokenize(text);
+  const plainClauses = splitClauses(first);
+  const procedureStart = markProcedureHeading(first);
+  markForeignText(plainClauses);
+  const clauses = plainClauses.map((clause) => ({
+    first: clause.first,
+    end: clause.end,
+    mentions: findMentions(clause),
+  }));
+  const isRouteText = procedureStart !== undefined || /^Q(?:P|A[NPRX])/.test(qCode ?? '');
+  for (const clause of clauses) renderClause(clause, { locations, isRouteText });
+  const closures = findClosures(clauses, qCode !== undefined);
+  const segments = buildSegments(first);
+  const category = getCategory(first, qCode, closures);
+  const { unknownTerms, wordCount, unknownWordCount, foreignWordCount } = countWords(first);
   return {
-    segments: [{ kind: 'text', text }],
-    plainText: text,
-    unknownTerms: [],
-    wordCount: text.split(/\s+/).length,
-    unknownWordCount: 0,
-    summary: text.split('\n', 1)[0] ?? '',
-    category: 'other',
-    severity: 'information',
-    runways: [],
-    taxiways: [],
-    closures: [],
+    segments,
+    plainText: segments.reduce((plainText, segment) => plainText + segment.text, ''),
+    unknownTerms,
+    wordCount,
+    unknownWordCount,
+    foreignWordCount,
+    summary: buildSummary({ clauses, closures, qCode, procedureStart }),
+    category,
+    severity: getSeverity(first, qCode, category, closures),
+    runways: listAffected(clauses, 'runway'),
+    taxiways: listAffected(clauses, 'taxiway'),
+    closures: closures.map(toClosure),
   };
 }

@@ -50,9 +50,11 @@ export interface NotamInterpretation {
   plainText: string;
   /** Each term that was not understood, once, in order of appearance. */
   unknownTerms: string[];
-  /** The number of tokens that contain a letter, and how many of them were not understood. */
+  /** The number of letter-only tokens in English text, and how many of them were not understood. */
   wordCount: number;
   unknownWordCount: number;
+  /** The number of words in clauses of another language, which stay as written. */
+  foreignWordCount: number;
   summary: string;
   category: NotamCategory;
   severity: NotamSeverity;

@@ -1,0 +1,170 @@
+import { findToken } from './clauses';
+import type { StatedClosure } from './closures';
+import { splitWords } from './lexicon';
+import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
+import type { NotamCategory, NotamSeverity } from './types';
+import { WordClass } from './wordClasses';
+
+/** Keyed by the two subject letters of a Q code, or by the first of them. */
+const Q_SUBJECT_CATEGORIES: Readonly<Record<string, NotamCategory>> = {
+  A: 'airspace',
+  C: 'communication',
+  F: 'service',
+  FA: 'aerodrome',
+  FH: 'aerodrome',
+  FP: 'aerodrome',
+  G: 'navigation',
+  I: 'navigation',
+  K: 'administrative',
+  L: 'lighting',
+  M: 'runway',
+  MA: 'aerodrome',
+  MB: 'aerodrome',
+  MG: 'taxiway',
+  MK: 'apron',
+  MN: 'apron',
+  MO: 'lighting',
+  MP: 'apron',
+  MX: 'taxiway',
+  MY: 'taxiway',
+  N: 'navigation',
+  O: 'administrative',
+  OB: 'obstacle',
+  OL: 'obstacle',
+  P: 'procedure',
+  R: 'airspace',
+  S: 'service',
+  W: 'airspace',
+};
+
+const KEYWORDS: Partial<Record<NotamCategory, string>> = {
+  administrative: 'CHECKLIST TRIGGER',
+  aerodrome: 'AD AP AERODROME AIRPORT BIRD BIRDS WILDLIFE',
+  airspace: `AIRSPACE UAS UAV UA RPAS UNMANNED DRONE PJE FRNG FIRING DANGER TFR MOA FIREWORKS AEROBATIC AEROBATICS
+    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING`,
+  apron: 'APN APRON RAMP STAND STANDS PRKG GATE',
+  communication: 'COM FREQ CPDLC RCO',
+  lighting: 'LGT LGTS LIGHT LIGHTS LIGHTING PAPI VASI ALS REIL REDL RCLL MALSR ALSF ABN',
+  navigation: 'NAV ILS LOC LLZ GP VOR DVOR DME NDB TACAN VORTAC GPS GNSS GBAS',
+  obstacle: 'OBST OBSTACLE OBSTACLES CRANE CRANES MAST',
+  procedure: 'IAP SID STAR ODP IAC PROC PROCEDURE PROCEDURES MINIMA MINIMUMS RNP RNAV OCA MDA',
+  runway: 'RWY RWYS RUNWAY THR RSC TORA LDA',
+  service: 'SVC FUEL AVGAS RFFS ARFF RFF ATIS TWR ATC AFIS CUSTOMS METAR TAF RVR RADAR',
+  taxiway: 'TWY TWYS TAXIWAY TXL TAXILANE',
+};
+
+/** A keyword of these categories may only say where the subject is, as in `RWY 09 PAPI U/S`. */
+const LOCATION_CATEGORIES: readonly NotamCategory[] = ['aerodrome', 'runway', 'taxiway', 'apron'];
+const EQUIPMENT_CATEGORIES: readonly NotamCategory[] = ['lighting', 'navigation', 'procedure', 'obstacle'];
+const KEYWORD_WINDOW = 60;
+
+let keywordCategories: Map<string, NotamCategory> | undefined;
+
+function getKeywordCategory({ raw, role, text }: Token): NotamCategory | undefined {
+  keywordCategories ??= new Map(
+    Object.entries(KEYWORDS).flatMap(([category, words]) =>
+      splitWords(words).map((word) => [word, category as NotamCategory] as const),
+    ),
+  );
+  const isReference = raw === 'AD' && text === raw;
+  return (role === 'term' || role === 'text') && !isReference ? keywordCategories.get(raw) : undefined;
+}
+
+function findTextCategory(first: Token): NotamCategory | undefined {
+  let location: NotamCategory | undefined;
+  let windowEnd = Infinity;
+  for (let token = first; token !== BOUNDARY && token.offset < windowEnd; token = token.next) {
+    if (location && (isOneOf(token, '. DUE FICON WIP') || hasClass(token, WordClass.Closed))) break;
+    const category = token.shape === 'word' ? getKeywordCategory(token) : undefined;
+    if (!category) continue;
+    if (!LOCATION_CATEGORIES.includes(category)) {
+      const isIncidental = location && location !== 'aerodrome' && !EQUIPMENT_CATEGORIES.includes(category);
+      return isIncidental ? location : category;
+    }
+    if (!location) windowEnd = token.offset + KEYWORD_WINDOW;
+    if (!location || (location === 'aerodrome' && token.previous.raw === 'AD')) location = category;
+  }
+  return location;
+}
+
+/** The text decides unless the Q code names a specific subject; a runway or aerodrome closure always does. */
+export function getCategory(
+  first: Token,
+  qCode: string | undefined,
+  closures: StatedClosure[],
+): NotamCategory {
+  for (const facility of ['aerodrome', 'runway'] as const) {
+    if (closures.some((closure) => closure.facility === facility)) return facility;
+  }
+  const subject = qCode?.slice(1, 3) ?? '';
+  const coded = Q_SUBJECT_CATEGORIES[subject] ?? Q_SUBJECT_CATEGORIES[subject.charAt(0)];
+  const isGeneric =
+    !coded || qCode === 'QFAXX' || subject === 'MA' || (subject[0] === 'M' && qCode?.endsWith('XX'));
+  if (coded && !isGeneric) return coded;
+  return closures.length > 0 ? 'taxiway' : (findTextCategory(first) ?? coded ?? 'other');
+}
+
+export function isOutage(token: Token): boolean {
+  if (hasClass(token, WordClass.Outage | WordClass.Closed)) return true;
+  if (token.raw === 'OUT')
+    return token.next.raw === 'OF' && isOneOf(token.next.next, 'SERVICE SER SVC ORDER USE');
+  return (
+    token.raw === 'NOT' && isOneOf(token.next, 'AVBL AVAILABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR')
+  );
+}
+
+/** Returns the lowest code of a `5/5/3` runway condition group. */
+function getLowestConditionCode(first: Token): number | undefined {
+  let lowest: number | undefined;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.raw.length !== 1 || token.shape !== 'number' || token.next.raw !== '/') continue;
+    const second = token.next.next;
+    const group = `${token.raw}/${second.raw}${second.next.raw}${second.next.next.raw}`;
+    if (/^[0-6]\/[0-6]\/[0-6]$/.test(group)) lowest = Math.min(lowest ?? 6, ...group.split('/').map(Number));
+  }
+  return lowest;
+}
+
+function getSurfaceSeverity(first: Token, category: NotamCategory): NotamSeverity {
+  const code = getLowestConditionCode(first);
+  const has = (words: string): boolean =>
+    findToken(first, BOUNDARY, (token) => isOneOf(token, words)) !== undefined;
+  if (category === 'runway' && (code !== undefined ? code <= 2 : has('POOR'))) return 'critical';
+  const isContaminated = code !== undefined ? code <= 4 : has('ICE SN SNOW SLUSH FROST WATER SLIPPERY POOR');
+  return isContaminated ? 'caution' : 'information';
+}
+
+const CRITICAL_Q_CODE_PATTERN = /^Q(?:I[CGLSTU]A[SUW]|MTCM|MD(?:CH|XX|LT)|FF(?:CG|AU)|FUAU|MRLC|FALC)$/;
+const CAUTION_Q_CODE_PATTERN = /^Q(?:P[ADHIMOU]|R[DPRT]|G|WW|WM|..(?:A[CHSUW]|C[FGMPT]|H[HWXK]|L[^W]))/;
+
+function isLandingAidOutage(first: Token): boolean {
+  const end = findToken(first, BOUNDARY, isOutage);
+  const aid = end && findToken(first, end, (token) => isOneOf(token, 'ILS LOC LLZ GP LOCALIZER LOCALISER'));
+  if (!aid || end.raw === 'UNMONITORED') return false;
+  return !findToken(aid, end, (token) => isOneOf(token, 'DME IM MM OM MARKER .'));
+}
+
+export function getSeverity(
+  first: Token,
+  qCode: string | undefined,
+  category: NotamCategory,
+  closures: StatedClosure[],
+): NotamSeverity {
+  if (closures.some(({ facility, affectsMostTraffic }) => facility !== 'taxiway' && affectsMostTraffic)) {
+    return 'critical';
+  }
+  if (closures.length > 0) return 'caution';
+  if (category === 'obstacle' || qCode?.endsWith('KK') || first.raw === 'CHECKLIST') return 'information';
+  let hasRestriction = false;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.shape !== 'word' || token.role === 'foreign') continue;
+    if (token.raw === 'FICON' || token.raw === 'RSC') return getSurfaceSeverity(token, category);
+    if (category === 'runway' && (token.raw === 'DISPLACED' || token.raw === 'TORA')) return 'critical';
+    hasRestriction ||= hasClass(token, WordClass.Restriction) || isOutage(token);
+  }
+  if (qCode && CRITICAL_Q_CODE_PATTERN.test(qCode)) return 'critical';
+  if (category === 'navigation' && hasRestriction && isLandingAidOutage(first)) return 'critical';
+  const isCaution =
+    hasRestriction || category === 'procedure' || (qCode && CAUTION_Q_CODE_PATTERN.test(qCode));
+  return isCaution ? 'caution' : 'information';
+}

@@ -1,0 +1,153 @@
+import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+/** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
+export interface Clause {
+  first: Token;
+  end: Token;
+}
+
+/** Offices wrap text at 55 to 69 columns, so a line that had room for the next word was broken on purpose. */
+const MIN_WRAP_COLUMN = 46;
+
+function isLinkMarker(token: Token): boolean {
+  if (token.raw === '@') return token.isAttached;
+  if (!hasClass(token, WordClass.Link)) return false;
+  if (isOneOf(token, 'WWW HTTP HTTPS')) return token.next.isAttached;
+  return token.isAttached && token.previous.raw === '.' && token.previous.isAttached;
+}
+
+/** Marks the address around `marker` and returns its last token. */
+function markLink(marker: Token): Token {
+  let first = marker;
+  if (!isOneOf(marker, 'WWW HTTP HTTPS')) {
+    while (first.isAttached && first.previous.raw !== ':') first = first.previous;
+  }
+  let last = marker;
+  while (last.next.isAttached) last = last.next;
+  while (last !== marker && isOneOf(last, '. , ) ;')) last = last.previous;
+  for (let token = first; token !== last.next; token = token.next) {
+    markVerbatim(token, 'link');
+    if (token !== first) token.gap = '';
+  }
+  return last;
+}
+
+/** Returns the last token of the list marker (`-`, `1.`, `2)`, `A)`, `(3)`) that starts at `token`. */
+export function findListMarkerEnd(token: Token): Token | undefined {
+  if (token.raw === '-' || token.raw === '*') return token;
+  const label = token.raw === '(' ? token.next : token;
+  const isLabel = label.shape === 'number' ? label.raw.length <= 2 : label.raw.length === 1;
+  if (!isLabel || label.shape === 'symbol' || !label.next.isAttached) return undefined;
+  const isMarker = label.next.raw === ')' || (label.next.raw === '.' && label === token);
+  return isMarker && label.next.next !== BOUNDARY ? label.next : undefined;
+}
+
+function isLabelLine(token: Token): boolean {
+  const { next } = token;
+  if (token.shape !== 'word' || hasClass(token, WordClass.Function)) return false;
+  return next.raw === ':' || hasClass(token, WordClass.Reference);
+}
+
+function isDeliberateBreak(token: Token, lineOffset: number): boolean {
+  const { previous } = token;
+  if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
+  const isOpen = hasClass(previous, WordClass.Function | WordClass.RunwayLabel | WordClass.TaxiwayLabel);
+  if (isOpen || isOneOf(previous, '- / (') || hasClass(token.next, WordClass.Closed)) return false;
+  if (token.raw === '-') return !hasDigits(token.next);
+  if (token.shape === 'number' && findListMarkerEnd(token)) return token.next.next.lineBreakCount === 0;
+  if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
+  const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
+  const isConnective = hasClass(token, WordClass.Function) && !hasClass(token, WordClass.Determiner);
+  const isContinuation = token.shape === 'symbol' || isConnective || hasClass(token, WordClass.Closed);
+  return width < MIN_WRAP_COLUMN && previous.raw !== ',' && !isContinuation && token.next.lineBreakCount < 2;
+}
+
+/** The full stop of `REF. AIP` or `NR. 5`. */
+function isAbbreviationPoint({ raw, previous, next }: Token): boolean {
+  if (raw !== '.' || !hasClass(previous, WordClass.Abbreviated) || next === BOUNDARY) return false;
+  if (isOneOf(previous, 'REF APRX APPROX ST MT MR INCL') || next.raw === ':') return true;
+  return hasDigits(next) && !findListMarkerEnd(next);
+}
+
+function endsSentence(token: Token): boolean {
+  const { previous, next } = token;
+  if (token.raw.length > 1) return true;
+  if (isAbbreviationPoint(token)) return false;
+  const isInitial = previous.shape === 'word' && previous.raw.length === 1 && previous.previous.raw === '.';
+  if (isInitial && previous.isAttached) return false;
+  if (next.shape === 'symbol') return !next.isAttached;
+  return !next.isAttached || (next.shape === 'word' && next.raw.length > 1);
+}
+
+/** Sets the space before `token`, which follows or is a punctuation mark. */
+function normalizeGap(token: Token): void {
+  const { previous, raw } = token;
+  if (token.shape === 'symbol') {
+    if (raw === ',' || raw === ':' || raw === ';' || raw === ')' || raw[0] === '.') token.gap = '';
+    else if (raw === '(' && previous.shape !== 'symbol' && token.next.next.raw !== ')') token.gap = ' ';
+  } else if (previous.raw === '(') {
+    token.gap = '';
+  } else if (previous.raw === ',' || previous.raw === ':' || previous.raw === ';') {
+    if (token.shape === 'word' || previous.previous.shape !== 'number' || !previous.isAttached)
+      token.gap = ' ';
+  } else if (previous.raw === ')' && token.shape === 'word') {
+    token.gap = ' ';
+  } else if (isAbbreviationPoint(previous)) {
+    token.gap = ' ';
+    if (previous.previous.lexeme.form === 'contraction') previous.text = '';
+  }
+}
+
+/** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
+export function splitClauses(first: Token): Clause[] {
+  const clauses: Clause[] = [];
+  let clause: Clause = { first, end: BOUNDARY };
+  let markerEnd = findListMarkerEnd(first);
+  let lineOffset = first.offset;
+  let isSentenceEnded = false;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    const { previous } = token;
+    if (token.shape === 'symbol' || previous.shape === 'symbol') normalizeGap(token);
+    let startsClause = isSentenceEnded;
+    if (isSentenceEnded || previous === markerEnd) token.gap = ' ';
+    if (token.lineBreakCount > 0 && token !== first) {
+      if (previous !== markerEnd && isDeliberateBreak(token, lineOffset)) {
+        token.gap = '\n';
+        startsClause = true;
+      }
+      lineOffset = token.offset;
+    } else if (previous.raw === ':' && token.raw === '1' && findListMarkerEnd(token)) {
+      startsClause = true;
+    }
+    if (startsClause) {
+      clause.end = token;
+      clauses.push(clause);
+      clause = { first: token, end: BOUNDARY };
+      markerEnd = findListMarkerEnd(token);
+    }
+    if (isLinkMarker(token)) token = markLink(token);
+    isSentenceEnded =
+      token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
+    if (isSentenceEnded) token.text = '.';
+  }
+  if (first !== BOUNDARY) {
+    first.gap = '';
+    clauses.push(clause);
+  }
+  return clauses;
+}
+
+/** Returns the first token of `clause` after its list marker. */
+export function skipListMarker({ first, end }: Clause): Token {
+  const markerEnd = findListMarkerEnd(first);
+  return markerEnd && markerEnd !== end && first.next !== end ? markerEnd.next : first;
+}
+
+/** Returns the first token from `first` up to but excluding `end` that satisfies `predicate`. */
+export function findToken(first: Token, end: Token, predicate: (token: Token) => boolean): Token | undefined {
+  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
+    if (predicate(token)) return token;
+  }
+  return undefined;
+}

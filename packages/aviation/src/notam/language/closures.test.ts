@@ -1,0 +1,60 @@
+import { interpretNotamBody } from './index';
+
+const interpret = (text: string, qCode?: string) => interpretNotamBody({ text, qCode, locations: ['KDTW'] });
+const listClosures = (text: string, qCode?: string) =>
+  interpret(text, qCode).closures.map(({ facility, designator, extent }) =>
+    [facility, designator, extent].filter(Boolean).join(' '),
+  );
+
+describe('closures', () => {
+  it.each([
+    ['RWY 07L/25R CLSD', ['runway 07L/25R full']],
+    ['RWY07/25 AND 13/31 CLOSED DUE TO WIP BTN TWY A AND B', ['runway 07/25 full', 'runway 13/31 full']],
+    ['DTW RWY 07/25 CLSD TO ALL TFC', ['runway 07/25 full']],
+    ['RWY 07/25 CLSD FOR MAINT', ['runway 07/25 full']],
+    ['RWY 07/25 NOT AVBL', ['runway 07/25 full']],
+    ['RWY 07/25 AND HELIPAD CLSD', ['runway 07/25 full']],
+    ['AD AP CLSD', ['aerodrome full']],
+    ['RWY 07/25 CLSD EXC TAX', ['runway 07/25 conditional']],
+    ['RWY 07/25 CLSD.\nRMK: EXC SAR FLT', ['runway 07/25 conditional']],
+    ['RWY 07 CLSD FOR LDG', ['runway 07 conditional']],
+    ['TWY K CLSD TO ACFT WINGSPAN MORE THAN 79FT', ['taxiway K conditional']],
+    ['RWY 07/25 EAST 900FT CLSD', ['runway 07/25 partial']],
+    ['FIRST 300M OF RWY 07 CLSD', ['runway 07 partial']],
+    ['TWY K BTN RWY 07/25 AND TWY L CLSD', ['taxiway K partial']],
+    ['TWY K CLSD NORTH OF RWY 07/25', ['taxiway K partial']],
+    ['TWY K1, TWY L BTN TWY M AND RWY 07/25 CLSD', ['taxiway K1 full', 'taxiway L partial']],
+    ['TWY K1,K2(BTN L AND M),K3 CLSD', ['taxiway K1 full', 'taxiway K2 partial', 'taxiway K3 full']],
+    ['FLW TWY CLSD:\n1.TWY K1-K4.\n2.TWY L WEST OF TWY M.', ['taxiway K1-K4 full', 'taxiway L partial']],
+    ['TWY KILO CLSD', ['taxiway K full']],
+  ])('reads %s', (text, expected) => {
+    expect(listClosures(text)).toEqual(expected);
+  });
+
+  it.each([
+    'ILS RWY 07 NOT AVBL',
+    'RWY 07 PAPI U/S',
+    'RWY 07/25 NORTHERN ARRESTOR CABLE U/S',
+    'CRANE WILL OPR WHEN RWY 07/25 IS CLSD',
+    'HOLDING BAY RWY 07 CLSD',
+    'RWY 07/25 NOT CLSD',
+    'AD CUSTOMS OFFICE CLSD',
+    'INTERSECTION TKOF DISTANCES:\nRWY 07 NOT AVBL',
+  ])('finds no closure in %s', (text) => {
+    expect(listClosures(text)).toEqual([]);
+  });
+
+  it('treats a time in item E as a condition, since item D holds the schedule', () => {
+    expect(listClosures('RWY 07/25 CLSD 2200-0500', 'QMRLC')).toEqual(['runway 07/25 conditional']);
+  });
+});
+
+describe('affected runways and taxiways', () => {
+  it('leaves out those that only locate the subject', () => {
+    expect(interpret('TWY K BTN RWY 07/25 AND TWY L CLSD')).toMatchObject({ runways: [], taxiways: ['K'] });
+  });
+
+  it('lists the runways of equipment', () => {
+    expect(interpret('PAPI RWY 7L/R AND RWY 25 U/S').runways).toEqual(['7L', '7R', '25']);
+  });
+});

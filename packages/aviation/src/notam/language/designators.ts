@@ -1,0 +1,159 @@
+import { toTitleCase } from './lexicon';
+import { hasClass, isOneOf, markVerbatim, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+export interface DesignatorList {
+  designators: string[];
+  last: Token;
+}
+
+const RUNWAY_END_PATTERN = /^(?:0?[1-9]|[12]\d|3[0-6])[LRCTGW]?$/;
+const TAXIWAY_CODE_PATTERN = /^(?:[A-Z]{1,3}\d{1,3}[A-Z]{0,2}|\d{1,2}[A-LN-Z]?)$/;
+const MEASUREMENT_WORDS = 'FT M KM NM PCT PERCENT PER MIN HR DEG';
+const LIST_SEPARATORS = ', AND & OR /';
+
+function isRunwayEnd(token: Token): boolean {
+  return token.shape !== 'word' && RUNWAY_END_PATTERN.test(token.raw);
+}
+
+function isQuantity(token: Token): boolean {
+  return (
+    token.shape === 'number' &&
+    (isOneOf(token.next, MEASUREMENT_WORDS) || hasClass(token.next, WordClass.Month))
+  );
+}
+
+/** Reads `09L/27R`, `09-27`, `4L/R` or `09 L` at `first`; `4L/R` gives two designators. */
+function readRunway(first: Token): DesignatorList {
+  let designator = first.raw;
+  let last = first;
+  markVerbatim(first, 'identifier');
+  if (first.shape === 'number' && isOneOf(first.next, 'L R C') && first.next.next.raw !== '-') {
+    last = first.next;
+    designator += last.raw;
+    markVerbatim(last, 'identifier');
+  }
+  if (!isOneOf(last.next, '/ -')) return { designators: [designator], last };
+  const other = hasClass(last.next.next, WordClass.RunwayLabel) ? last.next.next.next : last.next.next;
+  if (isOneOf(other, 'L R C')) {
+    markVerbatim(other, 'identifier');
+    return { designators: [designator, designator.replace(/\D$/, '') + other.raw], last: other };
+  }
+  const isReciprocal =
+    isRunwayEnd(other) && Math.abs(parseInt(other.raw, 10) - parseInt(designator, 10)) === 18;
+  if (!isReciprocal) return { designators: [designator], last };
+  markVerbatim(other, 'identifier');
+  return { designators: [`${designator}/${other.raw}`], last: other };
+}
+
+/** Reads the runway designators after `label`. */
+export function readRunways(label: Token): DesignatorList {
+  const list: DesignatorList = { designators: [], last: label };
+  let candidate = label.next.raw === ':' ? label.next.next : label.next;
+  while (isRunwayEnd(candidate) && (candidate.previous === label || !isQuantity(candidate))) {
+    const { designators, last } = readRunway(candidate);
+    list.designators.push(...designators);
+    list.last = last;
+    if (!isOneOf(last.next, LIST_SEPARATORS)) break;
+    candidate = last.next.next.raw === 'AND' ? last.next.next.next : last.next.next;
+  }
+  return list;
+}
+
+/** Whether a word that also has a meaning, such as `AS` or `CL`, stands where only a designator can. */
+function isInDesignatorPosition({ next }: Token): boolean {
+  return hasClass(next, WordClass.Closed) || isOneOf(next, 'BTN BETWEEN ,');
+}
+
+function isLetterDesignator(token: Token, isFirst: boolean): boolean {
+  if (token.shape !== 'word' || token.role !== 'pending') return false;
+  if (hasClass(token, WordClass.Phonetic) || (isFirst && isOneOf(token, 'INNER OUTER'))) return true;
+  if (token.raw === 'LINK') return isTaxiwayDesignator(token.next, true);
+  const { form } = token.lexeme;
+  if (token.raw.length > 3 || token.raw.includes('/')) return false;
+  if (!isFirst && hasClass(token, WordClass.Direction) && isOneOf(token.next, 'OF SIDE END')) return false;
+  if (token.raw.length === 3) return form === 'unlisted' || form === 'glossary';
+  if (hasClass(token, WordClass.Function) || isOneOf(token, 'CL NR ID')) {
+    return isFirst && token.raw !== 'IS' && isInDesignatorPosition(token);
+  }
+  return isFirst || !isOneOf(token, 'AD AP');
+}
+
+export function isTaxiwayDesignator(token: Token, isFirst: boolean): boolean {
+  if (token.shape === 'word') return isLetterDesignator(token, isFirst);
+  if (token.shape === 'number' && (isQuantity(token) || (!isFirst && token.next.raw === '.'))) return false;
+  return token.shape !== 'symbol' && TAXIWAY_CODE_PATTERN.test(token.raw);
+}
+
+function markDesignator(token: Token): string {
+  const isPhonetic = hasClass(token, WordClass.Phonetic);
+  markVerbatim(token, 'identifier');
+  if (!isPhonetic) return token.raw;
+  token.text = toTitleCase(token.raw);
+  return token.raw.charAt(0);
+}
+
+function isRangeSeparator({ raw, isAttached }: Token): boolean {
+  return raw === 'THRU' || (raw === '-' && isAttached);
+}
+
+/** Reads a list of taxiway designators at `first`; a range such as `A1-A6` stays one designator. */
+export function readTaxiways(first: Token): DesignatorList {
+  const list: DesignatorList = { designators: [], last: first.previous };
+  let candidate = first;
+  while (isTaxiwayDesignator(candidate, candidate === first)) {
+    let last = candidate;
+    const isPhonetic = hasClass(candidate, WordClass.Phonetic);
+    let designator = markDesignator(candidate);
+    if (candidate.raw === 'LINK') {
+      last = last.next;
+      designator += ` ${markDesignator(last)}`;
+    } else if (isPhonetic && last.next.shape === 'number' && isTaxiwayDesignator(last.next, true)) {
+      last = last.next;
+      designator += markDesignator(last);
+    } else if (isRangeSeparator(last.next) && isTaxiwayDesignator(last.next.next, false)) {
+      last = last.next.next;
+      designator += `-${markDesignator(last)}`;
+    }
+    list.designators.push(designator);
+    list.last = last;
+    candidate = last.next;
+    if (isOneOf(candidate, LIST_SEPARATORS)) {
+      candidate = candidate.next.raw === 'AND' ? candidate.next.next : candidate.next;
+      if (candidate.shape === 'number' && last.shape !== 'number') break;
+    } else if (candidate.shape !== 'code' || !/^[A-Z]/.test(candidate.raw)) {
+      break;
+    }
+  }
+  return list;
+}
+
+function isOtherDesignator(token: Token, isFirst: boolean): boolean {
+  if (token.role !== 'pending') return false;
+  if (token.shape === 'code') return /^(?:\d{1,3}[A-Z]|[A-Z]{1,2}\d{1,3}[A-Z]?)$/.test(token.raw);
+  if (token.shape !== 'word') return token.shape === 'number' && token.raw.length <= 3 && !isQuantity(token);
+  if (token.raw === 'A/C' || token.raw === 'A/D') return true;
+  if (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') return false;
+  const { form } = token.lexeme;
+  const isTerm = form === 'contraction' || form === 'acronym';
+  if (token.raw.length > 2 || (isTerm && !hasClass(token, WordClass.Direction))) return false;
+  return !hasClass(token, WordClass.Function) && isLetterDesignator(token, isFirst);
+}
+
+/** Marks the designators after a label such as `STAND` or `CAT`, so that `5M` and `A/C` stay as written. */
+export function markOtherDesignators(label: Token): void {
+  const allowsMetres = isOneOf(label, 'PSN POSITION POINT AREA ZONE SECTION PART');
+  let candidate = label.next;
+  while (isOtherDesignator(candidate, candidate === label.next)) {
+    if (
+      candidate.shape === 'code' &&
+      /^\d+M$/.test(candidate.raw) &&
+      (allowsMetres || candidate !== label.next)
+    ) {
+      return;
+    }
+    markVerbatim(candidate, 'identifier');
+    if (!isOneOf(candidate.next, `${LIST_SEPARATORS} - TO THRU`)) return;
+    candidate = candidate.next.next;
+  }
+}

@@ -1,0 +1,94 @@
+import { isOutage } from './classify';
+import { findToken } from './clauses';
+import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+export const MAX_SUMMARY_LENGTH = 100;
+const MAX_PARENTHESIS_TOKEN_COUNT = 30;
+
+/** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
+function startsDetail(token: Token): boolean {
+  if (token.role === 'coordinate' || token.role === 'link') return true;
+  if (token.shape !== 'word') return false;
+  if (token.raw === 'OBS') return token.next.raw === 'AT';
+  if (token.raw === 'AS') return isOneOf(token.next, 'FLW FOLLOWS');
+  if (hasClass(token, WordClass.Geometry)) {
+    const isFacilityPart =
+      isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT');
+    return !isFacilityPart;
+  }
+  return token.raw === 'DUE' || token.raw === 'PURSUANT' || hasClass(token, WordClass.Reference);
+}
+
+/** Returns the closing parenthesis when the one at `token` can be left out without changing the meaning. */
+function findAsideEnd(token: Token, end: Token): Token | undefined {
+  if (token.raw !== '(' || token.gap === '' || isOneOf(token.next, 'GPS RNP GNSS CAT SA')) return undefined;
+  let count = 0;
+  const last = findToken(
+    token,
+    end,
+    (inner) =>
+      inner.raw === ')' ||
+      hasClass(inner, WordClass.Exception) ||
+      isOutage(inner) ||
+      ++count > MAX_PARENTHESIS_TOKEN_COUNT,
+  );
+  return last?.raw === ')' ? last : undefined;
+}
+
+function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
+  if (token.shape === 'symbol') return !isOneOf(token, `) ' " %`);
+  if (hasClass(token, WordClass.Function)) return !isOneOf(token, 'ONLY OUT OFF UP ALL');
+  if (!isBeforeGeometry) return false;
+  const isExtent = hasDigits(token)
+    ? /^[\d.]+(?:NM|KM|M|FT)?$/.test(token.raw) && token.role === 'text'
+    : false;
+  const isShape =
+    isOneOf(token, 'AREA LINE') &&
+    (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE'));
+  return isExtent || isShape || isOneOf(token, 'FLW FOLLOWING NM KM A ALONG LOCATED');
+}
+
+function joinTokens(tokens: readonly Token[]): string {
+  let text = '';
+  for (const token of tokens) text += (text && token.gap === '\n' ? ' ' : text && token.gap) + token.text;
+  return text;
+}
+
+/**
+ * Shortens the tokens from `first` up to but excluding `end` to one line. An outage or an exception after the
+ * cut is still shown, because the line would mislead without it.
+ */
+export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_LENGTH): string {
+  const kept: Token[] = [];
+  let length = 0;
+  let token = first;
+  let isTruncated = false;
+  for (; token !== end && token.shape !== 'boundary'; token = token.next) {
+    const asideEnd = kept.length > 0 ? findAsideEnd(token, end) : undefined;
+    if (asideEnd) {
+      token = asideEnd;
+      continue;
+    }
+    if (kept.length > 0 && startsDetail(token)) break;
+    length += token.gap.length + token.text.length;
+    isTruncated = length > maxLength && token.shape !== 'symbol';
+    if (isTruncated) break;
+    kept.push(token);
+  }
+  const isBeforeGeometry =
+    token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry);
+  while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? first, isBeforeGeometry)) kept.pop();
+  let text = joinTokens(kept);
+  const statementEnd =
+    findToken(token, end, (rest) => rest.raw === 'DUE' || (isTruncated && rest.raw === ',')) ?? end;
+  const outage = kept.some(isOutage) ? undefined : findToken(token, statementEnd, isOutage);
+  if (outage) {
+    const words = outage.raw === 'OUT' ? [outage, outage.next, outage.next.next] : [outage, outage.next];
+    text += `${isTruncated ? ' …' : ''} ${joinTokens(isOneOf(outage, 'OUT NOT') ? words : [outage])}`;
+  } else if (isTruncated) {
+    text += '…';
+  }
+  const hasException = findToken(token, end, (rest) => hasClass(rest, WordClass.Exception));
+  return hasException && (outage || kept.some(isOutage)) ? `${text} (with exceptions)` : text;
+}

@@ -1,0 +1,53 @@
+import type { Clause } from './clauses';
+import { hasClass, markVerbatim, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+const WAYPOINT_LENGTH = 5;
+
+/** Canadian NOTAMs repeat their text in French after `FR:`. */
+function startsTranslation({ first }: Clause): boolean {
+  return first.raw === 'FR' && first.next.raw === ':';
+}
+
+/** These English function words are also common words of other languages. */
+function isEnglishEvidence(token: Token): boolean {
+  return (
+    hasClass(token, WordClass.Function | WordClass.Closed) &&
+    !/^(?:ON|NO|DO|AS|OR|IN|AN|PER|VIA|FM)$/.test(token.raw)
+  );
+}
+
+function isForeignClause({ first, end }: Clause, followsForeignClause: boolean): boolean {
+  let markerCount = 0;
+  let unlistedCount = 0;
+  let englishCount = 0;
+  let otherCount = 0;
+  for (let token = first; token !== end; token = token.next) {
+    if (token.shape !== 'word' || token.role !== 'pending' || token.raw.length < 2) continue;
+    const { form } = token.lexeme;
+    if (form !== 'word' && form !== 'name' && hasClass(token, WordClass.Foreign)) markerCount++;
+    else if (form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH) unlistedCount++;
+    else if (form === 'word' || form === 'contraction') {
+      otherCount++;
+      if (isEnglishEvidence(token)) englishCount++;
+    }
+  }
+  const foreignCount = markerCount + unlistedCount;
+  if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;
+  if (englishCount > 0) return false;
+  if (followsForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
+  if (markerCount > 0) return foreignCount >= 2 && foreignCount >= otherCount;
+  return unlistedCount >= 4 && unlistedCount > 2 * otherCount;
+}
+
+/** Keeps clauses in another language as written: their words are not English contractions. */
+export function markForeignText(clauses: readonly Clause[]): void {
+  let isTranslation = false;
+  let isForeign = false;
+  for (const clause of clauses) {
+    isTranslation ||= startsTranslation(clause);
+    isForeign = isTranslation || isForeignClause(clause, isForeign);
+    if (!isForeign) continue;
+    for (let token = clause.first; token !== clause.end; token = token.next) markVerbatim(token, 'foreign');
+  }
+}

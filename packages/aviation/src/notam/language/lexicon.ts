@@ -1,0 +1,141 @@
+import { type AbbreviationCategory, findAbbreviation } from '../../abbreviations';
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../../time/format';
+import {
+  ACRONYMS,
+  AMBIGUOUS_TERMS,
+  EXPANDED_TERMS,
+  EXTRA_WORDS,
+  LITERALS,
+  PROPER_NAMES,
+  WORDINGS,
+} from './terms';
+import { listStems } from './stems';
+import { isEnglishWord, isProperName } from './vocabulary';
+import { WordClass, WORDS_BY_CLASS } from './wordClasses';
+
+/**
+ * `contraction` and `acronym` are trusted in any context. `glossary` is another glossary entry, whose letters
+ * may equally be an identifier. `unlisted` is in no list.
+ */
+export type LexemeForm = 'word' | 'name' | 'contraction' | 'acronym' | 'glossary' | 'literal' | 'unlisted';
+
+/** What a spelling means without its context. */
+export interface Lexeme {
+  form: LexemeForm;
+  text: string;
+  /** The glossary key, when the glossary has the term. */
+  abbreviation: string | undefined;
+  classes: number;
+}
+
+const MAX_CACHE_SIZE = 20_000;
+const MIN_UNLISTED_CONTRACTION_LENGTH = 4;
+/** Flight-deck, system and roster terms do not occur in NOTAMs, so a match with one is a coincidence. */
+const UNRELATED_CATEGORIES: AbbreviationCategory[] = ['systems', 'airbus', 'boeing', 'rosters', 'licensing'];
+
+interface Tables {
+  forms: Map<string, LexemeForm>;
+  classes: Map<string, number>;
+  cache: Map<string, Lexeme>;
+}
+
+let tables: Tables | undefined;
+
+export function splitWords(list: string): string[] {
+  return list.split(/\s+/);
+}
+
+function buildTables(): Tables {
+  const forms = new Map<string, LexemeForm>();
+  const lists: [string, LexemeForm][] = [
+    [EXTRA_WORDS, 'word'],
+    [`${PROPER_NAMES} ${WORDS_BY_CLASS.Phonetic}`, 'name'],
+    [LITERALS, 'literal'],
+    [AMBIGUOUS_TERMS, 'glossary'],
+    [`${EXPANDED_TERMS} ${Object.keys(WORDINGS).join(' ')}`, 'contraction'],
+    [ACRONYMS, 'acronym'],
+  ];
+  for (const [list, form] of lists) for (const word of splitWords(list)) forms.set(word, form);
+  const classes = new Map<string, number>();
+  for (const [name, list] of Object.entries(WORDS_BY_CLASS)) {
+    const flag = WordClass[name as keyof typeof WordClass];
+    for (const word of splitWords(list)) classes.set(word, (classes.get(word) ?? 0) | flag);
+  }
+  return { forms, classes, cache: new Map() };
+}
+
+export function toTitleCase(word: string): string {
+  return word.charAt(0) + word.slice(1).toLowerCase();
+}
+
+/** Lower-cases the initial of a glossary meaning, except in a calendar name or a leading acronym. */
+function toRunningText(meaning: string): string {
+  const isCalendarName = [...MONTH_NAMES, ...WEEKDAY_NAMES].some((name) => name === meaning);
+  if (isCalendarName || /^.[A-Z]/.test(meaning)) return meaning;
+  return meaning.charAt(0).toLowerCase() + meaning.slice(1);
+}
+
+function findMeaning(abbreviation: string): string | undefined {
+  return findAbbreviation(abbreviation)?.senses.find(
+    ({ category }) => !UNRELATED_CATEGORIES.includes(category),
+  )?.meaning;
+}
+
+type Reading = [form: LexemeForm, text: string, abbreviation?: string];
+
+function readListedTerm(word: string, form: 'contraction' | 'acronym'): Reading {
+  const meaning = findAbbreviation(word)?.senses[0]?.meaning;
+  const abbreviation = meaning ? word : undefined;
+  const text = form === 'acronym' ? word : (WORDINGS[word] ?? (meaning && toRunningText(meaning)));
+  return text ? [form, text, abbreviation] : ['unlisted', word];
+}
+
+/** Reads `RWYS` or `NOTAMS` as the plural of a trusted term. */
+function readPlural(word: string, forms: Tables['forms']): Reading | undefined {
+  if (word.length < 4 || !word.endsWith('S')) return undefined;
+  const [form, text, abbreviation] = readSpelling(word.slice(0, -1), forms);
+  if (form === 'acronym') return [form, `${text}s`, abbreviation];
+  if (form !== 'contraction') return undefined;
+  if (/(?:s|ed|craft)$/.test(text)) {
+    return [form, text, abbreviation];
+  }
+  const plural = text.replace(/([^aeo])y$/, '$1ie').replace(/(ch|sh|x)$/, '$1e');
+  return [form, `${plural}s`, abbreviation];
+}
+
+function readSpelling(word: string, forms: Tables['forms']): Reading {
+  const form = forms.get(word);
+  if (form === 'contraction' || form === 'acronym') return readListedTerm(word, form);
+  if (form === 'literal' || word.length === 1) return ['literal', word];
+  if (form === 'word') return ['word', word.toLowerCase()];
+  const meaning = findMeaning(word);
+  if (form === 'glossary') return meaning ? [form, word, word] : ['unlisted', word];
+  if (form === 'name' || (!meaning && isProperName(word))) return ['name', toTitleCase(word)];
+  if (isEnglishWord(word) || listStems(word).some((stem) => forms.get(stem) === 'word')) {
+    return ['word', word.toLowerCase()];
+  }
+  if (meaning && word.length >= MIN_UNLISTED_CONTRACTION_LENGTH && !meaning.includes(' ')) {
+    return ['contraction', toRunningText(meaning), word];
+  }
+  if (meaning && word.length > 2) return ['glossary', word, word];
+  const plural = word.endsWith('SS') ? undefined : readPlural(word, forms);
+  return plural ?? ['unlisted', word];
+}
+
+/** Whether `text`, such as `U/S`, is one term although it contains punctuation. */
+export function isCompoundTerm(text: string): boolean {
+  tables ??= buildTables();
+  return tables.forms.has(text);
+}
+
+export function getLexeme(word: string): Lexeme {
+  tables ??= buildTables();
+  const { cache, classes, forms } = tables;
+  const cached = cache.get(word);
+  if (cached) return cached;
+  const [form, text, abbreviation] = readSpelling(word, forms);
+  const lexeme = { form, text, abbreviation, classes: classes.get(word) ?? 0 };
+  if (cache.size >= MAX_CACHE_SIZE) cache.clear();
+  cache.set(word, lexeme);
+  return lexeme;
+}

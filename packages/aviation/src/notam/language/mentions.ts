@@ -1,0 +1,94 @@
+import type { Clause } from './clauses';
+import {
+  type DesignatorList,
+  isTaxiwayDesignator,
+  markOtherDesignators,
+  readRunways,
+  readTaxiways,
+} from './designators';
+import { hasClass, isOneOf, type Token } from './tokens';
+import type { Closure } from './types';
+import { WordClass } from './wordClasses';
+
+/** A runway, taxiway or aerodrome that the text names. */
+export interface Mention extends DesignatorList {
+  facility: Closure['facility'];
+  first: Token;
+  /** True when the mention only says where something else is, as `RWY 09` in `TWY A BTN RWY 09 AND TWY B`. */
+  isLandmark: boolean;
+}
+
+const FACILITY_LABELS = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel;
+
+/** Whether `token` starts a phrase that locates something: `BTN`, `VIA`, or the `OF` of `NORTH OF`. */
+export function isLocator(token: Token): boolean {
+  if (hasClass(token, WordClass.Locator)) return true;
+  if (token.raw === 'OF' || token.raw === 'WITH') {
+    const { previous } = token;
+    return hasClass(previous, WordClass.Direction) || isOneOf(previous, 'INT INTERSECTION JUNCTION SIDE');
+  }
+  return false;
+}
+
+function readMention(label: Token, isLandmark: boolean): Mention {
+  if (hasClass(label, WordClass.AerodromeLabel)) {
+    return { facility: 'aerodrome', first: label, last: label, designators: [], isLandmark };
+  }
+  const isRunway = hasClass(label, WordClass.RunwayLabel);
+  const start =
+    isOneOf(label.next, 'NR :') && label.next.next.lineBreakCount === 0 ? label.next.next : label.next;
+  const { designators, last } = isRunway ? readRunways(label) : readTaxiways(start);
+  const facility = isRunway ? 'runway' : 'taxiway';
+  return { facility, first: label, last: designators.length > 0 ? last : label, designators, isLandmark };
+}
+
+/** Reads the taxiways that continue a list after a parenthesis, as `Q5` in `TWY Q(BTN A AND B) Q5`. */
+function readContinuation(parenthesis: Token): Mention | undefined {
+  const first = isOneOf(parenthesis.next, ', AND') ? parenthesis.next.next : parenthesis.next;
+  if (first.shape === 'number' || first.gap === '\n' || !isTaxiwayDesignator(first, false)) return undefined;
+  return { facility: 'taxiway', first, ...readTaxiways(first), isLandmark: false };
+}
+
+/** In `TWY A1,A2(BTN B AND C)`, the parenthesis belongs to the last designator alone. */
+function splitLocatedDesignator(mention: Mention): Mention[] {
+  const { designators, last } = mention;
+  if (designators.length < 2 || last.next.raw !== '(' || !last.next.isAttached) return [mention];
+  return [
+    { ...mention, designators: designators.slice(0, -1), last: last.previous },
+    { ...mention, designators: designators.slice(-1), first: last },
+  ];
+}
+
+/** Finds the mentions of `clause` and marks all its designators. */
+export function findMentions({ first, end }: Clause): Mention[] {
+  const mentions: Mention[] = [];
+  let subject: Mention | undefined;
+  let expectsLandmark = false;
+  let expectsSecondLandmark = false;
+  for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
+    let mention: Mention | undefined;
+    if (hasClass(token, FACILITY_LABELS)) {
+      mention = readMention(token, expectsLandmark);
+      expectsLandmark = false;
+      if (mention.designators.length > 1) expectsSecondLandmark = false;
+    } else if (hasClass(token, WordClass.DesignatorLabel)) {
+      markOtherDesignators(token);
+    } else if (isLocator(token) || (token.raw === 'AT' && subject)) {
+      expectsLandmark = true;
+      expectsSecondLandmark ||= isOneOf(token, 'BTN BTWN BETWEEN FM FROM');
+    } else if (!expectsLandmark && !expectsSecondLandmark && token.raw !== ')') {
+      continue;
+    } else if (isOneOf(token, 'AND TO &')) {
+      expectsLandmark = expectsSecondLandmark || (expectsLandmark && token.raw === 'TO');
+      expectsSecondLandmark = false;
+    } else if (hasClass(token, WordClass.Closed) || isOneOf(token, ') , : ; DUE')) {
+      expectsLandmark = expectsSecondLandmark = false;
+      if (token.raw === ')' && subject?.facility === 'taxiway') mention = readContinuation(token);
+    }
+    if (!mention) continue;
+    mentions.push(...splitLocatedDesignator(mention));
+    if (!mention.isLandmark) subject = mention;
+    while (token !== mention.last && token.next !== end) token = token.next;
+  }
+  return mentions;
+}

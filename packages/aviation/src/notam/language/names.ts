@@ -1,0 +1,260 @@
+import { findAirport } from '../../airports';
+import type { Clause } from './clauses';
+import { toTitleCase } from './lexicon';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+export interface NameContext {
+  locations: readonly string[];
+  /** Whether the notice is about a route or a procedure, where a five-letter word is likely a waypoint. */
+  isRouteText: boolean;
+}
+
+const WAYPOINT_LENGTH = 5;
+const MAX_HEADING_LENGTH = 120;
+const MAX_NAME_TOKEN_COUNT = 10;
+const NAME_PREPOSITIONS = 'AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND';
+
+const PROCEDURE_LABELS = 'IAP SID STAR ODP VFP SPECIAL CHART';
+const NAME_CLASSES = WordClass.NameLabel | WordClass.Navaid | WordClass.PlaceNoun;
+
+function isUnlisted({ shape, lexeme }: Token): boolean {
+  return shape === 'word' && (lexeme.form === 'unlisted' || lexeme.form === 'glossary');
+}
+
+function isNameLike(token: Token): boolean {
+  return (
+    token.role === 'name' || token.role === 'identifier' || isUnlisted(token) || token.lexeme.form === 'name'
+  );
+}
+
+/** A contraction drops its vowels; a name keeps them. */
+function isPronounceable(word: string): boolean {
+  return /[AEIOUYÀ-ԯ]/.test(word) && !/^[^AEIOUY]{4}|[B-DF-HJ-NP-TV-XZ]{5}/.test(word);
+}
+
+export function markName(token: Token): void {
+  token.role = 'name';
+  token.text = toTitleCase(token.raw);
+  token.classes = 0;
+}
+
+/** `CT` in `WINDSOR LOCKS, CT.` or `NY` in `NY..AIRSPACE`. */
+function isUsState(token: Token): boolean {
+  const { previous, next } = token;
+  if (!hasClass(token, WordClass.UsState)) return false;
+  if (next.raw === '..') return true;
+  if (previous.raw !== ',' || (previous.previous.shape !== 'word' && previous.previous.raw !== ')'))
+    return false;
+  if (next.raw.startsWith('.') || next.raw === ',') return true;
+  const followsFix = hasClass(previous.previous, WordClass.Navaid) || isNameLike(previous.previous);
+  if (hasClass(token, WordClass.Function)) return followsFix && isOneOf(next, 'TO R MEA MOCA NA');
+  return followsFix || previous.previous.raw === 'INT';
+}
+
+/** Returns the state that ends a heading such as `SALEM MUNI, SALEM, OR.` at `start`. */
+function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined {
+  let commaCount = 0;
+  for (let token = start; token !== BOUNDARY && token.offset < MAX_HEADING_LENGTH; token = token.next) {
+    if (hasDigits(token) || hasClass(token, WordClass.RunwayLabel | WordClass.Navaid)) return undefined;
+    if (token.raw === ',') commaCount++;
+    if (token.previous.raw === ',' && token.next.raw.startsWith('.') && hasClass(token, WordClass.UsState)) {
+      return commaCount >= minCommaCount ? token : undefined;
+    }
+  }
+  return undefined;
+}
+
+/** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
+export function markProcedureHeading(first: Token): Token | undefined {
+  const hasLocation =
+    first.raw.length === 3 && !isOneOf(first, PROCEDURE_LABELS) && first.lexeme.form !== 'name';
+  const label =
+    hasLocation && (isUnlisted(first) || isOneOf(first.next, PROCEDURE_LABELS)) ? first.next : first;
+  const hasLabel = isOneOf(label, PROCEDURE_LABELS);
+  const start = hasLabel ? label.next : label;
+  const state = findHeadingEnd(start, hasLabel ? 1 : 2);
+  if (!state) return undefined;
+  if (label !== first) markVerbatim(first, 'identifier');
+  for (let token = start; token !== state; token = token.next) {
+    if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
+    const isExpanded = isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML') && token.lexeme.form === 'contraction';
+    markName(token);
+    if (isExpanded) token.text = toTitleCase(token.lexeme.text.toUpperCase());
+  }
+  return state.next.next;
+}
+
+/** Marks every word of a parenthesis that holds only a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
+export function markParenthesizedName(parenthesis: Token, { end }: Clause): void {
+  let hasName = false;
+  let token = parenthesis.next;
+  for (let count = 0; token.raw !== ')'; token = token.next, count++) {
+    if (token === end || count > MAX_NAME_TOKEN_COUNT || hasDigits(token) || token.role === 'identifier')
+      return;
+    const { form } = token.lexeme;
+    if (form === 'contraction' || form === 'acronym' || hasClass(token, WordClass.Auxiliary)) return;
+    hasName ||= form === 'name' || (form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH);
+  }
+  if (!hasName) return;
+  for (let word = parenthesis.next; word !== token; word = word.next) {
+    const isShortCode = isUnlisted(word) && (word.raw.length < 3 || !isPronounceable(word.raw));
+    if (
+      word.shape === 'word' &&
+      word.role === 'pending' &&
+      !hasClass(word, WordClass.Function) &&
+      !isShortCode
+    ) {
+      markName(word);
+    }
+  }
+}
+
+function isQuoted({ previous, next }: Token): boolean {
+  return previous.raw === next.raw && (next.raw === "'" || next.raw === '"');
+}
+
+/** `(ABC)`, or the FAA's `/ABC/`. */
+function isBracketed({ previous, next }: Token): boolean {
+  return (previous.raw === '(' && next.raw === ')') || (previous.raw === '/' && next.raw === '/');
+}
+
+/** `FYV` in the FAA's `(12.5NM S FYV)`. */
+export function isBearingOrigin({ previous, next, raw }: Token): boolean {
+  return (
+    next.raw === ')' &&
+    raw.length <= 4 &&
+    previous.raw.length <= 3 &&
+    previous.previous.raw.endsWith('NM') &&
+    /^[NESW]+$/.test(previous.raw)
+  );
+}
+
+/** A five-letter word is a waypoint in `WIDER INT`, `CHAMP ONE ARRIVAL` or `LAKAD-TOWER`. */
+function isWordLikeWaypoint({ previous, next, raw }: Token): boolean {
+  if (isOneOf(next, 'INT DCT') || previous.raw === 'DCT')
+    return !/^(?:AFTER|FINAL|ROUTE|TRACK|OTHER)$/.test(raw);
+  if (hasClass(next, WordClass.Numeral)) return isOneOf(next.next, 'DEPARTURE ARRIVAL DEP ARR');
+  if (isOneOf(next, 'FIX TRANSITION'))
+    return previous.shape === 'symbol' && !/^(?:FINAL|OUTER|RADAR)$/.test(raw);
+  if (next.raw === ',' && isUsState(next.next)) return !next.next.next.raw.startsWith('.');
+  const partner = previous.raw === '-' && previous.isAttached ? previous.previous : next.next;
+  const isJoined = partner === previous.previous || (next.raw === '-' && next.isAttached);
+  return isJoined && partner.raw.length === WAYPOINT_LENGTH && partner.lexeme.form === 'unlisted';
+}
+
+/** The keywords with which the text of an FAA domestic NOTAM starts. */
+export function isFaaKeyword(token: Token): boolean {
+  return isOneOf(token, 'RWY TWY APRON AD OBST NAV COM SVC AIRSPACE');
+}
+
+/** Whether the context proves `token` an identifier, even if it is spelled like a word or a contraction. */
+export function isCertainIdentifier(token: Token, { locations }: NameContext): boolean {
+  const { raw, previous, next } = token;
+  if (raw.length > WAYPOINT_LENGTH || raw.length < 2) return false;
+  const { form } = token.lexeme;
+  if (raw.length === WAYPOINT_LENGTH)
+    return (form === 'word' || form === 'name') && isWordLikeWaypoint(token);
+  if (previous.shape === 'symbol') {
+    if (isUsState(token) || isQuoted(token)) return true;
+    const isBesideNavaid =
+      hasClass(previous.previous, WordClass.Navaid) || hasClass(next.next, WordClass.Navaid);
+    if (isBracketed(token) && isBesideNavaid && form !== 'acronym') return true;
+    const isInSerialNumber = previous.previous.shape === 'number' && next.raw === '-' && hasDigits(next.next);
+    if (previous.raw === '-' && (isInSerialNumber || (previous.previous.raw === 'I' && raw.length === 3)))
+      return !hasClass(token, WordClass.Month | WordClass.Weekday) && !isOneOf(token, 'SR SS');
+  } else if (next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token))) {
+    return true;
+  }
+  if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
+  if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw)) return true;
+  const isLocation = locations.some((code) => code === raw || (code.length === 4 && code.endsWith(raw)));
+  if (isLocation && form === 'contraction') return previous === BOUNDARY && isFaaKeyword(next);
+  if (isLocation && form === 'word') return previous === BOUNDARY || hasClass(next, WordClass.Navaid);
+  return isLocation;
+}
+
+/** Returns the nearest token in `direction` that is not a separator within a name or a list of names. */
+function findNeighbor(token: Token, direction: 'previous' | 'next'): Token {
+  const neighbor = token[direction];
+  return isOneOf(neighbor, `- / , : ' " ( ) AND OR`) ? neighbor[direction] : neighbor;
+}
+
+function isBesideName(token: Token): boolean {
+  const before = findNeighbor(token, 'previous');
+  const after = findNeighbor(token, 'next');
+  return (
+    hasClass(before, NAME_CLASSES) ||
+    hasClass(after, NAME_CLASSES) ||
+    before.role === 'name' ||
+    (before.role === 'identifier' && before.raw.length > 2) ||
+    before.role === 'coordinate' ||
+    (isNameLike(after) && after.raw.length > 3 && isPronounceable(after.raw)) ||
+    (after.shape === 'code' && !/^\d+(?:FT|M|MIN|HR)$/.test(after.raw)) ||
+    isQuoted(token) ||
+    isBracketed(token)
+  );
+}
+
+function isShortIdentifier(token: Token): boolean {
+  const { raw, previous, next } = token;
+  const before = findNeighbor(token, 'previous');
+  const after = findNeighbor(token, 'next');
+  if (hasClass(before, WordClass.Navaid) || hasClass(after, WordClass.Navaid)) return true;
+  const isJoined =
+    (previous.isAttached && token.isAttached && isOneOf(previous, '- /')) ||
+    (next.isAttached && next.next.isAttached && isOneOf(next, '- /'));
+  if (isJoined && (hasDigits(before) || hasDigits(after) || before.role === 'identifier')) return true;
+  if (raw.length === 4 && findAirport(raw)?.icao === raw) return true;
+  if (token.lexeme.form === 'glossary')
+    return isOneOf(previous, 'DCT IDENT ILS LOC') || isOneOf(next, 'DCT R');
+  return /^Z[A-Z]{2}$/.test(raw) || isJoined || isBesideName(token);
+}
+
+function isBesidePlaceName({ previous, next }: Token): boolean {
+  const isLongName = next.raw.length > WAYPOINT_LENGTH && (next.lexeme.form === 'name' || isUnlisted(next));
+  return (
+    previous.role === 'name' || isLongName || hasClass(next, WordClass.PlaceNoun | WordClass.AerodromeLabel)
+  );
+}
+
+/** Decides whether a word that is in no trusted list is a name, an identifier, a glossary term or unknown. */
+export function resolveUnlistedWord(token: Token, { isRouteText }: NameContext): void {
+  const { raw, previous } = token;
+  const isInGlossary = token.lexeme.form === 'glossary';
+  if (raw.length < WAYPOINT_LENGTH && isShortIdentifier(token)) {
+    const isNamePart =
+      raw.length > 2 && previous.role === 'name' && !token.next.isAttached && /^.[AEIOU].[AEIOU]$/.test(raw);
+    const isParticle =
+      hasClass(token, WordClass.Foreign) && token.next.raw.length > 3 && isNameLike(token.next);
+    if (isNamePart || isParticle || (raw === 'SHI' && previous.raw === '-')) markName(token);
+    else markVerbatim(token, 'identifier');
+  } else if (isInGlossary) {
+    token.role = 'term';
+  } else if (raw.length === 8 && /(?:YNY|ZPZ|ZQZ|YAY|YIY|YOY|ZTZ|ZRZ)[A-Z]$/.test(raw)) {
+    markVerbatim(token, 'identifier');
+  } else if (raw.length === WAYPOINT_LENGTH && isRouteText && previous.role !== 'name') {
+    markVerbatim(token, 'identifier');
+  } else if (raw.length < WAYPOINT_LENGTH || !(isBesideName(token) || isOneOf(previous, NAME_PREPOSITIONS))) {
+    token.role = 'unknown';
+  } else if (raw.length === WAYPOINT_LENGTH && !isBesidePlaceName(token)) {
+    markVerbatim(token, 'identifier');
+  } else if (isPronounceable(raw)) {
+    markName(token);
+  } else {
+    token.role = 'unknown';
+  }
+}
+
+/** Whether the ordinary word `token` belongs to a neighbouring name, as in `NEW YORK` or `KARAVIA ISLANDS`. */
+export function isPartOfName(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (hasClass(token, WordClass.PlaceNoun)) {
+    return (
+      previous.role === 'name' || next.lexeme.form === 'name' || (isUnlisted(next) && next.raw.length > 3)
+    );
+  }
+  if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
+  if (raw === 'UNITED') return isOneOf(next, 'STATES KINGDOM NATIONS ARAB');
+  return previous.raw === 'UNITED' && previous.role === 'name';
+}

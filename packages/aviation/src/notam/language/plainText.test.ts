@@ -1,0 +1,185 @@
+import fc from 'fast-check';
+
+import { findAbbreviation } from '../../abbreviations';
+import { interpretNotamBody } from './index';
+import { getLexeme, splitWords } from './lexicon';
+import { EXPANDED_TERMS } from './terms';
+
+const interpret = (text: string, locations = ['EDDX']) => interpretNotamBody({ text, locations });
+const toPlainText = (text: string) => interpret(text).plainText;
+
+describe('senses', () => {
+  it.each([
+    ['APN LGT U/S', 'Apron light unserviceable'],
+    ['TWY B CL LGT U/S', 'Taxiway B centre line lights unserviceable'],
+    ['BRAKING POOR OBS AT 2701100615', 'Braking poor observed at 10 Jan 2027 06:15Z'],
+    ['NEXT OBS AT JAN 10 0900', 'Next observation at January 10 09:00'],
+    ['PPR 45 MIN', 'Prior permission required 45 minutes'],
+    ['MIN ALT 3000FT', 'Minimum altitude 3000 ft'],
+    ['DANGER AREA ED D41 ACT', 'Danger area ED D41 active'],
+    ['BIRD ACT WILL INCREASE', 'Bird activity will increase'],
+    ['TEMPO RESTRICTED AREA', 'Temporary restricted area'],
+    ['STAND 4 TEMPO CLSD', 'Stand 4 temporarily closed'],
+    ['CHANGED AS FLW: PILOTS SHALL FLW THE LINE', 'Changed as follows: pilots shall follow the line'],
+    ['CRANE WILL OPR. AD OPR HR', 'Crane will operate. Aerodrome operating hours'],
+    ['DELAYS MAY OCCUR FROM 3 MAY', 'Delays may occur from 3 May'],
+    ['GLARE FROM THE SUN', 'Glare from the sun'],
+    ['AVBL SAT-SUN 0800-1200', 'Available Saturday-Sunday 08:00-12:00'],
+    ['CRFI 08/26 NR.', 'CRFI 08/26 not reported.'],
+    ['STAND NR.12 CLSD DUE WIP', 'Stand number 12 closed due to work in progress'],
+    ['A CRANE 2NM E OF TWY A', 'A crane 2 NM east of taxiway A'],
+    ['SIDS AND TWYS', 'SIDs and taxiways'],
+  ])('reads %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['CL', 'centre line'],
+    ['GP', 'glide path'],
+    ['IM', 'inner marker'],
+    ['SN', 'snow'],
+    ['SR', 'sunrise'],
+    ['SS', 'sunset'],
+    ['SE', 'south-east'],
+    ['SFC', 'surface'],
+    ['STD', 'standard'],
+    ['ALT', 'altitude'],
+    ['INT', 'intersection'],
+    ['FM', 'from'],
+    ['NA', 'not authorised'],
+    ['SAT', 'Saturday'],
+  ])('takes the NOTAM sense of %s from the glossary', (term, expected) => {
+    expect(getLexeme(term).text).toBe(expected);
+  });
+
+  it('finds every expanded term in the glossary', () => {
+    expect(splitWords(EXPANDED_TERMS).filter((term) => !findAbbreviation(term))).toEqual([]);
+  });
+});
+
+describe('identifiers and names', () => {
+  it.each([
+    ['TWY SE, TWY W AND TWY AD CLSD', 'Taxiway SE, taxiway W and taxiway AD closed'],
+    ['STANDS 5M AND 7L, CAT A/C', 'Stands 5M and 7L, category A/C'],
+    ['SEE AIP AD 2.14 AND ENR 5.1', 'See AIP AD 2.14 and ENR 5.1'],
+    ["VOR 'ACT' U/S", "VOR 'ACT' unserviceable"],
+    ['HOLD AT TIGER INT', 'Hold at TIGER intersection'],
+    ['ROUTE BAKOL-TOWER CLSD', 'Route BAKOL-TOWER closed'],
+    ['MAST (3.1NM SW APN) LGTD', 'Mast (3.1 NM south-west of APN) lighted'],
+    ['STUDY 2026-AGL-17-OE', 'Study 2026-AGL-17-OE'],
+    ['FIRING NEAR HAMBURG AND WI KVALOYA CTR', 'Firing near Hamburg and within Kvaloya CTR'],
+    ['SEE WWW.EXAMPLE.COM/AD/INFO.', 'See WWW.EXAMPLE.COM/AD/INFO.'],
+    ['IAP GREEN FLD, SALEM, OR.', 'Instrument approach procedure Green Field, Salem, OR.'],
+  ])('reads %s', (text, expected) => {
+    expect(interpret(text)).toMatchObject({ plainText: expected, unknownTerms: [] });
+  });
+
+  it('keeps a clause in another language as written', () => {
+    expect(interpret('GRUE DANS LA ZONE EST DE LA PISTE. CRANE LGTD.')).toMatchObject({
+      plainText: 'GRUE DANS LA ZONE EST DE LA PISTE. Crane lighted.',
+      foreignWordCount: 8,
+    });
+  });
+});
+
+describe('quantities', () => {
+  it.each([
+    ['PSN 481122N 0113344E', 'Position 48°11′22″N 011°33′44″E'],
+    ['PSN 481122,5S0113344,1W', 'Position 48°11′22,5″S 011°33′44,1″W'],
+    ['PSN N481122 E0113344', 'Position 48°11′22″N 011°33′44″E'],
+    ['PSN 4811N01133E', 'Position 48°11′N 011°33′E'],
+    ['FREQ 118.705MHZ', 'Frequency 118.705 MHz'],
+    ['SFC-1500FT AMSL, FL095', 'Surface-1500 ft above mean sea level, FL095'],
+    ['RADIUS .5NM, BRG 090 DEG', 'Radius 0.5 NM, bearing 090°'],
+    ['WEF 04SEP2027', 'With effect from 04 Sep 2027'],
+    ['TEL 2701100615', 'Telephone 2701100615'],
+    ['YEAR=2026 0101 0102', 'Year=2026 0101 0102'],
+    ['AT 2702310615', 'At 2702310615'],
+  ])('reads %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+});
+
+describe('layout', () => {
+  it('joins lines that were wrapped', () => {
+    expect(toPlainText('MEN AND EQUIPMENT ARE WORKING BESIDE THE NORTHERN PERIMETER\nROAD')).not.toContain(
+      '\n',
+    );
+  });
+
+  it('keeps list items on their own lines', () => {
+    expect(toPlainText('FLW TWY CLSD:\n1.TWY A.\n2.TWY B.')).toBe(
+      'Following taxiway closed:\n1. Taxiway A.\n2. Taxiway B.',
+    );
+  });
+});
+
+describe('segments', () => {
+  it('links terms to the glossary and marks what it does not understand', () => {
+    const { segments, unknownTerms, unknownWordCount } = interpret('TWY A QZXV, QZXV');
+    expect(segments).toEqual([
+      { kind: 'term', text: 'Taxiway', abbreviation: 'TWY' },
+      { kind: 'text', text: ' A ' },
+      { kind: 'unknown', text: 'QZXV' },
+      { kind: 'text', text: ', ' },
+      { kind: 'unknown', text: 'QZXV' },
+    ]);
+    expect({ unknownTerms, unknownWordCount }).toEqual({ unknownTerms: ['QZXV'], unknownWordCount: 2 });
+  });
+
+  it('returns nothing for blank text', () => {
+    expect(interpret(' \n')).toMatchObject({ segments: [], plainText: '', summary: '', closures: [] });
+  });
+});
+
+describe('properties', () => {
+  const parameters = { seed: 5, numRuns: 500 };
+  const vocabulary =
+    splitWords(`RWY TWY AD CLSD NOT AVBL U/S EXC BTN AND OF TO FLW DUE STAND FT M MIN N A ALL THE NR
+    REF WWW COM IAP FR DE LES OR . , : ( ) - / ' ... @`);
+  const number = fc.integer({ min: 0, max: 9_999_999 }).map(String);
+  const piece = fc.oneof(
+    { weight: 5, arbitrary: fc.constantFrom(...vocabulary) },
+    number,
+    fc.constantFrom('09L', '27R', 'B3', '1', '0600', '300FT', '481122N', '118.7MHZ', '12MAR26'),
+  );
+  const body = fc
+    .array(fc.tuple(piece, fc.constantFrom(' ', ' ', ' ', '', '\n')), { maxLength: 30, size: 'max' })
+    .map((pairs) => pairs.flat().join(''));
+
+  it('accepts arbitrary text', () => {
+    fc.assert(
+      fc.property(fc.oneof(body, fc.string({ unit: 'binary' })), (text) => {
+        const { segments, plainText, summary } = interpret(text);
+        expect(segments.map((segment) => segment.text).join('')).toBe(plainText);
+        expect(summary).not.toContain('\n');
+      }),
+      parameters,
+    );
+  });
+
+  it('keeps every digit in order', () => {
+    // A date-time group is reordered, and a number that starts with its decimal point gains a zero.
+    const isRewritten = (text: string) => /\d{10}|(?:^|\s)\.\d/.test(text);
+    fc.assert(
+      fc.property(body, (text) => {
+        fc.pre(!isRewritten(text));
+        expect(toPlainText(text).replace(/\D/g, '')).toBe(text.replace(/\D/g, ''));
+      }),
+      parameters,
+    );
+  });
+
+  it('keeps every taxiway designator', () => {
+    const designator = fc.stringMatching(/^[A-Z]{1,2}[0-9]{0,2}$/).filter((text) => text !== 'IS');
+    fc.assert(
+      fc.property(designator, (text) => {
+        expect(interpret(`TWY ${text} CLSD`)).toMatchObject({
+          plainText: `Taxiway ${text} closed`,
+          taxiways: [text],
+        });
+      }),
+      parameters,
+    );
+  });
+});

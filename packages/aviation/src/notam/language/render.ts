@@ -1,0 +1,106 @@
+import { type Clause, skipListMarker } from './clauses';
+import {
+  isBearingOrigin,
+  isCertainIdentifier,
+  isFaaKeyword,
+  isPartOfName,
+  markName,
+  markParenthesizedName,
+  type NameContext,
+  resolveUnlistedWord,
+} from './names';
+import { formatUnit, renderCode, renderNumber } from './quantities';
+import { SENSE_RULES } from './senseRules';
+import { BOUNDARY, isOneOf, markVerbatim, type Token } from './tokens';
+import type { TextSegment } from './types';
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function renderUnit(token: Token): boolean {
+  const { previous, next } = token;
+  if (previous.shape !== 'number' || previous.role === 'identifier' || token.gap === '\n') return false;
+  const unit = formatUnit(token.raw, previous.raw);
+  if (!unit || (token.raw === 'M' && next.raw === '-')) return false;
+  token.gap = '';
+  token.text = unit;
+  token.role = 'text';
+  return true;
+}
+
+function renderWord(token: Token, context: NameContext): void {
+  if (renderUnit(token)) return;
+  if (isCertainIdentifier(token, context)) {
+    if (isBearingOrigin(token)) token.gap = ' of ';
+    markVerbatim(token, 'identifier');
+    return;
+  }
+  const { form, text, abbreviation } = token.lexeme;
+  const sense = token.raw.length <= 5 ? SENSE_RULES[token.raw]?.(token) : undefined;
+  if (sense === undefined && (form === 'unlisted' || form === 'glossary')) {
+    resolveUnlistedWord(token, context);
+  } else if (form === 'name' || (form === 'word' && isPartOfName(token))) {
+    markName(token);
+  } else {
+    token.text = sense ?? text;
+    const isOtherUse = sense !== undefined && sense.toUpperCase() === token.raw && sense !== token.raw;
+    token.role = abbreviation && !isOtherUse && token.text ? 'term' : 'text';
+    if (form === 'literal' && sense === undefined) token.role = 'identifier';
+    if (!token.text) token.gap = '';
+  }
+}
+
+/** Rewords the keyword that opens an FAA notice: `TWY ALL` and the headings `OBST`, `NAV`, `COM` and `SVC`. */
+function renderFaaKeyword(keyword: Token): void {
+  const { next } = keyword;
+  if (!isFaaKeyword(keyword)) return;
+  if (next.raw === 'ALL' && isOneOf(keyword, 'RWY TWY APRON')) {
+    keyword.text = `all ${keyword.text}s`;
+    next.gap = next.text = '';
+  } else if (
+    (keyword.raw === 'OBST' && isOneOf(next, 'TOWER CRANE WIND STACK POLE RIG BLDG POWER SILO MOORED')) ||
+    (keyword.raw === 'AIRSPACE' &&
+      isOneOf(next, 'UAS PJE RDO AEROBATIC GLD UNMANNED CONTROLLED HOT PYROTECHNIC')) ||
+    (isOneOf(keyword, 'NAV COM SVC') &&
+      next.shape === 'word' &&
+      !isOneOf(next, 'AID AIDS WARNING WRNG CANADA OF HR FAILURE'))
+  ) {
+    keyword.text += ':';
+  }
+}
+
+/** Sets the text and the role of every token of `clause`. */
+export function renderClause(clause: Clause, context: NameContext): void {
+  for (let token = clause.first; token !== clause.end; token = token.next) {
+    if (token.role !== 'pending') {
+      if (token.raw === '(' && token.role === 'text') markParenthesizedName(token, clause);
+    } else if (token.shape === 'word') renderWord(token, context);
+    else if (token.shape === 'code') renderCode(token);
+    else renderNumber(token);
+  }
+  const start = skipListMarker(clause);
+  if (start.offset === 0) renderFaaKeyword(start.role === 'identifier' ? start.next : start);
+  const initial = start.shape === 'symbol' && start.next !== clause.end ? start.next : start;
+  if (initial.shape === 'word') initial.text = capitalize(initial.text);
+}
+
+/** Joins the rendered tokens into segments. */
+export function buildSegments(first: Token): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let pendingText = '';
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    const { role, text } = token;
+    pendingText += token.gap;
+    if (role !== 'term' && role !== 'unknown') {
+      pendingText += text;
+      continue;
+    }
+    if (pendingText) segments.push({ kind: 'text', text: pendingText });
+    pendingText = '';
+    const abbreviation = role === 'term' ? token.lexeme.abbreviation : undefined;
+    segments.push(abbreviation ? { kind: 'term', text, abbreviation } : { kind: 'unknown', text });
+  }
+  if (pendingText) segments.push({ kind: 'text', text: pendingText });
+  return segments;
+}

@@ -1,0 +1,137 @@
+import {
+  endsPhrase,
+  followsBe,
+  inflect,
+  isVerbPosition,
+  readActivity,
+  readAerodrome,
+  readArticle,
+  readCompassPoint,
+  readFollowing,
+  readLight,
+  readMay,
+  readMinutes,
+  readNumber,
+  readObservation,
+  readOperating,
+  readPermanent,
+  readRequest,
+  readTemporary,
+  readUnmannedAircraft,
+  readWeekday,
+  type SenseRule,
+} from './senses';
+import { hasClass, hasDigits, isOneOf } from './tokens';
+import { WordClass } from './wordClasses';
+
+/** The terms whose wording depends on their neighbours. */
+export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
+  A: readArticle,
+  N: readCompassPoint,
+  S: (token) => (token.previous.raw === "'" && token.previous.isAttached ? 's' : readCompassPoint(token)),
+  E: readCompassPoint,
+  W: readCompassPoint,
+  ACT: readActivity,
+  AD: readAerodrome,
+  ADZ: (token) => (isVerbPosition(token) ? 'advise' : undefined),
+  ALT: ({ next }) => (isOneOf(next, 'AD AERODROME AIRPORT RTE ROUTE FREQ') ? 'alternate' : undefined),
+  AMD: (token) => {
+    if (isOneOf(token.previous, 'AIP AIRAC')) return 'amendment';
+    return followsBe(token) || token.next.raw === 'AS' || endsPhrase(token) ? undefined : 'amend';
+  },
+  AP: ({ previous }) => (previous.raw === 'AD' ? '' : undefined),
+  APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
+  ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' : undefined),
+  ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
+  AUTH: (token) =>
+    isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
+  CATS: ({ previous, next }) =>
+    previous.raw === 'ALL' || next.role === 'identifier' ? 'categories' : undefined,
+  CH: ({ next }) => (next.shape === 'number' || /^\d+[XY]$/.test(next.raw) ? undefined : 'CH'),
+  CHG: (token) =>
+    followsBe(token) || isOneOf(token.next, 'TO AS') || endsPhrase(token) ? 'changed' : undefined,
+  CLR: (token) => (token.next.raw === 'OF' ? 'clear' : inflect('clear', 'cleared')(token)),
+  CNL: inflect('cancel', 'cancelled'),
+
+  CONT: ({ next }) => (isOneOf(next, 'OPS OPR WATCH') ? 'continuous' : undefined),
+  COOR: inflect('coordinate', 'coordinated'),
+  COORD: (token) =>
+    inflect(
+      'coordinate',
+      'coordinated',
+      isOneOf(token.previous, 'PRIOR PREVIOUS AFTER') || token.next.raw === 'WITH'
+        ? 'coordination'
+        : undefined,
+    )(token),
+  CTC: inflect('contact', 'contacted'),
+  DEP: (token) => {
+    if (isVerbPosition(token)) return 'depart';
+    return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') ? 'departing' : undefined;
+  },
+  DUE: ({ previous, next }) =>
+    next.shape !== 'symbol' &&
+    next.shape !== 'boundary' &&
+    !isOneOf(next, 'TO DATE REGARD COURSE ON BY FOR') &&
+    !hasClass(next, WordClass.Direction) &&
+    !isOneOf(previous, 'WITH IN')
+      ? 'due to'
+      : undefined,
+  EN: ({ next }) => (next.raw === 'ROUTE' || next.next.raw === 'ROUTE' ? 'en' : undefined),
+  DES: ({ next }) => (isOneOf(next, 'TO GRADIENT') ? 'descent' : undefined),
+  ENR: ({ previous, next }) =>
+    next.shape === 'word' && !isOneOf(previous, 'AIP AND -') && next.lexeme.form === 'word'
+      ? 'en-route'
+      : undefined,
+  EST: ({ previous }) => (hasDigits(previous) ? undefined : 'EST'),
+  EXP: (token) => (followsBe(token) || endsPhrase(token) || token.next.raw === 'TO' ? 'expected' : undefined),
+  EXT: ({ next }) => (hasDigits(next) || hasDigits(next.next) ? 'extension' : undefined),
+  FLW: readFollowing,
+  FM: ({ previous, next }) =>
+    isOneOf(next, 'RADIO BROADCAST IMMUNITY') || previous.previous.raw === 'TV' ? 'FM' : undefined,
+  HR: ({ previous }) => (isOneOf(previous, 'PER ONE AN HALF EVERY') ? 'hour' : 'hours'),
+  ID: ({ previous }) => (previous.raw === 'END' ? 'identifier' : 'ID'),
+  INSTR: ({ previous, next }) =>
+    isOneOf(previous, 'ATC TWR ATS FLW') && !isOneOf(next, 'APCH DEP') ? 'instructions' : undefined,
+  LGT: readLight,
+  LOC: ({ previous, next }) =>
+    isOneOf(previous, 'OR - /') || isOneOf(next, '- /') ? undefined : 'localiser',
+  LONG: ({ previous }) => (previous.previous.raw === 'LAT' ? 'longitude' : undefined),
+  MAY: readMay,
+  MIN: readMinutes,
+  MNT: (token) => inflect('monitor', 'monitored', endsPhrase(token) ? 'monitored' : undefined)(token),
+  MOV: ({ next, previous }) =>
+    isOneOf(next, 'AREA AREAS') || isOneOf(previous, 'GND ACFT EACH') ? 'movement' : undefined,
+  NA: ({ next }) =>
+    next.raw === '-' && next.isAttached && next.next.lexeme.form === 'unlisted' ? 'NA' : undefined,
+  NAV: ({ next }) => (next.raw === 'CANADA' ? 'NAV' : undefined),
+  NO: ({ next }) => (next.raw === '.' && hasDigits(next.next) ? 'No' : undefined),
+  NR: readNumber,
+  OBS: readObservation,
+  OPR: readOperating,
+  PARA: ({ next }) => (hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA'),
+  PERM: readPermanent,
+  PPR: ({ previous, next }) =>
+    isOneOf(previous, 'WITH WITHOUT BY ON TO') || isOneOf(next, 'REQUIRED IS')
+      ? 'prior permission'
+      : undefined,
+  REF: ({ next }) => (next.raw === 'TO' ? 'refer' : undefined),
+  REQ: readRequest,
+  SAT: readWeekday('SAT'),
+  STD: ({ next }) => (next.shape === 'number' && next.raw.length <= 3 ? 'STD' : undefined),
+  SUBJ: ({ next }) => (next.raw === 'TO' ? 'subject' : undefined),
+  SUN: readWeekday('sun'),
+  TAX: (token) => {
+    if (isOneOf(token.previous, 'PAY SALES FUEL')) return 'tax';
+    return isVerbPosition(token) || isOneOf(token.next, 'RTE ROUTE OUT IN') ? 'taxi' : undefined;
+  },
+  TEMP: (token) =>
+    hasDigits(token.next) ||
+    isOneOf(token.next, 'AND / SENSOR BLW ABV IS') ||
+    isOneOf(token.previous, 'AIR AND /')
+      ? 'temperature'
+      : readTemporary(token),
+  TEMPO: readTemporary,
+  UA: readUnmannedAircraft,
+  UAS: readUnmannedAircraft,
+  US: ({ previous }) => (isOneOf(previous, 'CONTACT CTC INFORM') ? undefined : 'US'),
+};

@@ -1,0 +1,189 @@
+import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+/** Returns the wording of an ambiguous token in its context, or undefined for its default wording. */
+export type SenseRule = (token: Token) => string | undefined;
+
+const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS';
+const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
+const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
+
+export function followsBe({ previous }: Token): boolean {
+  return isOneOf(previous.raw === 'NOT' ? previous.previous : previous, 'IS ARE WAS WERE BE BEEN');
+}
+
+/** Whether `token` stands where a verb in its base form does: after a modal verb or `PILOTS TO`. */
+export function isVerbPosition({ previous }: Token): boolean {
+  const lead = previous.raw === 'NOT' ? previous.previous : previous;
+  if (lead.raw === 'TO') {
+    return isOneOf(
+      lead.previous,
+      `${SUBJECT_NOUNS} ARE IS REQ REQUESTED ADZ ADVISED REQUIRED ALLOWED PERMITTED NOT`,
+    );
+  }
+  return isOneOf(lead, 'WILL SHALL MUST SHOULD MAY CAN CANNOT DO PLEASE PLS');
+}
+
+export function endsPhrase({ next }: Token): boolean {
+  return next.shape === 'boundary' || next.gap === '\n' || isOneOf(next, '. , ) ; :');
+}
+
+/** Builds a rule for a term that can be a verb, a participle or a noun. */
+export function inflect(verb: string, participle: string, noun?: string): SenseRule {
+  return (token) => {
+    if (isVerbPosition(token)) return verb;
+    return followsBe(token) || isOneOf(token.previous, 'NOT UNLESS') || token.next.raw === 'BY'
+      ? participle
+      : noun;
+  };
+}
+
+function isCalendarContext({ previous, next }: Token): boolean {
+  const isDatePart = (token: Token): boolean =>
+    hasDigits(token) || hasClass(token, WordClass.Weekday | WordClass.Month);
+  const before = previous.shape === 'symbol' && previous.raw !== '.' ? previous.previous : previous;
+  const after = next.shape === 'symbol' && next.raw !== '.' ? next.next : next;
+  return isDatePart(before) || isDatePart(after) || isOneOf(previous, 'EVERY EXC EXCEPT ON AND TO');
+}
+
+export const readCompassPoint: SenseRule = ({ raw, previous, next }) => {
+  const isDirection =
+    DISTANCE_PATTERN.test(previous.raw) ||
+    isOneOf(next, 'OF SIDE END EDGE PART PORTION HALF APN APRON RAMP') ||
+    (hasClass(previous, WordClass.Closed) && hasDigits(next));
+  return isDirection && !(next.isAttached && next.shape === 'symbol' && next.raw !== ')')
+    ? COMPASS_POINTS[raw]
+    : undefined;
+};
+
+export const readArticle: SenseRule = ({ previous, next }) => {
+  const { form } = next.lexeme;
+  const precedesNoun =
+    (form === 'word' || form === 'contraction' || form === 'acronym' || hasDigits(next)) &&
+    !hasClass(next, WordClass.Function | WordClass.Closed | WordClass.Outage);
+  if (!precedesNoun || next.isAttached) return undefined;
+  if (previous.shape === 'boundary' || previous.raw === '.') return 'a';
+  if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier') return undefined;
+  const followsWord = previous.lexeme.form === 'word' && next.lexeme.form === 'word';
+  return hasClass(previous, WordClass.Function) || followsWord ? 'a' : undefined;
+};
+
+export const readActivity: SenseRule = (token) => {
+  const { previous, next } = token;
+  if (isVerbPosition(token) || (hasDigits(next) && /^(?:19|20)\d\d$/.test(next.raw) && !next.next.isAttached))
+    return 'act';
+  if (isOneOf(previous, 'AVIATION NAVIGATION SECURITY') && !isOneOf(next, 'WILL')) return 'act';
+  if (followsBe(token) || isOneOf(previous, 'NOT WHEN IF')) return undefined;
+  const isNoun =
+    isOneOf(next, 'WILL SUBJ IS MAY SHALL OF INCREASED ANNOUNCED TAKING') ||
+    hasClass(previous, WordClass.Determiner) ||
+    previous.raw.endsWith('ING') ||
+    isOneOf(
+      previous,
+      'BIRD BIRDS WILDLIFE MIL MILITARY UA UAS UAV RPA RPAS DRONE ACFT VOLCANIC PJE GLD GLIDER',
+    ) ||
+    isOneOf(
+      previous,
+      'FLY FLT FLIGHT LASER FIREWORKS FRNG RESPONSE BALLOON UNMANNED AERIAL AEROBATIC CONST OF TIME FOR',
+    );
+  return isNoun ? 'activity' : undefined;
+};
+
+export const readOperating: SenseRule = (token) => {
+  const { previous, next } = token;
+  if (isVerbPosition(token) || (previous.raw === 'ONLY' && previous.previous.raw === 'WILL'))
+    return 'operate';
+  if (isOneOf(next, 'REASON REASONS RQMNTS REQUIREMENTS RESTRICTIONS')) return 'operational';
+  if (isOneOf(next, 'CTC CONTACT TEL MUST SHALL') || (next.raw === ':' && previous.shape !== 'word'))
+    return 'operator';
+  if (isOneOf(previous, 'THE') && (endsPhrase(token) || hasClass(next, WordClass.Function)))
+    return 'operator';
+  if (next.raw === 'BY') return 'operated';
+  return (isOneOf(previous, 'OF IN FOR REGARDING') && !isOneOf(next, 'HR HRS HOURS')) || next.raw === 'WILL'
+    ? 'operation'
+    : undefined;
+};
+
+export const readFollowing: SenseRule = (token) => {
+  if (token.previous.raw === 'AS') return 'follows';
+  const isVerb =
+    isVerbPosition(token) || isOneOf(token.next, 'ATC TWR ATS INSTRUCTIONS INSTR MARSHALLER ME THE');
+  return isVerb && token.previous.raw !== 'THE' ? 'follow' : undefined;
+};
+
+/** `AD 2.8` and `AIP AD` name a part of the AIP. */
+export const readAerodrome: SenseRule = ({ previous, next }) => {
+  const number = isOneOf(next, '. -') && next.isAttached ? next.next : next;
+  const isSection =
+    /^[0-4](?:$|\.|[A-Z]{4})/.test(number.raw) && (number.raw.length < 3 || number.raw[1] === '.');
+  const isReference =
+    isOneOf(previous, 'AIP PAGE PAGES MILAIP') || (previous.raw === '-' && previous.isAttached);
+  return isSection || isReference || next.raw === 'HOC' ? 'AD' : undefined;
+};
+
+export const readTemporary: SenseRule = (token) => {
+  const { next } = token;
+  const precedesPredicate =
+    hasClass(next, WordClass.Closed | WordClass.Outage) ||
+    isOneOf(next, 'NOT AVBL ACT OUT LTD CHG INSTL CNL') ||
+    (next.raw.endsWith('ED') && !isOneOf(next.next, 'AREA AREAS AIRSPACE ZONE'));
+  return precedesPredicate || followsBe(token) || endsPhrase(token) ? 'temporarily' : undefined;
+};
+
+export const readObservation: SenseRule = ({ previous, next }) => {
+  if (isOneOf(next, 'LGT LGTS LIGHT LIGHTS LIGHTING CRANE ERECTED')) return 'obstacle';
+  const isNoun =
+    isOneOf(previous, 'NEXT WX MET WEATHER LAST THE OF NO SFC AUTO') || next.shape === 'boundary';
+  return isNoun ? 'observation' : undefined;
+};
+
+export const readLight: SenseRule = ({ previous, next }) => {
+  if (isOneOf(next, 'SYSTEM SYSTEMS EQPT') || (next.raw === ':' && previous.raw !== 'OBST'))
+    return 'lighting';
+  if (isOneOf(previous, 'NOT')) return 'lighted';
+  return isOneOf(previous, 'CL RCL EDGE THR APCH TDZ GUARD ID END RWY TWY ALL BAR CENTERLINE')
+    ? 'lights'
+    : undefined;
+};
+
+export const readRequest: SenseRule = (token) => {
+  const { previous, next } = token;
+  if (isVerbPosition(token) || isOneOf(previous, 'ON UPON BY AT THE')) return undefined;
+  // The contraction means "request", but offices use it as often for "required".
+  if (followsBe(token) && next.raw === 'TO') return 'requested';
+  return followsBe(token) || endsPhrase(token) || isOneOf(next, 'CTC FOR PRIOR') ? 'REQ' : undefined;
+};
+
+export const readPermanent: SenseRule = ({ next }) =>
+  hasClass(next, WordClass.Closed) || next.raw.endsWith('ED') ? 'permanently' : undefined;
+
+export const readWeekday =
+  (ordinaryWord: string): SenseRule =>
+  (token) =>
+    isCalendarContext(token) ? undefined : ordinaryWord;
+
+export const readMay: SenseRule = ({ previous, next }) => {
+  const followsDay =
+    previous.shape === 'number' && previous.role !== 'identifier' && previous.raw.length <= 2;
+  const precedesVerb =
+    next.shape === 'word' && (!hasClass(next, WordClass.Function) || isOneOf(next, 'BE NOT ONLY HAVE'));
+  const isMonth = next.shape !== 'word' || isOneOf(next, 'TO AND UNTIL TIL') || (followsDay && !precedesVerb);
+  return isMonth || isOneOf(previous, 'OF IN UNTIL') ? 'May' : undefined;
+};
+
+/** After a number, `MIN` is read as a unit before this rule applies. */
+export const readMinutes: SenseRule = ({ previous }) => {
+  if (isOneOf(previous, 'PER /')) return 'minute';
+  return hasClass(previous, WordClass.Numeral) || isOneOf(previous, 'TEN THIRTY FEW') ? undefined : 'minimum';
+};
+
+/** In a runway condition report, `NR` means "not reported". */
+export const readNumber: SenseRule = ({ previous, next }) => {
+  const value = isOneOf(next, '. :') && next.next.lineBreakCount === 0 ? next.next : next;
+  if (hasDigits(value)) return undefined;
+  const followsRunway = previous.role === 'identifier' && /^\d\d[LRC]?$/.test(previous.raw);
+  return followsRunway || previous.raw === '/' || next.raw === '/' ? 'not reported' : undefined;
+};
+
+export const readUnmannedAircraft: SenseRule = ({ next }) =>
+  next.raw === 'WILL' && next.next.raw === 'TAKE' ? 'unmanned aircraft activity' : undefined;

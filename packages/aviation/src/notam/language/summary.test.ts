@@ -1,0 +1,52 @@
+import { interpretNotamBody } from './index';
+
+const interpret = (text: string, qCode?: string) => interpretNotamBody({ text, qCode, locations: ['EDDX'] });
+
+describe('summary', () => {
+  it.each([
+    ['RWY 07L/25R CLSD DUE TO WIP.', 'Runway 07L/25R closed'],
+    ['TWY A, B AND C CLSD', 'Taxiways A, B and C closed'],
+    ['RWY 07/25 CLSD EXC HEL', 'Runway 07/25 closed except helicopter'],
+    ['TWY K BTN TWY L AND TWY M CLSD', 'Taxiway K partly closed'],
+    ['REF AIP AD 2.19. DME KLO U/S DUE TO MAINT.', 'DME KLO unserviceable'],
+    [
+      'OBST TOWER LGT (ASR 1000001) 401122N0801122W 900FT (200FT AGL) U/S',
+      'Obstacle: tower light unserviceable',
+    ],
+    ['STAND 4 U/S DUE WIP EXC FOR HEL', 'Stand 4 unserviceable (with exceptions)'],
+    [
+      'IAP GREEN FLD, SALEM, OR.\nILS RWY 7, AMDT 2...\nVOR RWY 7, ORIG...\nPROCEDURE NA.',
+      'ILS runway 7 and 1 more: procedure not authorised',
+    ],
+    ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
+  ])('summarizes %s', (text, expected) => {
+    expect(interpret(text).summary).toBe(expected);
+  });
+
+  it('uses the Q code for text in another language', () => {
+    expect(interpret('LA PISTE EST FERMEE POUR TRAVAUX', 'QMRLC').summary).toBe('Runway: closed');
+  });
+
+  it('shortens a long sentence', () => {
+    expect(interpret('PILOTS SHALL KEEP WATCH AND '.repeat(20)).summary).toMatch(/^Pilots .{60,95}…$/);
+  });
+});
+
+describe('category and severity', () => {
+  it.each([
+    ['RWY 07/25 CLSD', 'QFAXX', 'runway', 'critical'],
+    ['AD CLSD', 'QFALC', 'aerodrome', 'critical'],
+    ['AD CLSD TO VFR TFC', 'QFALC', 'aerodrome', 'caution'],
+    ['TWY K BTN RWY 07/25 AND TWY L CLSD', 'QXXXX', 'taxiway', 'caution'],
+    ['NAV ILS RWY 07 U/S', undefined, 'navigation', 'critical'],
+    ['NAV ILS RWY 07 DME U/S', undefined, 'navigation', 'caution'],
+    ['RWY 07 PAPI U/S', undefined, 'lighting', 'caution'],
+    ['THR RWY 07 DISPLACED 300M', 'QMTCM', 'runway', 'critical'],
+    ['OBST TOWER LGT U/S', undefined, 'obstacle', 'information'],
+    ['ED R12 ACT', 'QRRCA', 'airspace', 'caution'],
+    ['APRON ALL FICON WET', undefined, 'apron', 'information'],
+    ['TWY ALL FICON ICE', undefined, 'taxiway', 'caution'],
+  ])('classifies %s', (text, qCode, category, severity) => {
+    expect(interpret(text, qCode)).toMatchObject({ category, severity });
+  });
+});

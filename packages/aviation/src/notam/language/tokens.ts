@@ -1,0 +1,202 @@
+import { getLexeme, isCompoundTerm, type Lexeme } from './lexicon';
+
+/** `code` mixes letters and digits, as in `A3`, `300FT` or `5129N`. */
+export type TokenShape = 'word' | 'number' | 'code' | 'symbol' | 'boundary';
+
+/** What a token turned out to be. `pending` until a pass has decided. */
+export type TokenRole =
+  | 'pending'
+  | 'text'
+  | 'term'
+  | 'name'
+  | 'identifier'
+  | 'coordinate'
+  | 'time'
+  | 'link'
+  | 'foreign'
+  | 'unknown';
+
+export interface Token {
+  readonly raw: string;
+  readonly shape: TokenShape;
+  readonly lexeme: Lexeme;
+  /** The `WordClass` flags; cleared when the token proves to be a name or an identifier. */
+  classes: number;
+  /** The offset of the token in the source text. */
+  readonly offset: number;
+  /** The number of line breaks before the token. */
+  readonly lineBreakCount: number;
+  /** Whether the token touches the previous one in the source text. */
+  readonly isAttached: boolean;
+  /** The white space and the text that the output has for this token. */
+  gap: string;
+  text: string;
+  role: TokenRole;
+  previous: Token;
+  next: Token;
+}
+
+const NO_LEXEME: Lexeme = { form: 'literal', text: '', abbreviation: undefined, classes: 0 };
+/** Labels that are often written without a space before their number, as in `RWY09`. */
+const ATTACHED_LABEL_PATTERN = /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL)$/;
+const MIN_COORDINATE_DIGITS = 6;
+
+const LINE_FEED = 10;
+const SPACE = 32;
+const COMMA = 44;
+const HYPHEN = 45;
+const FULL_STOP = 46;
+const SLASH = 47;
+const NO_BREAK_SPACE = 160;
+
+function isDigit(code: number): boolean {
+  return code >= 48 && code <= 57;
+}
+
+/** A to Z, and the accented Latin, Greek and Cyrillic letters. */
+function isLetter(code: number): boolean {
+  return (code >= 65 && code <= 90) || (code >= 0xc0 && code <= 0x52f && code !== 0xd7);
+}
+
+function skipLetters(text: string, start: number): number {
+  let end = start;
+  while (isLetter(text.charCodeAt(end))) end++;
+  return end;
+}
+
+/** Returns the end of the word, or of the compound term such as `U/S`, whose first letters end at `end`. */
+function findWordEnd(text: string, start: number, end: number): number {
+  const separator = text.charCodeAt(end);
+  if ((separator !== SLASH && separator !== HYPHEN) || end - start > 3) return end;
+  const compoundEnd = skipLetters(text, end + 1);
+  const isListMember = text.charCodeAt(start - 1) === SLASH || isDigit(text.charCodeAt(compoundEnd));
+  return !isListMember && isCompoundTerm(text.slice(start, compoundEnd)) ? compoundEnd : end;
+}
+
+/** Returns the end of a run of digits with decimal points; a decimal comma counts only in a coordinate. */
+function skipNumber(text: string, start: number): number {
+  let end = start;
+  for (;;) {
+    const code = text.charCodeAt(end);
+    if (isDigit(code)) end++;
+    else if (code !== FULL_STOP && (code !== COMMA || end - start < MIN_COORDINATE_DIGITS)) return end;
+    else if (isDigit(text.charCodeAt(end + 1))) end++;
+    else return end;
+  }
+}
+
+function skipCode(text: string, start: number): number {
+  let end = start;
+  for (;;) {
+    const code = text.charCodeAt(end);
+    if (isLetter(code)) end++;
+    else if (isDigit(code)) end = skipNumber(text, end);
+    else return end;
+  }
+}
+
+function createBoundary(): Token {
+  const boundary = {
+    raw: '',
+    shape: 'boundary',
+    lexeme: NO_LEXEME,
+    classes: 0,
+    offset: 0,
+    lineBreakCount: 0,
+    isAttached: false,
+    gap: '',
+    text: '',
+    role: 'text',
+    previous: undefined as Token | undefined,
+    next: undefined as Token | undefined,
+  } as Token;
+  boundary.previous = boundary;
+  boundary.next = boundary;
+  return boundary;
+}
+
+/** Stands before the first and after the last token, so that looking around needs no bounds check. */
+export const BOUNDARY = createBoundary();
+
+/** Splits upper-case `text` into linked tokens and returns the first, or `BOUNDARY` for blank text. */
+export function tokenize(text: string): Token {
+  let first = BOUNDARY;
+  let previous = BOUNDARY;
+  let previousEnd = -1;
+  let lineBreakCount = 0;
+  for (let start = 0; start < text.length;) {
+    const code = text.charCodeAt(start);
+    if (code <= SPACE || code === NO_BREAK_SPACE) {
+      if (code === LINE_FEED) lineBreakCount++;
+      start++;
+      continue;
+    }
+    const isAttached = start === previousEnd;
+    let shape: TokenShape = 'symbol';
+    let end = start + 1;
+    if (isLetter(code)) {
+      end = skipLetters(text, end);
+      const hasDigits = isDigit(text.charCodeAt(end));
+      const isCode = hasDigits && (end - start < 2 || !ATTACHED_LABEL_PATTERN.test(text.slice(start, end)));
+      shape = isCode ? 'code' : 'word';
+      end = isCode ? skipCode(text, end) : findWordEnd(text, start, end);
+    } else if (isDigit(code) || (code === FULL_STOP && !isAttached && isDigit(text.charCodeAt(end)))) {
+      end = skipNumber(text, start);
+      shape = isLetter(text.charCodeAt(end)) ? 'code' : 'number';
+      if (shape === 'code') end = skipCode(text, end);
+    } else if (code === FULL_STOP) {
+      while (text.charCodeAt(end) === FULL_STOP) end++;
+    }
+    const raw = text.slice(start, end);
+    const lexeme = shape === 'word' ? getLexeme(raw) : NO_LEXEME;
+    const token: Token = {
+      raw,
+      shape,
+      lexeme,
+      classes: lexeme.classes,
+      offset: start,
+      lineBreakCount,
+      isAttached,
+      gap: isAttached && (shape === 'symbol' || previous.shape === 'symbol') ? '' : ' ',
+      text: raw,
+      role: shape === 'symbol' ? 'text' : 'pending',
+      previous,
+      next: BOUNDARY,
+    };
+    if (previous === BOUNDARY) first = token;
+    else previous.next = token;
+    previous = token;
+    previousEnd = start = end;
+    lineBreakCount = 0;
+  }
+  return first;
+}
+
+/** Whether `token` has any of the `WordClass` flags in `classes`. */
+export function hasClass(token: Token, classes: number): boolean {
+  return (token.classes & classes) !== 0;
+}
+
+/** Whether `token` is a number or a code. */
+export function hasDigits(token: Token): boolean {
+  return token.shape === 'number' || token.shape === 'code';
+}
+
+/** Whether the spelling of `token` is one of the space-separated `words`. */
+export function isOneOf(token: Token, words: string): boolean {
+  const { raw } = token;
+  if (raw === '') return false;
+  for (let index = words.indexOf(raw); index >= 0; index = words.indexOf(raw, index + 1)) {
+    const end = index + raw.length;
+    if ((index === 0 || words[index - 1] === ' ') && (end === words.length || words[end] === ' '))
+      return true;
+  }
+  return false;
+}
+
+/** Keeps `token` as written, and stops other passes from reading it as a word. */
+export function markVerbatim(token: Token, role: 'identifier' | 'link' | 'foreign'): void {
+  token.role = role;
+  token.text = token.raw;
+  token.classes = 0;
+}
