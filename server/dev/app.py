@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from fastapi import APIRouter, FastAPI
 
 from dev.fakes import ConsoleMailer, create_fake_services
+from dev.samples.feeds import REFRESH_INTERVAL, refresh_sample_feeds
 from dev.seed import seed_database
 from dev.settings import DevSettings
 from downroute.app import create_app
@@ -19,6 +20,13 @@ def create_dev_app(settings: DevSettings) -> FastAPI:
     async def seed_and_run_scheduler(_app: FastAPI) -> AsyncIterator[None]:
         await seed_database(settings, services)
         scheduler = create_scheduler(settings, services)
+        scheduler.add_job(
+            refresh_sample_feeds,
+            "interval",
+            args=(settings,),
+            seconds=REFRESH_INTERVAL.total_seconds(),
+            misfire_grace_time=None,
+        )
         scheduler.start()
         yield
         scheduler.shutdown()

@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import SecretStr
+from pydantic import DirectoryPath, SecretStr
 
 from downroute.settings import RateLimits, Settings
 
@@ -16,6 +16,8 @@ class DevSettings(Settings):
     database_pool_size: int = 5
     secret_key: SecretStr = SecretStr("downroute-development-only-secret-key")
     media_directory: Path = SERVER_DIRECTORY / ".data/media"
+    # Overpass files named <ICAO>.json, which replace the sample layouts.
+    ground_map_directory: DirectoryPath | None = None
     cors_origins: list[str] = ["*"]  # noqa: RUF012 (pydantic copies defaults)
     rate_limits: RateLimits = RateLimits.model_validate(
         dict.fromkeys(RateLimits.model_fields, "100000/minute")

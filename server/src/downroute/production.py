@@ -10,6 +10,19 @@ from downroute.core.logs import configure_json_logs
 from downroute.core.mail import SmtpMailer
 from downroute.services import Services
 from downroute.settings import ProductionSettings, load_settings
+from downroute.subscriptions.app_store import AppStoreVerifier
+from downroute.subscriptions.models import Store
+from downroute.subscriptions.play_store import PlayStoreVerifier
+from downroute.subscriptions.verifier import ReceiptVerifier
+
+
+def create_receipt_verifiers(settings: ProductionSettings) -> dict[Store, ReceiptVerifier]:
+    verifiers: dict[Store, ReceiptVerifier] = {}
+    if settings.app_store:
+        verifiers[Store.APP_STORE] = AppStoreVerifier(settings.app_store)
+    if settings.play_store:
+        verifiers[Store.PLAY_STORE] = PlayStoreVerifier(settings.play_store)
+    return verifiers
 
 
 def create_production_services(settings: ProductionSettings) -> Services:
@@ -24,6 +37,7 @@ def create_production_services(settings: ProductionSettings) -> Services:
             socket_timeout=BROKER_TIMEOUT_SECONDS,
         ),
         password_context=CryptContext(schemes=["argon2"]),
+        receipt_verifiers=create_receipt_verifiers(settings),
     )
 
 

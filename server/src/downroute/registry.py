@@ -3,9 +3,11 @@
 from downroute.accounts import auth_router, profile_router
 from downroute.accounts import tasks as account_tasks
 from downroute.airports import router as airport_router
+from downroute.airports import tasks as airport_tasks
 from downroute.community import router as community_router
 from downroute.core.tasks import Job, Task
 from downroute.documents import router as document_router
+from downroute.favorites import router as favorite_router
 from downroute.health import router as health_router
 from downroute.idempotency import tasks as idempotency_tasks
 from downroute.logbook import router as logbook_router
@@ -28,6 +30,7 @@ ROUTERS = [
     reminder_router.router,
     media_router.router,
     airport_router.router,
+    favorite_router.router,
     subscription_router.router,
     community_router.router,
 ]
@@ -37,6 +40,7 @@ JOBS: list[Job] = [
     *idempotency_tasks.JOBS,
     *reminder_tasks.JOBS,
     *media_tasks.JOBS,
+    *airport_tasks.JOBS,
 ]
 
 # Every task that a worker can receive.

@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 
 from limits.aio.storage import Storage
@@ -5,6 +6,8 @@ from passlib.context import CryptContext
 
 from downroute.core.mail import Mailer
 from downroute.core.tasks import TaskQueue
+from downroute.subscriptions.models import Store
+from downroute.subscriptions.verifier import ReceiptVerifier
 
 
 @dataclass(frozen=True)
@@ -15,3 +18,4 @@ class Services:
     task_queue: TaskQueue
     rate_limit_storage: Storage
     password_context: CryptContext
+    receipt_verifiers: Mapping[Store, ReceiptVerifier]

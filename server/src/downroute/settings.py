@@ -7,6 +7,9 @@ from typing import Literal, TypeVar
 from pydantic import BaseModel, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from downroute.airports.feeds.settings import RemoteFeed
+from downroute.subscriptions.settings import AppStoreSettings, PlayStoreSettings
+
 
 class RateLimits(BaseModel):
     """Limits in the notation of the `limits` package, such as "10/15 minutes"."""
@@ -19,6 +22,7 @@ class RateLimits(BaseModel):
     registration_per_address: str = "30/hour"
     upload_per_account: str = "60/hour"
     post_per_account: str = "60/hour"
+    receipt_per_account: str = "60/hour"
 
 
 class DatabaseSettings(BaseSettings):
@@ -37,6 +41,7 @@ class Settings(DatabaseSettings):
     media_directory: Path
     cors_origins: list[str] = []
     rate_limits: RateLimits = RateLimits()
+    feeds: list[RemoteFeed] = Field(default=[], repr=False)
 
 
 class ProductionSettings(Settings):
@@ -49,6 +54,8 @@ class ProductionSettings(Settings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+    app_store: AppStoreSettings | None = None
+    play_store: PlayStoreSettings | None = None
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
