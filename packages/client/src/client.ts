@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import type { AxiosAdapter } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createWeatherCache, type WeatherCache } from './airports/weatherCache';
 import { createApi, type Api, type Schemas } from './api/api';
 import { createTransport } from './api/transport';
 import { createRecordActions, type RecordActions } from './records/recordActions';
@@ -19,6 +20,8 @@ export interface ClientOptions {
   secureStorage: SecureStorage;
   /** Returns a random UUID. */
   createId: () => string;
+  /** Defaults to a cache in `storage`. */
+  weatherCache?: WeatherCache;
   onSignOut?: SignOutListener;
   /** Replaces the network layer of axios. */
   adapter?: AxiosAdapter;
@@ -41,6 +44,7 @@ export interface Client extends WriteActions, RecordActions {
   session: Session;
   activity: StoreApi<ActivityState>;
   queryClient: QueryClient;
+  weatherCache: WeatherCache;
   secureStorage: SecureStorage;
   createId: () => string;
   /** Resolves when the stored session is open, without waiting for the network. */
@@ -65,7 +69,14 @@ function createQueryClient(): QueryClient {
 }
 
 export function createClient(options: ClientOptions): Client {
-  const { apiUrl, adapter, storage, secureStorage, createId } = options;
+  const {
+    apiUrl,
+    adapter,
+    storage,
+    secureStorage,
+    createId,
+    weatherCache = createWeatherCache(storage),
+  } = options;
   const activity = createStore<ActivityState>(() => ({ isOnline: true, refreshCount: 0 }));
   const queryClient = createQueryClient();
   const transport = createTransport({ apiUrl, adapter, onReachability: handleReachability });
@@ -75,6 +86,7 @@ export function createClient(options: ClientOptions): Client {
     transport(request, { signals: [callOptions?.signal] }),
   );
   const writeActions = createWriteActions(() => session.account);
+  session.signOutListeners.add(() => weatherCache.clearRecords());
   if (options.onSignOut) session.signOutListeners.add(options.onSignOut);
 
   function handleReachability(isOnline: boolean): void {
@@ -112,6 +124,7 @@ export function createClient(options: ClientOptions): Client {
     session,
     activity,
     queryClient,
+    weatherCache,
     secureStorage,
     createId,
     async start() {

@@ -1,5 +1,5 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
-import type { Settings, User } from '../src';
+import { DEFAULT_SETTINGS, type Settings, type User } from '../src';
 import { RECORD_KINDS, RECORD_PATHS, type RecordKind, type SyncedRecord } from '../src/records/types';
 
 export interface FakeRequest {
@@ -55,15 +55,7 @@ export class FakeApi {
   lostResponseCount = 0;
   /** Answers a request instead of the built-in routes, unless it returns undefined. */
   intercept?: (request: FakeRequest) => FakeResponse | undefined | Promise<FakeResponse | undefined>;
-  settings: Settings = {
-    reportLeadMin: 90,
-    fdpTable: null,
-    customFdpTable: null,
-    pressureUnit: 'hpa',
-    temperatureUnit: 'celsius',
-    visibilityUnit: 'metric',
-    runwayLengthUnit: 'meters',
-  };
+  settings = DEFAULT_SETTINGS;
   readonly users = new Map<string, User>();
   readonly userIdByToken = new Map<string, string>();
   readonly requests: FakeRequest[] = [];

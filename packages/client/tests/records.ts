@@ -1,4 +1,7 @@
+import { createEntry } from '../../aviation/tests/logEntries';
 import type { SyncedRecord } from '../src';
+
+type Sector = SyncedRecord<'duty'>['sectors'][number];
 
 export function createDocument(
   id: string,
@@ -38,6 +41,26 @@ export function createDuty(id: string, overrides: Partial<SyncedRecord<'duty'>> 
     standbyStartAt: null,
     standbyEndAt: null,
     sectors: [],
+    ...overrides,
+  };
+}
+
+export function createLogEntry(
+  id: string,
+  overrides: Partial<SyncedRecord<'logEntry'>> = {},
+): SyncedRecord<'logEntry'> {
+  return { ...createEntry(id), version: null, ...overrides };
+}
+
+export function createSector(id: string, overrides: Partial<Sector> = {}): Sector {
+  return {
+    id,
+    flightNo: 'XY12',
+    dep: 'EDDF',
+    arr: 'LEMG',
+    std: '2026-03-20T17:00:00Z',
+    sta: '2026-03-20T20:00:00Z',
+    isPositioning: false,
     ...overrides,
   };
 }

@@ -11,6 +11,8 @@ export interface ApiRequest {
   url: string;
   query?: object;
   body?: unknown;
+  /** The response is a JPEG image, and is returned as an `ArrayBuffer`. */
+  isImage?: boolean;
 }
 
 export interface SendOptions {
@@ -29,11 +31,24 @@ function isErrorBody(data: unknown): data is ErrorBody {
   return typeof body?.code === 'string' && typeof body.message === 'string';
 }
 
+function hasContentType(response: AxiosResponse, contentType: string): boolean {
+  return String(response.headers['content-type']).startsWith(contentType);
+}
+
+/** An error response to an image request has a JSON body, which axios leaves as bytes. */
+function decodeImageError(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
+  if (!hasContentType(response, 'application/json')) return response;
+  return { ...response, data: JSON.parse(new TextDecoder().decode(response.data as ArrayBuffer)) as unknown };
+}
+
 /** Returns false for a response that a captive portal or a proxy wrote. */
-function isApiResponse({ status, data, headers }: AxiosResponse<unknown>): boolean {
+function isApiResponse(request: ApiRequest, response: AxiosResponse<unknown>): boolean {
+  const { status, data } = response;
   if (status === 204 || status === 413) return true;
   if (status >= 300) return isErrorBody(data);
-  return String(headers['content-type']).startsWith('application/json') && typeof data === 'object';
+  return (
+    hasContentType(response, request.isImage ? 'image/jpeg' : 'application/json') && typeof data === 'object'
+  );
 }
 
 function createResponseError({ status, data }: AxiosResponse<unknown>): ApiError {
@@ -75,12 +90,14 @@ export function createTransport({ apiUrl, adapter, onReachability }: TransportOp
         headers: { Authorization: token && `Bearer ${token}`, 'Idempotency-Key': idempotencyKey },
         signal: controller.signal,
         timeout: timeoutMs,
+        responseType: request.isImage ? 'arraybuffer' : undefined,
       })
+      .then((rawResponse) => (request.isImage ? decodeImageError(rawResponse) : rawResponse))
       .catch(() => null);
     for (const signal of signals) signal?.removeEventListener('abort', abortRequest);
 
     if (controller.signal.aborted) throw createAbortedError();
-    const isReachable = response !== null && isApiResponse(response);
+    const isReachable = response !== null && isApiResponse(request, response);
     onReachability(isReachable);
     if (!isReachable) throw createNoConnectionError();
     if (response.status >= 300) throw createResponseError(response);

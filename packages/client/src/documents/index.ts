@@ -1,1 +1,3 @@
-export {};
+export * from './hooks';
+export * from './media';
+export * from './useDocumentEditor';

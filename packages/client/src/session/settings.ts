@@ -1,15 +1,9 @@
-import { useCallback, useMemo } from 'react';
 import { createRequest, type Schemas } from '../api/api';
-import { createNoConnectionError } from '../api/errors';
-import { useClient } from '../ClientProvider';
-import { useSavedQuery } from '../queries/hooks';
-import { usePendingWrites } from '../writes/hooks';
+import { useSavedValue, type SavedValueDefinition } from '../queries/savedValue';
 
 export type Settings = Schemas['UserSettings'];
 
-const SETTINGS_KEY = 'settings';
-
-const DEFAULT_SETTINGS: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   reportLeadMin: 90,
   fdpTable: null,
   customFdpTable: null,
@@ -17,6 +11,14 @@ const DEFAULT_SETTINGS: Settings = {
   temperatureUnit: 'celsius',
   visibilityUnit: 'metric',
   runwayLengthUnit: 'meters',
+};
+
+const SETTINGS: SavedValueDefinition<Settings> = {
+  key: 'settings',
+  label: 'Settings',
+  defaultValue: DEFAULT_SETTINGS,
+  fetchValue: (api, signal) => api.get('/me/settings', { signal }),
+  createSaveRequest: (body) => createRequest('put', '/me/settings', { body }),
 };
 
 export interface SettingsResult {
@@ -28,32 +30,6 @@ export interface SettingsResult {
 }
 
 export function useSettings(): SettingsResult {
-  const { api, enqueueWrite } = useClient();
-  const { data } = useSavedQuery({
-    queryKey: [SETTINGS_KEY],
-    queryFn: ({ signal }) => api.get('/me/settings', { signal }),
-  });
-  const isLoaded = data !== undefined;
-  const writes = usePendingWrites({ type: SETTINGS_KEY, status: 'pending' });
-  const pendingSettings = writes[writes.length - 1]?.request.body as Settings | undefined;
-  const settings = useMemo(
-    () => ({ ...DEFAULT_SETTINGS, ...data, ...pendingSettings }),
-    [data, pendingSettings],
-  );
-
-  const updateSettings = useCallback(
-    async (changes: Partial<Settings>) => {
-      // The request replaces all settings, so it must not carry the defaults.
-      if (!isLoaded) throw createNoConnectionError();
-      await enqueueWrite({
-        type: SETTINGS_KEY,
-        label: 'Settings',
-        request: createRequest('put', '/me/settings', { body: { ...settings, ...changes } }),
-        responseQueryKey: [SETTINGS_KEY],
-      });
-    },
-    [enqueueWrite, isLoaded, settings],
-  );
-
-  return { settings, isLoaded, updateSettings };
+  const { value, isLoaded, update } = useSavedValue(SETTINGS);
+  return { settings: value, isLoaded, updateSettings: update };
 }

@@ -1,0 +1,47 @@
+import { createEntry } from '../../tests/logEntries';
+import { groupEntriesByMonth, searchLogEntries, suggestAircraft } from './entryList';
+
+const ENTRIES = [
+  createEntry('a', { date: '2026-02-27', dep: 'EGLL', remarks: 'Bird strike' }),
+  createEntry('b', { aircraftType: 'A321', registration: 'G-WXYZ', blockMin: 61 }),
+  createEntry('c', { registration: '' }),
+];
+
+test.each([
+  ['', 'abc'],
+  ['gwxyz', 'b'],
+  ['LHR', 'a'],
+  ['feb 2026 BIRD', 'a'],
+  ['2026-03-20', 'bc'],
+  ['a321 bird', ''],
+])('the query "%s" finds the entries "%s"', (query, expectedIds) => {
+  expect(
+    searchLogEntries(ENTRIES, query)
+      .map(({ id }) => id)
+      .join(''),
+  ).toBe(expectedIds);
+});
+
+test('months are newest first, with their block time', () => {
+  expect(groupEntriesByMonth(ENTRIES)).toMatchObject([
+    { title: 'March 2026', blockMin: 241, entries: [{ id: 'c' }, { id: 'b' }] },
+    { title: 'February 2026', blockMin: 180 },
+  ]);
+});
+
+test('suggestions are distinct, newest first and never blank', () => {
+  expect(suggestAircraft(ENTRIES, 'aircraftType', '').map(({ aircraftType }) => aircraftType)).toEqual([
+    'A320',
+    'A321',
+  ]);
+  expect(suggestAircraft(ENTRIES, 'registration', '').map(({ registration }) => registration)).toEqual([
+    'G-WXYZ',
+    'G-ABCD',
+  ]);
+});
+
+test('part of a registration suggests the aircraft with its type', () => {
+  expect(suggestAircraft(ENTRIES, 'registration', 'yz')).toEqual([
+    { aircraftType: 'A321', registration: 'G-WXYZ' },
+  ]);
+});

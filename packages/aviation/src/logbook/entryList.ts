@@ -1,0 +1,97 @@
+import { findAirport } from '../airports';
+import { MONTH_NAMES } from '../time';
+import type { LogEntry } from './entry';
+import { sumEntries } from './totals';
+
+const RECENT_ENTRY_COUNT = 300;
+const SUGGESTION_COUNT = 6;
+
+export interface LogMonth<Entry extends LogEntry = LogEntry> {
+  /** YYYY-MM */
+  month: string;
+  /** "March 2026" */
+  title: string;
+  blockMin: number;
+  /** Newest first. */
+  entries: Entry[];
+}
+
+export interface Aircraft {
+  aircraftType: string;
+  registration: string;
+}
+
+function formatMonth(date: string): string {
+  return `${MONTH_NAMES[Number(date.slice(5, 7)) - 1]} ${date.slice(0, 4)}`;
+}
+
+/** Hyphens are dropped, so that "geuya" finds G-EUYA. */
+function normalizeText(text: string): string {
+  return text.toLowerCase().split('-').join('');
+}
+
+// Entries are immutable, so each one's text is built once.
+const searchTexts = new WeakMap<LogEntry, string>();
+
+function getSearchText(entry: LogEntry): string {
+  let text = searchTexts.get(entry);
+  if (text === undefined) {
+    const { date, dep, arr, aircraftType, registration, picName, remarks } = entry;
+    text = normalizeText(
+      `${formatMonth(date)} ${date} ${dep} ${arr} ${aircraftType} ${registration} ${picName} ${remarks}`,
+    );
+    searchTexts.set(entry, text);
+  }
+  return text;
+}
+
+/** Keeps the entries in which every word of `query` occurs. An IATA code also matches its airport. */
+export function searchLogEntries<Entry extends LogEntry>(
+  entries: readonly Entry[],
+  query: string,
+): readonly Entry[] {
+  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  return words.reduce((matches, word) => {
+    const icao = findAirport(word)?.icao;
+    return matches.filter(
+      (entry) => entry.dep === icao || entry.arr === icao || getSearchText(entry).includes(word),
+    );
+  }, entries);
+}
+
+/** Groups `entries`, which are oldest first, into months, newest first. */
+export function groupEntriesByMonth<Entry extends LogEntry>(entries: readonly Entry[]): LogMonth<Entry>[] {
+  const entriesByMonth = new Map<string, Entry[]>();
+  entries
+    .slice()
+    .reverse()
+    .forEach((entry) => {
+      const month = entry.date.slice(0, 7);
+      const monthEntries = entriesByMonth.get(month);
+      if (monthEntries) monthEntries.push(entry);
+      else entriesByMonth.set(month, [entry]);
+    });
+  return Array.from(entriesByMonth, ([month, monthEntries]) => ({
+    month,
+    title: formatMonth(month),
+    blockMin: sumEntries(monthEntries).blockMin,
+    entries: monthEntries,
+  }));
+}
+
+/** Returns recent aircraft, newest first, whose `field` contains `typedText`. `entries` are oldest first. */
+export function suggestAircraft(
+  entries: readonly LogEntry[],
+  field: keyof Aircraft,
+  typedText: string,
+): Aircraft[] {
+  const text = normalizeText(typedText.trim());
+  const aircraftByValue = new Map<string, Aircraft>();
+  for (const { aircraftType, registration } of entries.slice(-RECENT_ENTRY_COUNT).reverse()) {
+    const aircraft = { aircraftType, registration };
+    const value = aircraft[field];
+    if (value !== '' && !aircraftByValue.has(value) && normalizeText(value).includes(text))
+      aircraftByValue.set(value, aircraft);
+  }
+  return Array.from(aircraftByValue.values()).slice(0, SUGGESTION_COUNT);
+}

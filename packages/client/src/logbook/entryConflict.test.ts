@@ -1,0 +1,65 @@
+import { FakeApi } from '../../tests/fakeApi';
+import { createLogEntry } from '../../tests/records';
+import { renderClientHook } from '../../tests/renderClientHook';
+import { startDevice, type TestDevice } from '../../tests/testDevice';
+import { combineEntries, getEntryConflict } from './entryConflict';
+import { saveLogEntry, useLogEntries } from './hooks';
+
+let api: FakeApi;
+let device: TestDevice;
+beforeEach(async () => {
+  api = new FakeApi();
+  device = await startDevice(api);
+});
+
+async function keepMyRemarks(): Promise<void> {
+  const conflict = getEntryConflict(device.writes[0]!)!;
+  expect(conflict.differences.map(({ label }) => label)).toEqual(['Registration', 'Remarks']);
+  await combineEntries(device.client, conflict, { Registration: 'theirs', Remarks: 'mine' });
+  await device.flush();
+}
+
+test('two devices that edit one entry lose neither edit', async () => {
+  const { version } = api.storeRecord('alex', 'logEntry', 'a', createLogEntry('a'))!;
+  api.storeRecord('alex', 'logEntry', 'a', createLogEntry('a', { registration: 'G-WXYZ' }));
+  await saveLogEntry(device.client, createLogEntry('a', { version, remarks: 'Go-around' }));
+  await device.flush();
+
+  await keepMyRemarks();
+  expect(api.listRecords('alex', 'logEntry')).toMatchObject([
+    { registration: 'G-WXYZ', remarks: 'Go-around' },
+  ]);
+  expect(device.writes).toEqual([]);
+});
+
+describe('two devices log one sector', () => {
+  beforeEach(async () => {
+    const current = api.storeRecord(
+      'alex',
+      'logEntry',
+      'a',
+      createLogEntry('a', { sectorId: 's', registration: 'G-WXYZ' }),
+    );
+    const refusal = {
+      status: 409,
+      data: { code: 'sector_already_logged', message: 'Already logged.', current },
+    };
+    api.intercept = ({ url }) => (url === '/log-entries/b' ? refusal : undefined);
+    await saveLogEntry(device.client, createLogEntry('b', { sectorId: 's', remarks: 'Go-around' }));
+    await device.flush();
+  });
+
+  test('the flight counts once', async () => {
+    const hook = await renderClientHook(device.client, useLogEntries);
+    expect(hook.getResult()).toMatchObject([{ id: 'a' }]);
+    await hook.unmount();
+  });
+
+  test('the two entries combine into one', async () => {
+    await keepMyRemarks();
+    expect(device.client.listRecords('logEntry')).toMatchObject([
+      { id: 'a', registration: 'G-WXYZ', remarks: 'Go-around' },
+    ]);
+    expect(device.writes).toEqual([]);
+  });
+});

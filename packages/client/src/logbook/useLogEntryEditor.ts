@@ -1,0 +1,112 @@
+import { findNearestDate, formatUtcClock, parseClockTime } from '@downroute/aviation';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useClient } from '../ClientProvider';
+import { setServerErrors } from '../forms/serverErrors';
+import { useSession } from '../session/hooks';
+import {
+  countLandings,
+  createEditValues,
+  createNewValues,
+  formatNightTime,
+  listEntryWarnings,
+  logEntrySchema,
+  previewFlight,
+  type EntryWarning,
+  type FlightPreview,
+  type LogEntryFields,
+  type LogEntryValues,
+} from './entryForm';
+import { saveLogEntry, useLogbook, type LogEntryRecord, type RosterSector } from './hooks';
+
+interface EditorOptions {
+  /** The entry to edit. Only its value at the first render counts. */
+  entry?: LogEntryRecord;
+  /** The sector that a new entry logs. */
+  sector?: RosterSector;
+  confirmWarning: (warning: EntryWarning) => Promise<boolean>;
+  onSaved: () => void;
+}
+
+export interface LogEntryEditor {
+  form: UseFormReturn<LogEntryValues, unknown, LogEntryFields>;
+  values: LogEntryValues;
+  flight: FlightPreview | null;
+  /** The logbook's entries, oldest first, for `suggestAircraft`. */
+  entries: readonly LogEntryRecord[];
+  /** Which times still hold the roster's schedule. */
+  isScheduled: { offTime: boolean; onTime: boolean };
+  /** Also updates the fields that depend on the changed ones. */
+  changeValues: (changes: Partial<LogEntryValues>) => void;
+  submit: () => Promise<void>;
+  isSubmitting: boolean;
+  formError: string | undefined;
+}
+
+export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: EditorOptions): LogEntryEditor {
+  const client = useClient();
+  const { entries } = useLogbook().logbook;
+  const defaultRole = useSession().user?.rank === 'captain' ? 'pic' : 'copilot';
+  // The id is fixed, so a second submit replaces the first. The version detects a change from another device.
+  const [identity] = useState(() => ({
+    id: entry?.id ?? client.createId(),
+    version: entry?.version ?? null,
+    sectorId: entry?.sectorId ?? sector?.id ?? null,
+  }));
+  const [defaultValues] = useState(() =>
+    entry ? createEditValues(entry) : createNewValues({ entries, sector, defaultRole, now: new Date() }),
+  );
+  const [isDateChosen, setIsDateChosen] = useState(false);
+  const form = useForm({ resolver: zodResolver(logEntrySchema), defaultValues });
+  const values = useWatch({ control: form.control }) as LogEntryValues;
+  const { date, dep, arr, offTime, onTime } = values;
+  const flight = useMemo(
+    () => previewFlight({ date, dep, arr, offTime, onTime }),
+    [date, dep, arr, offTime, onTime],
+  );
+
+  function listDependentChanges(changes: Partial<LogEntryValues>): Partial<LogEntryValues> {
+    const offMinute = parseClockTime(changes.offTime ?? '');
+    if (sector && !isDateChosen && offMinute !== null)
+      return { date: findNearestDate(new Date(sector.std), offMinute) };
+    if (changes.isNightOverridden) return { nightTime: formatNightTime(flight?.night?.nightMin ?? 0) };
+    if (changes.hasLandingCounts) return countLandings(values, flight);
+    // A new role makes the name of the previous PIC wrong.
+    return changes.role === 'pic' && values.role !== 'pic' ? { picName: '' } : {};
+  }
+
+  function changeValues(changes: Partial<LogEntryValues>): void {
+    if (changes.date) setIsDateChosen(true);
+    for (const [field, value] of Object.entries({ ...listDependentChanges(changes), ...changes })) {
+      form.setValue(field as keyof LogEntryValues, value, { shouldDirty: true });
+    }
+    // The rules across fields may now hold for a field that did not change.
+    if (form.formState.isSubmitted) void form.trigger();
+  }
+
+  const submit = form.handleSubmit(async (fields) => {
+    const record = { ...fields, ...identity };
+    for (const warning of listEntryWarnings(record, entries)) {
+      if (!(await confirmWarning(warning))) return;
+    }
+    await saveLogEntry(client, record).then(onSaved, (error) => setServerErrors(form, error));
+  });
+
+  const isScheduledTime = (time: string | undefined, clock: string): boolean =>
+    time !== undefined && formatUtcClock(new Date(time)) === clock;
+  return {
+    form,
+    values,
+    flight,
+    entries,
+    isScheduled: {
+      offTime: isScheduledTime(sector?.std, offTime),
+      onTime: isScheduledTime(sector?.sta, onTime),
+    },
+    changeValues,
+    submit: () => submit(),
+    isSubmitting: form.formState.isSubmitting,
+    formError: form.formState.errors.root?.message,
+  };
+}
