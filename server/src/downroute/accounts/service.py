@@ -64,7 +64,10 @@ async def authenticate_password(
     database: AsyncSession, context: AppContext, login: schemas.PasswordLogin
 ) -> User:
     await limit_password_attempts(context, login.email)
-    user = await find_user(database, login.email)
+    # The shared lock makes a concurrent password reset wait, and then revoke this session too.
+    user = await database.scalar(
+        select(User).filter_by(email=login.email).with_for_update(read=True)
+    )
     is_correct = await verify_password(context, user, login.password)
     if user is None or not is_correct:
         raise RequestError(
