@@ -1,16 +1,15 @@
 """The development entry point: `poetry -C server run python -m dev`."""
 
 import argparse
-import logging
 import sys
 
 import psycopg
-import structlog
 import uvicorn
 from sqlalchemy.exc import OperationalError
 
 from dev.app import create_dev_app
 from dev.database import create_database_if_missing, drop_database
+from dev.logs import configure_console_logs
 from dev.settings import DevSettings
 from downroute.core.database import parse_database_url
 from downroute.migrations import upgrade_database
@@ -30,9 +29,6 @@ except (psycopg.OperationalError, OperationalError):
     url = parse_database_url(settings.database_url).set(drivername="postgresql")
     sys.exit(f"Cannot connect to PostgreSQL at {url}. Start it, or set DATABASE_URL.")
 
-structlog.configure(
-    processors=[structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)],
-    wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
-)
+configure_console_logs()
 # Listens on every interface, so that a phone on the same network can connect.
 uvicorn.run(create_dev_app(settings), host="0.0.0.0", port=settings.api_port, access_log=False)

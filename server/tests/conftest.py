@@ -10,6 +10,7 @@ from pydantic import SecretStr
 
 from dev.database import create_database_if_missing, drop_database
 from dev.fakes import ConsoleMailer, create_fake_services
+from dev.logs import configure_console_logs
 from dev.settings import AIRPORT_TABLE_PATH, DevSettings
 from downroute.airports.importer import import_airport_table
 from downroute.app import create_app
@@ -19,6 +20,10 @@ from downroute.core.tasks import TaskContext
 from downroute.migrations import upgrade_database
 from downroute.settings import Settings
 from tests.support import Pilot, create_client, create_random_database_url, register_pilot
+
+
+def pytest_configure() -> None:
+    configure_console_logs()
 
 
 @pytest.fixture(scope="session")
