@@ -17,3 +17,4 @@ export * from './view/notamList';
 export * from './view/shareText';
 export * from './view/statusLabel';
 export * from './view/weekStrip';
+export * from './view/excerpt';

@@ -1,1 +1,3 @@
-export {};
+export * from './useNotamDecoder';
+export * from './useNotamList';
+export type { RecentPaste } from './useRecentPastes';

@@ -52,7 +52,7 @@ const STATUS_RANKS: Record<NotamStatus, number> = {
   expired: 2,
 };
 
-function mayBeInForce(status: NotamStatus): boolean {
+export function mayBeInForce(status: NotamStatus): boolean {
   return STATUS_RANKS[status] === 0;
 }
 

@@ -1,0 +1,57 @@
+import {
+  createNotamList,
+  type DecodedNotam,
+  MINUTE_MS,
+  type NotamCategory,
+  type NotamFilter,
+  type NotamList,
+} from '@downroute/aviation';
+import { useMemo, useState } from 'react';
+
+import { useNow } from '../session/hooks';
+
+export interface NotamListState {
+  list: NotamList;
+  filter: NotamFilter;
+  /** True while `filter.at` follows the clock. */
+  isNow: boolean;
+  /** Shows what is in force at `time`, or at the present when it is null. */
+  chooseTime: (time: Date | null) => void;
+  setIsInForceOnly: (isInForceOnly: boolean) => void;
+  setCategory: (category: NotamCategory | undefined) => void;
+  showAll: () => void;
+}
+
+/**
+ * Filters and groups `notams`, which must keep its identity between renders. Statuses are evaluated at
+ * `defaultTime`, such as an arrival, or else at the present, until the pilot chooses a time.
+ */
+export function useNotamList(notams: readonly DecodedNotam[], defaultTime?: Date): NotamListState {
+  const now = useNow(MINUTE_MS);
+  const [chosenTime, setChosenTime] = useState<Date | null>();
+  const [isInForceOnly, setIsInForceOnly] = useState(false);
+  const [category, setCategory] = useState<NotamCategory>();
+  const fixedTime = chosenTime === undefined ? defaultTime : chosenTime;
+  const atMs = (fixedTime ?? now).getTime();
+  const filter = useMemo(
+    () => ({ at: new Date(atMs), isInForceOnly, category }),
+    [atMs, isInForceOnly, category],
+  );
+  const list = useMemo(() => createNotamList(notams, filter), [notams, filter]);
+
+  return {
+    list,
+    filter,
+    isNow: !fixedTime,
+    chooseTime(time) {
+      setChosenTime(time);
+      setIsInForceOnly(true);
+    },
+    setIsInForceOnly,
+    setCategory,
+    showAll() {
+      setIsInForceOnly(false);
+      setCategory(undefined);
+    },
+  };
+}
