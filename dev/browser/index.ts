@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '../../apps/mobile/src/services';
 import { createFakePush } from '../fakes/push';
+import { createFakeScreenPrivacy } from '../fakes/screenPrivacy';
 import { BrowserDatePicker } from './DatePicker';
 import { browserFiles } from './files';
 import { browserGroundMapStore } from './groundMapStore';
@@ -27,6 +28,7 @@ export function createBrowserServices(apiPort: string): Partial<AppServices> {
     pdf: browserPdf,
     photos: browserPhotos,
     push: createFakePush(),
+    screenPrivacy: createFakeScreenPrivacy(),
     weatherCache: browserWeatherCache,
   };
 }

@@ -13,6 +13,7 @@ import { createFakePdf } from '../../../dev/fakes/pdf';
 import { createFakePhotos } from '../../../dev/fakes/photos';
 import { createFakePlatformSignIn } from '../../../dev/fakes/platformSignIn';
 import { createFakePush } from '../../../dev/fakes/push';
+import { createFakeScreenPrivacy } from '../../../dev/fakes/screenPrivacy';
 import { createMemoryStorage } from '../../../dev/fakes/storage';
 import { createFakeWeatherCache } from '../../../dev/fakes/weatherCache';
 import { createFakeWidgets } from '../../../dev/fakes/widgets';
@@ -65,6 +66,7 @@ function createTestServices(): AppServices {
     photos: createFakePhotos(),
     platformSignIn: createFakePlatformSignIn(),
     push: createFakePush(),
+    screenPrivacy: createFakeScreenPrivacy(),
     weatherCache: createFakeWeatherCache(),
     widgets: createFakeWidgets(),
   };

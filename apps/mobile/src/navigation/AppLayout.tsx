@@ -4,6 +4,7 @@ import { GlossarySheet } from '../components/abbreviations/GlossarySheet';
 import { useCanOpenApp } from '../hooks/useAccess';
 import { useAirportSaving } from '../hooks/useAirportSaving';
 import { useLogbookAutoLock } from '../hooks/useLogbookAutoLock';
+import { useLogbookSaving } from '../hooks/useLogbookSaving';
 import { usePurchaseUpdates } from '../hooks/usePurchaseUpdates';
 import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
 import { useReminderScheduling } from '../hooks/useReminderScheduling';
@@ -13,6 +14,7 @@ function AccountEffects(): null {
   useReminderScheduling();
   useAirportSaving();
   useLogbookAutoLock();
+  useLogbookSaving();
   useRealtimeUpdates();
   useWidgetUpdates();
   usePurchaseUpdates();

@@ -10,6 +10,7 @@ import type { Pdf } from './pdf';
 import type { Photos } from './photos';
 import type { PlatformSignIn } from './platformSignIn';
 import type { Push } from './push';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { WeatherCache } from './weatherCache';
 import type { Widgets } from './widgets';
 
@@ -27,6 +28,7 @@ export interface AppServices extends Pick<
   photos: Photos;
   platformSignIn: PlatformSignIn;
   push: Push;
+  screenPrivacy: ScreenPrivacy;
   weatherCache: WeatherCache;
   widgets: Widgets;
 }

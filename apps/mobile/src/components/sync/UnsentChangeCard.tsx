@@ -17,7 +17,12 @@ const STATUS_BADGES = {
 };
 
 function ConflictChoice({ write }: { write: QueuedWrite }): ReactElement {
+  const navigation = useNavigation();
   const { keepMine, keepTheirs } = useClient();
+  // Log entries are compared on their own screen, behind the PIN.
+  const reviewAction = write.type === 'record.logEntry' ? getLogbookEditAction(write) : null;
+  if (reviewAction)
+    return <Button label="Review" variant="secondary" onPress={() => navigation.dispatch(reviewAction)} />;
   return (
     <>
       <Text variant="small">This was also changed on another device. Choose the version to keep.</Text>

@@ -10,6 +10,7 @@ import { deviceLocation } from './location';
 import { devicePdf } from './pdf';
 import { devicePhotos } from './photos';
 import { devicePush } from './push';
+import { deviceScreenPrivacy } from './screenPrivacy';
 import { deviceWeatherCache } from './weatherCache';
 
 /** The services that need no native module beyond the Expo SDK and no store account. */
@@ -24,5 +25,6 @@ export const deviceServices: Omit<AppServices, 'apiUrl' | 'billing' | 'platformS
   pdf: devicePdf,
   photos: devicePhotos,
   push: devicePush,
+  screenPrivacy: deviceScreenPrivacy,
   weatherCache: deviceWeatherCache,
 };

@@ -1,0 +1,3 @@
+import type { ScreenPrivacy } from '../screenPrivacy';
+
+export const deviceScreenPrivacy: ScreenPrivacy = {};

@@ -1,0 +1,5 @@
+import type { ScreenPrivacy } from '../../apps/mobile/src/services/screenPrivacy';
+
+export function createFakeScreenPrivacy(): ScreenPrivacy {
+  return {};
+}
