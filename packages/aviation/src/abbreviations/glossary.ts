@@ -50,8 +50,17 @@ export function findAbbreviation(abbreviation: string): AbbreviationEntry | unde
 
 /** Returns every entry in alphabetical order. */
 export function listAbbreviations(): AbbreviationEntry[] {
-  sortedEntries ??= [...getEntries().values()].sort((left, right) =>
-    left.abbreviation < right.abbreviation ? -1 : 1,
-  );
+  // Sorting the keys needs no comparator, which is several times faster on Hermes.
+  sortedEntries ??= Array.from(getEntries().keys())
+    .sort()
+    .flatMap((abbreviation) => findAbbreviation(abbreviation) ?? []);
   return sortedEntries;
+}
+
+/** Returns the first sense of `entry`, or its first sense in `category` when that is given. */
+export function findSense(
+  entry: AbbreviationEntry,
+  category?: AbbreviationCategory,
+): AbbreviationSense | undefined {
+  return category ? entry.senses.find((sense) => sense.category === category) : entry.senses[0];
 }
