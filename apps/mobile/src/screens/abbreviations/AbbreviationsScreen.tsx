@@ -1,7 +1,103 @@
-import type { ReactElement } from 'react';
+import { type AbbreviationCategory, formatThousands } from '@downroute/aviation';
+import {
+  createTermSelection,
+  type GlossaryTerm,
+  listCategoryOptions,
+  type TermSelection,
+  useGlossarySearch,
+  useSavedTerms,
+} from '@downroute/client';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { Screen } from '../../components/ui';
+import { NoResults } from '../../components/abbreviations/NoResults';
+import { SavedTerms } from '../../components/abbreviations/SavedTerms';
+import { TermList } from '../../components/abbreviations/TermList';
+import { TermPane } from '../../components/abbreviations/TermPane';
+import { ChipGroup, Column, Row, Screen, SearchField, Skeleton } from '../../components/ui';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { showGlossaryTerm } from '../../store/glossary';
 
 export function AbbreviationsScreen(): ReactElement {
-  return <Screen title="Abbreviations">{null}</Screen>;
+  const isTablet = useIsTablet();
+  const { addRecent } = useSavedTerms();
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<AbbreviationCategory>();
+  const [chosenSelection, setChosenSelection] = useState<TermSelection>();
+  const { list, results } = useGlossarySearch(query, category);
+
+  // A tablet's pane previews the best match until the pilot chooses another one.
+  const bestTerm = results?.status === 'found' ? results.terms[0] : undefined;
+  const bestSelection = useMemo(() => bestTerm && createTermSelection(bestTerm), [bestTerm]);
+  const paneSelection = isTablet ? (chosenSelection ?? bestSelection) : undefined;
+
+  const changeQuery = (text: string): void => {
+    setQuery(text);
+    setChosenSelection(undefined);
+  };
+  const openSelection = (selection: TermSelection): void => {
+    Keyboard.dismiss();
+    addRecent(selection.abbreviation);
+    if (isTablet) setChosenSelection(selection);
+    else showGlossaryTerm(selection.abbreviation, selection.category);
+  };
+  const openTerm = (term: GlossaryTerm): void => openSelection(createTermSelection(term));
+
+  const renderContent = (): ReactElement => {
+    if (results?.status === 'searching') return <Skeleton />;
+    if (results?.status === 'notFound') {
+      return (
+        <NoResults
+          {...results}
+          query={query}
+          onOpen={openTerm}
+          onClearCategory={() => setCategory(undefined)}
+          onClearQuery={() => changeQuery('')}
+        />
+      );
+    }
+    const savedTerms = <SavedTerms onOpen={(abbreviation) => openSelection({ abbreviation })} onSearch={changeQuery} />;
+    return (
+      <TermList
+        rows={results?.terms ?? list.rows}
+        headings={results ? undefined : list.headings}
+        header={results || category ? undefined : savedTerms}
+        scrollResetKey={`${category} ${query}`}
+        selectedAbbreviation={paneSelection?.abbreviation}
+        onOpen={openTerm}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title="Abbreviations"
+      subtitle={`${formatThousands(list.termCount)} terms, available offline`}
+      isScrollable={false}
+      isWide
+      hasDisclaimer
+      toolbar={
+        <Column>
+          <SearchField
+            label="Search abbreviations"
+            placeholder="Abbreviation, meaning or Q code"
+            value={query}
+            onChangeText={changeQuery}
+            onSubmitEditing={() => bestTerm && openTerm(bestTerm)}
+          />
+          <ChipGroup
+            label="Category"
+            options={listCategoryOptions()}
+            value={category ?? 'all'}
+            onChange={(value) => setCategory(value === 'all' ? undefined : value)}
+          />
+        </Column>
+      }
+    >
+      <Row fill align="stretch" gap="xl">
+        <Column fill>{renderContent()}</Column>
+        {isTablet && <TermPane selection={paneSelection} />}
+      </Row>
+    </Screen>
+  );
 }
