@@ -29,7 +29,11 @@ function evaluateQueries(name: string, rows: string[][]): Measurement {
 }
 
 function listWordStems(meanings: string[]): string[] {
-  const words = meanings.join(' ').toLowerCase().match(/[a-z0-9]{3,}/g) ?? [];
+  const words =
+    meanings
+      .join(' ')
+      .toLowerCase()
+      .match(/[a-z0-9]{3,}/g) ?? [];
   return words.map((word) => word.slice(0, WORD_STEM_LENGTH));
 }
 
@@ -44,12 +48,20 @@ function compareWithReference(rows: string[][]): Measurement[] {
     .filter((_, index) => isListed[index])
     .map(({ abbreviation, senses }) => {
       const referenceStems = listWordStems(referenceMeanings.get(abbreviation) ?? []);
-      return listWordStems(senses.map((sense) => sense.meaning)).some((stem) => referenceStems.includes(stem));
+      return listWordStems(senses.map((sense) => sense.meaning)).some((stem) =>
+        referenceStems.includes(stem),
+      );
     });
   const measureCoverage = (name: string, sourceId: string): Measurement => {
     const abbreviations = new Set(entries.map((entry) => entry.abbreviation));
-    const terms = new Set(rows.filter((row) => row[2] === sourceId).map(([abbreviation = '']) => abbreviation));
-    return measureShare(name, [...terms].map((term) => abbreviations.has(term)), 100);
+    const terms = new Set(
+      rows.filter((row) => row[2] === sourceId).map(([abbreviation = '']) => abbreviation),
+    );
+    return measureShare(
+      name,
+      [...terms].map((term) => abbreviations.has(term)),
+      100,
+    );
   };
   return [
     measureShare('Our abbreviations in the reference list', isListed, 85),
@@ -65,23 +77,33 @@ function countDistinctTerms(): number {
   const keys = new Set<string>();
   for (const { abbreviation, senses } of listAbbreviations()) {
     const meanings = senses.map((sense) => sense.meaning.toLowerCase().replace(/s$|[^a-z0-9]/g, ''));
-    if (meanings.some((meaning) => !seenMeanings.has(meaning))) keys.add(abbreviation.replace(/[^A-Z0-9]/g, ''));
+    if (meanings.some((meaning) => !seenMeanings.has(meaning)))
+      keys.add(abbreviation.replace(/[^A-Z0-9]/g, ''));
     meanings.forEach((meaning) => seenMeanings.add(meaning));
   }
   return keys.size;
 }
 
 export function evaluateAbbreviations(dataDirectory: string): Measurement[] {
-  const readDataRows = (fileName: string): string[][] => readRows(path.join(dataDirectory, 'abbreviations', fileName));
+  const readDataRows = (fileName: string): string[][] =>
+    readRows(path.join(dataDirectory, 'abbreviations', fileName));
   const entries = listAbbreviations();
   const explainedCount = entries.filter((entry) => entry.senses[0].explanation).length;
   return [
     { name: 'Entries', value: entries.length, unit: '' },
-    { name: 'Entries without variants, plurals and synonyms', value: countDistinctTerms(), unit: '', minimum: 6000 },
+    {
+      name: 'Entries without variants, plurals and synonyms',
+      value: countDistinctTerms(),
+      unit: '',
+      minimum: 6000,
+    },
     { name: 'Senses', value: entries.flatMap((entry) => entry.senses).length, unit: '' },
     { name: 'Entries with an explanation', value: explainedCount, unit: '', minimum: 800 },
     ...compareWithReference(readDataRows('reference-abbreviations.tsv')),
     evaluateQueries('Reference queries within their rank', readDataRows('search-queries.tsv')),
-    evaluateQueries('Project queries within their rank', readRows(path.join(__dirname, 'abbreviationQueries.tsv'))),
+    evaluateQueries(
+      'Project queries within their rank',
+      readRows(path.join(__dirname, 'abbreviationQueries.tsv')),
+    ),
   ];
 }

@@ -8,7 +8,7 @@ import {
   highlightAbbreviation,
   highlightWords,
   listAbbreviations,
-  type TextSegment,
+  type HighlightSegment,
 } from '@downroute/aviation';
 
 const NON_LETTER_HEADING = '#';
@@ -25,15 +25,15 @@ export interface GlossaryList {
 }
 
 export interface TermSummary {
-  abbreviation: TextSegment[];
-  meaning: TextSegment[];
+  abbreviation: HighlightSegment[];
+  meaning: HighlightSegment[];
   /** The matching part of the explanation, or else the category and the other meanings. */
-  detail: TextSegment[];
+  detail: HighlightSegment[];
 }
 
-export function listCategoryOptions(): { value: AbbreviationCategory | 'all'; label: string }[] {
+export function listCategoryOptions(): { value: AbbreviationCategory | undefined; label: string }[] {
   return [
-    { value: 'all', label: 'All' },
+    { value: undefined, label: 'All' },
     ...ABBREVIATION_CATEGORIES.map((value) => ({ value, label: ABBREVIATION_CATEGORY_LABELS[value] })),
   ];
 }
@@ -58,14 +58,20 @@ export function createAlphabeticalList(category?: AbbreviationCategory): Glossar
 }
 
 /** Starts `segments` shortly before the first match, so that a single line shows it. */
-function createExcerpt(segments: TextSegment[]): TextSegment[] {
+function createExcerpt(segments: HighlightSegment[]): HighlightSegment[] {
   const [first, ...rest] = segments;
   if (!first || first.isMatch || first.text.length <= EXCERPT_LEAD_LENGTH) return segments;
   const lead = first.text.slice(-EXCERPT_LEAD_LENGTH).replace(/^\S*\s/, '');
   return [{ text: `…${lead}`, isMatch: false }, ...rest];
 }
 
-export function summarizeTerm({ entry, sense, kind, matchedLength, matchedWords }: GlossaryTerm): TermSummary {
+export function summarizeTerm({
+  entry,
+  sense,
+  kind,
+  matchedLength,
+  matchedWords,
+}: GlossaryTerm): TermSummary {
   const abbreviation = highlightAbbreviation(entry.abbreviation, matchedLength);
   if (kind === 'explanation') {
     const detail = createExcerpt(highlightWords(sense.explanation ?? '', matchedWords));
@@ -74,7 +80,11 @@ export function summarizeTerm({ entry, sense, kind, matchedLength, matchedWords 
   const category = ABBREVIATION_CATEGORY_LABELS[sense.category];
   const otherMeanings = entry.senses.filter((other) => other !== sense).map((other) => other.meaning);
   const detail = otherMeanings.length > 0 ? `${category} · Also: ${otherMeanings.join('; ')}` : category;
-  return { abbreviation, meaning: highlightWords(sense.meaning, matchedWords), detail: highlightWords(detail) };
+  return {
+    abbreviation,
+    meaning: highlightWords(sense.meaning, matchedWords),
+    detail: highlightWords(detail),
+  };
 }
 
 export function formatEntryText(entry: AbbreviationEntry): string {

@@ -33,18 +33,27 @@ function useBackgroundIndexing(): boolean {
   return isComplete;
 }
 
-function findResults(query: string, category: AbbreviationCategory | undefined, isIndexComplete: boolean): SearchResults {
+function findResults(
+  query: string,
+  category: AbbreviationCategory | undefined,
+  isIndexComplete: boolean,
+): SearchResults {
   const terms = findAbbreviationMatches(query, { category });
   if (terms.length > 0) return { status: 'found', terms };
   if (!isIndexComplete) return { status: 'searching' };
-  const otherTerms = category ? findAbbreviationMatches(query, { limit: OTHER_CATEGORY_SUGGESTION_COUNT }) : [];
+  const otherTerms = category
+    ? findAbbreviationMatches(query, { limit: OTHER_CATEGORY_SUGGESTION_COUNT })
+    : [];
   const isInOtherCategory = otherTerms.length > 0;
   const suggestions = isInOtherCategory ? otherTerms : suggestAbbreviations(query);
   return { status: 'notFound', suggestions, isInOtherCategory };
 }
 
 /** Returns the A-Z list of `category` and, unless `query` is blank, its results in the same render. */
-export function useGlossarySearch(query: string, category?: AbbreviationCategory): { list: GlossaryList; results?: SearchResults } {
+export function useGlossarySearch(
+  query: string,
+  category?: AbbreviationCategory,
+): { list: GlossaryList; results?: SearchResults } {
   const isIndexComplete = useBackgroundIndexing();
   const list = useMemo(() => createAlphabeticalList(category), [category]);
   const results = useMemo(

@@ -29,8 +29,13 @@ function removeTerm(terms: string[], abbreviation: string): string[] {
 export function useSavedTerms(): SavedTerms & SavedTermActions {
   const { storage, reportStorageError } = useAccountData();
   const queryClient = useQueryClient();
-  const readTerms = async (): Promise<SavedTerms> => (await storage.read<SavedTerms>(STORAGE_KEY)) ?? NO_SAVED_TERMS;
-  const { data = NO_SAVED_TERMS } = useQuery({ queryKey: QUERY_KEY, queryFn: readTerms, staleTime: Infinity });
+  const readTerms = async (): Promise<SavedTerms> =>
+    (await storage.read<SavedTerms>(STORAGE_KEY)) ?? NO_SAVED_TERMS;
+  const { data = NO_SAVED_TERMS } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: readTerms,
+    staleTime: Infinity,
+  });
   const { mutateAsync: updateTerms } = useMutation({
     // Updates run one at a time and start from the stored value, so none overwrites another.
     scope: { id: STORAGE_KEY },

@@ -44,7 +44,10 @@ function orderSenses({ senses }: AbbreviationEntry, category?: AbbreviationCateg
 function listRelatedTerms(entry: AbbreviationEntry): GlossaryTerm[] {
   return entry.related
     .flatMap((abbreviation) => findAbbreviation(abbreviation) ?? [])
-    .map((related) => ({ entry: related, sense: findSense(related, entry.senses[0].category) ?? related.senses[0] }));
+    .map((related) => ({
+      entry: related,
+      sense: findSense(related, entry.senses[0].category) ?? related.senses[0],
+    }));
 }
 
 /** Follows related terms from `origin` and back. A new `origin` object restarts the history. */

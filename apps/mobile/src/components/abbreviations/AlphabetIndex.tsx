@@ -53,7 +53,13 @@ export function AlphabetIndex({ headings, onSelect }: AlphabetIndexProps): React
       {headings
         .filter((_, index) => index % letterStep === 0)
         .map(({ title }) => (
-          <Text key={title} variant="label" color={colors.accent} maxFontSizeMultiplier={1} style={styles.letter}>
+          <Text
+            key={title}
+            variant="label"
+            color={colors.accent}
+            maxFontSizeMultiplier={1}
+            style={styles.letter}
+          >
             {title}
           </Text>
         ))}

@@ -1,7 +1,6 @@
 import { type TermSelection, useTermHistory } from '@downroute/client';
 import { type ReactElement, useEffect } from 'react';
 
-
 import { hideGlossaryTerm, useGlossaryStore } from '../../store/glossary';
 import { Sheet } from '../ui';
 import { TermDetail } from './TermDetail';

@@ -21,15 +21,28 @@ function shortenQuery(query: string): string {
   return characters.slice(0, MAX_QUOTED_LENGTH).join('') + (characters.length > MAX_QUOTED_LENGTH ? '…' : '');
 }
 
-export function NoResults({ query, suggestions, isInOtherCategory, onOpen, onClearCategory, onClearQuery }: NoResultsProps): ReactElement {
+export function NoResults({
+  query,
+  suggestions,
+  isInOtherCategory,
+  onOpen,
+  onClearCategory,
+  onClearQuery,
+}: NoResultsProps): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
       <EmptyState
         icon="search-outline"
         title={`Nothing for “${shortenQuery(query)}”`}
-        message={isInOtherCategory ? 'There are matches in other categories.' : 'Try the first letters, or one word of the meaning.'}
+        message={
+          isInOtherCategory
+            ? 'There are matches in other categories.'
+            : 'Try the first letters, or one word of the meaning.'
+        }
       >
-        {isInOtherCategory && <Button label="Search all categories" variant="secondary" onPress={onClearCategory} />}
+        {isInOtherCategory && (
+          <Button label="Search all categories" variant="secondary" onPress={onClearCategory} />
+        )}
         {suggestions.length === 0 && <Button label="Browse A–Z" variant="secondary" onPress={onClearQuery} />}
       </EmptyState>
       {suggestions.length > 0 && (

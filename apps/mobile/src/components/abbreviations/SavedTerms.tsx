@@ -39,7 +39,12 @@ export function SavedTerms({ onOpen, onSearch }: SavedTermsProps): ReactElement 
   const { starred, recent, clearRecent } = useSavedTerms();
   const examples = starred.length + recent.length === 0 ? EXAMPLE_QUERIES : [];
   const clearButton = (
-    <Button label="Clear" aria-label="Clear recent terms" variant="text" onPress={() => clearRecent().catch(showErrorToast)} />
+    <Button
+      label="Clear"
+      aria-label="Clear recent terms"
+      variant="text"
+      onPress={() => clearRecent().catch(showErrorToast)}
+    />
   );
   return (
     <Column style={styles.container}>

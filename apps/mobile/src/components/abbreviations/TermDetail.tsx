@@ -9,7 +9,18 @@ import * as Clipboard from 'expo-clipboard';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Button, Column, Divider, EmptyState, Row, Section, showErrorToast, showToast, Text } from '../ui';
+import {
+  Badge,
+  Button,
+  Column,
+  Divider,
+  EmptyState,
+  Row,
+  Section,
+  showErrorToast,
+  showToast,
+  Text,
+} from '../ui';
 import { RelatedTermRow } from './RelatedTermRow';
 
 function SenseBlock({ sense, isFirst }: { sense: AbbreviationSense; isFirst: boolean }): ReactElement {
@@ -92,7 +103,9 @@ export function TermDetail({ history }: { history: TermHistory }): ReactElement 
       {relatedTerms.length > 0 && (
         <Section title="Related">
           <Column>
-            {relatedTerms.map((term) => (<RelatedTermRow key={term.entry.abbreviation} term={term} onPress={() => openRelated(term)} />))}
+            {relatedTerms.map((term) => (
+              <RelatedTermRow key={term.entry.abbreviation} term={term} onPress={() => openRelated(term)} />
+            ))}
           </Column>
         </Section>
       )}

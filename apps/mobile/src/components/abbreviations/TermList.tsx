@@ -21,10 +21,18 @@ interface TermListProps {
   onOpen: (term: GlossaryTerm) => void;
 }
 
-const getRowKey = (row: ListRow): string => (typeof row === 'string' ? `heading ${row}` : row.entry.abbreviation);
+const getRowKey = (row: ListRow): string =>
+  typeof row === 'string' ? `heading ${row}` : row.entry.abbreviation;
 const getRowType = (row: ListRow): string => typeof row;
 
-export function TermList({ rows, headings, header, scrollResetKey, selectedAbbreviation, onOpen }: TermListProps): ReactElement {
+export function TermList({
+  rows,
+  headings,
+  header,
+  scrollResetKey,
+  selectedAbbreviation,
+  onOpen,
+}: TermListProps): ReactElement {
   const { starred } = useSavedTerms();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [scrollResetKey]);

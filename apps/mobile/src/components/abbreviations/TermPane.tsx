@@ -9,7 +9,11 @@ import { TermDetail } from './TermDetail';
 function SelectedTerm({ selection }: { selection: TermSelection }): ReactElement {
   const history = useTermHistory(selection);
   return (
-    <ScrollView key={history.title} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      key={history.title}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <Text variant="display" role="heading">
         {history.title}
       </Text>
@@ -25,7 +29,11 @@ export function TermPane({ selection }: { selection?: TermSelection }): ReactEle
       {selection ? (
         <SelectedTerm selection={selection} />
       ) : (
-        <EmptyState icon="book-outline" title="Choose a term" message="Its meanings, explanation and related terms appear here." />
+        <EmptyState
+          icon="book-outline"
+          title="Choose a term"
+          message="Its meanings, explanation and related terms appear here."
+        />
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import type { TextSegment } from '@downroute/aviation';
+import type { HighlightSegment } from '@downroute/aviation';
 import { type GlossaryTerm, summarizeTerm } from '@downroute/client';
 import { applyOpacity, colors, radii, spacing } from '@downroute/theme';
 import { memo, type ReactElement, type ReactNode } from 'react';
@@ -14,7 +14,7 @@ interface TermRowProps {
   onPress: (term: GlossaryTerm) => void;
 }
 
-function renderSegments(segments: TextSegment[], variant: 'value' | 'body' | 'caption'): ReactNode {
+function renderSegments(segments: HighlightSegment[], variant: 'value' | 'body' | 'caption'): ReactNode {
   return segments.map(({ text, isMatch }, index) =>
     isMatch ? (
       <Text key={index} variant={variant} color={colors.accent} style={variant !== 'value' && styles.match}>
@@ -26,7 +26,12 @@ function renderSegments(segments: TextSegment[], variant: 'value' | 'body' | 'ca
   );
 }
 
-export const TermRow = memo(function TermRow({ term, isStarred, isSelected, onPress }: TermRowProps): ReactElement {
+export const TermRow = memo(function TermRow({
+  term,
+  isStarred,
+  isSelected,
+  onPress,
+}: TermRowProps): ReactElement {
   const { abbreviation, meaning, detail } = summarizeTerm(term);
   return (
     <Touchable

@@ -56,7 +56,9 @@ export function AbbreviationsScreen(): ReactElement {
         />
       );
     }
-    const savedTerms = <SavedTerms onOpen={(abbreviation) => openSelection({ abbreviation })} onSearch={changeQuery} />;
+    const savedTerms = (
+      <SavedTerms onOpen={(abbreviation) => openSelection({ abbreviation })} onSearch={changeQuery} />
+    );
     return (
       <TermList
         rows={results?.terms ?? list.rows}
@@ -85,11 +87,11 @@ export function AbbreviationsScreen(): ReactElement {
             onChangeText={changeQuery}
             onSubmitEditing={() => bestTerm && openTerm(bestTerm)}
           />
-          <ChipGroup
+          <ChipGroup<AbbreviationCategory | undefined>
             label="Category"
             options={listCategoryOptions()}
-            value={category ?? 'all'}
-            onChange={(value) => setCategory(value === 'all' ? undefined : value)}
+            value={category}
+            onChange={setCategory}
           />
         </Column>
       }

@@ -93,7 +93,8 @@ export class AbbreviationMatcher {
     keysByInitial.get(key.charAt(0))?.forEach((candidate) => {
       if (candidate === key || !candidate.startsWith(key)) return;
       entriesByKey.get(candidate)?.forEach((entry) => {
-        const punctuationCost = text === key || entry.abbreviation.startsWith(text) ? 0 : COSTS.otherPunctuation;
+        const punctuationCost =
+          text === key || entry.abbreviation.startsWith(text) ? 0 : COSTS.otherPunctuation;
         this.addEntry(entry, 'prefix', punctuationCost + candidate.length * COSTS.character, key.length);
       });
     });

@@ -2,13 +2,13 @@ import { splitSearchWords } from '../../airports/searchWords';
 import { createKey } from './abbreviationMatches';
 import { normalizeWord } from './spelling';
 
-export interface TextSegment {
+export interface HighlightSegment {
   text: string;
   isMatch: boolean;
 }
 
 /** Marks the first `matchedLength` letters and digits of `abbreviation`, with the punctuation among them. */
-export function highlightAbbreviation(abbreviation: string, matchedLength = 0): TextSegment[] {
+export function highlightAbbreviation(abbreviation: string, matchedLength = 0): HighlightSegment[] {
   let end = 0;
   while (end < abbreviation.length && createKey(abbreviation.slice(0, end)).length < matchedLength) end++;
   return [
@@ -18,9 +18,9 @@ export function highlightAbbreviation(abbreviation: string, matchedLength = 0): 
 }
 
 /** Marks the words of `text` whose normalized form is in `matchedWords`. */
-export function highlightWords(text: string, matchedWords: string[] = []): TextSegment[] {
+export function highlightWords(text: string, matchedWords: string[] = []): HighlightSegment[] {
   if (matchedWords.length === 0) return [{ text, isMatch: false }];
-  const segments: TextSegment[] = [];
+  const segments: HighlightSegment[] = [];
   text.match(/[\w'À-ÿ]+|[^\w'À-ÿ]+/g)?.forEach((token) => {
     const isMatch = splitSearchWords(token).some((word) => matchedWords.includes(normalizeWord(word)));
     const previous = segments[segments.length - 1];

@@ -35,12 +35,13 @@ function addCorrections(index: TextIndex, text: string, addWord: AddWord): void 
     .forEach(([word, distance]) => addWord(word, distance * WORD_COSTS.edit));
 }
 
-export function createQueryTerm(
-  index: TextIndex,
-  text: string,
-  correction: Correction,
-): QueryTerm {
-  const term: QueryTerm = { text, costs: new Map(), isShort: text.length < MIN_PREFIX_LENGTH, documentCount: 0 };
+export function createQueryTerm(index: TextIndex, text: string, correction: Correction): QueryTerm {
+  const term: QueryTerm = {
+    text,
+    costs: new Map(),
+    isShort: text.length < MIN_PREFIX_LENGTH,
+    documentCount: 0,
+  };
   const addWord: AddWord = (word, cost) => {
     if (!word) return;
     const previousCost = term.costs.get(word);

@@ -64,8 +64,10 @@ export function findAbbreviationMatches(input: string, options: SearchOptions = 
 
   const hasMeaningMatch = matches.some((match) => match.matchedWords);
   // A misspelling can be another valid word, as in "wind sheer".
-  if (!hasMeaningMatch && words.length > 1) addTextMatches({ index: meanings, kind: 'meaning', correction: 'always' });
-  if (matches.length < limit) addTextMatches({ index: explanations, kind: 'explanation', correction: 'never' });
+  if (!hasMeaningMatch && words.length > 1)
+    addTextMatches({ index: meanings, kind: 'meaning', correction: 'always' });
+  if (matches.length < limit)
+    addTextMatches({ index: explanations, kind: 'explanation', correction: 'never' });
   if (!hasMeaningMatch && removeStopWords(words).length >= MIN_PARTIAL_WORD_COUNT) {
     addTextMatches({ index: meanings, kind: 'partial', correction: 'unknown' });
   }
@@ -86,7 +88,9 @@ export function suggestAbbreviations(input: string): AbbreviationMatch[] {
   matcher.addMisspellings();
   const index = getTextIndexes().meanings;
   const partialMatches =
-    query.words.length > 1 ? findTextMatches(query.words, { index, kind: 'partial', correction: 'unknown' }) : [];
+    query.words.length > 1
+      ? findTextMatches(query.words, { index, kind: 'partial', correction: 'unknown' })
+      : [];
   return rankMatches(matcher.matches.concat(partialMatches), SUGGESTION_COUNT);
 }
 

@@ -49,7 +49,10 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'at', 'by', 'for', 'in', 'of', 'on
 /** Converts a lowercase word. The result is a search key, so "exercise" may become "exercize". */
 export function convertToAmerican(word: string): string {
   if (!ANY_BRITISH_SPELLING.test(word)) return word;
-  return AMERICAN_SPELLINGS.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), word);
+  return AMERICAN_SPELLINGS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    word,
+  );
 }
 
 function convertToSingular(word: string): string {

@@ -25,7 +25,9 @@ export interface TextSearch {
 }
 
 function getWordCost(term: QueryTerm, word: IndexedWord): number {
-  return term.costs.get(word) ?? (term.isShort && word.key.startsWith(term.text) ? WORD_COSTS.stem : Infinity);
+  return (
+    term.costs.get(word) ?? (term.isShort && word.key.startsWith(term.text) ? WORD_COSTS.stem : Infinity)
+  );
 }
 
 function getOmissionCost(document: IndexedDocument, positions: number[], kind: MatchKind): number {
@@ -79,7 +81,8 @@ function matchDocument(
   }
 
   cost += getOmissionCost(document, positions, kind) + getTierCost(entry);
-  cost += entry.senses.indexOf(sense) * COSTS.otherSense + entry.abbreviation.length * COSTS.abbreviationCharacter;
+  cost +=
+    entry.senses.indexOf(sense) * COSTS.otherSense + entry.abbreviation.length * COSTS.abbreviationCharacter;
   return { entry, sense, kind, cost, matchedWords };
 }
 
