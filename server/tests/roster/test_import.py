@@ -129,6 +129,26 @@ async def test_import_never_undoes_a_call_out(pilot: Pilot) -> None:
     assert await list_duties(pilot) == [called_out]
 
 
+async def test_device_that_has_seen_a_call_out_can_add_its_flights(pilot: Pilot) -> None:
+    called_out = await save_record(
+        pilot, "/duties", build_imported_duty("a", sectors=[], **CALL_OUT)
+    )
+    sectors = [build_sector()]
+
+    updated = await import_duty(pilot, {**called_out, "importKey": "b", "sectors": sectors})
+
+    assert (updated["sectors"], updated["calledOutAt"]) == (sectors, CALL_OUT["calledOutAt"])
+
+
+async def test_called_out_duty_is_not_merged_into_another(pilot: Pilot) -> None:
+    called_out = await save_record(pilot, "/duties", build_imported_duty("a", **CALL_OUT))
+    await import_duty(pilot, build_imported_duty("b"))
+
+    updated = await import_duty(pilot, {**called_out, "importKey": "b"})
+
+    assert (updated["id"], updated["calledOutAt"]) == (called_out["id"], CALL_OUT["calledOutAt"])
+
+
 async def test_import_removes_only_the_pilots_own_duties(pilot: Pilot, other_pilot: Pilot) -> None:
     own = await import_duty(pilot, build_imported_duty("a"))
     foreign = await import_duty(other_pilot, build_imported_duty("a"))

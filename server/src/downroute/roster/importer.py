@@ -62,6 +62,11 @@ def keep_sector_ids(sectors: Sequence[Sector], stored_sectors: Sequence[Sector])
     return result
 
 
+def is_undoing_call_out(duty: ImportedDuty, stored: Duty) -> bool:
+    """A device that has seen the call-out repeats its time, and may then update the duty."""
+    return stored.called_out_at not in (None, duty.called_out_at)
+
+
 def plan_update(plan: ImportPlan, duty: ImportedDuty, stored: Duty) -> None:
     changes: dict[str, object] = {"sectors": keep_sector_ids(duty.sectors, stored.sectors)}
     if stored.id != duty.id:
@@ -69,7 +74,8 @@ def plan_update(plan: ImportPlan, duty: ImportedDuty, stored: Duty) -> None:
         # The pilot sets this, not the calendar, and the importing device has not seen it.
         changes["is_augmented"] = stored.is_augmented
     updated = duty.model_copy(update=changes)
-    if stored.called_out_at or get_column_values(updated) == get_column_values(stored):
+    is_identical = get_column_values(updated) == get_column_values(stored)
+    if is_identical or is_undoing_call_out(duty, stored):
         plan.unchanged[stored.id] = stored
     elif stored.id == duty.id and duty.base_version not in (None, stored.version):
         raise VersionConflictError(stored)
@@ -86,20 +92,29 @@ def plan_import(request: DutyImport, stored_by_id: dict[UUID, Duty]) -> ImportPl
         else:
             plan.deleted_ids.append(duty_id)
 
-    # A duty that the import names gives up its stored key, unless a call-out protects it.
-    named_ids = {*request.deleted_ids, *(duty.id for duty in request.duties)}
-    index = DuplicateIndex(
-        [duty for duty in stored_by_id.values() if duty.called_out_at or duty.id not in named_ids],
-        request.duties,
-    )
-    seen_keys: set[str] = set()
+    accepted_duties = []
     for duty in request.duties:
         stored = stored_by_id.get(duty.id)
-        if stored and stored.called_out_at:
+        if stored and is_undoing_call_out(duty, stored):
             plan.unchanged[duty.id] = stored
+        else:
+            accepted_duties.append(duty)
+
+    # A duty that the import rewrites or deletes gives up its stored key.
+    replaced_ids = {*plan.deleted_ids, *(duty.id for duty in accepted_duties)}
+    candidates = [duty for duty in stored_by_id.values() if duty.id not in replaced_ids]
+    index = DuplicateIndex(candidates, request.duties)
+    seen_keys: set[str] = set()
+    for duty in accepted_duties:
+        stored = stored_by_id.get(duty.id)
+        duplicate = index.find_by_key(duty)
+        is_key_taken = duplicate is not None or duty.import_key in seen_keys
+        if stored and stored.called_out_at and is_key_taken:
+            # Merging it into the key's holder would delete it. It keeps no key instead.
+            plan_update(plan, duty.model_copy(update={"import_key": None}), stored)
         elif duty.import_key in seen_keys:
             plan.deleted_ids.append(duty.id)
-        elif match := index.find_by_key(duty) or stored or index.pop_by_uid(duty):
+        elif match := duplicate or stored or index.pop_by_uid(duty):
             plan_update(plan, duty, match)
         else:
             plan.writes[duty.id] = duty
@@ -123,7 +138,8 @@ async def load_related_duties(
             )
         )
     )
-    return {row.id: Duty.model_validate(row) for row in await database.execute(query)}
+    rows = (await database.execute(query)).mappings()
+    return {row["id"]: Duty.model_validate(dict(row)) for row in rows}
 
 
 async def import_duties(

@@ -20,7 +20,7 @@ router = APIRouter(prefix="/duties", tags=["roster"], responses={409: {"model": 
 async def import_duties(
     body: DutyImport, user: CurrentUser, database: Database
 ) -> DutyImportResult:
-    """Apply all of the import or none. It adds no duplicate and changes no called-out duty."""
+    """Apply all of the import or none. It adds no duplicate and undoes no call-out."""
     return await importer.import_duties(database, user.id, body)
 
 
