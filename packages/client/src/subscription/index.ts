@@ -1,1 +1,3 @@
-export {};
+export * from './hooks';
+export * from './plans';
+export * from './summary';
