@@ -41,7 +41,7 @@ const KEYWORDS: Partial<Record<NotamCategory, string>> = {
   administrative: 'CHECKLIST TRIGGER',
   aerodrome: 'AD AP AERODROME AIRPORT BIRD BIRDS WILDLIFE',
   airspace: `AIRSPACE UAS UAV UA RPAS UNMANNED DRONE PJE FRNG FIRING DANGER TFR MOA FIREWORKS AEROBATIC AEROBATICS
-    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING`,
+    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING LASER SEARCHLIGHT`,
   apron: 'APN APRON RAMP STAND STANDS PRKG GATE',
   communication: 'COM FREQ CPDLC RCO',
   lighting: 'LGT LGTS LIGHT LIGHTS LIGHTING PAPI VASI ALS REIL REDL RCLL MALSR ALSF ABN',
@@ -105,7 +105,7 @@ export function getCategory(
 }
 
 export function isOutage(token: Token): boolean {
-  if (hasClass(token, WordClass.Outage | WordClass.Closed)) return true;
+  if (!hasClass(token, WordClass.Negation)) return hasClass(token, WordClass.Outage | WordClass.Closed);
   if (token.raw === 'OUT')
     return token.next.raw === 'OF' && isOneOf(token.next.next, 'SERVICE SER SVC ORDER USE');
   return (
@@ -158,7 +158,7 @@ export function getSeverity(
   let hasRestriction = false;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     if (token.shape !== 'word' || token.role === 'foreign') continue;
-    if (token.raw === 'FICON' || token.raw === 'RSC') return getSurfaceSeverity(token, category);
+    if (hasClass(token, WordClass.SurfaceReport)) return getSurfaceSeverity(token, category);
     if (category === 'runway' && (token.raw === 'DISPLACED' || token.raw === 'TORA')) return 'critical';
     hasRestriction ||= hasClass(token, WordClass.Restriction) || isOutage(token);
   }

@@ -4,14 +4,16 @@ import { WordClass } from './wordClasses';
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
 export interface Clause {
   first: Token;
-  end: Token;
+    end: Token;
+  /** The union of the `WordClass` flags of the tokens, which lets a pass skip the clause. */
+  classes: number;
 }
 
 /** Offices wrap text at 55 to 69 columns, so a line that had room for the next word was broken on purpose. */
 const MIN_WRAP_COLUMN = 46;
 
 function isLinkMarker(token: Token): boolean {
-  if (token.raw === '@') return token.isAttached;
+  if (token.shape === 'symbol') return token.isAttached && token.raw === '@';
   if (!hasClass(token, WordClass.Link)) return false;
   if (isOneOf(token, 'WWW HTTP HTTPS')) return token.next.isAttached;
   return token.isAttached && token.previous.raw === '.' && token.previous.isAttached;
@@ -102,7 +104,7 @@ function normalizeGap(token: Token): void {
 /** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
 export function splitClauses(first: Token): Clause[] {
   const clauses: Clause[] = [];
-  let clause: Clause = { first, end: BOUNDARY };
+  let clause: Clause = { first, end: BOUNDARY, classes: 0 };
   let markerEnd = findListMarkerEnd(first);
   let lineOffset = first.offset;
   let isSentenceEnded = false;
@@ -123,10 +125,11 @@ export function splitClauses(first: Token): Clause[] {
     if (startsClause) {
       clause.end = token;
       clauses.push(clause);
-      clause = { first: token, end: BOUNDARY };
+      clause = { first: token, end: BOUNDARY, classes: 0 };
       markerEnd = findListMarkerEnd(token);
     }
-    if (isLinkMarker(token)) token = markLink(token);
+    clause.classes |= token.classes;
+ if (token.shape !== 'number' && isLinkMarker(token)) token = markLink(token);
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
     if (isSentenceEnded) token.text = '.';

@@ -28,6 +28,7 @@ interface Qualifiers {
 
 /** Bounds each look-around, which keeps the time linear in a clause of any length. */
 const MAX_LOOKAROUND = 60;
+const PREDICATE_CLASSES = WordClass.Closed | WordClass.Outage | WordClass.Negation;
 const FILLER_WORDS =
   'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE - : /';
 const EQUIPMENT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING SIGN SIGNS MARKING MARKINGS BAR BARS SYSTEM';
@@ -147,7 +148,7 @@ function readSubjectHead(mention: Mention, clause: Clause, isStrict: boolean): Q
     previous.lexeme.form !== 'word' &&
     previous.lexeme.form !== 'contraction' &&
     previous.lexeme.form !== 'acronym';
-  return isSeparate || isOneOf(previous, `AND UTC ${REASON_WORDS}`) ? { isPartial: false } : undefined;
+  return isSeparate || isOneOf(previous, 'AND UTC') || isOneOf(previous, REASON_WORDS) ? { isPartial: false } : undefined;
 }
 
 function getExtent(isPartial: boolean, isConditional: boolean): ClosureExtent {
@@ -244,17 +245,19 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
       unconditionedIndex = closures.length;
     }
     isUnderHeading ||= clause.first.previous.raw === ':';
-    if (clause.mentions.length === 0 && !isOneOf(clause.first, 'FLW THE')) continue;
+    if (!listQualifiers && !(clause.classes & PREDICATE_CLASSES)) continue;
+ if (clause.mentions.length === 0 && !isOneOf(clause.first, 'FLW THE')) continue;
     const candidates = clause.mentions.filter(({ isLandmark }) => !isLandmark);
     let candidateIndex = 0;
     let hasPredicate = false;
     for (let token = clause.first; token !== clause.end; token = token.next) {
-      const predicateEnd = findPredicateEnd(token);
+      const predicateEnd = hasClass(token, PREDICATE_CLASSES) && findPredicateEnd(token);
       if (!predicateEnd || predicateEnd === clause.end) continue;
       const firstIndex = candidateIndex;
       while ((candidates[candidateIndex]?.first.offset ?? Infinity) < token.offset) candidateIndex++;
       const subjects = candidates.slice(firstIndex, candidateIndex);
-      const qualifiers = { ...readQualifiers(predicateEnd, clause.end, hasScheduleItem), predicate: token };
+      const qualifiers = readQualifiers(predicateEnd, clause.end, hasScheduleItem);
+qualifiers.predicate = token;
       if (introducesList(token, subjects, clause)) {
         const isInline = candidateIndex < candidates.length;
         listQualifiers = { isPartial: false, condition: isInline ? undefined : qualifiers.condition };
@@ -267,7 +270,7 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
     }
     const items = candidates.slice(candidateIndex);
     if (!listQualifiers || hasPredicate || items.length === 0) continue;
-    const itemClause = { first: items[0]?.first ?? clause.first, end: clause.end };
+    const itemClause = { ...clause, first: items[0]?.first ?? clause.first };
     const isListItem = candidateIndex > 0 || itemClause.first.offset <= skipListMarker(clause).next.offset;
     const itemClosures = isListItem ? readSubjects(items, clause.end, itemClause, listQualifiers) : [];
     for (const closure of itemClosures) closures.push(closure);

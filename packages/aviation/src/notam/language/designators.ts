@@ -153,7 +153,7 @@ export function markOtherDesignators(label: Token): void {
       return;
     }
     markVerbatim(candidate, 'identifier');
-    if (!isOneOf(candidate.next, `${LIST_SEPARATORS} - TO THRU`)) return;
+    if (!isOneOf(candidate.next, ', AND & OR / - TO THRU')) return;
     candidate = candidate.next.next;
   }
 }

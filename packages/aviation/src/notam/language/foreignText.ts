@@ -1,5 +1,5 @@
-import type { Clause } from './clauses';
-import { hasClass, markVerbatim, type Token } from './tokens';
+import { type Clause, findToken } from './clauses';
+import { hasClass, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const WAYPOINT_LENGTH = 5;
@@ -13,11 +13,11 @@ function startsTranslation({ first }: Clause): boolean {
 function isEnglishEvidence(token: Token): boolean {
   return (
     hasClass(token, WordClass.Function | WordClass.Closed) &&
-    !/^(?:ON|NO|DO|AS|OR|IN|AN|PER|VIA|FM)$/.test(token.raw)
+    !isOneOf(token, 'ON NO DO AS OR IN AN PER VIA FM')
   );
 }
 
-function isForeignClause({ first, end }: Clause, followsForeignClause: boolean): boolean {
+function isForeignClause({ first, end, classes }: Clause, isBesideForeignClause: boolean): boolean {
   let markerCount = 0;
   let unlistedCount = 0;
   let englishCount = 0;
@@ -29,25 +29,39 @@ function isForeignClause({ first, end }: Clause, followsForeignClause: boolean):
     else if (form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH) unlistedCount++;
     else if (form === 'word' || form === 'contraction') {
       otherCount++;
-      if (isEnglishEvidence(token)) englishCount++;
+      if (!isEnglishEvidence(token)) continue;
+ if (!(classes & WordClass.Foreign)) return false;
+ englishCount++;
     }
   }
   const foreignCount = markerCount + unlistedCount;
   if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;
   if (englishCount > 0) return false;
-  if (followsForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
+  if (isBesideForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
   if (markerCount > 0) return foreignCount >= 2 && foreignCount >= otherCount;
   return unlistedCount >= 4 && unlistedCount > 2 * otherCount;
+}
+
+function hasUnlistedWord({ first, end }: Clause): boolean {
+return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
+}
+
+function markClause({ first, end }: Clause): void {
+  for (let token = first; token !== end; token = token.next) markVerbatim(token, 'foreign');
 }
 
 /** Keeps clauses in another language as written: their words are not English contractions. */
 export function markForeignText(clauses: readonly Clause[]): void {
   let isTranslation = false;
-  let isForeign = false;
+  let previous: Clause | undefined;
   for (const clause of clauses) {
+    const followsForeignClause = previous?.first.role === 'foreign';
     isTranslation ||= startsTranslation(clause);
-    isForeign = isTranslation || isForeignClause(clause, isForeign);
-    if (!isForeign) continue;
-    for (let token = clause.first; token !== clause.end; token = token.next) markVerbatim(token, 'foreign');
+    if (isTranslation || isForeignClause(clause, followsForeignClause)) {
+      markClause(clause);
+      // A short clause shows too little of its language to be recognised without the one after it.
+      if (previous && !isTranslation && hasUnlistedWord(previous) && isForeignClause(previous, true)) markClause(previous);
+    }
+    previous = clause;
   }
 }

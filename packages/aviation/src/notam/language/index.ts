@@ -11,6 +11,9 @@ import type { Closure, NotamBody, NotamInterpretation } from './types';
 
 export type * from './types';
 
+/** Each short word is compared with the locations, so their number is bounded. */
+const MAX_MATCHED_LOCATIONS = 8;
+
 type WordStatistics = Pick<
   NotamInterpretation,
   'unknownTerms' | 'wordCount' | 'unknownWordCount' | 'foreignWordCount'
@@ -54,10 +57,12 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const clauses = plainClauses.map((clause) => ({
     first: clause.first,
     end: clause.end,
+classes: clause.classes,
     mentions: findMentions(clause),
   }));
   const isRouteText = procedureStart !== undefined || /^Q(?:P|A[NPRX])/.test(qCode ?? '');
-  for (const clause of clauses) renderClause(clause, { locations, isRouteText });
+  const context = { locations: locations.slice(0, MAX_MATCHED_LOCATIONS), isRouteText };
+ for (const clause of clauses) renderClause(clause, context);
   const closures = findClosures(clauses, qCode !== undefined);
   const segments = buildSegments(first);
   const category = getCategory(first, qCode, closures);
@@ -69,7 +74,7 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
     wordCount,
     unknownWordCount,
     foreignWordCount,
-    summary: buildSummary({ clauses, closures, qCode, procedureStart }),
+    summary: buildSummary({ category, clauses, closures, qCode, procedureStart }),
     category,
     severity: getSeverity(first, qCode, category, closures),
     runways: listAffected(clauses, 'runway'),

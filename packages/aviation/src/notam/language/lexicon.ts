@@ -21,6 +21,8 @@ export type LexemeForm = 'word' | 'name' | 'contraction' | 'acronym' | 'glossary
 
 /** What a spelling means without its context. */
 export interface Lexeme {
+  /** Shared by all tokens of this spelling, so that its hash is computed once. */
+  raw: string;
   form: LexemeForm;
   text: string;
   /** The glossary key, when the glossary has the term. */
@@ -29,6 +31,7 @@ export interface Lexeme {
 }
 
 const MAX_CACHE_SIZE = 20_000;
+const MAX_PACKED_LENGTH = 6;
 const MIN_UNLISTED_CONTRACTION_LENGTH = 4;
 /** Flight-deck, system and roster terms do not occur in NOTAMs, so a match with one is a coincidence. */
 const UNRELATED_CATEGORIES: AbbreviationCategory[] = ['systems', 'airbus', 'boeing', 'rosters', 'licensing'];
@@ -36,7 +39,7 @@ const UNRELATED_CATEGORIES: AbbreviationCategory[] = ['systems', 'airbus', 'boei
 interface Tables {
   forms: Map<string, LexemeForm>;
   classes: Map<string, number>;
-  cache: Map<string, Lexeme>;
+  cache: Map<string | number, Lexeme>;
 }
 
 let tables: Tables | undefined;
@@ -128,14 +131,29 @@ export function isCompoundTerm(text: string): boolean {
   return tables.forms.has(text);
 }
 
-export function getLexeme(word: string): Lexeme {
+/** Packs up to six letters A to Z into an integer, which is faster to look up than a new string. */
+function getCacheKey(text: string, start: number, end: number): string | number {
+  if (end - start > MAX_PACKED_LENGTH) return text.slice(start, end);
+  let key = 0;
+  for (let index = start; index < end; index++) {
+    const letter = text.charCodeAt(index) - 64;
+    if (letter < 1 || letter > 26) return text.slice(start, end);
+    key = (key << 5) | letter;
+  }
+  return key;
+}
+
+/** Returns the lexeme of the word in `source` from `start` up to but excluding `end`. */
+export function getLexeme(source: string, start = 0, end = source.length): Lexeme {
   tables ??= buildTables();
   const { cache, classes, forms } = tables;
-  const cached = cache.get(word);
+  const key = getCacheKey(source, start, end);
+  const cached = cache.get(key);
   if (cached) return cached;
+  const word = source.slice(start, end);
   const [form, text, abbreviation] = readSpelling(word, forms);
-  const lexeme = { form, text, abbreviation, classes: classes.get(word) ?? 0 };
+  const lexeme = { raw: word, form, text, abbreviation, classes: classes.get(word) ?? 0 };
   if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-  cache.set(word, lexeme);
+  cache.set(key, lexeme);
   return lexeme;
 }

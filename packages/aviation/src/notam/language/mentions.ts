@@ -60,13 +60,15 @@ function splitLocatedDesignator(mention: Mention): Mention[] {
 }
 
 /** Finds the mentions of `clause` and marks all its designators. */
-export function findMentions({ first, end }: Clause): Mention[] {
+export function findMentions({ first, end, classes }: Clause): Mention[] {
   const mentions: Mention[] = [];
+ if (!(classes & (FACILITY_LABELS | WordClass.DesignatorLabel))) return mentions;
   let subject: Mention | undefined;
   let expectsLandmark = false;
   let expectsSecondLandmark = false;
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
-    let mention: Mention | undefined;
+    if (token.classes === 0 && token.shape !== 'symbol') continue;
+let mention: Mention | undefined;
     if (hasClass(token, FACILITY_LABELS)) {
       mention = readMention(token, expectsLandmark);
       expectsLandmark = false;

@@ -67,6 +67,7 @@ function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined 
 
 /** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
 export function markProcedureHeading(first: Token): Token | undefined {
+if (first.lexeme.form === 'contraction' && !isOneOf(first, PROCEDURE_LABELS)) return undefined;
   const hasLocation =
     first.raw.length === 3 && !isOneOf(first, PROCEDURE_LABELS) && first.lexeme.form !== 'name';
   const label =
@@ -143,6 +144,14 @@ function isWordLikeWaypoint({ previous, next, raw }: Token): boolean {
   return isJoined && partner.raw.length === WAYPOINT_LENGTH && partner.lexeme.form === 'unlisted';
 }
 
+/** An FAA text names `KJFK` as `JFK`. */
+function isAmongLocations(word: string, locations: readonly string[]): boolean {
+for (const code of locations) {
+if (code.charCodeAt(code.length - 1) === word.charCodeAt(word.length - 1) && code.endsWith(word)) return true;
+}
+return false;
+}
+
 /** The keywords with which the text of an FAA domestic NOTAM starts. */
 export function isFaaKeyword(token: Token): boolean {
   return isOneOf(token, 'RWY TWY APRON AD OBST NAV COM SVC AIRSPACE');
@@ -168,7 +177,7 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   }
   if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
   if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw)) return true;
-  const isLocation = locations.some((code) => code === raw || (code.length === 4 && code.endsWith(raw)));
+  const isLocation = isAmongLocations(raw, locations);
   if (isLocation && form === 'contraction') return previous === BOUNDARY && isFaaKeyword(next);
   if (isLocation && form === 'word') return previous === BOUNDARY || hasClass(next, WordClass.Navaid);
   return isLocation;
@@ -185,7 +194,7 @@ function isBesideName(token: Token): boolean {
   const after = findNeighbor(token, 'next');
   return (
     hasClass(before, NAME_CLASSES) ||
-    hasClass(after, NAME_CLASSES) ||
+    hasClass(hasClass(after, WordClass.Direction) ? after.next : after, NAME_CLASSES) ||
     before.role === 'name' ||
     (before.role === 'identifier' && before.raw.length > 2) ||
     before.role === 'coordinate' ||
@@ -254,7 +263,8 @@ export function isPartOfName(token: Token): boolean {
       previous.role === 'name' || next.lexeme.form === 'name' || (isUnlisted(next) && next.raw.length > 3)
     );
   }
-  if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
+  if (hasClass(token, WordClass.Numeral)) return isOneOf(next, 'DEPARTURE ARRIVAL') && isNameLike(previous);
+if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
   if (raw === 'UNITED') return isOneOf(next, 'STATES KINGDOM NATIONS ARAB');
   return previous.raw === 'UNITED' && previous.role === 'name';
 }

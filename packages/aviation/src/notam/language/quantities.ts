@@ -5,7 +5,7 @@ import { hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const SUFFIXED_COORDINATE_PATTERN =
-  /^(?:(\d\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?|60(?:\.0+)?)?([NS]))?(?:([01]\d\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?|60(?:\.0+)?)?([EW]))?$/;
+  /^(?:(\d\d)([0-5]\d(?:\.\d+(?=[NS]))?)([0-5]\d(?:[.,]\d+)?|60(?:\.0+)?)?([NS]))?(?:([01]\d\d)([0-5]\d(?:\.\d+(?=[EW]))?)([0-5]\d(?:[.,]\d+)?|60(?:\.0+)?)?([EW]))?$/;
 const PREFIXED_COORDINATE_PATTERN =
   /^(?:([NS])(\d\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?))?(?:([EW])([01]\d\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?))?$/;
 const MIN_COORDINATE_LENGTH = 5;
@@ -13,8 +13,10 @@ const DATE_TIME_PATTERN = /^(?:20)?([1-4]\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])
 const CLOCK_PATTERN = /^(?:(?:[01]\d|2[0-3])[0-5]\d|2400)$/;
 const TIME_ZONES = 'UTC Z LT LMT LOCAL LCL';
 
+let units: Map<string, string> | undefined;
+
 function formatAngle(degrees = '', minutes = '', seconds = '', hemisphere = ''): string {
-  return degrees && `${degrees}°${minutes}′${seconds && `${seconds}″`}${hemisphere}`;
+  return degrees && degrees + '°' + minutes + '′' + (seconds && seconds + '″') + hemisphere;
 }
 
 function joinAngles(latitude: string, longitude: string): string {
@@ -43,9 +45,10 @@ function formatCoordinate({ raw, next }: Token): string | undefined {
 
 /** Returns the unit that `unit` stands for after `value`, with its leading space. */
 export function formatUnit(unit: string, value: string): string | undefined {
-  const symbol = UNITS[unit];
+  units ??= new Map(Object.entries(UNITS));
+  const symbol = units.get(unit);
   if (symbol) return symbol === '°' || symbol === '%' ? symbol : ` ${symbol}`;
-  const plural = Number(value) === 1 ? '' : 's';
+  const plural = value === '1' || value === '01' ? '' : 's';
   if (unit === 'MIN' || unit === 'MINS') return ` minute${plural}`;
   if (unit === 'HR' || unit === 'HRS') return ` hour${plural}`;
   return unit === 'SEC' ? ` second${plural}` : undefined;
@@ -102,7 +105,7 @@ function formatDateTimeGroup(token: Token): string | undefined {
   const { previous, next } = token;
   const isTimeContext =
     isOneOf(previous, 'AT BY UNTIL TIL TILL FM FROM TO EFFECTIVE WEF EFF') ||
-    isOneOf(next, `${TIME_ZONES} UNTIL TIL TO`) ||
+    isOneOf(next, TIME_ZONES) || isOneOf(next, 'UNTIL TIL TO') ||
     previous.previous.role === 'time' ||
     (next.raw === '-' && DATE_TIME_PATTERN.test(next.next.raw)) ||
     token.raw.length === 12;
@@ -115,11 +118,20 @@ function formatDateTimeGroup(token: Token): string | undefined {
   return isOneOf(next, TIME_ZONES) ? text.slice(0, -1) : text;
 }
 
+/** A day in a list of dates, as opposed to a group of a telephone number. */
+function isDayOfMonth({ raw, role, previous }: Token): boolean {
+  if (role !== 'text' || !/^(?:0[1-9]|[12]\d|3[01])$/.test(raw)) return false;
+  const isInList = previous.shape === 'number' ? previous.raw.length === 2 : previous.shape !== 'word';
+  return (isInList && previous.raw !== '+' && previous.previous.raw !== 'TEL') || hasClass(previous, WordClass.Month);
+}
+
 /** Four digits are a time only beside a day, a time zone or another time: they may be a year or a height. */
 function isClock(token: Token): boolean {
   const { previous, next } = token;
   if (!CLOCK_PATTERN.test(token.raw)) return false;
-  if (previous.raw === '-' && previous.previous.role === 'time') return true;
+  if (previous.raw === '-' && (previous.previous.role === 'time' || previous.previous.raw === 'SR')) return true;
+if (hasClass(previous, WordClass.Weekday)) return true;
+if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) return true;
   const isRange =
     next.raw === '-' && (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
   if (!isRange) {
@@ -132,8 +144,8 @@ function isClock(token: Token): boolean {
     lead.role === 'time' ||
     hasClass(lead, WordClass.Weekday | WordClass.Month | WordClass.Closed) ||
     isOneOf(lead, 'HR HRS HOURS TIME BTN BETWEEN AVBL') ||
-    (lead.shape === 'number' && hasClass(lead.previous, WordClass.Month)) ||
-    isOneOf(next.next.next, `${TIME_ZONES} DLY DAILY`) ||
+    isDayOfMonth(lead) || hasClass(next.next.next, WordClass.Weekday) ||
+    isOneOf(next.next.next, TIME_ZONES) || isOneOf(next.next.next, 'DLY DAILY') ||
     next.next.shape === 'code'
   );
 }

@@ -11,16 +11,21 @@ import {
 } from './names';
 import { formatUnit, renderCode, renderNumber } from './quantities';
 import { SENSE_RULES } from './senseRules';
-import { BOUNDARY, isOneOf, markVerbatim, type Token } from './tokens';
+import type { SenseRule } from './senses';
+import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from './tokens';
 import type { TextSegment } from './types';
+import { WordClass } from './wordClasses';
+
+let senseRules: Map<string, SenseRule> | undefined;
 
 export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  const code = text.charCodeAt(0);
+  return code >= 97 && code <= 122 ? String.fromCharCode(code - 32) + text.slice(1) : text;
 }
 
 function renderUnit(token: Token): boolean {
   const { previous, next } = token;
-  if (previous.shape !== 'number' || previous.role === 'identifier' || token.gap === '\n') return false;
+  if (previous.role === 'identifier' || token.gap === '\n') return false;
   const unit = formatUnit(token.raw, previous.raw);
   if (!unit || (token.raw === 'M' && next.raw === '-')) return false;
   token.gap = '';
@@ -30,21 +35,26 @@ function renderUnit(token: Token): boolean {
 }
 
 function renderWord(token: Token, context: NameContext): void {
-  if (renderUnit(token)) return;
+  if (token.previous.shape === 'number' && renderUnit(token)) return;
+if (hasClass(token, WordClass.Closed) && token.previous.raw === '-' && token.isAttached) {
+token.previous.gap = token.previous.text = '';
+token.gap = ' ';
+}
   if (isCertainIdentifier(token, context)) {
     if (isBearingOrigin(token)) token.gap = ' of ';
     markVerbatim(token, 'identifier');
     return;
   }
   const { form, text, abbreviation } = token.lexeme;
-  const sense = token.raw.length <= 5 ? SENSE_RULES[token.raw]?.(token) : undefined;
+  senseRules ??= new Map(Object.entries(SENSE_RULES));
+  const sense = senseRules.get(token.raw)?.(token);
   if (sense === undefined && (form === 'unlisted' || form === 'glossary')) {
     resolveUnlistedWord(token, context);
   } else if (form === 'name' || (form === 'word' && isPartOfName(token))) {
     markName(token);
   } else {
     token.text = sense ?? text;
-    const isOtherUse = sense !== undefined && sense.toUpperCase() === token.raw && sense !== token.raw;
+    const isOtherUse = sense?.length === token.raw.length && sense.toUpperCase() === token.raw && sense !== token.raw;
     token.role = abbreviation && !isOtherUse && token.text ? 'term' : 'text';
     if (form === 'literal' && sense === undefined) token.role = 'identifier';
     if (!token.text) token.gap = '';

@@ -31,7 +31,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   S: (token) => (token.previous.raw === "'" && token.previous.isAttached ? 's' : readCompassPoint(token)),
   E: readCompassPoint,
   W: readCompassPoint,
-  ACT: readActivity,
+  ACFT: (token) => (token.previous.raw === 'UNMANNED' && readUnmannedAircraft(token) ? 'aircraft activity' : undefined),
+ACT: readActivity,
   AD: readAerodrome,
   ADZ: (token) => (isVerbPosition(token) ? 'advise' : undefined),
   ALT: ({ next }) => (isOneOf(next, 'AD AERODROME AIRPORT RTE ROUTE FREQ') ? 'alternate' : undefined),
@@ -40,7 +41,9 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     return followsBe(token) || token.next.raw === 'AS' || endsPhrase(token) ? undefined : 'amend';
   },
   AP: ({ previous }) => (previous.raw === 'AD' ? '' : undefined),
-  APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
+  AMDT: (token) => (isVerbPosition(token) ? 'amend' : undefined),
+APN: ({ next }) => (next.raw === 'APRON' ? '' : undefined),
+APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
   ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' : undefined),
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
@@ -111,7 +114,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   PARA: ({ next }) => (hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA'),
   PERM: readPermanent,
   PPR: ({ previous, next }) =>
-    isOneOf(previous, 'WITH WITHOUT BY ON TO') || isOneOf(next, 'REQUIRED IS')
+    isOneOf(previous, 'WITH WITHOUT BY ON TO') || isOneOf(next, 'REQUIRED IS APPROVED REQUEST REQUESTS NR NUMBER')
       ? 'prior permission'
       : undefined,
   REF: ({ next }) => (next.raw === 'TO' ? 'refer' : undefined),

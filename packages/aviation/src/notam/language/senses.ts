@@ -1,3 +1,4 @@
+import { findToken } from './clauses';
 import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -185,5 +186,7 @@ export const readNumber: SenseRule = ({ previous, next }) => {
   return followsRunway || previous.raw === '/' || next.raw === '/' ? 'not reported' : undefined;
 };
 
-export const readUnmannedAircraft: SenseRule = ({ next }) =>
-  next.raw === 'WILL' && next.next.raw === 'TAKE' ? 'unmanned aircraft activity' : undefined;
+export const readUnmannedAircraft: SenseRule = ({ next }) => {
+  const verb = next.raw === '(' ? (findToken(next, next.next.next.next.next, ({ raw }) => raw === ')')?.next ?? next) : next;
+  return verb.raw === 'WILL' && verb.next.raw === 'TAKE' ? 'unmanned aircraft activity' : undefined;
+};

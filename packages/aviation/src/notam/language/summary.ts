@@ -4,11 +4,13 @@ import { type Clause, findToken, skipListMarker } from './clauses';
 import type { StatedClosure } from './closures';
 import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
 import { capitalize } from './render';
-import { hasClass, isOneOf, type Token } from './tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
+import type { NotamCategory } from './types';
 import { WordClass } from './wordClasses';
 
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
+const MAX_OBSTACLE_NAME_LENGTH = 60;
 const MAX_LEAD_CLAUSES = 6;
 const MIN_LEAD_WORD_COUNT = 3;
 
@@ -79,7 +81,7 @@ function summarizeProcedures(clauses: readonly Clause[], start: Token): string |
   const hasMinima = findToken(change.first, change.end, (token) =>
     isOneOf(token, 'DA MDA RVR VIS VISIBILITY HAT'),
   );
-  const effect = hasMinima && !outage ? 'minima changed' : buildExcerpt(change.first, change.end, 60);
+  const effect = hasMinima && !outage ? 'minima changed' : buildExcerpt(change.first.raw === 'NOTE' && change.first.next.raw === ':' ? change.first.next.next : change.first, change.end, 70);
   return `${buildExcerpt(title.first, titleEnd, 50)}${others}: ${effect.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase())}`;
 }
 
@@ -119,7 +121,14 @@ function summarizeLead(clauses: readonly Clause[], qCode: string | undefined): s
   return description?.text ?? (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
 }
 
+/** Returns the first height above ground, as `, 150 ft above ground level`. */
+function describeHeight(first: Token): string {
+  const datum = findToken(first, BOUNDARY, ({ raw, role, previous }) => raw === 'AGL' && role === 'term' && /^[\d.]+(?:FT|M)$/.test(previous.raw));
+  return datum && datum.previous.previous.raw !== ',' ? `, ${datum.previous.text} ${datum.text}` : '';
+}
+
 export interface SummarySource {
+  category: NotamCategory;
   clauses: readonly Clause[];
   closures: readonly StatedClosure[];
   qCode: string | undefined;
@@ -127,10 +136,10 @@ export interface SummarySource {
   procedureStart: Token | undefined;
 }
 
-export function buildSummary({ clauses, closures, qCode, procedureStart }: SummarySource): string {
+export function buildSummary({ category, clauses, closures, qCode, procedureStart }: SummarySource): string {
   if (qCode === 'QKKKK' || clauses[0]?.first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
   if (closures.length > 0) return capitalize(summarizeClosures(closures));
-  return capitalize(
-    (procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode),
-  );
+  const summary = capitalize((procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode));
+const lacksHeight = category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|unserviceable/.test(summary);
+return lacksHeight ? summary + describeHeight(clauses[0]?.first ?? BOUNDARY) : summary;
 }

@@ -74,7 +74,16 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   APROX: 'approximately',
   BTW: 'between',
   SECT: 'sector',
-  DISP: 'displaced',
+  DEG: 'degrees',
+DISP: 'displaced',
+FT: 'ft',
+KG: 'kg',
+KHZ: 'kHz',
+KM: 'km',
+KT: 'kt',
+MHZ: 'MHz',
+NM: 'NM',
+PCT: 'per cent',
   FICON: 'field condition:',
   FRM: 'from',
   SNOCLO: 'closed due to snow',
@@ -121,5 +130,5 @@ export const EXTRA_WORDS = `AERODROME AIRSIDE LANDSIDE AIRWORTHINESS AIRFRAME AI
  JETBLAST MANOEUVERING AUTOROTATION SATPHONE TURNPAD OMNI UNI`;
 
 /** Ordinary words and names with fixed capitals. */
-export const PROPER_NAMES = `IRAN TURKIYE CHINA TURKEY JAPAN GUINEA JORDAN CHILE CHAD MOROCCO PANAMA POLISH AMERICAN EUROPEAN AIRBUS
+export const PROPER_NAMES = `FRENCH BELARUSIAN IRAN TURKIYE CHINA TURKEY JAPAN GUINEA JORDAN CHILE CHAD MOROCCO PANAMA POLISH AMERICAN EUROPEAN AIRBUS
   BOEING EUROCONTROL AIRSERVICES JEPPESEN SAN SANTA LOS LAS MARCH AUGUST`;

@@ -1,4 +1,4 @@
-import { getLexeme, isCompoundTerm, type Lexeme } from './lexicon';
+import { getLexeme, isCompoundTerm, type Lexeme, splitWords } from './lexicon';
 
 /** `code` mixes letters and digits, as in `A3`, `300FT` or `5129N`. */
 export type TokenShape = 'word' | 'number' | 'code' | 'symbol' | 'boundary';
@@ -36,7 +36,7 @@ export interface Token {
   next: Token;
 }
 
-const NO_LEXEME: Lexeme = { form: 'literal', text: '', abbreviation: undefined, classes: 0 };
+const NO_LEXEME: Lexeme = { raw: '', form: 'literal', text: '', abbreviation: undefined, classes: 0 };
 /** Labels that are often written without a space before their number, as in `RWY09`. */
 const ATTACHED_LABEL_PATTERN = /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL)$/;
 const MIN_COORDINATE_DIGITS = 6;
@@ -69,6 +69,7 @@ function findWordEnd(text: string, start: number, end: number): number {
   const separator = text.charCodeAt(end);
   if ((separator !== SLASH && separator !== HYPHEN) || end - start > 3) return end;
   const compoundEnd = skipLetters(text, end + 1);
+  if (compoundEnd === end + 1) return end;
   const isListMember = text.charCodeAt(start - 1) === SLASH || isDigit(text.charCodeAt(compoundEnd));
   return !isListMember && isCompoundTerm(text.slice(start, compoundEnd)) ? compoundEnd : end;
 }
@@ -147,8 +148,8 @@ export function tokenize(text: string): Token {
     } else if (code === FULL_STOP) {
       while (text.charCodeAt(end) === FULL_STOP) end++;
     }
-    const raw = text.slice(start, end);
-    const lexeme = shape === 'word' ? getLexeme(raw) : NO_LEXEME;
+    const lexeme = shape === 'word' ? getLexeme(text, start, end) : NO_LEXEME;
+    const raw = shape === 'word' ? lexeme.raw : text.slice(start, end);
     const token: Token = {
       raw,
       shape,
@@ -182,16 +183,13 @@ export function hasDigits(token: Token): boolean {
   return token.shape === 'number' || token.shape === 'code';
 }
 
-/** Whether the spelling of `token` is one of the space-separated `words`. */
+const wordSets = new Map<string, Set<string>>();
+
+/** Whether the spelling of `token` is one of the space-separated `words`, which must be a constant. */
 export function isOneOf(token: Token, words: string): boolean {
-  const { raw } = token;
-  if (raw === '') return false;
-  for (let index = words.indexOf(raw); index >= 0; index = words.indexOf(raw, index + 1)) {
-    const end = index + raw.length;
-    if ((index === 0 || words[index - 1] === ' ') && (end === words.length || words[end] === ' '))
-      return true;
-  }
-  return false;
+  let wordSet = wordSets.get(words);
+  if (!wordSet) wordSets.set(words, (wordSet = new Set(splitWords(words))));
+  return wordSet.has(token.raw);
 }
 
 /** Keeps `token` as written, and stops other passes from reading it as a word. */
