@@ -109,7 +109,7 @@ export function isOutage(token: Token): boolean {
   if (token.raw === 'OUT')
     return token.next.raw === 'OF' && isOneOf(token.next.next, 'SERVICE SER SVC ORDER USE');
   return (
-    token.raw === 'NOT' && isOneOf(token.next, 'AVBL AVAILABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR')
+    isOneOf(token.next, 'AVBL AVAILABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR')
   );
 }
 
@@ -137,6 +137,11 @@ function getSurfaceSeverity(first: Token, category: NotamCategory): NotamSeverit
 const CRITICAL_Q_CODE_PATTERN = /^Q(?:I[CGLSTU]A[SUW]|MTCM|MD(?:CH|XX|LT)|FF(?:CG|AU)|FUAU|MRLC|FALC)$/;
 const CAUTION_Q_CODE_PATTERN = /^Q(?:P[ADHIMOU]|R[DPRT]|G|WW|WM|..(?:A[CHSUW]|C[FGMPT]|H[HWXK]|L[^W]))/;
 
+function isAboutAvgas(first: Token): boolean {
+const fuel = findToken(first, BOUNDARY, (token) => isOneOf(token, 'AVGAS 100LL UL91 MOGAS'));
+return !!fuel && !findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET'));
+}
+
 function isLandingAidOutage(first: Token): boolean {
   const end = findToken(first, BOUNDARY, isOutage);
   const aid = end && findToken(first, end, (token) => isOneOf(token, 'ILS LOC LLZ GP LOCALIZER LOCALISER'));
@@ -162,7 +167,7 @@ export function getSeverity(
     if (category === 'runway' && (token.raw === 'DISPLACED' || token.raw === 'TORA')) return 'critical';
     hasRestriction ||= hasClass(token, WordClass.Restriction) || isOutage(token);
   }
-  if (qCode && CRITICAL_Q_CODE_PATTERN.test(qCode)) return 'critical';
+  if (qCode && CRITICAL_Q_CODE_PATTERN.test(qCode) && !isAboutAvgas(first)) return 'critical';
   if (category === 'navigation' && hasRestriction && isLandingAidOutage(first)) return 'critical';
   const isCaution =
     hasRestriction || category === 'procedure' || (qCode && CAUTION_Q_CODE_PATTERN.test(qCode));

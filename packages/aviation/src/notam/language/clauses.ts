@@ -4,7 +4,7 @@ import { WordClass } from './wordClasses';
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
 export interface Clause {
   first: Token;
-    end: Token;
+  end: Token;
   /** The union of the `WordClass` flags of the tokens, which lets a pass skip the clause. */
   classes: number;
 }
@@ -51,14 +51,21 @@ function isLabelLine(token: Token): boolean {
   return next.raw === ':' || hasClass(token, WordClass.Reference);
 }
 
+/** A line break can fall after the decimal point of a coordinate. */
+function isWrappedDecimalPoint({ raw, previous, next }: Token): boolean {
+return raw === '.' && previous.shape === 'number' && previous.raw.length >= 6 && /^\d{1,3}[NSEW]$/.test(next.raw);
+}
+
 function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const { previous } = token;
-  if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
+  if (isWrappedDecimalPoint(previous)) return false;
+if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
   const isOpen = hasClass(previous, WordClass.Function | WordClass.RunwayLabel | WordClass.TaxiwayLabel);
   if (isOpen || isOneOf(previous, '- / (') || hasClass(token.next, WordClass.Closed)) return false;
   if (token.raw === '-') return !hasDigits(token.next);
   if (token.shape === 'number' && findListMarkerEnd(token)) return token.next.next.lineBreakCount === 0;
-  if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
+  if (isOneOf(previous, 'TEMPORARY FLIGHT')) return false;
+if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
   const isConnective = hasClass(token, WordClass.Function) && !hasClass(token, WordClass.Determiner);
   const isContinuation = token.shape === 'symbol' || isConnective || hasClass(token, WordClass.Closed);
@@ -68,13 +75,14 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
 /** The full stop of `REF. AIP` or `NR. 5`. */
 function isAbbreviationPoint({ raw, previous, next }: Token): boolean {
   if (raw !== '.' || !hasClass(previous, WordClass.Abbreviated) || next === BOUNDARY) return false;
-  if (isOneOf(previous, 'REF APRX APPROX ST MT MR INCL') || next.raw === ':') return true;
+  if (isOneOf(previous, 'REF APRX APPROX ST MT MR INCL') || isOneOf(next, ': NR NO')) return true;
   return hasDigits(next) && !findListMarkerEnd(next);
 }
 
 function endsSentence(token: Token): boolean {
   const { previous, next } = token;
   if (token.raw.length > 1) return true;
+if (isWrappedDecimalPoint(token)) return false;
   if (isAbbreviationPoint(token)) return false;
   const isInitial = previous.shape === 'word' && previous.raw.length === 1 && previous.previous.raw === '.';
   if (isInitial && previous.isAttached) return false;
@@ -88,7 +96,7 @@ function normalizeGap(token: Token): void {
   if (token.shape === 'symbol') {
     if (raw === ',' || raw === ':' || raw === ';' || raw === ')' || raw[0] === '.') token.gap = '';
     else if (raw === '(' && previous.shape !== 'symbol' && token.next.next.raw !== ')') token.gap = ' ';
-  } else if (previous.raw === '(') {
+  } else if (previous.raw === '(' || isWrappedDecimalPoint(previous)) {
     token.gap = '';
   } else if (previous.raw === ',' || previous.raw === ':' || previous.raw === ';') {
     if (token.shape === 'word' || previous.previous.shape !== 'number' || !previous.isAttached)
@@ -129,7 +137,7 @@ export function splitClauses(first: Token): Clause[] {
       markerEnd = findListMarkerEnd(token);
     }
     clause.classes |= token.classes;
- if (token.shape !== 'number' && isLinkMarker(token)) token = markLink(token);
+    if (token.shape !== 'number' && isLinkMarker(token)) token = markLink(token);
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
     if (isSentenceEnded) token.text = '.';

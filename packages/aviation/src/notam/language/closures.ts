@@ -148,7 +148,9 @@ function readSubjectHead(mention: Mention, clause: Clause, isStrict: boolean): Q
     previous.lexeme.form !== 'word' &&
     previous.lexeme.form !== 'contraction' &&
     previous.lexeme.form !== 'acronym';
-  return isSeparate || isOneOf(previous, 'AND UTC') || isOneOf(previous, REASON_WORDS) ? { isPartial: false } : undefined;
+  return isSeparate || isOneOf(previous, 'AND UTC') || isOneOf(previous, REASON_WORDS)
+    ? { isPartial: false }
+    : undefined;
 }
 
 function getExtent(isPartial: boolean, isConditional: boolean): ClosureExtent {
@@ -246,7 +248,7 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
     }
     isUnderHeading ||= clause.first.previous.raw === ':';
     if (!listQualifiers && !(clause.classes & PREDICATE_CLASSES)) continue;
- if (clause.mentions.length === 0 && !isOneOf(clause.first, 'FLW THE')) continue;
+    if (clause.mentions.length === 0 && !isOneOf(clause.first, 'FLW THE')) continue;
     const candidates = clause.mentions.filter(({ isLandmark }) => !isLandmark);
     let candidateIndex = 0;
     let hasPredicate = false;
@@ -257,7 +259,7 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
       while ((candidates[candidateIndex]?.first.offset ?? Infinity) < token.offset) candidateIndex++;
       const subjects = candidates.slice(firstIndex, candidateIndex);
       const qualifiers = readQualifiers(predicateEnd, clause.end, hasScheduleItem);
-qualifiers.predicate = token;
+      qualifiers.predicate = token;
       if (introducesList(token, subjects, clause)) {
         const isInline = candidateIndex < candidates.length;
         listQualifiers = { isPartial: false, condition: isInline ? undefined : qualifiers.condition };

@@ -4,6 +4,8 @@ import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 export const MAX_SUMMARY_LENGTH = 100;
+/** A longer text before the cut is more than a subject, so what was left out may limit the outage. */
+const MAX_SUBJECT_LENGTH = 50;
 const MAX_PLACE_TOKEN_COUNT = 6;
 const MAX_PARENTHESIS_TOKEN_COUNT = 30;
 
@@ -41,14 +43,14 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   if (token.shape === 'symbol') return !isOneOf(token, `) ' " %`);
   if (hasClass(token, WordClass.Function)) return !isOneOf(token, 'ONLY OUT OFF UP ALL');
   if (isOneOf(token, 'NOW DESCRIBED')) return true;
-if (!isBeforeGeometry) return false;
+  if (!isBeforeGeometry) return false;
   const isExtent = hasDigits(token)
     ? /^[\d.]+(?:NM|KM|M|FT)?$/.test(token.raw) && token.role === 'text'
     : false;
   const isShape =
     isOneOf(token, 'AREA LINE') &&
     (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE'));
-  return isExtent || isShape || isOneOf(token, 'FLW FOLLOWING APRX APPROX NM KM A ALONG LOCATED');
+  return isExtent || isShape || isOneOf(token, 'FLW FOLLOWING APRX APPROX AROUND NM KM A ALONG LOCATED');
 }
 
 function joinTokens(tokens: readonly Token[]): string {
@@ -61,7 +63,9 @@ function joinTokens(tokens: readonly Token[]): string {
 function describePlace(first: Token, end: Token): string {
   const opening = findToken(first, end, ({ raw, next }) => raw === '(' && next.role === 'name');
   const tokens: Token[] = [];
-  const closing = opening && findToken(opening, end, (token) => tokens.push(token) > MAX_PLACE_TOKEN_COUNT || token.raw === ')');
+  const closing =
+    opening &&
+    findToken(opening, end, (token) => tokens.push(token) > MAX_PLACE_TOKEN_COUNT || token.raw === ')');
   return closing?.raw === ')' ? ` ${joinTokens(tokens)}` : '';
 }
 
@@ -86,21 +90,23 @@ export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_L
     if (isTruncated) break;
     kept.push(token);
   }
-  const isBeforeGeometry = token !== end && (token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry));
+  const isBeforeGeometry =
+    token !== end &&
+    (token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry));
   while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? first, isBeforeGeometry)) kept.pop();
   let text = joinTokens(kept);
   if (token === end) return text;
-const statementEnd =
+  const statementEnd =
     findToken(token, end, (rest) => rest.raw === 'DUE' || (isTruncated && rest.raw === ',')) ?? end;
   const outage = kept.some(isOutage) ? undefined : findToken(token, statementEnd, isOutage);
   if (outage) {
     const words = outage.raw === 'OUT' ? [outage, outage.next, outage.next.next] : [outage, outage.next];
-    text += `${isTruncated ? ' …' : ''} ${joinTokens(isOneOf(outage, 'OUT NOT') ? words : [outage])}`;
+    text += `${isTruncated || text.length > MAX_SUBJECT_LENGTH ? ' …' : ''} ${joinTokens(isOneOf(outage, 'OUT NOT') ? words : [outage])}`;
   } else if (isTruncated) {
     text += '…';
   } else if (isBeforeGeometry) {
- text += describePlace(token, end);
-}
+    text += describePlace(token, end);
+  }
   const hasException = findToken(token, end, (rest) => hasClass(rest, WordClass.Exception));
   return hasException && (outage || kept.some(isOutage)) ? `${text} (with exceptions)` : text;
 }

@@ -30,8 +30,8 @@ function isForeignClause({ first, end, classes }: Clause, isBesideForeignClause:
     else if (form === 'word' || form === 'contraction') {
       otherCount++;
       if (!isEnglishEvidence(token)) continue;
- if (!(classes & WordClass.Foreign)) return false;
- englishCount++;
+      if (!(classes & WordClass.Foreign)) return false;
+      englishCount++;
     }
   }
   const foreignCount = markerCount + unlistedCount;
@@ -43,7 +43,7 @@ function isForeignClause({ first, end, classes }: Clause, isBesideForeignClause:
 }
 
 function hasUnlistedWord({ first, end }: Clause): boolean {
-return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
+  return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
 }
 
 function markClause({ first, end }: Clause): void {
@@ -60,7 +60,8 @@ export function markForeignText(clauses: readonly Clause[]): void {
     if (isTranslation || isForeignClause(clause, followsForeignClause)) {
       markClause(clause);
       // A short clause shows too little of its language to be recognised without the one after it.
-      if (previous && !isTranslation && hasUnlistedWord(previous) && isForeignClause(previous, true)) markClause(previous);
+      if (previous && !isTranslation && hasUnlistedWord(previous) && isForeignClause(previous, true))
+        markClause(previous);
     }
     previous = clause;
   }

@@ -4,7 +4,7 @@ import { type AnalyzedClause, findClosures, type StatedClosure } from './closure
 import { markForeignText } from './foreignText';
 import { findMentions } from './mentions';
 import { markProcedureHeading } from './names';
-import { buildSegments, renderClause } from './render';
+import { buildSegments, renderClause, resolveRepeatedNames } from './render';
 import { buildSummary } from './summary';
 import { BOUNDARY, type Token, tokenize } from './tokens';
 import type { Closure, NotamBody, NotamInterpretation } from './types';
@@ -57,13 +57,14 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const clauses = plainClauses.map((clause) => ({
     first: clause.first,
     end: clause.end,
-classes: clause.classes,
+    classes: clause.classes,
     mentions: findMentions(clause),
   }));
   const isRouteText = procedureStart !== undefined || /^Q(?:P|A[NPRX])/.test(qCode ?? '');
   const context = { locations: locations.slice(0, MAX_MATCHED_LOCATIONS), isRouteText };
- for (const clause of clauses) renderClause(clause, context);
-  const closures = findClosures(clauses, qCode !== undefined);
+  for (const clause of clauses) renderClause(clause, context);
+  resolveRepeatedNames(first);
+const closures = findClosures(clauses, qCode !== undefined);
   const segments = buildSegments(first);
   const category = getCategory(first, qCode, closures);
   const { unknownTerms, wordCount, unknownWordCount, foreignWordCount } = countWords(first);

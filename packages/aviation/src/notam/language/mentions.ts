@@ -62,13 +62,13 @@ function splitLocatedDesignator(mention: Mention): Mention[] {
 /** Finds the mentions of `clause` and marks all its designators. */
 export function findMentions({ first, end, classes }: Clause): Mention[] {
   const mentions: Mention[] = [];
- if (!(classes & (FACILITY_LABELS | WordClass.DesignatorLabel))) return mentions;
+  if (!(classes & (FACILITY_LABELS | WordClass.DesignatorLabel))) return mentions;
   let subject: Mention | undefined;
   let expectsLandmark = false;
   let expectsSecondLandmark = false;
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
     if (token.classes === 0 && token.shape !== 'symbol') continue;
-let mention: Mention | undefined;
+    let mention: Mention | undefined;
     if (hasClass(token, FACILITY_LABELS)) {
       mention = readMention(token, expectsLandmark);
       expectsLandmark = false;
@@ -88,7 +88,10 @@ let mention: Mention | undefined;
       if (token.raw === ')' && subject?.facility === 'taxiway') mention = readContinuation(token);
     }
     if (!mention) continue;
-    mentions.push(...splitLocatedDesignator(mention));
+    const preceding = mentions[mentions.length - 1];
+// Some offices list `TWY A BTN TWY B AND TWY C TWY D ...` without a separator.
+if (preceding?.isLandmark && !mention.isLandmark && preceding.last === token.previous && preceding.designators.length > 0) token.gap = '; ';
+mentions.push(...splitLocatedDesignator(mention));
     if (!mention.isLandmark) subject = mention;
     while (token !== mention.last && token.next !== end) token = token.next;
   }

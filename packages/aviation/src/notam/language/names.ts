@@ -67,7 +67,7 @@ function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined 
 
 /** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
 export function markProcedureHeading(first: Token): Token | undefined {
-if (first.lexeme.form === 'contraction' && !isOneOf(first, PROCEDURE_LABELS)) return undefined;
+  if (first.lexeme.form === 'contraction' && !isOneOf(first, PROCEDURE_LABELS)) return undefined;
   const hasLocation =
     first.raw.length === 3 && !isOneOf(first, PROCEDURE_LABELS) && first.lexeme.form !== 'name';
   const label =
@@ -99,7 +99,7 @@ export function markParenthesizedName(parenthesis: Token, { end }: Clause): void
   }
   if (!hasName) return;
   for (let word = parenthesis.next; word !== token; word = word.next) {
-    const isShortCode = isUnlisted(word) && (word.raw.length < 3 || !isPronounceable(word.raw));
+    const isShortCode = isUnlisted(word) && (word.raw.length < 3 || word.lexeme.form === 'glossary' || !isPronounceable(word.raw));
     if (
       word.shape === 'word' &&
       word.role === 'pending' &&
@@ -146,10 +146,11 @@ function isWordLikeWaypoint({ previous, next, raw }: Token): boolean {
 
 /** An FAA text names `KJFK` as `JFK`. */
 function isAmongLocations(word: string, locations: readonly string[]): boolean {
-for (const code of locations) {
-if (code.charCodeAt(code.length - 1) === word.charCodeAt(word.length - 1) && code.endsWith(word)) return true;
-}
-return false;
+  for (const code of locations) {
+    if (code.charCodeAt(code.length - 1) === word.charCodeAt(word.length - 1) && code.endsWith(word))
+      return true;
+  }
+  return false;
 }
 
 /** The keywords with which the text of an FAA domestic NOTAM starts. */
@@ -165,6 +166,8 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   if (raw.length === WAYPOINT_LENGTH)
     return (form === 'word' || form === 'name') && isWordLikeWaypoint(token);
   if (previous.shape === 'symbol') {
+const isInPageName = previous.raw === '-' && token.isAttached && previous.previous.shape === 'code' && next.raw === '-' && raw.length === 4;
+if (isInPageName) return true;
     if (isUsState(token) || isQuoted(token)) return true;
     const isBesideNavaid =
       hasClass(previous.previous, WordClass.Navaid) || hasClass(next.next, WordClass.Navaid);
@@ -214,7 +217,8 @@ function isShortIdentifier(token: Token): boolean {
     (previous.isAttached && token.isAttached && isOneOf(previous, '- /')) ||
     (next.isAttached && next.next.isAttached && isOneOf(next, '- /'));
   if (isJoined && (hasDigits(before) || hasDigits(after) || before.role === 'identifier')) return true;
-  if (raw.length === 4 && findAirport(raw)?.icao === raw) return true;
+  if (raw.startsWith('I') && isOneOf(before, 'ILS LOC LLZ')) return true;
+if (raw.length === 4 && findAirport(raw)?.icao === raw) return true;
   if (token.lexeme.form === 'glossary')
     return isOneOf(previous, 'DCT IDENT ILS LOC') || isOneOf(next, 'DCT R');
   return /^Z[A-Z]{2}$/.test(raw) || isJoined || isBesideName(token);
@@ -264,7 +268,7 @@ export function isPartOfName(token: Token): boolean {
     );
   }
   if (hasClass(token, WordClass.Numeral)) return isOneOf(next, 'DEPARTURE ARRIVAL') && isNameLike(previous);
-if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
+  if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
   if (raw === 'UNITED') return isOneOf(next, 'STATES KINGDOM NATIONS ARAB');
   return previous.raw === 'UNITED' && previous.role === 'name';
 }

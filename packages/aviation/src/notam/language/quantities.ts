@@ -1,5 +1,6 @@
 import { formatUtcDateTime, MONTH_NAMES } from '../../time/format';
 import { getLexeme, toTitleCase } from './lexicon';
+import { isBearingOrigin } from './names';
 import { UNITS } from './terms';
 import { hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
@@ -11,6 +12,7 @@ const PREFIXED_COORDINATE_PATTERN =
 const MIN_COORDINATE_LENGTH = 5;
 const DATE_TIME_PATTERN = /^(?:20)?([1-4]\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])([01]\d|2[0-3])([0-5]\d)$/;
 const CLOCK_PATTERN = /^(?:(?:[01]\d|2[0-3])[0-5]\d|2400)$/;
+const YEAR_PATTERN = /^20[1-3]\d$/;
 const TIME_ZONES = 'UTC Z LT LMT LOCAL LCL';
 
 let units: Map<string, string> | undefined;
@@ -96,6 +98,7 @@ export function renderCode(token: Token): void {
   token.role = coordinate ? 'coordinate' : 'text';
   token.text = coordinate ?? formatCode(token) ?? token.raw;
   if (token.text === token.raw) token.role = 'identifier';
+if (isBearingOrigin(token)) token.gap = ' of ';
   const { previous } = token;
   if (coordinate && previous.raw === '-' && previous.previous.role === 'coordinate')
     previous.gap = token.gap = ' ';
@@ -105,7 +108,8 @@ function formatDateTimeGroup(token: Token): string | undefined {
   const { previous, next } = token;
   const isTimeContext =
     isOneOf(previous, 'AT BY UNTIL TIL TILL FM FROM TO EFFECTIVE WEF EFF') ||
-    isOneOf(next, TIME_ZONES) || isOneOf(next, 'UNTIL TIL TO') ||
+    isOneOf(next, TIME_ZONES) ||
+    isOneOf(next, 'UNTIL TIL TO') ||
     previous.previous.role === 'time' ||
     (next.raw === '-' && DATE_TIME_PATTERN.test(next.next.raw)) ||
     token.raw.length === 12;
@@ -122,21 +126,27 @@ function formatDateTimeGroup(token: Token): string | undefined {
 function isDayOfMonth({ raw, role, previous }: Token): boolean {
   if (role !== 'text' || !/^(?:0[1-9]|[12]\d|3[01])$/.test(raw)) return false;
   const isInList = previous.shape === 'number' ? previous.raw.length === 2 : previous.shape !== 'word';
-  return (isInList && previous.raw !== '+' && previous.previous.raw !== 'TEL') || hasClass(previous, WordClass.Month);
+  return (
+    (isInList && previous.raw !== '+' && previous.previous.raw !== 'TEL') ||
+    hasClass(previous, WordClass.Month)
+  );
 }
 
 /** Four digits are a time only beside a day, a time zone or another time: they may be a year or a height. */
 function isClock(token: Token): boolean {
   const { previous, next } = token;
   if (!CLOCK_PATTERN.test(token.raw)) return false;
-  if (previous.raw === '-' && (previous.previous.role === 'time' || previous.previous.raw === 'SR')) return true;
+  if (previous.raw === '-' && (previous.previous.role === 'time' || previous.previous.raw === 'SR'))
+    return true;
+  const followsCalendarDate = hasClass(previous, WordClass.Month) || (previous.raw === ',' && previous.previous.raw.length <= 2);
+if (followsCalendarDate && YEAR_PATTERN.test(token.raw) && next.raw !== '-') return false;
 if (hasClass(previous, WordClass.Weekday)) return true;
-if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) return true;
+  if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) return true;
   const isRange =
     next.raw === '-' && (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
   if (!isRange) {
     const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
-    return isOneOf(next, TIME_ZONES) || (followsDate && !/^20[12]\d$/.test(token.raw));
+    return isOneOf(next, TIME_ZONES) || (followsDate && !YEAR_PATTERN.test(token.raw));
   }
   if (next.next.next.raw === '-' && next.next.next.isAttached) return false;
   const lead = isOneOf(previous, ': , AND') ? previous.previous : previous;
@@ -144,8 +154,10 @@ if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) r
     lead.role === 'time' ||
     hasClass(lead, WordClass.Weekday | WordClass.Month | WordClass.Closed) ||
     isOneOf(lead, 'HR HRS HOURS TIME BTN BETWEEN AVBL') ||
-    isDayOfMonth(lead) || hasClass(next.next.next, WordClass.Weekday) ||
-    isOneOf(next.next.next, TIME_ZONES) || isOneOf(next.next.next, 'DLY DAILY') ||
+    isDayOfMonth(lead) ||
+    hasClass(next.next.next, WordClass.Weekday) ||
+    isOneOf(next.next.next, TIME_ZONES) ||
+    isOneOf(next.next.next, 'DLY DAILY') ||
     next.next.shape === 'code'
   );
 }

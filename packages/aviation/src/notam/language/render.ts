@@ -36,10 +36,10 @@ function renderUnit(token: Token): boolean {
 
 function renderWord(token: Token, context: NameContext): void {
   if (token.previous.shape === 'number' && renderUnit(token)) return;
-if (hasClass(token, WordClass.Closed) && token.previous.raw === '-' && token.isAttached) {
-token.previous.gap = token.previous.text = '';
-token.gap = ' ';
-}
+  if (hasClass(token, WordClass.Closed) && token.previous.raw === '-' && token.isAttached) {
+    token.previous.gap = token.previous.text = '';
+    token.gap = ' ';
+  }
   if (isCertainIdentifier(token, context)) {
     if (isBearingOrigin(token)) token.gap = ' of ';
     markVerbatim(token, 'identifier');
@@ -54,7 +54,8 @@ token.gap = ' ';
     markName(token);
   } else {
     token.text = sense ?? text;
-    const isOtherUse = sense?.length === token.raw.length && sense.toUpperCase() === token.raw && sense !== token.raw;
+    const isOtherUse =
+      sense?.length === token.raw.length && sense.toUpperCase() === token.raw && sense !== token.raw;
     token.role = abbreviation && !isOtherUse && token.text ? 'term' : 'text';
     if (form === 'literal' && sense === undefined) token.role = 'identifier';
     if (!token.text) token.gap = '';
@@ -93,6 +94,24 @@ export function renderClause(clause: Clause, context: NameContext): void {
   if (start.offset === 0) renderFaaKeyword(start.role === 'identifier' ? start.next : start);
   const initial = start.shape === 'symbol' && start.next !== clause.end ? start.next : start;
   if (initial.shape === 'word') initial.text = capitalize(initial.text);
+}
+
+/** A name or an identifier that the context proved once is known wherever else it occurs in the notice. */
+export function resolveRepeatedNames(first: Token): void {
+  const unknownTokens: Token[] = [];
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.role === 'unknown') unknownTokens.push(token);
+  }
+  if (unknownTokens.length === 0) return;
+  const provenTokens = new Map<string, Token>();
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.role === 'name' || token.role === 'identifier') provenTokens.set(token.raw, token);
+  }
+  for (const token of unknownTokens) {
+    const { role, text } = provenTokens.get(token.raw) ?? token;
+    token.role = role;
+    token.text = text;
+  }
 }
 
 /** Joins the rendered tokens into segments. */

@@ -31,8 +31,9 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   S: (token) => (token.previous.raw === "'" && token.previous.isAttached ? 's' : readCompassPoint(token)),
   E: readCompassPoint,
   W: readCompassPoint,
-  ACFT: (token) => (token.previous.raw === 'UNMANNED' && readUnmannedAircraft(token) ? 'aircraft activity' : undefined),
-ACT: readActivity,
+  ACFT: (token) =>
+    token.previous.raw === 'UNMANNED' && readUnmannedAircraft(token) ? 'aircraft activity' : undefined,
+  ACT: readActivity,
   AD: readAerodrome,
   ADZ: (token) => (isVerbPosition(token) ? 'advise' : undefined),
   ALT: ({ next }) => (isOneOf(next, 'AD AERODROME AIRPORT RTE ROUTE FREQ') ? 'alternate' : undefined),
@@ -42,9 +43,10 @@ ACT: readActivity,
   },
   AP: ({ previous }) => (previous.raw === 'AD' ? '' : undefined),
   AMDT: (token) => (isVerbPosition(token) ? 'amend' : undefined),
-APN: ({ next }) => (next.raw === 'APRON' ? '' : undefined),
-APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
-  ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' : undefined),
+  APN: ({ next }) => (next.raw === 'APRON' ? '' : undefined),
+  APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
+  AR: ({ previous }) => (previous.raw === 'RNP' ? 'AR' : undefined),
+ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' : undefined),
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
@@ -104,8 +106,11 @@ APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefi
   MNT: (token) => inflect('monitor', 'monitored', endsPhrase(token) ? 'monitored' : undefined)(token),
   MOV: ({ next, previous }) =>
     isOneOf(next, 'AREA AREAS') || isOneOf(previous, 'GND ACFT EACH') ? 'movement' : undefined,
-  NA: ({ next }) =>
-    next.raw === '-' && next.isAttached && next.next.lexeme.form === 'unlisted' ? 'NA' : undefined,
+  // NA is also a preposition in Slavic languages and Portuguese, and part of Thai names.
+NA: ({ next }) => {
+const following = next.raw === '-' && next.isAttached ? next.next : next;
+return following.lexeme.form === 'unlisted' && following.gap !== '\n' ? 'NA' : undefined;
+},
   NAV: ({ next }) => (next.raw === 'CANADA' ? 'NAV' : undefined),
   NO: ({ next }) => (next.raw === '.' && hasDigits(next.next) ? 'No' : undefined),
   NR: readNumber,
@@ -114,7 +119,8 @@ APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefi
   PARA: ({ next }) => (hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA'),
   PERM: readPermanent,
   PPR: ({ previous, next }) =>
-    isOneOf(previous, 'WITH WITHOUT BY ON TO') || isOneOf(next, 'REQUIRED IS APPROVED REQUEST REQUESTS NR NUMBER')
+    isOneOf(previous, 'WITH WITHOUT BY ON TO') ||
+    isOneOf(next, 'REQUIRED IS APPROVED REQUEST REQUESTS NR NUMBER')
       ? 'prior permission'
       : undefined,
   REF: ({ next }) => (next.raw === 'TO' ? 'refer' : undefined),

@@ -100,7 +100,7 @@ export const readOperating: SenseRule = (token) => {
   if (isOneOf(previous, 'THE') && (endsPhrase(token) || hasClass(next, WordClass.Function)))
     return 'operator';
   if (next.raw === 'BY') return 'operated';
-  return (isOneOf(previous, 'OF IN FOR REGARDING') && !isOneOf(next, 'HR HRS HOURS')) || next.raw === 'WILL'
+  return (isOneOf(previous, 'OF IN FOR REGARDING NO') && !isOneOf(next, 'HR HRS HOURS')) || next.raw === 'WILL'
     ? 'operation'
     : undefined;
 };
@@ -152,7 +152,7 @@ export const readRequest: SenseRule = (token) => {
   if (isVerbPosition(token) || isOneOf(previous, 'ON UPON BY AT THE')) return undefined;
   // The contraction means "request", but offices use it as often for "required".
   if (followsBe(token) && next.raw === 'TO') return 'requested';
-  return followsBe(token) || endsPhrase(token) || isOneOf(next, 'CTC FOR PRIOR') ? 'REQ' : undefined;
+  return followsBe(token) || endsPhrase(token) || hasDigits(next) || isOneOf(next, 'CTC FOR PRIOR') ? 'REQ' : undefined;
 };
 
 export const readPermanent: SenseRule = ({ next }) =>
@@ -187,6 +187,9 @@ export const readNumber: SenseRule = ({ previous, next }) => {
 };
 
 export const readUnmannedAircraft: SenseRule = ({ next }) => {
-  const verb = next.raw === '(' ? (findToken(next, next.next.next.next.next, ({ raw }) => raw === ')')?.next ?? next) : next;
+  const verb =
+    next.raw === '('
+      ? (findToken(next, next.next.next.next.next, ({ raw }) => raw === ')')?.next ?? next)
+      : next;
   return verb.raw === 'WILL' && verb.next.raw === 'TAKE' ? 'unmanned aircraft activity' : undefined;
 };

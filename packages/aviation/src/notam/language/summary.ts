@@ -1,8 +1,8 @@
-import { describeQCode } from '../../abbreviations/qCodes';
 import { isOutage } from './classify';
-import { type Clause, findToken, skipListMarker } from './clauses';
+import { type Clause, findToken } from './clauses';
 import type { StatedClosure } from './closures';
 import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
+import { summarizeLead, uncapitalize } from './lead';
 import { capitalize } from './render';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
 import type { NotamCategory } from './types';
@@ -11,8 +11,6 @@ import { WordClass } from './wordClasses';
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
 const MAX_OBSTACLE_NAME_LENGTH = 60;
-const MAX_LEAD_CLAUSES = 6;
-const MIN_LEAD_WORD_COUNT = 3;
 
 function listDesignators(designators: string[]): string {
   const shown = designators.slice(0, MAX_LISTED_DESIGNATORS);
@@ -81,49 +79,26 @@ function summarizeProcedures(clauses: readonly Clause[], start: Token): string |
   const hasMinima = findToken(change.first, change.end, (token) =>
     isOneOf(token, 'DA MDA RVR VIS VISIBILITY HAT'),
   );
-  const effect = hasMinima && !outage ? 'minima changed' : buildExcerpt(change.first.raw === 'NOTE' && change.first.next.raw === ':' ? change.first.next.next : change.first, change.end, 70);
-  return `${buildExcerpt(title.first, titleEnd, 50)}${others}: ${effect.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase())}`;
-}
-
-function countWords({ first, end }: Clause): number {
-  let count = 0;
-  findToken(first, end, (token) => token.shape === 'word' && ++count >= MIN_LEAD_WORD_COUNT);
-  return count;
-}
-
-/** Returns where the statement of `clause` starts, after a leading reason; undefined when it has none. */
-function findStatement(clause: Clause): Token | undefined {
-  let start = skipListMarker(clause);
-  if (start.role === 'identifier' && hasClass(start.next, WordClass.RunwayLabel | WordClass.TaxiwayLabel)) {
-    start = start.next;
-  }
-  if (start.role === 'coordinate' || countWords(clause) === 0) return undefined;
-  if (start.raw !== 'DUE' && !hasClass(start, WordClass.Reference)) return start;
-  const separator = findToken(start.next.next, clause.end, (token) => isOneOf(token, ', :'));
-  const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
-  if (hasStatement && start.raw === 'DUE') return separator.next;
-  return start.raw === 'DUE' ? start : undefined;
-}
-
-function summarizeLead(clauses: readonly Clause[], qCode: string | undefined): string {
-  const parts: string[] = [];
-  for (const clause of clauses.slice(0, MAX_LEAD_CLAUSES)) {
-    if (clause.first.role === 'foreign') break;
-    const start = findStatement(clause);
-    if (!start) continue;
-    parts.push(buildExcerpt(start, clause.end, MAX_SUMMARY_LENGTH - (parts[0]?.length ?? 0)));
-    const isStatement = countWords(clause) >= MIN_LEAD_WORD_COUNT || findToken(start, clause.end, isOutage);
-    if (isStatement || parts.length > 1 || /^RSC|ACT$/.test(start.raw)) break;
-  }
-  if (parts.length > 0) return parts.join(': ');
-  const description = qCode?.endsWith('XX') ? undefined : describeQCode(qCode ?? '');
-  const [firstClause] = clauses;
-  return description?.text ?? (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
+  const effect =
+    hasMinima && !outage
+      ? 'minima changed'
+      : buildExcerpt(
+          change.first.raw === 'NOTE' && change.first.next.raw === ':'
+            ? change.first.next.next
+            : change.first,
+          change.end,
+          70,
+        );
+  return `${buildExcerpt(title.first, titleEnd, 50)}${others}: ${uncapitalize(effect)}`;
 }
 
 /** Returns the first height above ground, as `, 150 ft above ground level`. */
 function describeHeight(first: Token): string {
-  const datum = findToken(first, BOUNDARY, ({ raw, role, previous }) => raw === 'AGL' && role === 'term' && /^[\d.]+(?:FT|M)$/.test(previous.raw));
+  const datum = findToken(
+    first,
+    BOUNDARY,
+    ({ raw, role, previous }) => raw === 'AGL' && role === 'term' && /^[\d.]+(?:FT|M)$/.test(previous.raw),
+  );
   return datum && datum.previous.previous.raw !== ',' ? `, ${datum.previous.text} ${datum.text}` : '';
 }
 
@@ -139,7 +114,10 @@ export interface SummarySource {
 export function buildSummary({ category, clauses, closures, qCode, procedureStart }: SummarySource): string {
   if (qCode === 'QKKKK' || clauses[0]?.first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
   if (closures.length > 0) return capitalize(summarizeClosures(closures));
-  const summary = capitalize((procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode));
-const lacksHeight = category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|unserviceable/.test(summary);
-return lacksHeight ? summary + describeHeight(clauses[0]?.first ?? BOUNDARY) : summary;
+  const summary = capitalize(
+    (procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode),
+  );
+  const lacksHeight =
+    category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|unserviceable/.test(summary);
+  return lacksHeight ? summary + describeHeight(clauses[0]?.first ?? BOUNDARY) : summary;
 }

@@ -1,0 +1,76 @@
+import { describeQCode } from '../../abbreviations/qCodes';
+import { isOutage } from './classify';
+import { type Clause, findToken, skipListMarker } from './clauses';
+import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
+import { hasClass, isOneOf, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+const MAX_LEAD_CLAUSES = 6;
+const MIN_STATEMENT_WORD_COUNT = 3;
+const MAX_HEADING_LENGTH = 45;
+
+function countWords({ first, end }: Clause): number {
+  let count = 0;
+  findToken(first, end, (token) => token.shape === 'word' && ++count >= MIN_STATEMENT_WORD_COUNT);
+  return count;
+}
+
+/** `NJ..`, `ROUTE ZDC ZNY.` and `AIRSPACE SALEM, OR..` only say where an FAA notice is filed. */
+function isFaaFilingLine({ first, end }: Clause): boolean {
+  if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE'))) return true;
+  return first.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(first.next.raw);
+}
+
+/** Returns where the statement of `clause` starts, after a leading reason; undefined when it has none. */
+function findStatement(clause: Clause): Token | undefined {
+  let start = skipListMarker(clause);
+  if (start.role === 'identifier' && hasClass(start.next, WordClass.RunwayLabel | WordClass.TaxiwayLabel)) {
+    start = start.next;
+  }
+  const isGeometry =
+    start.role === 'coordinate' ||
+    hasClass(start, WordClass.Geometry) ||
+    (isOneOf(start, 'GND SFC AREA') && isOneOf(start.next, '- :'));
+  if (isGeometry || countWords(clause) === 0 || isFaaFilingLine(clause)) return undefined;
+  if (start.raw !== 'DUE') return hasClass(start, WordClass.Reference) ? undefined : start;
+  const separator = findToken(start, clause.end, (token) => isOneOf(token, ', :'));
+  const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
+  return hasStatement ? separator.next : start;
+}
+
+/** Whether `excerpt` only names a subject, so that the statement is in the clause `next`. */
+function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): boolean {
+  if (!next || excerpt.length > MAX_HEADING_LENGTH || findToken(clause.first, clause.end, isOutage)) return false;
+  if (countWords(clause) < MIN_STATEMENT_WORD_COUNT) return true;
+  const { previous } = next.first;
+  if (previous.raw === ':') return excerpt.endsWith(previous.previous.text);
+  const hasVerb = findToken(clause.first, clause.end, (token) => hasClass(token, WordClass.Function));
+  return !hasVerb && findToken(next.first, next.end, isOutage) !== undefined;
+}
+
+/** Summarises a notice by its first statement, or by its Q code when the text has none in English. */
+export function summarizeLead(clauses: readonly Clause[], qCode: string | undefined): string {
+  let heading = '';
+  for (let index = 0; index < MAX_LEAD_CLAUSES; index++) {
+    const clause = clauses[index];
+    if (!clause || clause.first.role === 'foreign') break;
+    const start = findStatement(clause);
+    if (!start) {
+      if (heading) break;
+      continue;
+    }
+    const excerpt = buildExcerpt(start, clause.end, MAX_SUMMARY_LENGTH - heading.length);
+    if (heading) return `${heading}: ${start.role === 'name' ? excerpt : uncapitalize(excerpt)}`;
+    if (!isHeading(excerpt, clause, clauses[index + 1])) return excerpt;
+    heading = excerpt;
+  }
+  if (heading) return heading;
+  const description = qCode?.endsWith('XX') ? undefined : describeQCode(qCode ?? '');
+  const [firstClause] = clauses;
+  return description?.text ?? (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
+}
+
+/** Lower-cases the initial of a sentence that now follows a colon; acronyms and days keep theirs. */
+export function uncapitalize(text: string): string {
+  return /^(?:[A-Z][^a-z]|\w+day\b)/.test(text) ? text : text.charAt(0).toLowerCase() + text.slice(1);
+}
