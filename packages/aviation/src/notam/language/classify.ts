@@ -108,9 +108,7 @@ export function isOutage(token: Token): boolean {
   if (!hasClass(token, WordClass.Negation)) return hasClass(token, WordClass.Outage | WordClass.Closed);
   if (token.raw === 'OUT')
     return token.next.raw === 'OF' && isOneOf(token.next.next, 'SERVICE SER SVC ORDER USE');
-  return (
-    isOneOf(token.next, 'AVBL AVAILABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR')
-  );
+  return isOneOf(token.next, 'AVBL AVAILABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR');
 }
 
 /** Returns the lowest code of a `5/5/3` runway condition group. */
@@ -138,8 +136,8 @@ const CRITICAL_Q_CODE_PATTERN = /^Q(?:I[CGLSTU]A[SUW]|MTCM|MD(?:CH|XX|LT)|FF(?:C
 const CAUTION_Q_CODE_PATTERN = /^Q(?:P[ADHIMOU]|R[DPRT]|G|WW|WM|..(?:A[CHSUW]|C[FGMPT]|H[HWXK]|L[^W]))/;
 
 function isAboutAvgas(first: Token): boolean {
-const fuel = findToken(first, BOUNDARY, (token) => isOneOf(token, 'AVGAS 100LL UL91 MOGAS'));
-return !!fuel && !findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET'));
+  const fuel = findToken(first, BOUNDARY, (token) => isOneOf(token, 'AVGAS 100LL UL91 MOGAS'));
+  return !!fuel && !findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET'));
 }
 
 function isLandingAidOutage(first: Token): boolean {

@@ -37,7 +37,7 @@ function markLink(marker: Token): Token {
 
 /** Returns the last token of the list marker (`-`, `1.`, `2)`, `A)`, `(3)`) that starts at `token`. */
 export function findListMarkerEnd(token: Token): Token | undefined {
-  if (token.raw === '-' || token.raw === '*') return token;
+  if (token.raw === '-' || token.raw === '*') return token.next.raw === token.raw ? undefined : token;
   const label = token.raw === '(' ? token.next : token;
   const isLabel = label.shape === 'number' ? label.raw.length <= 2 : label.raw.length === 1;
   if (!isLabel || label.shape === 'symbol' || !label.next.isAttached) return undefined;
@@ -53,19 +53,21 @@ function isLabelLine(token: Token): boolean {
 
 /** A line break can fall after the decimal point of a coordinate. */
 function isWrappedDecimalPoint({ raw, previous, next }: Token): boolean {
-return raw === '.' && previous.shape === 'number' && previous.raw.length >= 6 && /^\d{1,3}[NSEW]$/.test(next.raw);
+  return (
+    raw === '.' && previous.shape === 'number' && previous.raw.length >= 6 && /^\d{1,3}[NSEW]$/.test(next.raw)
+  );
 }
 
 function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const { previous } = token;
   if (isWrappedDecimalPoint(previous)) return false;
-if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
+  if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
   const isOpen = hasClass(previous, WordClass.Function | WordClass.RunwayLabel | WordClass.TaxiwayLabel);
   if (isOpen || isOneOf(previous, '- / (') || hasClass(token.next, WordClass.Closed)) return false;
   if (token.raw === '-') return !hasDigits(token.next);
   if (token.shape === 'number' && findListMarkerEnd(token)) return token.next.next.lineBreakCount === 0;
   if (isOneOf(previous, 'TEMPORARY FLIGHT')) return false;
-if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
+  if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
   const isConnective = hasClass(token, WordClass.Function) && !hasClass(token, WordClass.Determiner);
   const isContinuation = token.shape === 'symbol' || isConnective || hasClass(token, WordClass.Closed);
@@ -82,7 +84,7 @@ function isAbbreviationPoint({ raw, previous, next }: Token): boolean {
 function endsSentence(token: Token): boolean {
   const { previous, next } = token;
   if (token.raw.length > 1) return true;
-if (isWrappedDecimalPoint(token)) return false;
+  if (isWrappedDecimalPoint(token)) return false;
   if (isAbbreviationPoint(token)) return false;
   const isInitial = previous.shape === 'word' && previous.raw.length === 1 && previous.previous.raw === '.';
   if (isInitial && previous.isAttached) return false;

@@ -9,10 +9,15 @@ const MAX_SUBJECT_LENGTH = 50;
 const MAX_PLACE_TOKEN_COUNT = 6;
 const MAX_PARENTHESIS_TOKEN_COUNT = 30;
 
+function isTelephoneNumber({ raw, next }: Token): boolean {
+return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
+}
+
 /** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
 function startsDetail(token: Token): boolean {
   if (token.role === 'coordinate' || token.role === 'link') return true;
-  if (token.shape !== 'word') return false;
+  if (token.shape === 'number') return isTelephoneNumber(token);
+if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
   if (token.raw === 'AS') return isOneOf(token.next, 'FLW FOLLOWS');
   if (hasClass(token, WordClass.Geometry)) {
@@ -48,7 +53,7 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     ? /^[\d.]+(?:NM|KM|M|FT)?$/.test(token.raw) && token.role === 'text'
     : false;
   const isShape =
-    isOneOf(token, 'AREA LINE') &&
+    isOneOf(token, 'AREA LINE POINT') &&
     (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE'));
   return isExtent || isShape || isOneOf(token, 'FLW FOLLOWING APRX APPROX AROUND NM KM A ALONG LOCATED');
 }
@@ -57,6 +62,15 @@ function joinTokens(tokens: readonly Token[]): string {
   let text = '';
   for (const token of tokens) text += (text && token.gap === '\n' ? ' ' : text && token.gap) + token.text;
   return text;
+}
+
+/** Lists the words of the outage at `outage` with those that qualify it, as in `MAY BE PARTLY U/S`. */
+function listOutageWords(outage: Token): Token[] {
+  const words = [outage];
+  for (let token = outage.previous; isOneOf(token, 'PARTIALLY PARTLY INTERMITTENTLY TEMPO MAY BE'); token = token.previous) words.unshift(token);
+  if (isOneOf(outage, 'NOT OUT')) words.push(outage.next);
+  if (outage.raw === 'OUT') words.push(outage.next.next);
+  return words;
 }
 
 /** Returns the parenthesised place name that follows a position, with its leading space. */
@@ -100,8 +114,8 @@ export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_L
     findToken(token, end, (rest) => rest.raw === 'DUE' || (isTruncated && rest.raw === ',')) ?? end;
   const outage = kept.some(isOutage) ? undefined : findToken(token, statementEnd, isOutage);
   if (outage) {
-    const words = outage.raw === 'OUT' ? [outage, outage.next, outage.next.next] : [outage, outage.next];
-    text += `${isTruncated || text.length > MAX_SUBJECT_LENGTH ? ' …' : ''} ${joinTokens(isOneOf(outage, 'OUT NOT') ? words : [outage])}`;
+    
+    text += `${isTruncated || text.length > MAX_SUBJECT_LENGTH ? ' …' : ''} ${joinTokens(listOutageWords(outage))}`;
   } else if (isTruncated) {
     text += '…';
   } else if (isBeforeGeometry) {

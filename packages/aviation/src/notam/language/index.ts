@@ -2,8 +2,9 @@ import { getCategory, getSeverity } from './classify';
 import { splitClauses } from './clauses';
 import { type AnalyzedClause, findClosures, type StatedClosure } from './closures';
 import { markForeignText } from './foreignText';
+import { markCanadianAerodromeName, markProcedureHeading } from './headings';
 import { findMentions } from './mentions';
-import { markProcedureHeading } from './names';
+
 import { buildSegments, renderClause, resolveRepeatedNames } from './render';
 import { buildSummary } from './summary';
 import { BOUNDARY, type Token, tokenize } from './tokens';
@@ -53,7 +54,8 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const first = tokenize(text);
   const plainClauses = splitClauses(first);
   const procedureStart = markProcedureHeading(first);
-  markForeignText(plainClauses);
+  markCanadianAerodromeName(plainClauses[0]);
+markForeignText(plainClauses);
   const clauses = plainClauses.map((clause) => ({
     first: clause.first,
     end: clause.end,
@@ -64,7 +66,7 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const context = { locations: locations.slice(0, MAX_MATCHED_LOCATIONS), isRouteText };
   for (const clause of clauses) renderClause(clause, context);
   resolveRepeatedNames(first);
-const closures = findClosures(clauses, qCode !== undefined);
+  const closures = findClosures(clauses, qCode !== undefined);
   const segments = buildSegments(first);
   const category = getCategory(first, qCode, closures);
   const { unknownTerms, wordCount, unknownWordCount, foreignWordCount } = countWords(first);

@@ -2,6 +2,7 @@ import { describeQCode } from '../../abbreviations/qCodes';
 import { isOutage } from './classify';
 import { type Clause, findToken, skipListMarker } from './clauses';
 import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
+import { isCanadianAerodromeLine } from './headings';
 import { hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -15,9 +16,11 @@ function countWords({ first, end }: Clause): number {
   return count;
 }
 
-/** `NJ..`, `ROUTE ZDC ZNY.` and `AIRSPACE SALEM, OR..` only say where an FAA notice is filed. */
-function isFaaFilingLine({ first, end }: Clause): boolean {
-  if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE'))) return true;
+/** `NJ..`, `ROUTE ZDC ZNY.`, `CNS4 ALEXANDRIA` and `THIS NOTAM REPLACES` only say how a notice is filed. */
+function isFilingLine({ first, end }: Clause): boolean {
+if (isCanadianAerodromeLine({ first, end }) || (first.raw === 'THIS' && isOneOf(first.next.next, 'REPLACES CANCELS'))) return true;
+  if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE')))
+    return true;
   return first.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(first.next.raw);
 }
 
@@ -31,8 +34,9 @@ function findStatement(clause: Clause): Token | undefined {
     start.role === 'coordinate' ||
     hasClass(start, WordClass.Geometry) ||
     (isOneOf(start, 'GND SFC AREA') && isOneOf(start.next, '- :'));
-  if (isGeometry || countWords(clause) === 0 || isFaaFilingLine(clause)) return undefined;
-  if (start.raw !== 'DUE') return hasClass(start, WordClass.Reference) ? undefined : start;
+  if (isGeometry || countWords(clause) === 0 || isFilingLine(clause)) return undefined;
+  
+if (start.raw !== 'DUE') return hasClass(start, WordClass.Reference) ? undefined : start;
   const separator = findToken(start, clause.end, (token) => isOneOf(token, ', :'));
   const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
   return hasStatement ? separator.next : start;
@@ -40,7 +44,8 @@ function findStatement(clause: Clause): Token | undefined {
 
 /** Whether `excerpt` only names a subject, so that the statement is in the clause `next`. */
 function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): boolean {
-  if (!next || excerpt.length > MAX_HEADING_LENGTH || findToken(clause.first, clause.end, isOutage)) return false;
+  if (!next || excerpt.length > MAX_HEADING_LENGTH || findToken(clause.first, clause.end, isOutage))
+    return false;
   if (countWords(clause) < MIN_STATEMENT_WORD_COUNT) return true;
   const { previous } = next.first;
   if (previous.raw === ':') return excerpt.endsWith(previous.previous.text);
@@ -60,7 +65,7 @@ export function summarizeLead(clauses: readonly Clause[], qCode: string | undefi
       continue;
     }
     const excerpt = buildExcerpt(start, clause.end, MAX_SUMMARY_LENGTH - heading.length);
-    if (heading) return `${heading}: ${start.role === 'name' ? excerpt : uncapitalize(excerpt)}`;
+    if (heading) return `${heading}: ${uncapitalize(excerpt, start)}`;
     if (!isHeading(excerpt, clause, clauses[index + 1])) return excerpt;
     heading = excerpt;
   }
@@ -70,7 +75,8 @@ export function summarizeLead(clauses: readonly Clause[], qCode: string | undefi
   return description?.text ?? (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
 }
 
-/** Lower-cases the initial of a sentence that now follows a colon; acronyms and days keep theirs. */
-export function uncapitalize(text: string): string {
-  return /^(?:[A-Z][^a-z]|\w+day\b)/.test(text) ? text : text.charAt(0).toLowerCase() + text.slice(1);
+/** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */
+export function uncapitalize(text: string, first: Token): string {
+const keepsCapital = first.role === 'name' || hasClass(first, WordClass.Month | WordClass.Weekday) || /^[A-Z][^a-z]/.test(text);
+  return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
 }

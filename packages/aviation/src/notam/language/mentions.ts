@@ -89,9 +89,15 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
     }
     if (!mention) continue;
     const preceding = mentions[mentions.length - 1];
-// Some offices list `TWY A BTN TWY B AND TWY C TWY D ...` without a separator.
-if (preceding?.isLandmark && !mention.isLandmark && preceding.last === token.previous && preceding.designators.length > 0) token.gap = '; ';
-mentions.push(...splitLocatedDesignator(mention));
+    // Some offices list `TWY A BTN TWY B AND TWY C TWY D ...` without a separator.
+    if (
+      preceding?.isLandmark &&
+      !mention.isLandmark && mention.facility === 'taxiway' && mention.designators.length > 0 &&
+      preceding.last === token.previous &&
+      preceding.designators.length > 0
+    )
+      token.gap = '; ';
+    mentions.push(...splitLocatedDesignator(mention));
     if (!mention.isLandmark) subject = mention;
     while (token !== mention.last && token.next !== end) token = token.next;
   }

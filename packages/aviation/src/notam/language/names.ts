@@ -11,14 +11,12 @@ export interface NameContext {
 }
 
 const WAYPOINT_LENGTH = 5;
-const MAX_HEADING_LENGTH = 120;
 const MAX_NAME_TOKEN_COUNT = 10;
-const NAME_PREPOSITIONS = 'AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND';
+const NAME_INTRODUCERS = 'READ IDENTIFIER AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND';
 
-const PROCEDURE_LABELS = 'IAP SID STAR ODP VFP SPECIAL CHART';
 const NAME_CLASSES = WordClass.NameLabel | WordClass.Navaid | WordClass.PlaceNoun;
 
-function isUnlisted({ shape, lexeme }: Token): boolean {
+export function isUnlisted({ shape, lexeme }: Token): boolean {
   return shape === 'word' && (lexeme.form === 'unlisted' || lexeme.form === 'glossary');
 }
 
@@ -52,40 +50,6 @@ function isUsState(token: Token): boolean {
   return followsFix || previous.previous.raw === 'INT';
 }
 
-/** Returns the state that ends a heading such as `SALEM MUNI, SALEM, OR.` at `start`. */
-function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined {
-  let commaCount = 0;
-  for (let token = start; token !== BOUNDARY && token.offset < MAX_HEADING_LENGTH; token = token.next) {
-    if (hasDigits(token) || hasClass(token, WordClass.RunwayLabel | WordClass.Navaid)) return undefined;
-    if (token.raw === ',') commaCount++;
-    if (token.previous.raw === ',' && token.next.raw.startsWith('.') && hasClass(token, WordClass.UsState)) {
-      return commaCount >= minCommaCount ? token : undefined;
-    }
-  }
-  return undefined;
-}
-
-/** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
-export function markProcedureHeading(first: Token): Token | undefined {
-  if (first.lexeme.form === 'contraction' && !isOneOf(first, PROCEDURE_LABELS)) return undefined;
-  const hasLocation =
-    first.raw.length === 3 && !isOneOf(first, PROCEDURE_LABELS) && first.lexeme.form !== 'name';
-  const label =
-    hasLocation && (isUnlisted(first) || isOneOf(first.next, PROCEDURE_LABELS)) ? first.next : first;
-  const hasLabel = isOneOf(label, PROCEDURE_LABELS);
-  const start = hasLabel ? label.next : label;
-  const state = findHeadingEnd(start, hasLabel ? 1 : 2);
-  if (!state) return undefined;
-  if (label !== first) markVerbatim(first, 'identifier');
-  for (let token = start; token !== state; token = token.next) {
-    if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
-    const isExpanded = isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML') && token.lexeme.form === 'contraction';
-    markName(token);
-    if (isExpanded) token.text = toTitleCase(token.lexeme.text.toUpperCase());
-  }
-  return state.next.next;
-}
-
 /** Marks every word of a parenthesis that holds only a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
 export function markParenthesizedName(parenthesis: Token, { end }: Clause): void {
   let hasName = false;
@@ -99,7 +63,9 @@ export function markParenthesizedName(parenthesis: Token, { end }: Clause): void
   }
   if (!hasName) return;
   for (let word = parenthesis.next; word !== token; word = word.next) {
-    const isShortCode = isUnlisted(word) && (word.raw.length < 3 || word.lexeme.form === 'glossary' || !isPronounceable(word.raw));
+    const isShortCode =
+      isUnlisted(word) &&
+      (word.raw.length < 3 || word.lexeme.form === 'glossary' || !isPronounceable(word.raw));
     if (
       word.shape === 'word' &&
       word.role === 'pending' &&
@@ -135,7 +101,8 @@ export function isBearingOrigin({ previous, next, raw }: Token): boolean {
 function isWordLikeWaypoint({ previous, next, raw }: Token): boolean {
   if (isOneOf(next, 'INT DCT') || previous.raw === 'DCT')
     return !/^(?:AFTER|FINAL|ROUTE|TRACK|OTHER)$/.test(raw);
-  if (hasClass(next, WordClass.Numeral)) return isOneOf(next.next, 'DEPARTURE ARRIVAL DEP ARR');
+  if (previous.previous.raw === 'INSTEAD') return previous.previous.previous.role === 'identifier';
+if (hasClass(next, WordClass.Numeral)) return isOneOf(next.next, 'DEPARTURE ARRIVAL DEP ARR');
   if (isOneOf(next, 'FIX TRANSITION'))
     return previous.shape === 'symbol' && !/^(?:FINAL|OUTER|RADAR)$/.test(raw);
   if (next.raw === ',' && isUsState(next.next)) return !next.next.next.raw.startsWith('.');
@@ -166,8 +133,13 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   if (raw.length === WAYPOINT_LENGTH)
     return (form === 'word' || form === 'name') && isWordLikeWaypoint(token);
   if (previous.shape === 'symbol') {
-const isInPageName = previous.raw === '-' && token.isAttached && previous.previous.shape === 'code' && next.raw === '-' && raw.length === 4;
-if (isInPageName) return true;
+    const isInPageName =
+      previous.raw === '-' &&
+      token.isAttached &&
+      previous.previous.shape === 'code' &&
+      next.raw === '-' &&
+      raw.length === 4;
+    if (isInPageName) return true;
     if (isUsState(token) || isQuoted(token)) return true;
     const isBesideNavaid =
       hasClass(previous.previous, WordClass.Navaid) || hasClass(next.next, WordClass.Navaid);
@@ -217,8 +189,8 @@ function isShortIdentifier(token: Token): boolean {
     (previous.isAttached && token.isAttached && isOneOf(previous, '- /')) ||
     (next.isAttached && next.next.isAttached && isOneOf(next, '- /'));
   if (isJoined && (hasDigits(before) || hasDigits(after) || before.role === 'identifier')) return true;
-  if (raw.startsWith('I') && isOneOf(before, 'ILS LOC LLZ')) return true;
-if (raw.length === 4 && findAirport(raw)?.icao === raw) return true;
+  if (raw.startsWith('I') && isOneOf(before, 'ILS LOC LLZ GP')) return true;
+  if (raw.length === 4 && findAirport(raw)?.icao === raw) return true;
   if (token.lexeme.form === 'glossary')
     return isOneOf(previous, 'DCT IDENT ILS LOC') || isOneOf(next, 'DCT R');
   return /^Z[A-Z]{2}$/.test(raw) || isJoined || isBesideName(token);
@@ -248,7 +220,7 @@ export function resolveUnlistedWord(token: Token, { isRouteText }: NameContext):
     markVerbatim(token, 'identifier');
   } else if (raw.length === WAYPOINT_LENGTH && isRouteText && previous.role !== 'name') {
     markVerbatim(token, 'identifier');
-  } else if (raw.length < WAYPOINT_LENGTH || !(isBesideName(token) || isOneOf(previous, NAME_PREPOSITIONS))) {
+  } else if (raw.length < WAYPOINT_LENGTH || !(isBesideName(token) || isOneOf(previous, NAME_INTRODUCERS))) {
     token.role = 'unknown';
   } else if (raw.length === WAYPOINT_LENGTH && !isBesidePlaceName(token)) {
     markVerbatim(token, 'identifier');
@@ -267,7 +239,7 @@ export function isPartOfName(token: Token): boolean {
       previous.role === 'name' || next.lexeme.form === 'name' || (isUnlisted(next) && next.raw.length > 3)
     );
   }
-  if (hasClass(token, WordClass.Numeral)) return isOneOf(next, 'DEPARTURE ARRIVAL') && isNameLike(previous);
+  if (hasClass(token, WordClass.Numeral)) return isOneOf(next, 'DEPARTURE ARRIVAL') && previous.shape === 'word' && !hasClass(previous, WordClass.Function);
   if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
   if (raw === 'UNITED') return isOneOf(next, 'STATES KINGDOM NATIONS ARAB');
   return previous.raw === 'UNITED' && previous.role === 'name';

@@ -98,7 +98,7 @@ export function renderCode(token: Token): void {
   token.role = coordinate ? 'coordinate' : 'text';
   token.text = coordinate ?? formatCode(token) ?? token.raw;
   if (token.text === token.raw) token.role = 'identifier';
-if (isBearingOrigin(token)) token.gap = ' of ';
+  if (isBearingOrigin(token)) token.gap = ' of ';
   const { previous } = token;
   if (coordinate && previous.raw === '-' && previous.previous.role === 'coordinate')
     previous.gap = token.gap = ' ';
@@ -138,9 +138,10 @@ function isClock(token: Token): boolean {
   if (!CLOCK_PATTERN.test(token.raw)) return false;
   if (previous.raw === '-' && (previous.previous.role === 'time' || previous.previous.raw === 'SR'))
     return true;
-  const followsCalendarDate = hasClass(previous, WordClass.Month) || (previous.raw === ',' && previous.previous.raw.length <= 2);
-if (followsCalendarDate && YEAR_PATTERN.test(token.raw) && next.raw !== '-') return false;
-if (hasClass(previous, WordClass.Weekday)) return true;
+  const followsCalendarDate =
+    hasClass(previous, WordClass.Month) || (previous.raw === ',' && previous.previous.raw.length <= 2);
+  if (followsCalendarDate && YEAR_PATTERN.test(token.raw) && next.raw !== '-') return false;
+  if (hasClass(previous, WordClass.Weekday)) return true;
   if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) return true;
   const isRange =
     next.raw === '-' && (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');

@@ -11,7 +11,7 @@ import {
 } from './names';
 import { formatUnit, renderCode, renderNumber } from './quantities';
 import { SENSE_RULES } from './senseRules';
-import type { SenseRule } from './senses';
+import { isExceptionNotice, type SenseRule } from './senses';
 import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from './tokens';
 import type { TextSegment } from './types';
 import { WordClass } from './wordClasses';
@@ -27,7 +27,7 @@ function renderUnit(token: Token): boolean {
   const { previous, next } = token;
   if (previous.role === 'identifier' || token.gap === '\n') return false;
   const unit = formatUnit(token.raw, previous.raw);
-  if (!unit || (token.raw === 'M' && next.raw === '-')) return false;
+  if (!unit || (token.raw === 'M' && next.raw === '-' && previous.raw.length < 3)) return false;
   token.gap = '';
   token.text = unit;
   token.role = 'text';
@@ -40,7 +40,8 @@ function renderWord(token: Token, context: NameContext): void {
     token.previous.gap = token.previous.text = '';
     token.gap = ' ';
   }
-  if (isCertainIdentifier(token, context)) {
+  if (token.raw === 'PPR' && isExceptionNotice(token.previous)) token.previous.gap = ' with ';
+if (isCertainIdentifier(token, context)) {
     if (isBearingOrigin(token)) token.gap = ' of ';
     markVerbatim(token, 'identifier');
     return;

@@ -2,7 +2,8 @@ import {
   endsPhrase,
   followsBe,
   inflect,
-  isVerbPosition,
+  isExceptionNotice,
+isVerbPosition,
   readActivity,
   readAerodrome,
   readArticle,
@@ -46,7 +47,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   APN: ({ next }) => (next.raw === 'APRON' ? '' : undefined),
   APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
   AR: ({ previous }) => (previous.raw === 'RNP' ? 'AR' : undefined),
-ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' : undefined),
+  ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' : undefined),
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
@@ -107,10 +108,10 @@ ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' 
   MOV: ({ next, previous }) =>
     isOneOf(next, 'AREA AREAS') || isOneOf(previous, 'GND ACFT EACH') ? 'movement' : undefined,
   // NA is also a preposition in Slavic languages and Portuguese, and part of Thai names.
-NA: ({ next }) => {
-const following = next.raw === '-' && next.isAttached ? next.next : next;
-return following.lexeme.form === 'unlisted' && following.gap !== '\n' ? 'NA' : undefined;
-},
+  NA: ({ next }) => {
+    const following = next.raw === '-' && next.isAttached ? next.next : next;
+    return following.lexeme.form === 'unlisted' && following.gap !== '\n' ? 'NA' : undefined;
+  },
   NAV: ({ next }) => (next.raw === 'CANADA' ? 'NAV' : undefined),
   NO: ({ next }) => (next.raw === '.' && hasDigits(next.next) ? 'No' : undefined),
   NR: readNumber,
@@ -119,7 +120,7 @@ return following.lexeme.form === 'unlisted' && following.gap !== '\n' ? 'NA' : u
   PARA: ({ next }) => (hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA'),
   PERM: readPermanent,
   PPR: ({ previous, next }) =>
-    isOneOf(previous, 'WITH WITHOUT BY ON TO') ||
+    isExceptionNotice(previous) || isOneOf(previous, 'WITH WITHOUT BY ON TO') ||
     isOneOf(next, 'REQUIRED IS APPROVED REQUEST REQUESTS NR NUMBER')
       ? 'prior permission'
       : undefined,

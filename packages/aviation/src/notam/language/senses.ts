@@ -100,7 +100,8 @@ export const readOperating: SenseRule = (token) => {
   if (isOneOf(previous, 'THE') && (endsPhrase(token) || hasClass(next, WordClass.Function)))
     return 'operator';
   if (next.raw === 'BY') return 'operated';
-  return (isOneOf(previous, 'OF IN FOR REGARDING NO') && !isOneOf(next, 'HR HRS HOURS')) || next.raw === 'WILL'
+  return (isOneOf(previous, 'OF IN FOR REGARDING NO') && !isOneOf(next, 'HR HRS HOURS')) ||
+    next.raw === 'WILL'
     ? 'operation'
     : undefined;
 };
@@ -152,7 +153,9 @@ export const readRequest: SenseRule = (token) => {
   if (isVerbPosition(token) || isOneOf(previous, 'ON UPON BY AT THE')) return undefined;
   // The contraction means "request", but offices use it as often for "required".
   if (followsBe(token) && next.raw === 'TO') return 'requested';
-  return followsBe(token) || endsPhrase(token) || hasDigits(next) || isOneOf(next, 'CTC FOR PRIOR') ? 'REQ' : undefined;
+  return followsBe(token) || endsPhrase(token) || hasDigits(next) || isOneOf(next, 'CTC FOR PRIOR')
+    ? 'REQ'
+    : undefined;
 };
 
 export const readPermanent: SenseRule = ({ next }) =>
@@ -193,3 +196,8 @@ export const readUnmannedAircraft: SenseRule = ({ next }) => {
       : next;
   return verb.raw === 'WILL' && verb.next.raw === 'TAKE' ? 'unmanned aircraft activity' : undefined;
 };
+
+/** The `30MIN` of the FAA's `CLSD EXC TAX 30MIN PPR`. */
+export function isExceptionNotice({ raw, previous }: Token): boolean {
+  return /^\d+(?:MIN|HR)$/.test(raw) && (previous.raw === 'EXC' || (previous.previous.raw === 'EXC' && previous.raw !== 'WITH'));
+}

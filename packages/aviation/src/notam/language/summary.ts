@@ -10,6 +10,9 @@ import { WordClass } from './wordClasses';
 
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
+const MAX_TITLE_LENGTH = 50;
+const MAX_EFFECT_LENGTH = 70;
+const MAX_CORRECTION_CLAUSES = 4;
 const MAX_OBSTACLE_NAME_LENGTH = 60;
 
 function listDesignators(designators: string[]): string {
@@ -31,7 +34,8 @@ function describeClosureGroup(closure: StatedClosure, designators: string[], isO
   const preposition = condition && isOneOf(condition, 'LDG TKOF ARR DEP') ? 'for ' : '';
   if (condition && isOnlyGroup) {
     const end = findToken(condition, clause.end, (token) => token.raw === ';') ?? clause.end;
-    return `${subject} ${predicate} ${preposition}${buildExcerpt(condition, end, MAX_SUMMARY_LENGTH - 30)}`;
+    return `${subject} ${predicate} ${preposition}${buildExcerpt(
+condition, end, MAX_SUMMARY_LENGTH - 30)}`;
   }
   if (extent !== 'conditional') return `${subject} ${predicate}`;
   if (!condition || hasClass(condition, WordClass.Exception)) return `${subject} ${state}, with exceptions`;
@@ -72,24 +76,16 @@ function summarizeProcedures(clauses: readonly Clause[], start: Token): string |
   const [title] = body;
   const change = body[changeIndex];
   if (!title || !change) return undefined;
-  if (changeIndex === 0) return buildExcerpt(title.first, title.end);
+  if (changeIndex === 0) return summarizeLead(body, undefined);
   const titleEnd = findToken(title.first, title.end, (token) => isOneOf(token, 'AMDT ORIG')) ?? title.end;
   const others = changeIndex > 1 ? ` and ${changeIndex - 1} more` : '';
   const outage = findToken(change.first, change.end, isOutage);
   const hasMinima = findToken(change.first, change.end, (token) =>
-    isOneOf(token, 'DA MDA RVR VIS VISIBILITY HAT'),
+    isOneOf(token, 'DA MDA RVR VIS VISIBILITY HAT HAA'),
   );
-  const effect =
-    hasMinima && !outage
-      ? 'minima changed'
-      : buildExcerpt(
-          change.first.raw === 'NOTE' && change.first.next.raw === ':'
-            ? change.first.next.next
-            : change.first,
-          change.end,
-          70,
-        );
-  return `${buildExcerpt(title.first, titleEnd, 50)}${others}: ${uncapitalize(effect)}`;
+const statement = change.first.raw === 'NOTE' && change.first.next.raw === ':' ? change.first.next.next : change.first;
+const effect = hasMinima && !outage ? 'minima changed' : buildExcerpt(statement, change.end, MAX_EFFECT_LENGTH);
+return `${buildExcerpt(title.first, titleEnd, MAX_TITLE_LENGTH)}${others}: ${uncapitalize(effect, statement)}`;
 }
 
 /** Returns the first height above ground, as `, 150 ft above ground level`. */
@@ -117,7 +113,9 @@ export function buildSummary({ category, clauses, closures, qCode, procedureStar
   const summary = capitalize(
     (procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode),
   );
-  const lacksHeight =
-    category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|unserviceable/.test(summary);
+  const isCorrection = !procedureStart && clauses.some(({ classes }, index) => index < MAX_CORRECTION_CLAUSES && classes & WordClass.Correction);
+if (isCorrection && !/read |instead|delet|amend|chang|modif|correct/i.test(summary)) return `Correction: ${summary.replace(/: read$/, '')}`;
+const lacksHeight =
+    category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|service/.test(summary);
   return lacksHeight ? summary + describeHeight(clauses[0]?.first ?? BOUNDARY) : summary;
 }
