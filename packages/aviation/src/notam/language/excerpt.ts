@@ -10,14 +10,14 @@ const MAX_PLACE_TOKEN_COUNT = 6;
 const MAX_PARENTHESIS_TOKEN_COUNT = 30;
 
 function isTelephoneNumber({ raw, next }: Token): boolean {
-return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
+  return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
 }
 
 /** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
 function startsDetail(token: Token): boolean {
   if (token.role === 'coordinate' || token.role === 'link') return true;
   if (token.shape === 'number') return isTelephoneNumber(token);
-if (token.shape !== 'word') return false;
+  if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
   if (token.raw === 'AS') return isOneOf(token.next, 'FLW FOLLOWS');
   if (hasClass(token, WordClass.Geometry)) {
@@ -67,7 +67,12 @@ function joinTokens(tokens: readonly Token[]): string {
 /** Lists the words of the outage at `outage` with those that qualify it, as in `MAY BE PARTLY U/S`. */
 function listOutageWords(outage: Token): Token[] {
   const words = [outage];
-  for (let token = outage.previous; isOneOf(token, 'PARTIALLY PARTLY INTERMITTENTLY TEMPO MAY BE'); token = token.previous) words.unshift(token);
+  for (
+    let token = outage.previous;
+    isOneOf(token, 'PARTIALLY PARTLY INTERMITTENTLY TEMPO MAY BE');
+    token = token.previous
+  )
+    words.unshift(token);
   if (isOneOf(outage, 'NOT OUT')) words.push(outage.next);
   if (outage.raw === 'OUT') words.push(outage.next.next);
   return words;
@@ -114,7 +119,6 @@ export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_L
     findToken(token, end, (rest) => rest.raw === 'DUE' || (isTruncated && rest.raw === ',')) ?? end;
   const outage = kept.some(isOutage) ? undefined : findToken(token, statementEnd, isOutage);
   if (outage) {
-    
     text += `${isTruncated || text.length > MAX_SUBJECT_LENGTH ? ' …' : ''} ${joinTokens(listOutageWords(outage))}`;
   } else if (isTruncated) {
     text += '…';

@@ -43,7 +43,12 @@ export function markProcedureHeading(first: Token): Token | undefined {
 
 /** A Canadian NOTAM for a small aerodrome opens with a line of its identifier and name. */
 export function isCanadianAerodromeLine({ first, end }: Pick<Clause, 'first' | 'end'>): boolean {
-  return first.previous === BOUNDARY && end.gap === '\n' && /^C[A-Z]{2}\d$/.test(first.raw) && end.previous.raw !== '.';
+  return (
+    first.previous === BOUNDARY &&
+    end.gap === '\n' &&
+    /^C[A-Z]{2}\d$/.test(first.raw) &&
+    end.previous.raw !== '.'
+  );
 }
 
 export function markCanadianAerodromeName(clause: Clause | undefined): void {

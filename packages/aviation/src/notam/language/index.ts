@@ -55,7 +55,7 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const plainClauses = splitClauses(first);
   const procedureStart = markProcedureHeading(first);
   markCanadianAerodromeName(plainClauses[0]);
-markForeignText(plainClauses);
+  markForeignText(plainClauses);
   const clauses = plainClauses.map((clause) => ({
     first: clause.first,
     end: clause.end,

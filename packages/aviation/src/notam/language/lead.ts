@@ -18,7 +18,11 @@ function countWords({ first, end }: Clause): number {
 
 /** `NJ..`, `ROUTE ZDC ZNY.`, `CNS4 ALEXANDRIA` and `THIS NOTAM REPLACES` only say how a notice is filed. */
 function isFilingLine({ first, end }: Clause): boolean {
-if (isCanadianAerodromeLine({ first, end }) || (first.raw === 'THIS' && isOneOf(first.next.next, 'REPLACES CANCELS'))) return true;
+  if (
+    isCanadianAerodromeLine({ first, end }) ||
+    (first.raw === 'THIS' && isOneOf(first.next.next, 'REPLACES CANCELS'))
+  )
+    return true;
   if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE')))
     return true;
   return first.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(first.next.raw);
@@ -35,8 +39,8 @@ function findStatement(clause: Clause): Token | undefined {
     hasClass(start, WordClass.Geometry) ||
     (isOneOf(start, 'GND SFC AREA') && isOneOf(start.next, '- :'));
   if (isGeometry || countWords(clause) === 0 || isFilingLine(clause)) return undefined;
-  
-if (start.raw !== 'DUE') return hasClass(start, WordClass.Reference) ? undefined : start;
+
+  if (start.raw !== 'DUE') return hasClass(start, WordClass.Reference) ? undefined : start;
   const separator = findToken(start, clause.end, (token) => isOneOf(token, ', :'));
   const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
   return hasStatement ? separator.next : start;
@@ -77,6 +81,9 @@ export function summarizeLead(clauses: readonly Clause[], qCode: string | undefi
 
 /** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */
 export function uncapitalize(text: string, first: Token): string {
-const keepsCapital = first.role === 'name' || hasClass(first, WordClass.Month | WordClass.Weekday) || /^[A-Z][^a-z]/.test(text);
+  const keepsCapital =
+    first.role === 'name' ||
+    hasClass(first, WordClass.Month | WordClass.Weekday) ||
+    /^[A-Z][^a-z]/.test(text);
   return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
 }

@@ -92,7 +92,9 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
     // Some offices list `TWY A BTN TWY B AND TWY C TWY D ...` without a separator.
     if (
       preceding?.isLandmark &&
-      !mention.isLandmark && mention.facility === 'taxiway' && mention.designators.length > 0 &&
+      !mention.isLandmark &&
+      mention.facility === 'taxiway' &&
+      mention.designators.length > 0 &&
       preceding.last === token.previous &&
       preceding.designators.length > 0
     )

@@ -12,7 +12,8 @@ export interface NameContext {
 
 const WAYPOINT_LENGTH = 5;
 const MAX_NAME_TOKEN_COUNT = 10;
-const NAME_INTRODUCERS = 'READ IDENTIFIER AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND';
+const NAME_INTRODUCERS =
+  'READ IDENTIFIER AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND';
 
 const NAME_CLASSES = WordClass.NameLabel | WordClass.Navaid | WordClass.PlaceNoun;
 
@@ -102,7 +103,7 @@ function isWordLikeWaypoint({ previous, next, raw }: Token): boolean {
   if (isOneOf(next, 'INT DCT') || previous.raw === 'DCT')
     return !/^(?:AFTER|FINAL|ROUTE|TRACK|OTHER)$/.test(raw);
   if (previous.previous.raw === 'INSTEAD') return previous.previous.previous.role === 'identifier';
-if (hasClass(next, WordClass.Numeral)) return isOneOf(next.next, 'DEPARTURE ARRIVAL DEP ARR');
+  if (hasClass(next, WordClass.Numeral)) return isOneOf(next.next, 'DEPARTURE ARRIVAL DEP ARR');
   if (isOneOf(next, 'FIX TRANSITION'))
     return previous.shape === 'symbol' && !/^(?:FINAL|OUTER|RADAR)$/.test(raw);
   if (next.raw === ',' && isUsState(next.next)) return !next.next.next.raw.startsWith('.');
@@ -239,7 +240,12 @@ export function isPartOfName(token: Token): boolean {
       previous.role === 'name' || next.lexeme.form === 'name' || (isUnlisted(next) && next.raw.length > 3)
     );
   }
-  if (hasClass(token, WordClass.Numeral)) return isOneOf(next, 'DEPARTURE ARRIVAL') && previous.shape === 'word' && !hasClass(previous, WordClass.Function);
+  if (hasClass(token, WordClass.Numeral))
+    return (
+      isOneOf(next, 'DEPARTURE ARRIVAL') &&
+      previous.shape === 'word' &&
+      !hasClass(previous, WordClass.Function)
+    );
   if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
   if (raw === 'UNITED') return isOneOf(next, 'STATES KINGDOM NATIONS ARAB');
   return previous.raw === 'UNITED' && previous.role === 'name';

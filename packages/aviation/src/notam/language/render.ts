@@ -41,7 +41,7 @@ function renderWord(token: Token, context: NameContext): void {
     token.gap = ' ';
   }
   if (token.raw === 'PPR' && isExceptionNotice(token.previous)) token.previous.gap = ' with ';
-if (isCertainIdentifier(token, context)) {
+  if (isCertainIdentifier(token, context)) {
     if (isBearingOrigin(token)) token.gap = ' of ';
     markVerbatim(token, 'identifier');
     return;

@@ -3,7 +3,7 @@ import {
   followsBe,
   inflect,
   isExceptionNotice,
-isVerbPosition,
+  isVerbPosition,
   readActivity,
   readAerodrome,
   readArticle,
@@ -120,7 +120,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   PARA: ({ next }) => (hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA'),
   PERM: readPermanent,
   PPR: ({ previous, next }) =>
-    isExceptionNotice(previous) || isOneOf(previous, 'WITH WITHOUT BY ON TO') ||
+    isExceptionNotice(previous) ||
+    isOneOf(previous, 'WITH WITHOUT BY ON TO') ||
     isOneOf(next, 'REQUIRED IS APPROVED REQUEST REQUESTS NR NUMBER')
       ? 'prior permission'
       : undefined,

@@ -199,5 +199,8 @@ export const readUnmannedAircraft: SenseRule = ({ next }) => {
 
 /** The `30MIN` of the FAA's `CLSD EXC TAX 30MIN PPR`. */
 export function isExceptionNotice({ raw, previous }: Token): boolean {
-  return /^\d+(?:MIN|HR)$/.test(raw) && (previous.raw === 'EXC' || (previous.previous.raw === 'EXC' && previous.raw !== 'WITH'));
+  return (
+    /^\d+(?:MIN|HR)$/.test(raw) &&
+    (previous.raw === 'EXC' || (previous.previous.raw === 'EXC' && previous.raw !== 'WITH'))
+  );
 }

@@ -34,8 +34,7 @@ function describeClosureGroup(closure: StatedClosure, designators: string[], isO
   const preposition = condition && isOneOf(condition, 'LDG TKOF ARR DEP') ? 'for ' : '';
   if (condition && isOnlyGroup) {
     const end = findToken(condition, clause.end, (token) => token.raw === ';') ?? clause.end;
-    return `${subject} ${predicate} ${preposition}${buildExcerpt(
-condition, end, MAX_SUMMARY_LENGTH - 30)}`;
+    return `${subject} ${predicate} ${preposition}${buildExcerpt(condition, end, MAX_SUMMARY_LENGTH - 30)}`;
   }
   if (extent !== 'conditional') return `${subject} ${predicate}`;
   if (!condition || hasClass(condition, WordClass.Exception)) return `${subject} ${state}, with exceptions`;
@@ -83,9 +82,11 @@ function summarizeProcedures(clauses: readonly Clause[], start: Token): string |
   const hasMinima = findToken(change.first, change.end, (token) =>
     isOneOf(token, 'DA MDA RVR VIS VISIBILITY HAT HAA'),
   );
-const statement = change.first.raw === 'NOTE' && change.first.next.raw === ':' ? change.first.next.next : change.first;
-const effect = hasMinima && !outage ? 'minima changed' : buildExcerpt(statement, change.end, MAX_EFFECT_LENGTH);
-return `${buildExcerpt(title.first, titleEnd, MAX_TITLE_LENGTH)}${others}: ${uncapitalize(effect, statement)}`;
+  const statement =
+    change.first.raw === 'NOTE' && change.first.next.raw === ':' ? change.first.next.next : change.first;
+  const effect =
+    hasMinima && !outage ? 'minima changed' : buildExcerpt(statement, change.end, MAX_EFFECT_LENGTH);
+  return `${buildExcerpt(title.first, titleEnd, MAX_TITLE_LENGTH)}${others}: ${uncapitalize(effect, statement)}`;
 }
 
 /** Returns the first height above ground, as `, 150 ft above ground level`. */
@@ -113,9 +114,12 @@ export function buildSummary({ category, clauses, closures, qCode, procedureStar
   const summary = capitalize(
     (procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode),
   );
-  const isCorrection = !procedureStart && clauses.some(({ classes }, index) => index < MAX_CORRECTION_CLAUSES && classes & WordClass.Correction);
-if (isCorrection && !/read |instead|delet|amend|chang|modif|correct/i.test(summary)) return `Correction: ${summary.replace(/: read$/, '')}`;
-const lacksHeight =
+  const isCorrection =
+    !procedureStart &&
+    clauses.some(({ classes }, index) => index < MAX_CORRECTION_CLAUSES && classes & WordClass.Correction);
+  if (isCorrection && !/read |instead|delet|amend|chang|modif|correct/i.test(summary))
+    return `Correction: ${summary.replace(/: read$/, '')}`;
+  const lacksHeight =
     category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|service/.test(summary);
   return lacksHeight ? summary + describeHeight(clauses[0]?.first ?? BOUNDARY) : summary;
 }

@@ -72,7 +72,7 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   SEPT: 'September',
   APPRX: 'approximately',
   APROX: 'approximately',
-APRT: 'airport',
+  APRT: 'airport',
   BTW: 'between',
   SECT: 'sector',
   DEG: 'degrees',

@@ -137,8 +137,8 @@ export function tokenize(text: string): Token {
     let end = start + 1;
     if (isLetter(code)) {
       end = skipLetters(text, end);
-// A closure must not be missed because the space after it was lost.
-if (end - start > 4 && text.startsWith('CLSD', start)) end = start + 4;
+      // A closure must not be missed because the space after it was lost.
+      if (end - start > 4 && text.startsWith('CLSD', start)) end = start + 4;
       const hasDigits = isDigit(text.charCodeAt(end));
       const isCode = hasDigits && (end - start < 2 || !ATTACHED_LABEL_PATTERN.test(text.slice(start, end)));
       shape = isCode ? 'code' : 'word';

@@ -30,7 +30,7 @@ export const WordClass = {
   Restriction: 1 << 27,
   Negation: 1 << 28,
   SurfaceReport: 1 << 29,
-Correction: 1 << 30,
+  Correction: 1 << 30,
 } as const;
 
 export const WORDS_BY_CLASS: Record<keyof typeof WordClass, string> = {
@@ -82,7 +82,7 @@ export const WORDS_BY_CLASS: Record<keyof typeof WordClass, string> = {
   Geometry: `PSN POSITION COORD COORDS COORDINATES RADIUS CIRCLE BOUNDED DEFINED CENTRE CENTER CENTRED CENTERED
     POINTS JOINING LATERAL`,
   Negation: 'NOT OUT',
-Correction: 'READ INSTEAD DELETE',
+  Correction: 'READ INSTEAD DELETE',
   SurfaceReport: 'FICON RSC',
   Restriction: `LTD LIMITED RESTRICTED RESTRICTION RESTRICTIONS PROHIBITED FORBIDDEN REDUCED DOWNGRADED DISPLACED WIP
     CTN CAUTION HAZARD HAZARDOUS JAMMING SPOOFING INTERFERENCE DANGER`,
