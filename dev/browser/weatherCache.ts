@@ -1,3 +1,1 @@
-import type { WeatherCache } from '../../apps/mobile/src/services/weatherCache';
-
-export const browserWeatherCache: WeatherCache = {};
+export { deviceWeatherCache as browserWeatherCache } from '../../apps/mobile/src/services/device/weatherCache';

@@ -1,5 +1,12 @@
-import type { WeatherCache } from '../../apps/mobile/src/services/weatherCache';
+import type { WeatherRecord } from '@downroute/aviation';
+import type { WeatherCache } from '@downroute/client';
 
-export function createFakeWeatherCache(): WeatherCache {
-  return {};
+/** An in-memory cache that starts with `fixedRecords`. */
+export function createFakeWeatherCache(fixedRecords: WeatherRecord[] = []): WeatherCache {
+  const records = new Map(fixedRecords.map((record) => [record.icao, record]));
+  return {
+    readRecord: (icao) => Promise.resolve(records.get(icao)),
+    writeRecord: (record) => Promise.resolve(void records.set(record.icao, record)),
+    clearRecords: () => Promise.resolve(records.clear()),
+  };
 }

@@ -99,6 +99,7 @@ function buildTable(sourceDirectory: string): AirportTable {
     airports: entries.map(({ record }) => record),
     runways: entries.map(({ runways }) => runways.join(';')),
     frequencies: entries.map(({ frequencies }) => frequencies.join(';')),
+    icaoCodes: entries.map(({ icao }) => ` ${icao}`).join(''),
     alternateCodes: formatAlternateCodes(entries),
     searchText: entries
       .filter((entry) => !isMilitary(entry))

@@ -1,5 +1,6 @@
 export * from './abbreviations';
 export * from './airports';
+export * from './briefing';
 export * from './calculators';
 export * from './logbook';
 export * from './notam';

@@ -1,1 +1,1 @@
-export type Location = object;
+export type { LocationService as Location } from '@downroute/client';

@@ -1,1 +1,1 @@
-export type WeatherCache = object;
+export type { WeatherCache } from '@downroute/client';

@@ -1,6 +1,7 @@
 import type { Position } from './types';
 
 export const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_NAUTICAL_MILE = 1.852;
 export const METERS_PER_FOOT = 0.3048;
 
 export function toRadians(degrees: number): number {
@@ -29,6 +30,10 @@ export function calculateDistanceKm(from: Position, to: Position): number {
       Math.cos(toRadians(to.lat)) *
       Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export function calculateDistanceNm(from: Position, to: Position): number {
+  return calculateDistanceKm(from, to) / KM_PER_NAUTICAL_MILE;
 }
 
 /** Initial true bearing of the great circle from `from` to `to`, in [0, 360). */

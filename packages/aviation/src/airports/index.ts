@@ -2,3 +2,4 @@ export * from './geometry';
 export * from './search';
 export { listFrequencies, listRunways } from './table';
 export * from './types';
+export * from './groundMap';

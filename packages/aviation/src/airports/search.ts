@@ -1,11 +1,10 @@
 import { calculateDistanceKm, EARTH_RADIUS_KM, toDegrees } from './geometry';
 import { splitSearchWords } from './searchWords';
-import { findAirportByIcao, loadAirportTable } from './table';
+import { findAirportByIcao, getAirportAt, ICAO_LENGTH, loadAirportTable } from './table';
 import type { Airport, Position } from './types';
 
 export const NEARBY_RADIUS_KM = 150;
 const MAX_QUERY_LENGTH = 100;
-const ICAO_LENGTH = 4;
 
 export interface NearbyAirport {
   airport: Airport;
@@ -73,14 +72,14 @@ export function searchAirports(query: string, limit = 30): Airport[] {
 export function listNearbyAirports(position: Position): NearbyAirport[] {
   const maxLatDifference = toDegrees(NEARBY_RADIUS_KM / EARTH_RADIUS_KM);
   const nearbyAirports: NearbyAirport[] = [];
-  for (const row of loadAirportTable().airports) {
+  loadAirportTable().airports.forEach((row, rowIndex) => {
     // The latitude follows the ICAO code, so most rows are rejected without being split.
     const lat = parseFloat(row.slice(ICAO_LENGTH + 1, ICAO_LENGTH + 10));
-    if (Math.abs(lat - position.lat) > maxLatDifference) continue;
-    const airport = findAirportByIcao(row.slice(0, ICAO_LENGTH));
-    if (!airport || airport.isMilitary) continue;
+    if (Math.abs(lat - position.lat) > maxLatDifference) return;
+    const airport = getAirportAt(rowIndex);
+    if (airport.isMilitary) return;
     const distanceKm = calculateDistanceKm(position, airport);
     if (distanceKm <= NEARBY_RADIUS_KM) nearbyAirports.push({ airport, distanceKm });
-  }
+  });
   return nearbyAirports.sort((first, second) => first.distanceKm - second.distanceKm);
 }

@@ -6,14 +6,17 @@ export interface AirportTable {
   airports: string[];
   runways: string[];
   frequencies: string[];
+  icaoCodes: string;
   alternateCodes: string;
   searchText: string;
 }
 
+export const ICAO_LENGTH = 4;
+
 const SIZES: Record<string, AirportSize> = { L: 'large', M: 'medium', S: 'small' };
 
 let table: AirportTable | undefined;
-let rowIndexByIcao: Map<string, number> | undefined;
+const rowIndexByIcao = new Map<string, number>();
 const airportByRowIndex = new Map<number, Airport>();
 
 export function loadAirportTable(): AirportTable {
@@ -21,13 +24,16 @@ export function loadAirportTable(): AirportTable {
   return (table ??= require('../../data/airports.json') as AirportTable);
 }
 
-function findRowIndex(icao: string): number | undefined {
-  if (!rowIndexByIcao) {
-    const indexes = new Map<string, number>();
-    loadAirportTable().airports.forEach((row, index) => indexes.set(row.slice(0, 4), index));
-    rowIndexByIcao = indexes;
+/** Returns -1 for an unknown code. One string scan per code is faster than indexing the whole table first. */
+function findRowIndex(icao: string): number {
+  if (icao.length !== ICAO_LENGTH) return -1;
+  let rowIndex = rowIndexByIcao.get(icao);
+  if (rowIndex === undefined) {
+    const offset = loadAirportTable().icaoCodes.indexOf(` ${icao}`);
+    rowIndex = offset < 0 ? -1 : offset / (ICAO_LENGTH + 1);
+    rowIndexByIcao.set(icao, rowIndex);
   }
-  return rowIndexByIcao.get(icao);
+  return rowIndex;
 }
 
 function parseOptionalNumber(field: string | undefined, factor = 1): number | undefined {
@@ -78,18 +84,21 @@ function parseFrequency(record: string): Frequency {
 }
 
 function listRecords(column: string[], icao: string): string[] {
-  const records = column[findRowIndex(icao) ?? -1];
+  const records = column[findRowIndex(icao)];
   return records ? records.split(';') : [];
 }
 
-/** Returns the same object for the same airport on every call. */
-export function findAirportByIcao(icao: string): Airport | undefined {
-  const rowIndex = findRowIndex(icao);
-  if (rowIndex === undefined) return undefined;
+/** Returns the same object for the same row on every call. */
+export function getAirportAt(rowIndex: number): Airport {
   const airport =
     airportByRowIndex.get(rowIndex) ?? parseAirport(loadAirportTable().airports[rowIndex] ?? '');
   airportByRowIndex.set(rowIndex, airport);
   return airport;
+}
+
+export function findAirportByIcao(icao: string): Airport | undefined {
+  const rowIndex = findRowIndex(icao);
+  return rowIndex < 0 ? undefined : getAirportAt(rowIndex);
 }
 
 /** Returns the open runways, longest first. */

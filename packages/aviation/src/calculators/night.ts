@@ -74,10 +74,11 @@ export function calculateLightSegments({
   return segments;
 }
 
+export function sumNightMinutes(segments: LightSegment[]): number {
+  return segments.reduce((total, { phase, minutes }) => total + (phase === 'night' ? minutes : 0), 0);
+}
+
 /** Returns the minutes between evening and morning civil twilight; throws like `calculateLightSegments`. */
 export function calculateNightMinutes(flight: NightFlight): number {
-  return calculateLightSegments(flight).reduce(
-    (total, { phase, minutes }) => total + (phase === 'night' ? minutes : 0),
-    0,
-  );
+  return sumNightMinutes(calculateLightSegments(flight));
 }

@@ -1,1 +1,10 @@
+export * from './briefing';
+export * from './favorites';
+export { ATIS_TYPE_LABELS, useAirportInfo } from './info';
+export * from './lists';
+export { type AirportNotams, useAirportNotams } from './notams';
+export * from './saving';
+export * from './unitOptions';
+export { prefetchWeather, useAirportWeather } from './weather';
 export * from './weatherCache';
+export * from './groundMaps';

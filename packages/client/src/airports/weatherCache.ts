@@ -1,17 +1,8 @@
+import type { WeatherRecord } from '@downroute/aviation';
+
 import type { KeyValueStorage } from '../storage/types';
 
 const KEY_PREFIX = 'downroute/weather/v1/';
-
-/** The latest raw reports of one airport. Times are ISO 8601. */
-export interface WeatherRecord {
-  icao: string;
-  metarRaw: string | null;
-  observedAt: string | null;
-  tafRaw: string | null;
-  tafIssuedAt: string | null;
-  source: string | null;
-  fetchedAt: string;
-}
 
 export interface WeatherCache {
   readRecord(icao: string): Promise<WeatherRecord | undefined>;

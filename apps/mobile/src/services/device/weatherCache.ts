@@ -1,3 +1,4 @@
-import type { WeatherCache } from '../weatherCache';
+import { createWeatherCache } from '@downroute/client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export const deviceWeatherCache: WeatherCache = {};
+export const deviceWeatherCache = createWeatherCache(AsyncStorage);

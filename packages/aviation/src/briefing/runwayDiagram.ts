@@ -1,0 +1,151 @@
+import { EARTH_RADIUS_KM, type Position, type Runway, toRadians } from '../airports';
+
+/** Diagram units, with the origin at the centre and y pointing south. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface DiagramEnd {
+  ident: string;
+  threshold: Point;
+  /** The centre of the ident's label, on the approach side. */
+  label: Point;
+}
+
+export interface DiagramRunway {
+  start: Point;
+  end: Point;
+  ends: DiagramEnd[];
+}
+
+export interface RunwayDiagram {
+  runways: DiagramRunway[];
+  runwayWidth: number;
+}
+
+/** The diagram's viewBox is a square of this side, centred on the origin. */
+export const DIAGRAM_SIZE = 320;
+export const COMPASS_RADIUS = 138;
+export const RUNWAY_LABEL_SIZE = { width: 28, height: 15 };
+const LAYOUT_RADIUS = 94;
+const LABEL_GAP = 17;
+const LABEL_STEP = 3;
+const DEFAULT_LENGTH_M = 1500;
+const PARALLEL_SPACING_M = 450;
+const METERS_PER_RADIAN = EARTH_RADIUS_KM * 1000;
+
+type Segment = [start: Point, end: Point];
+
+/** Returns the point at `distance` from `origin` in the compass direction `directionDeg`. */
+export function projectPoint(directionDeg: number, distance: number, origin: Point = { x: 0, y: 0 }): Point {
+  const angle = toRadians(directionDeg);
+  return { x: origin.x + distance * Math.sin(angle), y: origin.y - distance * Math.cos(angle) };
+}
+
+/** Returns the SVG path of the compass ring's arc, clockwise from `fromDeg` to `toDeg`. */
+export function createArcPath(fromDeg: number, toDeg: number): string {
+  const start = projectPoint(fromDeg, COMPASS_RADIUS);
+  const end = projectPoint(toDeg, COMPASS_RADIUS);
+  const isLargeArc = (toDeg - fromDeg + 360) % 360 > 180;
+  return `M${start.x} ${start.y}A${COMPASS_RADIUS} ${COMPASS_RADIUS} 0 ${Number(isLargeArc)} 1 ${end.x} ${end.y}`;
+}
+
+/** Returns the SVG path of the compass ticks: one every 10°, and a longer one every 30°. */
+export function createCompassTicksPath(): string {
+  return Array.from({ length: 36 }, (_, index) => {
+    const outer = projectPoint(index * 10, COMPASS_RADIUS);
+    const inner = projectPoint(index * 10, COMPASS_RADIUS - (index % 3 === 0 ? 8 : 4));
+    return `M${outer.x.toFixed(1)} ${outer.y.toFixed(1)}L${inner.x.toFixed(1)} ${inner.y.toFixed(1)}`;
+  }).join('');
+}
+
+function projectPosition({ lat, lon }: Position, origin: Position): Point {
+  const lonDifference = ((lon - origin.lon + 540) % 360) - 180;
+  return {
+    x: toRadians(lonDifference) * Math.cos(toRadians(origin.lat)) * METERS_PER_RADIAN,
+    y: toRadians(origin.lat - lat) * METERS_PER_RADIAN,
+  };
+}
+
+/** Places a runway in metres. One without coordinates passes through `origin`, offset by its L or R. */
+function createSegment(
+  { ends: [firstEnd, secondEnd], lengthM = DEFAULT_LENGTH_M }: Runway,
+  origin: Position,
+): Segment {
+  const heading = firstEnd?.headingTrue ?? 0;
+  if (firstEnd?.position) {
+    const start = projectPosition(firstEnd.position, origin);
+    return [
+      start,
+      secondEnd?.position
+        ? projectPosition(secondEnd.position, origin)
+        : projectPoint(heading, lengthM, start),
+    ];
+  }
+  const side = Number(firstEnd?.ident.includes('R')) - Number(firstEnd?.ident.includes('L'));
+  const center = projectPoint(heading + 90, side * PARALLEL_SPACING_M);
+  return [projectPoint(heading, -lengthM / 2, center), projectPoint(heading, lengthM / 2, center)];
+}
+
+function createFitTransform(points: Point[]): (point: Point) => Point {
+  const getMiddle = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2;
+  const center = { x: getMiddle(points.map(({ x }) => x)), y: getMiddle(points.map(({ y }) => y)) };
+  const radius = Math.max(1, ...points.map(({ x, y }) => Math.hypot(x - center.x, y - center.y)));
+  return ({ x, y }) => ({
+    x: ((x - center.x) * LAYOUT_RADIUS) / radius,
+    y: ((y - center.y) * LAYOUT_RADIUS) / radius,
+  });
+}
+
+function doLabelsOverlap(first: Point, second: Point): boolean {
+  return (
+    Math.abs(first.x - second.x) < RUNWAY_LABEL_SIZE.width &&
+    Math.abs(first.y - second.y) < RUNWAY_LABEL_SIZE.height
+  );
+}
+
+/** Returns the free position nearest to the extended centreline, preferring the side of the ident's L or R. */
+function placeLabel(ident: string, headingDeg: number, threshold: Point, placedLabels: Point[]): Point {
+  const preferredSide = ident.includes('L') ? -1 : 1;
+  const getCandidate = (outwardSteps: number, sideSteps: number): Point =>
+    projectPoint(
+      headingDeg + 90,
+      sideSteps * LABEL_STEP,
+      projectPoint(headingDeg + 180, LABEL_GAP + outwardSteps * LABEL_STEP, threshold),
+    );
+  for (let stepCount = 0; stepCount <= 16; stepCount++) {
+    const candidates = [getCandidate(0, preferredSide * stepCount), getCandidate(stepCount, 0)];
+    const freeCandidate = candidates.find(
+      (candidate) => !placedLabels.some((label) => doLabelsOverlap(label, candidate)),
+    );
+    if (freeCandidate) return freeCandidate;
+  }
+  return getCandidate(0, 0);
+}
+
+/** Lays `runways` out to scale, true north up. `origin` is the airport's reference point. */
+export function createRunwayDiagram(runways: Runway[], origin: Position): RunwayDiagram {
+  const segments = runways.map((runway) => ({ runway, segment: createSegment(runway, origin) }));
+  const fitPoint = createFitTransform(segments.flatMap(({ segment }) => segment));
+  const placedLabels: Point[] = [];
+  return {
+    runways: segments.map(({ runway, segment }) => {
+      const start = fitPoint(segment[0]);
+      const end = fitPoint(segment[1]);
+      const ends = runway.ends.map(({ ident, headingTrue }, index) => {
+        const threshold = index === 0 ? start : end;
+        const label = placeLabel(ident, headingTrue, threshold, placedLabels);
+        placedLabels.push(label);
+        return { ident, threshold, label };
+      });
+      return { start, end, ends };
+    }),
+    runwayWidth: Math.max(5, 16 - 2.5 * runways.length),
+  };
+}
+
+/** True when coordinates are missing, so that only the directions and lengths in the diagram are real. */
+export function isRunwayLayoutSchematic(runways: Runway[]): boolean {
+  return runways.length > 1 && runways.some(({ ends }) => !ends[0]?.position);
+}

@@ -1,0 +1,111 @@
+import {
+  type Airport,
+  findAirport,
+  formatThousands,
+  formatUtcDate,
+  formatWeekdayTime,
+  KM_PER_NAUTICAL_MILE,
+  listFlownAirports,
+  listNearbyAirports,
+  listNextAirports,
+  MINUTE_MS,
+  type Position,
+} from '@downroute/aviation';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { useDuties } from '../roster';
+import { useNow } from '../session/hooks';
+
+export interface AirportListItem {
+  airport: Airport;
+  /** Why the airport is in its list, such as "Arrive Mon 14:30Z". */
+  note?: string;
+}
+
+/** `blocked` means that only the system's settings can grant the permission. */
+export type LocationPermission = 'granted' | 'requestable' | 'blocked';
+
+export interface LocationService {
+  /** Never shows a prompt. */
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /** Rejects when the device has no position, for example with location services off. */
+  getPosition(): Promise<Position>;
+}
+
+export interface NearbyAirportsResult {
+  status: 'loading' | 'failed' | LocationPermission;
+  items: AirportListItem[];
+  /** Asks for the permission if it is missing, and reads the position again. */
+  locateDevice: () => Promise<void>;
+}
+
+export function useNextAirports(): AirportListItem[] {
+  const duties = useDuties();
+  const now = useNow(MINUTE_MS);
+  return useMemo(
+    () =>
+      listNextAirports(duties, now).map(({ airport, movement, sector }) => ({
+        airport,
+        note:
+          movement === 'arrival'
+            ? `Arrive ${formatWeekdayTime(sector.sta)}`
+            : `Depart ${formatWeekdayTime(sector.std)}`,
+      })),
+    [duties, now],
+  );
+}
+
+export function useFlownAirports(): AirportListItem[] {
+  const duties = useDuties();
+  const now = useNow(10 * MINUTE_MS);
+  return useMemo(
+    () =>
+      listFlownAirports(duties, now).map(({ airport, arrivalCount, lastVisitAt }) => ({
+        airport,
+        note:
+          arrivalCount === 1
+            ? formatUtcDate(lastVisitAt)
+            : `${arrivalCount}×, last ${formatUtcDate(lastVisitAt)}`,
+      })),
+    [duties, now],
+  );
+}
+
+export function listCivilAirports(icaos: string[]): AirportListItem[] {
+  return icaos.flatMap((icao) => {
+    const airport = findAirport(icao);
+    return airport && !airport.isMilitary ? { airport } : [];
+  });
+}
+
+/** The position stays on the device. Airports with airline traffic come before small airfields. */
+export function useNearbyAirports(location: LocationService): NearbyAirportsResult {
+  const { data, isError, isFetching, refetch } = useQuery({
+    queryKey: ['location'],
+    queryFn: async () => {
+      const permission = await location.getPermission();
+      return { permission, position: permission === 'granted' ? await location.getPosition() : null };
+    },
+  });
+  const position = data?.position;
+  const items = useMemo(() => {
+    const nearbyAirports = position ? listNearbyAirports(position) : [];
+    return (['large', 'medium', 'small'] as const)
+      .flatMap((size) => nearbyAirports.filter(({ airport }) => airport.size === size))
+      .map(({ airport, distanceKm }) => ({
+        airport,
+        note: `${formatThousands(distanceKm)} km · ${formatThousands(distanceKm / KM_PER_NAUTICAL_MILE)} NM`,
+      }));
+  }, [position]);
+
+  return {
+    status: isError && !isFetching ? 'failed' : (data?.permission ?? 'loading'),
+    items,
+    locateDevice: async () => {
+      await location.requestPermission();
+      await refetch();
+    },
+  };
+}
