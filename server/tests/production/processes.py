@@ -8,7 +8,8 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
 
-CLI_PATH = str(Path(sys.executable).with_name("downroute"))
+# Not the `downroute` script: `poetry -C server install` gives it a relative interpreter path.
+CLI_COMMAND = [sys.executable, "-m", "downroute"]
 HOST = "127.0.0.1"
 TIMEOUT_SECONDS = 90
 

@@ -12,7 +12,7 @@ from typer.testing import CliRunner
 from dev.settings import AIRPORT_TABLE_PATH
 from downroute.cli import cli
 from tests.production.processes import (
-    CLI_PATH,
+    CLI_COMMAND,
     HOST,
     TIMEOUT_SECONDS,
     Environment,
@@ -37,7 +37,7 @@ def test_empty_database_becomes_a_working_deployment(
     with ExitStack() as stack:
         for command in (["run-api", f"--port={port}"], ["run-worker"], ["run-scheduler"]):
             log_path = tmp_path / f"{command[0]}.log"
-            stack.enter_context(run_process([CLI_PATH, *command], environment, log_path))
+            stack.enter_context(run_process([*CLI_COMMAND, *command], environment, log_path))
         wait_until(lambda: is_listening(port))
         client = httpx2.Client(base_url=f"http://{HOST}:{port}", timeout=TIMEOUT_SECONDS)
 
@@ -63,7 +63,7 @@ def test_empty_database_becomes_a_working_deployment(
 
 
 def test_api_refuses_to_start_without_its_settings() -> None:
-    result = subprocess.run([CLI_PATH, "run-api"], env={}, capture_output=True, text=True)
+    result = subprocess.run([*CLI_COMMAND, "run-api"], env={}, capture_output=True, text=True)
 
     assert result.returncode == 1
     assert {line.split(":")[0] for line in result.stderr.splitlines()[1:]} == {

@@ -1,0 +1,3 @@
+from downroute.cli import cli
+
+cli(prog_name="downroute")
