@@ -54,6 +54,7 @@ export function evaluateNotam(dataDirectory: string): Measurement[] {
   const notams = decodings.flatMap((decoding) => decoding.notams);
   const wordCount = notams.reduce((sum, notam) => sum + notam.wordCount, 0);
   const unknownWordCount = notams.reduce((sum, notam) => sum + notam.unknownWordCount, 0);
+  const foreignWordCount = notams.reduce((sum, notam) => sum + notam.foreignWordCount, 0);
   const runwayReports = decodings.filter(
     ({ record }) => record.format.startsWith('snowtam') || RUNWAY_REPORT.test(record.text),
   );
@@ -99,6 +100,11 @@ export function evaluateNotam(dataDirectory: string): Measurement[] {
       value: (100 * unknownWordCount) / wordCount,
       unit: '%',
       maximum: 1,
+    },
+    {
+      name: 'Words in other languages, kept as written and not counted above',
+      value: (100 * foreignWordCount) / (wordCount + foreignWordCount),
+      unit: '%',
     },
   ];
 }

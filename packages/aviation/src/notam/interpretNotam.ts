@@ -80,7 +80,6 @@ function interpretBody(
       text,
       qCode: qLine?.code,
       locations,
-      referenceTime: validity.validFrom ?? referenceTime,
     }),
     runwayConditions,
     validity:

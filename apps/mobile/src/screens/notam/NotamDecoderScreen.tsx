@@ -1,7 +1,60 @@
+import { type NotamDecoder, useNotamDecoder } from '@downroute/client';
+import { spacing } from '@downroute/theme';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { Screen } from '../../components/ui';
+import { NotamInput } from '../../components/notam/NotamInput';
+import { NotamResult } from '../../components/notam/NotamResult';
+import { Column, EmptyState, Row, Screen, Skeleton } from '../../components/ui';
+import { useIsTablet } from '../../hooks/useIsTablet';
 
-export function NotamDecoderScreen(): ReactElement {
-  return <Screen title="NotamDecoder">{null}</Screen>;
+function DecoderOutput({ decoder }: { decoder: NotamDecoder }): ReactElement {
+  if (decoder.isDecoding) return <Skeleton />;
+  if (decoder.result) return <NotamResult result={decoder.result} />;
+  return (
+    <EmptyState
+      icon="reader-outline"
+      title="Nothing decoded yet"
+      message="Paste a briefing to read it in plain English, by airport and with the most severe notices first."
+    />
+  );
 }
+
+/** A tablet shows the input beside the result. A phone shows one of them, and Back returns to the input. */
+export function NotamDecoderScreen(): ReactElement {
+  const navigation = useNavigation();
+  const decoder = useNotamDecoder();
+  const isTablet = useIsTablet();
+  const isInputHidden = !isTablet && (decoder.isDecoding || decoder.result !== undefined);
+
+  usePreventRemove(isInputHidden, ({ data: { action } }) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') decoder.clearResult();
+    else navigation.dispatch(action);
+  });
+
+  return (
+    <Screen title="NOTAM decoder" isScrollable={false} isWide hasDisclaimer>
+      <Row fill gap="xl" align="stretch">
+        <Column fill style={[isTablet && styles.sidebar, isInputHidden && styles.hidden]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.input}>
+            <NotamInput decoder={decoder} />
+          </ScrollView>
+        </Column>
+        {(isTablet || isInputHidden) && (
+          <Column style={styles.output}>
+            <DecoderOutput decoder={decoder} />
+          </Column>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: { maxWidth: 400 },
+  // The input stays mounted, which keeps its text.
+  hidden: { display: 'none' },
+  input: { gap: spacing.lg, paddingBottom: spacing.xl },
+  output: { flex: 1.5 },
+});

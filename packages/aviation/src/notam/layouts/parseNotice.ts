@@ -41,7 +41,10 @@ function extractPartMarkers(notice: string): { text: string; parts?: NotamParts 
 function removeClosingParenthesis(notice: string): string {
   if (!notice.endsWith(')')) return notice;
   const isEnclosed = OPENING_PARENTHESIS.test(notice) || notice.endsWith('\n)');
-  return isEnclosed ? notice.slice(0, -1).trim() : notice;
+  const closesBodyParenthesis =
+    notice.lastIndexOf('(') >
+    Math.max(notice.lastIndexOf(')', notice.length - 2), notice.indexOf('(SNOWTAM'));
+  return isEnclosed && !closesBodyParenthesis ? notice.slice(0, -1).trim() : notice;
 }
 
 function parseLayout(layout: NotamLayout, notice: string): LayoutFields {

@@ -1,0 +1,153 @@
+import {
+  createWeekStrip,
+  type DecodedNotam,
+  describeNotamStatus,
+  describeVerticalLimits,
+  formatNotamForSharing,
+  getNotamStatus,
+  mayBeInForce,
+  NOTAM_CATEGORY_LABELS,
+  NOTAM_SEVERITY_LABELS,
+} from '@downroute/aviation';
+import { colors, spacing } from '@downroute/theme';
+import { useRecyclingState } from '@shopify/flash-list';
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Badge, Button, Card, Column, Icon, IconButton, Notice, Row, Text } from '../ui';
+import { SEVERITY_APPEARANCES, STATUS_APPEARANCES } from './appearance';
+import { NotamOriginal, NotamRawText } from './NotamOriginal';
+import { NotamText } from './NotamText';
+import { RunwayThirds } from './RunwayThirds';
+import { copyText, shareText } from './sharing';
+import { WeekStrip } from './WeekStrip';
+
+interface NotamCardProps {
+  notam: DecodedNotam;
+  /** The time at which the status is evaluated. */
+  at: Date;
+  /** Shows the original with a Decode button instead of the plain text. */
+  startsUndecoded?: boolean;
+}
+
+function NotamHeading({ notam, at }: NotamCardProps): ReactElement {
+  const { status, label } = describeNotamStatus(notam, at);
+  const hasEnded = status === 'expired';
+  const severity = SEVERITY_APPEARANCES[notam.severity];
+  const { color, icon } = STATUS_APPEARANCES[status];
+  const { supersededBy } = notam;
+  return (
+    <Column gap="xs">
+      <Row wrap>
+        <Badge
+          label={NOTAM_SEVERITY_LABELS[notam.severity]}
+          icon={severity.icon}
+          color={hasEnded ? colors.textSecondary : severity.color}
+        />
+        <Text variant="label" style={styles.grow}>
+          {NOTAM_CATEGORY_LABELS[notam.category]}
+        </Text>
+        {notam.id !== undefined && <Text variant="label">{notam.id}</Text>}
+      </Row>
+      <Text
+        variant="subheading"
+        color={hasEnded ? colors.textSecondary : undefined}
+        style={hasEnded && supersededBy && styles.superseded}
+      >
+        {notam.summary}
+      </Text>
+      <Row gap="xs">
+        <Icon name={icon} size={14} color={color} />
+        <Text variant="small" color={color} style={styles.status}>
+          {label}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+function NotamDecoding({ notam, at }: NotamCardProps): ReactElement {
+  const weekStrip = useMemo(() => createWeekStrip(notam, at), [notam, at]);
+  const limits = describeVerticalLimits(notam);
+  return (
+    <>
+      {notam.runwayConditions.map((condition, index) => (
+        <RunwayThirds key={index} condition={condition} />
+      ))}
+      {notam.plainText !== '' && <NotamText segments={notam.segments} />}
+      {limits !== undefined && <Text color={colors.textSoft}>{limits}</Text>}
+      {notam.unknownTerms.length > 0 && (
+        <Text variant="caption" color={colors.gold} numberOfLines={2}>
+          Not decoded: {notam.unknownTerms.join(', ')}
+        </Text>
+      )}
+      {notam.schedule?.isParsed &&
+        (weekStrip ? (
+          <WeekStrip days={weekStrip} scheduleText={notam.schedule.rawText} />
+        ) : (
+          <Text variant="small">Schedule (UTC): {notam.schedule.rawText}</Text>
+        ))}
+    </>
+  );
+}
+
+export const NotamCard = memo(function NotamCard({
+  notam,
+  at,
+  startsUndecoded,
+}: NotamCardProps): ReactElement {
+  const [isDecoded, setIsDecoded] = useRecyclingState(!startsUndecoded, [notam]);
+  const [isOriginalVisible, setIsOriginalVisible] = useRecyclingState(false, [notam]);
+  const isCritical = notam.severity === 'critical' && mayBeInForce(getNotamStatus(notam, at));
+  return (
+    <Card color={isCritical ? colors.danger : undefined} style={styles.card}>
+      <NotamHeading notam={notam} at={at} />
+      {notam.warnings.map((warning) => (
+        <Notice key={warning} tone="warning" title={warning} />
+      ))}
+      {isDecoded ? <NotamDecoding notam={notam} at={at} /> : <NotamRawText text={notam.rawText} />}
+      {isOriginalVisible && <NotamOriginal notam={notam} />}
+      <Row gap="xxs" style={styles.actions}>
+        {isDecoded ? (
+          <Button
+            label={isOriginalVisible ? 'Hide original' : 'Original'}
+            icon={isOriginalVisible ? 'chevron-up' : 'chevron-down'}
+            variant="text"
+            aria-expanded={isOriginalVisible}
+            onPress={() => setIsOriginalVisible(!isOriginalVisible)}
+            style={styles.toggle}
+          />
+        ) : (
+          <Button
+            label="Decode"
+            icon="language"
+            variant="text"
+            onPress={() => setIsDecoded(true)}
+            style={styles.toggle}
+          />
+        )}
+        <IconButton
+          icon="copy-outline"
+          label="Copy"
+          color={colors.textSecondary}
+          onPress={() => copyText(formatNotamForSharing(notam, at))}
+        />
+        <IconButton
+          icon="share-outline"
+          label="Share"
+          color={colors.textSecondary}
+          onPress={() => shareText(formatNotamForSharing(notam, at))}
+        />
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xxs },
+  grow: { flexGrow: 1 },
+  superseded: { textDecorationLine: 'line-through' },
+  status: { flex: 1, fontWeight: '600' },
+  actions: { marginTop: -spacing.xs, marginRight: -spacing.sm },
+  toggle: { marginRight: 'auto', paddingHorizontal: 0 },
+});

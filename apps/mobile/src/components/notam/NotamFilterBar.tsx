@@ -1,0 +1,102 @@
+import {
+  describeHiddenNotams,
+  formatNotamCount,
+  formatNotamListForSharing,
+  formatUtcDayMonth,
+  formatUtcTime,
+} from '@downroute/aviation';
+import type { NotamListState } from '@downroute/client';
+import { colors, MIN_TOUCH_SIZE } from '@downroute/theme';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, ChipGroup, Column, IconButton, Row, SegmentedControl, Text } from '../ui';
+import { NotamTimeSheet } from './NotamTimeSheet';
+import { copyText, shareText } from './sharing';
+
+const TIME_FILTER_OPTIONS = [
+  { value: false, label: 'All' },
+  { value: true, label: 'In force' },
+];
+
+/** The time and category filters, and the count of what they show and hide. */
+export function NotamFilterBar({ state }: { state: NotamListState }): ReactElement {
+  const { list, filter } = state;
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const timeLabel = `${state.isNow ? 'Now' : formatUtcDayMonth(filter.at)} ${formatUtcTime(filter.at)}`;
+  const hiddenText = describeHiddenNotams(list);
+  const categoryOptions = [
+    { value: null, label: 'All types' },
+    ...list.categories.map(({ category, label, count }) => ({
+      value: category,
+      label: `${label} (${count})`,
+    })),
+  ];
+  return (
+    <Column gap="xs">
+      <Row>
+        <Column fill>
+          <SegmentedControl
+            label="Show"
+            options={TIME_FILTER_OPTIONS}
+            value={filter.isInForceOnly}
+            onChange={state.setIsInForceOnly}
+          />
+        </Column>
+        <Button
+          label={timeLabel}
+          aria-label={`Change time: ${timeLabel}`}
+          icon="time-outline"
+          variant="secondary"
+          isCompact
+          onPress={() => setIsTimeSheetOpen(true)}
+          style={styles.timeButton}
+        />
+      </Row>
+      {list.categories.length > 1 && (
+        <ChipGroup
+          label="Category"
+          options={categoryOptions}
+          value={filter.category ?? null}
+          onChange={(category) => state.setCategory(category ?? undefined)}
+        />
+      )}
+      <Row gap="xxs" style={styles.countRow}>
+        <Column fill aria-live="polite">
+          <Text variant="label">{formatNotamCount(list.visibleCount)}</Text>
+          {hiddenText !== undefined && (
+            <Text variant="caption" color={colors.gold}>
+              {hiddenText}
+            </Text>
+          )}
+        </Column>
+        {list.visibleCount > 1 && (
+          <>
+            <IconButton
+              icon="copy-outline"
+              label="Copy all shown"
+              onPress={() => copyText(formatNotamListForSharing(list, filter.at))}
+            />
+            <IconButton
+              icon="share-outline"
+              label="Share all shown"
+              onPress={() => shareText(formatNotamListForSharing(list, filter.at))}
+            />
+          </>
+        )}
+      </Row>
+      {isTimeSheetOpen && (
+        <NotamTimeSheet
+          time={filter.at}
+          onChoose={state.chooseTime}
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  countRow: { minHeight: MIN_TOUCH_SIZE },
+  timeButton: { maxWidth: '55%' },
+});

@@ -1,0 +1,107 @@
+import {
+  type DecodedNotam,
+  formatUtcDateTime,
+  type NotamGroup,
+  type NotamListItem,
+} from '@downroute/aviation';
+import { type NotamListState, useNotamList } from '@downroute/client';
+import { colors, spacing } from '@downroute/theme';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { Badge, Button, Column, EmptyState, Row, Text } from '../ui';
+import { NotamCard } from './NotamCard';
+import { NotamFilterBar } from './NotamFilterBar';
+
+interface NotamListProps {
+  /** Memoize this array: a new one is filtered and sorted again. */
+  notams: readonly DecodedNotam[];
+  /** The time of the statuses until the pilot chooses one. Defaults to the present. */
+  defaultTime?: Date;
+  /** For the notices of a single airport: no airport headings, and each card starts with a Decode button. */
+  isForOneAirport?: boolean;
+  header?: ReactNode;
+  footer?: ReactElement;
+}
+
+type ListRow = NotamGroup | NotamListItem;
+
+function GroupHeading({ group }: { group: NotamGroup }): ReactElement {
+  return (
+    <Row style={styles.groupHeading}>
+      <Column fill>
+        <Text variant={group.code === undefined ? 'heading' : 'title'} role="heading">
+          {group.code ?? group.name}
+        </Text>
+        {group.code !== undefined && group.name !== undefined && <Text variant="caption">{group.name}</Text>}
+      </Column>
+      {group.criticalCount > 0 && <Badge label={`${group.criticalCount} critical`} color={colors.danger} />}
+    </Row>
+  );
+}
+
+function FilteredOutState({ state }: { state: NotamListState }): ReactElement {
+  const { category, at } = state.filter;
+  return (
+    <EmptyState
+      icon="funnel-outline"
+      title="The filter hides every NOTAM"
+      message={`None of these notices${category ? ' in this category' : ''} is in force at ${formatUtcDateTime(at)}.`}
+    >
+      <Button label="Show all" variant="secondary" onPress={state.showAll} />
+    </EmptyState>
+  );
+}
+
+/** A virtualized list of at least one notice, with its filters. It fills its parent and scrolls itself. */
+export function NotamList({
+  notams,
+  defaultTime,
+  isForOneAirport,
+  header,
+  footer,
+}: NotamListProps): ReactElement {
+  const state = useNotamList(notams, defaultTime);
+  const { groups } = state.list;
+  const { at } = state.filter;
+  const paddingBottom = useBottomInset();
+  const rows = useMemo(
+    () => groups.flatMap((group): ListRow[] => (isForOneAirport ? group.items : [group, ...group.items])),
+    [groups, isForOneAirport],
+  );
+  return (
+    <FlashList
+      data={rows}
+      extraData={at}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => ('notam' in row ? 'notam' : 'group')}
+      renderItem={({ item: row }) =>
+        'notam' in row ? (
+          <View style={styles.item}>
+            <NotamCard notam={row.notam} at={at} startsUndecoded={isForOneAirport} />
+          </View>
+        ) : (
+          <GroupHeading group={row} />
+        )
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={
+        <Column gap="md">
+          {header}
+          <NotamFilterBar state={state} />
+        </Column>
+      }
+      ListEmptyComponent={<FilteredOutState state={state} />}
+      ListFooterComponent={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  groupHeading: { paddingVertical: spacing.sm },
+  item: { paddingBottom: spacing.md },
+});

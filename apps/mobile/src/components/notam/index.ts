@@ -1,0 +1,2 @@
+export { NotamCard } from './NotamCard';
+export { NotamList } from './NotamList';

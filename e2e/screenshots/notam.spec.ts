@@ -1,0 +1,46 @@
+import { captureScreenshot, fillField, findButton, findText, signIn, test } from '../support/preview';
+
+const DOUBTFUL_NOTAMS = `A0420/20 NOTAMN
+Q) LFMM/QMXLC/IV/M/A/000/999/4544N00505E005
+A) LFLL B) 2003020600 C) PERM
+E) TWY T CLSD
+
+A0431/20 NOTAMR A0420/20
+Q) LFMM/QMXLC/IV/M/A/000/999/4544N00505E005
+A) LFLL PART 1 OF 2 B) 2003090600 C) PERM
+D) MON-FRI 0800-1700 EXC HOL
+E) TWY T AND TWY TL CLSD DUE GRVTX WORKS`;
+
+test('NOTAM decoder', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/tools/notam');
+  await findButton(page, 'Paste and decode').waitFor();
+  await captureScreenshot(page, 'notam/empty');
+
+  await findButton(page, /Try an example/).click();
+  await findText(page, '5 NOTAMs').waitFor();
+  await captureScreenshot(page, 'notam/results');
+  await findButton(page, /^Change time/).click();
+  await captureScreenshot(page, 'notam/time');
+  await findButton(page, 'Close').click();
+  await page.getByRole('radio', { name: /^Taxiway/ }).click();
+  await captureScreenshot(page, 'notam/schedule');
+  await findButton(page, 'Original').first().click();
+  await findText(page, 'Purpose').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'notam/original');
+  await page.getByRole('radio', { name: /^Runway/ }).click();
+  await page.getByLabel(/^Last third/).evaluate((third) => third.scrollIntoView({ block: 'center' }));
+  await captureScreenshot(page, 'notam/runway-condition');
+
+  await page.reload();
+  await fillField(page, 'NOTAM text', DOUBTFUL_NOTAMS);
+  await findButton(page, 'Decode').click();
+  await findText(page, '2 NOTAMs').waitFor();
+  await captureScreenshot(page, 'notam/warnings');
+
+  await page.reload();
+  await findButton(page, /^LFLL/).waitFor();
+  await findButton(page, 'Paste and decode').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreenshot(page, 'notam/recent-and-error');
+});

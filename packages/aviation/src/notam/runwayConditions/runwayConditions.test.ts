@@ -1,0 +1,121 @@
+import { decodeSingleNotam, parseUtc } from '../../../tests/notamFixtures';
+import { decodeNotams, describeSurface, getNotamStatus } from '..';
+
+const OPTIONS = { referenceTime: parseUtc('2027-01-01T03:00') };
+const SNOWTAM = `SWEF0210 EFHK 12312240
+(SNOWTAM 0210
+EFHK
+12312240 04L 5/3/2 100/75/50 NR/04/06 WET/WET
+SNOW/SLUSH 45
+12312110 15 6/6/6 NR/NR/NR NR/NR/NR DRY/DRY/DRY
+
+TWY Z POOR.)`;
+
+function describeThirds(text: string): string[][] {
+  return decodeSingleNotam(text).runwayConditions.map(({ runway, thirds }) => [
+    runway,
+    ...thirds.map((third) => `${third.conditionCode ?? '-'} ${describeSurface(third)}`),
+  ]);
+}
+
+describe('SNOWTAM in the Global Reporting Format', () => {
+  test('gives code, coverage, depth and contaminant for each third', () => {
+    expect(describeThirds(SNOWTAM)).toEqual([
+      ['04L', '5 100% wet', '3 75% wet snow (4 mm)', '2 50% slush (6 mm)'],
+      ['15', '6 dry', '6 dry', '6 dry'],
+    ]);
+  });
+
+  test('is summarized by runway and rated by its worst third', () => {
+    expect(decodeSingleNotam(SNOWTAM)).toMatchObject({
+      summary: 'Runway 04L: wet, wet snow, slush (5/3/2); runway 15: dry (6/6/6)',
+      severity: 'critical',
+      locations: ['EFHK'],
+    });
+  });
+
+  test('keeps the assessed width and the remarks', () => {
+    expect(decodeSingleNotam(SNOWTAM).plainText).toMatch(/width of 45 m[\s\S]*Taxiway Z poor/);
+  });
+
+  test('is valid for eight hours from its latest observation, across the year boundary', () => {
+    expect(decodeSingleNotam(SNOWTAM, OPTIONS)).toMatchObject({
+      validFrom: parseUtc('2026-12-31T22:40'),
+      validTo: parseUtc('2027-01-01T06:40'),
+    });
+  });
+
+  test('has status unknown without a reference time', () => {
+    expect(getNotamStatus(decodeSingleNotam(SNOWTAM), OPTIONS.referenceTime)).toBe('unknown');
+  });
+
+  test('is replaced by a later one for the same aerodrome', () => {
+    const later = 'EFHK\n01010150 04L 5/5/5 100/100/100 NR/NR/NR WET/WET/WET';
+    const statuses = decodeNotams(`${SNOWTAM}\n${later}`, OPTIONS).map((notam) =>
+      getNotamStatus(notam, OPTIONS.referenceTime),
+    );
+
+    expect(statuses).toEqual(['expired', 'active']);
+  });
+
+  test('does not show an unreported surface as dry', () => {
+    expect(decodeSingleNotam('EFHK 01010150 15 NR/NR/NR NR/NR/NR NR/NR/NR NR/NR/NR')).toMatchObject({
+      summary: 'Runway 15: surface not reported',
+      severity: 'caution',
+    });
+  });
+});
+
+describe('legacy SNOWTAM', () => {
+  const text =
+    '(SNOWTAM 0031\nA) ESSA B) 01010200 C) 08 F) NIL/47/6 G) XX/12/3 H) 5/2/31\nN) Y Z/7\nT) SANDING)';
+
+  test('gives deposits in layers, and friction instead of a condition code', () => {
+    expect(decodeSingleNotam(text).runwayConditions[0]?.thirds).toEqual([
+      { estimatedFriction: 'good', contaminants: [{ description: 'clear and dry' }] },
+      {
+        estimatedFriction: 'medium to poor',
+        contaminants: [{ description: 'dry snow over ice', depth: '12 mm' }],
+      },
+      { estimatedFriction: 'medium (0.31)', contaminants: [{ description: 'slush', depth: '3 mm' }] },
+    ]);
+  });
+
+  test('decodes the deposit on taxiways', () => {
+    expect(decodeSingleNotam(text).plainText).toContain('Taxiways: Y Z – ice (7).');
+  });
+});
+
+describe('FICON and RSC', () => {
+  test('one FICON description applies to all thirds, and the remainder is not the runway', () => {
+    const surface = '3 20% ice and 80% dry snow over compacted snow (1/4 in)';
+
+    expect(
+      describeThirds(
+        'RWY 12 FICON 3/3/3 20 PCT ICE AND 80 PCT 1/4IN DRY SN OVER COMPACTED SN SWEPT 90FT WID REMAINDER 4IN WET SN',
+      ),
+    ).toEqual([['12', surface, surface, surface]]);
+  });
+
+  test('three RSC descriptions are the thirds of each direction', () => {
+    expect(
+      describeThirds(
+        'RSC 09 6/5/3 DRY, 50 PCT WET, 100 PCT 1/2IN WET SNOW.\n\nRSC 27 3/5/6 100 PCT 1/2IN WET SNOW, 50 PCT WET, DRY.',
+      ),
+    ).toEqual([
+      ['09', '6 dry', '5 50% wet', '3 100% wet snow (1/2 in)'],
+      ['27', '3 100% wet snow (1/2 in)', '5 50% wet', '6 dry'],
+    ]);
+  });
+
+  test('an RSC without a heading takes its validity from its text', () => {
+    expect(decodeSingleNotam('RSC 09/27 DRY. VALID DEC 31 2000 - JAN 01 0400.', OPTIONS)).toMatchObject({
+      validFrom: parseUtc('2026-12-31T20:00'),
+      validTo: parseUtc('2027-01-01T04:00'),
+    });
+  });
+
+  test('a taxiway FICON has no runway thirds', () => {
+    expect(describeThirds('TWY A FICON PATCHY ICE OBS AT 2701010100.')).toEqual([]);
+  });
+});
