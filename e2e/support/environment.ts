@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 export const API_PORT = process.env.API_PORT ?? '8010';
 export const EXPO_PORT = process.env.EXPO_PORT ?? '8091';
+export const WEB_PORT = process.env.WEB_PORT ?? String(Number(EXPO_PORT) + 100);
+export const WEB_URL = `http://localhost:${WEB_PORT}`;
 export const API_URL = `http://localhost:${API_PORT}`;
 export const PREVIEW_URL = `http://localhost:${EXPO_PORT}`;
 

@@ -1,7 +1,6 @@
+import { confirmAction, DISCARD_CHANGES_DIALOG } from '@downroute/client';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-
-import { confirmAction } from '../store/dialog';
 
 /**
  * Asks before any navigation leaves an editor while `hasChanges` is true. Returns a function that goes
@@ -16,13 +15,9 @@ export function useDiscardConfirmation(hasChanges: boolean): () => void {
       navigation.dispatch(data.action);
       return;
     }
-    void confirmAction({
-      title: 'Discard your changes?',
-      message: 'What you entered here has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmAction(DISCARD_CHANGES_DIALOG).then(
+      (isConfirmed) => isConfirmed && navigation.dispatch(data.action),
+    );
   });
 
   return () => {

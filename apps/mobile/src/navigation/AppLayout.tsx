@@ -1,7 +1,7 @@
+import { useCanOpenApp } from '@downroute/client';
 import type { ReactElement, ReactNode } from 'react';
 
 import { GlossarySheet } from '../components/abbreviations/GlossarySheet';
-import { useCanOpenApp } from '../hooks/useAccess';
 import { useAirportSaving } from '../hooks/useAirportSaving';
 import { useLogbookAutoLock } from '../hooks/useLogbookAutoLock';
 import { useLogbookSaving } from '../hooks/useLogbookSaving';

@@ -1,10 +1,10 @@
+import { useCanOpenApp, useHasAccountAccess, useNeedsSignIn } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { createStaticNavigation, DarkTheme, type StaticParamList } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 
-import { useCanOpenApp, useHasAccountAccess, useNeedsSignIn } from '../hooks/useAccess';
 import { CodeSignInScreen } from '../screens/auth/CodeSignInScreen';
 import { RegisterScreen } from '../screens/auth/RegisterScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';

@@ -23,11 +23,33 @@ export function useConnectionSummary(): ConnectionSummary | null {
   return isOnline ? null : { label: 'Offline', needsAttention: false };
 }
 
-/** Returns the text of the sign-out confirmation, which warns of unsent writes. */
-export function useSignOutWarning(): string {
-  const writeCount = usePendingWrites().length;
-  if (writeCount === 0)
-    return 'Saved pages and your logbook PIN are removed from this device. Your account keeps your data.';
-  const subject = writeCount === 1 ? '1 change has' : `${writeCount} changes have`;
-  return `${subject} not reached your account yet and will be lost. Connect first to keep everything.`;
+export interface SyncNotice {
+  tone: 'warning' | 'error';
+  title: string;
+  message: string;
+}
+
+/** Lists the reasons why writes are not being sent. */
+export function useSyncNotices(): SyncNotice[] {
+  const { status } = useSession();
+  const { isOnline } = useConnection();
+  const { hasStorageFailure } = useSyncStatus();
+  const notices: (SyncNotice | false)[] = [
+    status === 'expired' && {
+      tone: 'warning',
+      title: 'You are signed out',
+      message: 'Your changes stay on this device until you sign in again.',
+    },
+    !isOnline && {
+      tone: 'warning',
+      title: 'You are offline',
+      message: 'Saved pages and all tools work. Changes are sent when you reconnect.',
+    },
+    hasStorageFailure && {
+      tone: 'error',
+      title: 'This device could not store or read some data',
+      message: 'Free up storage space, then reopen Downroute.',
+    },
+  ];
+  return notices.filter((notice) => notice !== false);
 }

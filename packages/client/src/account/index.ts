@@ -5,3 +5,7 @@ export * from './connectionSummary';
 export * from './credits';
 export * from './profileForm';
 export * from './ranks';
+export * from '../forms/airportInput';
+export * from './access';
+export * from './dialog';
+export * from './toolDescriptions';

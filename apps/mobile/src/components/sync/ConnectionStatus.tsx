@@ -1,10 +1,9 @@
-import { useConnectionSummary } from '@downroute/client';
+import { useConnectionSummary, useCanOpenApp } from '@downroute/client';
 import { colors, MIN_TOUCH_SIZE } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useCanOpenApp } from '../../hooks/useAccess';
 import { Badge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
 

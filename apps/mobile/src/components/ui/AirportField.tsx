@@ -1,4 +1,4 @@
-import { findAirport } from '@downroute/aviation';
+import { checkAirportInput, maskAirportCode } from '@downroute/client';
 import { colors, fontSizes } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,20 +14,19 @@ interface AirportFieldProps extends Omit<TextFieldProps, 'onChange' | 'onChangeT
 }
 
 export function AirportField({ value, onChange, hint, ...props }: AirportFieldProps): ReactElement {
-  const airport = value.length >= 3 ? findAirport(value) : undefined;
-  const fallbackHint = value.length === 4 ? 'No airport has this code' : hint;
+  const { isKnown, message } = checkAirportInput(value);
   return (
     <TextField
       value={value}
-      onChangeText={(text) => onChange(text.toUpperCase().replace(/[^A-Z]/g, ''))}
-      hint={airport?.name ?? fallbackHint}
+      onChangeText={(text) => onChange(maskAirportCode(text))}
+      hint={message ?? hint}
       placeholder="ICAO"
       maxLength={4}
       autoCapitalize="characters"
       autoCorrect={false}
       selectTextOnFocus
       style={styles.input}
-      trailing={airport && <Icon name="checkmark-circle" size={18} color={colors.success} />}
+      trailing={isKnown && <Icon name="checkmark-circle" size={18} color={colors.success} />}
       {...props}
     />
   );

@@ -1,13 +1,17 @@
+import { closeDialog, useDialogRequest } from '@downroute/client';
 import { colors, radii, spacing } from '@downroute/theme';
 import { type ReactElement, useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 
-import { closeDialog, useDialogStore } from '../../store/dialog';
 import { Button } from './Button';
-import { IconTile } from './Icon';
+import { type IconName, IconTile } from './Icon';
 import { Overlay } from './Overlay';
 import { Column } from './Stack';
 import { Text } from './Text';
+
+/** Mounted hosts, oldest first. */
+const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
 /**
  * Renders the dialog of `confirmAction`. Each sheet mounts its own host, because iOS presents a modal
@@ -15,15 +19,15 @@ import { Text } from './Text';
  */
 export function DialogHost(): ReactElement | null {
   const hostId = useId();
-  const request = useDialogStore((state) => (state.hostIds.at(-1) === hostId ? state.request : null));
+  const isTopmost = useHostStore((state) => state.hostIds.at(-1) === hostId);
+  const request = useDialogRequest();
 
   useEffect(() => {
-    useDialogStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () =>
-      useDialogStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+    useHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () => useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
 
-  if (!request) return null;
+  if (!request || !isTopmost) return null;
   const {
     title,
     message,
@@ -37,7 +41,11 @@ export function DialogHost(): ReactElement | null {
       <View style={styles.container}>
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
           <Column gap="md" align="center">
-            <IconTile name={icon} size={64} color={isDestructive ? colors.danger : colors.accent} />
+            <IconTile
+              name={icon as IconName}
+              size={64}
+              color={isDestructive ? colors.danger : colors.accent}
+            />
             <Text variant="heading" role="heading" align="center">
               {title}
             </Text>

@@ -1,4 +1,4 @@
-import { useSession, useSignInForm } from '@downroute/client';
+import { useSession, useSignInForm, setOfflineAccess } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -14,7 +14,6 @@ import {
   SubmitButton,
   Wordmark,
 } from '../../components/ui';
-import { setOfflineAccess } from '../../store/offlineAccess';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();

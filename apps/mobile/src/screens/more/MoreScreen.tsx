@@ -1,18 +1,25 @@
-import { usePendingWrites, useSession } from '@downroute/client';
+import { usePendingWrites, useSession, useSignOut } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ProfileCard } from '../../components/community/ProfileCard';
 import { SubscriptionCard } from '../../components/subscription/SubscriptionCard';
-import { Badge, ListGroup, ListRow, Screen, Section, SplitColumns } from '../../components/ui';
-import { useSignOut } from '../../hooks/useSignOut';
+import {
+  Badge,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+  SplitColumns,
+  showErrorToast,
+} from '../../components/ui';
 
 export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   const { user } = useSession();
   const writeCount = usePendingWrites().length;
-  const signOut = useSignOut();
+  const signOut = useSignOut(showErrorToast);
 
   return (
     <Screen title="More">

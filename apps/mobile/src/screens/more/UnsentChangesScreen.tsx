@@ -1,11 +1,12 @@
 import { MINUTE_MS } from '@downroute/aviation';
 import {
   useClient,
-  useConnection,
+  useSyncNotices,
   useNow,
   usePendingWrites,
   useSession,
   useSyncStatus,
+  setOfflineAccess,
 } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
@@ -13,42 +14,14 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { UnsentChangeCard } from '../../components/sync/UnsentChangeCard';
 import { Button, Column, EmptyState, Notice, Screen } from '../../components/ui';
-import { setOfflineAccess } from '../../store/offlineAccess';
 
 export function UnsentChangesScreen(): ReactElement {
   const { refresh } = useClient();
   const isExpired = useSession().status === 'expired';
-  const { isOnline } = useConnection();
-  const { isSyncing, hasStorageFailure } = useSyncStatus();
+  const notices = useSyncNotices();
+  const { isSyncing } = useSyncStatus();
   const writes = usePendingWrites();
   const now = useNow(MINUTE_MS);
-
-  const notices = (
-    <Column gap="sm">
-      {isExpired && (
-        <Notice
-          tone="warning"
-          title="You are signed out"
-          message="Your changes stay on this device until you sign in again."
-        />
-      )}
-      {!isOnline && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          title="You are offline"
-          message="Saved pages and all tools work. Changes are sent when you reconnect."
-        />
-      )}
-      {hasStorageFailure && (
-        <Notice
-          tone="error"
-          title="This device could not store or read some data"
-          message="Free up storage space, then reopen Downroute."
-        />
-      )}
-    </Column>
-  );
 
   return (
     <Screen
@@ -66,7 +39,13 @@ export function UnsentChangesScreen(): ReactElement {
         data={writes}
         renderItem={({ item }) => <UnsentChangeCard write={item} now={now} />}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={notices}
+        ListHeaderComponent={
+          <Column gap="sm">
+            {notices.map((notice) => (
+              <Notice key={notice.title} {...notice} />
+            ))}
+          </Column>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="cloud-done-outline"

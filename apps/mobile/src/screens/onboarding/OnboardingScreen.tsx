@@ -1,4 +1,4 @@
-import { useProfileForm, useSession } from '@downroute/client';
+import { useProfileForm, useSession, useSignOut } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Controller } from 'react-hook-form';
@@ -7,8 +7,15 @@ import { BackHandler } from 'react-native';
 import { WelcomeLayout } from '../../components/auth/WelcomeLayout';
 import { RankChoice } from '../../components/onboarding/RankChoice';
 import { StepProgress } from '../../components/onboarding/StepProgress';
-import { AirportField, Button, FormTextField, ListGroup, ListRow, SubmitButton } from '../../components/ui';
-import { useSignOut } from '../../hooks/useSignOut';
+import {
+  AirportField,
+  Button,
+  FormTextField,
+  ListGroup,
+  ListRow,
+  SubmitButton,
+  showErrorToast,
+} from '../../components/ui';
 
 const STEPS = [
   { title: 'What should we call you?', message: 'Other pilots see this name beside your notes and posts.' },
@@ -61,7 +68,7 @@ function RosterStep(): ReactElement {
 
 export function OnboardingScreen(): ReactElement {
   const form = useProfileForm();
-  const signOut = useSignOut();
+  const signOut = useSignOut(showErrorToast);
   const [profileStepIndex, setProfileStepIndex] = useState<0 | 1 | 2>(0);
   const stepIndex = useSession().user?.homeBase ? 3 : profileStepIndex;
   const previousStepIndex = stepIndex === 1 ? 0 : stepIndex === 2 ? 1 : null;

@@ -1,3 +1,4 @@
+import { CALCULATOR_DESCRIPTIONS, REFERENCE_TOOL_DESCRIPTIONS } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -16,56 +17,31 @@ import {
 } from '../../components/ui';
 
 const REFERENCE_TOOLS = [
-  {
-    route: 'Abbreviations',
-    title: 'Abbreviations',
-    label: 'Look up',
-    description: 'Type a few letters, a Q code or a phrase you half remember.',
-  },
-  {
-    route: 'NotamDecoder',
-    title: 'NOTAM decoder',
-    label: 'Decode',
-    description: 'Paste a whole briefing and see what matters when you arrive.',
-  },
+  { route: 'Abbreviations', ...REFERENCE_TOOL_DESCRIPTIONS.abbreviations },
+  { route: 'NotamDecoder', ...REFERENCE_TOOL_DESCRIPTIONS.notamDecoder },
 ] as const;
 
 const CALCULATORS = [
   {
     route: 'Crosswind',
-    title: 'Crosswind',
-    subtitle: 'Headwind and crosswind for a runway',
+    ...CALCULATOR_DESCRIPTIONS.crosswind,
     icon: 'navigate-outline',
     iconColor: colors.accent,
   },
-  {
-    route: 'MaxFdp',
-    title: 'Max FDP',
-    subtitle: 'Duty limit and latest on-blocks time',
-    icon: 'hourglass-outline',
-    iconColor: colors.gold,
-  },
+  { route: 'MaxFdp', ...CALCULATOR_DESCRIPTIONS.maxFdp, icon: 'hourglass-outline', iconColor: colors.gold },
   {
     route: 'BlockTime',
-    title: 'Block time',
-    subtitle: 'Off blocks to on blocks',
+    ...CALCULATOR_DESCRIPTIONS.blockTime,
     icon: 'stopwatch-outline',
     iconColor: colors.success,
   },
   {
     route: 'FlightTime',
-    title: 'Flight time',
-    subtitle: 'Take-off to landing',
+    ...CALCULATOR_DESCRIPTIONS.flightTime,
     icon: 'airplane-outline',
     iconColor: colors.violet,
   },
-  {
-    route: 'NightTime',
-    title: 'Night time',
-    subtitle: 'Darkness along the route',
-    icon: 'moon-outline',
-    iconColor: colors.night,
-  },
+  { route: 'NightTime', ...CALCULATOR_DESCRIPTIONS.nightTime, icon: 'moon-outline', iconColor: colors.night },
 ] as const;
 
 export function ToolsScreen(): ReactElement {

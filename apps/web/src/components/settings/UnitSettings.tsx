@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function UnitSettings(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import { useAirportSaving } from '../../hooks/useAirportSaving';
+import { useLogbookAutoLock } from '../../hooks/useLogbookAutoLock';
+import { useRealtimeUpdates } from '../../hooks/useRealtimeUpdates';
+import { GlossaryDialog } from '../abbreviations/GlossaryDialog';
+
+/** The work that runs on every page while an account is open. */
+export function AccountEffects(): ReactElement {
+  useAirportSaving();
+  useLogbookAutoLock();
+  useRealtimeUpdates();
+  return <GlossaryDialog />;
+}

@@ -1,0 +1,14 @@
+export { Badge, IconTile } from './Badge';
+export { Button } from './Button';
+export { Card, HeroCard, ListRow, type Stat, StatRow } from './Card';
+export { Choice, type Option } from './Choice';
+export { Dialog } from './Dialog';
+export { showErrorToast, showToast } from './Feedback';
+export { Checkbox, Field, FormField, TextField } from './Field';
+export { Form } from './Form';
+export { Column, Grid, Row, Section } from './Layout';
+export { Page } from './Page';
+export { EmptyState, ErrorState, Notice, Skeleton } from './States';
+export { Text } from './Text';
+export { TimeField } from './TimeField';
+export { Wordmark } from './Wordmark';

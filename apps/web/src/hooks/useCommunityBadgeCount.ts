@@ -1,0 +1,3 @@
+export function useCommunityBadgeCount(): number {
+  return 0;
+}
