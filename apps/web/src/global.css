@@ -27,13 +27,22 @@
 
 body {
   min-height: 100dvh;
-  background: var(--background) fixed var(--color-page);
+  background: var(--color-page);
   color: var(--color-text);
   font:
-    var(--size-body) / 1.45 system-ui,
+    var(--size-body) / 1.45 -apple-system,
+    'Segoe UI',
     Roboto,
     sans-serif;
   overflow-wrap: break-word;
+}
+
+body::before {
+  content: '';
+  position: fixed;
+  z-index: -1;
+  inset: 0;
+  background: var(--background);
 }
 
 a {
@@ -77,7 +86,8 @@ svg {
   :root {
     color-scheme: light;
   }
-  body {
+  body,
+  body::before {
     background: none;
   }
   body * {
