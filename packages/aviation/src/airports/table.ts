@@ -1,3 +1,4 @@
+import airportTable from '../../data/airports.json';
 import { METERS_PER_FOOT } from './geometry';
 import type { Airport, AirportSize, Frequency, FrequencyUse, Runway, RunwayEnd } from './types';
 
@@ -15,13 +16,11 @@ export const ICAO_LENGTH = 4;
 
 const SIZES: Record<string, AirportSize> = { L: 'large', M: 'medium', S: 'small' };
 
-let table: AirportTable | undefined;
 const rowIndexByIcao = new Map<string, number>();
 const airportByRowIndex = new Map<number, Airport>();
 
 export function loadAirportTable(): AirportTable {
-  // An import statement would evaluate the table at startup and make tsc infer its literal type.
-  return (table ??= require('../../data/airports.json') as AirportTable);
+  return airportTable;
 }
 
 /** Returns -1 for an unknown code. One string scan per code is faster than indexing the whole table first. */
