@@ -140,11 +140,16 @@ function isAboutAvgas(first: Token): boolean {
   return !!fuel && !findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET'));
 }
 
+/** Whether the last aid named before the first outage is the ILS, its localiser or its glide path. */
 function isLandingAidOutage(first: Token): boolean {
-  const end = findToken(first, BOUNDARY, isOutage);
-  const aid = end && findToken(first, end, (token) => isOneOf(token, 'ILS LOC LLZ GP LOCALIZER LOCALISER'));
-  if (!aid || end.raw === 'UNMONITORED') return false;
-  return !findToken(aid, end, (token) => isOneOf(token, 'DME IM MM OM MARKER .'));
+  const outage = findToken(first, BOUNDARY, isOutage);
+  if (!outage || outage.raw === 'UNMONITORED') return false;
+  for (let token = outage; token !== BOUNDARY && token.raw !== '.'; token = token.previous) {
+    if (isOneOf(token, 'ILS LOC LLZ GP LOCALIZER LOCALISER')) return true;
+    const isOtherAid = isOneOf(token, 'IM MM OM MARKER') || hasClass(token, WordClass.Navaid);
+    if (isOtherAid && !isOneOf(token.previous, '/ AND')) return false;
+  }
+  return false;
 }
 
 export function getSeverity(

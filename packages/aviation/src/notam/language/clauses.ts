@@ -37,7 +37,7 @@ function markLink(marker: Token): Token {
 
 /** Returns the last token of the list marker (`-`, `1.`, `2)`, `A)`, `(3)`) that starts at `token`. */
 export function findListMarkerEnd(token: Token): Token | undefined {
-  if (token.raw === '-' || token.raw === '*') return token.next.raw === token.raw ? undefined : token;
+  if (token.raw === '-' || token.raw === '*') return token;
   const label = token.raw === '(' ? token.next : token;
   const isLabel = label.shape === 'number' ? label.raw.length <= 2 : label.raw.length === 1;
   if (!isLabel || label.shape === 'symbol' || !label.next.isAttached) return undefined;
@@ -69,7 +69,8 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   if (isOneOf(previous, 'TEMPORARY FLIGHT')) return false;
   if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
-  const isConnective = hasClass(token, WordClass.Function) && !hasClass(token, WordClass.Determiner);
+  const startsSentence = hasClass(token, WordClass.Determiner) && previous.shape !== 'word';
+  const isConnective = hasClass(token, WordClass.Function) && !startsSentence;
   const isContinuation = token.shape === 'symbol' || isConnective || hasClass(token, WordClass.Closed);
   return width < MIN_WRAP_COLUMN && previous.raw !== ',' && !isContinuation && token.next.lineBreakCount < 2;
 }
@@ -96,6 +97,7 @@ function endsSentence(token: Token): boolean {
 function normalizeGap(token: Token): void {
   const { previous, raw } = token;
   if (token.shape === 'symbol') {
+    if (raw.startsWith('---')) token.text = '—';
     if (raw === ',' || raw === ':' || raw === ';' || raw === ')' || raw[0] === '.') token.gap = '';
     else if (raw === '(' && previous.shape !== 'symbol' && token.next.next.raw !== ')') token.gap = ' ';
   } else if (previous.raw === '(' || isWrappedDecimalPoint(previous)) {
@@ -142,7 +144,7 @@ export function splitClauses(first: Token): Clause[] {
     if (token.shape !== 'number' && isLinkMarker(token)) token = markLink(token);
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
-    if (isSentenceEnded) token.text = '.';
+    if (isSentenceEnded) token.text = previous.raw === '.' ? '' : '.';
   }
   if (first !== BOUNDARY) {
     first.gap = '';

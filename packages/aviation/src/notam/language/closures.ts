@@ -198,7 +198,8 @@ function readSubjects(
     if (!tail) return [];
     const isPrefix = subject.designators.length === 0 && subject.last.next === nextSubject?.first;
     const isUnnamed = subject.designators.length === 0 && subject.facility !== 'aerodrome';
-    if (isPrefix || (isStrict && isUnnamed && subject.first !== clause.first)) continue;
+    if (isPrefix) continue;
+    if (isStrict && isUnnamed && subject.first !== clause.first) return [];
     const sharesLocation = subject.facility === subjects[subjects.length - 1]?.facility;
     const isPartial = head.isPartial || tail.isPartial || (qualifiers.isPartial && sharesLocation);
     for (const closure of createClosures(subject, clause, { ...qualifiers, isPartial }))

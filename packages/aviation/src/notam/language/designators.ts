@@ -49,7 +49,7 @@ function readRunway(first: Token): DesignatorList {
 /** Reads the runway designators after `label`. */
 export function readRunways(label: Token): DesignatorList {
   const list: DesignatorList = { designators: [], last: label };
-  let candidate = label.next.raw === ':' ? label.next.next : label.next;
+  let candidate = isOneOf(label.next, ': (') ? label.next.next : label.next;
   while (isRunwayEnd(candidate) && (candidate.previous === label || !isQuantity(candidate))) {
     const { designators, last } = readRunway(candidate);
     list.designators.push(...designators);

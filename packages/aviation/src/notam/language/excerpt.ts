@@ -1,13 +1,27 @@
 import { isOutage } from './classify';
 import { findToken } from './clauses';
-import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 export const MAX_SUMMARY_LENGTH = 100;
 /** A longer text before the cut is more than a subject, so what was left out may limit the outage. */
 const MAX_SUBJECT_LENGTH = 50;
+const MAX_QUALIFIER_COUNT = 3;
+const MAX_GEOMETRY_LENGTH = 70;
 const MAX_PLACE_TOKEN_COUNT = 6;
 const MAX_PARENTHESIS_TOKEN_COUNT = 30;
+
+/** Tells the `CENTRE` of a circle from that of `FLIGHT INFORMATION CENTRE`. */
+function precedesCoordinate(first: Token): boolean {
+  const isPosition = ({ role, raw }: Token): boolean =>
+    role === 'coordinate' || /^(?:[NS]?\d{2,}(?:[NS.]|$)|[\d.]+(?:NM|KM|M)$)/.test(raw);
+  const last = findToken(
+    first,
+    BOUNDARY,
+    (token) => isPosition(token) || token.offset > first.offset + MAX_GEOMETRY_LENGTH,
+  );
+  return last !== undefined && isPosition(last);
+}
 
 function isTelephoneNumber({ raw, next }: Token): boolean {
   return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
@@ -16,21 +30,29 @@ function isTelephoneNumber({ raw, next }: Token): boolean {
 /** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
 function startsDetail(token: Token): boolean {
   if (token.role === 'coordinate' || token.role === 'link') return true;
-  if (token.shape === 'number') return isTelephoneNumber(token);
+  if (token.shape === 'code') return /^\d{6,}[\d.]*[NS]/.test(token.raw);
+if (token.shape === 'number') return isTelephoneNumber(token);
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
-  if (token.raw === 'AS') return isOneOf(token.next, 'FLW FOLLOWS');
+  if (token.raw === 'AS') return isOneOf(token.next, 'FLW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
+if (token.next.raw === 'POINT') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
       isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT');
-    return !isFacilityPart;
+    return !isFacilityPart && precedesCoordinate(token);
   }
   return token.raw === 'DUE' || token.raw === 'PURSUANT' || hasClass(token, WordClass.Reference);
 }
 
 /** Returns the closing parenthesis when the one at `token` can be left out without changing the meaning. */
 function findAsideEnd(token: Token, end: Token): Token | undefined {
-  if (token.raw !== '(' || token.gap === '' || isOneOf(token.next, 'GPS RNP GNSS CAT SA')) return undefined;
+  if (
+    token.raw !== '(' ||
+    token.gap === '' ||
+    isOneOf(token.next, 'GPS RNP GNSS CAT SA') ||
+    hasClass(token.previous, WordClass.RunwayLabel)
+  )
+    return undefined;
   let count = 0;
   const last = findToken(
     token,
@@ -50,12 +72,12 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   if (isOneOf(token, 'NOW DESCRIBED')) return true;
   if (!isBeforeGeometry) return false;
   const isExtent = hasDigits(token)
-    ? /^[\d.]+(?:NM|KM|M|FT)?$/.test(token.raw) && token.role === 'text'
+    ? /^(?:[\d.]+(?:NM|KM|M|FT)|[\d.]{1,4})$/.test(token.raw) && token.role === 'text'
     : false;
   const isShape =
     isOneOf(token, 'AREA LINE POINT') &&
-    (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE'));
-  return isExtent || isShape || isOneOf(token, 'FLW FOLLOWING APRX APPROX AROUND NM KM A ALONG LOCATED');
+    (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE ACT ACTIVATED'));
+  return isExtent || isShape || isOneOf(token, 'FLW FOLLOWING APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED');
 }
 
 function joinTokens(tokens: readonly Token[]): string {
@@ -64,12 +86,18 @@ function joinTokens(tokens: readonly Token[]): string {
   return text;
 }
 
-/** Lists the words of the outage at `outage` with those that qualify it, as in `MAY BE PARTLY U/S`. */
-function listOutageWords(outage: Token): Token[] {
+function isQualifier(token: Token): boolean {
+  const isWord = token.shape === 'word' && (token.role === 'text' || token.role === 'term');
+  if (!isWord || (hasDigits(token.previous) && isOneOf(token, 'FT M AGL AMSL MSL MHZ KHZ NM'))) return false;
+  return !hasClass(token, WordClass.Function) || isOneOf(token, 'MAY BE');
+}
+
+/** Lists the words of `outage` and those after `cut` that qualify it, as in `OBST LGT PARTLY U/S`. */
+function listOutageWords(outage: Token, cut: Token): Token[] {
   const words = [outage];
   for (
     let token = outage.previous;
-    isOneOf(token, 'PARTIALLY PARTLY INTERMITTENTLY TEMPO MAY BE');
+    words.length <= MAX_QUALIFIER_COUNT && token.offset > cut.offset && isQualifier(token);
     token = token.previous
   )
     words.unshift(token);
@@ -119,7 +147,7 @@ export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_L
     findToken(token, end, (rest) => rest.raw === 'DUE' || (isTruncated && rest.raw === ',')) ?? end;
   const outage = kept.some(isOutage) ? undefined : findToken(token, statementEnd, isOutage);
   if (outage) {
-    text += `${isTruncated || text.length > MAX_SUBJECT_LENGTH ? ' …' : ''} ${joinTokens(listOutageWords(outage))}`;
+    text += `${isTruncated || text.length > MAX_SUBJECT_LENGTH ? ' …' : ''} ${joinTokens(listOutageWords(outage, token))}`;
   } else if (isTruncated) {
     text += '…';
   } else if (isBeforeGeometry) {

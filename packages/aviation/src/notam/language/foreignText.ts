@@ -17,7 +17,7 @@ function isEnglishEvidence(token: Token): boolean {
   );
 }
 
-function isForeignClause({ first, end, classes }: Clause, isBesideForeignClause: boolean): boolean {
+function isForeignClause({ first, end, classes }: Clause, followsForeignClause: boolean): boolean {
   let markerCount = 0;
   let unlistedCount = 0;
   let englishCount = 0;
@@ -37,13 +37,13 @@ function isForeignClause({ first, end, classes }: Clause, isBesideForeignClause:
   const foreignCount = markerCount + unlistedCount;
   if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;
   if (englishCount > 0) return false;
-  if (isBesideForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
-  if (markerCount > 0) return foreignCount >= 2 && foreignCount >= otherCount;
-  return unlistedCount >= 4 && unlistedCount > 2 * otherCount;
+  if (followsForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
+  if (markerCount > 0) return foreignCount >= 2 && (foreignCount >= otherCount || unlistedCount >= 4);
+  return unlistedCount >= 3 && unlistedCount > 3 * otherCount;
 }
 
 function hasUnlistedWord({ first, end }: Clause): boolean {
-  return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
+return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
 }
 
 function markClause({ first, end }: Clause): void {
@@ -53,16 +53,16 @@ function markClause({ first, end }: Clause): void {
 /** Keeps clauses in another language as written: their words are not English contractions. */
 export function markForeignText(clauses: readonly Clause[]): void {
   let isTranslation = false;
-  let previous: Clause | undefined;
+  let isForeign = false;
+  let hasForeignClause = false;
   for (const clause of clauses) {
-    const followsForeignClause = previous?.first.role === 'foreign';
     isTranslation ||= startsTranslation(clause);
-    if (isTranslation || isForeignClause(clause, followsForeignClause)) {
-      markClause(clause);
-      // A short clause shows too little of its language to be recognised without the one after it.
-      if (previous && !isTranslation && hasUnlistedWord(previous) && isForeignClause(previous, true))
-        markClause(previous);
-    }
-    previous = clause;
+    isForeign = isTranslation || isForeignClause(clause, isForeign);
+    if (isForeign) markClause(clause);
+    hasForeignClause ||= isForeign && !isTranslation;
   }
+  // Short clauses show too little of their language, so they follow the rest of a text without any English.
+  const isEnglishAbsent =
+    hasForeignClause && !clauses.some(({ first, end }) => findToken(first, end, isEnglishEvidence));
+  if (isEnglishAbsent) clauses.filter(hasUnlistedWord).forEach(markClause);
 }

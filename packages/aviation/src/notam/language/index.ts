@@ -42,7 +42,12 @@ function listAffected(clauses: readonly AnalyzedClause[], facility: Closure['fac
       for (const designator of mention.designators) (affected ??= new Set()).add(designator);
     }
   }
-  return affected ? [...affected] : [];
+  if (!affected) return [];
+  // `RSC 05/23` and `CRFI 05` name one runway.
+  const pairedEnds = new Set(
+    [...affected].flatMap((designator) => (designator.includes('/') ? designator.split('/') : [])),
+  );
+  return [...affected].filter((designator) => !pairedEnds.has(designator));
 }
 
 function toClosure({ facility, designator, extent }: StatedClosure): Closure {

@@ -25,7 +25,9 @@ function isFilingLine({ first, end }: Clause): boolean {
     return true;
   if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE')))
     return true;
-  return first.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(first.next.raw);
+  if (first.raw === 'DUPLICATE' || (first.raw === 'NOTAM' && first.next.raw === 'TEXT')) return true;
+  const keyword = first.role === 'identifier' ? first.next : first;
+  return keyword.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(keyword.next.raw);
 }
 
 /** Returns where the statement of `clause` starts, after a leading reason; undefined when it has none. */
@@ -70,11 +72,11 @@ export function summarizeLead(clauses: readonly Clause[], qCode: string | undefi
     }
     const excerpt = buildExcerpt(start, clause.end, MAX_SUMMARY_LENGTH - heading.length);
     if (heading) return `${heading}: ${uncapitalize(excerpt, start)}`;
-    if (!isHeading(excerpt, clause, clauses[index + 1])) return excerpt;
+    if (excerpt.includes(' ') && !isHeading(excerpt, clause, clauses[index + 1])) return excerpt;
     heading = excerpt;
   }
-  if (heading) return heading;
   const description = qCode?.endsWith('XX') ? undefined : describeQCode(qCode ?? '');
+  if (heading && (heading.includes(' ') || !description)) return heading;
   const [firstClause] = clauses;
   return description?.text ?? (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
 }

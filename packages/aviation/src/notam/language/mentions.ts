@@ -30,6 +30,11 @@ export function isLocator(token: Token): boolean {
   return false;
 }
 
+/** `ECHO` in `ECHO TWY CLSD`. */
+function isLeadingDesignator(token: Token): boolean {
+return hasClass(token, WordClass.Phonetic) && token.role === 'pending';
+}
+
 function readMention(label: Token, isLandmark: boolean): Mention {
   if (hasClass(label, WordClass.AerodromeLabel)) {
     return { facility: 'aerodrome', first: label, last: label, designators: [], isLandmark };
@@ -39,6 +44,9 @@ function readMention(label: Token, isLandmark: boolean): Mention {
     isOneOf(label.next, 'NR :') && label.next.next.lineBreakCount === 0 ? label.next.next : label.next;
   const { designators, last } = isRunway ? readRunways(label) : readTaxiways(start);
   const facility = isRunway ? 'runway' : 'taxiway';
+if (!isRunway && designators.length === 0 && isLeadingDesignator(label.previous)) {
+return { facility, first: label.previous, last: label, designators: readTaxiways(label.previous).designators, isLandmark };
+}
   return { facility, first: label, last: designators.length > 0 ? last : label, designators, isLandmark };
 }
 
@@ -57,6 +65,11 @@ function splitLocatedDesignator(mention: Mention): Mention[] {
     { ...mention, designators: designators.slice(0, -1), last: last.previous },
     { ...mention, designators: designators.slice(-1), first: last },
   ];
+}
+
+/** Marks the taxiways that follow a locator without a label, as in `BTN N AND E`. */
+function markBareTaxiways(first: Token): void {
+  if (first.shape === 'word' && first.raw.length <= 2 && isOneOf(first.next, 'AND TO &')) readTaxiways(first);
 }
 
 /** Finds the mentions of `clause` and marks all its designators. */
@@ -78,6 +91,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
     } else if (isLocator(token) || (token.raw === 'AT' && subject)) {
       expectsLandmark = true;
       expectsSecondLandmark ||= isOneOf(token, 'BTN BTWN BETWEEN FM FROM');
+      if (subject?.facility === 'taxiway') markBareTaxiways(token.next);
     } else if (!expectsLandmark && !expectsSecondLandmark && token.raw !== ')') {
       continue;
     } else if (isOneOf(token, 'AND TO &')) {

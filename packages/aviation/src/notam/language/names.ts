@@ -53,6 +53,7 @@ function isUsState(token: Token): boolean {
 
 /** Marks every word of a parenthesis that holds only a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
 export function markParenthesizedName(parenthesis: Token, { end }: Clause): void {
+  if (hasClass(parenthesis.next, WordClass.Function)) return;
   let hasName = false;
   let token = parenthesis.next;
   for (let count = 0; token.raw !== ')'; token = token.next, count++) {
@@ -66,7 +67,7 @@ export function markParenthesizedName(parenthesis: Token, { end }: Clause): void
   for (let word = parenthesis.next; word !== token; word = word.next) {
     const isShortCode =
       isUnlisted(word) &&
-      (word.raw.length < 3 || word.lexeme.form === 'glossary' || !isPronounceable(word.raw));
+      (word.raw.length < 3 || word.lexeme.form === 'glossary' || findAirport(word.raw)?.icao === word.raw || !isPronounceable(word.raw));
     if (
       word.shape === 'word' &&
       word.role === 'pending' &&
@@ -151,11 +152,15 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   } else if (next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token))) {
     return true;
   }
-  if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
+  const isNavaidIdentifier = raw.length === 3 && form === 'word' && hasClass(previous, WordClass.Navaid) && hasClass(next, WordClass.RunwayLabel);
+if (isNavaidIdentifier) return !isOneOf(token, 'FOR AND ALL');
+if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
+  if (raw.length === 3 && form === 'word' && hasClass(next, WordClass.Navaid))
+    return !isOneOf(token, 'NEW OLD USE ADD SEE ONE TWO');
   if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw)) return true;
   const isLocation = isAmongLocations(raw, locations);
   if (isLocation && form === 'contraction') return previous === BOUNDARY && isFaaKeyword(next);
-  if (isLocation && form === 'word') return previous === BOUNDARY || hasClass(next, WordClass.Navaid);
+  if (isLocation && form === 'word') return previous === BOUNDARY;
   return isLocation;
 }
 
@@ -174,7 +179,10 @@ function isBesideName(token: Token): boolean {
     before.role === 'name' ||
     (before.role === 'identifier' && before.raw.length > 2) ||
     before.role === 'coordinate' ||
-    (isNameLike(after) && after.raw.length > 3 && isPronounceable(after.raw)) ||
+    (isNameLike(after) &&
+      (token.next.raw !== ',' || !isUnlisted(after) || after.raw.length <= WAYPOINT_LENGTH) &&
+      after.raw.length > 3 &&
+      isPronounceable(after.raw)) ||
     (after.shape === 'code' && !/^\d+(?:FT|M|MIN|HR)$/.test(after.raw)) ||
     isQuoted(token) ||
     isBracketed(token)
@@ -235,7 +243,10 @@ export function resolveUnlistedWord(token: Token, { isRouteText }: NameContext):
 /** Whether the ordinary word `token` belongs to a neighbouring name, as in `NEW YORK` or `KARAVIA ISLANDS`. */
 export function isPartOfName(token: Token): boolean {
   const { raw, previous, next } = token;
+  if (next.raw === '(' && hasClass(next.next.next.next, WordClass.Navaid))
+    return !hasClass(token, WordClass.Function);
   if (hasClass(token, WordClass.PlaceNoun)) {
+    if (next.raw === '-') return isNameLike(next.next);
     return (
       previous.role === 'name' || next.lexeme.form === 'name' || (isUnlisted(next) && next.raw.length > 3)
     );

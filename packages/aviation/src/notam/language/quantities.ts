@@ -132,6 +132,11 @@ function isDayOfMonth({ raw, role, previous }: Token): boolean {
   );
 }
 
+/** In `OBS AT MAY 12 2030` and `VALID MAY 12 1230 - MAY 12 2030`, 2030 is not a year. */
+function isInReportPeriod({ previous }: Token): boolean {
+  return isOneOf(previous, 'AT VALID') || (previous.raw === '-' && previous.previous.role === 'time');
+}
+
 /** Four digits are a time only beside a day, a time zone or another time: they may be a year or a height. */
 function isClock(token: Token): boolean {
   const { previous, next } = token;
@@ -147,7 +152,10 @@ function isClock(token: Token): boolean {
     next.raw === '-' && (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
   if (!isRange) {
     const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
-    return isOneOf(next, TIME_ZONES) || (followsDate && !YEAR_PATTERN.test(token.raw));
+    return (
+      isOneOf(next, TIME_ZONES) ||
+      (followsDate && (!YEAR_PATTERN.test(token.raw) || isInReportPeriod(previous.previous)))
+    );
   }
   if (next.next.next.raw === '-' && next.next.next.isAttached) return false;
   const lead = isOneOf(previous, ': , AND') ? previous.previous : previous;

@@ -66,7 +66,8 @@ function renderWord(token: Token, context: NameContext): void {
 /** Rewords the keyword that opens an FAA notice: `TWY ALL` and the headings `OBST`, `NAV`, `COM` and `SVC`. */
 function renderFaaKeyword(keyword: Token): void {
   const { next } = keyword;
-  if (!isFaaKeyword(keyword)) return;
+  if (keyword.raw === 'SECURITY' && next.raw === 'SPECIAL') keyword.text += ':';
+if (!isFaaKeyword(keyword)) return;
   if (next.raw === 'ALL' && isOneOf(keyword, 'RWY TWY APRON')) {
     keyword.text = `all ${keyword.text}s`;
     next.gap = next.text = '';

@@ -51,7 +51,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
-  CATS: ({ previous, next }) =>
+  CAT: ({ next }) => (next.lexeme.form === 'unlisted' && !/^[A-F]+$|^I+[A-C]$/.test(next.raw) ? 'CAT' : undefined),
+CATS: ({ previous, next }) =>
     previous.raw === 'ALL' || next.role === 'identifier' ? 'categories' : undefined,
   CH: ({ next }) => (next.shape === 'number' || /^\d+[XY]$/.test(next.raw) ? undefined : 'CH'),
   CHG: (token) =>
@@ -70,7 +71,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
         : undefined,
     )(token),
   CTC: inflect('contact', 'contacted'),
-  DEP: (token) => {
+  DE: ({ next }) => (next.next.raw.startsWith('IC') || next.raw.startsWith('IC') ? 'de' : undefined),
+DEP: (token) => {
     if (isVerbPosition(token)) return 'depart';
     return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') ? 'departing' : undefined;
   },
@@ -125,11 +127,13 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     isOneOf(next, 'REQUIRED IS APPROVED REQUEST REQUESTS NR NUMBER')
       ? 'prior permission'
       : undefined,
+  PUB: ({ next }) => (next.raw.startsWith('HOL') ? 'public' : undefined),
   REF: ({ next }) => (next.raw === 'TO' ? 'refer' : undefined),
   REQ: readRequest,
   SAT: readWeekday('SAT'),
   STD: ({ next }) => (next.shape === 'number' && next.raw.length <= 3 ? 'STD' : undefined),
   SUBJ: ({ next }) => (next.raw === 'TO' ? 'subject' : undefined),
+  SUM: ({ next }) => (next.raw === 'OF' ? 'sum' : undefined),
   SUN: readWeekday('sun'),
   TAX: (token) => {
     if (isOneOf(token.previous, 'PAY SALES FUEL')) return 'tax';

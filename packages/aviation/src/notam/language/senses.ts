@@ -6,6 +6,7 @@ import { WordClass } from './wordClasses';
 export type SenseRule = (token: Token) => string | undefined;
 
 const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS';
+const ARTICLE_VERBS = `REQUIRE REQUIRES FILE PLAN SUBMIT USE INCLUDE INCLUDES OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
 
@@ -60,13 +61,20 @@ export const readCompassPoint: SenseRule = ({ raw, previous, next }) => {
 export const readArticle: SenseRule = ({ previous, next }) => {
   const { form } = next.lexeme;
   const precedesNoun =
-    (form === 'word' || form === 'contraction' || form === 'acronym' || hasDigits(next)) &&
+    (form === 'word' || form === 'name' || form === 'contraction' || form === 'acronym' || hasDigits(next)) &&
     !hasClass(next, WordClass.Function | WordClass.Closed | WordClass.Outage);
   if (!precedesNoun || next.isAttached) return undefined;
   if (previous.shape === 'boundary' || previous.raw === '.') return 'a';
   if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier') return undefined;
-  const followsWord = previous.lexeme.form === 'word' && next.lexeme.form === 'word';
-  return hasClass(previous, WordClass.Function) || followsWord ? 'a' : undefined;
+  const followsVerb =
+    isOneOf(previous, ARTICLE_VERBS) ||
+    (/(?:ED|ING)$/.test(previous.raw) && !isOneOf(previous, 'BUILDING PARKING LANDING'));
+  const followsPreposition = hasClass(previous, WordClass.Function) && !isOneOf(previous, 'VIA BTN BETWEEN');
+  return followsPreposition ||
+    followsVerb ||
+    (previous.raw === ',' && previous.previous.lexeme.form === 'word' && next.lexeme.form === 'word')
+    ? 'a'
+    : undefined;
 };
 
 export const readActivity: SenseRule = (token) => {
@@ -100,7 +108,8 @@ export const readOperating: SenseRule = (token) => {
   if (isOneOf(previous, 'THE') && (endsPhrase(token) || hasClass(next, WordClass.Function)))
     return 'operator';
   if (next.raw === 'BY') return 'operated';
-  return (isOneOf(previous, 'OF IN FOR REGARDING NO') && !isOneOf(next, 'HR HRS HOURS')) ||
+  if (isOneOf(previous, 'FLT NML NORMAL') && endsPhrase(token)) return 'operation';
+  return (isOneOf(previous, 'OF IN INTO FOR REGARDING NO') && !isOneOf(next, 'HR HRS HOURS')) ||
     next.raw === 'WILL'
     ? 'operation'
     : undefined;

@@ -89,6 +89,17 @@ function summarizeProcedures(clauses: readonly Clause[], start: Token): string |
   return `${buildExcerpt(title.first, titleEnd, MAX_TITLE_LENGTH)}${others}: ${uncapitalize(effect, statement)}`;
 }
 
+/** Returns what a later sentence adds to an outage in `summary`, when the summary would mislead without it. */
+function describeLaterWarning(clauses: readonly Clause[], summary: string): string | undefined {
+  for (const { first } of clauses.slice(1)) {
+    if (first.raw === 'DO' && first.next.raw === 'NOT' && first.next.next.raw === 'USE') {
+      return /not use|unserviceable/.test(summary) ? undefined : ', do not use';
+    }
+    if (hasClass(first, WordClass.Exception)) return /except/.test(summary) ? undefined : ' (with exceptions)';
+  }
+  return undefined;
+}
+
 /** Returns the first height above ground, as `, 150 ft above ground level`. */
 function describeHeight(first: Token): string {
   const datum = findToken(
@@ -114,10 +125,12 @@ export function buildSummary({ category, clauses, closures, qCode, procedureStar
   const summary = capitalize(
     (procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode),
   );
-  const isCorrection =
+  const warning = describeLaterWarning(clauses, summary);
+if (warning) return summary + warning;
+const isCorrection =
     !procedureStart &&
     clauses.some(({ classes }, index) => index < MAX_CORRECTION_CLAUSES && classes & WordClass.Correction);
-  if (isCorrection && !/read |instead|delet|amend|chang|modif|correct/i.test(summary))
+  if (isCorrection && !/read\b.|instead|delet|amend|chang|modif|correct/i.test(summary))
     return `Correction: ${summary.replace(/: read$/, '')}`;
   const lacksHeight =
     category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|service/.test(summary);

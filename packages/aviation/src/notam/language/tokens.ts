@@ -147,8 +147,8 @@ export function tokenize(text: string): Token {
       end = skipNumber(text, start);
       shape = isLetter(text.charCodeAt(end)) ? 'code' : 'number';
       if (shape === 'code') end = skipCode(text, end);
-    } else if (code === FULL_STOP) {
-      while (text.charCodeAt(end) === FULL_STOP) end++;
+    } else if (code === FULL_STOP || code === HYPHEN) {
+      while (text.charCodeAt(end) === code) end++;
     }
     const lexeme = shape === 'word' ? getLexeme(text, start, end) : NO_LEXEME;
     const raw = shape === 'word' ? lexeme.raw : text.slice(start, end);
