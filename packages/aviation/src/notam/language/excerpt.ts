@@ -31,11 +31,12 @@ function isTelephoneNumber({ raw, next }: Token): boolean {
 function startsDetail(token: Token): boolean {
   if (token.role === 'coordinate' || token.role === 'link') return true;
   if (token.shape === 'code') return /^\d{6,}[\d.]*[NS]/.test(token.raw);
-if (token.shape === 'number') return isTelephoneNumber(token);
+  if (token.shape === 'number') return isTelephoneNumber(token);
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
-  if (token.raw === 'AS') return isOneOf(token.next, 'FLW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
-if (token.next.raw === 'POINT') return false;
+  if (token.raw === 'AS')
+    return isOneOf(token.next, 'FLW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
+  if (token.next.raw === 'POINT') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
       isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT');
@@ -77,7 +78,11 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   const isShape =
     isOneOf(token, 'AREA LINE POINT') &&
     (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE ACT ACTIVATED'));
-  return isExtent || isShape || isOneOf(token, 'FLW FOLLOWING APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED');
+  return (
+    isExtent ||
+    isShape ||
+    isOneOf(token, 'FLW FOLLOWING APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED')
+  );
 }
 
 function joinTokens(tokens: readonly Token[]): string {

@@ -43,7 +43,7 @@ function isForeignClause({ first, end, classes }: Clause, followsForeignClause: 
 }
 
 function hasUnlistedWord({ first, end }: Clause): boolean {
-return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
+  return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
 }
 
 function markClause({ first, end }: Clause): void {

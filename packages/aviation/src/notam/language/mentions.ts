@@ -32,7 +32,7 @@ export function isLocator(token: Token): boolean {
 
 /** `ECHO` in `ECHO TWY CLSD`. */
 function isLeadingDesignator(token: Token): boolean {
-return hasClass(token, WordClass.Phonetic) && token.role === 'pending';
+  return hasClass(token, WordClass.Phonetic) && token.role === 'pending';
 }
 
 function readMention(label: Token, isLandmark: boolean): Mention {
@@ -44,9 +44,15 @@ function readMention(label: Token, isLandmark: boolean): Mention {
     isOneOf(label.next, 'NR :') && label.next.next.lineBreakCount === 0 ? label.next.next : label.next;
   const { designators, last } = isRunway ? readRunways(label) : readTaxiways(start);
   const facility = isRunway ? 'runway' : 'taxiway';
-if (!isRunway && designators.length === 0 && isLeadingDesignator(label.previous)) {
-return { facility, first: label.previous, last: label, designators: readTaxiways(label.previous).designators, isLandmark };
-}
+  if (!isRunway && designators.length === 0 && isLeadingDesignator(label.previous)) {
+    return {
+      facility,
+      first: label.previous,
+      last: label,
+      designators: readTaxiways(label.previous).designators,
+      isLandmark,
+    };
+  }
   return { facility, first: label, last: designators.length > 0 ? last : label, designators, isLandmark };
 }
 

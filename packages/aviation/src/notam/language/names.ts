@@ -67,7 +67,10 @@ export function markParenthesizedName(parenthesis: Token, { end }: Clause): void
   for (let word = parenthesis.next; word !== token; word = word.next) {
     const isShortCode =
       isUnlisted(word) &&
-      (word.raw.length < 3 || word.lexeme.form === 'glossary' || findAirport(word.raw)?.icao === word.raw || !isPronounceable(word.raw));
+      (word.raw.length < 3 ||
+        word.lexeme.form === 'glossary' ||
+        findAirport(word.raw)?.icao === word.raw ||
+        !isPronounceable(word.raw));
     if (
       word.shape === 'word' &&
       word.role === 'pending' &&
@@ -152,9 +155,13 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   } else if (next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token))) {
     return true;
   }
-  const isNavaidIdentifier = raw.length === 3 && form === 'word' && hasClass(previous, WordClass.Navaid) && hasClass(next, WordClass.RunwayLabel);
-if (isNavaidIdentifier) return !isOneOf(token, 'FOR AND ALL');
-if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
+  const isNavaidIdentifier =
+    raw.length === 3 &&
+    form === 'word' &&
+    hasClass(previous, WordClass.Navaid) &&
+    hasClass(next, WordClass.RunwayLabel);
+  if (isNavaidIdentifier) return !isOneOf(token, 'FOR AND ALL');
+  if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
   if (raw.length === 3 && form === 'word' && hasClass(next, WordClass.Navaid))
     return !isOneOf(token, 'NEW OLD USE ADD SEE ONE TWO');
   if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw)) return true;

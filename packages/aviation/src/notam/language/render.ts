@@ -67,7 +67,7 @@ function renderWord(token: Token, context: NameContext): void {
 function renderFaaKeyword(keyword: Token): void {
   const { next } = keyword;
   if (keyword.raw === 'SECURITY' && next.raw === 'SPECIAL') keyword.text += ':';
-if (!isFaaKeyword(keyword)) return;
+  if (!isFaaKeyword(keyword)) return;
   if (next.raw === 'ALL' && isOneOf(keyword, 'RWY TWY APRON')) {
     keyword.text = `all ${keyword.text}s`;
     next.gap = next.text = '';

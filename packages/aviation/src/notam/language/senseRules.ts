@@ -51,8 +51,9 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
-  CAT: ({ next }) => (next.lexeme.form === 'unlisted' && !/^[A-F]+$|^I+[A-C]$/.test(next.raw) ? 'CAT' : undefined),
-CATS: ({ previous, next }) =>
+  CAT: ({ next }) =>
+    next.lexeme.form === 'unlisted' && !/^[A-F]+$|^I+[A-C]$/.test(next.raw) ? 'CAT' : undefined,
+  CATS: ({ previous, next }) =>
     previous.raw === 'ALL' || next.role === 'identifier' ? 'categories' : undefined,
   CH: ({ next }) => (next.shape === 'number' || /^\d+[XY]$/.test(next.raw) ? undefined : 'CH'),
   CHG: (token) =>
@@ -72,7 +73,7 @@ CATS: ({ previous, next }) =>
     )(token),
   CTC: inflect('contact', 'contacted'),
   DE: ({ next }) => (next.next.raw.startsWith('IC') || next.raw.startsWith('IC') ? 'de' : undefined),
-DEP: (token) => {
+  DEP: (token) => {
     if (isVerbPosition(token)) return 'depart';
     return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') ? 'departing' : undefined;
   },

@@ -19,11 +19,11 @@ describe('summary', () => {
       'ILS runway 7 and 1 more: procedure not authorised',
     ],
     ['MAST 401122N 0801122W OBST LGT PARTLY U/S', 'Mast obstacle light partly unserviceable'],
-['DME KLO ON TEST. DO NOT USE.', 'DME KLO on test, do not use'],
-['SID KLO 1A NOT AVBL. EXC FOR HEL.', 'SID KLO 1A not available (with exceptions)'],
-['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Crane, 200 ft above ground level'],
-['FLIGHT INFORMATION CENTRE CLSD', 'Flight information centre closed'],
-['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
+    ['DME KLO ON TEST. DO NOT USE.', 'DME KLO on test, do not use'],
+    ['SID KLO 1A NOT AVBL. EXC FOR HEL.', 'SID KLO 1A not available (with exceptions)'],
+    ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Crane, 200 ft above ground level'],
+    ['FLIGHT INFORMATION CENTRE CLSD', 'Flight information centre closed'],
+    ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {
     expect(interpret(text).summary).toBe(expected);
   });

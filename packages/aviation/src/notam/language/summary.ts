@@ -95,7 +95,8 @@ function describeLaterWarning(clauses: readonly Clause[], summary: string): stri
     if (first.raw === 'DO' && first.next.raw === 'NOT' && first.next.next.raw === 'USE') {
       return /not use|unserviceable/.test(summary) ? undefined : ', do not use';
     }
-    if (hasClass(first, WordClass.Exception)) return /except/.test(summary) ? undefined : ' (with exceptions)';
+    if (hasClass(first, WordClass.Exception))
+      return /except/.test(summary) ? undefined : ' (with exceptions)';
   }
   return undefined;
 }
@@ -126,8 +127,8 @@ export function buildSummary({ category, clauses, closures, qCode, procedureStar
     (procedureStart && summarizeProcedures(clauses, procedureStart)) ?? summarizeLead(clauses, qCode),
   );
   const warning = describeLaterWarning(clauses, summary);
-if (warning) return summary + warning;
-const isCorrection =
+  if (warning) return summary + warning;
+  const isCorrection =
     !procedureStart &&
     clauses.some(({ classes }, index) => index < MAX_CORRECTION_CLAUSES && classes & WordClass.Correction);
   if (isCorrection && !/read\b.|instead|delet|amend|chang|modif|correct/i.test(summary))
