@@ -1,3 +1,4 @@
+import { ZERO_TOTALS, type LogTotals } from '@downroute/aviation';
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import { DEFAULT_SETTINGS, type Settings, type User } from '../src';
 import { RECORD_KINDS, RECORD_PATHS, type RecordKind, type SyncedRecord } from '../src/records/types';
@@ -56,6 +57,7 @@ export class FakeApi {
   /** Answers a request instead of the built-in routes, unless it returns undefined. */
   intercept?: (request: FakeRequest) => FakeResponse | undefined | Promise<FakeResponse | undefined>;
   settings = DEFAULT_SETTINGS;
+  previousExperience: Record<keyof LogTotals, number> = ZERO_TOTALS;
   readonly users = new Map<string, User>();
   readonly userIdByToken = new Map<string, string>();
   readonly requests: FakeRequest[] = [];
@@ -133,6 +135,10 @@ export class FakeApi {
     if (url === '/me/settings') {
       if (method === 'put') this.settings = body as Settings;
       return { data: this.settings };
+    }
+    if (url === '/me/previous-experience') {
+      if (method === 'put') this.previousExperience = body as typeof this.previousExperience;
+      return { data: this.previousExperience };
     }
     const kind = RECORD_KINDS.find((candidate) => url.startsWith(`${RECORD_PATHS[candidate]}/`));
     return kind ? this.writeRecord(userId, kind, request) : createErrorResponse(404, 'not_found');

@@ -1,5 +1,5 @@
 import { createEntry } from '../../tests/logEntries';
-import { groupEntriesByMonth, searchLogEntries, suggestAircraft } from './entryList';
+import { groupByMonth, searchLogEntries, suggestAircraft } from './entryList';
 
 const ENTRIES = [
   createEntry('a', { date: '2026-02-27', dep: 'EGLL', remarks: 'Bird strike' }),
@@ -22,10 +22,10 @@ test.each([
   ).toBe(expectedIds);
 });
 
-test('months are newest first, with their block time', () => {
-  expect(groupEntriesByMonth(ENTRIES)).toMatchObject([
-    { title: 'March 2026', blockMin: 241, entries: [{ id: 'c' }, { id: 'b' }] },
-    { title: 'February 2026', blockMin: 180 },
+test('entries are grouped by month in their order', () => {
+  expect(groupByMonth(ENTRIES)).toMatchObject([
+    { title: 'February 2026', items: [{ id: 'a' }] },
+    { title: 'March 2026', items: [{ id: 'b' }, { id: 'c' }] },
   ]);
 });
 

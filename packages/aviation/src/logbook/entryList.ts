@@ -1,20 +1,9 @@
 import { findAirport } from '../airports';
-import { MONTH_NAMES } from '../time';
+import { MONTH_NAMES, type CalendarDate } from '../time';
 import type { LogEntry } from './entry';
-import { sumEntries } from './totals';
 
 const RECENT_ENTRY_COUNT = 300;
 const SUGGESTION_COUNT = 6;
-
-export interface LogMonth<Entry extends LogEntry = LogEntry> {
-  /** YYYY-MM */
-  month: string;
-  /** "March 2026" */
-  title: string;
-  blockMin: number;
-  /** Newest first. */
-  entries: Entry[];
-}
 
 export interface Aircraft {
   aircraftType: string;
@@ -59,24 +48,17 @@ export function searchLogEntries<Entry extends LogEntry>(
   }, entries);
 }
 
-/** Groups `entries`, which are oldest first, into months, newest first. */
-export function groupEntriesByMonth<Entry extends LogEntry>(entries: readonly Entry[]): LogMonth<Entry>[] {
-  const entriesByMonth = new Map<string, Entry[]>();
-  entries
-    .slice()
-    .reverse()
-    .forEach((entry) => {
-      const month = entry.date.slice(0, 7);
-      const monthEntries = entriesByMonth.get(month);
-      if (monthEntries) monthEntries.push(entry);
-      else entriesByMonth.set(month, [entry]);
-    });
-  return Array.from(entriesByMonth, ([month, monthEntries]) => ({
-    month,
-    title: formatMonth(month),
-    blockMin: sumEntries(monthEntries).blockMin,
-    entries: monthEntries,
-  }));
+/** Groups `items`, which are in date order, by month. A title is "March 2026". */
+export function groupByMonth<Item extends { date: CalendarDate }>(items: readonly Item[]): { title: string; items: Item[] }[] {
+  const months: { title: string; items: Item[] }[] = [];
+  let currentMonth = '';
+  items.forEach((item) => {
+    const month = item.date.slice(0, 7);
+    if (month !== currentMonth) months.push({ title: formatMonth(month), items: [] });
+    currentMonth = month;
+    months[months.length - 1]?.items.push(item);
+  });
+  return months;
 }
 
 /** Returns recent aircraft, newest first, whose `field` contains `typedText`. `entries` are oldest first. */

@@ -1,5 +1,4 @@
 import {
-  findAirport,
   getDocumentExpiry,
   getDocumentName,
   getLocalTime,
@@ -11,7 +10,8 @@ import { useMemo } from 'react';
 import type { Client } from '../client';
 import { useRecords } from '../records/hooks';
 import type { SyncedRecord } from '../records/types';
-import { useNow, useSession } from '../session/hooks';
+import { useHomeBase } from '../roster/hooks';
+import { useNow } from '../session/hooks';
 
 export type DocumentRecord = SyncedRecord<'document'>;
 
@@ -23,8 +23,7 @@ export interface DocumentItem {
 
 /** The device's zone changes with every trip, and must not move an expiry. */
 export function useHomeBaseDate(): CalendarDate {
-  const homeBase = useSession().user?.homeBase ?? '';
-  return getLocalTime(useNow(MINUTE_MS), findAirport(homeBase)?.timeZone ?? 'UTC').date;
+  return getLocalTime(useNow(MINUTE_MS), useHomeBase().homeTimeZone).date;
 }
 
 /** Returns the documents, the earliest expiry first. */

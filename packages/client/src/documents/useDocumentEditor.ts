@@ -1,11 +1,10 @@
 import { DOCUMENT_TYPES, getDocumentName } from '@downroute/aviation';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { getErrorMessage } from '../api/errors';
+import { useActionForm, type ActionForm } from '../account/actionForm';
 import { useClient } from '../ClientProvider';
-import { setServerErrors } from '../forms/serverErrors';
+import { setFormValues } from '../forms/changeValues';
 import type { DocumentRecord } from './hooks';
 
 const documentSchema = z
@@ -40,13 +39,10 @@ interface EditorOptions {
 }
 
 export interface DocumentEditor {
-  form: UseFormReturn<DocumentValues>;
+  form: ActionForm<typeof documentSchema>;
   values: DocumentValues;
   changeValues: (changes: Partial<DocumentValues>) => void;
-  submit: () => Promise<void>;
-  isSubmitting: boolean;
-  formError: string | undefined;
-  /** True if the last submit failed at the photo. The form keeps its values, and `submit` tries again. */
+  /** True if the last submit failed at the photo. The form keeps its values, and submitting again retries. */
   hasUploadFailed: boolean;
 }
 
@@ -69,51 +65,38 @@ export function useDocumentEditor({ document, uploadNewPhoto, onSaved }: EditorO
     id: document?.id ?? client.createId(),
     version: document?.version ?? null,
   }));
-  const form = useForm({ resolver: zodResolver(documentSchema), defaultValues: createValues(document) });
+  const [hasUploadFailed, setHasUploadFailed] = useState(false);
+  const form = useActionForm(documentSchema, createValues(document), saveValues);
   const values = useWatch({ control: form.control }) as DocumentValues;
-  const { errors, isSubmitted, isSubmitting } = form.formState;
 
-  function changeValues(changes: Partial<DocumentValues>): void {
-    for (const [field, value] of Object.entries(changes))
-      form.setValue(field as keyof DocumentValues, value, { shouldDirty: true });
-    form.clearErrors('root');
-    if (isSubmitted) void form.trigger();
+  async function uploadChosenPhoto(uri: string): Promise<string> {
+    try {
+      return await uploadNewPhoto(uri);
+    } catch (error) {
+      setHasUploadFailed(true);
+      throw error;
+    }
   }
 
-  const submit = form.handleSubmit(
-    async ({ hasExpiry, issueDate, expiryDate, photoId: storedPhotoId, newPhotoUri, ...fields }) => {
-      let photoId = storedPhotoId;
-      try {
-        if (newPhotoUri) photoId = await uploadNewPhoto(newPhotoUri);
-      } catch (error) {
-        form.setError('root', {
-          type: 'upload',
-          message: `The photo was not uploaded. ${getErrorMessage(error)}`,
-        });
-        return;
-      }
-      const record = {
-        ...fields,
-        ...identity,
-        issueDate: issueDate || null,
-        expiryDate: hasExpiry ? expiryDate : null,
-        photoId,
-        photoUrl: null,
-      };
-      await client.saveRecord('document', record, getDocumentName(record)).then(
-        () => onSaved(record),
-        (error) => setServerErrors(form, error),
-      );
-    },
-  );
+  async function saveValues({ hasExpiry, newPhotoUri, ...fields }: DocumentValues): Promise<void> {
+    setHasUploadFailed(false);
+    const record = {
+      ...fields,
+      ...identity,
+      issueDate: fields.issueDate || null,
+      expiryDate: hasExpiry ? fields.expiryDate : null,
+      photoId: newPhotoUri ? await uploadChosenPhoto(newPhotoUri) : fields.photoId,
+      photoUrl: null,
+    };
+    await client.saveRecord('document', record, getDocumentName(record));
+    onSaved(record);
+  }
 
-  return {
-    form,
-    values,
-    changeValues,
-    submit: () => submit(),
-    isSubmitting,
-    formError: errors.root?.message,
-    hasUploadFailed: errors.root?.type === 'upload',
-  };
+  function changeValues(changes: Partial<DocumentValues>): void {
+    setHasUploadFailed(false);
+    form.clearErrors('root');
+    setFormValues(form, changes);
+  }
+
+  return { form, values, changeValues, hasUploadFailed };
 }

@@ -1,9 +1,9 @@
 import { findNearestDate, formatUtcClock, parseClockTime } from '@downroute/aviation';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
+import { useActionForm, type ActionForm } from '../account/actionForm';
 import { useClient } from '../ClientProvider';
-import { setServerErrors } from '../forms/serverErrors';
+import { setFormValues } from '../forms/changeValues';
 import { useSession } from '../session/hooks';
 import {
   countLandings,
@@ -30,7 +30,7 @@ interface EditorOptions {
 }
 
 export interface LogEntryEditor {
-  form: UseFormReturn<LogEntryValues, unknown, LogEntryFields>;
+  form: ActionForm<typeof logEntrySchema>;
   values: LogEntryValues;
   flight: FlightPreview | null;
   /** The logbook's entries, oldest first, for `suggestAircraft`. */
@@ -39,9 +39,6 @@ export interface LogEntryEditor {
   isScheduled: { offTime: boolean; onTime: boolean };
   /** Also updates the fields that depend on the changed ones. */
   changeValues: (changes: Partial<LogEntryValues>) => void;
-  submit: () => Promise<void>;
-  isSubmitting: boolean;
-  formError: string | undefined;
 }
 
 export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: EditorOptions): LogEntryEditor {
@@ -58,7 +55,7 @@ export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: Ed
     entry ? createEditValues(entry) : createNewValues({ entries, sector, defaultRole, now: new Date() }),
   );
   const [isDateChosen, setIsDateChosen] = useState(false);
-  const form = useForm({ resolver: zodResolver(logEntrySchema), defaultValues });
+  const form = useActionForm(logEntrySchema, defaultValues, saveFields);
   const values = useWatch({ control: form.control }) as LogEntryValues;
   const { date, dep, arr, offTime, onTime } = values;
   const flight = useMemo(
@@ -78,20 +75,17 @@ export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: Ed
 
   function changeValues(changes: Partial<LogEntryValues>): void {
     if (changes.date) setIsDateChosen(true);
-    for (const [field, value] of Object.entries({ ...listDependentChanges(changes), ...changes })) {
-      form.setValue(field as keyof LogEntryValues, value, { shouldDirty: true });
-    }
-    // The rules across fields may now hold for a field that did not change.
-    if (form.formState.isSubmitted) void form.trigger();
+    setFormValues(form, { ...listDependentChanges(changes), ...changes });
   }
 
-  const submit = form.handleSubmit(async (fields) => {
+  async function saveFields(fields: LogEntryFields): Promise<void> {
     const record = { ...fields, ...identity };
     for (const warning of listEntryWarnings(record, entries)) {
       if (!(await confirmWarning(warning))) return;
     }
-    await saveLogEntry(client, record).then(onSaved, (error) => setServerErrors(form, error));
-  });
+    await saveLogEntry(client, record);
+    onSaved();
+  }
 
   const isScheduledTime = (time: string | undefined, clock: string): boolean =>
     time !== undefined && formatUtcClock(new Date(time)) === clock;
@@ -105,8 +99,5 @@ export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: Ed
       onTime: isScheduledTime(sector?.sta, onTime),
     },
     changeValues,
-    submit: () => submit(),
-    isSubmitting: form.formState.isSubmitting,
-    formError: form.formState.errors.root?.message,
   };
 }

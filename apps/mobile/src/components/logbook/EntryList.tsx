@@ -1,0 +1,60 @@
+import { formatDuration, getEntryClock, groupByMonth, type LogEntry, PILOT_ROLE_LABELS, searchLogEntries, sumEntries } from '@downroute/aviation';
+import { type QueuedWrite, useRecordWrites } from '@downroute/client';
+import { colors } from '@downroute/theme';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+
+import { Badge, Column, EmptyState, SearchField } from '../ui';
+import { FlightRow } from './FlightRow';
+import { MonthList } from './MonthList';
+import { WriteBadge } from './WriteBadge';
+
+function EntryRow({ entry, write }: { entry: LogEntry; write: QueuedWrite | undefined }): ReactElement {
+  const navigation = useNavigation();
+  const landingCount = entry.landingsDay + entry.landingsNight;
+  return (
+    <FlightRow
+      {...entry}
+      detail={[PILOT_ROLE_LABELS[entry.role], entry.aircraftType, entry.registration || 'No registration'].filter(Boolean).join(' · ')}
+      times={`${getEntryClock(entry.offBlock)}–${getEntryClock(entry.onBlock)}Z`}
+      badges={
+        <>
+          {entry.nightMin > 0 && <Badge label="Night" color={colors.night} />}
+          {landingCount > 0 && <Badge label={landingCount > 1 ? `${landingCount} LDG` : 'LDG'} color={colors.success} />}
+          <WriteBadge write={write} />
+        </>
+      }
+      onPress={() => navigation.navigate('LogEntry', { id: entry.id })}
+    />
+  );
+}
+
+/** `entries` are oldest first. `header` scrolls with the list. */
+export function EntryList({ entries, header }: { entries: readonly LogEntry[]; header: ReactNode }): ReactElement {
+  const writesById = useRecordWrites('logEntry');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const sections = useMemo(
+    () =>
+      groupByMonth(searchLogEntries(entries, deferredQuery).slice().reverse()).map(({ title, items }) => ({
+        title,
+        items,
+        detail: `${formatDuration(sumEntries(items).blockMin)} · ${items.length} ${items.length === 1 ? 'flight' : 'flights'}`,
+      })),
+    [entries, deferredQuery],
+  );
+
+  return (
+    <MonthList
+      sections={sections}
+      renderRow={(entry) => <EntryRow entry={entry} write={writesById.get(entry.id)} />}
+      header={
+        <Column gap="md">
+          {header}
+          <SearchField label="Search flights" placeholder="Airport, aircraft, name or remark" value={query} onChangeText={setQuery} />
+        </Column>
+      }
+      emptyState={<EmptyState icon="search-outline" title="No flights found" message={`Nothing matches “${deferredQuery.trim()}”.`} />}
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import { combineEntries, type ConflictSide, describeFlight, type EntryConflict, getEntryConflict, useClient, usePendingWrites } from '@downroute/client';
+import { colors, createTint, radii, spacing } from '@downroute/theme';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LogbookGate } from '../../components/logbook/LogbookGate';
+import { Button, Column, EmptyState, Icon, Notice, Row, Screen, Section, showErrorToast, showToast, Text, Touchable } from '../../components/ui';
+import { useFirstDefined } from '../../hooks/useFirstDefined';
+
+const TITLE = 'Review entry';
+const SIDES = [
+  { side: 'mine', name: 'This device' },
+  { side: 'theirs', name: 'Other device' },
+] as const;
+
+interface DifferenceProps {
+  difference: EntryConflict['differences'][number];
+  choice: ConflictSide | undefined;
+  onChange: (side: ConflictSide) => void;
+}
+
+function DifferenceChoice({ difference, choice, onChange }: DifferenceProps): ReactElement {
+  return (
+    <Section title={difference.label}>
+      <Column gap="sm" role="radiogroup" aria-label={difference.label}>
+        {SIDES.map(({ side, name }) => (
+          <Touchable key={side} role="radio" aria-checked={side === choice} haptic="selection" onPress={() => onChange(side)} style={[styles.option, side === choice && createTint(colors.accent)]}>
+            <Row gap="md">
+              <Icon name={side === choice ? 'radio-button-on' : 'radio-button-off'} color={colors.accent} />
+              <Column fill>
+                <Text variant="caption">{name}</Text>
+                <Text>{difference[side] || 'Blank'}</Text>
+              </Column>
+            </Row>
+          </Touchable>
+        ))}
+      </Column>
+    </Section>
+  );
+}
+
+function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement {
+  const client = useClient();
+  const navigation = useNavigation();
+  const [choices, setChoices] = useState<Record<string, ConflictSide>>({});
+  const { writeId, mine, theirs, differences } = conflict;
+  const entry = mine ?? theirs;
+
+  function finishReview(change: Promise<void>): Promise<void> {
+    return change.then(() => {
+      showToast('Logbook updated');
+      navigation.navigate('Tabs', { screen: 'Logbook' }, { pop: true });
+    }, showErrorToast);
+  }
+
+  if (!mine || !theirs) {
+    const keepMine = (): Promise<void> => finishReview(client.keepMine(writeId));
+    const keepTheirs = (): Promise<void> => finishReview(client.keepTheirs(writeId));
+    return (
+      <Screen title={TITLE}>
+        <EmptyState icon="git-compare-outline" title={mine ? 'Edited here, deleted on another device' : 'Deleted here, edited on another device'} message={entry ? describeFlight(entry) : ''}>
+          <Button label="Keep the entry" onPress={mine ? keepMine : keepTheirs} />
+          <Button label="Delete the entry" variant="danger" onPress={mine ? keepTheirs : keepMine} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const isChosen = differences.every(({ label }) => label in choices);
+  return (
+    <Screen title={TITLE} subtitle={describeFlight(theirs)} footer={<Button label="Save as one entry" disabled={!isChosen} onPress={() => finishReview(combineEntries(client, conflict, choices))} />}>
+      <Notice
+        icon="git-compare-outline"
+        title={mine.id === theirs.id ? 'You changed this entry on two devices' : 'You logged this flight on two devices'}
+        message={differences.length > 0 ? 'Choose what to keep wherever the two differ.' : 'Both versions are the same.'}
+      />
+      {differences.map((difference) => (
+        <DifferenceChoice key={difference.label} difference={difference} choice={choices[difference.label]} onChange={(side) => setChoices({ ...choices, [difference.label]: side })} />
+      ))}
+    </Screen>
+  );
+}
+
+export function EntryConflictScreen({ route }: StaticScreenProps<{ writeId: string }>): ReactElement {
+  const write = usePendingWrites().find(({ id }) => id === route.params.writeId);
+  const conflict = useFirstDefined(write && getEntryConflict(write));
+  return (
+    <LogbookGate>
+      {conflict ? <ConflictReview conflict={conflict} /> : (
+        <Screen title={TITLE}><EmptyState icon="checkmark-done-outline" title="Nothing to review" message="This entry is the same on all your devices." /></Screen>
+      )}
+    </LogbookGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { padding: spacing.md, backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderRadius: radii.button },
+});

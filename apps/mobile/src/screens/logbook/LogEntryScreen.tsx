@@ -1,0 +1,85 @@
+import { deleteLogEntry, type LogEntryRecord, type RosterSector, useClient, useLogEntryEditor, useRecord, useRecordWrites, useSyncStatus, useUnloggedSectors } from '@downroute/client';
+import { colors } from '@downroute/theme';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AircraftCard } from '../../components/logbook/AircraftCard';
+import { LandingCard } from '../../components/logbook/LandingCard';
+import { LogbookGate } from '../../components/logbook/LogbookGate';
+import { RouteCard } from '../../components/logbook/RouteCard';
+import { DateField, EmptyState, FormTextField, IconButton, Notice, Screen, showErrorToast, showToast, Skeleton, SplitColumns, SubmitButton } from '../../components/ui';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useFirstDefined } from '../../hooks/useFirstDefined';
+import { confirmAction } from '../../store/dialog';
+
+/** With `id` it edits that entry, with `sectorId` it logs that roster sector, and otherwise it starts blank. */
+type Params = { id?: string; sectorId?: string } | undefined;
+
+function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterSector }): ReactElement {
+  const client = useClient();
+  const navigation = useNavigation();
+  const editor = useLogEntryEditor({
+    entry,
+    sector,
+    confirmWarning: (warning) => confirmAction({ ...warning, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }),
+    onSaved: () => {
+      showToast(entry ? 'Entry updated' : 'Flight logged');
+      closeEditor();
+    },
+  });
+  const { form, values, changeValues } = editor;
+  const closeEditor = useDiscardConfirmation(form.formState.isDirty);
+  const write = useRecordWrites('logEntry').get(entry?.id ?? '');
+
+  async function deleteEntry(record: LogEntryRecord): Promise<void> {
+    const undoDeletion = await deleteLogEntry(client, record);
+    showToast('Entry deleted', { label: 'Undo', onPress: () => undoDeletion().catch(showErrorToast) });
+    closeEditor();
+  }
+
+  return (
+    <Screen
+      title={entry ? 'Edit entry' : `Log ${sector?.flightNo || 'a flight'}`}
+      subtitle={sector && 'Times are as scheduled. Tap one to correct it.'}
+      isWide
+      actions={entry && <IconButton icon="trash-outline" label="Delete entry" color={colors.danger} onPress={() => deleteEntry(entry).catch(showErrorToast)} />}
+      footer={<SubmitButton label="Save entry" form={form} />}
+    >
+      {write?.status === 'rejected' && <Notice tone="error" title="This entry was not accepted" message={write.error?.message} />}
+      {write?.status === 'conflict' && <Notice tone="error" title="Also changed on another device" message="Compare the two versions." onPress={() => navigation.navigate('EntryConflict', { writeId: write.id })} />}
+      <SplitColumns
+        first={
+          <>
+            <DateField label="Date (UTC)" value={values.date} onChange={(date) => changeValues({ date })} error={form.formState.errors.date?.message} />
+            <RouteCard editor={editor} />
+            {sector && values.arr.length === 4 && values.arr !== sector.arr && <Notice icon="git-branch-outline" title={`Diversion: the roster has ${sector.arr}`} />}
+            <LandingCard editor={editor} />
+          </>
+        }
+        second={
+          <>
+            <AircraftCard editor={editor} />
+            <FormTextField control={form.control} name="remarks" label="Remarks" multiline />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function EntryLoader({ id, sectorId }: NonNullable<Params>): ReactElement {
+  const entry = useFirstDefined(useRecord('logEntry', id));
+  const sector = useFirstDefined(useUnloggedSectors().find((candidate) => candidate.id === sectorId));
+  const { isSyncing } = useSyncStatus();
+  if (entry || sector || (!id && !sectorId)) return <EntryForm entry={entry} sector={sector} />;
+  return (
+    <Screen title="Logbook">
+      {isSyncing ? <Skeleton /> : <EmptyState icon="book-outline" title="Flight not found" message={id ? 'This entry is no longer in your logbook.' : 'This sector is already logged, or is no longer on your roster.'} />}
+    </Screen>
+  );
+}
+
+export function LogEntryScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const { id, sectorId } = route.params ?? {};
+  return <LogbookGate><EntryLoader key={id ?? sectorId} id={id} sectorId={sectorId} /></LogbookGate>;
+}
