@@ -1,9 +1,10 @@
 import { colors } from '@downroute/theme';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
 import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLogbookLock } from '../../hooks/useLogbookLock';
+import { useServices } from '../../services/context';
 import { closeDialog } from '../../store/dialog';
 import { Button, EmptyState, IconTile, Screen, Skeleton } from '../ui';
 import { PinEntry } from './PinEntry';
@@ -13,6 +14,9 @@ import { PinSetup } from './PinSetup';
 function AppSwitcherCover(): ReactElement | null {
   const [isCovered, setIsCovered] = useState(false);
   const isFocused = useIsFocused();
+  const { screenPrivacy } = useServices();
+  const key = useId();
+  useEffect(() => (isFocused ? screenPrivacy.protectScreen(key) : undefined), [isFocused, key, screenPrivacy]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       setIsCovered(state !== 'active');

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import { createLogEntry } from '../../packages/client/tests/records';
+import { createPilot } from '../support/api';
+import { choosePin, enterPin, pickSpecimenPhoto, storeRecord } from '../support/logbook';
+import { captureScreenshot, fillField, findButton, findText, openTab, setOffline, signIn, test } from '../support/preview';
+
+test('logbook views', async ({ page }) => {
+  await signIn(page, 'pro@example.com');
+  await openTab(page, 'Logbook');
+  await captureScreenshot(page, 'logbook/pin-setup');
+  await choosePin(page);
+  await findButton(page, 'Previous page').click();
+  await captureScreenshot(page, 'logbook/pages');
+  await findText(page, /^I certify/).evaluate((element) => element.scrollIntoView({ block: 'center', inline: 'nearest' }));
+  await page.mouse.wheel(0, 2000);
+  await captureScreenshot(page, 'logbook/pages-right');
+  await page.getByRole('radio', { name: 'Flights' }).click();
+  await captureScreenshot(page, 'logbook/flights');
+  await fillField(page, 'Search flights', 'Timbuktu');
+  await captureScreenshot(page, 'logbook/flights-no-match');
+  await page.getByRole('radio', { name: 'Totals' }).click();
+  await captureScreenshot(page, 'logbook/totals');
+  for (const [name, buttonName] of [['previous-experience', /Previous experience/], ['export', /Export as PDF/]] as const) {
+    await findButton(page, buttonName).click();
+    await captureScreenshot(page, `logbook/${name}`);
+    await findButton(page, 'Back').click();
+  }
+  await findButton(page, /^Log from roster/).click();
+  await captureScreenshot(page, 'logbook/from-roster');
+  await findButton(page, /Scheduled/).first().click();
+  await captureScreenshot(page, 'logbook/entry');
+  await page.getByLabel('Remarks').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'logbook/entry-aircraft');
+
+  await page.goto('/logbook');
+  await enterPin(page, '0000');
+  await captureScreenshot(page, 'logbook/pin-wrong');
+  await findButton(page, 'Forgot PIN').click();
+  await captureScreenshot(page, 'logbook/pin-reset');
+});
+
+test('logbook states', async ({ page }) => {
+  const pilot = await createPilot();
+  await signIn(page, pilot.email);
+  await openTab(page, 'Logbook');
+  await choosePin(page);
+  await captureScreenshot(page, 'logbook/empty');
+  await findButton(page, 'Add a flight').click();
+  await findButton(page, 'Save entry').click();
+  await captureScreenshot(page, 'logbook/entry-errors');
+  await findButton(page, 'Back').click();
+
+  const entry = await storeRecord(pilot, '/log-entries', createLogEntry(randomUUID()));
+  await setOffline(page, false);
+  await findButton(page, /^EDDF – LEMG/).first().click();
+  await setOffline(page, true);
+  await fillField(page, 'Remarks', 'Go-around for traffic on the runway');
+  await findButton(page, 'Save entry').click();
+  await page.getByRole('radio', { name: 'Flights' }).click();
+  await captureScreenshot(page, 'logbook/flights-offline');
+  await storeRecord(pilot, '/log-entries', { ...entry, registration: 'G-WXYZ' });
+  await setOffline(page, false);
+  await findButton(page, /needs review/).click();
+  await captureScreenshot(page, 'logbook/conflict');
+});
+
+test('documents', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/documents');
+  await findText(page, 'Due within 90 days').waitFor();
+  await captureScreenshot(page, 'documents/list');
+  await findButton(page, /Expires in \d+ days/).first().click();
+  await captureScreenshot(page, 'documents/editor');
+  await pickSpecimenPhoto(page);
+  await setOffline(page, true);
+  await findButton(page, 'Save document').click();
+  await findButton(page, 'Retry').waitFor();
+  await findButton(page, 'Library').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'documents/upload-failed');
+});
+
+test('no documents', async ({ page }) => {
+  await signIn(page, (await createPilot()).email);
+  await page.goto('/documents');
+  await findText(page, 'No documents yet').waitFor();
+  await captureScreenshot(page, 'documents/empty');
+});
