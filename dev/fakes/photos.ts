@@ -8,7 +8,8 @@ export function createFakePhotos(): Photos {
     createUploadFile: () => Promise.resolve(new Blob()),
     readPhoto: () => Promise.resolve(new Uint8Array()),
     storePhoto: (photoId) => Promise.resolve(void storedIds.push(photoId)),
-    findPhoto: (photoId) => Promise.resolve(storedIds.includes(photoId) ? `file:///photos/${photoId}.jpg` : null),
+    findPhoto: (photoId) =>
+      Promise.resolve(storedIds.includes(photoId) ? `file:///photos/${photoId}.jpg` : null),
     removePhotosExcept(photoIds) {
       storedIds = storedIds.filter((photoId) => photoIds.includes(photoId));
       return Promise.resolve();

@@ -1,9 +1,20 @@
 import { createPilot } from '../support/api';
 import { API_URL } from '../support/environment';
 import { getDateFromToday, pickSpecimenPhoto, readRecords } from '../support/logbook';
-import { chooseDate, expect, fillField, findButton, findText, setOffline, signIn, test } from '../support/preview';
+import {
+  chooseDate,
+  expect,
+  fillField,
+  findButton,
+  findText,
+  setOffline,
+  signIn,
+  test,
+} from '../support/preview';
 
-test('a failed upload keeps the form, and the photo then opens offline on another device', async ({ page }) => {
+test('a failed upload keeps the form, and the photo then opens offline on another device', async ({
+  page,
+}) => {
   const pilot = await createPilot();
   await signIn(page, pilot.email);
   await page.goto('/documents');
@@ -17,14 +28,19 @@ test('a failed upload keeps the form, and the photo then opens offline on anothe
 
   await setOffline(page, false);
   await findButton(page, 'Retry').click();
-  await expect.poll(async () => (await readRecords(pilot)).documents).toMatchObject([{ number: 'MED-42', photoId: expect.any(String) }]);
+  await expect
+    .poll(async () => (await readRecords(pilot)).documents)
+    .toMatchObject([{ number: 'MED-42', photoId: expect.any(String) }]);
 
-  const countStoredPhotos = () => page.evaluate(async () => (await (await caches.open('photos')).keys()).length);
+  const countStoredPhotos = () =>
+    page.evaluate(async () => (await (await caches.open('photos')).keys()).length);
   await page.evaluate(async () => {
     localStorage.clear();
     await caches.delete('photos');
   });
-  const download = page.waitForResponse((response) => response.url().startsWith(`${API_URL}/media/`) && response.request().method() === 'GET');
+  const download = page.waitForResponse(
+    (response) => response.url().startsWith(`${API_URL}/media/`) && response.request().method() === 'GET',
+  );
   await signIn(page, pilot.email);
   await download;
   await expect.poll(countStoredPhotos).toBe(1);

@@ -5,7 +5,16 @@ import type { Page } from '@playwright/test';
 import { createLogEntry } from '../../packages/client/tests/records';
 import { createPilot, PASSWORD, type Pilot } from '../support/api';
 import { choosePin, createPastSector, enterPin, readRecords, storeRecord } from '../support/logbook';
-import { expect, fillField, findButton, findText, openTab, setOffline, signIn, test } from '../support/preview';
+import {
+  expect,
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  setOffline,
+  signIn,
+  test,
+} from '../support/preview';
 
 const readEntries = async (pilot: Pilot) => (await readRecords(pilot)).logEntries;
 
@@ -28,10 +37,14 @@ test('acceptance check 7: Log from roster pre-fills the entry, in three taps fro
   await findButton(page, 'Save entry').click();
 
   await expect(findText(page, 'Nothing left to log')).toBeVisible();
-  await expect.poll(() => readEntries(pilot)).toMatchObject([{ sectorId: sector.id, dep: 'EDDF', arr: 'LEMG', blockMin: 180 }]);
+  await expect
+    .poll(() => readEntries(pilot))
+    .toMatchObject([{ sectorId: sector.id, dep: 'EDDF', arr: 'LEMG', blockMin: 180 }]);
 });
 
-test('acceptance check 8: five wrong PINs give a one-minute wait that survives a restart', async ({ page }) => {
+test('acceptance check 8: five wrong PINs give a one-minute wait that survives a restart', async ({
+  page,
+}) => {
   await openLogbook(page, await createPilot());
   await page.reload();
   for (const remainingCount of [4, 3, 2, 1]) {
@@ -85,14 +98,18 @@ test('a sector that two devices log offline becomes one entry', async ({ page })
   await page.getByRole('radio', { name: /Go-around/ }).click();
   await findButton(page, 'Save as one entry').click();
 
-  await expect.poll(() => readEntries(pilot)).toMatchObject([{ registration: 'G-ABCD', remarks: 'Go-around' }]);
+  await expect
+    .poll(() => readEntries(pilot))
+    .toMatchObject([{ registration: 'G-ABCD', remarks: 'Go-around' }]);
 });
 
 test('two devices that edit one entry lose neither edit', async ({ page }) => {
   const pilot = await createPilot();
   const entry = await storeRecord(pilot, '/log-entries', createLogEntry(randomUUID()));
   await openLogbook(page, pilot);
-  await findButton(page, /^EDDF – LEMG/).first().click();
+  await findButton(page, /^EDDF – LEMG/)
+    .first()
+    .click();
   await fillField(page, 'Remarks', 'Go-around');
   await storeRecord(pilot, '/log-entries', { ...entry, registration: 'G-WXYZ' });
   await findButton(page, 'Save entry').click();
@@ -101,14 +118,16 @@ test('two devices that edit one entry lose neither edit', async ({ page }) => {
   await page.getByRole('radio', { name: /G-WXYZ/ }).click();
   await page.getByRole('radio', { name: /Go-around/ }).click();
   await findButton(page, 'Save as one entry').click();
-  await expect.poll(() => readEntries(pilot)).toMatchObject([{ registration: 'G-WXYZ', remarks: 'Go-around' }]);
+  await expect
+    .poll(() => readEntries(pilot))
+    .toMatchObject([{ registration: 'G-WXYZ', remarks: 'Go-around' }]);
 });
 
 test('pages turn by swiping and by date', async ({ page }) => {
   await openLogbook(page, { email: 'pilot@example.com' });
-    await findButton(page, /Go to a date/).click();
-    await fillField(page, 'Date as YYYY-MM-DD', '2001-01-01');
-    await findButton(page, 'Done').click();
+  await findButton(page, /Go to a date/).click();
+  await fillField(page, 'Date as YYYY-MM-DD', '2001-01-01');
+  await findButton(page, 'Done').click();
   await expect(findText(page, /^Page 1 of/)).toBeVisible();
   await page.mouse.move(195, 450);
   await page.mouse.wheel(390, 0);
@@ -125,6 +144,8 @@ test('the PDF has one A4 landscape page for each spread', async ({ page }, testI
   const document = await popup;
   await document.waitForLoadState();
 
-  const pdfText = (await document.pdf({ path: testInfo.outputPath('logbook.pdf'), preferCSSPageSize: true })).toString('latin1');
+  const pdfText = (
+    await document.pdf({ path: testInfo.outputPath('logbook.pdf'), preferCSSPageSize: true })
+  ).toString('latin1');
   expect(pdfText.match(/\/MediaBox \[0 0 84[12][.\d]* 59[45][.\d]*\]/g)).toHaveLength(pageCount);
 });

@@ -3,7 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { createLogEntry } from '../../packages/client/tests/records';
 import { createPilot } from '../support/api';
 import { choosePin, enterPin, pickSpecimenPhoto, storeRecord } from '../support/logbook';
-import { captureScreenshot, fillField, findButton, findText, openTab, setOffline, signIn, test } from '../support/preview';
+import {
+  captureScreenshot,
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  setOffline,
+  signIn,
+  test,
+} from '../support/preview';
 
 test('logbook views', async ({ page }) => {
   await signIn(page, 'pro@example.com');
@@ -12,7 +21,9 @@ test('logbook views', async ({ page }) => {
   await choosePin(page);
   await findButton(page, 'Previous page').click();
   await captureScreenshot(page, 'logbook/pages');
-  await findText(page, /^I certify/).evaluate((element) => element.scrollIntoView({ block: 'center', inline: 'nearest' }));
+  await findText(page, /^I certify/).evaluate((element) =>
+    element.scrollIntoView({ block: 'center', inline: 'nearest' }),
+  );
   await page.mouse.wheel(0, 2000);
   await captureScreenshot(page, 'logbook/pages-right');
   await page.getByRole('radio', { name: 'Flights' }).click();
@@ -21,14 +32,19 @@ test('logbook views', async ({ page }) => {
   await captureScreenshot(page, 'logbook/flights-no-match');
   await page.getByRole('radio', { name: 'Totals' }).click();
   await captureScreenshot(page, 'logbook/totals');
-  for (const [name, buttonName] of [['previous-experience', /Previous experience/], ['export', /Export as PDF/]] as const) {
+  for (const [name, buttonName] of [
+    ['previous-experience', /Previous experience/],
+    ['export', /Export as PDF/],
+  ] as const) {
     await findButton(page, buttonName).click();
     await captureScreenshot(page, `logbook/${name}`);
     await findButton(page, 'Back').click();
   }
   await findButton(page, /^Log from roster/).click();
   await captureScreenshot(page, 'logbook/from-roster');
-  await findButton(page, /Scheduled/).first().click();
+  await findButton(page, /Scheduled/)
+    .first()
+    .click();
   await captureScreenshot(page, 'logbook/entry');
   await page.getByLabel('Remarks').scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'logbook/entry-aircraft');
@@ -53,7 +69,9 @@ test('logbook states', async ({ page }) => {
 
   const entry = await storeRecord(pilot, '/log-entries', createLogEntry(randomUUID()));
   await setOffline(page, false);
-  await findButton(page, /^EDDF – LEMG/).first().click();
+  await findButton(page, /^EDDF – LEMG/)
+    .first()
+    .click();
   await setOffline(page, true);
   await fillField(page, 'Remarks', 'Go-around for traffic on the runway');
   await findButton(page, 'Save entry').click();
@@ -70,7 +88,9 @@ test('documents', async ({ page }) => {
   await page.goto('/documents');
   await findText(page, 'Due within 90 days').waitFor();
   await captureScreenshot(page, 'documents/list');
-  await findButton(page, /Expires in \d+ days/).first().click();
+  await findButton(page, /Expires in \d+ days/)
+    .first()
+    .click();
   await captureScreenshot(page, 'documents/editor');
   await pickSpecimenPhoto(page);
   await setOffline(page, true);

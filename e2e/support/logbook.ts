@@ -24,13 +24,21 @@ export async function choosePin(page: Page, digits = PIN): Promise<void> {
 export async function createPastSector(pilot: Pilot): Promise<Schemas['Duty']['sectors'][number]> {
   const date = getDateFromToday(-2);
   const sector = createSector(randomUUID(), { std: `${date}T09:00:00Z`, sta: `${date}T12:00:00Z` });
-  const duty = createDuty(randomUUID(), { reportAt: `${date}T08:00:00Z`, endAt: `${date}T12:30:00Z`, sectors: [sector] });
+  const duty = createDuty(randomUUID(), {
+    reportAt: `${date}T08:00:00Z`,
+    endAt: `${date}T12:30:00Z`,
+    sectors: [sector],
+  });
   await storeRecord(pilot, '/duties', duty);
   return sector;
 }
 
 /** Saves a record as another device would. */
-export function storeRecord<Stored extends { id: string; version: number | null }>(pilot: Pilot, path: string, record: Stored): Promise<Stored> {
+export function storeRecord<Stored extends { id: string; version: number | null }>(
+  pilot: Pilot,
+  path: string,
+  record: Stored,
+): Promise<Stored> {
   return callApi('PUT', `${path}/${record.id}`, { ...record, baseVersion: record.version }, pilot);
 }
 
@@ -47,7 +55,9 @@ export function getDateFromToday(dayCount: number): string {
 export async function pickSpecimenPhoto(page: Page): Promise<void> {
   const drawing = await page.context().newPage();
   await drawing.setViewportSize({ width: 900, height: 600 });
-  await drawing.setContent('<body style="background:#f3efe4;font:44px serif;padding:48px"><h2>Medical certificate</h2><p>Class 1</p><p>Specimen</p>');
+  await drawing.setContent(
+    '<body style="background:#f3efe4;font:44px serif;padding:48px"><h2>Medical certificate</h2><p>Class 1</p><p>Specimen</p>',
+  );
   const buffer = await drawing.screenshot();
   await drawing.close();
   const fileChooser = page.waitForEvent('filechooser');

@@ -54,6 +54,8 @@ export class FakeApi {
   isOffline = false;
   /** The number of coming writes that are applied but whose response does not arrive. */
   lostResponseCount = 0;
+  /** The number of records and deletions that `GET /sync` has sent. */
+  syncedRecordCount = 0;
   /** Answers a request instead of the built-in routes, unless it returns undefined. */
   intercept?: (request: FakeRequest) => FakeResponse | undefined | Promise<FakeResponse | undefined>;
   settings = DEFAULT_SETTINGS;
@@ -175,6 +177,7 @@ export class FakeApi {
       (row) => row.userId === userId && row.version > cursor,
     );
     const rows = changedRows.slice(0, SYNC_PAGE_SIZE);
+    this.syncedRecordCount += rows.length;
     const listKind = (kind: RecordKind) => rows.flatMap((row) => (row.kind === kind && row.record) || []);
     return {
       data: {

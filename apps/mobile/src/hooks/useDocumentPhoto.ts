@@ -5,7 +5,11 @@ import { useServices } from '../services/context';
 import type { Photos } from '../services/photos';
 
 /** The query gives the URI of the device's copy, which it downloads if necessary. */
-export function createPhotoQuery(client: Client, photos: Photos, photoId: string): UseQueryOptions<string | null> {
+export function createPhotoQuery(
+  client: Client,
+  photos: Photos,
+  photoId: string,
+): UseQueryOptions<string | null> {
   return {
     queryKey: ['documentPhoto', photoId],
     staleTime: Infinity,

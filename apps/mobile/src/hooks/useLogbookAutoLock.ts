@@ -7,7 +7,9 @@ import { useLogbookLock } from './useLogbookLock';
 export function useLogbookAutoLock(): void {
   const { lock } = useLogbookLock();
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => lock.setForeground(state === 'active'));
+    const subscription = AppState.addEventListener('change', (state) =>
+      lock.setForeground(state === 'active'),
+    );
     return () => {
       subscription.remove();
       // The session has ended or expired, and no listener remains to time the background.

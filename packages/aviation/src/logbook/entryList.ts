@@ -49,7 +49,9 @@ export function searchLogEntries<Entry extends LogEntry>(
 }
 
 /** Groups `items`, which are in date order, by month. A title is "March 2026". */
-export function groupByMonth<Item extends { date: CalendarDate }>(items: readonly Item[]): { title: string; items: Item[] }[] {
+export function groupByMonth<Item extends { date: CalendarDate }>(
+  items: readonly Item[],
+): { title: string; items: Item[] }[] {
   const months: { title: string; items: Item[] }[] = [];
   let currentMonth = '';
   items.forEach((item) => {

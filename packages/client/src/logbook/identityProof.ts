@@ -7,9 +7,13 @@ const passwordSchema = signInSchema.pick({ password: true });
 const codeSchema = codeSignInSchema.pick({ code: true });
 
 /** Two forms that each check with the server that the account's owner holds the device. */
-export function useIdentityProofForms(onConfirmed: () => void): { passwordForm: ActionForm<typeof passwordSchema>; codeForm: ActionForm<typeof codeSchema> } {
+export function useIdentityProofForms(onConfirmed: () => void): {
+  passwordForm: ActionForm<typeof passwordSchema>;
+  codeForm: ActionForm<typeof codeSchema>;
+} {
   const { api } = useClient();
-  const confirmIdentity = (body: Schemas['IdentityProof']): Promise<void> => api.post('/auth/confirm', { body }).then(onConfirmed);
+  const confirmIdentity = (body: Schemas['IdentityProof']): Promise<void> =>
+    api.post('/auth/confirm', { body }).then(onConfirmed);
   return {
     passwordForm: useActionForm(passwordSchema, { password: '' }, confirmIdentity),
     codeForm: useActionForm(codeSchema, { code: '' }, confirmIdentity),

@@ -1,4 +1,9 @@
-import { DOCUMENT_STATUS_LABELS, type DocumentStatus, type DocumentType, formatCalendarDate } from '@downroute/aviation';
+import {
+  DOCUMENT_STATUS_LABELS,
+  type DocumentStatus,
+  type DocumentType,
+  formatCalendarDate,
+} from '@downroute/aviation';
 import type { DocumentItem, QueuedWrite } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
@@ -7,7 +12,11 @@ import type { ReactElement } from 'react';
 import { WriteBadge } from '../logbook/WriteBadge';
 import { Badge, Card, Column, Icon, type IconName, IconTile, Row, Text } from '../ui';
 
-export const DOCUMENT_STATUS_COLORS: Record<DocumentStatus, string> = { expired: colors.danger, due: colors.gold, valid: colors.success };
+export const DOCUMENT_STATUS_COLORS: Record<DocumentStatus, string> = {
+  expired: colors.danger,
+  due: colors.gold,
+  valid: colors.success,
+};
 
 export const DOCUMENT_TYPE_ICONS: Record<DocumentType, IconName> = {
   licence: 'ribbon-outline',
@@ -17,13 +26,23 @@ export const DOCUMENT_TYPE_ICONS: Record<DocumentType, IconName> = {
   other: 'document-text-outline',
 };
 
-export function DocumentCard({ document, name, expiry, write }: DocumentItem & { write: QueuedWrite | undefined }): ReactElement {
+export function DocumentCard({
+  document,
+  name,
+  expiry,
+  write,
+}: DocumentItem & { write: QueuedWrite | undefined }): ReactElement {
   const navigation = useNavigation();
   const color = DOCUMENT_STATUS_COLORS[expiry.status];
-  const detail = [document.number, document.expiryDate && `Until ${formatCalendarDate(document.expiryDate)}`].filter(Boolean).join(' · ');
+  const detail = [document.number, document.expiryDate && `Until ${formatCalendarDate(document.expiryDate)}`]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
-    <Card color={expiry.status === 'valid' ? undefined : color} onPress={() => navigation.navigate('DocumentEditor', { id: document.id })}>
+    <Card
+      color={expiry.status === 'valid' ? undefined : color}
+      onPress={() => navigation.navigate('DocumentEditor', { id: document.id })}
+    >
       <Row gap="md">
         <IconTile name={DOCUMENT_TYPE_ICONS[document.type]} size={44} color={color} />
         <Column fill gap="xs">
@@ -31,7 +50,9 @@ export function DocumentCard({ document, name, expiry, write }: DocumentItem & {
           {detail !== '' && <Text variant="caption">{detail}</Text>}
           <Row wrap>
             <Badge label={DOCUMENT_STATUS_LABELS[expiry.status]} color={color} />
-            <Text variant="small" color={expiry.status === 'valid' ? undefined : color}>{expiry.text}</Text>
+            <Text variant="small" color={expiry.status === 'valid' ? undefined : color}>
+              {expiry.text}
+            </Text>
             <WriteBadge write={write} />
           </Row>
         </Column>

@@ -11,7 +11,11 @@ import { PhotoPreview } from './PhotoPreview';
 function StoredPhoto({ photoId }: { photoId: string }): ReactElement {
   const { data: uri, error, refetch } = useDocumentPhoto(photoId);
   if (uri) return <PhotoPreview uri={uri} />;
-  return error ? <ErrorState title="Photo not on this device yet" error={error} onRetry={refetch} /> : <Skeleton cardCount={1} />;
+  return error ? (
+    <ErrorState title="Photo not on this device yet" error={error} onRetry={refetch} />
+  ) : (
+    <Skeleton cardCount={1} />
+  );
 }
 
 export function PhotoField({ editor }: { editor: DocumentEditor }): ReactElement {
@@ -21,16 +25,45 @@ export function PhotoField({ editor }: { editor: DocumentEditor }): ReactElement
   async function pickPhoto(source: PhotoSource): Promise<void> {
     const result = await photos.pickPhoto(source);
     if (result.status === 'picked') changeValues({ newPhotoUri: result.uri });
-    if (result.status === 'denied') showErrorToast('Allow Downroute to use the camera in your device settings.');
+    if (result.status === 'denied')
+      showErrorToast('Allow Downroute to use the camera in your device settings.');
   }
 
   return (
     <Field label="Photo" hint="Only you can see it, and it opens without a connection.">
-      {values.newPhotoUri ? <PhotoPreview uri={values.newPhotoUri} /> : values.photoId !== null && <StoredPhoto photoId={values.photoId} />}
+      {values.newPhotoUri ? (
+        <PhotoPreview uri={values.newPhotoUri} />
+      ) : (
+        values.photoId !== null && <StoredPhoto photoId={values.photoId} />
+      )}
       <Row>
-        <Column fill><Button label="Camera" icon="camera-outline" variant="secondary" isCompact onPress={() => pickPhoto('camera').catch(showErrorToast)} /></Column>
-        <Column fill><Button label="Library" icon="images-outline" variant="secondary" isCompact onPress={() => pickPhoto('library').catch(showErrorToast)} /></Column>
-        {(values.newPhotoUri ?? values.photoId) !== null && <IconButton icon="close" label="Remove photo" color={colors.danger} isTinted onPress={() => changeValues({ newPhotoUri: null, photoId: null })} />}
+        <Column fill>
+          <Button
+            label="Camera"
+            icon="camera-outline"
+            variant="secondary"
+            isCompact
+            onPress={() => pickPhoto('camera').catch(showErrorToast)}
+          />
+        </Column>
+        <Column fill>
+          <Button
+            label="Library"
+            icon="images-outline"
+            variant="secondary"
+            isCompact
+            onPress={() => pickPhoto('library').catch(showErrorToast)}
+          />
+        </Column>
+        {(values.newPhotoUri ?? values.photoId) !== null && (
+          <IconButton
+            icon="close"
+            label="Remove photo"
+            color={colors.danger}
+            isTinted
+            onPress={() => changeValues({ newPhotoUri: null, photoId: null })}
+          />
+        )}
       </Row>
     </Field>
   );

@@ -14,15 +14,28 @@ function ZoomablePhoto({ uri }: { uri: string }): ReactElement {
   const zoom = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => zoom.set(Math.min(MAX_ZOOM, Math.max(1, zoom.get() * scaleChange)))),
-    Gesture.Pan().onChange(({ changeX, changeY }) => offset.set(zoom.get() > 1 ? { x: offset.get().x + changeX, y: offset.get().y + changeY } : { x: 0, y: 0 })),
+    Gesture.Pinch().onChange(({ scaleChange }) =>
+      zoom.set(Math.min(MAX_ZOOM, Math.max(1, zoom.get() * scaleChange))),
+    ),
+    Gesture.Pan().onChange(({ changeX, changeY }) =>
+      offset.set(
+        zoom.get() > 1 ? { x: offset.get().x + changeX, y: offset.get().y + changeY } : { x: 0, y: 0 },
+      ),
+    ),
   );
-  const zoomStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: zoom.get() }] }));
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }, { scale: zoom.get() }],
+  }));
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewer}>
-        <Animated.Image source={{ uri }} alt="Document photo" resizeMode="contain" style={[styles.fullPhoto, zoomStyle]} />
+        <Animated.Image
+          source={{ uri }}
+          alt="Document photo"
+          resizeMode="contain"
+          style={[styles.fullPhoto, zoomStyle]}
+        />
       </View>
     </GestureDetector>
   );
@@ -40,14 +53,27 @@ export function PhotoPreview({ uri }: { uri: string }): ReactElement {
       </Touchable>
       <Overlay isVisible={isOpen} onClose={closeViewer}>
         <ZoomablePhoto uri={uri} />
-        <IconButton icon="close" label="Close" color={colors.text} onPress={closeViewer} style={[styles.closeButton, { top: insets.top + spacing.sm, right: insets.right + spacing.lg }]} />
+        <IconButton
+          icon="close"
+          label="Close"
+          color={colors.text}
+          onPress={closeViewer}
+          style={[styles.closeButton, { top: insets.top + spacing.sm, right: insets.right + spacing.lg }]}
+        />
       </Overlay>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { width: '100%', aspectRatio: 3 / 2, backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderRadius: radii.card },
+  preview: {
+    width: '100%',
+    aspectRatio: 3 / 2,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
   viewer: { flex: 1, backgroundColor: colors.page, overflow: 'hidden' },
   fullPhoto: { flex: 1 },
   closeButton: { position: 'absolute', backgroundColor: colors.scrim },

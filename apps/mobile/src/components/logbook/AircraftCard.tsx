@@ -21,25 +21,59 @@ export function AircraftCard({ editor }: { editor: LogEntryEditor }): ReactEleme
     <Card>
       <Row align="flex-start" gap="md">
         <Column fill>
-          <FormTextField control={form.control} name="aircraftType" label="Type" placeholder="e.g. A320" onFocus={() => setSuggestedField('aircraftType')} {...CODE_INPUT} />
+          <FormTextField
+            control={form.control}
+            name="aircraftType"
+            label="Type"
+            placeholder="e.g. A320"
+            onFocus={() => setSuggestedField('aircraftType')}
+            {...CODE_INPUT}
+          />
         </Column>
         <Column fill>
-          <FormTextField control={form.control} name="registration" label="Registration" onFocus={() => setSuggestedField('registration')} {...CODE_INPUT} />
+          <FormTextField
+            control={form.control}
+            name="registration"
+            label="Registration"
+            onFocus={() => setSuggestedField('registration')}
+            {...CODE_INPUT}
+          />
         </Column>
       </Row>
       {suggestions.length > 0 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
           <Row gap="xs">
             {suggestions.map((aircraft) => (
-              <Chip key={aircraft[suggestedField]} label={aircraft[suggestedField]} icon="time-outline" onPress={() => changeValues(suggestedField === 'registration' ? aircraft : { aircraftType: aircraft.aircraftType })} />
+              <Chip
+                key={aircraft[suggestedField]}
+                label={aircraft[suggestedField]}
+                icon="time-outline"
+                onPress={() =>
+                  changeValues(
+                    suggestedField === 'registration' ? aircraft : { aircraftType: aircraft.aircraftType },
+                  )
+                }
+              />
             ))}
           </Row>
         </ScrollView>
       )}
       <Field label="Your role">
-        <SegmentedControl label="Your role" options={ROLE_OPTIONS} value={values.role} onChange={(role) => changeValues({ role })} />
+        <SegmentedControl
+          label="Your role"
+          options={ROLE_OPTIONS}
+          value={values.role}
+          onChange={(role) => changeValues({ role })}
+        />
       </Field>
-      <FormTextField control={form.control} name="picName" label="Name of PIC" placeholder={values.role === 'pic' ? 'Self' : undefined} autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={form.control}
+        name="picName"
+        label="Name of PIC"
+        placeholder={values.role === 'pic' ? 'Self' : undefined}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
     </Card>
   );
 }

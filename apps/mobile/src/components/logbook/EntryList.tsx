@@ -1,4 +1,12 @@
-import { formatDuration, getEntryClock, groupByMonth, type LogEntry, PILOT_ROLE_LABELS, searchLogEntries, sumEntries } from '@downroute/aviation';
+import {
+  formatDuration,
+  getEntryClock,
+  groupByMonth,
+  type LogEntry,
+  PILOT_ROLE_LABELS,
+  searchLogEntries,
+  sumEntries,
+} from '@downroute/aviation';
 import { type QueuedWrite, useRecordWrites } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
@@ -15,12 +23,16 @@ function EntryRow({ entry, write }: { entry: LogEntry; write: QueuedWrite | unde
   return (
     <FlightRow
       {...entry}
-      detail={[PILOT_ROLE_LABELS[entry.role], entry.aircraftType, entry.registration || 'No registration'].filter(Boolean).join(' · ')}
+      detail={[PILOT_ROLE_LABELS[entry.role], entry.aircraftType, entry.registration || 'No registration']
+        .filter(Boolean)
+        .join(' · ')}
       times={`${getEntryClock(entry.offBlock)}–${getEntryClock(entry.onBlock)}Z`}
       badges={
         <>
           {entry.nightMin > 0 && <Badge label="Night" color={colors.night} />}
-          {landingCount > 0 && <Badge label={landingCount > 1 ? `${landingCount} LDG` : 'LDG'} color={colors.success} />}
+          {landingCount > 0 && (
+            <Badge label={landingCount > 1 ? `${landingCount} LDG` : 'LDG'} color={colors.success} />
+          )}
           <WriteBadge write={write} />
         </>
       }
@@ -30,7 +42,13 @@ function EntryRow({ entry, write }: { entry: LogEntry; write: QueuedWrite | unde
 }
 
 /** `entries` are oldest first. `header` scrolls with the list. */
-export function EntryList({ entries, header }: { entries: readonly LogEntry[]; header: ReactNode }): ReactElement {
+export function EntryList({
+  entries,
+  header,
+}: {
+  entries: readonly LogEntry[];
+  header: ReactNode;
+}): ReactElement {
   const writesById = useRecordWrites('logEntry');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -51,10 +69,21 @@ export function EntryList({ entries, header }: { entries: readonly LogEntry[]; h
       header={
         <Column gap="md">
           {header}
-          <SearchField label="Search flights" placeholder="Airport, aircraft, name or remark" value={query} onChangeText={setQuery} />
+          <SearchField
+            label="Search flights"
+            placeholder="Airport, aircraft, name or remark"
+            value={query}
+            onChangeText={setQuery}
+          />
         </Column>
       }
-      emptyState={<EmptyState icon="search-outline" title="No flights found" message={`Nothing matches “${deferredQuery.trim()}”.`} />}
+      emptyState={
+        <EmptyState
+          icon="search-outline"
+          title="No flights found"
+          message={`Nothing matches “${deferredQuery.trim()}”.`}
+        />
+      }
     />
   );
 }

@@ -18,7 +18,16 @@ interface FlightRowProps {
 }
 
 /** One flight in a list: a log entry, or a roster sector that can be logged. */
-export function FlightRow({ date, dep, arr, detail, blockMin, times, badges, onPress }: FlightRowProps): ReactElement {
+export function FlightRow({
+  date,
+  dep,
+  arr,
+  detail,
+  blockMin,
+  times,
+  badges,
+  onPress,
+}: FlightRowProps): ReactElement {
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Column align="center" style={styles.day}>
@@ -27,10 +36,18 @@ export function FlightRow({ date, dep, arr, detail, blockMin, times, badges, onP
       </Column>
       <Column fill gap="xxs">
         <Row gap="xs" wrap>
-          <Text variant="value">{dep} <Text variant="value" color={colors.accent}>→</Text> {arr}</Text>
+          <Text variant="value">
+            {dep}{' '}
+            <Text variant="value" color={colors.accent}>
+              →
+            </Text>{' '}
+            {arr}
+          </Text>
           {badges}
         </Row>
-        <Text variant="caption" numberOfLines={1}>{detail}</Text>
+        <Text variant="caption" numberOfLines={1}>
+          {detail}
+        </Text>
       </Column>
       <Column align="flex-end" gap="xxs">
         <Text variant="value">{formatDuration(blockMin)}</Text>
@@ -42,6 +59,12 @@ export function FlightRow({ date, dep, arr, detail, blockMin, times, badges, onP
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md, paddingLeft: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingLeft: spacing.sm,
+  },
   day: { minWidth: 40 },
 });

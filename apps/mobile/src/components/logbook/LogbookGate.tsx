@@ -16,7 +16,10 @@ function AppSwitcherCover(): ReactElement | null {
   const isFocused = useIsFocused();
   const { screenPrivacy } = useServices();
   const key = useId();
-  useEffect(() => (isFocused ? screenPrivacy.protectScreen(key) : undefined), [isFocused, key, screenPrivacy]);
+  useEffect(
+    () => (isFocused ? screenPrivacy.protectScreen(key) : undefined),
+    [isFocused, key, screenPrivacy],
+  );
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       setIsCovered(state !== 'active');
@@ -41,7 +44,12 @@ function LockedContent(): ReactElement {
   if (status === 'unset') return <PinSetup title="Choose a logbook PIN" />;
   if (status !== 'unreadable') return <PinEntry title="Enter your PIN" />;
   return (
-    <EmptyState icon="lock-closed-outline" color={colors.gold} title="Can't check your PIN" message="Unlock your device and try again.">
+    <EmptyState
+      icon="lock-closed-outline"
+      color={colors.gold}
+      title="Can't check your PIN"
+      message="Unlock your device and try again."
+    >
       <Button label="Retry" variant="secondary" onPress={() => lock.load()} />
     </EmptyState>
   );
@@ -56,7 +64,13 @@ export function LogbookGate({ children }: { children: ReactNode }): ReactElement
   return (
     <>
       {wasUnlocked && <View style={isUnlocked ? styles.content : styles.hidden}>{children}</View>}
-      {isUnlocked ? <AppSwitcherCover /> : <Screen title="Logbook"><LockedContent /></Screen>}
+      {isUnlocked ? (
+        <AppSwitcherCover />
+      ) : (
+        <Screen title="Logbook">
+          <LockedContent />
+        </Screen>
+      )}
     </>
   );
 }
@@ -64,5 +78,10 @@ export function LogbookGate({ children }: { children: ReactNode }): ReactElement
 const styles = StyleSheet.create({
   content: { flex: 1 },
   hidden: { display: 'none' },
-  cover: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
+  cover: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.page,
+  },
 });

@@ -12,7 +12,8 @@ export interface MonthSection<Item> {
   items: readonly Item[];
 }
 
-type ListItem<Item> = { section: MonthSection<Item>; item?: undefined } | { section: MonthSection<Item>; item: Item };
+type ListItem<Item> =
+  { section: MonthSection<Item>; item?: undefined } | { section: MonthSection<Item>; item: Item };
 
 interface MonthListProps<Item> {
   sections: readonly MonthSection<Item>[];
@@ -22,16 +23,35 @@ interface MonthListProps<Item> {
 }
 
 /** A virtualized list in which each month looks like one card. */
-export function MonthList<Item extends { id: string }>({ sections, renderRow, header, emptyState }: MonthListProps<Item>): ReactElement {
+export function MonthList<Item extends { id: string }>({
+  sections,
+  renderRow,
+  header,
+  emptyState,
+}: MonthListProps<Item>): ReactElement {
   const paddingBottom = useBottomInset();
-  const listItems = useMemo(() => sections.flatMap((section): ListItem<Item>[] => [{ section }, ...section.items.map((item) => ({ section, item }))]), [sections]);
+  const listItems = useMemo(
+    () =>
+      sections.flatMap((section): ListItem<Item>[] => [
+        { section },
+        ...section.items.map((item) => ({ section, item })),
+      ]),
+    [sections],
+  );
 
   function renderListItem({ section, item }: ListItem<Item>): ReactElement {
-    if (item) return <View style={[styles.card, item === section.items.at(-1) && styles.lastRow]}>{renderRow(item)}</View>;
+    if (item)
+      return (
+        <View style={[styles.card, item === section.items.at(-1) && styles.lastRow]}>{renderRow(item)}</View>
+      );
     return (
       <Row wrap justify="space-between" style={[styles.card, styles.heading]}>
-        <Text variant="heading" role="heading">{section.title}</Text>
-        <Text variant="label" color={colors.accent}>{section.detail}</Text>
+        <Text variant="heading" role="heading">
+          {section.title}
+        </Text>
+        <Text variant="label" color={colors.accent}>
+          {section.detail}
+        </Text>
       </Row>
     );
   }
@@ -54,7 +74,20 @@ export function MonthList<Item extends { id: string }>({ sections, renderRow, he
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderBottomWidth: 0, borderTopColor: colors.separator },
-  heading: { marginTop: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md, borderTopColor: colors.border, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  card: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopColor: colors.separator,
+  },
+  heading: {
+    marginTop: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderTopColor: colors.border,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
   lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 });

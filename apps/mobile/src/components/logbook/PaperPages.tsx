@@ -1,4 +1,10 @@
-import { type CalendarDate, findPageIndex, formatEntryPeriod, getLogbookPage, type Logbook } from '@downroute/aviation';
+import {
+  type CalendarDate,
+  findPageIndex,
+  formatEntryPeriod,
+  getLogbookPage,
+  type Logbook,
+} from '@downroute/aviation';
 import { colors, MIN_TOUCH_SIZE, spacing } from '@downroute/theme';
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
@@ -35,15 +41,33 @@ export function PaperPages({ logbook }: { logbook: Logbook }): ReactElement {
   return (
     <Column gap="sm">
       <Row>
-        <IconButton icon="chevron-back" label="Previous page" isTinted disabled={pageIndex === 0} onPress={() => openPage(pageIndex - 1)} />
-        <Touchable aria-label={`${pageName}. Go to a date`} onPress={() => setIsPickerOpen(true)} style={styles.pageName}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous page"
+          isTinted
+          disabled={pageIndex === 0}
+          onPress={() => openPage(pageIndex - 1)}
+        />
+        <Touchable
+          aria-label={`${pageName}. Go to a date`}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.pageName}
+        >
           <Row gap="xs">
             <Text variant="strong">{pageName}</Text>
             <Icon name="calendar-outline" size={16} color={colors.accent} />
           </Row>
-          <Text variant="caption" align="center">{formatEntryPeriod(entries)}</Text>
+          <Text variant="caption" align="center">
+            {formatEntryPeriod(entries)}
+          </Text>
         </Touchable>
-        <IconButton icon="chevron-forward" label="Next page" isTinted disabled={pageIndex === pageCount - 1} onPress={() => openPage(pageIndex + 1)} />
+        <IconButton
+          icon="chevron-forward"
+          label="Next page"
+          isTinted
+          disabled={pageIndex === pageCount - 1}
+          onPress={() => openPage(pageIndex + 1)}
+        />
       </Row>
       <FlatList
         // A rotation changes every offset, so the list starts again at the same page.
@@ -53,7 +77,9 @@ export function PaperPages({ logbook }: { logbook: Logbook }): ReactElement {
         keyExtractor={String}
         renderItem={({ item }) => <PaperSpread logbook={logbook} pageIndex={item} width={width} />}
         getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
-        onScroll={({ nativeEvent }) => setPageIndex(Math.max(0, Math.min(pageCount - 1, Math.round(nativeEvent.contentOffset.x / width))))}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.max(0, Math.min(pageCount - 1, Math.round(nativeEvent.contentOffset.x / width))))
+        }
         initialScrollIndex={pageIndex}
         initialNumToRender={1}
         maxToRenderPerBatch={1}
@@ -63,7 +89,9 @@ export function PaperPages({ logbook }: { logbook: Logbook }): ReactElement {
         showsHorizontalScrollIndicator={false}
         style={styles.pages}
       />
-      {isPickerOpen && <DatePicker title="Go to a date" value={entries[0]?.date ?? ''} onClose={closePicker} />}
+      {isPickerOpen && (
+        <DatePicker title="Go to a date" value={entries[0]?.date ?? ''} onClose={closePicker} />
+      )}
     </Column>
   );
 }

@@ -1,5 +1,13 @@
 import {
-  countLabelColumns, ENTRIES_PER_PAGE, groupSpreadColumns, LEFT_PAGE_COLUMNS, listTotalRows, type LogbookPage, type LogEntry, type SpreadColumn, sumColumnWidths,
+  countLabelColumns,
+  ENTRIES_PER_PAGE,
+  groupSpreadColumns,
+  LEFT_PAGE_COLUMNS,
+  listTotalRows,
+  type LogbookPage,
+  type LogEntry,
+  type SpreadColumn,
+  sumColumnWidths,
 } from '@downroute/aviation';
 import { describeFlight } from '@downroute/client';
 import { applyOpacity, paperColors } from '@downroute/theme';
@@ -36,29 +44,65 @@ interface CellProps {
 function Cell({ text, width, fontSize, textStyle, isFold }: CellProps): ReactElement {
   return (
     <View style={[styles.cell, isFold && styles.fold, { width }]}>
-      {text !== '' && <Text allowFontScaling={false} numberOfLines={3} style={[textStyle, { fontSize }]}>{text}</Text>}
+      {text !== '' && (
+        <Text allowFontScaling={false} numberOfLines={3} style={[textStyle, { fontSize }]}>
+          {text}
+        </Text>
+      )}
     </View>
   );
 }
 
-export function PaperTable({ page, columns, width, hasRemarkLines, onPressEntry }: PaperTableProps): ReactElement {
+export function PaperTable({
+  page,
+  columns,
+  width,
+  hasRemarkLines,
+  onPressEntry,
+}: PaperTableProps): ReactElement {
   const scale = (width - 1) / (sumColumnWidths(columns) + LINE_NUMBER_WIDTH);
-  const foldColumn = columns.length > LEFT_PAGE_COLUMNS.length ? columns[LEFT_PAGE_COLUMNS.length] : undefined;
+  const foldColumn =
+    columns.length > LEFT_PAGE_COLUMNS.length ? columns[LEFT_PAGE_COLUMNS.length] : undefined;
   const labelColumnCount = countLabelColumns(columns);
   const rowStyle = [styles.row, { minHeight: ROW_HEIGHT * scale }];
 
   const renderCell = (column: SpreadColumn, text: string, kind: keyof typeof FONT_SIZES): ReactElement => (
-    <Cell key={column.key} text={text} width={column.width * scale} fontSize={FONT_SIZES[kind] * scale} textStyle={styles[kind]} isFold={column === foldColumn} />
+    <Cell
+      key={column.key}
+      text={text}
+      width={column.width * scale}
+      fontSize={FONT_SIZES[kind] * scale}
+      textStyle={styles[kind]}
+      isFold={column === foldColumn}
+    />
   );
-  const renderLineNumber = (text: string): ReactElement => <Cell text={text} width={LINE_NUMBER_WIDTH * scale} fontSize={FONT_SIZES.lineNumber * scale} textStyle={styles.lineNumber} />;
+  const renderLineNumber = (text: string): ReactElement => (
+    <Cell
+      text={text}
+      width={LINE_NUMBER_WIDTH * scale}
+      fontSize={FONT_SIZES.lineNumber * scale}
+      textStyle={styles.lineNumber}
+    />
+  );
 
-  function renderGroupHeading({ heading, columns: groupColumns }: { heading: string; columns: SpreadColumn[] }): ReactElement {
+  function renderGroupHeading({
+    heading,
+    columns: groupColumns,
+  }: {
+    heading: string;
+    columns: SpreadColumn[];
+  }): ReactElement {
     const [firstColumn] = groupColumns as [SpreadColumn];
-    if (groupColumns.length === 1) return renderCell(firstColumn, `${heading}\n${firstColumn.heading}`, 'heading');
+    if (groupColumns.length === 1)
+      return renderCell(firstColumn, `${heading}\n${firstColumn.heading}`, 'heading');
     return (
       <View key={heading}>
-        <View style={[styles.row, styles.fill]}>{renderCell({ ...firstColumn, width: sumColumnWidths(groupColumns) }, heading, 'heading')}</View>
-        <View style={[styles.line, styles.fill]}>{groupColumns.map((column) => renderCell(column, column.heading, 'heading'))}</View>
+        <View style={[styles.row, styles.fill]}>
+          {renderCell({ ...firstColumn, width: sumColumnWidths(groupColumns) }, heading, 'heading')}
+        </View>
+        <View style={[styles.line, styles.fill]}>
+          {groupColumns.map((column) => renderCell(column, column.heading, 'heading'))}
+        </View>
       </View>
     );
   }
@@ -68,7 +112,9 @@ export function PaperTable({ page, columns, width, hasRemarkLines, onPressEntry 
     const cells = (
       <View key={index} style={[rowStyle, background]}>
         {renderLineNumber(String(index + 1))}
-        {columns.map((column) => renderCell(column, entry ? column.formatEntry(entry) : '', column.isText ? 'text' : 'entry'))}
+        {columns.map((column) =>
+          renderCell(column, entry ? column.formatEntry(entry) : '', column.isText ? 'text' : 'entry'),
+        )}
       </View>
     );
     if (!entry) return cells;
@@ -78,7 +124,12 @@ export function PaperTable({ page, columns, width, hasRemarkLines, onPressEntry 
         {hasRemarkLines && entry.remarks !== '' && (
           <View style={[styles.row, background]}>
             {renderLineNumber('')}
-            <Cell text={entry.remarks} width={sumColumnWidths(columns) * scale} fontSize={FONT_SIZES.entry * scale} textStyle={styles.remarks} />
+            <Cell
+              text={entry.remarks}
+              width={sumColumnWidths(columns) * scale}
+              fontSize={FONT_SIZES.entry * scale}
+              textStyle={styles.remarks}
+            />
           </View>
         )}
       </Touchable>
@@ -94,8 +145,15 @@ export function PaperTable({ page, columns, width, hasRemarkLines, onPressEntry 
       {Array.from({ length: ENTRIES_PER_PAGE }, (_, index) => renderEntryRow(page.entries[index], index))}
       {listTotalRows(page).map(({ label, totals }) => (
         <View key={label} accessible style={[rowStyle, styles.totalRow]}>
-          <Cell text={label} width={(sumColumnWidths(columns.slice(0, labelColumnCount)) + LINE_NUMBER_WIDTH) * scale} fontSize={FONT_SIZES.heading * scale} textStyle={styles.totalLabel} />
-          {columns.slice(labelColumnCount).map((column) => renderCell(column, column.formatTotal?.(totals) ?? '', 'total'))}
+          <Cell
+            text={label}
+            width={(sumColumnWidths(columns.slice(0, labelColumnCount)) + LINE_NUMBER_WIDTH) * scale}
+            fontSize={FONT_SIZES.heading * scale}
+            textStyle={styles.totalLabel}
+          />
+          {columns
+            .slice(labelColumnCount)
+            .map((column) => renderCell(column, column.formatTotal?.(totals) ?? '', 'total'))}
         </View>
       ))}
     </View>

@@ -15,7 +15,10 @@ export function PinEntry({ title, onVerified }: { title: string; onVerified?: ()
   const { lock, pinLength, remainingAttempts, waitUntil } = useLogbookLock();
   const [digits, setDigits] = useState('');
   const [isWrong, setIsWrong] = useState(false);
-  const waitSeconds = Math.min(MAX_WAIT_SECONDS, Math.ceil((waitUntil - useNow(SECOND_MS).getTime()) / SECOND_MS));
+  const waitSeconds = Math.min(
+    MAX_WAIT_SECONDS,
+    Math.ceil((waitUntil - useNow(SECOND_MS).getTime()) / SECOND_MS),
+  );
   const isWaiting = waitSeconds > 0;
 
   async function verifyDigits(enteredDigits: string): Promise<void> {
@@ -38,7 +41,16 @@ export function PinEntry({ title, onVerified }: { title: string; onVerified?: ()
   }
 
   return (
-    <PinPad title={title} message={getMessage()} isError={isWaiting || isWrong} digits={digits} minLength={pinLength} maxLength={pinLength} isDisabled={isWaiting} onChange={changeDigits}>
+    <PinPad
+      title={title}
+      message={getMessage()}
+      isError={isWaiting || isWrong}
+      digits={digits}
+      minLength={pinLength}
+      maxLength={pinLength}
+      isDisabled={isWaiting}
+      onChange={changeDigits}
+    >
       <Button label="Forgot PIN" variant="text" onPress={() => navigation.navigate('ResetPin')} />
     </PinPad>
   );

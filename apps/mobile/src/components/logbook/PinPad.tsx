@@ -23,10 +23,27 @@ interface PinPadProps {
   children?: ReactNode;
 }
 
-export function PinPad({ title, message, isError, digits, minLength, maxLength, isDisabled, onChange, children }: PinPadProps): ReactElement {
+export function PinPad({
+  title,
+  message,
+  isError,
+  digits,
+  minLength,
+  maxLength,
+  isDisabled,
+  onChange,
+  children,
+}: PinPadProps): ReactElement {
   const isShortWindow = useWindowDimensions().height < MIN_STACKED_HEIGHT;
   const renderKey = (digit: string): ReactElement => (
-    <Touchable key={digit} aria-label={digit} haptic="selection" disabled={isDisabled} onPress={() => digits.length < maxLength && onChange(digits + digit)} style={[styles.key, styles.digitKey]}>
+    <Touchable
+      key={digit}
+      aria-label={digit}
+      haptic="selection"
+      disabled={isDisabled}
+      onPress={() => digits.length < maxLength && onChange(digits + digit)}
+      style={[styles.key, styles.digitKey]}
+    >
       <Text variant="title">{digit}</Text>
     </Touchable>
   );
@@ -35,18 +52,37 @@ export function PinPad({ title, message, isError, digits, minLength, maxLength, 
     <View style={[styles.container, isShortWindow && styles.shortContainer]}>
       <Column gap="sm" align="center" style={styles.prompt}>
         <IconTile name="lock-closed" size={52} color={isError ? colors.danger : colors.accent} />
-        <Text variant="heading" role="heading" align="center">{title}</Text>
-        <Text variant="small" align="center" aria-live="polite" color={isError ? colors.danger : undefined} style={styles.message}>{message}</Text>
+        <Text variant="heading" role="heading" align="center">
+          {title}
+        </Text>
+        <Text
+          variant="small"
+          align="center"
+          aria-live="polite"
+          color={isError ? colors.danger : undefined}
+          style={styles.message}
+        >
+          {message}
+        </Text>
         <Row gap="lg" accessible role="img" aria-label={`${digits.length} digits entered`}>
-          {Array.from({ length: Math.max(minLength, digits.length) }, (_, index) => <View key={index} style={[styles.dot, index < digits.length && styles.filledDot]} />)}
+          {Array.from({ length: Math.max(minLength, digits.length) }, (_, index) => (
+            <View key={index} style={[styles.dot, index < digits.length && styles.filledDot]} />
+          ))}
         </Row>
       </Column>
       <Column gap="sm">
-        {KEY_ROWS.map((row) => <Row key={row}>{[...row].map(renderKey)}</Row>)}
+        {KEY_ROWS.map((row) => (
+          <Row key={row}>{[...row].map(renderKey)}</Row>
+        ))}
         <Row>
           <View style={styles.key} />
           {renderKey('0')}
-          <Touchable aria-label="Delete digit" disabled={digits === ''} onPress={() => onChange(digits.slice(0, -1))} style={styles.key}>
+          <Touchable
+            aria-label="Delete digit"
+            disabled={digits === ''}
+            onPress={() => onChange(digits.slice(0, -1))}
+            style={styles.key}
+          >
             <Icon name="backspace-outline" size={26} color={colors.textSoft} />
           </Touchable>
         </Row>
@@ -64,5 +100,10 @@ const styles = StyleSheet.create({
   dot: { width: 14, height: 14, borderRadius: radii.round, borderWidth: 1.5, borderColor: colors.accent },
   filledDot: { backgroundColor: colors.accent },
   key: { width: KEY_WIDTH, minHeight: 58, alignItems: 'center', justifyContent: 'center' },
-  digitKey: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderRadius: radii.card },
+  digitKey: {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
 });

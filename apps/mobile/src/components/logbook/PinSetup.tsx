@@ -31,7 +31,14 @@ export function PinSetup({ title, onSet }: { title: string; onSet?: () => void }
 
   if (chosenPin !== null) {
     return (
-      <PinPad title="Repeat the PIN" message="Enter the same digits once more." digits={digits} minLength={chosenPin.length} maxLength={chosenPin.length} onChange={changeRepeatedDigits}>
+      <PinPad
+        title="Repeat the PIN"
+        message="Enter the same digits once more."
+        digits={digits}
+        minLength={chosenPin.length}
+        maxLength={chosenPin.length}
+        onChange={changeRepeatedDigits}
+      >
         <Button label="Start again" variant="text" onPress={() => startStep(null)} />
       </PinPad>
     );
@@ -39,14 +46,23 @@ export function PinSetup({ title, onSet }: { title: string; onSet?: () => void }
   return (
     <PinPad
       title={title}
-      message={hasMismatch ? 'The two PINs did not match. Choose one again.' : `${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits keep your logbook private on this device.`}
+      message={
+        hasMismatch
+          ? 'The two PINs did not match. Choose one again.'
+          : `${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits keep your logbook private on this device.`
+      }
       isError={hasMismatch}
       digits={digits}
       minLength={MIN_PIN_LENGTH}
       maxLength={MAX_PIN_LENGTH}
       onChange={setDigits}
     >
-      <Button label="Continue" isCompact disabled={digits.length < MIN_PIN_LENGTH} onPress={() => startStep(digits)} />
+      <Button
+        label="Continue"
+        isCompact
+        disabled={digits.length < MIN_PIN_LENGTH}
+        onPress={() => startStep(digits)}
+      />
     </PinPad>
   );
 }

@@ -7,8 +7,20 @@ import { StyleSheet } from 'react-native';
 import { AirportField, Card, Column, Icon, Row, Text, TimeField } from '../ui';
 
 const ENDS = [
-  { airportField: 'dep', airportLabel: 'From', timeField: 'offTime', timeLabel: 'Off blocks', instant: 'offBlock' },
-  { airportField: 'arr', airportLabel: 'To', timeField: 'onTime', timeLabel: 'On blocks', instant: 'onBlock' },
+  {
+    airportField: 'dep',
+    airportLabel: 'From',
+    timeField: 'offTime',
+    timeLabel: 'Off blocks',
+    instant: 'offBlock',
+  },
+  {
+    airportField: 'arr',
+    airportLabel: 'To',
+    timeField: 'onTime',
+    timeLabel: 'On blocks',
+    instant: 'onBlock',
+  },
 ] as const;
 
 function getTimeHint({ values, flight, isScheduled }: LogEntryEditor, end: (typeof ENDS)[number]): string {
@@ -24,9 +36,17 @@ function getTimeHint({ values, flight, isScheduled }: LogEntryEditor, end: (type
 
 function Readout({ label, text, color }: { label: string; text: string; color: string }): ReactElement {
   return (
-    <Column fill align="center" accessible aria-label={`${label} ${text}`} style={[styles.readout, createTint(color)]}>
+    <Column
+      fill
+      align="center"
+      accessible
+      aria-label={`${label} ${text}`}
+      style={[styles.readout, createTint(color)]}
+    >
       <Text variant="largeClock">{text}</Text>
-      <Text variant="label" color={color}>{label}</Text>
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
     </Column>
   );
 }
@@ -41,22 +61,47 @@ export function RouteCard({ editor }: { editor: LogEntryEditor }): ReactElement 
     <Card>
       <Row align="flex-start" gap="xs">
         {ENDS.flatMap(({ airportField, airportLabel }, index) => [
-          index > 0 && <Column key="aircraft" style={styles.connector}><Icon name="airplane" size={18} color={colors.accent} /></Column>,
+          index > 0 && (
+            <Column key="aircraft" style={styles.connector}>
+              <Icon name="airplane" size={18} color={colors.accent} />
+            </Column>
+          ),
           <Column key={airportField} fill>
-            <AirportField label={airportLabel} value={values[airportField]} onChange={(code) => changeValues({ [airportField]: code })} error={errors[airportField]?.message} />
+            <AirportField
+              label={airportLabel}
+              value={values[airportField]}
+              onChange={(code) => changeValues({ [airportField]: code })}
+              error={errors[airportField]?.message}
+            />
           </Column>,
         ])}
       </Row>
       <Row align="flex-start" style={styles.pair}>
         {ENDS.map((end) => (
           <Column key={end.timeField} fill>
-            <TimeField label={end.timeLabel} value={values[end.timeField]} onChange={(time) => changeValues({ [end.timeField]: time })} hint={getTimeHint(editor, end)} error={errors[end.timeField]?.message} />
+            <TimeField
+              label={end.timeLabel}
+              value={values[end.timeField]}
+              onChange={(time) => changeValues({ [end.timeField]: time })}
+              hint={getTimeHint(editor, end)}
+              error={errors[end.timeField]?.message}
+            />
           </Column>
         ))}
       </Row>
       <Row align="stretch" style={styles.pair}>
-        <Readout label="Block time" text={flight ? formatDuration(flight.blockMin) : '-:--'} color={colors.accent} />
-        <Readout label="Night time" text={values.isNightOverridden ? values.nightTime.replace(/^0(?=\d:)/, '') || '-:--' : calculatedNight} color={colors.night} />
+        <Readout
+          label="Block time"
+          text={flight ? formatDuration(flight.blockMin) : '-:--'}
+          color={colors.accent}
+        />
+        <Readout
+          label="Night time"
+          text={
+            values.isNightOverridden ? values.nightTime.replace(/^0(?=\d:)/, '') || '-:--' : calculatedNight
+          }
+          color={colors.night}
+        />
       </Row>
     </Card>
   );

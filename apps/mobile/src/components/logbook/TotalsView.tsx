@@ -1,10 +1,27 @@
-import { calculatePeriodTotals, formatDuration, getUtcCalendarDate, type Logbook, MINUTE_MS } from '@downroute/aviation';
+import {
+  calculatePeriodTotals,
+  formatDuration,
+  getUtcCalendarDate,
+  type Logbook,
+  MINUTE_MS,
+} from '@downroute/aviation';
 import { useNow } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
-import { Badge, Card, Column, HeroCard, ListGroup, ListRow, Section, SplitColumns, StatRow, Text } from '../ui';
+import {
+  Badge,
+  Card,
+  Column,
+  HeroCard,
+  ListGroup,
+  ListRow,
+  Section,
+  SplitColumns,
+  StatRow,
+  Text,
+} from '../ui';
 
 export function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
   const navigation = useNavigation();
@@ -29,16 +46,31 @@ export function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
     <SplitColumns
       first={
         <>
-          <HeroCard label="Total time" detail={`${entries.length} logged`} footer={<StatRow stats={roleStats} />}>
+          <HeroCard
+            label="Total time"
+            detail={`${entries.length} logged`}
+            footer={<StatRow stats={roleStats} />}
+          >
             <Column gap="xs">
               <Text variant="largeClock">{formatDuration(totals.blockMin)}</Text>
-              <Text variant="small">{totals.landingsDay} day and {totals.landingsNight} night landings</Text>
+              <Text variant="small">
+                {totals.landingsDay} day and {totals.landingsNight} night landings
+              </Text>
             </Column>
           </HeroCard>
           <Section title="Block time">
             <ListGroup>
               {periodRows.map(({ title, blockMin, nightMin }) => (
-                <ListRow key={title} title={title} subtitle={`Night ${formatDuration(nightMin)}`} trailing={<Text variant="clock" color={colors.accent}>{formatDuration(blockMin)}</Text>} />
+                <ListRow
+                  key={title}
+                  title={title}
+                  subtitle={`Night ${formatDuration(nightMin)}`}
+                  trailing={
+                    <Text variant="clock" color={colors.accent}>
+                      {formatDuration(blockMin)}
+                    </Text>
+                  }
+                />
               ))}
             </ListGroup>
           </Section>
@@ -48,17 +80,34 @@ export function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
         <>
           <Section title="Landings in the last 90 days">
             <Card isFlush>
-              <StatRow stats={[{ label: 'Day', value: String(landingsDay) }, { label: 'Night', value: String(landingsNight) }, { label: 'Total', value: String(landingsDay + landingsNight) }]} />
+              <StatRow
+                stats={[
+                  { label: 'Day', value: String(landingsDay) },
+                  { label: 'Night', value: String(landingsNight) },
+                  { label: 'Total', value: String(landingsDay + landingsNight) },
+                ]}
+              />
             </Card>
           </Section>
           <ListGroup>
             <ListRow
               title="Previous experience"
-              subtitle={broughtForward.blockMin > 0 ? `${formatDuration(broughtForward.blockMin)} brought forward` : 'Bring totals forward from earlier logbooks'}
+              subtitle={
+                broughtForward.blockMin > 0
+                  ? `${formatDuration(broughtForward.blockMin)} brought forward`
+                  : 'Bring totals forward from earlier logbooks'
+              }
               icon="library-outline"
               onPress={() => navigation.navigate('PreviousExperience')}
             />
-            <ListRow title="Export as PDF" subtitle="A4 pages, ready to sign" icon="share-outline" iconColor={colors.gold} trailing={<Badge label="Pro" color={colors.gold} />} onPress={() => navigation.navigate('LogbookExport')} />
+            <ListRow
+              title="Export as PDF"
+              subtitle="A4 pages, ready to sign"
+              icon="share-outline"
+              iconColor={colors.gold}
+              trailing={<Badge label="Pro" color={colors.gold} />}
+              onPress={() => navigation.navigate('LogbookExport')}
+            />
           </ListGroup>
         </>
       }

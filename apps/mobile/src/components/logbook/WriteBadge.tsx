@@ -7,5 +7,9 @@ import { Badge } from '../ui';
 /** Marks a record whose last change the server has not confirmed. */
 export function WriteBadge({ write }: { write: QueuedWrite | undefined }): ReactElement | null {
   if (!write) return null;
-  return write.error ? <Badge label="Needs review" icon="alert-circle" color={colors.danger} /> : <Badge label="Not sent yet" icon="time-outline" color={colors.gold} />;
+  return write.error ? (
+    <Badge label="Needs review" icon="alert-circle" color={colors.danger} />
+  ) : (
+    <Badge label="Not sent yet" icon="time-outline" color={colors.gold} />
+  );
 }

@@ -16,7 +16,12 @@ export function LogbookSettings(): ReactElement {
   return (
     <Section title="Logbook">
       <ListGroup>
-        <ListRow title={status === 'unset' ? 'Set PIN' : 'Change PIN'} subtitle="Locks again after 5 minutes away from the app" icon="keypad-outline" onPress={() => navigation.navigate('ChangePin')} />
+        <ListRow
+          title={status === 'unset' ? 'Set PIN' : 'Change PIN'}
+          subtitle="Locks again after 5 minutes away from the app"
+          icon="keypad-outline"
+          onPress={() => navigation.navigate('ChangePin')}
+        />
         {status === 'unlocked' && <ListRow title="Lock now" icon="lock-closed-outline" onPress={lockNow} />}
       </ListGroup>
     </Section>

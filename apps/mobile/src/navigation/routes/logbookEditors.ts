@@ -1,4 +1,9 @@
-import { getEntryConflict, getSingleChange, PREVIOUS_EXPERIENCE_KEY, type QueuedWrite } from '@downroute/client';
+import {
+  getEntryConflict,
+  getSingleChange,
+  PREVIOUS_EXPERIENCE_KEY,
+  type QueuedWrite,
+} from '@downroute/client';
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 
 /** Returns the action that opens the editor of a failed write, or null for another feature's write. */

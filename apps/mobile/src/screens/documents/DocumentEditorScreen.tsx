@@ -1,17 +1,52 @@
-import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES, type DocumentType, getDocumentExpiry } from '@downroute/aviation';
-import { deleteDocument, type DocumentRecord, uploadPhoto, useClient, useDocumentEditor, useHomeBaseDate, useRecord, useRecordWrites, useSyncStatus } from '@downroute/client';
+import {
+  DOCUMENT_TYPE_LABELS,
+  DOCUMENT_TYPES,
+  type DocumentType,
+  getDocumentExpiry,
+} from '@downroute/aviation';
+import {
+  deleteDocument,
+  type DocumentRecord,
+  uploadPhoto,
+  useClient,
+  useDocumentEditor,
+  useHomeBaseDate,
+  useRecord,
+  useRecordWrites,
+  useSyncStatus,
+} from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { DOCUMENT_TYPE_ICONS } from '../../components/documents/DocumentCard';
 import { PhotoField } from '../../components/documents/PhotoField';
-import { ChipGroup, DateField, EmptyState, Field, FormTextField, IconButton, ListGroup, Notice, Screen, showErrorToast, showToast, Skeleton, SplitColumns, SubmitButton, SwitchRow } from '../../components/ui';
+import {
+  ChipGroup,
+  DateField,
+  EmptyState,
+  Field,
+  FormTextField,
+  IconButton,
+  ListGroup,
+  Notice,
+  Screen,
+  showErrorToast,
+  showToast,
+  Skeleton,
+  SplitColumns,
+  SubmitButton,
+  SwitchRow,
+} from '../../components/ui';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFirstDefined } from '../../hooks/useFirstDefined';
 import { useServices } from '../../services/context';
 
-const TYPE_OPTIONS = DOCUMENT_TYPES.map((type) => ({ value: type, label: DOCUMENT_TYPE_LABELS[type], icon: DOCUMENT_TYPE_ICONS[type] }));
+const TYPE_OPTIONS = DOCUMENT_TYPES.map((type) => ({
+  value: type,
+  label: DOCUMENT_TYPE_LABELS[type],
+  icon: DOCUMENT_TYPE_ICONS[type],
+}));
 
 const TITLE_EXAMPLES: Record<DocumentType, string> = {
   licence: 'e.g. ATPL(A)',
@@ -53,19 +88,58 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
     <Screen
       title={document ? 'Document' : 'New document'}
       isWide
-      actions={document && <IconButton icon="trash-outline" label="Delete document" color={colors.danger} onPress={() => deleteAndClose(document).catch(showErrorToast)} />}
-      footer={<SubmitButton label={hasUploadFailed ? 'Retry' : 'Save document'} form={{ ...form, formError }} />}
+      actions={
+        document && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete document"
+            color={colors.danger}
+            onPress={() => deleteAndClose(document).catch(showErrorToast)}
+          />
+        )
+      }
+      footer={
+        <SubmitButton label={hasUploadFailed ? 'Retry' : 'Save document'} form={{ ...form, formError }} />
+      }
     >
-      {writeError && <Notice tone="error" title="Your last change needs review" message={writeError.message} onPress={() => navigation.navigate('UnsentChanges')} />}
+      {writeError && (
+        <Notice
+          tone="error"
+          title="Your last change needs review"
+          message={writeError.message}
+          onPress={() => navigation.navigate('UnsentChanges')}
+        />
+      )}
       <SplitColumns
         first={
           <>
             <Field label="Type">
-              <ChipGroup label="Type" wrap options={TYPE_OPTIONS} value={values.type} onChange={(type) => changeValues({ type })} />
+              <ChipGroup
+                label="Type"
+                wrap
+                options={TYPE_OPTIONS}
+                value={values.type}
+                onChange={(type) => changeValues({ type })}
+              />
             </Field>
-            <FormTextField control={form.control} name="title" label="Name" placeholder={TITLE_EXAMPLES[values.type]} />
-            <FormTextField control={form.control} name="number" label="Number" autoCapitalize="characters" autoCorrect={false} />
-            <DateField label="Issue date" value={values.issueDate} onChange={(issueDate) => changeValues({ issueDate })} />
+            <FormTextField
+              control={form.control}
+              name="title"
+              label="Name"
+              placeholder={TITLE_EXAMPLES[values.type]}
+            />
+            <FormTextField
+              control={form.control}
+              name="number"
+              label="Number"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <DateField
+              label="Issue date"
+              value={values.issueDate}
+              onChange={(issueDate) => changeValues({ issueDate })}
+            />
             {values.hasExpiry && (
               <DateField
                 label="Expiry date"
@@ -76,7 +150,11 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
               />
             )}
             <ListGroup>
-              <SwitchRow title="Does not expire" value={!values.hasExpiry} onChange={(isPermanent) => changeValues({ hasExpiry: !isPermanent })} />
+              <SwitchRow
+                title="Does not expire"
+                value={!values.hasExpiry}
+                onChange={(isPermanent) => changeValues({ hasExpiry: !isPermanent })}
+              />
             </ListGroup>
           </>
         }
@@ -86,10 +164,24 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
   );
 }
 
-export function DocumentEditorScreen({ route }: StaticScreenProps<{ id?: string } | undefined>): ReactElement {
+export function DocumentEditorScreen({
+  route,
+}: StaticScreenProps<{ id?: string } | undefined>): ReactElement {
   const id = route.params?.id;
   const document = useFirstDefined(useRecord('document', id));
   const { isSyncing } = useSyncStatus();
   if (document || !id) return <DocumentForm document={document} />;
-  return <Screen title="Document">{isSyncing ? <Skeleton /> : <EmptyState icon="id-card-outline" title="Document not found" message="It may have been deleted on another device." />}</Screen>;
+  return (
+    <Screen title="Document">
+      {isSyncing ? (
+        <Skeleton />
+      ) : (
+        <EmptyState
+          icon="id-card-outline"
+          title="Document not found"
+          message="It may have been deleted on another device."
+        />
+      )}
+    </Screen>
+  );
 }

@@ -4,9 +4,26 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { DOCUMENT_STATUS_COLORS, DocumentCard } from '../../components/documents/DocumentCard';
-import { Button, Card, Column, EmptyState, ErrorState, IconButton, Row, Screen, Section, Skeleton, SplitColumns, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Row,
+  Screen,
+  Section,
+  Skeleton,
+  SplitColumns,
+  Text,
+} from '../../components/ui';
 
-const SECTION_TITLES: Record<DocumentStatus, string> = { expired: 'Expired', due: 'Due within 90 days', valid: 'Valid' };
+const SECTION_TITLES: Record<DocumentStatus, string> = {
+  expired: 'Expired',
+  due: 'Due within 90 days',
+  valid: 'Valid',
+};
 
 export function DocumentsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -15,23 +32,35 @@ export function DocumentsScreen(): ReactElement {
   const writesById = useRecordWrites('document');
   const { hasAllRecords, error } = useSyncStatus();
   const addDocument = (): void => navigation.navigate('DocumentEditor', {});
-  const listByStatus = (status: DocumentStatus): typeof documents => documents.filter(({ expiry }) => expiry.status === status);
+  const listByStatus = (status: DocumentStatus): typeof documents =>
+    documents.filter(({ expiry }) => expiry.status === status);
 
   function renderSection(status: DocumentStatus): ReactElement | null {
     const items = listByStatus(status);
     if (items.length === 0) return null;
     return (
       <Section title={SECTION_TITLES[status]} color={DOCUMENT_STATUS_COLORS[status]}>
-        {items.map((item) => <DocumentCard key={item.document.id} {...item} write={writesById.get(item.document.id)} />)}
+        {items.map((item) => (
+          <DocumentCard key={item.document.id} {...item} write={writesById.get(item.document.id)} />
+        ))}
       </Section>
     );
   }
 
   function renderContent(): ReactElement {
-    if (documents.length === 0 && !hasAllRecords) return error ? <ErrorState title="Can't load your documents" error={error} onRetry={refresh} /> : <Skeleton />;
+    if (documents.length === 0 && !hasAllRecords)
+      return error ? (
+        <ErrorState title="Can't load your documents" error={error} onRetry={refresh} />
+      ) : (
+        <Skeleton />
+      );
     if (documents.length === 0) {
       return (
-        <EmptyState icon="id-card-outline" title="No documents yet" message="Add your licence, medical, passport and ratings. You get a reminder 90, 30 and 7 days before each expires.">
+        <EmptyState
+          icon="id-card-outline"
+          title="No documents yet"
+          message="Add your licence, medical, passport and ratings. You get a reminder 90, 30 and 7 days before each expires."
+        >
           <Button label="Add a document" icon="add" onPress={addDocument} />
         </EmptyState>
       );
@@ -44,7 +73,12 @@ export function DocumentsScreen(): ReactElement {
               <Row>
                 {(['expired', 'due', 'valid'] as const).map((status) => (
                   <Column key={status} fill align="center" accessible>
-                    <Text variant="largeValue" color={listByStatus(status).length > 0 ? DOCUMENT_STATUS_COLORS[status] : undefined}>{listByStatus(status).length}</Text>
+                    <Text
+                      variant="largeValue"
+                      color={listByStatus(status).length > 0 ? DOCUMENT_STATUS_COLORS[status] : undefined}
+                    >
+                      {listByStatus(status).length}
+                    </Text>
                     <Text variant="label">{DOCUMENT_STATUS_LABELS[status]}</Text>
                   </Column>
                 ))}
@@ -60,7 +94,11 @@ export function DocumentsScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Documents" isWide actions={<IconButton icon="add" label="Add document" isTinted onPress={addDocument} />}>
+    <Screen
+      title="Documents"
+      isWide
+      actions={<IconButton icon="add" label="Add document" isTinted onPress={addDocument} />}
+    >
       {renderContent()}
     </Screen>
   );

@@ -18,7 +18,11 @@ export function ChangePinScreen(): ReactElement {
 
   return (
     <Screen title="Logbook PIN">
-      {status === 'unset' || (isVerified && status === 'unlocked') ? <PinSetup title="Choose a new PIN" onSet={finishChange} /> : <PinEntry title="Enter your current PIN" onVerified={() => setIsVerified(true)} />}
+      {status === 'unset' || (isVerified && status === 'unlocked') ? (
+        <PinSetup title="Choose a new PIN" onSet={finishChange} />
+      ) : (
+        <PinEntry title="Enter your current PIN" onVerified={() => setIsVerified(true)} />
+      )}
     </Screen>
   );
 }

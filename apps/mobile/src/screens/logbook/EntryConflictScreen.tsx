@@ -1,11 +1,32 @@
-import { combineEntries, type ConflictSide, describeFlight, type EntryConflict, getEntryConflict, useClient, usePendingWrites } from '@downroute/client';
+import {
+  combineEntries,
+  type ConflictSide,
+  describeFlight,
+  type EntryConflict,
+  getEntryConflict,
+  useClient,
+  usePendingWrites,
+} from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LogbookGate } from '../../components/logbook/LogbookGate';
-import { Button, Column, EmptyState, Icon, Notice, Row, Screen, Section, showErrorToast, showToast, Text, Touchable } from '../../components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Icon,
+  Notice,
+  Row,
+  Screen,
+  Section,
+  showErrorToast,
+  showToast,
+  Text,
+  Touchable,
+} from '../../components/ui';
 import { useFirstDefined } from '../../hooks/useFirstDefined';
 
 const TITLE = 'Review entry';
@@ -25,7 +46,14 @@ function DifferenceChoice({ difference, choice, onChange }: DifferenceProps): Re
     <Section title={difference.label}>
       <Column gap="sm" role="radiogroup" aria-label={difference.label}>
         {SIDES.map(({ side, name }) => (
-          <Touchable key={side} role="radio" aria-checked={side === choice} haptic="selection" onPress={() => onChange(side)} style={[styles.option, side === choice && createTint(colors.accent)]}>
+          <Touchable
+            key={side}
+            role="radio"
+            aria-checked={side === choice}
+            haptic="selection"
+            onPress={() => onChange(side)}
+            style={[styles.option, side === choice && createTint(colors.accent)]}
+          >
             <Row gap="md">
               <Icon name={side === choice ? 'radio-button-on' : 'radio-button-off'} color={colors.accent} />
               <Column fill>
@@ -59,7 +87,11 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
     const keepTheirs = (): Promise<void> => finishReview(client.keepTheirs(writeId));
     return (
       <Screen title={TITLE}>
-        <EmptyState icon="git-compare-outline" title={mine ? 'Edited here, deleted on another device' : 'Deleted here, edited on another device'} message={entry ? describeFlight(entry) : ''}>
+        <EmptyState
+          icon="git-compare-outline"
+          title={mine ? 'Edited here, deleted on another device' : 'Deleted here, edited on another device'}
+          message={entry ? describeFlight(entry) : ''}
+        >
           <Button label="Keep the entry" onPress={mine ? keepMine : keepTheirs} />
           <Button label="Delete the entry" variant="danger" onPress={mine ? keepTheirs : keepMine} />
         </EmptyState>
@@ -69,14 +101,37 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
 
   const isChosen = differences.every(({ label }) => label in choices);
   return (
-    <Screen title={TITLE} subtitle={describeFlight(theirs)} footer={<Button label="Save as one entry" disabled={!isChosen} onPress={() => finishReview(combineEntries(client, conflict, choices))} />}>
+    <Screen
+      title={TITLE}
+      subtitle={describeFlight(theirs)}
+      footer={
+        <Button
+          label="Save as one entry"
+          disabled={!isChosen}
+          onPress={() => finishReview(combineEntries(client, conflict, choices))}
+        />
+      }
+    >
       <Notice
         icon="git-compare-outline"
-        title={mine.id === theirs.id ? 'You changed this entry on two devices' : 'You logged this flight on two devices'}
-        message={differences.length > 0 ? 'Choose what to keep wherever the two differ.' : 'Both versions are the same.'}
+        title={
+          mine.id === theirs.id
+            ? 'You changed this entry on two devices'
+            : 'You logged this flight on two devices'
+        }
+        message={
+          differences.length > 0
+            ? 'Choose what to keep wherever the two differ.'
+            : 'Both versions are the same.'
+        }
       />
       {differences.map((difference) => (
-        <DifferenceChoice key={difference.label} difference={difference} choice={choices[difference.label]} onChange={(side) => setChoices({ ...choices, [difference.label]: side })} />
+        <DifferenceChoice
+          key={difference.label}
+          difference={difference}
+          choice={choices[difference.label]}
+          onChange={(side) => setChoices({ ...choices, [difference.label]: side })}
+        />
       ))}
     </Screen>
   );
@@ -87,13 +142,27 @@ export function EntryConflictScreen({ route }: StaticScreenProps<{ writeId: stri
   const conflict = useFirstDefined(write && getEntryConflict(write));
   return (
     <LogbookGate>
-      {conflict ? <ConflictReview conflict={conflict} /> : (
-        <Screen title={TITLE}><EmptyState icon="checkmark-done-outline" title="Nothing to review" message="This entry is the same on all your devices." /></Screen>
+      {conflict ? (
+        <ConflictReview conflict={conflict} />
+      ) : (
+        <Screen title={TITLE}>
+          <EmptyState
+            icon="checkmark-done-outline"
+            title="Nothing to review"
+            message="This entry is the same on all your devices."
+          />
+        </Screen>
       )}
     </LogbookGate>
   );
 }
 
 const styles = StyleSheet.create({
-  option: { padding: spacing.md, backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderRadius: radii.button },
+  option: {
+    padding: spacing.md,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.button,
+  },
 });

@@ -1,4 +1,14 @@
-import { deleteLogEntry, type LogEntryRecord, type RosterSector, useClient, useLogEntryEditor, useRecord, useRecordWrites, useSyncStatus, useUnloggedSectors } from '@downroute/client';
+import {
+  deleteLogEntry,
+  type LogEntryRecord,
+  type RosterSector,
+  useClient,
+  useLogEntryEditor,
+  useRecord,
+  useRecordWrites,
+  useSyncStatus,
+  useUnloggedSectors,
+} from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -7,7 +17,19 @@ import { AircraftCard } from '../../components/logbook/AircraftCard';
 import { LandingCard } from '../../components/logbook/LandingCard';
 import { LogbookGate } from '../../components/logbook/LogbookGate';
 import { RouteCard } from '../../components/logbook/RouteCard';
-import { DateField, EmptyState, FormTextField, IconButton, Notice, Screen, showErrorToast, showToast, Skeleton, SplitColumns, SubmitButton } from '../../components/ui';
+import {
+  DateField,
+  EmptyState,
+  FormTextField,
+  IconButton,
+  Notice,
+  Screen,
+  showErrorToast,
+  showToast,
+  Skeleton,
+  SplitColumns,
+  SubmitButton,
+} from '../../components/ui';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFirstDefined } from '../../hooks/useFirstDefined';
 import { confirmAction } from '../../store/dialog';
@@ -21,7 +43,8 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
   const editor = useLogEntryEditor({
     entry,
     sector,
-    confirmWarning: (warning) => confirmAction({ ...warning, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }),
+    confirmWarning: (warning) =>
+      confirmAction({ ...warning, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }),
     onSaved: () => {
       showToast(entry ? 'Entry updated' : 'Flight logged');
       closeEditor();
@@ -42,17 +65,42 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
       title={entry ? 'Edit entry' : `Log ${sector?.flightNo || 'a flight'}`}
       subtitle={sector && 'Times are as scheduled. Tap one to correct it.'}
       isWide
-      actions={entry && <IconButton icon="trash-outline" label="Delete entry" color={colors.danger} onPress={() => deleteEntry(entry).catch(showErrorToast)} />}
+      actions={
+        entry && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete entry"
+            color={colors.danger}
+            onPress={() => deleteEntry(entry).catch(showErrorToast)}
+          />
+        )
+      }
       footer={<SubmitButton label="Save entry" form={form} />}
     >
-      {write?.status === 'rejected' && <Notice tone="error" title="This entry was not accepted" message={write.error?.message} />}
-      {write?.status === 'conflict' && <Notice tone="error" title="Also changed on another device" message="Compare the two versions." onPress={() => navigation.navigate('EntryConflict', { writeId: write.id })} />}
+      {write?.status === 'rejected' && (
+        <Notice tone="error" title="This entry was not accepted" message={write.error?.message} />
+      )}
+      {write?.status === 'conflict' && (
+        <Notice
+          tone="error"
+          title="Also changed on another device"
+          message="Compare the two versions."
+          onPress={() => navigation.navigate('EntryConflict', { writeId: write.id })}
+        />
+      )}
       <SplitColumns
         first={
           <>
-            <DateField label="Date (UTC)" value={values.date} onChange={(date) => changeValues({ date })} error={form.formState.errors.date?.message} />
+            <DateField
+              label="Date (UTC)"
+              value={values.date}
+              onChange={(date) => changeValues({ date })}
+              error={form.formState.errors.date?.message}
+            />
             <RouteCard editor={editor} />
-            {sector && values.arr.length === 4 && values.arr !== sector.arr && <Notice icon="git-branch-outline" title={`Diversion: the roster has ${sector.arr}`} />}
+            {sector && values.arr.length === 4 && values.arr !== sector.arr && (
+              <Notice icon="git-branch-outline" title={`Diversion: the roster has ${sector.arr}`} />
+            )}
             <LandingCard editor={editor} />
           </>
         }
@@ -74,12 +122,28 @@ function EntryLoader({ id, sectorId }: NonNullable<Params>): ReactElement {
   if (entry || sector || (!id && !sectorId)) return <EntryForm entry={entry} sector={sector} />;
   return (
     <Screen title="Logbook">
-      {isSyncing ? <Skeleton /> : <EmptyState icon="book-outline" title="Flight not found" message={id ? 'This entry is no longer in your logbook.' : 'This sector is already logged, or is no longer on your roster.'} />}
+      {isSyncing ? (
+        <Skeleton />
+      ) : (
+        <EmptyState
+          icon="book-outline"
+          title="Flight not found"
+          message={
+            id
+              ? 'This entry is no longer in your logbook.'
+              : 'This sector is already logged, or is no longer on your roster.'
+          }
+        />
+      )}
     </Screen>
   );
 }
 
 export function LogEntryScreen({ route }: StaticScreenProps<Params>): ReactElement {
   const { id, sectorId } = route.params ?? {};
-  return <LogbookGate><EntryLoader key={id ?? sectorId} id={id} sectorId={sectorId} /></LogbookGate>;
+  return (
+    <LogbookGate>
+      <EntryLoader key={id ?? sectorId} id={id} sectorId={sectorId} />
+    </LogbookGate>
+  );
 }

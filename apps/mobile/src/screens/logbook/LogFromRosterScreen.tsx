@@ -1,4 +1,10 @@
-import { formatUtcClock, formatUtcTime, getMinutesBetween, getUtcCalendarDate, groupByMonth } from '@downroute/aviation';
+import {
+  formatUtcClock,
+  formatUtcTime,
+  getMinutesBetween,
+  getUtcCalendarDate,
+  groupByMonth,
+} from '@downroute/aviation';
 import { type RosterSector, useUnloggedSectors } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
@@ -27,18 +33,33 @@ function UnloggedSectors(): ReactElement {
   const navigation = useNavigation();
   const sectors = useUnloggedSectors();
   const sections = useMemo(() => {
-    const datedSectors = sectors.map((sector) => ({ ...sector, date: getUtcCalendarDate(new Date(sector.std)) }));
+    const datedSectors = sectors.map((sector) => ({
+      ...sector,
+      date: getUtcCalendarDate(new Date(sector.std)),
+    }));
     return groupByMonth(datedSectors).map((month) => ({ ...month, detail: `${month.items.length} to log` }));
   }, [sectors]);
 
   return (
-    <Screen title="Log from roster" subtitle="Flown sectors that are not in your logbook" isScrollable={false}>
+    <Screen
+      title="Log from roster"
+      subtitle="Flown sectors that are not in your logbook"
+      isScrollable={false}
+    >
       <MonthList
         sections={sections}
         renderRow={(sector) => <SectorRow sector={sector} />}
         emptyState={
-          <EmptyState icon="checkmark-done-outline" title="Nothing left to log" message="A sector from your roster appears here after its scheduled arrival.">
-            <Button label="Open logbook" variant="secondary" onPress={() => navigation.navigate('Tabs', { screen: 'Logbook' }, { pop: true })} />
+          <EmptyState
+            icon="checkmark-done-outline"
+            title="Nothing left to log"
+            message="A sector from your roster appears here after its scheduled arrival."
+          >
+            <Button
+              label="Open logbook"
+              variant="secondary"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Logbook' }, { pop: true })}
+            />
           </EmptyState>
         }
       />
@@ -47,5 +68,9 @@ function UnloggedSectors(): ReactElement {
 }
 
 export function LogFromRosterScreen(): ReactElement {
-  return <LogbookGate><UnloggedSectors /></LogbookGate>;
+  return (
+    <LogbookGate>
+      <UnloggedSectors />
+    </LogbookGate>
+  );
 }

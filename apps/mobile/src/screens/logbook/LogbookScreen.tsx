@@ -4,10 +4,24 @@ import { type ReactElement, useState } from 'react';
 
 import { EntryList } from '../../components/logbook/EntryList';
 import { LogbookGate } from '../../components/logbook/LogbookGate';
-import { FailedEntryNotice, IncompleteNotice, LogFromRosterButton } from '../../components/logbook/LogbookPrompts';
+import {
+  FailedEntryNotice,
+  IncompleteNotice,
+  LogFromRosterButton,
+} from '../../components/logbook/LogbookPrompts';
 import { PaperPages } from '../../components/logbook/PaperPages';
 import { TotalsView } from '../../components/logbook/TotalsView';
-import { Button, Column, EmptyState, ErrorState, IconButton, Row, Screen, SegmentedControl, Skeleton } from '../../components/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Row,
+  Screen,
+  SegmentedControl,
+  Skeleton,
+} from '../../components/ui';
 import { useIsTablet } from '../../hooks/useIsTablet';
 
 const VIEWS = [
@@ -19,10 +33,18 @@ const VIEWS = [
 function EmptyLogbook(): ReactElement {
   const navigation = useNavigation();
   return (
-    <EmptyState icon="book-outline" title="No flights logged yet" message="Log a flight from your roster or by hand, and bring your earlier hours forward.">
+    <EmptyState
+      icon="book-outline"
+      title="No flights logged yet"
+      message="Log a flight from your roster or by hand, and bring your earlier hours forward."
+    >
       <Button label="Add a flight" icon="add" onPress={() => navigation.navigate('LogEntry', {})} />
       <LogFromRosterButton isAlwaysShown />
-      <Button label="Enter previous experience" variant="text" onPress={() => navigation.navigate('PreviousExperience')} />
+      <Button
+        label="Enter previous experience"
+        variant="text"
+        onPress={() => navigation.navigate('PreviousExperience')}
+      />
     </EmptyState>
   );
 }
@@ -39,7 +61,11 @@ function UnlockedLogbook(): ReactElement {
 
   function renderWithoutEntries(): ReactElement {
     if (isComplete) return <EmptyLogbook />;
-    return loadError ? <ErrorState title="Can't load your logbook" error={loadError} onRetry={refresh} /> : <Skeleton />;
+    return loadError ? (
+      <ErrorState title="Can't load your logbook" error={loadError} onRetry={refresh} />
+    ) : (
+      <Skeleton />
+    );
   }
 
   const prompts = (
@@ -56,7 +82,11 @@ function UnlockedLogbook(): ReactElement {
     return (
       <Column gap="md">
         {prompts}
-        {view === 'pages' ? <PaperPages key={logbook.pageCount} logbook={logbook} /> : <TotalsView logbook={logbook} />}
+        {view === 'pages' ? (
+          <PaperPages key={logbook.pageCount} logbook={logbook} />
+        ) : (
+          <TotalsView logbook={logbook} />
+        )}
       </Column>
     );
   }
@@ -69,7 +99,12 @@ function UnlockedLogbook(): ReactElement {
         <Row>
           {isTablet && <Column style={{ width: 320 }}>{viewControl}</Column>}
           {isTablet && <LogFromRosterButton />}
-          <IconButton icon="add" label="Add flight" isTinted onPress={() => navigation.navigate('LogEntry', {})} />
+          <IconButton
+            icon="add"
+            label="Add flight"
+            isTinted
+            onPress={() => navigation.navigate('LogEntry', {})}
+          />
         </Row>
       }
       toolbar={!isTablet && viewControl}
@@ -80,5 +115,9 @@ function UnlockedLogbook(): ReactElement {
 }
 
 export function LogbookScreen(): ReactElement {
-  return <LogbookGate><UnlockedLogbook /></LogbookGate>;
+  return (
+    <LogbookGate>
+      <UnlockedLogbook />
+    </LogbookGate>
+  );
 }

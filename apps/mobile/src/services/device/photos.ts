@@ -1,6 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { type ImagePickerAsset, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import type { Photos } from '../photos';
 
@@ -19,9 +24,12 @@ const getFileName = (photoId: string): string => `${photoId}.jpg`;
 /** Converts any format, HEIC included, and moves the result out of the cache, which the system can purge. */
 async function keepAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_SIDE_PIXELS) context.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
+  if (Math.max(width, height) > MAX_SIDE_PIXELS)
+    context.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
   const image = await context.renderAsync();
-  const convertedFile = new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri);
+  const convertedFile = new File(
+    (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri,
+  );
   const keptFile = new File(openPhotoDirectory(), convertedFile.name);
   await convertedFile.move(keptFile);
   return keptFile.uri;
