@@ -1,3 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { GroundMapStore } from '../../apps/mobile/src/services/groundMapStore';
 
-export const browserGroundMapStore: GroundMapStore = {};
+const KEY_PREFIX = 'ground-maps/';
+
+export const browserGroundMapStore: GroundMapStore = {
+  readMap: (icao) => AsyncStorage.getItem(KEY_PREFIX + icao),
+  writeMap: (icao, text) => AsyncStorage.setItem(KEY_PREFIX + icao, text),
+  async removeAllMaps() {
+    const keys = await AsyncStorage.getAllKeys();
+    await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(KEY_PREFIX)));
+  },
+};

@@ -1,5 +1,10 @@
 import type { GroundMapStore } from '../../apps/mobile/src/services/groundMapStore';
 
 export function createFakeGroundMapStore(): GroundMapStore {
-  return {};
+  const textByIcao = new Map<string, string>();
+  return {
+    readMap: (icao) => Promise.resolve(textByIcao.get(icao) ?? null),
+    writeMap: (icao, text) => Promise.resolve(void textByIcao.set(icao, text)),
+    removeAllMaps: () => Promise.resolve(textByIcao.clear()),
+  };
 }

@@ -1,1 +1,1 @@
-export type GroundMapStore = object;
+export type { GroundMapStore } from '@downroute/client';

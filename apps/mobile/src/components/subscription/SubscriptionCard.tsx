@@ -1,5 +1,43 @@
+import { describeProPeriod, useIsPro, useProSubscription, useSession } from '@downroute/client';
+import { applyOpacity, colors } from '@downroute/theme';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function SubscriptionCard(): ReactElement | null {
-  return null;
+import { Badge, Card, Column, Icon, IconTile, Row, Text } from '../ui';
+
+export function SubscriptionCard(): ReactElement {
+  const navigation = useNavigation();
+  const proUntil = useSession().user?.proUntil;
+  const isPro = useIsPro();
+  const subscription = useProSubscription();
+  const summary =
+    isPro && proUntil
+      ? describeProPeriod(proUntil, subscription)
+      : 'Go Pro for unlimited favorites, watch and widget weather and the logbook PDF';
+
+  return (
+    <Card
+      color={colors.gold}
+      style={styles.card}
+      aria-label={`Subscription: ${isPro ? 'Pro' : 'Free'}. ${summary}`}
+      onPress={() => navigation.navigate('Subscription')}
+    >
+      <Row gap="md">
+        <IconTile name={isPro ? 'ribbon' : 'ribbon-outline'} color={colors.gold} />
+        <Column fill gap="xxs">
+          <Row>
+            <Text variant="strong">Subscription</Text>
+            <Badge label={isPro ? 'PRO' : 'FREE'} color={isPro ? colors.gold : colors.textSoft} />
+          </Row>
+          <Text variant="caption" color={colors.textSoft}>
+            {summary}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={16} color={colors.gold} />
+      </Row>
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({ card: { backgroundColor: applyOpacity(colors.gold, 0.07) } });

@@ -1,7 +1,10 @@
+import { useIsPro, useSession } from '@downroute/client';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/ui';
+import { ProOffer } from '../../components/subscription/ProOffer';
+import { ProStatus } from '../../components/subscription/ProStatus';
 
 export function SubscriptionScreen(): ReactElement {
-  return <Screen title="Subscription">{null}</Screen>;
+  const proUntil = useSession().user?.proUntil;
+  return useIsPro() && proUntil ? <ProStatus proUntil={proUntil} /> : <ProOffer />;
 }

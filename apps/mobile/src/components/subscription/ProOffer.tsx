@@ -1,0 +1,100 @@
+import { type Plan, PLANS } from '@downroute/client';
+import { colors } from '@downroute/theme';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { Linking } from 'react-native';
+
+import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
+import { useServices } from '../../services/context';
+import {
+  Button,
+  Column,
+  Divider,
+  HeroCard,
+  Notice,
+  Row,
+  Screen,
+  showErrorToast,
+  Skeleton,
+  Text,
+} from '../ui';
+import { BenefitList } from './BenefitList';
+import { PlanTiles } from './PlanTiles';
+
+export function ProOffer(): ReactElement {
+  const { billing } = useServices();
+  const offerQuery = useQuery({ queryKey: ['planOffers'], queryFn: () => billing.listOffers() });
+  const { runningAction, notice, purchasePlan, restorePurchases } = usePurchaseFlow();
+  const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
+  const offers = offerQuery.data ?? [];
+  const offer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
+
+  const footer = (
+    <>
+      {notice && <Notice {...notice} />}
+      {offer || offerQuery.isPending ? (
+        <Button
+          label={offer ? `Subscribe for ${offer.displayPrice} a ${PLANS[offer.plan].period}` : 'Subscribe'}
+          variant="gold"
+          isLoading={runningAction === 'purchase'}
+          disabled={!offer || runningAction !== null}
+          onPress={() => offer && purchasePlan(offer.plan)}
+        />
+      ) : (
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant="secondary"
+          isLoading={offerQuery.isFetching}
+          onPress={offerQuery.refetch}
+        />
+      )}
+      <Button
+        label="Restore purchases"
+        variant="text"
+        isLoading={runningAction === 'restore'}
+        disabled={runningAction !== null}
+        onPress={restorePurchases}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Subscription" footer={footer}>
+      <HeroCard label="Downroute Pro" detail="You are on Free" color={colors.gold}>
+        <Text variant="title" role="heading">
+          Every airport you fly to, ready offline
+        </Text>
+        <Divider />
+        <BenefitList isActive={false} />
+      </HeroCard>
+      {offerQuery.isPending && <Skeleton cardCount={1} />}
+      {offer && <PlanTiles offers={offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />}
+      {!offer && !offerQuery.isPending && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          title="Prices are not available"
+          message="The store could not be reached. Check your connection and retry."
+        />
+      )}
+      <Column>
+        <Text variant="caption" align="center">
+          Billed to your store account. Renews automatically unless you cancel there at least 24 hours before
+          the period ends.
+        </Text>
+        <Row justify="center" wrap>
+          {billing.legalLinks.map(({ label, url }) => (
+            <Button
+              key={label}
+              role="link"
+              label={label}
+              variant="text"
+              onPress={() => Linking.openURL(url).catch(showErrorToast)}
+            />
+          ))}
+        </Row>
+      </Column>
+    </Screen>
+  );
+}
