@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createPilot, readEmailedCode } from '../support/api';
+import { callApi, createPilot, readEmailedCode } from '../support/api';
 import { registerPilot } from '../support/onboarding';
 import {
   expect,
@@ -60,4 +60,17 @@ test('sign-out lasts across a restart', async ({ page }) => {
   await expect(findButton(page, 'Sign in')).toBeVisible();
   await page.reload();
   await expect(findButton(page, 'Sign in')).toBeVisible();
+});
+
+test('an emailed code confirms the deletion of the account', async ({ page }) => {
+  const pilot = await createPilot();
+  await signIn(page, pilot.email);
+  await page.goto('/account/delete');
+  await findButton(page, 'Email me a code instead').click();
+  await expect.poll(() => readEmailedCode(pilot.email)).toBeDefined();
+  await fillField(page, 'Code', (await readEmailedCode(pilot.email))!);
+  await findButton(page, 'Delete my account').click();
+  await findButton(page, 'Delete for good').click();
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+  await expect(callApi('GET', '/me', undefined, pilot)).rejects.toThrow('401');
 });

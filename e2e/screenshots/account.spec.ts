@@ -35,9 +35,9 @@ test('More screens', async ({ page }) => {
   await signIn(page);
   await openTab(page, 'More');
   await captureScreenshot(page, 'more/more');
-  for (const title of ['Tools', 'Settings', 'About']) {
+  for (const title of ['Tools', 'Settings', 'About', 'Delete account']) {
     await findButton(page, new RegExp(title)).click();
-    await captureScreenshot(page, `more/${title.toLowerCase()}`);
+    await captureScreenshot(page, `more/${title.toLowerCase().replace(' ', '-')}`);
     await findButton(page, 'Back').click();
   }
   await findButton(page, /Sign out/).click();

@@ -23,6 +23,7 @@ test('tools and settings pages', async ({ page }) => {
   const pageTexts = {
     tools: 'Calculators',
     settings: 'Blocked pilots',
+    'account/delete': 'Deleted for good',
     about: 'Data credits',
     'unsent-changes': 'Nothing waiting',
     missing: 'Page not found',

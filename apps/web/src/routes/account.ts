@@ -20,6 +20,10 @@ export const onboardingRoute: RouteObject = {
 export const accountRoutes: RouteObject[] = [
   { path: 'tools', lazy: loadPage(() => import('../pages/tools/ToolsPage'), 'ToolsPage') },
   { path: 'settings', lazy: loadPage(() => import('../pages/account/SettingsPage'), 'SettingsPage') },
+  {
+    path: 'account/delete',
+    lazy: loadPage(() => import('../pages/account/DeleteAccountPage'), 'DeleteAccountPage'),
+  },
   { path: 'about', lazy: loadPage(() => import('../pages/account/AboutPage'), 'AboutPage') },
   {
     path: 'unsent-changes',

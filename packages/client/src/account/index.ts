@@ -9,3 +9,4 @@ export * from '../forms/airportInput';
 export * from './access';
 export * from './dialog';
 export * from './toolDescriptions';
+export * from './identityProof';

@@ -1,11 +1,13 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
-from downroute.accounts import schemas
+from downroute.accounts import schemas, service
 from downroute.accounts.models import StoredSettings
 from downroute.accounts.sessions import CurrentUser
 from downroute.airports.lookup import require_airports
 from downroute.core.database import upsert_rows
-from downroute.core.dependencies import Database
+from downroute.core.dependencies import Context, Database
 from downroute.idempotency.decorator import idempotent
 from downroute.media.models import MediaPurpose
 from downroute.media.service import attach_media
@@ -30,6 +32,15 @@ async def update_profile(
     for field, value in body.model_dump(exclude_unset=True).items():
         setattr(user, field, value)
     return schemas.User.model_validate(user)
+
+
+@router.delete("", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(
+    body: schemas.IdentityProof, user: CurrentUser, database: Database, context: Context
+) -> None:
+    """Remove the pilot's sessions, records and media. Their posts remain without an author."""
+    await service.verify_identity(database, context, user, body)
+    await service.delete_user(database, user)
 
 
 @router.get("/settings")

@@ -14,6 +14,7 @@ from downroute.core.dependencies import AppContext
 from downroute.core.errors import FieldError, RequestError
 from downroute.core.rate_limits import enforce_rate_limit
 from downroute.core.tasks import enqueue_after_commit
+from downroute.media.tasks import delete_unused_media
 
 
 async def hash_password(context: AppContext, password: str) -> str:
@@ -106,3 +107,9 @@ async def verify_identity(
     await limit_password_attempts(context, user.email)
     if not await verify_password(context, user, proof.password or ""):
         raise FieldError("password", "That password is wrong.", code="invalid_password")
+
+
+async def delete_user(database: AsyncSession, user: User) -> None:
+    """Foreign keys delete or detach the dependent rows, and a task deletes the media files."""
+    await database.execute(delete(User).filter_by(id=user.id))
+    enqueue_after_commit(database, delete_unused_media)

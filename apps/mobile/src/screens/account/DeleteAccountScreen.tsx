@@ -1,7 +1,24 @@
+import { ACCOUNT_DELETION_EFFECTS, useAccountDeletionForm } from '@downroute/client';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/ui';
+import { IdentityProofFields } from '../../components/auth/IdentityProofFields';
+import { ListGroup, ListRow, Screen, Section, SubmitButton } from '../../components/ui';
 
 export function DeleteAccountScreen(): ReactElement {
-  return <Screen title="DeleteAccount">{null}</Screen>;
+  const form = useAccountDeletionForm();
+  return (
+    <Screen
+      title="Delete account"
+      footer={<SubmitButton label="Delete my account" variant="danger" form={form} />}
+    >
+      <ListGroup>
+        {ACCOUNT_DELETION_EFFECTS.map((effect) => (
+          <ListRow key={effect.title} {...effect} />
+        ))}
+      </ListGroup>
+      <Section title="Confirm that it is you">
+        <IdentityProofFields form={form} />
+      </Section>
+    </Screen>
+  );
 }

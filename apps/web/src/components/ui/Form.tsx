@@ -8,12 +8,13 @@ interface FormProps {
   /** Usually the result of `useActionForm`. */
   form: { submit: () => Promise<boolean>; isSubmitting: boolean; formError: string | undefined };
   submitLabel: string;
+  submitVariant?: 'primary' | 'danger';
   onSuccess?: () => unknown;
   children: ReactNode;
 }
 
 /** Fields followed by the form's error and its submit button. Enter submits. */
-export function Form({ form, submitLabel, onSuccess, children }: FormProps): ReactElement {
+export function Form({ form, submitLabel, submitVariant, onSuccess, children }: FormProps): ReactElement {
   return (
     <form
       noValidate
@@ -25,7 +26,7 @@ export function Form({ form, submitLabel, onSuccess, children }: FormProps): Rea
       <Column gap="lg">
         {children}
         {form.formError && <Notice tone="error" title={form.formError} />}
-        <Button type="submit" label={submitLabel} isLoading={form.isSubmitting} />
+        <Button type="submit" label={submitLabel} variant={submitVariant} isLoading={form.isSubmitting} />
       </Column>
     </form>
   );
