@@ -1,5 +1,14 @@
+import { useNextArrival } from '@downroute/client';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { BriefingCard } from '../weather/BriefingCard';
+
 export function ArrivalBriefingCard(): ReactElement | null {
-  return null;
+  const navigation = useNavigation();
+  const sector = useNextArrival();
+  if (!sector) return null;
+  return (
+    <BriefingCard sector={sector} onPress={() => navigation.navigate('Airport', { icao: sector.arr })} />
+  );
 }

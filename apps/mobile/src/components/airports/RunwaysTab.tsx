@@ -1,0 +1,107 @@
+import { type DecodedNotam, describeWind, formatWind, isRunwayLayoutSchematic } from '@downroute/aviation';
+import { useAirportNotams, useAirportWeather, useRunwayWinds } from '@downroute/client';
+import { type ReactElement, useState } from 'react';
+
+import { NotamCard } from '../notam';
+import { RunwayCard } from '../runways/RunwayCard';
+import { RunwayDiagram } from '../runways/RunwayDiagram';
+import { Card, ChipGroup, Column, EmptyState, Notice, Row, Sheet, Skeleton, SplitColumns, Text } from '../ui';
+import { OutdatedBadge } from '../weather/CategoryBadge';
+import { type AirportTabProps, TabPage } from './TabPage';
+
+export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
+  const winds = useRunwayWinds(airport);
+  const weather = useAirportWeather(airport.icao);
+  const notams = useAirportNotams(airport.icao);
+  const [openedNotam, setOpenedNotam] = useState<{ notam: DecodedNotam; at: Date }>();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { runways, sources, columns, selected, selectSource } = winds;
+  const { source, assessment } = selected;
+
+  if (runways.length === 0) {
+    return (
+      <EmptyState
+        icon="remove-outline"
+        title="No runway data"
+        message={`Downroute has no runways on record for ${airport.icao}. Check the airport's charts.`}
+      />
+    );
+  }
+  if (weather.isLoading || notams.isLoading) return <Skeleton />;
+
+  const openNotam = (notam: DecodedNotam, at: Date): void => {
+    setOpenedNotam({ notam, at });
+    setIsSheetVisible(true);
+  };
+  const outdatedLabels = columns.flatMap((column) => (column.source.isOutdated ? column.source.label : []));
+  const overview = (
+    <Column gap="sm">
+      <ChipGroup
+        label="Wind"
+        options={sources.map(({ key, label }) => ({ value: key, label }))}
+        value={source.key}
+        onChange={selectSource}
+      />
+      <Card>
+        <Row align="flex-start">
+          <Column fill>
+            <Text variant="largeValue">{source.wind ? formatWind(source.wind) : '–'}</Text>
+            <Text variant="small">{source.description}</Text>
+          </Column>
+          {source.isOutdated && <OutdatedBadge />}
+        </Row>
+        <RunwayDiagram
+          runways={runways}
+          origin={airport}
+          wind={source.wind}
+          assessments={assessment.ends}
+          description={`Runways of ${airport.icao}, wind ${source.wind ? describeWind(source.wind) : 'unknown'}`}
+        />
+        <Text variant="caption" align="center">
+          True north, true wind.{isRunwayLayoutSchematic(runways) ? ' Runway positions are schematic.' : ''}{' '}
+          The runway in use may differ.
+        </Text>
+      </Card>
+      {!weather.data && (
+        <Notice tone="warning" title="Weather not loaded" message="Tap to retry." onPress={weather.refetch} />
+      )}
+      {outdatedLabels.length > 0 && !source.isOutdated && (
+        <Notice tone="warning" title={`Outdated wind: ${outdatedLabels.join(', ')}`} />
+      )}
+      {!notams.data?.notams && (
+        <Notice tone="warning" title="No NOTAM data" message="Runway closures are not known." />
+      )}
+      {assessment.unmatchedNotams.map((notam, index) => (
+        <Notice
+          key={index}
+          tone="warning"
+          title={notam.summary}
+          message="This runway is not in the list below."
+          onPress={() => openNotam(notam, source.time)}
+        />
+      ))}
+    </Column>
+  );
+
+  return (
+    <TabPage airport={airport}>
+      <SplitColumns
+        first={overview}
+        second={
+          <>
+            {runways.map((runway, index) => (
+              <RunwayCard key={index} runway={runway} winds={winds} onOpenNotam={openNotam} />
+            ))}
+            <Text variant="caption">
+              A negative headwind is a tailwind. L and R give the side that the wind comes from. Worst is the
+              least headwind and the most crosswind while the wind varies.
+            </Text>
+          </>
+        }
+      />
+      <Sheet isVisible={isSheetVisible} title="Runway NOTAM" onClose={() => setIsSheetVisible(false)}>
+        {openedNotam && <NotamCard {...openedNotam} />}
+      </Sheet>
+    </TabPage>
+  );
+}

@@ -1,0 +1,51 @@
+import { findAirport } from '@downroute/aviation';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { FavoriteButton, SavedBadge } from '../../components/airports/AirportHeader';
+import { AIRPORT_TABS } from '../../components/airports/airportTabs';
+import { TabStrip } from '../../components/airports/TabStrip';
+import { Column, EmptyState, Screen } from '../../components/ui';
+
+/** `tab` is a key of `AIRPORT_TABS`. A deep link can hold any text, which opens the first tab. */
+type AirportScreenProps = StaticScreenProps<{ icao: string; tab?: string }>;
+
+export function AirportScreen({ route: { params } }: AirportScreenProps): ReactElement {
+  const navigation = useNavigation();
+  const airport = findAirport(params.icao);
+  if (!airport) {
+    return (
+      <Screen title="Airport">
+        <EmptyState
+          icon="search-outline"
+          title="Airport not found"
+          message="No airport has this code. Search for it by name on the Airports tab."
+        />
+      </Screen>
+    );
+  }
+
+  const { key, Content } = AIRPORT_TABS.find((tab) => tab.key === params.tab) ?? AIRPORT_TABS[0];
+  return (
+    <Screen
+      title={airport.iata ? `${airport.icao} · ${airport.iata}` : airport.icao}
+      subtitle={airport.name}
+      actions={!airport.isMilitary && <FavoriteButton airport={airport} />}
+      toolbar={
+        <Column>
+          <SavedBadge airport={airport} />
+          <TabStrip
+            tabs={AIRPORT_TABS}
+            selectedKey={key}
+            onSelect={(tab) => navigation.dispatch(CommonActions.setParams({ tab }))}
+          />
+        </Column>
+      }
+      isScrollable={false}
+      isWide
+      hasDisclaimer
+    >
+      <Content key={airport.icao} airport={airport} />
+    </Screen>
+  );
+}
