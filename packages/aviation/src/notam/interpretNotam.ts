@@ -133,7 +133,9 @@ export function interpretNotam(notam: ParsedNotam, referenceTime: Date | undefin
     schedule?.isParsed === false
       ? [`The schedule “${schedule.rawText}” was not understood. Check the original.`]
       : [];
-  return {
+  const { validity } = content;
+  // One literal and one assignment: spreading several objects makes decoding measurably slower.
+  const fields = {
     id: notam.id,
     layout: notam.layout,
     action: notam.action,
@@ -149,8 +151,12 @@ export function interpretNotam(notam: ParsedNotam, referenceTime: Date | undefin
     schedule,
     runwayConditions: content.runwayConditions,
     warnings: notam.warnings.concat(scheduleWarnings),
-    ...content.validity,
-    ...content.interpretation,
-    ...getOverrides(notam, content),
+    validFrom: validity.validFrom,
+    validTo: validity.validTo,
+    isImmediate: validity.isImmediate,
+    isPermanent: validity.isPermanent,
+    isUntilFurtherNotice: validity.isUntilFurtherNotice,
+    isEndEstimated: validity.isEndEstimated,
   };
+  return Object.assign(fields, content.interpretation, getOverrides(notam, content));
 }

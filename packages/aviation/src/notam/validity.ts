@@ -3,7 +3,7 @@ import type { NotamValidity } from './types';
 
 /** The autorouter layout prints the largest 32-bit timestamp where a NOTAM has no end time. */
 const OPEN_END_SENTINEL = '2038-01-19 03:14';
-const END_SUFFIX = /\s?(?:Z|UTC)?\s?\(?(EST(?:IMATED)?)?\)?\.?$/;
+const TIME_SUFFIX = /\s?(?:Z|UTC)?\s?\(?(?:EST(?:IMATED)?)?\)?\.?$/;
 
 export const UNKNOWN_VALIDITY: NotamValidity = {
   isImmediate: false,
@@ -17,11 +17,14 @@ export interface ValidityResult {
   warnings: string[];
 }
 
+function removeSuffix(text: string): string {
+  return /\d$/.test(text) ? text : text.replace(TIME_SUFFIX, '');
+}
+
 /** Parses the start (item B) and the end (item C) of a notice. An empty text means that the item is absent. */
 export function parseValidity(startText: string, endText: string): ValidityResult {
-  const start = startText.replace(END_SUFFIX, '');
-  const suffix = END_SUFFIX.exec(endText);
-  const end = endText.slice(0, suffix?.index);
+  const start = removeSuffix(startText);
+  const end = removeSuffix(endText);
   const isImmediate = start === 'WIE';
   const isPermanent = end === 'PERM' || end === 'PERMANENT';
   const isUntilFurtherNotice = end === 'UFN' || end === OPEN_END_SENTINEL;
@@ -36,7 +39,7 @@ export function parseValidity(startText: string, endText: string): ValidityResul
     warnings.push(`The end “${endText}” is before the start.`);
     validTo = undefined;
   }
-  const isEndEstimated = suffix?.[1] !== undefined;
+  const isEndEstimated = endText.includes('EST', end.length);
   return {
     validity: { validFrom, validTo, isImmediate, isPermanent, isUntilFurtherNotice, isEndEstimated },
     warnings,

@@ -28,6 +28,7 @@ function joinParts(parts: [ParsedNotam, ...ParsedNotam[]]): ParsedNotam {
 
 /** Joins the parts of each multi-part notice at the position of the first one, and warns of missing parts. */
 export function mergeParts(notams: ParsedNotam[]): ParsedNotam[] {
+  if (!notams.some((notam) => notam.parts)) return notams;
   const groups: [ParsedNotam, ...ParsedNotam[]][] = [];
   const groupsByKey = new Map<string, ParsedNotam[]>();
   for (const notam of notams) {

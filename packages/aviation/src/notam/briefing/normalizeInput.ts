@@ -6,6 +6,11 @@ const NON_PLAIN_CHARACTER = /[^\n -~]/;
 const INLINE_HEADER =
   / (\(?[A-Z]\d{4}\/\d\d NOTAM(?:N|[RC] [A-Z]\d{4}\/\d\d) {1,3}Q\)|![A-Z0-9]{3,4} \d\d?\/\d{3,4} )/gi;
 
+/** A line of a NOTAM has at most 69 characters, and two notices need more than that. */
+function isLongLine(line: string): boolean {
+  return line.length > 69;
+}
+
 function replaceSpecialCharacters(text: string): string {
   return text
     .replace(/\r{1,2}\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
@@ -20,7 +25,7 @@ export function splitInputLines(input: string): string[] {
   let text = NON_PLAIN_CHARACTER.test(input) ? replaceSpecialCharacters(input) : input;
   if (text.includes('&'))
     text = text.replace(ENTITY, (entity, name: string) => HTML_ENTITIES[name.toLowerCase()] ?? entity);
-  if (text.includes(' !') || text.includes(' Q)') || text.includes(' q)'))
-    text = text.replace(INLINE_HEADER, '\n$1');
-  return text.split('\n');
+  const lines = text.split('\n');
+  if (!lines.some(isLongLine)) return lines;
+  return text.replace(INLINE_HEADER, '\n$1').split('\n');
 }

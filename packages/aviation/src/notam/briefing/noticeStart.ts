@@ -29,9 +29,9 @@ export function isLaterStage(start: NoticeStart, previousStart: NoticeStart): bo
 export interface LineContext {
   /** The next line that is not blank, trimmed and upper-cased. */
   nextLine: string;
-  isNextLineIndented: boolean;
+  isNextLineIndented: () => boolean;
   /** False directly under the text of a notice, where a number alone on a line may be a reference. */
-  isAtBoundary: boolean;
+  isAtBoundary: () => boolean;
 }
 
 function detectBareNumber(line: string, context: LineContext): NoticeStart | undefined {
@@ -39,11 +39,11 @@ function detectBareNumber(line: string, context: LineContext): NoticeStart | und
   if (number === undefined || context.nextLine.startsWith('FROM:')) return undefined;
   const remainder = line.slice(number.length).trim();
   if (remainder.startsWith('-'))
-    return context.isAtBoundary ? { stage: 'number', layout: 'text' } : undefined;
+    return context.isAtBoundary() ? { stage: 'number', layout: 'text' } : undefined;
   if (remainder !== '') return { stage: 'number', layout: 'lido' };
   if (Q_ITEM.test(context.nextLine) || /^DU\s?:/.test(context.nextLine))
     return { stage: 'number', layout: 'icao' };
-  const isNumberLine = context.isAtBoundary || context.isNextLineIndented;
+  const isNumberLine = context.isAtBoundary() || context.isNextLineIndented();
   return isNumberLine && context.nextLine !== '' ? { stage: 'number', layout: 'lido' } : undefined;
 }
 
@@ -52,7 +52,7 @@ export function detectNoticeStart(line: string, context: LineContext): NoticeSta
   if (FAA_NUMBER.test(line)) return { stage: 'number', layout: 'faa' };
   if (Q_ITEM.test(line)) return { stage: 'qualifiers', layout: 'icao' };
   if (ICAO_NUMBER.test(line)) {
-    const isNumberLine = context.isAtBoundary || OPENING_ITEM.test(`${line} ${context.nextLine}`);
+    const isNumberLine = context.isAtBoundary() || OPENING_ITEM.test(`${line} ${context.nextLine}`);
     return isNumberLine ? { stage: 'number', layout: 'icao' } : undefined;
   }
   if (A_ITEM.test(line) && (B_ITEM.test(line) || B_ITEM.test(context.nextLine))) {

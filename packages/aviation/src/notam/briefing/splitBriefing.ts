@@ -8,7 +8,13 @@ import {
   type LocationPredicate,
 } from './headings';
 import { splitInputLines } from './normalizeInput';
-import { detectNoticeStart, isLaterStage, type NoticeStart, POSSIBLE_START } from './noticeStart';
+import {
+  detectNoticeStart,
+  isLaterStage,
+  type LineContext,
+  type NoticeStart,
+  POSSIBLE_START,
+} from './noticeStart';
 
 export interface Notice {
   layout: NotamLayout;
@@ -30,6 +36,8 @@ interface Block {
 }
 
 const BODY_ITEM = /(?:^|\s)E\)/;
+/** One test that spares most lines the separate tests for a footer, a validity or a runway report. */
+const NOTABLE_LINE = /SOURCE:|FROM:|UNTIL|RSC |RMK:|CRFI|ADDN/;
 const FOOTER_END = /(?:^|\s)SOURCE: ?[A-Z0-9-]{3,8}$/;
 const NATS_VALIDITY = /^FROM: ?\d\d .* TO:/;
 const FAA_END = /\d{10} ?- ?(?:\d{10}(?: ?EST)?|PERM)$/;
@@ -38,10 +46,36 @@ const TRAILER = /^(?:CREATED:|SOURCE:|SCHEDULE:|(?:\/\/ )?END PART|\)$|CANCELL?E
 const RUNWAY_REPORT_START = /^RSC \d\d|^(?:[A-Z0-9]{3} )?(?:RWY|TWY|APRON) .{0,200}\bFICON\b/;
 const RSC_CONTINUATION = /^(?:ADDN NON-GRF|CRFI |RMK:)/;
 
+function listTexts(lines: Line[]): string[] {
+  return lines.map((line) => line.text).filter(Boolean);
+}
+
 function findNextLine(lines: Line[], index: number): Line | undefined {
   let nextIndex = index + 1;
   while (lines[nextIndex]?.text === '') nextIndex += 1;
   return lines[nextIndex];
+}
+
+function getLineContext(lines: Line[], index: number, block: Block): LineContext {
+  const previousText = lines[index - 1]?.text ?? '';
+  const nextLine = findNextLine(lines, index);
+  return {
+    nextLine: nextLine?.text ?? '',
+    isNextLineIndented: () =>
+      !lines[index]?.rawText.startsWith(' ') && nextLine?.rawText.startsWith('  ') === true,
+    isAtBoundary: () =>
+      previousText === '' ||
+      block.layout === undefined ||
+      isDecoration(previousText) ||
+      hasReportValidity(previousText),
+  };
+}
+
+/** Whether `text` shows that the opening lines of a notice of `layout` are over. */
+function isBodyLine(text: string, isOpeningLine: boolean, layout: NotamLayout | undefined): boolean {
+  if (layout === 'faa' || layout === 'lido') return true;
+  if (layout === 'snowtam' && text.includes('/')) return true;
+  return BODY_ITEM.test(text) || !(isOpeningLine || text === '' || /^(?:DU ?:|A\))/.test(text));
 }
 
 function splitBlocks(lines: Line[]): Block[] {
@@ -50,20 +84,9 @@ function splitBlocks(lines: Line[]): Block[] {
   // The latest opening line of `block`, until its body begins.
   let openStart: NoticeStart | undefined;
   lines.forEach((line, index) => {
-    let start: NoticeStart | undefined;
-    if (POSSIBLE_START.test(line.text)) {
-      const previousText = lines[index - 1]?.text ?? '';
-      const nextLine = findNextLine(lines, index);
-      start = detectNoticeStart(line.text, {
-        nextLine: nextLine?.text ?? '',
-        isNextLineIndented: !line.rawText.startsWith(' ') && nextLine?.rawText.startsWith('  ') === true,
-        isAtBoundary:
-          previousText === '' ||
-          block.layout === undefined ||
-          isDecoration(previousText) ||
-          hasReportValidity(previousText),
-      });
-    }
+    const start = POSSIBLE_START.test(line.text)
+      ? detectNoticeStart(line.text, getLineContext(lines, index, block))
+      : undefined;
     if (start) {
       if (!openStart || !isLaterStage(start, openStart)) {
         block = { lines: [] };
@@ -72,12 +95,7 @@ function splitBlocks(lines: Line[]): Block[] {
       block.layout ??= start.layout;
       openStart = start;
     }
-    const isOpeningLine = start !== undefined || line.text === '' || /^(?:DU ?:|A\))/.test(line.text);
-    const hasBody =
-      block.layout === 'faa' ||
-      block.layout === 'lido' ||
-      (line.text.includes('/') && block.layout === 'snowtam');
-    if (openStart && (!isOpeningLine || hasBody || BODY_ITEM.test(line.text))) openStart = undefined;
+    if (openStart && isBodyLine(line.text, start !== undefined, block.layout)) openStart = undefined;
     block.lines.push(line);
   });
   return blocks;
@@ -85,12 +103,7 @@ function splitBlocks(lines: Line[]): Block[] {
 
 /** Whether nothing but a trailer can follow `text` in a notice of `layout`. */
 function isFinalLine(text: string, layout: NotamLayout, isBeforeBlankLine: boolean): boolean {
-  if (
-    (text.includes('SOURCE:') && FOOTER_END.test(text)) ||
-    NATS_VALIDITY.test(text) ||
-    hasReportValidity(text)
-  )
-    return true;
+  if (FOOTER_END.test(text) || NATS_VALIDITY.test(text) || hasReportValidity(text)) return true;
   if (!isBeforeBlankLine) return false;
   return text.startsWith('SCHEDULE:') || (layout === 'faa' ? FAA_END : LIMITS_END).test(text);
 }
@@ -111,13 +124,15 @@ function findNoticeEnd(lines: Line[], startIndex: number, layout: NotamLayout): 
       if (!continuesRunwayReport && (isRunwayReport || isOutdented || layout === 'text')) return index;
       paragraphIndex = index;
     }
+    const isBeforeBlankLine = lines[index + 1]?.text === '';
+    if (!isBeforeBlankLine && !NOTABLE_LINE.test(text)) continue;
     hasRunwayReport ||= text.includes('RSC ');
     hasRunwayRemarks ||= hasRunwayReport && RSC_CONTINUATION.test(text);
     // A report has no opening line: its validity shows that the paragraph is a notice of its own.
     if (layout !== 'text' && index > startIndex && hasReportValidity(text)) {
       return paragraphIndex > startIndex ? paragraphIndex : index;
     }
-    const isFinal = isFinalLine(text, layout, !lines[index + 1]?.text);
+    const isFinal = isFinalLine(text, layout, isBeforeBlankLine);
     if (isFinal && !TRAILER.test(findNextLine(lines, index)?.text ?? '')) return index + 1;
   }
   return lines.length;
@@ -134,7 +149,7 @@ function findTrailingHeadings(lines: Line[], isEndOfInput: boolean, isAirport: L
     if (index === endIndex - 1 && (text === '' || isDecoration(text))) {
       endIndex = index;
     } else if (lines[index - 1]?.text === '') {
-      const paragraph = lines.slice(index, endIndex).map((line) => line.text);
+      const paragraph = listTexts(lines.slice(index, endIndex));
       if (isEndOfInput && !text.startsWith('END OF')) break;
       if (BODY_ITEM.test(text) || !isHeadingParagraph(paragraph, isAirport)) break;
       endIndex = index;
@@ -189,10 +204,10 @@ export function splitBriefing(
       const openingLayout = index === 0 ? layout : undefined;
       const endIndex = findNoticeEnd(lines, index, openingLayout ?? 'text');
       const noticeLines = lines.slice(index, endIndex);
-      const texts = noticeLines.map((line) => line.text).filter(Boolean);
       const isBetweenNotices =
         openingLayout === undefined && (blocks.length > 1 || noticeLines.length < lines.length);
-      if (isBetweenNotices && isHeadingParagraph(texts, isAirport)) skipHeadings(noticeLines);
+      if (isBetweenNotices && isHeadingParagraph(listTexts(noticeLines), isAirport))
+        skipHeadings(noticeLines);
       else addNotice(noticeLines, openingLayout ?? 'text');
       index = endIndex;
     }

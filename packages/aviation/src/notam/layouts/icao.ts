@@ -70,7 +70,7 @@ export function parseNatsLayout(notice: string): LayoutFields | undefined {
   const trailer = notice.includes('FROM:') ? NATS_TRAILER.exec(notice) : null;
   const head = NATS_HEAD.exec(notice);
   if (!trailer || !head) return undefined;
-  const qLine = parseQLine(head[1] ?? '');
+  const qLine = parseQLine(head[1]?.trim() ?? '');
   const locations = parseLocations(head[2]);
   return {
     ...extractLimits(notice.slice(head[0].length, trailer.index).trim()),

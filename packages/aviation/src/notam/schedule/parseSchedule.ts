@@ -10,6 +10,11 @@ const MAX_SCHEDULE_LENGTH = 4000;
 const MAX_MONTH_MS = 31 * DAY_MS;
 const MAX_YEAR_MS = 366 * DAY_MS;
 
+/** Days and times as they follow each other in the text. Either can be missing. */
+interface RuleFragment extends ScheduleRule {
+  isAfterComma: boolean;
+}
+
 function createEmptyDays(): DaySet {
   return { weekdays: [], dates: [] };
 }
@@ -21,6 +26,7 @@ function readPeriods(reader: ScheduleReader, days: DaySet): DailyPeriod[] {
 }
 
 function mergeDays(left: DaySet, right: DaySet): DaySet {
+  if (isDaySetEmpty(right)) return left;
   return { weekdays: [...left.weekdays, ...right.weekdays], dates: [...left.dates, ...right.dates] };
 }
 
@@ -31,9 +37,8 @@ function readExclusion(reader: ScheduleReader): DaySet | undefined {
   return isDaySetEmpty(days) ? undefined : days;
 }
 
-/** Groups of days and times in input order, before days and times that stand alone find their rule. */
-function readGroups(reader: ScheduleReader): (ScheduleRule & { isAfterComma: boolean })[] | undefined {
-  const groups = [];
+function readFragments(reader: ScheduleReader): RuleFragment[] | undefined {
+  const fragments: RuleFragment[] = [];
   while (!reader.isAtEnd()) {
     let isAfterComma = false;
     while (reader.accept('comma')) isAfterComma = true;
@@ -46,21 +51,21 @@ function readGroups(reader: ScheduleReader): (ScheduleRule & { isAfterComma: boo
     if (!exclusionBefore || !exclusionAfter) return undefined;
     // In "H24 EXC SAT 0800-1000" the times may be excluded, or may be the hours on Saturday.
     if (!isDaySetEmpty(exclusionAfter) && reader.readPeriod(days)) return undefined;
-    if (groups.length > 0 && !isDaySetEmpty(exclusionBefore) && isDaySetEmpty(days) && periods.length > 0)
+    if (fragments.length > 0 && !isDaySetEmpty(exclusionBefore) && isDaySetEmpty(days) && periods.length > 0)
       return undefined;
     const excludedDays = mergeDays(exclusionBefore, exclusionAfter);
     const isEmpty = periods.length === 0 && isDaySetEmpty(days) && isDaySetEmpty(excludedDays);
     if (isEmpty && !isDaily && !reader.isAtEnd()) return undefined;
     if (isDaily && isDaySetEmpty(days) && periods.length > 0) days.weekdays.push(0, 1, 2, 3, 4, 5, 6);
-    if (!isEmpty) groups.push({ days, excludedDays, periods, isAfterComma });
+    if (!isEmpty) fragments.push({ days, excludedDays, periods, isAfterComma });
   }
-  return groups;
+  return fragments;
 }
 
-/** Joins each group that lacks days or times to its neighbor. Returns undefined when one remains without times. */
-function joinGroups(groups: (ScheduleRule & { isAfterComma: boolean })[]): ScheduleRule[] | undefined {
+/** Joins each fragment that lacks days or times to its neighbor. Returns undefined when one remains without times. */
+function joinFragments(fragments: RuleFragment[]): ScheduleRule[] | undefined {
   const rules: ScheduleRule[] = [];
-  for (const { days, excludedDays, periods, isAfterComma } of groups) {
+  for (const { days, excludedDays, periods, isAfterComma } of fragments) {
     const previous = rules[rules.length - 1];
     const hasDays = !isDaySetEmpty(days);
     const isListContinued = previous?.periods.length === 0; // "MON, WED 0800-1000"
@@ -79,6 +84,7 @@ function joinGroups(groups: (ScheduleRule & { isAfterComma: boolean })[]): Sched
 
 /** Dates excluded only at the end, as in "MON 0800-1000, TUE 0900-1100 EXC APR 06", apply to every weekly rule. */
 function distributeFinalExclusion(rules: ScheduleRule[]): void {
+  if (rules.length < 2) return;
   const earlierRules = rules.slice(0, -1);
   if (!earlierRules.every((rule) => isDaySetEmpty(rule.excludedDays))) return;
   const dates = rules[rules.length - 1]?.excludedDays.dates ?? [];
@@ -87,7 +93,7 @@ function distributeFinalExclusion(rules: ScheduleRule[]): void {
 
 /** In "MON 2030-0030 0200-0700" the second period may be on Monday or on Tuesday. */
 function hasAmbiguousStartDay({ days, periods }: ScheduleRule): boolean {
-  if (isDaySetEmpty(days) || days.weekdays.length === 7) return false;
+  if (periods.length < 2 || isDaySetEmpty(days) || days.weekdays.length === 7) return false;
   const startMinutes = periods.filter(({ start }) => !start.sunEvent).map(({ start }) => start.minutes);
   return startMinutes.some((minutes, index) => minutes < (startMinutes[index - 1] ?? 0));
 }
@@ -108,7 +114,8 @@ function areDatesConsistent(
   validity: NotamValidity,
 ): boolean {
   const { validFrom, validTo } = validity;
-  if (!validFrom) return true;
+  const hasDates = rules.some(({ days, excludedDays }) => days.dates.length + excludedDays.dates.length > 0);
+  if (!validFrom || !hasDates) return true;
   const durationMs = (validTo?.getTime() ?? Infinity) - validFrom.getTime();
   const lacksMonth = ({ dates }: DaySet): boolean => dates.some(({ first }) => first.month === undefined);
   if (
@@ -127,8 +134,8 @@ function parseRules(text: string, validity: NotamValidity): ScheduleRule[] | und
   const tokens = text.length <= MAX_SCHEDULE_LENGTH ? tokenizeSchedule(text) : undefined;
   if (!tokens) return undefined;
   const reader = new ScheduleReader(tokens, validity.validFrom?.getUTCFullYear() ?? 2001);
-  const groups = readGroups(reader);
-  const rules = groups && joinGroups(groups);
+  const fragments = readFragments(reader);
+  const rules = fragments && joinFragments(fragments);
   if (!rules || rules.some(hasAmbiguousStartDay)) return undefined;
   distributeFinalExclusion(rules);
   return areDatesConsistent(rules, reader.rangesWithDoubtfulMonth, validity) ? rules : undefined;
@@ -136,7 +143,7 @@ function parseRules(text: string, validity: NotamValidity): ScheduleRule[] | und
 
 /** Parses item D. A schedule is understood completely or not at all. */
 export function parseSchedule(text: string, validity: NotamValidity): NotamSchedule {
-  const rawText = text.replace(/\s+/g, ' ').trim();
+  const rawText = text.replace(/\s\s+|\n/g, ' ').trim();
   const rules = parseRules(rawText, validity);
   return { rawText, isParsed: rules !== undefined, rules: rules ?? [] };
 }

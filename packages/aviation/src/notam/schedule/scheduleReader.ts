@@ -60,7 +60,9 @@ export class ScheduleReader {
 
   /** Reads "2603020600 TO 2603021800". */
   readAbsolutePeriod(): { date: DateRange; period: DailyPeriod } | undefined {
-    const [first, dash, last] = this.tokens.slice(this.index, this.index + 3);
+    const first = this.tokens[this.index];
+    const dash = this.tokens[this.index + 1];
+    const last = this.tokens[this.index + 2];
     if (first?.kind !== 'dateTime' || dash?.kind !== 'dash' || last?.kind !== 'dateTime') return undefined;
     const [startMs, endMs] = [first.dateTime.getTime(), last.dateTime.getTime()];
     if (endMs <= startMs) return undefined;

@@ -9,8 +9,10 @@ export type ScheduleToken =
   | { kind: 'dateTime'; dateTime: Date }
   | { kind: 'dash' | 'comma' | 'except' | 'daily' };
 
-const TOKEN =
-  /(S[RS])\b(?: ?(PLUS|MINUS|\+|-(?=\d\d?\b(?! \d{4})|\d\d?MIN)) ?(\d{1,3})(?: ?MINS?)?(?!\d))?|H24|\d\d:\d\d|\d+|[A-Z]+|[^\s.:]/g;
+/** In "SR-30" the dash is a sign, but in "SR-12 1400" it leads to the day on which the period ends. */
+const SUN_TIME =
+  /(S[RS])\b(?: ?(PLUS|MINUS|\+|-(?=\d\d?\b(?! \d{4})|\d\d?MIN)) ?(\d{1,3})(?: ?MINS?)?(?!\d))?/;
+const TOKEN = new RegExp(String.raw`\d+(?::\d\d)?|${SUN_TIME.source}|H24|[A-Z]+|[^\s.:]`, 'g');
 const FILLER_WORDS = new Set(['AND', '&', 'EVERY', 'EV', 'ON', 'FM', 'FROM', 'BTN', 'UTC', 'Z']);
 const SUNRISE: TimeOfDay = { minutes: 0, sunEvent: 'sunrise' };
 const SUNSET: TimeOfDay = { minutes: 0, sunEvent: 'sunset' };
@@ -39,7 +41,15 @@ function createKeywords(): Map<string, ScheduleToken> {
   return tokens;
 }
 
-function readNumber(digits: string): ScheduleToken | undefined {
+function readSunTime(word: string): ScheduleToken | undefined {
+  const match = SUN_TIME.exec(word);
+  if (match?.index !== 0) return undefined;
+  const minutes = Number(match[3] ?? 0) * (match[2] === 'MINUS' || match[2] === '-' ? -1 : 1);
+  return { kind: 'time', time: { minutes, sunEvent: match[1] === 'SR' ? 'sunrise' : 'sunset' } };
+}
+
+function readNumber(word: string): ScheduleToken | undefined {
+  const digits = word.charAt(2) === ':' ? word.replace(':', '') : word;
   const value = Number(digits);
   if (digits.length <= 2) return value >= 1 && value <= 31 ? { kind: 'day', value } : undefined;
   if (digits.length === 4) {
@@ -56,17 +66,10 @@ function readNumber(digits: string): ScheduleToken | undefined {
 export function tokenizeSchedule(text: string): ScheduleToken[] | undefined {
   keywords ??= createKeywords();
   const tokens: ScheduleToken[] = [];
-  TOKEN.lastIndex = 0;
-  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
-    const [word, sunCode, sign, offset = 0] = [match[0], match[1], match[2], match[3]];
-    if (sunCode) {
-      const minutes = sign === 'MINUS' || sign === '-' ? -Number(offset) : Number(offset);
-      tokens.push({ kind: 'time', time: { minutes, sunEvent: sunCode === 'SR' ? 'sunrise' : 'sunset' } });
-    } else if (!FILLER_WORDS.has(word)) {
-      const token = /^\d/.test(word) ? readNumber(word.replace(':', '')) : keywords.get(word);
-      if (!token) return undefined;
-      tokens.push(token);
-    }
+  for (const word of text.match(TOKEN) ?? []) {
+    const token = /^\d/.test(word) ? readNumber(word) : (keywords.get(word) ?? readSunTime(word));
+    if (token) tokens.push(token);
+    else if (!FILLER_WORDS.has(word)) return undefined;
   }
   return tokens;
 }
