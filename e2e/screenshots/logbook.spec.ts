@@ -21,9 +21,6 @@ test('logbook views', async ({ page }) => {
   await choosePin(page);
   await findButton(page, 'Previous page').click();
   await captureScreenshot(page, 'logbook/pages');
-  await findText(page, /^I certify/).evaluate((element) =>
-    element.scrollIntoView({ block: 'center', inline: 'nearest' }),
-  );
   await page.mouse.wheel(0, 2000);
   await captureScreenshot(page, 'logbook/pages-right');
   await page.getByRole('radio', { name: 'Flights' }).click();

@@ -12,22 +12,29 @@ beforeEach(async () => {
   device = await startDevice(api);
 });
 
-async function keepMyRemarks(): Promise<void> {
+async function chooseSources(sourcesByLabel: Record<string, string>): Promise<void> {
   const conflict = getEntryConflict(device.writes[0]!)!;
-  expect(conflict.differences.map(({ label }) => label)).toEqual(['Registration', 'Remarks']);
-  await combineEntries(device.client, conflict, { Registration: 'theirs', Remarks: 'mine' });
+  const choices = conflict.differences.map(({ label, options }) =>
+    options.find(({ source }) => source === sourcesByLabel[label])!,
+  );
+  await combineEntries(device.client, conflict, choices);
   await device.flush();
 }
 
 test('two devices that edit one entry lose neither edit', async () => {
   const { version } = api.storeRecord('alex', 'logEntry', 'a', createLogEntry('a'))!;
-  api.storeRecord('alex', 'logEntry', 'a', createLogEntry('a', { registration: 'G-WXYZ' }));
+  api.storeRecord(
+    'alex',
+    'logEntry',
+    'a',
+    createLogEntry('a', { registration: 'G-WXYZ', remarks: 'Line check' }),
+  );
   await saveLogEntry(device.client, createLogEntry('a', { version, remarks: 'Go-around' }));
   await device.flush();
 
-  await keepMyRemarks();
+  await chooseSources({ Registration: 'Other device', Remarks: 'Both' });
   expect(api.listRecords('alex', 'logEntry')).toMatchObject([
-    { registration: 'G-WXYZ', remarks: 'Go-around' },
+    { registration: 'G-WXYZ', remarks: 'Line check\nGo-around' },
   ]);
   expect(device.writes).toEqual([]);
 });
@@ -56,7 +63,7 @@ describe('two devices log one sector', () => {
   });
 
   test('the two entries combine into one', async () => {
-    await keepMyRemarks();
+    await chooseSources({ Registration: 'Other device', Remarks: 'This device' });
     expect(device.client.listRecords('logEntry')).toMatchObject([
       { id: 'a', registration: 'G-WXYZ', remarks: 'Go-around' },
     ]);

@@ -2,7 +2,7 @@ import { formatDuration, PILOT_ROLE_LABELS } from '@downroute/aviation';
 import type { Client } from '../client';
 import { getConflictingRecord, getSingleChange } from '../records/recordWrites';
 import type { QueuedWrite } from '../writes/types';
-import { describeFlight } from './entryForm';
+import { describeFlight, MAX_REMARKS_LENGTH } from './entryForm';
 import { isDuplicateEntryWrite, saveLogEntry, type LogEntryRecord } from './hooks';
 
 interface FieldGroup {
@@ -30,14 +30,47 @@ const FIELD_GROUPS: FieldGroup[] = [
   { label: 'Remarks', fields: ['remarks'], formatEntry: (entry) => entry.remarks },
 ];
 
-export type ConflictSide = 'mine' | 'theirs';
+export interface ConflictOption {
+  /** "This device" */
+  source: string;
+  /** Empty for a blank field. */
+  text: string;
+  fields: Partial<LogEntryRecord>;
+}
+
+export interface EntryDifference {
+  label: string;
+  options: ConflictOption[];
+}
 
 /** Two versions of one flight. A side is null if that device deleted the entry. */
 export interface EntryConflict {
   writeId: string;
   mine: LogEntryRecord | null;
   theirs: LogEntryRecord | null;
-  differences: ({ label: string } & Record<ConflictSide, string>)[];
+  differences: EntryDifference[];
+}
+
+function listDifferences(mine: LogEntryRecord, theirs: LogEntryRecord): EntryDifference[] {
+  const differingGroups = FIELD_GROUPS.filter(({ formatEntry }) => formatEntry(mine) !== formatEntry(theirs));
+  return differingGroups.map(({ label, fields, formatEntry }) => {
+    const createOption = (source: string, entry: LogEntryRecord): ConflictOption => ({
+      source,
+      text: formatEntry(entry),
+      fields: Object.fromEntries(fields.map((field) => [field, entry[field]])),
+    });
+    const options = [createOption('This device', mine), createOption('Other device', theirs)];
+    const remarks = `${theirs.remarks}\n${mine.remarks}`;
+    if (
+      fields.includes('remarks') &&
+      mine.remarks &&
+      theirs.remarks &&
+      remarks.length <= MAX_REMARKS_LENGTH
+    ) {
+      options.push(createOption('Both', { ...mine, remarks }));
+    }
+    return { label, options };
+  });
 }
 
 /** Returns the conflict of a log entry's write: a stale edit, or a sector that two devices logged. */
@@ -47,35 +80,25 @@ export function getEntryConflict(write: QueuedWrite): EntryConflict | undefined 
     return undefined;
   const mine = change.record as LogEntryRecord | null;
   const theirs = getConflictingRecord(write) as LogEntryRecord | null;
-  const comparisons =
-    mine && theirs
-      ? FIELD_GROUPS.map(({ label, formatEntry }) => ({
-          label,
-          mine: formatEntry(mine),
-          theirs: formatEntry(theirs),
-        }))
-      : [];
   return {
     writeId: write.id,
     mine,
     theirs,
-    differences: comparisons.filter((row) => row.mine !== row.theirs),
+    differences: mine && theirs ? listDifferences(mine, theirs) : [],
   };
 }
 
-/** Saves one entry that takes each difference from the side in `choices`, whose keys are the labels. */
+/** Saves one entry with the `choices`, which hold one option of each difference. */
 export async function combineEntries(
   client: Client,
-  conflict: EntryConflict,
-  choices: Record<string, ConflictSide>,
+  { mine, theirs, writeId }: EntryConflict,
+  choices: ConflictOption[],
 ): Promise<void> {
-  const { mine, theirs, writeId } = conflict;
   if (!mine || !theirs) throw new Error(`Write ${writeId} cannot be combined: one side deleted the entry.`);
-  const myFields = FIELD_GROUPS.flatMap(({ label, fields }) => (choices[label] === 'mine' ? fields : []));
-  await saveLogEntry(client, {
-    ...theirs,
-    ...Object.fromEntries(myFields.map((field) => [field, mine[field]])),
-  });
+  await saveLogEntry(
+    client,
+    choices.reduce((entry, { fields }) => ({ ...entry, ...fields }), theirs),
+  );
   // Saving replaced the failed write if it was for the same entry.
   if (mine.id !== theirs.id) await client.discardWrite(writeId);
 }

@@ -20,6 +20,7 @@ import { z } from 'zod';
 import type { LogEntryRecord, RosterSector } from './hooks';
 
 export const MAX_LANDING_COUNT = 99;
+export const MAX_REMARKS_LENGTH = 2000;
 /** A longer block time is usually an on-blocks time that was typed earlier than off blocks. */
 const LONGEST_USUAL_BLOCK_MIN = 20 * 60;
 
@@ -52,7 +53,7 @@ const fieldsSchema = z.object({
   hasLandingCounts: z.boolean(),
   landingsDay: landingCount,
   landingsNight: landingCount,
-  remarks: limitText(2000),
+  remarks: limitText(MAX_REMARKS_LENGTH),
 });
 
 export type LogEntryValues = z.input<typeof fieldsSchema>;

@@ -35,7 +35,7 @@ export function FlightRow({
         <Text variant="label">{formatUtcWeekday(createUtcTime(date))}</Text>
       </Column>
       <Column fill gap="xxs">
-        <Row gap="xs" wrap>
+        <Row wrap style={styles.route}>
           <Text variant="value">
             {dep}{' '}
             <Text variant="value" color={colors.accent}>
@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingLeft: spacing.sm,
   },
+  route: { columnGap: 6, rowGap: spacing.xxs },
   day: { minWidth: 40 },
 });

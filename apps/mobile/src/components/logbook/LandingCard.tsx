@@ -9,7 +9,7 @@ function describeLanding({ values, flight }: LogEntryEditor): string {
   if (values.isMyLanding && values.hasLandingCounts) return 'As counted below';
   if (!flight?.night) return 'Day or night follows the sun at arrival';
   const kind = flight.night.isNightLanding ? 'night' : 'day';
-  return values.isMyLanding ? `1 ${kind} landing` : `Counts as a ${kind} landing`;
+  return values.isMyLanding ? `1 ${kind} landing` : `Turn on to log a ${kind} landing`;
 }
 
 /** Landings and night time: calculated unless the pilot enters them. */

@@ -29,7 +29,7 @@ function getTimeHint({ values, flight, isScheduled }: LogEntryEditor, end: (type
   const parts = [
     isScheduled[end.timeField] && 'Scheduled',
     time && getUtcCalendarDate(time) !== values.date && 'Next day',
-    time && timeZone && formatLocalClock(time, timeZone),
+    time && timeZone && `${formatLocalClock(time, timeZone)}L`,
   ];
   return parts.filter(Boolean).join(' · ');
 }

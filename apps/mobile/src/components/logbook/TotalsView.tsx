@@ -66,7 +66,7 @@ export function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
                   title={title}
                   subtitle={`Night ${formatDuration(nightMin)}`}
                   trailing={
-                    <Text variant="clock" color={colors.accent}>
+                    <Text variant="value" color={colors.accent}>
                       {formatDuration(blockMin)}
                     </Text>
                   }

@@ -1,8 +1,9 @@
 import {
   combineEntries,
-  type ConflictSide,
+  type ConflictOption,
   describeFlight,
   type EntryConflict,
+  type EntryDifference,
   getEntryConflict,
   useClient,
   usePendingWrites,
@@ -30,35 +31,31 @@ import {
 import { useFirstDefined } from '../../hooks/useFirstDefined';
 
 const TITLE = 'Review entry';
-const SIDES = [
-  { side: 'mine', name: 'This device' },
-  { side: 'theirs', name: 'Other device' },
-] as const;
 
 interface DifferenceProps {
-  difference: EntryConflict['differences'][number];
-  choice: ConflictSide | undefined;
-  onChange: (side: ConflictSide) => void;
+  difference: EntryDifference;
+  choice: ConflictOption | undefined;
+  onChange: (option: ConflictOption) => void;
 }
 
 function DifferenceChoice({ difference, choice, onChange }: DifferenceProps): ReactElement {
   return (
     <Section title={difference.label}>
       <Column gap="sm" role="radiogroup" aria-label={difference.label}>
-        {SIDES.map(({ side, name }) => (
+        {difference.options.map((option) => (
           <Touchable
-            key={side}
+            key={option.source}
             role="radio"
-            aria-checked={side === choice}
+            aria-checked={option === choice}
             haptic="selection"
-            onPress={() => onChange(side)}
-            style={[styles.option, side === choice && createTint(colors.accent)]}
+            onPress={() => onChange(option)}
+            style={[styles.option, option === choice && createTint(colors.accent)]}
           >
             <Row gap="md">
-              <Icon name={side === choice ? 'radio-button-on' : 'radio-button-off'} color={colors.accent} />
+              <Icon name={option === choice ? 'radio-button-on' : 'radio-button-off'} color={colors.accent} />
               <Column fill>
-                <Text variant="caption">{name}</Text>
-                <Text>{difference[side] || 'Blank'}</Text>
+                <Text variant="caption">{option.source}</Text>
+                <Text>{option.text || 'Blank'}</Text>
               </Column>
             </Row>
           </Touchable>
@@ -71,7 +68,7 @@ function DifferenceChoice({ difference, choice, onChange }: DifferenceProps): Re
 function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement {
   const client = useClient();
   const navigation = useNavigation();
-  const [choices, setChoices] = useState<Record<string, ConflictSide>>({});
+  const [choices, setChoices] = useState<Record<string, ConflictOption>>({});
   const { writeId, mine, theirs, differences } = conflict;
   const entry = mine ?? theirs;
 
@@ -108,7 +105,7 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
         <Button
           label="Save as one entry"
           disabled={!isChosen}
-          onPress={() => finishReview(combineEntries(client, conflict, choices))}
+          onPress={() => finishReview(combineEntries(client, conflict, Object.values(choices)))}
         />
       }
     >
@@ -130,7 +127,7 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
           key={difference.label}
           difference={difference}
           choice={choices[difference.label]}
-          onChange={(side) => setChoices({ ...choices, [difference.label]: side })}
+          onChange={(option) => setChoices({ ...choices, [difference.label]: option })}
         />
       ))}
     </Screen>
