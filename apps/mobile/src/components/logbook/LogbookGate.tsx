@@ -1,3 +1,4 @@
+import { closeDialog } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useId, useState } from 'react';
@@ -5,7 +6,6 @@ import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLogbookLock } from '../../hooks/useLogbookLock';
 import { useServices } from '../../services/context';
-import { closeDialog } from '../../store/dialog';
 import { Button, EmptyState, IconTile, Screen, Skeleton } from '../ui';
 import { PinEntry } from './PinEntry';
 import { PinSetup } from './PinSetup';
