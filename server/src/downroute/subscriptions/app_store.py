@@ -82,7 +82,7 @@ def decode_signed_payload(token: str, root: x509.Certificate, schema: type[Paylo
         key = leaf.public_key()
         if not isinstance(key, EllipticCurvePublicKey):
             raise InvalidReceiptError("the leaf certificate has no elliptic curve key")
-        payload = schema.model_validate(jwt.decode(token, key, algorithms=["ES256"]))
+        payload = schema.model_validate(jwt.decode(token, jwt.Key.load(key, "ES256"), ["ES256"]))
     except VERIFICATION_ERRORS as error:
         raise InvalidReceiptError(f"invalid JWS: {type(error).__name__}") from error
     if not all(is_valid_at(member, payload.signed_date) for member in (leaf, intermediate, root)):
