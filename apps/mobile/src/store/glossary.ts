@@ -10,9 +10,16 @@ interface GlossaryState {
 
 export const useGlossaryStore = create<GlossaryState>(() => ({ isVisible: false }));
 
-/** Opens the glossary sheet. `abbreviation` may be inflected (TWYS), coded (BKN020) or a Q code. */
+export function showGlossarySelection(selection: TermSelection): void {
+  useGlossaryStore.setState({ selection, isVisible: true });
+}
+
+/**
+ * Opens the glossary sheet with the senses in `category` first. `abbreviation` may be inflected (TWYS), coded
+ * (BKN020) or a Q code.
+ */
 export function showGlossaryTerm(abbreviation: string, category?: AbbreviationCategory): void {
-  useGlossaryStore.setState({ selection: { abbreviation, category }, isVisible: true });
+  showGlossarySelection({ abbreviation, category });
 }
 
 export function hideGlossaryTerm(): void {

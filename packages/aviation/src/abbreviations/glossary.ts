@@ -50,10 +50,9 @@ export function findAbbreviation(abbreviation: string): AbbreviationEntry | unde
 
 /** Returns every entry in alphabetical order. */
 export function listAbbreviations(): AbbreviationEntry[] {
-  // Sorting the keys needs no comparator, which is several times faster on Hermes.
   sortedEntries ??= Array.from(getEntries().keys())
     .sort()
-    .flatMap((abbreviation) => findAbbreviation(abbreviation) ?? []);
+    .map((abbreviation) => findAbbreviation(abbreviation) as AbbreviationEntry);
   return sortedEntries;
 }
 

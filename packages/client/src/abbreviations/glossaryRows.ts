@@ -42,18 +42,24 @@ export function listCategoryOptions(): { value: AbbreviationCategory | undefined
 export function createAlphabeticalList(category?: AbbreviationCategory): GlossaryList {
   const list: GlossaryList = { rows: [], headings: [], termCount: 0 };
   let currentTitle = '';
-  listAbbreviations().forEach((entry) => {
-    const sense = findSense(entry, category);
-    if (!sense) return;
-    const title = entry.abbreviation < 'A' ? NON_LETTER_HEADING : entry.abbreviation.charAt(0);
-    if (title !== currentTitle) {
-      currentTitle = title;
-      list.headings.push({ title, rowIndex: list.rows.length });
-      list.rows.push(title);
-    }
-    list.rows.push({ entry, sense });
-    list.termCount += 1;
-  });
+  const entries = listAbbreviations();
+  // Terms that start with a digit or a sign go last, as in a contact list.
+  const firstLetterIndex = entries.findIndex((entry) => entry.abbreviation >= 'A');
+  entries
+    .slice(firstLetterIndex)
+    .concat(entries.slice(0, firstLetterIndex))
+    .forEach((entry) => {
+      const sense = findSense(entry, category);
+      if (!sense) return;
+      const title = entry.abbreviation < 'A' ? NON_LETTER_HEADING : entry.abbreviation.charAt(0);
+      if (title !== currentTitle) {
+        currentTitle = title;
+        list.headings.push({ title, rowIndex: list.rows.length });
+        list.rows.push(title);
+      }
+      list.rows.push({ entry, sense });
+      list.termCount += 1;
+    });
   return list;
 }
 

@@ -15,6 +15,8 @@ export interface TermSelection {
   abbreviation: string;
   /** The senses in this category are listed first: in a weather report, RA is rain. */
   category?: AbbreviationCategory;
+  /** The sense with this meaning is listed first. */
+  meaning?: string;
 }
 
 export interface TermHistory {
@@ -30,14 +32,15 @@ export interface TermHistory {
 }
 
 export function createTermSelection({ entry, sense }: GlossaryTerm): TermSelection {
-  return { abbreviation: entry.abbreviation, category: sense.category };
+  return { abbreviation: entry.abbreviation, meaning: sense.meaning };
 }
 
-function orderSenses({ senses }: AbbreviationEntry, category?: AbbreviationCategory): AbbreviationSense[] {
-  return [
-    ...senses.filter((sense) => sense.category === category),
-    ...senses.filter((sense) => sense.category !== category),
-  ];
+function orderSenses(
+  { senses }: AbbreviationEntry,
+  { category, meaning }: TermSelection,
+): AbbreviationSense[] {
+  const preferredSenses = senses.filter((sense) => sense.category === category || sense.meaning === meaning);
+  return [...preferredSenses, ...senses.filter((sense) => !preferredSenses.includes(sense))];
 }
 
 /** Shows each related entry by its sense in the category of `entry`: beside DZ, RA is rain. */
@@ -61,7 +64,7 @@ export function useTermHistory(origin: TermSelection): TermHistory {
   return {
     title: entry?.abbreviation ?? current.abbreviation,
     entry,
-    senses: entry ? orderSenses(entry, current.category) : [],
+    senses: entry ? orderSenses(entry, current) : [],
     relatedTerms: entry ? listRelatedTerms(entry) : [],
     previousTitle: previous?.abbreviation,
     openRelated: (term) => {

@@ -2,7 +2,7 @@ import type { GlossaryTerm } from '@downroute/client';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Button, Column, EmptyState, Section } from '../ui';
+import { Button, Column, EmptyState, Section, Text } from '../ui';
 import { TermRow } from './TermRow';
 
 const MAX_QUOTED_LENGTH = 30;
@@ -29,30 +29,34 @@ export function NoResults({
   onClearCategory,
   onClearQuery,
 }: NoResultsProps): ReactElement {
+  const title = `Nothing for “${shortenQuery(query)}”`;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-      <EmptyState
-        icon="search-outline"
-        title={`Nothing for “${shortenQuery(query)}”`}
-        message={
-          isInOtherCategory
-            ? 'There are matches in other categories.'
-            : 'Try the first letters, or one word of the meaning.'
-        }
-      >
-        {isInOtherCategory && (
-          <Button label="Search all categories" variant="secondary" onPress={onClearCategory} />
-        )}
-        {suggestions.length === 0 && <Button label="Browse A–Z" variant="secondary" onPress={onClearQuery} />}
-      </EmptyState>
-      {suggestions.length > 0 && (
-        <Section title={isInOtherCategory ? 'Other categories' : 'Did you mean'}>
-          <Column>
-            {suggestions.map((term) => (
-              <TermRow key={term.entry.abbreviation} term={term} onPress={onOpen} />
-            ))}
-          </Column>
-        </Section>
+      {suggestions.length === 0 ? (
+        <EmptyState
+          icon="search-outline"
+          title={title}
+          message="Try the first letters, or one word of the meaning."
+        >
+          <Button label="Browse A–Z" variant="secondary" onPress={onClearQuery} />
+        </EmptyState>
+      ) : (
+        // No illustration here, so that the suggestions stay above the keyboard.
+        <Column gap="md">
+          <Text variant="subheading" role="heading">
+            {isInOtherCategory ? `${title} in this category` : title}
+          </Text>
+          <Section title={isInOtherCategory ? 'In other categories' : 'Did you mean'}>
+            <Column>
+              {suggestions.map((term) => (
+                <TermRow key={term.entry.abbreviation} term={term} onPress={onOpen} />
+              ))}
+            </Column>
+          </Section>
+          {isInOtherCategory && (
+            <Button label="Search all categories" variant="secondary" onPress={onClearCategory} />
+          )}
+        </Column>
       )}
     </ScrollView>
   );

@@ -16,7 +16,7 @@ import { TermList } from '../../components/abbreviations/TermList';
 import { TermPane } from '../../components/abbreviations/TermPane';
 import { ChipGroup, Column, Row, Screen, SearchField, Skeleton } from '../../components/ui';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { showGlossaryTerm } from '../../store/glossary';
+import { showGlossarySelection } from '../../store/glossary';
 
 export function AbbreviationsScreen(): ReactElement {
   const isTablet = useIsTablet();
@@ -39,7 +39,7 @@ export function AbbreviationsScreen(): ReactElement {
     Keyboard.dismiss();
     addRecent(selection.abbreviation);
     if (isTablet) setChosenSelection(selection);
-    else showGlossaryTerm(selection.abbreviation, selection.category);
+    else showGlossarySelection(selection);
   };
   const openTerm = (term: GlossaryTerm): void => openSelection(createTermSelection(term));
 

@@ -1,7 +1,8 @@
 import type { AbbreviationCategory } from '../categories';
-import { findAbbreviation, findSense, listAbbreviations } from '../glossary';
+import { findAbbreviation, findSense } from '../glossary';
 import { createQCodeEntry } from '../qCodeEntry';
 import type { AbbreviationEntry } from '../types';
+import { createKey, getKeyGroup } from './keyIndex';
 import { getTierCost } from './ranking';
 import { listTranspositions } from './spelling';
 import type { AbbreviationMatch, MatchKind } from './types';
@@ -18,35 +19,6 @@ const INFLECTIONS = [
   /^(.{3,})(?:ED|NG|LY|MT)$/,
   /^(.{3,})ING$/,
 ];
-
-interface KeyIndex {
-  entriesByKey: Map<string, AbbreviationEntry[]>;
-  keysByInitial: Map<string, string[]>;
-}
-
-let keyIndex: KeyIndex | undefined;
-
-/** Removes punctuation and spaces from upper-case `text`. */
-export function createKey(text: string): string {
-  return text.replace(/[^A-Z0-9]/g, '');
-}
-
-function appendValue<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
-}
-
-export function getKeyIndex(): KeyIndex {
-  if (keyIndex) return keyIndex;
-  const { entriesByKey, keysByInitial }: KeyIndex = { entriesByKey: new Map(), keysByInitial: new Map() };
-  listAbbreviations().forEach((entry) => {
-    const key = createKey(entry.abbreviation);
-    if (!entriesByKey.has(key)) appendValue(keysByInitial, key.charAt(0), key);
-    appendValue(entriesByKey, key, entry);
-  });
-  return (keyIndex = { entriesByKey, keysByInitial });
-}
 
 function listSingleEdits(key: string): string[] {
   const edits: string[] = [];
@@ -89,10 +61,9 @@ export class AbbreviationMatcher {
 
   addPrefixes(): void {
     const { key, text } = this;
-    const { entriesByKey, keysByInitial } = getKeyIndex();
-    keysByInitial.get(key.charAt(0))?.forEach((candidate) => {
+    getKeyGroup(key.charAt(0)).forEach((entries, candidate) => {
       if (candidate === key || !candidate.startsWith(key)) return;
-      entriesByKey.get(candidate)?.forEach((entry) => {
+      entries.forEach((entry) => {
         const punctuationCost =
           text === key || entry.abbreviation.startsWith(text) ? 0 : COSTS.otherPunctuation;
         this.addEntry(entry, 'prefix', punctuationCost + candidate.length * COSTS.character, key.length);
@@ -103,19 +74,24 @@ export class AbbreviationMatcher {
   /** Answers coded text such as "BKN020" or "RWY 27 CLSD" when every run of letters is an abbreviation. */
   addComponents(): void {
     const parts: string[] = this.text.match(/[A-Z]{2,}/g) ?? [];
-    if (!parts.every(findAbbreviation)) return;
-    parts.forEach((part, index) => this.addKey(part, 'component', index));
+    const entries = parts.flatMap((part) => findAbbreviation(part) ?? []);
+    if (entries.length < parts.length) return;
+    entries.forEach((entry, index) => this.addEntry(entry, 'component', index, entry.abbreviation.length));
   }
 
   addMisspellings(): void {
     if (this.key.length > MAX_MISSPELLED_LENGTH) return;
     listTranspositions(this.key).forEach((key) => this.addKey(key, 'misspelling', COSTS.transposition));
-    listSingleEdits(this.key).forEach((key) => this.addKey(key, 'misspelling', COSTS.edit));
+    // The first letter is taken as correct, which keeps the look-ups within one key group.
+    const initial = this.key.charAt(0);
+    listSingleEdits(this.key.slice(1)).forEach((rest) =>
+      this.addKey(initial + rest, 'misspelling', COSTS.edit),
+    );
   }
 
   private addKey(key: string, kind: MatchKind, cost: number): void {
-    getKeyIndex()
-      .entriesByKey.get(key)
+    getKeyGroup(key.charAt(0))
+      .get(key)
       ?.forEach((entry) => this.addEntry(entry, kind, cost, key.length));
   }
 

@@ -1,5 +1,5 @@
 import { splitSearchWords } from '../../airports/searchWords';
-import { createKey } from './abbreviationMatches';
+import { createKey } from './keyIndex';
 import { normalizeWord } from './spelling';
 
 export interface HighlightSegment {

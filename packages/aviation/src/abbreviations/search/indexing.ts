@@ -1,10 +1,9 @@
 import { listAbbreviations } from '../glossary';
 import type { AbbreviationEntry } from '../types';
-import { getKeyIndex } from './abbreviationMatches';
 import { TextIndex } from './textIndex';
 
 // Each step takes a few milliseconds on Hermes.
-const MEANING_STEP_SIZE = 60;
+const MEANING_STEP_SIZE = 50;
 const EXPLANATION_STEP_SIZE = 15;
 
 interface TextIndexes {
@@ -13,7 +12,7 @@ interface TextIndexes {
 }
 
 let textIndexes: TextIndexes | undefined;
-let pendingSteps: (() => unknown)[] | undefined;
+let pendingSteps: (() => void)[] | undefined;
 
 /** Returns the indexes with the entries that `advanceAbbreviationIndex` has added so far. */
 export function getTextIndexes(): TextIndexes {
@@ -31,14 +30,13 @@ function createSteps(
   );
 }
 
-function planSteps(): (() => unknown)[] {
+function planSteps(): (() => void)[] {
   const { meanings, explanations } = getTextIndexes();
   const listTier = (tier: number): AbbreviationEntry[] =>
     listAbbreviations().filter((entry) => entry.tier === tier);
   // Common terms come first, so that an incomplete index already answers most queries.
   const commonEntries = listTier(1).concat(listTier(2));
   return [
-    getKeyIndex,
     ...createSteps(commonEntries.concat(listTier(3)), MEANING_STEP_SIZE, (entry) =>
       entry.senses.forEach((sense) => meanings.addDocument(entry, sense, sense.meaning)),
     ),

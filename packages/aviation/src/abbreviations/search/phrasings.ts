@@ -19,7 +19,7 @@ function createWord(text: string, isSecondHalf = false): PhraseWord {
 /** Splits "windshear" into "wind" and "shear". One half of an unknown word may be incomplete or misspelled. */
 function listSplits(index: TextIndex, text: string): PhraseWord[][] {
   if (text.length < MIN_COMPOUND_LENGTH) return [];
-  const isUnknown = !index.findWord(text);
+  const isUnknown = !index.findWord(text) && !index.hasPrefix(text);
   const splits: PhraseWord[][] = [];
   for (let length = text.length - 1; length >= 2; length--) {
     const head = text.slice(0, length);
@@ -27,8 +27,9 @@ function listSplits(index: TextIndex, text: string): PhraseWord[][] {
     const hasHead = index.findSpelling(head) !== undefined;
     const hasTail = tail.length >= MIN_HALF_LENGTH && index.findSpelling(tail) !== undefined;
     const hasOneHalf = length >= MIN_HALF_LENGTH && (hasHead || (hasTail && index.hasPrefix(head)));
-    if (hasHead && hasTail) splits.unshift([createWord(head), createWord(tail, true)]);
-    else if (isUnknown && hasOneHalf) splits.push([createWord(head), createWord(tail, true)]);
+    const split = [createWord(head), createWord(tail, true)];
+    if (hasHead && hasTail) return [split];
+    if (isUnknown && hasOneHalf) splits.push(split);
   }
   return splits.slice(0, MAX_SPLIT_COUNT);
 }

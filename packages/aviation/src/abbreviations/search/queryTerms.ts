@@ -5,6 +5,7 @@ import type { IndexedWord, TextIndex } from './textIndex';
 /** The cost of each way in which a query word can match an indexed word. */
 export const WORD_COSTS = { exact: 0, prefix: 0.3, expansion: 0.4, stem: 0.6, synonym: 1.1, edit: 1.2 };
 
+const LETTERS = Array.from('abcdefghijklmnopqrstuvwxyz');
 const MIN_PREFIX_LENGTH = 3;
 const MIN_STEM_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 7;
@@ -19,18 +20,25 @@ export interface QueryTerm {
 }
 
 /** Selects the query words that count as possible misspellings: none, those that match nothing, or all. */
-export type Correction = 'never' | 'unknown' | 'always';
+type Correction = 'never' | 'unknown' | 'always';
 
 type AddWord = (word: IndexedWord | undefined, cost: number) => void;
 
 function addCompletions(index: TextIndex, prefix: string, cost: number, addWord: AddWord): void {
-  index.vocabulary.atPrefix(prefix).forEach((_, word) => addWord(word, cost));
+  index
+    .getTree(prefix)
+    .atPrefix(prefix)
+    .forEach((_, word) => addWord(word, cost));
 }
 
 function addCorrections(index: TextIndex, text: string, addWord: AddWord): void {
-  // The radix tree counts a transposition as two edits.
-  listTranspositions(text).forEach((spelling) => addWord(index.findSpelling(spelling), WORD_COSTS.edit));
-  index.vocabulary
+  // The radix tree counts a transposition as two edits, and holds only words with the same initial.
+  const initialEdits = LETTERS.flatMap((letter) => [letter + text, letter + text.slice(1)]);
+  listTranspositions(text)
+    .concat(initialEdits, text.slice(1))
+    .forEach((spelling) => addWord(index.findSpelling(spelling), WORD_COSTS.edit));
+  index
+    .getTree(text)
     .fuzzyGet(text, text.length >= MIN_TWO_EDIT_LENGTH ? 2 : 1)
     .forEach(([word, distance]) => addWord(word, distance * WORD_COSTS.edit));
 }
@@ -63,6 +71,6 @@ export function createQueryTerm(index: TextIndex, text: string, correction: Corr
   if (expansion) addWord(index.findWord(expansion.toLowerCase()), WORD_COSTS.expansion);
 
   const needsCorrection = correction === 'always' || (correction === 'unknown' && isUnknown && !expansion);
-  if (needsCorrection) addCorrections(index, text, addWord);
+  if (needsCorrection && !/\d/.test(text)) addCorrections(index, text, addWord);
   return term;
 }

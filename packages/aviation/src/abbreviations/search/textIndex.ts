@@ -21,10 +21,10 @@ export interface IndexedDocument {
   compactText: string;
 }
 
-/** An inverted index whose vocabulary is a MiniSearch radix tree, for prefix and fuzzy look-up. */
+/** An inverted index whose vocabulary is held in MiniSearch radix trees, for prefix and fuzzy look-up. */
 export class TextIndex {
-  /** Holds each word as the text spells it and in its American spelling. */
-  readonly vocabulary = new SearchableMap<IndexedWord>();
+  /** One tree per initial letter, because a fuzzy search of all words takes a whole frame on Hermes. */
+  private readonly treesByInitial = new Map<string, SearchableMap<IndexedWord>>();
   private readonly wordsByKey = new Map<string, IndexedWord>();
   private readonly wordsBySpelling = new Map<string, IndexedWord>();
 
@@ -51,8 +51,16 @@ export class TextIndex {
     return this.wordsBySpelling.get(spelling) ?? this.wordsByKey.get(spelling);
   }
 
+  /** Returns the words that share the initial of `text`, as the documents spell them and in American spelling. */
+  getTree(text: string): SearchableMap<IndexedWord> {
+    const initial = text.charAt(0);
+    let tree = this.treesByInitial.get(initial);
+    if (!tree) this.treesByInitial.set(initial, (tree = new SearchableMap()));
+    return tree;
+  }
+
   hasPrefix(prefix: string): boolean {
-    return !this.vocabulary.atPrefix(prefix).keys().next().done;
+    return !this.getTree(prefix).atPrefix(prefix).keys().next().done;
   }
 
   private registerWord(spelling: string): IndexedWord {
@@ -62,8 +70,9 @@ export class TextIndex {
     const word = this.wordsByKey.get(key) ?? { key, documents: [] };
     this.wordsByKey.set(key, word);
     this.wordsBySpelling.set(spelling, word);
-    this.vocabulary.set(spelling, word);
-    if (key !== spelling) this.vocabulary.set(convertToAmerican(spelling), word);
+    this.getTree(spelling).set(spelling, word);
+    const americanSpelling = key === spelling ? spelling : convertToAmerican(spelling);
+    if (americanSpelling !== spelling) this.getTree(americanSpelling).set(americanSpelling, word);
     return word;
   }
 }
