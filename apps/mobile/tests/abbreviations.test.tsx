@@ -30,6 +30,7 @@ it('copies a term with all its meanings', async () => {
   await renderSearch('cb');
   await pressButton(/^CB,/);
   await pressButton('Copy');
+  await screen.findAllByText('Copied');
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('CB: Cumulonimbus; Circuit breaker');
 });
 
@@ -60,7 +61,7 @@ it('previews the best match beside the list on a tablet', async () => {
 it("lists the sense in the caller's category first", async () => {
   await renderApp({ path: 'tools' });
   await act(() => Promise.resolve(showGlossaryTerm('RA', 'weather')));
-  expect(screen.getAllByText(/^(Rain|Resolution advisory)$/)[0]).toHaveTextContent('Rain');
+  expect((await screen.findAllByText(/^(Rain|Resolution advisory)$/))[0]).toHaveTextContent('Rain');
 });
 
 it('says when the glossary lacks a term', async () => {

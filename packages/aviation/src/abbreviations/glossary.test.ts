@@ -58,7 +58,9 @@ describe('the entries', () => {
   });
 
   it('have upper-case abbreviations', () => {
-    expect(listInvalidEntries(({ abbreviation }) => /^[+-]?[A-Z0-9][A-Z0-9 &()*+./-]*$/.test(abbreviation))).toEqual([]);
+    expect(
+      listInvalidEntries(({ abbreviation }) => /^[+-]?[A-Z0-9][A-Z0-9 &()*+./-]*$/.test(abbreviation)),
+    ).toEqual([]);
   });
 
   it('have a tier from 1 to 3', () => {
@@ -70,22 +72,32 @@ describe('the entries', () => {
   });
 
   it('write meanings in sentence case, without a full stop', () => {
-    expect(listInvalidSenses(({ meaning }) => /^[A-Z0-9]/.test(meaning) && !/[. ]$| {2}/.test(meaning))).toEqual([]);
+    expect(
+      listInvalidSenses(({ meaning }) => /^[A-Z0-9]/.test(meaning) && !/[. ]$| {2}/.test(meaning)),
+    ).toEqual([]);
   });
 
   it('have no two senses that differ only in case, punctuation or number', () => {
-    const normalize = ({ meaning }: AbbreviationSense): string => meaning.toLowerCase().replace(/s\b|\W/g, '');
+    const normalize = ({ meaning }: AbbreviationSense): string =>
+      meaning.toLowerCase().replace(/s\b|\W/g, '');
     expect(listInvalidEntries(({ senses }) => isUnique(senses.map(normalize)))).toEqual([]);
   });
 
   it('explain every common term and relate it to others', () => {
-    expect(listInvalidEntries(({ tier, senses, related }) => tier === 3 || (!!senses[0].explanation && related.length > 0))).toEqual([]);
+    expect(
+      listInvalidEntries(
+        ({ tier, senses, related }) => tier === 3 || (!!senses[0].explanation && related.length > 0),
+      ),
+    ).toEqual([]);
     expect(listAbbreviations().filter(({ tier }) => tier < 3).length).toBeGreaterThanOrEqual(800);
   });
 
   it('keep explanations to one or two sentences', () => {
-    const isValid = (text: string): boolean => /[.]["']?$/.test(text) && text.split(/\. (?=[A-Z])/).length <= 2;
-    expect(listInvalidSenses(({ explanation }) => explanation === undefined || isValid(explanation))).toEqual([]);
+    const isValid = (text: string): boolean =>
+      /[.]["']?$/.test(text) && text.split(/\. (?=[A-Z])/).length <= 2;
+    expect(listInvalidSenses(({ explanation }) => explanation === undefined || isValid(explanation))).toEqual(
+      [],
+    );
   });
 
   it('refer to other existing entries, each once', () => {

@@ -23,12 +23,16 @@ describe('summarizeTerm', () => {
   beforeAll(() => searchAbbreviations('a'));
 
   it('names the category and the other meanings', () => {
-    const [detail] = findAbbreviationMatches('cb', { limit: 1 }).flatMap((match) => summarizeTerm(match).detail);
+    const [detail] = findAbbreviationMatches('cb', { limit: 1 }).flatMap(
+      (match) => summarizeTerm(match).detail,
+    );
     expect(detail?.text).toBe('Weather · Also: Circuit breaker');
   });
 
   it('starts an explanation shortly before its match', () => {
-    const [lead, match] = findAbbreviationMatches('9999', { limit: 1 }).flatMap((term) => summarizeTerm(term).detail);
+    const [lead, match] = findAbbreviationMatches('9999', { limit: 1 }).flatMap(
+      (term) => summarizeTerm(term).detail,
+    );
     expect(lead?.text).toMatch(/^….{1,24}$/);
     expect(match).toEqual({ text: '9999', isMatch: true });
   });

@@ -10,7 +10,9 @@ async function renderSavedTerms() {
 
 it('keeps starred terms across a restart', async () => {
   const { device, getResult, unmount } = await renderSavedTerms();
-  await runAction(() => Promise.all([getResult().setStarred('TSAT', true), getResult().setStarred('CTOT', true)]));
+  await runAction(() =>
+    Promise.all([getResult().setStarred('TSAT', true), getResult().setStarred('CTOT', true)]),
+  );
   await unmount();
   await device.restart();
   const restarted = await renderClientHook(device.client, useSavedTerms);

@@ -101,7 +101,7 @@ export function TermDetail({ history }: { history: TermHistory }): ReactElement 
         </Section>
       )}
       {relatedTerms.length > 0 && (
-        <Section title="Related">
+        <Section title={firstSense === entry.senses[0] ? 'Related' : `Related to ${entry.senses[0].meaning}`}>
           <Column>
             {relatedTerms.map((term) => (
               <RelatedTermRow key={term.entry.abbreviation} term={term} onPress={() => openRelated(term)} />

@@ -34,7 +34,10 @@ function parseQuery(input: string): Query | undefined {
   return { words, text: trimmedInput.normalize('NFKD').toUpperCase().replace(/\s+/g, ' ') };
 }
 
-function matchAbbreviations({ text, words }: Query, category?: AbbreviationCategory): { matches: AbbreviationMatch[]; allowsLooseMatches: boolean } {
+function matchAbbreviations(
+  { text, words }: Query,
+  category?: AbbreviationCategory,
+): { matches: AbbreviationMatch[]; allowsLooseMatches: boolean } {
   const compactText = words.join('');
   // "Hold" is a word, not HOL with an ending or a mistyped HLD. "SIDs" can be both a word and a plural.
   const knownWord = getTextIndexes().meanings.findSpelling(compactText);
@@ -57,7 +60,11 @@ function matchEachWord(words: string[], category?: AbbreviationCategory): Abbrev
   return words.flatMap((word, index) => {
     const matcher = new AbbreviationMatcher(word.toUpperCase(), category);
     matcher.addExactAndVariants();
-    const meaningMatches = new TextMatcher(meanings, [word], { category, limit: 1, correctsUnknownWords: false })
+    const meaningMatches = new TextMatcher(meanings, [word], {
+      category,
+      limit: 1,
+      correctsUnknownWords: false,
+    })
       .findMatches('meaning')
       .filter((match) => match.cost < MAX_WHOLE_MEANING_COST);
     const [match] = rankMatches(matcher.matches.concat(meaningMatches), 1);
@@ -66,7 +73,11 @@ function matchEachWord(words: string[], category?: AbbreviationCategory): Abbrev
 }
 
 /** Answers several words that no meaning contains together. */
-function matchUnknownPhrase(matcher: TextMatcher, words: string[], category?: AbbreviationCategory): AbbreviationMatch[] {
+function matchUnknownPhrase(
+  matcher: TextMatcher,
+  words: string[],
+  category?: AbbreviationCategory,
+): AbbreviationMatch[] {
   const contentWords = removeStopWords(words);
   if (contentWords.length >= MIN_PARTIAL_WORD_COUNT) return matcher.findMatches('partial');
   const corrections = matcher.findValidWordMisspellings();
@@ -79,7 +90,10 @@ function matchUnknownPhrase(matcher: TextMatcher, words: string[], category?: Ab
  * Ranks the entries that match `input`, and never waits for the index: until `isAbbreviationIndexComplete`,
  * matches in meanings and explanations come from the entries indexed so far.
  */
-export function findAbbreviationMatches(input: string, { category, limit = DEFAULT_LIMIT }: SearchOptions = {}): AbbreviationMatch[] {
+export function findAbbreviationMatches(
+  input: string,
+  { category, limit = DEFAULT_LIMIT }: SearchOptions = {},
+): AbbreviationMatch[] {
   const query = parseQuery(input);
   if (!query) return [];
   const { matches, allowsLooseMatches } = matchAbbreviations(query, category);
@@ -93,9 +107,13 @@ export function findAbbreviationMatches(input: string, { category, limit = DEFAU
   if (allowsLooseMatches && textMatches.length === 0 && words.length > 1) {
     textMatches = matchUnknownPhrase(meaningMatcher, words, category);
   }
-  const needsExplanations = allowsLooseMatches && textMatches.filter((match) => match.kind !== 'partial').length < MAX_COUNT_FOR_EXPLANATIONS;
+  const needsExplanations =
+    allowsLooseMatches &&
+    textMatches.filter((match) => match.kind !== 'partial').length < MAX_COUNT_FOR_EXPLANATIONS;
   const explanationMatches = needsExplanations
-    ? new TextMatcher(explanations, words, { ...options, correctsUnknownWords: false }).findMatches('explanation')
+    ? new TextMatcher(explanations, words, { ...options, correctsUnknownWords: false }).findMatches(
+        'explanation',
+      )
     : [];
   return rankMatches(matches.concat(textMatches, explanationMatches), limit);
 }
@@ -116,7 +134,10 @@ export function suggestAbbreviations(input: string): AbbreviationMatch[] {
   const partialMatches = new TextMatcher(getTextIndexes().meanings, query.words, options).findMatches(
     'partial',
   );
-  return rankMatches(matcher.matches.concat(matchEachWord(removeStopWords(query.words)), partialMatches), SUGGESTION_COUNT);
+  return rankMatches(
+    matcher.matches.concat(matchEachWord(removeStopWords(query.words)), partialMatches),
+    SUGGESTION_COUNT,
+  );
 }
 
 /** Finds the entry for a term as a report spells it: any case or punctuation, inflected, or a Q code. */

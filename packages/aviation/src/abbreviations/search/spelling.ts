@@ -40,6 +40,8 @@ const SYNONYM_GROUPS = [
   ['weather', 'meteorological'],
   ['period', 'time'],
   ['beacon', 'transmitter'],
+  ['automatic', 'automated'],
+  ['navigation', 'navigational'],
   ['rejected', 'aborted'],
   ['license', 'certificate'],
 ];
