@@ -67,7 +67,10 @@ export function buildDutyChain(
  * Returns the working duty that is in progress, or else the next one. Of several in progress, the one
  * that reported last wins, as a flight does within a block of reserve days.
  */
-export function findCurrentOrNextDuty(duties: readonly Duty[], now: Date): Duty | undefined {
+export function findCurrentOrNextDuty<Item extends Duty>(
+  duties: readonly Item[],
+  now: Date,
+): Item | undefined {
   const remaining = sortDuties(duties.filter(({ type, endAt }) => isWorkingType(type) && endAt > now));
   return remaining.filter(({ reportAt }) => reportAt <= now).pop() ?? remaining[0];
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/ui';
+import { ElapsedTimeCalculator } from '../../components/tools/ElapsedTimeCalculator';
 
 export function BlockTimeScreen(): ReactElement {
-  return <Screen title="BlockTime">{null}</Screen>;
+  return <ElapsedTimeCalculator title="Block time" startLabel="Off blocks" endLabel="On blocks" />;
 }

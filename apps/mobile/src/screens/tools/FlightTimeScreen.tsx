@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/ui';
+import { ElapsedTimeCalculator } from '../../components/tools/ElapsedTimeCalculator';
 
 export function FlightTimeScreen(): ReactElement {
-  return <Screen title="FlightTime">{null}</Screen>;
+  return <ElapsedTimeCalculator title="Flight time" startLabel="Take-off" endLabel="Landing" />;
 }

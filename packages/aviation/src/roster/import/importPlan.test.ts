@@ -11,7 +11,7 @@ const STANDBY = createEvent('SBY', '06 05:00', '06 13:00', 'UID:3');
 const SIMULATOR = createEvent('SIM', '08 05:00', '08 13:00', 'UID:4');
 
 const planEvents = (events: string[], stored: Duty[] = []) =>
-  planImport(parseEvents(events), stored, randomUUID);
+  planImport(parseEvents(events), stored, 'pilot');
 const importEvents = (events: string[]) => planEvents(events).items.map(({ duty }) => duty);
 const listStatuses = (events: string[], stored: Duty[]) =>
   planEvents(events, stored).items.map(({ status }) => status);
@@ -35,6 +35,19 @@ describe('planImport', () => {
     const events = [OUTBOUND, INBOUND, STANDBY, SIMULATOR];
     expect(listStatuses(events, [])).toEqual(['new', 'new', 'new']);
     expect(listStatuses(events, importEvents(events))).toEqual(['unchanged', 'unchanged', 'unchanged']);
+  });
+
+  it('gives the same ids on two devices', () => {
+    expect(importEvents([OUTBOUND, INBOUND])).toEqual(importEvents([OUTBOUND, INBOUND]));
+  });
+
+  it('does not reuse the id of a duty that has moved', () => {
+    const stored = importEvents([STANDBY]).map((duty) => ({
+      ...duty,
+      ...createDuty('20 05:00', '20 13:00'),
+      id: duty.id,
+    }));
+    expect(planEvents([STANDBY], stored).items[0]?.duty.id).not.toBe(stored[0]?.id);
   });
 
   it('moves a duty with a repeated UID', () => {

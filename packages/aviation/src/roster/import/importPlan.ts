@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS } from '../../time';
 import { doDutiesOverlap, type Duty, type DutyDetails, isStandbyType, type SectorDetails } from '../duty';
-import { createDutyIndex, type DutyIndex } from '../dutyIndex';
-import { assignSectorIds, isSameFlight } from '../sectorIds';
+import { createIdDeriver, type IdDeriver } from './derivedIds';
+import { createDutyIndex, type DutyIndex } from './dutyIndex';
+import { assignSectorIds, isSameFlight } from './sectorIds';
 import type { ParsedDuty, ParsedRoster } from './types';
 
 export type ImportStatus = 'new' | 'changed' | 'unchanged';
@@ -98,7 +99,7 @@ function matchDuties(
   return matches;
 }
 
-function mergeDuty(parsed: ParsedDuty, previous: Duty | undefined, createId: () => string): Duty {
+function mergeDuty(parsed: ParsedDuty, previous: Duty | undefined, deriveId: IdDeriver): Duty {
   const { type, title, reportAt, endAt, isAllDay, isReportEstimated, isEndEstimated, importUid, importKey } =
     parsed;
   const fields = {
@@ -112,9 +113,16 @@ function mergeDuty(parsed: ParsedDuty, previous: Duty | undefined, createId: () 
     importUid,
     importKey,
   };
-  const sectors = assignSectorIds(parsed.sectors, previous?.sectors ?? [], createId);
+  const sectors = assignSectorIds(parsed.sectors, previous?.sectors ?? [], deriveId);
   if (!previous)
-    return { ...fields, sectors, id: createId(), source: 'import', isAugmented: false, callOut: null };
+    return {
+      ...fields,
+      sectors,
+      id: deriveId(importKey),
+      source: 'import',
+      isAugmented: false,
+      callOut: null,
+    };
 
   const merged: Duty = { ...previous, ...fields, sectors };
   const hasSameKey = previous.importKey === parsed.importKey;
@@ -148,8 +156,8 @@ function serializeSchedule({ type, reportAt, endAt, sectors }: DutyDetails): str
   return [type, +reportAt, +endAt, ...sectorFields].join();
 }
 
-function createItem(parsed: ParsedDuty, previous: Duty | undefined, createId: () => string): ImportItem {
-  const duty = mergeDuty(parsed, previous, createId);
+function createItem(parsed: ParsedDuty, previous: Duty | undefined, deriveId: IdDeriver): ImportItem {
+  const duty = mergeDuty(parsed, previous, deriveId);
   if (!previous) return { status: 'new', duty, parsed, previous, conflicts: [] };
   const isUnchanged = serializeSchedule(duty) === serializeSchedule(previous);
   return {
@@ -172,12 +180,10 @@ function listRemovableDuties(
     .map((duty) => ({ duty, isReplaced: imported.findOverlapping(duty).length > 0 }));
 }
 
-/** Compares a parsed roster with the stored duties. `createId` supplies the ids of new duties and sectors. */
-export function planImport(
-  roster: ParsedRoster,
-  storedDuties: readonly Duty[],
-  createId: () => string,
-): ImportPlan {
+/** Compares a parsed roster with the stored duties. The ids of new duties and sectors depend on `pilotId`. */
+export function planImport(roster: ParsedRoster, storedDuties: readonly Duty[], pilotId: string): ImportPlan {
+  const storedIds = storedDuties.flatMap(({ id, sectors }) => [id, ...sectors.map((sector) => sector.id)]);
+  const deriveId = createIdDeriver(pilotId, storedIds);
   const parsedDuties = trimCalledOutStandbys(roster.duties);
   const callOuts = storedDuties.filter(({ callOut }) => callOut);
   const matches = matchDuties(
@@ -188,7 +194,7 @@ export function planImport(
     const calledOut = findCalledOutDuty(callOuts, parsed);
     if (calledOut)
       return { status: 'unchanged', duty: calledOut, parsed, previous: calledOut, conflicts: [] };
-    return createItem(parsed, matches.get(parsed), createId);
+    return createItem(parsed, matches.get(parsed), deriveId);
   });
 
   const matchedDuties = new Set(items.map(({ previous }) => previous));

@@ -1,5 +1,6 @@
-import { HOUR_MS } from '../time';
-import type { Sector, SectorDetails } from './duty';
+import { HOUR_MS } from '../../time';
+import type { Sector, SectorDetails } from '../duty';
+import type { IdDeriver } from './derivedIds';
 
 const MAX_RETIMING_MS = 12 * HOUR_MS;
 
@@ -19,7 +20,7 @@ const MATCH_RULES: ((previous: SectorDetails, sector: SectorDetails) => boolean)
 export function assignSectorIds(
   sectors: readonly SectorDetails[],
   previousSectors: readonly Sector[],
-  createId: () => string,
+  deriveId: IdDeriver,
 ): Sector[] {
   const ids: (string | undefined)[] = [];
   for (const isMatch of MATCH_RULES) {
@@ -29,5 +30,8 @@ export function assignSectorIds(
       )?.id;
     });
   }
-  return sectors.map((sector, index) => ({ ...sector, id: ids[index] ?? createId() }));
+  return sectors.map((sector, index) => ({
+    ...sector,
+    id: ids[index] ?? deriveId(`${sector.std.toISOString()}/${sector.dep}-${sector.arr}`),
+  }));
 }

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../time';
-import { doDutiesOverlap, type DutyPeriod } from './duty';
+import { DAY_MS } from '../../time';
+import { doDutiesOverlap, type DutyPeriod } from '../duty';
 
 export interface DutyIndex<Item> {
   findOverlapping: (period: DutyPeriod) => Item[];

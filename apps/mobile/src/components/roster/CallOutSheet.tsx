@@ -1,0 +1,48 @@
+import { type StoredDuty, useCallOutForm } from '@downroute/client';
+import type { ReactElement } from 'react';
+
+import { confirmAction } from '../../store/dialog';
+import { Column, Row, Sheet, SubmitButton, Text } from '../ui';
+import { confirmOverlap } from './confirmOverlap';
+import { DutyTimeField } from './editor/DutyTimeField';
+import { SectorList } from './editor/SectorList';
+import { TimeModeField } from './editor/TimeModeField';
+
+const DISCARD_DIALOG = {
+  title: 'Discard the call-out?',
+  message: 'You stay on standby.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+interface CallOutSheetProps {
+  standby: StoredDuty;
+  onClose: () => void;
+  onSaved: (dutyId: string) => void;
+}
+
+export function CallOutSheet({ standby, onClose, onSaved }: CallOutSheetProps): ReactElement {
+  const form = useCallOutForm(standby, { confirmOverlap, onSaved: ({ id }) => onSaved(id) });
+  const { isDirty } = form.formState;
+
+  async function closeSheet(): Promise<void> {
+    if (!isDirty || (await confirmAction(DISCARD_DIALOG))) onClose();
+  }
+
+  return (
+    <Sheet isVisible title="Called out" onClose={() => void closeSheet()}>
+      <Text variant="small">The report time is enough. Add the flights now or later.</Text>
+      <Row gap="md" align="flex-start">
+        <Column fill>
+          <DutyTimeField form={form} name="reportTime" label="Report time" />
+        </Column>
+        <Column fill>
+          <TimeModeField value={form.values.timeMode} onChange={form.setTimeMode} />
+        </Column>
+      </Row>
+      <SectorList form={form} />
+      <SubmitButton label="Confirm call-out" form={form} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { type CalendarDate, isWorkingType, MAX_DUTY_TITLE_LENGTH } from '@downroute/aviation';
+import { type StoredDuty, useDuties, useDutyForm } from '@downroute/client';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { confirmOverlap } from '../../components/roster/confirmOverlap';
+import { DutyTypeChips } from '../../components/roster/DutyTypeChips';
+import { ScheduleFields } from '../../components/roster/editor/ScheduleFields';
+import { SectorList } from '../../components/roster/editor/SectorList';
+import { MissingDuty } from '../../components/roster/MissingDuty';
+import {
+  FormTextField,
+  ListGroup,
+  Screen,
+  showToast,
+  SplitColumns,
+  SubmitButton,
+  SwitchRow,
+} from '../../components/ui';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
+import { useReminderPermissionRequest } from '../../hooks/useReminderPermissionRequest';
+
+function DutyEditor({ duty, date }: { duty: StoredDuty | undefined; date?: CalendarDate }): ReactElement {
+  const requestReminderPermission = useReminderPermissionRequest();
+  const form = useDutyForm(duty, date, {
+    confirmOverlap,
+    onSaved(savedDuty) {
+      closeEditor();
+      showToast('Duty saved');
+      if (isWorkingType(savedDuty.type) && savedDuty.reportAt > new Date()) void requestReminderPermission();
+    },
+  });
+  const closeEditor = useDiscardConfirmation(form.formState.isDirty);
+  const { type, isAugmented } = form.values;
+
+  return (
+    <Screen
+      title={duty ? 'Edit duty' : 'New duty'}
+      isWide
+      footer={<SubmitButton label="Save duty" form={form} />}
+    >
+      <SplitColumns
+        first={
+          <>
+            <DutyTypeChips value={type} onChange={form.setType} />
+            <ScheduleFields form={form} />
+          </>
+        }
+        second={
+          type === 'flight' ? (
+            <>
+              <SectorList form={form} />
+              <ListGroup>
+                <SwitchRow
+                  title="Augmented crew"
+                  subtitle="No FDP limit is shown for this duty"
+                  value={isAugmented}
+                  onChange={(value) => form.setValue('isAugmented', value, { shouldDirty: true })}
+                />
+              </ListGroup>
+            </>
+          ) : (
+            <FormTextField
+              control={form.control}
+              name="title"
+              label="Note"
+              placeholder="Optional"
+              maxLength={MAX_DUTY_TITLE_LENGTH}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+export function DutyEditorScreen({
+  route,
+}: StaticScreenProps<{ id?: string; date?: CalendarDate } | undefined>): ReactElement {
+  const { id, date } = route.params ?? {};
+  const storedDuty = useDuties().find((candidate) => candidate.id === id);
+  // Once open, the editor stays open, even if another device deletes the duty.
+  const [openedDuty, setOpenedDuty] = useState(storedDuty);
+  if (storedDuty && !openedDuty) setOpenedDuty(storedDuty);
+  if (id !== undefined && !openedDuty) return <MissingDuty />;
+  return <DutyEditor duty={openedDuty} date={date} />;
+}

@@ -1,0 +1,133 @@
+import { addCalendarDays, createAllDayPeriod, formatUtcClock, getLocalTime } from '@downroute/aviation';
+import type { Page } from '@playwright/test';
+
+import { createPilot } from '../support/api';
+import {
+  captureScreenshot,
+  fillField,
+  findButton,
+  findText,
+  setOffline,
+  signIn,
+  test,
+} from '../support/preview';
+import { chooseRosterFile, createCalendarText, getTimeInHours, storeDuty } from '../support/roster';
+
+async function fillSector(page: Page, number: number, fields: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(fields))
+    await fillField(page, `Sector ${number} ${label}`, text);
+}
+
+test('home and roster', async ({ page }) => {
+  await signIn(page);
+  await page.getByRole('timer').waitFor();
+  await captureScreenshot(page, 'roster/home');
+  await findText(page, 'Next 7 days').evaluate((element) => element.scrollIntoView());
+  await captureScreenshot(page, 'roster/home-chain');
+  await findButton(page, 'Roster').click();
+  await findButton(page, 'Next month').waitFor();
+  await captureScreenshot(page, 'roster/month');
+  await page.goto('/');
+  await findButton(page, /^(Next duty|On duty)/).click();
+  await captureScreenshot(page, 'roster/duty');
+  await findButton(page, 'Edit').click();
+  await captureScreenshot(page, 'roster/editor-flight');
+});
+
+test('empty roster and editor', async ({ page }) => {
+  await signIn(page, (await createPilot()).email);
+  await findText(page, 'No duties yet').waitFor();
+  await captureScreenshot(page, 'roster/home-empty');
+  await findButton(page, 'Add duty').click();
+  await fillSector(page, 1, { arrival: 'QQQ', STD: '0700' });
+  await findButton(page, 'Save duty').click();
+  await captureScreenshot(page, 'roster/editor-errors');
+  await page.getByRole('radio', { name: 'Annual leave' }).click();
+  await captureScreenshot(page, 'roster/editor-leave');
+});
+
+test('standby and call-out', async ({ page }) => {
+  const pilot = await createPilot();
+  await storeDuty(pilot, { type: 'standby', reportAt: getTimeInHours(-2), endAt: getTimeInHours(6) });
+  await storeDuty(pilot, {
+    type: 'training',
+    title: 'A320 OPC',
+    reportAt: getTimeInHours(16),
+    endAt: getTimeInHours(22),
+  });
+  await signIn(page, pilot.email);
+  await findButton(page, 'Called out').waitFor();
+  await captureScreenshot(page, 'roster/home-standby');
+  await findButton(page, 'Called out').click();
+  await fillField(page, 'Report time', formatUtcClock(getTimeInHours(1.5)));
+  await fillSector(page, 1, {
+    arrival: 'AMS',
+    STD: formatUtcClock(getTimeInHours(2.5)),
+    STA: formatUtcClock(getTimeInHours(3.75)),
+  });
+  await captureScreenshot(page, 'roster/called-out-sheet');
+  await setOffline(page, true);
+  await findButton(page, 'Confirm call-out').click();
+  await findButton(page, 'Undo').waitFor();
+  await captureScreenshot(page, 'roster/home-called-out-offline');
+});
+
+test('leave', async ({ page }) => {
+  const pilot = await createPilot();
+  const today = getLocalTime(new Date(), 'Europe/London').date;
+  const leave = createAllDayPeriod(addCalendarDays(today, -2), addCalendarDays(today, 3), 'Europe/London');
+  await storeDuty(pilot, { type: 'annual_leave', isAllDay: true, ...leave });
+  await storeDuty(pilot, { type: 'training', reportAt: getTimeInHours(40), endAt: getTimeInHours(46) });
+  await signIn(page, pilot.email);
+  await findText(page, 'On leave').waitFor();
+  await captureScreenshot(page, 'roster/home-leave');
+});
+
+test('import', async ({ page }) => {
+  const pilot = await createPilot();
+  await storeDuty(pilot, {
+    type: 'training',
+    reportAt: new Date('2027-10-05T08:00Z'),
+    endAt: new Date('2027-10-05T14:00Z'),
+  });
+  await signIn(page, pilot.email);
+  await page.goto('/roster/import');
+  await findButton(page, 'Choose file').waitFor();
+  await captureScreenshot(page, 'roster/import-start');
+  await chooseRosterFile(page, 'Not a calendar');
+  await findText(page, 'No duties found in this file').waitFor();
+  await captureScreenshot(page, 'roster/import-unreadable');
+  await chooseRosterFile(
+    page,
+    createCalendarText([
+      ['BA430 LHR-AMS', ':20271004T073000', ':20271004T084500'],
+      ['BA431 AMS-LHR', ':20271004T093500', ':20271004T105500'],
+      ['SBY', ':20271005T050000', ':20271005T130000'],
+      ['Q7', ':20271006T090000', ':20271006T150000'],
+      ['Hotel Amsterdam', ':20271006T180000', ':20271007T060000'],
+      ['AL', ':20271008', ':20271013'],
+    ]),
+  );
+  await findButton(page, /^UTC/).waitFor();
+  await captureScreenshot(page, 'roster/import-zone');
+  await findButton(page, /^UTC/).click();
+  await captureScreenshot(page, 'roster/import-preview');
+  await findButton(page, /^Change type from Flight: Flight/).click();
+  await captureScreenshot(page, 'roster/import-type');
+});
+
+test('tools and settings', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/tools/max-fdp');
+  await fillField(page, 'Report time', '1445');
+  await captureScreenshot(page, 'roster/max-fdp');
+  await page.goto('/tools/block-time');
+  await fillField(page, 'Off blocks', '2210');
+  await fillField(page, 'On blocks', '0135');
+  await captureScreenshot(page, 'roster/block-time');
+  await page.goto('/settings');
+  await findText(page, 'Time before report').waitFor();
+  await captureScreenshot(page, 'roster/settings');
+  await findButton(page, /^Your own table/).click();
+  await captureScreenshot(page, 'roster/fdp-table');
+});

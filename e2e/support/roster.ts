@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import { HOUR_MS, MINUTE_MS } from '@downroute/aviation';
+import type { Page } from '@playwright/test';
+
+import { callApi, type Pilot } from './api';
+import { findButton } from './preview';
+
+/** Returns the whole minute that is `hourCount` hours from now. */
+export function getTimeInHours(hourCount: number): Date {
+  return new Date(Math.floor((Date.now() + hourCount * HOUR_MS) / MINUTE_MS) * MINUTE_MS);
+}
+
+/** Stores a duty through the API and returns its id. */
+export async function storeDuty(
+  pilot: Pilot,
+  fields: { type: string; reportAt: Date; endAt: Date } & Record<string, unknown>,
+): Promise<string> {
+  const id = randomUUID();
+  await callApi('PUT', `/duties/${id}`, { sectors: [], baseVersion: null, ...fields }, pilot);
+  return id;
+}
+
+export async function listDuties(pilot: Pilot): Promise<Record<string, unknown>[]> {
+  return (await callApi<{ duties: Record<string, unknown>[] }>('GET', '/sync?cursor=0', undefined, pilot))
+    .duties;
+}
+
+/** Each event is a summary, a start and an end. A time given as text is written as it is, after the property name. */
+export function createCalendarText(events: [string, Date | string, Date | string][]): string {
+  const formatValue = (time: Date | string): string =>
+    typeof time === 'string' ? time : `:${time.toISOString().replace(/[-:]|\.000/g, '')}`;
+  const lines = events.flatMap(([summary, start, end]) => [
+    'BEGIN:VEVENT',
+    `UID:${randomUUID()}`,
+    `SUMMARY:${summary}`,
+    `DTSTART${formatValue(start)}`,
+    `DTEND${formatValue(end)}`,
+    'END:VEVENT',
+  ]);
+  return ['BEGIN:VCALENDAR', 'VERSION:2.0', ...lines, 'END:VCALENDAR'].join('\r\n');
+}
+
+/** Picks a file with `text` on the import screen. */
+export async function chooseRosterFile(page: Page, text: string): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await findButton(page, /^Choose (another )?file$/).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'roster.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
+}

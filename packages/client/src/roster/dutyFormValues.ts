@@ -1,0 +1,161 @@
+import {
+  addCalendarDays,
+  type CalendarDate,
+  createZonedTime,
+  DAY_MS,
+  type Duty,
+  type DutyType,
+  findAirport,
+  formatUtcClock,
+  getLocalDateRange,
+  getLocalTime,
+  isLeaveType,
+  parseClockTime,
+} from '@downroute/aviation';
+
+export type TimeMode = 'utc' | 'local';
+
+export interface SectorFormValues {
+  sectorId: string;
+  flightNo: string;
+  /** An ICAO or IATA code as typed. */
+  dep: string;
+  arr: string;
+  /** "14:30", or a prefix of it. */
+  std: string;
+  sta: string;
+  isPositioning: boolean;
+}
+
+export interface DutyFormValues {
+  type: DutyType;
+  title: string;
+  /** The date of the first time that is filled in, or the first day of an all-day duty. */
+  date: CalendarDate;
+  lastDate: CalendarDate;
+  isAllDay: boolean;
+  /** In `local` mode each time is local at its own airport. */
+  timeMode: TimeMode;
+  /** With sectors, an empty report or end time is estimated. */
+  reportTime: string;
+  endTime: string;
+  isAugmented: boolean;
+  sectors: SectorFormValues[];
+}
+
+export type TimeFieldName = 'reportTime' | 'endTime' | `sectors.${number}.std` | `sectors.${number}.sta`;
+
+export interface ResolvedTime {
+  time: Date;
+  /** The zone of the airport where this time applies. */
+  timeZone: string;
+}
+
+export function isAllDayForm({ type, isAllDay }: Pick<DutyFormValues, 'type' | 'isAllDay'>): boolean {
+  return isLeaveType(type) || (isAllDay && type !== 'flight');
+}
+
+/** A row with at most a flight number and the suggested departure is not a sector. */
+export function isBlankSector({ arr, std, sta }: SectorFormValues): boolean {
+  return arr === '' && std === '' && sta === '';
+}
+
+export function createSectorValues(sectorId: string, dep: string): SectorFormValues {
+  return { sectorId, flightNo: '', dep, arr: '', std: '', sta: '', isPositioning: false };
+}
+
+export function createEmptyDutyValues(date: CalendarDate, firstSector: SectorFormValues): DutyFormValues {
+  return {
+    type: 'flight',
+    title: '',
+    date,
+    lastDate: date,
+    isAllDay: false,
+    timeMode: 'utc',
+    reportTime: '',
+    endTime: '',
+    isAugmented: false,
+    sectors: [firstSector],
+  };
+}
+
+export function createDutyValues(duty: Duty, homeTimeZone: string): DutyFormValues {
+  const [firstSector] = duty.sectors;
+  // Two times of day cannot express a duty of 24 hours or more.
+  const isAllDay = isAllDayForm({
+    ...duty,
+    isAllDay: duty.isAllDay || +duty.endAt - +duty.reportAt >= DAY_MS,
+  });
+  const { firstDate, lastDate } = getLocalDateRange(duty, homeTimeZone);
+  const hasReportTime = !isAllDay && !(firstSector && duty.isReportEstimated);
+  const hasEndTime = !isAllDay && !(firstSector && duty.isEndEstimated);
+  const firstTime = hasReportTime ? duty.reportAt : (firstSector?.std ?? duty.reportAt);
+  const date = isAllDay ? firstDate : getLocalTime(firstTime, 'UTC').date;
+  return {
+    type: duty.type,
+    title: duty.title,
+    date,
+    lastDate: isAllDay ? lastDate : date,
+    isAllDay,
+    timeMode: 'utc',
+    reportTime: hasReportTime ? formatUtcClock(duty.reportAt) : '',
+    endTime: hasEndTime ? formatUtcClock(duty.endAt) : '',
+    isAugmented: duty.isAugmented,
+    sectors: duty.sectors.map(({ id, flightNo, dep, arr, std, sta, isPositioning }) => ({
+      sectorId: id,
+      flightNo,
+      dep,
+      arr,
+      std: formatUtcClock(std),
+      sta: formatUtcClock(sta),
+      isPositioning,
+    })),
+  };
+}
+
+/** Lists the time fields in chronological order, each with its airport's code. */
+function listTimeFields(values: DutyFormValues): [TimeFieldName, string, string | undefined][] {
+  const sectorFields = (values.type === 'flight' ? values.sectors : []).flatMap(
+    (sector, index): [TimeFieldName, string, string][] =>
+      isBlankSector(sector)
+        ? []
+        : [
+            [`sectors.${index}.std`, sector.std, sector.dep],
+            [`sectors.${index}.sta`, sector.sta, sector.arr],
+          ],
+  );
+  const suggestedAirport = values.type === 'flight' ? values.sectors[0]?.dep : undefined;
+  return [
+    ['reportTime', values.reportTime, sectorFields[0]?.[2] ?? suggestedAirport],
+    ...sectorFields,
+    ['endTime', values.endTime, sectorFields[sectorFields.length - 1]?.[2] ?? suggestedAirport],
+  ];
+}
+
+/**
+ * Dates every complete time. Each is the next occurrence after the one before, so times roll past midnight.
+ * The first is on `values.date`, or the next occurrence after `earliestAt` when that is given.
+ */
+export function resolveFormTimes(
+  values: DutyFormValues,
+  homeTimeZone: string,
+  earliestAt?: Date,
+): Map<TimeFieldName, ResolvedTime> {
+  const times = new Map<TimeFieldName, ResolvedTime>();
+  let previous = earliestAt;
+  for (const [name, text, code] of listTimeFields(values)) {
+    const minuteOfDay = parseClockTime(text);
+    if (minuteOfDay === null) continue;
+    const timeZone = findAirport(code ?? '')?.timeZone ?? homeTimeZone;
+    const inputZone = values.timeMode === 'utc' ? 'UTC' : timeZone;
+    const date = previous ? getLocalTime(previous, inputZone).date : values.date;
+    const sameDayTime = createZonedTime(date, minuteOfDay, inputZone);
+    const time =
+      previous && sameDayTime < previous
+        ? createZonedTime(addCalendarDays(date, 1), minuteOfDay, inputZone)
+        : sameDayTime;
+    times.set(name, { time, timeZone });
+    previous = time;
+  }
+  return times;
+}

@@ -1,0 +1,224 @@
+import {
+  type CalendarDate,
+  callOutStandby,
+  type Duty,
+  type DutyType,
+  findOverlappingDuties,
+  formatLocalClock,
+  formatUtcTime,
+  formatUtcWeekday,
+  getLocalTime,
+  HOUR_MS,
+  isWorkingType,
+  shiftToWallClock,
+  undoCallOut,
+} from '@downroute/aviation';
+import { useState } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { type ActionForm, useActionForm } from '../account/actionForm';
+import { useClient } from '../ClientProvider';
+import {
+  createDutyValues,
+  createEmptyDutyValues,
+  createSectorValues,
+  type DutyFormValues,
+  resolveFormTimes,
+  type TimeFieldName,
+  type TimeMode,
+} from './dutyFormValues';
+import { convertRecordToDuty, type StoredDuty } from './dutyRecords';
+import { createDutySchema, type DutyEntry } from './dutySchema';
+import { describeDutyRow, formatLocalTime } from './dutyText';
+import { useDuties, useDutyActions, useHomeBase } from './hooks';
+
+export interface DutyForm extends ActionForm<z.ZodType<DutyEntry, DutyFormValues>> {
+  values: DutyFormValues;
+  /** A stable React key for each sector row. */
+  sectorKeys: string[];
+  /** Adds a sector that departs from the last arrival. */
+  addSector: () => void;
+  removeSector: (index: number) => void;
+  setType: (type: DutyType) => void;
+  /** Moves the last day along when it would otherwise precede `date`. */
+  setDate: (date: CalendarDate) => void;
+  /** Rewrites the complete times so that they keep their instants. */
+  setTimeMode: (timeMode: TimeMode) => void;
+  /** Returns a field's instant in the other time mode, with its weekday: "Tue 07:30L". */
+  getTimeHint: (name: TimeFieldName) => string | undefined;
+  getTime: (name: TimeFieldName) => Date | undefined;
+}
+
+export interface DutyFormCallbacks {
+  /** Asks whether to save despite an overlap; `message` names the other duties. */
+  confirmOverlap: (message: string) => Promise<boolean>;
+  onSaved: (duty: Duty) => void;
+}
+
+/** A call-out can be entered this long after its report time. */
+const MAX_LATE_ENTRY_MS = 6 * HOUR_MS;
+const MAX_NAMED_OVERLAP_COUNT = 3;
+
+/** Returns the airport of the last arrival before `time`, or the home base. */
+function findLocation(duties: readonly Duty[], time: Date, homeBase: string): string {
+  const sectors = duties.filter(({ reportAt }) => reportAt < time).flatMap((duty) => duty.sectors);
+  return sectors[sectors.length - 1]?.arr ?? homeBase;
+}
+
+function useOverlapCheck(
+  confirmOverlap: DutyFormCallbacks['confirmOverlap'],
+): (duty: Duty) => Promise<boolean> {
+  const duties = useDuties();
+  const { homeTimeZone } = useHomeBase();
+  return async (duty) => {
+    const names = findOverlappingDuties(duty, duties).map(
+      (other) => describeDutyRow(other, homeTimeZone).accessibilityLabel,
+    );
+    const remainder =
+      names.length > MAX_NAMED_OVERLAP_COUNT ? [`and ${names.length - MAX_NAMED_OVERLAP_COUNT} more`] : [];
+    return (
+      names.length === 0 ||
+      confirmOverlap([...names.slice(0, MAX_NAMED_OVERLAP_COUNT), ...remainder].join('\n'))
+    );
+  };
+}
+
+function useDutyFields(
+  createValues: () => DutyFormValues,
+  action: (entry: DutyEntry) => Promise<void>,
+  earliestReportAt?: Date,
+): DutyForm {
+  const { createId } = useClient();
+  const { homeBase, homeTimeZone } = useHomeBase();
+  const [defaultValues] = useState(createValues);
+  const form = useActionForm(createDutySchema({ homeTimeZone, earliestReportAt }), defaultValues, action);
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'sectors' });
+  const values = useWatch({ control: form.control }) as DutyFormValues;
+  const times = resolveFormTimes(values, homeTimeZone, earliestReportAt);
+  const changeOptions = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+  const addSector = (): void =>
+    append(createSectorValues(createId(), values.sectors[values.sectors.length - 1]?.arr ?? homeBase), {
+      shouldFocus: false,
+    });
+
+  function setDate(date: CalendarDate): void {
+    form.setValue('date', date, changeOptions);
+    if (values.lastDate < date || values.lastDate === values.date)
+      form.setValue('lastDate', date, changeOptions);
+  }
+
+  return {
+    ...form,
+    values,
+    sectorKeys: fields.map(({ id }) => id),
+    addSector,
+    removeSector: remove,
+    setDate,
+    setType(type) {
+      form.setValue('type', type, changeOptions);
+      if (isWorkingType(type) !== isWorkingType(values.type)) form.setValue('isAllDay', !isWorkingType(type));
+      if (type === 'flight' && values.sectors.length === 0) addSector();
+      form.clearErrors();
+    },
+    setTimeMode(timeMode) {
+      form.setValue('timeMode', timeMode);
+      [...times].forEach(([name, { time, timeZone }], index) => {
+        const inputZone = timeMode === 'utc' ? 'UTC' : timeZone;
+        form.setValue(name, formatLocalClock(time, inputZone));
+        if (index === 0) form.setValue('date', getLocalTime(time, inputZone).date);
+      });
+    },
+    getTime: (name) => times.get(name)?.time,
+    getTimeHint(name) {
+      const resolved = times.get(name);
+      if (!resolved) return undefined;
+      const { time, timeZone } = resolved;
+      return values.timeMode === 'utc'
+        ? `${formatUtcWeekday(shiftToWallClock(time, timeZone))} ${formatLocalTime(time, timeZone)}`
+        : `${formatUtcWeekday(time)} ${formatUtcTime(time)}`;
+    },
+  };
+}
+
+/** The form of the duty editor. Without `storedDuty` it creates a duty, on `date` if that is valid or else today. */
+export function useDutyForm(
+  storedDuty: StoredDuty | undefined,
+  date: string | undefined,
+  callbacks: DutyFormCallbacks,
+): DutyForm {
+  const { createId } = useClient();
+  const { homeBase, homeTimeZone } = useHomeBase();
+  const { saveDuty } = useDutyActions();
+  const confirmOverlaps = useOverlapCheck(callbacks.confirmOverlap);
+  // The version at opening is kept, so that a change from another device meanwhile becomes a conflict.
+  const [base] = useState(
+    () =>
+      storedDuty ??
+      ({
+        id: createId(),
+        version: null,
+        source: 'manual',
+        importUid: null,
+        importKey: null,
+        callOut: null,
+      } as const),
+  );
+  return useDutyFields(
+    () =>
+      storedDuty
+        ? createDutyValues(storedDuty, homeTimeZone)
+        : createEmptyDutyValues(
+            z.iso.date().safeParse(date).data ?? getLocalTime(new Date(), homeTimeZone).date,
+            createSectorValues(createId(), homeBase),
+          ),
+    async (entry) => {
+      const duty: Duty = { ...base, ...entry, callOut: entry.type === 'flight' ? base.callOut : null };
+      if (!(await confirmOverlaps(duty))) return;
+      await saveDuty(duty, base.version);
+      callbacks.onSaved(duty);
+    },
+  );
+}
+
+/** The form of the Called out sheet, which converts `standby` into a flight duty. */
+export function useCallOutForm(standby: StoredDuty, callbacks: DutyFormCallbacks): DutyForm {
+  const { createId } = useClient();
+  const duties = useDuties();
+  const { homeBase, homeTimeZone } = useHomeBase();
+  const { saveDuty } = useDutyActions();
+  const confirmOverlaps = useOverlapCheck(callbacks.confirmOverlap);
+  const [earliestReportAt] = useState(
+    () => new Date(Math.max(+standby.reportAt, Date.now() - MAX_LATE_ENTRY_MS)),
+  );
+  return useDutyFields(
+    () =>
+      createEmptyDutyValues(
+        getLocalTime(earliestReportAt, 'UTC').date,
+        createSectorValues(createId(), findLocation(duties, standby.reportAt, homeBase)),
+      ),
+    async (entry) => {
+      const { flight, otherDays } = callOutStandby(standby, entry, {
+        now: new Date(),
+        homeTimeZone,
+        createId,
+      });
+      if (!(await confirmOverlaps(flight))) return;
+      for (const duty of otherDays) await saveDuty(duty, null);
+      await saveDuty(flight, standby.version);
+      callbacks.onSaved(flight);
+    },
+    earliestReportAt,
+  );
+}
+
+/** Returns the function that turns a called-out duty back into its standby. */
+export function useUndoCallOut(): (dutyId: string) => Promise<void> {
+  const { listRecords } = useClient();
+  const { homeTimeZone } = useHomeBase();
+  const { saveDuty } = useDutyActions();
+  return async (dutyId) => {
+    const record = listRecords('duty').find(({ id }) => id === dutyId);
+    if (record) await saveDuty(undoCallOut(convertRecordToDuty(record), homeTimeZone), record.version);
+  };
+}

@@ -1,0 +1,146 @@
+import {
+  createUtcTime,
+  type Duty,
+  DUTY_TYPE_LABELS,
+  formatDuration,
+  formatDutyName,
+  formatLocalClock,
+  formatUtcClock,
+  formatUtcDayMonth,
+  formatUtcTime,
+  formatUtcWeekday,
+  getAirportTimeZone,
+  getLocalDateRange,
+  getLocalTime,
+  getMinutesBetween,
+  getRosterCode,
+  getUtcCalendarDate,
+  isWorkingType,
+  MONTH_NAMES,
+  type Rest,
+  shiftToWallClock,
+} from '@downroute/aviation';
+
+export type Tone = 'neutral' | 'good' | 'warning' | 'danger';
+
+export interface DutyRowText {
+  /** The date at the home base. */
+  weekday: string;
+  dayOfMonth: string;
+  month: string;
+  name: string;
+  /** Flight numbers, or the duty's title. */
+  detail: string;
+  /** UTC times, or the number of days. */
+  primaryTimes: string;
+  /** Local times, or the last date of several days. */
+  secondaryTimes: string;
+  /** The whole row as a sentence, for screen readers. */
+  accessibilityLabel: string;
+}
+
+export interface RestText {
+  title: string;
+  /** Explains a warning; empty for sufficient rest from stated times at the home base. */
+  note: string;
+  tone: Tone;
+}
+
+const REST_TONES: Record<Rest['status'], Tone> = {
+  sufficient: 'neutral',
+  shorter_than_duty: 'warning',
+  short: 'danger',
+  overlap: 'danger',
+};
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats the UTC fields of `time`: "Tue 2 Mar". */
+export function formatWeekdayDate(time: Date): string {
+  return `${formatUtcWeekday(time)} ${formatUtcDayMonth(time)}`;
+}
+
+export function formatLocalTime(time: Date, timeZone: string): string {
+  return `${formatLocalClock(time, timeZone)}L`;
+}
+
+/** Returns the zones of the airports where a duty starts and ends. */
+export function getDutyTimeZones(
+  { sectors }: Duty,
+  homeTimeZone: string,
+): { reportZone: string; endZone: string } {
+  const [firstSector, lastSector] = [sectors[0], sectors[sectors.length - 1]];
+  return {
+    reportZone: firstSector ? getAirportTimeZone(firstSector.dep) : homeTimeZone,
+    endZone: lastSector ? getAirportTimeZone(lastSector.arr) : homeTimeZone,
+  };
+}
+
+/** Duties that last whole days are described by their dates, not their times. */
+export function isDayBased(duty: Duty): boolean {
+  return (
+    duty.isAllDay || (!isWorkingType(duty.type) && getMinutesBetween(duty.reportAt, duty.endAt) >= 23 * 60)
+  );
+}
+
+export function countLocalDays(duty: Pick<Duty, 'reportAt' | 'endAt'>): number {
+  return Math.max(1, Math.round(getMinutesBetween(duty.reportAt, duty.endAt) / (24 * 60)));
+}
+
+function describeTimes(duty: Duty, homeTimeZone: string): [string, string] {
+  if (isDayBased(duty)) {
+    const dayCount = countLocalDays(duty);
+    const lastDay = createUtcTime(getLocalDateRange(duty, homeTimeZone).lastDate);
+    return dayCount === 1 ? ['All day', ''] : [`${dayCount} days`, `to ${formatWeekdayDate(lastDay)}`];
+  }
+  const { reportAt, endAt } = duty;
+  const { reportZone, endZone } = getDutyTimeZones(duty, homeTimeZone);
+  // The row is filed under the home base's date, so a different UTC date must be named.
+  const isSameDate = getUtcCalendarDate(reportAt) === getLocalTime(reportAt, homeTimeZone).date;
+  const weekday = isSameDate ? '' : `${formatUtcWeekday(reportAt)} `;
+  const [reportMark, endMark] = [duty.isReportEstimated ? '~' : '', duty.isEndEstimated ? '~' : ''];
+  return [
+    `${weekday}${reportMark}${formatUtcClock(reportAt)}–${endMark}${formatUtcTime(endAt)}`,
+    `${formatLocalClock(reportAt, reportZone)}–${formatLocalTime(endAt, endZone)}`,
+  ];
+}
+
+/** Returns the title, unless it only repeats the type, as an imported "Standby" does. */
+export function getDistinctTitle({ title, type }: Duty): string {
+  return title.toLowerCase() === DUTY_TYPE_LABELS[type].toLowerCase() ? '' : title;
+}
+
+export function describeDutyRow(duty: Duty, homeTimeZone: string): DutyRowText {
+  const localStart = shiftToWallClock(duty.reportAt, homeTimeZone);
+  const flightNumbers = duty.sectors.map(({ flightNo, isPositioning }) =>
+    (isPositioning ? `DH ${flightNo}` : flightNo).trim(),
+  );
+  const detail = duty.sectors.length > 0 ? flightNumbers.filter(Boolean).join(' · ') : getDistinctTitle(duty);
+  const name = formatDutyName(duty);
+  const [primaryTimes, secondaryTimes] = describeTimes(duty, homeTimeZone);
+  return {
+    weekday: formatUtcWeekday(localStart),
+    dayOfMonth: String(localStart.getUTCDate()),
+    month: MONTH_NAMES[localStart.getUTCMonth()]?.slice(0, 3) ?? '',
+    name,
+    detail,
+    primaryTimes,
+    secondaryTimes,
+    accessibilityLabel: `${name}, ${formatWeekdayDate(localStart)}, ${primaryTimes}`,
+  };
+}
+
+export function describeRest(rest: Rest): RestText {
+  const tone = REST_TONES[rest.status];
+  if (rest.status === 'overlap') return { title: `Overlap ${formatDuration(-rest.minutes)}`, note: '', tone };
+  const notes = [
+    !rest.isAtHomeBase && `at ${getRosterCode(rest.location)}`,
+    rest.status === 'short' && `under the ${formatDuration(rest.minimumMinutes)} minimum`,
+    rest.status === 'shorter_than_duty' &&
+      `shorter than the ${formatDuration(rest.precedingDutyMinutes)} duty before`,
+    rest.isEstimated && 'estimated',
+  ];
+  return { title: `Rest ${formatDuration(rest.minutes)}`, note: notes.filter(Boolean).join(' · '), tone };
+}

@@ -1,0 +1,78 @@
+import {
+  type CalendarDate,
+  createUtcTime,
+  createZonedTime,
+  type FdpTable,
+  findAirport,
+  findMaxFdp,
+  formatDuration,
+  formatUtcClock,
+  formatUtcOffset,
+  formatUtcTime,
+  formatUtcWeekday,
+  getLocalTime,
+  MINUTE_MS,
+  parseClockTime,
+} from '@downroute/aviation';
+
+import type { TimeMode } from './dutyFormValues';
+import { formatLocalTime } from './dutyText';
+
+export const MAX_FDP_SECTOR_COUNT = 10;
+
+export interface FdpCalculatorInput {
+  table: FdpTable;
+  /** The code of the airport to whose zone the crew is acclimatized. */
+  airportCode: string;
+  date: CalendarDate;
+  reportTime: string;
+  timeMode: TimeMode;
+  sectorCount: number;
+}
+
+export interface FdpCalculation {
+  limit: string;
+  stats: { label: string; value: string; note: string }[];
+  assumptions: string;
+  /** The band's limits for every sector count. */
+  limitsBySectorCount: { sectorCount: number; limit: string }[];
+}
+
+/** "06:30" */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  return formatUtcClock(createUtcTime('1970-01-01', minuteOfDay));
+}
+
+/** Returns undefined while the airport or the report time is incomplete. */
+export function calculateFdp(input: FdpCalculatorInput): FdpCalculation | undefined {
+  const { table, date, timeMode, sectorCount } = input;
+  const airport = findAirport(input.airportCode);
+  const typedMinute = parseClockTime(input.reportTime);
+  if (!airport || typedMinute === null) return undefined;
+  const { timeZone } = airport;
+  const reportAt = createZonedTime(date, typedMinute, timeMode === 'utc' ? 'UTC' : timeZone);
+  const { minuteOfDay } = getLocalTime(reportAt, timeZone);
+  const maxFdp = findMaxFdp(table, minuteOfDay, sectorCount);
+  if (!maxFdp) return undefined;
+
+  const createTimeStat = (label: string, time: Date): FdpCalculation['stats'][number] => ({
+    label,
+    value: `${formatUtcWeekday(time)} ${formatUtcTime(time)}`,
+    note: formatLocalTime(time, timeZone),
+  });
+  const band = `${formatMinuteOfDay(maxFdp.bandStartMinute)}–${formatMinuteOfDay(maxFdp.bandEndMinute)}`;
+  return {
+    limit: formatDuration(maxFdp.limitMin),
+    stats: [
+      createTimeStat('Report', reportAt),
+      createTimeStat('Latest on blocks', new Date(+reportAt + maxFdp.limitMin * MINUTE_MS)),
+    ],
+    assumptions: `${table.name}, report ${band} local. Two pilots acclimatized to ${airport.icao} (${formatUtcOffset(reportAt, timeZone)}), no extension, standby or split duty.`,
+    limitsBySectorCount: Array.from({ length: MAX_FDP_SECTOR_COUNT }, (_, index) => index + 1).flatMap(
+      (count) => {
+        const limitMin = findMaxFdp(table, minuteOfDay, count)?.limitMin;
+        return limitMin === undefined ? [] : [{ sectorCount: count, limit: formatDuration(limitMin) }];
+      },
+    ),
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  AIRPORT_LOCAL_TIME,
+  type DutyPeriod,
+  formatUtcDayMonth,
+  shiftToWallClock,
+  type ImportWarning,
+  type SkipReason,
+} from '@downroute/aviation';
+
+import { formatCount } from './dutyText';
+import type { HomeBase } from './hooks';
+import type { ImportPreview } from './rosterImport';
+
+export const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
+  cancelled: 'Cancelled',
+  superseded: 'The file has a newer version',
+  duplicate: 'Listed twice',
+  hotel: 'Hotel or layover',
+  transport: 'Pick-up or transport',
+  rest: 'Rest period',
+  office: 'Office work; add it by hand if it counts as duty',
+  pairing_with_sectors: 'Trip; its flights are imported one by one',
+  pairing_without_times: 'Trip without the date and time of each flight; add its duties by hand',
+  unmatched_marker: 'Check-in or check-out without a duty',
+  invalid_times: 'Its start or end is missing or impossible',
+  unsupported_recurrence: 'Repeats in a way that cannot be imported',
+  truncated: 'The file ends in the middle of this event; export it again',
+};
+
+export const IMPORT_WARNING_TEXTS: Record<ImportWarning, string> = {
+  no_route: 'No route found. Check the type.',
+  unknown_airport: 'An airport code is unknown, so a sector is missing.',
+  estimated_sector_times: 'The file has no sector times, so they are estimated.',
+  implausible_block_time: 'A sector is too short for its distance. Check the time zone.',
+};
+
+export interface FloatingZoneOption {
+  /** A value of `floatingTimeZone`. */
+  value: string;
+  label: string;
+  description: string;
+}
+
+export function listFloatingZoneOptions({ homeBase, homeTimeZone }: HomeBase): FloatingZoneOption[] {
+  return [
+    { value: 'UTC', label: 'UTC', description: 'Zulu times' },
+    { value: homeTimeZone, label: 'Home base', description: `Local time at ${homeBase}` },
+    {
+      value: AIRPORT_LOCAL_TIME,
+      label: 'Each airport',
+      description: 'Local time where each flight departs and arrives',
+    },
+  ];
+}
+
+/** "1 Mar – 31 Mar" */
+export function formatImportRange({ reportAt, endAt }: DutyPeriod, homeTimeZone: string): string {
+  const times = [reportAt, new Date(endAt.getTime() - 1)];
+  return times.map((time) => formatUtcDayMonth(shiftToWallClock(time, homeTimeZone))).join(' – ');
+}
+
+/** Returns the label of the confirm button, or null when nothing is selected. */
+export function formatImportAction({ savedDuties, removedDuties }: ImportPreview): string | null {
+  const formatDuties = (count: number): string => formatCount(count, 'duty', 'duties');
+  if (savedDuties.length === 0)
+    return removedDuties.length > 0 ? `Remove ${formatDuties(removedDuties.length)}` : null;
+  return `Import ${formatDuties(savedDuties.length)}${removedDuties.length > 0 ? `, remove ${removedDuties.length}` : ''}`;
+}

@@ -1,0 +1,94 @@
+import {
+  addCalendarDays,
+  type CalendarDate,
+  createAllDayPeriod,
+  createUtcTime,
+  doDutiesOverlap,
+  type Duty,
+  type DutyPeriod,
+  type DutyType,
+  getDutyStart,
+  getLocalTime,
+  getMinutesBetween,
+  getOperatingSectors,
+  getScheduledBlockMinutes,
+  getUtcCalendarDate,
+  isLeaveType,
+  isStandbyType,
+  isWorkingType,
+  MONTH_NAMES,
+} from '@downroute/aviation';
+
+import { countLocalDays } from './dutyText';
+
+/** The first date of a month. */
+export type RosterMonth = CalendarDate;
+
+export const DUTY_FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'flight', label: 'Flights' },
+  { value: 'standby', label: 'Standby' },
+  { value: 'training', label: 'Training' },
+  { value: 'off', label: 'Days off' },
+  { value: 'leave', label: 'Leave' },
+] as const;
+
+export type DutyFilter = (typeof DUTY_FILTERS)[number]['value'];
+
+export interface MonthTotals {
+  blockMin: number;
+  dutyMin: number;
+  sectorCount: number;
+  /** Days off and days of leave. */
+  freeDayCount: number;
+}
+
+export function getRosterMonth(time: Date, homeTimeZone: string): RosterMonth {
+  return `${getLocalTime(time, homeTimeZone).date.slice(0, 7)}-01`;
+}
+
+export function addRosterMonths(month: RosterMonth, monthCount: number): RosterMonth {
+  const time = createUtcTime(month);
+  time.setUTCMonth(time.getUTCMonth() + monthCount);
+  return getUtcCalendarDate(time);
+}
+
+/** "March 2027" */
+export function formatRosterMonth(month: RosterMonth): string {
+  const time = createUtcTime(month);
+  return `${MONTH_NAMES[time.getUTCMonth()]} ${time.getUTCFullYear()}`;
+}
+
+export function matchesDutyFilter(type: DutyType, filter: DutyFilter): boolean {
+  if (filter === 'standby') return isStandbyType(type);
+  if (filter === 'leave') return isLeaveType(type);
+  return filter === 'all' || filter === type;
+}
+
+function calculateTotals(duties: readonly Duty[], period: DutyPeriod): MonthTotals {
+  const totals = { blockMin: 0, dutyMin: 0, sectorCount: 0, freeDayCount: 0 };
+  for (const duty of duties) {
+    if (!isWorkingType(duty.type)) {
+      totals.freeDayCount += countLocalDays({
+        reportAt: duty.reportAt > period.reportAt ? duty.reportAt : period.reportAt,
+        endAt: duty.endAt < period.endAt ? duty.endAt : period.endAt,
+      });
+    } else if (duty.reportAt >= period.reportAt && !duty.isAllDay) {
+      totals.blockMin += getScheduledBlockMinutes(duty);
+      totals.dutyMin += getMinutesBetween(getDutyStart(duty), duty.endAt);
+      totals.sectorCount += getOperatingSectors(duty.sectors).length;
+    }
+  }
+  return totals;
+}
+
+/** Returns the duties that touch a month of the home base. A timed duty counts in the month of its report. */
+export function selectRosterMonth<Item extends Duty>(
+  duties: readonly Item[],
+  month: RosterMonth,
+  homeTimeZone: string,
+): { duties: Item[]; totals: MonthTotals } {
+  const period = createAllDayPeriod(month, addCalendarDays(addRosterMonths(month, 1), -1), homeTimeZone);
+  const monthDuties = duties.filter((duty) => doDutiesOverlap(duty, period));
+  return { duties: monthDuties, totals: calculateTotals(monthDuties, period) };
+}
