@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { type DecodedNotam, decodeNotams } from '@downroute/aviation';
 
+import { UNDECODED_SURFACE } from '../../packages/aviation/src/notam/runwayConditions/describe';
 import type { Measurement } from '../measurement';
 
 interface CorpusRecord {
@@ -11,7 +12,7 @@ interface CorpusRecord {
   expected?: { location?: string; qCode?: string; validFrom?: string; validTo?: string };
 }
 
-const RUNWAY_REPORT = /\bRSC \d\d|\bRWY \S+ FICON\b/;
+const RUNWAY_REPORT = /\bRSC \d\d|(?<!AND|END|FOR|OF)\sRWY \S+ FICON\b|^RWY \S+ FICON\b/;
 
 function readCorpus(dataDirectory: string): CorpusRecord[] {
   const lines = readFileSync(path.join(dataDirectory, 'notams', 'notams.jsonl'), 'utf8')
@@ -33,6 +34,11 @@ function compareFields(notam: DecodedNotam | undefined, expected: CorpusRecord['
     validFrom && isSameTime(notam?.validFrom, validFrom),
     validTo && (validTo === 'PERM' ? notam?.isPermanent === true : isSameTime(notam?.validTo, validTo)),
   ].filter((result) => typeof result === 'boolean');
+}
+
+function isReadByThirds(notam: DecodedNotam | undefined): boolean {
+  const thirds = notam?.runwayConditions.flatMap((condition) => condition.thirds) ?? [];
+  return thirds.length > 0 && !thirds.some((third) => third.contaminants.includes(UNDECODED_SURFACE));
 }
 
 function measureShare(name: string, results: boolean[], minimum?: number): Measurement {
@@ -92,7 +98,7 @@ export function evaluateNotam(dataDirectory: string): Measurement[] {
     ),
     measureShare(
       'Runway reports read by thirds',
-      runwayReports.map((decoding) => Boolean(decoding.notams[0]?.runwayConditions.length)),
+      runwayReports.map((decoding) => isReadByThirds(decoding.notams[0])),
       98,
     ),
     {

@@ -1,12 +1,7 @@
 import { HOUR_MS } from '../time/format';
 import { MONTH_PATTERN, parseYearlessTime } from './dateTime';
-import {
-  interpretNotamBody,
-  type NotamInterpretation,
-  type NotamSeverity,
-  type TextSegment,
-} from './language';
-import { assessRunwayConditions } from './runwayConditions/describe';
+import { interpretNotamBody, type NotamInterpretation, type TextSegment } from './language';
+import { assessRunwayConditions } from './runwayConditions/assess';
 import { findFieldConditions } from './runwayConditions/fieldConditions';
 import { parseGrfSnowtam } from './runwayConditions/grfSnowtam';
 import { parseLegacySnowtam } from './runwayConditions/legacySnowtam';
@@ -14,7 +9,6 @@ import type { RunwayCondition, SnowtamReport } from './runwayConditions/types';
 import { findScheduleInText } from './schedule/findSchedule';
 import { parseSchedule } from './schedule/parseSchedule';
 import type { NotamSchedule } from './schedule/types';
-import { SEVERITY_RANKS } from './severity';
 import type { DecodedNotam, NotamValidity, ParsedNotam } from './types';
 import { UNKNOWN_VALIDITY } from './validity';
 
@@ -100,17 +94,7 @@ function getOverrides(notam: ParsedNotam, content: Content): Partial<NotamInterp
   if (runwayConditions.length === 0) {
     return interpretation.summary ? undefined : { summary: 'No text', severity: 'caution' };
   }
-  const assessment = assessRunwayConditions(runwayConditions);
-  const hasClosure = interpretation.closures.length > 0;
-  const severities: NotamSeverity[] = hasClosure
-    ? [assessment.severity, interpretation.severity]
-    : [assessment.severity];
-  return {
-    summary: hasClosure ? `${assessment.summary}. ${interpretation.summary}` : assessment.summary,
-    severity: severities.sort((left, right) => SEVERITY_RANKS[left] - SEVERITY_RANKS[right])[0],
-    category: 'runway',
-    runways: [...new Set([...runwayConditions.map(({ runway }) => runway), ...interpretation.runways])],
-  };
+  return assessRunwayConditions(runwayConditions, notam.text, interpretation);
 }
 
 function findSchedule({

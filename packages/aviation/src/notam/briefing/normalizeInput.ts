@@ -13,6 +13,7 @@ function isLongLine(line: string): boolean {
 
 function replaceSpecialCharacters(text: string): string {
   return text
+    .normalize()
     .replace(/\r{1,2}\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/[\0-\x08\x0e-\x1f\u00ad\u200b-\u200f\ufeff]/g, '')
     .replace(/[\t\u00a0\u2000-\u200a\u202f\u3000]/g, ' ')

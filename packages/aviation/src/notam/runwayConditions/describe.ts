@@ -1,6 +1,5 @@
 import { MONTH_NAMES } from '../../time/format';
-import type { NotamSeverity } from '../language';
-import type { Contaminant, RunwayCondition, RunwayConditionAssessment, RunwayThird } from './types';
+import type { Contaminant, RunwayCondition, RunwayThird } from './types';
 
 /** The braking action that corresponds to each runway condition code. Code 6 is a dry runway. */
 const BRAKING_ACTIONS = [
@@ -15,8 +14,10 @@ const BRAKING_ACTIONS = [
 
 export type SurfaceRating = 'good' | 'medium' | 'poor' | 'unrated';
 
+/** Stands for a description that was not understood, so that its runway is not omitted from the summary. */
+export const UNDECODED_SURFACE: Contaminant = { description: 'see text' };
+
 const THIRD_NAMES = ['first third', 'middle third', 'last third'];
-const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
 
 function describeContaminant({ description, coveragePercent, depth }: Contaminant): string {
   const coverage = coveragePercent === undefined ? undefined : `${coveragePercent}%`;
@@ -45,7 +46,7 @@ export function rateSurface({ conditionCode, estimatedFriction }: RunwayThird): 
   return estimatedFriction === 'good' ? 'good' : 'unrated';
 }
 
-function formatCodes({ thirds }: RunwayCondition): string | undefined {
+export function formatConditionCodes({ thirds }: RunwayCondition): string | undefined {
   if (thirds.every((third) => third.conditionCode === undefined)) return undefined;
   return thirds.map((third) => third.conditionCode ?? 'NR').join('/');
 }
@@ -67,45 +68,6 @@ export function describeRunwayCondition(
     ? `all thirds ${thirds[0]}`
     : thirds.map((text, index) => `${THIRD_NAMES[index]} ${text}`).join('; ');
   const observation = observationTime ? `, observed ${formatObservationTime(observationTime)}` : '';
-  const codes = formatCodes(condition);
+  const codes = formatConditionCodes(condition);
   return `Runway ${condition.runway}${observation}: ${codes ? `condition codes ${codes}; ` : ''}${surface}.`;
-}
-
-function rateSeverity(third: RunwayThird): NotamSeverity {
-  const rating = rateSurface(third);
-  if (rating === 'poor') return 'critical';
-  const descriptions = third.contaminants.map(({ description = '' }) => description);
-  if (rating === 'unrated' && descriptions.some((description) => description.includes('wet ice')))
-    return 'critical';
-  const isClear = descriptions.every((description) => CLEAR_SURFACE.test(description));
-  const isUnreported = rating === 'unrated' && descriptions.length === 0;
-  return rating === 'medium' || !isClear || isUnreported ? 'caution' : 'information';
-}
-
-function summarizeSurface(condition: RunwayCondition): string {
-  const descriptions = condition.thirds.flatMap((third) =>
-    third.contaminants.flatMap(({ description }) => description ?? []),
-  );
-  const surface = [...new Set(descriptions)].join(', ') || 'surface not reported';
-  const codes = formatCodes(condition);
-  return codes ? `${surface} (${codes})` : surface;
-}
-
-/** Summarizes `conditions`, naming together the runways that share a description, and rates the worst third. */
-export function assessRunwayConditions(conditions: RunwayCondition[]): RunwayConditionAssessment {
-  const runwaysBySurface = new Map<string, Set<string>>();
-  for (const condition of conditions) {
-    const surface = summarizeSurface(condition);
-    runwaysBySurface.set(surface, (runwaysBySurface.get(surface) ?? new Set<string>()).add(condition.runway));
-  }
-  const phrases = [...runwaysBySurface].map(
-    ([surface, runways]) =>
-      `${runways.size > 1 ? 'runways' : 'runway'} ${[...runways].join(', ')}: ${surface}`,
-  );
-  const severities = conditions.flatMap((condition) => condition.thirds.map(rateSeverity));
-  return {
-    summary: `R${phrases.join('; ').slice(1)}`,
-    severity:
-      (['critical', 'caution'] as const).find((severity) => severities.includes(severity)) ?? 'information',
-  };
 }

@@ -1,8 +1,10 @@
+import { UNDECODED_SURFACE } from './describe';
 import type { Contaminant, RunwayCondition, RunwayThird } from './types';
 
 const RUNWAY = String.raw`(\d\d[LRC]?(?:/\d\d[LRC]?)?)`;
+/** The runway must open its sentence: in "TWY B BTN TWY A AND RWY 12 FICON" the report is for the taxiway. */
 const REPORT_START = new RegExp(
-  String.raw`\b(?:RWY ${RUNWAY} FICON|RSC ${RUNWAY})(?: ([0-6]/[0-6]/[0-6]))? `,
+  String.raw`(?:(?:^(?:[A-Z0-9]{3,4} )?|\. )RWY ${RUNWAY} FICON|\bRSC ${RUNWAY})(?: ([0-6]/[0-6]/[0-6]))? `,
   'g',
 );
 const MATERIAL = String.raw`(?:(?:DRY|WET|COMPACTED) (?:SNOW|SN)|WET ICE|SLIPPERY (?:WHEN )?WET|STANDING WATER|WATER|SLUSH|FROST|ICE|MUD|ASH|OIL|SAND|DRY|WET)\b`;
@@ -39,11 +41,11 @@ export function findFieldConditions(body: string): RunwayCondition[] {
   const conditions: RunwayCondition[] = [];
   REPORT_START.lastIndex = 0;
   for (let match = REPORT_START.exec(text); match; match = REPORT_START.exec(text)) {
-    const surfaces = readSurfaces(
+    let surfaces = readSurfaces(
       text.slice(REPORT_START.lastIndex, REPORT_START.lastIndex + MAX_DESCRIPTION_LENGTH),
     );
-    // Any other count cannot be assigned to the thirds, and is left to the plain text.
-    if (surfaces.length !== 1 && surfaces.length !== 3) continue;
+    // Any other count cannot be assigned to the thirds.
+    if (surfaces.length !== 1 && surfaces.length !== 3) surfaces = [[UNDECODED_SURFACE]];
     const codes = match[3]?.split('/').map(Number);
     const thirds = [0, 1, 2].map((index): RunwayThird => ({
       conditionCode: codes?.[index],

@@ -1,4 +1,4 @@
-import { describeRunwayCondition } from './describe';
+import { describeRunwayCondition, UNDECODED_SURFACE } from './describe';
 import type { RunwayCondition, RunwayThird, SnowtamReport } from './types';
 
 const SURFACES = [
@@ -39,6 +39,8 @@ const RUNWAY_LINE = new RegExp(
   ].join(' '),
   'g',
 );
+/** The start of a runway line, for those that `RUNWAY_LINE` does not match. */
+const MALFORMED_RUNWAY_LINE = /(?:^| )(\d{8}) (\d\d[LRC]?)\b(?: ([0-6])\/([0-6])\/([0-6]))?/g;
 const GRF_VALIDITY_HOURS = 8;
 
 function splitThirds(field = ''): (string | undefined)[] {
@@ -61,6 +63,19 @@ function parseThirds(match: RegExpExecArray): RunwayThird[] {
   });
 }
 
+/** Keeps `text` for interpretation, and records what is legible of any runway line in it. */
+function addFreeText(report: SnowtamReport, text: string): void {
+  report.passages.push({ text, isDecoded: false });
+  for (const [, time = '', runway = '', ...codes] of text.matchAll(MALFORMED_RUNWAY_LINE)) {
+    const thirds = codes.map((code) => ({
+      conditionCode: code ? Number(code) : undefined,
+      contaminants: [UNDECODED_SURFACE],
+    }));
+    report.runwayConditions.push({ runway, thirds, isReportedByThird: codes[0] !== undefined });
+    report.observationTimes.push(time);
+  }
+}
+
 /** Parses the body of a SNOWTAM in the Global Reporting Format. */
 export function parseGrfSnowtam(body: string): SnowtamReport {
   const text = body.replace(/\s+/g, ' ');
@@ -79,14 +94,12 @@ export function parseGrfSnowtam(body: string): SnowtamReport {
       isReportedByThird: true,
     };
     const width = match[7] ? ` The codes apply to a width of ${match[7]} m.` : '';
+    addFreeText(report, text.slice(endIndex, match.index));
     report.runwayConditions.push(condition);
     report.observationTimes.push(match[1] ?? '');
-    report.passages.push(
-      { text: text.slice(endIndex, match.index), isDecoded: false },
-      { text: describeRunwayCondition(condition, match[1]) + width, isDecoded: true },
-    );
+    report.passages.push({ text: describeRunwayCondition(condition, match[1]) + width, isDecoded: true });
     endIndex = RUNWAY_LINE.lastIndex;
   }
-  report.passages.push({ text: text.slice(endIndex), isDecoded: false });
+  addFreeText(report, text.slice(endIndex));
   return report;
 }

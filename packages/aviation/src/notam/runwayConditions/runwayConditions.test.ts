@@ -58,6 +58,25 @@ describe('SNOWTAM in the Global Reporting Format', () => {
     expect(statuses).toEqual(['expired', 'active']);
   });
 
+  test('keeps the codes of a runway line that is malformed', () => {
+    const text =
+      'EFHK\n01010150 15 6/6/6 NR/NR/NR NR/NR/NR DRY/DRY/DRY\n01010150 04R 2/2/2 100/100/100 SLOSH';
+
+    expect(decodeSingleNotam(text)).toMatchObject({
+      summary: 'Runway 15: dry (6/6/6); runway 04R: see text (2/2/2)',
+      severity: 'critical',
+    });
+  });
+
+  test('leads the summary with a snow closure in the remarks', () => {
+    const text = 'EFHK 01010150 15 5/5/5 100/100/100 NR/NR/NR WET/WET/WET\nRMK/ SNOCLO UNTIL 0400.';
+
+    expect(decodeSingleNotam(text)).toMatchObject({
+      summary: expect.stringMatching(/^[^.]*(closed|closure)/i) as string,
+      severity: 'critical',
+    });
+  });
+
   test('does not show an unreported surface as dry', () => {
     expect(decodeSingleNotam('EFHK 01010150 15 NR/NR/NR NR/NR/NR NR/NR/NR NR/NR/NR')).toMatchObject({
       summary: 'Runway 15: surface not reported',
@@ -115,7 +134,17 @@ describe('FICON and RSC', () => {
     });
   });
 
-  test('a taxiway FICON has no runway thirds', () => {
-    expect(describeThirds('TWY A FICON PATCHY ICE OBS AT 2701010100.')).toEqual([]);
+  test.each([
+    ['RSC 09/27 DRY.', 'Runway 09/27: dry', 'information'],
+    ['RSC 09/27 DRY. 90FT WIDTH. REMAINING WIDTH WET SNOW.', 'Runway 09/27: dry', 'caution'],
+    ['RSC 09/27 20 PCT ICE.', 'Runway 09/27: 20% ice', 'caution'],
+    ['RSC 09/27 80 PCT ICE.', 'Runway 09/27: 80% ice', 'critical'],
+    ['RSC 09/27 DRY. RSC 14/32 SOFT GRAVEL.', 'Runway 09/27: dry; runway 14/32: see text', 'caution'],
+  ])('%s', (text, summary, severity) => {
+    expect(decodeSingleNotam(text)).toMatchObject({ summary, severity });
+  });
+
+  test('a taxiway FICON that names a runway has no runway thirds', () => {
+    expect(describeThirds('TWY A BTN TWY B AND RWY 09 FICON PATCHY ICE OBS AT 2701010100.')).toEqual([]);
   });
 });

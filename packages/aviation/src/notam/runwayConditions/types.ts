@@ -1,5 +1,3 @@
-import type { NotamInterpretation } from '../language';
-
 /** An absent field was not reported. */
 export interface RunwayThird {
   /** The runway condition code (RWYCC), from 6 (dry) to 0. */
@@ -34,5 +32,3 @@ export interface SnowtamReport {
   /** The report in order: decoded sentences, and free text that is still to be interpreted. */
   passages: { text: string; isDecoded: boolean }[];
 }
-
-export type RunwayConditionAssessment = Pick<NotamInterpretation, 'summary' | 'severity'>;

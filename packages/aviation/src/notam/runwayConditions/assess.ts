@@ -1,0 +1,80 @@
+import type { NotamInterpretation, NotamSeverity } from '../language';
+import { SEVERITY_RANKS } from '../severity';
+import { formatConditionCodes, rateSurface } from './describe';
+import type { Contaminant, RunwayCondition, RunwayThird } from './types';
+
+const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
+/** Up to this coverage, the Global Reporting Format does not count a third as contaminated. */
+const MAX_UNCONTAMINATED_PERCENT = 25;
+const SNOW_CLOSURE = /\bSNOCLO|\bSNOW\s?(?:CLSD|CLOSED)\b/;
+const HAZARD_REMARK =
+  /\b(?:ICE|SLIPPERY|POOR|REDUCED|WINDROWS?|BERMS?|(?:SNOW\s?)?(?:BANKS?|DRIFTS?)|DRIFTING|REMAINDER|REMAINING\sWIDTH|WORKING|CLSD|CLOSED)\b/;
+
+function isExtensiveIce({ description = '', coveragePercent = 100 }: Contaminant): boolean {
+  return /^(?:wet )?ice$|(?:over|of) ice$/.test(description) && coveragePercent > MAX_UNCONTAMINATED_PERCENT;
+}
+
+function rateSeverity(third: RunwayThird): NotamSeverity {
+  const rating = rateSurface(third);
+  const { contaminants } = third;
+  if (rating === 'poor' || (rating === 'unrated' && contaminants.some(isExtensiveIce))) return 'critical';
+  const isClear = contaminants.every(({ description = '' }) => CLEAR_SURFACE.test(description));
+  const isUnreported = rating === 'unrated' && contaminants.length === 0;
+  return rating === 'medium' || !isClear || isUnreported ? 'caution' : 'information';
+}
+
+function summarizeSurface(condition: RunwayCondition): string {
+  const contaminants = condition.thirds.flatMap((third) => third.contaminants);
+  // A condition code already accounts for the coverage; without one, 10% ice and 100% ice must differ.
+  const descriptions = contaminants.flatMap(({ description, coveragePercent }) => {
+    if (description === undefined) return [];
+    return condition.isReportedByThird || coveragePercent === undefined
+      ? description
+      : `${coveragePercent}% ${description}`;
+  });
+  const surface = [...new Set(descriptions)].join(', ') || 'surface not reported';
+  const codes = formatConditionCodes(condition);
+  return codes ? `${surface} (${codes})` : surface;
+}
+
+/** Names together the runways that share a description. */
+function summarizeConditions(conditions: RunwayCondition[]): string {
+  const runwaysBySurface = new Map<string, Set<string>>();
+  for (const condition of conditions) {
+    const surface = summarizeSurface(condition);
+    runwaysBySurface.set(surface, (runwaysBySurface.get(surface) ?? new Set<string>()).add(condition.runway));
+  }
+  const phrases = [...runwaysBySurface].map(
+    ([surface, runways]) =>
+      `${runways.size > 1 ? 'runways' : 'runway'} ${[...runways].join(', ')}: ${surface}`,
+  );
+  return `R${phrases.join('; ').slice(1)}`;
+}
+
+/**
+ * Returns the fields of `interpretation` that the runway reports in `text` determine. The severity is that
+ * of the worst third, closure or remark; a closure leads the summary.
+ */
+export function assessRunwayConditions(
+  conditions: RunwayCondition[],
+  text: string,
+  interpretation: NotamInterpretation,
+): Pick<NotamInterpretation, 'summary' | 'severity' | 'category' | 'runways'> {
+  const severities = new Set(conditions.flatMap((condition) => condition.thirds.map(rateSeverity)));
+  const sentences = [summarizeConditions(conditions)];
+  if (interpretation.closures.length > 0) {
+    severities.add(interpretation.severity);
+    sentences.unshift(interpretation.summary);
+  } else if (SNOW_CLOSURE.test(text)) {
+    severities.add('critical');
+    sentences.unshift('Snow closure');
+  }
+  if (HAZARD_REMARK.test(text)) severities.add('caution');
+  return {
+    summary: sentences.join('. '),
+    severity:
+      [...severities].sort((left, right) => SEVERITY_RANKS[left] - SEVERITY_RANKS[right])[0] ?? 'caution',
+    category: 'runway',
+    runways: [...new Set([...conditions.map(({ runway }) => runway), ...interpretation.runways])],
+  };
+}
