@@ -165,7 +165,8 @@ export function getSeverity(
   if (category === 'obstacle' || qCode?.endsWith('KK') || first.raw === 'CHECKLIST') return 'information';
   let hasRestriction = false;
   for (let token = first; token !== BOUNDARY; token = token.next) {
-    if (token.shape !== 'word' || token.role === 'foreign') continue;
+    if (token.shape !== 'word' || token.role === 'foreign' || (token.classes === 0 && category !== 'runway'))
+      continue;
     if (hasClass(token, WordClass.SurfaceReport)) return getSurfaceSeverity(token, category);
     if (category === 'runway' && (token.raw === 'DISPLACED' || token.raw === 'TORA')) return 'critical';
     hasRestriction ||= hasClass(token, WordClass.Restriction) || isOutage(token);

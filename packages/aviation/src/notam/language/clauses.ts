@@ -141,7 +141,7 @@ export function splitClauses(first: Token): Clause[] {
       markerEnd = findListMarkerEnd(token);
     }
     clause.classes |= token.classes;
-    if (token.shape !== 'number' && isLinkMarker(token)) token = markLink(token);
+    if ((token.isAttached || token.next.isAttached) && isLinkMarker(token)) token = markLink(token);
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
     if (isSentenceEnded) token.text = previous.raw === '.' ? '' : '.';

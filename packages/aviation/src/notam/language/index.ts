@@ -43,6 +43,7 @@ function listAffected(clauses: readonly AnalyzedClause[], facility: Closure['fac
     }
   }
   if (!affected) return [];
+  if (affected.size === 1 || facility !== 'runway') return Array.from(affected);
   // `RSC 05/23` and `CRFI 05` name one runway.
   const pairedEnds = new Set(
     [...affected].flatMap((designator) => (designator.includes('/') ? designator.split('/') : [])),
@@ -70,11 +71,15 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const isRouteText = procedureStart !== undefined || /^Q(?:P|A[NPRX])/.test(qCode ?? '');
   const context = { locations: locations.slice(0, MAX_MATCHED_LOCATIONS), isRouteText };
   for (const clause of clauses) renderClause(clause, context);
-  resolveRepeatedNames(first);
+  let statistics = countWords(first);
+  if (statistics.unknownWordCount > 0) {
+    resolveRepeatedNames(first);
+    statistics = countWords(first);
+  }
   const closures = findClosures(clauses, qCode !== undefined);
   const segments = buildSegments(first);
   const category = getCategory(first, qCode, closures);
-  const { unknownTerms, wordCount, unknownWordCount, foreignWordCount } = countWords(first);
+  const { unknownTerms, wordCount, unknownWordCount, foreignWordCount } = statistics;
   return {
     segments,
     plainText: segments.reduce((plainText, segment) => plainText + segment.text, ''),

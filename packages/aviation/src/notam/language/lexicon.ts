@@ -10,7 +10,7 @@ import {
   WORDINGS,
 } from './terms';
 import { listStems } from './stems';
-import { isEnglishWord, isProperName } from './vocabulary';
+import { isListedWord, isProperName } from './vocabulary';
 import { WordClass, WORDS_BY_CLASS } from './wordClasses';
 
 /**
@@ -30,8 +30,8 @@ export interface Lexeme {
   classes: number;
 }
 
+const CALENDAR_NAMES: readonly string[] = [...MONTH_NAMES, ...WEEKDAY_NAMES];
 const MAX_CACHE_SIZE = 20_000;
-const MAX_PACKED_LENGTH = 6;
 const MIN_UNLISTED_CONTRACTION_LENGTH = 4;
 /** Flight-deck, system and roster terms do not occur in NOTAMs, so a match with one is a coincidence. */
 const UNRELATED_CATEGORIES: AbbreviationCategory[] = ['systems', 'airbus', 'boeing', 'rosters', 'licensing'];
@@ -39,10 +39,10 @@ const UNRELATED_CATEGORIES: AbbreviationCategory[] = ['systems', 'airbus', 'boei
 interface Tables {
   forms: Map<string, LexemeForm>;
   classes: Map<string, number>;
-  cache: Map<string | number, Lexeme>;
 }
 
 let tables: Tables | undefined;
+const cache = new Map<string, Lexeme>();
 
 export function splitWords(list: string): string[] {
   return list.split(/\s+/);
@@ -64,7 +64,7 @@ function buildTables(): Tables {
     const flag = WordClass[name as keyof typeof WordClass];
     for (const word of splitWords(list)) classes.set(word, (classes.get(word) ?? 0) | flag);
   }
-  return { forms, classes, cache: new Map() };
+  return { forms, classes };
 }
 
 export function toTitleCase(word: string): string {
@@ -73,7 +73,7 @@ export function toTitleCase(word: string): string {
 
 /** Lower-cases the initial of a glossary meaning, except in a calendar name or a leading acronym. */
 function toRunningText(meaning: string): string {
-  const isCalendarName = [...MONTH_NAMES, ...WEEKDAY_NAMES].some((name) => name === meaning);
+  const isCalendarName = CALENDAR_NAMES.includes(meaning);
   if (isCalendarName || /^.[A-Z]/.test(meaning)) return meaning;
   return meaning.charAt(0).toLowerCase() + meaning.slice(1);
 }
@@ -84,45 +84,53 @@ function findMeaning(abbreviation: string): string | undefined {
   )?.meaning;
 }
 
-type Reading = [form: LexemeForm, text: string, abbreviation?: string];
+interface Reading {
+  form: LexemeForm;
+  text: string;
+  abbreviation?: string;
+}
 
 function readListedTerm(word: string, form: 'contraction' | 'acronym'): Reading {
   const meaning = findAbbreviation(word)?.senses[0]?.meaning;
   const abbreviation = meaning ? word : undefined;
   const text = form === 'acronym' ? word : (WORDINGS[word] ?? (meaning && toRunningText(meaning)));
-  return text ? [form, text, abbreviation] : ['unlisted', word];
+  return text ? { form, text, abbreviation } : { form: 'unlisted', text: word };
 }
 
 /** Reads `RWYS` or `NOTAMS` as the plural of a trusted term. */
 function readPlural(word: string, forms: Tables['forms']): Reading | undefined {
   if (word.length < 4 || !word.endsWith('S')) return undefined;
-  const [form, text, abbreviation] = readSpelling(word.slice(0, -1), forms);
-  if (form === 'acronym') return [form, `${text}s`, abbreviation];
+  const { form, text, abbreviation } = readSpelling(word.slice(0, -1), forms);
+  if (form === 'acronym') return { form, text: `${text}s`, abbreviation };
   if (form !== 'contraction') return undefined;
   if (/(?:s|ed|craft)$/.test(text)) {
-    return [form, text, abbreviation];
+    return { form, text, abbreviation };
   }
   const plural = text.replace(/([^aeo])y$/, '$1ie').replace(/(ch|sh|x)$/, '$1e');
-  return [form, `${plural}s`, abbreviation];
+  return { form, text: `${plural}s`, abbreviation };
 }
 
 function readSpelling(word: string, forms: Tables['forms']): Reading {
   const form = forms.get(word);
   if (form === 'contraction' || form === 'acronym') return readListedTerm(word, form);
-  if (form === 'literal' || word.length === 1) return ['literal', word];
-  if (form === 'word') return ['word', word.toLowerCase()];
+  if (form === 'literal' || word.length === 1) return { form: 'literal', text: word };
+  if (form === 'word') return { form: 'word', text: word.toLowerCase() };
   const meaning = findMeaning(word);
-  if (form === 'glossary') return meaning ? [form, word, word] : ['unlisted', word];
-  if (form === 'name' || (!meaning && isProperName(word))) return ['name', toTitleCase(word)];
-  if (isEnglishWord(word) || listStems(word).some((stem) => forms.get(stem) === 'word')) {
-    return ['word', word.toLowerCase()];
+  if (form === 'glossary')
+    return meaning ? { form, text: word, abbreviation: word } : { form: 'unlisted', text: word };
+  if (form === 'name' || (!meaning && isProperName(word))) return { form: 'name', text: toTitleCase(word) };
+  if (
+    isListedWord(word) ||
+    listStems(word).some((stem) => forms.get(stem) === 'word' || isListedWord(stem))
+  ) {
+    return { form: 'word', text: word.toLowerCase() };
   }
   if (meaning && word.length >= MIN_UNLISTED_CONTRACTION_LENGTH && !meaning.includes(' ')) {
-    return ['contraction', toRunningText(meaning), word];
+    return { form: 'contraction', text: toRunningText(meaning), abbreviation: word };
   }
-  if (meaning && word.length > 2) return ['glossary', word, word];
+  if (meaning && word.length > 2) return { form: 'glossary', text: word, abbreviation: word };
   const plural = word.endsWith('SS') ? undefined : readPlural(word, forms);
-  return plural ?? ['unlisted', word];
+  return plural ?? { form: 'unlisted', text: word };
 }
 
 /** Whether `text`, such as `U/S`, is one term although it contains punctuation. */
@@ -131,29 +139,13 @@ export function isCompoundTerm(text: string): boolean {
   return tables.forms.has(text);
 }
 
-/** Packs up to six letters A to Z into an integer, which is faster to look up than a new string. */
-function getCacheKey(text: string, start: number, end: number): string | number {
-  if (end - start > MAX_PACKED_LENGTH) return text.slice(start, end);
-  let key = 0;
-  for (let index = start; index < end; index++) {
-    const letter = text.charCodeAt(index) - 64;
-    if (letter < 1 || letter > 26) return text.slice(start, end);
-    key = (key << 5) | letter;
-  }
-  return key;
-}
-
-/** Returns the lexeme of the word in `source` from `start` up to but excluding `end`. */
-export function getLexeme(source: string, start = 0, end = source.length): Lexeme {
-  tables ??= buildTables();
-  const { cache, classes, forms } = tables;
-  const key = getCacheKey(source, start, end);
-  const cached = cache.get(key);
+export function getLexeme(word: string): Lexeme {
+  const cached = cache.get(word);
   if (cached) return cached;
-  const word = source.slice(start, end);
-  const [form, text, abbreviation] = readSpelling(word, forms);
-  const lexeme = { raw: word, form, text, abbreviation, classes: classes.get(word) ?? 0 };
+  tables ??= buildTables();
+  const { form, text, abbreviation } = readSpelling(word, tables.forms);
+  const lexeme = { raw: word, form, text, abbreviation, classes: tables.classes.get(word) ?? 0 };
   if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-  cache.set(key, lexeme);
+  cache.set(word, lexeme);
   return lexeme;
 }

@@ -36,7 +36,7 @@ function renderUnit(token: Token): boolean {
 
 function renderWord(token: Token, context: NameContext): void {
   if (token.previous.shape === 'number' && renderUnit(token)) return;
-  if (hasClass(token, WordClass.Closed) && token.previous.raw === '-' && token.isAttached) {
+  if (token.isAttached && token.previous.raw === '-' && hasClass(token, WordClass.Closed)) {
     token.previous.gap = token.previous.text = '';
     token.gap = ' ';
   }
@@ -100,16 +100,12 @@ export function renderClause(clause: Clause, context: NameContext): void {
 
 /** A name or an identifier that the context proved once is known wherever else it occurs in the notice. */
 export function resolveRepeatedNames(first: Token): void {
-  const unknownTokens: Token[] = [];
-  for (let token = first; token !== BOUNDARY; token = token.next) {
-    if (token.role === 'unknown') unknownTokens.push(token);
-  }
-  if (unknownTokens.length === 0) return;
   const provenTokens = new Map<string, Token>();
   for (let token = first; token !== BOUNDARY; token = token.next) {
     if (token.role === 'name' || token.role === 'identifier') provenTokens.set(token.raw, token);
   }
-  for (const token of unknownTokens) {
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.role !== 'unknown') continue;
     const { role, text } = provenTokens.get(token.raw) ?? token;
     token.role = role;
     token.text = text;

@@ -1,24 +1,24 @@
 const MIN_INFLECTED_LENGTH = 6;
 
-/** Pairs of a suffix and the ending that replaces it in the base word. */
+/** `ending` replaces `suffix` in the base word. */
 const INFLECTIONS = [
-  ['S', ''],
-  ['SES', 'S'],
-  ['XES', 'X'],
-  ['CHES', 'CH'],
-  ['SHES', 'SH'],
-  ['IES', 'Y'],
-  ['ED', ''],
-  ['ED', 'E'],
-  ['IED', 'Y'],
-  ['ING', ''],
-  ['ING', 'E'],
-  ['LY', ''],
-  ['NESS', ''],
-  ['ABLE', ''],
-  ['ABLE', 'E'],
-  ['ABILITY', 'ABLE'],
-  ['ATION', 'ATE'],
+  { suffix: 'S', ending: '' },
+  { suffix: 'SES', ending: 'S' },
+  { suffix: 'XES', ending: 'X' },
+  { suffix: 'CHES', ending: 'CH' },
+  { suffix: 'SHES', ending: 'SH' },
+  { suffix: 'IES', ending: 'Y' },
+  { suffix: 'ED', ending: '' },
+  { suffix: 'ED', ending: 'E' },
+  { suffix: 'IED', ending: 'Y' },
+  { suffix: 'ING', ending: '' },
+  { suffix: 'ING', ending: 'E' },
+  { suffix: 'LY', ending: '' },
+  { suffix: 'NESS', ending: '' },
+  { suffix: 'ABLE', ending: '' },
+  { suffix: 'ABLE', ending: 'E' },
+  { suffix: 'ABILITY', ending: 'ABLE' },
+  { suffix: 'ATION', ending: 'ATE' },
 ] as const;
 
 const PREFIXES = ['UN', 'NON', 'RE', 'DE', 'PRE', 'OVER', 'MULTI', 'SUB'] as const;
@@ -28,7 +28,7 @@ const MIN_PREFIXED_STEM_LENGTH = 5;
 export function listStems(word: string): string[] {
   const stems: string[] = [];
   if (word.length < MIN_INFLECTED_LENGTH) return stems;
-  for (const [suffix, ending] of INFLECTIONS) {
+  for (const { suffix, ending } of INFLECTIONS) {
     if (word.endsWith(suffix)) stems.push(word.slice(0, -suffix.length) + ending);
   }
   for (const prefix of PREFIXES) {

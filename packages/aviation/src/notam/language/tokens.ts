@@ -47,6 +47,7 @@ const COMMA = 44;
 const HYPHEN = 45;
 const FULL_STOP = 46;
 const SLASH = 47;
+const LETTER_C = 67;
 const NO_BREAK_SPACE = 160;
 
 function isDigit(code: number): boolean {
@@ -59,15 +60,16 @@ function isLetter(code: number): boolean {
 }
 
 function skipLetters(text: string, start: number): number {
-  let end = start;
-  while (isLetter(text.charCodeAt(end))) end++;
-  return end;
+  for (let end = start; ; end++) {
+    const code = text.charCodeAt(end);
+    // The range test avoids a call per letter, which Hermes does not inline.
+    if (!(code >= 65 && code <= 90) && !(code > 127 && isLetter(code))) return end;
+  }
 }
 
 /** Returns the end of the word, or of the compound term such as `U/S`, whose first letters end at `end`. */
 function findWordEnd(text: string, start: number, end: number): number {
-  const separator = text.charCodeAt(end);
-  if ((separator !== SLASH && separator !== HYPHEN) || end - start > 3) return end;
+  if (end - start > 3) return end;
   const compoundEnd = skipLetters(text, end + 1);
   if (compoundEnd === end + 1) return end;
   const isListMember = text.charCodeAt(start - 1) === SLASH || isDigit(text.charCodeAt(compoundEnd));
@@ -79,7 +81,7 @@ function skipNumber(text: string, start: number): number {
   let end = start;
   for (;;) {
     const code = text.charCodeAt(end);
-    if (isDigit(code)) end++;
+    if (code >= 48 && code <= 57) end++;
     else if (code !== FULL_STOP && (code !== COMMA || end - start < MIN_COORDINATE_DIGITS)) return end;
     else if (isDigit(text.charCodeAt(end + 1))) end++;
     else return end;
@@ -138,11 +140,19 @@ export function tokenize(text: string): Token {
     if (isLetter(code)) {
       end = skipLetters(text, end);
       // A closure must not be missed because the space after it was lost.
-      if (end - start > 4 && text.startsWith('CLSD', start)) end = start + 4;
-      const hasDigits = isDigit(text.charCodeAt(end));
-      const isCode = hasDigits && (end - start < 2 || !ATTACHED_LABEL_PATTERN.test(text.slice(start, end)));
-      shape = isCode ? 'code' : 'word';
-      end = isCode ? skipCode(text, end) : findWordEnd(text, start, end);
+      if (code === LETTER_C && end - start > 4 && text.startsWith('CLSD', start)) end = start + 4;
+      const following = text.charCodeAt(end);
+      shape = 'word';
+      if (following === SLASH || following === HYPHEN) {
+        end = findWordEnd(text, start, end);
+      } else if (
+        following > SPACE &&
+        isDigit(following) &&
+        !ATTACHED_LABEL_PATTERN.test(text.slice(start, end))
+      ) {
+        shape = 'code';
+        end = skipCode(text, end);
+      }
     } else if (isDigit(code) || (code === FULL_STOP && !isAttached && isDigit(text.charCodeAt(end)))) {
       end = skipNumber(text, start);
       shape = isLetter(text.charCodeAt(end)) ? 'code' : 'number';
@@ -150,7 +160,7 @@ export function tokenize(text: string): Token {
     } else if (code === FULL_STOP || code === HYPHEN) {
       while (text.charCodeAt(end) === code) end++;
     }
-    const lexeme = shape === 'word' ? getLexeme(text, start, end) : NO_LEXEME;
+    const lexeme = shape === 'word' ? getLexeme(text.slice(start, end)) : NO_LEXEME;
     const raw = shape === 'word' ? lexeme.raw : text.slice(start, end);
     const token: Token = {
       raw,

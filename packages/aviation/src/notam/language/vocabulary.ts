@@ -1,5 +1,4 @@
 import vocabulary from '../../../data/notam/vocabulary.json';
-import { listStems } from './stems';
 
 /** Element n of `packedLists` is the sorted concatenation of all entries of length n, so it needs no index. */
 function containsEntry(packedLists: readonly string[], word: string): boolean {
@@ -18,11 +17,9 @@ function containsEntry(packedLists: readonly string[], word: string): boolean {
   return false;
 }
 
-export function isEnglishWord(word: string): boolean {
-  return (
-    containsEntry(vocabulary.words, word) ||
-    listStems(word).some((stem) => containsEntry(vocabulary.words, stem))
-  );
+/** Regular derivatives are not listed; see `listStems`. */
+export function isListedWord(word: string): boolean {
+  return containsEntry(vocabulary.words, word);
 }
 
 export function isProperName(word: string): boolean {
