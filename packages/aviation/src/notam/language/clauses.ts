@@ -66,6 +66,9 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   if (isOpen || isOneOf(previous, '- / (') || hasClass(token.next, WordClass.Closed)) return false;
   if (token.raw === '-') return !hasDigits(token.next);
   if (token.shape === 'number' && findListMarkerEnd(token)) return token.next.next.lineBreakCount === 0;
+  const isParagraphNumber =
+    token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
+  if (isParagraphNumber && !isOneOf(previous, 'AD ENR GEN ITEM PARA SECTION')) return true;
   if (isOneOf(previous, 'TEMPORARY FLIGHT')) return false;
   if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;

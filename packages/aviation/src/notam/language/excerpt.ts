@@ -60,7 +60,7 @@ function findAsideEnd(token: Token, end: Token): Token | undefined {
     end,
     (inner) =>
       inner.raw === ')' ||
-      hasClass(inner, WordClass.Exception) ||
+      hasClass(inner, WordClass.Exception | WordClass.Negation) ||
       isOutage(inner) ||
       ++count > MAX_PARENTHESIS_TOKEN_COUNT,
   );
@@ -136,7 +136,7 @@ export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_L
       token = asideEnd;
       continue;
     }
-    if (kept.length > 0 && startsDetail(token)) break;
+    if (kept.length > (token.raw === 'SEE' ? 1 : 0) && startsDetail(token)) break;
     length += token.gap.length + token.text.length;
     isTruncated = length > maxLength && token.shape !== 'symbol';
     if (isTruncated) break;

@@ -35,10 +35,15 @@ function isForeignClause({ first, end, classes }: Clause, followsForeignClause: 
     }
   }
   const foreignCount = markerCount + unlistedCount;
+  if (otherCount > 3 * foreignCount + 1) return false;
   if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;
   if (englishCount > 0) return false;
   if (followsForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
-  if (markerCount > 0) return foreignCount >= 2 && (foreignCount >= otherCount || unlistedCount >= 4);
+  if (markerCount > 0)
+    return (
+      foreignCount >= 2 &&
+      (foreignCount >= otherCount || (unlistedCount >= 4 && 2 * foreignCount >= otherCount))
+    );
   return unlistedCount >= 3 && unlistedCount > 3 * otherCount;
 }
 

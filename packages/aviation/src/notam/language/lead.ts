@@ -3,7 +3,8 @@ import { isOutage } from './classify';
 import { type Clause, findToken, skipListMarker } from './clauses';
 import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
 import { isCanadianAerodromeLine } from './headings';
-import { hasClass, isOneOf, type Token } from './tokens';
+import { isFaaKeyword } from './names';
+import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const MAX_LEAD_CLAUSES = 6;
@@ -30,10 +31,28 @@ function isFilingLine({ first, end }: Clause): boolean {
   return keyword.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(keyword.next.raw);
 }
 
+/** Returns the statement after the colon of `REF AIP AD 2.14: ...`; a few words there only extend the reference. */
+function findTextAfterReference(reference: Token, { end }: Clause): Token | undefined {
+  const colon = findToken(reference, end, (token) => token.raw === ':' && token.previous !== reference);
+  if (!colon) return undefined;
+  let wordCount = 0;
+  const hasStatement = findToken(
+    colon,
+    end,
+    ({ lexeme }) => lexeme.form === 'word' && ++wordCount >= MIN_STATEMENT_WORD_COUNT,
+  );
+  return hasStatement && (colon.next.raw === '-' ? colon.next.next : colon.next);
+}
+
 /** Returns where the statement of `clause` starts, after a leading reason; undefined when it has none. */
 function findStatement(clause: Clause): Token | undefined {
   let start = skipListMarker(clause);
-  if (start.role === 'identifier' && hasClass(start.next, WordClass.RunwayLabel | WordClass.TaxiwayLabel)) {
+  if (
+    start.role === 'identifier' &&
+    start.previous === BOUNDARY &&
+    isFaaKeyword(start.next) &&
+    start.raw.length === 3
+  ) {
     start = start.next;
   }
   const isGeometry =
@@ -42,7 +61,8 @@ function findStatement(clause: Clause): Token | undefined {
     (isOneOf(start, 'GND SFC AREA') && isOneOf(start.next, '- :'));
   if (isGeometry || countWords(clause) === 0 || isFilingLine(clause)) return undefined;
 
-  if (start.raw !== 'DUE') return hasClass(start, WordClass.Reference) ? undefined : start;
+  if (hasClass(start, WordClass.Reference)) return findTextAfterReference(start, clause);
+  if (start.raw !== 'DUE') return start;
   const separator = findToken(start, clause.end, (token) => isOneOf(token, ', :'));
   const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
   return hasStatement ? separator.next : start;
@@ -76,7 +96,7 @@ export function summarizeLead(clauses: readonly Clause[], qCode: string | undefi
     heading = excerpt;
   }
   const description = qCode?.endsWith('XX') ? undefined : describeQCode(qCode ?? '');
-  if (heading && (heading.includes(' ') || !description)) return heading;
+  if (heading && (/[a-z] .*[a-z]/.test(heading) || !description)) return heading;
   const [firstClause] = clauses;
   return description?.text ?? (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
 }

@@ -51,6 +51,14 @@ function isUsState(token: Token): boolean {
   return followsFix || previous.previous.raw === 'INT';
 }
 
+function isAcronymOfPrecedingWords({ previous, next }: Token): boolean {
+  let word = previous;
+  for (let index = next.raw.length - 1; index >= 0; index--, word = word.previous) {
+    if (word.raw[0] !== next.raw[index]) return false;
+  }
+  return true;
+}
+
 /** Marks every word of a parenthesis that holds only a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
 export function markParenthesizedName(parenthesis: Token, { end }: Clause): void {
   if (hasClass(parenthesis.next, WordClass.Function)) return;
@@ -63,7 +71,7 @@ export function markParenthesizedName(parenthesis: Token, { end }: Clause): void
     if (form === 'contraction' || form === 'acronym' || hasClass(token, WordClass.Auxiliary)) return;
     hasName ||= form === 'name' || (form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH);
   }
-  if (!hasName) return;
+  if (!hasName || isAcronymOfPrecedingWords(parenthesis)) return;
   for (let word = parenthesis.next; word !== token; word = word.next) {
     const isShortCode =
       isUnlisted(word) &&
@@ -103,7 +111,8 @@ export function isBearingOrigin({ previous, next, raw }: Token): boolean {
 }
 
 /** A five-letter word is a waypoint in `WIDER INT`, `CHAMP ONE ARRIVAL` or `LAKAD-TOWER`. */
-function isWordLikeWaypoint({ previous, next, raw }: Token): boolean {
+function isWordLikeWaypoint(token: Token): boolean {
+  const { previous, next, raw } = token;
   if (isOneOf(next, 'INT DCT') || previous.raw === 'DCT')
     return !/^(?:AFTER|FINAL|ROUTE|TRACK|OTHER)$/.test(raw);
   if (previous.previous.raw === 'INSTEAD') return previous.previous.previous.role === 'identifier';
@@ -111,6 +120,11 @@ function isWordLikeWaypoint({ previous, next, raw }: Token): boolean {
   if (isOneOf(next, 'FIX TRANSITION'))
     return previous.shape === 'symbol' && !/^(?:FINAL|OUTER|RADAR)$/.test(raw);
   if (next.raw === ',' && isUsState(next.next)) return !next.next.next.raw.startsWith('.');
+  return isJoinedToWaypoint(token);
+}
+
+function isJoinedToWaypoint({ previous, next }: Token): boolean {
+  if (previous.raw !== '-' && next.raw !== '-') return false;
   const partner = previous.raw === '-' && previous.isAttached ? previous.previous : next.next;
   const isJoined = partner === previous.previous || (next.raw === '-' && next.isAttached);
   return isJoined && partner.raw.length === WAYPOINT_LENGTH && partner.lexeme.form === 'unlisted';
@@ -161,6 +175,8 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
     hasClass(previous, WordClass.Navaid) &&
     hasClass(next, WordClass.RunwayLabel);
   if (isNavaidIdentifier) return !isOneOf(token, 'FOR AND ALL');
+  if (raw.length === 3 && form === 'word' && isJoinedToWaypoint(token))
+    return !isOneOf(token, 'NON PRE SUB MID');
   if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
   if (raw.length === 3 && form === 'word' && hasClass(next, WordClass.Navaid))
     return !isOneOf(token, 'NEW OLD USE ADD SEE ONE TWO');
@@ -182,6 +198,7 @@ function isBesideName(token: Token): boolean {
   const after = findNeighbor(token, 'next');
   return (
     hasClass(before, NAME_CLASSES) ||
+    (hasClass(after, WordClass.Numeral) && hasClass(after.next, NAME_CLASSES)) ||
     hasClass(hasClass(after, WordClass.Direction) ? after.next : after, NAME_CLASSES) ||
     before.role === 'name' ||
     (before.role === 'identifier' && before.raw.length > 2) ||
@@ -223,7 +240,9 @@ function isBesidePlaceName({ previous, next }: Token): boolean {
 export function resolveUnlistedWord(token: Token, { isRouteText }: NameContext): void {
   const { raw, previous } = token;
   const isInGlossary = token.lexeme.form === 'glossary';
-  if (raw.length < WAYPOINT_LENGTH && isShortIdentifier(token)) {
+  if (!isInGlossary && previous.raw === '(' && isAcronymOfPrecedingWords(previous)) {
+markVerbatim(token, 'identifier');
+} else if (raw.length < WAYPOINT_LENGTH && isShortIdentifier(token)) {
     const isNamePart =
       raw.length > 2 && previous.role === 'name' && !token.next.isAttached && /^.[AEIOU].[AEIOU]$/.test(raw);
     const isParticle =

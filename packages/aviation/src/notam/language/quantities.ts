@@ -64,7 +64,7 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   const unit = formatUnit(suffix, value);
   const isProcedureName = value.length === 1 && suffix === 'M' && token.previous.role === 'identifier';
   if (unit) return isProcedureName ? undefined : value + unit;
-  if (suffix === 'IN') return `${value} in`;
+  if (suffix === 'IN') return `${value} inch`;
   if (/^(?:ST|ND|RD|TH)$/.test(suffix)) return value + suffix.toLowerCase();
   if (suffix === 'UTC' && CLOCK_PATTERN.test(value)) return `${formatClock(value)} UTC`;
   const compound = /^(FT|M)(AGL|AMSL|MSL)$/.exec(suffix);
@@ -148,8 +148,7 @@ function isClock(token: Token): boolean {
   if (followsCalendarDate && YEAR_PATTERN.test(token.raw) && next.raw !== '-') return false;
   if (hasClass(previous, WordClass.Weekday)) return true;
   if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) return true;
-  const isRange =
-    next.raw === '-' && (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
+  const isRange = isOneOf(next, '- TO') && (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
   if (!isRange) {
     const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
     return (

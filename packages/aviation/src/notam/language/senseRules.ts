@@ -101,7 +101,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   ID: ({ previous }) => (previous.raw === 'END' ? 'identifier' : 'ID'),
   INSTR: ({ previous, next }) =>
     isOneOf(previous, 'ATC TWR ATS FLW') && !isOneOf(next, 'APCH DEP') ? 'instructions' : undefined,
-  LGT: readLight,
+  LCA: ({ next }) => (hasDigits(next) || hasClass(next, WordClass.Function | WordClass.Direction) ? 'located' : undefined),
+LGT: readLight,
   LOC: ({ previous, next }) =>
     isOneOf(previous, 'OR - /') || isOneOf(next, '- /') ? undefined : 'localiser',
   LONG: ({ previous }) => (previous.previous.raw === 'LAT' ? 'longitude' : undefined),
@@ -132,6 +133,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   REF: ({ next }) => (next.raw === 'TO' ? 'refer' : undefined),
   REQ: readRequest,
   SAT: readWeekday('SAT'),
+  // SE is also a Spanish and Portuguese pronoun.
+  SE: ({ next }) => (next.lexeme.form === 'unlisted' && /[AE]R[AE]N?$/.test(next.raw) ? 'SE' : undefined),
   STD: ({ next }) => (next.shape === 'number' && next.raw.length <= 3 ? 'STD' : undefined),
   SUBJ: ({ next }) => (next.raw === 'TO' ? 'subject' : undefined),
   SUM: ({ next }) => (next.raw === 'OF' ? 'sum' : undefined),

@@ -6,7 +6,7 @@ import { WordClass } from './wordClasses';
 export type SenseRule = (token: Token) => string | undefined;
 
 const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS';
-const ARTICLE_VERBS = `REQUIRE REQUIRES FILE PLAN SUBMIT USE INCLUDE INCLUDES OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
+const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE PLAN SUBMIT USE INCLUDE INCLUDES OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
 
@@ -64,7 +64,7 @@ export const readArticle: SenseRule = ({ previous, next }) => {
     (form === 'word' || form === 'name' || form === 'contraction' || form === 'acronym' || hasDigits(next)) &&
     !hasClass(next, WordClass.Function | WordClass.Closed | WordClass.Outage);
   if (!precedesNoun || next.isAttached) return undefined;
-  if (previous.shape === 'boundary' || previous.raw === '.') return 'a';
+  if (previous.shape === 'boundary' || previous.raw === '.' || isOneOf(next, 'NEW FEW MINIMUM MAXIMUM VALID')) return 'a';
   if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier') return undefined;
   const followsVerb =
     isOneOf(previous, ARTICLE_VERBS) ||
@@ -117,6 +117,7 @@ export const readOperating: SenseRule = (token) => {
 
 export const readFollowing: SenseRule = (token) => {
   if (token.previous.raw === 'AS') return 'follows';
+  if (token.previous.raw === 'TO' && token.next.raw !== ':' && endsPhrase(token)) return 'follow';
   const isVerb =
     isVerbPosition(token) || isOneOf(token.next, 'ATC TWR ATS INSTRUCTIONS INSTR MARSHALLER ME THE');
   return isVerb && token.previous.raw !== 'THE' ? 'follow' : undefined;

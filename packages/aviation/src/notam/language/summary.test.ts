@@ -23,6 +23,7 @@ describe('summary', () => {
     ['SID KLO 1A NOT AVBL. EXC FOR HEL.', 'SID KLO 1A not available (with exceptions)'],
     ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Crane, 200 ft above ground level'],
     ['FLIGHT INFORMATION CENTRE CLSD', 'Flight information centre closed'],
+    ['REF AIP AD 2.14: PAPI DOES NOT GIVE WHEEL CLEARANCE. GP AVBL.', 'PAPI does not give wheel clearance'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {
     expect(interpret(text).summary).toBe(expected);

@@ -4,8 +4,6 @@ export interface NotamBody {
   /** The five-letter NOTAM code, such as `QMRLC`. */
   qCode?: string;
   locations: readonly string[];
-  /** Resolves date-time groups that omit the year. */
-  referenceTime?: Date;
 }
 
 /** Concatenating the `text` of all segments gives the plain text. */
