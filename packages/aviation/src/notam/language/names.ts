@@ -241,8 +241,8 @@ export function resolveUnlistedWord(token: Token, { isRouteText }: NameContext):
   const { raw, previous } = token;
   const isInGlossary = token.lexeme.form === 'glossary';
   if (!isInGlossary && previous.raw === '(' && isAcronymOfPrecedingWords(previous)) {
-markVerbatim(token, 'identifier');
-} else if (raw.length < WAYPOINT_LENGTH && isShortIdentifier(token)) {
+    markVerbatim(token, 'identifier');
+  } else if (raw.length < WAYPOINT_LENGTH && isShortIdentifier(token)) {
     const isNamePart =
       raw.length > 2 && previous.role === 'name' && !token.next.isAttached && /^.[AEIOU].[AEIOU]$/.test(raw);
     const isParticle =

@@ -148,7 +148,9 @@ function isClock(token: Token): boolean {
   if (followsCalendarDate && YEAR_PATTERN.test(token.raw) && next.raw !== '-') return false;
   if (hasClass(previous, WordClass.Weekday)) return true;
   if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) return true;
-  const isRange = isOneOf(next, '- TO') && (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
+  const isRange =
+    isOneOf(next, '- TO') &&
+    (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
   if (!isRange) {
     const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
     return (

@@ -101,8 +101,9 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   ID: ({ previous }) => (previous.raw === 'END' ? 'identifier' : 'ID'),
   INSTR: ({ previous, next }) =>
     isOneOf(previous, 'ATC TWR ATS FLW') && !isOneOf(next, 'APCH DEP') ? 'instructions' : undefined,
-  LCA: ({ next }) => (hasDigits(next) || hasClass(next, WordClass.Function | WordClass.Direction) ? 'located' : undefined),
-LGT: readLight,
+  LCA: ({ next }) =>
+    hasDigits(next) || hasClass(next, WordClass.Function | WordClass.Direction) ? 'located' : undefined,
+  LGT: readLight,
   LOC: ({ previous, next }) =>
     isOneOf(previous, 'OR - /') || isOneOf(next, '- /') ? undefined : 'localiser',
   LONG: ({ previous }) => (previous.previous.raw === 'LAT' ? 'longitude' : undefined),

@@ -64,7 +64,8 @@ export const readArticle: SenseRule = ({ previous, next }) => {
     (form === 'word' || form === 'name' || form === 'contraction' || form === 'acronym' || hasDigits(next)) &&
     !hasClass(next, WordClass.Function | WordClass.Closed | WordClass.Outage);
   if (!precedesNoun || next.isAttached) return undefined;
-  if (previous.shape === 'boundary' || previous.raw === '.' || isOneOf(next, 'NEW FEW MINIMUM MAXIMUM VALID')) return 'a';
+  if (previous.shape === 'boundary' || previous.raw === '.' || isOneOf(next, 'NEW FEW MINIMUM MAXIMUM VALID'))
+    return 'a';
   if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier') return undefined;
   const followsVerb =
     isOneOf(previous, ARTICLE_VERBS) ||
