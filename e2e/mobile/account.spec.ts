@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { callApi, createPilot, readEmailedCode } from '../support/api';
+import { callApi, createPilot, PASSWORD, readEmailedCode } from '../support/api';
 import { registerPilot } from '../support/onboarding';
 import {
   expect,
@@ -73,4 +73,19 @@ test('an emailed code confirms the deletion of the account', async ({ page }) =>
   await findButton(page, 'Delete for good').click();
   await expect(findButton(page, 'Sign in')).toBeVisible();
   await expect(callApi('GET', '/me', undefined, pilot)).rejects.toThrow('401');
+});
+
+test('a new Apple identity leads to onboarding', async ({ page }) => {
+  await page.goto('/');
+  await findButton(page, 'Continue with Apple').click();
+  await expect(findText(page, 'What should we call you?')).toBeVisible();
+});
+
+test('a Google identity links to an existing account after its password', async ({ page }) => {
+  await page.goto('/');
+  await findButton(page, 'Continue with Google').click();
+  await findButton(page, 'Link and sign in').waitFor();
+  await fillField(page, 'Password', PASSWORD);
+  await findButton(page, 'Link and sign in').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

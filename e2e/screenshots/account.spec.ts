@@ -19,6 +19,10 @@ test('sign-in screens', async ({ page }) => {
   await findButton(page, 'Sign in').click();
   await page.getByRole('alert').waitFor();
   await captureScreenshot(page, 'account/sign-in-error');
+  await findButton(page, 'Continue with Google').click();
+  await findButton(page, 'Link and sign in').waitFor();
+  await captureScreenshot(page, 'account/link-account');
+  await findButton(page, 'Close').click();
   await findButton(page, 'Forgot password').click();
   await captureScreenshot(page, 'account/reset-request');
   await findButton(page, 'Send code').click();

@@ -3,9 +3,11 @@
 from limits.aio.storage import MemoryStorage
 from passlib.context import CryptContext
 
+from dev.identities import FakeIdentityVerifier
 from dev.receipts import FakeReceiptVerifier
 from downroute.core.mail import Mail, Mailer
 from downroute.core.tasks import Task, run_task
+from downroute.platform_sign_in.models import Provider
 from downroute.services import Services
 from downroute.settings import Settings
 from downroute.subscriptions.models import Store
@@ -43,6 +45,7 @@ def create_fake_services(settings: Settings, mailer: Mailer) -> Services:
         task_queue=InProcessTaskQueue(settings, mailer),
         rate_limit_storage=MemoryStorage(),
         receipt_verifiers={store: FakeReceiptVerifier(store) for store in Store},
+        identity_verifiers={provider: FakeIdentityVerifier() for provider in Provider},
         # The cheapest parameters, since test runs register hundreds of accounts.
         password_context=CryptContext(
             schemes=["argon2"], argon2__rounds=1, argon2__memory_cost=8, argon2__parallelism=1

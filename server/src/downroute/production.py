@@ -8,6 +8,12 @@ from downroute.app import create_app
 from downroute.core.celery_queue import BROKER_TIMEOUT_SECONDS, CeleryTaskQueue
 from downroute.core.logs import configure_json_logs
 from downroute.core.mail import SmtpMailer
+from downroute.platform_sign_in.models import Provider
+from downroute.platform_sign_in.verifiers import (
+    AppleIdentityVerifier,
+    GoogleIdentityVerifier,
+    IdentityVerifier,
+)
 from downroute.services import Services
 from downroute.settings import ProductionSettings, load_settings
 from downroute.subscriptions.app_store import AppStoreVerifier
@@ -25,6 +31,15 @@ def create_receipt_verifiers(settings: ProductionSettings) -> dict[Store, Receip
     return verifiers
 
 
+def create_identity_verifiers(settings: ProductionSettings) -> dict[Provider, IdentityVerifier]:
+    verifiers: dict[Provider, IdentityVerifier] = {}
+    if settings.apple_sign_in:
+        verifiers[Provider.APPLE] = AppleIdentityVerifier(settings.apple_sign_in)
+    if settings.google_sign_in:
+        verifiers[Provider.GOOGLE] = GoogleIdentityVerifier(settings.google_sign_in)
+    return verifiers
+
+
 def create_production_services(settings: ProductionSettings) -> Services:
     return Services(
         mailer=SmtpMailer(settings),
@@ -38,6 +53,7 @@ def create_production_services(settings: ProductionSettings) -> Services:
         ),
         password_context=CryptContext(schemes=["argon2"]),
         receipt_verifiers=create_receipt_verifiers(settings),
+        identity_verifiers=create_identity_verifiers(settings),
     )
 
 

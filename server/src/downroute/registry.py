@@ -13,6 +13,7 @@ from downroute.idempotency import tasks as idempotency_tasks
 from downroute.logbook import router as logbook_router
 from downroute.media import router as media_router
 from downroute.media import tasks as media_tasks
+from downroute.platform_sign_in import router as platform_sign_in_router
 from downroute.reminders import router as reminder_router
 from downroute.reminders import tasks as reminder_tasks
 from downroute.roster import router as roster_router
@@ -22,6 +23,7 @@ from downroute.sync import router as sync_router
 ROUTERS = [
     health_router.router,
     auth_router.router,
+    platform_sign_in_router.router,
     profile_router.router,
     sync_router.router,
     roster_router.router,

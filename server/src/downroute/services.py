@@ -6,6 +6,8 @@ from passlib.context import CryptContext
 
 from downroute.core.mail import Mailer
 from downroute.core.tasks import TaskQueue
+from downroute.platform_sign_in.models import Provider
+from downroute.platform_sign_in.verifiers import IdentityVerifier
 from downroute.subscriptions.models import Store
 from downroute.subscriptions.verifier import ReceiptVerifier
 
@@ -19,3 +21,4 @@ class Services:
     rate_limit_storage: Storage
     password_context: CryptContext
     receipt_verifiers: Mapping[Store, ReceiptVerifier]
+    identity_verifiers: Mapping[Provider, IdentityVerifier]

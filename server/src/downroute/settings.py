@@ -8,6 +8,7 @@ from pydantic import BaseModel, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from downroute.airports.feeds.settings import RemoteFeed
+from downroute.platform_sign_in.settings import AppleSignInSettings, GoogleSignInSettings
 from downroute.subscriptions.settings import AppStoreSettings, PlayStoreSettings
 
 
@@ -54,6 +55,8 @@ class ProductionSettings(Settings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_sender: str
+    apple_sign_in: AppleSignInSettings | None = None
+    google_sign_in: GoogleSignInSettings | None = None
     app_store: AppStoreSettings | None = None
     play_store: PlayStoreSettings | None = None
 

@@ -16,16 +16,24 @@ const passwordProofSchema: ProofSchema = z.object({ password: signInSchema.shape
 const codeProofSchema: ProofSchema = z.object({ code: codeSignInSchema.shape.code });
 
 export interface IdentityProofForm extends ActionForm<ProofSchema> {
+  email: string;
   /** The field to show: the password until a code has been sent. */
   proofField: 'password' | 'code';
-  /** Emails a code to the signed-in pilot. A failure becomes `formError`. */
+  /** Emails a code. A failure becomes `formError`. */
   sendCode: () => Promise<void>;
 }
 
-/** Asks the signed-in pilot for their password or an emailed code, and passes it to `action`. */
-export function useIdentityProofForm(action: (proof: IdentityProof) => Promise<unknown>): IdentityProofForm {
+/**
+ * Asks for an account's password or an emailed code, and passes it to `action`. `accountEmail` defaults to
+ * the signed-in pilot's.
+ */
+export function useIdentityProofForm(
+  action: (proof: IdentityProof) => Promise<unknown>,
+  accountEmail?: string,
+): IdentityProofForm {
   const { auth } = useClient();
-  const email = useSession().user?.email ?? '';
+  const { user } = useSession();
+  const email = accountEmail ?? user?.email ?? '';
   const [proofField, setProofField] = useState<'password' | 'code'>('password');
   const form = useActionForm(
     proofField === 'code' ? codeProofSchema : passwordProofSchema,
@@ -43,7 +51,7 @@ export function useIdentityProofForm(action: (proof: IdentityProof) => Promise<u
     }
   }
 
-  return { ...form, proofField, sendCode };
+  return { ...form, email, proofField, sendCode };
 }
 
 export const ACCOUNT_DELETION_EFFECTS = [

@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { surface: { backgroundColor: colors.accent }, color: colors.textOnAccent },
   secondary: { surface: createTint(colors.accent), color: colors.accent },
   gold: { surface: { backgroundColor: colors.gold }, color: colors.textOnAccent },
+  light: { surface: { backgroundColor: colors.text }, color: colors.textOnAccent },
   danger: { surface: createTint(colors.danger), color: colors.danger },
   text: { surface: null, color: colors.accent },
 };

@@ -1,11 +1,10 @@
-import { type IdentityProofForm, useSession } from '@downroute/client';
+import type { IdentityProofForm } from '@downroute/client';
 import type { ReactElement } from 'react';
 
 import { Button, FormField } from '../ui';
 import { CODE_FIELD, PASSWORD_FIELD } from './fieldProps';
 
 export function IdentityProofFields({ form }: { form: IdentityProofForm }): ReactElement {
-  const { user } = useSession();
   const isCodeSent = form.proofField === 'code';
   return (
     <>
@@ -13,7 +12,7 @@ export function IdentityProofFields({ form }: { form: IdentityProofForm }): Reac
         key={form.proofField}
         control={form.control}
         {...(isCodeSent ? CODE_FIELD : PASSWORD_FIELD)}
-        hint={isCodeSent ? `Sent to ${user?.email}` : undefined}
+        hint={isCodeSent ? `Sent to ${form.email}` : undefined}
       />
       <Button
         label={isCodeSent ? 'Send a new code' : 'Email me a code instead'}

@@ -1,3 +1,0 @@
-import type { PlatformSignIn } from '../platformSignIn';
-
-export const devicePlatformSignIn: PlatformSignIn = {};
