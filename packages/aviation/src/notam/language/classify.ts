@@ -123,27 +123,42 @@ function getLowestConditionCode(first: Token): number | undefined {
   return lowest;
 }
 
+function containsWord(first: Token, words: string): boolean {
+  return findToken(first, BOUNDARY, (token) => isOneOf(token, words)) !== undefined;
+}
+
 function getSurfaceSeverity(first: Token, category: NotamCategory): NotamSeverity {
   const code = getLowestConditionCode(first);
-  const has = (words: string): boolean =>
-    findToken(first, BOUNDARY, (token) => isOneOf(token, words)) !== undefined;
-  if (category === 'runway' && (code !== undefined ? code <= 2 : has('POOR'))) return 'critical';
-  const isContaminated = code !== undefined ? code <= 4 : has('ICE SN SNOW SLUSH FROST WATER SLIPPERY POOR');
+
+  if (category === 'runway' && (code !== undefined ? code <= 2 : containsWord(first, 'POOR')))
+    return 'critical';
+  const isContaminated =
+    code !== undefined ? code <= 4 : containsWord(first, 'ICE SN SNOW SLUSH FROST WATER SLIPPERY POOR');
   return isContaminated ? 'caution' : 'information';
 }
 
 const CRITICAL_Q_CODE_PATTERN = /^Q(?:I[CGLSTU]A[SUW]|MTCM|MD(?:CH|XX|LT)|FF(?:CG|AU)|FUAU|MRLC|FALC)$/;
 const CAUTION_Q_CODE_PATTERN = /^Q(?:P[ADHIMOU]|R[DPRT]|G|WW|WM|..(?:A[CHSUW]|C[FGMPT]|H[HWXK]|L[^W]))/;
 
+function isFireCategoryChange(first: Token, category: NotamCategory): boolean {
+  if (category !== 'service' && category !== 'aerodrome') return false;
+  return (
+    containsWord(first, 'RFFS RFF ARFF FIRE FIREFIGHTING') &&
+    containsWord(first, 'CAT CATEGORY INDEX LEVEL LVL')
+  );
+}
+
 function isAboutAvgas(first: Token): boolean {
-  const fuel = findToken(first, BOUNDARY, (token) => isOneOf(token, 'AVGAS 100LL UL91 MOGAS'));
-  return !!fuel && !findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET'));
+  return (
+    containsWord(first, 'AVGAS 100LL UL91 MOGAS') &&
+    !findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET'))
+  );
 }
 
 /** Whether the last aid named before the first outage is the ILS, its localiser or its glide path. */
 function isLandingAidOutage(first: Token): boolean {
   const outage = findToken(first, BOUNDARY, isOutage);
-  if (!outage || outage.raw === 'UNMONITORED') return false;
+  if (!outage || outage.raw === 'UNMONITORED' || isOneOf(first, 'OM MM IM OUTER MIDDLE INNER')) return false;
   for (let token = outage; token !== BOUNDARY && token.raw !== '.'; token = token.previous) {
     if (isOneOf(token, 'ILS LOC LLZ GP LOCALIZER LOCALISER')) return true;
     const isOtherAid = isOneOf(token, 'IM MM OM MARKER') || hasClass(token, WordClass.Navaid);
@@ -174,6 +189,9 @@ export function getSeverity(
   if (qCode && CRITICAL_Q_CODE_PATTERN.test(qCode) && !isAboutAvgas(first)) return 'critical';
   if (category === 'navigation' && hasRestriction && isLandingAidOutage(first)) return 'critical';
   const isCaution =
-    hasRestriction || category === 'procedure' || (qCode && CAUTION_Q_CODE_PATTERN.test(qCode));
+    hasRestriction ||
+    isFireCategoryChange(first, category) ||
+    category === 'procedure' ||
+    (qCode && CAUTION_Q_CODE_PATTERN.test(qCode));
   return isCaution ? 'caution' : 'information';
 }

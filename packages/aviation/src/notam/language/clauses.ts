@@ -69,7 +69,7 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const isParagraphNumber =
     token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
   if (isParagraphNumber && !isOneOf(previous, 'AD ENR GEN ITEM PARA SECTION')) return true;
-  if (isOneOf(previous, 'TEMPORARY FLIGHT')) return false;
+  if (isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED')) return false;
   if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
   const startsSentence = hasClass(token, WordClass.Determiner) && previous.shape !== 'word';
@@ -93,6 +93,10 @@ function endsSentence(token: Token): boolean {
   const isInitial = previous.shape === 'word' && previous.raw.length === 1 && previous.previous.raw === '.';
   if (isInitial && previous.isAttached) return false;
   if (next.shape === 'symbol') return !next.isAttached;
+  const isInPageName =
+    next.isAttached &&
+    (/AD\d$/.test(previous.raw) || (previous.shape === 'number' && previous.previous.raw === 'AD'));
+  if (isInPageName) return false;
   return !next.isAttached || (next.shape === 'word' && next.raw.length > 1);
 }
 

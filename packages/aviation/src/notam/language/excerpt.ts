@@ -3,7 +3,8 @@ import { findToken } from './clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
-export const MAX_SUMMARY_LENGTH = 100;
+export const MAX_SUMMARY_LENGTH = 140;
+const MAX_PREDICATE_LENGTH = 65;
 /** A longer text before the cut is more than a subject, so what was left out may limit the outage. */
 const MAX_SUBJECT_LENGTH = 50;
 const MAX_QUALIFIER_COUNT = 3;
@@ -72,9 +73,10 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   if (hasClass(token, WordClass.Function)) return !isOneOf(token, 'ONLY OUT OFF UP ALL');
   if (isOneOf(token, 'NOW DESCRIBED')) return true;
   if (!isBeforeGeometry) return false;
-  const isExtent = hasDigits(token)
-    ? /^(?:[\d.]+(?:NM|KM|M|FT)|[\d.]{1,4})$/.test(token.raw) && token.role === 'text'
-    : false;
+  const isExtent =
+    hasDigits(token) && !isOneOf(token.previous, 'BLW BELOW ABV ABOVE')
+      ? /^(?:[\d.]+(?:NM|KM|M|FT)|[\d.]{1,4})$/.test(token.raw) && token.role === 'text'
+      : false;
   const isShape =
     isOneOf(token, 'AREA LINE POINT') &&
     (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE ACT ACTIVATED'));
@@ -92,7 +94,8 @@ function joinTokens(tokens: readonly Token[]): string {
 }
 
 function isQualifier(token: Token): boolean {
-  const isWord = token.shape === 'word' && (token.role === 'text' || token.role === 'term');
+  const isNavaidName = token.role === 'identifier' && hasClass(token.next, WordClass.Navaid);
+  const isWord = token.shape === 'word' && (token.role === 'text' || token.role === 'term' || isNavaidName);
   if (!isWord || (hasDigits(token.previous) && isOneOf(token, 'FT M AGL AMSL MSL MHZ KHZ NM'))) return false;
   return !hasClass(token, WordClass.Function) || isOneOf(token, 'MAY BE');
 }
@@ -121,43 +124,88 @@ function describePlace(first: Token, end: Token): string {
   return closing?.raw === ')' ? ` ${joinTokens(tokens)}` : '';
 }
 
+/** Whether `token` is the verb or the state of the main clause, as opposed to that of a relative clause. */
+function isPredicate(token: Token): boolean {
+  if (!hasClass(token, WordClass.Auxiliary)) return isOutage(token) || isOneOf(token, 'PROHIBITED FORBIDDEN');
+  return (
+    !isOneOf(token.previous, 'THEY WHICH THAT WHO THERE IT TO') &&
+    !hasClass(token.previous, WordClass.Auxiliary)
+  );
+}
+
+interface Head {
+  kept: Token[];
+  /** The first token that is not kept. */
+  cut: Token;
+  isTruncated: boolean;
+}
+
+/** Keeps tokens up to the first detail or `maxLength`, without asides and without a dangling end. */
+function readHead(first: Token, end: Token, maxLength: number): Head {
+  const kept: Token[] = [];
+  let length = 0;
+  let cut = first;
+  let isTruncated = false;
+  for (; cut !== end && cut !== BOUNDARY; cut = cut.next) {
+    const asideEnd = kept.length > 0 ? findAsideEnd(cut, end) : undefined;
+    if (asideEnd) {
+      cut = asideEnd;
+      continue;
+    }
+    if (kept.length > (cut.raw === 'SEE' ? 1 : 0) && startsDetail(cut)) break;
+    length += cut.gap.length + cut.text.length;
+    isTruncated = length > maxLength && cut.shape !== 'symbol';
+    if (isTruncated) break;
+    kept.push(cut);
+  }
+  const isBeforeGeometry = cut !== end && startsGeometry(cut);
+  while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? first, isBeforeGeometry)) kept.pop();
+  // In `THREE MASTS: T01 <position>`, the word after the colon is only the first item of a list.
+  if (
+    isBeforeGeometry &&
+    kept.length > 3 &&
+    kept[kept.length - 2]?.raw === ':' &&
+    hasDigits(kept[kept.length - 1] ?? first)
+  )
+    kept.length -= 2;
+  return { kept, cut, isTruncated };
+}
+
+function startsGeometry(token: Token): boolean {
+  return token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry);
+}
+
+/** Returns what follows the subject that ends before `cut`: its predicate, an ellipsis or its place. */
+function describeRest({ kept, cut, isTruncated }: Head, end: Token): string {
+  const statementEnd = findToken(cut, end, ({ raw }) => raw === 'DUE') ?? end;
+  const outage = kept.some(isOutage) ? undefined : findToken(cut, statementEnd, isOutage);
+  const predicate =
+    isTruncated && !kept.some(isPredicate) ? findToken(cut, statementEnd, isPredicate) : undefined;
+  if (predicate && predicate !== outage) {
+    const rest = readHead(predicate, statementEnd, MAX_PREDICATE_LENGTH);
+    return ` … ${joinTokens(rest.kept)}${rest.isTruncated ? '…' : ''}`;
+  }
+  if (outage) {
+    const isSubject = !isTruncated && joinTokens(kept).length <= MAX_SUBJECT_LENGTH;
+    return `${isSubject ? '' : ' …'} ${joinTokens(listOutageWords(outage, cut))}`;
+  }
+  if (isTruncated) return '…';
+  return startsGeometry(cut) ? describePlace(cut, end) : '';
+}
+
 /**
- * Shortens the tokens from `first` up to but excluding `end` to one line. An outage or an exception after the
+ * Shortens the tokens from `first` up to but excluding `end` to one line. A predicate or an exception after the
  * cut is still shown, because the line would mislead without it.
  */
 export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_LENGTH): string {
-  const kept: Token[] = [];
-  let length = 0;
-  let token = first;
-  let isTruncated = false;
-  for (; token !== end && token.shape !== 'boundary'; token = token.next) {
-    const asideEnd = kept.length > 0 ? findAsideEnd(token, end) : undefined;
-    if (asideEnd) {
-      token = asideEnd;
-      continue;
-    }
-    if (kept.length > (token.raw === 'SEE' ? 1 : 0) && startsDetail(token)) break;
-    length += token.gap.length + token.text.length;
-    isTruncated = length > maxLength && token.shape !== 'symbol';
-    if (isTruncated) break;
-    kept.push(token);
-  }
-  const isBeforeGeometry =
-    token !== end &&
-    (token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry));
-  while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? first, isBeforeGeometry)) kept.pop();
-  let text = joinTokens(kept);
-  if (token === end) return text;
-  const statementEnd =
-    findToken(token, end, (rest) => rest.raw === 'DUE' || (isTruncated && rest.raw === ',')) ?? end;
-  const outage = kept.some(isOutage) ? undefined : findToken(token, statementEnd, isOutage);
-  if (outage) {
-    text += `${isTruncated || text.length > MAX_SUBJECT_LENGTH ? ' …' : ''} ${joinTokens(listOutageWords(outage, token))}`;
-  } else if (isTruncated) {
-    text += '…';
-  } else if (isBeforeGeometry) {
-    text += describePlace(token, end);
-  }
-  const hasException = findToken(token, end, (rest) => hasClass(rest, WordClass.Exception));
-  return hasException && (outage || kept.some(isOutage)) ? `${text} (with exceptions)` : text;
+  let head = readHead(first, end, maxLength);
+  if (head.cut === end) return joinTokens(head.kept);
+  const needsPredicate =
+    head.isTruncated && !head.kept.some(isPredicate) && findToken(head.cut, end, isPredicate);
+  if (needsPredicate) head = readHead(first, end, Math.max(maxLength / 2, maxLength - MAX_PREDICATE_LENGTH));
+  const text = joinTokens(head.kept) + describeRest(head, end);
+  const exception = findToken(head.cut, end, (token) => hasClass(token, WordClass.Exception));
+  const isExceptionHidden =
+    exception && !text.includes(exception.text) && findToken(first, exception, isOutage);
+  return isExceptionHidden ? `${text} (with exceptions)` : text;
 }

@@ -70,11 +70,13 @@ function findStatement(clause: Clause): Token | undefined {
 
 /** Whether `excerpt` only names a subject, so that the statement is in the clause `next`. */
 function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): boolean {
+  if (next && isOutage(next.first)) return true;
   if (!next || excerpt.length > MAX_HEADING_LENGTH || findToken(clause.first, clause.end, isOutage))
     return false;
   if (countWords(clause) < MIN_STATEMENT_WORD_COUNT) return true;
   const { previous } = next.first;
-  if (previous.raw === ':') return excerpt.endsWith(previous.previous.text);
+  if (previous.raw === ':')
+    return excerpt.endsWith(previous.previous.text) && skipListMarker(next) === next.first;
   const hasVerb = findToken(clause.first, clause.end, (token) => hasClass(token, WordClass.Function));
   return !hasVerb && findToken(next.first, next.end, isOutage) !== undefined;
 }
@@ -98,7 +100,9 @@ export function summarizeLead(clauses: readonly Clause[], qCode: string | undefi
   const description = qCode?.endsWith('XX') ? undefined : describeQCode(qCode ?? '');
   if (heading && (/[a-z] .*[a-z]/.test(heading) || !description)) return heading;
   const [firstClause] = clauses;
-  return description?.text ?? (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
+  const suffix = clauses.some(({ first }) => first.role === 'foreign') ? ' (text not in English)' : '';
+  if (description) return description.text + suffix;
+  return firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '';
 }
 
 /** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */

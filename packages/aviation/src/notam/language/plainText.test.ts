@@ -28,6 +28,14 @@ describe('senses', () => {
     ['CRFI 08/26 NR.', 'CRFI 08/26 not reported.'],
     ['STAND NR.12 CLSD DUE WIP', 'Stand number 12 closed due to work in progress'],
     ['A CRANE 2NM E OF TWY A', 'A crane 2 NM east of taxiway A'],
+    [
+      'TWY B7, B8 CLSD TO ACFT WINGSPAN MORE THAN 79FT',
+      'Taxiways B7, B8 closed to aircraft with a wingspan of more than 79 ft',
+    ],
+    ['CARGO RAMP WIP CONST EAST SHOULDER', 'Cargo ramp: construction work in progress, east shoulder'],
+    ['OPR OF UAS SHALL SEND FPL', 'Operator of unmanned aircraft shall send flight plan'],
+    ['WI 2NM RADIUS PSN 4811N01133E', 'Within 2 NM radius of position 48°11′N 011°33′E'],
+    ['PAGE 14AD2.FXYZ-VAC', 'Page 14AD2.FXYZ-VAC'],
     ['SIDS AND TWYS', 'SIDs and taxiways'],
   ])('reads %s', (text, expected) => {
     expect(toPlainText(text)).toBe(expected);
@@ -90,7 +98,7 @@ describe('quantities', () => {
     ['PSN N481122 E0113344', 'Position 48°11′22″N 011°33′44″E'],
     ['PSN 4811N01133E', 'Position 48°11′N 011°33′E'],
     ['FREQ 118.705MHZ', 'Frequency 118.705 MHz'],
-    ['SFC-1500FT AMSL, FL095', 'Surface-1500 ft above mean sea level, FL095'],
+    ['SFC-1500FT AMSL, FL095', 'Surface to 1500 ft above mean sea level, FL095'],
     ['RADIUS .5NM, BRG 090 DEG', 'Radius 0.5 NM, bearing 090°'],
     ['WEF 04SEP2027', 'With effect from 04 Sep 2027'],
     ['FROM JUNE 5, 2027 LOCAL', 'From June 5, 2027 local'],
@@ -112,7 +120,7 @@ describe('layout', () => {
 
   it('keeps list items on their own lines', () => {
     expect(toPlainText('FLW TWY CLSD:\n1.TWY A.\n2.TWY B.')).toBe(
-      'Following taxiway closed:\n1. Taxiway A.\n2. Taxiway B.',
+      'Following taxiways closed:\n1. Taxiway A.\n2. Taxiway B.',
     );
   });
 });

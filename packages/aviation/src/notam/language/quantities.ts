@@ -141,6 +141,7 @@ function isInReportPeriod({ previous }: Token): boolean {
 function isClock(token: Token): boolean {
   const { previous, next } = token;
   if (!CLOCK_PATTERN.test(token.raw)) return false;
+  if (previous.raw === '/' && previous.previous.role === 'time') return true;
   if (previous.raw === '-' && (previous.previous.role === 'time' || previous.previous.raw === 'SR'))
     return true;
   const followsCalendarDate =
@@ -149,7 +150,7 @@ function isClock(token: Token): boolean {
   if (hasClass(previous, WordClass.Weekday)) return true;
   if (hasClass(next, WordClass.Weekday) && !hasClass(previous, WordClass.Month)) return true;
   const isRange =
-    isOneOf(next, '- TO') &&
+    isOneOf(next, '- / TO') &&
     (CLOCK_PATTERN.test(next.next.raw.replace(/UTC$/, '')) || next.next.raw === 'SS');
   if (!isRange) {
     const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);

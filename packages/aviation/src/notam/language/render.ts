@@ -2,20 +2,20 @@ import { type Clause, skipListMarker } from './clauses';
 import {
   isBearingOrigin,
   isCertainIdentifier,
-  isFaaKeyword,
   isPartOfName,
   markName,
   markParenthesizedName,
   type NameContext,
   resolveUnlistedWord,
 } from './names';
+import { PHRASE_RULES, type PhraseRule, rewordFaaKeyword } from './phrases';
 import { formatUnit, renderCode, renderNumber } from './quantities';
 import { SENSE_RULES } from './senseRules';
-import { isExceptionNotice, type SenseRule } from './senses';
-import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from './tokens';
+import type { SenseRule } from './senses';
+import { BOUNDARY, markVerbatim, type Token } from './tokens';
 import type { TextSegment } from './types';
-import { WordClass } from './wordClasses';
 
+let phraseRules: Map<string, PhraseRule> | undefined;
 let senseRules: Map<string, SenseRule> | undefined;
 
 export function capitalize(text: string): string {
@@ -36,11 +36,6 @@ function renderUnit(token: Token): boolean {
 
 function renderWord(token: Token, context: NameContext): void {
   if (token.previous.shape === 'number' && renderUnit(token)) return;
-  if (token.isAttached && token.previous.raw === '-' && hasClass(token, WordClass.Closed)) {
-    token.previous.gap = token.previous.text = '';
-    token.gap = ' ';
-  }
-  if (token.raw === 'PPR' && isExceptionNotice(token.previous)) token.previous.gap = ' with ';
   if (isCertainIdentifier(token, context)) {
     if (isBearingOrigin(token)) token.gap = ' of ';
     markVerbatim(token, 'identifier');
@@ -63,37 +58,20 @@ function renderWord(token: Token, context: NameContext): void {
   }
 }
 
-/** Rewords the keyword that opens an FAA notice: `TWY ALL` and the headings `OBST`, `NAV`, `COM` and `SVC`. */
-function renderFaaKeyword(keyword: Token): void {
-  const { next } = keyword;
-  if (keyword.raw === 'SECURITY' && next.raw === 'SPECIAL') keyword.text += ':';
-  if (!isFaaKeyword(keyword)) return;
-  if (next.raw === 'ALL' && isOneOf(keyword, 'RWY TWY APRON')) {
-    keyword.text = `all ${keyword.text}s`;
-    next.gap = next.text = '';
-  } else if (
-    (keyword.raw === 'OBST' && isOneOf(next, 'TOWER CRANE WIND STACK POLE RIG BLDG POWER SILO MOORED')) ||
-    (keyword.raw === 'AIRSPACE' &&
-      isOneOf(next, 'UAS PJE RDO AEROBATIC GLD UNMANNED CONTROLLED HOT PYROTECHNIC')) ||
-    (isOneOf(keyword, 'NAV COM SVC') &&
-      next.shape === 'word' &&
-      !isOneOf(next, 'AID AIDS WARNING WRNG CANADA OF HR FAILURE'))
-  ) {
-    keyword.text += ':';
-  }
-}
-
 /** Sets the text and the role of every token of `clause`. */
 export function renderClause(clause: Clause, context: NameContext): void {
+  phraseRules ??= new Map(Object.entries(PHRASE_RULES));
   for (let token = clause.first; token !== clause.end; token = token.next) {
     if (token.role !== 'pending') {
       if (token.raw === '(' && token.role === 'text') markParenthesizedName(token, clause);
     } else if (token.shape === 'word') renderWord(token, context);
     else if (token.shape === 'code') renderCode(token);
     else renderNumber(token);
+    if (token.shape === 'number' || token.shape === 'code') continue;
+    if (token.role === 'term' || token.role === 'text') phraseRules.get(token.raw)?.(token);
   }
   const start = skipListMarker(clause);
-  if (start.offset === 0) renderFaaKeyword(start.role === 'identifier' ? start.next : start);
+  if (start.offset === 0) rewordFaaKeyword(start.role === 'identifier' ? start.next : start);
   const initial = start.shape === 'symbol' && start.next !== clause.end ? start.next : start;
   if (initial.shape === 'word') initial.text = capitalize(initial.text);
 }

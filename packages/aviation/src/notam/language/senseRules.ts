@@ -51,6 +51,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
+  BA: ({ next }) => (isOneOf(next, 'GOOD MEDIUM POOR NIL') ? undefined : 'BA'),
   CAT: ({ next }) =>
     next.lexeme.form === 'unlisted' && !/^[A-F]+$|^I+[A-C]$/.test(next.raw) ? 'CAT' : undefined,
   CATS: ({ previous, next }) =>
@@ -107,6 +108,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   LOC: ({ previous, next }) =>
     isOneOf(previous, 'OR - /') || isOneOf(next, '- /') ? undefined : 'localiser',
   LONG: ({ previous }) => (previous.previous.raw === 'LAT' ? 'longitude' : undefined),
+  MAX: ({ previous }) =>
+    /^B?737$/.test(previous.raw) || /^B?737$/.test(previous.previous.previous.raw) ? 'MAX' : undefined,
   MAY: readMay,
   MIN: readMinutes,
   MNT: (token) => inflect('monitor', 'monitored', endsPhrase(token) ? 'monitored' : undefined)(token),

@@ -82,7 +82,7 @@ export const readActivity: SenseRule = (token) => {
   const { previous, next } = token;
   if (isVerbPosition(token) || (hasDigits(next) && /^(?:19|20)\d\d$/.test(next.raw) && !next.next.isAttached))
     return 'act';
-  if (isOneOf(previous, 'AVIATION NAVIGATION SECURITY') && !isOneOf(next, 'WILL')) return 'act';
+  if (isOneOf(previous, 'AVIATION AERONAUTICS NAVIGATION SECURITY') && !isOneOf(next, 'WILL')) return 'act';
   if (followsBe(token) || isOneOf(previous, 'NOT WHEN IF')) return undefined;
   const isNoun =
     isOneOf(next, 'WILL SUBJ IS MAY SHALL OF INCREASED ANNOUNCED TAKING') ||
@@ -108,6 +108,12 @@ export const readOperating: SenseRule = (token) => {
     return 'operator';
   if (isOneOf(previous, 'THE') && (endsPhrase(token) || hasClass(next, WordClass.Function)))
     return 'operator';
+  if (
+    next.raw === 'OF' &&
+    findToken(next, next.next.next.next.next, (word) => isOneOf(word, 'SHALL MUST SHOULD'))
+  )
+    return 'operator';
+  if (next.raw === 'OF') return 'operation';
   if (next.raw === 'BY') return 'operated';
   if (isOneOf(previous, 'FLT NML NORMAL') && endsPhrase(token)) return 'operation';
   return (isOneOf(previous, 'OF IN INTO FOR REGARDING NO') && !isOneOf(next, 'HR HRS HOURS')) ||

@@ -24,17 +24,27 @@ describe('summary', () => {
     ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Crane, 200 ft above ground level'],
     ['FLIGHT INFORMATION CENTRE CLSD', 'Flight information centre closed'],
     ['REF AIP AD 2.14: PAPI DOES NOT GIVE WHEEL CLEARANCE. GP AVBL.', 'PAPI does not give wheel clearance'],
+    ['THREE NEW MASTS: T01 401122N0801122W, T02 401123N0801123W', 'Three new masts'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {
     expect(interpret(text).summary).toBe(expected);
   });
 
   it('uses the Q code for text in another language', () => {
-    expect(interpret('LA PISTE EST FERMEE POUR TRAVAUX', 'QMRLC').summary).toBe('Runway: closed');
+    expect(interpret('LA PISTE EST FERMEE POUR TRAVAUX', 'QMRLC').summary).toBe(
+      'Runway: closed (text not in English)',
+    );
   });
 
   it('shortens a long sentence', () => {
-    expect(interpret('PILOTS SHALL KEEP WATCH AND '.repeat(20)).summary).toMatch(/^Pilots .{60,95}…$/);
+    expect(interpret('PILOTS SHALL KEEP WATCH AND '.repeat(20)).summary).toMatch(/^Pilots .{100,135}…$/);
+  });
+
+  it('keeps the predicate of a long sentence', () => {
+    const subject = 'FLIGHTS OF STATE, CHARTER AND TRAINING AIRCRAFT, '.repeat(4);
+    expect(interpret(`${subject}GLIDERS ARE PROHIBITED AT NIGHT`).summary).toMatch(
+      /^Flights .* … are prohibited at night$/,
+    );
   });
 });
 
@@ -49,6 +59,7 @@ describe('category and severity', () => {
     ['RWY 07 PAPI U/S', undefined, 'lighting', 'caution'],
     ['THR RWY 07 DISPLACED 300M', 'QMTCM', 'runway', 'critical'],
     ['OBST TOWER LGT U/S', undefined, 'obstacle', 'information'],
+    ['AD CAT 3 FOR FIRE FIGHTING', 'QFFXX', 'service', 'caution'],
     ['ED R12 ACT', 'QRRCA', 'airspace', 'caution'],
     ['APRON ALL FICON WET', undefined, 'apron', 'information'],
     ['TWY ALL FICON ICE', undefined, 'taxiway', 'caution'],

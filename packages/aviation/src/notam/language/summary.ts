@@ -11,7 +11,7 @@ import { WordClass } from './wordClasses';
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
 const MAX_TITLE_LENGTH = 50;
-const MAX_EFFECT_LENGTH = 70;
+const MAX_EFFECT_LENGTH = 135;
 const MAX_CORRECTION_CLAUSES = 4;
 const MAX_OBSTACLE_NAME_LENGTH = 60;
 
@@ -66,6 +66,13 @@ function summarizeClosures(closures: readonly StatedClosure[]): string {
   return groups.size > MAX_CLOSURE_GROUPS ? `${text}; other closures` : text;
 }
 
+/** The FAA ends a change with its reason: `..., ABC VOR OUT OF SERVICE.` */
+function findReasonStart(first: Token, end: Token): Token {
+  return (
+    findToken(first, end, ({ raw, next }) => raw === ',' && hasClass(next.next, WordClass.Navaid)) ?? end
+  );
+}
+
 /** In an FAA procedure notice, each title ends with an amendment and three dots, and the change follows. */
 function summarizeProcedures(clauses: readonly Clause[], start: Token): string | undefined {
   const body = clauses.filter(({ first }) => first.offset >= start.offset);
@@ -85,7 +92,9 @@ function summarizeProcedures(clauses: readonly Clause[], start: Token): string |
   const statement =
     change.first.raw === 'NOTE' && change.first.next.raw === ':' ? change.first.next.next : change.first;
   const effect =
-    hasMinima && !outage ? 'minima changed' : buildExcerpt(statement, change.end, MAX_EFFECT_LENGTH);
+    hasMinima && !outage
+      ? 'minima changed'
+      : buildExcerpt(statement, findReasonStart(statement, change.end), MAX_EFFECT_LENGTH);
   return `${buildExcerpt(title.first, titleEnd, MAX_TITLE_LENGTH)}${others}: ${uncapitalize(effect, statement)}`;
 }
 
