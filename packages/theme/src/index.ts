@@ -2,3 +2,4 @@ export * from './colors';
 export * from './metrics';
 export * from './logo';
 export * from './dutyColors';
+export * from './groundMap';
