@@ -118,8 +118,10 @@ export function interpretNotam(notam: ParsedNotam, referenceTime: Date | undefin
       ? [`The schedule “${schedule.rawText}” was not understood. Check the original.`]
       : [];
   const { validity } = content;
-  // One literal and one assignment: spreading several objects makes decoding measurably slower.
-  const fields = {
+  const overrides = getOverrides(notam, content);
+  const interpretation = overrides ? { ...content.interpretation, ...overrides } : content.interpretation;
+  // The fields are listed because spreading several objects into one is measurably slower.
+  return {
     id: notam.id,
     layout: notam.layout,
     action: notam.action,
@@ -141,6 +143,17 @@ export function interpretNotam(notam: ParsedNotam, referenceTime: Date | undefin
     isPermanent: validity.isPermanent,
     isUntilFurtherNotice: validity.isUntilFurtherNotice,
     isEndEstimated: validity.isEndEstimated,
+    segments: interpretation.segments,
+    plainText: interpretation.plainText,
+    unknownTerms: interpretation.unknownTerms,
+    wordCount: interpretation.wordCount,
+    unknownWordCount: interpretation.unknownWordCount,
+    foreignWordCount: interpretation.foreignWordCount,
+    summary: interpretation.summary,
+    category: interpretation.category,
+    severity: interpretation.severity,
+    runways: interpretation.runways,
+    taxiways: interpretation.taxiways,
+    closures: interpretation.closures,
   };
-  return Object.assign(fields, content.interpretation, getOverrides(notam, content));
 }

@@ -12,6 +12,7 @@ function listKeys(id: string, locations: string[]): string[] {
  * later one for the same aerodrome.
  */
 export function markSuperseded(notams: DecodedNotam[]): DecodedNotam[] {
+  if (notams.length < 2) return notams;
   const supersessions = new Map<string, Supersession>();
   const latestSnowtams = new Map<string | undefined, Supersession & { at: Date }>();
   for (const { id, action, referencedId, locations, validFrom, layout } of notams) {

@@ -7,6 +7,7 @@ import type { NotamSchedule } from './types';
 const WEEKDAY = '(?:MON|TUE|WED|THU|FRI|SAT|SUN)';
 const TIME = String.raw`(?:\d{4}|S[RS])`;
 const PERIOD = String.raw`(?:${TIME} ?- ?${TIME}|H24)`;
+const DAY_WORD = new RegExp(`DLY|DAILY|${WEEKDAY}`);
 const ENDS_WITH_PERIOD = new RegExp(String.raw`\b${PERIOD}\.?$`);
 const WEEKLY_TAIL = new RegExp(
   String.raw`(?:^| )((?:(?:(?:DLY|DAILY|${WEEKDAY})[ -]){1,7}(?:${PERIOD},? ?){1,6})+)\.?$`,
@@ -43,6 +44,7 @@ export function findScheduleInText(
   layout: NotamLayout,
   validity: NotamValidity,
 ): NotamSchedule | undefined {
+  if (layout !== 'faaReport' && !DAY_WORD.test(text)) return undefined;
   const tail = text.slice(-MAX_TAIL_LENGTH).replace(/\s+/g, ' ');
   const reportSchedule = layout === 'faaReport' ? findReportSchedule(tail) : undefined;
   if (reportSchedule !== undefined) return parseSchedule(reportSchedule, validity);

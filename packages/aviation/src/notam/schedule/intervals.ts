@@ -1,5 +1,5 @@
 import type { Position } from '../../airports';
-import { getSunTimes } from '../../calculators/sun';
+import { getSunTimes, type SunTimes } from '../../calculators/sun';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/format';
 import { isDayExcluded, isDaySelected } from './daySet';
 import type { DailyPeriod, ScheduleRule, TimeInterval, TimeOfDay } from './types';
@@ -10,31 +10,34 @@ type Span = [startMs: number, endMs: number];
 const MAX_SUN_OVERLAP_MS = 2 * HOUR_MS;
 const MS_PER_DEGREE_OF_LONGITUDE = DAY_MS / 360;
 
-/** Returns NaN for a sun event that does not occur on the day or has no position. */
-function resolveTime(
-  { minutes, sunEvent }: TimeOfDay,
-  dayMs: number,
-  position: Position | undefined,
-): number {
-  if (!sunEvent) return dayMs + minutes * MINUTE_MS;
-  if (!position) return NaN;
-  const solarNoon = new Date(dayMs + 12 * HOUR_MS - position.lon * MS_PER_DEGREE_OF_LONGITUDE);
-  const eventMs = getSunTimes(solarNoon, position)[sunEvent]?.getTime() ?? NaN;
-  return (Math.round(eventMs / MINUTE_MS) + minutes) * MINUTE_MS;
+/** Returns the instant of `time` on the day that starts at `dayMs`. */
+type TimeResolver = (time: TimeOfDay, dayMs: number) => number;
+
+/** The resolver returns NaN for a sun event that does not occur on the day or has no position. */
+function createTimeResolver(position: Position | undefined): TimeResolver {
+  const sunTimesByDay = new Map<number, SunTimes>();
+  return ({ minutes, sunEvent }, dayMs) => {
+    if (!sunEvent) return dayMs + minutes * MINUTE_MS;
+    if (!position) return NaN;
+    const solarNoonMs = dayMs + 12 * HOUR_MS - position.lon * MS_PER_DEGREE_OF_LONGITUDE;
+    const sunTimes = sunTimesByDay.get(dayMs) ?? getSunTimes(new Date(solarNoonMs), position);
+    sunTimesByDay.set(dayMs, sunTimes);
+    return (Math.round((sunTimes[sunEvent]?.getTime() ?? NaN) / MINUTE_MS) + minutes) * MINUTE_MS;
+  };
 }
 
 function resolvePeriod(
   { start, end, dayCount }: DailyPeriod,
   dayMs: number,
-  position: Position | undefined,
+  resolveTime: TimeResolver,
 ): Span {
-  const startMs = resolveTime(start, dayMs, position);
-  if (dayCount !== undefined) return [startMs, resolveTime(end, dayMs + dayCount * DAY_MS, position)];
+  const startMs = resolveTime(start, dayMs);
+  if (dayCount !== undefined) return [startMs, resolveTime(end, dayMs + dayCount * DAY_MS)];
   const isMixed = (start.sunEvent === undefined) !== (end.sunEvent === undefined);
   const earliestEndMs = isMixed ? startMs - MAX_SUN_OVERLAP_MS : startMs;
   // Far from Greenwich, the events of a solar day can fall on the UTC day before or after.
   for (let dayOffset = -1; dayOffset <= 2; dayOffset += 1) {
-    const endMs = resolveTime(end, dayMs + dayOffset * DAY_MS, position);
+    const endMs = resolveTime(end, dayMs + dayOffset * DAY_MS);
     if (Number.isNaN(endMs) || endMs > earliestEndMs) return [startMs, endMs];
   }
   return [startMs, NaN];
@@ -61,6 +64,7 @@ export function listScheduleIntervals(
   position: Position | undefined,
 ): TimeInterval[] | undefined {
   const [windowStartMs, windowEndMs] = [window.start.getTime(), window.end.getTime()];
+  const resolveTime = createTimeResolver(position);
   const spans: Span[] = [];
   for (const { days, excludedDays, periods } of rules) {
     const lookbackDays = Math.max(...periods.map((period) => period.dayCount ?? 1)) + 1;
@@ -69,7 +73,7 @@ export function listScheduleIntervals(
       const date = new Date(dayMs);
       if (!isDaySelected(date, days) || isDayExcluded(date, excludedDays)) continue;
       for (const period of periods) {
-        const [startMs, endMs] = resolvePeriod(period, dayMs, position);
+        const [startMs, endMs] = resolvePeriod(period, dayMs, resolveTime);
         if (Number.isNaN(startMs + endMs)) return undefined;
         if (startMs < endMs && endMs >= windowStartMs && startMs <= windowEndMs) spans.push([startMs, endMs]);
       }
