@@ -1,10 +1,11 @@
 import {
   fitMapCamera,
   getMapCameraLimits,
-  type MapBounds,
+  type GroundMapDrawing,
   type MapCamera,
   type MapSize,
   panMapCamera,
+  stepMapZoom,
   zoomMapCamera,
 } from '@downroute/aviation';
 import { useMemo, useState } from 'react';
@@ -12,8 +13,7 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const ZOOM_STEP = 2;
-const VIEW_CENTRE = { x: 0, y: 0 };
+const DOUBLE_TAP_ZOOM = 2;
 
 interface MapCameraControls {
   /** Follows the fingers on the UI thread. */
@@ -28,8 +28,8 @@ interface MapCameraControls {
   showWholeMap: () => void;
 }
 
-/** Starts with all of `bounds` in view. */
-export function useMapCamera(bounds: MapBounds, view: MapSize): MapCameraControls {
+/** Starts with the whole airport in view. */
+export function useMapCamera({ bounds, focus }: GroundMapDrawing, view: MapSize): MapCameraControls {
   const limits = useMemo(() => getMapCameraLimits(bounds, view), [bounds, view]);
   const [camera, setCamera] = useState(() => fitMapCamera(bounds, view));
   const liveCamera = useSharedValue(camera);
@@ -38,8 +38,8 @@ export function useMapCamera(bounds: MapBounds, view: MapSize): MapCameraControl
     const { width, height } = view;
     const zoomAt = (factor: number, x: number, y: number): void => {
       'worklet';
-      const focus = { x: x - width / 2, y: y - height / 2 };
-      liveCamera.set(zoomMapCamera(liveCamera.get(), factor, focus, limits));
+      const offset = { x: x - width / 2, y: y - height / 2 };
+      liveCamera.set(zoomMapCamera(liveCamera.get(), factor, offset, limits));
     };
     const commitCamera = (): void => {
       'worklet';
@@ -59,7 +59,7 @@ export function useMapCamera(bounds: MapBounds, view: MapSize): MapCameraControl
         .numberOfTaps(2)
         .maxDistance(12)
         .onStart(({ x, y }) => {
-          zoomAt(ZOOM_STEP, x, y);
+          zoomAt(DOUBLE_TAP_ZOOM, x, y);
           commitCamera();
         }),
     );
@@ -76,8 +76,8 @@ export function useMapCamera(bounds: MapBounds, view: MapSize): MapCameraControl
     gesture,
     canZoomIn: camera.scale < limits.maxScale,
     canZoomOut: camera.scale > limits.minScale,
-    zoomIn: () => moveCamera(zoomMapCamera(camera, ZOOM_STEP, VIEW_CENTRE, limits)),
-    zoomOut: () => moveCamera(zoomMapCamera(camera, 1 / ZOOM_STEP, VIEW_CENTRE, limits)),
+    zoomIn: () => moveCamera(stepMapZoom(camera, 'in', focus, limits)),
+    zoomOut: () => moveCamera(stepMapZoom(camera, 'out', focus, limits)),
     showWholeMap: () => moveCamera(fitMapCamera(bounds, view)),
   };
 }

@@ -1,44 +1,21 @@
-import {
-  createGroundMapDrawing,
-  createRunwayLayout,
-  findAirport,
-  formatUtcDate,
-  type GroundLayout,
-  listRunways,
-  type MapSize,
-} from '@downroute/aviation';
-import { type GroundMap, useGroundMap } from '@downroute/client';
-import { colors, radii } from '@downroute/theme';
-import { type ReactElement, useMemo, useState } from 'react';
+import type { GroundMapDrawing, MapSize } from '@downroute/aviation';
+import { useGroundMapView } from '@downroute/client';
+import { colors, radii, spacing } from '@downroute/theme';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/context';
-import { Column, EmptyState, Notice, Skeleton, Text } from '../ui';
-import { MAP_BACKGROUND } from './mapColors';
+import { Button, Column, Notice, Skeleton, Text } from '../ui';
 import { ZoomableMap } from './ZoomableMap';
 
-function createFallbackLayout(icao: string): GroundLayout | undefined {
-  const airport = findAirport(icao);
-  const runways = listRunways(icao);
-  return airport && runways.length > 0 ? createRunwayLayout(airport, runways) : undefined;
-}
-
-function formatCredit(map: GroundMap | undefined): string {
-  if (!map?.layout) return 'Runway data: OurAirports';
-  return [map.source, map.surveyedAt && formatUtcDate(new Date(map.surveyedAt))].filter(Boolean).join(' · ');
-}
-
-function MapFrame({ icao, layout }: { icao: string; layout: GroundLayout }): ReactElement {
+function MapFrame({ icao, drawing }: { icao: string; drawing: GroundMapDrawing }): ReactElement {
   const [view, setView] = useState<MapSize>();
-  const drawing = useMemo(() => createGroundMapDrawing(layout), [layout]);
   return (
     <View style={styles.frame}>
       <View
         testID="ground-map-frame"
         style={styles.fill}
-        onLayout={({ nativeEvent: { layout: frame } }) =>
-          setView({ width: frame.width, height: frame.height })
-        }
+        onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
       >
         {view && view.width > 0 && <ZoomableMap icao={icao} drawing={drawing} view={view} />}
       </View>
@@ -48,36 +25,21 @@ function MapFrame({ icao, layout }: { icao: string; layout: GroundLayout }): Rea
 
 /** Fills its parent, which must not scroll. */
 export function GroundMapTab({ icao }: { icao: string }): ReactElement {
-  const { data: map, isPending, refetch } = useGroundMap(useServices().groundMapStore, icao);
-  const importedLayout = map?.layout;
-  const layout = useMemo(() => importedLayout ?? createFallbackLayout(icao), [importedLayout, icao]);
+  const { groundMapStore } = useServices();
+  const { isLoading, drawing, drawingKey, credit, notice, retry } = useGroundMapView(groundMapStore, icao);
 
-  if (isPending) return <Skeleton cardCount={2} />;
+  if (isLoading) return <Skeleton cardCount={2} />;
   return (
-    <Column fill gap="sm">
-      {!map && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          title="Map not saved on this device"
-          message="Taxiways and stands could not be loaded. Tap to retry."
-          onPress={refetch}
-        />
-      )}
-      {map && !importedLayout && layout && (
-        <Notice title="Runways only" message="There is no taxiway or stand data for this airport." />
-      )}
-      {layout ? (
+    <Column fill gap="sm" style={styles.tab}>
+      {notice && <Notice {...notice} />}
+      {retry && <Button label="Retry" icon="refresh" variant="secondary" isCompact onPress={retry} />}
+      {drawing && (
         <>
-          <MapFrame key={`${icao}-${!importedLayout}`} icao={icao} layout={layout} />
+          <MapFrame key={drawingKey} icao={icao} drawing={drawing} />
           <Text variant="caption" align="center">
-            {formatCredit(map)}
+            {credit}
           </Text>
         </>
-      ) : (
-        map && (
-          <EmptyState icon="map-outline" title="No ground map" message="Use the airport's official charts." />
-        )
       )}
     </Column>
   );
@@ -85,10 +47,11 @@ export function GroundMapTab({ icao }: { icao: string }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  tab: { paddingBottom: spacing.sm },
   frame: {
     flex: 1,
     overflow: 'hidden',
-    backgroundColor: MAP_BACKGROUND,
+    backgroundColor: colors.card,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -7,18 +7,18 @@ import {
   placeMapLabels,
   selectVisibleMapLabels,
 } from '@downroute/aviation';
+import { mapLabelColors, mapPaintColors } from '@downroute/theme';
 import { type ReactElement, useMemo } from 'react';
 import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { fonts } from '../../constants/fonts';
-import { LABEL_COLORS, PAINT_COLORS } from './mapColors';
 
 /** Centres capital letters vertically. */
 const BASELINE_OFFSET_EM = 0.36;
 
 function MapLabel({ label }: { label: PlacedMapLabel }): ReactElement {
   const { x, y, width, height, fontSize } = label;
-  const { text, fill, border } = LABEL_COLORS[label.kind];
+  const { text, fill, border } = mapLabelColors[label.kind];
   return (
     <>
       <Rect
@@ -61,8 +61,8 @@ export function MapPicture({ drawing, camera, size }: MapPictureProps): ReactEle
         <Path
           key={layer.id}
           d={layer.path}
-          fill={layer.isFilled ? PAINT_COLORS[layer.paint] : 'none'}
-          stroke={layer.strokeWidth > 0 ? PAINT_COLORS[layer.paint] : 'none'}
+          fill={layer.isFilled ? mapPaintColors[layer.paint] : 'none'}
+          stroke={layer.strokeWidth > 0 ? mapPaintColors[layer.paint] : 'none'}
           strokeWidth={layer.strokeWidth}
           strokeDasharray={layer.dashes}
           strokeLinecap="round"

@@ -25,7 +25,7 @@ interface ZoomableMapProps {
  * redraw and its transform change in one commit and the map does not jump.
  */
 export function ZoomableMap({ icao, drawing, view }: ZoomableMapProps): ReactElement {
-  const controls = useMapCamera(drawing.bounds, view);
+  const controls = useMapCamera(drawing, view);
   const { camera, liveCamera } = controls;
   const liveStyle = useAnimatedStyle(() => {
     const { x, y, scale } = liveCamera.get();

@@ -1,25 +1,13 @@
 import { type Plan, PLANS } from '@downroute/client';
-import { colors } from '@downroute/theme';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
 import { useServices } from '../../services/context';
-import {
-  Button,
-  Column,
-  Divider,
-  HeroCard,
-  Notice,
-  Row,
-  Screen,
-  showErrorToast,
-  Skeleton,
-  Text,
-} from '../ui';
-import { BenefitList } from './BenefitList';
+import { Button, Column, Notice, Row, Screen, showErrorToast, Skeleton, Text } from '../ui';
 import { PlanTiles } from './PlanTiles';
+import { ProCard } from './ProCard';
 
 export function ProOffer(): ReactElement {
   const { billing } = useServices();
@@ -61,13 +49,7 @@ export function ProOffer(): ReactElement {
 
   return (
     <Screen title="Subscription" footer={footer}>
-      <HeroCard label="Downroute Pro" detail="You are on Free" color={colors.gold}>
-        <Text variant="title" role="heading">
-          Every airport you fly to, ready offline
-        </Text>
-        <Divider />
-        <BenefitList isActive={false} />
-      </HeroCard>
+      <ProCard title="Every airport you fly to, ready offline" isActive={false} />
       {offerQuery.isPending && <Skeleton cardCount={1} />}
       {offer && <PlanTiles offers={offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />}
       {!offer && !offerQuery.isPending && (

@@ -1,8 +1,7 @@
 import { describeProPeriod, useIsPro, useProSubscription, useSession } from '@downroute/client';
-import { applyOpacity, colors } from '@downroute/theme';
+import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, Icon, IconTile, Row, Text } from '../ui';
 
@@ -19,7 +18,7 @@ export function SubscriptionCard(): ReactElement {
   return (
     <Card
       color={colors.gold}
-      style={styles.card}
+
       aria-label={`Subscription: ${isPro ? 'Pro' : 'Free'}. ${summary}`}
       onPress={() => navigation.navigate('Subscription')}
     >
@@ -39,5 +38,3 @@ export function SubscriptionCard(): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { backgroundColor: applyOpacity(colors.gold, 0.07) } });

@@ -13,6 +13,7 @@ export interface MapCameraLimits {
 }
 
 const MAX_SCALE = 2.5;
+const ZOOM_STEP = 2;
 /** Leaves room for the runway designators, in points. */
 const FIT_MARGIN = 36;
 const MIN_EXTENT_M = 500;
@@ -54,6 +55,17 @@ export function zoomMapCamera(
     scale,
   };
   return panMapCamera(centredOnFocus, focus, limits);
+}
+
+/** Zooms for a button. The first step in goes to `target`, since the middle of an airport is often grass. */
+export function stepMapZoom(
+  camera: MapCamera,
+  direction: 'in' | 'out',
+  target: MapPoint,
+  limits: MapCameraLimits,
+): MapCamera {
+  const start = direction === 'in' && camera.scale <= limits.minScale ? { ...camera, ...target } : camera;
+  return zoomMapCamera(start, direction === 'in' ? ZOOM_STEP : 1 / ZOOM_STEP, { x: 0, y: 0 }, limits);
 }
 
 /** Returns the labels that are inside `view`, positioned in points from its centre. */

@@ -16,6 +16,8 @@ export interface GroundMapDrawing {
   /** In order of priority. */
   labelCandidates: LabelCandidate[];
   bounds: MapBounds;
+  /** The middle of the stands, or else of `bounds`. */
+  focus: MapPoint;
 }
 
 function createLinePath(lines: readonly GroundLine[]): string {
@@ -56,8 +58,18 @@ function createRunwayPath(runways: readonly GroundRunway[]): string {
     .join('');
 }
 
+function findFocus(stands: readonly GroundLine[], { left, top, right, bottom }: MapBounds): MapPoint {
+  const findMedian = (axis: 0 | 1): number | undefined =>
+    stands.map(({ points }) => points[axis]!).sort((first, second) => first - second)[stands.length >> 1];
+  return { x: findMedian(0) ?? (left + right) / 2, y: findMedian(1) ?? (top + bottom) / 2 };
+}
+
 /** Does the work that is independent of zoom and position. */
 export function createGroundMapDrawing(layout: GroundLayout): GroundMapDrawing {
+  const bounds = measureBounds([
+    ...[...layout.runways, ...layout.taxiways, ...layout.stands].map((line) => line.points),
+    ...layout.terminals.flatMap((area) => area.rings),
+  ]);
   return {
     paths: {
       aprons: createAreaPath(layout.aprons),
@@ -71,9 +83,7 @@ export function createGroundMapDrawing(layout: GroundLayout): GroundMapDrawing {
       runwayCentrelines: createLinePath(layout.runways),
     },
     labelCandidates: listLabelCandidates(layout),
-    bounds: measureBounds([
-      ...[...layout.runways, ...layout.taxiways, ...layout.stands].map((line) => line.points),
-      ...layout.terminals.flatMap((area) => area.rings),
-    ]),
+    bounds,
+    focus: findFocus(layout.stands, bounds),
   };
 }

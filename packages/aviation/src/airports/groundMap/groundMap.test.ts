@@ -13,6 +13,7 @@ import {
   type PlacedMapLabel,
   placeMapLabels,
   selectVisibleMapLabels,
+  stepMapZoom,
   zoomMapCamera,
 } from '.';
 
@@ -71,6 +72,14 @@ describe('placeMapLabels', () => {
     expect([0.08, 0.3, 1].map(listTexts)).toEqual([['A'], ['A', 'A1'], ['A', 'A1', '12']]);
   });
 
+  it('keeps the label of a crossing taxiway off the runway', () => {
+    const layout = createLayout({
+      runways: [{ ref: null, widthM: 45, points: [-1000, 0, 1000, 0] }],
+      taxiways: [{ ref: 'K', points: [0, -100, 0, 100] }],
+    });
+    expect(Math.abs(findLabel(layout, 'K').y)).toBeGreaterThan(30);
+  });
+
   it('never overlaps two labels', () => {
     const coordinate = fc.integer({ min: -400, max: 400 });
     const line = fc.record({
@@ -126,6 +135,15 @@ describe('camera', () => {
     const zoomed = zoomMapCamera(fitted, 3, { x: 60, y: -20 }, limits);
     expect(zoomed.x + 60 / zoomed.scale).toBeCloseTo(fitted.x + 60 / fitted.scale);
     expect(zoomed.y - 20 / zoomed.scale).toBeCloseTo(fitted.y - 20 / fitted.scale);
+  });
+
+  it('goes to the target on the first step in only', () => {
+    const first = stepMapZoom(fitted, 'in', { x: 900, y: 400 }, limits);
+    expect(stepMapZoom(first, 'in', { x: 0, y: 0 }, limits)).toEqual({
+      x: 900,
+      y: 400,
+      scale: fitted.scale * 4,
+    });
   });
 
   it('does not zoom out beyond the whole airport', () => {

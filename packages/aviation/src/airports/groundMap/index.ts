@@ -4,4 +4,4 @@ export { placeMapLabels, type PlacedMapLabel } from './labelPlacement';
 export * from './layers';
 export * from './runwayLayout';
 export * from './scaleBar';
-export type { GroundLayout, MapBounds, MapLabelKind, MapSize } from './types';
+export type { GroundLayout, GroundLine, MapPoint, MapSize } from './types';

@@ -1,14 +1,14 @@
-import { findPointAlong, measureLength, measureRing, toPoints } from './plane';
+import { findPointAlong, getDirection, measureDistance, measureLength, measureRing, toPoints } from './plane';
 import { listRunwayLabels } from './runwayLabels';
-import type { GroundArea, GroundLayout, GroundLine, LabelCandidate } from './types';
+import type { GroundArea, GroundLayout, GroundLine, GroundRunway, LabelCandidate, MapPoint } from './types';
 
 const TAXIWAY_CANDIDATE_SPACING_M = 80;
 /** A feature gets a label once it is this large on the screen, in points. */
-const MIN_TAXIWAY_LENGTH = 130;
+const MIN_TAXIWAY_LENGTH = 100;
 const MIN_TERMINAL_SIZE = 30;
 /** From these scales, in points per metre, every feature of the kind may have a label. */
-const ALL_TAXIWAYS_SCALE = 0.28;
-const ALL_STANDS_SCALE = 0.45;
+const ALL_TAXIWAYS_SCALE = 0.22;
+const ALL_STANDS_SCALE = 0.33;
 const MAX_TERMINAL_NAME_LENGTH = 24;
 
 /** Longer taxiways come first, and on each line the positions nearest its middle. */
@@ -58,11 +58,29 @@ function listStandLabels(stands: readonly GroundLine[]): LabelCandidate[] {
   );
 }
 
+/** A taxiway's line runs to the runway's centre, where its label would seem to name the runway. */
+function createRunwayTest(runways: readonly GroundRunway[]): (point: MapPoint) => boolean {
+  const strips = runways.flatMap(({ points, widthM }) => {
+    const line = toPoints(points);
+    const [start, end] = [line[0], line[line.length - 1]];
+    return start && end
+      ? { start, direction: getDirection(start, end), length: measureDistance(start, end), widthM }
+      : [];
+  });
+  return ({ x, y }) =>
+    strips.some(({ start, direction, length, widthM }) => {
+      const along = (x - start.x) * direction.x + (y - start.y) * direction.y;
+      const across = (x - start.x) * direction.y - (y - start.y) * direction.x;
+      return along >= 0 && along <= length && Math.abs(across) < widthM * 0.75;
+    });
+}
+
 export function listLabelCandidates(layout: GroundLayout): LabelCandidate[] {
+  const isOnRunway = createRunwayTest(layout.runways);
   return [
     ...listRunwayLabels(layout.runways),
-    ...listTaxiwayLabels([...layout.taxiways, ...layout.taxilanes]),
-    ...listStandLabels(layout.stands),
+    ...listTaxiwayLabels([...layout.taxiways, ...layout.taxilanes]).filter((label) => !isOnRunway(label)),
     ...listTerminalLabels(layout.terminals),
+    ...listStandLabels(layout.stands),
   ];
 }

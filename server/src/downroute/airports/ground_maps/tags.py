@@ -47,6 +47,9 @@ def read_feature_type(tags: Mapping[str, str]) -> str | None:
         return None
     if aeroway == "runway" and tags.get("runway") in ("stopway", "blast_pad"):
         return "stopway"
+    # A glider strip, which would otherwise look like a paved runway.
+    if aeroway == "runway" and tags.get("surface") == "grass" and "ref" not in tags:
+        return None
     # A helicopter approach strip, such as H01/H19.
     if aeroway == "runway" and tags.get("ref", "").startswith("H"):
         return None

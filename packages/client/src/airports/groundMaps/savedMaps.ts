@@ -2,10 +2,10 @@ import { DAY_MS } from '@downroute/aviation';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { Schemas } from '../api/api';
-import type { Client } from '../client';
-import { useClient } from '../ClientProvider';
-import { useConnection } from '../session/hooks';
+import type { Schemas } from '../../api/api';
+import type { Client } from '../../client';
+import { useClient } from '../../ClientProvider';
+import { useConnection } from '../../session/hooks';
 
 /** Keeps one text for each airport. Maps are too large for the key-value storage. */
 export interface GroundMapStore {

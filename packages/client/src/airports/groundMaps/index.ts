@@ -1,0 +1,2 @@
+export { type GroundMapStore, useGroundMapSaving } from './savedMaps';
+export { useGroundMapView } from './view';
