@@ -1,16 +1,17 @@
 import { listRunways } from '../airports';
-import type { RunwayWind } from '../calculators/wind';
+import { calculateWindComponents } from '../calculators/wind';
 import { type DecodedNotam, getNotamStatus, mayBeInForce } from '../notam';
 import {
   describeConditions,
   findWorstOverlay,
+  type Forecast,
   type FlightCategory,
   getForecastAt,
   type UnitPreferences,
   type Wind,
 } from '../weather';
 import { type AirportWeather, isTafOutdated } from './airportWeather';
-import { assessRunways } from './runwayAssessment';
+import { assessRunways, findIntoWindRunway, type IntoWindRunway } from './runwayAssessment';
 import { formatChangeLabel } from './tafView';
 
 export interface ArrivalBriefingInput {
@@ -34,8 +35,9 @@ export interface ArrivalBriefing {
   wind?: Wind;
   /** The worst TEMPO, PROB or unfinished BECMG group at the STA. */
   worstOverlay?: { label: string; flightCategory?: FlightCategory; phrases: string[] };
-  /** The open ends that are most into wind, and the components on the first of them. */
-  runway?: { idents: string[]; wind: RunwayWind };
+  runway?: IntoWindRunway;
+  /** The overlay with the most crosswind on `runway`, gusts included, if that exceeds the prevailing one. */
+  overlayCrosswind?: { label: string; crosswindKt: number };
   /** Runway ends that a NOTAM closes or restricts at the STA. */
   unavailableIdents: string[];
   /** Critical notices that are, or may be, in force at the STA; undefined without NOTAM data. */
@@ -62,6 +64,26 @@ function isSevereAt(notam: DecodedNotam, at: Date): boolean {
   return notam.severity === 'critical' && mayBeInForce(getNotamStatus(notam, at));
 }
 
+function findOverlayCrosswind(
+  { overlays }: Forecast,
+  { wind, headingTrue }: IntoWindRunway,
+): ArrivalBriefing['overlayCrosswind'] {
+  return overlays
+    .flatMap(({ period }) => {
+      const overlayWind = period.statedConditions.wind;
+      if (!overlayWind) return [];
+      const { crosswindKt } = calculateWindComponents(
+        overlayWind.directionDeg,
+        overlayWind.gustKt ?? overlayWind.speedKt,
+        headingTrue,
+      );
+      return crosswindKt > (wind.gust ?? wind.steady).crosswindKt
+        ? { label: formatChangeLabel(period), crosswindKt }
+        : [];
+    })
+    .sort((first, second) => second.crosswindKt - first.crosswindKt)[0];
+}
+
 /** Joins the forecast, the runways and the NOTAMs at the time of one arrival. */
 export function createArrivalBriefing(input: ArrivalBriefingInput): ArrivalBriefing {
   const { icao, sta, weather, notams, units } = input;
@@ -70,8 +92,7 @@ export function createArrivalBriefing(input: ArrivalBriefingInput): ArrivalBrief
   const { wind, ...skyConditions } = forecast?.prevailing.conditions ?? {};
   const overlay = forecast && findWorstOverlay(forecast);
   const { ends } = assessRunways(listRunways(icao), wind, notams ?? [], sta);
-  const intoWindEnds = ends.filter(({ isMostIntoWind }) => isMostIntoWind);
-  const runwayWind = intoWindEnds[0]?.wind;
+  const runway = findIntoWindRunway(ends);
   return {
     gap,
     flightCategory: forecast?.prevailing.flightCategory,
@@ -82,7 +103,8 @@ export function createArrivalBriefing(input: ArrivalBriefingInput): ArrivalBrief
       flightCategory: overlay.flightCategory,
       phrases: describeConditions(overlay.period.statedConditions, units),
     },
-    runway: runwayWind && { idents: intoWindEnds.map(({ end }) => end.ident), wind: runwayWind },
+    runway,
+    overlayCrosswind: forecast && runway && findOverlayCrosswind(forecast, runway),
     unavailableIdents: ends.flatMap(({ end, closure }) =>
       closure && closure.state !== 'partlyClosed' ? end.ident : [],
     ),

@@ -47,9 +47,13 @@ describe('createArrivalBriefing', () => {
 
   it('names the runways most into the forecast wind, with crosswind and gust', () => {
     expect(createBriefing().runway).toMatchObject({
-      idents: ['27R', '27L'],
+      idents: ['27L', '27R'],
       wind: { steady: { crosswindKt: 10 }, gust: { crosswindKt: 15 } },
     });
+  });
+
+  it('reports an overlay that brings more crosswind', () => {
+    expect(createBriefing().overlayCrosswind).toEqual({ label: 'PROB30 TEMPO', crosswindKt: 39 });
   });
 
   it('leaves out a runway that is closed at the STA, and counts its notice', () => {

@@ -19,6 +19,13 @@ export interface RunwayAssessment {
   unmatchedNotams: DecodedNotam[];
 }
 
+/** The open ends that are most into wind, with the heading and the components of the first. */
+export interface IntoWindRunway {
+  idents: string[];
+  headingTrue: number;
+  wind: RunwayWind;
+}
+
 /** A strip shorter than this fraction of the longest runway serves light aircraft only. */
 const MIN_RELATIVE_LENGTH = 0.5;
 
@@ -58,4 +65,16 @@ export function assessRunways(
     ends: ends.map((end, index) => ({ ...end, isMostIntoWind: scores[index] === bestScore })),
     unmatchedNotams,
   };
+}
+
+export function findIntoWindRunway(ends: EndAssessment[]): IntoWindRunway | undefined {
+  const intoWindEnds = ends.filter(({ isMostIntoWind }) => isMostIntoWind);
+  const [first] = intoWindEnds;
+  return (
+    first?.wind && {
+      idents: intoWindEnds.map(({ end }) => end.ident).sort(),
+      headingTrue: first.end.headingTrue,
+      wind: first.wind,
+    }
+  );
 }

@@ -30,7 +30,9 @@ export const COMPASS_RADIUS = 138;
 export const RUNWAY_LABEL_SIZE = { width: 28, height: 15 };
 const LAYOUT_RADIUS = 94;
 const LABEL_GAP = 17;
-const LABEL_STEP = 3;
+const LABEL_STEP = 4;
+const MAX_LABEL_SHIFT = 48;
+const SIDEWAYS_SHIFTS = [0, -4, 4, -8, 8, -14, 14, -22, 22];
 const DEFAULT_LENGTH_M = 1500;
 const PARALLEL_SPACING_M = 450;
 const METERS_PER_RADIAN = EARTH_RADIUS_KM * 1000;
@@ -105,37 +107,45 @@ function doLabelsOverlap(first: Point, second: Point): boolean {
   );
 }
 
-/** Returns the free position nearest to the extended centreline, preferring the side of the ident's L or R. */
-function placeLabel(ident: string, headingDeg: number, threshold: Point, placedLabels: Point[]): Point {
-  const preferredSide = ident.includes('L') ? -1 : 1;
-  const getCandidate = (outwardSteps: number, sideSteps: number): Point =>
-    projectPoint(
-      headingDeg + 90,
-      sideSteps * LABEL_STEP,
-      projectPoint(headingDeg + 180, LABEL_GAP + outwardSteps * LABEL_STEP, threshold),
-    );
-  for (let stepCount = 0; stepCount <= 16; stepCount++) {
-    const candidates = [getCandidate(0, preferredSide * stepCount), getCandidate(stepCount, 0)];
-    const freeCandidate = candidates.find(
-      (candidate) => !placedLabels.some((label) => doLabelsOverlap(label, candidate)),
-    );
-    if (freeCandidate) return freeCandidate;
+function getDistanceToSegment(point: Point, [start, end]: Segment): number {
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  const projection = ((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx * dx + dy * dy);
+  const fraction = Math.max(0, Math.min(1, projection));
+  return Math.hypot(point.x - start.x - fraction * dx, point.y - start.y - fraction * dy);
+}
+
+/** Keeps a label close to its extended centreline, off other labels and, if possible, off runways. */
+function placeLabel(headingDeg: number, threshold: Point, placedLabels: Point[], segments: Segment[]): Point {
+  let best = { label: threshold, cost: Infinity };
+  for (let outward = 0; outward <= MAX_LABEL_SHIFT && outward < best.cost; outward += LABEL_STEP) {
+    const centerlinePoint = projectPoint(headingDeg + 180, LABEL_GAP + outward, threshold);
+    for (const sideways of SIDEWAYS_SHIFTS) {
+      const label = projectPoint(headingDeg + 90, sideways, centerlinePoint);
+      const isOnLabel = placedLabels.some((other) => doLabelsOverlap(other, label));
+      const isOnRunway = segments.some(
+        (segment) => getDistanceToSegment(label, segment) < RUNWAY_LABEL_SIZE.height,
+      );
+      const isOutside = Math.hypot(label.x, label.y) > COMPASS_RADIUS;
+      const cost =
+        outward + 4 * Math.abs(sideways) + (isOnRunway ? 40 : 0) + (isOnLabel || isOutside ? 1000 : 0);
+      if (cost < best.cost) best = { label, cost };
+    }
   }
-  return getCandidate(0, 0);
+  return best.label;
 }
 
 /** Lays `runways` out to scale, true north up. `origin` is the airport's reference point. */
 export function createRunwayDiagram(runways: Runway[], origin: Position): RunwayDiagram {
-  const segments = runways.map((runway) => ({ runway, segment: createSegment(runway, origin) }));
-  const fitPoint = createFitTransform(segments.flatMap(({ segment }) => segment));
+  const metricSegments = runways.map((runway) => createSegment(runway, origin));
+  const fitPoint = createFitTransform(metricSegments.flat());
+  const segments = metricSegments.map(([start, end]): Segment => [fitPoint(start), fitPoint(end)]);
   const placedLabels: Point[] = [];
   return {
-    runways: segments.map(({ runway, segment }) => {
-      const start = fitPoint(segment[0]);
-      const end = fitPoint(segment[1]);
-      const ends = runway.ends.map(({ ident, headingTrue }, index) => {
+    runways: segments.map(([start, end], runwayIndex) => {
+      const ends = (runways[runwayIndex]?.ends ?? []).map(({ ident, headingTrue }, index) => {
         const threshold = index === 0 ? start : end;
-        const label = placeLabel(ident, headingTrue, threshold, placedLabels);
+        const label = placeLabel(headingTrue, threshold, placedLabels, segments);
         placedLabels.push(label);
         return { ident, threshold, label };
       });

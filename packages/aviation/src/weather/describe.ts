@@ -73,3 +73,8 @@ export function describeConditions(conditions: Conditions, units: UnitPreference
     phrase ? capitalizeFirst(phrase) : [],
   );
 }
+
+/** Joins phrases into one paragraph in which a number and its unit stay on the same line. */
+export function joinPhrases(phrases: string[]): string {
+  return phrases.join('. ').replace(/ (?=(?:ft|k?m|kt|SM)\b)/g, '\u00a0');
+}

@@ -5,6 +5,7 @@ export {
   formatDirection,
   formatWind,
   isCalm,
+  joinPhrases,
 } from './describe';
 export { getCategoryRank, getFlightCategory } from './flightCategory';
 export * from './forecast';

@@ -19,9 +19,9 @@ export function formatThousands(value: number): string {
 }
 
 export function formatPressure({ hectopascals }: Pressure, unit: UnitPreferences['pressureUnit']): string {
-  // QNH is rounded down to a whole hectopascal.
+  // QNH is rounded down to a whole hectopascal; the margin keeps 30.15 inHg (1020.997) at 1021.
   return unit === 'hpa'
-    ? `${Math.floor(hectopascals)} hPa`
+    ? `${Math.floor(hectopascals + 0.05)} hPa`
     : `${(hectopascals / HECTOPASCALS_PER_INCH).toFixed(2)} inHg`;
 }
 

@@ -80,7 +80,7 @@ export function listCivilAirports(icaos: string[]): AirportListItem[] {
   });
 }
 
-/** The position stays on the device. Airports with airline traffic come before small airfields. */
+/** The position stays on the device. Small airfields come after the other airports. */
 export function useNearbyAirports(location: LocationService): NearbyAirportsResult {
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['location'],
@@ -92,12 +92,13 @@ export function useNearbyAirports(location: LocationService): NearbyAirportsResu
   const position = data?.position;
   const items = useMemo(() => {
     const nearbyAirports = position ? listNearbyAirports(position) : [];
-    return (['large', 'medium', 'small'] as const)
-      .flatMap((size) => nearbyAirports.filter(({ airport }) => airport.size === size))
-      .map(({ airport, distanceKm }) => ({
+    const airfields = nearbyAirports.filter(({ airport }) => airport.size === 'small');
+    return [...nearbyAirports.filter(({ airport }) => airport.size !== 'small'), ...airfields].map(
+      ({ airport, distanceKm }) => ({
         airport,
         note: `${formatThousands(distanceKm)} km · ${formatThousands(distanceKm / KM_PER_NAUTICAL_MILE)} NM`,
-      }));
+      }),
+    );
   }, [position]);
 
   return {

@@ -1,12 +1,20 @@
-import { type DecodedNotam, describeWind, formatWind, isRunwayLayoutSchematic } from '@downroute/aviation';
+import {
+  type DecodedNotam,
+  describeWind,
+  findIntoWindRunway,
+  formatWind,
+  isRunwayLayoutSchematic,
+} from '@downroute/aviation';
 import { useAirportNotams, useAirportWeather, useRunwayWinds } from '@downroute/client';
 import { type ReactElement, useState } from 'react';
 
 import { NotamCard } from '../notam';
+import { createIntoWindStats } from '../runways/intoWindStats';
 import { RunwayCard } from '../runways/RunwayCard';
 import { RunwayDiagram } from '../runways/RunwayDiagram';
 import { Card, ChipGroup, Column, EmptyState, Notice, Row, Sheet, Skeleton, SplitColumns, Text } from '../ui';
 import { OutdatedBadge } from '../weather/CategoryBadge';
+import { FactCard } from './FactCard';
 import { type AirportTabProps, TabPage } from './TabPage';
 
 export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
@@ -34,6 +42,7 @@ export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
     setIsSheetVisible(true);
   };
   const outdatedLabels = columns.flatMap((column) => (column.source.isOutdated ? column.source.label : []));
+  const intoWindRunway = findIntoWindRunway(assessment.ends);
   const overview = (
     <Column gap="sm">
       <ChipGroup
@@ -42,6 +51,7 @@ export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
         value={source.key}
         onChange={selectSource}
       />
+      {intoWindRunway && <FactCard facts={Object.values(createIntoWindStats(intoWindRunway))} />}
       <Card>
         <Row align="flex-start">
           <Column fill>

@@ -4,18 +4,25 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 
 import { useAirportRefresh } from '../../hooks/useAirportRefresh';
+import { useBottomInset } from '../../hooks/useBottomInset';
 
 export interface AirportTabProps {
   airport: Airport;
 }
 
-/** The scrolling page of an airport tab. Pulling it refetches the queries whose key starts ['airports', icao]. */
-export function TabPage({ airport, children }: AirportTabProps & { children: ReactNode }): ReactElement {
-  const { isRefreshing, onRefresh } = useAirportRefresh(airport.icao);
+interface TabPageProps extends Partial<AirportTabProps> {
+  children: ReactNode;
+}
+
+/** A scrolling page. Pulling it refetches the queries whose key starts with 'airports' and the airport's code. */
+export function TabPage({ airport, children }: TabPageProps): ReactElement {
+  const { isRefreshing, onRefresh } = useAirportRefresh(airport?.icao);
+  const paddingBottom = useBottomInset();
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       refreshControl={
         <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.accent} />
       }
@@ -26,5 +33,5 @@ export function TabPage({ airport, children }: AirportTabProps & { children: Rea
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  content: { gap: spacing.lg, paddingTop: spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useNextArrival } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Column, NavigationDisclaimer } from '../ui';
 import { BriefingCard } from '../weather/BriefingCard';
 
 export function ArrivalBriefingCard(): ReactElement | null {
@@ -9,6 +10,9 @@ export function ArrivalBriefingCard(): ReactElement | null {
   const sector = useNextArrival();
   if (!sector) return null;
   return (
-    <BriefingCard sector={sector} onPress={() => navigation.navigate('Airport', { icao: sector.arr })} />
+    <Column>
+      <BriefingCard sector={sector} onPress={() => navigation.navigate('Airport', { icao: sector.arr })} />
+      <NavigationDisclaimer />
+    </Column>
   );
 }

@@ -115,6 +115,7 @@ export function RunwayDiagram({
   const ticksPath = useMemo(() => createCompassTicksPath(), []);
   const findAssessment = (ident: string): EndAssessment | undefined =>
     assessments.find(({ end }) => end.ident === ident);
+  const ends = diagram.runways.flatMap((runway) => runway.ends);
   const { width, height } = RUNWAY_LABEL_SIZE;
   return (
     <View accessible role="img" aria-label={description} style={styles.diagram}>
@@ -138,6 +139,13 @@ export function RunwayDiagram({
           );
         })}
         {hasDirection(wind) && <WindFlow directionDeg={wind.directionDeg} />}
+        <Path
+          d={ends
+            .map(({ threshold, label }) => `M${threshold.x} ${threshold.y}L${label.x} ${label.y}`)
+            .join('')}
+          stroke={colors.textMuted}
+          strokeDasharray={[1.5, 2.5]}
+        />
         {diagram.runways.map((runway, index) => {
           const edgeColor = runway.ends.map(({ ident }) => getEndColor(findAssessment(ident))).find(Boolean);
           return (
@@ -158,41 +166,39 @@ export function RunwayDiagram({
           );
         })}
         <WindIndicator wind={wind} scale={1} />
-        {diagram.runways
-          .flatMap(({ ends }) => ends)
-          .map(({ ident, label, threshold }, index) => {
-            const assessment = findAssessment(ident);
-            const color = getEndColor(assessment);
-            return (
-              <G key={index}>
-                {assessment?.closure?.state === 'closed' && (
-                  <Path
-                    d={`M${threshold.x - 4} ${threshold.y - 4}l8 8m0 -8l-8 8`}
-                    stroke={colors.danger}
-                    strokeWidth={2.5}
-                  />
-                )}
-                <Rect
-                  x={label.x - width / 2 + 1}
-                  y={label.y - height / 2 + 0.5}
-                  width={width - 2}
-                  height={height - 1}
-                  rx={4}
-                  fill={color ?? diagramColors.ground}
+        {ends.map(({ ident, label, threshold }, index) => {
+          const assessment = findAssessment(ident);
+          const color = getEndColor(assessment);
+          return (
+            <G key={index}>
+              {assessment?.closure?.state === 'closed' && (
+                <Path
+                  d={`M${threshold.x - 4} ${threshold.y - 4}l8 8m0 -8l-8 8`}
+                  stroke={colors.danger}
+                  strokeWidth={2.5}
                 />
-                <SvgText
-                  x={label.x}
-                  y={label.y + 4}
-                  fill={color ? colors.textOnAccent : diagramColors.marking}
-                  fontFamily={fonts.monoBold}
-                  fontSize={11}
-                  textAnchor="middle"
-                >
-                  {ident}
-                </SvgText>
-              </G>
-            );
-          })}
+              )}
+              <Rect
+                x={label.x - width / 2 + 1}
+                y={label.y - height / 2 + 0.5}
+                width={width - 2}
+                height={height - 1}
+                rx={4}
+                fill={color ?? diagramColors.ground}
+              />
+              <SvgText
+                x={label.x}
+                y={label.y + 4}
+                fill={color ? colors.textOnAccent : diagramColors.marking}
+                fontFamily={fonts.monoBold}
+                fontSize={11}
+                textAnchor="middle"
+              >
+                {ident}
+              </SvgText>
+            </G>
+          );
+        })}
       </Svg>
     </View>
   );

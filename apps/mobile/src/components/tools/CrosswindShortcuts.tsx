@@ -12,6 +12,7 @@ import {
 } from '@downroute/aviation';
 import { useAirportWeather, useNow } from '@downroute/client';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip, Column, Row, Text } from '../ui';
 
@@ -31,7 +32,7 @@ export function CrosswindShortcuts({ airport, input, onChange }: CrosswindShortc
   const ends = listRunways(airport.icao).flatMap((runway) => runway.ends);
   return (
     <Column>
-      <Row gap="xs" wrap>
+      <Row gap="xs" wrap style={styles.chips}>
         {ends.map(({ ident, headingTrue }, index) => (
           <Chip
             key={index}
@@ -57,3 +58,5 @@ export function CrosswindShortcuts({ airport, input, onChange }: CrosswindShortc
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -2,12 +2,10 @@ import {
   type ArrivalBriefing,
   findAirport,
   FORECAST_GAP_MESSAGES,
-  formatCrosswind,
   formatDataAge,
-  formatHeadwind,
   formatWeekdayTime,
   formatWind,
-  isTailwind,
+  joinPhrases,
   MINUTE_MS,
   type SectorDetails,
 } from '@downroute/aviation';
@@ -15,35 +13,31 @@ import { useAirportNotams, useAirportWeather, useArrivalBriefing, useNow } from 
 import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 
+import { createIntoWindStats } from '../runways/intoWindStats';
 import { Column, HeroCard, Icon, Row, Skeleton, type Stat, StatRow, Text } from '../ui';
 import { CategoryBadge, getCategoryColor, OutdatedBadge } from './CategoryBadge';
 
-function listRunwayStats({ runway, wind }: ArrivalBriefing): Stat[] {
+function listRunwayStats({ runway, wind, overlayCrosswind }: ArrivalBriefing): Stat[] {
   if (!wind) return [];
   if (!runway) return [{ label: 'Wind', value: formatWind(wind), note: 'No runway into wind' }];
-  const { steady, gust } = runway.wind;
-  const hasTailwind = isTailwind(steady);
+  const { identStat, headwindStat, crosswindStat } = createIntoWindStats(runway);
+  const crosswindNotes = [
+    crosswindStat.note,
+    overlayCrosswind && `${overlayCrosswind.label} up to ${overlayCrosswind.crosswindKt} kt`,
+  ];
   return [
-    {
-      label: 'Into wind',
-      value: runway.idents.join(' '),
-      note: `Head ${formatHeadwind(steady)}`,
-      color: hasTailwind ? colors.gold : undefined,
-    },
-    {
-      label: 'Crosswind',
-      value: formatCrosswind(steady),
-      note: gust ? `Gust ${gust.crosswindKt} kt` : 'No gusts',
-    },
+    { ...identStat, note: `Head ${headwindStat.value}`, color: headwindStat.color },
+    { ...crosswindStat, note: crosswindNotes.filter(Boolean).join('\n') || undefined },
   ];
 }
 
-function createNotamStat(severeNotamCount: number | undefined): Stat {
-  if (severeNotamCount === undefined) return { label: 'NOTAMs', value: '–', note: 'No NOTAM data' };
+function createNotamStat(severeNotamCount: number | undefined, isLoading: boolean): Stat {
+  if (severeNotamCount === undefined)
+    return { label: 'NOTAMs', value: '–', note: isLoading ? 'Loading…' : 'No NOTAM data' };
   return {
     label: 'NOTAMs',
     value: String(severeNotamCount),
-    note: 'Critical then',
+    note: 'Critical at STA',
     color: severeNotamCount > 0 ? colors.danger : undefined,
   };
 }
@@ -58,7 +52,7 @@ export function BriefingCard({
 }): ReactElement {
   const briefing = useArrivalBriefing(sector);
   const weather = useAirportWeather(sector.arr);
-  const notams = useAirportNotams(sector.arr).data;
+  const notams = useAirportNotams(sector.arr);
   const now = useNow(MINUTE_MS);
   if (weather.isLoading) return <Skeleton cardCount={1} />;
 
@@ -72,7 +66,11 @@ export function BriefingCard({
       detail={formatWeekdayTime(sector.sta)}
       color={color}
       onPress={onPress}
-      footer={<StatRow stats={[...listRunwayStats(briefing), createNotamStat(briefing.severeNotamCount)]} />}
+      footer={
+        <StatRow
+          stats={[...listRunwayStats(briefing), createNotamStat(briefing.severeNotamCount, notams.isLoading)]}
+        />
+      }
     >
       <Row>
         <Column fill>
@@ -91,7 +89,7 @@ export function BriefingCard({
           </Column>
         )}
       </Row>
-      <Text>{gapMessage ?? phrases.join('. ')}</Text>
+      <Text>{gapMessage ?? joinPhrases(phrases)}</Text>
       {worstOverlay && (
         <Column gap="xs">
           <Row wrap>
@@ -100,7 +98,7 @@ export function BriefingCard({
             </Text>
             <CategoryBadge category={worstOverlay.flightCategory} isTemporary />
           </Row>
-          <Text variant="small">{worstOverlay.phrases.join('. ')}</Text>
+          <Text variant="small">{joinPhrases(worstOverlay.phrases)}</Text>
         </Column>
       )}
       {unavailableIdents.length > 0 && (
@@ -115,7 +113,7 @@ export function BriefingCard({
       )}
       {weather.data && (
         <Text variant="caption" color={colors.textSoft}>
-          {formatDataAge(weather.data, notams?.checkedAt, now)}
+          {formatDataAge(weather.data, notams.data?.checkedAt, now)}
         </Text>
       )}
     </HeroCard>

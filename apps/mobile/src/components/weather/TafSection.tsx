@@ -5,6 +5,7 @@ import {
   formatTimeSpan,
   formatUtcTime,
   formatWeekdayTime,
+  joinPhrases,
   type TafRow,
 } from '@downroute/aviation';
 import { useSettings } from '@downroute/client';
@@ -50,7 +51,7 @@ function TafGroup({ row, arrivalTime }: { row: TafRow; arrivalTime?: Date }): Re
         </Row>
         <CategoryBadge category={row.flightCategory} isTemporary={row.isTemporary} />
       </Row>
-      <Text color={isDimmed ? colors.textSecondary : undefined}>{row.phrases.join('. ')}</Text>
+      <Text color={isDimmed ? colors.textSecondary : undefined}>{joinPhrases(row.phrases)}</Text>
       {row.undecodedText !== '' && (
         <Text variant="caption" color={colors.gold}>
           Not decoded: {row.undecodedText}

@@ -9,8 +9,16 @@ import {
   NearbySection,
   NextSection,
 } from '../../components/airports/AirportSections';
-import { EmptyState, ListGroup, Screen, SearchField, SplitColumns, Text } from '../../components/ui';
-import { useAirportRefresh } from '../../hooks/useAirportRefresh';
+import { TabPage } from '../../components/airports/TabPage';
+import {
+  EmptyState,
+  ListGroup,
+  NavigationDisclaimer,
+  Screen,
+  SearchField,
+  SplitColumns,
+  Text,
+} from '../../components/ui';
 import { useIsTablet } from '../../hooks/useIsTablet';
 
 const MAX_RESULT_COUNT = 20;
@@ -48,7 +56,6 @@ export function AirportsScreen(): ReactElement {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
-  const refresh = useAirportRefresh();
   const openFirstResult = (): void => {
     const [airport] = searchAirports(query, 1);
     if (airport) navigation.navigate('Airport', { icao: airport.icao });
@@ -65,27 +72,30 @@ export function AirportsScreen(): ReactElement {
           onSubmitEditing={openFirstResult}
         />
       }
-      refresh={refresh}
-      hasDisclaimer
+      isScrollable={false}
     >
-      {deferredQuery ? (
-        <SearchResults query={deferredQuery} />
-      ) : (
-        <SplitColumns
-          first={
-            <>
-              <NextSection />
-              <FavoritesSection />
-            </>
-          }
-          second={
-            <>
-              <FlownSection />
-              <NearbySection />
-            </>
-          }
-        />
-      )}
+      {/* The key returns the page to its top when a search starts or ends. */}
+      <TabPage key={deferredQuery ? 'results' : 'lists'}>
+        {deferredQuery ? (
+          <SearchResults query={deferredQuery} />
+        ) : (
+          <SplitColumns
+            first={
+              <>
+                <NextSection />
+                <FavoritesSection />
+              </>
+            }
+            second={
+              <>
+                <FlownSection />
+                <NearbySection />
+              </>
+            }
+          />
+        )}
+        <NavigationDisclaimer />
+      </TabPage>
     </Screen>
   );
 }

@@ -1,0 +1,60 @@
+import { createArrivalDuty, createPilotWithFavorites, replaceReports } from '../support/airports';
+import { createPilot } from '../support/api';
+import { expect, findButton, findText, openTab, setOffline, signIn, test } from '../support/preview';
+
+test('acceptance check 3: runway 27 with wind 300/20 has 17 kt headwind and 10 kt crosswind', async ({
+  page,
+}) => {
+  await page.clock.setFixedTime('2030-03-20T12:00:00Z');
+  await replaceReports(page, 'EGLL', {
+    metarRaw: 'EGLL 201150Z 30020KT CAVOK 10/04 Q1013',
+    observedAt: '2030-03-20T11:50:00Z',
+  });
+  await signIn(page, (await createPilot()).email);
+  await page.goto('/airports/EGLL');
+  await openTab(page, 'Runways');
+  await expect(page.getByLabel(/^Runway 27L, Now:/)).toHaveText('17 kt10 kt R');
+});
+
+test('acceptance check 4: the TAF group that covers a 14:30Z arrival is highlighted', async ({ page }) => {
+  const pilot = await createPilot();
+  await createArrivalDuty(pilot, 'EDDF', new Date('2030-03-20T14:30:00Z'));
+  await page.clock.setFixedTime('2030-03-20T12:00:00Z');
+  await replaceReports(page, 'EDDF', {
+    tafRaw: 'TAF EDDF 201100Z 2012/2118 24008KT CAVOK FM201400 30020KT 9999 BKN020 FM201800 27010KT CAVOK',
+    tafIssuedAt: '2030-03-20T11:00:00Z',
+  });
+  await signIn(page, pilot.email);
+  await findButton(page, /^On arrival/).click();
+  await expect(page.getByTestId('arrival-period')).toHaveText([/Your arrival 14:30Z.*14:00 – 18:00Z/]);
+});
+
+test('acceptance check 10: a favorite that was never opened shows offline, on every tab', async ({
+  page,
+}) => {
+  const pilot = await createPilotWithFavorites(['KJFK']);
+  await signIn(page, pilot.email);
+  await page.waitForFunction(() =>
+    ['weather/v1/KJFK', '"KJFK","notams"', '"KJFK","info"'].every((part) =>
+      Object.keys(localStorage).some((key) => key.includes(part)),
+    ),
+  );
+  await setOffline(page, true);
+  await page.goto('/airports/KJFK');
+  await expect(findText(page, /^Saved offline/)).toBeVisible();
+  await expect(findText(page, /KJFK \d{6}Z/)).toBeVisible();
+  await openTab(page, 'NOTAMs');
+  await expect(findButton(page, 'Decode').first()).toBeVisible();
+  await openTab(page, 'Info');
+  await expect(page.getByLabel(/^Information [A-Z]$/)).toBeVisible();
+});
+
+test('acceptance check 11: a sixth favorite opens Subscription', async ({ page }) => {
+  const pilot = await createPilotWithFavorites(['EGLL', 'EDDF', 'EHAM', 'LSZH', 'KJFK']);
+  await signIn(page, pilot.email);
+  await page.goto('/airports/ESSA');
+  await findButton(page, 'Add to favorites').click();
+  await expect(page).toHaveURL(/subscription/);
+  await findButton(page, 'Back').last().click();
+  await expect(findButton(page, 'Add to favorites')).toBeVisible();
+});
