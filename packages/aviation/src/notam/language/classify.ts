@@ -41,7 +41,7 @@ const KEYWORDS: Partial<Record<NotamCategory, string>> = {
   administrative: 'CHECKLIST TRIGGER',
   aerodrome: 'AD AP AERODROME AIRPORT BIRD BIRDS WILDLIFE',
   airspace: `AIRSPACE UAS UAV UA RPAS UNMANNED DRONE PJE FRNG FIRING DANGER TFR MOA FIREWORKS AEROBATIC AEROBATICS
-    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING LASER SEARCHLIGHT`,
+    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING PARAGLIDER EXERCISE LASER SEARCHLIGHT`,
   apron: 'APN APRON RAMP STAND STANDS PRKG GATE',
   communication: 'COM FREQ CPDLC RCO',
   lighting: 'LGT LGTS LIGHT LIGHTS LIGHTING PAPI VASI ALS REIL REDL RCLL MALSR ALSF ABN',
@@ -50,12 +50,13 @@ const KEYWORDS: Partial<Record<NotamCategory, string>> = {
   procedure: 'IAP SID STAR ODP IAC PROC PROCEDURE PROCEDURES MINIMA MINIMUMS RNP RNAV OCA MDA',
   runway: 'RWY RWYS RUNWAY THR RSC TORA LDA',
   service: 'SVC FUEL AVGAS RFFS ARFF RFF ATIS TWR ATC AFIS CUSTOMS METAR TAF RVR RADAR',
-  taxiway: 'TWY TWYS TAXIWAY TXL TAXILANE',
+  taxiway: 'TWY TWYS TAXIWAY TXL TAXILANE TAX TAXI',
 };
 
 /** A keyword of these categories may only say where the subject is, as in `RWY 09 PAPI U/S`. */
 const LOCATION_CATEGORIES: readonly NotamCategory[] = ['aerodrome', 'runway', 'taxiway', 'apron'];
 const EQUIPMENT_CATEGORIES: readonly NotamCategory[] = ['lighting', 'navigation', 'procedure', 'obstacle'];
+const FIRST_KEYWORD_WINDOW = 300;
 const KEYWORD_WINDOW = 60;
 
 let keywordCategories: Map<string, NotamCategory> | undefined;
@@ -72,7 +73,7 @@ function getKeywordCategory({ raw, role, text }: Token): NotamCategory | undefin
 
 function findTextCategory(first: Token): NotamCategory | undefined {
   let location: NotamCategory | undefined;
-  let windowEnd = Infinity;
+  let windowEnd = FIRST_KEYWORD_WINDOW;
   for (let token = first; token !== BOUNDARY && token.offset < windowEnd; token = token.next) {
     if (location && (isOneOf(token, '. DUE FICON WIP') || hasClass(token, WordClass.Closed))) break;
     const category = token.shape === 'word' ? getKeywordCategory(token) : undefined;

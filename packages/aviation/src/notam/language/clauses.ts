@@ -69,12 +69,16 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const isParagraphNumber =
     token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
   if (isParagraphNumber && !isOneOf(previous, 'AD ENR GEN ITEM PARA SECTION')) return true;
-  if (isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED')) return false;
+  if (isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED') || (token.raw === 'NR' && token.next.raw !== ':')) return false;
   if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
   const startsSentence = hasClass(token, WordClass.Determiner) && previous.shape !== 'word';
   const isConnective = hasClass(token, WordClass.Function) && !startsSentence;
-  const isContinuation = token.shape === 'symbol' || isConnective || hasClass(token, WordClass.Closed);
+  const isContinuation =
+    token.shape === 'symbol' ||
+    isConnective ||
+    hasClass(token, WordClass.Closed) ||
+    isOneOf(token, 'REQUIRED TAKING U/S');
   return width < MIN_WRAP_COLUMN && previous.raw !== ',' && !isContinuation && token.next.lineBreakCount < 2;
 }
 
@@ -151,7 +155,8 @@ export function splitClauses(first: Token): Clause[] {
     if ((token.isAttached || token.next.isAttached) && isLinkMarker(token)) token = markLink(token);
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
-    if (isSentenceEnded) token.text = previous.raw === '.' ? '' : '.';
+    if (isSentenceEnded) token.text = '.';
+    if (isSentenceEnded && previous.raw === '.') token.gap = token.text = '';
   }
   if (first !== BOUNDARY) {
     first.gap = '';

@@ -27,6 +27,7 @@ describe('closures', () => {
     ['TWY K1,K2(BTN L AND M),K3 CLSD', ['taxiway K1 full', 'taxiway K2 partial', 'taxiway K3 full']],
     ['FLW TWY CLSD:\n1.TWY K1-K4.\n2.TWY L WEST OF TWY M.', ['taxiway K1-K4 full', 'taxiway L partial']],
     ['TWY KILO CLSD', ['taxiway K full']],
+    ['TWY K BTN THR 07 ORAZ TWY L CLSD', ['taxiway K partial']],
     ['KILO TWY CLSD', ['taxiway K full']],
   ])('reads %s', (text, expected) => {
     expect(listClosures(text)).toEqual(expected);

@@ -40,7 +40,7 @@ function startsDetail(token: Token): boolean {
   if (token.next.raw === 'POINT') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
-      isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT');
+      isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT ARE TO');
     return !isFacilityPart && precedesCoordinate(token);
   }
   return token.raw === 'DUE' || token.raw === 'PURSUANT' || hasClass(token, WordClass.Reference);
@@ -126,7 +126,7 @@ function describePlace(first: Token, end: Token): string {
 
 /** Whether `token` is the verb or the state of the main clause, as opposed to that of a relative clause. */
 function isPredicate(token: Token): boolean {
-  if (!hasClass(token, WordClass.Auxiliary)) return isOutage(token) || isOneOf(token, 'PROHIBITED FORBIDDEN');
+  if (!hasClass(token, WordClass.Auxiliary)) return isOutage(token) || isOneOf(token, 'PROHIBITED FORBIDDEN READ');
   return (
     !isOneOf(token.previous, 'THEY WHICH THAT WHO THERE IT TO') &&
     !hasClass(token.previous, WordClass.Auxiliary)

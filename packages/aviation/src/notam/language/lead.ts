@@ -63,7 +63,7 @@ function findStatement(clause: Clause): Token | undefined {
 
   if (hasClass(start, WordClass.Reference)) return findTextAfterReference(start, clause);
   if (start.raw !== 'DUE') return start;
-  const separator = findToken(start, clause.end, (token) => isOneOf(token, ', :'));
+  const separator = findToken(start, clause.end, ({ raw }) => raw === ',');
   const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
   return hasStatement ? separator.next : start;
 }

@@ -86,6 +86,9 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
   let expectsLandmark = false;
   let expectsSecondLandmark = false;
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
+    // A word that is not understood between two mentions may be the AND of `BTN ... AND ...`.
+    if (expectsSecondLandmark && token.role === 'pending' && token.lexeme.form === 'unlisted')
+      expectsLandmark = true;
     if (token.classes === 0 && token.shape !== 'symbol') continue;
     let mention: Mention | undefined;
     if (hasClass(token, FACILITY_LABELS)) {

@@ -1,5 +1,4 @@
 import { findAirport } from '../../airports';
-import type { Clause } from './clauses';
 import { toTitleCase } from './lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
@@ -10,8 +9,7 @@ export interface NameContext {
   isRouteText: boolean;
 }
 
-const WAYPOINT_LENGTH = 5;
-const MAX_NAME_TOKEN_COUNT = 10;
+export const WAYPOINT_LENGTH = 5;
 const NAME_INTRODUCERS =
   'READ IDENTIFIER AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND';
 
@@ -28,7 +26,7 @@ function isNameLike(token: Token): boolean {
 }
 
 /** A contraction drops its vowels; a name keeps them. */
-function isPronounceable(word: string): boolean {
+export function isPronounceable(word: string): boolean {
   return /[AEIOUYÀ-ԯ]/.test(word) && !/^[^AEIOUY]{4}|[B-DF-HJ-NP-TV-XZ]{5}/.test(word);
 }
 
@@ -51,43 +49,12 @@ function isUsState(token: Token): boolean {
   return followsFix || previous.previous.raw === 'INT';
 }
 
-function isAcronymOfPrecedingWords({ previous, next }: Token): boolean {
+export function isAcronymOfPrecedingWords({ previous, next }: Token): boolean {
   let word = previous;
   for (let index = next.raw.length - 1; index >= 0; index--, word = word.previous) {
     if (word.raw[0] !== next.raw[index]) return false;
   }
   return true;
-}
-
-/** Marks every word of a parenthesis that holds only a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
-export function markParenthesizedName(parenthesis: Token, { end }: Clause): void {
-  if (hasClass(parenthesis.next, WordClass.Function)) return;
-  let hasName = false;
-  let token = parenthesis.next;
-  for (let count = 0; token.raw !== ')'; token = token.next, count++) {
-    if (token === end || count > MAX_NAME_TOKEN_COUNT || hasDigits(token) || token.role === 'identifier')
-      return;
-    const { form } = token.lexeme;
-    if (form === 'contraction' || form === 'acronym' || hasClass(token, WordClass.Auxiliary)) return;
-    hasName ||= form === 'name' || (form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH);
-  }
-  if (!hasName || isAcronymOfPrecedingWords(parenthesis)) return;
-  for (let word = parenthesis.next; word !== token; word = word.next) {
-    const isShortCode =
-      isUnlisted(word) &&
-      (word.raw.length < 3 ||
-        word.lexeme.form === 'glossary' ||
-        findAirport(word.raw)?.icao === word.raw ||
-        !isPronounceable(word.raw));
-    if (
-      word.shape === 'word' &&
-      word.role === 'pending' &&
-      !hasClass(word, WordClass.Function) &&
-      !isShortCode
-    ) {
-      markName(word);
-    }
-  }
 }
 
 function isQuoted({ previous, next }: Token): boolean {
@@ -178,6 +145,7 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   if (raw.length === 3 && form === 'word' && isJoinedToWaypoint(token))
     return !isOneOf(token, 'NON PRE SUB MID');
   if (raw.length === 2 || hasClass(token, WordClass.Function) || form === 'acronym') return false;
+  if (raw.length === 3 && form === 'name' && hasClass(previous, WordClass.Navaid)) return true;
   if (raw.length === 3 && form === 'word' && hasClass(next, WordClass.Navaid))
     return !isOneOf(token, 'NEW OLD USE ADD SEE ONE TWO');
   if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw)) return true;

@@ -1,10 +1,10 @@
 import { type Clause, skipListMarker } from './clauses';
+import { markEnclosedName } from './enclosedNames';
 import {
   isBearingOrigin,
   isCertainIdentifier,
   isPartOfName,
   markName,
-  markParenthesizedName,
   type NameContext,
   resolveUnlistedWord,
 } from './names';
@@ -54,7 +54,8 @@ function renderWord(token: Token, context: NameContext): void {
       sense?.length === token.raw.length && sense.toUpperCase() === token.raw && sense !== token.raw;
     token.role = abbreviation && !isOtherUse && token.text ? 'term' : 'text';
     if (form === 'literal' && sense === undefined) token.role = 'identifier';
-    if (!token.text) token.gap = '';
+    // An omitted word leaves one of the two spaces around it.
+if (!token.text) (token.next.gap === ' ' ? token.next : token).gap = '';
   }
 }
 
@@ -63,7 +64,7 @@ export function renderClause(clause: Clause, context: NameContext): void {
   phraseRules ??= new Map(Object.entries(PHRASE_RULES));
   for (let token = clause.first; token !== clause.end; token = token.next) {
     if (token.role !== 'pending') {
-      if (token.raw === '(' && token.role === 'text') markParenthesizedName(token, clause);
+      if (token.role === 'text' && (token.raw === '(' || token.raw === "'")) markEnclosedName(token, clause);
     } else if (token.shape === 'word') renderWord(token, context);
     else if (token.shape === 'code') renderCode(token);
     else renderNumber(token);
@@ -72,7 +73,8 @@ export function renderClause(clause: Clause, context: NameContext): void {
   }
   const start = skipListMarker(clause);
   if (start.offset === 0) rewordFaaKeyword(start.role === 'identifier' ? start.next : start);
-  const initial = start.shape === 'symbol' && start.next !== clause.end ? start.next : start;
+  const isSkipped = start.shape === 'symbol' || start.text === '';
+const initial = isSkipped && start.next !== clause.end ? start.next : start;
   if (initial.shape === 'word') initial.text = capitalize(initial.text);
 }
 

@@ -42,12 +42,15 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     if (isOneOf(token.previous, 'AIP AIRAC')) return 'amendment';
     return followsBe(token) || token.next.raw === 'AS' || endsPhrase(token) ? undefined : 'amend';
   },
-  AP: ({ previous }) => (previous.raw === 'AD' ? '' : undefined),
+  AP: ({ previous, next }) => {
+    if (isOneOf(previous.previous, 'FD HUD') || isOneOf(next.next, 'FD HUD')) return 'autopilot';
+    return previous.raw === 'AD' ? '' : undefined;
+  },
   AMDT: (token) => (isVerbPosition(token) ? 'amend' : undefined),
   APN: ({ next }) => (next.raw === 'APRON' ? '' : undefined),
   APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
   AR: ({ previous }) => (previous.raw === 'RNP' ? 'AR' : undefined),
-  ARR: ({ previous }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') ? 'arriving' : undefined),
+  ARR: ({ previous, next }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') && next.raw !== '/' ? 'arriving' : undefined),
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
@@ -63,7 +66,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   CNL: inflect('cancel', 'cancelled'),
 
   CONT: ({ next }) => (isOneOf(next, 'OPS OPR WATCH') ? 'continuous' : undefined),
-  COOR: inflect('coordinate', 'coordinated'),
+  COOR: (token) => (isOneOf(token.previous, 'FLW FOLLOWING PSN') ? 'coordinates' : inflect('coordinate', 'coordinated')(token)),
   COORD: (token) =>
     inflect(
       'coordinate',
@@ -76,7 +79,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   DE: ({ next }) => (next.next.raw.startsWith('IC') || next.raw.startsWith('IC') ? 'de' : undefined),
   DEP: (token) => {
     if (isVerbPosition(token)) return 'depart';
-    return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') ? 'departing' : undefined;
+    return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') && token.next.raw !== '/' ? 'departing' : undefined;
   },
   DUE: ({ previous, next }) =>
     next.shape !== 'symbol' &&

@@ -137,7 +137,9 @@ export const readAerodrome: SenseRule = ({ previous, next }) => {
     /^[0-4](?:$|\.|[A-Z]{4})/.test(number.raw) && (number.raw.length < 3 || number.raw[1] === '.');
   const isReference =
     isOneOf(previous, 'AIP PAGE PAGES MILAIP') || (previous.raw === '-' && previous.isAttached);
-  return isSection || isReference || next.raw === 'HOC' ? 'AD' : undefined;
+  if (number.raw === 'HOC') return 'ad';
+if (next.raw === 'AERODROME') return '';
+  return isSection || isReference ? 'AD' : undefined;
 };
 
 export const readTemporary: SenseRule = (token) => {
