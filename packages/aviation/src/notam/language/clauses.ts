@@ -69,7 +69,8 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const isParagraphNumber =
     token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
   if (isParagraphNumber && !isOneOf(previous, 'AD ENR GEN ITEM PARA SECTION')) return true;
-  if (isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED') || (token.raw === 'NR' && token.next.raw !== ':')) return false;
+  if (isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED') || (token.raw === 'NR' && token.next.raw !== ':'))
+    return false;
   if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
   const startsSentence = hasClass(token, WordClass.Determiner) && previous.shape !== 'word';

@@ -126,7 +126,8 @@ function describePlace(first: Token, end: Token): string {
 
 /** Whether `token` is the verb or the state of the main clause, as opposed to that of a relative clause. */
 function isPredicate(token: Token): boolean {
-  if (!hasClass(token, WordClass.Auxiliary)) return isOutage(token) || isOneOf(token, 'PROHIBITED FORBIDDEN READ');
+  if (!hasClass(token, WordClass.Auxiliary))
+    return isOutage(token) || isOneOf(token, 'PROHIBITED FORBIDDEN READ');
   return (
     !isOneOf(token.previous, 'THEY WHICH THAT WHO THERE IT TO') &&
     !hasClass(token.previous, WordClass.Auxiliary)

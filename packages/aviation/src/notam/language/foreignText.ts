@@ -38,8 +38,8 @@ function isForeignClause({ first, end, classes }: Clause, followsForeignClause: 
   if (otherCount > 3 * foreignCount + 1) return false;
   if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;
   if (englishCount > 0) return false;
-  
-if (followsForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
+
+  if (followsForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
   if (markerCount > 0)
     return (
       foreignCount >= 2 &&

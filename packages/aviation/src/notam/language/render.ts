@@ -55,7 +55,7 @@ function renderWord(token: Token, context: NameContext): void {
     token.role = abbreviation && !isOtherUse && token.text ? 'term' : 'text';
     if (form === 'literal' && sense === undefined) token.role = 'identifier';
     // An omitted word leaves one of the two spaces around it.
-if (!token.text) (token.next.gap === ' ' ? token.next : token).gap = '';
+    if (!token.text) (token.next.gap === ' ' ? token.next : token).gap = '';
   }
 }
 
@@ -74,7 +74,7 @@ export function renderClause(clause: Clause, context: NameContext): void {
   const start = skipListMarker(clause);
   if (start.offset === 0) rewordFaaKeyword(start.role === 'identifier' ? start.next : start);
   const isSkipped = start.shape === 'symbol' || start.text === '';
-const initial = isSkipped && start.next !== clause.end ? start.next : start;
+  const initial = isSkipped && start.next !== clause.end ? start.next : start;
   if (initial.shape === 'word') initial.text = capitalize(initial.text);
 }
 

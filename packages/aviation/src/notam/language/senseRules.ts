@@ -50,7 +50,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   APN: ({ next }) => (next.raw === 'APRON' ? '' : undefined),
   APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
   AR: ({ previous }) => (previous.raw === 'RNP' ? 'AR' : undefined),
-  ARR: ({ previous, next }) => (isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') && next.raw !== '/' ? 'arriving' : undefined),
+  ARR: ({ previous, next }) =>
+    isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') && next.raw !== '/' ? 'arriving' : undefined,
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
@@ -66,7 +67,10 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   CNL: inflect('cancel', 'cancelled'),
 
   CONT: ({ next }) => (isOneOf(next, 'OPS OPR WATCH') ? 'continuous' : undefined),
-  COOR: (token) => (isOneOf(token.previous, 'FLW FOLLOWING PSN') ? 'coordinates' : inflect('coordinate', 'coordinated')(token)),
+  COOR: (token) =>
+    isOneOf(token.previous, 'FLW FOLLOWING PSN')
+      ? 'coordinates'
+      : inflect('coordinate', 'coordinated')(token),
   COORD: (token) =>
     inflect(
       'coordinate',
@@ -79,7 +83,9 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   DE: ({ next }) => (next.next.raw.startsWith('IC') || next.raw.startsWith('IC') ? 'de' : undefined),
   DEP: (token) => {
     if (isVerbPosition(token)) return 'depart';
-    return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') && token.next.raw !== '/' ? 'departing' : undefined;
+    return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') && token.next.raw !== '/'
+      ? 'departing'
+      : undefined;
   },
   DUE: ({ previous, next }) =>
     next.shape !== 'symbol' &&

@@ -138,7 +138,7 @@ export const readAerodrome: SenseRule = ({ previous, next }) => {
   const isReference =
     isOneOf(previous, 'AIP PAGE PAGES MILAIP') || (previous.raw === '-' && previous.isAttached);
   if (number.raw === 'HOC') return 'ad';
-if (next.raw === 'AERODROME') return '';
+  if (next.raw === 'AERODROME') return '';
   return isSection || isReference ? 'AD' : undefined;
 };
 
