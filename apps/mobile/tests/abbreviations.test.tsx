@@ -1,8 +1,8 @@
+import { showGlossaryTerm } from '@downroute/client';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { useIsTablet } from '../src/hooks/useIsTablet';
-import { showGlossaryTerm } from '../src/store/glossary';
 import { pressButton, renderApp, typeText } from './renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));

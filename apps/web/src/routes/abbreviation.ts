@@ -1,3 +1,10 @@
 import type { RouteObject } from 'react-router';
 
-export const abbreviationRoutes: RouteObject[] = [];
+import { loadPage } from './loadPage';
+
+export const abbreviationRoutes: RouteObject[] = [
+  {
+    path: 'tools/abbreviations',
+    lazy: loadPage(() => import('../pages/abbreviations/AbbreviationsPage'), 'AbbreviationsPage'),
+  },
+];

@@ -11,6 +11,8 @@ import {
   type HighlightSegment,
 } from '@downroute/aviation';
 
+export const EXAMPLE_QUERIES = ['TSAT', 'QMRLC', 'wind shear'];
+
 const NON_LETTER_HEADING = '#';
 const EXCERPT_LEAD_LENGTH = 24;
 

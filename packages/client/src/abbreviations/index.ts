@@ -1,10 +1,17 @@
 export {
+  EXAMPLE_QUERIES,
   formatEntryText,
   type GlossaryList,
   type GlossaryTerm,
   listCategoryOptions,
   summarizeTerm,
 } from './glossaryRows';
-export { useGlossarySearch } from './useGlossarySearch';
+export { type NoResultsView, useGlossarySearch } from './useGlossarySearch';
 export { useSavedTerms } from './useSavedTerms';
 export { createTermSelection, type TermHistory, type TermSelection, useTermHistory } from './useTermHistory';
+export {
+  hideGlossaryTerm,
+  showGlossarySelection,
+  showGlossaryTerm,
+  useShownGlossaryTerm,
+} from './glossaryStore';

@@ -9,13 +9,20 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { createAlphabeticalList, type GlossaryList, type GlossaryTerm } from './glossaryRows';
 
+export interface NoResultsView {
+  title: string;
+  suggestions: GlossaryTerm[];
+  /** True when the suggestions are the matches outside the selected category. */
+  isInOtherCategory: boolean;
+}
+
 type SearchResults =
   | { status: 'found'; terms: GlossaryTerm[] }
   /** Nothing matches so far, and the index is incomplete. */
   | { status: 'searching' }
-  /** `isInOtherCategory` is true when the suggestions are the matches outside the selected category. */
-  | { status: 'notFound'; suggestions: GlossaryTerm[]; isInOtherCategory: boolean };
+  | ({ status: 'notFound' } & NoResultsView);
 
+const MAX_QUOTED_LENGTH = 30;
 const OTHER_CATEGORY_SUGGESTION_COUNT = 3;
 
 /** Builds the search index in short steps between frames, and returns whether it is complete. */
@@ -33,6 +40,11 @@ function useBackgroundIndexing(): boolean {
   return isComplete;
 }
 
+function shortenQuery(query: string): string {
+  const characters = Array.from(query.trim());
+  return characters.slice(0, MAX_QUOTED_LENGTH).join('') + (characters.length > MAX_QUOTED_LENGTH ? '…' : '');
+}
+
 function findResults(
   query: string,
   category: AbbreviationCategory | undefined,
@@ -46,7 +58,8 @@ function findResults(
     : [];
   const isInOtherCategory = otherTerms.length > 0;
   const suggestions = isInOtherCategory ? otherTerms : suggestAbbreviations(query);
-  return { status: 'notFound', suggestions, isInOtherCategory };
+  const title = `Nothing for “${shortenQuery(query)}”${isInOtherCategory ? ' in this category' : ''}`;
+  return { status: 'notFound', title, suggestions, isInOtherCategory };
 }
 
 /** Returns the A-Z list of `category` and, unless `query` is blank, its results in the same render. */

@@ -25,6 +25,8 @@ export interface TermHistory {
   entry?: AbbreviationEntry;
   senses: AbbreviationSense[];
   relatedTerms: GlossaryTerm[];
+  /** Names the sense that `relatedTerms` belong to, when another one is listed first. */
+  relatedTitle: string;
   /** The abbreviation that `goBack` returns to. */
   previousTitle?: string;
   openRelated: (term: GlossaryTerm) => void;
@@ -60,11 +62,13 @@ export function useTermHistory(origin: TermSelection): TermHistory {
   const stack = state.origin === origin ? state.stack : [origin];
   const [current = origin, previous] = stack;
   const entry = resolveAbbreviation(current.abbreviation);
+  const senses = entry ? orderSenses(entry, current) : [];
 
   return {
     title: entry?.abbreviation ?? current.abbreviation,
     entry,
-    senses: entry ? orderSenses(entry, current) : [],
+    senses,
+    relatedTitle: senses[0] === entry?.senses[0] ? 'Related' : `Related to ${entry?.senses[0].meaning}`,
     relatedTerms: entry ? listRelatedTerms(entry) : [],
     previousTitle: previous?.abbreviation,
     openRelated: (term) => {

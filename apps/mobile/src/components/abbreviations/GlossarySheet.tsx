@@ -1,7 +1,11 @@
-import { type TermSelection, useTermHistory } from '@downroute/client';
-import { type ReactElement, useEffect } from 'react';
+import {
+  hideGlossaryTerm,
+  type TermSelection,
+  useShownGlossaryTerm,
+  useTermHistory,
+} from '@downroute/client';
+import type { ReactElement } from 'react';
 
-import { hideGlossaryTerm, useGlossaryStore } from '../../store/glossary';
 import { Sheet } from '../ui';
 import { TermDetail } from './TermDetail';
 
@@ -16,7 +20,6 @@ function TermSheet({ selection, isVisible }: { selection: TermSelection; isVisib
 
 /** The sheet that `showGlossaryTerm` opens. It loads the glossary only then. */
 export function GlossarySheet(): ReactElement | null {
-  const { selection, isVisible } = useGlossaryStore();
-  useEffect(() => () => useGlossaryStore.setState(useGlossaryStore.getInitialState(), true), []);
+  const { selection, isVisible } = useShownGlossaryTerm();
   return selection ? <TermSheet selection={selection} isVisible={isVisible} /> : null;
 }

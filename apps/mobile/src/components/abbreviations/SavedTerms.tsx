@@ -1,11 +1,9 @@
-import { useSavedTerms } from '@downroute/client';
+import { EXAMPLE_QUERIES, useSavedTerms } from '@downroute/client';
 import { spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Chip, Column, Row, SectionHeader, showErrorToast } from '../ui';
-
-const EXAMPLE_QUERIES = ['TSAT', 'QMRLC', 'wind shear'];
 
 interface SavedTermsProps {
   onOpen: (abbreviation: string) => void;

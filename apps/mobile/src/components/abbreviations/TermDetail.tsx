@@ -75,7 +75,7 @@ function TermActions({ entry }: { entry: AbbreviationEntry }): ReactElement {
 
 /** The content of the glossary sheet and of a tablet's detail pane, below the abbreviation. */
 export function TermDetail({ history }: { history: TermHistory }): ReactElement {
-  const { entry, senses, relatedTerms, previousTitle, openRelated, goBack } = history;
+  const { entry, senses, relatedTerms, relatedTitle, previousTitle, openRelated, goBack } = history;
   const [firstSense, ...otherSenses] = senses;
   if (!entry || !firstSense) {
     return (
@@ -101,7 +101,7 @@ export function TermDetail({ history }: { history: TermHistory }): ReactElement 
         </Section>
       )}
       {relatedTerms.length > 0 && (
-        <Section title={firstSense === entry.senses[0] ? 'Related' : `Related to ${entry.senses[0].meaning}`}>
+        <Section title={relatedTitle}>
           <Column>
             {relatedTerms.map((term) => (
               <RelatedTermRow key={term.entry.abbreviation} term={term} onPress={() => openRelated(term)} />

@@ -3,6 +3,7 @@ import {
   createTermSelection,
   type GlossaryTerm,
   listCategoryOptions,
+  showGlossarySelection,
   type TermSelection,
   useGlossarySearch,
   useSavedTerms,
@@ -16,7 +17,6 @@ import { TermList } from '../../components/abbreviations/TermList';
 import { TermPane } from '../../components/abbreviations/TermPane';
 import { ChipGroup, Column, Row, Screen, SearchField, Skeleton } from '../../components/ui';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { showGlossarySelection } from '../../store/glossary';
 
 export function AbbreviationsScreen(): ReactElement {
   const isTablet = useIsTablet();
@@ -49,7 +49,6 @@ export function AbbreviationsScreen(): ReactElement {
       return (
         <NoResults
           {...results}
-          query={query}
           onOpen={openTerm}
           onClearCategory={() => setCategory(undefined)}
           onClearQuery={() => changeQuery('')}

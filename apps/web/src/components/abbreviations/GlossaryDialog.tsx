@@ -1,5 +1,10 @@
-import type { ReactElement } from 'react';
+import { useShownGlossaryTerm } from '@downroute/client';
+import { lazy, type ReactElement, Suspense } from 'react';
 
-export function GlossaryDialog(): ReactElement | null {
-  return null;
+const TermDialog = lazy(async () => ({ default: (await import('./TermDialog')).TermDialog }));
+
+/** The dialog that `showGlossaryTerm` opens. It downloads the glossary only then. */
+export function GlossaryDialog(): ReactElement {
+  const { selection, isVisible } = useShownGlossaryTerm();
+  return <Suspense>{isVisible && selection && <TermDialog selection={selection} />}</Suspense>;
 }

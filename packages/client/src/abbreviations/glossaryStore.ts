@@ -1,0 +1,35 @@
+import type { AbbreviationCategory } from '@downroute/aviation';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import type { TermSelection } from './useTermHistory';
+
+interface GlossaryState {
+  /** Outlives `isVisible`, so that the sheet keeps its content while it fades out. */
+  selection?: TermSelection;
+  isVisible: boolean;
+}
+
+const useGlossaryStore = create<GlossaryState>(() => ({ isVisible: false }));
+
+/** For the one component that renders the sheet or dialog. Unmounting it, as at sign-out, drops the term. */
+export function useShownGlossaryTerm(): GlossaryState {
+  useEffect(() => () => useGlossaryStore.setState({ selection: undefined, isVisible: false }), []);
+  return useGlossaryStore();
+}
+
+export function showGlossarySelection(selection: TermSelection): void {
+  useGlossaryStore.setState({ selection, isVisible: true });
+}
+
+/**
+ * Opens the glossary sheet with the senses in `category` first. `abbreviation` may be inflected (TWYS), coded
+ * (BKN020) or a Q code.
+ */
+export function showGlossaryTerm(abbreviation: string, category?: AbbreviationCategory): void {
+  showGlossarySelection({ abbreviation, category });
+}
+
+export function hideGlossaryTerm(): void {
+  useGlossaryStore.setState({ isVisible: false });
+}
