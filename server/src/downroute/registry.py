@@ -18,6 +18,7 @@ from downroute.reminders import router as reminder_router
 from downroute.reminders import tasks as reminder_tasks
 from downroute.roster import router as roster_router
 from downroute.subscriptions import router as subscription_router
+from downroute.summary import router as summary_router
 from downroute.sync import router as sync_router
 
 ROUTERS = [
@@ -25,6 +26,7 @@ ROUTERS = [
     auth_router.router,
     platform_sign_in_router.router,
     profile_router.router,
+    summary_router.router,
     sync_router.router,
     roster_router.router,
     logbook_router.router,

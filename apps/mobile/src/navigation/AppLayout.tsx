@@ -8,7 +8,7 @@ import { useLogbookSaving } from '../hooks/useLogbookSaving';
 import { usePurchaseUpdates } from '../hooks/usePurchaseUpdates';
 import { useRealtimeUpdates } from '../hooks/useRealtimeUpdates';
 import { useReminderScheduling } from '../hooks/useReminderScheduling';
-import { useWidgetUpdates } from '../hooks/useWidgetUpdates';
+import { useWidgetSignOut, useWidgetUpdates } from '../hooks/useWidgetUpdates';
 
 function AccountEffects(): null {
   useReminderScheduling();
@@ -24,6 +24,7 @@ function AccountEffects(): null {
 /** Surrounds every screen with the work that runs while an account is open. */
 export function AppLayout({ children }: { children: ReactNode }): ReactElement {
   const canOpenApp = useCanOpenApp();
+  useWidgetSignOut();
   return (
     <>
       {children}

@@ -49,13 +49,18 @@ def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
+def encode_token(settings: Settings, session_id: UUID, scope: str | None = None) -> str:
+    """A token with a `scope` opens only the routes that accept that scope."""
+    claims = {"sid": str(session_id)} | ({"scope": scope} if scope else {})
+    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+
+
 async def create_session(database: AsyncSession, settings: Settings, user_id: UUID) -> str:
     """Return the new session's token."""
     session = UserSession(user_id=user_id, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
     database.add(session)
     await database.flush()
-    claims = {"sid": str(session.id)}
-    return jwt.encode(claims, load_signing_key(settings), TOKEN_ALGORITHM)
+    return encode_token(settings, session.id)
 
 
 async def revoke_session(database: AsyncSession, session_id: UUID) -> None:
@@ -66,19 +71,21 @@ async def revoke_all_sessions(database: AsyncSession, user_id: UUID) -> None:
     await database.execute(delete(UserSession).filter_by(user_id=user_id))
 
 
-def decode_session_id(settings: Settings, token: str) -> UUID:
+def decode_session_id(settings: Settings, token: str, accepted_scope: str | None) -> UUID:
     key = load_signing_key(settings)
     try:
         claims = jwt.decode(token, key, [TOKEN_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError:
         raise UnauthenticatedError from None
+    if claims.get("scope") not in (None, accepted_scope):
+        raise UnauthenticatedError
     return UUID(claims["sid"])
 
 
 async def authenticate_token(
-    database: AsyncSession, settings: Settings, token: str
+    database: AsyncSession, settings: Settings, token: str, accepted_scope: str | None = None
 ) -> Authentication:
-    session_id = decode_session_id(settings, token)
+    session_id = decode_session_id(settings, token, accepted_scope)
     row = (await database.execute(SESSION_QUERY, {"session_id": session_id})).one_or_none()
     if row is None:
         raise UnauthenticatedError

@@ -1,3 +1,49 @@
+// The iOS implementation. Android's is widgets.android.tsx.
+import { HOUR_MS, MAX_WEATHER_AGE_MS } from '@downroute/aviation';
+import { createLiveActivity, createWidget } from 'expo-widgets';
+import { updateApplicationContext } from 'react-native-watch-connectivity';
+
+import { getDutyContent, getWeatherContent, type WidgetContent } from '../../widgets/content';
+import { CountdownLayout, WidgetLayout } from '../../widgets/iosLayouts';
+import { createTimeline } from '../../widgets/timeline';
 import type { Widgets } from '../widgets';
 
-export const deviceWidgets: Widgets = {};
+/** The system ends a Live Activity after this time. */
+const MAX_ACTIVITY_DURATION_MS = 8 * HOUR_MS;
+
+const dutyWidget = createWidget('NextDuty', WidgetLayout);
+const weatherWidget = createWidget('AirportWeather', WidgetLayout);
+const countdownActivities = createLiveActivity('DutyCountdown', CountdownLayout);
+
+// An activity's link cannot be updated, so another duty needs a new activity.
+let activityUrl: string | undefined;
+
+async function showCountdown(content: WidgetContent, now: Date): Promise<void> {
+  const { countdownEndMs = Infinity, url } = content;
+  const isDue = countdownEndMs - now.getTime() <= MAX_ACTIVITY_DURATION_MS;
+  const props = { ...content, countdownStartMs: now.getTime(), countdownEndMs };
+  const activities = countdownActivities.getInstances();
+  if (isDue && url === activityUrl) {
+    // There is no instance if the pilot dismissed the activity; it then stays dismissed.
+    await Promise.all(activities.map((activity) => activity.update(props, new Date(countdownEndMs))));
+    return;
+  }
+  activityUrl = isDue ? url : undefined;
+  await Promise.all(activities.map((activity) => activity.end('immediate')));
+  if (isDue) countdownActivities.start(props, url, new Date(countdownEndMs));
+}
+
+export const deviceWidgets: Widgets = {
+  async showSummary(summary) {
+    const now = new Date();
+    dutyWidget.updateTimeline(createTimeline(summary, now, getDutyContent));
+    weatherWidget.updateTimeline(createTimeline(summary, now, getWeatherContent));
+    await showCountdown(getDutyContent(summary, now), now);
+  },
+
+  setWatchAccess(access) {
+    updateApplicationContext(
+      access ? { ...access, maxWeatherAgeSeconds: MAX_WEATHER_AGE_MS / 1000 } : { isSignedOut: true },
+    );
+  },
+};

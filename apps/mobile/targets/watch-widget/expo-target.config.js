@@ -1,0 +1,8 @@
+/** @type {import('@bacons/apple-targets/app.plugin').Config} */
+module.exports = {
+  type: 'watch-widget',
+  name: 'DownrouteComplication',
+  bundleIdentifier: '.watchkitapp.complication',
+  deploymentTarget: '10.0',
+  entitlements: { 'com.apple.security.application-groups': ['group.app.downroute'] },
+};
