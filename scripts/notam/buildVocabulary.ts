@@ -54,6 +54,8 @@ const names = [...readLevels(scowlDirectory, NAME_FILE_PATTERN, /^[A-Z][a-z]{3,}
 const words = new Set(
   [...wordLevels].filter(([word, level]) => level <= getMaxWordLevel(word.length)).map(([word]) => word),
 );
+// The decoder looks for a word before a name, so a spelling must be in one list only.
+for (const name of names) words.delete(name);
 const baseWords = new Set<string>();
 for (const word of [...words].sort((first, second) => first.length - second.length)) {
   if (!listStems(word).some((stem) => baseWords.has(stem))) baseWords.add(word);

@@ -115,14 +115,12 @@ function readSpelling(word: string, forms: Tables['forms']): Reading {
   if (form === 'contraction' || form === 'acronym') return readListedTerm(word, form);
   if (form === 'literal' || word.length === 1) return { form: 'literal', text: word };
   if (form === 'word') return { form: 'word', text: word.toLowerCase() };
+  if (form === undefined && isListedWord(word)) return { form: 'word', text: word.toLowerCase() };
   const meaning = findMeaning(word);
   if (form === 'glossary')
     return meaning ? { form, text: word, abbreviation: word } : { form: 'unlisted', text: word };
   if (form === 'name' || (!meaning && isProperName(word))) return { form: 'name', text: toTitleCase(word) };
-  if (
-    isListedWord(word) ||
-    listStems(word).some((stem) => forms.get(stem) === 'word' || isListedWord(stem))
-  ) {
+  if (listStems(word).some((stem) => forms.get(stem) === 'word' || isListedWord(stem))) {
     return { form: 'word', text: word.toLowerCase() };
   }
   if (meaning && word.length >= MIN_UNLISTED_CONTRACTION_LENGTH && !meaning.includes(' ')) {
