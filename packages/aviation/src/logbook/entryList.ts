@@ -15,7 +15,7 @@ function formatMonth(date: string): string {
 }
 
 /** Hyphens are dropped, so that "geuya" finds G-EUYA. */
-function normalizeText(text: string): string {
+function normalizeCode(text: string): string {
   return text.toLowerCase().split('-').join('');
 }
 
@@ -26,9 +26,8 @@ function getSearchText(entry: LogEntry): string {
   let text = searchTexts.get(entry);
   if (text === undefined) {
     const { date, dep, arr, aircraftType, registration, picName, remarks } = entry;
-    text = normalizeText(
-      `${formatMonth(date)} ${date} ${dep} ${arr} ${aircraftType} ${registration} ${picName} ${remarks}`,
-    );
+    const aircraft = `${aircraftType} ${registration} ${registration.replace('-', '')}`;
+    text = `${formatMonth(date)} ${date} ${dep} ${arr} ${aircraft} ${picName} ${remarks}`.toLowerCase();
     searchTexts.set(entry, text);
   }
   return text;
@@ -39,7 +38,7 @@ export function searchLogEntries<Entry extends LogEntry>(
   entries: readonly Entry[],
   query: string,
 ): readonly Entry[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
   return words.reduce((matches, word) => {
     const icao = findAirport(word)?.icao;
     return matches.filter(
@@ -69,12 +68,12 @@ export function suggestAircraft(
   field: keyof Aircraft,
   typedText: string,
 ): Aircraft[] {
-  const text = normalizeText(typedText.trim());
+  const text = normalizeCode(typedText.trim());
   const aircraftByValue = new Map<string, Aircraft>();
   for (const { aircraftType, registration } of entries.slice(-RECENT_ENTRY_COUNT).reverse()) {
     const aircraft = { aircraftType, registration };
     const value = aircraft[field];
-    if (value !== '' && !aircraftByValue.has(value) && normalizeText(value).includes(text))
+    if (value !== '' && !aircraftByValue.has(value) && normalizeCode(value).includes(text))
       aircraftByValue.set(value, aircraft);
   }
   return Array.from(aircraftByValue.values()).slice(0, SUGGESTION_COUNT);

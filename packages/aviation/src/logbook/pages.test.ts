@@ -19,7 +19,9 @@ const CAREER = createCareer(30, new Date('2026-04-01T00:00:00Z'));
 const arbitraryEntries = fc
   .array(
     fc.record({
-      offBlock: fc.integer({ min: 10, max: 28 }).map((day) => `2026-03-${day}T10:00:00Z`),
+      offBlock: fc
+        .integer({ min: 1, max: 120 })
+        .map((day) => new Date(Date.UTC(2025, 10, day)).toISOString()),
       blockMin: fc.integer({ min: 1, max: 1440 }),
       nightMin: fc.nat(1440),
       role: fc.constantFrom(...PILOT_ROLES),
@@ -59,6 +61,14 @@ test('the order of entries does not depend on the order of their arrival', () =>
     expect(createLogbook([...entries].reverse(), PREVIOUS).entries).toEqual(
       createLogbook(entries, PREVIOUS).entries,
     );
+  });
+  fc.assert(property, { seed: 8, numRuns: 30 });
+});
+
+test('entries are oldest first', () => {
+  const property = fc.property(arbitraryEntries, (entries) => {
+    const times = createLogbook(entries, PREVIOUS).entries.map(({ offBlock }) => offBlock);
+    expect(times).toEqual(entries.map(({ offBlock }) => offBlock).sort());
   });
   fc.assert(property, { seed: 8, numRuns: 30 });
 });

@@ -11,4 +11,3 @@ export { MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinLock, type PinState } from './p
 export * from './previousExperience';
 export * from './useLogEntryEditor';
 export * from './usePinLock';
-export * from './identityProof';
