@@ -123,6 +123,18 @@ test('two devices that edit one entry lose neither edit', async ({ page }) => {
     .toMatchObject([{ registration: 'G-WXYZ', remarks: 'Go-around' }]);
 });
 
+test('a sync after one change transfers one entry', async ({ page }) => {
+  const pilot = await createPilot();
+  const entry = await storeRecord(pilot, '/log-entries', createLogEntry(randomUUID()));
+  await storeRecord(pilot, '/log-entries', createLogEntry(randomUUID()));
+  await openLogbook(page, pilot);
+  await findText(page, 'G-ABCD').waitFor();
+  await storeRecord(pilot, '/log-entries', { ...entry, registration: 'G-WXYZ' });
+  const response = page.waitForResponse(/\/sync\?cursor=/);
+  await setOffline(page, false);
+  expect(await (await response).json()).toMatchObject({ logEntries: [{ registration: 'G-WXYZ' }] });
+});
+
 test('pages turn by swiping and by date', async ({ page }) => {
   await openLogbook(page, { email: 'pilot@example.com' });
   await findButton(page, /Go to a date/).click();

@@ -53,6 +53,18 @@ test('logbook views', async ({ page }) => {
   await captureScreenshot(page, 'logbook/pin-reset');
 });
 
+test('logbook pages in landscape', async ({ page }) => {
+  await signIn(page);
+  await openTab(page, 'Logbook');
+  await choosePin(page);
+  await findButton(page, 'Previous page').click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreenshot(page, 'logbook/pages-landscape');
+  await page.reload();
+  await findText(page, 'Enter your PIN').waitFor();
+  await captureScreenshot(page, 'logbook/pin-landscape');
+});
+
 test('logbook states', async ({ page }) => {
   const pilot = await createPilot();
   await signIn(page, pilot.email);

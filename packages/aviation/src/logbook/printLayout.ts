@@ -24,13 +24,13 @@ h1 { margin: 0; font-size: 16px; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; border: 1.5px solid #555; }
 tr, footer, .totals { page-break-inside: avoid; }
 th, td { padding: 2px 3px; border: 0.5px solid #888; text-align: center; overflow-wrap: break-word; }
-td { height: 21px; }
+td { height: 28px; }
 th, .totals td { background: #f1ede2; font: bold 9px Helvetica, Arial, sans-serif; }
 .totals { border-top: 1.5px solid #555; }
 .text { text-align: left; white-space: pre-wrap; font-size: 9px; }
 .totals .label { text-align: right; }
 .fold { border-left: 2.5px solid #555; }
-footer { margin-top: 28px; }
+footer { margin-top: 40px; }
 .signature { width: 300px; padding-top: 3px; border-top: 0.5px solid #1a1a1a; }`;
 
 const LABEL_COLUMN_COUNT = countLabelColumns(SPREAD_COLUMNS);

@@ -40,6 +40,7 @@ import {
 } from '../../components/ui';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFirstDefined } from '../../hooks/useFirstDefined';
+import { useReminderPermissionRequest } from '../../hooks/useReminderPermissionRequest';
 import { useServices } from '../../services/context';
 
 const TYPE_OPTIONS = DOCUMENT_TYPES.map((type) => ({
@@ -60,6 +61,7 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
   const client = useClient();
   const navigation = useNavigation();
   const { photos } = useServices();
+  const requestReminderPermission = useReminderPermissionRequest();
   const today = useHomeBaseDate();
   const editor = useDocumentEditor({
     document,
@@ -68,9 +70,10 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
       await photos.storePhoto(id, await photos.readPhoto(uri));
       return id;
     },
-    onSaved: () => {
+    onSaved: ({ expiryDate }) => {
       showToast('Document saved');
       closeEditor();
+      if (expiryDate) requestReminderPermission().catch(showErrorToast);
     },
   });
   const { form, values, changeValues, hasUploadFailed } = editor;

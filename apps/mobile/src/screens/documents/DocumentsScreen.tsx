@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { DOCUMENT_STATUS_COLORS, DocumentCard } from '../../components/documents/DocumentCard';
+import { ReminderPermissionNotice } from '../../components/roster/ReminderPermissionNotice';
 import {
   Button,
   Card,
@@ -84,6 +85,7 @@ export function DocumentsScreen(): ReactElement {
                 ))}
               </Row>
             </Card>
+            <ReminderPermissionNotice />
             {renderSection('expired')}
             {renderSection('due')}
           </>

@@ -54,19 +54,17 @@ function ExperienceForm({
   totals: LogTotals;
   onSave: (totals: LogTotals) => Promise<void>;
 }): ReactElement {
-  const form = useActionForm(
-    previousExperienceSchema,
-    createPreviousExperienceValues(totals),
-    async (values) => {
-      await onSave(values);
-      showToast('Totals brought forward');
-      closeEditor();
-    },
-  );
+  const form = useActionForm(previousExperienceSchema, createPreviousExperienceValues(totals), onSave);
   const closeEditor = useDiscardConfirmation(form.formState.isDirty);
 
+  async function submit(): Promise<void> {
+    if (!(await form.submit())) return;
+    showToast('Totals brought forward');
+    closeEditor();
+  }
+
   return (
-    <Screen title={TITLE} footer={<SubmitButton label="Save totals" form={form} />}>
+    <Screen title={TITLE} footer={<SubmitButton label="Save totals" form={{ ...form, submit }} />}>
       <Text variant="small">
         Enter the last totals of your earlier logbook. They open page 1 and count towards every total after
         it.
