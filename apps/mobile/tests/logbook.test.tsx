@@ -63,7 +63,7 @@ describe('the PIN', () => {
   ])('covers the link %s', async (path) => {
     await renderApp({ path, records: { logEntry: [ENTRY] } });
     await screen.findByText('Choose a logbook PIN');
-    expect(JSON.stringify(screen.toJSON())).not.toContain(ENTRY.registration);
+    expect(screen.queryByText(/G-ABCD|Save entry|Export as PDF/, { includeHiddenElements: true })).toBeNull();
   });
 
   it('hides the logbook from the app switcher', async () => {

@@ -107,6 +107,8 @@ export function createClient(options: ClientOptions): Client {
     activity.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
     const { status, account } = session.state.getState();
     if (status !== 'signedIn') return;
+    // A failure that persists is reported again when the refetched pages are stored.
+    account.reportStorageError(null);
     await account.synchronizer.sync();
     await Promise.allSettled([
       api.get('/me').then((user) => session.setUser(user)),

@@ -69,8 +69,10 @@ export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: Ed
       return { date: findNearestDate(new Date(sector.std), offMinute) };
     if (changes.isNightOverridden) return { nightTime: formatNightTime(flight?.night?.nightMin ?? 0) };
     if (changes.hasLandingCounts) return countLandings(values, flight);
-    // A new role makes the name of the previous PIC wrong.
-    return changes.role === 'pic' && values.role !== 'pic' ? { picName: '' } : {};
+    // Taking or giving up command makes the name of the PIC wrong.
+    const isCommandChanged =
+      changes.role !== undefined && (changes.role === 'pic') !== (values.role === 'pic');
+    return isCommandChanged ? { picName: '' } : {};
   }
 
   function changeValues(changes: Partial<LogEntryValues>): void {

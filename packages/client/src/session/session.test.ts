@@ -32,6 +32,19 @@ test('ignores a token that outlived an uninstall', async () => {
   expect(device.status).toBe('signedOut');
 });
 
+test('a storage failure at start opens Sign in and keeps the queue', async () => {
+  const device = await startDevice(api);
+  api.isOffline = true;
+  await device.saveDocument('a', 'M-2');
+  jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+  await device.restart();
+  expect(device.status).toBe('signedOut');
+
+  api.isOffline = false;
+  await device.signIn('alex');
+  expect(api.appliedWrites).toHaveLength(1);
+});
+
 test('a 401 expires the session, and the queue is sent after the next sign-in', async () => {
   const device = await startDevice(api);
   api.userIdByToken.clear();

@@ -61,8 +61,10 @@ export class Session {
     return this.runExclusive(async () => {
       if (this.state.getState().status !== 'loading') return;
       const stored = await this.sessionStorage.read();
-      if (stored) await this.openAccount(stored.user, stored.token);
-      else this.state.setState({ status: 'signedOut' });
+      const showSignIn = (): void => this.state.setState({ status: 'signedOut' });
+      // If storage fails, signing in retries it and shows the error. No stored data is removed.
+      if (stored) await this.openAccount(stored.user, stored.token).catch(showSignIn);
+      else showSignIn();
     });
   }
 

@@ -11,6 +11,8 @@ import type { WriteQueue } from './writeQueue';
 
 const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
+/** A large import that always timed out on a slow connection would block the queue. */
+const BATCH_TIMEOUT_MS = 120_000;
 
 export interface SynchronizerState {
   isRunning: boolean;
@@ -96,7 +98,8 @@ export class Synchronizer {
 
     let response: unknown;
     try {
-      response = await sendRequest(write.request, { idempotencyKey: write.idempotencyKey });
+      const timeoutMs = (write.changes?.length ?? 0) > 1 ? BATCH_TIMEOUT_MS : undefined;
+      response = await sendRequest(write.request, { idempotencyKey: write.idempotencyKey, timeoutMs });
     } catch (error) {
       if (error instanceof ApiError && error.kind === 'rejected') return this.handleRejection(write, error);
       throw error;
