@@ -54,6 +54,20 @@ describe('splitting a paste', () => {
     expect(decodeNotams(paste).map((notam) => notam.locations)).toEqual([['LEMD'], ['LEBL']]);
   });
 
+  test.each([
+    ['the validity of an FAA notice', FAA_NOTAM, 'KBOS BOSTON', 'TWY Q CLSD'],
+    ['items F and G', createIcaoNotam({ e: 'PJE\nF) SFC G) FL100' }), 'SECTION 2', 'PJE'],
+    ['a body, when it is underlined', createIcaoNotam(), 'KSEA/SEA SEATTLE\n=======', 'TWY L CLSD'],
+    [
+      'a body, when it ends with a page number',
+      createIcaoNotam(),
+      'DLH490/12 MAY/FRA-SEA   Page 7',
+      'TWY L CLSD',
+    ],
+  ])('skips a heading directly under %s', (_, notice, heading, body) => {
+    expect(decodeBodies(`${notice}\n${heading}\n${FAA_NOTAM}`)).toEqual([body, 'TWY Q CLSD']);
+  });
+
   test('keeps a later paragraph of a body in that body', () => {
     const body = 'TWY L CLSD\n\nSEE NOTAM\nB1990/27\nFOR DETAILS';
 

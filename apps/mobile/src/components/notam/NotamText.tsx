@@ -1,10 +1,10 @@
 import { createExcerpt, type TextSegment } from '@downroute/aviation';
+import { showGlossaryTerm } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as InlineText } from 'react-native';
 
-import { showGlossaryTerm } from '../../store/glossary';
 import { Button, Column, Text } from '../ui';
 
 function renderSegment(segment: TextSegment, index: number): ReactElement | string {

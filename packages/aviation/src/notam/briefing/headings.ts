@@ -1,10 +1,11 @@
 const PAGE_MARKER = /^[-=*\s]*(?:PAGE|PG\.?)\s?:?\s?\d+(?:\s?(?:OF|\/|SUR)\s?\d+)?[-=*\s]*$|^- \d{1,3} -$/;
+const RUNNING_HEADER_END = / {2}PAGE \d+(?: ?(?:OF|\/) ?\d+)?$/;
 const RULE = /^[-=*+_#~\s]{3,}$|^NNNN$/;
 const DECORATED_TITLE = /^[-=*+#]{2,}[^-=*+#].*[-=*+#]{2}$|^#{1,6} /;
 const AIRPORT_TITLE =
   /^(?:(?:DEPARTURE|DESTINATION|ARRIVAL|ALTERNATE|AERODROME|AIRPORT|NOTAMS?(?: FOR)?)[\s:-]+){0,3}([A-Z]{4})(\s?\/\s?[A-Z]{3}\b|\s?\(|\s+-\s|:?$|\s)/;
 const TITLE_WORD =
-  /\b(?:NOTAMS?|BULLETIN|BRIEFING|PIB|OFP|PAGE|GENERATED|PRINTED|DETAILED INFO|EXTENDED AREA|INFORMATION|FIR|UIR)\b/;
+  /\b(?:NOTAMS?|BULLETIN|BRIEFING|PIB|OFP|FLIGHT [A-Z]{2,3}\d+|SECTION \d+|PAGE|GENERATED|PRINTED|DETAILED INFO|EXTENDED AREA|INFORMATION|FIR|UIR)\b/;
 const SECTION_TITLE =
   /^(?:(?:DEPARTURE|DESTINATION|ARRIVAL|ALTERNATES?|EN-?\s?ROUTE|AERODROMES?|AIRPORTS?|RUNWAYS?|NAV|WARNINGS?|OTHER|GENERAL|NIL|END)(?:\(S\))?[\s:]*){1,4}$/;
 /** Words that state a condition, so that a line that contains one is never a heading. */
@@ -16,7 +17,11 @@ export type LocationPredicate = (code: string) => boolean;
 
 /** A page number can interrupt a notice, so it is recognized anywhere. */
 export function isPageMarker(line: string): boolean {
-  return line.length <= MAX_HEADING_LENGTH && PAGE_MARKER.test(line);
+  if (line.length > MAX_HEADING_LENGTH) return false;
+  return (
+    PAGE_MARKER.test(line) ||
+    (line.includes('PAGE') && RUNNING_HEADER_END.test(line) && !CONDITION_WORD.test(line))
+  );
 }
 
 /** Returns the airport that a heading such as "EGLL/LHR HEATHROW" or "== EGLL ==" introduces. */

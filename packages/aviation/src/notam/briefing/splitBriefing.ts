@@ -36,8 +36,8 @@ interface Block {
 }
 
 const BODY_ITEM = /(?:^|\s)E\)/;
-/** One test that spares most lines the separate tests for a footer, a validity or a runway report. */
-const NOTABLE_LINE = /SOURCE:|FROM:|UNTIL|RSC |RMK:|CRFI|ADDN/;
+/** One test that spares most lines the separate tests for a footer, a validity, limits or a runway report. */
+const NOTABLE_LINE = /SOURCE:|FROM:|SCHEDULE:|UNTIL|RSC |RMK:|CRFI|ADDN|G\)|\d{10} ?-/;
 const FOOTER_END = /(?:^|\s)SOURCE: ?[A-Z0-9-]{3,8}$/;
 const NATS_VALIDITY = /^FROM: ?\d\d .* TO:/;
 const FAA_END = /\d{10} ?- ?(?:\d{10}(?: ?EST)?|PERM)$/;
@@ -101,11 +101,20 @@ function splitBlocks(lines: Line[]): Block[] {
   return blocks;
 }
 
-/** Whether nothing but a trailer can follow `text` in a notice of `layout`. */
-function isFinalLine(text: string, layout: NotamLayout, isBeforeBlankLine: boolean): boolean {
+function hasLaterFaaValidity(lines: Line[], index: number): boolean {
+  for (let laterIndex = index + 1; laterIndex < lines.length; laterIndex += 1) {
+    if (FAA_END.test(lines[laterIndex]?.text ?? '')) return true;
+  }
+  return false;
+}
+
+/** Whether nothing but a trailer can follow the line at `index` in a notice of `layout`. */
+function isFinalLine(lines: Line[], index: number, layout: NotamLayout): boolean {
+  const text = lines[index]?.text ?? '';
   if (FOOTER_END.test(text) || NATS_VALIDITY.test(text) || hasReportValidity(text)) return true;
-  if (!isBeforeBlankLine) return false;
-  return text.startsWith('SCHEDULE:') || (layout === 'faa' ? FAA_END : LIMITS_END).test(text);
+  if (layout === 'faa') return FAA_END.test(text) && !hasLaterFaaValidity(lines, index);
+  if (text.startsWith('SCHEDULE:')) return lines[index + 1]?.text === '';
+  return LIMITS_END.test(text) && `${lines[index - 1]?.text} ${text}`.includes('F)');
 }
 
 /** Returns the index after the last line of the notice that starts at `startIndex`. */
@@ -124,18 +133,25 @@ function findNoticeEnd(lines: Line[], startIndex: number, layout: NotamLayout): 
       if (!continuesRunwayReport && (isRunwayReport || isOutdented || layout === 'text')) return index;
       paragraphIndex = index;
     }
-    const isBeforeBlankLine = lines[index + 1]?.text === '';
-    if (!isBeforeBlankLine && !NOTABLE_LINE.test(text)) continue;
+    if (!NOTABLE_LINE.test(text)) continue;
     hasRunwayReport ||= text.includes('RSC ');
     hasRunwayRemarks ||= hasRunwayReport && RSC_CONTINUATION.test(text);
     // A report has no opening line: its validity shows that the paragraph is a notice of its own.
     if (layout !== 'text' && index > startIndex && hasReportValidity(text)) {
       return paragraphIndex > startIndex ? paragraphIndex : index;
     }
-    const isFinal = isFinalLine(text, layout, isBeforeBlankLine);
+    const isFinal = isFinalLine(lines, index, layout);
     if (isFinal && !TRAILER.test(findNextLine(lines, index)?.text ?? '')) return index + 1;
   }
   return lines.length;
+}
+
+/** Whether the line at `index` names an airport and has a rule under it. */
+function isUnderlinedAirportHeading(lines: Line[], index: number, isAirport: LocationPredicate): boolean {
+  return (
+    isDecoration(lines[index + 1]?.text ?? '') &&
+    findHeadingLocation(lines[index]?.text ?? '', isAirport) !== undefined
+  );
 }
 
 /**
@@ -148,7 +164,10 @@ function findTrailingHeadings(lines: Line[], isEndOfInput: boolean, isAirport: L
     const text = lines[index]?.text ?? '';
     if (index === endIndex - 1 && (text === '' || isDecoration(text))) {
       endIndex = index;
-    } else if (lines[index - 1]?.text === '') {
+    } else if (
+      lines[index - 1]?.text === '' ||
+      (index === endIndex - 1 && isUnderlinedAirportHeading(lines, index, isAirport))
+    ) {
       const paragraph = listTexts(lines.slice(index, endIndex));
       if (isEndOfInput && !text.startsWith('END OF')) break;
       if (BODY_ITEM.test(text) || !isHeadingParagraph(paragraph, isAirport)) break;

@@ -6,8 +6,8 @@ import type { LayoutFields } from './types';
 
 const NUMBER_LINE =
   /([A-Z]{0,2}\d{1,5}\/\d{2,4})(?:([A-Z])(\d\d))?(?:\s+NOTAM([NRC])?(?:\s+([A-Z]{0,2}\d{1,5}\/\d{2,4}))?)?/;
-const ITEM_MARKER = /(?:^|[\s(])([QABCD])\)/;
-const BODY_MARKER = /(?:^|\s)E\)/;
+const ITEM_MARKER = /(?<![A-Z])([QABCD])\)/;
+const BODY_MARKER = /(?<![A-Z])E\)/;
 const SOFIA_VALIDITY = /DU ?: ?(.{1,30}?)\s+AU ?: ?(.*)/;
 const NATS_TRAILER =
   /\n *(?:([A-Z]\d{4}\/\d\d) *\n *)?FROM: ?(\d.{1,30}?) +TO: ?(.*)(?:\s+SCHEDULE:([\s\S]*))?$/;

@@ -2,7 +2,7 @@ import { DAY_MS } from '../../time/format';
 import type { NotamValidity } from '../types';
 import { isDateInRange, isDaySetEmpty } from './daySet';
 import { ScheduleReader } from './scheduleReader';
-import { tokenizeSchedule } from './tokenize';
+import { tokenizeSchedule, WHOLE_DAY } from './tokenize';
 import type { DailyPeriod, DateRange, DaySet, NotamSchedule, ScheduleRule } from './types';
 
 /** Item D holds 200 characters; some publishers exceed that, but not by this much. */
@@ -79,6 +79,8 @@ function joinFragments(fragments: RuleFragment[]): ScheduleRule[] | undefined {
       rules.push({ days, excludedDays, periods });
     }
   }
+  // Days with no times at all, as in "SAT SUN", are whole days.
+  if (rules.length === 1 && rules[0]?.periods.length === 0) rules[0].periods.push(WHOLE_DAY);
   return rules.length > 0 && rules.every((rule) => rule.periods.length > 0) ? rules : undefined;
 }
 

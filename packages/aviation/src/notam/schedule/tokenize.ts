@@ -16,6 +16,7 @@ const TOKEN = new RegExp(String.raw`\d+(?::\d\d)?|${SUN_TIME.source}|H24|[A-Z]+|
 const FILLER_WORDS = new Set(['AND', '&', 'EVERY', 'EV', 'ON', 'FM', 'FROM', 'BTN', 'UTC', 'Z']);
 const SUNRISE: TimeOfDay = { minutes: 0, sunEvent: 'sunrise' };
 const SUNSET: TimeOfDay = { minutes: 0, sunEvent: 'sunset' };
+export const WHOLE_DAY: DailyPeriod = { start: { minutes: 0 }, end: { minutes: 24 * 60 } };
 
 let keywords: Map<string, ScheduleToken> | undefined;
 
@@ -32,8 +33,8 @@ function createKeywords(): Map<string, ScheduleToken> {
   define('- / TO TIL TILL UNTIL THRU', { kind: 'dash' });
   define(', ;', { kind: 'comma' });
   define('EXC EXCEPT EXCL', { kind: 'except' });
-  define('DAILY DLY', { kind: 'daily' });
-  define('H24', { kind: 'period', period: { start: { minutes: 0 }, end: { minutes: 24 * 60 } } });
+  define('DAILY DLY EVERYDAY', { kind: 'daily' });
+  define('H24', { kind: 'period', period: WHOLE_DAY });
   define('HJ', { kind: 'period', period: { start: SUNRISE, end: SUNSET } });
   define('HN', { kind: 'period', period: { start: SUNSET, end: SUNRISE } });
   define('SUNRISE', { kind: 'time', time: SUNRISE });
@@ -66,7 +67,7 @@ function readNumber(word: string): ScheduleToken | undefined {
 export function tokenizeSchedule(text: string): ScheduleToken[] | undefined {
   keywords ??= createKeywords();
   const tokens: ScheduleToken[] = [];
-  for (const word of text.match(TOKEN) ?? []) {
+  for (const word of text.replace('EVERY DAY', 'DAILY').match(TOKEN) ?? []) {
     const token = /^\d/.test(word) ? readNumber(word) : (keywords.get(word) ?? readSunTime(word));
     if (token) tokens.push(token);
     else if (!FILLER_WORDS.has(word)) return undefined;

@@ -1,1 +1,0 @@
-export { showGlossaryTerm } from '@downroute/client';
