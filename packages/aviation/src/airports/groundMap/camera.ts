@@ -14,15 +14,19 @@ export interface MapCameraLimits {
 
 const MAX_SCALE = 2.5;
 const ZOOM_STEP = 2;
-/** Leaves room for the runway designators, in points. */
-const FIT_MARGIN = 36;
+/** In points: room for the runway designators, and vertically for the controls too. */
+const FIT_MARGINS = { x: 36, y: 84 };
 const MIN_EXTENT_M = 500;
 
 /** Returns the camera that shows all of `bounds`. */
 export function fitMapCamera({ left, top, right, bottom }: MapBounds, view: MapSize): MapCamera {
-  const fitAxis = (viewLength: number, extentM: number): number =>
-    Math.max(viewLength - 2 * FIT_MARGIN, FIT_MARGIN) / Math.max(extentM, MIN_EXTENT_M);
-  const scale = Math.min(fitAxis(view.width, right - left), fitAxis(view.height, bottom - top), MAX_SCALE);
+  const fitAxis = (viewLength: number, margin: number, extentM: number): number =>
+    Math.max(viewLength - 2 * margin, margin) / Math.max(extentM, MIN_EXTENT_M);
+  const scale = Math.min(
+    fitAxis(view.width, FIT_MARGINS.x, right - left),
+    fitAxis(view.height, FIT_MARGINS.y, bottom - top),
+    MAX_SCALE,
+  );
   return { x: (left + right) / 2, y: (top + bottom) / 2, scale };
 }
 

@@ -183,6 +183,16 @@ describe('createRunwayLayout', () => {
     expect(findLabel(layout, '09L').x).toBeLessThan(findLabel(layout, '27R').x - 3500);
   });
 
+  it.each(['KDFW', 'KORD', 'EHAM', 'KDEN', 'KSFO'])(
+    'labels every runway end of %s on a small phone',
+    (icao) => {
+      const runways = listRunways(icao);
+      const layout = createRunwayLayout(findAirport(icao)!, runways);
+      const { scale } = fitMapCamera(createGroundMapDrawing(layout).bounds, { width: 326, height: 460 });
+      expect(placeLabels(layout, scale)).toHaveLength(runways.flatMap(({ ends }) => ends).length);
+    },
+  );
+
   it('separates parallel runways that have no coordinates', () => {
     const runways = ['36L', '36R'].map((ident) => ({
       ends: [{ ident, headingTrue: 0 }],

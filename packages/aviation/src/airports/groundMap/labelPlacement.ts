@@ -20,9 +20,8 @@ const LABEL_METRICS = {
 const CHARACTER_WIDTH_EM = 0.6;
 const GRID_CELL_SIZE = 64;
 const GRID_ROW_LENGTH = 4096;
-/** How many positions a label with a direction tries, each one step further out. */
-const SHIFT_COUNT = 5;
-const SHIFT_STEP = 11;
+/** The extra distances that a label tries along its direction, in points: outwards, then onto its runway. */
+const SHIFTS = [0, 10, 20, -15, -25, -35, -45, 30, 40];
 
 /** Finds overlaps by comparing only the labels that share a grid cell. */
 class LabelGrid {
@@ -62,9 +61,9 @@ function listBoxes({ kind, text, direction }: LabelCandidate, position: MapPoint
   const box = { kind, text, fontSize, width, height, x: position.x, y: position.y };
   if (!direction) return [box];
   const clearance = (Math.abs(direction.x) * width + Math.abs(direction.y) * height) / 2 + 3;
-  return Array.from({ length: SHIFT_COUNT }, (_, index) => ({
+  return SHIFTS.map((shift) => ({
     ...box,
-    ...movePoint(position, direction, clearance + index * SHIFT_STEP),
+    ...movePoint(position, direction, clearance + shift),
   }));
 }
 
