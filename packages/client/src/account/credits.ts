@@ -9,6 +9,10 @@ export const DATA_CREDITS = [
     credit:
       'Terms follow ICAO Doc 8400, FAA JO 7340.2 and other public lists. Categories, order and explanations are model-labelled.',
   },
+  {
+    subject: 'English word list',
+    credit: 'SCOWL, © Kevin Atkinson and others, under its permissive licence.',
+  },
   { subject: 'Duty limits', credit: 'EASA ORO.FTL.205 and 14 CFR 117 table B.' },
   {
     subject: 'Typefaces',
