@@ -11,7 +11,7 @@ import {
   signIn,
   test,
 } from '../support/preview';
-import { chooseRosterFile, createCalendarText, getTimeInHours, storeDuty } from '../support/roster';
+import { chooseRosterFile, FLOATING_ROSTER_TEXT, getTimeInHours, storeDuty } from '../support/roster';
 
 async function fillSector(page: Page, number: number, fields: Record<string, string>): Promise<void> {
   for (const [label, text] of Object.entries(fields))
@@ -97,17 +97,7 @@ test('import', async ({ page }) => {
   await chooseRosterFile(page, 'Not a calendar');
   await findText(page, 'No duties found in this file').waitFor();
   await captureScreenshot(page, 'roster/import-unreadable');
-  await chooseRosterFile(
-    page,
-    createCalendarText([
-      ['BA430 LHR-AMS', ':20271004T073000', ':20271004T084500'],
-      ['BA431 AMS-LHR', ':20271004T093500', ':20271004T105500'],
-      ['SBY', ':20271005T050000', ':20271005T130000'],
-      ['Q7', ':20271006T090000', ':20271006T150000'],
-      ['Hotel Amsterdam', ':20271006T180000', ':20271007T060000'],
-      ['AL', ':20271008', ':20271013'],
-    ]),
-  );
+  await chooseRosterFile(page, FLOATING_ROSTER_TEXT);
   await findButton(page, /^UTC/).waitFor();
   await captureScreenshot(page, 'roster/import-zone');
   await findButton(page, /^UTC/).click();

@@ -49,3 +49,23 @@ export async function chooseRosterFile(page: Page, text: string): Promise<void> 
     await fileChooser
   ).setFiles({ name: 'roster.ics', mimeType: 'text/calendar', buffer: Buffer.from(text) });
 }
+
+/** Has times without a zone, a standby on 5 October 2027, an unknown code and a skipped event. */
+export const FLOATING_ROSTER_TEXT = createCalendarText([
+  ['BA430 LHR-AMS', ':20271004T073000', ':20271004T084500'],
+  ['BA431 AMS-LHR', ':20271004T093500', ':20271004T105500'],
+  ['SBY', ':20271005T050000', ':20271005T130000'],
+  ['Q7', ':20271006T090000', ':20271006T150000'],
+  ['Hotel Amsterdam', ':20271006T180000', ':20271007T060000'],
+  ['AL', ':20271008', ':20271013'],
+]);
+
+/** Drops a file with `text` on the web client's import page. */
+export async function dropRosterFile(page: Page, text: string): Promise<void> {
+  const dataTransfer = await page.evaluateHandle((content) => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([content], 'roster.ics'));
+    return transfer;
+  }, text);
+  await page.getByText(/^Drop /).dispatchEvent('drop', { dataTransfer });
+}

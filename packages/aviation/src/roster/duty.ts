@@ -25,6 +25,7 @@ export const DUTY_TYPE_LABELS: Record<DutyType, string> = {
 };
 
 export const MAX_SECTOR_COUNT = 20;
+export const MAX_FLIGHT_NUMBER_LENGTH = 10;
 export const MAX_DUTY_TITLE_LENGTH = 80;
 /** Minutes from report to the first STD, where the report time is not stated. */
 export const ESTIMATED_REPORT_LEAD_MIN = 60;

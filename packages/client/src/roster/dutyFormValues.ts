@@ -12,6 +12,7 @@ import {
   isLeaveType,
   parseClockTime,
 } from '@downroute/aviation';
+import { z } from 'zod';
 
 export type TimeMode = 'utc' | 'local';
 
@@ -49,6 +50,11 @@ export interface ResolvedTime {
   time: Date;
   /** The zone of the airport where this time applies. */
   timeZone: string;
+}
+
+/** False for an empty or half-typed date, and for a year outside 1970 to 2099. */
+export function isDutyDate(text: string): boolean {
+  return /^(?:19[7-9]|20\d)\d-/.test(text) && z.iso.date().safeParse(text).success;
 }
 
 export function isAllDayForm({ type, isAllDay }: Pick<DutyFormValues, 'type' | 'isAllDay'>): boolean {
@@ -142,6 +148,7 @@ export function resolveFormTimes(
   earliestAt?: Date,
 ): Map<TimeFieldName, ResolvedTime> {
   const times = new Map<TimeFieldName, ResolvedTime>();
+  if (!isDutyDate(values.date)) return times;
   let previous = earliestAt;
   for (const [name, text, code] of listTimeFields(values)) {
     const minuteOfDay = parseClockTime(text);

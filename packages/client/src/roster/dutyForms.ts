@@ -15,15 +15,17 @@ import {
 } from '@downroute/aviation';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { type ActionForm, useActionForm } from '../account/actionForm';
+import { confirmAction } from '../account/dialog';
 import { useClient } from '../ClientProvider';
 import {
   createDutyValues,
   createEmptyDutyValues,
   createSectorValues,
   type DutyFormValues,
+  isDutyDate,
   resolveFormTimes,
   type TimeFieldName,
   type TimeMode,
@@ -50,15 +52,22 @@ export interface DutyForm extends ActionForm<z.ZodType<DutyEntry, DutyFormValues
   getTime: (name: TimeFieldName) => Date | undefined;
 }
 
-export interface DutyFormCallbacks {
-  /** Asks whether to save despite an overlap; `message` names the other duties. */
-  confirmOverlap: (message: string) => Promise<boolean>;
-  onSaved: (duty: Duty) => void;
-}
-
 /** A call-out can be entered this long after its report time. */
 const MAX_LATE_ENTRY_MS = 6 * HOUR_MS;
 const MAX_NAMED_OVERLAP_COUNT = 3;
+
+const OVERLAP_DIALOG = {
+  title: 'This overlaps another duty',
+  confirmLabel: 'Save anyway',
+  cancelLabel: 'Keep editing',
+};
+
+export const UNDO_CALL_OUT_DIALOG = {
+  title: 'Undo the call-out?',
+  message: 'The standby comes back, and this duty’s flights are removed.',
+  confirmLabel: 'Undo call-out',
+  isDestructive: true,
+};
 
 /** Returns the airport of the last arrival before `time`, or the home base. */
 function findLocation(duties: readonly Duty[], time: Date, homeBase: string): string {
@@ -66,9 +75,8 @@ function findLocation(duties: readonly Duty[], time: Date, homeBase: string): st
   return sectors[sectors.length - 1]?.arr ?? homeBase;
 }
 
-function useOverlapCheck(
-  confirmOverlap: DutyFormCallbacks['confirmOverlap'],
-): (duty: Duty) => Promise<boolean> {
+/** Returns a function that resolves to true if a duty overlaps no other, or the pilot accepts that it does. */
+function useOverlapCheck(): (duty: Duty) => Promise<boolean> {
   const duties = useDuties();
   const { homeTimeZone } = useHomeBase();
   return async (duty) => {
@@ -77,10 +85,8 @@ function useOverlapCheck(
     );
     const remainder =
       names.length > MAX_NAMED_OVERLAP_COUNT ? [`and ${names.length - MAX_NAMED_OVERLAP_COUNT} more`] : [];
-    return (
-      names.length === 0 ||
-      confirmOverlap([...names.slice(0, MAX_NAMED_OVERLAP_COUNT), ...remainder].join('\n'))
-    );
+    const message = [...names.slice(0, MAX_NAMED_OVERLAP_COUNT), ...remainder].join('\n');
+    return names.length === 0 || confirmAction({ ...OVERLAP_DIALOG, message });
   };
 }
 
@@ -145,12 +151,12 @@ function useDutyFields(
 export function useDutyForm(
   storedDuty: StoredDuty | undefined,
   date: string | undefined,
-  callbacks: DutyFormCallbacks,
+  onSaved: (duty: Duty) => void,
 ): DutyForm {
   const { createId } = useClient();
   const { homeBase, homeTimeZone } = useHomeBase();
   const { saveDuty } = useDutyActions();
-  const confirmOverlaps = useOverlapCheck(callbacks.confirmOverlap);
+  const confirmOverlaps = useOverlapCheck();
   // The version at opening is kept, so that a change from another device meanwhile becomes a conflict.
   const [base] = useState(
     () =>
@@ -169,25 +175,25 @@ export function useDutyForm(
       storedDuty
         ? createDutyValues(storedDuty, homeTimeZone)
         : createEmptyDutyValues(
-            z.iso.date().safeParse(date).data ?? getLocalTime(new Date(), homeTimeZone).date,
+            date !== undefined && isDutyDate(date) ? date : getLocalTime(new Date(), homeTimeZone).date,
             createSectorValues(createId(), homeBase),
           ),
     async (entry) => {
       const duty: Duty = { ...base, ...entry, callOut: entry.type === 'flight' ? base.callOut : null };
       if (!(await confirmOverlaps(duty))) return;
       await saveDuty(duty, base.version);
-      callbacks.onSaved(duty);
+      onSaved(duty);
     },
   );
 }
 
 /** The form of the Called out sheet, which converts `standby` into a flight duty. */
-export function useCallOutForm(standby: StoredDuty, callbacks: DutyFormCallbacks): DutyForm {
+export function useCallOutForm(standby: StoredDuty, onSaved: (duty: Duty) => void): DutyForm {
   const { createId } = useClient();
   const duties = useDuties();
   const { homeBase, homeTimeZone } = useHomeBase();
   const { saveDuty } = useDutyActions();
-  const confirmOverlaps = useOverlapCheck(callbacks.confirmOverlap);
+  const confirmOverlaps = useOverlapCheck();
   const [earliestReportAt] = useState(
     () => new Date(Math.max(+standby.reportAt, Date.now() - MAX_LATE_ENTRY_MS)),
   );
@@ -206,7 +212,7 @@ export function useCallOutForm(standby: StoredDuty, callbacks: DutyFormCallbacks
       if (!(await confirmOverlaps(flight))) return;
       for (const duty of otherDays) await saveDuty(duty, null);
       await saveDuty(flight, standby.version);
-      callbacks.onSaved(flight);
+      onSaved(flight);
     },
     earliestReportAt,
   );

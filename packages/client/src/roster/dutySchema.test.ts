@@ -1,6 +1,12 @@
 import type { Duty } from '@downroute/aviation';
 
-import { createDutyValues, createEmptyDutyValues, createSectorValues, type DutyFormValues, type SectorFormValues } from './dutyFormValues';
+import {
+  createDutyValues,
+  createEmptyDutyValues,
+  createSectorValues,
+  type DutyFormValues,
+  type SectorFormValues,
+} from './dutyFormValues';
 import { createDutySchema, type DutySchemaOptions } from './dutySchema';
 
 const ZONE = 'Europe/London';
@@ -14,15 +20,21 @@ function parseValues(values: Partial<DutyFormValues>, options: Partial<DutySchem
   return createDutySchema({ homeTimeZone: ZONE, ...options }).safeParse({ ...emptyValues, ...values });
 }
 
-const listErrorFields = (values: Partial<DutyFormValues>) => parseValues(values).error?.issues.map(({ path }) => path.join('.'));
-const NIGHT_SECTORS = [createSector('LHR', 'LEMD', '21:00', '23:20'), createSector('MAD', 'EGLL', '00:10', '02:30')];
+const listErrorFields = (values: Partial<DutyFormValues>) =>
+  parseValues(values).error?.issues.map(({ path }) => path.join('.'));
+const NIGHT_SECTORS = [
+  createSector('LHR', 'LEMD', '21:00', '23:20'),
+  createSector('MAD', 'EGLL', '00:10', '02:30'),
+];
 
 describe('duty schema', () => {
   it('accepts IATA codes and rolls times past midnight', () => {
-    expect(parseValues({ reportTime: '20:00', endTime: '03:00', sectors: NIGHT_SECTORS }).data).toMatchObject({
-      endAt: new Date('2027-10-31T03:00Z'),
-      sectors: [{ dep: 'EGLL' }, { dep: 'LEMD', std: new Date('2027-10-31T00:10Z') }],
-    });
+    expect(parseValues({ reportTime: '20:00', endTime: '03:00', sectors: NIGHT_SECTORS }).data).toMatchObject(
+      {
+        endAt: new Date('2027-10-31T03:00Z'),
+        sectors: [{ dep: 'EGLL' }, { dep: 'LEMD', std: new Date('2027-10-31T00:10Z') }],
+      },
+    );
   });
 
   it('estimates empty report and end times', () => {
@@ -35,8 +47,13 @@ describe('duty schema', () => {
   });
 
   it('reads local times at each airport, across the date line', () => {
-    const { data } = parseValues({ timeMode: 'local', sectors: [createSector('AKL', 'LAX', '19:30', '11:30')] });
-    expect(data?.sectors).toMatchObject([{ std: new Date('2027-10-30T06:30Z'), sta: new Date('2027-10-30T18:30Z') }]);
+    const { data } = parseValues({
+      timeMode: 'local',
+      sectors: [createSector('AKL', 'LAX', '19:30', '11:30')],
+    });
+    expect(data?.sectors).toMatchObject([
+      { std: new Date('2027-10-30T06:30Z'), sta: new Date('2027-10-30T18:30Z') },
+    ]);
   });
 
   it('spans leave over whole home base days, across a clock change', () => {
@@ -49,6 +66,7 @@ describe('duty schema', () => {
 
   it.each<[Partial<DutyFormValues>, string[]]>([
     [{}, ['reportTime', 'endTime']],
+    [{ date: '0020-10-30' }, ['date']],
     [{ type: 'standby', reportTime: '06:00', endTime: '06:00' }, ['endTime']],
     [{ type: 'sick_leave', lastDate: '2027-10-29' }, ['lastDate']],
     [{ sectors: [createSector('LHR', 'QQQ', '07:00', '08')] }, ['sectors.0.arr', 'sectors.0.sta']],
@@ -60,8 +78,15 @@ describe('duty schema', () => {
   });
 
   it('dates a call-out after midnight from its report time alone', () => {
-    const { data } = parseValues({ reportTime: '00:30' }, { earliestReportAt: new Date('2027-10-30T21:00Z') });
-    expect(data).toMatchObject({ reportAt: new Date('2027-10-31T00:30Z'), isEndEstimated: true, sectors: [] });
+    const { data } = parseValues(
+      { reportTime: '00:30' },
+      { earliestReportAt: new Date('2027-10-30T21:00Z') },
+    );
+    expect(data).toMatchObject({
+      reportAt: new Date('2027-10-31T00:30Z'),
+      isEndEstimated: true,
+      sectors: [],
+    });
   });
 
   it.each<Partial<DutyFormValues>>([

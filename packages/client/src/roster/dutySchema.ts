@@ -16,6 +16,7 @@ import {
   type DutyFormValues,
   isAllDayForm,
   isBlankSector,
+  isDutyDate,
   type ResolvedTime,
   resolveFormTimes,
   type TimeFieldName,
@@ -133,6 +134,10 @@ export function createDutySchema(options: DutySchemaOptions): z.ZodType<DutyEntr
   return z.custom<DutyFormValues>().transform((values, context) => {
     const reportIssue: ReportIssue = (path, message) =>
       context.addIssue({ code: 'custom', path: path.split('.'), message });
+    const dateFields = isAllDayForm(values) ? (['date', 'lastDate'] as const) : (['date'] as const);
+    const invalidDateFields = dateFields.filter((name) => !isDutyDate(values[name]));
+    for (const name of invalidDateFields) reportIssue(name, 'Enter a date.');
+    if (invalidDateFields.length > 0) return z.NEVER;
     if (isAllDayForm(values)) return readAllDayEntry(values, options.homeTimeZone, reportIssue);
     return readTimedEntry(values, options, reportIssue) ?? z.NEVER;
   });

@@ -5,6 +5,7 @@ import {
   DUTY_TYPE_LABELS,
   type FdpAssessment,
   type FdpTable,
+  findAirport,
   findLeaveAt,
   formatDuration,
   formatUtcClock,
@@ -12,6 +13,8 @@ import {
   getDutyState,
   getMinutesBetween,
   getReportReminderTime,
+  getRosterCode,
+  getRouteCodes,
   getScheduledBlockMinutes,
   getStandbyMinutes,
   isStandbyType,
@@ -27,6 +30,7 @@ import {
   countLocalDays,
   formatLocalTime,
   formatWeekdayDate,
+  getDistinctTitle,
   getDutyTimeZones,
   isDayBased,
   type Tone,
@@ -61,6 +65,10 @@ export interface DutyNote {
 export interface DutyStatus {
   heading: string;
   date: string;
+  /** The roster codes in flying order, and the distinct cities; empty without sectors. */
+  route: { codes: string[]; cities: string };
+  /** Shown below the type of a duty without sectors; may be empty. */
+  subtitle: string;
   gauge: DutyGauge;
   /** Undefined once the duty is done. */
   milestone: DutyMilestone | undefined;
@@ -213,6 +221,12 @@ function listNotes(duty: Duty, fdp: FdpAssessment | null, context: StatusContext
   return notes;
 }
 
+function describeRoute({ sectors }: Duty): DutyStatus['route'] {
+  const icaoCodes = getRouteCodes(sectors);
+  const cities = new Set(icaoCodes.map((icao) => findAirport(icao)?.city ?? icao));
+  return { codes: icaoCodes.map(getRosterCode), cities: [...cities].join(' · ') };
+}
+
 function getHeading(duty: Duty, now: Date): string {
   const state = getDutyState(duty, now);
   if (state !== 'active') return state === 'done' ? 'Done' : 'Planned';
@@ -225,6 +239,10 @@ export function describeDutyStatus(duty: Duty, context: StatusContext): DutyStat
   return {
     heading: getHeading(duty, now),
     date: formatWeekdayDate(shiftToWallClock(duty.reportAt, homeTimeZone)),
+    route: describeRoute(duty),
+    subtitle: [getDistinctTitle(duty), duty.type === 'flight' && 'No sectors yet']
+      .filter(Boolean)
+      .join(' · '),
     gauge: createGauge(duty, fdp, now),
     milestone: findMilestone(duty, context),
     stats: listStats(duty, homeTimeZone),

@@ -1,5 +1,7 @@
 import {
+  capitalizeFirst,
   createUtcTime,
+  DAY_MS,
   type Duty,
   DUTY_TYPE_LABELS,
   formatDuration,
@@ -18,6 +20,7 @@ import {
   isWorkingType,
   MONTH_NAMES,
   type Rest,
+  type SectorDetails,
   shiftToWallClock,
 } from '@downroute/aviation';
 
@@ -100,9 +103,9 @@ function describeTimes(duty: Duty, homeTimeZone: string): [string, string] {
   // The row is filed under the home base's date, so a different UTC date must be named.
   const isSameDate = getUtcCalendarDate(reportAt) === getLocalTime(reportAt, homeTimeZone).date;
   const weekday = isSameDate ? '' : `${formatUtcWeekday(reportAt)} `;
-  const [reportMark, endMark] = [duty.isReportEstimated ? '~' : '', duty.isEndEstimated ? '~' : ''];
+  const [reportMark, endMark] = [duty.isReportEstimated ? '*' : '', duty.isEndEstimated ? '*' : ''];
   return [
-    `${weekday}${reportMark}${formatUtcClock(reportAt)}–${endMark}${formatUtcTime(endAt)}`,
+    `${weekday}${formatUtcClock(reportAt)}${reportMark}–${formatUtcTime(endAt)}${endMark}`,
     `${formatLocalClock(reportAt, reportZone)}–${formatLocalTime(endAt, endZone)}`,
   ];
 }
@@ -143,4 +146,29 @@ export function describeRest(rest: Rest): RestText {
     rest.isEstimated && 'estimated',
   ];
   return { title: `Rest ${formatDuration(rest.minutes)}`, note: notes.filter(Boolean).join(' · '), tone };
+}
+
+/** "BA430", "DH BA430" for positioning, or "Sector 2" without a flight number. */
+export function formatSectorName({ flightNo, isPositioning }: SectorDetails, index: number): string {
+  return isPositioning ? `DH ${flightNo}`.trim() : flightNo || `Sector ${index + 1}`;
+}
+
+/** "4 days left" or "Last day" */
+export function formatRemainingDays({ endAt }: Duty, now: Date): string {
+  const dayCount = Math.ceil((endAt.getTime() - now.getTime()) / DAY_MS);
+  return dayCount > 1 ? `${dayCount} days left` : 'Last day';
+}
+
+/** Describes the rest before a duty for that duty's own page. */
+export function describeRestNotice(rest: Rest): {
+  title: string;
+  message: string | undefined;
+  tone: 'info' | 'warning' | 'error';
+} {
+  const { title, note, tone } = describeRest(rest);
+  return {
+    title: `${title} before this duty`,
+    message: note ? capitalizeFirst(note) : undefined,
+    tone: tone === 'danger' ? 'error' : tone === 'warning' ? 'warning' : 'info',
+  };
 }

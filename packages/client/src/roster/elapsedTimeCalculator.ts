@@ -1,4 +1,5 @@
 import { calculateElapsedMinutes, formatDuration, parseClockTime } from '@downroute/aviation';
+import { useState } from 'react';
 
 export interface TimeSpanInput {
   start: string;
@@ -31,4 +32,36 @@ export function sumTimeSpans(inputs: readonly TimeSpanInput[]): ElapsedTimeResul
     spanCount: String(durations.length),
   };
   return { spans, total: totalMin > 0 ? total : undefined };
+}
+
+export interface ElapsedTimeCalculator {
+  rows: (TimeSpanInput & ElapsedTimeResult['spans'][number])[];
+  /** Undefined until one row is complete. */
+  duration: string | undefined;
+  stats: { label: string; value: string }[];
+  updateRow: (index: number, changes: Partial<TimeSpanInput>) => void;
+  /** Undefined at the maximum number of rows. */
+  addRow: (() => void) | undefined;
+  clearRows: () => void;
+}
+
+const EMPTY_SPAN: TimeSpanInput = { start: '', end: '' };
+const MAX_SPAN_COUNT = 12;
+
+export function useElapsedTimeCalculator(): ElapsedTimeCalculator {
+  const [inputs, setInputs] = useState([EMPTY_SPAN]);
+  const { spans, total } = sumTimeSpans(inputs);
+  return {
+    rows: inputs.map((input, index) => ({ ...input, ...spans[index] })),
+    duration: total?.duration,
+    stats: [
+      { label: 'Decimal', value: total?.decimalHours ?? '–' },
+      { label: 'Minutes', value: total?.minutes ?? '–' },
+      { label: 'Sectors', value: total?.spanCount ?? '–' },
+    ],
+    updateRow: (changedIndex, changes) =>
+      setInputs(inputs.map((input, index) => (index === changedIndex ? { ...input, ...changes } : input))),
+    addRow: inputs.length < MAX_SPAN_COUNT ? () => setInputs([...inputs, EMPTY_SPAN]) : undefined,
+    clearRows: () => setInputs([EMPTY_SPAN]),
+  };
 }

@@ -3,6 +3,7 @@ import {
   createUtcTime,
   createZonedTime,
   type FdpTable,
+  type FdpTableId,
   findAirport,
   findMaxFdp,
   formatDuration,
@@ -10,13 +11,17 @@ import {
   formatUtcOffset,
   formatUtcTime,
   formatUtcWeekday,
+  getFdpTable,
   getLocalTime,
   MINUTE_MS,
   parseClockTime,
 } from '@downroute/aviation';
+import { useState } from 'react';
 
-import type { TimeMode } from './dutyFormValues';
+import { useSettings } from '../session/settings';
+import { isDutyDate, type TimeMode } from './dutyFormValues';
 import { formatLocalTime } from './dutyText';
+import { useFdpTable, useHomeBase } from './hooks';
 
 export const MAX_FDP_SECTOR_COUNT = 10;
 
@@ -48,7 +53,7 @@ export function calculateFdp(input: FdpCalculatorInput): FdpCalculation | undefi
   const { table, date, timeMode, sectorCount } = input;
   const airport = findAirport(input.airportCode);
   const typedMinute = parseClockTime(input.reportTime);
-  if (!airport || typedMinute === null) return undefined;
+  if (!airport || typedMinute === null || !isDutyDate(date)) return undefined;
   const { timeZone } = airport;
   const reportAt = createZonedTime(date, typedMinute, timeMode === 'utc' ? 'UTC' : timeZone);
   const { minuteOfDay } = getLocalTime(reportAt, timeZone);
@@ -74,5 +79,38 @@ export function calculateFdp(input: FdpCalculatorInput): FdpCalculation | undefi
         return limitMin === undefined ? [] : [{ sectorCount: count, limit: formatDuration(limitMin) }];
       },
     ),
+  };
+}
+
+export interface FdpCalculator {
+  input: FdpCalculatorInput;
+  /** Changes the calculator only, not the pilot's settings. */
+  updateInput: (changes: FdpInputChanges) => void;
+  result: FdpCalculation | undefined;
+}
+
+type FdpInputChanges = Partial<Omit<FdpCalculatorInput, 'table'> & { tableId: FdpTableId }>;
+
+/** Starts from the pilot's table and home base, today and two sectors. */
+export function useFdpCalculator(): FdpCalculator {
+  const { homeBase, homeTimeZone } = useHomeBase();
+  const customBands = useSettings().settings.customFdpTable?.bands;
+  const defaultTable = useFdpTable();
+  const [today] = useState(() => getLocalTime(new Date(), homeTimeZone).date);
+  const [{ tableId, ...changes }, setChanges] = useState<FdpInputChanges>({});
+  const table = tableId ? getFdpTable(tableId, customBands) : defaultTable;
+  const input: FdpCalculatorInput = {
+    table,
+    airportCode: homeBase,
+    date: today,
+    reportTime: '',
+    timeMode: 'utc',
+    sectorCount: 2,
+    ...changes,
+  };
+  return {
+    input,
+    updateInput: (next) => setChanges((previous) => ({ ...previous, ...next })),
+    result: calculateFdp(input),
   };
 }

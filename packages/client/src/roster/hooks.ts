@@ -11,7 +11,7 @@ import {
   type Rest,
   sortDuties,
 } from '@downroute/aviation';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useClient } from '../ClientProvider';
 import { useRecords } from '../records/hooks';
@@ -73,4 +73,12 @@ export function useDutyActions(): DutyActions {
     saveDuty: (duty, version) => saveRecord('duty', convertDutyToRecord(duty, version), formatLabel(duty)),
     deleteDuty: (duty) => deleteRecord('duty', convertDutyToRecord(duty, duty.version), formatLabel(duty)),
   };
+}
+
+/** Returns a duty as it was when first found, so that its editor stays open if another device deletes it. */
+export function useOpenedDuty(id: string | undefined): StoredDuty | undefined {
+  const storedDuty = useDuties().find((duty) => duty.id === id);
+  const [openedDuty, setOpenedDuty] = useState(storedDuty);
+  if (storedDuty && storedDuty.id !== openedDuty?.id) setOpenedDuty(storedDuty);
+  return openedDuty?.id === id ? openedDuty : undefined;
 }

@@ -4,6 +4,9 @@ import {
   formatUtcDayMonth,
   shiftToWallClock,
   type ImportWarning,
+  type ParsedRoster,
+  formatUtcDateTime,
+  type SkippedEvent,
   type SkipReason,
 } from '@downroute/aviation';
 
@@ -11,7 +14,7 @@ import { formatCount } from './dutyText';
 import type { HomeBase } from './hooks';
 import type { ImportPreview } from './rosterImport';
 
-export const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
+const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   cancelled: 'Cancelled',
   superseded: 'The file has a newer version',
   duplicate: 'Listed twice',
@@ -54,7 +57,7 @@ export function listFloatingZoneOptions({ homeBase, homeTimeZone }: HomeBase): F
 }
 
 /** "1 Mar – 31 Mar" */
-export function formatImportRange({ reportAt, endAt }: DutyPeriod, homeTimeZone: string): string {
+function formatImportRange({ reportAt, endAt }: DutyPeriod, homeTimeZone: string): string {
   const times = [reportAt, new Date(endAt.getTime() - 1)];
   return times.map((time) => formatUtcDayMonth(shiftToWallClock(time, homeTimeZone))).join(' – ');
 }
@@ -65,4 +68,38 @@ export function formatImportAction({ savedDuties, removedDuties }: ImportPreview
   if (savedDuties.length === 0)
     return removedDuties.length > 0 ? `Remove ${formatDuties(removedDuties.length)}` : null;
   return `Import ${formatDuties(savedDuties.length)}${removedDuties.length > 0 ? `, remove ${removedDuties.length}` : ''}`;
+}
+
+export function describeSkippedEvent({ startAt, reason }: SkippedEvent): string {
+  return startAt ? `${formatUtcDateTime(startAt)} · ${SKIP_REASON_TEXTS[reason]}` : SKIP_REASON_TEXTS[reason];
+}
+
+export interface ImportSummary {
+  title: string;
+  range: string | undefined;
+  zoneWarning: { title: string; message: string } | undefined;
+  estimateNote: string | undefined;
+}
+
+export function summarizeImport(
+  { duties, range, hasMislabelledZone }: ParsedRoster,
+  homeTimeZone: string,
+): ImportSummary {
+  return {
+    title:
+      duties.length > 0
+        ? `${formatCount(duties.length, 'duty', 'duties')} found`
+        : 'No duties found in this file',
+    range: range ? formatImportRange(range, homeTimeZone) : undefined,
+    zoneWarning: hasMislabelledZone
+      ? {
+          title: 'Read as local time at each airport',
+          message:
+            'The file names one time zone, but its flights would be impossible in it. Check the times.',
+        }
+      : undefined,
+    estimateNote: duties.some((duty) => duty.isReportEstimated || duty.isEndEstimated)
+      ? '* marks a time that the file does not state: report is estimated at STD − 1:00, and the end at STA + 0:30.'
+      : undefined,
+  };
 }

@@ -18,3 +18,5 @@ export * from './importText';
 export * from './reminders';
 export * from './rosterImport';
 export * from './rosterMonth';
+export * from './importGroups';
+export * from './options';

@@ -7,7 +7,9 @@ import {
   type Duty,
   type DutyPeriod,
   type DutyType,
+  formatDuration,
   getDutyStart,
+  getLocalDateRange,
   getLocalTime,
   getMinutesBetween,
   getOperatingSectors,
@@ -19,7 +21,8 @@ import {
   MONTH_NAMES,
 } from '@downroute/aviation';
 
-import { countLocalDays } from './dutyText';
+import { isDutyDate } from './dutyFormValues';
+import { countLocalDays, isDayBased } from './dutyText';
 
 /** The first date of a month. */
 export type RosterMonth = CalendarDate;
@@ -91,4 +94,45 @@ export function selectRosterMonth<Item extends Duty>(
   const period = createAllDayPeriod(month, addCalendarDays(addRosterMonths(month, 1), -1), homeTimeZone);
   const monthDuties = duties.filter((duty) => doDutiesOverlap(duty, period));
   return { duties: monthDuties, totals: calculateTotals(monthDuties, period) };
+}
+
+export function listMonthStats({
+  blockMin,
+  dutyMin,
+  sectorCount,
+  freeDayCount,
+}: MonthTotals): { label: string; value: string }[] {
+  return [
+    { label: 'Block', value: formatDuration(blockMin) },
+    { label: 'Duty', value: formatDuration(dutyMin) },
+    { label: 'Sectors', value: String(sectorCount) },
+    { label: 'Days off', value: String(freeDayCount) },
+  ];
+}
+
+/** Reads "2027-03"; returns undefined for any other text. */
+export function parseRosterMonth(text: string): RosterMonth | undefined {
+  return isDutyDate(`${text}-01`) ? `${text}-01` : undefined;
+}
+
+/**
+ * Lists each date of a month with its duties. A duty of whole days appears on each of them, and a timed
+ * duty on the day of its report, or on the first if it reported in the month before.
+ */
+export function listCalendarDays<Item extends Duty>(
+  monthDuties: readonly Item[],
+  month: RosterMonth,
+  homeTimeZone: string,
+): { date: CalendarDate; duties: Item[] }[] {
+  const entries = monthDuties.map((duty) => ({ duty, ...getLocalDateRange(duty, homeTimeZone) }));
+  const days = [];
+  for (let date = month; date < addRosterMonths(month, 1); date = addCalendarDays(date, 1)) {
+    const dayEntries = entries.filter(({ duty, firstDate, lastDate }) =>
+      isDayBased(duty)
+        ? firstDate <= date && date <= lastDate
+        : (firstDate < month ? month : firstDate) === date,
+    );
+    days.push({ date, duties: dayEntries.map(({ duty }) => duty) });
+  }
+  return days;
 }

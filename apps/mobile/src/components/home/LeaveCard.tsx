@@ -1,5 +1,5 @@
-import { DAY_MS, type Duty, DUTY_TYPE_LABELS } from '@downroute/aviation';
-import { useDutyStatus } from '@downroute/client';
+import { type Duty, DUTY_TYPE_LABELS } from '@downroute/aviation';
+import { formatRemainingDays, useDutyStatus } from '@downroute/client';
 import { dutyTypeColors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -11,11 +11,10 @@ export function LeaveCard({ leave, now }: { leave: Duty; now: Date }): ReactElem
   const navigation = useNavigation();
   const { stats } = useDutyStatus(leave, now);
   const color = dutyTypeColors[leave.type];
-  const remainingDayCount = Math.ceil((leave.endAt.getTime() - now.getTime()) / DAY_MS);
   return (
     <HeroCard
       label="On leave"
-      detail={remainingDayCount > 1 ? `${remainingDayCount} days left` : 'Last day'}
+      detail={formatRemainingDays(leave, now)}
       color={color}
       footer={<StatRow stats={stats} />}
       onPress={() => navigation.navigate('Duty', { id: leave.id })}

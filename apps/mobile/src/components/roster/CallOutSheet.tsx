@@ -1,20 +1,10 @@
-import { type StoredDuty, useCallOutForm } from '@downroute/client';
+import { confirmAction, DISCARD_CHANGES_DIALOG, type StoredDuty, useCallOutForm } from '@downroute/client';
 import type { ReactElement } from 'react';
 
-import { confirmAction } from '../../store/dialog';
 import { Column, Row, Sheet, SubmitButton, Text } from '../ui';
-import { confirmOverlap } from './confirmOverlap';
 import { DutyTimeField } from './editor/DutyTimeField';
 import { SectorList } from './editor/SectorList';
 import { TimeModeField } from './editor/TimeModeField';
-
-const DISCARD_DIALOG = {
-  title: 'Discard the call-out?',
-  message: 'You stay on standby.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
 
 interface CallOutSheetProps {
   standby: StoredDuty;
@@ -23,11 +13,11 @@ interface CallOutSheetProps {
 }
 
 export function CallOutSheet({ standby, onClose, onSaved }: CallOutSheetProps): ReactElement {
-  const form = useCallOutForm(standby, { confirmOverlap, onSaved: ({ id }) => onSaved(id) });
+  const form = useCallOutForm(standby, ({ id }) => onSaved(id));
   const { isDirty } = form.formState;
 
   async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmAction(DISCARD_DIALOG))) onClose();
+    if (!isDirty || (await confirmAction(DISCARD_CHANGES_DIALOG))) onClose();
   }
 
   return (

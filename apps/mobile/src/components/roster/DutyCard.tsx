@@ -1,13 +1,11 @@
 import {
   type Duty,
   DUTY_TYPE_LABELS,
-  findAirport,
   formatUtcClock,
   formatUtcTime,
-  getRosterCode,
-  getRouteCodes,
+  isStandbyType,
 } from '@downroute/aviation';
-import { type DutyStatus, getDistinctTitle } from '@downroute/client';
+import { type DutyStatus, formatSectorName } from '@downroute/client';
 import { colors, dutyTypeColors } from '@downroute/theme';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,22 +16,20 @@ import { DUTY_TYPE_ICONS } from './dutyIcons';
 /** Longer routes use a smaller size, so that a four-sector day fits one line. */
 const MAX_LARGE_ROUTE_LENGTH = 3;
 
-function Route({ duty }: { duty: Duty }): ReactElement {
-  const codes = getRouteCodes(duty.sectors);
+function Route({ route: { codes, cities } }: Pick<DutyStatus, 'route'>): ReactElement {
   const isLarge = codes.length <= MAX_LARGE_ROUTE_LENGTH;
-  const cities = codes.map((code) => findAirport(code)?.city ?? code);
   return (
     <Column gap="xxs">
       <Row gap={isLarge ? 'sm' : 'xs'} wrap>
         {codes.map((code, index) => (
           <Fragment key={index}>
             {index > 0 && <Icon name="arrow-forward" size={isLarge ? 18 : 14} color={colors.accent} />}
-            <Text variant={isLarge ? 'display' : 'heading'}>{getRosterCode(code)}</Text>
+            <Text variant={isLarge ? 'display' : 'heading'}>{code}</Text>
           </Fragment>
         ))}
       </Row>
       <Text variant="caption" color={colors.textSoft}>
-        {[...new Set(cities)].join(' · ')}
+        {cities}
       </Text>
     </Column>
   );
@@ -42,13 +38,16 @@ function Route({ duty }: { duty: Duty }): ReactElement {
 function SectorLines({ duty }: { duty: Duty }): ReactElement {
   return (
     <Column>
-      {duty.sectors.map(({ id, flightNo, dep, arr, std, sta, isPositioning }) => (
-        <Row key={id} accessible wrap>
+      {duty.sectors.map((sector, index) => (
+        <Row key={sector.id} accessible wrap>
           <Text variant="mono" color={colors.accent} style={styles.flightNumber}>
-            {`${isPositioning ? 'DH ' : ''}${flightNo}`}
+            {formatSectorName(sector, index)}
           </Text>
-          <Text variant="mono" style={styles.sectorRoute}>{`${dep}–${arr}`}</Text>
-          <Text variant="mono" color={colors.textSoft}>{`${formatUtcClock(std)}–${formatUtcTime(sta)}`}</Text>
+          <Text variant="mono" style={styles.sectorRoute}>{`${sector.dep}–${sector.arr}`}</Text>
+          <Text
+            variant="mono"
+            color={colors.textSoft}
+          >{`${formatUtcClock(sector.std)}–${formatUtcTime(sector.sta)}`}</Text>
         </Row>
       ))}
     </Column>
@@ -73,20 +72,19 @@ export function DutyCard({
   onPress,
 }: DutyCardProps): ReactElement {
   const color = dutyTypeColors[duty.type];
-  const title = getDistinctTitle(duty);
-  const missingRouteHint = duty.type === 'flight' ? 'No sectors yet' : '';
-  const subtitle = [title, missingRouteHint].filter(Boolean).join(' · ');
+  const { subtitle } = status;
   return (
     <HeroCard
       label={heading ?? status.heading}
       detail={status.date}
-      color={color}
+      // Gold turns gray on the card's navy, so a standby keeps the default surface.
+      color={isStandbyType(duty.type) ? undefined : color}
       footer={<StatRow stats={status.stats} />}
       onPress={onPress}
     >
       {duty.sectors.length > 0 ? (
         <>
-          <Route duty={duty} />
+          <Route route={status.route} />
           {hasSectorLines && <SectorLines duty={duty} />}
         </>
       ) : (

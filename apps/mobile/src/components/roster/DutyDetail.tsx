@@ -8,9 +8,11 @@ import {
   type Sector,
 } from '@downroute/aviation';
 import {
-  describeRest,
+  describeRestNotice,
+  formatSectorName,
   formatLocalTime,
   type StoredDuty,
+  UNDO_CALL_OUT_DIALOG,
   useDutyActions,
   useNow,
   useRecordWrites,
@@ -18,7 +20,7 @@ import {
   useUndoCallOut,
 } from '@downroute/client';
 import { colors } from '@downroute/theme';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { confirmAction } from '../../store/dialog';
@@ -37,8 +39,6 @@ import {
 } from '../ui';
 import { DutyOverview } from './DutyOverview';
 
-const REST_NOTICE_TONES = { neutral: 'info', good: 'info', warning: 'warning', danger: 'error' } as const;
-
 function SectorEnd({
   icao,
   time,
@@ -52,7 +52,7 @@ function SectorEnd({
   const airport = findAirport(icao);
   return (
     <Column fill>
-      <Touchable onPress={() => navigation.dispatch(StackActions.push('Airport', { icao }))}>
+      <Touchable onPress={() => navigation.navigate('Airport', { icao })}>
         <Text variant="code" color={colors.accent} align={align}>
           {icao}
         </Text>
@@ -69,11 +69,11 @@ function SectorEnd({
 }
 
 function SectorSummary({ sector, index }: { sector: Sector; index: number }): ReactElement {
-  const { flightNo, dep, arr, std, sta, isPositioning } = sector;
+  const { dep, arr, std, sta, isPositioning } = sector;
   return (
     <Card>
       <SectionHeader
-        title={flightNo || `Sector ${index + 1}`}
+        title={formatSectorName(sector, index)}
         color={colors.text}
         detail={isPositioning ? 'Positioning' : undefined}
       />
@@ -96,7 +96,6 @@ export function DutyDetail({ duty, onDeleted }: { duty: StoredDuty; onDeleted?: 
   const undoCallOut = useUndoCallOut();
   const writeError = useRecordWrites('duty').get(duty.id)?.error;
   const rest = useRests().get(duty.id);
-  const restText = rest && describeRest(rest);
 
   async function deleteWithUndo(): Promise<void> {
     const undoDeletion = await deleteDuty(duty);
@@ -105,13 +104,7 @@ export function DutyDetail({ duty, onDeleted }: { duty: StoredDuty; onDeleted?: 
   }
 
   async function confirmUndoCallOut(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Undo the call-out?',
-      message: 'The standby comes back, and this duty’s flights are removed.',
-      confirmLabel: 'Undo call-out',
-      isDestructive: true,
-    });
-    if (isConfirmed) await undoCallOut(duty.id);
+    if (await confirmAction(UNDO_CALL_OUT_DIALOG)) await undoCallOut(duty.id);
   }
 
   return (
@@ -125,14 +118,7 @@ export function DutyDetail({ duty, onDeleted }: { duty: StoredDuty; onDeleted?: 
         />
       )}
       <DutyOverview duty={duty} now={now} hasSectorLines={false} />
-      {restText && (
-        <Notice
-          icon="bed-outline"
-          tone={REST_NOTICE_TONES[restText.tone]}
-          title={`Before this duty: ${restText.title.toLowerCase()}`}
-          message={restText.note || undefined}
-        />
-      )}
+      {rest && <Notice icon="bed-outline" {...describeRestNotice(rest)} />}
       {duty.sectors.length > 0 && (
         <Column gap="sm">
           {duty.sectors.map((sector, index) => (

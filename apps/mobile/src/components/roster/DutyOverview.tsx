@@ -1,7 +1,7 @@
 import { isWorkingType } from '@downroute/aviation';
 import { type DutyNote, type StoredDuty, useDutyStatus, useUndoCallOut } from '@downroute/client';
 import { colors, dutyToneColors, dutyTypeColors, spacing } from '@downroute/theme';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useReminderStatusStore } from '../../store/reminderStatus';
@@ -43,14 +43,21 @@ export function DutyOverview({ duty, now, ...cardProps }: DutyOverviewProps): Re
   const canNotify = useReminderStatusStore((state) => state.permission === 'granted');
   // Held while the sheet is open, so that what the pilot typed survives the end of the standby.
   const [calledOutStandby, setCalledOutStandby] = useState<StoredDuty>();
+  const [lastCallOut, setLastCallOut] = useState<{ dutyId: string }>();
   const color = dutyTypeColors[duty.type];
 
-  function finishCallOut(dutyId: string): void {
-    setCalledOutStandby(undefined);
+  // The toast waits for the sheet to unmount, because an open sheet hosts the toasts.
+  const offerUndo = useEffectEvent((dutyId: string) =>
     showToast('Standby changed to a flight duty', {
       label: 'Undo',
       onPress: () => undoCallOut(dutyId).catch(showErrorToast),
-    });
+    }),
+  );
+  useEffect(() => lastCallOut && offerUndo(lastCallOut.dutyId), [lastCallOut]);
+
+  function finishCallOut(dutyId: string): void {
+    setCalledOutStandby(undefined);
+    setLastCallOut({ dutyId });
   }
 
   return (

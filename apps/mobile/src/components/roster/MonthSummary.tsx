@@ -1,5 +1,10 @@
-import { formatDuration } from '@downroute/aviation';
-import { addRosterMonths, formatRosterMonth, type MonthTotals, type RosterMonth } from '@downroute/client';
+import {
+  addRosterMonths,
+  formatRosterMonth,
+  listMonthStats,
+  type MonthTotals,
+  type RosterMonth,
+} from '@downroute/client';
 import { spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -30,14 +35,7 @@ export function MonthSummary({ month, totals, onChange }: MonthSummaryProps): Re
           onPress={() => onChange(addRosterMonths(month, 1))}
         />
       </Row>
-      <StatRow
-        stats={[
-          { label: 'Block', value: formatDuration(totals.blockMin) },
-          { label: 'Duty', value: formatDuration(totals.dutyMin) },
-          { label: 'Sectors', value: String(totals.sectorCount) },
-          { label: 'Days off', value: String(totals.freeDayCount) },
-        ]}
-      />
+      <StatRow stats={listMonthStats(totals)} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
-import { FDP_TABLE_NAMES, formatDuration } from '@downroute/aviation';
-import { useFdpTable, useSettings } from '@downroute/client';
+import { FDP_TABLE_NAMES, type FdpTableId } from '@downroute/aviation';
+import { REPORT_LEAD_OPTIONS, useFdpTable, useSettings } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -9,18 +9,13 @@ import { FdpTableControl } from '../roster/FdpTableControl';
 import { ReminderPermissionNotice } from '../roster/ReminderPermissionNotice';
 import { Card, ChipGroup, Field, ListGroup, ListRow, Section, showErrorToast } from '../ui';
 
-const LEAD_TIME_OPTIONS = [30, 45, 60, 90, 120, 150, 180, 240].map((minutes) => ({
-  value: minutes,
-  label: formatDuration(minutes),
-}));
-
 export function RosterSettings(): ReactElement {
   const navigation = useNavigation();
   const { openExactAlarmSettings } = useServices().push;
   const { settings, updateSettings } = useSettings();
   const fdpTable = useFdpTable();
 
-  function selectFdpTable(id: typeof fdpTable.id): void {
+  function selectFdpTable(id: FdpTableId): void {
     if (id === 'custom' && !settings.customFdpTable) navigation.navigate('FdpTable');
     else updateSettings({ fdpTable: id }).catch(showErrorToast);
   }
@@ -33,7 +28,7 @@ export function RosterSettings(): ReactElement {
           <Field label="Time before report" hint="Reminders are silent while you are on leave.">
             <ChipGroup
               label="Time before report"
-              options={LEAD_TIME_OPTIONS}
+              options={REPORT_LEAD_OPTIONS}
               value={settings.reportLeadMin}
               onChange={(reportLeadMin) => void updateSettings({ reportLeadMin }).catch(showErrorToast)}
               wrap

@@ -1,11 +1,8 @@
-import { sumTimeSpans, type TimeSpanInput } from '@downroute/client';
+import { useElapsedTimeCalculator } from '@downroute/client';
 import { colors } from '@downroute/theme';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button, Card, Column, HeroCard, Row, Screen, SplitColumns, StatRow, Text, TimeField } from '../ui';
-
-const EMPTY_SPAN: TimeSpanInput = { start: '', end: '' };
-const MAX_SPAN_COUNT = 12;
 
 interface ElapsedTimeCalculatorProps {
   title: string;
@@ -19,15 +16,7 @@ export function ElapsedTimeCalculator({
   startLabel,
   endLabel,
 }: ElapsedTimeCalculatorProps): ReactElement {
-  const [inputs, setInputs] = useState([EMPTY_SPAN]);
-  const { spans, total } = sumTimeSpans(inputs);
-  const updateInput = (changedIndex: number, changes: Partial<TimeSpanInput>): void =>
-    setInputs(inputs.map((input, index) => (index === changedIndex ? { ...input, ...changes } : input)));
-  const stats = [
-    { label: 'Decimal', value: total?.decimalHours ?? '–' },
-    { label: 'Minutes', value: total?.minutes ?? '–' },
-    { label: 'Sectors', value: total?.spanCount ?? '–' },
-  ];
+  const { rows, duration, stats, updateRow, addRow, clearRows } = useElapsedTimeCalculator();
 
   return (
     <Screen title={title} isWide hasDisclaimer>
@@ -36,11 +25,11 @@ export function ElapsedTimeCalculator({
           <HeroCard label={`Total ${title.toLowerCase()}`} footer={<StatRow stats={stats} />}>
             <Text
               variant="largeClock"
-              color={total ? colors.text : colors.textSoft}
+              color={duration ? colors.text : colors.textSoft}
               align="center"
               aria-live="polite"
             >
-              {total?.duration ?? '-:--'}
+              {duration ?? '-:--'}
             </Text>
             <Text
               variant="small"
@@ -50,7 +39,7 @@ export function ElapsedTimeCalculator({
         }
         second={
           <Column gap="sm">
-            {inputs.map(({ start, end }, index) => {
+            {rows.map(({ start, end, hint, error }, index) => {
               const suffix = index === 0 ? '' : ` ${index + 1}`;
               return (
                 <Card key={index}>
@@ -59,32 +48,27 @@ export function ElapsedTimeCalculator({
                       <TimeField
                         label={startLabel + suffix}
                         value={start}
-                        onChange={(value) => updateInput(index, { start: value })}
+                        onChange={(value) => updateRow(index, { start: value })}
                       />
                     </Column>
                     <Column fill>
                       <TimeField
                         label={endLabel + suffix}
                         value={end}
-                        onChange={(value) => updateInput(index, { end: value })}
-                        {...spans[index]}
+                        onChange={(value) => updateRow(index, { end: value })}
+                        hint={hint}
+                        error={error}
                       />
                     </Column>
                   </Row>
                 </Card>
               );
             })}
-            {inputs.length < MAX_SPAN_COUNT && (
-              <Button
-                label="Add sector"
-                icon="add"
-                variant="secondary"
-                isCompact
-                onPress={() => setInputs([...inputs, EMPTY_SPAN])}
-              />
+            {addRow && (
+              <Button label="Add sector" icon="add" variant="secondary" isCompact onPress={addRow} />
             )}
-            {(total || inputs.length > 1) && (
-              <Button label="Clear" variant="text" onPress={() => setInputs([EMPTY_SPAN])} />
+            {(duration !== undefined || rows.length > 1) && (
+              <Button label="Clear" variant="text" onPress={clearRows} />
             )}
           </Column>
         }

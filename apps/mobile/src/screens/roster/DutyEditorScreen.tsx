@@ -1,9 +1,8 @@
 import { type CalendarDate, isWorkingType, MAX_DUTY_TITLE_LENGTH } from '@downroute/aviation';
-import { type StoredDuty, useDuties, useDutyForm } from '@downroute/client';
+import { type StoredDuty, useDutyForm, useOpenedDuty } from '@downroute/client';
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
-import { confirmOverlap } from '../../components/roster/confirmOverlap';
 import { DutyTypeChips } from '../../components/roster/DutyTypeChips';
 import { ScheduleFields } from '../../components/roster/editor/ScheduleFields';
 import { SectorList } from '../../components/roster/editor/SectorList';
@@ -22,13 +21,10 @@ import { useReminderPermissionRequest } from '../../hooks/useReminderPermissionR
 
 function DutyEditor({ duty, date }: { duty: StoredDuty | undefined; date?: CalendarDate }): ReactElement {
   const requestReminderPermission = useReminderPermissionRequest();
-  const form = useDutyForm(duty, date, {
-    confirmOverlap,
-    onSaved(savedDuty) {
-      closeEditor();
-      showToast('Duty saved');
-      if (isWorkingType(savedDuty.type) && savedDuty.reportAt > new Date()) void requestReminderPermission();
-    },
+  const form = useDutyForm(duty, date, (savedDuty) => {
+    closeEditor();
+    showToast('Duty saved');
+    if (isWorkingType(savedDuty.type) && savedDuty.reportAt > new Date()) void requestReminderPermission();
   });
   const closeEditor = useDiscardConfirmation(form.formState.isDirty);
   const { type, isAugmented } = form.values;
@@ -78,10 +74,7 @@ export function DutyEditorScreen({
   route,
 }: StaticScreenProps<{ id?: string; date?: CalendarDate } | undefined>): ReactElement {
   const { id, date } = route.params ?? {};
-  const storedDuty = useDuties().find((candidate) => candidate.id === id);
-  // Once open, the editor stays open, even if another device deletes the duty.
-  const [openedDuty, setOpenedDuty] = useState(storedDuty);
-  if (storedDuty && !openedDuty) setOpenedDuty(storedDuty);
+  const openedDuty = useOpenedDuty(id);
   if (id !== undefined && !openedDuty) return <MissingDuty />;
   return <DutyEditor duty={openedDuty} date={date} />;
 }

@@ -1,4 +1,4 @@
-import { type FdpTableForm, MAX_FDP_BAND_COUNT, useFdpTableForm } from '@downroute/client';
+import { type FdpTableForm, MAX_FDP_BAND_COUNT, useFdpTableForm, useSettings } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
@@ -45,7 +45,7 @@ function TableField({ form, name, suffix, ...props }: TableFieldProps): ReactEle
   );
 }
 
-export function FdpTableScreen(): ReactElement {
+function FdpTableEditor(): ReactElement {
   const form = useFdpTableForm();
   const closeEditor = useDiscardConfirmation(form.formState.isDirty);
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'bands' });
@@ -106,6 +106,11 @@ export function FdpTableScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export function FdpTableScreen(): ReactElement {
+  // The form starts again from the pilot's table once the settings have loaded.
+  return <FdpTableEditor key={String(useSettings().isLoaded)} />;
 }
 
 // Centered on the input boxes, below their labels.

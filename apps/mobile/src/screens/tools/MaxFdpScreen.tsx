@@ -1,16 +1,6 @@
-import { type FdpTableId, getFdpTable, getLocalTime } from '@downroute/aviation';
-import {
-  calculateFdp,
-  type FdpCalculation,
-  formatCount,
-  MAX_FDP_SECTOR_COUNT,
-  type TimeMode,
-  useFdpTable,
-  useHomeBase,
-  useSettings,
-} from '@downroute/client';
+import { type FdpCalculation, formatCount, MAX_FDP_SECTOR_COUNT, useFdpCalculator } from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TimeModeField } from '../../components/roster/editor/TimeModeField';
@@ -82,17 +72,8 @@ function LimitsBySectors({
 }
 
 export function MaxFdpScreen(): ReactElement {
-  const { homeBase, homeTimeZone } = useHomeBase();
-  const customBands = useSettings().settings.customFdpTable?.bands;
-  const defaultTable = useFdpTable();
-  const [chosenTableId, setTableId] = useState<FdpTableId>();
-  const [airportCode, setAirportCode] = useState(homeBase);
-  const [date, setDate] = useState(() => getLocalTime(new Date(), homeTimeZone).date);
-  const [reportTime, setReportTime] = useState('');
-  const [timeMode, setTimeMode] = useState<TimeMode>('utc');
-  const [sectorCount, setSectorCount] = useState(2);
-  const table = chosenTableId ? getFdpTable(chosenTableId, customBands) : defaultTable;
-  const result = calculateFdp({ table, airportCode, date, reportTime, timeMode, sectorCount });
+  const { input, updateInput, result } = useFdpCalculator();
+  const { table, airportCode, date, reportTime, timeMode, sectorCount } = input;
 
   return (
     <Screen title="Max FDP" isWide hasDisclaimer>
@@ -105,12 +86,12 @@ export function MaxFdpScreen(): ReactElement {
                 <TimeField
                   label="Report time"
                   value={reportTime}
-                  onChange={setReportTime}
+                  onChange={(value) => updateInput({ reportTime: value })}
                   suffix={timeMode === 'utc' ? 'Z' : 'L'}
                 />
               </Column>
               <Column fill>
-                <TimeModeField value={timeMode} onChange={setTimeMode} />
+                <TimeModeField value={timeMode} onChange={(value) => updateInput({ timeMode: value })} />
               </Column>
             </Row>
             <Row gap="md" align="flex-start">
@@ -118,17 +99,21 @@ export function MaxFdpScreen(): ReactElement {
                 <Stepper
                   label="Sectors"
                   value={sectorCount}
-                  onChange={setSectorCount}
+                  onChange={(value) => updateInput({ sectorCount: value })}
                   minimum={1}
                   maximum={MAX_FDP_SECTOR_COUNT}
                 />
               </Column>
               <Column fill>
-                <AirportField label="Acclimatized to" value={airportCode} onChange={setAirportCode} />
+                <AirportField
+                  label="Acclimatized to"
+                  value={airportCode}
+                  onChange={(value) => updateInput({ airportCode: value })}
+                />
               </Column>
             </Row>
-            <DateField label="Date" value={date} onChange={setDate} />
-            <FdpTableControl value={table.id} onChange={setTableId} />
+            <DateField label="Date" value={date} onChange={(value) => updateInput({ date: value })} />
+            <FdpTableControl value={table.id} onChange={(value) => updateInput({ tableId: value })} />
             {result && <LimitsBySectors result={result} selectedCount={sectorCount} />}
           </>
         }

@@ -1,4 +1,4 @@
-import { formatDuration, getMinutesBetween } from '@downroute/aviation';
+import { formatDuration, getMinutesBetween, MAX_FLIGHT_NUMBER_LENGTH } from '@downroute/aviation';
 import type { DutyForm } from '@downroute/client';
 import { applyOpacity, colors, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
@@ -18,8 +18,6 @@ import {
 } from '../../ui';
 import { Checkbox } from '../Checkbox';
 import { DutyTimeField } from './DutyTimeField';
-
-const MAX_FLIGHT_NUMBER_LENGTH = 10;
 
 export function SectorCard({ form, index }: { form: DutyForm; index: number }): ReactElement {
   const { control } = form;

@@ -1,12 +1,7 @@
-import type { TimeMode } from '@downroute/client';
+import { TIME_MODE_OPTIONS, type TimeMode } from '@downroute/client';
 import type { ReactElement } from 'react';
 
 import { Field, SegmentedControl } from '../../ui';
-
-const OPTIONS = [
-  { value: 'utc', label: 'UTC' },
-  { value: 'local', label: 'Local' },
-] as const;
 
 export function TimeModeField(props: {
   value: TimeMode;
@@ -14,7 +9,7 @@ export function TimeModeField(props: {
 }): ReactElement {
   return (
     <Field label="Times in">
-      <SegmentedControl label="Times in" options={OPTIONS} {...props} />
+      <SegmentedControl label="Times in" options={TIME_MODE_OPTIONS} {...props} />
     </Field>
   );
 }

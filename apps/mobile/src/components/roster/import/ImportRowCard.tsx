@@ -1,12 +1,12 @@
-import { type Duty, DUTY_TYPE_LABELS, formatUtcDateTime, type ImportItem } from '@downroute/aviation';
+import { type Duty, DUTY_TYPE_LABELS } from '@downroute/aviation';
 import {
   describeDutyRow,
-  IMPORT_WARNING_TEXTS,
+  describeSkippedEvent,
   type ImportRow,
-  SKIP_REASON_TEXTS,
+  listImportNotes,
   useHomeBase,
 } from '@downroute/client';
-import { colors, spacing } from '@downroute/theme';
+import { colors, dutyToneColors, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,49 +14,21 @@ import { Card, Column, IconButton, Row, Text } from '../../ui';
 import { Checkbox } from '../Checkbox';
 import { DutySummary } from '../DutySummary';
 
-const MAX_NAMED_CONFLICT_COUNT = 3;
-
 interface ImportRowCardProps {
   row: ImportRow;
   onToggle: (key: string) => void;
   onChangeType: (key: string, duty: Duty) => void;
 }
 
-function ItemNotes({
-  item: { status, previous, conflicts, parsed, duty },
-}: {
-  item: ImportItem;
-}): ReactElement {
-  const { homeTimeZone } = useHomeBase();
-  const describeDuty = (other: Duty): string => describeDutyRow(other, homeTimeZone).accessibilityLabel;
-  const warnings = status === 'unchanged' || duty.type !== 'flight' ? [] : parsed.warnings;
-  return (
-    <>
-      {status === 'changed' && previous && <Text variant="caption">{`Was ${describeDuty(previous)}`}</Text>}
-      {conflicts.slice(0, MAX_NAMED_CONFLICT_COUNT).map((other, index) => (
-        <Text key={index} variant="caption" color={colors.danger}>{`Overlaps ${describeDuty(other)}`}</Text>
-      ))}
-      {warnings.map((warning) => (
-        <Text key={warning} variant="caption" color={colors.gold}>
-          {IMPORT_WARNING_TEXTS[warning]}
-        </Text>
-      ))}
-    </>
-  );
-}
-
 export function ImportRowCard({ row, onToggle, onChangeType }: ImportRowCardProps): ReactElement {
   const { homeTimeZone } = useHomeBase();
   if (row.kind === 'skipped') {
-    const { summary, startAt, reason } = row.event;
     return (
       <Card style={styles.card}>
         <Text variant="strong" color={colors.textSoft} numberOfLines={2}>
-          {summary || 'Untitled event'}
+          {row.event.summary || 'Untitled event'}
         </Text>
-        <Text variant="caption">
-          {[startAt && formatUtcDateTime(startAt), SKIP_REASON_TEXTS[reason]].filter(Boolean).join(' · ')}
-        </Text>
+        <Text variant="caption">{describeSkippedEvent(row.event)}</Text>
       </Card>
     );
   }
@@ -93,7 +65,12 @@ export function ImportRowCard({ row, onToggle, onChangeType }: ImportRowCardProp
           />
         )}
       </Row>
-      {row.kind === 'item' && <ItemNotes item={row.item} />}
+      {row.kind === 'item' &&
+        listImportNotes(row.item, homeTimeZone).map(({ text, tone }, index) => (
+          <Text key={index} variant="caption" color={dutyToneColors[tone]}>
+            {text}
+          </Text>
+        ))}
     </Card>
   );
 }

@@ -1,0 +1,155 @@
+import {
+  formatImportAction,
+  type ImportPreview,
+  listFloatingZoneOptions,
+  listImportStats,
+  summarizeImport,
+  useHomeBase,
+  useRosterImport,
+} from '@downroute/client';
+import { dutyToneColors } from '@downroute/theme';
+import { type ReactElement, useState } from 'react';
+import { IoGlobeOutline } from 'react-icons/io5';
+import { useNavigate } from 'react-router';
+
+import { ImportGroups } from '../../components/roster/ImportGroups';
+import { getPeriodRosterPath } from '../../components/roster/paths';
+import { RosterDropZone } from '../../components/roster/RosterDropZone';
+import styles from '../../components/roster/RosterImport.module.css';
+import {
+  Button,
+  Choice,
+  Column,
+  EmptyState,
+  Field,
+  HeroCard,
+  Notice,
+  Page,
+  showErrorToast,
+  showToast,
+  StatRow,
+  Text,
+} from '../../components/ui';
+
+const PAGE_PROPS = { title: 'Import roster', backTo: '/roster' };
+
+function PreviewSummary({
+  preview: { fileName, roster, rowsByGroup },
+}: {
+  preview: ImportPreview;
+}): ReactElement {
+  const { title, range, zoneWarning, estimateNote } = summarizeImport(roster, useHomeBase().homeTimeZone);
+  const stats = listImportStats(rowsByGroup).map(({ tone, ...stat }) => ({
+    ...stat,
+    color: dutyToneColors[tone],
+  }));
+  return (
+    <>
+      <HeroCard label="Preview" detail={range} footer={<StatRow stats={stats} />}>
+        <Column>
+          <Text variant="heading">{title}</Text>
+          <Text variant="small">{fileName}</Text>
+        </Column>
+      </HeroCard>
+      {zoneWarning && <Notice tone="warning" {...zoneWarning} />}
+      {estimateNote && <Text variant="caption">{estimateNote}</Text>}
+    </>
+  );
+}
+
+export function RosterImportPage(): ReactElement {
+  const navigate = useNavigate();
+  const homeBase = useHomeBase();
+  const {
+    preview,
+    fileError,
+    floatingTimeZone,
+    openFile,
+    setFloatingTimeZone,
+    confirmImport,
+    toggleRow,
+    setType,
+  } = useRosterImport();
+  const [isSaving, setIsSaving] = useState(false);
+  const zoneOptions = listFloatingZoneOptions(homeBase);
+  const dropZone = (
+    <RosterDropZone
+      isCompact={preview !== undefined}
+      onFile={(file) => void openFile(file).catch(showErrorToast)}
+    />
+  );
+
+  if (!preview) {
+    return (
+      <Page {...PAGE_PROPS} isNarrow>
+        {fileError && <Notice tone="error" {...fileError} />}
+        {dropZone}
+      </Page>
+    );
+  }
+
+  const { hasFloatingTimes, range } = preview.roster;
+  if (hasFloatingTimes && floatingTimeZone === undefined) {
+    return (
+      <Page {...PAGE_PROPS} isNarrow>
+        <EmptyState
+          icon={IoGlobeOutline}
+          title="Which time zone does this file use?"
+          message="It lists times without a zone. You can change your answer in the preview."
+        >
+          {zoneOptions.map(({ value, label, description }) => (
+            <Button
+              key={label}
+              label={label}
+              title={description}
+              variant="secondary"
+              onClick={() => setFloatingTimeZone(value)}
+            />
+          ))}
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  async function importDuties(): Promise<void> {
+    setIsSaving(true);
+    try {
+      await confirmImport();
+      showToast('Roster imported');
+      await navigate(range ? getPeriodRosterPath(range, homeBase.homeTimeZone) : '/roster');
+    } catch (error) {
+      showErrorToast(error);
+      setIsSaving(false);
+    }
+  }
+
+  const actionLabel = formatImportAction(preview);
+  return (
+    <Page {...PAGE_PROPS}>
+      <div className={styles.layout}>
+        <Column gap="md">
+          <PreviewSummary preview={preview} />
+          {hasFloatingTimes && (
+            <Field label="The file’s times are in">
+              <Choice
+                label="The file’s times are in"
+                appearance="segments"
+                options={zoneOptions}
+                value={floatingTimeZone}
+                onChange={setFloatingTimeZone}
+              />
+            </Field>
+          )}
+          <Button
+            label={actionLabel ?? 'Nothing to import'}
+            disabled={!actionLabel}
+            isLoading={isSaving}
+            onClick={importDuties}
+          />
+          {dropZone}
+        </Column>
+        <ImportGroups rowsByGroup={preview.rowsByGroup} toggleRow={toggleRow} setType={setType} />
+      </div>
+    </Page>
+  );
+}
