@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../time';
 import { readComponents } from './components';
 import { type EventDefinition, getText, readEventDefinition } from './eventDefinition';
-import { expandRecurrence, getOccurrenceUid } from './recurrence';
+import { expandRecurrence, getOccurrenceUid, MAX_OCCURRENCE_COUNT } from './recurrence';
 import { createTzidResolver, createZoneConverter } from './timeZones';
 import { type CalendarEvent, createSkippedEvent, type SkippedEvent } from './types';
 
@@ -51,6 +51,7 @@ function getOverrideUid({ event, recurrenceIdMs }: EventDefinition): string | nu
 function listOccurrences(definitions: readonly EventDefinition[]): Calendar {
   const events: CalendarEvent[] = [];
   const skippedEvents: SkippedEvent[] = [];
+  let expandedCount = 0;
   const superseded = findSupersededDefinitions(definitions);
   const overrideUids = new Set(definitions.map(getOverrideUid));
   const latestStartMs = definitions.reduce((latestMs, { event }) => Math.max(latestMs, event.startMs), 0);
@@ -65,7 +66,9 @@ function listOccurrences(definitions: readonly EventDefinition[]): Calendar {
       events.push(event);
     } else {
       const horizonMs = Math.max(event.startMs + OPEN_RECURRENCE_SPAN_MS, latestStartMs);
-      const occurrences = events.length < MAX_EXPANDED_EVENT_COUNT && expandRecurrence(definition, horizonMs);
+      const occurrences = expandedCount < MAX_EXPANDED_EVENT_COUNT && expandRecurrence(definition, horizonMs);
+      // A rejected rule may have been iterated up to its limit.
+      expandedCount += occurrences ? occurrences.length : MAX_OCCURRENCE_COUNT;
       if (!occurrences) skippedEvents.push(createSkippedEvent(event, 'unsupported_recurrence'));
       for (const occurrence of occurrences || []) {
         if (occurrence.uid === null || !overrideUids.has(occurrence.uid)) events.push(occurrence);

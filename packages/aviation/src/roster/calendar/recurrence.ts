@@ -7,7 +7,7 @@ import type { CalendarEvent } from './types';
 
 type Recur = InstanceType<typeof ICAL.Recur>;
 
-const MAX_OCCURRENCE_COUNT = 1000;
+export const MAX_OCCURRENCE_COUNT = 1000;
 const MAX_INTERVAL = 366;
 
 // ical.js never returns from some other combinations, such as FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30.
@@ -35,7 +35,7 @@ function getUntilMs(until: NonNullable<Recur['until']>, event: CalendarEvent): n
 
 function listRuleStarts(ruleData: unknown, event: CalendarEvent, horizonMs: number): number[] | undefined {
   const rule = ICAL.Recur.fromData(ruleData as Parameters<typeof ICAL.Recur.fromData>[0]);
-  if (!isSupportedRule(rule)) return undefined;
+  if (!isSupportedRule(rule) || (rule.count ?? 0) > MAX_OCCURRENCE_COUNT) return undefined;
   const lastStartMs = rule.until ? getUntilMs(rule.until, event) : rule.count ? Infinity : horizonMs;
   // The iterator runs on wall clock time, and would compare a UTC UNTIL without converting it.
   rule.until = null;
@@ -47,7 +47,7 @@ function listRuleStarts(ruleData: unknown, event: CalendarEvent, horizonMs: numb
     if (event.start.convertToUtc(wallClockMs) > lastStartMs) break;
     if (wallClockStarts.push(wallClockMs) > MAX_OCCURRENCE_COUNT) return undefined;
   }
-  return wallClockStarts;
+  return wallClockStarts.length > 0 ? wallClockStarts : undefined;
 }
 
 function listWallClockStarts(definition: EventDefinition, horizonMs: number): number[] | undefined {

@@ -13,7 +13,7 @@ export interface ClassifiedEvent {
 /** Kinds that take precedence over a numbered flight that follows them, as in "Briefing LH400 FRA-JFK". */
 const FLIGHT_RELATED_KINDS: KeywordKind[] = ['check_in', 'check_out', 'debrief', 'hotel', 'transport'];
 /** Keywords that mean their airport in a route with a separator, as in "TRN-FCO". */
-const AIRPORT_LIKE_KEYWORDS = ['TRN', 'RAP', 'LOE', 'CNX', 'ASB', 'SIK', 'TRG', 'GDO'];
+const AIRPORT_LIKE_KEYWORDS = ['TRN', 'RAP', 'LOE', 'CNX', 'ASB', 'SBA', 'SIK', 'TRG', 'GDO'];
 /** A longer event that starts with "Report" is the whole duty. */
 const MAX_BRIEFING_MS = 4 * HOUR_MS;
 
@@ -38,11 +38,14 @@ function isFlightDespiteKeyword(route: Route, keyword: Keyword, event: CalendarE
 }
 
 /** Looks beyond the summary: in CATEGORIES, and in a description that explains the code, as "SB1 (Standby)" does. */
-function findSecondaryKeyword({ summary, description, categories }: CalendarEvent): Keyword | undefined {
+function findSecondaryKeyword(event: CalendarEvent): Keyword | undefined {
+  const { summary, description, categories } = event;
   const [code = ''] = summary.split(' ', 1);
   const [firstLine = ''] = description.split('\n', 1);
   const explainsCode = firstLine.startsWith(code) || !/\s/.test(firstLine);
-  return (explainsCode ? findKeyword(firstLine) : undefined) ?? findKeyword(categories);
+  // An event without a duration cannot be a flight, so its description is trusted too.
+  const isInstant = event.startMs === event.endMs;
+  return (explainsCode || isInstant ? findKeyword(firstLine) : undefined) ?? findKeyword(categories);
 }
 
 function getKeywordKind(keyword: Keyword, event: CalendarEvent): KeywordKind {

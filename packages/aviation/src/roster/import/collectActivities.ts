@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../time';
 import { type CalendarEvent, createSkippedEvent, type SkippedEvent } from '../calendar/types';
-import { type DutyType, MAX_DUTY_TITLE_LENGTH } from '../duty';
+import { type DutyType, MAX_DUTY_TITLE_LENGTH, MAX_SECTOR_COUNT } from '../duty';
 import type { ClassifiedEvent } from './classifyEvent';
 import { readItinerary } from './itinerary';
 import { applyEventTimes, estimateLegTimes, resolveStatedTimes, type TimedLeg } from './legTimes';
@@ -106,6 +106,16 @@ function addFlight(activities: Activities, { event, kind, route }: ClassifiedEve
   return undefined;
 }
 
+/** Adds the flights that a standby's own description lists after a call-out. */
+function addAssignedLegs(activities: Activities, event: CalendarEvent): void {
+  const { legs, hasUnknownAirport } = readItinerary(event, []);
+  const flights = legs.filter(({ dep, arr }) => dep.icao !== arr.icao);
+  const timedLegs = resolveStatedTimes(flights, event);
+  // The event's start belongs to the standby, so it is not the flights' report time.
+  if (timedLegs?.[0])
+    addLegs(activities, { ...event, startMs: timedLegs[0].stdMs }, timedLegs, hasUnknownAirport);
+}
+
 function addEnvelope(activities: Activities, envelope: Envelope, sortedLegs: readonly EventLeg[]): void {
   const { event, legs, isPairing, hasUnknownAirport } = envelope;
   const firstIndex = findFirstIndex(sortedLegs, (leg) => leg.stdMs >= event.startMs);
@@ -117,7 +127,12 @@ function addEnvelope(activities: Activities, envelope: Envelope, sortedLegs: rea
     addEventMarkers(activities, event, firstLeg.stdMs, lastLeg.staMs);
     if (durationMs > MAX_DUTY_MS)
       activities.skippedEvents.push(createSkippedEvent(event, 'pairing_with_sectors'));
-  } else if (legs.length > 0 && durationMs > 0 && durationMs <= MAX_DUTY_MS) {
+  } else if (
+    legs.length > 0 &&
+    legs.length <= MAX_SECTOR_COUNT &&
+    durationMs > 0 &&
+    durationMs <= MAX_DUTY_MS
+  ) {
     addLegs(activities, event, estimateLegTimes(legs, event.startMs, event.endMs), hasUnknownAirport);
     activities.reports.push({ timeMs: event.startMs });
   } else if (durationMs > MAX_DAY_MS ? isPairing || legs.length > 0 : durationMs > 0 && legs.length > 0) {
@@ -177,6 +192,11 @@ export function collectActivities(events: readonly ClassifiedEvent[]): Activitie
       case 'rest':
       case 'office':
         activities.skippedEvents.push(createSkippedEvent(event, kind));
+        break;
+      case 'standby':
+      case 'reserve':
+        addDuty(activities, event, kind);
+        addAssignedLegs(activities, event);
         break;
       default:
         addDuty(activities, event, kind);

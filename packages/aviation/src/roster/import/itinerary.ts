@@ -1,6 +1,6 @@
 import { DAY_MS, MONTH_NAMES, parseClockTime } from '../../time';
 import type { CalendarEvent } from '../calendar/types';
-import { findCarrierFlightNumber, findRoute, hasPositioningMark, type RouteLeg } from './routes';
+import { findRoute, getFlightNumber, hasPositioningMark, type RouteLeg } from './routes';
 
 export interface ClockReading {
   minuteOfDay: number;
@@ -133,11 +133,13 @@ function readDescriptionLegs(event: CalendarEvent, soleLeg: RouteLeg | undefined
 function completeSoleLeg(event: CalendarEvent, summaryLeg: RouteLeg, described?: ItineraryLeg): ItineraryLeg {
   const rangeText = [event.location, event.summary].find((text) => CLOCK_RANGE.test(text));
   const [std, sta] = rangeText ? listClockReadings(rangeText.slice(rangeText.search(CLOCK_RANGE))) : [];
+  // Bare digits in a location are a gate or a street number, unless they follow the sector's times.
+  const locationNumber = getFlightNumber(rangeText === event.location ? event.location : '', event.location);
   return {
     ...described,
     ...(std && sta && (std.isUtc || !described?.std) && { std, sta }),
     ...summaryLeg,
-    flightNo: summaryLeg.flightNo || findCarrierFlightNumber(event.location) || (described?.flightNo ?? ''),
+    flightNo: summaryLeg.flightNo || locationNumber || (described?.flightNo ?? ''),
     isPositioning:
       summaryLeg.isPositioning ||
       (described?.isPositioning ?? false) ||

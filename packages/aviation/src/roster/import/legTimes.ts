@@ -25,6 +25,8 @@ export const POST_FLIGHT_MS = ESTIMATED_POST_FLIGHT_MIN * MINUTE_MS;
 export const MAX_MARKER_GAP_MS = 4 * HOUR_MS;
 /** A release separates two duties when the next report is at least this much later. */
 export const MIN_RELEASE_TO_REPORT_MS = 2 * HOUR_MS;
+/** Times in UTC need no zone to be inferred, so their event may also cover a standby or ground duty. */
+const MAX_UTC_MARGIN_MS = 12 * HOUR_MS;
 const MAX_BLOCK_MS = 21 * HOUR_MS;
 const TURNAROUND_MS = 45 * MINUTE_MS;
 const TAXI_MS = 30 * MINUTE_MS;
@@ -81,15 +83,15 @@ function resolveLegs(legs: readonly ItineraryLeg[], event: CalendarEvent, basis:
 }
 
 /** Measures how far the legs are from filling the event as sectors or as a duty would; Infinity if they do not fit. */
-function getMisfitMs(legs: readonly TimedLeg[], event: CalendarEvent): number {
+function getMisfitMs(legs: readonly TimedLeg[], event: CalendarEvent, maxMarginMs: number): number {
   const leadMs = (legs[0]?.stdMs ?? Infinity) - event.startMs;
   const trailMs = event.endMs - (legs[legs.length - 1]?.staMs ?? Infinity);
   if (!legs.every(isPlausibleBlockTime)) return Infinity;
   // The last leg of an all-day event can land after midnight.
   if (event.start.kind === 'date') return leadMs < DAY_MS && Math.abs(trailMs) < DAY_MS ? 0 : Infinity;
-  if (leadMs > MAX_MARKER_GAP_MS) return Infinity;
+  if (leadMs > maxMarginMs) return Infinity;
   if (event.endMs === event.startMs) return leadMs;
-  if (trailMs < 0 || trailMs > MAX_MARKER_GAP_MS) return Infinity;
+  if (trailMs < 0 || trailMs > maxMarginMs) return Infinity;
   return (
     Math.min(leadMs, Math.abs(leadMs - REPORT_LEAD_MS)) +
     Math.min(trailMs, Math.abs(trailMs - POST_FLIGHT_MS))
@@ -115,7 +117,11 @@ export function resolveStatedTimes(
   let bestMisfitMs = Infinity;
   for (const basis of bases) {
     const timedLegs = resolveLegs(legs, event, basis);
-    const misfitMs = getMisfitMs(timedLegs, event);
+    const misfitMs = getMisfitMs(
+      timedLegs,
+      event,
+      firstLeg.std.isUtc ? MAX_UTC_MARGIN_MS : MAX_MARKER_GAP_MS,
+    );
     if (misfitMs < bestMisfitMs) [bestLegs, bestMisfitMs] = [timedLegs, misfitMs];
     if (bestMisfitMs === 0) break;
   }

@@ -72,6 +72,17 @@ describe('per-sector events', () => {
     expect(describeEvents(events)).toEqual(STATED_DUTY);
   });
 
+  it('takes a flight number from the location, and a check-in from the description', () => {
+    const events = [
+      createEvent('✈️ AMS', '04 05:50', '04 05:50', 'DESCRIPTION:0550Z 0750L Check In'),
+      createEvent('✈️ AMS - FCO', '04 07:00', '04 09:15', 'LOCATION:(0700Z-0915Z) 1601'),
+    ];
+    expect(describeEvents(events)).toEqual([
+      'flight 04 05:50 to ~04 09:45',
+      '1601 EHAM-LIRF 04 07:00 to 04 09:15',
+    ]);
+  });
+
   it('lists a repeated sector once', () => {
     expect(parseEvents([OUTBOUND, OUTBOUND])).toMatchObject({
       duties: [{ sectors: [{}] }],
@@ -118,6 +129,16 @@ describe('per-duty events', () => {
     createEvent('Duty', '04 05:50', '04 13:00', 'DESCRIPTION:0700Z-0915Z AMS-FCO\\n1005Z-1235Z FCO-AMS'),
   ])('merges duty event %# with its sector events', (dutyEvent) => {
     expect(describeEvents([dutyEvent, OUTBOUND, INBOUND])).toEqual(STATED_DUTY);
+  });
+
+  it('keeps the flights that a standby event lists', () => {
+    const description =
+      'DESCRIPTION:01:00z-06:00z ESBY\\n07:00z-09:15z KL1601 AMS/FCO\\n10:05z-12:35z KL1602 FCO/AMS';
+    expect(describeEvents([createEvent('ESBY-AMS-FCO-AMS', '04 01:00', '04 13:00', description)])).toEqual([
+      'standby 04 01:00 to 04 13:00',
+      'flight ~04 06:00 to 04 13:00',
+      ...SECTORS,
+    ]);
   });
 
   it('estimates and flags sector times that the file does not state', () => {

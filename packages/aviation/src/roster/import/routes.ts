@@ -36,7 +36,8 @@ const TIMES_AND_NAMES = /\d\d:?\d\d\s?(?:Z|LT?|UTC)?\b|\+\d\b|\([^()]*\)|[()[\]]
 // A dash, slash, angle bracket, arrow, dingbat such as the aircraft symbol, emoji, or "to".
 const SEPARATOR = /^(?:[-/>=~_\u2010-\u2015\u2190-\u21ff\u2700-\u27ff\ud83d\udc00-\udfff\ufe0f]+|to)$/i;
 const ROSTER_LABELS = new Set(['STD', 'STA', 'ETD', 'ETA', 'UTC', 'FLT', 'DHD', 'DEP', 'ARR', 'BLK']);
-const POSITIONING = /\b(?:DH[DC]?|D\/H|DEAD[ -]?HEAD(?:ING)?|POSITIONING|POSN|PAXING|PROCEEDING)\b/i;
+const POSITIONING =
+  /\b(?:DH[DC]?|D\/H|DEAD[ -]?HEAD(?:ING)?|POSITIONING|POSN|PAXING|PROCEEDING|PSN|PRVT|TRAIN|RAIL)\b/i;
 const LEADING_POSITIONING = /^\W*(?:POS|PAX)\s/;
 const FLIGHT_NUMBER =
   /(?:^|[^A-Z0-9:.+])((?:[A-Z]{2,3}|[A-Z]\d|\d[A-Z]) ?\d{1,4}[A-Z]?|\d{1,4}[A-Y]?)(?![A-Z0-9]|[:.]\d)/g;
@@ -91,11 +92,12 @@ export function hasCarrierCode(flightNo: string): boolean {
 }
 
 /** Returns the first flight number with a carrier code in `text`, without spaces, or an empty string. */
-export function findCarrierFlightNumber(text: string): string {
+function findCarrierFlightNumber(text: string): string {
   return listFlightNumbers(text).find(hasCarrierCode) ?? '';
 }
 
-function getFlightNumber(prefix: string, suffix: string): string {
+/** Returns the flight number nearest to the end of `prefix`, or else one with a carrier code in `suffix`. */
+export function getFlightNumber(prefix: string, suffix: string): string {
   const precedingNumbers = listFlightNumbers(prefix).reverse();
   return precedingNumbers.find(hasCarrierCode) ?? precedingNumbers[0] ?? findCarrierFlightNumber(suffix);
 }
