@@ -1,7 +1,7 @@
-import { type CalendarDate, isWorkingType, MAX_DUTY_TITLE_LENGTH } from '@downroute/aviation';
+import { type CalendarDate, type Duty, isWorkingType, MAX_DUTY_TITLE_LENGTH } from '@downroute/aviation';
 import { type StoredDuty, useDutyForm, useOpenedDuty } from '@downroute/client';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { DutyTypeChips } from '../../components/roster/DutyTypeChips';
 import { ScheduleFields } from '../../components/roster/editor/ScheduleFields';
@@ -21,12 +21,15 @@ import { useReminderPermissionRequest } from '../../hooks/useReminderPermissionR
 
 function DutyEditor({ duty, date }: { duty: StoredDuty | undefined; date?: CalendarDate }): ReactElement {
   const requestReminderPermission = useReminderPermissionRequest();
-  const form = useDutyForm(duty, date, (savedDuty) => {
+  const [savedDuty, setSavedDuty] = useState<Duty>();
+  const form = useDutyForm(duty, date, setSavedDuty);
+  const closeEditor = useDiscardConfirmation(form.formState.isDirty);
+  const finishEditing = useEffectEvent((result: Duty) => {
     closeEditor();
     showToast('Duty saved');
-    if (isWorkingType(savedDuty.type) && savedDuty.reportAt > new Date()) void requestReminderPermission();
+    if (isWorkingType(result.type) && result.reportAt > new Date()) void requestReminderPermission();
   });
-  const closeEditor = useDiscardConfirmation(form.formState.isDirty);
+  useEffect(() => savedDuty && finishEditing(savedDuty), [savedDuty]);
   const { type, isAugmented } = form.values;
 
   return (

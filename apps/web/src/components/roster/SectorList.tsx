@@ -44,7 +44,7 @@ function SectorCard({ form, index }: { form: DutyForm; index: number }): ReactEl
           </Row>
         }
       >
-        <Grid minimumWidth={130}>
+        <Grid minimumWidth={155}>
           <FormField
             control={control}
             name={`${path}.dep`}

@@ -1,4 +1,4 @@
-import { isLeaveType, MAX_DUTY_TITLE_LENGTH } from '@downroute/aviation';
+import { type Duty, isLeaveType, MAX_DUTY_TITLE_LENGTH } from '@downroute/aviation';
 import {
   DUTY_TYPE_OPTIONS,
   type DutyForm,
@@ -8,7 +8,7 @@ import {
   useHomeBase,
   useOpenedDuty,
 } from '@downroute/client';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useSearchParams } from 'react-router';
 
 import { DutyTimeField, TimeModeField } from '../../components/roster/DutyFields';
@@ -70,11 +70,14 @@ function DutyEditor({
   date: string | undefined;
 }): ReactElement {
   const { homeTimeZone } = useHomeBase();
-  const form = useDutyForm(duty, date, (savedDuty) => {
-    closeEditor(getPeriodRosterPath(savedDuty, homeTimeZone));
+  const [savedDuty, setSavedDuty] = useState<Duty>();
+  const form = useDutyForm(duty, date, setSavedDuty);
+  const closeEditor = useDiscardConfirmation(form.formState.isDirty);
+  const finishEditing = useEffectEvent((result: Duty) => {
+    closeEditor(getPeriodRosterPath(result, homeTimeZone));
     showToast('Duty saved');
   });
-  const closeEditor = useDiscardConfirmation(form.formState.isDirty);
+  useEffect(() => savedDuty && finishEditing(savedDuty), [savedDuty]);
   const { type, isAllDay, isAugmented } = form.values;
 
   return (

@@ -69,6 +69,11 @@ describe('planImport', () => {
     expect(listStatuses(shifted, importEvents([STANDBY, SIMULATOR]))).toEqual(['unchanged', 'unchanged']);
   });
 
+  it('keeps a past duty whose UID a rolling export has given to a new one', () => {
+    const events = [SIMULATOR.replace('UID:4', 'UID:3'), createEvent('SBY', '09 05:00', '09 13:00', 'UID:1')];
+    expect(listStatuses(events, importEvents([OUTBOUND, STANDBY, SIMULATOR]))).toEqual(['unchanged', 'new']);
+  });
+
   it('matches a retimed flight with a new UID, and keeps its sector ids', () => {
     const [stored] = importEvents([OUTBOUND, INBOUND]);
     const retimed = createEvent('KL1601 AMS-FCO', '04 07:20', '04 09:35', 'UID:random');

@@ -76,10 +76,18 @@ function matchDuties(
   const byKey = new Map(storedDuties.map((duty) => [duty.importKey, duty]));
   const byUid = new Map(storedDuties.map((duty) => [duty.importUid, duty]));
   const index = createDutyIndex(storedDuties);
+  // A UID that now labels the content of another stored duty shows that the file's UIDs are positions.
+  const hasShiftedUids = parsedDuties.some(({ importKey, importUid }) => {
+    const [keyMatch, uidMatch] = [
+      byKey.get(importKey),
+      importUid === null ? undefined : byUid.get(importUid),
+    ];
+    return keyMatch && uidMatch && keyMatch.importUid !== importUid;
+  });
   const finders: ((parsed: ParsedDuty) => Duty | undefined)[] = [
     (parsed) => byKey.get(parsed.importKey),
     (parsed) => {
-      const stored = parsed.importUid === null ? undefined : byUid.get(parsed.importUid);
+      const stored = parsed.importUid === null || hasShiftedUids ? undefined : byUid.get(parsed.importUid);
       const shiftMs = stored ? Math.abs(stored.reportAt.getTime() - parsed.reportAt.getTime()) : Infinity;
       return shiftMs <= MAX_UID_SHIFT_MS && (!stored?.callOut || parsed.type === 'flight')
         ? stored
