@@ -7,6 +7,7 @@ const PHONE = { width: 390, height: 844 };
 const SCREENSHOT_VIEWPORTS = {
   phone: PHONE,
   'small-phone': { width: 360, height: 740 },
+  'large-text': { width: 360, height: 740 },
   tablet: { width: 1180, height: 820 },
   'tablet-portrait': { width: 820, height: 1180 },
 };

@@ -9,12 +9,30 @@ export { expect };
 
 const ANIMATION_SETTLE_MS = 450;
 
+const LARGE_FONT_SCALE = 1.3;
+
+/** Runs in the page. A browser has no font scale, so this scales the text rules as they are inserted. */
+function scaleFonts(scale: number): void {
+  for (const prototype of [CSSStyleSheet.prototype, CSSGroupingRule.prototype]) {
+    // eslint-disable-next-line @typescript-eslint/unbound-method -- It is called with its own `this` below.
+    const insertRule = prototype.insertRule;
+    prototype.insertRule = function (rule, index) {
+      const scaledRule = rule.replace(
+        /(font-size|line-height):([\d.]+)px/g,
+        (_, name, size) => `${name}:${Number(size) * scale}px`,
+      );
+      return insertRule.call(this, scaledRule, index);
+    };
+  }
+}
+
 /** Drives the phone app's browser preview, and fails a test in which the page throws. */
 export const test = baseTest.extend({
-  page: async ({ page }, use) => {
+  page: async ({ page }, use, { project }) => {
     const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await page.addInitScript((apiUrl) => localStorage.setItem('preview/apiUrl', apiUrl), API_URL);
+    if (project.name === 'screenshots-large-text') await page.addInitScript(scaleFonts, LARGE_FONT_SCALE);
     await use(page);
     expect(pageErrors).toEqual([]);
   },
