@@ -86,6 +86,12 @@
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }
+  .content [role='radiogroup'] {
+    flex-wrap: nowrap;
+    overflow-x: auto;
+    padding: var(--spacing-xs);
+    white-space: nowrap;
+  }
   .listbox {
     max-height: 70dvh;
   }

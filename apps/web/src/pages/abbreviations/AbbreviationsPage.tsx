@@ -97,7 +97,7 @@ export function AbbreviationsPage(): ReactElement {
       backTo="/tools"
       hasDisclaimer
     >
-      <Column gap="md">
+      <Column gap="md" className={styles.content}>
         <TextField
           label="Search abbreviations"
           placeholder="Abbreviation, meaning or Q code"
