@@ -1,3 +1,4 @@
+import { openBrowserSocket } from '@downroute/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '../../apps/mobile/src/services';
@@ -25,6 +26,7 @@ export function createBrowserServices(apiPort: string): Partial<AppServices> {
     files: browserFiles,
     groundMapStore: browserGroundMapStore,
     location: browserLocation,
+    openSocket: openBrowserSocket,
     pdf: browserPdf,
     photos: browserPhotos,
     push: createFakePush(),

@@ -14,6 +14,7 @@ import { createFakePhotos } from '../../../dev/fakes/photos';
 import { createFakePlatformSignIn } from '../../../dev/fakes/platformSignIn';
 import { createFakePush } from '../../../dev/fakes/push';
 import { createFakeScreenPrivacy } from '../../../dev/fakes/screenPrivacy';
+import { openFakeSocket } from '../../../dev/fakes/socket';
 import { createMemoryStorage } from '../../../dev/fakes/storage';
 import { createFakeWeatherCache } from '../../../dev/fakes/weatherCache';
 import { createFakeWidgets } from '../../../dev/fakes/widgets';
@@ -62,6 +63,7 @@ function createTestServices(): AppServices {
     files: createFakeFiles(),
     groundMapStore: createFakeGroundMapStore(),
     location: createFakeLocation(),
+    openSocket: openFakeSocket,
     pdf: createFakePdf(),
     photos: createFakePhotos(),
     platformSignIn: createFakePlatformSignIn(),

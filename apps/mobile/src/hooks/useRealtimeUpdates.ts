@@ -1,1 +1,7 @@
-export function useRealtimeUpdates(): void {}
+import { useRealtimeConnection } from '@downroute/client';
+
+import { useServices } from '../services/context';
+
+export function useRealtimeUpdates(): void {
+  useRealtimeConnection(useServices().openSocket);
+}

@@ -1,3 +1,4 @@
+import { useUnreadCount } from '@downroute/client';
 import { applyOpacity, colors, fontSizes, radii, spacing } from '@downroute/theme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
@@ -7,7 +8,6 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Text, Touchable } from '../components/ui';
 import { SlidingThumb } from '../components/ui/SlidingThumb';
 import { TAB_BAR_HEIGHT } from '../constants/layout';
-import { useCommunityBadgeCount } from '../hooks/useCommunityBadgeCount';
 
 const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = {
   Home: { selected: 'home', unselected: 'home-outline' },
@@ -18,7 +18,7 @@ const TAB_ICONS: Record<string, { selected: IconName; unselected: IconName }> = 
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const unreadCount = useCommunityBadgeCount();
+  const unreadCount = useUnreadCount();
   // The bar may overlap the margin of the iOS home indicator, but not Android's navigation buttons.
   const bottom = Math.max(spacing.md, insets.bottom + (Platform.OS === 'ios' ? -spacing.md : spacing.xs));
 

@@ -1,4 +1,4 @@
-import type { ClientOptions } from '@downroute/client';
+import type { ClientOptions, OpenSocket } from '@downroute/client';
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
@@ -24,6 +24,7 @@ export interface AppServices extends Pick<
   files: Files;
   groundMapStore: GroundMapStore;
   location: Location;
+  openSocket: OpenSocket;
   pdf: Pdf;
   photos: Photos;
   platformSignIn: PlatformSignIn;

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { Client } from '../client';
 import { useClient } from '../ClientProvider';
+import { prefetchAirportPosts } from '../community/airportPosts';
 import { prefetchSavedQuery } from '../queries/hooks';
 import { useFavorites } from './favorites';
 import { createInfoQuery } from './info';
@@ -14,6 +15,7 @@ import { prefetchWeather } from './weather';
 const PAGE_PREFETCHERS: ((client: Client, icao: string) => Promise<unknown>)[] = [
   (client, icao) => prefetchSavedQuery(client, createNotamQuery(client, icao)),
   (client, icao) => prefetchSavedQuery(client, createInfoQuery(client, icao)),
+  prefetchAirportPosts,
 ];
 
 /** Returns the next roster airports, then the favorites. The array changes only when its codes do. */

@@ -11,6 +11,7 @@ import { devicePdf } from './pdf';
 import { devicePhotos } from './photos';
 import { devicePush } from './push';
 import { deviceScreenPrivacy } from './screenPrivacy';
+import { openDeviceSocket } from './socket';
 import { deviceWeatherCache } from './weatherCache';
 
 /** The services that need no native module beyond the Expo SDK and no store account. */
@@ -22,6 +23,7 @@ export const deviceServices: Omit<AppServices, 'apiUrl' | 'billing' | 'platformS
   files: deviceFiles,
   groundMapStore: deviceGroundMapStore,
   location: deviceLocation,
+  openSocket: openDeviceSocket,
   pdf: devicePdf,
   photos: devicePhotos,
   push: devicePush,

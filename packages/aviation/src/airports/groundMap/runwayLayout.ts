@@ -11,7 +11,8 @@ function getUnitVector(bearingDeg: number): MapPoint {
   return { x: Math.sin(toRadians(bearingDeg)), y: -Math.cos(toRadians(bearingDeg)) };
 }
 
-function projectPosition(position: Position, origin: Position): MapPoint {
+/** Returns meters east (x) and south (y) of `origin`. */
+export function projectPosition(position: Position, origin: Position): MapPoint {
   const direction = getUnitVector(calculateBearing(origin, position));
   return movePoint({ x: 0, y: 0 }, direction, calculateDistanceKm(origin, position) * 1000);
 }
