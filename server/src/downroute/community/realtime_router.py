@@ -74,8 +74,9 @@ async def stream_events(socket: WebSocket, context: Context) -> None:
     hub: RealtimeHub = socket.app.state.realtime_hub
     token, subprotocol = read_credentials(socket)
     try:
+        session_id = decode_session_id(context.settings, token, accepted_scope=None)
         # Subscribing before the session is read leaves no gap in which a revocation is missed.
-        async with hub.subscribe(decode_session_id(context.settings, token)) as subscriber:
+        async with hub.subscribe(session_id) as subscriber:
             async with context.session_factory() as database:
                 session = await authenticate_token(database, context.settings, token)
             subscriber.user_id = session.user.id
