@@ -92,6 +92,18 @@ async def test_following_feed_has_followed_authors_only(author: Pilot, reader: P
     assert await list_ids(reader, "/topics", feed="following", category="ops") == []
 
 
+async def test_following_pages_merge_the_authors(app: FastAPI, reader: Pilot) -> None:
+    authors = [await create_member(app) for _ in range(2)]
+    for author in authors:
+        await send_action(reader, "PUT", f"/pilots/{author.id}/follow")
+    topics = [await post_topic(authors[index % 8 == 0]) for index in range(25)]
+
+    first = await get_json(reader, "/topics", feed="following")
+    last = await get_json(reader, "/topics", feed="following", cursor=first["nextCursor"])
+
+    assert first["items"] + last["items"] == topics[::-1]
+
+
 async def test_vote_is_changed_and_withdrawn(author: Pilot, reader: Pilot) -> None:
     topic = await post_topic(author)
     await cast_vote(author, topic, 1)

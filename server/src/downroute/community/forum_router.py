@@ -3,16 +3,22 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import delete
+from sqlalchemy import ColumnElement, Select, delete, select, true
 
 from downroute.accounts.sessions import CurrentUser
 from downroute.community import schemas, service
 from downroute.community.categories import categorize_topic
 from downroute.community.events import publish_post_change
 from downroute.community.mentions import notify_pilots
-from downroute.community.models import NotificationKind, Post, PostType, TopicCategory, Vote
-from downroute.community.pagination import Cursor, read_page
-from downroute.community.queries import FOLLOWED_IDS, REPLIES, TOPICS, build_search_filter
+from downroute.community.models import Follow, NotificationKind, Post, PostType, TopicCategory, Vote
+from downroute.community.pagination import BY_CREATION, Cursor, limit_to_page, read_page
+from downroute.community.queries import (
+    FOLLOWED_IDS,
+    REPLIES,
+    TOPICS,
+    VIEWER_ID,
+    select_matching_topics,
+)
 from downroute.community.service import PostingUser
 from downroute.core.database import upsert_rows
 from downroute.core.dependencies import Database
@@ -26,6 +32,24 @@ PARENT_TYPES = (PostType.TOPIC, PostType.SPOT)
 router = APIRouter()
 
 
+def select_followed_page(filters: list[ColumnElement[bool]], cursor: str | None) -> Select[UUID]:
+    """Merge a page from each followed pilot. A plain join can scan every topic to fill a page."""
+    own_topics = (
+        select(Post.id, Post.created_at)
+        .where(Post.author_id == Follow.followee_id, Post.type == PostType.TOPIC)
+        .where(~Post.is_hidden, *filters)
+        .correlate(Follow)
+    )
+    page = limit_to_page(own_topics, BY_CREATION, cursor, TOPIC_PAGE_SIZE).lateral()
+    return (
+        select(page.c.id)
+        .join_from(Follow, page, true())
+        .where(Follow.follower_id == VIEWER_ID)
+        .order_by(page.c.created_at.desc(), page.c.id.desc())
+        .limit(TOPIC_PAGE_SIZE + 1)
+    )
+
+
 @router.get("/topics")
 async def list_topics(
     user: CurrentUser,
@@ -37,15 +61,14 @@ async def list_topics(
     cursor: Cursor = None,
 ) -> schemas.Page[schemas.Topic]:
     """Return the topics that match every given filter, newest first."""
-    query = TOPICS
-    if feed == "following":
-        query = query.where(Post.author_id.in_(FOLLOWED_IDS))
-    if category:
-        query = query.where(Post.topic_category == category)
+    filters = [Post.topic_category == category] if category else []
     if author_id:
-        query = query.where(Post.author_id == author_id)
-    if search:
-        query = query.where(build_search_filter(search))
+        filters.append(Post.author_id == author_id)
+    query = (select_matching_topics(search) if search else TOPICS).where(*filters)
+    if feed == "following" and search:
+        query = query.where(Post.author_id.in_(FOLLOWED_IDS))
+    elif feed == "following":
+        query = query.where(Post.id.in_(select_followed_page(filters, cursor)))
     return await read_page(
         database, query, schemas.Topic, cursor=cursor, page_size=TOPIC_PAGE_SIZE, viewer_id=user.id
     )

@@ -24,6 +24,7 @@ REQUIRED_COLUMNS_SQL = """CASE type
     WHEN 'spot' THEN num_nulls(icao, title, spot_kind, lat, lon) = 0
     ELSE false END"""
 IS_TOPIC = text("type = 'topic'")
+IS_SEARCHABLE = text("search_vector IS NOT NULL")
 
 
 class PostType(StrEnum):
@@ -94,13 +95,22 @@ class Post(Base):
         CheckConstraint(REQUIRED_COLUMNS_SQL, name="has_columns_of_type"),
         Index("ix_posts_feed", "created_at", "id", postgresql_where=IS_TOPIC),
         Index("ix_posts_category", "topic_category", "created_at", "id", postgresql_where=IS_TOPIC),
-        Index("ix_posts_author", "author_id", "type", "created_at", "id"),
+        Index(
+            "ix_posts_author",
+            "author_id",
+            "type",
+            "created_at",
+            "id",
+            postgresql_include=["topic_category", "is_hidden"],
+        ),
         Index(
             "ix_posts_search",
             "search_vector",
             postgresql_using="gin",
-            postgresql_where=IS_TOPIC,
+            postgresql_where=IS_SEARCHABLE,
         ),
+        # A search for a common word reads the newest topics instead of sorting every match.
+        Index("ix_posts_search_order", "created_at", "id", postgresql_where=IS_SEARCHABLE),
         # The included columns make a reply count an index-only scan.
         Index(
             "ix_posts_replies",

@@ -19,6 +19,7 @@ from downroute.core.fields import UtcDateTime
 from downroute.core.schemas import ApiModel
 
 ItemT = TypeVar("ItemT", bound=ApiModel)
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 Cursor = Annotated[str | None, Query(max_length=200, description="The last page's `nextCursor`.")]
 
 
@@ -45,6 +46,13 @@ def decode_cursor(sort_key: SortKey, cursor: str) -> Any:
         raise FieldError("cursor", "This list is out of date. Refresh it.") from None
 
 
+def limit_to_page(query: SelectT, sort_key: SortKey, cursor: str | None, page_size: int) -> SelectT:
+    """Select one row more than `page_size`, which shows whether another page follows."""
+    if cursor:
+        query = query.where(tuple_(*sort_key.columns) < decode_cursor(sort_key, cursor))
+    return query.order_by(*(column.desc() for column in sort_key.columns)).limit(page_size + 1)
+
+
 async def read_rows(
     database: AsyncSession,
     query: Select[*tuple[Any, ...]],
@@ -54,13 +62,7 @@ async def read_rows(
     viewer_id: UUID,
 ) -> tuple[Sequence[Any], str | None]:
     """Return the rows after `cursor`, and the next cursor."""
-    if cursor:
-        query = query.where(tuple_(*sort_key.columns) < decode_cursor(sort_key, cursor))
-    query = (
-        query.add_columns(*sort_key.columns)
-        .order_by(*(column.desc() for column in sort_key.columns))
-        .limit(page_size + 1)
-    )
+    query = limit_to_page(query.add_columns(*sort_key.columns), sort_key, cursor, page_size)
     rows = (await database.execute(query, {"viewer_id": viewer_id})).all()
     if len(rows) <= page_size:
         return rows, None

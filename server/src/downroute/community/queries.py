@@ -12,10 +12,13 @@ from sqlalchemy import (
     bindparam,
     exists,
     func,
+    literal,
+    literal_column,
     or_,
     select,
     union_all,
 )
+from sqlalchemy.dialects.postgresql import REGCONFIG
 from sqlalchemy.orm import joinedload, selectinload, with_expression
 
 from downroute.community.models import (
@@ -85,28 +88,28 @@ WITH_CONFIRMATIONS = (
 AS_SUMMARY = (*WITH_PILOTS, joinedload(Post.parent))
 
 
-def select_posts(post_type: PostType) -> Select[Post]:
-    # populate_existing fills the expressions of a post that the session has just written.
-    return (
-        select(Post)
-        .where(Post.type == post_type, IS_VISIBLE)
-        .options(*WITH_PILOTS)
-        .execution_options(populate_existing=True)
-    )
+# populate_existing fills the expressions of a post that the session has just written.
+POSTS = (
+    select(Post).where(IS_VISIBLE).options(*WITH_PILOTS).execution_options(populate_existing=True)
+)
+POSTS_AS_TOPICS = POSTS.options(*WITH_VOTES, WITH_REPLY_COUNT)
+
+TOPICS = POSTS_AS_TOPICS.where(Post.type == PostType.TOPIC)
+REPLIES = POSTS.where(Post.type == PostType.REPLY).options(*WITH_VOTES)
+NOTES = POSTS.where(Post.type == PostType.NOTE)
+NOISE_PROCEDURES = POSTS.where(Post.type == PostType.NOISE).options(*WITH_CONFIRMATIONS)
+SPOTS = POSTS.where(Post.type == PostType.SPOT).options(WITH_REPLY_COUNT)
 
 
-TOPICS = select_posts(PostType.TOPIC).options(*WITH_VOTES, WITH_REPLY_COUNT)
-REPLIES = select_posts(PostType.REPLY).options(*WITH_VOTES)
-NOTES = select_posts(PostType.NOTE)
-NOISE_PROCEDURES = select_posts(PostType.NOISE).options(*WITH_CONFIRMATIONS)
-SPOTS = select_posts(PostType.SPOT).options(WITH_REPLY_COUNT)
-
-
-def build_search_filter(text: str) -> ColumnElement[bool]:
+def select_matching_topics(text: str) -> Select[Post]:
     """Match topics that have every word of `text`; the last word may be unfinished."""
     words = re.findall(r"[^\W_]+", text)
     if words and len(words[-1]) >= MIN_PREFIX_LENGTH:
         words[-1] += ":*"
-    return Post.search_vector.bool_op("@@")(
-        func.to_tsquery(SEARCH_CONFIGURATION, " & ".join(words))
+    # The best plan depends on how common the words are. Literals prevent a generic plan, and a
+    # redundant filter on the type would make the planner underestimate the matches.
+    search_query = func.to_tsquery(
+        literal_column(f"'{SEARCH_CONFIGURATION}'", REGCONFIG),
+        literal(" & ".join(words), literal_execute=True),
     )
+    return POSTS_AS_TOPICS.where(Post.search_vector.bool_op("@@")(search_query))

@@ -169,7 +169,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("icao IS NOT NULL"),
     )
     op.create_index(
-        "ix_posts_author", "posts", ["author_id", "type", "created_at", "id"], unique=False
+        "ix_posts_author",
+        "posts",
+        ["author_id", "type", "created_at", "id"],
+        unique=False,
+        postgresql_include=["topic_category", "is_hidden"],
     )
     op.create_index(
         "ix_posts_category",
@@ -199,7 +203,14 @@ def upgrade() -> None:
         ["search_vector"],
         unique=False,
         postgresql_using="gin",
-        postgresql_where=sa.text("type = 'topic'"),
+        postgresql_where=sa.text("search_vector IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_posts_search_order",
+        "posts",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("search_vector IS NOT NULL"),
     )
     op.create_table(
         "confirmations",
