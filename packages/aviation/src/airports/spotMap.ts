@@ -14,7 +14,7 @@ import type { Airport, Position } from './types';
 /** The map is a square of this many SVG units, north up, with the airport at (0, 0). */
 export const SPOT_MAP_SIZE = 340;
 export const MAX_SPOT_DISTANCE_KM = 150;
-export const SPOT_MAP_RANGES_KM = [2, 4, 10, 20, 50, MAX_SPOT_DISTANCE_KM];
+export const SPOT_MAP_RANGES_KM = [2, 4, 6, 10, 16, 30, 60, MAX_SPOT_DISTANCE_KM];
 /** A pin whose tip is at (0, 0). */
 export const SPOT_PIN_PATH = 'M0 0L-8 -9.5A11 11 0 1 1 8 -9.5Z';
 

@@ -60,8 +60,8 @@ function describeEmptyForum({ feed, category, search }: ForumFilter): Forum['emp
   };
 }
 
-export function useForum(): Forum {
-  const [filter, setFilter] = useState<ForumFilter>({ feed: 'all', category: null, search: '' });
+export function useForum(initialFilter: ForumFilter = { feed: 'all', category: null, search: '' }): Forum {
+  const [filter, setFilter] = useState(initialFilter);
   const appliedFilter = { ...filter, search: useDebouncedValue(filter.search.trim()) };
   return {
     filter,

@@ -9,6 +9,8 @@ import { COMMUNITY_KEY, type Pilot } from './types';
 
 export interface MentionInput {
   text: string;
+  /** The index after the last edit or chosen pilot. */
+  caret: number;
   error: string | undefined;
   suggestions: Pilot[];
   changeText: (text: string) => void;
@@ -35,6 +37,7 @@ export function useMentionInput<Values extends { body: MentionText }>(
   });
   return {
     text: value.text,
+    caret: value.caret,
     error: fieldState.error?.message,
     suggestions: typedSearch === null || search === null ? [] : (data?.items ?? []),
     changeText: (text) => onChange(editMentionText(value, text, selectionStart.current)),

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@downroute/aviation';
 import { describeByline, getPilotName, type Post, type Schemas, useNow } from '@downroute/client';
+import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 
 import { Column, Row, Text } from '../ui';
@@ -14,7 +15,9 @@ export function Byline({ post }: { post: Post | Schemas['PostSummary'] }): React
         <Text variant="strong" numberOfLines={1}>
           {getPilotName(post.author)}
         </Text>
-        <Text variant="caption">{describeByline(post, now)}</Text>
+        <Text variant="caption" color={colors.textSoft}>
+          {describeByline(post, now)}
+        </Text>
       </Column>
     </Row>
   );
