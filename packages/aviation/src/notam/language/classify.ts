@@ -105,8 +105,10 @@ export function getCategory(
   return closures.length > 0 ? 'taxiway' : (findTextCategory(first) ?? coded ?? 'other');
 }
 
+const OUTAGE_CLASSES = WordClass.Outage | WordClass.Closed;
+
 export function isOutage(token: Token): boolean {
-  if (!hasClass(token, WordClass.Negation)) return hasClass(token, WordClass.Outage | WordClass.Closed);
+  if (!(token.classes & WordClass.Negation)) return (token.classes & OUTAGE_CLASSES) !== 0;
   if (token.raw === 'OUT')
     return token.next.raw === 'OF' && isOneOf(token.next.next, 'SERVICE SER SVC ORDER USE');
   return isOneOf(token.next, 'AVBL AVAILABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR');
@@ -138,6 +140,8 @@ function getSurfaceSeverity(first: Token, category: NotamCategory): NotamSeverit
   return isContaminated ? 'caution' : 'information';
 }
 
+const SEVERITY_CLASSES =
+  WordClass.SurfaceReport | WordClass.Restriction | OUTAGE_CLASSES | WordClass.Negation;
 const CRITICAL_Q_CODE_PATTERN = /^Q(?:I[CGLSTU]A[SUW]|MTCM|MD(?:CH|XX|LT)|FF(?:CG|AU)|FUAU|MRLC|FALC)$/;
 const CAUTION_Q_CODE_PATTERN = /^Q(?:P[ADHIMOU]|R[DPRT]|G|WW|WM|..(?:A[CHSUW]|C[FGMPT]|H[HWXK]|L[^W]))/;
 
@@ -181,8 +185,8 @@ export function getSeverity(
   if (category === 'obstacle' || qCode?.endsWith('KK') || first.raw === 'CHECKLIST') return 'information';
   let hasRestriction = false;
   for (let token = first; token !== BOUNDARY; token = token.next) {
-    if (token.shape !== 'word' || token.role === 'foreign' || (token.classes === 0 && category !== 'runway'))
-      continue;
+    if (!(token.classes & SEVERITY_CLASSES) && token.raw !== 'TORA') continue;
+    if (token.role === 'foreign') continue;
     if (hasClass(token, WordClass.SurfaceReport)) return getSurfaceSeverity(token, category);
     if (category === 'runway' && (token.raw === 'DISPLACED' || token.raw === 'TORA')) return 'critical';
     hasRestriction ||= hasClass(token, WordClass.Restriction) || isOutage(token);
@@ -193,6 +197,7 @@ export function getSeverity(
     hasRestriction ||
     isFireCategoryChange(first, category) ||
     category === 'procedure' ||
+    (first.raw === 'AIRSPACE' && /^[PR]\d/.test(first.next.raw)) ||
     (qCode && CAUTION_Q_CODE_PATTERN.test(qCode));
   return isCaution ? 'caution' : 'information';
 }

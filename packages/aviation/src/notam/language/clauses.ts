@@ -36,7 +36,8 @@ function markLink(marker: Token): Token {
 }
 
 /** Returns the last token of the list marker (`-`, `1.`, `2)`, `A)`, `(3)`) that starts at `token`. */
-export function findListMarkerEnd(token: Token): Token | undefined {
+function findListMarkerEnd(token: Token): Token | undefined {
+  if (token.raw.length > 2) return undefined;
   if (token.raw === '-' || token.raw === '*') return token;
   const label = token.raw === '(' ? token.next : token;
   const isLabel = label.shape === 'number' ? label.raw.length <= 2 : label.raw.length === 1;
@@ -69,7 +70,10 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const isParagraphNumber =
     token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
   if (isParagraphNumber && !isOneOf(previous, 'AD ENR GEN ITEM PARA SECTION')) return true;
-  if (isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED') || (token.raw === 'NR' && token.next.raw !== ':'))
+  if (
+    isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED FURTHER LATERAL VERTICAL') ||
+    (token.raw === 'NR' && token.next.raw !== ':')
+  )
     return false;
   if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
@@ -109,7 +113,7 @@ function endsSentence(token: Token): boolean {
 function normalizeGap(token: Token): void {
   const { previous, raw } = token;
   if (token.shape === 'symbol') {
-    if (raw.startsWith('---')) token.text = '—';
+    if (raw.length > 2 && raw[0] === '-') token.text = '—';
     if (raw === ',' || raw === ':' || raw === ';' || raw === ')' || raw[0] === '.') token.gap = '';
     else if (raw === '(' && previous.shape !== 'symbol' && token.next.next.raw !== ')') token.gap = ' ';
   } else if (previous.raw === '(' || isWrappedDecimalPoint(previous)) {
@@ -134,7 +138,11 @@ export function splitClauses(first: Token): Clause[] {
   let isSentenceEnded = false;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const { previous } = token;
-    if (token.shape === 'symbol' || previous.shape === 'symbol') normalizeGap(token);
+    if (
+      token.shape === 'symbol' ||
+      (previous.shape === 'symbol' && previous.raw !== '-' && previous.raw !== '/')
+    )
+      normalizeGap(token);
     let startsClause = isSentenceEnded;
     if (isSentenceEnded || previous === markerEnd) token.gap = ' ';
     if (token.lineBreakCount > 0 && token !== first) {
@@ -153,7 +161,7 @@ export function splitClauses(first: Token): Clause[] {
       markerEnd = findListMarkerEnd(token);
     }
     clause.classes |= token.classes;
-    if ((token.isAttached || token.next.isAttached) && isLinkMarker(token)) token = markLink(token);
+    if ((token.classes & WordClass.Link || token.raw === '@') && isLinkMarker(token)) token = markLink(token);
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
     if (isSentenceEnded) token.text = '.';

@@ -51,6 +51,35 @@ describe('closures', () => {
   });
 });
 
+describe('closures in another language', () => {
+  it.each([
+    ['RWY 09/27 FERMEE', ['runway 09/27 full']],
+    ['PISTA 12 CERRADA', ['runway 12 full']],
+    ['PISTA 12/30 CERRADA POR TRABAJOS ENTRE LAS CALLES A Y B', ['runway 12/30 full']],
+    ['LA PISTE 09/27 EST FERMÉE POUR TRAVAUX.', ['runway 09/27 full']],
+    ['PISTES 09/27 ET 18/36 FERMEES A TOUT TRAFIC', ['runway 09/27 full', 'runway 18/36 full']],
+    ['FERMETURE DE LA PISTE 09/27', ['runway 09/27 full']],
+    ['PISTE 09/27 FERMEE SAUF HELICOPTERES', ['runway 09/27 conditional']],
+    ['PISTA 12 CERRADA PARA ATERRIZAJES', ['runway 12 conditional']],
+    ['PISTA 12/30 CERRADA ENTRE TWY A Y TWY B', ['runway 12/30 partial']],
+    ['TWY B FERME ENTRE LA PISTE 09/27 ET LE PARKING', ['taxiway B partial']],
+    ['AEROPORTO FECHADO', ['aerodrome full']],
+    ['ILS PISTE 09 FERME', []],
+    ['PISTE 09/27 NON FERMEE', []],
+    ['RWY 09/27 CLSD\nFR:\nPISTE 09/27 FERMEE', ['runway 09/27 full']],
+  ])('reads %s', (text, expected) => {
+    expect(listClosures(text)).toEqual(expected);
+  });
+
+  it('takes the closure from the Q code when the language is not known', () => {
+    expect(interpret('RWY 09/27 SULJETTU KUNNOSSAPITOTOIDEN VUOKSI TOISTAISEKSI', 'QMRLC')).toMatchObject({
+      summary: 'Runway 09/27 closed',
+      runways: ['09/27'],
+      closures: [{ facility: 'runway', designator: '09/27', extent: 'full' }],
+    });
+  });
+});
+
 describe('affected runways and taxiways', () => {
   it('leaves out those that only locate the subject', () => {
     expect(interpret('TWY K BTN RWY 07/25 AND TWY L CLSD')).toMatchObject({ runways: [], taxiways: ['K'] });

@@ -11,6 +11,8 @@ const RUNWAY_END_PATTERN = /^(?:0?[1-9]|[12]\d|3[0-6])[LRCTGW]?$/;
 const TAXIWAY_CODE_PATTERN = /^(?:[A-Z]{1,3}\d{1,3}[A-Z]{0,2}|\d{1,2}[A-LN-Z]?)$/;
 const MEASUREMENT_WORDS = 'FT M KM NM PCT PERCENT PER MIN HR DEG';
 const LIST_SEPARATORS = ', AND & OR /';
+/** Includes "and" in other languages; after a taxiway, these may be designators. */
+const RUNWAY_SEPARATORS = `${LIST_SEPARATORS} ET Y UND`;
 
 function isRunwayEnd(token: Token): boolean {
   return token.shape !== 'word' && RUNWAY_END_PATTERN.test(token.raw);
@@ -54,7 +56,7 @@ export function readRunways(label: Token): DesignatorList {
     const { designators, last } = readRunway(candidate);
     list.designators.push(...designators);
     list.last = last;
-    if (!isOneOf(last.next, LIST_SEPARATORS)) break;
+    if (!isOneOf(last.next, RUNWAY_SEPARATORS)) break;
     candidate = last.next.next.raw === 'AND' ? last.next.next.next : last.next.next;
   }
   return list;
@@ -66,7 +68,8 @@ function isInDesignatorPosition({ next }: Token): boolean {
 }
 
 function isLetterDesignator(token: Token, isFirst: boolean): boolean {
-  if (token.shape !== 'word' || token.role !== 'pending') return false;
+  if (token.shape !== 'word' || (token.role !== 'pending' && !(isFirst && token.raw.length === 1)))
+    return false;
   if (hasClass(token, WordClass.Phonetic) || (isFirst && isOneOf(token, 'INNER OUTER'))) return true;
   if (token.raw === 'LINK') return isTaxiwayDesignator(token.next, true);
   const { form } = token.lexeme;

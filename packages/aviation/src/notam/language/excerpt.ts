@@ -1,91 +1,18 @@
 import { isOutage } from './classify';
 import { findToken } from './clauses';
+import { findAsideEnd, startsDetail, startsGeometry, trimDanglingEnd } from './details';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
-export const MAX_SUMMARY_LENGTH = 140;
-const MAX_PREDICATE_LENGTH = 65;
+export const MAX_SUMMARY_LENGTH = 220;
+const MAX_PREDICATE_LENGTH = 170;
+const MIN_PHRASE_TOKEN_COUNT = 6;
+const MAX_ELIDED_SUBJECT_LENGTH = 75;
 /** A longer text before the cut is more than a subject, so what was left out may limit the outage. */
 const MAX_SUBJECT_LENGTH = 50;
+const MORE_SUFFIX = ' (more in the text)';
 const MAX_QUALIFIER_COUNT = 3;
-const MAX_GEOMETRY_LENGTH = 70;
 const MAX_PLACE_TOKEN_COUNT = 6;
-const MAX_PARENTHESIS_TOKEN_COUNT = 30;
-
-/** Tells the `CENTRE` of a circle from that of `FLIGHT INFORMATION CENTRE`. */
-function precedesCoordinate(first: Token): boolean {
-  const isPosition = ({ role, raw }: Token): boolean =>
-    role === 'coordinate' || /^(?:[NS]?\d{2,}(?:[NS.]|$)|[\d.]+(?:NM|KM|M)$)/.test(raw);
-  const last = findToken(
-    first,
-    BOUNDARY,
-    (token) => isPosition(token) || token.offset > first.offset + MAX_GEOMETRY_LENGTH,
-  );
-  return last !== undefined && isPosition(last);
-}
-
-function isTelephoneNumber({ raw, next }: Token): boolean {
-  return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
-}
-
-/** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
-function startsDetail(token: Token): boolean {
-  if (token.role === 'coordinate' || token.role === 'link') return true;
-  if (token.shape === 'code') return /^\d{6,}[\d.]*[NS]/.test(token.raw);
-  if (token.shape === 'number') return isTelephoneNumber(token);
-  if (token.shape !== 'word') return false;
-  if (token.raw === 'OBS') return token.next.raw === 'AT';
-  if (token.raw === 'AS')
-    return isOneOf(token.next, 'FLW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
-  if (token.next.raw === 'POINT') return false;
-  if (hasClass(token, WordClass.Geometry)) {
-    const isFacilityPart =
-      isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT ARE TO');
-    return !isFacilityPart && precedesCoordinate(token);
-  }
-  return token.raw === 'DUE' || token.raw === 'PURSUANT' || hasClass(token, WordClass.Reference);
-}
-
-/** Returns the closing parenthesis when the one at `token` can be left out without changing the meaning. */
-function findAsideEnd(token: Token, end: Token): Token | undefined {
-  if (
-    token.raw !== '(' ||
-    token.gap === '' ||
-    isOneOf(token.next, 'GPS RNP GNSS CAT SA') ||
-    hasClass(token.previous, WordClass.RunwayLabel)
-  )
-    return undefined;
-  let count = 0;
-  const last = findToken(
-    token,
-    end,
-    (inner) =>
-      inner.raw === ')' ||
-      hasClass(inner, WordClass.Exception | WordClass.Negation) ||
-      isOutage(inner) ||
-      ++count > MAX_PARENTHESIS_TOKEN_COUNT,
-  );
-  return last?.raw === ')' ? last : undefined;
-}
-
-function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
-  if (token.shape === 'symbol') return !isOneOf(token, `) ' " %`);
-  if (hasClass(token, WordClass.Function)) return !isOneOf(token, 'ONLY OUT OFF UP ALL');
-  if (isOneOf(token, 'NOW DESCRIBED')) return true;
-  if (!isBeforeGeometry) return false;
-  const isExtent =
-    hasDigits(token) && !isOneOf(token.previous, 'BLW BELOW ABV ABOVE')
-      ? /^(?:[\d.]+(?:NM|KM|M|FT)|[\d.]{1,4})$/.test(token.raw) && token.role === 'text'
-      : false;
-  const isShape =
-    isOneOf(token, 'AREA LINE POINT') &&
-    (hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, 'FLW PLACE ACT ACTIVATED'));
-  return (
-    isExtent ||
-    isShape ||
-    isOneOf(token, 'FLW FOLLOWING APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED')
-  );
-}
 
 function joinTokens(tokens: readonly Token[]): string {
   let text = '';
@@ -139,6 +66,32 @@ interface Head {
   /** The first token that is not kept. */
   cut: Token;
   isTruncated: boolean;
+  /** What tells the reader that the sentence goes on. */
+  ending: string;
+}
+
+function getEnding(isTruncated: boolean, isCutBetweenPhrases: boolean): string {
+  if (!isTruncated) return '';
+  return isCutBetweenPhrases ? MORE_SUFFIX : '…';
+}
+
+/** Whether a sentence that stops before `token` is still complete. */
+function startsPhrase(token: Token): boolean {
+  if (token.raw === '-') return token.gap !== '' && token.next.gap !== '';
+  if (token.raw === ',') return token.next.gap !== '';
+  if (token.raw === 'AND') return token.next.raw === 'TO' || hasClass(token.next, WordClass.Auxiliary);
+  if (token.raw === 'IN') return isOneOf(token.next, 'ORDER ACCORDANCE');
+  return (
+    isOneOf(token, '; : WHICH WHETHER REQUIRING INCLUDING ACCORDING IAW BECAUSE') ||
+    hasClass(token, WordClass.Exception)
+  );
+}
+
+/** Returns the index of the last phrase of `tokens` that follows the predicate, or -1. */
+function findLastPhraseIndex(tokens: readonly Token[]): number {
+  const minIndex = Math.max(MIN_PHRASE_TOKEN_COUNT, tokens.findIndex(isPredicate) + 3);
+  const index = tokens.map(startsPhrase).lastIndexOf(true);
+  return index >= minIndex ? index : -1;
 }
 
 /** Keeps tokens up to the first detail or `maxLength`, without asides and without a dangling end. */
@@ -148,7 +101,7 @@ function readHead(first: Token, end: Token, maxLength: number): Head {
   let cut = first;
   let isTruncated = false;
   for (; cut !== end && cut !== BOUNDARY; cut = cut.next) {
-    const asideEnd = kept.length > 0 ? findAsideEnd(cut, end) : undefined;
+    const asideEnd = kept.length > 0 && cut.raw === '(' ? findAsideEnd(cut, end) : undefined;
     if (asideEnd) {
       cut = asideEnd;
       continue;
@@ -159,38 +112,27 @@ function readHead(first: Token, end: Token, maxLength: number): Head {
     if (isTruncated) break;
     kept.push(cut);
   }
-  const isBeforeGeometry = cut !== end && startsGeometry(cut);
-  while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? first, isBeforeGeometry)) kept.pop();
-  // In `THREE MASTS: T01 <position>`, the word after the colon is only the first item of a list.
-  if (
-    isBeforeGeometry &&
-    kept.length > 3 &&
-    kept[kept.length - 2]?.raw === ':' &&
-    hasDigits(kept[kept.length - 1] ?? first)
-  )
-    kept.length -= 2;
-  return { kept, cut, isTruncated };
-}
-
-function startsGeometry(token: Token): boolean {
-  return token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry);
+  const phraseIndex = isTruncated ? findLastPhraseIndex(kept) : -1;
+  if (phraseIndex >= 0) cut = kept.splice(phraseIndex)[0] ?? cut;
+  trimDanglingEnd(kept, cut, end);
+  return { kept, cut, isTruncated, ending: getEnding(isTruncated, phraseIndex >= 0) };
 }
 
 /** Returns what follows the subject that ends before `cut`: its predicate, an ellipsis or its place. */
-function describeRest({ kept, cut, isTruncated }: Head, end: Token): string {
+function describeRest({ kept, cut, isTruncated, ending }: Head, end: Token): string {
   const statementEnd = findToken(cut, end, ({ raw }) => raw === 'DUE') ?? end;
-  const outage = kept.some(isOutage) ? undefined : findToken(cut, statementEnd, isOutage);
-  const predicate =
-    isTruncated && !kept.some(isPredicate) ? findToken(cut, statementEnd, isPredicate) : undefined;
+  const isComplete = kept.some(isTruncated ? isPredicate : isOutage);
+  const outage = isComplete ? undefined : findToken(cut, statementEnd, isOutage);
+  const predicate = isTruncated && !isComplete ? findToken(cut, statementEnd, isPredicate) : undefined;
   if (predicate && predicate !== outage) {
     const rest = readHead(predicate, statementEnd, MAX_PREDICATE_LENGTH);
-    return ` … ${joinTokens(rest.kept)}${rest.isTruncated ? '…' : ''}`;
+    return ` … ${joinTokens(rest.kept)}${rest.ending}`;
   }
   if (outage) {
     const isSubject = !isTruncated && joinTokens(kept).length <= MAX_SUBJECT_LENGTH;
     return `${isSubject ? '' : ' …'} ${joinTokens(listOutageWords(outage, cut))}`;
   }
-  if (isTruncated) return '…';
+  if (isTruncated) return ending;
   return startsGeometry(cut) ? describePlace(cut, end) : '';
 }
 
@@ -203,10 +145,12 @@ export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_L
   if (head.cut === end) return joinTokens(head.kept);
   const needsPredicate =
     head.isTruncated && !head.kept.some(isPredicate) && findToken(head.cut, end, isPredicate);
-  if (needsPredicate) head = readHead(first, end, Math.max(maxLength / 2, maxLength - MAX_PREDICATE_LENGTH));
+  if (needsPredicate) head = readHead(first, end, Math.min(maxLength, MAX_ELIDED_SUBJECT_LENGTH));
   const text = joinTokens(head.kept) + describeRest(head, end);
   const exception = findToken(head.cut, end, (token) => hasClass(token, WordClass.Exception));
   const isExceptionHidden =
-    exception && !text.includes(exception.text) && findToken(first, exception, isOutage);
-  return isExceptionHidden ? `${text} (with exceptions)` : text;
+    exception &&
+    !text.includes(exception.text) &&
+    findToken(first, exception, (token) => isOutage(token) || hasClass(token, WordClass.Restriction));
+  return isExceptionHidden ? `${text.replace(MORE_SUFFIX, '')} (with exceptions)` : text;
 }

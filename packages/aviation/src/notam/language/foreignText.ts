@@ -45,6 +45,8 @@ function isForeignClause({ first, end, classes }: Clause, followsForeignClause: 
       foreignCount >= 2 &&
       (foreignCount >= otherCount || (unlistedCount >= 4 && 2 * foreignCount >= otherCount))
     );
+  // Place names after a list of positions are no sign of another language.
+  if (first.shape === 'code' && /^\d{6}[NS]/.test(first.raw)) return false;
   return unlistedCount >= 3 && unlistedCount > 3 * otherCount;
 }
 

@@ -22,9 +22,16 @@ function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined 
 
 /** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
 export function markProcedureHeading(first: Token): Token | undefined {
-  if (first.lexeme.form === 'contraction' && !isOneOf(first, PROCEDURE_LABELS)) return undefined;
+  if (
+    first.lexeme.form === 'contraction' &&
+    !isOneOf(first, PROCEDURE_LABELS) &&
+    !isOneOf(first.next, PROCEDURE_LABELS)
+  )
+    return undefined;
   const hasLocation =
-    first.raw.length === 3 && !isOneOf(first, PROCEDURE_LABELS) && first.lexeme.form !== 'name';
+    first.raw.length === 3 &&
+    !isOneOf(first, PROCEDURE_LABELS) &&
+    (first.lexeme.form !== 'name' || isOneOf(first.next, PROCEDURE_LABELS));
   const label =
     hasLocation && (isUnlisted(first) || isOneOf(first.next, PROCEDURE_LABELS)) ? first.next : first;
   const hasLabel = isOneOf(label, PROCEDURE_LABELS);

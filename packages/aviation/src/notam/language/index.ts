@@ -1,13 +1,15 @@
 import { getCategory, getSeverity } from './classify';
 import { splitClauses } from './clauses';
 import { type AnalyzedClause, findClosures, type StatedClosure } from './closures';
+import { findForeignClosures } from './foreignClosures';
 import { markForeignText } from './foreignText';
 import { markCanadianAerodromeName, markProcedureHeading } from './headings';
 import { findMentions } from './mentions';
 
-import { buildSegments, renderClause, resolveRepeatedNames } from './render';
+import { renderClause } from './render';
+import { buildText } from './segments';
 import { buildSummary } from './summary';
-import { BOUNDARY, type Token, tokenize } from './tokens';
+import { tokenize } from './tokens';
 import type { Closure, NotamBody, NotamInterpretation } from './types';
 
 export type * from './types';
@@ -15,32 +17,21 @@ export type * from './types';
 /** Each short word is compared with the locations, so their number is bounded. */
 const MAX_MATCHED_LOCATIONS = 8;
 
-type WordStatistics = Pick<
-  NotamInterpretation,
-  'unknownTerms' | 'wordCount' | 'unknownWordCount' | 'foreignWordCount'
->;
-
-function countWords(first: Token): WordStatistics {
-  const unknownWords: string[] = [];
-  let wordCount = 0;
-  let foreignWordCount = 0;
-  for (let token = first; token !== BOUNDARY; token = token.next) {
-    if (token.shape !== 'word' || token.role === 'link') continue;
-    if (token.role === 'foreign') foreignWordCount++;
-    else wordCount++;
-    if (token.role === 'unknown') unknownWords.push(token.raw);
-  }
-  const unknownTerms = unknownWords.length > 1 ? [...new Set(unknownWords)] : unknownWords;
-  return { unknownTerms, wordCount, unknownWordCount: unknownWords.length, foreignWordCount };
-}
-
-function listAffected(clauses: readonly AnalyzedClause[], facility: Closure['facility']): string[] {
+function listAffected(
+  clauses: readonly AnalyzedClause[],
+  closures: readonly Closure[],
+  facility: Closure['facility'],
+): string[] {
   let affected: Set<string> | undefined;
   for (const { mentions } of clauses) {
+    if (mentions.length === 0) continue;
     for (const mention of mentions) {
       if (mention.facility !== facility || mention.isLandmark) continue;
       for (const designator of mention.designators) (affected ??= new Set()).add(designator);
     }
+  }
+  for (const closure of closures) {
+    if (closure.facility === facility && closure.designator) (affected ??= new Set()).add(closure.designator);
   }
   if (!affected) return [];
   if (affected.size === 1 || facility !== 'runway') return Array.from(affected);
@@ -71,18 +62,16 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const isRouteText = procedureStart !== undefined || /^Q(?:P|A[NPRX])/.test(qCode ?? '');
   const context = { locations: locations.slice(0, MAX_MATCHED_LOCATIONS), isRouteText };
   for (const clause of clauses) renderClause(clause, context);
-  let statistics = countWords(first);
-  if (statistics.unknownWordCount > 0) {
-    resolveRepeatedNames(first);
-    statistics = countWords(first);
-  }
-  const closures = findClosures(clauses, qCode !== undefined);
-  const segments = buildSegments(first);
+
+  const englishClosures = findClosures(clauses, qCode !== undefined);
+  const closures = englishClosures.length > 0 ? englishClosures : findForeignClosures(clauses, qCode);
+  const { segments, plainText, unknownTerms, wordCount, unknownWordCount, foreignWordCount } =
+    buildText(first);
   const category = getCategory(first, qCode, closures);
-  const { unknownTerms, wordCount, unknownWordCount, foreignWordCount } = statistics;
+
   return {
     segments,
-    plainText: segments.reduce((plainText, segment) => plainText + segment.text, ''),
+    plainText,
     unknownTerms,
     wordCount,
     unknownWordCount,
@@ -90,8 +79,8 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
     summary: buildSummary({ category, clauses, closures, qCode, procedureStart }),
     category,
     severity: getSeverity(first, qCode, category, closures),
-    runways: listAffected(clauses, 'runway'),
-    taxiways: listAffected(clauses, 'taxiway'),
+    runways: listAffected(clauses, closures, 'runway'),
+    taxiways: listAffected(clauses, closures, 'taxiway'),
     closures: closures.map(toClosure),
   };
 }

@@ -1,15 +1,21 @@
 import { describeQCode } from '../../abbreviations/qCodes';
 import { isOutage } from './classify';
 import { type Clause, findToken, skipListMarker } from './clauses';
-import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
+import { buildExcerpt } from './excerpt';
 import { isCanadianAerodromeLine } from './headings';
 import { isFaaKeyword } from './names';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
-const MAX_LEAD_CLAUSES = 6;
+export const MAX_LEAD_CLAUSES = 6;
 const MIN_STATEMENT_WORD_COUNT = 3;
-const MAX_HEADING_LENGTH = 45;
+const MAX_HEADING_LENGTH = 60;
+const STATE_WORD_PATTERN = /(?:[a-z]{3}ed|able|active|progress|operating|operational|withdrawn)$/;
+/** A trigger NOTAM that has named only its publication and dates so far. */
+const TRIGGER_HEADING_PATTERN = /^(?:Trigger NOTAM|NOTAM trigger)[^:]{0,120}(?:\d\w*\)?|modified|UTC)$/;
+/** A line made only of words that any notice could start with. */
+const VAGUE_PATTERN =
+  /^(?:(?:hand|amendment|amend|changes?|to|read|navigation warning|attention|airmen|notice|note|new|add|correction|page \S+)[ :-]*)+$/i;
 
 function countWords({ first, end }: Clause): number {
   let count = 0;
@@ -31,10 +37,14 @@ function isFilingLine({ first, end }: Clause): boolean {
   return keyword.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(keyword.next.raw);
 }
 
-/** Returns the statement after the colon of `REF AIP AD 2.14: ...`; a few words there only extend the reference. */
+/** Returns the statement after the colon or comma of `REF AIP AD 2.14: ...`; a few words there only extend the reference. */
 function findTextAfterReference(reference: Token, { end }: Clause): Token | undefined {
   const colon = findToken(reference, end, (token) => token.raw === ':' && token.previous !== reference);
-  if (!colon) return undefined;
+  if (!colon) {
+    const comma = findToken(reference, end, ({ raw, next }) => raw === ',' && next.shape === 'word');
+    const citesAip = isOneOf(reference.next, 'AIP AIRAC AD ENR SUP');
+    return citesAip && comma && hasVerb(comma, end) ? comma.next : undefined;
+  }
   let wordCount = 0;
   const hasStatement = findToken(
     colon,
@@ -47,6 +57,7 @@ function findTextAfterReference(reference: Token, { end }: Clause): Token | unde
 /** Returns where the statement of `clause` starts, after a leading reason; undefined when it has none. */
 function findStatement(clause: Clause): Token | undefined {
   let start = skipListMarker(clause);
+  while (isOneOf(start, '( -') && start.next !== clause.end) start = start.next;
   if (
     start.role === 'identifier' &&
     start.previous === BOUNDARY &&
@@ -68,41 +79,76 @@ function findStatement(clause: Clause): Token | undefined {
   return hasStatement ? separator.next : start;
 }
 
-/** Whether `excerpt` only names a subject, so that the statement is in the clause `next`. */
-function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): boolean {
-  if (next && isOutage(next.first)) return true;
-  if (!next || excerpt.length > MAX_HEADING_LENGTH || findToken(clause.first, clause.end, isOutage))
-    return false;
-  if (countWords(clause) < MIN_STATEMENT_WORD_COUNT) return true;
-  const { previous } = next.first;
-  if (previous.raw === ':')
-    return excerpt.endsWith(previous.previous.text) && skipListMarker(next) === next.first;
-  const hasVerb = findToken(clause.first, clause.end, (token) => hasClass(token, WordClass.Function));
-  return !hasVerb && findToken(next.first, next.end, isOutage) !== undefined;
+/** Whether the tokens say something about their subject, as opposed to only naming it. */
+function hasVerb(first: Token, end: Token): boolean {
+  const isVerb = (token: Token): boolean =>
+    (hasClass(token, WordClass.Auxiliary | WordClass.Correction) && token.text !== 'May') ||
+    isOneOf(token, 'MEA MOCA MRA MCA DOES') ||
+    isOutage(token) ||
+    (token.role !== 'name' && STATE_WORD_PATTERN.test(token.text));
+  return findToken(first, end, isVerb) !== undefined;
 }
 
-/** Summarises a notice by its first statement, or by its Q code when the text has none in English. */
-export function summarizeLead(clauses: readonly Clause[], qCode: string | undefined): string {
+/** Whether `excerpt` only names a subject or a publication, so that the statement is in the clause `next`. */
+function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): boolean {
+  if (!next) return false;
+  if (isOutage(next.first) || TRIGGER_HEADING_PATTERN.test(excerpt)) return true;
+  const { first, end } = clause;
+  if (excerpt.length > MAX_HEADING_LENGTH || findToken(first, end, isOutage)) return false;
+  const isListItem = skipListMarker(next) !== next.first;
+  if (countWords(clause) < MIN_STATEMENT_WORD_COUNT) return !isListItem || !hasVerb(first, end);
+  const last = end.previous.shape === 'symbol' ? end.previous.previous : end.previous;
+  if (
+    !excerpt.endsWith(last.text) ||
+    next.first.raw === 'DO' ||
+    findToken(first, end, ({ role }) => role === 'coordinate')
+  )
+    return false;
+  if (end.previous.raw === ':' && !isListItem) return true;
+  return (end.previous.raw === ':' || !hasVerb(first, end)) && hasVerb(next.first, next.end);
+}
+
+/** Returns the Q code in words; a condition such as "see the text" adds nothing to the subject. */
+function summarizeQCode(qCode: string | undefined): string | undefined {
+  const description = describeQCode(qCode ?? '');
+  if (!description?.subject || description.code.startsWith('QXX')) return undefined;
+  if (description.code.endsWith('TT')) return `Trigger NOTAM: ${description.subject.toLowerCase()}`;
+  return description.condition && !/(?:XX|LW)$/.test(description.code)
+    ? description.text
+    : description.subject;
+}
+
+function findLeadText(clauses: readonly Clause[]): string {
   let heading = '';
   for (let index = 0; index < MAX_LEAD_CLAUSES; index++) {
     const clause = clauses[index];
     if (!clause || clause.first.role === 'foreign') break;
     const start = findStatement(clause);
     if (!start) {
-      if (heading) break;
+      if (heading && !VAGUE_PATTERN.test(heading)) break;
       continue;
     }
-    const excerpt = buildExcerpt(start, clause.end, MAX_SUMMARY_LENGTH - heading.length);
-    if (heading) return `${heading}: ${uncapitalize(excerpt, start)}`;
-    if (excerpt.includes(' ') && !isHeading(excerpt, clause, clauses[index + 1])) return excerpt;
+    const excerpt = buildExcerpt(start, clause.end);
+    if (heading && !VAGUE_PATTERN.test(heading)) {
+      const isComplete = excerpt.includes(' ') || isOutage(start);
+      return isComplete && !excerpt.endsWith('…') ? `${heading}: ${uncapitalize(excerpt, start)}` : heading;
+    }
+    const isStatement = excerpt.includes(' ') && !VAGUE_PATTERN.test(excerpt);
+    if (isStatement && !isHeading(excerpt, clause, clauses[index + 1])) return excerpt;
     heading = excerpt;
   }
-  const description = qCode?.endsWith('XX') ? undefined : describeQCode(qCode ?? '');
-  if (heading && (/[a-z] .*[a-z]/.test(heading) || !description)) return heading;
+  return heading;
+}
+
+/** Summarises a notice by its first statement, or by its Q code when that statement is missing or incomplete. */
+export function summarizeLead(clauses: readonly Clause[], qCode: string | undefined): string {
+  const lead = findLeadText(clauses);
+  if (lead.includes(' ') && !lead.endsWith('…') && !VAGUE_PATTERN.test(lead)) return lead;
   const [firstClause] = clauses;
-  const suffix = clauses.some(({ first }) => first.role === 'foreign') ? ' (text not in English)' : '';
-  if (description) return description.text + suffix;
-  return firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '';
+  const isForeign = !lead && clauses.some(({ first }) => first.role === 'foreign');
+  const codeSummary = isForeign || !qCode?.endsWith('XX') ? summarizeQCode(qCode) : undefined;
+  if (codeSummary) return isForeign ? `${codeSummary} (text not in English)` : codeSummary;
+  return lead || (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
 }
 
 /** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */

@@ -9,6 +9,7 @@ import {
   PROPER_NAMES,
   WORDINGS,
 } from './terms';
+import type { WordRules } from './render';
 import { listStems } from './stems';
 import { isListedWord, isProperName } from './vocabulary';
 import { WordClass, WORDS_BY_CLASS } from './wordClasses';
@@ -28,6 +29,8 @@ export interface Lexeme {
   /** The glossary key, when the glossary has the term. */
   abbreviation: string | undefined;
   classes: number;
+  /** The wording rules of the spelling, which the renderer looks up at first use. */
+  rules: WordRules | undefined;
 }
 
 const CALENDAR_NAMES: readonly string[] = [...MONTH_NAMES, ...WEEKDAY_NAMES];
@@ -142,7 +145,14 @@ export function getLexeme(word: string): Lexeme {
   if (cached) return cached;
   tables ??= buildTables();
   const { form, text, abbreviation } = readSpelling(word, tables.forms);
-  const lexeme = { raw: word, form, text, abbreviation, classes: tables.classes.get(word) ?? 0 };
+  const lexeme = {
+    raw: word,
+    form,
+    text,
+    abbreviation,
+    classes: tables.classes.get(word) ?? 0,
+    rules: undefined,
+  };
   if (cache.size >= MAX_CACHE_SIZE) cache.clear();
   cache.set(word, lexeme);
   return lexeme;

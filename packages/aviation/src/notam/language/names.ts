@@ -80,11 +80,11 @@ export function isBearingOrigin({ previous, next, raw }: Token): boolean {
 /** A five-letter word is a waypoint in `WIDER INT`, `CHAMP ONE ARRIVAL` or `LAKAD-TOWER`. */
 function isWordLikeWaypoint(token: Token): boolean {
   const { previous, next, raw } = token;
-  if (isOneOf(next, 'INT DCT') || previous.raw === 'DCT')
+  if (next.raw === 'INT' || next.raw === 'DCT' || previous.raw === 'DCT')
     return !/^(?:AFTER|FINAL|ROUTE|TRACK|OTHER)$/.test(raw);
   if (previous.previous.raw === 'INSTEAD') return previous.previous.previous.role === 'identifier';
   if (hasClass(next, WordClass.Numeral)) return isOneOf(next.next, 'DEPARTURE ARRIVAL DEP ARR');
-  if (isOneOf(next, 'FIX TRANSITION'))
+  if (next.raw === 'FIX' || next.raw === 'TRANSITION')
     return previous.shape === 'symbol' && !/^(?:FINAL|OUTER|RADAR)$/.test(raw);
   if (next.raw === ',' && isUsState(next.next)) return !next.next.next.raw.startsWith('.');
   return isJoinedToWaypoint(token);
@@ -118,6 +118,10 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   const { form } = token.lexeme;
   if (raw.length === WAYPOINT_LENGTH)
     return (form === 'word' || form === 'name') && isWordLikeWaypoint(token);
+  const isKnownTerm = form === 'word' || form === 'contraction' || form === 'acronym';
+  const isInRunningText =
+    previous.shape !== 'symbol' && previous.shape !== 'boundary' && next.shape !== 'symbol';
+  if (isKnownTerm && isInRunningText && !((previous.classes | next.classes) & WordClass.Navaid)) return false;
   if (previous.shape === 'symbol') {
     const isInPageName =
       previous.raw === '-' &&
@@ -130,6 +134,7 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
     const isBesideNavaid =
       hasClass(previous.previous, WordClass.Navaid) || hasClass(next.next, WordClass.Navaid);
     if (isBracketed(token) && isBesideNavaid && form !== 'acronym') return true;
+    if (form === 'word' && isBracketed(token) && isAcronymOfPrecedingWords(previous)) return true;
     const isInSerialNumber = previous.previous.shape === 'number' && next.raw === '-' && hasDigits(next.next);
     if (previous.raw === '-' && (isInSerialNumber || (previous.previous.raw === 'I' && raw.length === 3)))
       return !hasClass(token, WordClass.Month | WordClass.Weekday) && !isOneOf(token, 'SR SS');
@@ -239,6 +244,11 @@ export function isPartOfName(token: Token): boolean {
   const { raw, previous, next } = token;
   if (next.raw === '(' && hasClass(next.next.next.next, WordClass.Navaid))
     return !hasClass(token, WordClass.Function);
+  const opensNavaidName =
+    next.next.raw === '(' &&
+    (previous.raw === 'TO' || previous.role === 'identifier') &&
+    hasClass(next.next.next.next.next, WordClass.Navaid);
+  if (opensNavaidName) return !hasClass(token, WordClass.Function);
   if (hasClass(token, WordClass.PlaceNoun)) {
     if (next.raw === '-') return isNameLike(next.next);
     return (
@@ -251,6 +261,7 @@ export function isPartOfName(token: Token): boolean {
       previous.shape === 'word' &&
       !hasClass(previous, WordClass.Function)
     );
+  if (next.raw === 'SEA' && isOneOf(token, 'NORTH BLACK RED IRISH')) return true;
   if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
   if (raw === 'UNITED') return isOneOf(next, 'STATES KINGDOM NATIONS ARAB');
   return previous.raw === 'UNITED' && previous.role === 'name';

@@ -1,3 +1,4 @@
+import { toTitleCase } from './lexicon';
 import { isFaaKeyword } from './names';
 import { isExceptionNotice } from './senses';
 import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
@@ -19,17 +20,24 @@ const pluralizeLabel: PhraseRule = (label) => {
   const first = label.next.raw === 'NR' ? label.next.next : label.next;
   const isList =
     first.role === 'identifier' && isOneOf(first.next, ', AND &') && first.next.next.role === 'identifier';
+  const isRange =
+    first.role === 'identifier' &&
+    label.raw === 'TWY' &&
+    first.next.raw === '-' &&
+    first.next.next.shape === 'code' &&
+    first.raw[0] === first.next.next.raw[0];
   const isCollective =
     isOneOf(previous, 'FLW FOLLOWING ALL') &&
     first.role !== 'identifier' &&
     (first.shape !== 'word' || hasClass(first, WordClass.Closed | WordClass.Function));
-  if (isList || isCollective) label.text += 's';
+  if (isList || isRange || isCollective) label.text += 's';
 };
 
 /** `SFC-400FT` and `3000FT AMSL-FL100`. */
-const rewordHeightRange: PhraseRule = (dash) => {
+export const rewordHeightRange: PhraseRule = (dash) => {
   const { previous, next } = dash;
-  if (next.shape === 'symbol' || !(HEIGHT_PATTERN.test(next.raw) || isOneOf(next.next, 'FT M'))) return;
+  if (next.shape === 'symbol' || previous.role === 'coordinate' || previous.role === 'time') return;
+  if (!HEIGHT_PATTERN.test(next.raw) && !isOneOf(next.next, 'FT M')) return;
   if (!isOneOf(previous, 'SFC GND AMSL AGL MSL') && !/^(?:\d+FT|FL\d+)$/.test(previous.raw)) return;
   if (dash.gap === '\n') return;
   dash.gap = next.gap = ' ';
@@ -60,7 +68,6 @@ const joinPredicate: PhraseRule = (predicate) => {
 };
 
 export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
-  '-': rewordHeightRange,
   CLSD: joinPredicate,
   'U/S': joinPredicate,
   CONST: rewordConstructionWork,
@@ -71,6 +78,26 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     const followsDistance = hasDigits(previous) || isOneOf(previous, 'NM KM M');
     const precedesPosition = isOneOf(next, 'PSN COORD') || /^\d{4,}[\d.,]*[NS]/.test(next.raw);
     if (followsDistance && precedesPosition) next.gap = ' of ';
+  },
+  RMK: ({ next }) => {
+    if (next.raw !== '/' || next.next.shape === 'boundary' || next.next.gap === '\n') return;
+    next.gap = '';
+    next.text = ':';
+    next.next.gap = ' ';
+  },
+  REF: (token) => {
+    const { previous, next } = token;
+    const followsStatement =
+      previous.shape !== 'symbol' && !hasClass(previous, WordClass.Function | WordClass.Determiner);
+    if (
+      token.gap !== ' ' ||
+      !followsStatement ||
+      previous.previous.raw === 'FOR' ||
+      !isOneOf(next, 'AIP MILAIP SUP AIRAC AIC')
+    )
+      return;
+    token.gap = '. ';
+    token.text = toTitleCase(token.text.toUpperCase());
   },
   RWY: pluralizeLabel,
   STAND: pluralizeLabel,
@@ -92,6 +119,7 @@ export function rewordFaaKeyword(keyword: Token): void {
     next.gap = next.text = '';
   } else if (
     (keyword.raw === 'OBST' && isOneOf(next, 'TOWER CRANE WIND STACK POLE RIG BLDG POWER SILO MOORED')) ||
+    (keyword.raw === 'AD' && next.raw === 'RDO' && next.next.raw === 'ALTIMETER') ||
     (keyword.raw === 'AIRSPACE' &&
       isOneOf(next, 'UAS PJE RDO AEROBATIC GLD UNMANNED CONTROLLED HOT PYROTECHNIC')) ||
     (isOneOf(keyword, 'NAV COM SVC') &&

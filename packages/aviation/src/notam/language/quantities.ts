@@ -25,10 +25,13 @@ function joinAngles(latitude: string, longitude: string): string {
   return latitude && longitude ? `${latitude} ${longitude}` : latitude || longitude;
 }
 
+function isHemisphere(letter: string | undefined): boolean {
+  return letter === 'N' || letter === 'S' || letter === 'E' || letter === 'W';
+}
+
 function formatCoordinate({ raw, next }: Token): string | undefined {
-  const lastCharacter = raw.charAt(raw.length - 1);
   if (raw.length < MIN_COORDINATE_LENGTH) return undefined;
-  if ('NSEW'.includes(lastCharacter)) {
+  if (isHemisphere(raw[raw.length - 1])) {
     const parts = SUFFIXED_COORDINATE_PATTERN.exec(raw);
     // Four digits and N or S are a latitude only beside a longitude.
     if (!parts || (raw.length === MIN_COORDINATE_LENGTH && !/^\d{5}[EW]$/.test(next.raw))) return undefined;
@@ -37,7 +40,7 @@ function formatCoordinate({ raw, next }: Token): string | undefined {
       formatAngle(parts[5], parts[6], parts[7], parts[8]),
     );
   }
-  const parts = 'NSEW'.includes(raw.charAt(0)) && PREFIXED_COORDINATE_PATTERN.exec(raw);
+  const parts = isHemisphere(raw[0]) && PREFIXED_COORDINATE_PATTERN.exec(raw);
   if (!parts) return undefined;
   return joinAngles(
     formatAngle(parts[2], parts[3], parts[4], parts[1]),
@@ -77,7 +80,7 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
 function formatCode(token: Token): string | undefined {
   const { raw } = token;
   if (raw === 'H24') return '24 hours a day';
-  if (raw.charCodeAt(0) > 57) return undefined;
+  if (raw.charCodeAt(0) > 57 && !raw.endsWith('DEG')) return undefined;
   const suffixed = /^([\d.]+)([A-Z]+)$/.exec(raw);
   if (suffixed) {
     const [, value = '', suffix = ''] = suffixed;
@@ -87,6 +90,8 @@ function formatCode(token: Token): string | undefined {
   if (date && MONTH_NAMES.some((name) => name.slice(0, 3).toUpperCase() === date[2])) {
     return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
   }
+  const radial = /^R(\d{3})DEG$/.exec(raw);
+  if (radial) return `${isOneOf(token.previous, 'RDL RADIAL -') ? '' : 'radial '}${radial[1]}°`;
   const size = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/.exec(raw);
   return size
     ? `${size[1]}${size[2] ? formatUnit(size[2], '') : ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`
@@ -179,5 +184,5 @@ export function renderNumber(token: Token): void {
   if (raw.length === 4) time = isClock(token) ? formatClock(raw) : undefined;
   else if (raw.length === 10 || raw.length === 12) time = formatDateTimeGroup(token);
   token.role = time ? 'time' : 'text';
-  token.text = time ?? (raw.startsWith('.') ? `0${raw}` : raw);
+  token.text = time ?? (raw[0] === '.' ? `0${raw}` : raw);
 }

@@ -4,6 +4,8 @@ import {
   inflect,
   isExceptionNotice,
   isVerbPosition,
+  pluralize,
+  pluralizeTraffic,
   readActivity,
   readAerodrome,
   readArticle,
@@ -25,6 +27,9 @@ import {
 import { hasClass, hasDigits, isOneOf } from './tokens';
 import { WordClass } from './wordClasses';
 
+const pluralizeAltitude = pluralize('altitudes');
+const pluralizeService = pluralize('services');
+
 /** The terms whose wording depends on their neighbours. */
 export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   A: readArticle,
@@ -37,10 +42,13 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   ACT: readActivity,
   AD: readAerodrome,
   ADZ: (token) => (isVerbPosition(token) ? 'advise' : undefined),
-  ALT: ({ next }) => (isOneOf(next, 'AD AERODROME AIRPORT RTE ROUTE FREQ') ? 'alternate' : undefined),
+  ALT: (token) =>
+    isOneOf(token.next, 'AD AERODROME AIRPORT RTE ROUTE FREQ') ? 'alternate' : pluralizeAltitude(token),
   AMD: (token) => {
     if (isOneOf(token.previous, 'AIP AIRAC')) return 'amendment';
-    return followsBe(token) || token.next.raw === 'AS' || endsPhrase(token) ? undefined : 'amend';
+    const endsLine =
+      token.next.lineBreakCount > 0 && token.lineBreakCount === 0 && token.previous.shape === 'word';
+    return followsBe(token) || endsLine || token.next.raw === 'AS' || endsPhrase(token) ? undefined : 'amend';
   },
   AP: ({ previous, next }) => {
     if (isOneOf(previous.previous, 'FD HUD') || isOneOf(next.next, 'FD HUD')) return 'autopilot';
@@ -61,10 +69,12 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   CATS: ({ previous, next }) =>
     previous.raw === 'ALL' || next.role === 'identifier' ? 'categories' : undefined,
   CH: ({ next }) => (next.shape === 'number' || /^\d+[XY]$/.test(next.raw) ? undefined : 'CH'),
+  CHEM: ({ next }) => (next.raw.endsWith('ED') ? 'chemically' : undefined),
   CHG: (token) =>
     followsBe(token) || isOneOf(token.next, 'TO AS') || endsPhrase(token) ? 'changed' : undefined,
   CLR: (token) => (token.next.raw === 'OF' ? 'clear' : inflect('clear', 'cleared')(token)),
   CNL: inflect('cancel', 'cancelled'),
+  CONS: ({ next }) => (next.shape === 'word' ? 'continuous' : undefined),
 
   CONT: ({ next }) => (isOneOf(next, 'OPS OPR WATCH') ? 'continuous' : undefined),
   COOR: (token) =>
@@ -87,6 +97,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
       ? 'departing'
       : undefined;
   },
+  DIST: pluralize('distances'),
   DUE: ({ previous, next }) =>
     next.shape !== 'symbol' &&
     next.shape !== 'boundary' &&
@@ -104,15 +115,23 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   EST: ({ previous }) => (hasDigits(previous) ? undefined : 'EST'),
   EXP: (token) => (followsBe(token) || endsPhrase(token) || token.next.raw === 'TO' ? 'expected' : undefined),
   EXT: ({ next }) => (hasDigits(next) || hasDigits(next.next) ? 'extension' : undefined),
+  FLT: pluralizeTraffic('flights'),
   FLW: readFollowing,
   FM: ({ previous, next }) =>
     isOneOf(next, 'RADIO BROADCAST IMMUNITY') || previous.previous.raw === 'TV' ? 'FM' : undefined,
+  FREQ: pluralize('frequencies'),
+  HEL: pluralizeTraffic('helicopters'),
+  HOL: ({ previous }) => (isOneOf(previous, 'AND EXC EXCEPT , PUBLIC PUB') ? 'holidays' : undefined),
   HR: ({ previous }) => (isOneOf(previous, 'PER ONE AN HALF EVERY') ? 'hour' : 'hours'),
   ID: ({ previous }) => (previous.raw === 'END' ? 'identifier' : 'ID'),
   INSTR: ({ previous, next }) =>
     isOneOf(previous, 'ATC TWR ATS FLW') && !isOneOf(next, 'APCH DEP') ? 'instructions' : undefined,
-  LCA: ({ next }) =>
-    hasDigits(next) || hasClass(next, WordClass.Function | WordClass.Direction) ? 'located' : undefined,
+  LCA: ({ previous, next }) => {
+    if (next.raw === ':' || isOneOf(previous, 'AT AROUND')) return 'location';
+    return hasDigits(next) || hasClass(next, WordClass.Function | WordClass.Direction)
+      ? 'located'
+      : undefined;
+  },
   LGT: readLight,
   LOC: ({ previous, next }) =>
     isOneOf(previous, 'OR - /') || isOneOf(next, '- /') ? undefined : 'localiser',
@@ -133,25 +152,35 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   NO: ({ next }) => (next.raw === '.' && hasDigits(next.next) ? 'No' : undefined),
   NR: readNumber,
   OBS: readObservation,
+  OBST: pluralize('obstacles'),
   OPR: readOperating,
+  OPS: ({ previous }) =>
+    previous.raw === 'OF' && isOneOf(previous.previous, 'HR HRS HOURS') ? 'operation' : undefined,
   PARA: ({ next }) => (hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA'),
   PERM: readPermanent,
   PPR: ({ previous, next }) =>
     isExceptionNotice(previous) ||
+    isOneOf(previous.previous, 'WITH ON') ||
     isOneOf(previous, 'WITH WITHOUT BY ON TO') ||
-    isOneOf(next, 'REQUIRED IS APPROVED REQUEST REQUESTS NR NUMBER')
+    isOneOf(next, 'REQUIRED IS ARE APPROVED REQUEST REQUESTS NR NUMBER')
       ? 'prior permission'
       : undefined,
+  PROC: pluralize('procedures'),
   PUB: ({ next }) => (next.raw.startsWith('HOL') ? 'public' : undefined),
   REF: ({ next }) => (next.raw === 'TO' ? 'refer' : undefined),
   REQ: readRequest,
+  RQ: (token) => (followsBe(token) ? 'requested' : undefined),
+  RT: ({ previous, next }) => (previous.raw === ',' && next.raw === ',' ? 'right turns' : undefined),
+  RTE: pluralize('routes'),
   SAT: readWeekday('SAT'),
   // SE is also a Spanish and Portuguese pronoun.
   SE: ({ next }) => (next.lexeme.form === 'unlisted' && /[AE]R[AE]N?$/.test(next.raw) ? 'SE' : undefined),
+  SER: (token) => (isOneOf(token.previous, 'HR HRS') ? 'of service' : pluralizeService(token)),
   STD: ({ next }) => (next.shape === 'number' && next.raw.length <= 3 ? 'STD' : undefined),
   SUBJ: ({ next }) => (next.raw === 'TO' ? 'subject' : undefined),
   SUM: ({ next }) => (next.raw === 'OF' ? 'sum' : undefined),
   SUN: readWeekday('sun'),
+  SVC: pluralizeService,
   TAX: (token) => {
     if (isOneOf(token.previous, 'PAY SALES FUEL')) return 'tax';
     return isVerbPosition(token) || isOneOf(token.next, 'RTE ROUTE OUT IN') ? 'taxi' : undefined;
@@ -166,4 +195,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   UA: readUnmannedAircraft,
   UAS: readUnmannedAircraft,
   US: ({ previous }) => (isOneOf(previous, 'CONTACT CTC INFORM') ? undefined : 'US'),
+  WS: ({ previous, next }) =>
+    previous.previous.raw === 'MBST' || isOneOf(next, 'DETECTION WARNING WRNG ALERT')
+      ? 'wind shear'
+      : undefined,
 };

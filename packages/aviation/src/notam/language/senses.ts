@@ -48,6 +48,35 @@ function isCalendarContext({ previous, next }: Token): boolean {
   return isDatePart(before) || isDatePart(after) || isOneOf(previous, 'EVERY EXC EXCEPT ON AND TO');
 }
 
+/** Builds a rule for a countable noun, whose contraction is the same in the singular and the plural. */
+export function pluralize(plural: string): SenseRule {
+  return ({ previous, next }) => {
+    if (isOneOf(next, 'ARE WERE HAVE REMAIN') && previous.raw !== 'OF') return plural;
+    const isModifier =
+      next.shape === 'word' &&
+      next.gap !== '\n' &&
+      !hasClass(next, WordClass.Function | WordClass.Outage | WordClass.Closed) &&
+      !next.raw.endsWith('ED');
+    return !isModifier && isOneOf(previous, 'ALL BOTH THESE SEVERAL MULTIPLE VARIOUS MORE TWO THREE FOUR')
+      ? plural
+      : undefined;
+  };
+}
+
+/** Builds a rule for a noun that names a class of traffic after `FOR` or `EXC`, as in `EXC MIL FLT`. */
+export function pluralizeTraffic(plural: string): SenseRule {
+  const readNumberedNoun = pluralize(plural);
+  return (token) => {
+    const { previous, next } = token;
+    const isHead =
+      endsPhrase(token) || isOneOf(next, 'AND OR ONLY WITH FM FROM TO IN WI OPERATING PROHIBITED (');
+    const lead = hasClass(previous, WordClass.Function) ? previous : previous.previous;
+    const isClass =
+      isOneOf(lead, 'FOR EXC EXCEPT AND OR TO ALL') && !isOneOf(previous, 'A AN THE EACH THIS INTENDED');
+    return isHead && isClass && lead.previous.raw !== 'PRIOR' ? plural : readNumberedNoun(token);
+  };
+}
+
 export const readCompassPoint: SenseRule = ({ raw, previous, next }) => {
   const isDirection =
     DISTANCE_PATTERN.test(previous.raw) ||
@@ -83,9 +112,14 @@ export const readActivity: SenseRule = (token) => {
   if (isVerbPosition(token) || (hasDigits(next) && /^(?:19|20)\d\d$/.test(next.raw) && !next.next.isAttached))
     return 'act';
   if (isOneOf(previous, 'AVIATION AERONAUTICS NAVIGATION SECURITY') && !isOneOf(next, 'WILL')) return 'act';
-  if (followsBe(token) || isOneOf(previous, 'NOT WHEN IF')) return undefined;
+  if (
+    followsBe(token) ||
+    isOneOf(previous, 'NOT WHEN IF') ||
+    (previous.raw === 'AN' && next.shape === 'word')
+  )
+    return undefined;
   const isNoun =
-    isOneOf(next, 'WILL SUBJ IS MAY SHALL OF INCREASED ANNOUNCED TAKING') ||
+    isOneOf(next, 'WILL SUBJ IS MAY SHALL OF INCREASED ANNOUNCED TAKING KNOWN') ||
     hasClass(previous, WordClass.Determiner) ||
     previous.raw.endsWith('ING') ||
     isOneOf(
@@ -94,13 +128,14 @@ export const readActivity: SenseRule = (token) => {
     ) ||
     isOneOf(
       previous,
-      'FLY FLT FLIGHT LASER FIREWORKS FRNG RESPONSE BALLOON UNMANNED AERIAL AEROBATIC CONST OF TIME FOR',
+      'FLY FLT FLIGHT LAUNCH REAL ACTUAL LASER FIREWORKS FRNG RESPONSE BALLOON UNMANNED AERIAL AEROBATIC CONST OF TIME FOR',
     );
   return isNoun ? 'activity' : undefined;
 };
 
 export const readOperating: SenseRule = (token) => {
   const { previous, next } = token;
+  if (next.raw === 'WILL' && next.next.raw !== 'TAKE') return 'operator';
   if (isVerbPosition(token) || (previous.raw === 'ONLY' && previous.previous.raw === 'WILL'))
     return 'operate';
   if (isOneOf(next, 'REASON REASONS RQMNTS REQUIREMENTS RESTRICTIONS')) return 'operational';
@@ -113,7 +148,8 @@ export const readOperating: SenseRule = (token) => {
     findToken(next, next.next.next.next.next, (word) => isOneOf(word, 'SHALL MUST SHOULD'))
   )
     return 'operator';
-  if (next.raw === 'OF') return 'operation';
+  if (next.raw === 'OF' || previous.previous.raw === 'WITHDRAWN') return 'operation';
+  if (isOneOf(next, 'AND') && previous.raw === 'ACFT') return 'operators';
   if (next.raw === 'BY') return 'operated';
   if (isOneOf(previous, 'FLT NML NORMAL') && endsPhrase(token)) return 'operation';
   return (isOneOf(previous, 'OF IN INTO FOR REGARDING NO') && !isOneOf(next, 'HR HRS HOURS')) ||
@@ -138,7 +174,7 @@ export const readAerodrome: SenseRule = ({ previous, next }) => {
   const isReference =
     isOneOf(previous, 'AIP PAGE PAGES MILAIP') || (previous.raw === '-' && previous.isAttached);
   if (number.raw === 'HOC') return 'ad';
-  if (next.raw === 'AERODROME') return '';
+  if (isOneOf(next, 'AERODROME AD') && !isReference && !hasDigits(next.next)) return '';
   return isSection || isReference ? 'AD' : undefined;
 };
 
@@ -162,6 +198,7 @@ export const readLight: SenseRule = ({ previous, next }) => {
   if (isOneOf(next, 'SYSTEM SYSTEMS EQPT') || (next.raw === ':' && previous.raw !== 'OBST'))
     return 'lighting';
   if (isOneOf(previous, 'NOT')) return 'lighted';
+  if (isOneOf(next, 'ARE WERE')) return 'lights';
   return isOneOf(previous, 'CL RCL EDGE THR APCH TDZ GUARD ID END RWY TWY ALL BAR CENTERLINE')
     ? 'lights'
     : undefined;
@@ -170,11 +207,11 @@ export const readLight: SenseRule = ({ previous, next }) => {
 export const readRequest: SenseRule = (token) => {
   const { previous, next } = token;
   if (isVerbPosition(token) || isOneOf(previous, 'ON UPON BY AT THE')) return undefined;
-  // The contraction means "request", but offices use it as often for "required".
+  // The contraction means "request", but offices use it as a predicate for "required".
   if (followsBe(token) && next.raw === 'TO') return 'requested';
-  return followsBe(token) || endsPhrase(token) || hasDigits(next) || isOneOf(next, 'CTC FOR PRIOR')
-    ? 'REQ'
-    : undefined;
+  if (isOneOf(previous, 'PRIOR OF') || next.raw === 'CTC') return undefined;
+  if (hasDigits(next)) return 'require';
+  return followsBe(token) || endsPhrase(token) || isOneOf(next, 'FOR PRIOR') ? 'required' : undefined;
 };
 
 export const readPermanent: SenseRule = ({ next }) =>
@@ -190,7 +227,10 @@ export const readMay: SenseRule = ({ previous, next }) => {
     previous.shape === 'number' && previous.role !== 'identifier' && previous.raw.length <= 2;
   const precedesVerb =
     next.shape === 'word' && (!hasClass(next, WordClass.Function) || isOneOf(next, 'BE NOT ONLY HAVE'));
-  const isMonth = next.shape !== 'word' || isOneOf(next, 'TO AND UNTIL TIL') || (followsDay && !precedesVerb);
+  const isVerb =
+    isOneOf(next, 'BE NOT ONLY HAVE') || !isOneOf(previous.previous, 'FOR ON OF FM FROM UNTIL TIL');
+  const isMonth =
+    next.shape !== 'word' || isOneOf(next, 'TO AND UNTIL TIL') || (followsDay && !(precedesVerb && isVerb));
   return isMonth || isOneOf(previous, 'OF IN UNTIL') ? 'May' : undefined;
 };
 

@@ -6,7 +6,7 @@ describe('summary', () => {
   it.each([
     ['RWY 07L/25R CLSD DUE TO WIP.', 'Runway 07L/25R closed'],
     ['TWY A, B AND C CLSD', 'Taxiways A, B and C closed'],
-    ['RWY 07/25 CLSD EXC HEL', 'Runway 07/25 closed except helicopter'],
+    ['RWY 07/25 CLSD EXC HEL', 'Runway 07/25 closed except helicopters'],
     ['TWY K BTN TWY L AND TWY M CLSD', 'Taxiway K partly closed'],
     ['REF AIP AD 2.19. DME KLO U/S DUE TO MAINT.', 'DME KLO unserviceable'],
     [
@@ -25,23 +25,42 @@ describe('summary', () => {
     ['FLIGHT INFORMATION CENTRE CLSD', 'Flight information centre closed'],
     ['REF AIP AD 2.14: PAPI DOES NOT GIVE WHEEL CLEARANCE. GP AVBL.', 'PAPI does not give wheel clearance'],
     ['THREE NEW MASTS: T01 401122N0801122W, T02 401123N0801123W', 'Three new masts'],
+    [
+      'TRIGGER NOTAM - AIP SUP 12/26.\nNEW STANDS ON APRON 2.',
+      'Trigger NOTAM - AIP supplement 12/26: new stands on apron 2',
+    ],
+    ['HAND AMENDMENT\nREF AIP AD 2.12.\nSTRIP WIDTH CHANGED TO 280M.', 'Strip width changed to 280 m'],
+    ['GLIDER FLYING WI FLW AREA:\n401122N0801122W - 401222N0801122W', 'Glider flying'],
+    [
+      'AIRSPACE PJE WI 2NM RADIUS OF 401122N0801122W SFC-9000FT',
+      'Airspace: parachute jumping, surface to 9000 ft',
+    ],
+    ['RWY 07/25 CLSD EXC MIL FLT', 'Runway 07/25 closed except military flights'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {
     expect(interpret(text).summary).toBe(expected);
   });
 
   it('uses the Q code for text in another language', () => {
-    expect(interpret('LA PISTE EST FERMEE POUR TRAVAUX', 'QMRLC').summary).toBe(
-      'Runway: closed (text not in English)',
+    expect(interpret('LE BALISAGE DE LA GRUE EST EN PANNE', 'QOLAS').summary).toBe(
+      'Obstacle lights: unserviceable (text not in English)',
     );
   });
 
-  it('shortens a long sentence', () => {
-    expect(interpret('PILOTS SHALL KEEP WATCH AND '.repeat(20)).summary).toMatch(/^Pilots .{100,135}…$/);
+  it('shortens a long sentence between two phrases', () => {
+    expect(interpret('PILOTS SHALL KEEP WATCH, '.repeat(20)).summary).toMatch(
+      /^Pilots .{150,220} watch \(more in the text\)$/,
+    );
+  });
+
+  it('uses the Q code for a long sentence that has no phrase boundary', () => {
+    expect(interpret('PILOTS SHALL KEEP WATCH AND '.repeat(20), 'QFAHX').summary).toBe(
+      'Aerodrome: concentration of birds',
+    );
   });
 
   it('keeps the predicate of a long sentence', () => {
-    const subject = 'FLIGHTS OF STATE, CHARTER AND TRAINING AIRCRAFT, '.repeat(4);
+    const subject = 'FLIGHTS OF STATE, CHARTER AND TRAINING AIRCRAFT, '.repeat(6);
     expect(interpret(`${subject}GLIDERS ARE PROHIBITED AT NIGHT`).summary).toMatch(
       /^Flights .* … are prohibited at night$/,
     );

@@ -2,7 +2,7 @@ import { isOutage } from './classify';
 import { type Clause, findToken } from './clauses';
 import type { StatedClosure } from './closures';
 import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
-import { summarizeLead, uncapitalize } from './lead';
+import { MAX_LEAD_CLAUSES, summarizeLead, uncapitalize } from './lead';
 import { capitalize } from './render';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
 import type { NotamCategory } from './types';
@@ -10,10 +10,10 @@ import { WordClass } from './wordClasses';
 
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
-const MAX_TITLE_LENGTH = 50;
-const MAX_EFFECT_LENGTH = 135;
+const MAX_TITLE_LENGTH = 70;
+const MAX_SHORT_SUMMARY_LENGTH = 60;
+const MAX_CONDITION_LENGTH = 80;
 const MAX_CORRECTION_CLAUSES = 4;
-const MAX_OBSTACLE_NAME_LENGTH = 60;
 
 function listDesignators(designators: string[]): string {
   const shown = designators.slice(0, MAX_LISTED_DESIGNATORS);
@@ -38,7 +38,7 @@ function describeClosureGroup(closure: StatedClosure, designators: string[], isO
   }
   if (extent !== 'conditional') return `${subject} ${predicate}`;
   if (!condition || hasClass(condition, WordClass.Exception)) return `${subject} ${state}, with exceptions`;
-  return `${subject} ${state} ${preposition}${buildExcerpt(condition, findConditionEnd(condition, clause), 30)}`;
+  return `${subject} ${state} ${preposition}${buildExcerpt(condition, findConditionEnd(condition, clause), MAX_CONDITION_LENGTH)}`;
 }
 
 function findConditionEnd(condition: Token, { end }: Clause): Token {
@@ -77,7 +77,11 @@ function findReasonStart(first: Token, end: Token): Token {
 function summarizeProcedures(clauses: readonly Clause[], start: Token): string | undefined {
   const body = clauses.filter(({ first }) => first.offset >= start.offset);
   const isTitle = ({ first, end }: Clause): boolean =>
-    !!findToken(first, end, (token) => token.raw === '...');
+    !!findToken(
+      first,
+      end,
+      ({ raw, previous }) => raw === '...' || (previous.raw === ',' && (raw === 'AMDT' || raw === 'ORIG')),
+    );
   const changeIndex = body.findIndex((clause) => !isTitle(clause));
   const [title] = body;
   const change = body[changeIndex];
@@ -91,10 +95,12 @@ function summarizeProcedures(clauses: readonly Clause[], start: Token): string |
   );
   const statement =
     change.first.raw === 'NOTE' && change.first.next.raw === ':' ? change.first.next.next : change.first;
-  const effect =
-    hasMinima && !outage
-      ? 'minima changed'
-      : buildExcerpt(statement, findReasonStart(statement, change.end), MAX_EFFECT_LENGTH);
+  const isHeading = change.end.previous.raw === ':' && statement === change.first;
+  const sentence = isHeading
+    ? summarizeLead(body.slice(changeIndex), undefined)
+    : buildExcerpt(statement, findReasonStart(statement, change.end));
+  const effect = hasMinima && !outage ? 'minima changed' : sentence;
+  if (title.first.raw === 'TAKEOFF' && /takeoff/i.test(effect)) return effect;
   return `${buildExcerpt(title.first, titleEnd, MAX_TITLE_LENGTH)}${others}: ${uncapitalize(effect, statement)}`;
 }
 
@@ -120,6 +126,16 @@ function describeHeight(first: Token): string {
   return datum && datum.previous.previous.raw !== ',' ? `, ${datum.previous.text} ${datum.text}` : '';
 }
 
+/** Returns `, surface to 400 ft above ground level` when the text has exactly one such range. */
+function describeVerticalRange(first: Token): string {
+  const isRangeDash = ({ raw, text }: Token): boolean => raw === '-' && text === 'to';
+  const dash = findToken(first, BOUNDARY, isRangeDash);
+  if (!dash || dash.previous.raw !== 'SFC' || findToken(dash.next, BOUNDARY, isRangeDash)) return '';
+  const { next: top } = dash;
+  if (top.shape === 'number') return '';
+  return `, surface to ${top.text}${isOneOf(top.next, 'AGL AMSL MSL') ? ` ${top.next.text}` : ''}`;
+}
+
 export interface SummarySource {
   category: NotamCategory;
   clauses: readonly Clause[];
@@ -139,10 +155,19 @@ export function buildSummary({ category, clauses, closures, qCode, procedureStar
   if (warning) return summary + warning;
   const isCorrection =
     !procedureStart &&
+    !/ (?:is|are|will|shall) /.test(summary) &&
     clauses.some(({ classes }, index) => index < MAX_CORRECTION_CLAUSES && classes & WordClass.Correction);
   if (isCorrection && !/read\b.|instead|delet|amend|chang|modif|correct/i.test(summary))
-    return `Correction: ${summary.replace(/: read$/, '')}`;
+    return `Correction: ${summary.replace(/(?::| to| should)? read$/, '')}`;
+  if (
+    category === 'airspace' &&
+    clauses.length <= MAX_LEAD_CLAUSES &&
+    summary.length < MAX_SHORT_SUMMARY_LENGTH &&
+    !/\d (?:ft|m)|FL\d|surface/.test(summary)
+  ) {
+    return summary + describeVerticalRange(clauses[0]?.first ?? BOUNDARY);
+  }
   const lacksHeight =
-    category === 'obstacle' && summary.length < MAX_OBSTACLE_NAME_LENGTH && !/\d|service/.test(summary);
+    category === 'obstacle' && summary.length < MAX_SHORT_SUMMARY_LENGTH && !/\d|service/.test(summary);
   return lacksHeight ? summary + describeHeight(clauses[0]?.first ?? BOUNDARY) : summary;
 }

@@ -36,9 +36,16 @@ export interface Token {
   next: Token;
 }
 
-const NO_LEXEME: Lexeme = { raw: '', form: 'literal', text: '', abbreviation: undefined, classes: 0 };
+const NO_LEXEME: Lexeme = {
+  raw: '',
+  form: 'literal',
+  text: '',
+  abbreviation: undefined,
+  classes: 0,
+  rules: undefined,
+};
 /** Labels that are often written without a space before their number, as in `RWY09`. */
-const ATTACHED_LABEL_PATTERN = /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL)$/;
+const ATTACHED_LABEL_PATTERN = /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL|WEF)$/;
 const MIN_COORDINATE_DIGITS = 6;
 
 const LINE_FEED = 10;

@@ -1,0 +1,106 @@
+import { isOutage } from './classify';
+import { findToken } from './clauses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
+import { WordClass } from './wordClasses';
+
+const MAX_GEOMETRY_LENGTH = 70;
+const MAX_PARENTHESIS_TOKEN_COUNT = 30;
+const MAX_FRAGMENT_TOKEN_COUNT = 3;
+
+/** Tells the `CENTRE` of a circle from that of `FLIGHT INFORMATION CENTRE`. */
+function precedesCoordinate(first: Token): boolean {
+  const isPosition = ({ role, raw }: Token): boolean =>
+    role === 'coordinate' || /^(?:[NS]?\d{2,}(?:[NS.]|$)|[\d.]+(?:NM|KM|M)$)/.test(raw);
+  const last = findToken(
+    first,
+    BOUNDARY,
+    (token) => isPosition(token) || token.offset > first.offset + MAX_GEOMETRY_LENGTH,
+  );
+  return last !== undefined && isPosition(last);
+}
+
+function isTelephoneNumber({ raw, next }: Token): boolean {
+  return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
+}
+
+/** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
+export function startsDetail(token: Token): boolean {
+  if (token.role === 'coordinate' || token.role === 'link') return true;
+  if (token.shape === 'code') return token.raw.length > 6 && /^\d{6,}[\d.]*[NS]/.test(token.raw);
+  if (token.shape === 'number') return isTelephoneNumber(token);
+  if (token.shape !== 'word') return false;
+  if (token.raw === 'OBS') return token.next.raw === 'AT';
+  if (token.raw === 'AS')
+    return isOneOf(token.next, 'FLW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
+  if (token.next.raw === 'POINT') return false;
+  if (hasClass(token, WordClass.Geometry)) {
+    const isFacilityPart =
+      isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT ARE TO');
+    return !isFacilityPart && precedesCoordinate(token);
+  }
+  return token.raw === 'DUE' || token.raw === 'PURSUANT' || hasClass(token, WordClass.Reference);
+}
+
+/** Returns the closing parenthesis when the one at `token` can be left out without changing the meaning. */
+export function findAsideEnd(token: Token, end: Token): Token | undefined {
+  if (
+    token.gap === '' ||
+    isOneOf(token.next, 'GPS RNP GNSS CAT SA') ||
+    hasClass(token.previous, WordClass.RunwayLabel)
+  )
+    return undefined;
+  let count = 0;
+  const last = findToken(
+    token,
+    end,
+    (inner) =>
+      inner.raw === ')' ||
+      hasClass(inner, WordClass.Exception | WordClass.Negation) ||
+      isOutage(inner) ||
+      ++count > MAX_PARENTHESIS_TOKEN_COUNT,
+  );
+  return last?.raw === ')' ? last : undefined;
+}
+
+function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
+  if (token.raw === ')' && token.previous.raw === '.') return true;
+  if (token.shape === 'symbol') return !isOneOf(token, `) ' " %`);
+  if (hasClass(token, WordClass.Function)) return !isOneOf(token, 'ONLY OUT OFF UP ALL');
+  if (isOneOf(token, 'NOW DESCRIBED NAMELY')) return true;
+  if (isOneOf(token, 'FLW FOLLOWING')) return isBeforeGeometry || token.next.shape === 'word';
+  if (token.raw === '1' && token.previous.raw === ':') return true;
+  const { previous } = token;
+  const isShape = isOneOf(token, 'AREA AREAS LINE POINT POINTS');
+  if (isShape && isOneOf(previous, 'FLW FOLLOWING WI WITHIN IN')) return true;
+  if (!isBeforeGeometry) return false;
+  const isExtent =
+    hasDigits(token) && !isOneOf(token.previous, 'BLW BELOW ABV ABOVE')
+      ? /^(?:[\d.]+(?:NM|KM|M|FT)|[\d.]{1,4})$/.test(token.raw) && token.role === 'text'
+      : false;
+
+  return (
+    isExtent ||
+    (isShape && (hasClass(previous, WordClass.Function) || isOneOf(previous, 'PLACE ACT ACTIVATED'))) ||
+    isOneOf(token, 'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED DELIMITED GEO GEOGRAPHICAL')
+  );
+}
+
+export function startsGeometry(token: Token): boolean {
+  return token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry);
+}
+
+/** Removes the words that only introduce what was cut, such as `WI AN AREA`. */
+export function trimDanglingEnd(kept: Token[], cut: Token, end: Token): void {
+  const isBeforeGeometry = cut !== end && startsGeometry(cut);
+
+  while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? BOUNDARY, isBeforeGeometry)) kept.pop();
+  if (!isBeforeGeometry) return;
+  // In `THREE MASTS: T01 <position>` and `DRONES, AREA OF OPS <position>`, the last words label the position.
+  const fragment = kept.slice(-MAX_FRAGMENT_TOKEN_COUNT - 1);
+  const index = fragment.findIndex(({ raw, next }) =>
+    raw === ':'
+      ? hasDigits(next) && next === kept[kept.length - 1]
+      : raw === ',' && isOneOf(next, 'AREA LOCATION SITE'),
+  );
+  if (index > 0 || (index === 0 && kept.length > fragment.length)) kept.length -= fragment.length - index;
+}
