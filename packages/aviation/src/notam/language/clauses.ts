@@ -71,7 +71,7 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
     token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
   if (isParagraphNumber && !isOneOf(previous, 'AD ENR GEN ITEM PARA SECTION')) return true;
   if (
-    isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED FURTHER LATERAL VERTICAL') ||
+    isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED FURTHER INSTR INSTRUMENT LATERAL VERTICAL') ||
     (token.raw === 'NR' && token.next.raw !== ':')
   )
     return false;
@@ -81,6 +81,7 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const isConnective = hasClass(token, WordClass.Function) && !startsSentence;
   const isContinuation =
     token.shape === 'symbol' ||
+    (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') ||
     isConnective ||
     hasClass(token, WordClass.Closed) ||
     isOneOf(token, 'REQUIRED TAKING U/S');

@@ -9,24 +9,29 @@ const MAX_FRAGMENT_TOKEN_COUNT = 3;
 
 /** Tells the `CENTRE` of a circle from that of `FLIGHT INFORMATION CENTRE`. */
 function precedesCoordinate(first: Token): boolean {
-  const isPosition = ({ role, raw }: Token): boolean =>
+  const isLocation = ({ role, raw }: Token): boolean =>
     role === 'coordinate' || /^(?:[NS]?\d{2,}(?:[NS.]|$)|[\d.]+(?:NM|KM|M)$)/.test(raw);
   const last = findToken(
     first,
     BOUNDARY,
-    (token) => isPosition(token) || token.offset > first.offset + MAX_GEOMETRY_LENGTH,
+    (token) => isLocation(token) || token.offset > first.offset + MAX_GEOMETRY_LENGTH,
   );
-  return last !== undefined && isPosition(last);
+  return last !== undefined && isLocation(last);
 }
 
 function isTelephoneNumber({ raw, next }: Token): boolean {
   return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
 }
 
+/** Whether `token` is a latitude or a longitude, even a malformed one. */
+export function isPosition({ raw, role, shape }: Token): boolean {
+  return role === 'coordinate' || (shape === 'code' && raw.length > 6 && /^\d{6,}[\d.]*[NS]/.test(raw));
+}
+
 /** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
 export function startsDetail(token: Token): boolean {
-  if (token.role === 'coordinate' || token.role === 'link') return true;
-  if (token.shape === 'code') return token.raw.length > 6 && /^\d{6,}[\d.]*[NS]/.test(token.raw);
+  if (token.role === 'link') return true;
+  if (token.shape === 'code') return isPosition(token);
   if (token.shape === 'number') return isTelephoneNumber(token);
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
@@ -35,10 +40,13 @@ export function startsDetail(token: Token): boolean {
   if (token.next.raw === 'POINT') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
-      isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') || isOneOf(token.next, 'LINE LGT ARE TO');
+      isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') ||
+      isOneOf(token.next, 'LINE LGT ARE TO SHOULD READ ,');
     return !isFacilityPart && precedesCoordinate(token);
   }
-  return token.raw === 'DUE' || token.raw === 'PURSUANT' || hasClass(token, WordClass.Reference);
+  if (hasClass(token, WordClass.Reference))
+    return !hasClass(token.previous, WordClass.Function | WordClass.Determiner) || token.raw === 'SEE';
+  return token.raw === 'DUE' || token.raw === 'PURSUANT';
 }
 
 /** Returns the closing parenthesis when the one at `token` can be left out without changing the meaning. */
@@ -68,6 +76,7 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   if (hasClass(token, WordClass.Function)) return !isOneOf(token, 'ONLY OUT OFF UP ALL');
   if (isOneOf(token, 'NOW DESCRIBED NAMELY')) return true;
   if (isOneOf(token, 'FLW FOLLOWING')) return isBeforeGeometry || token.next.shape === 'word';
+  if (token.raw === 'READ') return isBeforeGeometry;
   if (token.raw === '1' && token.previous.raw === ':') return true;
   const { previous } = token;
   const isShape = isOneOf(token, 'AREA AREAS LINE POINT POINTS');

@@ -82,7 +82,7 @@ function startsPhrase(token: Token): boolean {
   if (token.raw === 'AND') return token.next.raw === 'TO' || hasClass(token.next, WordClass.Auxiliary);
   if (token.raw === 'IN') return isOneOf(token.next, 'ORDER ACCORDANCE');
   return (
-    isOneOf(token, '; : WHICH WHETHER REQUIRING INCLUDING ACCORDING IAW BECAUSE') ||
+    isOneOf(token, '; : WHICH WHETHER REQUIRING INCLUDING ACCORDING IAW BECAUSE SINCE') ||
     hasClass(token, WordClass.Exception)
   );
 }
@@ -143,9 +143,17 @@ function describeRest({ kept, cut, isTruncated, ending }: Head, end: Token): str
 export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_LENGTH): string {
   let head = readHead(first, end, maxLength);
   if (head.cut === end) return joinTokens(head.kept);
-  const needsPredicate =
+  const cutPredicate =
     head.isTruncated && !head.kept.some(isPredicate) && findToken(head.cut, end, isPredicate);
-  if (needsPredicate) head = readHead(first, end, Math.min(maxLength, MAX_ELIDED_SUBJECT_LENGTH));
+  // What precedes `, ALL OPERATORS ... MUST` is a preamble, and the subject starts after it.
+  const preambleEnd =
+    cutPredicate && findToken(first, cutPredicate, ({ raw, next }) => raw === ',' && next.raw === 'ALL');
+  if (cutPredicate)
+    head = readHead(
+      preambleEnd ? preambleEnd.next : first,
+      end,
+      Math.min(maxLength, MAX_ELIDED_SUBJECT_LENGTH),
+    );
   const text = joinTokens(head.kept) + describeRest(head, end);
   const exception = findToken(head.cut, end, (token) => hasClass(token, WordClass.Exception));
   const isExceptionHidden =

@@ -1,4 +1,5 @@
 import { type Clause, findToken } from './clauses';
+import { isPosition } from './details';
 import { hasClass, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -36,6 +37,8 @@ function isForeignClause({ first, end, classes }: Clause, followsForeignClause: 
   }
   const foreignCount = markerCount + unlistedCount;
   if (otherCount > 3 * foreignCount + 1) return false;
+  // Place names after a list of positions are no sign of another language.
+  if (!followsForeignClause && isPosition(first)) return false;
   if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;
   if (englishCount > 0) return false;
 
@@ -45,8 +48,7 @@ function isForeignClause({ first, end, classes }: Clause, followsForeignClause: 
       foreignCount >= 2 &&
       (foreignCount >= otherCount || (unlistedCount >= 4 && 2 * foreignCount >= otherCount))
     );
-  // Place names after a list of positions are no sign of another language.
-  if (first.shape === 'code' && /^\d{6}[NS]/.test(first.raw)) return false;
+
   return unlistedCount >= 3 && unlistedCount > 3 * otherCount;
 }
 

@@ -1,7 +1,8 @@
 import { describeQCode } from '../../abbreviations/qCodes';
 import { isOutage } from './classify';
 import { type Clause, findToken, skipListMarker } from './clauses';
-import { buildExcerpt } from './excerpt';
+import { isPosition } from './details';
+import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
 import { isCanadianAerodromeLine } from './headings';
 import { isFaaKeyword } from './names';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
@@ -15,7 +16,7 @@ const STATE_WORD_PATTERN = /(?:[a-z]{3}ed|able|active|progress|operating|operati
 const TRIGGER_HEADING_PATTERN = /^(?:Trigger NOTAM|NOTAM trigger)[^:]{0,120}(?:\d\w*\)?|modified|UTC)$/;
 /** A line made only of words that any notice could start with. */
 const VAGUE_PATTERN =
-  /^(?:(?:hand|amendment|amend|changes?|to|read|navigation warning|attention|airmen|notice|note|new|add|correction|page \S+)[ :-]*)+$/i;
+  /^(?:(?:hand|amendment|amend|changes?|to|read|navigation warning|caution|advised|attention|airmen|notice|note|new|add|correction|page \S+)[ :-]*)+$/i;
 
 function countWords({ first, end }: Clause): number {
   let count = 0;
@@ -74,7 +75,11 @@ function findStatement(clause: Clause): Token | undefined {
 
   if (hasClass(start, WordClass.Reference)) return findTextAfterReference(start, clause);
   if (start.raw !== 'DUE') return start;
-  const separator = findToken(start, clause.end, ({ raw }) => raw === ',');
+  const separator = findToken(
+    start,
+    clause.end,
+    ({ raw, next }) => raw === ',' || (next.raw === 'THE' && isOneOf(next.next, 'FLW FOLLOWING')),
+  );
   const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
   return hasStatement ? separator.next : start;
 }
@@ -95,6 +100,7 @@ function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): b
   if (isOutage(next.first) || TRIGGER_HEADING_PATTERN.test(excerpt)) return true;
   const { first, end } = clause;
   if (excerpt.length > MAX_HEADING_LENGTH || findToken(first, end, isOutage)) return false;
+  if (/^AIP .*amended$/.test(excerpt)) return true;
   const isListItem = skipListMarker(next) !== next.first;
   if (countWords(clause) < MIN_STATEMENT_WORD_COUNT) return !isListItem || !hasVerb(first, end);
   const last = end.previous.shape === 'symbol' ? end.previous.previous : end.previous;
@@ -104,7 +110,7 @@ function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): b
     findToken(first, end, ({ role }) => role === 'coordinate')
   )
     return false;
-  if (end.previous.raw === ':' && !isListItem) return true;
+  if (end.previous.raw === ':' && !isListItem) return next.end.previous.raw !== ':' || !hasVerb(first, end);
   return (end.previous.raw === ':' || !hasVerb(first, end)) && hasVerb(next.first, next.end);
 }
 
@@ -118,18 +124,38 @@ function summarizeQCode(qCode: string | undefined): string | undefined {
     : description.subject;
 }
 
+/** Returns a line that ends with a colon together with all its items, when they fit and hold no position. */
+function joinShortList(start: Token, clauses: readonly Clause[]): string | undefined {
+  const end =
+    clauses.find(({ first }, index) => index > 0 && hasClass(first, WordClass.Reference))?.first ?? BOUNDARY;
+  let text = '';
+  for (let token = start; token !== end; token = token.next) {
+    if (text.length > MAX_SUMMARY_LENGTH || token.role === 'foreign' || isPosition(token)) return undefined;
+    const { previous } = token;
+    if (token.gap !== '\n' || token === start) {
+      text += (text && token.gap) + token.text;
+      continue;
+    }
+    text = previous.raw === ':' || previous.raw === ',' ? `${text} ` : `${text.replace(/\.$/, '')}; `;
+    if (token.raw === '-' && token.next !== end) token = token.next;
+    text += uncapitalize(token.text, token);
+  }
+  return text.endsWith(':') ? undefined : text.replace(/\.$/, '');
+}
+
 function findLeadText(clauses: readonly Clause[]): string {
   let heading = '';
   for (let index = 0; index < MAX_LEAD_CLAUSES; index++) {
     const clause = clauses[index];
     if (!clause || clause.first.role === 'foreign') break;
     const start = findStatement(clause);
-    if (!start) {
-      if (heading && !VAGUE_PATTERN.test(heading)) break;
-      continue;
-    }
+    const hasHeading = heading !== '' && !VAGUE_PATTERN.test(heading);
+    if (!start && hasHeading) break;
+    if (!start) continue;
     const excerpt = buildExcerpt(start, clause.end);
-    if (heading && !VAGUE_PATTERN.test(heading)) {
+    const list = clause.end.previous.raw === ':' && !hasHeading && joinShortList(start, clauses.slice(index));
+    if (list && !VAGUE_PATTERN.test(excerpt)) return list;
+    if (hasHeading) {
       const isComplete = excerpt.includes(' ') || isOutage(start);
       return isComplete && !excerpt.endsWith('…') ? `${heading}: ${uncapitalize(excerpt, start)}` : heading;
     }

@@ -135,6 +135,9 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
       hasClass(previous.previous, WordClass.Navaid) || hasClass(next.next, WordClass.Navaid);
     if (isBracketed(token) && isBesideNavaid && form !== 'acronym') return true;
     if (form === 'word' && isBracketed(token) && isAcronymOfPrecedingWords(previous)) return true;
+    // `AIRCRAFT (ACFT)` defines the contraction.
+    if (form === 'contraction' && isBracketed(token) && previous.previous.text === token.lexeme.text)
+      return true;
     const isInSerialNumber = previous.previous.shape === 'number' && next.raw === '-' && hasDigits(next.next);
     if (previous.raw === '-' && (isInSerialNumber || (previous.previous.raw === 'I' && raw.length === 3)))
       return !hasClass(token, WordClass.Month | WordClass.Weekday) && !isOneOf(token, 'SR SS');
@@ -230,7 +233,10 @@ export function resolveUnlistedWord(token: Token, { isRouteText }: NameContext):
     markVerbatim(token, 'identifier');
   } else if (raw.length < WAYPOINT_LENGTH || !(isBesideName(token) || isOneOf(previous, NAME_INTRODUCERS))) {
     token.role = 'unknown';
-  } else if (raw.length === WAYPOINT_LENGTH && !isBesidePlaceName(token)) {
+  } else if (
+    raw.length === WAYPOINT_LENGTH &&
+    (!isBesidePlaceName(token) || /^(?!S[CPT][HLR]|[CT]HR)[^AEIOUY]{3}/.test(raw))
+  ) {
     markVerbatim(token, 'identifier');
   } else if (isPronounceable(raw)) {
     markName(token);

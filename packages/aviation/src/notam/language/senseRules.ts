@@ -28,6 +28,7 @@ import { hasClass, hasDigits, isOneOf } from './tokens';
 import { WordClass } from './wordClasses';
 
 const pluralizeAltitude = pluralize('altitudes');
+const pluralizeDeparture = pluralize('departures');
 const pluralizeService = pluralize('services');
 
 /** The terms whose wording depends on their neighbours. */
@@ -93,6 +94,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   DE: ({ next }) => (next.next.raw.startsWith('IC') || next.raw.startsWith('IC') ? 'de' : undefined),
   DEP: (token) => {
     if (isVerbPosition(token)) return 'depart';
+    if (token.next.raw === 'PER' && token.previous.shape === 'number') return pluralizeDeparture(token);
     return isOneOf(token.previous, 'ACFT FLT FLTS FLIGHTS') && token.next.raw !== '/'
       ? 'departing'
       : undefined;

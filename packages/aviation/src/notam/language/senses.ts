@@ -6,7 +6,7 @@ import { WordClass } from './wordClasses';
 export type SenseRule = (token: Token) => string | undefined;
 
 const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS';
-const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE PLAN SUBMIT USE INCLUDE INCLUDES OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
+const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
 
@@ -52,6 +52,7 @@ function isCalendarContext({ previous, next }: Token): boolean {
 export function pluralize(plural: string): SenseRule {
   return ({ previous, next }) => {
     if (isOneOf(next, 'ARE WERE HAVE REMAIN') && previous.raw !== 'OF') return plural;
+    if (next.raw === 'PER' && previous.shape === 'number' && previous.raw !== '1') return plural;
     const isModifier =
       next.shape === 'word' &&
       next.gap !== '\n' &&
@@ -119,7 +120,8 @@ export const readActivity: SenseRule = (token) => {
   )
     return undefined;
   const isNoun =
-    isOneOf(next, 'WILL SUBJ IS MAY SHALL OF INCREASED ANNOUNCED TAKING KNOWN') ||
+    isOneOf(next, 'WILL SUBJ IS MAY SHALL OF INCREASED ANNOUNCED TAKING KNOWN INPR') ||
+    next.next.raw === 'PROGRESS' ||
     hasClass(previous, WordClass.Determiner) ||
     previous.raw.endsWith('ING') ||
     isOneOf(
@@ -160,6 +162,8 @@ export const readOperating: SenseRule = (token) => {
 
 export const readFollowing: SenseRule = (token) => {
   if (token.previous.raw === 'AS') return 'follows';
+  if (token.next.raw === 'ATS' && isOneOf(token.next.next, 'RTE ROUTE ROUTES') && !isVerbPosition(token))
+    return undefined;
   if (token.previous.raw === 'TO' && token.next.raw !== ':' && endsPhrase(token)) return 'follow';
   const isVerb =
     isVerbPosition(token) || isOneOf(token.next, 'ATC TWR ATS INSTRUCTIONS INSTR MARSHALLER ME THE');

@@ -36,6 +36,10 @@ describe('summary', () => {
       'Airspace: parachute jumping, surface to 9000 ft',
     ],
     ['RWY 07/25 CLSD EXC MIL FLT', 'Runway 07/25 closed except military flights'],
+    [
+      'VORTAC KLO AVBL AS FLW:\n- VOR OPERATIVE\n- DME NOT AVBL\nREF AIP ENR 4.1',
+      'VORTAC KLO available as follows: VOR operative; DME not available',
+    ],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {
     expect(interpret(text).summary).toBe(expected);
