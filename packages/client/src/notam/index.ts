@@ -1,3 +1,6 @@
+export * from './cardModel';
+export * from './filterModel';
 export * from './useNotamDecoder';
 export * from './useNotamList';
+export * from './useNotamTimeForm';
 export type { RecentPaste } from './useRecentPastes';

@@ -4,7 +4,9 @@ import {
   MINUTE_MS,
   type NotamCategory,
   type NotamFilter,
+  type NotamGroup,
   type NotamList,
+  type NotamListItem,
 } from '@downroute/aviation';
 import { useMemo, useState } from 'react';
 
@@ -54,4 +56,12 @@ export function useNotamList(notams: readonly DecodedNotam[], defaultTime?: Date
       setCategory(undefined);
     },
   };
+}
+
+/** Flattens `groups` for a virtualized list: each group's heading, unless omitted, precedes its notices. */
+export function useNotamRows(groups: NotamGroup[], hasHeadings: boolean): (NotamGroup | NotamListItem)[] {
+  return useMemo(
+    () => groups.flatMap((group) => (hasHeadings ? [group, ...group.items] : group.items)),
+    [groups, hasHeadings],
+  );
 }
