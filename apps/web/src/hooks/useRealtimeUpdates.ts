@@ -1,1 +1,5 @@
-export function useRealtimeUpdates(): void {}
+import { openBrowserSocket, useRealtimeConnection } from '@downroute/client';
+
+export function useRealtimeUpdates(): void {
+  useRealtimeConnection(openBrowserSocket);
+}

@@ -29,7 +29,6 @@ export interface Forum {
   emptyState: { title: string; message: string };
 }
 
-/** With an `authorId`, unsent topics are listed only if that pilot wrote them. */
 export function useTopics(filter: Partial<ForumFilter> & { authorId?: string }): Feed<Topic> {
   const { api } = useClient();
   const { feed, category, search, authorId } = filter;
@@ -39,9 +38,11 @@ export function useTopics(filter: Partial<ForumFilter> & { authorId?: string }):
   const storedFeed = useStoredFeed({ key: ['topics', query], fetchPage, enabled: !search });
   const searchFeed = useOnlineFeed({ key: ['search', query], fetchPage, enabled: !!search });
   const result = search ? searchFeed : storedFeed;
+  // Only the server knows an unsent topic's category and search words.
+  const isFiltered = feed === 'following' || !!category || !!search;
   const isListed = useCallback(
-    (post: Post) => post.type === 'topic' && !search && (!authorId || authorId === post.author?.id),
-    [search, authorId],
+    (post: Post) => post.type === 'topic' && !isFiltered && (!authorId || authorId === post.author?.id),
+    [isFiltered, authorId],
   );
   return { ...result, items: usePendingPosts<Topic>(result.items, isListed) };
 }

@@ -1,4 +1,4 @@
-import { useConnectionSummary, useSession, useSignOut } from '@downroute/client';
+import { useConnectionSummary, useSession, useSignOut, useUnreadCount } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import {
@@ -17,7 +17,6 @@ import {
 } from 'react-icons/io5';
 import { Link, NavLink } from 'react-router';
 
-import { useCommunityBadgeCount } from '../../hooks/useCommunityBadgeCount';
 import { Badge, Button, showErrorToast, Text, Wordmark } from '../ui';
 import styles from './Sidebar.module.css';
 
@@ -41,7 +40,7 @@ const LINK_GROUPS = [
 export function Sidebar(): ReactElement {
   const { user } = useSession();
   const connection = useConnectionSummary();
-  const unreadCount = useCommunityBadgeCount();
+  const unreadCount = useUnreadCount();
   const signOut = useSignOut(showErrorToast);
 
   return (

@@ -1,3 +1,0 @@
-export function useCommunityBadgeCount(): number {
-  return 0;
-}
