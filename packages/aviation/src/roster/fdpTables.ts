@@ -1,7 +1,6 @@
 import { findAirport } from '../airports';
 
-export const FDP_TABLE_IDS = ['easa', 'faa', 'custom'] as const;
-export type FdpTableId = (typeof FDP_TABLE_IDS)[number];
+export type FdpTableId = 'easa' | 'faa' | 'custom';
 
 export interface FdpBand {
   /** The band runs from this minute of the day to the start of the next band, past midnight for the last. */

@@ -20,10 +20,10 @@ function Route({ route: { codes, cities } }: Pick<DutyStatus, 'route'>): ReactEl
   const isLarge = codes.length <= MAX_LARGE_ROUTE_LENGTH;
   return (
     <Column gap="xxs">
-      <Row gap={isLarge ? 'sm' : 'xs'} wrap>
+      <Row gap={isLarge ? 'sm' : 'xxs'} wrap>
         {codes.map((code, index) => (
           <Fragment key={index}>
-            {index > 0 && <Icon name="arrow-forward" size={isLarge ? 18 : 14} color={colors.accent} />}
+            {index > 0 && <Icon name="arrow-forward" size={isLarge ? 18 : 13} color={colors.accent} />}
             <Text variant={isLarge ? 'display' : 'heading'}>{code}</Text>
           </Fragment>
         ))}

@@ -15,6 +15,9 @@ import { CallOutDialog } from './CallOutDialog';
 import { DutyDials } from './DutyDials';
 import { DUTY_TYPE_ICONS } from './dutyIcons';
 
+/** Longer routes use a smaller size, so that a four-sector day fits a narrow window. */
+const MAX_LARGE_ROUTE_LENGTH = 3;
+
 function Route({ route: { codes, cities } }: Pick<DutyStatus, 'route'>): ReactElement {
   return (
     <Column gap="xxs">
@@ -22,7 +25,7 @@ function Route({ route: { codes, cities } }: Pick<DutyStatus, 'route'>): ReactEl
         {codes.map((code, index) => (
           <Fragment key={index}>
             {index > 0 && <IoArrowForward aria-hidden color={colors.accent} />}
-            <Text variant="title">{code}</Text>
+            <Text variant={codes.length > MAX_LARGE_ROUTE_LENGTH ? 'heading' : 'display'}>{code}</Text>
           </Fragment>
         ))}
       </Row>

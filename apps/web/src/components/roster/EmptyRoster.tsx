@@ -2,14 +2,14 @@ import { useClient, useSyncStatus } from '@downroute/client';
 import type { ReactElement } from 'react';
 import { IoAdd, IoCalendarOutline, IoDownloadOutline } from 'react-icons/io5';
 
-import { Button, EmptyState, ErrorState, Page, Skeleton } from '../ui';
+import { Button, EmptyState, ErrorState, Page, Row, Skeleton } from '../ui';
 
 export function RosterActions({ newDutyPath = '/roster/edit' }: { newDutyPath?: string }): ReactElement {
   return (
-    <>
+    <Row wrap>
       <Button label="Import roster" icon={IoDownloadOutline} variant="secondary" to="/roster/import" />
       <Button label="Add duty" icon={IoAdd} variant="secondary" to={newDutyPath} />
-    </>
+    </Row>
   );
 }
 

@@ -1,6 +1,7 @@
 import { isLeaveType } from '@downroute/aviation';
 import { type DutyForm, isAllDayForm } from '@downroute/client';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column, DateField, ListGroup, Row, SwitchRow } from '../../ui';
 import { DutyTimeField } from './DutyTimeField';
@@ -31,7 +32,7 @@ function TimeFields({ form }: { form: DutyForm }): ReactElement {
   return (
     <>
       <Row gap="md" align="flex-start">
-        <Column fill>
+        <Column style={styles.date}>
           <DateField label="Date" value={date} onChange={form.setDate} />
         </Column>
         <Column fill>
@@ -77,3 +78,6 @@ export function ScheduleFields({ form }: { form: DutyForm }): ReactElement {
     </>
   );
 }
+
+// Wider than its neighbor, so that the date stays on one line on a small phone.
+const styles = StyleSheet.create({ date: { flex: 1.3 } });
