@@ -1,4 +1,4 @@
-import { colors, radii, spacing } from '@downroute/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@downroute/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -35,6 +35,7 @@ export function PinPad({
   children,
 }: PinPadProps): ReactElement {
   const isShortWindow = useWindowDimensions().height < MIN_STACKED_HEIGHT;
+  const keyStyle = [styles.key, isShortWindow && styles.shortKey];
   const renderKey = (digit: string): ReactElement => (
     <Touchable
       key={digit}
@@ -42,7 +43,7 @@ export function PinPad({
       haptic="selection"
       disabled={isDisabled}
       onPress={() => digits.length < maxLength && onChange(digits + digit)}
-      style={[styles.key, styles.digitKey]}
+      style={[keyStyle, styles.digitKey]}
     >
       <Text variant="title">{digit}</Text>
     </Touchable>
@@ -51,7 +52,9 @@ export function PinPad({
   return (
     <View style={[styles.container, isShortWindow && styles.shortContainer]}>
       <Column gap="sm" align="center" style={styles.prompt}>
-        <IconTile name="lock-closed" size={52} color={isError ? colors.danger : colors.accent} />
+        {!isShortWindow && (
+          <IconTile name="lock-closed" size={52} color={isError ? colors.danger : colors.accent} />
+        )}
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>
@@ -69,24 +72,25 @@ export function PinPad({
             <View key={index} style={[styles.dot, index < digits.length && styles.filledDot]} />
           ))}
         </Row>
+        {isShortWindow && children}
       </Column>
       <Column gap="sm">
         {KEY_ROWS.map((row) => (
           <Row key={row}>{[...row].map(renderKey)}</Row>
         ))}
         <Row>
-          <View style={styles.key} />
+          <View style={keyStyle} />
           {renderKey('0')}
           <Touchable
             aria-label="Delete digit"
             disabled={digits === ''}
             onPress={() => onChange(digits.slice(0, -1))}
-            style={styles.key}
+            style={keyStyle}
           >
             <Icon name="backspace-outline" size={26} color={colors.textSoft} />
           </Touchable>
         </Row>
-        {children}
+        {!isShortWindow && children}
       </Column>
     </View>
   );
@@ -100,6 +104,7 @@ const styles = StyleSheet.create({
   dot: { width: 14, height: 14, borderRadius: radii.round, borderWidth: 1.5, borderColor: colors.accent },
   filledDot: { backgroundColor: colors.accent },
   key: { width: KEY_WIDTH, minHeight: 58, alignItems: 'center', justifyContent: 'center' },
+  shortKey: { minHeight: MIN_TOUCH_SIZE },
   digitKey: {
     backgroundColor: colors.card,
     borderColor: colors.border,

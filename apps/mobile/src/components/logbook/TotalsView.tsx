@@ -4,6 +4,7 @@ import {
   getUtcCalendarDate,
   type Logbook,
   MINUTE_MS,
+  type PeriodTotals,
 } from '@downroute/aviation';
 import { useNow } from '@downroute/client';
 import { colors } from '@downroute/theme';
@@ -23,16 +24,21 @@ import {
   Text,
 } from '../ui';
 
-export function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
-  const navigation = useNavigation();
+function usePeriodTotals({ entries }: Logbook): PeriodTotals & { year: string } {
   const today = getUtcCalendarDate(useNow(MINUTE_MS));
-  const { entries, totals, broughtForward } = logbook;
-  const periods = useMemo(() => calculatePeriodTotals(entries, today), [entries, today]);
-  const { landingsDay, landingsNight } = periods.last90Days;
+  return useMemo(
+    () => ({ ...calculatePeriodTotals(entries, today), year: today.slice(0, 4) }),
+    [entries, today],
+  );
+}
+
+export function TimeTotals({ logbook }: { logbook: Logbook }): ReactElement {
+  const { entries, totals } = logbook;
+  const periods = usePeriodTotals(logbook);
   const periodRows = [
     { title: 'Last 28 days', ...periods.last28Days },
     { title: 'Last 90 days', ...periods.last90Days },
-    { title: `Calendar year ${today.slice(0, 4)}`, ...periods.calendarYear },
+    { title: `Calendar year ${periods.year}`, ...periods.calendarYear },
     { title: 'Last 12 months', ...periods.last12Months },
   ];
   const roleStats = [
@@ -43,39 +49,43 @@ export function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
   ];
 
   return (
+    <Column gap="lg">
+      <HeroCard label="Total time" detail={`${entries.length} logged`} footer={<StatRow stats={roleStats} />}>
+        <Column gap="xs">
+          <Text variant="largeClock">{formatDuration(totals.blockMin)}</Text>
+          <Text variant="small">
+            {totals.landingsDay} day and {totals.landingsNight} night landings
+          </Text>
+        </Column>
+      </HeroCard>
+      <Section title="Block time">
+        <ListGroup>
+          {periodRows.map(({ title, blockMin, nightMin }) => (
+            <ListRow
+              key={title}
+              title={title}
+              subtitle={`Night ${formatDuration(nightMin)}`}
+              trailing={
+                <Text variant="value" color={colors.accent}>
+                  {formatDuration(blockMin)}
+                </Text>
+              }
+            />
+          ))}
+        </ListGroup>
+      </Section>
+    </Column>
+  );
+}
+
+export function TotalsView({ logbook }: { logbook: Logbook }): ReactElement {
+  const navigation = useNavigation();
+  const { broughtForward } = logbook;
+  const { landingsDay, landingsNight } = usePeriodTotals(logbook).last90Days;
+
+  return (
     <SplitColumns
-      first={
-        <>
-          <HeroCard
-            label="Total time"
-            detail={`${entries.length} logged`}
-            footer={<StatRow stats={roleStats} />}
-          >
-            <Column gap="xs">
-              <Text variant="largeClock">{formatDuration(totals.blockMin)}</Text>
-              <Text variant="small">
-                {totals.landingsDay} day and {totals.landingsNight} night landings
-              </Text>
-            </Column>
-          </HeroCard>
-          <Section title="Block time">
-            <ListGroup>
-              {periodRows.map(({ title, blockMin, nightMin }) => (
-                <ListRow
-                  key={title}
-                  title={title}
-                  subtitle={`Night ${formatDuration(nightMin)}`}
-                  trailing={
-                    <Text variant="value" color={colors.accent}>
-                      {formatDuration(blockMin)}
-                    </Text>
-                  }
-                />
-              ))}
-            </ListGroup>
-          </Section>
-        </>
-      }
+      first={<TimeTotals logbook={logbook} />}
       second={
         <>
           <Section title="Landings in the last 90 days">

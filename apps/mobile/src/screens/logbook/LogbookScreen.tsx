@@ -1,6 +1,7 @@
 import { useClient, useLogbook } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { EntryList } from '../../components/logbook/EntryList';
 import { LogbookGate } from '../../components/logbook/LogbookGate';
@@ -10,7 +11,7 @@ import {
   LogFromRosterButton,
 } from '../../components/logbook/LogbookPrompts';
 import { PaperPages } from '../../components/logbook/PaperPages';
-import { TotalsView } from '../../components/logbook/TotalsView';
+import { TimeTotals, TotalsView } from '../../components/logbook/TotalsView';
 import {
   Button,
   Column,
@@ -29,6 +30,9 @@ const VIEWS = [
   { value: 'flights', label: 'Flights', icon: 'list-outline' },
   { value: 'totals', label: 'Totals', icon: 'stats-chart-outline' },
 ] as const;
+
+/** From this window width, the header has room for Log from roster, and totals fit beside the flights. */
+const MIN_WIDE_WIDTH = 1000;
 
 function EmptyLogbook(): ReactElement {
   const navigation = useNavigation();
@@ -53,6 +57,7 @@ function UnlockedLogbook(): ReactElement {
   const navigation = useNavigation();
   const { refresh } = useClient();
   const isTablet = useIsTablet();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
   const result = useLogbook();
   const { logbook, isComplete, loadError } = result;
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('pages');
@@ -72,13 +77,26 @@ function UnlockedLogbook(): ReactElement {
     <>
       <IncompleteNotice {...result} />
       <FailedEntryNotice />
-      {!isTablet && <LogFromRosterButton />}
+      {!isWide && <LogFromRosterButton />}
     </>
   );
 
   function renderView(): ReactElement {
     if (!hasEntries && view !== 'totals') return renderWithoutEntries();
-    if (view === 'flights') return <EntryList entries={logbook.entries} header={prompts} />;
+    if (view === 'flights') {
+      return (
+        <Row fill gap="xl" align="stretch">
+          <Column fill>
+            <EntryList entries={logbook.entries} header={prompts} />
+          </Column>
+          {isWide && (
+            <ScrollView style={styles.totals}>
+              <TimeTotals logbook={logbook} />
+            </ScrollView>
+          )}
+        </Row>
+      );
+    }
     return (
       <Column gap="md">
         {prompts}
@@ -97,8 +115,8 @@ function UnlockedLogbook(): ReactElement {
       isScrollable={view !== 'flights' || !hasEntries}
       actions={
         <Row>
-          {isTablet && <Column style={{ width: 320 }}>{viewControl}</Column>}
-          {isTablet && <LogFromRosterButton />}
+          {isTablet && <Column style={styles.viewControl}>{viewControl}</Column>}
+          {isWide && <LogFromRosterButton />}
           <IconButton
             icon="add"
             label="Add flight"
@@ -121,3 +139,5 @@ export function LogbookScreen(): ReactElement {
     </LogbookGate>
   );
 }
+
+const styles = StyleSheet.create({ viewControl: { width: 320 }, totals: { width: 420, flexGrow: 0 } });
