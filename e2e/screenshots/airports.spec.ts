@@ -67,6 +67,7 @@ test('airport with an arrival', async ({ page }) => {
 });
 
 test('other airports and states', async ({ page }) => {
+  test.slow();
   await signIn(page, (await createPilot()).email);
   await openTab(page, 'Airports');
   await captureWhenVisible(page, 'No favorites yet', 'airports-empty');

@@ -1,13 +1,15 @@
 import { type Airport, FREQUENCY_USES, type FrequencyUse, listFrequencies } from '../airports';
 import { getSunTimes } from '../calculators/sun';
-import { formatLocalClock, formatUtcOffset, formatUtcTime } from '../time';
+import {
+  formatLocalClock,
+  formatUtcDayMonth,
+  formatUtcOffset,
+  formatUtcTime,
+  shiftToWallClock,
+} from '../time';
 import { formatThousands } from '../weather';
-
-export interface AirportFact {
-  label: string;
-  value: string;
-  note?: string;
-}
+import type { Fact } from './facts';
+import type { AirportVisit } from './visits';
 
 export interface FrequencyGroup {
   label: string;
@@ -45,7 +47,7 @@ export function formatVariation(variationDeg: number): string {
 export function listAirportFacts(
   { elevationFt, timeZone, magneticVariationDeg }: Airport,
   now: Date,
-): AirportFact[] {
+): Fact[] {
   return [
     {
       label: 'Local time',
@@ -57,10 +59,24 @@ export function listAirportFacts(
   ];
 }
 
+/** Returns the sun times of the day of arrival, or of today, with a caption that says which. */
+export function describeSun(
+  airport: Airport,
+  { arrival }: AirportVisit,
+  now: Date,
+): { caption: string; facts: Fact[] } {
+  const time = arrival?.sta ?? now;
+  const localDay = formatUtcDayMonth(shiftToWallClock(time, airport.timeZone));
+  return {
+    caption: `${arrival ? 'Day of arrival' : 'Today'}, ${localDay}`,
+    facts: listSunFacts(airport, time),
+  };
+}
+
 /** Returns civil dawn, sunrise, sunset and civil dusk of the airport's day that contains `time`. */
-export function listSunFacts(airport: Airport, time: Date): AirportFact[] {
+function listSunFacts(airport: Airport, time: Date): Fact[] {
   const { civilDawn, sunrise, sunset, civilDusk, isPolarDay } = getSunTimes(time, airport);
-  const createFact = (label: string, eventTime: Date | undefined): AirportFact =>
+  const createFact = (label: string, eventTime: Date | undefined): Fact =>
     eventTime
       ? { label, value: formatUtcTime(eventTime), note: `${formatLocalClock(eventTime, airport.timeZone)}L` }
       : { label, value: '–', note: sunrise ? 'Twilight' : isPolarDay ? 'Polar day' : 'Polar night' };
@@ -70,4 +86,14 @@ export function listSunFacts(airport: Airport, time: Date): AirportFact[] {
     createFact('Sunset', sunset),
     createFact('Dusk', civilDusk),
   ];
+}
+
+/** "Frankfurt am Main, DE" */
+export function formatAirportLocation({ city, country }: Airport): string {
+  return city ? `${city}, ${country}` : country;
+}
+
+/** "EDDF · FRA" */
+export function formatAirportCodes({ icao, iata }: Airport): string {
+  return iata ? `${icao} · ${iata}` : icao;
 }

@@ -13,12 +13,6 @@ export interface RunwayClosures {
   unmatchedNotams: DecodedNotam[];
 }
 
-export const CLOSURE_LABELS: Record<RunwayClosure['state'], string> = {
-  closed: 'Closed',
-  restricted: 'Restricted',
-  partlyClosed: 'Partly closed',
-};
-
 const STATE_RANKS: Record<RunwayClosure['state'], number> = { partlyClosed: 0, restricted: 1, closed: 2 };
 
 function normalizeIdent(ident: string): string {

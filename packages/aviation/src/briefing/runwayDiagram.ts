@@ -24,8 +24,6 @@ export interface RunwayDiagram {
   runwayWidth: number;
 }
 
-/** The diagram's viewBox is a square of this side, centred on the origin. */
-export const DIAGRAM_SIZE = 320;
 export const COMPASS_RADIUS = 138;
 export const RUNWAY_LABEL_SIZE = { width: 28, height: 15 };
 const LAYOUT_RADIUS = 94;
@@ -43,23 +41,6 @@ type Segment = [start: Point, end: Point];
 export function projectPoint(directionDeg: number, distance: number, origin: Point = { x: 0, y: 0 }): Point {
   const angle = toRadians(directionDeg);
   return { x: origin.x + distance * Math.sin(angle), y: origin.y - distance * Math.cos(angle) };
-}
-
-/** Returns the SVG path of the compass ring's arc, clockwise from `fromDeg` to `toDeg`. */
-export function createArcPath(fromDeg: number, toDeg: number): string {
-  const start = projectPoint(fromDeg, COMPASS_RADIUS);
-  const end = projectPoint(toDeg, COMPASS_RADIUS);
-  const isLargeArc = (toDeg - fromDeg + 360) % 360 > 180;
-  return `M${start.x} ${start.y}A${COMPASS_RADIUS} ${COMPASS_RADIUS} 0 ${Number(isLargeArc)} 1 ${end.x} ${end.y}`;
-}
-
-/** Returns the SVG path of the compass ticks: one every 10°, and a longer one every 30°. */
-export function createCompassTicksPath(): string {
-  return Array.from({ length: 36 }, (_, index) => {
-    const outer = projectPoint(index * 10, COMPASS_RADIUS);
-    const inner = projectPoint(index * 10, COMPASS_RADIUS - (index % 3 === 0 ? 8 : 4));
-    return `M${outer.x.toFixed(1)} ${outer.y.toFixed(1)}L${inner.x.toFixed(1)} ${inner.y.toFixed(1)}`;
-  }).join('');
 }
 
 function projectPosition({ lat, lon }: Position, origin: Position): Point {
@@ -155,7 +136,8 @@ export function createRunwayDiagram(runways: Runway[], origin: Position): Runway
   };
 }
 
-/** True when coordinates are missing, so that only the directions and lengths in the diagram are real. */
-export function isRunwayLayoutSchematic(runways: Runway[]): boolean {
-  return runways.length > 1 && runways.some(({ ends }) => !ends[0]?.position);
+/** Without coordinates, only the directions and the lengths in the diagram are real. */
+export function createDiagramCaption(runways: Runway[]): string {
+  const isSchematic = runways.length > 1 && runways.some(({ ends }) => !ends[0]?.position);
+  return `True north, true wind. ${isSchematic ? 'Runway positions are schematic. ' : ''}The runway in use may differ.`;
 }

@@ -1,6 +1,7 @@
 import { formatUtcClock, formatUtcTime, formatUtcWeekday, HOUR_MS, padTwoDigits } from '../time';
 import {
   buildTimeline,
+  capitalizeFirst,
   type DecodedTaf,
   describeConditions,
   type FlightCategory,
@@ -30,7 +31,7 @@ export interface TafRow {
 
 /** Positions are fractions of the validity, from 0 to 1. */
 export interface TafTimeline {
-  segments: (TimelineSegment & { start: number; width: number })[];
+  segments: (TimelineSegment & { start: number; width: number; hasRoomForName: boolean })[];
   ticks: { position: number; label: string }[];
   nowPosition?: number;
   arrivalPosition?: number;
@@ -39,6 +40,7 @@ export interface TafTimeline {
 }
 
 const MAX_TICK_COUNT = 6;
+const MIN_NAMED_WIDTH = 0.125;
 
 /** "FM", "BECMG" or "PROB30 TEMPO" */
 export function formatChangeLabel({ change, probability }: TafPeriod): string {
@@ -81,12 +83,18 @@ export function createTafRows(
   }));
 }
 
-/** "Maximum 12 °C at Mon 14:00Z" for each temperature group. */
-export function describeTafTemperatures({ temperatures }: DecodedTaf, units: UnitPreferences): string[] {
-  return temperatures.map(
+/** "TAF 11:00Z" or "Amended TAF 13:20Z" */
+export function formatTafTitle({ isAmended, issuedAt }: DecodedTaf): string {
+  return `${isAmended ? 'Amended ' : ''}TAF${issuedAt ? ` ${formatUtcTime(issuedAt)}` : ''}`;
+}
+
+/** Returns one line per temperature group, then the remarks. */
+export function listTafFootnotes({ temperatures, remarks }: DecodedTaf, units: UnitPreferences): string[] {
+  const lines = temperatures.map(
     ({ extreme, celsius, at }) =>
-      `${extreme === 'maximum' ? 'Maximum' : 'Minimum'} ${formatTemperature(celsius, units)} at ${formatWeekdayTime(at)}`,
+      `${capitalizeFirst(extreme)} ${formatTemperature(celsius, units)} at ${formatWeekdayTime(at)}`,
   );
+  return remarks ? [...lines, `Remarks: ${remarks}`] : lines;
 }
 
 function describeSegment({ from, flightCategory, overlayCategory }: TimelineSegment): string {
@@ -118,11 +126,11 @@ export function createTafTimeline(taf: DecodedTaf, now: Date, arrivalTime?: Date
 
   const segments = buildTimeline(taf);
   return {
-    segments: segments.map((segment) => ({
-      ...segment,
-      start: getPosition(segment.from),
-      width: getPosition(segment.to) - getPosition(segment.from),
-    })),
+    segments: segments.map((segment) => {
+      const start = getPosition(segment.from);
+      const width = getPosition(segment.to) - start;
+      return { ...segment, start, width, hasRoomForName: width >= MIN_NAMED_WIDTH };
+    }),
     ticks,
     nowPosition: findPosition(now),
     arrivalPosition: findPosition(arrivalTime),

@@ -117,3 +117,35 @@ export function applyReportedWind(
     gust: gustKt ? String(gustKt) : '',
   };
 }
+
+export const NORTH_REFERENCE_OPTIONS: { value: NorthReference; label: string }[] = [
+  { value: 'magnetic', label: 'Magnetic: tower, ATIS' },
+  { value: 'true', label: 'True: METAR, TAF' },
+];
+
+export interface CrosswindField {
+  name: keyof CrosswindSolution['errors'];
+  label: string;
+  placeholder: string;
+  value: string;
+  isDisabled: boolean;
+}
+
+/** Returns the number fields in two rows: the directions, whose labels name the reference, and the speeds. */
+export function listCrosswindFields(input: CrosswindInput): CrosswindField[][] {
+  const isMagnetic = input.reference === 'magnetic';
+  const unit = isMagnetic ? '°M' : '°T';
+  const createField = (
+    name: CrosswindField['name'],
+    label: string,
+    placeholder: string,
+    isDisabled = false,
+  ): CrosswindField => ({ name, label, placeholder, isDisabled, value: isDisabled ? '' : input[name] });
+  return [
+    [
+      createField('runway', `Runway ${unit}`, isMagnetic ? '27 or 272' : '272'),
+      createField('direction', `Wind from ${unit}`, input.isVariable ? 'VRB' : '300', input.isVariable),
+    ],
+    [createField('speed', 'Speed, kt', '20'), createField('gust', 'Gust, kt', 'Optional')],
+  ];
+}

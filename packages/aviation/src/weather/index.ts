@@ -1,6 +1,7 @@
 export {
   capitalizeFirst,
   describeConditions,
+  describeWeatherPhenomena,
   describeWind,
   formatDirection,
   formatWind,
@@ -14,3 +15,4 @@ export * from './metarDescription';
 export * from './taf';
 export * from './types';
 export * from './units';
+export * from './glossaryTerms';

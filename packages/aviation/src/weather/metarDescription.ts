@@ -72,15 +72,18 @@ function formatCeiling({ clouds }: DecodedMetar): string | undefined {
 }
 
 /** Returns the four figures that summarize a report; a missing one is a dash. */
-export function summarizeMetar(metar: DecodedMetar, units: UnitPreferences): SupplementaryItem[] {
+export function summarizeMetar(
+  metar: DecodedMetar,
+  units: UnitPreferences,
+): { label: string; value: string }[] {
   const { visibility, pressure } = metar;
   const temperatures = [metar.temperatureC, metar.dewPointC].map((celsius) =>
     celsius === undefined ? '–' : `${convertTemperature(celsius, units)}°`.replace('-', '−'),
   );
   return [
-    { label: 'Visibility', text: visibility ? formatVisibility(visibility, units) : '–' },
-    { label: 'Ceiling', text: formatCeiling(metar) ?? '–' },
-    { label: 'Temp/dew', text: temperatures.join('/') },
-    { label: 'QNH', text: pressure ? formatPressure(pressure, units.pressureUnit) : '–' },
+    { label: 'Vis', value: visibility ? formatVisibility(visibility, units) : '–' },
+    { label: 'Ceiling', value: formatCeiling(metar) ?? '–' },
+    { label: 'Temp/dew', value: temperatures.join('/') },
+    { label: 'QNH', value: pressure ? formatPressure(pressure, units.pressureUnit) : '–' },
   ];
 }

@@ -4,14 +4,23 @@ import {
   type ArrivalBriefing,
   assessRunways,
   createArrivalBriefing,
+  createDiagramCaption,
+  createRunwayDiagram,
+  createRunwayTable,
+  type Fact,
   findAirportVisit,
   findNextArrival,
+  FORECAST_GAP_MESSAGES,
+  formatDataAge,
+  joinPhrases,
+  listBriefingFacts,
   listRunways,
   listWindSources,
   MINUTE_MS,
-  type Runway,
-  type RunwayAssessment,
+  type RunwayDiagram,
+  type RunwayTable,
   type SectorDetails,
+  type WindColumn,
   type WindSource,
 } from '@downroute/aviation';
 import { useMemo, useState } from 'react';
@@ -22,13 +31,18 @@ import { useSettings } from '../session/settings';
 import { useAirportNotams } from './notams';
 import { useAirportWeather } from './weather';
 
-export interface WindColumn {
-  source: WindSource;
-  assessment: RunwayAssessment;
+export interface ArrivalBriefingView extends ArrivalBriefing {
+  isLoading: boolean;
+  /** The prevailing conditions, or why there are none. */
+  summary: string;
+  facts: Fact[];
+  dataAge?: string;
 }
 
 export interface RunwayWinds {
-  runways: Runway[];
+  diagram: RunwayDiagram;
+  diagramCaption: string;
+  tables: RunwayTable[];
   sources: WindSource[];
   /** The wind that the diagram shows. */
   selected: WindColumn;
@@ -49,25 +63,37 @@ export function useNextArrival(): SectorDetails | undefined {
   return useMemo(() => findNextArrival(duties, now), [duties, now]);
 }
 
-export function useArrivalBriefing({ arr: icao, sta }: SectorDetails): ArrivalBriefing {
-  const weather = useAirportWeather(icao).data;
-  const notams = useAirportNotams(icao).data?.notams;
+export function useArrivalBriefing({ arr: icao, sta }: SectorDetails): ArrivalBriefingView {
+  const { data: weather, isLoading } = useAirportWeather(icao);
+  const notamQuery = useAirportNotams(icao);
+  const { notams, checkedAt } = notamQuery.data ?? {};
   const units = useSettings().settings;
   const now = useNow(MINUTE_MS);
-  return useMemo(
+  const briefing = useMemo(
     () => createArrivalBriefing({ icao, sta, weather, notams, units, now }),
     [icao, sta, weather, notams, units, now],
   );
+  const summary = briefing.gap ? FORECAST_GAP_MESSAGES[briefing.gap] : joinPhrases(briefing.phrases);
+  return {
+    ...briefing,
+    isLoading,
+    summary: weather ? summary : 'The forecast could not be loaded',
+    facts: listBriefingFacts(briefing, notamQuery.isLoading),
+    dataAge: weather && formatDataAge(weather, checkedAt, now),
+  };
 }
 
 /** Starts on the forecast wind when the roster has an arrival that the TAF covers. */
-export function useRunwayWinds({ icao }: Airport): RunwayWinds {
+export function useRunwayWinds(airport: Airport): RunwayWinds {
+  const { icao } = airport;
+  const units = useSettings().settings;
   const weather = useAirportWeather(icao).data;
   const notams = useAirportNotams(icao).data?.notams;
   const visit = useAirportVisit(icao);
   const now = useNow(MINUTE_MS);
   const [selectedKey, selectSource] = useState<string>();
   const runways = useMemo(() => listRunways(icao), [icao]);
+  const diagram = useMemo(() => createRunwayDiagram(runways, airport), [runways, airport]);
 
   const { current, forecasts } = listWindSources(weather, visit, now);
   const [prevailing] = forecasts;
@@ -82,5 +108,15 @@ export function useRunwayWinds({ icao }: Airport): RunwayWinds {
     createColumn(current),
     createColumn(selectedSource === current ? prevailing : selectedSource),
   ];
-  return { runways, sources, selected: columns[selectedSource === current ? 0 : 1], columns, selectSource };
+  const selected = columns[selectedSource === current ? 0 : 1];
+  const tables = runways.map((runway) => createRunwayTable(runway, columns, selected, units));
+  return {
+    diagram,
+    diagramCaption: createDiagramCaption(runways),
+    tables,
+    sources,
+    selected,
+    columns,
+    selectSource,
+  };
 }

@@ -1,6 +1,6 @@
 export * from './briefing';
 export * from './favorites';
-export { ATIS_TYPE_LABELS, useAirportInfo } from './info';
+export { describeAtis, useAirportInfo } from './info';
 export * from './lists';
 export { type AirportNotams, useAirportNotams } from './notams';
 export * from './saving';
@@ -8,3 +8,4 @@ export * from './unitOptions';
 export { prefetchWeather, useAirportWeather } from './weather';
 export * from './weatherCache';
 export * from './groundMaps';
+export * from './tools';

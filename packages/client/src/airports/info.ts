@@ -1,10 +1,15 @@
+import { formatAge, formatUtcTime, HOUR_MS } from '@downroute/aviation';
+
 import type { Schemas } from '../api/api';
 import type { Client } from '../client';
 import { useClient } from '../ClientProvider';
 import { type SavedQueryOptions, type SavedQueryResult, useSavedQuery } from '../queries/hooks';
 import { AIRPORT_REFRESH_INTERVAL_MS } from './weather';
 
-export const ATIS_TYPE_LABELS: Record<Schemas['Atis']['type'], string> = {
+/** An ATIS is reissued at least hourly. */
+const MAX_ATIS_AGE_MS = 1.5 * HOUR_MS;
+
+const ATIS_TYPE_LABELS: Record<Schemas['Atis']['type'], string> = {
   combined: 'ATIS',
   arrival: 'Arrival ATIS',
   departure: 'Departure ATIS',
@@ -22,4 +27,16 @@ export function useAirportInfo(icao: string): SavedQueryResult<Schemas['AirportI
     ...createInfoQuery(useClient(), icao),
     refetchInterval: AIRPORT_REFRESH_INTERVAL_MS,
   });
+}
+
+export function describeAtis(
+  atis: Schemas['Atis'],
+  now: Date,
+): { title: string; caption: string; isOutdated: boolean } {
+  const issuedAt = new Date(atis.issuedAt);
+  return {
+    title: ATIS_TYPE_LABELS[atis.type],
+    caption: [formatUtcTime(issuedAt), formatAge(issuedAt, now), atis.source].filter(Boolean).join(' · '),
+    isOutdated: now.getTime() - issuedAt.getTime() > MAX_ATIS_AGE_MS,
+  };
 }

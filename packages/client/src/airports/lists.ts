@@ -1,9 +1,13 @@
 import {
   type Airport,
   findAirport,
+  type FlightCategory,
+  formatAge,
   formatThousands,
   formatUtcDate,
   formatWeekdayTime,
+  formatWind,
+  isMetarOutdated,
   KM_PER_NAUTICAL_MILE,
   listFlownAirports,
   listNearbyAirports,
@@ -16,6 +20,7 @@ import { useMemo } from 'react';
 
 import { useDuties } from '../roster';
 import { useNow } from '../session/hooks';
+import { useAirportWeather } from './weather';
 
 export interface AirportListItem {
   airport: Airport;
@@ -108,5 +113,25 @@ export function useNearbyAirports(location: LocationService): NearbyAirportsResu
       await location.requestPermission();
       await refetch();
     },
+  };
+}
+
+/** The weather of one list row: a `message` when there is no report to show, otherwise the report's figures. */
+export type WeatherSummary =
+  | { message: string }
+  | { category?: FlightCategory; wind: string; hasGusts: boolean; age: string; isOutdated: boolean };
+
+export function useWeatherSummary(icao: string): WeatherSummary {
+  const { data: weather, isLoading } = useAirportWeather(icao);
+  const now = useNow(MINUTE_MS);
+  if (!weather) return { message: isLoading ? 'Loading…' : 'Not loaded' };
+  if (!weather.metar) return { message: weather.metarRaw ? 'Not decoded' : 'No METAR' };
+  const { confirmedCategory, wind, observedAt } = weather.metar;
+  return {
+    category: confirmedCategory,
+    wind: wind ? formatWind(wind) : 'No wind data',
+    hasGusts: wind?.gustKt !== undefined,
+    age: formatAge(observedAt, now),
+    isOutdated: isMetarOutdated(weather, now),
   };
 }

@@ -1,3 +1,4 @@
+import { formatAge, MINUTE_MS } from '@downroute/aviation';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -5,11 +6,12 @@ import type { Client } from '../client';
 import { useClient } from '../ClientProvider';
 import { prefetchAirportPosts } from '../community/airportPosts';
 import { prefetchSavedQuery } from '../queries/hooks';
+import { useNow } from '../session/hooks';
 import { useFavorites } from './favorites';
 import { createInfoQuery } from './info';
 import { useNextAirports } from './lists';
 import { createNotamQuery } from './notams';
-import { prefetchWeather } from './weather';
+import { prefetchWeather, useAirportWeather } from './weather';
 
 /** Each function stores one tab of an airport. Add a line here for a new tab that must open offline. */
 const PAGE_PREFETCHERS: ((client: Client, icao: string) => Promise<unknown>)[] = [
@@ -43,4 +45,14 @@ export function useAirportPrefetch(icaos: string[]): void {
     if (isOnline) void saveAirports(client, icaos, controller.signal);
     return () => controller.abort();
   }, [client, icaos, isOnline, refreshCount]);
+}
+
+/** Returns the "Saved offline" badge of an airport that is saved ahead or whose page comes from storage. */
+export function useSavedStatus(icao: string): { label: string; isSavedCopy: boolean } | undefined {
+  const { savedAt, isSavedCopy } = useAirportWeather(icao);
+  const isSavedAhead = useSavedAirportCodes().includes(icao);
+  const now = useNow(MINUTE_MS);
+  return savedAt && (isSavedAhead || isSavedCopy)
+    ? { label: `Saved offline · ${formatAge(savedAt, now)}`, isSavedCopy }
+    : undefined;
 }

@@ -1,5 +1,4 @@
-import { formatAge, MINUTE_MS } from '@downroute/aviation';
-import { useAirportWeather, useFavorites, useNow, useSavedAirportCodes } from '@downroute/client';
+import { useFavorites, useSavedStatus } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -25,18 +24,15 @@ export function FavoriteButton({ airport: { icao } }: AirportTabProps): ReactEle
   );
 }
 
-/** Shown for an airport that is saved ahead, and for any airport whose page comes from storage. */
 export function SavedBadge({ airport: { icao } }: AirportTabProps): ReactElement | null {
-  const { savedAt, isSavedCopy } = useAirportWeather(icao);
-  const isSavedAhead = useSavedAirportCodes().includes(icao);
-  const now = useNow(MINUTE_MS);
-  if (!savedAt || !(isSavedAhead || isSavedCopy)) return null;
+  const status = useSavedStatus(icao);
+  if (!status) return null;
   return (
     <Row>
       <Badge
-        label={`Saved offline · ${formatAge(savedAt, now)}`}
+        label={status.label}
         icon="download-outline"
-        color={isSavedCopy ? colors.gold : colors.textSecondary}
+        color={status.isSavedCopy ? colors.gold : colors.textSecondary}
       />
     </Row>
   );

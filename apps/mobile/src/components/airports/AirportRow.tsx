@@ -1,5 +1,5 @@
-import { type Airport, formatAge, formatWind, isMetarOutdated, MINUTE_MS } from '@downroute/aviation';
-import { type AirportListItem, useAirportWeather, useNow } from '@downroute/client';
+import { type Airport, formatAirportLocation } from '@downroute/aviation';
+import { type AirportListItem, useWeatherSummary } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
@@ -28,21 +28,16 @@ function RowFrame({ airport, note, children }: AirportListItem & { children: Rea
 }
 
 function WeatherSummary({ icao }: { icao: string }): ReactElement {
-  const { data: weather, isLoading } = useAirportWeather(icao);
-  const now = useNow(MINUTE_MS);
-  if (!weather?.metar) {
-    const message = weather ? (weather.metarRaw ? 'Not decoded' : 'No METAR') : 'Not loaded';
-    return <Text variant="caption">{isLoading ? 'Loading…' : message}</Text>;
-  }
-  const { confirmedCategory, wind, observedAt } = weather.metar;
-  const isOutdated = isMetarOutdated(weather, now);
+  const summary = useWeatherSummary(icao);
+  if ('message' in summary) return <Text variant="caption">{summary.message}</Text>;
+  const { category, wind, hasGusts, age, isOutdated } = summary;
   return (
     <Column align="flex-end" gap="xxs">
-      {isOutdated ? <OutdatedBadge /> : <CategoryBadge category={confirmedCategory} />}
-      <Text variant="mono" color={isOutdated ? colors.textSecondary : wind?.gustKt ? colors.gold : undefined}>
-        {wind ? formatWind(wind) : 'No wind data'}
+      {isOutdated ? <OutdatedBadge /> : <CategoryBadge category={category} />}
+      <Text variant="mono" color={hasGusts ? colors.gold : undefined}>
+        {wind}
       </Text>
-      <Text variant="caption">{formatAge(observedAt, now)}</Text>
+      <Text variant="caption">{age}</Text>
     </Column>
   );
 }
@@ -61,7 +56,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   airport: Airport;
 }): ReactElement {
   return (
-    <RowFrame airport={airport} note={[airport.city, airport.country].filter(Boolean).join(', ')}>
+    <RowFrame airport={airport} note={formatAirportLocation(airport)}>
       <Icon name="chevron-forward" size={16} />
     </RowFrame>
   );

@@ -1,13 +1,23 @@
+import type { Fact } from '@downroute/aviation';
+import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, type Stat, StatRow } from '../ui';
+import { Card, StatRow } from '../ui';
 
-export function FactCard({ facts }: { facts: readonly Stat[] }): ReactElement {
+export function getFactColor({ tone }: Fact): string | undefined {
+  return tone && (tone === 'warning' ? colors.gold : colors.danger);
+}
+
+export function FactRow({ facts }: { facts: readonly Fact[] }): ReactElement {
+  return <StatRow stats={facts.map((fact) => ({ ...fact, color: getFactColor(fact) }))} />;
+}
+
+export function FactCard({ facts }: { facts: readonly Fact[] }): ReactElement {
   return (
     <Card isFlush>
       <View style={styles.content}>
-        <StatRow stats={facts} />
+        <FactRow facts={facts} />
       </View>
     </Card>
   );

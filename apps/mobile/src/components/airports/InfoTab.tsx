@@ -1,12 +1,5 @@
-import {
-  formatAge,
-  formatUtcTime,
-  groupFrequencies,
-  HOUR_MS,
-  listAirportFacts,
-  MINUTE_MS,
-} from '@downroute/aviation';
-import { ATIS_TYPE_LABELS, type Schemas, useAirportInfo, useNow } from '@downroute/client';
+import { formatAirportLocation, groupFrequencies, listAirportFacts, MINUTE_MS } from '@downroute/aviation';
+import { describeAtis, type Schemas, useAirportInfo, useNow } from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,17 +10,9 @@ import { RawReport } from '../weather/RawReport';
 import { FactCard } from './FactCard';
 import { type AirportTabProps, TabPage } from './TabPage';
 
-/** An ATIS is reissued at least hourly. */
-const MAX_ATIS_AGE_MS = 1.5 * HOUR_MS;
-
-function AtisCard({
-  atis: { type, letter, text, issuedAt: issuedAtText, source },
-  now,
-}: {
-  atis: Schemas['Atis'];
-  now: Date;
-}): ReactElement {
-  const issuedAt = new Date(issuedAtText);
+function AtisCard({ atis, now }: { atis: Schemas['Atis']; now: Date }): ReactElement {
+  const { letter, text } = atis;
+  const { title, caption, isOutdated } = describeAtis(atis, now);
   return (
     <Card>
       <Row gap="md">
@@ -39,12 +24,10 @@ function AtisCard({
           </View>
         )}
         <Column fill>
-          <Text variant="strong">{ATIS_TYPE_LABELS[type]}</Text>
-          <Text variant="caption">
-            {[formatUtcTime(issuedAt), formatAge(issuedAt, now), source].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption">{caption}</Text>
         </Column>
-        {now.getTime() - issuedAt.getTime() > MAX_ATIS_AGE_MS && <OutdatedBadge />}
+        {isOutdated && <OutdatedBadge />}
       </Row>
       <RawReport text={text} />
     </Card>
@@ -109,10 +92,7 @@ export function InfoTab({ airport }: AirportTabProps): ReactElement {
       <SplitColumns
         first={
           <>
-            <Section
-              title={[airport.city, airport.country].filter(Boolean).join(', ')}
-              detail={airport.timeZone.replace(/_/g, ' ')}
-            >
+            <Section title={formatAirportLocation(airport)} detail={airport.timeZone.replace(/_/g, ' ')}>
               <FactCard facts={listAirportFacts(airport, now)} />
             </Section>
             <AtisSection airport={airport} now={now} />

@@ -1,17 +1,18 @@
 import {
   type DecodedNotam,
   describeWind,
+  drawRunwayDiagram,
   findIntoWindRunway,
   formatWind,
-  isRunwayLayoutSchematic,
+  listIntoWindFacts,
+  RUNWAY_TABLE_LEGEND,
 } from '@downroute/aviation';
 import { useAirportNotams, useAirportWeather, useRunwayWinds } from '@downroute/client';
 import { type ReactElement, useState } from 'react';
 
 import { NotamCard } from '../notam';
-import { createIntoWindStats } from '../runways/intoWindStats';
 import { RunwayCard } from '../runways/RunwayCard';
-import { RunwayDiagram } from '../runways/RunwayDiagram';
+import { Diagram, DIAGRAM_PALETTE } from '../runways/RunwayDiagram';
 import { Card, ChipGroup, Column, EmptyState, Notice, Row, Sheet, Skeleton, SplitColumns, Text } from '../ui';
 import { OutdatedBadge } from '../weather/CategoryBadge';
 import { FactCard } from './FactCard';
@@ -23,10 +24,10 @@ export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
   const notams = useAirportNotams(airport.icao);
   const [openedNotam, setOpenedNotam] = useState<{ notam: DecodedNotam; at: Date }>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { runways, sources, columns, selected, selectSource } = winds;
+  const { diagram, diagramCaption, tables, sources, columns, selected, selectSource } = winds;
   const { source, assessment } = selected;
 
-  if (runways.length === 0) {
+  if (tables.length === 0) {
     return (
       <EmptyState
         icon="remove-outline"
@@ -51,7 +52,7 @@ export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
         value={source.key}
         onChange={selectSource}
       />
-      {intoWindRunway && <FactCard facts={Object.values(createIntoWindStats(intoWindRunway))} />}
+      {intoWindRunway && <FactCard facts={listIntoWindFacts(intoWindRunway)} />}
       <Card>
         <Row align="flex-start">
           <Column fill>
@@ -60,16 +61,13 @@ export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
           </Column>
           {source.isOutdated && <OutdatedBadge />}
         </Row>
-        <RunwayDiagram
-          runways={runways}
-          origin={airport}
-          wind={source.wind}
-          assessments={assessment.ends}
+        <Diagram
+          shapes={drawRunwayDiagram(diagram, source.wind, assessment.ends, DIAGRAM_PALETTE)}
+          width="100%"
           description={`Runways of ${airport.icao}, wind ${source.wind ? describeWind(source.wind) : 'unknown'}`}
         />
         <Text variant="caption" align="center">
-          True north, true wind.{isRunwayLayoutSchematic(runways) ? ' Runway positions are schematic.' : ''}{' '}
-          The runway in use may differ.
+          {diagramCaption}
         </Text>
       </Card>
       {!weather.data && (
@@ -99,13 +97,10 @@ export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
         first={overview}
         second={
           <>
-            {runways.map((runway, index) => (
-              <RunwayCard key={index} runway={runway} winds={winds} onOpenNotam={openNotam} />
+            {tables.map((table, index) => (
+              <RunwayCard key={index} table={table} winds={winds} onOpenNotam={openNotam} />
             ))}
-            <Text variant="caption">
-              A negative headwind is a tailwind. L and R give the side that the wind comes from. Worst is the
-              least headwind and the most crosswind while the wind varies.
-            </Text>
+            <Text variant="caption">{RUNWAY_TABLE_LEGEND}</Text>
           </>
         }
       />

@@ -1,13 +1,11 @@
 import {
   type AirportWeather,
-  formatUtcDayMonth,
+  describeSun,
   formatWeekdayTime,
   isMetarOutdated,
   isTafOutdated,
-  listSunFacts,
   MINUTE_MS,
   type SectorDetails,
-  shiftToWallClock,
 } from '@downroute/aviation';
 import { useAirportVisit, useAirportWeather, useArrivalBriefing, useNow } from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
@@ -94,15 +92,13 @@ function Forecast({
 
 export function WeatherTab({ airport }: AirportTabProps): ReactElement {
   const { data: weather, error, isLoading, refetch } = useAirportWeather(airport.icao);
-  const { arrival } = useAirportVisit(airport.icao);
+  const visit = useAirportVisit(airport.icao);
+  const { arrival } = visit;
   const now = useNow(MINUTE_MS);
-  const sunTime = arrival?.sta ?? now;
+  const sun = describeSun(airport, visit, now);
   const sunSection = (
-    <Section
-      title="Sun"
-      detail={`${arrival ? 'Day of arrival' : 'Today'}, ${formatUtcDayMonth(shiftToWallClock(sunTime, airport.timeZone))}`}
-    >
-      <FactCard facts={listSunFacts(airport, sunTime)} />
+    <Section title="Sun" detail={sun.caption}>
+      <FactCard facts={sun.facts} />
     </Section>
   );
 

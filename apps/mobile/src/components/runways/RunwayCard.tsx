@@ -1,20 +1,14 @@
 import {
-  CLOSURE_LABELS,
   type DecodedNotam,
   describeWindComponents,
-  type EndAssessment,
+  type EndTable,
   formatCrosswind,
-  formatDirection,
   formatHeadwind,
-  formatRunwayLength,
-  formatUtcTime,
   isTailwind,
-  type Runway,
-  type RunwayEnd,
-  type RunwayWind,
+  type RunwayTable,
   type WindComponents,
 } from '@downroute/aviation';
-import { type RunwayWinds, useSettings, type WindColumn } from '@downroute/client';
+import { type RunwayWinds } from '@downroute/client';
 import { applyOpacity, colors, diagramColors, MIN_TOUCH_SIZE, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,19 +16,9 @@ import { StyleSheet } from 'react-native';
 import { Badge, Column, Icon, ListGroup, Row, Section, Text, Touchable } from '../ui';
 
 interface RunwayCardProps {
-  runway: Runway;
+  table: RunwayTable;
   winds: RunwayWinds;
   onOpenNotam: (notam: DecodedNotam, at: Date) => void;
-}
-
-const WIND_ROWS: { field: keyof RunwayWind; label: string }[] = [
-  { field: 'steady', label: 'Wind' },
-  { field: 'gust', label: 'Gust' },
-  { field: 'worstCase', label: 'Worst' },
-];
-
-function findAssessment({ assessment }: WindColumn, end: RunwayEnd): EndAssessment | undefined {
-  return assessment.ends.find((candidate) => candidate.end === end);
 }
 
 function ComponentCells({
@@ -80,19 +64,12 @@ function ComponentCells({
   );
 }
 
-function EndRows({ end, runway, winds, onOpenNotam }: RunwayCardProps & { end: RunwayEnd }): ReactElement {
-  const { columns, selected } = winds;
-  const { isMostIntoWind } = findAssessment(selected, end) ?? {};
-  const closedColumns = columns.filter((column) => findAssessment(column, end)?.closure);
-  const closedColumn = closedColumns.includes(selected) ? selected : closedColumns[0];
-  const closure = closedColumn && findAssessment(closedColumn, end)?.closure;
-  const closureTimes = closedColumns
-    .filter((column) => findAssessment(column, end)?.closure?.state === closure?.state)
-    .map((column) => (column === columns[0] ? 'now' : `at ${formatUtcTime(column.source.time)}`));
-  const closureColor = closure?.state === 'closed' ? colors.danger : colors.gold;
-  const rows = WIND_ROWS.filter(
-    ({ field }) => field === 'steady' || columns.some((column) => findAssessment(column, end)?.wind?.[field]),
-  );
+function EndRows({
+  end,
+  onOpenNotam,
+}: Pick<RunwayCardProps, 'onOpenNotam'> & { end: EndTable }): ReactElement {
+  const { isMostIntoWind, rows, closure } = end;
+  const closureColor = closure?.isClosed ? colors.danger : colors.gold;
   return (
     <Column gap="xxs" style={[styles.end, isMostIntoWind && styles.intoWindEnd]}>
       <Row wrap>
@@ -100,34 +77,26 @@ function EndRows({ end, runway, winds, onOpenNotam }: RunwayCardProps & { end: R
           {end.ident}
         </Text>
         <Text variant="caption" style={styles.heading}>
-          {formatDirection(end.headingTrue)} true{runway.isHeadingEstimated ? ', estimated' : ''}
+          {end.heading}
         </Text>
         {isMostIntoWind && <Badge label="Most into wind" color={diagramColors.highlight} />}
       </Row>
-      {rows.map(({ field, label }) => (
-        <Row key={field} align="baseline">
+      {rows.map(({ label, isSteady, cells }) => (
+        <Row key={label} align="baseline">
           <Text variant="caption" style={styles.rowLabel}>
             {label}
           </Text>
-          {columns.map((column) => (
-            <ComponentCells
-              key={column.source.key}
-              components={findAssessment(column, end)?.wind?.[field]}
-              label={`Runway ${end.ident}, ${column.source.label}${field === 'steady' ? '' : `, ${label}`}`}
-              isSteady={field === 'steady'}
-            />
+          {cells.map((cell, index) => (
+            <ComponentCells key={index} {...cell} isSteady={isSteady} />
           ))}
         </Row>
       ))}
       {closure && (
-        <Touchable
-          onPress={() => onOpenNotam(closure.notam, closedColumn.source.time)}
-          style={styles.closure}
-        >
+        <Touchable onPress={() => onOpenNotam(closure.notam, closure.at)} style={styles.closure}>
           <Icon name="close-circle" size={18} color={closureColor} />
           <Column fill>
             <Text variant="small" color={closureColor} style={styles.closureText}>
-              {CLOSURE_LABELS[closure.state]} {closureTimes.join(' and ')} · {closure.notam.id}
+              {closure.text}
             </Text>
           </Column>
           <Icon name="chevron-forward" size={16} color={closureColor} />
@@ -138,17 +107,9 @@ function EndRows({ end, runway, winds, onOpenNotam }: RunwayCardProps & { end: R
 }
 
 /** Both ends of a runway, each with its components for the current and the forecast wind. */
-export function RunwayCard(props: RunwayCardProps): ReactElement {
-  const { runway, winds } = props;
-  const { settings } = useSettings();
-  const dimensions = [runway.lengthM, runway.widthM].flatMap((meters) =>
-    meters ? formatRunwayLength(meters, settings) : [],
-  );
+export function RunwayCard({ table, winds, onOpenNotam }: RunwayCardProps): ReactElement {
   return (
-    <Section
-      title={runway.ends.map(({ ident }) => ident).join('/')}
-      detail={[dimensions.join(' × '), runway.surface].filter(Boolean).join(' · ')}
-    >
+    <Section title={table.title} detail={table.detail}>
       <ListGroup>
         <Row aria-hidden align="flex-end" style={styles.columnHeadings}>
           <Column style={styles.rowLabel} />
@@ -168,8 +129,8 @@ export function RunwayCard(props: RunwayCardProps): ReactElement {
             </Column>
           ))}
         </Row>
-        {runway.ends.map((end) => (
-          <EndRows key={end.ident} end={end} {...props} />
+        {table.ends.map((end) => (
+          <EndRows key={end.ident} end={end} onOpenNotam={onOpenNotam} />
         ))}
       </ListGroup>
     </Section>

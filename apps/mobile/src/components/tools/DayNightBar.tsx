@@ -1,14 +1,14 @@
-import { formatDuration, type LightPhase, type LightSegment } from '@downroute/aviation';
+import { describeLightSegments, type LightPhase, type LightSegment } from '@downroute/aviation';
 import { colors, radii, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../ui';
 
-export const LIGHT_PHASES: Record<LightPhase, { label: string; color: string; icon: IconName }> = {
-  day: { label: 'Day', color: colors.gold, icon: 'sunny' },
-  twilight: { label: 'Civil twilight', color: colors.violet, icon: 'partly-sunny' },
-  night: { label: 'Night', color: colors.night, icon: 'moon' },
+export const LIGHT_PHASES: Record<LightPhase, { color: string; icon: IconName }> = {
+  day: { color: colors.gold, icon: 'sunny' },
+  twilight: { color: colors.violet, icon: 'partly-sunny' },
+  night: { color: colors.night, icon: 'moon' },
 };
 
 /** The fraction of the bar that an icon needs. */
@@ -17,11 +17,8 @@ const MIN_ICON_WIDTH = 0.07;
 /** The block time from left to right, divided into day, twilight and night. */
 export function DayNightBar({ segments }: { segments: LightSegment[] }): ReactElement {
   const totalMinutes = segments.reduce((total, { minutes }) => total + minutes, 0);
-  const description = segments.map(
-    ({ phase, minutes }) => `${LIGHT_PHASES[phase].label} ${formatDuration(minutes)}`,
-  );
   return (
-    <View accessible role="img" aria-label={description.join(', ')} style={styles.bar}>
+    <View accessible role="img" aria-label={describeLightSegments(segments)} style={styles.bar}>
       {segments.map(({ phase, minutes }, index) => (
         <View
           key={index}

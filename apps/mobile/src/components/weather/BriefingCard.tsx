@@ -1,46 +1,17 @@
 import {
-  type ArrivalBriefing,
   findAirport,
-  FORECAST_GAP_MESSAGES,
-  formatDataAge,
   formatWeekdayTime,
   formatWind,
   joinPhrases,
-  MINUTE_MS,
   type SectorDetails,
 } from '@downroute/aviation';
-import { useAirportNotams, useAirportWeather, useArrivalBriefing, useNow } from '@downroute/client';
+import { useArrivalBriefing } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 
-import { createIntoWindStats } from '../runways/intoWindStats';
-import { Column, HeroCard, Icon, Row, Skeleton, type Stat, StatRow, Text } from '../ui';
+import { FactRow } from '../airports/FactCard';
+import { Column, HeroCard, Icon, Row, Skeleton, Text } from '../ui';
 import { CategoryBadge, getCategoryColor, OutdatedBadge } from './CategoryBadge';
-
-function listRunwayStats({ runway, wind, overlayCrosswind }: ArrivalBriefing): Stat[] {
-  if (!wind) return [];
-  if (!runway) return [{ label: 'Wind', value: formatWind(wind), note: 'No runway into wind' }];
-  const { identStat, headwindStat, crosswindStat } = createIntoWindStats(runway);
-  const crosswindNotes = [
-    crosswindStat.note,
-    overlayCrosswind && `${overlayCrosswind.label} up to ${overlayCrosswind.crosswindKt} kt`,
-  ];
-  return [
-    { ...identStat, note: `Head ${headwindStat.value}`, color: headwindStat.color },
-    { ...crosswindStat, note: crosswindNotes.filter(Boolean).join('\n') || undefined },
-  ];
-}
-
-function createNotamStat(severeNotamCount: number | undefined, isLoading: boolean): Stat {
-  if (severeNotamCount === undefined)
-    return { label: 'NOTAMs', value: '–', note: isLoading ? 'Loading…' : 'No NOTAM data' };
-  return {
-    label: 'NOTAMs',
-    value: String(severeNotamCount),
-    note: 'Critical at STA',
-    color: severeNotamCount > 0 ? colors.danger : undefined,
-  };
-}
 
 /** What awaits the pilot at the end of `sector`: forecast, runway and NOTAMs at its STA. */
 export function BriefingCard({
@@ -51,26 +22,18 @@ export function BriefingCard({
   onPress: () => void;
 }): ReactElement {
   const briefing = useArrivalBriefing(sector);
-  const weather = useAirportWeather(sector.arr);
-  const notams = useAirportNotams(sector.arr);
-  const now = useNow(MINUTE_MS);
-  if (weather.isLoading) return <Skeleton cardCount={1} />;
+  if (briefing.isLoading) return <Skeleton cardCount={1} />;
 
-  const { gap, flightCategory, worstOverlay, wind, phrases, unavailableIdents } = briefing;
+  const { gap, flightCategory, worstOverlay, wind, dataAge, unavailableIdents } = briefing;
   const airport = findAirport(sector.arr);
   const color = getCategoryColor(flightCategory);
-  const gapMessage = weather.data ? gap && FORECAST_GAP_MESSAGES[gap] : 'The forecast could not be loaded';
   return (
     <HeroCard
       label="On arrival"
       detail={formatWeekdayTime(sector.sta)}
       color={color}
       onPress={onPress}
-      footer={
-        <StatRow
-          stats={[...listRunwayStats(briefing), createNotamStat(briefing.severeNotamCount, notams.isLoading)]}
-        />
-      }
+      footer={<FactRow facts={briefing.facts} />}
     >
       <Row>
         <Column fill>
@@ -89,7 +52,7 @@ export function BriefingCard({
           </Column>
         )}
       </Row>
-      <Text>{gapMessage ?? joinPhrases(phrases)}</Text>
+      <Text>{briefing.summary}</Text>
       {worstOverlay && (
         <Column gap="xs">
           <Row wrap>
@@ -111,9 +74,9 @@ export function BriefingCard({
           </Column>
         </Row>
       )}
-      {weather.data && (
+      {dataAge !== undefined && (
         <Text variant="caption" color={colors.textSoft}>
-          {formatDataAge(weather.data, notams.data?.checkedAt, now)}
+          {dataAge}
         </Text>
       )}
     </HeroCard>

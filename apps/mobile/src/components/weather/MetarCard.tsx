@@ -3,6 +3,7 @@ import {
   capitalizeFirst,
   type DecodedMetar,
   describeMetar,
+  describeWeatherPhenomena,
   formatAge,
   formatUtcTime,
   formatWind,
@@ -27,16 +28,15 @@ interface MetarCardProps {
 
 export function MetarCard({ airport, metar, isOutdated, now }: MetarCardProps): ReactElement {
   const { settings } = useSettings();
-  const { confirmedCategory, observedAt, wind, weather = [] } = metar;
+  const { confirmedCategory, observedAt, wind } = metar;
+  const weatherText = describeWeatherPhenomena(metar);
   const color = getCategoryColor(isOutdated ? undefined : confirmedCategory);
   return (
     <HeroCard
       label={`METAR ${formatUtcTime(observedAt)}`}
       detail={formatAge(observedAt, now)}
       color={color}
-      footer={
-        <StatRow stats={summarizeMetar(metar, settings).map(({ label, text }) => ({ label, value: text }))} />
-      }
+      footer={<StatRow stats={summarizeMetar(metar, settings)} />}
     >
       <Row>
         <Column fill gap="xxs" align="flex-start">
@@ -47,9 +47,9 @@ export function MetarCard({ airport, metar, isOutdated, now }: MetarCardProps): 
           <Text variant="value" style={styles.wind}>
             {wind ? formatWind(wind) : 'Wind not reported'}
           </Text>
-          {weather.length > 0 && (
+          {weatherText !== undefined && !metar.isCavok && (
             <Text variant="small" color={colors.gold}>
-              {capitalizeFirst(weather.map(({ description }) => description).join(', '))}
+              {capitalizeFirst(weatherText)}
             </Text>
           )}
         </Column>

@@ -1,11 +1,12 @@
 import {
   createTafRows,
   type DecodedTaf,
-  describeTafTemperatures,
+  formatTafTitle,
   formatTimeSpan,
   formatUtcTime,
   formatWeekdayTime,
   joinPhrases,
+  listTafFootnotes,
   type TafRow,
 } from '@downroute/aviation';
 import { useSettings } from '@downroute/client';
@@ -15,7 +16,7 @@ import { StyleSheet } from 'react-native';
 
 import { Column, Icon, ListGroup, Notice, Row, Section, Text } from '../ui';
 import { CategoryBadge, OutdatedBadge } from './CategoryBadge';
-import { RawReport } from './RawReport';
+import { RawReport, ReportGroups } from './RawReport';
 import { TafTimeline } from './TafTimeline';
 
 interface TafSectionProps {
@@ -57,8 +58,8 @@ function TafGroup({ row, arrivalTime }: { row: TafRow; arrivalTime?: Date }): Re
           Not decoded: {row.undecodedText}
         </Text>
       )}
-      <Text variant="mono" color={colors.textSecondary} selectable style={styles.rawText}>
-        {row.rawText}
+      <Text variant="mono" color={colors.textSecondary} style={styles.rawText}>
+        <ReportGroups text={row.rawText} />
       </Text>
     </Column>
   );
@@ -67,11 +68,8 @@ function TafGroup({ row, arrivalTime }: { row: TafRow; arrivalTime?: Date }): Re
 export function TafSection({ taf, isOutdated, now, arrivalTime }: TafSectionProps): ReactElement {
   const { settings } = useSettings();
   const rows = createTafRows(taf, settings, now, arrivalTime);
-  const footnotes = [
-    ...describeTafTemperatures(taf, settings),
-    ...(taf.remarks ? [`Remarks: ${taf.remarks}`] : []),
-  ];
-  const title = `${taf.isAmended ? 'Amended TAF' : 'TAF'} ${taf.issuedAt ? formatUtcTime(taf.issuedAt) : ''}`;
+  const footnotes = listTafFootnotes(taf, settings);
+  const title = formatTafTitle(taf);
   if (taf.isCancelled) {
     return (
       <Section title={title}>

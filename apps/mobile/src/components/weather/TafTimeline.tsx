@@ -16,8 +16,6 @@ const BAR_HEIGHT = 24;
 const OVERLAY_HEIGHT = 18;
 const MARKER_HEIGHT = 18;
 const LABEL_WIDTH = 48;
-/** The fraction of the bar that a category's name needs. */
-const MIN_LABELLED_WIDTH = 0.125;
 
 const formatPercent = (fraction: number): DimensionValue => `${fraction * 100}%`;
 
@@ -51,10 +49,10 @@ export function TafTimeline({ taf, now, arrivalTime }: TafTimelineProps): ReactE
   return (
     <View accessible role="img" aria-label={description} style={styles.timeline}>
       <View style={[styles.bars, { height: BAR_HEIGHT + (hasOverlays ? OVERLAY_HEIGHT + spacing.xs : 0) }]}>
-        {segments.map(({ start, width, flightCategory, overlayCategory }) => {
+        {segments.map(({ start, width, hasRoomForName, flightCategory, overlayCategory }) => {
           const overlayColor = getCategoryColor(overlayCategory);
           const renderName = (name: string | undefined, color: string): ReactElement | false =>
-            width >= MIN_LABELLED_WIDTH && (
+            hasRoomForName && (
               <Text variant="label" color={color} maxFontSizeMultiplier={1} style={styles.name}>
                 {name}
               </Text>

@@ -1,4 +1,4 @@
-import { findAirport } from '@downroute/aviation';
+import { findAirport, formatAirportCodes } from '@downroute/aviation';
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
@@ -28,7 +28,7 @@ export function AirportScreen({ route: { params } }: AirportScreenProps): ReactE
   const { key, Content } = AIRPORT_TABS.find((tab) => tab.key === params.tab) ?? AIRPORT_TABS[0];
   return (
     <Screen
-      title={airport.iata ? `${airport.icao} · ${airport.iata}` : airport.icao}
+      title={formatAirportCodes(airport)}
       subtitle={airport.name}
       actions={!airport.isMilitary && <FavoriteButton airport={airport} />}
       toolbar={

@@ -1,18 +1,21 @@
 import {
   changeNorthReference,
   type CrosswindSolution,
+  drawCrosswindDiagram,
   EMPTY_CROSSWIND_INPUT,
   findAirport,
   formatDirection,
-  formatHeadwind,
-  isTailwind,
+  listComponentFacts,
+  listCrosswindFields,
+  NORTH_REFERENCE_OPTIONS,
   type NorthReference,
   solveCrosswind,
 } from '@downroute/aviation';
 import { colors } from '@downroute/theme';
 import { type ReactElement, useState } from 'react';
 
-import { CrosswindDiagram } from '../../components/runways/RunwayDiagram';
+import { getFactColor } from '../../components/airports/FactCard';
+import { Diagram, DIAGRAM_PALETTE } from '../../components/runways/RunwayDiagram';
 import { CrosswindShortcuts } from '../../components/tools/CrosswindShortcuts';
 import {
   AirportField,
@@ -29,35 +32,6 @@ import {
   TextField,
 } from '../../components/ui';
 
-const REFERENCE_OPTIONS: { value: NorthReference; label: string }[] = [
-  { value: 'magnetic', label: 'Magnetic: tower, ATIS' },
-  { value: 'true', label: 'True: METAR, TAF' },
-];
-
-function Readout({
-  label,
-  value,
-  note,
-  color,
-}: {
-  label: string;
-  value: string;
-  note?: string;
-  color?: string;
-}): ReactElement {
-  return (
-    <Column accessible>
-      <Text variant="label" color={colors.gold}>
-        {label}
-      </Text>
-      <Text variant="largeValue" color={color}>
-        {value}
-      </Text>
-      {note ? <Text variant="small">{note}</Text> : null}
-    </Column>
-  );
-}
-
 function CrosswindResult({
   solution: { headingDeg, wind, components },
   reference,
@@ -65,8 +39,6 @@ function CrosswindResult({
   solution: CrosswindSolution;
   reference: NorthReference;
 }): ReactElement {
-  const { steady, gust } = components ?? {};
-  const hasTailwind = steady !== undefined && isTailwind(steady);
   return (
     <HeroCard
       label={headingDeg === undefined ? 'Runway' : `Runway ${formatDirection(headingDeg)}`}
@@ -74,24 +46,19 @@ function CrosswindResult({
     >
       <Row>
         <Column gap="md" fill aria-live="polite">
-          <Readout
-            label={hasTailwind ? 'Headwind (tail)' : 'Headwind'}
-            value={steady ? formatHeadwind(steady) : '–'}
-            note={gust?.headwindKt === undefined ? undefined : `Gust ${formatHeadwind(gust)}`}
-            color={hasTailwind ? colors.gold : undefined}
-          />
-          <Readout
-            label="Crosswind"
-            value={steady ? `${steady.crosswindKt} kt` : '–'}
-            note={[
-              steady?.crosswindSide && `From the ${steady.crosswindSide}`,
-              gust && `Gust ${gust.crosswindKt} kt`,
-            ]
-              .filter(Boolean)
-              .join('\n')}
-          />
+          {listComponentFacts(components).map((fact) => (
+            <Column key={fact.label} accessible>
+              <Text variant="label" color={colors.gold}>
+                {fact.label}
+              </Text>
+              <Text variant="largeValue" color={getFactColor(fact)}>
+                {fact.value}
+              </Text>
+              {fact.note !== undefined && <Text variant="small">{fact.note}</Text>}
+            </Column>
+          ))}
         </Column>
-        <CrosswindDiagram headingDeg={headingDeg} wind={wind} />
+        <Diagram shapes={drawCrosswindDiagram(headingDeg, wind, DIAGRAM_PALETTE)} width="54%" />
       </Row>
     </HeroCard>
   );
@@ -102,27 +69,6 @@ export function CrosswindScreen(): ReactElement {
   const [airportCode, setAirportCode] = useState('');
   const airport = findAirport(airportCode);
   const solution = solveCrosswind(input);
-  const renderField = (
-    name: keyof CrosswindSolution['errors'],
-    label: string,
-    placeholder: string,
-    isEditable = true,
-  ): ReactElement => (
-    <Column fill>
-      <TextField
-        label={label}
-        placeholder={placeholder}
-        value={isEditable ? input[name] : ''}
-        onChangeText={(text) => setInput({ ...input, [name]: text.replace(/\D/g, '') })}
-        error={solution.errors[name]}
-        editable={isEditable}
-        inputMode="numeric"
-        maxLength={3}
-        selectTextOnFocus
-      />
-    </Column>
-  );
-  const unit = input.reference === 'magnetic' ? '°M' : '°T';
 
   return (
     <Screen title="Crosswind" isWide hasDisclaimer>
@@ -131,26 +77,26 @@ export function CrosswindScreen(): ReactElement {
         second={
           <>
             <Card>
-              <Row gap="md" align="flex-start">
-                {renderField(
-                  'runway',
-                  `Runway ${unit}`,
-                  input.reference === 'magnetic' ? '27 or 272' : '272',
-                )}
-                {renderField(
-                  'direction',
-                  `Wind from ${unit}`,
-                  input.isVariable ? 'VRB' : '300',
-                  !input.isVariable,
-                )}
-              </Row>
-              <Row gap="md" align="flex-start">
-                {renderField('speed', 'Speed, kt', '20')}
-                {renderField('gust', 'Gust, kt', 'Optional')}
-              </Row>
+              {listCrosswindFields(input).map((fields, index) => (
+                <Row key={index} gap="md" align="flex-start">
+                  {fields.map(({ name, isDisabled, ...field }) => (
+                    <Column key={name} fill>
+                      <TextField
+                        {...field}
+                        onChangeText={(text) => setInput({ ...input, [name]: text.replace(/\D/g, '') })}
+                        error={solution.errors[name]}
+                        editable={!isDisabled}
+                        inputMode="numeric"
+                        maxLength={3}
+                        selectTextOnFocus
+                      />
+                    </Column>
+                  ))}
+                </Row>
+              ))}
               <SegmentedControl
                 label="Directions"
-                options={REFERENCE_OPTIONS}
+                options={NORTH_REFERENCE_OPTIONS}
                 value={input.reference}
                 onChange={(reference) =>
                   setInput(changeNorthReference(input, reference, airport?.magneticVariationDeg))

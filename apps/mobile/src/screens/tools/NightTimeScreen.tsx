@@ -1,16 +1,15 @@
 import {
-  calculateDistanceNm,
   formatDuration,
-  formatThousands,
   formatUtcClock,
   formatUtcTime,
-  getUtcCalendarDate,
-  type NightTimeInput,
+  LIGHT_PHASE_LABELS,
+  listNightTimeFacts,
+  NIGHT_TIME_EXPLANATION,
   type NightTimeSolution,
-  solveNightTime,
 } from '@downroute/aviation';
+import { useNightTimeForm } from '@downroute/client';
 import { colors } from '@downroute/theme';
-import { type ReactElement, useMemo, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { DayNightBar, LIGHT_PHASES } from '../../components/tools/DayNightBar';
 import {
@@ -41,16 +40,11 @@ function NightTimeCard({ solution }: { solution: NightTimeSolution | undefined }
     );
   }
   const { departure, arrival, blockMinutes, nightMinutes, segments } = solution;
-  const stats = [
-    { label: 'Block', value: formatDuration(blockMinutes) },
-    { label: 'Day', value: formatDuration(blockMinutes - nightMinutes) },
-    { label: 'Distance', value: `${formatThousands(calculateDistanceNm(departure, arrival))} NM` },
-  ];
   return (
     <HeroCard
       label="Night time"
       detail={`${Math.round((100 * nightMinutes) / blockMinutes)}% of block`}
-      footer={<StatRow stats={stats} />}
+      footer={<StatRow stats={listNightTimeFacts(solution)} />}
     >
       <Text variant="largeClock" aria-live="polite">
         {formatDuration(nightMinutes)}
@@ -71,19 +65,7 @@ function NightTimeCard({ solution }: { solution: NightTimeSolution | undefined }
 }
 
 export function NightTimeScreen(): ReactElement {
-  const [input, setInput] = useState<NightTimeInput>(() => ({
-    departure: '',
-    arrival: '',
-    date: getUtcCalendarDate(new Date()),
-    offBlock: '',
-    onBlock: '',
-  }));
-  const solution = useMemo(() => solveNightTime(input), [input]);
-  const bindField = (name: keyof NightTimeInput): { value: string; onChange: (value: string) => void } => ({
-    value: input[name],
-    onChange: (value) => setInput((previous) => ({ ...previous, [name]: value })),
-  });
-  const hasBothTimes = input.offBlock.length === 5 && input.onBlock.length === 5;
+  const { solution, bindField } = useNightTimeForm();
 
   const form = (
     <Card>
@@ -100,14 +82,7 @@ export function NightTimeScreen(): ReactElement {
           <TimeField label="Off blocks" {...bindField('offBlock')} />
         </Column>
         <Column fill>
-          <TimeField
-            label="On blocks"
-            hint={hasBothTimes && input.onBlock < input.offBlock ? 'Next day' : undefined}
-            error={
-              hasBothTimes && input.onBlock === input.offBlock ? 'Must differ from off blocks.' : undefined
-            }
-            {...bindField('onBlock')}
-          />
+          <TimeField label="On blocks" {...bindField('onBlock')} />
         </Column>
       </Row>
       <DateField label="Off-blocks date, UTC" {...bindField('date')} />
@@ -132,17 +107,14 @@ export function NightTimeScreen(): ReactElement {
                     key={index}
                     icon={LIGHT_PHASES[phase].icon}
                     iconColor={LIGHT_PHASES[phase].color}
-                    title={LIGHT_PHASES[phase].label}
+                    title={LIGHT_PHASE_LABELS[phase]}
                     subtitle={`${formatUtcClock(from)} – ${formatUtcTime(to)}`}
                     trailing={<Text variant="value">{formatDuration(minutes)}</Text>}
                   />
                 ))}
               </ListGroup>
             )}
-            <Text variant="caption">
-              Night runs from the end of evening civil twilight to the start of morning civil twilight, with
-              the sun more than 6° below the horizon. It is checked each minute along the great circle.
-            </Text>
+            <Text variant="caption">{NIGHT_TIME_EXPLANATION}</Text>
           </>
         }
       />

@@ -1,5 +1,9 @@
+import { useNextArrival } from '@downroute/client';
 import type { ReactElement } from 'react';
 
+import { BriefingCard } from '../weather/BriefingCard';
+
 export function ArrivalBriefingCard(): ReactElement | null {
-  return null;
+  const sector = useNextArrival();
+  return sector ? <BriefingCard sector={sector} to={`/airports/${sector.arr}`} /> : null;
 }
