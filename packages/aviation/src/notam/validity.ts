@@ -18,7 +18,7 @@ export interface ValidityResult {
 }
 
 function removeSuffix(text: string): string {
-  return /\d$/.test(text) ? text : text.replace(TIME_SUFFIX, '');
+  return /\d/.test(text.slice(-1)) ? text : text.replace(TIME_SUFFIX, '');
 }
 
 /** Parses the start (item B) and the end (item C) of a notice. An empty text means that the item is absent. */

@@ -1,20 +1,19 @@
 const HTML_ENTITIES: Record<string, string> = { amp: '&', apos: "'", gt: '>', lt: '<', quot: '"', nbsp: ' ' };
 const ENTITY = /&(amp|apos|gt|lt|quot|nbsp);/gi;
-const NON_PLAIN_CHARACTER = /[^\n -~]/;
+const NON_PLAIN_CHARACTERS = /[^\n -~]+/g;
 
 /** A complete ICAO or FAA header after a space, in text that lost its line breaks. */
 const INLINE_HEADER =
   / (\(?[A-Z]\d{4}\/\d\d NOTAM(?:N|[RC] [A-Z]\d{4}\/\d\d) {1,3}Q\)|![A-Z0-9]{3,4} \d\d?\/\d{3,4} )/gi;
 
 /** A line of a NOTAM has at most 69 characters, and two notices need more than that. */
-function isLongLine(line: string): boolean {
-  return line.length > 69;
+function canHoldSeveralNotices(line: string): boolean {
+  return line.length > 69 && line.search(INLINE_HEADER) >= 0;
 }
 
 function replaceSpecialCharacters(text: string): string {
   return text
-    .normalize()
-    .replace(/\r{1,2}\n|[\r\v\f\u0085\u2028\u2029]/g, '\n')
+    .replace(/[\r\v\f\u0085\u2028\u2029]/g, '\n')
     .replace(/[\0-\x08\x0e-\x1f\u00ad\u200b-\u200f\ufeff]/g, '')
     .replace(/[\t\u00a0\u2000-\u200a\u202f\u3000]/g, ' ')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
@@ -23,10 +22,11 @@ function replaceSpecialCharacters(text: string): string {
 
 /** Undoes what editors, web pages and mail programs do to a briefing, and returns its lines. */
 export function splitInputLines(input: string): string[] {
-  let text = NON_PLAIN_CHARACTER.test(input) ? replaceSpecialCharacters(input) : input;
+  let text = input.includes('\r') ? input.replace(/\r{1,2}\n/g, '\n') : input;
+  if (text.search(NON_PLAIN_CHARACTERS) >= 0)
+    text = text.normalize().replace(NON_PLAIN_CHARACTERS, replaceSpecialCharacters);
   if (text.includes('&'))
     text = text.replace(ENTITY, (entity, name: string) => HTML_ENTITIES[name.toLowerCase()] ?? entity);
   const lines = text.split('\n');
-  if (!lines.some(isLongLine)) return lines;
-  return text.replace(INLINE_HEADER, '\n$1').split('\n');
+  return lines.some(canHoldSeveralNotices) ? text.replace(INLINE_HEADER, '\n$1').split('\n') : lines;
 }

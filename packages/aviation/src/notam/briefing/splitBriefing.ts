@@ -36,11 +36,10 @@ interface Block {
 }
 
 const BODY_ITEM = /(?:^|\s)E\)/;
-/** One test that spares most lines the separate tests for a footer, a validity, limits or a runway report. */
-const NOTABLE_LINE = /SOURCE:|FROM:|SCHEDULE:|UNTIL|RSC |RMK:|CRFI|ADDN|G\)|\d{10} ?-/;
 const FOOTER_END = /(?:^|\s)SOURCE: ?[A-Z0-9-]{3,8}$/;
 const NATS_VALIDITY = /^FROM: ?\d\d .* TO:/;
 const FAA_END = /\d{10} ?- ?(?:\d{10}(?: ?EST)?|PERM)$/;
+const MAX_FAA_END_LENGTH = 27;
 const LIMITS_END = /(?:^|\s)G\) ?(?:UNL|FL ?\d+|\d+ ?(?:FT|M) ?(?:AGL|AMSL)?)\)?$/;
 const TRAILER = /^(?:CREATED:|SOURCE:|SCHEDULE:|(?:\/\/ )?END PART|\)$|CANCELL?ED$)/;
 const RUNWAY_REPORT_START = /^RSC \d\d|^(?:[A-Z0-9]{3} )?(?:RWY|TWY|APRON) .{0,200}\bFICON\b/;
@@ -75,7 +74,10 @@ function getLineContext(lines: Line[], index: number, block: Block): LineContext
 function isBodyLine(text: string, isOpeningLine: boolean, layout: NotamLayout | undefined): boolean {
   if (layout === 'faa' || layout === 'lido') return true;
   if (layout === 'snowtam' && text.includes('/')) return true;
-  return BODY_ITEM.test(text) || !(isOpeningLine || text === '' || /^(?:DU ?:|A\))/.test(text));
+  return (
+    (text.includes('E)') && BODY_ITEM.test(text)) ||
+    !(isOpeningLine || text === '' || /^(?:DU ?:|A\))/.test(text))
+  );
 }
 
 function splitBlocks(lines: Line[]): Block[] {
@@ -101,9 +103,13 @@ function splitBlocks(lines: Line[]): Block[] {
   return blocks;
 }
 
+function endsWithFaaValidity(text: string): boolean {
+  return text.includes('-') && FAA_END.test(text.slice(-MAX_FAA_END_LENGTH));
+}
+
 function hasLaterFaaValidity(lines: Line[], index: number): boolean {
   for (let laterIndex = index + 1; laterIndex < lines.length; laterIndex += 1) {
-    if (FAA_END.test(lines[laterIndex]?.text ?? '')) return true;
+    if (endsWithFaaValidity(lines[laterIndex]?.text ?? '')) return true;
   }
   return false;
 }
@@ -111,10 +117,12 @@ function hasLaterFaaValidity(lines: Line[], index: number): boolean {
 /** Whether nothing but a trailer can follow the line at `index` in a notice of `layout`. */
 function isFinalLine(lines: Line[], index: number, layout: NotamLayout): boolean {
   const text = lines[index]?.text ?? '';
-  if (FOOTER_END.test(text) || NATS_VALIDITY.test(text) || hasReportValidity(text)) return true;
-  if (layout === 'faa') return FAA_END.test(text) && !hasLaterFaaValidity(lines, index);
+  // Each `includes` here spares a regular expression scan, which is much slower on Hermes.
+  if (text.includes('SOURCE:') && FOOTER_END.test(text)) return true;
+  if ((text.startsWith('FROM:') && NATS_VALIDITY.test(text)) || hasReportValidity(text)) return true;
+  if (layout === 'faa') return endsWithFaaValidity(text) && !hasLaterFaaValidity(lines, index);
   if (text.startsWith('SCHEDULE:')) return lines[index + 1]?.text === '';
-  return LIMITS_END.test(text) && `${lines[index - 1]?.text} ${text}`.includes('F)');
+  return text.includes('G)') && LIMITS_END.test(text) && `${lines[index - 1]?.text} ${text}`.includes('F)');
 }
 
 /** Returns the index after the last line of the notice that starts at `startIndex`. */
@@ -133,7 +141,7 @@ function findNoticeEnd(lines: Line[], startIndex: number, layout: NotamLayout): 
       if (!continuesRunwayReport && (isRunwayReport || isOutdented || layout === 'text')) return index;
       paragraphIndex = index;
     }
-    if (!NOTABLE_LINE.test(text)) continue;
+
     hasRunwayReport ||= text.includes('RSC ');
     hasRunwayRemarks ||= hasRunwayReport && RSC_CONTINUATION.test(text);
     // A report has no opening line: its validity shows that the paragraph is a notice of its own.

@@ -155,7 +155,7 @@ function isFireCategoryChange(first: Token, category: NotamCategory): boolean {
 
 function isAboutAvgas(first: Token): boolean {
   return (
-    containsWord(first, 'AVGAS 100LL UL91 MOGAS') &&
+    findToken(first, BOUNDARY, ({ raw }) => /^(?:AVGAS|MOGAS|100LL|UL91)$/.test(raw)) !== undefined &&
     !findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET'))
   );
 }

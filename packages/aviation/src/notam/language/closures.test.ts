@@ -17,6 +17,7 @@ describe('closures', () => {
     ['AD AP CLSD', ['aerodrome full']],
     ['RWY 07/25 CLSD EXC TAX', ['runway 07/25 conditional']],
     ['RWY 07/25 CLSD.\nRMK: EXC SAR FLT', ['runway 07/25 conditional']],
+    ['RWY 07/25 CLSD\nRMK/(1) CROSSING AVBL (2) EXC SAR FLT', ['runway 07/25 conditional']],
     ['RWY 07 CLSD FOR LDG', ['runway 07 conditional']],
     ['TWY K CLSD TO ACFT WINGSPAN MORE THAN 79FT', ['taxiway K conditional']],
     ['RWY 07/25 EAST 900FT CLSD', ['runway 07/25 partial']],

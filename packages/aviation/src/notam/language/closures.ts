@@ -217,7 +217,8 @@ function introducesList(predicate: Token, subjects: Mention[], clause: Clause): 
   return isOneOf(lead, 'FLW FOLLOWING') || predicate === clause.first || predicate.next.raw === ':';
 }
 
-function hasLaterException({ first, end }: Clause): boolean {
+function hasLaterException({ first, end, classes }: Clause): boolean {
+  if (first.raw === 'RMK' && classes & WordClass.Exception) return true;
   let token = first;
   while (
     token !== end &&

@@ -1,7 +1,7 @@
 import { type Clause, findToken, skipListMarker } from './clauses';
 import type { StatedClosure } from './closures';
 import { readRunways, readTaxiways } from './designators';
-import { isOneOf, type Token } from './tokens';
+import { BOUNDARY, isOneOf, type Token } from './tokens';
 import type { Closure, ClosureExtent } from './types';
 import { FOREIGN_CLOSED_WORDS, WordClass } from './wordClasses';
 
@@ -21,15 +21,18 @@ const LINKING_WORDS = `EST SONT SERA ESTA ESTÁ ESTAN ESTARA IST TEMPO TEMPORAIR
   PARTIELLEMENT PARCIALMENTE PARZIALMENTE TEILWEISE : -`;
 const SECTION_WORDS = `BTN ENTRE TRA FRA ZWISCHEN ARASI ARASINDA PARTIELLE PARTIELLEMENT PARCIAL PARCIALMENTE PARZIALMENTE
   TEILWEISE KISMEN PREMIERS DERNIERS PRIMEROS ULTIMOS PRIMEIROS TRAMO`;
-const EXCEPTION_WORDS = 'EXC SAUF EXCEPTE EXCEPTO EXCETO SALVO ECCETTO AUSSER AUSGENOMMEN HARIC RAZEN OSIM';
+const EXCEPTION_WORDS =
+  'EXC SAUF EXCEPTE EXCEPTO EXCETO SALVO ECCETTO AUSSER AUSGENOMMEN HARIC HARICTIR RAZEN OSIM';
 const LIMITING_PREPOSITIONS = 'A AU AUX AL POUR PARA PER FUER FÜR ZA DE EN';
 const UNLIMITING_WORDS = `TOUT TOUS TOUTE TOUTES TODO TODOS TODA TODAS TUTTI ALLE CAUSE CAUSA RAISON TRAVAUX ENTRETIEN MAINT
   MAINTENANCE WIP OBRAS TRABAJOS MANTENIMIENTO MANUTENCAO LAVORI`;
 const REASON_WORDS = 'CAUSE CAUSA RAISON POR DEBIDO DEVIDO WEGEN ZARADI ZBOG';
 
+const MAX_SKIPPED_WORD_COUNT = 4;
+
 function skipWords(first: Token, words: string): Token {
   let token = first;
-  while (isOneOf(token, words)) token = token.next;
+  for (let count = 0; count < MAX_SKIPPED_WORD_COUNT && isOneOf(token, words); count++) token = token.next;
   return token;
 }
 
@@ -46,19 +49,18 @@ function limitsTraffic(token: Token): boolean {
   );
 }
 
-function getExtent({ first, end }: Clause): ClosureExtent {
+function getExtent({ first, end }: Clause, hasException: boolean): ClosureExtent {
   const reason = findToken(first, end, (token) => isOneOf(token, REASON_WORDS)) ?? end;
   if (findToken(first, reason, (token) => isOneOf(token, SECTION_WORDS))) return 'partial';
-  const isConditional = findToken(
-    first,
-    end,
-    (token) => isOneOf(token, EXCEPTION_WORDS) || limitsTraffic(token),
-  );
-  return isConditional ? 'conditional' : 'full';
+  return hasException || findToken(first, end, limitsTraffic) ? 'conditional' : 'full';
 }
 
 /** The facility must open the clause, since `ILS PISTE 09 FERME` closes no runway. */
-function readClosures(clause: Clause, codedFacility: Closure['facility'] | undefined): StatedClosure[] {
+function readClosures(
+  clause: Clause,
+  codedFacility: Closure['facility'] | undefined,
+  hasException: boolean,
+): StatedClosure[] {
   const start = skipWords(skipListMarker(clause), LEADING_WORDS);
   const hasClosureNoun = isOneOf(start, CLOSURE_NOUNS);
   const label = hasClosureNoun ? skipWords(skipWords(start.next, SECTION_WORDS), LEADING_WORDS) : start;
@@ -69,7 +71,7 @@ function readClosures(clause: Clause, codedFacility: Closure['facility'] | undef
     subject = facility === 'runway' ? readRunways(label) : readTaxiways(label.next);
   const isStated = hasClosureNoun || isClosedWord(skipWords(subject.last.next, LINKING_WORDS));
   if (!isStated && facility !== codedFacility) return [];
-  const extent = getExtent(clause);
+  const extent = getExtent(clause, hasException);
   const designators = subject.designators.length > 0 ? subject.designators : [undefined];
   return designators.map((designator) => ({
     facility,
@@ -89,13 +91,16 @@ function readClosures(clause: Clause, codedFacility: Closure['facility'] | undef
  */
 export function findForeignClosures(clauses: readonly Clause[], qCode: string | undefined): StatedClosure[] {
   const closures: StatedClosure[] = [];
+  let hasException: boolean | undefined;
   for (const clause of clauses) {
     const isForeign = clause.first.role === 'foreign';
     // The French text of a Canadian NOTAM only repeats the English.
     if (isForeign && clause.first.raw === 'FR') break;
     if (!isForeign && !(clause.classes & WordClass.Foreign)) continue;
     const codedFacility = isForeign && clause === clauses[0] ? Q_CODE_FACILITIES[qCode ?? ''] : undefined;
-    for (const closure of readClosures(clause, codedFacility)) closures.push(closure);
+    hasException ??=
+      findToken(clause.first, BOUNDARY, (token) => isOneOf(token, EXCEPTION_WORDS)) !== undefined;
+    for (const closure of readClosures(clause, codedFacility, hasException)) closures.push(closure);
   }
   return closures;
 }

@@ -11,6 +11,7 @@ import { WordClass } from './wordClasses';
 export const MAX_LEAD_CLAUSES = 6;
 const MIN_STATEMENT_WORD_COUNT = 3;
 const MAX_HEADING_LENGTH = 60;
+const MAX_SUBHEADING_LENGTH = 30;
 const STATE_WORD_PATTERN = /(?:[a-z]{3}ed|able|active|progress|operating|operational|withdrawn)$/;
 /** A trigger NOTAM that has named only its publication and dates so far. */
 const TRIGGER_HEADING_PATTERN = /^(?:Trigger NOTAM|NOTAM trigger)[^:]{0,120}(?:\d\w*\)?|modified|UTC)$/;
@@ -88,15 +89,18 @@ function findStatement(clause: Clause): Token | undefined {
 function hasVerb(first: Token, end: Token): boolean {
   const isVerb = (token: Token): boolean =>
     (hasClass(token, WordClass.Auxiliary | WordClass.Correction) && token.text !== 'May') ||
-    isOneOf(token, 'MEA MOCA MRA MCA DOES') ||
+    isOneOf(token, 'MEA MOCA MRA MCA DOES OCCUR') ||
     isOutage(token) ||
     (token.role !== 'name' && STATE_WORD_PATTERN.test(token.text));
   return findToken(first, end, isVerb) !== undefined;
 }
 
-/** Whether `excerpt` only names a subject or a publication, so that the statement is in the clause `next`. */
-function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): boolean {
-  if (!next) return false;
+/** Whether `excerpt` only names a subject or a publication, so that the statement follows the clause at `index`. */
+function isHeading(excerpt: string, clauses: readonly Clause[], index: number): boolean {
+  const clause = clauses[index];
+  const next = clauses[index + 1];
+  if (!clause || !next) return false;
+  if (clause.first.raw === 'TEMPORARY' && clause.first.next.raw === 'FLIGHT') return false;
   if (isOutage(next.first) || TRIGGER_HEADING_PATTERN.test(excerpt)) return true;
   const { first, end } = clause;
   if (excerpt.length > MAX_HEADING_LENGTH || findToken(first, end, isOutage)) return false;
@@ -111,7 +115,7 @@ function isHeading(excerpt: string, clause: Clause, next: Clause | undefined): b
   )
     return false;
   if (end.previous.raw === ':' && !isListItem) return next.end.previous.raw !== ':' || !hasVerb(first, end);
-  return (end.previous.raw === ':' || !hasVerb(first, end)) && hasVerb(next.first, next.end);
+  return (end.previous.raw === ':' || !hasVerb(first, end)) && precedesStatement(clauses, index);
 }
 
 /** Returns the Q code in words; a condition such as "see the text" adds nothing to the subject. */
@@ -127,7 +131,9 @@ function summarizeQCode(qCode: string | undefined): string | undefined {
 /** Returns a line that ends with a colon together with all its items, when they fit and hold no position. */
 function joinShortList(start: Token, clauses: readonly Clause[]): string | undefined {
   const end =
-    clauses.find(({ first }, index) => index > 0 && hasClass(first, WordClass.Reference))?.first ?? BOUNDARY;
+    clauses.find(
+      ({ first }, index) => index > 0 && (hasClass(first, WordClass.Reference) || first.raw === 'FR'),
+    )?.first ?? BOUNDARY;
   let text = '';
   for (let token = start; token !== end; token = token.next) {
     if (text.length > MAX_SUMMARY_LENGTH || token.role === 'foreign' || isPosition(token)) return undefined;
@@ -143,6 +149,10 @@ function joinShortList(start: Token, clauses: readonly Clause[]): string | undef
   return text.endsWith(':') ? undefined : text.replace(/\.$/, '');
 }
 
+function precedesStatement(clauses: readonly Clause[], index: number): boolean {
+  return clauses.slice(index + 1, index + 3).some(({ first, end }) => hasVerb(first, end));
+}
+
 function findLeadText(clauses: readonly Clause[]): string {
   let heading = '';
   for (let index = 0; index < MAX_LEAD_CLAUSES; index++) {
@@ -156,11 +166,17 @@ function findLeadText(clauses: readonly Clause[]): string {
     const list = clause.end.previous.raw === ':' && !hasHeading && joinShortList(start, clauses.slice(index));
     if (list && !VAGUE_PATTERN.test(excerpt)) return list;
     if (hasHeading) {
-      const isComplete = excerpt.includes(' ') || isOutage(start);
-      return isComplete && !excerpt.endsWith('…') ? `${heading}: ${uncapitalize(excerpt, start)}` : heading;
+      if ((!excerpt.includes(' ') && !isOutage(start)) || excerpt.endsWith('…')) break;
+      const isSubheading =
+        excerpt.length <= MAX_SUBHEADING_LENGTH &&
+        !hasVerb(start, clause.end) &&
+        !hasVerb(clauses[index - 1]?.first ?? start, start);
+      heading = `${heading}: ${uncapitalize(excerpt, start)}`;
+      if (isSubheading && precedesStatement(clauses, index)) continue;
+      break;
     }
     const isStatement = excerpt.includes(' ') && !VAGUE_PATTERN.test(excerpt);
-    if (isStatement && !isHeading(excerpt, clause, clauses[index + 1])) return excerpt;
+    if (isStatement && !isHeading(excerpt, clauses, index)) return excerpt;
     heading = excerpt;
   }
   return heading;
@@ -181,7 +197,7 @@ export function summarizeLead(clauses: readonly Clause[], qCode: string | undefi
 export function uncapitalize(text: string, first: Token): string {
   const keepsCapital =
     first.role === 'name' ||
-    hasClass(first, WordClass.Month | WordClass.Weekday) ||
+    (hasClass(first, WordClass.Month | WordClass.Weekday) && !/^(?:Daily|Holiday)/.test(text)) ||
     /^[A-Z][^a-z]/.test(text);
   return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
 }

@@ -156,7 +156,8 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
   if (raw.length === 3 && form === 'name' && hasClass(previous, WordClass.Navaid)) return true;
   if (raw.length === 3 && form === 'word' && hasClass(next, WordClass.Navaid))
     return !isOneOf(token, 'NEW OLD USE ADD SEE ONE TWO');
-  if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw)) return true;
+  if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw))
+    return !isOneOf(token, 'SRA ASR');
   const isLocation = isAmongLocations(raw, locations);
   if (isLocation && form === 'contraction') return previous === BOUNDARY && isFaaKeyword(next);
   if (isLocation && form === 'word') return previous === BOUNDARY;

@@ -18,8 +18,9 @@ function omit(token: Token): void {
 const pluralizeLabel: PhraseRule = (label) => {
   const { previous } = label;
   const first = label.next.raw === 'NR' ? label.next.next : label.next;
+  const last = first.next.raw === '/' && first.next.next.role === 'identifier' ? first.next.next : first;
   const isList =
-    first.role === 'identifier' && isOneOf(first.next, ', AND &') && first.next.next.role === 'identifier';
+    first.role === 'identifier' && isOneOf(last.next, ', AND &') && last.next.next.role === 'identifier';
   const isRange =
     first.role === 'identifier' &&
     label.raw === 'TWY' &&

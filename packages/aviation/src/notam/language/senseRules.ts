@@ -143,6 +143,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   MAY: readMay,
   MIN: readMinutes,
   MNT: (token) => inflect('monitor', 'monitored', endsPhrase(token) ? 'monitored' : undefined)(token),
+  MOD: ({ next }) => (isOneOf(next, 'TURB TURBULENCE ICE ICING') ? 'moderate' : undefined),
   MOV: ({ next, previous }) =>
     isOneOf(next, 'AREA AREAS') || isOneOf(previous, 'GND ACFT EACH') ? 'movement' : undefined,
   // NA is also a preposition in Slavic languages and Portuguese, and part of Thai names.

@@ -186,7 +186,7 @@ export const readTemporary: SenseRule = (token) => {
   const { next } = token;
   const precedesPredicate =
     hasClass(next, WordClass.Closed | WordClass.Outage) ||
-    isOneOf(next, 'NOT AVBL ACT OUT LTD CHG INSTL CNL') ||
+    (isOneOf(next, 'NOT AVBL ACT OUT LTD CHG INSTL CNL') && (next.raw === 'OUT' || next.next.raw !== 'OF')) ||
     (next.raw.endsWith('ED') && !isOneOf(next.next, 'AREA AREAS AIRSPACE ZONE'));
   return precedesPredicate || followsBe(token) || endsPhrase(token) ? 'temporarily' : undefined;
 };

@@ -40,6 +40,7 @@ describe('summary', () => {
       'VORTAC KLO AVBL AS FLW:\n- VOR OPERATIVE\n- DME NOT AVBL\nREF AIP ENR 4.1',
       'VORTAC KLO available as follows: VOR operative; DME not available',
     ],
+    ['SRA RWY 07 MINIMA RAISED', 'SRA runway 07 minima raised'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {
     expect(interpret(text).summary).toBe(expected);

@@ -25,7 +25,7 @@ export const AMBIGUOUS_TERMS = `AERO ALTA APPL APPR COLL COMP CONF CONN CONT CON
   PERS PRES PROF PROV RESP SPEC SUPR TAND TRAN TRANS TROP`;
 
 /** Capitals that are not abbreviations of the glossary: Roman numerals, states and datums. */
-export const LITERALS = 'I II III IV VI VII VIII IX XI XII IIIA IIIB IIIC UK USA UAE EU NATO COVID CS';
+export const LITERALS = 'I II III IV VI VII VIII IX XI XII IIIA IIIB IIIC UK USA UAE EU NATO COVID CS RNAS';
 
 /**
  * The wording of a term in running NOTAM text, where it differs from the first glossary sense: another sense,

@@ -67,11 +67,9 @@ function isLetter(code: number): boolean {
 }
 
 function skipLetters(text: string, start: number): number {
-  for (let end = start; ; end++) {
-    const code = text.charCodeAt(end);
-    // The range test avoids a call per letter, which Hermes does not inline.
-    if (!(code >= 65 && code <= 90) && !(code > 127 && isLetter(code))) return end;
-  }
+  let end = start;
+  while (isLetter(text.charCodeAt(end))) end++;
+  return end;
 }
 
 /** Returns the end of the word, or of the compound term such as `U/S`, whose first letters end at `end`. */
@@ -145,10 +143,16 @@ export function tokenize(text: string): Token {
     let shape: TokenShape = 'symbol';
     let end = start + 1;
     if (isLetter(code)) {
-      end = skipLetters(text, end);
+      // An inline loop, because this is the hottest one and Hermes inlines no call.
+      let following = text.charCodeAt(end);
+      while ((following >= 65 && following <= 90) || (following > 127 && isLetter(following)))
+        following = text.charCodeAt(++end);
       // A closure must not be missed because the space after it was lost.
-      if (code === LETTER_C && end - start > 4 && text.startsWith('CLSD', start)) end = start + 4;
-      const following = text.charCodeAt(end);
+      if (code === LETTER_C && end - start > 4 && text.startsWith('CLSD', start)) {
+        end = start + 4;
+        following = text.charCodeAt(end);
+      }
+
       shape = 'word';
       if (following === SLASH || following === HYPHEN) {
         end = findWordEnd(text, start, end);
@@ -204,8 +208,9 @@ export function hasDigits(token: Token): boolean {
 
 const wordSets = new Map<string, Set<string>>();
 
-/** Whether the spelling of `token` is one of the space-separated `words`, which must be a constant. */
+/** Whether the spelling of `token` is one of the space-separated `words`, which must be a constant without digits. */
 export function isOneOf(token: Token, words: string): boolean {
+  if (token.shape !== 'word' && token.shape !== 'symbol') return false;
   let wordSet = wordSets.get(words);
   if (!wordSet) wordSets.set(words, (wordSet = new Set(splitWords(words))));
   return wordSet.has(token.raw);

@@ -13,7 +13,7 @@ const REPORT_VALIDITY = new RegExp(
 );
 
 export function hasReportValidity(line: string): boolean {
-  return REPORT_VALIDITY.test(line);
+  return line.includes('UNTIL') && REPORT_VALIDITY.test(line);
 }
 
 /** Parses a domestic or FDC notice: "!JFK 01/123 JFK <body> 2603020600-2603312200". */

@@ -6,7 +6,8 @@ import type { LayoutFields } from './types';
 
 const NUMBER_LINE =
   /([A-Z]{0,2}\d{1,5}\/\d{2,4})(?:([A-Z])(\d\d))?(?:\s+NOTAM([NRC])?(?:\s+([A-Z]{0,2}\d{1,5}\/\d{2,4}))?)?/;
-const ITEM_MARKER = /(?<![A-Z])([QABCD])\)/;
+const ITEM_LETTERS = 'QABCD';
+const MARKER_PREFIXES = ' \n(';
 const BODY_MARKER = /(?<![A-Z])E\)/;
 const SOFIA_VALIDITY = /DU ?: ?(.{1,30}?)\s+AU ?: ?(.*)/;
 const NATS_TRAILER =
@@ -22,12 +23,16 @@ function parseLocations(itemA = ''): string[] {
 
 /** Returns the text before the first marker, and the value of each of the items Q and A to D in `head`. */
 function splitItems(head: string): { preamble: string; items: Items } {
-  const pieces = head.split(ITEM_MARKER);
   const items: Items = { Q: undefined, A: undefined, B: undefined, C: undefined, D: undefined };
-  for (let index = 1; index < pieces.length; index += 2) {
-    items[pieces[index] ?? ''] ??= (pieces[index + 1] ?? '').trim();
+  let end = head.length;
+  // Searching backwards lets the first of two equal markers win.
+  for (let offset = head.lastIndexOf(')'); offset > 0; offset = head.lastIndexOf(')', offset - 1)) {
+    const letter = head.charAt(offset - 1);
+    if (!ITEM_LETTERS.includes(letter) || !MARKER_PREFIXES.includes(head.charAt(offset - 2))) continue;
+    items[letter] = head.slice(offset + 1, end).trim();
+    end = Math.max(0, offset - 2);
   }
-  return { preamble: pieces[0] ?? '', items };
+  return { preamble: head.slice(0, end), items };
 }
 
 /** Parses the ICAO layout and its SOFIA and autorouter variants, which differ in number line and dates. */
@@ -36,7 +41,7 @@ export function parseIcaoLayout(notice: string): LayoutFields {
   const { preamble, items } = splitItems(notice.slice(0, bodyMarker?.index));
   const number = NUMBER_LINE.exec(preamble);
   const action = ACTIONS[number?.[4] ?? ''] ?? 'new';
-  const sofiaValidity = SOFIA_VALIDITY.exec(preamble);
+  const sofiaValidity = preamble.includes('DU') ? SOFIA_VALIDITY.exec(preamble) : null;
   const startText = items.B ?? sofiaValidity?.[1] ?? '';
   const endText = items.C ?? sofiaValidity?.[2]?.trim() ?? '';
   const { validity, warnings } = parseValidity(startText, endText);

@@ -9,7 +9,8 @@ const MAX_LIMITS_LENGTH = 80;
 
 /** Separates items F and G (in the NATS layout, LOWER and UPPER) from the end of `body`. */
 export function extractLimits(body: string): LayoutFields {
-  const match = LIMIT_ITEMS.exec(body.slice(-MAX_LIMITS_LENGTH));
+  const tail = body.slice(-MAX_LIMITS_LENGTH);
+  const match = (tail.includes('F)') || tail.includes('LOWER:')) && LIMIT_ITEMS.exec(tail);
   if (!match) return { text: body };
   return { text: body.slice(0, -match[0].length).trim(), lowerLimit: match[1], upperLimit: match[2] };
 }

@@ -9,7 +9,7 @@ import { parseSnowtamLayout } from './snowtam';
 import type { LayoutFields } from './types';
 
 const AFTN_HEADING = /^(?:[A-Z]{2}(?: [A-Z]{8})+\s+)?\d{6} [A-Z]{8}\s+/;
-const FOOTER = /\sCREATED: ?(\d[\dA-Z :]{10,24}?)\s*(?:SOURCE: ?\S*)?$/;
+const FOOTER = /^\sCREATED: ?(\d[\dA-Z :]{10,24}?)\s*(?:SOURCE: ?\S*)?$/;
 /** The marker that follows item A or the location of an FAA notice. */
 const OPENING_PART_MARKER = /^((?:!\S+ \S+ \S+|[\s\S]{0,120}?A\)[A-Z /]{4,60}?)) PART (\d\d?) OF (\d\d?)\b/;
 /** A notice that its distributor has already joined contains one of these for each part. */
@@ -65,8 +65,9 @@ function parseLayout(layout: NotamLayout, notice: string): LayoutFields {
 /** Removes the envelope (AFTN heading, footer, part markers, parentheses) and parses the layout within. */
 export function parseNotice({ layout, rawText, headingLocation }: Notice): ParsedNotam {
   const notice = rawText.toUpperCase().replace(AFTN_HEADING, '');
-  const footer = notice.includes('CREATED:') ? FOOTER.exec(notice) : null;
-  const { text, parts } = extractPartMarkers(notice.slice(0, footer?.index).trim());
+  const footerOffset = notice.lastIndexOf('CREATED:') - 1;
+  const footer = footerOffset >= 0 ? FOOTER.exec(notice.slice(footerOffset)) : null;
+  const { text, parts } = extractPartMarkers((footer ? notice.slice(0, footerOffset) : notice).trim());
   const fields = parseLayout(layout, removeClosingParenthesis(text));
   return {
     layout: fields.layout ?? layout,
