@@ -1,3 +1,10 @@
 import type { RouteObject } from 'react-router';
 
-export const notamRoutes: RouteObject[] = [];
+import { loadPage } from './loadPage';
+
+export const notamRoutes: RouteObject[] = [
+  {
+    path: 'tools/notam',
+    lazy: loadPage(() => import('../pages/notam/NotamDecoderPage'), 'NotamDecoderPage'),
+  },
+];

@@ -1,4 +1,5 @@
 export * from './cardModel';
+export * from './decoderText';
 export * from './filterModel';
 export * from './useNotamDecoder';
 export * from './useNotamList';

@@ -1,21 +1,18 @@
 import {
   createWeekStrip,
   type DecodedNotam,
-  describeNotamStatus,
   describeVerticalLimits,
   formatNotamForSharing,
-  getNotamStatus,
-  mayBeInForce,
-  NOTAM_CATEGORY_LABELS,
-  NOTAM_SEVERITY_LABELS,
+  type NotamSeverity,
+  type NotamStatus,
 } from '@downroute/aviation';
+import { createNotamHeading, type NotamHeadingModel } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Button, Card, Column, Icon, IconButton, Notice, Row, Text } from '../ui';
-import { SEVERITY_APPEARANCES, STATUS_APPEARANCES } from './appearance';
+import { Badge, Button, Card, Column, Icon, IconButton, type IconName, Notice, Row, Text } from '../ui';
 import { NotamOriginal, NotamRawText } from './NotamOriginal';
 import { NotamText } from './NotamText';
 import { RunwayThirds } from './RunwayThirds';
@@ -30,36 +27,45 @@ interface NotamCardProps {
   startsUndecoded?: boolean;
 }
 
-function NotamHeading({ notam, at }: NotamCardProps): ReactElement {
-  const { status, label } = describeNotamStatus(notam, at);
-  const hasEnded = status === 'expired';
-  const severity = SEVERITY_APPEARANCES[notam.severity];
-  const { color, icon } = STATUS_APPEARANCES[status];
-  const { supersededBy } = notam;
+const SEVERITY_ICONS: Record<NotamSeverity, IconName> = {
+  critical: 'alert-circle',
+  caution: 'warning',
+  information: 'information-circle',
+};
+const STATUS_ICONS: Record<NotamStatus, IconName> = {
+  active: 'radio-button-on',
+  upcoming: 'time-outline',
+  inactive: 'pause-circle-outline',
+  expired: 'close-circle-outline',
+  unknown: 'help-circle-outline',
+};
+
+function NotamHeading({ notam, heading }: { notam: DecodedNotam; heading: NotamHeadingModel }): ReactElement {
+  const color = colors[heading.statusColor];
   return (
     <Column gap="xs">
       <Row wrap>
         <Badge
-          label={NOTAM_SEVERITY_LABELS[notam.severity]}
-          icon={severity.icon}
-          color={hasEnded ? colors.textSecondary : severity.color}
+          label={heading.severityLabel}
+          icon={SEVERITY_ICONS[notam.severity]}
+          color={colors[heading.severityColor]}
         />
         <Text variant="label" style={styles.grow}>
-          {NOTAM_CATEGORY_LABELS[notam.category]}
+          {heading.categoryLabel}
         </Text>
         {notam.id !== undefined && <Text variant="label">{notam.id}</Text>}
       </Row>
       <Text
         variant="subheading"
-        color={hasEnded ? colors.textSecondary : undefined}
-        style={hasEnded && supersededBy && styles.superseded}
+        color={colors[heading.summaryColor]}
+        style={heading.isSuperseded && styles.superseded}
       >
         {notam.summary}
       </Text>
       <Row gap="xs">
-        <Icon name={icon} size={14} color={color} />
+        <Icon name={STATUS_ICONS[heading.status]} size={14} color={color} />
         <Text variant="small" color={color} style={styles.status}>
-          {label}
+          {heading.statusLabel}
         </Text>
       </Row>
     </Column>
@@ -98,10 +104,10 @@ export const NotamCard = memo(function NotamCard({
 }: NotamCardProps): ReactElement {
   const [isDecoded, setIsDecoded] = useRecyclingState(!startsUndecoded, [notam]);
   const [isOriginalVisible, setIsOriginalVisible] = useRecyclingState(false, [notam]);
-  const isCritical = notam.severity === 'critical' && mayBeInForce(getNotamStatus(notam, at));
+  const heading = createNotamHeading(notam, at);
   return (
-    <Card color={isCritical ? colors.danger : undefined} style={styles.card}>
-      <NotamHeading notam={notam} at={at} />
+    <Card color={heading.isHighlighted ? colors.danger : undefined} style={styles.card}>
+      <NotamHeading notam={notam} heading={heading} />
       {notam.warnings.map((warning) => (
         <Notice key={warning} tone="warning" title={warning} />
       ))}

@@ -1,11 +1,10 @@
+import { describeHiddenNotams, formatNotamCount, formatNotamListForSharing } from '@downroute/aviation';
 import {
-  describeHiddenNotams,
-  formatNotamCount,
-  formatNotamListForSharing,
-  formatUtcDayMonth,
-  formatUtcTime,
-} from '@downroute/aviation';
-import type { NotamListState } from '@downroute/client';
+  formatNotamFilterTime,
+  listNotamCategoryOptions,
+  NOTAM_TIME_FILTER_OPTIONS,
+  type NotamListState,
+} from '@downroute/client';
 import { colors, MIN_TOUCH_SIZE } from '@downroute/theme';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,31 +13,19 @@ import { Button, ChipGroup, Column, IconButton, Row, SegmentedControl, Text } fr
 import { NotamTimeSheet } from './NotamTimeSheet';
 import { copyText, shareText } from './sharing';
 
-const TIME_FILTER_OPTIONS = [
-  { value: false, label: 'All' },
-  { value: true, label: 'In force' },
-];
-
 /** The time and category filters, and the count of what they show and hide. */
 export function NotamFilterBar({ state }: { state: NotamListState }): ReactElement {
   const { list, filter } = state;
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
-  const timeLabel = `${state.isNow ? 'Now' : formatUtcDayMonth(filter.at)} ${formatUtcTime(filter.at)}`;
+  const timeLabel = formatNotamFilterTime(state);
   const hiddenText = describeHiddenNotams(list);
-  const categoryOptions = [
-    { value: null, label: 'All types' },
-    ...list.categories.map(({ category, label, count }) => ({
-      value: category,
-      label: `${label} (${count})`,
-    })),
-  ];
   return (
     <Column gap="xs">
       <Row>
         <Column fill>
           <SegmentedControl
             label="Show"
-            options={TIME_FILTER_OPTIONS}
+            options={NOTAM_TIME_FILTER_OPTIONS}
             value={filter.isInForceOnly}
             onChange={state.setIsInForceOnly}
           />
@@ -56,7 +43,7 @@ export function NotamFilterBar({ state }: { state: NotamListState }): ReactEleme
       {list.categories.length > 1 && (
         <ChipGroup
           label="Category"
-          options={categoryOptions}
+          options={listNotamCategoryOptions(list)}
           value={filter.category ?? null}
           onChange={(category) => state.setCategory(category ?? undefined)}
         />

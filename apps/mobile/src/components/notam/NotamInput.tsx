@@ -1,5 +1,5 @@
-import { formatAge, formatNotamCount, MINUTE_MS } from '@downroute/aviation';
-import { type NotamDecoder, useNow } from '@downroute/client';
+import { MINUTE_MS } from '@downroute/aviation';
+import { describeRecentPaste, NOTAM_DECODER_TEXT, type NotamDecoder, useNow } from '@downroute/client';
 import { colors, fontSizes } from '@downroute/theme';
 import { getStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
@@ -30,7 +30,7 @@ function RecentPastes({ decoder }: { decoder: NotamDecoder }): ReactElement {
             icon="time-outline"
             iconColor={colors.textSecondary}
             title={paste.title}
-            subtitle={`${formatNotamCount(paste.notamCount)} · ${formatAge(new Date(paste.pastedAt), now)}`}
+            subtitle={describeRecentPaste(paste, now)}
             onPress={() => decoder.decodeRecentPaste(paste)}
           />
         ))}
@@ -57,7 +57,7 @@ export function NotamInput({ decoder }: { decoder: NotamDecoder }): ReactElement
           value={text}
           onChangeText={setText}
           error={decoder.error}
-          placeholder="One notice or a whole briefing: ICAO, FAA, Lido, SNOWTAM…"
+          placeholder={NOTAM_DECODER_TEXT.placeholder}
           multiline
           autoCapitalize="characters"
           autoCorrect={false}
@@ -80,15 +80,13 @@ export function NotamInput({ decoder }: { decoder: NotamDecoder }): ReactElement
       <ListGroup>
         <ListRow
           icon="document-text-outline"
-          title="Open a text file"
-          subtitle="A saved briefing, up to 2 MB"
+          {...NOTAM_DECODER_TEXT.fileRow}
           onPress={() => decoder.decodeFile(files.pickFile)}
         />
         <ListRow
           icon="sparkles-outline"
           iconColor={colors.gold}
-          title="Try an example"
-          subtitle="Closures, a schedule and a SNOWTAM"
+          {...NOTAM_DECODER_TEXT.exampleRow}
           onPress={decoder.decodeExample}
         />
       </ListGroup>

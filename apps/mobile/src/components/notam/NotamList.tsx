@@ -1,13 +1,8 @@
-import {
-  type DecodedNotam,
-  formatUtcDateTime,
-  type NotamGroup,
-  type NotamListItem,
-} from '@downroute/aviation';
-import { type NotamListState, useNotamList } from '@downroute/client';
+import type { DecodedNotam, NotamGroup } from '@downroute/aviation';
+import { describeEmptyNotamFilter, type NotamListState, useNotamList, useNotamRows } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -26,8 +21,6 @@ interface NotamListProps {
   footer?: ReactElement;
 }
 
-type ListRow = NotamGroup | NotamListItem;
-
 function GroupHeading({ group }: { group: NotamGroup }): ReactElement {
   return (
     <Row style={styles.groupHeading}>
@@ -43,13 +36,8 @@ function GroupHeading({ group }: { group: NotamGroup }): ReactElement {
 }
 
 function FilteredOutState({ state }: { state: NotamListState }): ReactElement {
-  const { category, at } = state.filter;
   return (
-    <EmptyState
-      icon="funnel-outline"
-      title="The filter hides every NOTAM"
-      message={`None of these notices${category ? ' in this category' : ''} is in force at ${formatUtcDateTime(at)}.`}
-    >
+    <EmptyState icon="funnel-outline" {...describeEmptyNotamFilter(state.filter)}>
       <Button label="Show all" variant="secondary" onPress={state.showAll} />
     </EmptyState>
   );
@@ -64,13 +52,9 @@ export function NotamList({
   footer,
 }: NotamListProps): ReactElement {
   const state = useNotamList(notams, defaultTime);
-  const { groups } = state.list;
   const { at } = state.filter;
   const paddingBottom = useBottomInset();
-  const rows = useMemo(
-    () => groups.flatMap((group): ListRow[] => (isForOneAirport ? group.items : [group, ...group.items])),
-    [groups, isForOneAirport],
-  );
+  const rows = useNotamRows(state.list.groups, !isForOneAirport);
   return (
     <FlashList
       data={rows}

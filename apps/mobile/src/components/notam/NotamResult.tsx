@@ -1,4 +1,4 @@
-import type { NotamDecoderResult } from '@downroute/client';
+import { formatSkippedLineCount, NOTAM_DECODER_TEXT, type NotamDecoderResult } from '@downroute/client';
 import { type ReactElement, useState } from 'react';
 
 import { Button, Notice, Sheet, Text } from '../ui';
@@ -7,14 +7,15 @@ import { NotamRawText } from './NotamOriginal';
 
 function SkippedLines({ lines }: { lines: string[] }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const label = lines.length === 1 ? '1 heading line skipped' : `${lines.length} heading lines skipped`;
   return (
     <>
-      <Button label={label} variant="text" onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label={formatSkippedLineCount(lines.length)}
+        variant="text"
+        onPress={() => setIsSheetOpen(true)}
+      />
       <Sheet isVisible={isSheetOpen} title="Skipped lines" onClose={() => setIsSheetOpen(false)}>
-        <Text variant="small">
-          These lines were read as page or section headings, not as part of a NOTAM.
-        </Text>
+        <Text variant="small">{NOTAM_DECODER_TEXT.skippedLinesNote}</Text>
         <NotamRawText text={lines.join('\n')} />
       </Sheet>
     </>
@@ -26,7 +27,7 @@ export function NotamResult({ result }: { result: NotamDecoderResult }): ReactEl
     <NotamList
       key={result.id}
       notams={result.notams}
-      header={result.isExample && <Notice title="Example: these notices are invented" />}
+      header={result.isExample && <Notice title={NOTAM_DECODER_TEXT.exampleNotice} />}
       footer={result.skippedLines.length > 0 ? <SkippedLines lines={result.skippedLines} /> : undefined}
     />
   );

@@ -1,40 +1,24 @@
-import {
-  describeBraking,
-  describeSurface,
-  rateSurface,
-  type RunwayCondition,
-  type RunwayThird,
-  type SurfaceRating,
-} from '@downroute/aviation';
+import type { RunwayCondition } from '@downroute/aviation';
+import { listRunwayThirds, type RunwayThirdModel } from '@downroute/client';
 import { applyOpacity, colors, radii, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Icon, Row, Text } from '../ui';
 
-const RATING_COLORS: Record<SurfaceRating, string> = {
-  good: colors.success,
-  medium: colors.gold,
-  poor: colors.danger,
-  unrated: colors.textSecondary,
-};
-const THIRD_NAMES = ['First third', 'Middle third', 'Last third'];
-
-function Third({ third, name }: { third: RunwayThird; name: string }): ReactElement {
-  const color = RATING_COLORS[rateSurface(third)];
-  const braking = describeBraking(third);
-  const code = third.conditionCode === undefined ? undefined : `code ${third.conditionCode}`;
-  const description = [code, describeSurface(third), braking].filter(Boolean).join(', ');
+function Third({ third }: { third: RunwayThirdModel }): ReactElement {
+  const { code, surface, braking, accessibilityLabel } = third;
+  const color = colors[third.color];
   return (
-    <Column fill gap="xs" accessible role="img" aria-label={`${name}: ${description}`}>
+    <Column fill gap="xs" accessible role="img" aria-label={accessibilityLabel}>
       <View style={[styles.pavement, { backgroundColor: applyOpacity(color, 0.16), borderColor: color }]}>
         <Text variant="code" color={color} align="center">
-          {third.conditionCode ?? '–'}
+          {code}
         </Text>
       </View>
       <Column style={styles.description}>
         <Text variant="caption" color={colors.text} align="center">
-          {describeSurface(third).replace(/ (mm|in)\)/g, '\u00a0$1)')}
+          {surface}
         </Text>
         {braking !== undefined && (
           <Text variant="caption" color={color} align="center">
@@ -48,7 +32,6 @@ function Third({ third, name }: { third: RunwayThird; name: string }): ReactElem
 
 /** A runway as three thirds in the direction of its designator, colored by condition. */
 export function RunwayThirds({ condition }: { condition: RunwayCondition }): ReactElement {
-  const thirds = condition.isReportedByThird ? condition.thirds : condition.thirds.slice(0, 1);
   return (
     <Column gap="xs">
       <Row gap="xs">
@@ -58,12 +41,8 @@ export function RunwayThirds({ condition }: { condition: RunwayCondition }): Rea
         {condition.isReportedByThird && <Icon name="arrow-forward" size={12} color={colors.gold} />}
       </Row>
       <Row gap="xxs" align="flex-start">
-        {thirds.map((third, index) => (
-          <Third
-            key={index}
-            third={third}
-            name={condition.isReportedByThird ? (THIRD_NAMES[index] ?? '') : 'Whole runway'}
-          />
+        {listRunwayThirds(condition).map((third, index) => (
+          <Third key={index} third={third} />
         ))}
       </Row>
     </Column>

@@ -1,4 +1,5 @@
-import { formatUtcDayMonth, type WeekStripDay } from '@downroute/aviation';
+import type { WeekStripDay } from '@downroute/aviation';
+import { describeScheduleDay } from '@downroute/client';
 import { applyOpacity, colors, radii, spacing } from '@downroute/theme';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
@@ -8,11 +9,6 @@ import { Column, Row, Text, Touchable } from '../ui';
 
 const TRACK_HEIGHT = 48;
 const MIN_PERIOD_HEIGHT = 2;
-
-function describeDay({ weekday, date, periods }: WeekStripDay): string {
-  const times = periods.map(({ label }) => `${label}Z`).join(', ');
-  return `${weekday} ${formatUtcDayMonth(date)}: ${times || 'not in force'}`;
-}
 
 /** Runs from 00:00Z at the top to 24:00Z at the bottom. */
 function DayTrack({ day }: { day: WeekStripDay }): ReactElement {
@@ -51,7 +47,7 @@ export function WeekStrip({
           <Touchable
             key={day.weekday}
             role="radio"
-            aria-label={describeDay(day)}
+            aria-label={describeScheduleDay(day)}
             aria-checked={index === selectedIndex}
             haptic="selection"
             onPress={() => setSelectedIndex(index)}
@@ -75,7 +71,7 @@ export function WeekStrip({
       </Row>
       {selectedDay && (
         <Text variant="small" color={colors.text}>
-          {describeDay(selectedDay)}
+          {describeScheduleDay(selectedDay)}
         </Text>
       )}
     </Column>

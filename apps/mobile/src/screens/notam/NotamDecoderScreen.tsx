@@ -1,4 +1,4 @@
-import { type NotamDecoder, useNotamDecoder } from '@downroute/client';
+import { NOTAM_DECODER_TEXT, type NotamDecoder, useNotamDecoder } from '@downroute/client';
 import { spacing } from '@downroute/theme';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -12,13 +12,7 @@ import { useIsTablet } from '../../hooks/useIsTablet';
 function DecoderOutput({ decoder }: { decoder: NotamDecoder }): ReactElement {
   if (decoder.isDecoding) return <Skeleton />;
   if (decoder.result) return <NotamResult result={decoder.result} />;
-  return (
-    <EmptyState
-      icon="reader-outline"
-      title="Nothing decoded yet"
-      message="Paste a briefing to read it in plain English, by airport and with the most severe notices first."
-    />
-  );
+  return <EmptyState icon="reader-outline" {...NOTAM_DECODER_TEXT.emptyState} />;
 }
 
 /** A tablet shows the input beside the result. A phone shows one of them, and Back returns to the input. */

@@ -1,0 +1,50 @@
+import { NOTAM_DECODER_TEXT, type NotamDecoder, useNotamDecoder } from '@downroute/client';
+import { type DragEvent, type ReactElement, useState } from 'react';
+import { IoReaderOutline } from 'react-icons/io5';
+
+import styles from '../../components/notam/NotamDecoder.module.css';
+import { NotamInput } from '../../components/notam/NotamInput';
+import { NotamResult } from '../../components/notam/NotamResult';
+import { EmptyState, Page, Skeleton } from '../../components/ui';
+
+function DecoderOutput({ decoder: { isDecoding, result } }: { decoder: NotamDecoder }): ReactElement {
+  if (isDecoding) return <Skeleton />;
+  if (result) return <NotamResult key={result.id} result={result} />;
+  return <EmptyState icon={IoReaderOutline} {...NOTAM_DECODER_TEXT.emptyState} />;
+}
+
+/** The whole page accepts a dropped file. */
+export function NotamDecoderPage(): ReactElement {
+  const decoder = useNotamDecoder();
+  const [isDragging, setIsDragging] = useState(false);
+
+  function decodeFile(file: File | undefined): void {
+    if (!file) return;
+    void decoder.decodeFile(() => Promise.resolve({ byteCount: file.size, readText: () => file.text() }));
+  }
+
+  function handleDrag(event: DragEvent): void {
+    // Dragged text keeps its default action, which inserts it into the text area.
+    if (!event.dataTransfer.types.includes('Files')) return;
+    event.preventDefault();
+    setIsDragging(event.type === 'dragover');
+    if (event.type === 'drop') decodeFile(event.dataTransfer.files[0]);
+  }
+
+  return (
+    <div
+      className={styles.dropZone}
+      data-dragging={isDragging}
+      onDragOver={handleDrag}
+      onDragLeave={handleDrag}
+      onDrop={handleDrag}
+    >
+      <Page title="NOTAM decoder" hasDisclaimer>
+        <div className={styles.layout}>
+          <NotamInput decoder={decoder} onFile={decodeFile} />
+          <DecoderOutput decoder={decoder} />
+        </div>
+      </Page>
+    </div>
+  );
+}
