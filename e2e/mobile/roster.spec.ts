@@ -3,8 +3,23 @@ import type { Page } from '@playwright/test';
 
 import { callApi, createPilot } from '../support/api';
 import { API_URL } from '../support/environment';
-import { chooseDate, expect, fillField, findButton, findText, setOffline, signIn, test } from '../support/preview';
-import { chooseRosterFile, createCalendarText, getTimeInHours, listDuties, storeDuty } from '../support/roster';
+import {
+  chooseDate,
+  expect,
+  fillField,
+  findButton,
+  findText,
+  setOffline,
+  signIn,
+  test,
+} from '../support/preview';
+import {
+  chooseRosterFile,
+  createCalendarText,
+  getTimeInHours,
+  listDuties,
+  storeDuty,
+} from '../support/roster';
 
 async function addStandby(page: Page, date: string): Promise<void> {
   await findButton(page, 'New duty').click();
@@ -34,7 +49,9 @@ test('acceptance check 2: importing a file twice adds its duties once', async ({
   await findButton(page, 'Import roster').click();
   await chooseRosterFile(page, text);
   await findButton(page, 'Import 3 duties').click();
-  await expect.poll(async () => (await listDuties(pilot)).map(({ type }) => type).sort()).toEqual(['flight', 'flight', 'standby']);
+  await expect
+    .poll(async () => (await listDuties(pilot)).map(({ type }) => type).sort())
+    .toEqual(['flight', 'flight', 'standby']);
 
   await page.goto('/roster/import');
   await chooseRosterFile(page, text);
@@ -42,9 +59,15 @@ test('acceptance check 2: importing a file twice adds its duties once', async ({
   expect(await listDuties(pilot)).toHaveLength(3);
 });
 
-test('acceptance check 5: a call-out turns the standby into a flight and stops its countdown', async ({ page }) => {
+test('acceptance check 5: a call-out turns the standby into a flight and stops its countdown', async ({
+  page,
+}) => {
   const pilot = await createPilot();
-  const id = await storeDuty(pilot, { type: 'standby', reportAt: getTimeInHours(-2), endAt: getTimeInHours(6) });
+  const id = await storeDuty(pilot, {
+    type: 'standby',
+    reportAt: getTimeInHours(-2),
+    endAt: getTimeInHours(6),
+  });
   await signIn(page, pilot.email);
   await expect(page.getByRole('timer', { name: /^Ends in/ })).toBeVisible();
   await findButton(page, 'Called out').click();
@@ -53,19 +76,29 @@ test('acceptance check 5: a call-out turns the standby into a flight and stops i
 
   await expect(page.getByRole('timer', { name: /^Report in/ })).toBeVisible();
   await expect(page.getByRole('timer', { name: /^Ends in/ })).toHaveCount(0);
-  await expect.poll(() => listDuties(pilot)).toMatchObject([{ id, type: 'flight', calledOutAt: expect.any(String) }]);
+  await expect
+    .poll(() => listDuties(pilot))
+    .toMatchObject([{ id, type: 'flight', calledOutAt: expect.any(String) }]);
 });
 
 test('acceptance check 6: a reminder during leave is stored as muted', async ({ page }) => {
   const pilot = await createPilot();
   await storeDuty(pilot, { type: 'annual_leave', reportAt: getTimeInHours(-24), endAt: getTimeInHours(48) });
-  const targetId = await storeDuty(pilot, { type: 'training', reportAt: getTimeInHours(5), endAt: getTimeInHours(9) });
+  const targetId = await storeDuty(pilot, {
+    type: 'training',
+    reportAt: getTimeInHours(5),
+    endAt: getTimeInHours(9),
+  });
   await signIn(page, pilot.email);
   await expect(findText(page, /reminder is silent/)).toBeVisible();
-  await expect.poll(() => callApi('GET', '/me/reminders', undefined, pilot)).toMatchObject({ reminders: [{ targetId, state: 'muted' }] });
+  await expect
+    .poll(() => callApi('GET', '/me/reminders', undefined, pilot))
+    .toMatchObject({ reminders: [{ targetId, state: 'muted' }] });
 });
 
-test('a duty saved offline survives a restart and is stored once, although a response is lost', async ({ page }) => {
+test('a duty saved offline survives a restart and is stored once, although a response is lost', async ({
+  page,
+}) => {
   const pilot = await createPilot();
   await signIn(page, pilot.email);
   await expect(findText(page, 'No duties yet')).toBeVisible();
@@ -87,7 +120,11 @@ test('a duty saved offline survives a restart and is stored once, although a res
 });
 
 test("a pilot cannot open another pilot's duty", async ({ page }) => {
-  const id = await storeDuty(await createPilot(), { type: 'training', reportAt: getTimeInHours(5), endAt: getTimeInHours(9) });
+  const id = await storeDuty(await createPilot(), {
+    type: 'training',
+    reportAt: getTimeInHours(5),
+    endAt: getTimeInHours(9),
+  });
   await signIn(page, (await createPilot()).email);
   await page.goto(`/duties/${id}`);
   await expect(findText(page, 'This duty is not in your roster')).toBeVisible();

@@ -2,7 +2,16 @@ import { formatUtcClock } from '@downroute/aviation';
 
 import { choosePin, getDateFromToday } from '../support/logbook';
 import { registerPilot } from '../support/onboarding';
-import { chooseDate, expect, fillField, findButton, findText, openTab, setOffline, test } from '../support/preview';
+import {
+  chooseDate,
+  expect,
+  fillField,
+  findButton,
+  findText,
+  openTab,
+  setOffline,
+  test,
+} from '../support/preview';
 import { chooseRosterFile, createCalendarText, getTimeInHours } from '../support/roster';
 
 test("a new pilot's week, from registration to the logbook PDF", async ({ page }) => {
@@ -12,11 +21,14 @@ test("a new pilot's week, from registration to the logbook PDF", async ({ page }
   await test.step('register and import a roster', async () => {
     await registerPilot(page);
     await findButton(page, 'Import roster').click();
-    await chooseRosterFile(page, createCalendarText([
-      ['BA430 AMS-LHR', getTimeInHours(-48), getTimeInHours(-47)],
-      ['SBY', getTimeInHours(-2), getTimeInHours(6)],
-      ['BA902 LHR-FRA', getTimeInHours(22), getTimeInHours(24)],
-    ]));
+    await chooseRosterFile(
+      page,
+      createCalendarText([
+        ['BA430 AMS-LHR', getTimeInHours(-48), getTimeInHours(-47)],
+        ['SBY', getTimeInHours(-2), getTimeInHours(6)],
+        ['BA902 LHR-FRA', getTimeInHours(22), getTimeInHours(24)],
+      ]),
+    );
     await findButton(page, 'Import 3 duties').click();
   });
 

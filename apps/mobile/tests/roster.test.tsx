@@ -12,7 +12,11 @@ const START_MS = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 const getTime = (hourCount: number) => new Date(START_MS + hourCount * HOUR_MS);
 
 function createTimedDuty(type: SyncedRecord<'duty'>['type'], startHour: number, endHour: number) {
-  return createDuty(`${type}-${startHour}`, { type, reportAt: getTime(startHour).toISOString(), endAt: getTime(endHour).toISOString() });
+  return createDuty(`${type}-${startHour}`, {
+    type,
+    reportAt: getTime(startHour).toISOString(),
+    endAt: getTime(endHour).toISOString(),
+  });
 }
 
 async function chooseOption(name: string): Promise<void> {
@@ -22,13 +26,17 @@ async function chooseOption(name: string): Promise<void> {
 
 describe('Home', () => {
   it('does not claim an empty roster when the download failed', async () => {
-    await renderApp({ routes: { 'GET /sync': { status: 503, data: { code: 'unavailable', message: 'Try later.' } } } });
+    await renderApp({
+      routes: { 'GET /sync': { status: 503, data: { code: 'unavailable', message: 'Try later.' } } },
+    });
     expect(await screen.findByText('Your roster could not be loaded')).toBeTruthy();
     expect(screen.queryByText('No duties yet')).toBeNull();
   });
 
   it('flags short rest in words', async () => {
-    await renderApp({ records: { duty: [createTimedDuty('training', 2, 8), createTimedDuty('standby', 19, 25)] } });
+    await renderApp({
+      records: { duty: [createTimedDuty('training', 2, 8), createTimedDuty('standby', 19, 25)] },
+    });
     expect(await screen.findByText('Rest 11:00')).toBeTruthy();
     expect(screen.getByText('under the 12:00 minimum')).toBeTruthy();
   });
@@ -54,14 +62,22 @@ describe('Home', () => {
     expect(await screen.findByText(/3:00 on standby/)).toBeTruthy();
     await pressButton('Undo');
     await screen.findByText('On standby');
-    await waitFor(() => expect(api.listRecords(TEST_USER.id, 'duty')).toEqual([{ ...standby, version: expect.any(Number) as number }]));
+    await waitFor(() =>
+      expect(api.listRecords(TEST_USER.id, 'duty')).toEqual([
+        { ...standby, version: expect.any(Number) as number },
+      ]),
+    );
   });
 });
 
 describe('reminders', () => {
   it('acceptance check 6: a reminder during leave is silent', async () => {
     const push = createFakePush();
-    const duty = [createTimedDuty('annual_leave', -24, 48), createTimedDuty('training', 5, 10), createTimedDuty('training', 60, 66)];
+    const duty = [
+      createTimedDuty('annual_leave', -24, 48),
+      createTimedDuty('training', 5, 10),
+      createTimedDuty('training', 60, 66),
+    ];
     await renderApp({ records: { duty }, services: { push } });
     expect(await screen.findByText(/reminder is silent: you are on leave/)).toBeTruthy();
     await waitFor(() =>
@@ -74,17 +90,35 @@ describe('reminders', () => {
 
   it('schedules the nearest 64, and stores all on the server', async () => {
     const push = createFakePush();
-    const duty = Array.from({ length: 70 }, (_, day) => createTimedDuty('training', 24 * (70 - day), 24 * (70 - day) + 6));
-    const document = [createDocument('medical', { expiryDate: getTime(24 * 400).toISOString().slice(0, 10) })];
-    const { api } = await renderApp({ records: { duty, document }, routes: { 'PUT /me/reminders': { status: 204 } }, services: { push } });
+    const duty = Array.from({ length: 70 }, (_, day) =>
+      createTimedDuty('training', 24 * (70 - day), 24 * (70 - day) + 6),
+    );
+    const document = [
+      createDocument('medical', {
+        expiryDate: getTime(24 * 400)
+          .toISOString()
+          .slice(0, 10),
+      }),
+    ];
+    const { api } = await renderApp({
+      records: { duty, document },
+      routes: { 'PUT /me/reminders': { status: 204 } },
+      services: { push },
+    });
     await waitFor(() => expect(push.scheduledReminders).toHaveLength(64));
     expect(push.scheduledReminders[63]?.targetId).toBe(`training-${24 * 64}`);
-    await waitFor(() => expect(api.requests.find(({ url }) => url === '/me/reminders')?.body.reminders).toHaveLength(73));
+    await waitFor(() =>
+      expect(api.requests.find(({ url }) => url === '/me/reminders')?.body.reminders).toHaveLength(73),
+    );
   });
 
   it('follows a new lead time, and is cleared by sign-out', async () => {
     const push = createFakePush();
-    const { client } = await renderApp({ path: 'settings', records: { duty: [createTimedDuty('training', 5, 10)] }, services: { push } });
+    const { client } = await renderApp({
+      path: 'settings',
+      records: { duty: [createTimedDuty('training', 5, 10)] },
+      services: { push },
+    });
     await chooseOption('2:00');
     await waitFor(() => expect(push.scheduledReminders).toMatchObject([{ fireAt: getTime(3) }]));
     await act(() => client.auth.signOut());
@@ -101,14 +135,21 @@ describe('reminders', () => {
   });
 
   it('says when notifications are denied', async () => {
-    await renderApp({ records: { duty: [createTimedDuty('training', 5, 10)] }, services: { push: createFakePush('denied') } });
+    await renderApp({
+      records: { duty: [createTimedDuty('training', 5, 10)] },
+      services: { push: createFakePush('denied') },
+    });
     expect(await screen.findByText('Reminders are off')).toBeTruthy();
   });
 });
 
 describe('duty editor', () => {
   it('saves an overlap only after confirmation', async () => {
-    const stored = createDuty('stored', { type: 'training', reportAt: '2027-10-04T08:00:00Z', endAt: '2027-10-04T12:00:00Z' });
+    const stored = createDuty('stored', {
+      type: 'training',
+      reportAt: '2027-10-04T08:00:00Z',
+      endAt: '2027-10-04T12:00:00Z',
+    });
     const { client } = await renderApp({ path: 'roster/edit?date=2027-10-04', records: { duty: [stored] } });
     await chooseOption('Standby');
     await typeText('Report time', '0600');
@@ -133,7 +174,10 @@ describe('duty editor', () => {
   });
 
   it('restores a deleted duty', async () => {
-    const { client } = await renderApp({ path: 'duties/training-5', records: { duty: [createTimedDuty('training', 5, 10)] } });
+    const { client } = await renderApp({
+      path: 'duties/training-5',
+      records: { duty: [createTimedDuty('training', 5, 10)] },
+    });
     await pressButton('Delete duty');
     await waitFor(() => expect(client.listRecords('duty')).toEqual([]));
     await pressButton('Undo');
@@ -152,15 +196,23 @@ describe('import', () => {
   });
 
   it('queues the ticked duties, with a changed type, as one write', async () => {
-    const text = createCalendar([createEvent('Q7', '04 08:00', '04 12:00'), createEvent('SBY', '05 08:00', '05 12:00')]);
-    const { api, client } = await renderApp({ path: 'roster/import', services: { files: createFakeFiles(text) } });
+    const text = createCalendar([
+      createEvent('Q7', '04 08:00', '04 12:00'),
+      createEvent('SBY', '05 08:00', '05 12:00'),
+    ]);
+    const { api, client } = await renderApp({
+      path: 'roster/import',
+      services: { files: createFakeFiles(text) },
+    });
     api.isOffline = true;
     await pressButton('Choose file');
     await pressButton(/^Change type from Flight/);
     await chooseOption('Training');
     fireEvent.press(await screen.findByRole('checkbox', { name: /^Import Standby/ }));
     await pressButton('Import 1 duty');
-    await waitFor(() => expect(client.listRecords('duty')).toMatchObject([{ type: 'training', source: 'import' }]));
+    await waitFor(() =>
+      expect(client.listRecords('duty')).toMatchObject([{ type: 'training', source: 'import' }]),
+    );
     expect(client.session.account.queue.writes).toMatchObject([{ request: { url: '/duties/import' } }]);
   });
 });
@@ -171,6 +223,9 @@ describe('FDP table', () => {
     await typeText('Row 5 max FDP', '1230');
     await pressButton('Save and use');
     await waitFor(() => expect(api.settings.fdpTable).toBe('custom'));
-    expect(api.settings.customFdpTable?.bands[4]).toEqual({ startMinute: 360, limitsMin: [750, 750, 720, 690, 660, 630, 600, 570, 540, 540] });
+    expect(api.settings.customFdpTable?.bands[4]).toEqual({
+      startMinute: 360,
+      limitsMin: [750, 750, 720, 690, 660, 630, 600, 570, 540, 540],
+    });
   });
 });

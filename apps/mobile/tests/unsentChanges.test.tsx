@@ -36,3 +36,12 @@ it('warns of unsent writes before signing out', async () => {
   await pressButton(/Sign out/);
   expect(await screen.findByText(/1 change has not reached your account/)).toBeOnTheScreen();
 });
+
+it('offers to discard a write that the server keeps failing on', async () => {
+  const routes = {
+    'PATCH /me': createErrorResponse(500, 'internal_error', 'Something went wrong on our side.'),
+  };
+  const { client } = await renderApp({ path: 'unsent-changes', routes });
+  await act(() => client.enqueueWrite(PROFILE_WRITE));
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});

@@ -10,3 +10,4 @@ export * from './access';
 export * from './dialog';
 export * from './toolDescriptions';
 export * from './identityProof';
+export * from './writeFailure';

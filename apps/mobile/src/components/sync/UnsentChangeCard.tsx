@@ -1,5 +1,5 @@
 import { formatAge } from '@downroute/aviation';
-import { listConflictDifferences, type QueuedWrite, useClient } from '@downroute/client';
+import { listConflictDifferences, type QueuedWrite, useClient, useWriteFailure } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
@@ -7,7 +7,6 @@ import { Fragment, type ReactElement } from 'react';
 import { getCommunityEditAction } from '../../navigation/routes/communityEditors';
 import { getLogbookEditAction } from '../../navigation/routes/logbookEditors';
 import { getRosterEditAction } from '../../navigation/routes/rosterEditors';
-import { confirmAction } from '../../store/dialog';
 import { Badge, Button, Card, Column, Divider, Row, showErrorToast, Text } from '../ui';
 
 const STATUS_BADGES = {
@@ -62,29 +61,22 @@ function ConflictChoice({ write }: { write: QueuedWrite }): ReactElement {
   );
 }
 
-function RejectionChoice({ write }: { write: QueuedWrite }): ReactElement {
+function FailureChoice({ write }: { write: QueuedWrite }): ReactElement | null {
   const navigation = useNavigation();
-  const { retryWrite, discardWrite } = useClient();
+  const { retryWrite } = useClient();
+  const failure = useWriteFailure(write);
   const editAction =
     getRosterEditAction(write) ?? getLogbookEditAction(write) ?? getCommunityEditAction(write);
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Discard this change?',
-      message: write.label,
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardWrite(write.id).catch(showErrorToast);
-  }
+  if (!failure) return null;
+  const isRejected = write.status === 'rejected';
 
   return (
     <>
       <Text variant="small" color={colors.danger}>
-        {write.error?.message}
+        {failure.message}
       </Text>
       <Row wrap>
-        {editAction && (
+        {isRejected && editAction && (
           <Button
             label="Edit"
             variant="secondary"
@@ -92,13 +84,20 @@ function RejectionChoice({ write }: { write: QueuedWrite }): ReactElement {
             onPress={() => navigation.dispatch(editAction)}
           />
         )}
+        {isRejected && (
+          <Button
+            label="Retry"
+            variant="secondary"
+            isCompact
+            onPress={() => retryWrite(write.id).catch(showErrorToast)}
+          />
+        )}
         <Button
-          label="Retry"
-          variant="secondary"
+          label="Discard"
+          variant="danger"
           isCompact
-          onPress={() => retryWrite(write.id).catch(showErrorToast)}
+          onPress={() => failure.confirmDiscard().catch(showErrorToast)}
         />
-        <Button label="Discard" variant="danger" isCompact onPress={confirmDiscard} />
       </Row>
     </>
   );
@@ -115,7 +114,7 @@ export function UnsentChangeCard({ write, now }: { write: QueuedWrite; now: Date
         <Badge {...STATUS_BADGES[write.status]} />
       </Row>
       {write.status === 'conflict' && <ConflictChoice write={write} />}
-      {write.status === 'rejected' && <RejectionChoice write={write} />}
+      <FailureChoice write={write} />
     </Card>
   );
 }

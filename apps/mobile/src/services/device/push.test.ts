@@ -10,12 +10,22 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
 }));
 
-const REMINDER: Reminder = { id: 'report/1', kind: 'report', targetId: '1', fireAt: new Date('2027-10-04T05:00Z'), isMuted: false, title: 'Standby', body: 'Starts at 06:30Z' };
+const REMINDER: Reminder = {
+  id: 'report/1',
+  kind: 'report',
+  targetId: '1',
+  fireAt: new Date('2027-10-04T05:00Z'),
+  isMuted: false,
+  title: 'Standby',
+  body: 'Starts at 06:30Z',
+};
 
 it.each([
   [false, { sound: true, interruptionLevel: 'active' }, 'reminders'],
   [true, { sound: false, interruptionLevel: 'passive' }, 'reminders-during-leave'],
 ])('schedules a reminder with isMuted %s', async (isMuted, content, channelId) => {
   await devicePush.scheduleNotification({ ...REMINDER, isMuted });
-  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([{ content, trigger: { date: REMINDER.fireAt, channelId } }]);
+  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([
+    { content, trigger: { date: REMINDER.fireAt, channelId } },
+  ]);
 });

@@ -1,5 +1,5 @@
 import { formatAge } from '@downroute/aviation';
-import { confirmAction, listConflictDifferences, type QueuedWrite, useClient } from '@downroute/client';
+import { listConflictDifferences, type QueuedWrite, useClient, useWriteFailure } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 
@@ -40,33 +40,32 @@ function ConflictChoice({ write }: { write: QueuedWrite }): ReactElement {
   );
 }
 
-function RejectionChoice({ write }: { write: QueuedWrite }): ReactElement {
-  const { retryWrite, discardWrite } = useClient();
+function FailureChoice({ write }: { write: QueuedWrite }): ReactElement | null {
+  const { retryWrite } = useClient();
+  const failure = useWriteFailure(write);
   const editPath = getRosterEditPath(write) ?? getLogbookEditPath(write) ?? getCommunityEditPath(write);
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Discard this change?',
-      message: write.label,
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) await discardWrite(write.id).catch(showErrorToast);
-  }
+  if (!failure) return null;
+  const isRejected = write.status === 'rejected';
 
   return (
     <>
       <Text variant="small" color={colors.danger}>
-        {write.error?.message}
+        {failure.message}
       </Text>
       <Row wrap>
-        {editPath && <Button label="Edit" variant="secondary" to={editPath} />}
+        {isRejected && editPath && <Button label="Edit" variant="secondary" to={editPath} />}
+        {isRejected && (
+          <Button
+            label="Retry"
+            variant="secondary"
+            onClick={() => retryWrite(write.id).catch(showErrorToast)}
+          />
+        )}
         <Button
-          label="Retry"
-          variant="secondary"
-          onClick={() => retryWrite(write.id).catch(showErrorToast)}
+          label="Discard"
+          variant="danger"
+          onClick={() => failure.confirmDiscard().catch(showErrorToast)}
         />
-        <Button label="Discard" variant="danger" onClick={confirmDiscard} />
       </Row>
     </>
   );
@@ -86,7 +85,7 @@ export function UnsentChangeCard({ write, now }: { write: QueuedWrite; now: Date
         />
       </Row>
       {write.status === 'conflict' && <ConflictChoice write={write} />}
-      {write.status === 'rejected' && <RejectionChoice write={write} />}
+      <FailureChoice write={write} />
     </Card>
   );
 }
