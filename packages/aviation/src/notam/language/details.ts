@@ -90,7 +90,10 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   return (
     isExtent ||
     (isShape && (hasClass(previous, WordClass.Function) || isOneOf(previous, 'PLACE ACT ACTIVATED'))) ||
-    isOneOf(token, 'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED DELIMITED GEO GEOGRAPHICAL')
+    isOneOf(
+      token,
+      'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED VCY VICINITY DELIMITED GEO GEOGRAPHICAL',
+    )
   );
 }
 
@@ -98,9 +101,19 @@ export function startsGeometry(token: Token): boolean {
   return token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry);
 }
 
+function findOpenParenthesisIndex(tokens: readonly Token[]): number {
+  for (let index = tokens.length - 1; index >= 0 && tokens[index]?.raw !== ')'; index--) {
+    if (tokens[index]?.raw === '(') return index;
+  }
+  return -1;
+}
+
 /** Removes the words that only introduce what was cut, such as `WI AN AREA`. */
 export function trimDanglingEnd(kept: Token[], cut: Token, end: Token): void {
   const isBeforeGeometry = cut !== end && startsGeometry(cut);
+  // A parenthesis that stays open at the end of the sentence holds a longer aside.
+  const openingIndex = cut === end && end !== BOUNDARY ? findOpenParenthesisIndex(kept) : -1;
+  if (openingIndex > MAX_FRAGMENT_TOKEN_COUNT) kept.length = openingIndex;
 
   while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? BOUNDARY, isBeforeGeometry)) kept.pop();
   if (!isBeforeGeometry) return;

@@ -123,7 +123,8 @@ function describeRest({ kept, cut, isTruncated, ending }: Head, end: Token): str
   const statementEnd = findToken(cut, end, ({ raw }) => raw === 'DUE') ?? end;
   const isComplete = kept.some(isTruncated ? isPredicate : isOutage);
   const outage = isComplete ? undefined : findToken(cut, statementEnd, isOutage);
-  const predicate = isTruncated && !isComplete ? findToken(cut, statementEnd, isPredicate) : undefined;
+  const lacksPredicate = isTruncated ? !isComplete : kept[0]?.raw === 'PURSUANT' && !kept.some(isPredicate);
+  const predicate = lacksPredicate ? findToken(cut, statementEnd, isPredicate) : undefined;
   if (predicate && predicate !== outage) {
     const rest = readHead(predicate, statementEnd, MAX_PREDICATE_LENGTH);
     return ` … ${joinTokens(rest.kept)}${rest.ending}`;

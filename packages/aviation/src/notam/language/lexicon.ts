@@ -45,7 +45,7 @@ interface Tables {
 }
 
 let tables: Tables | undefined;
-const cache = new Map<string, Lexeme>();
+const cache = new Map<string | number, Lexeme>();
 
 export function splitWords(list: string): string[] {
   return list.split(/\s+/);
@@ -140,9 +140,7 @@ export function isCompoundTerm(text: string): boolean {
   return tables.forms.has(text);
 }
 
-export function getLexeme(word: string): Lexeme {
-  const cached = cache.get(word);
-  if (cached) return cached;
+function createLexeme(word: string, key: string | number): Lexeme {
   tables ??= buildTables();
   const { form, text, abbreviation } = readSpelling(word, tables.forms);
   const lexeme = {
@@ -154,6 +152,21 @@ export function getLexeme(word: string): Lexeme {
     rules: undefined,
   };
   if (cache.size >= MAX_CACHE_SIZE) cache.clear();
-  cache.set(word, lexeme);
+  cache.set(key, lexeme);
   return lexeme;
+}
+
+export function getLexeme(word: string): Lexeme {
+  return cache.get(word) ?? createLexeme(word, word);
+}
+
+/** Returns the lexeme of `text` from `start` to `end`, by `packedLetters` when the word is short enough. */
+export function getLexemeAt(
+  text: string,
+  start: number,
+  end: number,
+  packedLetters: number | undefined,
+): Lexeme {
+  if (packedLetters === undefined) return getLexeme(text.slice(start, end));
+  return cache.get(packedLetters) ?? createLexeme(text.slice(start, end), packedLetters);
 }

@@ -87,6 +87,9 @@ function isWordLikeWaypoint(token: Token): boolean {
   if (next.raw === 'FIX' || next.raw === 'TRANSITION')
     return previous.shape === 'symbol' && !/^(?:FINAL|OUTER|RADAR)$/.test(raw);
   if (next.raw === ',' && isUsState(next.next)) return !next.next.next.raw.startsWith('.');
+  // `R-175 TO ALGAE, LA`.
+  if (next.raw === ',' && previous.raw === 'TO' && previous.previous.previous.previous.raw === 'R')
+    return true;
   return isJoinedToWaypoint(token);
 }
 

@@ -8,6 +8,12 @@ import { EXPANDED_TERMS } from './terms';
 const interpret = (text: string, locations = ['EDDX']) => interpretNotamBody({ text, locations });
 const toPlainText = (text: string) => interpret(text).plainText;
 
+it('keeps the letter M of a procedure designator', () => {
+  expect(interpretNotamBody({ text: 'SID 2L, 2M NOT AVBL', locations: [] }).plainText).toBe(
+    'SID 2L, 2M not available',
+  );
+});
+
 describe('senses', () => {
   it.each([
     ['APN LGT U/S', 'Apron light unserviceable'],

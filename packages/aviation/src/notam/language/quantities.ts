@@ -63,9 +63,16 @@ function formatClock(digits: string): string {
   return `${digits.slice(0, 2)}:${digits.slice(2)}`;
 }
 
+/** `2M` in `SID KLO 2M` or `DESIGNATION 2M, 2N`. */
+function isBesideProcedureName({ previous, next }: Token): boolean {
+  if (previous.role === 'identifier' || isOneOf(previous, 'DESIGNATION DESIGNATOR DESIGNATORS')) return true;
+  const sibling = previous.raw === ',' ? previous.previous : next.next;
+  return (previous.raw === ',' || next.raw === ',') && /^\d[A-LN-Z]$/.test(sibling.raw);
+}
+
 function formatSuffixedNumber(token: Token, value: string, suffix: string): string | undefined {
   const unit = formatUnit(suffix, value);
-  const isProcedureName = value.length === 1 && suffix === 'M' && token.previous.role === 'identifier';
+  const isProcedureName = value.length === 1 && suffix === 'M' && isBesideProcedureName(token);
   if (unit) return isProcedureName ? undefined : value + unit;
   if (suffix === 'IN') return `${value} inch`;
   if (/^(?:ST|ND|RD|TH)$/.test(suffix)) return value + suffix.toLowerCase();

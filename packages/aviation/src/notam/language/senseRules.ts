@@ -65,6 +65,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   AUTH: (token) =>
     isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
   BA: ({ next }) => (isOneOf(next, 'GOOD MEDIUM POOR NIL') ? undefined : 'BA'),
+  // The name of the Italian low flying zones.
+  BOAT: ({ previous }) => (previous.raw === 'ZONE' ? 'BOAT' : undefined),
   CAT: ({ next }) =>
     next.lexeme.form === 'unlisted' && !/^[A-F]+$|^I+[A-C]$/.test(next.raw) ? 'CAT' : undefined,
   CATS: ({ previous, next }) =>

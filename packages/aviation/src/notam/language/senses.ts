@@ -6,7 +6,7 @@ import { WordClass } from './wordClasses';
 export type SenseRule = (token: Token) => string | undefined;
 
 const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS';
-const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
+const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
 
@@ -252,7 +252,8 @@ export const readNumber: SenseRule = ({ previous, next }) => {
   return followsRunway || previous.raw === '/' || next.raw === '/' ? 'not reported' : undefined;
 };
 
-export const readUnmannedAircraft: SenseRule = ({ next }) => {
+export const readUnmannedAircraft: SenseRule = ({ previous, next }) => {
+  if (isOneOf(previous.raw === 'UNMANNED' ? previous.previous : previous, 'BY OF WITH')) return undefined;
   const verb =
     next.raw === '('
       ? (findToken(next, next.next.next.next.next, ({ raw }) => raw === ')')?.next ?? next)

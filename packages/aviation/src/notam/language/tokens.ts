@@ -1,4 +1,4 @@
-import { getLexeme, isCompoundTerm, type Lexeme, splitWords } from './lexicon';
+import { getLexemeAt, isCompoundTerm, type Lexeme, splitWords } from './lexicon';
 
 /** `code` mixes letters and digits, as in `A3`, `300FT` or `5129N`. */
 export type TokenShape = 'word' | 'number' | 'code' | 'symbol' | 'boundary';
@@ -47,6 +47,11 @@ const NO_LEXEME: Lexeme = {
 /** Labels that are often written without a space before their number, as in `RWY09`. */
 const ATTACHED_LABEL_PATTERN = /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL|WEF)$/;
 const MIN_COORDINATE_DIGITS = 6;
+
+/** Up to six letters from A to Z fit one small integer, which is a faster cache key than a string. */
+const MAX_PACKED_LENGTH = 6;
+const BITS_PER_LETTER = 5;
+const LETTER_MASK = 31;
 
 const LINE_FEED = 10;
 const SPACE = 32;
@@ -142,11 +147,20 @@ export function tokenize(text: string): Token {
     const isAttached = start === previousEnd;
     let shape: TokenShape = 'symbol';
     let end = start + 1;
+    let packedLetters: number | undefined;
     if (isLetter(code)) {
       // An inline loop, because this is the hottest one and Hermes inlines no call.
       let following = text.charCodeAt(end);
-      while ((following >= 65 && following <= 90) || (following > 127 && isLetter(following)))
+      let letters = code & LETTER_MASK;
+      while (following >= 65 && following <= 90) {
+        letters = (letters << BITS_PER_LETTER) | (following & LETTER_MASK);
         following = text.charCodeAt(++end);
+      }
+      const packedEnd = code <= 90 && end - start <= MAX_PACKED_LENGTH ? end : -1;
+      if (following > 127) {
+        end = skipLetters(text, end);
+        following = text.charCodeAt(end);
+      }
       // A closure must not be missed because the space after it was lost.
       if (code === LETTER_C && end - start > 4 && text.startsWith('CLSD', start)) {
         end = start + 4;
@@ -164,6 +178,7 @@ export function tokenize(text: string): Token {
         shape = 'code';
         end = skipCode(text, end);
       }
+      if (end === packedEnd) packedLetters = letters;
     } else if (isDigit(code) || (code === FULL_STOP && !isAttached && isDigit(text.charCodeAt(end)))) {
       end = skipNumber(text, start);
       shape = isLetter(text.charCodeAt(end)) ? 'code' : 'number';
@@ -171,7 +186,7 @@ export function tokenize(text: string): Token {
     } else if (code === FULL_STOP || code === HYPHEN) {
       while (text.charCodeAt(end) === code) end++;
     }
-    const lexeme = shape === 'word' ? getLexeme(text.slice(start, end)) : NO_LEXEME;
+    const lexeme = shape === 'word' ? getLexemeAt(text, start, end, packedLetters) : NO_LEXEME;
     const raw = shape === 'word' ? lexeme.raw : text.slice(start, end);
     const token: Token = {
       raw,
