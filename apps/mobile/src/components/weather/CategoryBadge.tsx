@@ -1,6 +1,7 @@
 import type { FlightCategory } from '@downroute/aviation';
-import { colors, flightCategoryColors } from '@downroute/theme';
+import { colors, flightCategoryColors, radii } from '@downroute/theme';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../ui';
 
@@ -15,11 +16,17 @@ export function getCategoryColor(category: FlightCategory | undefined): string {
 }
 
 export function CategoryBadge({ category, isTemporary }: CategoryBadgeProps): ReactElement | null {
-  return category ? (
-    <Badge label={category} color={getCategoryColor(category)} isDashed={isTemporary} />
-  ) : null;
+  if (!category) return null;
+  return (
+    <View style={styles.backing}>
+      <Badge label={category} color={getCategoryColor(category)} isDashed={isTemporary} />
+    </View>
+  );
 }
 
 export function OutdatedBadge(): ReactElement {
   return <Badge label="Outdated" icon="time-outline" color={colors.gold} />;
 }
+
+// The opaque backing keeps a 4.5:1 contrast on tinted rows.
+const styles = StyleSheet.create({ backing: { backgroundColor: colors.card, borderRadius: radii.badge } });

@@ -1,6 +1,9 @@
 import type { Airport } from '@downroute/aviation';
 import type { ComponentType } from 'react';
 
+import { CrewSpotsTab } from '../community/CrewSpotsTab';
+import { NoiseTab } from '../community/NoiseTab';
+import { NotesTab } from '../community/NotesTab';
 import { GroundMapTab } from '../groundMap/GroundMapTab';
 import { InfoTab } from './InfoTab';
 import { NotamsTab } from './NotamsTab';
@@ -14,4 +17,7 @@ export const AIRPORT_TABS = [
   { key: 'notams', label: 'NOTAMs', Content: NotamsTab },
   { key: 'info', label: 'Info', Content: InfoTab },
   { key: 'map', label: 'Map', Content: ({ airport }) => <GroundMapTab icao={airport.icao} /> },
+  { key: 'notes', label: 'Notes', Content: NotesTab },
+  { key: 'noise', label: 'Noise', Content: NoiseTab },
+  { key: 'spots', label: 'Crew spots', Content: CrewSpotsTab },
 ] as const satisfies { key: string; label: string; Content: ComponentType<{ airport: Airport }> }[];

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { IoTimeOutline } from 'react-icons/io5';
 
 import { Badge } from '../ui';
+import styles from './Weather.module.css';
 
 export function getCategoryColor(category: FlightCategory | undefined): string {
   return category ? flightCategoryColors[category] : colors.textSecondary;
@@ -16,9 +17,12 @@ export function CategoryBadge({
   category?: FlightCategory;
   isTemporary?: boolean;
 }): ReactElement | null {
-  return category ? (
-    <Badge label={category} color={getCategoryColor(category)} isDashed={isTemporary} />
-  ) : null;
+  if (!category) return null;
+  return (
+    <span className={styles.categoryBadge}>
+      <Badge label={category} color={getCategoryColor(category)} isDashed={isTemporary} />
+    </span>
+  );
 }
 
 export function OutdatedBadge(): ReactElement {

@@ -76,3 +76,9 @@
 .term:hover {
   color: var(--color-accent);
 }
+/* The opaque backing keeps a 4.5:1 contrast on tinted rows. */
+.categoryBadge {
+  display: flex;
+  background: var(--color-card);
+  border-radius: var(--radius-badge);
+}
