@@ -66,7 +66,11 @@
   .week .day {
     border-color: transparent;
   }
+  .axis {
+    height: auto;
+  }
   .track {
+    height: 28px;
     background: none;
     border: 1px solid;
     fill: darkgray;

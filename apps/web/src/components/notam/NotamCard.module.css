@@ -1,8 +1,8 @@
 .container {
   container-type: inline-size;
 }
-.heading {
-  flex: 1 1 240px;
+.card {
+  position: relative;
 }
 .superseded {
   text-decoration: line-through;
@@ -12,8 +12,8 @@
   font-weight: 600;
 }
 .actions {
+  justify-content: space-between;
   margin: calc(-1 * var(--spacing-sm));
-  margin-left: auto;
 }
 .columns {
   display: grid;
@@ -24,6 +24,14 @@
 @container (width >= 600px) {
   .columns {
     grid-auto-flow: column;
+  }
+  .heading {
+    padding-right: 10rem;
+  }
+  .actions {
+    position: absolute;
+    top: var(--spacing-lg);
+    right: var(--spacing-lg);
   }
 }
 .rawText {
@@ -54,9 +62,17 @@
 }
 @media print {
   .container .card {
+    --size-body: 10pt;
+    --size-large: 11pt;
+    --size-small: 9pt;
     gap: var(--spacing-sm);
     padding: var(--spacing-md);
     overflow: visible;
+    border-color: gray;
+  }
+  .container[data-highlighted='true'] .card {
+    /* Overrides the card's inline border color. */
+    border: 2px solid black !important;
   }
   .rawText {
     padding-block: 0;

@@ -121,31 +121,9 @@ export const NotamCard = memo(function NotamCard({
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
   const heading = createNotamHeading(notam, at);
   return (
-    <article className={styles.container}>
+    <article className={styles.container} data-highlighted={heading.isHighlighted}>
       <Card color={heading.isHighlighted ? colors.danger : undefined} className={styles.card}>
-        <Row wrap align="flex-start">
-          <NotamHeading notam={notam} heading={heading} />
-          <Row gap="xxs" className={styles.actions}>
-            {isDecoded ? (
-              <Button
-                label="Details"
-                icon={areDetailsVisible ? IoChevronUp : IoChevronDown}
-                variant="text"
-                aria-expanded={areDetailsVisible}
-                onClick={() => setAreDetailsVisible(!areDetailsVisible)}
-              />
-            ) : (
-              <Button label="Decode" icon={IoLanguage} variant="text" onClick={() => setIsDecoded(true)} />
-            )}
-            <Button
-              label="Copy"
-              icon={IoCopyOutline}
-              variant="text"
-              isIconOnly
-              onClick={() => copyText(formatNotamForSharing(notam, at))}
-            />
-          </Row>
-        </Row>
+        <NotamHeading notam={notam} heading={heading} />
         {notam.warnings.map((warning) => (
           <Notice key={warning} tone="warning" title={warning} />
         ))}
@@ -153,6 +131,26 @@ export const NotamCard = memo(function NotamCard({
           {(isDecoded || isPrinting) && <NotamDecoding notam={notam} at={at} />}
           <NotamRawText text={notam.rawText} />
         </div>
+        <Row gap="xxs" className={styles.actions} data-screen-only>
+          {isDecoded ? (
+            <Button
+              label="Details"
+              icon={areDetailsVisible ? IoChevronUp : IoChevronDown}
+              variant="text"
+              aria-expanded={areDetailsVisible}
+              onClick={() => setAreDetailsVisible(!areDetailsVisible)}
+            />
+          ) : (
+            <Button label="Decode" icon={IoLanguage} variant="text" onClick={() => setIsDecoded(true)} />
+          )}
+          <Button
+            label="Copy"
+            icon={IoCopyOutline}
+            variant="text"
+            isIconOnly
+            onClick={() => copyText(formatNotamForSharing(notam, at))}
+          />
+        </Row>
         {areDetailsVisible && <NotamDetails notam={notam} />}
       </Card>
     </article>
