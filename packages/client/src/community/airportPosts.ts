@@ -29,7 +29,7 @@ function createListQuery<Item extends AirportPost>(
       let cursor: string | null = null;
       do {
         const options = { path: { icao }, query: { cursor }, signal };
-        const page = (await api.get(PATHS[type as AirportPost['type']], options)) as ItemPage<Item>;
+        const page = (await api.get(PATHS[type], options)) as ItemPage<Item>;
         items.push(...page.items);
         cursor = page.nextCursor;
       } while (cursor !== null);

@@ -17,21 +17,25 @@ export function useStoredDraft<Values>(draftKey: string): Values | null | undefi
   return isError ? null : data;
 }
 
-/** Stores each change to `form`, unless `draftKey` is null. */
+/**
+ * Stores each change to `form`, unless `draftKey` is null. Returns the function that empties the form and
+ * deletes the draft, which also works after the editor has closed.
+ */
 export function useDraftSaving<Values extends FieldValues, Output>(
-  { subscribe }: UseFormReturn<Values, unknown, Output>,
+  { subscribe, reset }: UseFormReturn<Values, unknown, Output>,
   draftKey: string | null,
-  isEmpty: (values: Values) => boolean,
-): void {
+  emptyValues: Values,
+): () => void {
   const { storage, reportStorageError } = useAccountData();
   useEffect(() => {
     if (draftKey === null) return undefined;
-    const key = getStorageKey(draftKey);
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) => {
-        (isEmpty(values) ? storage.remove(key) : storage.write(key, values)).catch(reportStorageError);
-      },
+      callback: ({ values }) => void storage.write(getStorageKey(draftKey), values).catch(reportStorageError),
     });
-  }, [subscribe, draftKey, isEmpty, storage, reportStorageError]);
+  }, [subscribe, draftKey, storage, reportStorageError]);
+  return () => {
+    reset(emptyValues);
+    if (draftKey !== null) storage.remove(getStorageKey(draftKey)).catch(reportStorageError);
+  };
 }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { z } from 'zod';
 
 import { type ActionForm, useActionForm } from '../account/actionForm';
@@ -36,8 +37,6 @@ export type ReplyForm = ActionForm<typeof replySchema>;
 const EMPTY_TOPIC: TopicValues = { title: '', body: EMPTY_MENTION_TEXT };
 const EMPTY_REPLY: ReplyValues = { body: EMPTY_MENTION_TEXT };
 
-const isTopicEmpty = ({ title, body }: TopicValues): boolean => title === '' && body.text === '';
-const isReplyEmpty = ({ body }: ReplyValues): boolean => body.text === '';
 const getReplyDraftKey = (parentId: string): string => `reply/${parentId}`;
 
 export function useTopicDraft(): TopicValues | null | undefined {
@@ -67,19 +66,26 @@ export function useTopicForm({
     replyCount: 0,
   });
   const values = topic ? { title: topic.title, body: parseBody(topic) } : (draft ?? EMPTY_TOPIC);
+  const postedId = useRef('');
   const form = useActionForm(topicSchema, values, async ({ title, body }) => {
-    const topicId = await saveTopic({ title, ...serializeBody(body) });
-    if (topic) return;
-    form.reset(EMPTY_TOPIC);
-    onPosted?.(topicId);
+    postedId.current = await saveTopic({ title, ...serializeBody(body) });
   });
-  useDraftSaving(form, topic ? null : TOPIC_DRAFT_KEY, isTopicEmpty);
+  const clearDraft = useDraftSaving(form, topic ? null : TOPIC_DRAFT_KEY, EMPTY_TOPIC);
 
-  async function discardDraft(): Promise<void> {
-    if (await confirmAction(DISCARD_CHANGES_DIALOG)) form.reset(EMPTY_TOPIC);
+  async function submit(): Promise<boolean> {
+    const isSaved = await form.submit();
+    if (isSaved && !topic) {
+      clearDraft();
+      onPosted?.(postedId.current);
+    }
+    return isSaved;
   }
 
-  return { ...form, discardDraft };
+  async function discardDraft(): Promise<void> {
+    if (await confirmAction(DISCARD_CHANGES_DIALOG)) clearDraft();
+  }
+
+  return { ...form, submit, discardDraft };
 }
 
 /** Edits `reply`. Without one, it continues `draft`, and is empty again after posting. */
@@ -94,11 +100,16 @@ export function useReplyForm(
     myVote: 0,
   });
   const values = reply ? { body: parseBody(reply) } : (draft ?? EMPTY_REPLY);
-  const form = useActionForm(replySchema, values, async ({ body }) => {
-    await saveReply(serializeBody(body));
+  const form = useActionForm(replySchema, values, ({ body }) => saveReply(serializeBody(body)));
+  const clearDraft = useDraftSaving(form, reply ? null : getReplyDraftKey(parentId), EMPTY_REPLY);
+
+  async function submit(): Promise<boolean> {
+    const { text } = form.getValues('body');
+    const isSaved = await form.submit();
     // The pilot may have started the next reply while this one was being sent.
-    if (!reply && form.getValues('body').text === body.text) form.reset(EMPTY_REPLY);
-  });
-  useDraftSaving(form, reply ? null : getReplyDraftKey(parentId), isReplyEmpty);
-  return form;
+    if (isSaved && !reply && form.getValues('body').text === text) clearDraft();
+    return isSaved;
+  }
+
+  return { ...form, submit };
 }

@@ -11,7 +11,7 @@ export function VoteControl({ post }: { post: Topic | Reply }): ReactElement | n
     <Button
       label={value === 1 ? 'Vote up' : 'Vote down'}
       icon={value === 1 ? IoArrowUp : IoArrowDown}
-      variant={post.myVote === value ? 'secondary' : 'text'}
+      variant={post.myVote === value ? 'primary' : 'text'}
       isIconOnly
       aria-pressed={post.myVote === value}
       onClick={() => toggleVote(client, post, value).catch(showErrorToast)}

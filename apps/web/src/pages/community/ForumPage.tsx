@@ -75,6 +75,7 @@ export function ForumPage(): ReactElement {
       <TextField
         label="Search topics"
         type="search"
+        placeholder="An airport, a type or a subject"
         maxLength={MAX_SEARCH_LENGTH}
         value={filter.search}
         onChange={(search) => changeFilter({ search })}
