@@ -30,7 +30,10 @@ test('forum', async ({ page }) => {
     .click();
   await findButton(page, 'Unfollow').waitFor();
   await captureScreenshot(page, 'community/profile');
+});
 
+test('own pages and composer', async ({ page }) => {
+  await signIn(page);
   await page.goto('/community/mentions');
   await findText(page, /^Mentioned you in/).waitFor();
   await captureScreenshot(page, 'community/mentions');

@@ -19,7 +19,7 @@ const NO_POSTS: never[] = [];
 /** Fetches every page, so that the saved list and its filters are complete. */
 function createListQuery<Item extends AirportPost>(
   { api }: Client,
-  type: Item['type'],
+  type: AirportPost['type'],
   icao: string,
 ): SavedQueryOptions<Item[]> {
   return {
