@@ -30,6 +30,12 @@ export const flightCategoryColors = {
   LIFR: '#C084FC',
 } as const;
 
+export const documentStatusColors = {
+  expired: colors.danger,
+  due: colors.gold,
+  valid: colors.success,
+} as const;
+
 export const heroGradient = ['#083346', '#09455F', '#0F233E'] as const;
 
 export const backgroundGradient = [

@@ -1,35 +1,12 @@
-import {
-  type DocumentRecord,
-  useAccountData,
-  useClient,
-  usePreviousExperience,
-  useRecords,
-} from '@downroute/client';
-import { useQueries } from '@tanstack/react-query';
+import { useClient, useLogbookStorage } from '@downroute/client';
 import { useEffect } from 'react';
 
 import { useServices } from '../services/context';
-import { createPhotoQuery } from './useDocumentPhoto';
 
-const listPhotoIds = (documents: readonly DocumentRecord[]): string[] =>
-  documents.flatMap(({ photoId }) => photoId ?? []);
-
-/** Keeps document photos and previous experience on the device, and removes the files at sign-out. */
+/** Keeps document photos on the device, and removes them and exported PDFs at sign-out. */
 export function useLogbookSaving(): void {
   const client = useClient();
-  const { reportStorageError } = useAccountData();
   const { photos, pdf } = useServices();
-  usePreviousExperience();
-  useQueries({
-    queries: listPhotoIds(useRecords('document')).map((photoId) => createPhotoQuery(client, photos, photoId)),
-  });
-
-  useEffect(() => {
-    // Unused files go only when the account opens, since an open editor or an undo may still need them.
-    photos.removePhotosExcept(listPhotoIds(client.listRecords('document'))).catch(reportStorageError);
-    return client.addSignOutListener(() => {
-      pdf.removeFiles();
-      return photos.removePhotosExcept([]);
-    });
-  }, [client, pdf, photos, reportStorageError]);
+  useLogbookStorage(photos);
+  useEffect(() => client.addSignOutListener(() => pdf.removeFiles()), [client, pdf]);
 }

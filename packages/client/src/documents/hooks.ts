@@ -8,7 +8,8 @@ import {
 } from '@downroute/aviation';
 import { useMemo } from 'react';
 import type { Client } from '../client';
-import { useRecords } from '../records/hooks';
+import { useFirstDefined } from '../forms/useFirstDefined';
+import { useRecord, useRecords } from '../records/hooks';
 import type { SyncedRecord } from '../records/types';
 import { useHomeBase } from '../roster/hooks';
 import { useNow } from '../session/hooks';
@@ -42,6 +43,10 @@ export function useDocuments(): DocumentItem[] {
         left.expiry.remainingDays - right.expiry.remainingDays || left.name.localeCompare(right.name),
     );
   }, [documents, today]);
+}
+
+export function useOpenedDocument(id: string | undefined): DocumentRecord | undefined {
+  return useFirstDefined(useRecord('document', id));
 }
 
 /** Resolves with the function that undoes the deletion. */

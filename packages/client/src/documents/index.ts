@@ -1,3 +1,5 @@
+export * from './documentText';
 export * from './hooks';
-export * from './media';
+export { uploadPhoto, type UploadFile } from './media';
+export { useDocumentPhoto, type PhotoStore } from './photoStore';
 export * from './useDocumentEditor';

@@ -6,6 +6,7 @@ import { useActionForm, type ActionForm } from '../account/actionForm';
 import { useClient } from '../ClientProvider';
 import { setFormValues } from '../forms/changeValues';
 import type { DocumentRecord } from './hooks';
+import { uploadDocumentPhoto, type PhotoStore } from './photoStore';
 
 const documentSchema = z
   .object({
@@ -33,8 +34,7 @@ export type DocumentValues = z.input<typeof documentSchema>;
 interface EditorOptions {
   /** The document to edit. Only its value at the first render counts. */
   document?: DocumentRecord;
-  /** Uploads the photo at `uri` with `uploadPhoto`, and resolves with its id. */
-  uploadNewPhoto: (uri: string) => Promise<string>;
+  photoStore: PhotoStore;
   onSaved: (document: DocumentRecord) => void;
 }
 
@@ -59,7 +59,7 @@ function createValues(document: DocumentRecord | undefined): DocumentValues {
   };
 }
 
-export function useDocumentEditor({ document, uploadNewPhoto, onSaved }: EditorOptions): DocumentEditor {
+export function useDocumentEditor({ document, photoStore, onSaved }: EditorOptions): DocumentEditor {
   const client = useClient();
   const [identity] = useState(() => ({
     id: document?.id ?? client.createId(),
@@ -71,7 +71,7 @@ export function useDocumentEditor({ document, uploadNewPhoto, onSaved }: EditorO
 
   async function uploadChosenPhoto(uri: string): Promise<string> {
     try {
-      return await uploadNewPhoto(uri);
+      return await uploadDocumentPhoto(client, photoStore, uri);
     } catch (error) {
       setHasUploadFailed(true);
       throw error;
@@ -98,5 +98,6 @@ export function useDocumentEditor({ document, uploadNewPhoto, onSaved }: EditorO
     setFormValues(form, changes);
   }
 
-  return { form, values, changeValues, hasUploadFailed };
+  const formError = hasUploadFailed ? `The photo was not uploaded. ${form.formError ?? ''}` : form.formError;
+  return { form: { ...form, formError }, values, changeValues, hasUploadFailed };
 }

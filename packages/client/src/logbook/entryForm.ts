@@ -24,6 +24,9 @@ export const MAX_REMARKS_LENGTH = 2000;
 /** A longer block time is usually an on-blocks time that was typed earlier than off blocks. */
 const LONGEST_USUAL_BLOCK_MIN = 20 * 60;
 
+/** A browser's date input turns the year 26 into 0026. */
+const EARLIEST_DATE = '1900-01-01';
+
 const limitText = (maxLength: number): z.ZodString =>
   z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
 const airportCode = z
@@ -36,7 +39,9 @@ const clockTime = z
 const landingCount = z.number().int().min(0).max(MAX_LANDING_COUNT);
 
 const fieldsSchema = z.object({
-  date: z.iso.date('Choose the date of the flight.'),
+  date: z.iso
+    .date('Choose the date of the flight.')
+    .refine((date) => date >= EARLIEST_DATE, 'Enter the year with four digits.'),
   dep: airportCode,
   arr: airportCode,
   offTime: clockTime,
@@ -69,7 +74,8 @@ export type FlightValues = Pick<LogEntryValues, 'date' | 'dep' | 'arr' | 'offTim
 export function previewFlight({ date, dep, arr, offTime, onTime }: FlightValues): FlightPreview | null {
   const offMinute = parseClockTime(offTime);
   const onMinute = parseClockTime(onTime);
-  if (offMinute === null || onMinute === null || Number.isNaN(Date.parse(date))) return null;
+  if (offMinute === null || onMinute === null || date < EARLIEST_DATE || Number.isNaN(Date.parse(date)))
+    return null;
   const times = resolveBlockTimes(date, offMinute, onMinute);
   const departure = findAirport(dep);
   const arrival = findAirport(arr);

@@ -1,4 +1,5 @@
 export * from './entryConflict';
+export * from './entryEditorText';
 export {
   describeFlight,
   MAX_LANDING_COUNT,
@@ -6,8 +7,15 @@ export {
   type FlightPreview,
   type LogEntryValues,
 } from './entryForm';
+export * from './flightLists';
 export * from './hooks';
-export { MAX_PIN_LENGTH, MIN_PIN_LENGTH, type PinLock, type PinState } from './pinLock';
+export * from './openedRecords';
+export type { PinLock, PinState } from './pinLock';
+export * from './pinPrompts';
 export * from './previousExperience';
+export * from './useLogbookExport';
+export * from './useLogbookNotices';
+export * from './useLogbookStorage';
+export * from './useLogbookTotals';
 export * from './useLogEntryEditor';
 export * from './usePinLock';

@@ -1,22 +1,11 @@
-import {
-  DOCUMENT_STATUS_LABELS,
-  type DocumentStatus,
-  type DocumentType,
-  formatCalendarDate,
-} from '@downroute/aviation';
-import type { DocumentItem, QueuedWrite } from '@downroute/client';
-import { colors } from '@downroute/theme';
+import { DOCUMENT_STATUS_LABELS, type DocumentType } from '@downroute/aviation';
+import { type DocumentItem, formatDocumentDetail, type QueuedWrite } from '@downroute/client';
+import { documentStatusColors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { WriteBadge } from '../logbook/WriteBadge';
 import { Badge, Card, Column, Icon, type IconName, IconTile, Row, Text } from '../ui';
-
-export const DOCUMENT_STATUS_COLORS: Record<DocumentStatus, string> = {
-  expired: colors.danger,
-  due: colors.gold,
-  valid: colors.success,
-};
 
 export const DOCUMENT_TYPE_ICONS: Record<DocumentType, IconName> = {
   licence: 'ribbon-outline',
@@ -33,10 +22,8 @@ export function DocumentCard({
   write,
 }: DocumentItem & { write: QueuedWrite | undefined }): ReactElement {
   const navigation = useNavigation();
-  const color = DOCUMENT_STATUS_COLORS[expiry.status];
-  const detail = [document.number, document.expiryDate && `Until ${formatCalendarDate(document.expiryDate)}`]
-    .filter(Boolean)
-    .join(' · ');
+  const color = documentStatusColors[expiry.status];
+  const detail = formatDocumentDetail(document);
 
   return (
     <Card

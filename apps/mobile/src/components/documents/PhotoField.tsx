@@ -1,15 +1,14 @@
-import type { DocumentEditor } from '@downroute/client';
+import { type DocumentEditor, useDocumentPhoto } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 
-import { useDocumentPhoto } from '../../hooks/useDocumentPhoto';
 import { useServices } from '../../services/context';
 import type { PhotoSource } from '../../services/photos';
 import { Button, Column, ErrorState, Field, IconButton, Row, showErrorToast, Skeleton } from '../ui';
 import { PhotoPreview } from './PhotoPreview';
 
 function StoredPhoto({ photoId }: { photoId: string }): ReactElement {
-  const { data: uri, error, refetch } = useDocumentPhoto(photoId);
+  const { data: uri, error, refetch } = useDocumentPhoto(useServices().photos, photoId);
   if (uri) return <PhotoPreview uri={uri} />;
   return error ? (
     <ErrorState title="Photo not on this device yet" error={error} onRetry={refetch} />

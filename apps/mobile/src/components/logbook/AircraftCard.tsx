@@ -1,21 +1,16 @@
-import { PILOT_ROLE_LABELS, PILOT_ROLES, suggestAircraft } from '@downroute/aviation';
-import type { LogEntryEditor } from '@downroute/client';
+import { listAircraftSuggestions, type LogEntryEditor, PILOT_ROLE_OPTIONS } from '@downroute/client';
 import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Card, Chip, Column, Field, FormTextField, Row, SegmentedControl } from '../ui';
 
-const ROLE_OPTIONS = PILOT_ROLES.map((role) => ({ value: role, label: PILOT_ROLE_LABELS[role] }));
 const CODE_INPUT = { autoCapitalize: 'characters', autoCorrect: false, selectTextOnFocus: true } as const;
 
 /** The aircraft, with recent ones to choose from, and the pilot's role. */
 export function AircraftCard({ editor }: { editor: LogEntryEditor }): ReactElement {
-  const { form, values, entries, changeValues } = editor;
+  const { form, values, changeValues } = editor;
   const [suggestedField, setSuggestedField] = useState<'aircraftType' | 'registration'>('registration');
-  const matches = suggestAircraft(entries, suggestedField, values[suggestedField]);
-  // A field that holds a known value offers the alternatives to it.
-  const isKnown = matches.some((aircraft) => aircraft[suggestedField] === values[suggestedField]);
-  const suggestions = isKnown ? suggestAircraft(entries, suggestedField, '') : matches;
+  const suggestions = listAircraftSuggestions(editor, suggestedField);
 
   return (
     <Card>
@@ -43,17 +38,8 @@ export function AircraftCard({ editor }: { editor: LogEntryEditor }): ReactEleme
       {suggestions.length > 0 && (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
           <Row gap="xs">
-            {suggestions.map((aircraft) => (
-              <Chip
-                key={aircraft[suggestedField]}
-                label={aircraft[suggestedField]}
-                icon="time-outline"
-                onPress={() =>
-                  changeValues(
-                    suggestedField === 'registration' ? aircraft : { aircraftType: aircraft.aircraftType },
-                  )
-                }
-              />
+            {suggestions.map(({ label, changes }) => (
+              <Chip key={label} label={label} icon="time-outline" onPress={() => changeValues(changes)} />
             ))}
           </Row>
         </ScrollView>
@@ -61,7 +47,7 @@ export function AircraftCard({ editor }: { editor: LogEntryEditor }): ReactEleme
       <Field label="Your role">
         <SegmentedControl
           label="Your role"
-          options={ROLE_OPTIONS}
+          options={PILOT_ROLE_OPTIONS}
           value={values.role}
           onChange={(role) => changeValues({ role })}
         />

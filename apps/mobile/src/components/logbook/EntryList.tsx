@@ -1,13 +1,11 @@
+import type { LogEntry } from '@downroute/aviation';
 import {
-  formatDuration,
-  getEntryClock,
-  groupByMonth,
-  type LogEntry,
-  PILOT_ROLE_LABELS,
-  searchLogEntries,
-  sumEntries,
-} from '@downroute/aviation';
-import { type QueuedWrite, useRecordWrites } from '@downroute/client';
+  formatLandingBadge,
+  listEntryMonths,
+  type QueuedWrite,
+  summarizeEntry,
+  useRecordWrites,
+} from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
@@ -19,20 +17,14 @@ import { WriteBadge } from './WriteBadge';
 
 function EntryRow({ entry, write }: { entry: LogEntry; write: QueuedWrite | undefined }): ReactElement {
   const navigation = useNavigation();
-  const landingCount = entry.landingsDay + entry.landingsNight;
+  const landingLabel = formatLandingBadge(entry);
   return (
     <FlightRow
-      {...entry}
-      detail={[PILOT_ROLE_LABELS[entry.role], entry.aircraftType, entry.registration || 'No registration']
-        .filter(Boolean)
-        .join(' · ')}
-      times={`${getEntryClock(entry.offBlock)}–${getEntryClock(entry.onBlock)}Z`}
+      {...summarizeEntry(entry)}
       badges={
         <>
           {entry.nightMin > 0 && <Badge label="Night" color={colors.night} />}
-          {landingCount > 0 && (
-            <Badge label={landingCount > 1 ? `${landingCount} LDG` : 'LDG'} color={colors.success} />
-          )}
+          {landingLabel && <Badge label={landingLabel} color={colors.success} />}
           <WriteBadge write={write} />
         </>
       }
@@ -52,15 +44,7 @@ export function EntryList({
   const writesById = useRecordWrites('logEntry');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
-  const sections = useMemo(
-    () =>
-      groupByMonth(searchLogEntries(entries, deferredQuery).slice().reverse()).map(({ title, items }) => ({
-        title,
-        items,
-        detail: `${formatDuration(sumEntries(items).blockMin)} · ${items.length} ${items.length === 1 ? 'flight' : 'flights'}`,
-      })),
-    [entries, deferredQuery],
-  );
+  const sections = useMemo(() => listEntryMonths(entries, deferredQuery), [entries, deferredQuery]);
 
   return (
     <MonthList

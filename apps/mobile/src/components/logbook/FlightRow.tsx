@@ -1,23 +1,16 @@
-import { type CalendarDate, createUtcTime, formatDuration, formatUtcWeekday } from '@downroute/aviation';
+import { createUtcTime, formatDuration, formatUtcWeekday } from '@downroute/aviation';
+import type { FlightSummary } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Icon, Row, Text, Touchable } from '../ui';
 
-interface FlightRowProps {
-  date: CalendarDate;
-  dep: string;
-  arr: string;
-  detail: string;
-  blockMin: number;
-  /** "09:00–11:45Z" */
-  times: string;
+interface FlightRowProps extends FlightSummary {
   badges?: ReactNode;
   onPress: () => void;
 }
 
-/** One flight in a list: a log entry, or a roster sector that can be logged. */
 export function FlightRow({
   date,
   dep,

@@ -1,16 +1,9 @@
-import { type LogEntryEditor, MAX_LANDING_COUNT } from '@downroute/client';
+import { describeLanding, type LogEntryEditor, MAX_LANDING_COUNT } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, ListGroup, Row, Stepper, SwitchRow, TimeField } from '../ui';
-
-function describeLanding({ values, flight }: LogEntryEditor): string {
-  if (values.isMyLanding && values.hasLandingCounts) return 'As counted below';
-  if (!flight?.night) return 'Day or night follows the sun at arrival';
-  const kind = flight.night.isNightLanding ? 'night' : 'day';
-  return values.isMyLanding ? `1 ${kind} landing` : `Turn on to log a ${kind} landing`;
-}
 
 /** Landings and night time: calculated unless the pilot enters them. */
 export function LandingCard({ editor }: { editor: LogEntryEditor }): ReactElement {

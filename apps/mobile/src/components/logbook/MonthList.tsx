@@ -1,3 +1,4 @@
+import type { MonthSection } from '@downroute/client';
 import { colors, radii, spacing } from '@downroute/theme';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
@@ -5,12 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { Row, Text } from '../ui';
-
-export interface MonthSection<Item> {
-  title: string;
-  detail: string;
-  items: readonly Item[];
-}
 
 type ListItem<Item> =
   { section: MonthSection<Item>; item?: undefined } | { section: MonthSection<Item>; item: Item };

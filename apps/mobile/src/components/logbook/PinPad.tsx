@@ -1,3 +1,4 @@
+import type { PinPrompt } from '@downroute/client';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@downroute/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,16 +10,7 @@ const KEY_WIDTH = 84;
 /** Below this window height, as on a phone in landscape, the keys go beside the prompt. */
 const MIN_STACKED_HEIGHT = 560;
 
-interface PinPadProps {
-  title: string;
-  message: string;
-  isError?: boolean;
-  digits: string;
-  /** The number of dots shown before any digit is typed. */
-  minLength: number;
-  maxLength: number;
-  isDisabled?: boolean;
-  onChange: (digits: string) => void;
+interface PinPadProps extends PinPrompt {
   /** A button below the keys. */
   children?: ReactNode;
 }

@@ -1,38 +1,14 @@
-import { findAirport, formatDuration, formatLocalClock, getUtcCalendarDate } from '@downroute/aviation';
-import type { LogEntryEditor } from '@downroute/client';
+import {
+  FLIGHT_ENDS,
+  formatBlockTimeHint,
+  formatEntryDurations,
+  type LogEntryEditor,
+} from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AirportField, Card, Column, Icon, Row, Text, TimeField } from '../ui';
-
-const ENDS = [
-  {
-    airportField: 'dep',
-    airportLabel: 'From',
-    timeField: 'offTime',
-    timeLabel: 'Off blocks',
-    instant: 'offBlock',
-  },
-  {
-    airportField: 'arr',
-    airportLabel: 'To',
-    timeField: 'onTime',
-    timeLabel: 'On blocks',
-    instant: 'onBlock',
-  },
-] as const;
-
-function getTimeHint({ values, flight, isScheduled }: LogEntryEditor, end: (typeof ENDS)[number]): string {
-  const time = flight?.[end.instant];
-  const timeZone = findAirport(values[end.airportField])?.timeZone;
-  const parts = [
-    isScheduled[end.timeField] && 'Scheduled',
-    time && getUtcCalendarDate(time) !== values.date && 'Next day',
-    time && timeZone && `${formatLocalClock(time, timeZone)}L`,
-  ];
-  return parts.filter(Boolean).join(' · ');
-}
 
 function Readout({ label, text, color }: { label: string; text: string; color: string }): ReactElement {
   return (
@@ -53,14 +29,14 @@ function Readout({ label, text, color }: { label: string; text: string; color: s
 
 /** The route and times, with the block time and night time that follow from them. */
 export function RouteCard({ editor }: { editor: LogEntryEditor }): ReactElement {
-  const { form, values, flight, changeValues } = editor;
+  const { form, values, changeValues } = editor;
   const { errors } = form.formState;
-  const calculatedNight = flight?.night ? formatDuration(flight.night.nightMin) : '-:--';
+  const { blockTime, nightTime } = formatEntryDurations(editor);
 
   return (
     <Card>
       <Row align="flex-start" gap="xs">
-        {ENDS.flatMap(({ airportField, airportLabel }, index) => [
+        {FLIGHT_ENDS.flatMap(({ airportField, airportLabel }, index) => [
           index > 0 && (
             <Column key="aircraft" style={styles.connector}>
               <Icon name="airplane" size={18} color={colors.accent} />
@@ -77,31 +53,21 @@ export function RouteCard({ editor }: { editor: LogEntryEditor }): ReactElement 
         ])}
       </Row>
       <Row align="flex-start" style={styles.pair}>
-        {ENDS.map((end) => (
+        {FLIGHT_ENDS.map((end) => (
           <Column key={end.timeField} fill>
             <TimeField
               label={end.timeLabel}
               value={values[end.timeField]}
               onChange={(time) => changeValues({ [end.timeField]: time })}
-              hint={getTimeHint(editor, end)}
+              hint={formatBlockTimeHint(editor, end)}
               error={errors[end.timeField]?.message}
             />
           </Column>
         ))}
       </Row>
       <Row align="stretch" style={styles.pair}>
-        <Readout
-          label="Block time"
-          text={flight ? formatDuration(flight.blockMin) : '-:--'}
-          color={colors.accent}
-        />
-        <Readout
-          label="Night time"
-          text={
-            values.isNightOverridden ? values.nightTime.replace(/^0(?=\d:)/, '') || '-:--' : calculatedNight
-          }
-          color={colors.night}
-        />
+        <Readout label="Block time" text={blockTime} color={colors.accent} />
+        <Readout label="Night time" text={nightTime} color={colors.night} />
       </Row>
     </Card>
   );

@@ -1,17 +1,13 @@
-import {
-  DOCUMENT_TYPE_LABELS,
-  DOCUMENT_TYPES,
-  type DocumentType,
-  getDocumentExpiry,
-} from '@downroute/aviation';
+import { DOCUMENT_TYPE_LABELS, DOCUMENT_TYPES } from '@downroute/aviation';
 import {
   deleteDocument,
+  DOCUMENT_TITLE_EXAMPLES,
   type DocumentRecord,
-  uploadPhoto,
+  formatExpiryHint,
   useClient,
   useDocumentEditor,
   useHomeBaseDate,
-  useRecord,
+  useOpenedDocument,
   useRecordWrites,
   useSyncStatus,
 } from '@downroute/client';
@@ -39,7 +35,6 @@ import {
   SwitchRow,
 } from '../../components/ui';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { useFirstDefined } from '../../hooks/useFirstDefined';
 import { useReminderPermissionRequest } from '../../hooks/useReminderPermissionRequest';
 import { useServices } from '../../services/context';
 
@@ -49,14 +44,6 @@ const TYPE_OPTIONS = DOCUMENT_TYPES.map((type) => ({
   icon: DOCUMENT_TYPE_ICONS[type],
 }));
 
-const TITLE_EXAMPLES: Record<DocumentType, string> = {
-  licence: 'e.g. ATPL(A)',
-  medical: 'e.g. Class 1 medical',
-  passport: 'e.g. Second passport',
-  rating: 'e.g. A320 type rating',
-  other: 'e.g. US crew visa',
-};
-
 function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement {
   const client = useClient();
   const navigation = useNavigation();
@@ -65,11 +52,7 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
   const today = useHomeBaseDate();
   const editor = useDocumentEditor({
     document,
-    async uploadNewPhoto(uri) {
-      const { id } = await uploadPhoto(client, await photos.createUploadFile(uri), 'document');
-      await photos.storePhoto(id, await photos.readPhoto(uri));
-      return id;
-    },
+    photoStore: photos,
     onSaved: ({ expiryDate }) => {
       showToast('Document saved');
       closeEditor();
@@ -79,7 +62,6 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
   const { form, values, changeValues, hasUploadFailed } = editor;
   const closeEditor = useDiscardConfirmation(form.formState.isDirty);
   const writeError = useRecordWrites('document').get(document?.id ?? '')?.error;
-  const formError = hasUploadFailed ? `The photo was not uploaded. ${form.formError}` : form.formError;
 
   async function deleteAndClose(record: DocumentRecord): Promise<void> {
     const undoDeletion = await deleteDocument(client, record);
@@ -101,9 +83,7 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
           />
         )
       }
-      footer={
-        <SubmitButton label={hasUploadFailed ? 'Retry' : 'Save document'} form={{ ...form, formError }} />
-      }
+      footer={<SubmitButton label={hasUploadFailed ? 'Retry' : 'Save document'} form={form} />}
     >
       {writeError && (
         <Notice
@@ -129,7 +109,7 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
               control={form.control}
               name="title"
               label="Name"
-              placeholder={TITLE_EXAMPLES[values.type]}
+              placeholder={DOCUMENT_TITLE_EXAMPLES[values.type]}
             />
             <FormTextField
               control={form.control}
@@ -148,7 +128,7 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
                 label="Expiry date"
                 value={values.expiryDate}
                 onChange={(expiryDate) => changeValues({ expiryDate })}
-                hint={`${values.expiryDate && `${getDocumentExpiry(values.expiryDate, today).text}. `}Reminders come 90, 30 and 7 days before.`}
+                hint={formatExpiryHint(values.expiryDate, today)}
                 error={form.formState.errors.expiryDate?.message}
               />
             )}
@@ -171,7 +151,7 @@ export function DocumentEditorScreen({
   route,
 }: StaticScreenProps<{ id?: string } | undefined>): ReactElement {
   const id = route.params?.id;
-  const document = useFirstDefined(useRecord('document', id));
+  const document = useOpenedDocument(id);
   const { isSyncing } = useSyncStatus();
   if (document || !id) return <DocumentForm document={document} />;
   return (

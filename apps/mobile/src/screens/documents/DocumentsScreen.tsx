@@ -1,9 +1,16 @@
 import { DOCUMENT_STATUS_LABELS, type DocumentStatus } from '@downroute/aviation';
-import { useClient, useDocuments, useRecordWrites, useSyncStatus } from '@downroute/client';
+import {
+  DOCUMENT_SECTION_TITLES,
+  useClient,
+  useDocuments,
+  useRecordWrites,
+  useSyncStatus,
+} from '@downroute/client';
+import { documentStatusColors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { DOCUMENT_STATUS_COLORS, DocumentCard } from '../../components/documents/DocumentCard';
+import { DocumentCard } from '../../components/documents/DocumentCard';
 import { ReminderPermissionNotice } from '../../components/roster/ReminderPermissionNotice';
 import {
   Button,
@@ -20,12 +27,6 @@ import {
   Text,
 } from '../../components/ui';
 
-const SECTION_TITLES: Record<DocumentStatus, string> = {
-  expired: 'Expired',
-  due: 'Due within 90 days',
-  valid: 'Valid',
-};
-
 export function DocumentsScreen(): ReactElement {
   const navigation = useNavigation();
   const { refresh } = useClient();
@@ -40,7 +41,7 @@ export function DocumentsScreen(): ReactElement {
     const items = listByStatus(status);
     if (items.length === 0) return null;
     return (
-      <Section title={SECTION_TITLES[status]} color={DOCUMENT_STATUS_COLORS[status]}>
+      <Section title={DOCUMENT_SECTION_TITLES[status]} color={documentStatusColors[status]}>
         {items.map((item) => (
           <DocumentCard key={item.document.id} {...item} write={writesById.get(item.document.id)} />
         ))}
@@ -76,7 +77,7 @@ export function DocumentsScreen(): ReactElement {
                   <Column key={status} fill align="center" accessible>
                     <Text
                       variant="largeValue"
-                      color={listByStatus(status).length > 0 ? DOCUMENT_STATUS_COLORS[status] : undefined}
+                      color={listByStatus(status).length > 0 ? documentStatusColors[status] : undefined}
                     >
                       {listByStatus(status).length}
                     </Text>

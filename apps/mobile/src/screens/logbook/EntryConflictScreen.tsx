@@ -1,12 +1,12 @@
 import {
   combineEntries,
   type ConflictOption,
+  describeConflict,
   describeFlight,
   type EntryConflict,
   type EntryDifference,
-  getEntryConflict,
   useClient,
-  usePendingWrites,
+  useOpenedConflict,
 } from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
@@ -28,7 +28,6 @@ import {
   Text,
   Touchable,
 } from '../../components/ui';
-import { useFirstDefined } from '../../hooks/useFirstDefined';
 
 const TITLE = 'Review entry';
 
@@ -109,19 +108,7 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
         />
       }
     >
-      <Notice
-        icon="git-compare-outline"
-        title={
-          mine.id === theirs.id
-            ? 'You changed this entry on two devices'
-            : 'You logged this flight on two devices'
-        }
-        message={
-          differences.length > 0
-            ? 'Choose what to keep wherever the two differ.'
-            : 'Both versions are the same.'
-        }
-      />
+      <Notice icon="git-compare-outline" {...describeConflict(conflict)} />
       {differences.map((difference) => (
         <DifferenceChoice
           key={difference.label}
@@ -135,8 +122,7 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
 }
 
 export function EntryConflictScreen({ route }: StaticScreenProps<{ writeId: string }>): ReactElement {
-  const write = usePendingWrites().find(({ id }) => id === route.params.writeId);
-  const conflict = useFirstDefined(write && getEntryConflict(write));
+  const conflict = useOpenedConflict(route.params.writeId);
   return (
     <LogbookGate>
       {conflict ? (

@@ -4,10 +4,9 @@ import {
   type RosterSector,
   useClient,
   useLogEntryEditor,
-  useRecord,
+  useOpenedFlight,
   useRecordWrites,
   useSyncStatus,
-  useUnloggedSectors,
 } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
@@ -31,7 +30,6 @@ import {
   SubmitButton,
 } from '../../components/ui';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { useFirstDefined } from '../../hooks/useFirstDefined';
 import { confirmAction } from '../../store/dialog';
 
 /** With `id` it edits that entry, with `sectorId` it logs that roster sector, and otherwise it starts blank. */
@@ -116,24 +114,15 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
 }
 
 function EntryLoader({ id, sectorId }: NonNullable<Params>): ReactElement {
-  const entry = useFirstDefined(useRecord('logEntry', id));
-  const sector = useFirstDefined(useUnloggedSectors().find((candidate) => candidate.id === sectorId));
+  const { entry, sector, missingMessage } = useOpenedFlight(id, sectorId);
   const { isSyncing } = useSyncStatus();
-  if (entry || sector || (!id && !sectorId)) return <EntryForm entry={entry} sector={sector} />;
+  if (!missingMessage) return <EntryForm entry={entry} sector={sector} />;
   return (
     <Screen title="Logbook">
       {isSyncing ? (
         <Skeleton />
       ) : (
-        <EmptyState
-          icon="book-outline"
-          title="Flight not found"
-          message={
-            id
-              ? 'This entry is no longer in your logbook.'
-              : 'This sector is already logged, or is no longer on your roster.'
-          }
-        />
+        <EmptyState icon="book-outline" title="Flight not found" message={missingMessage} />
       )}
     </Screen>
   );

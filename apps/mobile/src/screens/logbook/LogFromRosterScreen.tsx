@@ -1,11 +1,4 @@
-import {
-  formatUtcClock,
-  formatUtcTime,
-  getMinutesBetween,
-  getUtcCalendarDate,
-  groupByMonth,
-} from '@downroute/aviation';
-import { type RosterSector, useUnloggedSectors } from '@downroute/client';
+import { listSectorMonths, useUnloggedSectors } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
@@ -14,31 +7,10 @@ import { LogbookGate } from '../../components/logbook/LogbookGate';
 import { MonthList } from '../../components/logbook/MonthList';
 import { Button, EmptyState, Screen } from '../../components/ui';
 
-function SectorRow({ sector }: { sector: RosterSector & { date: string } }): ReactElement {
-  const navigation = useNavigation();
-  const std = new Date(sector.std);
-  const sta = new Date(sector.sta);
-  return (
-    <FlightRow
-      {...sector}
-      detail={[sector.flightNo, 'Scheduled'].filter(Boolean).join(' · ')}
-      blockMin={getMinutesBetween(std, sta)}
-      times={`${formatUtcClock(std)}–${formatUtcTime(sta)}`}
-      onPress={() => navigation.navigate('LogEntry', { sectorId: sector.id })}
-    />
-  );
-}
-
 function UnloggedSectors(): ReactElement {
   const navigation = useNavigation();
   const sectors = useUnloggedSectors();
-  const sections = useMemo(() => {
-    const datedSectors = sectors.map((sector) => ({
-      ...sector,
-      date: getUtcCalendarDate(new Date(sector.std)),
-    }));
-    return groupByMonth(datedSectors).map((month) => ({ ...month, detail: `${month.items.length} to log` }));
-  }, [sectors]);
+  const sections = useMemo(() => listSectorMonths(sectors), [sectors]);
 
   return (
     <Screen
@@ -48,7 +20,9 @@ function UnloggedSectors(): ReactElement {
     >
       <MonthList
         sections={sections}
-        renderRow={(sector) => <SectorRow sector={sector} />}
+        renderRow={(sector) => (
+          <FlightRow {...sector} onPress={() => navigation.navigate('LogEntry', { sectorId: sector.id })} />
+        )}
         emptyState={
           <EmptyState
             icon="checkmark-done-outline"

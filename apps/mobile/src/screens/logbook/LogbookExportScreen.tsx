@@ -1,14 +1,6 @@
-import {
-  formatDuration,
-  formatEntryPeriod,
-  getUtcCalendarDate,
-  type LogbookPeriod,
-  renderLogbookHtml,
-  selectDateRange,
-} from '@downroute/aviation';
-import { useIsPro, useLogbook, useSession } from '@downroute/client';
+import { EXPORT_SCOPE_OPTIONS, useIsPro, useLogbookExport } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { LogbookGate } from '../../components/logbook/LogbookGate';
 import { IncompleteNotice } from '../../components/logbook/LogbookPrompts';
@@ -26,46 +18,25 @@ import {
 import { useServices } from '../../services/context';
 
 const FILE_NAME = 'Pilot logbook.pdf';
-const SCOPES = [
-  { value: false, label: 'All entries' },
-  { value: true, label: 'Date range' },
-];
-
-function createYearToDate(): LogbookPeriod {
-  const today = getUtcCalendarDate(new Date());
-  return { from: `${today.slice(0, 4)}-01-01`, to: today };
-}
 
 function ExportForm(): ReactElement {
   const navigation = useNavigation();
   const { pdf } = useServices();
-  const pilotName = useSession().user?.displayName ?? '';
   const isPro = useIsPro();
-  const result = useLogbook();
-  const [hasRange, setHasRange] = useState(false);
-  const [range, setRange] = useState(createYearToDate);
+  const logbookExport = useLogbookExport();
+  const { result, hasRange, setHasRange, range, setRange, pilotName, stats } = logbookExport;
   const [isExporting, setIsExporting] = useState(false);
-  const selection = useMemo(
-    () => (hasRange ? selectDateRange(result.logbook, range) : result.logbook),
-    [hasRange, range, result.logbook],
-  );
-  const { entries, pageCount, totals } = selection;
 
   async function exportPdf(): Promise<void> {
     setIsExporting(true);
     await pdf
-      .sharePdf(renderLogbookHtml(selection, pilotName), FILE_NAME)
+      .sharePdf(logbookExport.renderHtml(), FILE_NAME)
       .catch(() =>
         showErrorToast('The PDF could not be created. Free up some space or choose a shorter range.'),
       );
     setIsExporting(false);
   }
 
-  const stats = [
-    { label: 'Flights', value: String(entries.length) },
-    { label: 'Pages', value: String(entries.length > 0 ? pageCount : 0) },
-    { label: 'Total time', value: formatDuration(totals.blockMin) },
-  ];
   return (
     <Screen
       title="Export as PDF"
@@ -75,7 +46,7 @@ function ExportForm(): ReactElement {
             label="Create PDF"
             icon="share-outline"
             isLoading={isExporting}
-            disabled={entries.length === 0 || !result.isComplete}
+            disabled={!logbookExport.canExport}
             onPress={exportPdf}
           />
         ) : (
@@ -89,7 +60,12 @@ function ExportForm(): ReactElement {
       }
     >
       <IncompleteNotice {...result} />
-      <SegmentedControl label="Entries to export" options={SCOPES} value={hasRange} onChange={setHasRange} />
+      <SegmentedControl
+        label="Entries to export"
+        options={EXPORT_SCOPE_OPTIONS}
+        value={hasRange}
+        onChange={setHasRange}
+      />
       {hasRange && (
         <DateField label="From" value={range.from} onChange={(from) => setRange({ ...range, from })} />
       )}
@@ -98,12 +74,12 @@ function ExportForm(): ReactElement {
           label="To"
           value={range.to}
           onChange={(to) => setRange({ ...range, to })}
-          error={range.to < range.from ? 'The range ends before it starts.' : undefined}
+          error={logbookExport.rangeError}
         />
       )}
       <HeroCard label="Pilot logbook" detail="A4 landscape" footer={<StatRow stats={stats} />}>
         <Text variant="title">{pilotName}</Text>
-        <Text variant="small">{formatEntryPeriod(entries) || 'No flights to export'}</Text>
+        <Text variant="small">{logbookExport.periodText}</Text>
       </HeroCard>
       <Notice
         title="Ready to sign"

@@ -1,0 +1,10 @@
+import { usePinLock } from '@downroute/client';
+
+async function hashText(text: string): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
+  return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+export function useLogbookLock(): ReturnType<typeof usePinLock> {
+  return usePinLock(hashText);
+}
