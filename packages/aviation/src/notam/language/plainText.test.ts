@@ -17,6 +17,10 @@ it('keeps the letter M of a procedure designator', () => {
 describe('senses', () => {
   it.each([
     ['APN LGT U/S', 'Apron light unserviceable'],
+    ['RWY 19R RVRR U/S', 'Runway 19R RVR at rollout unserviceable'],
+    ['RWY 09 C/L LGT U/S', 'Runway 09 centre line light unserviceable'],
+    ['VOR GND REC CHECKPOINT U/S', 'VOR ground receiver checkpoint unserviceable'],
+    ['AERODROME AD HRS OF OPS CHANGED', 'Aerodrome hours of operation changed'],
     ['TWY B CL LGT U/S', 'Taxiway B centre line lights unserviceable'],
     ['BRAKING POOR OBS AT 2701100615', 'Braking poor observed at 10 Jan 2027 06:15Z'],
     ['NEXT OBS AT JAN 10 0900', 'Next observation at January 10 09:00'],

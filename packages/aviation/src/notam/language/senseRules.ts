@@ -41,7 +41,9 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   ACFT: (token) =>
     token.previous.raw === 'UNMANNED' && readUnmannedAircraft(token) ? 'aircraft activity' : undefined,
   ACT: readActivity,
-  AD: readAerodrome,
+  AD: (token) =>
+    token.previous.raw === 'AERODROME' && token.next.shape === 'word' ? '' : readAerodrome(token),
+  REC: ({ next }) => (next.raw === 'CHECKPOINT' ? 'receiver' : undefined),
   ADZ: (token) => (isVerbPosition(token) ? 'advise' : undefined),
   ALT: (token) =>
     isOneOf(token.next, 'AD AERODROME AIRPORT RTE ROUTE FREQ') ? 'alternate' : pluralizeAltitude(token),
