@@ -17,6 +17,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: 2,
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
