@@ -8,7 +8,8 @@ import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { IoArrowBack, IoCopyOutline, IoHelpOutline, IoStar, IoStarOutline } from 'react-icons/io5';
 
-import { Badge, Button, Column, EmptyState, Row, Section, showErrorToast, showToast, Text } from '../ui';
+import { copyText } from '../../services/clipboard';
+import { Badge, Button, Column, EmptyState, Row, Section, showErrorToast, Text } from '../ui';
 import { TermButton } from './TermSummary';
 
 function SenseBlock({ sense, isFirst }: { sense: AbbreviationSense; isFirst?: boolean }): ReactElement {
@@ -33,10 +34,6 @@ function SenseBlock({ sense, isFirst }: { sense: AbbreviationSense; isFirst?: bo
 function TermActions({ entry }: { entry: AbbreviationEntry }): ReactElement {
   const { starred, setStarred } = useSavedTerms();
   const isStarred = starred.includes(entry.abbreviation);
-  const copyEntry = async (): Promise<void> => {
-    await navigator.clipboard.writeText(formatEntryText(entry));
-    showToast('Copied');
-  };
   return (
     <Row>
       <Button
