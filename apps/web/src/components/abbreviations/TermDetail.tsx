@@ -46,7 +46,7 @@ function TermActions({ entry }: { entry: AbbreviationEntry }): ReactElement {
         label="Copy"
         icon={IoCopyOutline}
         variant="secondary"
-        onClick={() => copyEntry().catch(showErrorToast)}
+        onClick={() => copyText(formatEntryText(entry))}
       />
     </Row>
   );
