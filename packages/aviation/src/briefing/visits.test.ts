@@ -1,11 +1,12 @@
-import type { DutyDetails } from '../roster';
+import type { DutyDetails, Sector } from '../roster';
 import { findNextArrival, listFlownAirports, listNextAirports } from './visits';
 
 const createTime = (hour: number) => new Date(Date.UTC(2027, 0, 10, 0, hour * 60));
 
 /** Reports at 07:00 and flies one sector every two hours from 08:00, each lasting an hour. */
-function createDuty(...route: string[]): DutyDetails {
+function createDuty(...route: string[]): Omit<DutyDetails, 'sectors'> & { sectors: Sector[] } {
   const sectors = route.slice(1).map((arr, index) => ({
+    id: `sector-${index + 1}`,
     flightNo: `DR${index + 1}`,
     dep: route[index]!,
     arr,
@@ -55,7 +56,7 @@ describe('airport lists', () => {
 
   it('counts past arrivals at civil airports, most recent first', () => {
     expect(
-      listFlownAirports(duties, createTime(20)).map(({ airport, arrivalCount }) => [
+      listFlownAirports(duties, [], createTime(20)).map(({ airport, arrivalCount }) => [
         airport.icao,
         arrivalCount,
       ]),
@@ -63,5 +64,11 @@ describe('airport lists', () => {
       ['EDDF', 2],
       ['EHAM', 1],
     ]);
+  });
+
+  it('replaces the planned airport of a sector with the logged one', () => {
+    const diversion = { sectorId: 'sector-3', arr: 'EBBR', onBlock: createTime(13).toISOString() };
+    const codes = listFlownAirports(duties, [diversion], createTime(20)).map(({ airport }) => airport.icao);
+    expect(codes).toEqual(['EDDF', 'EBBR']);
   });
 });

@@ -1,5 +1,5 @@
 import { type Airport, findAirport } from '../airports';
-import type { DutyDetails, SectorDetails } from '../roster';
+import type { DutyDetails, Sector, SectorDetails } from '../roster';
 import { formatUtcTime, formatUtcWeekday } from '../time';
 
 /** The pilot's next movements at one airport. */
@@ -18,6 +18,13 @@ export interface FlownAirport {
   airport: Airport;
   arrivalCount: number;
   lastVisitAt: Date;
+}
+
+interface LoggedArrival {
+  sectorId?: string | null;
+  arr: string;
+  /** ISO 8601 */
+  onBlock: string;
 }
 
 const MAX_NEXT_AIRPORT_COUNT = 12;
@@ -76,14 +83,24 @@ export function listNextAirports(duties: readonly DutyDetails[], now: Date): Ros
   return [...entries.values()].slice(0, MAX_NEXT_AIRPORT_COUNT);
 }
 
-/** Returns the civil airports at which past sectors arrived, most recent first. */
-export function listFlownAirports(duties: readonly DutyDetails[], now: Date): FlownAirport[] {
-  const nowMs = now.getTime();
+/**
+ * Returns the civil airports of past arrivals, most recent first. A log entry replaces its roster sector,
+ * so a logged flight counts once and a diversion replaces the planned airport.
+ */
+export function listFlownAirports(
+  duties: readonly { sectors: readonly Pick<Sector, 'id' | 'arr' | 'sta'>[] }[],
+  logEntries: readonly LoggedArrival[],
+  now: Date,
+): FlownAirport[] {
   const visitTimes = new Map<string, number[]>();
-  for (const { arr, sta } of duties.flatMap(({ sectors }) => sectors)) {
-    if (sta.getTime() > nowMs) continue;
-    if (!visitTimes.has(arr)) visitTimes.set(arr, []);
-    visitTimes.get(arr)?.push(sta.getTime());
+  const addVisit = (icao: string, timeMs: number): void => {
+    if (!visitTimes.has(icao)) visitTimes.set(icao, []);
+    visitTimes.get(icao)?.push(timeMs);
+  };
+  const loggedSectorIds = new Set(logEntries.map(({ sectorId }) => sectorId));
+  for (const { arr, onBlock } of logEntries) addVisit(arr, Date.parse(onBlock));
+  for (const { id, arr, sta } of duties.flatMap(({ sectors }) => sectors)) {
+    if (sta <= now && !loggedSectorIds.has(id)) addVisit(arr, sta.getTime());
   }
   return [...visitTimes]
     .flatMap(([icao, times]) => {

@@ -18,6 +18,7 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useRecords } from '../records/hooks';
 import { useDuties } from '../roster';
 import { useNow } from '../session/hooks';
 import { useAirportWeather } from './weather';
@@ -64,17 +65,18 @@ export function useNextAirports(): AirportListItem[] {
 
 export function useFlownAirports(): AirportListItem[] {
   const duties = useDuties();
+  const logEntries = useRecords('logEntry');
   const now = useNow(10 * MINUTE_MS);
   return useMemo(
     () =>
-      listFlownAirports(duties, now).map(({ airport, arrivalCount, lastVisitAt }) => ({
+      listFlownAirports(duties, logEntries, now).map(({ airport, arrivalCount, lastVisitAt }) => ({
         airport,
         note:
           arrivalCount === 1
             ? formatUtcDate(lastVisitAt)
             : `${arrivalCount}×, last ${formatUtcDate(lastVisitAt)}`,
       })),
-    [duties, now],
+    [duties, logEntries, now],
   );
 }
 
