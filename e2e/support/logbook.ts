@@ -51,8 +51,10 @@ export function getDateFromToday(dayCount: number): string {
   return new Date(Date.now() + dayCount * 86_400_000).toISOString().slice(0, 10);
 }
 
-/** Answers the photo picker with a PNG of a specimen certificate. */
-export async function pickSpecimenPhoto(page: Page): Promise<void> {
+/** Returns a PNG of a specimen certificate, 900 pixels wide. */
+export async function createSpecimenPhoto(
+  page: Page,
+): Promise<{ name: string; mimeType: string; buffer: Buffer }> {
   const drawing = await page.context().newPage();
   await drawing.setViewportSize({ width: 900, height: 600 });
   await drawing.setContent(
@@ -60,8 +62,13 @@ export async function pickSpecimenPhoto(page: Page): Promise<void> {
   );
   const buffer = await drawing.screenshot();
   await drawing.close();
+  return { name: 'medical.png', mimeType: 'image/png', buffer };
+}
+
+export async function pickSpecimenPhoto(page: Page): Promise<void> {
+  const photo = await createSpecimenPhoto(page);
   const fileChooser = page.waitForEvent('filechooser');
   await findButton(page, 'Library').click();
-  await (await fileChooser).setFiles({ name: 'medical.png', mimeType: 'image/png', buffer });
+  await (await fileChooser).setFiles(photo);
   await findButton(page, 'View photo').waitFor();
 }

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { createLogEntry } from '../../packages/client/tests/records';
 import { createPilot, type Pilot } from './api';
-import { PIN, storeRecord } from './logbook';
+import { createSpecimenPhoto, PIN, storeRecord } from './logbook';
 import { fillField, findButton, findLink, findText, setOffline, signIn } from './web';
 
 export async function typePin(page: Page, digits = PIN): Promise<void> {
@@ -42,12 +42,9 @@ export async function openEntryConflict(page: Page): Promise<Pilot> {
   return pilot;
 }
 
-/** Chooses a screenshot of the page as the document's photo, and saves without a connection. */
+/** Chooses a photo for the open document, and saves without a connection. */
 export async function failPhotoUpload(page: Page): Promise<void> {
-  const buffer = await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 200 } });
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({ name: 'medical.png', mimeType: 'image/png', buffer });
+  await page.locator('input[type=file]').setInputFiles(await createSpecimenPhoto(page));
   await page.getByAltText('Document photo').waitFor();
   await setOffline(page, true);
   await findButton(page, 'Save document').click();

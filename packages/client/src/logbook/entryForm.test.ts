@@ -33,6 +33,7 @@ test.each<[Partial<LogEntryValues>, string]>([
   [{ offTime: '17:0' }, 'offTime'],
   [{ arr: 'QQQQ' }, 'arr'],
   [{ date: '2199-01-01' }, 'date'],
+  [{ date: '0026-03-20' }, 'date'],
   [{ isNightOverridden: true, nightTime: '03:01' }, 'nightTime'],
 ])('%j is refused at %s', (changes, field) => {
   expect(parseChanges(changes).error?.issues.map(({ path }) => path[0])).toEqual([field]);
