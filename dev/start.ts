@@ -1,9 +1,10 @@
 import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const API_PORT = process.env.API_PORT ?? '8000';
-const EXPO_PORT = process.env.EXPO_PORT ?? '8081';
-const WEB_PORT = process.env.WEB_PORT ?? '5173';
+const environment: Record<string, string | undefined> = process.env;
+const API_PORT = environment.API_PORT ?? '8000';
+const EXPO_PORT = environment.EXPO_PORT ?? '8081';
+const WEB_PORT = environment.WEB_PORT ?? '5173';
 const HEALTH_POLL_INTERVAL_MS = 300;
 
 const FRONT_ENDS = {
@@ -24,7 +25,7 @@ const FRONT_END_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
   EXPO_PUBLIC_API_PORT: API_PORT,
   VITE_API_URL: `http://localhost:${API_PORT}`,
-  ...process.env,
+  ...environment,
 };
 
 const childProcesses: ChildProcess[] = [];
@@ -73,7 +74,7 @@ async function startServers(frontEnd: (typeof FRONT_ENDS)[keyof typeof FRONT_END
   const [command, ...commandArguments] = frontEnd.arguments;
   startProcess(`node_modules/.bin/${command}`, commandArguments, {
     stdio: 'inherit',
-    env: FRONT_END_ENVIRONMENT,
+    env: FRONT_END_ENVIRONMENT as NodeJS.ProcessEnv,
   });
 }
 
