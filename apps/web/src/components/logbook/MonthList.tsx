@@ -6,7 +6,7 @@ import { IoChevronForward } from 'react-icons/io5';
 import { Link } from 'react-router';
 
 import { useReturnState } from '../../hooks/useReturnPath';
-import { VirtualList } from '../notam/VirtualList';
+import { VirtualList } from '../ui/VirtualList';
 import { Column, Row, Text } from '../ui';
 import styles from './MonthList.module.css';
 

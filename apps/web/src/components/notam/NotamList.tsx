@@ -8,7 +8,7 @@ import { Badge, Button, Column, EmptyState, Row, Text } from '../ui';
 import { NotamCard } from './NotamCard';
 import { NotamFilterBar } from './NotamFilterBar';
 import styles from './NotamList.module.css';
-import { VirtualList } from './VirtualList';
+import { VirtualList } from '../ui/VirtualList';
 
 interface NotamListProps {
   /** Memoize this array: a new one is filtered and sorted again. */

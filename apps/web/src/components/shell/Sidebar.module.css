@@ -51,7 +51,7 @@
   padding-block: var(--spacing-sm);
 }
 .name {
-  flex: 1;
+  flex: 1 1 80px;
 }
 
 @media (width < 860px) {
