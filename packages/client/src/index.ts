@@ -1,5 +1,5 @@
 export { createRequest, type Api, type Schemas } from './api/api';
-export { ApiError, getErrorMessage, isOfflineError, type ErrorBody } from './api/errors';
+export { ApiError, getErrorMessage, type ErrorBody } from './api/errors';
 export { createClient, type Client, type ClientOptions, type ProfileUpdate } from './client';
 export { ClientProvider, useClient } from './ClientProvider';
 export * from './forms/accountSchemas';

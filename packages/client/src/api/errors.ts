@@ -49,10 +49,6 @@ export function createSignedOutError(): ApiError {
   return new ApiError('unauthorized', { code: 'signed_out', message: 'Sign in again to continue.' });
 }
 
-export function isOfflineError(error: unknown): boolean {
-  return error instanceof ApiError && error.kind === 'offline';
-}
-
 /** Returns text that can be shown to the pilot for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return error.message;

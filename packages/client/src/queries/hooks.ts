@@ -119,8 +119,3 @@ export async function prefetchSavedQuery<Data>(
   });
   return client.queryClient.getQueryData<Data>(options.queryKey);
 }
-
-/** Deletes the stored copy of a query. */
-export function removeSavedQuery(client: Client, queryKey: QueryKey): Promise<void> {
-  return client.session.account.savedQueries.remove(queryKey);
-}

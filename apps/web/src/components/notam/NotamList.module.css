@@ -1,18 +1,8 @@
-.list {
-  /* The virtualizer corrects the scroll position when a measured height differs from its estimate. */
-  overflow-anchor: none;
-}
-.row {
-  padding-bottom: var(--spacing-md);
-}
 .groupHeading {
   padding-top: var(--spacing-sm);
 }
 @media print {
-  .row {
-    break-inside: avoid;
-  }
-  .row:has(.groupHeading) {
+  :has(> .groupHeading) {
     break-after: avoid;
   }
 }

@@ -2,7 +2,7 @@ import { useWindowVirtualizer } from '@tanstack/react-virtual';
 import { type ReactElement, useCallback, useLayoutEffect, useRef, useState } from 'react';
 
 import { useIsPrinting } from '../../hooks/useIsPrinting';
-import styles from './NotamList.module.css';
+import styles from './VirtualList.module.css';
 
 interface VirtualListProps<Row> {
   rows: readonly Row[];
