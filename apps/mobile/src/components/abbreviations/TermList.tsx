@@ -4,7 +4,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, SectionHeader } from '../ui';
+import { Column, ListCell, Row, SectionHeader } from '../ui';
 import { AlphabetIndex } from './AlphabetIndex';
 import { TermRow } from './TermRow';
 
@@ -55,6 +55,7 @@ export function TermList({
     <Row fill align="stretch" style={styles.container}>
       <Column fill>
         <FlashList
+          CellRendererComponent={ListCell}
           ref={listRef}
           data={rows}
           renderItem={renderRow}

@@ -6,7 +6,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-nativ
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { Button, Column, EmptyState, ErrorState, type IconName, Skeleton } from '../ui';
+import { Button, Column, EmptyState, ErrorState, type IconName, ListCell, Skeleton } from '../ui';
 
 interface FeedListProps<Item> {
   feed: Feed<Item>;
@@ -47,6 +47,7 @@ export function FeedList<Item>({
   return (
     <View style={styles.frame}>
       <FlashList
+        CellRendererComponent={ListCell}
         key={columnCount}
         ref={ref}
         data={items}

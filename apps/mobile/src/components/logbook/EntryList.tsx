@@ -8,7 +8,7 @@ import {
 } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { Badge, Column, EmptyState, SearchField } from '../ui';
 import { FlightRow } from './FlightRow';
@@ -43,8 +43,7 @@ export function EntryList({
 }): ReactElement {
   const writesById = useRecordWrites('logEntry');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const sections = useMemo(() => listEntryMonths(entries, deferredQuery), [entries, deferredQuery]);
+  const sections = useMemo(() => listEntryMonths(entries, query), [entries, query]);
 
   return (
     <MonthList
@@ -65,7 +64,7 @@ export function EntryList({
         <EmptyState
           icon="search-outline"
           title="No flights found"
-          message={`Nothing matches “${deferredQuery.trim()}”.`}
+          message={`Nothing matches “${query.trim()}”.`}
         />
       }
     />

@@ -5,7 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { Row, Text } from '../ui';
+import { ListCell, Row, Text } from '../ui';
 
 type ListItem<Item> =
   { section: MonthSection<Item>; item?: undefined } | { section: MonthSection<Item>; item: Item };
@@ -53,6 +53,7 @@ export function MonthList<Item extends { id: string }>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={listItems}
       renderItem={({ item }) => renderListItem(item)}
       keyExtractor={({ section, item }) => item?.id ?? section.title}

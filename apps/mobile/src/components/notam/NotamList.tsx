@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { Badge, Button, Column, EmptyState, Row, Text } from '../ui';
+import { Badge, Button, Column, EmptyState, ListCell, Row, Text } from '../ui';
 import { NotamCard } from './NotamCard';
 import { NotamFilterBar } from './NotamFilterBar';
 
@@ -57,6 +57,7 @@ export function NotamList({
   const rows = useNotamRows(state.list.groups, !isForOneAirport);
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={rows}
       extraData={at}
       keyExtractor={(row) => row.key}

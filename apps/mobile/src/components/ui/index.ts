@@ -8,6 +8,7 @@ export { EmptyState, ErrorState } from './EmptyState';
 export { Field } from './Field';
 export { playHaptic } from './haptics';
 export { Icon, type IconName, IconTile } from './Icon';
+export { ListCell } from './ListCell';
 export { ListGroup, ListRow, SwitchRow } from './ListRow';
 export { Logo, Wordmark } from './Logo';
 export { NavigationDisclaimer, Notice } from './Notice';

@@ -20,7 +20,16 @@ import { DutyDetail } from '../../components/roster/DutyDetail';
 import { DutyRow } from '../../components/roster/DutyRow';
 import { EmptyRoster } from '../../components/roster/EmptyRoster';
 import { MonthSummary } from '../../components/roster/MonthSummary';
-import { Button, ChipGroup, Column, EmptyState, IconButton, Row, Screen } from '../../components/ui';
+import {
+  Button,
+  ChipGroup,
+  Column,
+  EmptyState,
+  IconButton,
+  ListCell,
+  Row,
+  Screen,
+} from '../../components/ui';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsTablet } from '../../hooks/useIsTablet';
 
@@ -87,6 +96,7 @@ export function RosterScreen(): ReactElement {
           <MonthSummary month={month} totals={totals} onChange={setMonth} />
           <ChipGroup label="Duty type" options={DUTY_FILTERS} value={filter} onChange={setFilter} />
           <FlashList
+            CellRendererComponent={ListCell}
             key={`${month}/${filter}`}
             data={duties}
             keyExtractor={({ id }) => id}

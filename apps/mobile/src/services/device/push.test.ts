@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 
 import { devicePush } from './push';
 
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6, LOW: 4 },
   SchedulableTriggerInputTypes: { DATE: 'date' },

@@ -14,7 +14,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, HeroCard, Notice, SectionHeader, Sheet, StatRow, Text } from '../../ui';
+import { Column, HeroCard, ListCell, Notice, SectionHeader, Sheet, StatRow, Text } from '../../ui';
 import { DutySummary } from '../DutySummary';
 import { DutyTypeChips } from '../DutyTypeChips';
 import { ImportRowCard } from './ImportRowCard';
@@ -72,6 +72,7 @@ export function ImportPreviewList({
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
