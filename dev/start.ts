@@ -25,7 +25,7 @@ const FRONT_END_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
   EXPO_PUBLIC_API_PORT: API_PORT,
   VITE_API_URL: `http://localhost:${API_PORT}`,
-  ...environment,
+  ...process.env,
 };
 
 const childProcesses: ChildProcess[] = [];
@@ -74,7 +74,7 @@ async function startServers(frontEnd: (typeof FRONT_ENDS)[keyof typeof FRONT_END
   const [command, ...commandArguments] = frontEnd.arguments;
   startProcess(`node_modules/.bin/${command}`, commandArguments, {
     stdio: 'inherit',
-    env: FRONT_END_ENVIRONMENT as NodeJS.ProcessEnv,
+    env: FRONT_END_ENVIRONMENT,
   });
 }
 

@@ -5,6 +5,6 @@ import { loadPage } from './loadPage';
 export const abbreviationRoutes: RouteObject[] = [
   {
     path: 'tools/abbreviations',
-    lazy: loadPage(() => import('../pages/abbreviations/AbbreviationsPage'), 'AbbreviationsPage'),
+    Component: loadPage(() => import('../pages/abbreviations/AbbreviationsPage'), 'AbbreviationsPage'),
   },
 ];

@@ -1,10 +1,12 @@
-import type { ComponentType } from 'react';
-import type { RouteObject } from 'react-router';
+import { type ComponentType, lazy } from 'react';
 
-/** Returns a route's `lazy` value for the component that a page module exports as `name`. */
+/**
+ * Returns the component that a page module exports as `name`. Unlike a route's `lazy` property, it loads the
+ * module only when it renders, so a visitor who is sent to Sign in downloads no other page.
+ */
 export function loadPage<Name extends string>(
   importModule: () => Promise<Record<Name, ComponentType>>,
   name: Name,
-): RouteObject['lazy'] {
-  return { Component: async () => (await importModule())[name] };
+): ComponentType {
+  return lazy(async () => ({ default: (await importModule())[name] as ComponentType }));
 }

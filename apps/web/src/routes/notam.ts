@@ -5,6 +5,6 @@ import { loadPage } from './loadPage';
 export const notamRoutes: RouteObject[] = [
   {
     path: 'tools/notam',
-    lazy: loadPage(() => import('../pages/notam/NotamDecoderPage'), 'NotamDecoderPage'),
+    Component: loadPage(() => import('../pages/notam/NotamDecoderPage'), 'NotamDecoderPage'),
   },
 ];

@@ -16,7 +16,6 @@ export const router = createBrowserRouter([
   {
     Component: RootLayout,
     ErrorBoundary: CrashPage,
-    hydrateFallbackElement: ' ',
     children: [
       { Component: SignInLayout, children: signInRoutes },
       onboardingRoute,

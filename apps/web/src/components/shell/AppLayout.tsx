@@ -21,7 +21,9 @@ export function AppLayout(): ReactElement {
       </a>
       <Sidebar />
       <main id="content" tabIndex={-1} className={styles.content}>
-        <Outlet />
+        <Suspense>
+          <Outlet />
+        </Suspense>
       </main>
       <Suspense>
         <AccountEffects />

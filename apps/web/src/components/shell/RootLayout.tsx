@@ -1,5 +1,5 @@
 import { useSession } from '@downroute/client';
-import type { ReactElement } from 'react';
+import { type ReactElement, Suspense } from 'react';
 import { Outlet, ScrollRestoration } from 'react-router';
 
 import { ConfirmationHost, ToastHost } from '../ui/Feedback';
@@ -8,7 +8,9 @@ export function RootLayout(): ReactElement | null {
   if (useSession().status === 'loading') return null;
   return (
     <>
-      <Outlet />
+      <Suspense>
+        <Outlet />
+      </Suspense>
       <ConfirmationHost />
       <ToastHost />
       <ScrollRestoration getKey={({ pathname }) => pathname} />
