@@ -1,4 +1,4 @@
-// The iOS implementation. Android's is widgets.android.tsx.
+// The iOS implementation. Metro prefers widgets.android.tsx on Android only while both have the same extension.
 import { HOUR_MS, MAX_WEATHER_AGE_MS } from '@downroute/aviation';
 import { createLiveActivity, createWidget } from 'expo-widgets';
 import { updateApplicationContext } from 'react-native-watch-connectivity';
