@@ -13,7 +13,7 @@ import { applyOpacity, colors, diagramColors, MIN_TOUCH_SIZE, spacing } from '@d
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Column, Icon, ListGroup, Row, Section, Text, Touchable } from '../ui';
+import { Badge, Column, Icon, ListGroup, Row, Section, SINGLE_LINE, Text, Touchable } from '../ui';
 
 interface RunwayCardProps {
   table: RunwayTable;
@@ -51,13 +51,14 @@ function ComponentCells({
       aria-label={`${label}: ${describeWindComponents(components)}`}
     >
       <Text
+        {...SINGLE_LINE}
         variant={variant}
         color={isTailwind(components) ? colors.gold : color}
         style={[styles.cell, components.headwindKt === undefined && styles.variableText]}
       >
         {formatHeadwind(components)}
       </Text>
-      <Text variant={variant} color={color} style={[styles.cell, styles.crosswindCell]}>
+      <Text {...SINGLE_LINE} variant={variant} color={color} style={[styles.cell, styles.crosswindCell]}>
         {formatCrosswind(components)}
       </Text>
     </Row>

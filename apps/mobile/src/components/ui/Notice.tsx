@@ -55,7 +55,7 @@ export function NavigationDisclaimer(): ReactElement {
     <Row gap="xs" justify="center" style={styles.disclaimer}>
       <Icon name="warning-outline" size={12} />
       <Text variant="caption" style={styles.disclaimerText}>
-        Not for navigational use. Check official sources.
+        Not for navigational use
       </Text>
     </Row>
   );

@@ -2,7 +2,7 @@ import { applyOpacity, colors, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
+import { SINGLE_LINE, Text } from './Text';
 
 export interface Stat {
   label: string;
@@ -11,16 +11,24 @@ export interface Stat {
   color?: string;
 }
 
+const getLineProps = (text: string): object => (/\s/.test(text) ? {} : SINGLE_LINE);
+
 /** Equal cells with dividers, for the bottom edge of a flush card. Up to four fit a phone. */
 export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, note, color }, index) => (
         <View key={label} accessible style={[styles.cell, index > 0 && styles.divider]}>
-          <Text variant="label" color={colors.gold} align="center" style={styles.label}>
+          <Text
+            variant="label"
+            color={colors.gold}
+            align="center"
+            style={styles.label}
+            {...getLineProps(label)}
+          >
             {label}
           </Text>
-          <Text variant="value" color={color} align="center">
+          <Text variant="value" color={color} align="center" {...getLineProps(value)}>
             {value}
           </Text>
           {note !== undefined && (

@@ -36,6 +36,9 @@ export const textStyles = StyleSheet.create({
   },
 });
 
+/** Props that shrink a text to one line, where a break inside a number would change its meaning. */
+export const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
   color?: string;

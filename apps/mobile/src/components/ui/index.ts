@@ -22,7 +22,7 @@ export { Column, Row, SplitColumns } from './Stack';
 export { type Stat, StatRow } from './StatRow';
 export { Stepper } from './Stepper';
 export { SubmitButton } from './SubmitButton';
-export { Text, textStyles } from './Text';
+export { SINGLE_LINE, Text, textStyles } from './Text';
 export { FormTextField, InputBox, TextField } from './TextField';
 export { TimeField } from './TimeField';
 export { showErrorToast, showToast } from './toast';
