@@ -8,5 +8,5 @@ export function loadPage<Name extends string>(
   importModule: () => Promise<Record<Name, ComponentType>>,
   name: Name,
 ): ComponentType {
-  return lazy(async () => ({ default: (await importModule())[name] as ComponentType }));
+  return lazy<ComponentType>(async () => ({ default: (await importModule())[name] }));
 }
