@@ -18,9 +18,10 @@ test('200 queued writes arrive exactly once despite API, database, network and a
   const database = await startDatabaseProxy();
   const api = await createApiProcess(database.databaseUrl);
   let isOffline = false;
-  let requestCount = 0;
+  let responseCount = 0;
 
-  // Each fault starts while the write with that number is in flight.
+  // Each fault starts once, during the write that follows this many responses. Counting responses keeps
+  // the database outage from starting while the API is still down.
   const faults = new Map<number, () => unknown>([
     [50, () => setTimeout(() => api.kill() && void api.start(), 5)],
     [110, () => setTimeout(() => database.setAvailable(false), 5)],
@@ -28,10 +29,11 @@ test('200 queued writes arrive exactly once despite API, database, network and a
   ]);
   const adapter: AxiosAdapter = async (config) => {
     if (isOffline) throw new Error('The device is offline.');
-    const requestNumber = config.method === 'put' ? ++requestCount : -1;
-    faults.get(requestNumber)?.();
+    faults.get(responseCount)?.();
+    faults.delete(responseCount);
     const response = await axios.getAdapter('http')(config);
-    if (requestNumber % DROPPED_RESPONSE_INTERVAL === 0) throw new Error('The response was lost.');
+    if (config.method === 'put' && ++responseCount % DROPPED_RESPONSE_INTERVAL === 0)
+      throw new Error('The response was lost.');
     return response;
   };
   const options = {
@@ -71,7 +73,7 @@ test('200 queued writes arrive exactly once despite API, database, network and a
     expect(documents.map(({ number }) => number)).toEqual(numbers);
     // Each applied write advances the cursor by one.
     expect(cursor).toBe(WRITE_COUNT);
-    expect(requestCount).toBeGreaterThan(WRITE_COUNT);
+    expect(responseCount).toBeGreaterThan(WRITE_COUNT);
   } finally {
     await client.stop();
     api.kill();
