@@ -15,6 +15,7 @@ from pydantic import Field, ValidationError
 
 from downroute.core.fields import UtcDateTime
 from downroute.core.schemas import ApiModel
+from downroute.platform_sign_in.verifiers import GOOGLE_ISSUERS
 from downroute.subscriptions.models import Store
 from downroute.subscriptions.settings import PlayStoreSettings
 from downroute.subscriptions.verifier import (
@@ -27,7 +28,6 @@ from downroute.subscriptions.verifier import (
 )
 
 API_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
-TOKEN_ISSUERS = ("https://accounts.google.com", "accounts.google.com")
 REQUEST_TIMEOUT_SECONDS = 6
 # The token becomes a segment of the request's path.
 PURCHASE_TOKEN_PATTERN = re.compile(r"[\w-][\w.-]{0,1999}", re.ASCII)
@@ -165,5 +165,5 @@ class PlayStoreVerifier:
         except (GoogleAuthError, ValueError) as error:
             raise InvalidReceiptError(f"invalid bearer token: {type(error).__name__}") from None
         is_sender = claims.get("email") == self._settings.notification_sender
-        if not (is_sender and claims.get("email_verified") and claims.get("iss") in TOKEN_ISSUERS):
+        if not (is_sender and claims.get("email_verified") and claims.get("iss") in GOOGLE_ISSUERS):
             raise InvalidReceiptError("the bearer token is not from notification_sender")
