@@ -8,7 +8,12 @@ from uuid import uuid4
 import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
+from cryptography.hazmat.primitives.serialization import (
+    Encoding,
+    NoEncryption,
+    PrivateFormat,
+    PublicFormat,
+)
 from fastapi import FastAPI
 from httpx2 import AsyncClient, Response
 
@@ -16,7 +21,7 @@ from downroute.subscriptions.models import Store
 from downroute.subscriptions.play_store import PlayStoreVerifier
 from downroute.subscriptions.settings import PlayStoreSettings
 from tests.mock_server import MockServer, run_mock_server
-from tests.subscriptions.receipts import add_days, create_certificate, get_pro_until, submit_receipt
+from tests.subscriptions.receipts import add_days, get_pro_until, submit_receipt
 from tests.support import Json, Pilot, expect_json, override_services
 
 KEY = rsa.generate_private_key(65537, 2048)
@@ -29,10 +34,10 @@ AUDIENCE = "downroute-notifications"
 @pytest.fixture
 def google(app: FastAPI, tmp_path: Path) -> Iterator[MockServer]:
     with run_mock_server() as mock:
-        certificate = create_certificate("Mock", KEY, "Mock", KEY).public_bytes(Encoding.PEM)
+        public_key = KEY.public_key().public_bytes(Encoding.PEM, PublicFormat.SubjectPublicKeyInfo)
         mock.responses = {
             "/token": (200, b'{"access_token": "mock-access", "expires_in": 3600}'),
-            "/certs": (200, json.dumps({"key-1": certificate.decode()}).encode()),
+            "/certs": (200, json.dumps({"key-1": public_key.decode()}).encode()),
         }
         private_key = KEY.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
         account = {

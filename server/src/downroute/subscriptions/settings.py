@@ -3,6 +3,8 @@ from pydantic import BaseModel, FilePath
 
 class AppStoreSettings(BaseModel):
     bundle_id: str
+    # The numeric Apple ID of the app in App Store Connect.
+    app_apple_id: int
     # AppleRootCA-G3.cer, in DER encoding.
     root_certificate_path: FilePath
     accept_test_purchases: bool = False
