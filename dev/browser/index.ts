@@ -2,18 +2,20 @@ import { openBrowserSocket } from '@downroute/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '../../apps/mobile/src/services';
+import { browserLocation } from '../../apps/web/src/services/location';
 import { createFakePush } from '../fakes/push';
 import { createFakeScreenPrivacy } from '../fakes/screenPrivacy';
 import { BrowserDatePicker } from './DatePicker';
 import { browserFiles } from './files';
 import { browserGroundMapStore } from './groundMapStore';
-import { browserLocation } from './location';
 import { browserPdf } from './pdf';
 import { browserPhotos } from './photos';
-import { browserWeatherCache } from './weatherCache';
 
 /** Returns stand-ins for the device services that a browser lacks. */
 export function createBrowserServices(apiPort: string): Partial<AppServices> {
+  const push = createFakePush();
+  // End-to-end tests read the scheduled notifications from this global.
+  Object.assign(globalThis, { previewPush: push });
   return {
     // End-to-end tests set the address at run time, because Metro caches inlined environment variables.
     apiUrl: localStorage.getItem('preview/apiUrl') ?? `http://${location.hostname}:${apiPort}`,
@@ -29,8 +31,7 @@ export function createBrowserServices(apiPort: string): Partial<AppServices> {
     openSocket: openBrowserSocket,
     pdf: browserPdf,
     photos: browserPhotos,
-    push: createFakePush(),
+    push,
     screenPrivacy: createFakeScreenPrivacy(),
-    weatherCache: browserWeatherCache,
   };
 }

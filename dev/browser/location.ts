@@ -1,1 +1,0 @@
-export { browserLocation } from '../../apps/web/src/services/location';

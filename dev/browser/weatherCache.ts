@@ -1,1 +1,0 @@
-export { deviceWeatherCache as browserWeatherCache } from '../../apps/mobile/src/services/device/weatherCache';
