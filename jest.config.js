@@ -17,6 +17,8 @@ const createMobileProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/apps/mobile'],
   testMatch: ['**/*.test.ts?(x)'],
+  // A file such as back.android.test.tsx runs under its own platform's preset only.
+  testPathIgnorePatterns: ['/node_modules/', `\\.(?!${platform})(ios|android)\\.test\\.`],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/apps/mobile/tests/setup.ts'],

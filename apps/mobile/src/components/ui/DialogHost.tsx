@@ -1,23 +1,63 @@
-import { closeDialog, useDialogRequest } from '@downroute/client';
+import { closeDialog, type DialogOptions, useDialogRequest } from '@downroute/client';
 import { colors, radii, spacing } from '@downroute/theme';
 import { type ReactElement, useEffect, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { Button } from './Button';
 import { type IconName, IconTile } from './Icon';
-import { Overlay } from './Overlay';
+import { Overlay, Scrim } from './Overlay';
 import { Column } from './Stack';
 import { Text } from './Text';
 
 /** Mounted hosts, oldest first. */
 const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
+export function cancelDialog(): void {
+  closeDialog(false);
+}
+
+function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  icon = 'alert-circle-outline',
+  isDestructive,
+}: DialogOptions): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <View role="alertdialog" aria-label={title} style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <IconTile name={icon as IconName} size={64} color={isDestructive ? colors.danger : colors.accent} />
+          <Text variant="heading" role="heading" align="center">
+            {title}
+          </Text>
+          <Text color={colors.textSoft} align="center">
+            {message}
+          </Text>
+        </ScrollView>
+        <Column gap="xs">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => closeDialog(true)}
+          />
+          <Button label={cancelLabel} variant="text" onPress={cancelDialog} />
+        </Column>
+      </View>
+    </View>
+  );
+}
+
 /**
- * Renders the dialog of `confirmAction`. Each sheet mounts its own host, because iOS presents a modal
- * only from the topmost one.
+ * Renders the dialog of `confirmAction`. Each sheet mounts its own host with `isInline`, which draws inside
+ * the sheet's modal: iOS presents a modal only from the topmost one, and leaves a modal on screen that is
+ * dismissed while its child modal is still closing.
  */
-export function DialogHost(): ReactElement | null {
+export function DialogHost({ isInline }: { isInline?: boolean }): ReactElement | null {
   const hostId = useId();
   const isTopmost = useHostStore((state) => state.hostIds.at(-1) === hostId);
   const request = useDialogRequest();
@@ -28,41 +68,12 @@ export function DialogHost(): ReactElement | null {
   }, [hostId]);
 
   if (!request || !isTopmost) return null;
-  const {
-    title,
-    message,
-    confirmLabel,
-    cancelLabel = 'Cancel',
-    icon = 'alert-circle-outline',
-    isDestructive,
-  } = request;
-  return (
-    <Overlay isVisible onClose={() => closeDialog(false)}>
-      <View style={styles.container}>
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
-          <Column gap="md" align="center">
-            <IconTile
-              name={icon as IconName}
-              size={64}
-              color={isDestructive ? colors.danger : colors.accent}
-            />
-            <Text variant="heading" role="heading" align="center">
-              {title}
-            </Text>
-            <Text color={colors.textSoft} align="center">
-              {message}
-            </Text>
-          </Column>
-          <Column gap="xs">
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={() => closeDialog(true)}
-            />
-            <Button label={cancelLabel} variant="text" onPress={() => closeDialog(false)} />
-          </Column>
-        </View>
-      </View>
+  const dialog = <Dialog {...request} />;
+  return isInline ? (
+    <Scrim onClose={cancelDialog}>{dialog}</Scrim>
+  ) : (
+    <Overlay isVisible onClose={cancelDialog}>
+      {dialog}
     </Overlay>
   );
 }
@@ -72,12 +83,14 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
     pointerEvents: 'box-none',
   },
   dialog: {
     width: '100%',
     maxWidth: 380,
+    flexShrink: 1,
     gap: spacing.xl,
     padding: spacing.xl,
     paddingBottom: spacing.md,
@@ -86,4 +99,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.dialog,
   },
+  content: { alignItems: 'center', gap: spacing.md },
 });

@@ -2,13 +2,14 @@ import { colors, spacing } from '@downroute/theme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTHS } from '../../constants/layout';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { ConnectionStatus } from '../sync/ConnectionStatus';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { NavigationDisclaimer } from './Notice';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -58,6 +59,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so the bar's padding for it goes under the keyboard.
+      keyboardVerticalOffset={hasBottomBar ? -insets.bottom : 0}
       style={[styles.fill, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <Column gap="sm" style={[columnStyle, styles.header]}>
@@ -87,8 +90,7 @@ export function Screen({
         {toolbar}
       </Column>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             columnStyle,
             styles.content,
@@ -100,13 +102,15 @@ export function Screen({
                 refreshing={refresh.isRefreshing}
                 onRefresh={refresh.onRefresh}
                 tintColor={colors.accent}
+                colors={[colors.accent]}
+                progressBackgroundColor={colors.card}
               />
             )
           }
         >
           {children}
           {isTab && hasDisclaimer && <NavigationDisclaimer />}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[columnStyle, styles.fill]}>{children}</View>
       )}

@@ -1,13 +1,15 @@
+import { useDialogRequest } from '@downroute/client';
 import { colors, radii, spacing } from '@downroute/theme';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTHS } from '../../constants/layout';
 import { IconButton } from './Button';
-import { DialogHost } from './DialogHost';
+import { cancelDialog, DialogHost } from './DialogHost';
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -23,7 +25,12 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isVisible'>): ReactElement {
+interface SheetPanelProps extends Omit<SheetProps, 'isVisible'> {
+  /** True while a dialog covers the panel. */
+  isCovered: boolean;
+}
+
+function SheetPanel({ title, onClose, isCovered, children }: SheetPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
@@ -40,7 +47,11 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isVisible'>)
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      aria-hidden={isCovered}
+      style={[
+        styles.container,
+        { paddingTop: insets.top + spacing.xl, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <Animated.View style={[styles.panel, animatedStyle]}>
         <GestureDetector gesture={dragGesture}>
@@ -54,22 +65,22 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isVisible'>)
             </Row>
           </View>
         </GestureDetector>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       </Animated.View>
     </KeyboardAvoidingView>
   );
 }
 
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
+  const hasDialog = useDialogRequest() !== null;
   return (
-    <Overlay isVisible={isVisible} onClose={panelProps.onClose}>
-      <SheetPanel {...panelProps} />
-      <DialogHost />
+    <Overlay isVisible={isVisible} onClose={hasDialog ? cancelDialog : panelProps.onClose}>
+      <SheetPanel {...panelProps} isCovered={hasDialog} />
+      <DialogHost isInline />
       {isVisible && <ToastHost />}
     </Overlay>
   );

@@ -1,11 +1,12 @@
 import { colors, fontSizes, spacing } from '@downroute/theme';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useContext, useRef, useState } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { MAX_FONT_SCALE } from '../../constants/layout';
 import { IconButton } from './Button';
 import { Field, type FieldProps, fieldStyles } from './Field';
+import { FocusedInputContext } from './FormScrollView';
 
 export interface InputBoxProps extends TextInputProps {
   isInvalid?: boolean;
@@ -25,8 +26,13 @@ export function InputBox({
   ...props
 }: InputBoxProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef<View>(null);
+  const setFocusedBox = useContext(FocusedInputContext);
   return (
-    <View style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, isInvalid && fieldStyles.invalidBox]}>
+    <View
+      ref={boxRef}
+      style={[fieldStyles.box, isFocused && fieldStyles.focusedBox, isInvalid && fieldStyles.invalidBox]}
+    >
       {leading}
       <TextInput
         keyboardAppearance="dark"
@@ -36,10 +42,12 @@ export function InputBox({
         style={[styles.input, props.multiline && styles.multilineInput, style]}
         onFocus={(event) => {
           setIsFocused(true);
+          setFocusedBox(boxRef.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setIsFocused(false);
+          setFocusedBox(null);
           onBlur?.(event);
         }}
         {...props}

@@ -6,6 +6,7 @@ export { Chip, ChipGroup, type Option } from './Chip';
 export { DateField } from './DateField';
 export { EmptyState, ErrorState } from './EmptyState';
 export { Field } from './Field';
+export { FormScrollView } from './FormScrollView';
 export { playHaptic } from './haptics';
 export { Icon, type IconName, IconTile } from './Icon';
 export { ListCell } from './ListCell';
