@@ -3,10 +3,16 @@ import { PanGestureHandler, State } from 'react-native-gesture-handler';
 
 import { pressButton, renderApp, typeText } from './renderApp';
 
+interface CardGestureProps {
+  enabled: boolean;
+  onHandlerStateChange: (event: object) => void;
+}
+
 async function swipeBack(): Promise<void> {
-  const { onHandlerStateChange } = screen
+  const cardGestures = screen
     .UNSAFE_getAllByType(PanGestureHandler)
-    .findLast(({ props }) => props.enabled)!.props as { onHandlerStateChange: (event: object) => void };
+    .map(({ props }) => props as CardGestureProps);
+  const { onHandlerStateChange } = cardGestures.filter(({ enabled }) => enabled).at(-1)!;
   for (const state of [State.ACTIVE, State.END]) {
     const nativeEvent = { state, translationX: 1000, velocityX: 0 };
     await act(() => Promise.resolve(onHandlerStateChange({ nativeEvent })));

@@ -66,6 +66,7 @@ function SheetPanel({ title, onClose, isCovered, children }: SheetPanelProps): R
           </View>
         </GestureDetector>
         <FormScrollView
+          key={title}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
         >
           {children}
