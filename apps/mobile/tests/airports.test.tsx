@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, padTwoDigits, type WeatherRecord } from '@downroute/aviation';
 import { colors } from '@downroute/theme';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { createFakeLocation } from '../../../dev/fakes/location';
 import { createFakeWeatherCache } from '../../../dev/fakes/weatherCache';
@@ -138,6 +139,40 @@ describe('Airport screen', () => {
     expect(await screen.findByText('Runway NOTAM')).toBeOnTheScreen();
   });
 
+  it('says that the runway most into wind is not the runway in use', async () => {
+    await renderApp({ path: 'airports/EGLL?tab=runways', routes: createRoutes() });
+    expect(await screen.findByText(/not the runway in use.*departures only/)).toBeOnTheScreen();
+  });
+
+  it('opens the glossary from within the sheet of a runway notice', async () => {
+    await renderApp({ path: 'airports/EGLL?tab=runways', routes: createRoutes() });
+    await pressButton(/Closed now.*A0001\/27/);
+    fireEvent.press(await screen.findByRole('link', { name: 'work in progress' }));
+    await screen.findByRole('heading', { name: 'WIP' });
+    // iOS cannot present a second modal that is not inside the first.
+    const sheet = screen
+      .UNSAFE_getAllByType(Modal)
+      .find((modal) => within(modal).queryByText('Runway NOTAM'));
+    expect(within(sheet!).getByRole('heading', { name: 'WIP' })).toBeOnTheScreen();
+  });
+
+  it('warns on the Runways tab when the NOTAMs are outdated', async () => {
+    const data = { icao: 'EGLL', checkedAt: getTime(-5).toISOString(), source: null, notams: [] };
+    const routes = { ...createRoutes(), 'GET /airports/*/notams': { data } };
+    await renderApp({ path: 'airports/EGLL?tab=runways', routes });
+    expect(await screen.findByText('Closures were last checked 5 h ago.')).toBeOnTheScreen();
+  });
+
+  it('shows the NOTAMs at the arrival time, and returns to it from the present', async () => {
+    const records = { duty: [ARRIVAL_DUTY] };
+    await renderApp({ path: 'airports/EGLL?tab=notams', routes: createRoutes(), records });
+    await pressButton(/^Change time: Arrival/);
+    await pressButton('Now');
+    await pressButton(/^Change time: Now/);
+    await pressButton(/^At my arrival/);
+    expect(await screen.findByRole('button', { name: /^Change time: Arrival/ })).toBeOnTheScreen();
+  });
+
   it('does not present missing NOTAM data as no NOTAMs', async () => {
     await renderApp({ path: 'airports/ESSA?tab=notams', routes: createRoutes() });
     expect(await screen.findByText('No NOTAM data')).toBeOnTheScreen();
@@ -191,7 +226,7 @@ describe('Home', () => {
     await renderApp({ routes: createRoutes(), records: { duty: [ARRIVAL_DUTY] } });
     await screen.findByText('Critical at STA');
     expect(screen.getByRole('button', { name: /On arrival/ })).toHaveTextContent(
-      /MVFR.*TEMPOIFR.*09L, 27R.*Into wind27L/,
+      /MVFR.*TEMPOIFR.*09L, 27R.*Into wind27L.*not the runway in use/,
     );
   });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { isKnownTimeZone } from '../time';
 import { findAirport, listNearbyAirports, searchAirports } from './search';
-import { listFrequencies, listRunways, loadAirportTable } from './table';
+import { AIRPORT_TABLE, listFrequencies, listRunways } from './table';
 
 const searchCodes = (query: string) => searchAirports(query).map(({ icao }) => icao);
 
@@ -83,7 +83,7 @@ describe('airport table', () => {
   });
 
   it('names only time zones that the app can convert', () => {
-    const timeZones = new Set(loadAirportTable().airports.map((row) => row.split('|')[8] ?? ''));
+    const timeZones = new Set(AIRPORT_TABLE.airports.map((row) => row.split('|')[8] ?? ''));
     expect([...timeZones].filter((timeZone) => !isKnownTimeZone(timeZone))).toEqual([]);
   });
 });

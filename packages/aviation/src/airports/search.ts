@@ -1,6 +1,6 @@
 import { calculateDistanceKm, EARTH_RADIUS_KM, toDegrees } from './geometry';
 import { splitSearchWords } from './searchWords';
-import { findAirportByIcao, getAirportAt, ICAO_LENGTH, loadAirportTable } from './table';
+import { AIRPORT_TABLE, findAirportByIcao, getAirportAt, ICAO_LENGTH } from './table';
 import type { Airport, Position } from './types';
 
 export const NEARBY_RADIUS_KM = 150;
@@ -15,7 +15,7 @@ const airportByAlternateCode = new Map<string, Airport | undefined>();
 
 function findAirportByAlternateCode(code: string): Airport | undefined {
   if (!airportByAlternateCode.has(code)) {
-    const { alternateCodes } = loadAirportTable();
+    const { alternateCodes } = AIRPORT_TABLE;
     const key = ` ${code}=`;
     const keyOffset = alternateCodes.indexOf(key);
     const icaoOffset = keyOffset + key.length;
@@ -51,7 +51,7 @@ export function searchAirports(query: string, limit = 30): Airport[] {
 
   const exactMatch = findAirport(query);
   const results = exactMatch && !exactMatch.isMilitary ? [exactMatch] : [];
-  const { searchText } = loadAirportTable();
+  const { searchText } = AIRPORT_TABLE;
   const prefixes = words.map((word) => ` ${word}`);
   const scanPrefix = ` ${selectScanWord(words)}`;
 
@@ -72,7 +72,7 @@ export function searchAirports(query: string, limit = 30): Airport[] {
 export function listNearbyAirports(position: Position): NearbyAirport[] {
   const maxLatDifference = toDegrees(NEARBY_RADIUS_KM / EARTH_RADIUS_KM);
   const nearbyAirports: NearbyAirport[] = [];
-  loadAirportTable().airports.forEach((row, rowIndex) => {
+  AIRPORT_TABLE.airports.forEach((row, rowIndex) => {
     // The latitude follows the ICAO code, so most rows are rejected without being split.
     const lat = parseFloat(row.slice(ICAO_LENGTH + 1, ICAO_LENGTH + 10));
     if (Math.abs(lat - position.lat) > maxLatDifference) return;

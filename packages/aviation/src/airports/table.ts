@@ -1,4 +1,4 @@
-import airportTable from '../../data/airports.json';
+import airportData from '../../data/airports.json';
 import { METERS_PER_FOOT } from './geometry';
 import type { Airport, AirportSize, Frequency, FrequencyUse, Runway, RunwayEnd } from './types';
 
@@ -12,6 +12,7 @@ export interface AirportTable {
   searchText: string;
 }
 
+export const AIRPORT_TABLE: AirportTable = airportData;
 export const ICAO_LENGTH = 4;
 
 const SIZES: Record<string, AirportSize> = { L: 'large', M: 'medium', S: 'small' };
@@ -19,16 +20,12 @@ const SIZES: Record<string, AirportSize> = { L: 'large', M: 'medium', S: 'small'
 const rowIndexByIcao = new Map<string, number>();
 const airportByRowIndex = new Map<number, Airport>();
 
-export function loadAirportTable(): AirportTable {
-  return airportTable;
-}
-
 /** Returns -1 for an unknown code. One string scan per code is faster than indexing the whole table first. */
 function findRowIndex(icao: string): number {
   if (icao.length !== ICAO_LENGTH) return -1;
   let rowIndex = rowIndexByIcao.get(icao);
   if (rowIndex === undefined) {
-    const offset = loadAirportTable().icaoCodes.indexOf(` ${icao}`);
+    const offset = AIRPORT_TABLE.icaoCodes.indexOf(` ${icao}`);
     rowIndex = offset < 0 ? -1 : offset / (ICAO_LENGTH + 1);
     rowIndexByIcao.set(icao, rowIndex);
   }
@@ -89,8 +86,7 @@ function listRecords(column: string[], icao: string): string[] {
 
 /** Returns the same object for the same row on every call. */
 export function getAirportAt(rowIndex: number): Airport {
-  const airport =
-    airportByRowIndex.get(rowIndex) ?? parseAirport(loadAirportTable().airports[rowIndex] ?? '');
+  const airport = airportByRowIndex.get(rowIndex) ?? parseAirport(AIRPORT_TABLE.airports[rowIndex] ?? '');
   airportByRowIndex.set(rowIndex, airport);
   return airport;
 }
@@ -102,9 +98,9 @@ export function findAirportByIcao(icao: string): Airport | undefined {
 
 /** Returns the open runways, longest first. */
 export function listRunways(icao: string): Runway[] {
-  return listRecords(loadAirportTable().runways, icao).map(parseRunway);
+  return listRecords(AIRPORT_TABLE.runways, icao).map(parseRunway);
 }
 
 export function listFrequencies(icao: string): Frequency[] {
-  return listRecords(loadAirportTable().frequencies, icao).map(parseFrequency);
+  return listRecords(AIRPORT_TABLE.frequencies, icao).map(parseFrequency);
 }

@@ -40,6 +40,7 @@ export interface ArrivalBriefing {
   overlayCrosswind?: { label: string; crosswindKt: number };
   /** Runway ends that a NOTAM closes or restricts at the STA. */
   unavailableIdents: string[];
+  partlyClosedIdents: string[];
   /** Critical notices that are, or may be, in force at the STA; undefined without NOTAM data. */
   severeNotamCount?: number;
 }
@@ -107,6 +108,9 @@ export function createArrivalBriefing(input: ArrivalBriefingInput): ArrivalBrief
     overlayCrosswind: forecast && runway && findOverlayCrosswind(forecast, runway),
     unavailableIdents: ends.flatMap(({ end, closure }) =>
       closure && closure.state !== 'partlyClosed' ? end.ident : [],
+    ),
+    partlyClosedIdents: ends.flatMap(({ end, closure }) =>
+      closure?.state === 'partlyClosed' ? end.ident : [],
     ),
     severeNotamCount: notams?.filter((notam) => isSevereAt(notam, sta)).length,
   };

@@ -3,6 +3,8 @@ import { findAirport, listRunways } from '../airports';
 import { decodeNotams } from '../notam';
 import { decodeWeatherRecord, isMetarOutdated } from './airportWeather';
 import { type ArrivalBriefingInput, createArrivalBriefing } from './arrivalBriefing';
+import { type DiagramPalette, drawCrosswindDiagram } from './diagramShapes';
+import { listBriefingFacts } from './facts';
 import { assessRunways } from './runwayAssessment';
 import { createRunwayDiagram, RUNWAY_LABEL_SIZE } from './runwayDiagram';
 import { createTafRows } from './tafView';
@@ -65,6 +67,13 @@ describe('createArrivalBriefing', () => {
     });
   });
 
+  it('names a runway that is partly closed at the STA', () => {
+    expect(createBriefing({ notams: createNotams('RWY 09R/27L FIRST 500M CLSD') })).toMatchObject({
+      unavailableIdents: [],
+      partlyClosedIdents: ['09R', '27L'],
+    });
+  });
+
   it('ignores a closure that ends before the STA', () => {
     const briefing = createBriefing({ notams: createNotams('RWY 09L/27R CLSD', 'D) DAILY 1100-1300\n') });
     expect(briefing).toMatchObject({ unavailableIdents: [], severeNotamCount: 0 });
@@ -80,6 +89,22 @@ describe('createArrivalBriefing', () => {
     ['missing', { weather: undefined }],
   ])('shows no category or runway when the forecast is %s', (gap, overrides) => {
     expect(createBriefing(overrides)).toMatchObject({ gap, flightCategory: undefined, runway: undefined });
+  });
+});
+
+describe('listBriefingFacts', () => {
+  it('names no runway while the NOTAMs load', () => {
+    expect(listBriefingFacts(createBriefing({ notams: undefined }), 'loading')).toEqual([
+      { label: 'NOTAMs', value: '–', note: 'Loading…' },
+    ]);
+  });
+
+  it('warns when a count of zero comes from outdated NOTAMs', () => {
+    expect(listBriefingFacts(createBriefing(), 'outdated').pop()).toMatchObject({
+      value: '0',
+      note: 'Critical at STA\nOutdated',
+      tone: 'warning',
+    });
   });
 });
 
@@ -148,6 +173,15 @@ describe('assessRunways', () => {
     ]);
   });
 
+  it.each([
+    ['ALL RWY CLSD', 'closed'],
+    ['RWY CLSD', 'restricted'],
+  ])('marks every end when the notice is %s', (text, expectedState) => {
+    expect(assessHeathrow(text).ends.map(({ closure }) => closure?.state)).toEqual(
+      Array(4).fill(expectedState),
+    );
+  });
+
   it('reports a closure of a runway that the table lacks', () => {
     expect(assessHeathrow('RWY 05/23 CLSD').unmatchedNotams).toHaveLength(1);
   });
@@ -155,6 +189,16 @@ describe('assessRunways', () => {
   it('marks no runway as most into a variable wind', () => {
     const { ends } = assessRunways(listRunways('EGLL'), { directionDeg: 'VRB', speedKt: 4 }, [], NOW);
     expect(ends.some(({ isMostIntoWind }) => isMostIntoWind)).toBe(false);
+  });
+});
+
+describe('drawCrosswindDiagram', () => {
+  it.each([
+    ['magnetic', '03'],
+    ['true', ''],
+  ] as const)('numbers the runway for a %s heading as %j', (reference, expectedText) => {
+    const shapes = drawCrosswindDiagram({ headingDeg: 31, errors: {} }, reference, {} as DiagramPalette);
+    expect(shapes.find((shape) => 'text' in shape)).toMatchObject({ text: expectedText });
   });
 });
 

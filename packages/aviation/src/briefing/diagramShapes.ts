@@ -1,3 +1,4 @@
+import type { CrosswindSolution, NorthReference } from '../calculators/windInput';
 import { isCalm, type Wind } from '../weather';
 import { padTwoDigits } from '../time';
 import type { EndAssessment } from './runwayAssessment';
@@ -191,10 +192,13 @@ export function drawRunwayThumbnail(
   ];
 }
 
-/** Draws one runway pointing up, as the pilot sees it on final, with the wind relative to it. */
+/**
+ * Draws one runway pointing up, as the pilot sees it on final, with the wind relative to it. Only a magnetic
+ * heading gives the runway its number.
+ */
 export function drawCrosswindDiagram(
-  headingDeg: number | undefined,
-  wind: Wind | undefined,
+  { headingDeg, wind }: CrosswindSolution,
+  reference: NorthReference,
   palette: DiagramPalette,
 ): DiagramShape[] {
   const shownWind = headingDeg === undefined ? undefined : wind;
@@ -202,7 +206,8 @@ export function drawCrosswindDiagram(
     ...shape,
     transform: `rotate(${-(headingDeg ?? 0)}) ${shape.transform ?? ''}`.trim(),
   });
-  const runwayNumber = headingDeg === undefined ? '' : padTwoDigits(Math.round(headingDeg / 10) || 36);
+  const runwayNumber =
+    headingDeg === undefined || reference === 'true' ? '' : padTwoDigits(Math.round(headingDeg / 10) || 36);
   return [
     ...drawCompass(shownWind, palette).map(rotateShape),
     { d: 'M-25 -104h50v208h-50z', fill: palette.runway, stroke: palette.textSecondary, strokeWidth: 2 },

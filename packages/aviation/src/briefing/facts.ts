@@ -59,18 +59,25 @@ function listRunwayFacts({ runway, wind, overlayCrosswind }: ArrivalBriefing): F
   ];
 }
 
-export function listBriefingFacts(briefing: ArrivalBriefing, isLoadingNotams: boolean): Fact[] {
-  const count = briefing.severeNotamCount;
-  const notamFact: Fact =
-    count === undefined
-      ? { label: 'NOTAMs', value: '–', note: isLoadingNotams ? 'Loading…' : 'No NOTAM data' }
-      : {
-          label: 'NOTAMs',
-          value: String(count),
-          note: 'Critical at STA',
-          tone: count > 0 ? 'danger' : undefined,
-        };
-  return [...listRunwayFacts(briefing), notamFact];
+export type NotamDataState = 'loading' | 'current' | 'outdated';
+
+function createNotamFact({ severeNotamCount }: ArrivalBriefing, state: NotamDataState): Fact {
+  const label = 'NOTAMs';
+  if (severeNotamCount === undefined)
+    return { label, value: '–', note: state === 'loading' ? 'Loading…' : 'No NOTAM data' };
+  const isOutdated = state === 'outdated';
+  return {
+    label,
+    value: String(severeNotamCount),
+    note: joinNotes(['Critical at STA', isOutdated && 'Outdated']),
+    tone: severeNotamCount > 0 ? 'danger' : isOutdated ? 'warning' : undefined,
+  };
+}
+
+/** Names no runway while the NOTAMs load, since one of them may close it. */
+export function listBriefingFacts(briefing: ArrivalBriefing, notamState: NotamDataState): Fact[] {
+  const runwayFacts = notamState === 'loading' ? [] : listRunwayFacts(briefing);
+  return [...runwayFacts, createNotamFact(briefing, notamState)];
 }
 
 export function listNightTimeFacts({

@@ -26,6 +26,10 @@ export interface IntoWindRunway {
   wind: RunwayWind;
 }
 
+/** Accompanies each display of an into-wind runway: the airport table does not know how a runway is used. */
+export const INTO_WIND_CAVEAT =
+  'Into wind is not the runway in use. It may be for departures only, or not available.';
+
 /** A strip shorter than this fraction of the longest runway serves light aircraft only. */
 const MIN_RELATIVE_LENGTH = 0.5;
 

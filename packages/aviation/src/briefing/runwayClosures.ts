@@ -3,7 +3,7 @@ import { type Closure, type DecodedNotam, getNotamStatus, mayBeInForce } from '.
 
 export interface RunwayClosure {
   notam: DecodedNotam;
-  /** `restricted` is a conditional closure, or one whose times or direction leave doubt. */
+  /** `restricted` is a conditional closure, or one whose times, runway or direction leave doubt. */
   state: 'closed' | 'restricted' | 'partlyClosed';
 }
 
@@ -13,6 +13,7 @@ export interface RunwayClosures {
   unmatchedNotams: DecodedNotam[];
 }
 
+const ALL_RUNWAYS_PATTERN = /\b(?:ALL|BOTH) (?:RWY|RUNWAY)/;
 const STATE_RANKS: Record<RunwayClosure['state'], number> = { partlyClosed: 0, restricted: 1, closed: 2 };
 
 function normalizeIdent(ident: string): string {
@@ -54,14 +55,16 @@ export function findRunwayClosures(
     for (const closure of closures) {
       const namedIdents = listNamedIdents(closure, notam);
       const isNamed = (ident: string): boolean => namedIdents?.includes(normalizeIdent(ident)) ?? true;
-      const isAmbiguous = !namedIdents && closure.facility === 'runway' && runways.length > 1;
-      const affectedRunways = isAmbiguous
-        ? []
-        : runways.filter(({ ends }) => ends.some(({ ident }) => isNamed(ident)));
+      const isAmbiguous =
+        !namedIdents &&
+        closure.facility === 'runway' &&
+        runways.length > 1 &&
+        !ALL_RUNWAYS_PATTERN.test(notam.text);
+      const affectedRunways = runways.filter(({ ends }) => ends.some(({ ident }) => isNamed(ident)));
       if (affectedRunways.length === 0) unmatchedNotams.add(notam);
 
       for (const { ident } of affectedRunways.flatMap(({ ends }) => ends)) {
-        const state = getClosureState(closure, status === 'active' && isNamed(ident));
+        const state = getClosureState(closure, status === 'active' && isNamed(ident) && !isAmbiguous);
         const previous = byIdent.get(ident);
         if (!previous || STATE_RANKS[state] > STATE_RANKS[previous.state])
           byIdent.set(ident, { notam, state });

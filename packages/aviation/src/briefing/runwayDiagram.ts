@@ -139,5 +139,5 @@ export function createRunwayDiagram(runways: Runway[], origin: Position): Runway
 /** Without coordinates, only the directions and the lengths in the diagram are real. */
 export function createDiagramCaption(runways: Runway[]): string {
   const isSchematic = runways.length > 1 && runways.some(({ ends }) => !ends[0]?.position);
-  return `True north, true wind. ${isSchematic ? 'Runway positions are schematic. ' : ''}The runway in use may differ.`;
+  return `True north, true wind.${isSchematic ? ' Runway positions are schematic.' : ''}`;
 }

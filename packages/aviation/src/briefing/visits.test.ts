@@ -31,11 +31,16 @@ describe('findNextArrival', () => {
 
   it.each([
     ['before the duty', 6, 'DR1'],
-    ['after the STA, during the duty', 11.5, 'DR1'],
-    ['once the next sector to that airport has departed', 12.5, 'DR3'],
+    ['after the STA, until the following sector departs', 9.5, 'DR1'],
+    ['of a return to that airport, from then on', 10.5, 'DR3'],
+    ['after the last STA, until the duty ends', 13.5, 'DR3'],
     ['after the duty', 14, undefined],
   ])('finds the arrival %s', (_, hour, expectedFlightNo) => {
     expect(findNextArrival(duties, createTime(hour), 'EDDF')?.flightNo).toBe(expectedFlightNo);
+  });
+
+  it('keeps an arrival that the duty does not repeat', () => {
+    expect(findNextArrival(duties, createTime(13.5), 'EGLL')?.flightNo).toBe('DR2');
   });
 
   it('follows the sector in the air when no airport is given', () => {

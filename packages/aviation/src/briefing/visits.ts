@@ -37,18 +37,19 @@ function listUnfinishedDuties(duties: readonly DutyDetails[], now: Date): DutyDe
 }
 
 /**
- * Returns the next sector that arrives at `icao`, or anywhere without `icao`. A sector counts as next until
- * its duty ends or a later matching sector of that duty departs, so a late arrival stays next.
+ * Returns the next sector that arrives at `icao`, or anywhere without `icao`. A sector stays next until its
+ * duty ends, so a late arrival keeps its briefing. If the duty has a later matching sector, that one takes
+ * over at the STD of the sector that follows the first.
  */
 export function findNextArrival(
   duties: readonly DutyDetails[],
   now: Date,
   icao?: string,
 ): SectorDetails | undefined {
-  for (const duty of listUnfinishedDuties(duties, now)) {
-    const sectors = duty.sectors.filter(({ arr }) => icao === undefined || arr === icao);
-    const departedSectors = sectors.filter(({ std }) => std <= now);
-    const sector = departedSectors[departedSectors.length - 1] ?? sectors[0];
+  const isMatch = ({ arr }: SectorDetails): boolean => icao === undefined || arr === icao;
+  for (const { sectors } of listUnfinishedDuties(duties, now)) {
+    const currentIndex = Math.max(0, sectors.filter(({ std }) => std <= now).length - 1);
+    const sector = sectors.slice(currentIndex).find(isMatch) ?? sectors.filter(isMatch).pop();
     if (sector) return sector;
   }
   return undefined;

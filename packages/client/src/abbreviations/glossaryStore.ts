@@ -12,7 +12,7 @@ interface GlossaryState {
 
 const useGlossaryStore = create<GlossaryState>(() => ({ isVisible: false }));
 
-/** For the one component that renders the sheet or dialog. Unmounting it, as at sign-out, drops the term. */
+/** For the component that renders the sheet or dialog. Unmounting it, as at sign-out, drops the term. */
 export function useShownGlossaryTerm(): GlossaryState {
   useEffect(() => () => useGlossaryStore.setState({ selection: undefined, isVisible: false }), []);
   return useGlossaryStore();

@@ -1,31 +1,17 @@
 import {
-  type Airport,
-  type AirportVisit,
   type ArrivalBriefing,
-  assessRunways,
   createArrivalBriefing,
-  createDiagramCaption,
-  createRunwayDiagram,
-  createRunwayTable,
   type Fact,
-  findAirportVisit,
-  findNextArrival,
   FORECAST_GAP_MESSAGES,
   formatDataAge,
+  INTO_WIND_CAVEAT,
   joinPhrases,
   listBriefingFacts,
-  listRunways,
-  listWindSources,
   MINUTE_MS,
-  type RunwayDiagram,
-  type RunwayTable,
   type SectorDetails,
-  type WindColumn,
-  type WindSource,
 } from '@downroute/aviation';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { useDuties } from '../roster';
 import { useNow } from '../session/hooks';
 import { useSettings } from '../session/settings';
 import { useAirportNotams } from './notams';
@@ -35,38 +21,26 @@ export interface ArrivalBriefingView extends ArrivalBriefing {
   isLoading: boolean;
   /** The prevailing conditions, or why there are none. */
   summary: string;
+  /** One line for the closed or restricted runways, and one for the partly closed ones. */
+  closureText?: string;
   facts: Fact[];
+  /** Set when `facts` name a runway. */
+  runwayCaveat?: string;
   dataAge?: string;
 }
 
-export interface RunwayWinds {
-  diagram: RunwayDiagram;
-  diagramCaption: string;
-  tables: RunwayTable[];
-  sources: WindSource[];
-  /** The wind that the diagram shows. */
-  selected: WindColumn;
-  /** The current wind, and the selected or else the prevailing forecast wind. */
-  columns: [WindColumn, WindColumn];
-  selectSource: (key: string) => void;
-}
-
-export function useAirportVisit(icao: string): AirportVisit {
-  const duties = useDuties();
-  const now = useNow(MINUTE_MS);
-  return useMemo(() => findAirportVisit(duties, now, icao), [duties, now, icao]);
-}
-
-export function useNextArrival(): SectorDetails | undefined {
-  const duties = useDuties();
-  const now = useNow(MINUTE_MS);
-  return useMemo(() => findNextArrival(duties, now), [duties, now]);
+function formatClosures({ unavailableIdents, partlyClosedIdents }: ArrivalBriefing): string | undefined {
+  const lines = [
+    unavailableIdents.length > 0 && `Closed or restricted: ${unavailableIdents.join(', ')}`,
+    partlyClosedIdents.length > 0 && `Partly closed: ${partlyClosedIdents.join(', ')}`,
+  ];
+  return lines.filter(Boolean).join('\n') || undefined;
 }
 
 export function useArrivalBriefing({ arr: icao, sta }: SectorDetails): ArrivalBriefingView {
   const { data: weather, isLoading } = useAirportWeather(icao);
   const notamQuery = useAirportNotams(icao);
-  const { notams, checkedAt } = notamQuery.data ?? {};
+  const { notams, checkedAt, isOutdated } = notamQuery.data ?? {};
   const units = useSettings().settings;
   const now = useNow(MINUTE_MS);
   const briefing = useMemo(
@@ -74,49 +48,14 @@ export function useArrivalBriefing({ arr: icao, sta }: SectorDetails): ArrivalBr
     [icao, sta, weather, notams, units, now],
   );
   const summary = briefing.gap ? FORECAST_GAP_MESSAGES[briefing.gap] : joinPhrases(briefing.phrases);
+  const notamState = notamQuery.isLoading ? 'loading' : isOutdated ? 'outdated' : 'current';
   return {
     ...briefing,
     isLoading,
     summary: weather ? summary : 'The forecast could not be loaded',
-    facts: listBriefingFacts(briefing, notamQuery.isLoading),
+    closureText: formatClosures(briefing),
+    facts: listBriefingFacts(briefing, notamState),
+    runwayCaveat: briefing.runway && notamState !== 'loading' ? INTO_WIND_CAVEAT : undefined,
     dataAge: weather && formatDataAge(weather, checkedAt, now),
-  };
-}
-
-/** Starts on the forecast wind when the roster has an arrival that the TAF covers. */
-export function useRunwayWinds(airport: Airport): RunwayWinds {
-  const { icao } = airport;
-  const units = useSettings().settings;
-  const weather = useAirportWeather(icao).data;
-  const notams = useAirportNotams(icao).data?.notams;
-  const visit = useAirportVisit(icao);
-  const now = useNow(MINUTE_MS);
-  const [selectedKey, selectSource] = useState<string>();
-  const runways = useMemo(() => listRunways(icao), [icao]);
-  const diagram = useMemo(() => createRunwayDiagram(runways, airport), [runways, airport]);
-
-  const { current, forecasts } = listWindSources(weather, visit, now);
-  const [prevailing] = forecasts;
-  const sources = [current, ...forecasts];
-  const defaultSource = visit.arrival && prevailing.wind ? prevailing : current;
-  const selectedSource = sources.find(({ key }) => key === selectedKey) ?? defaultSource;
-  const createColumn = (source: WindSource): WindColumn => ({
-    source,
-    assessment: assessRunways(runways, source.wind, notams ?? [], source.time),
-  });
-  const columns: RunwayWinds['columns'] = [
-    createColumn(current),
-    createColumn(selectedSource === current ? prevailing : selectedSource),
-  ];
-  const selected = columns[selectedSource === current ? 0 : 1];
-  const tables = runways.map((runway) => createRunwayTable(runway, columns, selected, units));
-  return {
-    diagram,
-    diagramCaption: createDiagramCaption(runways),
-    tables,
-    sources,
-    selected,
-    columns,
-    selectSource,
   };
 }

@@ -1,11 +1,15 @@
 export * from './briefing';
+export * from './crosswindForm';
 export * from './favorites';
 export { describeAtis, useAirportInfo } from './info';
 export * from './lists';
-export { type AirportNotams, useAirportNotams } from './notams';
+export * from './nightTimeForm';
+export * from './notamsTab';
+export * from './runwaysTab';
 export * from './saving';
+export * from './tabs';
 export * from './unitOptions';
+export * from './visits';
 export { prefetchWeather, useAirportWeather } from './weather';
 export * from './weatherCache';
 export * from './groundMaps';
-export * from './tools';

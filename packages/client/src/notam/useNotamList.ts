@@ -17,6 +17,7 @@ export interface NotamListState {
   filter: NotamFilter;
   /** True while `filter.at` follows the clock. */
   isNow: boolean;
+  arrivalTime?: Date;
   /** Shows what is in force at `time`, or at the present when it is null. */
   chooseTime: (time: Date | null) => void;
   setIsInForceOnly: (isInForceOnly: boolean) => void;
@@ -26,14 +27,14 @@ export interface NotamListState {
 
 /**
  * Filters and groups `notams`, which must keep its identity between renders. Statuses are evaluated at
- * `defaultTime`, such as an arrival, or else at the present, until the pilot chooses a time.
+ * `arrivalTime`, or else at the present, until the pilot chooses a time.
  */
-export function useNotamList(notams: readonly DecodedNotam[], defaultTime?: Date): NotamListState {
+export function useNotamList(notams: readonly DecodedNotam[], arrivalTime?: Date): NotamListState {
   const now = useNow(MINUTE_MS);
   const [chosenTime, setChosenTime] = useState<Date | null>();
   const [isInForceOnly, setIsInForceOnly] = useState(false);
   const [category, setCategory] = useState<NotamCategory>();
-  const fixedTime = chosenTime === undefined ? defaultTime : chosenTime;
+  const fixedTime = chosenTime === undefined ? arrivalTime : chosenTime;
   const atMs = (fixedTime ?? now).getTime();
   const filter = useMemo(
     () => ({ at: new Date(atMs), isInForceOnly, category }),
@@ -45,6 +46,7 @@ export function useNotamList(notams: readonly DecodedNotam[], defaultTime?: Date
     list,
     filter,
     isNow: !fixedTime,
+    arrivalTime,
     chooseTime(time) {
       setChosenTime(time);
       setIsInForceOnly(true);

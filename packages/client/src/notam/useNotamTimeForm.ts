@@ -1,12 +1,15 @@
 import {
   createUtcTime,
   formatUtcClock,
+  formatWeekdayTime,
   getUtcCalendarDate,
   HOUR_MS,
   parseClockTime,
 } from '@downroute/aviation';
 import { useState } from 'react';
 import { z } from 'zod';
+
+import type { NotamListState } from './useNotamList';
 
 interface FieldState {
   label: string;
@@ -24,20 +27,35 @@ export interface NotamTimeForm {
 
 const SHORTCUT_HOURS = [2, 4, 8, 12];
 
-/** The form for the "in force at" time. `onChoose` receives null for the present. */
-export function useNotamTimeForm(initialTime: Date, onChoose: (time: Date | null) => void): NotamTimeForm {
-  const [date, setDate] = useState(getUtcCalendarDate(initialTime));
-  const [clockTime, setClockTime] = useState(formatUtcClock(initialTime));
+/** The form for the "in force at" time of `state`. It calls `onClose` after a choice. */
+export function useNotamTimeForm(
+  { filter, arrivalTime, chooseTime }: NotamListState,
+  onClose: () => void,
+): NotamTimeForm {
+  const [date, setDate] = useState(getUtcCalendarDate(filter.at));
+  const [clockTime, setClockTime] = useState(formatUtcClock(filter.at));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isDateValid = z.iso.date().safeParse(date).success;
   const minuteOfDay = parseClockTime(clockTime);
+  const submitTime = (time: Date | null): void => {
+    chooseTime(time);
+    onClose();
+  };
 
   return {
     shortcuts: [
-      { label: 'Now', select: () => onChoose(null) },
+      ...(arrivalTime
+        ? [
+            {
+              label: `At my arrival, ${formatWeekdayTime(arrivalTime)}`,
+              select: () => submitTime(arrivalTime),
+            },
+          ]
+        : []),
+      { label: 'Now', select: () => submitTime(null) },
       ...SHORTCUT_HOURS.map((hours) => ({
         label: `In ${hours} h`,
-        select: () => onChoose(new Date(Date.now() + hours * HOUR_MS)),
+        select: () => submitTime(new Date(Date.now() + hours * HOUR_MS)),
       })),
     ],
     dateField: {
@@ -53,7 +71,7 @@ export function useNotamTimeForm(initialTime: Date, onChoose: (time: Date | null
       error: isSubmitted && minuteOfDay === null ? 'Enter four digits, such as 1430.' : undefined,
     },
     submit() {
-      if (isDateValid && minuteOfDay !== null) onChoose(createUtcTime(date, minuteOfDay));
+      if (isDateValid && minuteOfDay !== null) submitTime(createUtcTime(date, minuteOfDay));
       else setIsSubmitted(true);
     },
   };

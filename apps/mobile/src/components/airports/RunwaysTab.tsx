@@ -1,111 +1,86 @@
-import {
-  type DecodedNotam,
-  describeWind,
-  drawRunwayDiagram,
-  findIntoWindRunway,
-  formatWind,
-  listIntoWindFacts,
-  RUNWAY_TABLE_LEGEND,
-} from '@downroute/aviation';
-import { useAirportNotams, useAirportWeather, useRunwayWinds } from '@downroute/client';
+import { drawRunwayDiagram, formatWind, INTO_WIND_CAVEAT, RUNWAY_TABLE_LEGEND } from '@downroute/aviation';
+import { type RunwaysTabView, type TimedNotam, useRunwaysTab } from '@downroute/client';
+import { colors } from '@downroute/theme';
 import { type ReactElement, useState } from 'react';
 
-import { NotamCard } from '../notam';
+import { GlossarySheet } from '../abbreviations/GlossarySheet';
+import { NotamCard } from '../notam/NotamCard';
 import { RunwayCard } from '../runways/RunwayCard';
 import { Diagram, DIAGRAM_PALETTE } from '../runways/RunwayDiagram';
-import { Card, ChipGroup, Column, EmptyState, Notice, Row, Sheet, Skeleton, SplitColumns, Text } from '../ui';
-import { OutdatedBadge } from '../weather/CategoryBadge';
+import { Card, ChipGroup, Column, EmptyState, Notice, Sheet, Skeleton, SplitColumns, Text } from '../ui';
 import { FactCard } from './FactCard';
 import { type AirportTabProps, TabPage } from './TabPage';
 
-export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
-  const winds = useRunwayWinds(airport);
-  const weather = useAirportWeather(airport.icao);
-  const notams = useAirportNotams(airport.icao);
-  const [openedNotam, setOpenedNotam] = useState<{ notam: DecodedNotam; at: Date }>();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { diagram, diagramCaption, tables, sources, columns, selected, selectSource } = winds;
-  const { source, assessment } = selected;
+interface WindOverviewProps {
+  view: RunwaysTabView;
+  onOpenNotam: (timedNotam: TimedNotam) => void;
+}
 
-  if (tables.length === 0) {
-    return (
-      <EmptyState
-        icon="remove-outline"
-        title="No runway data"
-        message={`Downroute has no runways on record for ${airport.icao}. Check the airport's charts.`}
-      />
-    );
-  }
-  if (weather.isLoading || notams.isLoading) return <Skeleton />;
-
-  const openNotam = (notam: DecodedNotam, at: Date): void => {
-    setOpenedNotam({ notam, at });
-    setIsSheetVisible(true);
-  };
-  const outdatedLabels = columns.flatMap((column) => (column.source.isOutdated ? column.source.label : []));
-  const intoWindRunway = findIntoWindRunway(assessment.ends);
-  const overview = (
+function WindOverview({ view, onOpenNotam }: WindOverviewProps): ReactElement {
+  const { source, assessment } = view.selected;
+  return (
     <Column gap="sm">
-      <ChipGroup
-        label="Wind"
-        options={sources.map(({ key, label }) => ({ value: key, label }))}
-        value={source.key}
-        onChange={selectSource}
-      />
-      {intoWindRunway && <FactCard facts={listIntoWindFacts(intoWindRunway)} />}
-      <Card>
-        <Row align="flex-start">
-          <Column fill>
-            <Text variant="largeValue">{source.wind ? formatWind(source.wind) : '–'}</Text>
-            <Text variant="small">{source.description}</Text>
-          </Column>
-          {source.isOutdated && <OutdatedBadge />}
-        </Row>
-        <Diagram
-          shapes={drawRunwayDiagram(diagram, source.wind, assessment.ends, DIAGRAM_PALETTE)}
-          width="100%"
-          description={`Runways of ${airport.icao}, wind ${source.wind ? describeWind(source.wind) : 'unknown'}`}
-        />
-        <Text variant="caption" align="center">
-          {diagramCaption}
-        </Text>
-      </Card>
-      {!weather.data && (
-        <Notice tone="warning" title="Weather not loaded" message="Tap to retry." onPress={weather.refetch} />
-      )}
-      {outdatedLabels.length > 0 && !source.isOutdated && (
-        <Notice tone="warning" title={`Outdated wind: ${outdatedLabels.join(', ')}`} />
-      )}
-      {!notams.data?.notams && (
-        <Notice tone="warning" title="No NOTAM data" message="Runway closures are not known." />
-      )}
-      {assessment.unmatchedNotams.map((notam, index) => (
+      <ChipGroup label="Wind" {...view.windChoice} />
+      {view.warnings.map(({ title, message, retry, timedNotam }, index) => (
         <Notice
           key={index}
           tone="warning"
-          title={notam.summary}
-          message="This runway is not in the list below."
-          onPress={() => openNotam(notam, source.time)}
+          title={title}
+          message={retry ? [message, 'Tap to retry.'].filter(Boolean).join(' ') : message}
+          onPress={timedNotam ? () => onOpenNotam(timedNotam) : retry}
         />
       ))}
+      {view.intoWindFacts && <FactCard facts={view.intoWindFacts} />}
+      {view.intoWindFacts && (
+        <Text variant="caption" color={colors.textSoft} align="center">
+          {INTO_WIND_CAVEAT}
+        </Text>
+      )}
+      <Card>
+        <Column>
+          <Text variant="largeValue">{source.wind ? formatWind(source.wind) : '–'}</Text>
+          <Text variant="small">{source.description}</Text>
+        </Column>
+        <Diagram
+          shapes={drawRunwayDiagram(view.diagram, source.wind, assessment.ends, DIAGRAM_PALETTE)}
+          width="100%"
+          description={view.diagramDescription}
+        />
+        <Text variant="caption" align="center">
+          {view.diagramCaption}
+        </Text>
+      </Card>
     </Column>
   );
+}
 
+export function RunwaysTab({ airport }: AirportTabProps): ReactElement {
+  const view = useRunwaysTab(airport);
+  const [openedNotam, setOpenedNotam] = useState<TimedNotam>();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  if (view.emptyState) return <EmptyState icon="remove-outline" {...view.emptyState} />;
+  if (view.isLoading) return <Skeleton />;
+
+  const openNotam = (timedNotam: TimedNotam): void => {
+    setOpenedNotam(timedNotam);
+    setIsSheetVisible(true);
+  };
   return (
     <TabPage airport={airport}>
       <SplitColumns
-        first={overview}
+        first={<WindOverview view={view} onOpenNotam={openNotam} />}
         second={
           <>
-            {tables.map((table, index) => (
-              <RunwayCard key={index} table={table} winds={winds} onOpenNotam={openNotam} />
+            {view.tables.map((table, index) => (
+              <RunwayCard key={index} table={table} view={view} onOpenNotam={openNotam} />
             ))}
             <Text variant="caption">{RUNWAY_TABLE_LEGEND}</Text>
           </>
         }
       />
       <Sheet isVisible={isSheetVisible} title="Runway NOTAM" onClose={() => setIsSheetVisible(false)}>
-        {openedNotam && <NotamCard {...openedNotam} />}
+        {openedNotam && <NotamCard notam={openedNotam.notam} at={openedNotam.at} />}
+        <GlossarySheet isNested />
       </Sheet>
     </TabPage>
   );

@@ -1,9 +1,9 @@
 import type { Airport } from '@downroute/aviation';
-import { colors, spacing } from '@downroute/theme';
+import { spacing } from '@downroute/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { useAirportRefresh } from '../../hooks/useAirportRefresh';
+import { useAirportRefreshControl } from '../../hooks/useAirportRefreshControl';
 import { useBottomInset } from '../../hooks/useBottomInset';
 
 export interface AirportTabProps {
@@ -16,16 +16,15 @@ interface TabPageProps extends Partial<AirportTabProps> {
 
 /** A scrolling page. Pulling it refetches the queries whose key starts with 'airports' and the airport's code. */
 export function TabPage({ airport, children }: TabPageProps): ReactElement {
-  const { isRefreshing, onRefresh } = useAirportRefresh(airport?.icao);
+  const refreshControl = useAirportRefreshControl(airport?.icao);
   const paddingBottom = useBottomInset();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} tintColor={colors.accent} />
-      }
+      refreshControl={refreshControl}
     >
       {children}
     </ScrollView>

@@ -1,4 +1,4 @@
-import type { GroundMapDrawing, MapSize } from '@downroute/aviation';
+import type { Airport, GroundMapDrawing, MapSize } from '@downroute/aviation';
 import { useGroundMapView } from '@downroute/client';
 import { colors, radii, spacing } from '@downroute/theme';
 import { type ReactElement, useState } from 'react';
@@ -24,7 +24,7 @@ function MapFrame({ icao, drawing }: { icao: string; drawing: GroundMapDrawing }
 }
 
 /** Fills its parent, which must not scroll. */
-export function GroundMapTab({ icao }: { icao: string }): ReactElement {
+export function GroundMapTab({ airport: { icao } }: { airport: Airport }): ReactElement {
   const { groundMapStore } = useServices();
   const { isLoading, drawing, drawingKey, credit, notice, retry } = useGroundMapView(groundMapStore, icao);
 

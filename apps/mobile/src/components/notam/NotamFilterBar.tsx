@@ -72,13 +72,7 @@ export function NotamFilterBar({ state }: { state: NotamListState }): ReactEleme
           </>
         )}
       </Row>
-      {isTimeSheetOpen && (
-        <NotamTimeSheet
-          time={filter.at}
-          onChoose={state.chooseTime}
-          onClose={() => setIsTimeSheetOpen(false)}
-        />
-      )}
+      {isTimeSheetOpen && <NotamTimeSheet state={state} onClose={() => setIsTimeSheetOpen(false)} />}
     </Column>
   );
 }

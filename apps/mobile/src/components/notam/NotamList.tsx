@@ -3,7 +3,7 @@ import { describeEmptyNotamFilter, type NotamListState, useNotamList, useNotamRo
 import { colors, spacing } from '@downroute/theme';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type RefreshControlProps, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { Badge, Button, Column, EmptyState, ListCell, Row, Text } from '../ui';
@@ -14,11 +14,12 @@ interface NotamListProps {
   /** Memoize this array: a new one is filtered and sorted again. */
   notams: readonly DecodedNotam[];
   /** The time of the statuses until the pilot chooses one. Defaults to the present. */
-  defaultTime?: Date;
+  arrivalTime?: Date;
   /** For the notices of a single airport: no airport headings, and each card starts with a Decode button. */
   isForOneAirport?: boolean;
   header?: ReactNode;
   footer?: ReactElement;
+  refreshControl?: ReactElement<RefreshControlProps>;
 }
 
 function GroupHeading({ group }: { group: NotamGroup }): ReactElement {
@@ -46,12 +47,13 @@ function FilteredOutState({ state }: { state: NotamListState }): ReactElement {
 /** A virtualized list of at least one notice, with its filters. It fills its parent and scrolls itself. */
 export function NotamList({
   notams,
-  defaultTime,
+  arrivalTime,
   isForOneAirport,
   header,
   footer,
+  refreshControl,
 }: NotamListProps): ReactElement {
-  const state = useNotamList(notams, defaultTime);
+  const state = useNotamList(notams, arrivalTime);
   const { at } = state.filter;
   const paddingBottom = useBottomInset();
   const rows = useNotamRows(state.list.groups, !isForOneAirport);
@@ -82,6 +84,7 @@ export function NotamList({
       }
       ListEmptyComponent={<FilteredOutState state={state} />}
       ListFooterComponent={footer}
+      refreshControl={refreshControl}
     />
   );
 }

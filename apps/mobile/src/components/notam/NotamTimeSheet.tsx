@@ -1,24 +1,20 @@
-import { useNotamTimeForm } from '@downroute/client';
+import { type NotamListState, useNotamTimeForm } from '@downroute/client';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Chip, DateField, Row, Sheet, TimeField } from '../ui';
 
 interface NotamTimeSheetProps {
-  time: Date;
-  /** Receives null for the present. */
-  onChoose: (time: Date | null) => void;
+  state: NotamListState;
   onClose: () => void;
 }
 
 /** Opens when it is mounted. */
-export function NotamTimeSheet({ time, onChoose, onClose }: NotamTimeSheetProps): ReactElement {
-  const { shortcuts, dateField, timeField, submit } = useNotamTimeForm(time, (chosenTime) => {
-    onChoose(chosenTime);
-    onClose();
-  });
+export function NotamTimeSheet({ state, onClose }: NotamTimeSheetProps): ReactElement {
+  const { shortcuts, dateField, timeField, submit } = useNotamTimeForm(state, onClose);
   return (
     <Sheet isVisible title="In force at" onClose={onClose}>
-      <Row wrap gap="xs">
+      <Row wrap gap="xs" style={styles.shortcuts}>
         {shortcuts.map(({ label, select }) => (
           <Chip key={label} label={label} onPress={select} />
         ))}
@@ -29,3 +25,5 @@ export function NotamTimeSheet({ time, onChoose, onClose }: NotamTimeSheetProps)
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ shortcuts: { rowGap: 0 } });

@@ -1,5 +1,4 @@
 import {
-  type DecodedNotam,
   describeWindComponents,
   type EndTable,
   formatCrosswind,
@@ -8,7 +7,7 @@ import {
   type RunwayTable,
   type WindComponents,
 } from '@downroute/aviation';
-import { type RunwayWinds } from '@downroute/client';
+import type { RunwaysTabView, TimedNotam } from '@downroute/client';
 import { applyOpacity, colors, diagramColors, MIN_TOUCH_SIZE, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -17,8 +16,8 @@ import { Badge, Column, Icon, ListGroup, Row, Section, SINGLE_LINE, Text, Toucha
 
 interface RunwayCardProps {
   table: RunwayTable;
-  winds: RunwayWinds;
-  onOpenNotam: (notam: DecodedNotam, at: Date) => void;
+  view: RunwaysTabView;
+  onOpenNotam: (timedNotam: TimedNotam) => void;
 }
 
 function ComponentCells({
@@ -93,7 +92,7 @@ function EndRows({
         </Row>
       ))}
       {closure && (
-        <Touchable onPress={() => onOpenNotam(closure.notam, closure.at)} style={styles.closure}>
+        <Touchable onPress={() => onOpenNotam(closure)} style={styles.closure}>
           <Icon name="close-circle" size={18} color={closureColor} />
           <Column fill>
             <Text variant="small" color={closureColor} style={styles.closureText}>
@@ -108,15 +107,15 @@ function EndRows({
 }
 
 /** Both ends of a runway, each with its components for the current and the forecast wind. */
-export function RunwayCard({ table, winds, onOpenNotam }: RunwayCardProps): ReactElement {
+export function RunwayCard({ table, view, onOpenNotam }: RunwayCardProps): ReactElement {
   return (
     <Section title={table.title} detail={table.detail}>
       <ListGroup>
         <Row aria-hidden align="flex-end" style={styles.columnHeadings}>
           <Column style={styles.rowLabel} />
-          {winds.columns.map((column) => (
+          {view.columns.map((column) => (
             <Column key={column.source.key} fill>
-              <Text variant="label" color={column === winds.selected ? colors.accent : colors.textSoft}>
+              <Text variant="label" color={column === view.selected ? colors.accent : colors.textSoft}>
                 {column.source.label}
               </Text>
               <Row gap="xxs">

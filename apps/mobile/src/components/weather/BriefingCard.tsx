@@ -6,8 +6,9 @@ import {
   type SectorDetails,
 } from '@downroute/aviation';
 import { useArrivalBriefing } from '@downroute/client';
-import { colors } from '@downroute/theme';
+import { colors, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FactRow } from '../airports/FactCard';
 import { Column, HeroCard, Icon, Row, Skeleton, Text } from '../ui';
@@ -24,7 +25,7 @@ export function BriefingCard({
   const briefing = useArrivalBriefing(sector);
   if (briefing.isLoading) return <Skeleton cardCount={1} />;
 
-  const { gap, flightCategory, worstOverlay, wind, dataAge, unavailableIdents } = briefing;
+  const { gap, flightCategory, worstOverlay, wind, dataAge, closureText, runwayCaveat } = briefing;
   const airport = findAirport(sector.arr);
   const color = getCategoryColor(flightCategory);
   return (
@@ -33,7 +34,16 @@ export function BriefingCard({
       detail={formatWeekdayTime(sector.sta)}
       color={color}
       onPress={onPress}
-      footer={<FactRow facts={briefing.facts} />}
+      footer={
+        <>
+          <FactRow facts={briefing.facts} />
+          {runwayCaveat !== undefined && (
+            <Text variant="caption" color={colors.textSoft} align="center" style={styles.caveat}>
+              {runwayCaveat}
+            </Text>
+          )}
+        </>
+      }
     >
       <Row>
         <Column fill>
@@ -64,12 +74,12 @@ export function BriefingCard({
           <Text variant="small">{joinPhrases(worstOverlay.phrases)}</Text>
         </Column>
       )}
-      {unavailableIdents.length > 0 && (
+      {closureText !== undefined && (
         <Row gap="xs" align="flex-start">
           <Icon name="close-circle" size={18} color={colors.danger} />
           <Column fill>
             <Text variant="small" color={colors.danger}>
-              Closed or restricted: {unavailableIdents.join(', ')}
+              {closureText}
             </Text>
           </Column>
         </Row>
@@ -82,3 +92,5 @@ export function BriefingCard({
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({ caveat: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

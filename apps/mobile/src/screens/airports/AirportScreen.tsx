@@ -1,13 +1,14 @@
 import { findAirport, formatAirportCodes } from '@downroute/aviation';
+import { AIRPORT_TABS, parseAirportTabKey } from '@downroute/client';
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { FavoriteButton, SavedBadge } from '../../components/airports/AirportHeader';
-import { AIRPORT_TABS } from '../../components/airports/airportTabs';
+import { AIRPORT_TAB_CONTENTS } from '../../components/airports/airportTabContents';
 import { TabStrip } from '../../components/airports/TabStrip';
 import { Column, EmptyState, Screen } from '../../components/ui';
 
-/** `tab` is a key of `AIRPORT_TABS`. A deep link can hold any text, which opens the first tab. */
+/** `tab` is a key of `AIRPORT_TABS`. */
 type AirportScreenProps = StaticScreenProps<{ icao: string; tab?: string }>;
 
 export function AirportScreen({ route: { params } }: AirportScreenProps): ReactElement {
@@ -25,7 +26,8 @@ export function AirportScreen({ route: { params } }: AirportScreenProps): ReactE
     );
   }
 
-  const { key, Content } = AIRPORT_TABS.find((tab) => tab.key === params.tab) ?? AIRPORT_TABS[0];
+  const selectedKey = parseAirportTabKey(params.tab);
+  const Content = AIRPORT_TAB_CONTENTS[selectedKey];
   return (
     <Screen
       title={formatAirportCodes(airport)}
@@ -36,7 +38,7 @@ export function AirportScreen({ route: { params } }: AirportScreenProps): ReactE
           <SavedBadge airport={airport} />
           <TabStrip
             tabs={AIRPORT_TABS}
-            selectedKey={key}
+            selectedKey={selectedKey}
             onSelect={(tab) => navigation.dispatch(CommonActions.setParams({ tab }))}
           />
         </Column>

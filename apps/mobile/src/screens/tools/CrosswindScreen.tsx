@@ -1,18 +1,7 @@
-import {
-  changeNorthReference,
-  type CrosswindSolution,
-  drawCrosswindDiagram,
-  EMPTY_CROSSWIND_INPUT,
-  findAirport,
-  formatDirection,
-  listComponentFacts,
-  listCrosswindFields,
-  NORTH_REFERENCE_OPTIONS,
-  type NorthReference,
-  solveCrosswind,
-} from '@downroute/aviation';
+import { drawCrosswindDiagram, listComponentFacts, NORTH_REFERENCE_OPTIONS } from '@downroute/aviation';
+import { type CrosswindForm, useCrosswindForm } from '@downroute/client';
 import { colors } from '@downroute/theme';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { getFactColor } from '../../components/airports/FactCard';
 import { Diagram, DIAGRAM_PALETTE } from '../../components/runways/RunwayDiagram';
@@ -32,21 +21,12 @@ import {
   TextField,
 } from '../../components/ui';
 
-function CrosswindResult({
-  solution: { headingDeg, wind, components },
-  reference,
-}: {
-  solution: CrosswindSolution;
-  reference: NorthReference;
-}): ReactElement {
+function CrosswindResult({ form: { input, solution, runwayLabel } }: { form: CrosswindForm }): ReactElement {
   return (
-    <HeroCard
-      label={headingDeg === undefined ? 'Runway' : `Runway ${formatDirection(headingDeg)}`}
-      detail={reference}
-    >
+    <HeroCard label={runwayLabel} detail={input.reference}>
       <Row>
         <Column gap="md" fill aria-live="polite">
-          {listComponentFacts(components).map((fact) => (
+          {listComponentFacts(solution.components).map((fact) => (
             <Column key={fact.label} accessible>
               <Text variant="label" color={colors.gold}>
                 {fact.label}
@@ -58,33 +38,30 @@ function CrosswindResult({
             </Column>
           ))}
         </Column>
-        <Diagram shapes={drawCrosswindDiagram(headingDeg, wind, DIAGRAM_PALETTE)} width="54%" />
+        <Diagram shapes={drawCrosswindDiagram(solution, input.reference, DIAGRAM_PALETTE)} width="54%" />
       </Row>
     </HeroCard>
   );
 }
 
 export function CrosswindScreen(): ReactElement {
-  const [input, setInput] = useState(EMPTY_CROSSWIND_INPUT);
-  const [airportCode, setAirportCode] = useState('');
-  const airport = findAirport(airportCode);
-  const solution = solveCrosswind(input);
+  const form = useCrosswindForm();
+  const { input, airport, setInput } = form;
 
   return (
     <Screen title="Crosswind" isWide hasDisclaimer>
       <SplitColumns
-        first={<CrosswindResult solution={solution} reference={input.reference} />}
+        first={<CrosswindResult form={form} />}
         second={
           <>
             <Card>
-              {listCrosswindFields(input).map((fields, index) => (
+              {form.fieldRows.map((fields, index) => (
                 <Row key={index} gap="md" align="flex-start">
-                  {fields.map(({ name, isDisabled, ...field }) => (
+                  {fields.map(({ name, isDisabled, onChange, ...field }) => (
                     <Column key={name} fill>
                       <TextField
                         {...field}
-                        onChangeText={(text) => setInput({ ...input, [name]: text.replace(/\D/g, '') })}
-                        error={solution.errors[name]}
+                        onChangeText={onChange}
                         editable={!isDisabled}
                         inputMode="numeric"
                         maxLength={3}
@@ -98,9 +75,7 @@ export function CrosswindScreen(): ReactElement {
                 label="Directions"
                 options={NORTH_REFERENCE_OPTIONS}
                 value={input.reference}
-                onChange={(reference) =>
-                  setInput(changeNorthReference(input, reference, airport?.magneticVariationDeg))
-                }
+                onChange={form.setReference}
               />
             </Card>
             <ListGroup>
@@ -112,12 +87,7 @@ export function CrosswindScreen(): ReactElement {
               />
             </ListGroup>
             <Card>
-              <AirportField
-                label="Fill from an airport"
-                hint="Offers its runways and its latest wind"
-                value={airportCode}
-                onChange={setAirportCode}
-              />
+              <AirportField {...form.airportField} />
               {airport && <CrosswindShortcuts airport={airport} input={input} onChange={setInput} />}
             </Card>
           </>

@@ -1,13 +1,12 @@
 import {
   type Airport,
-  type DecodedNotam,
   drawRunwayDiagram,
-  findIntoWindRunway,
   formatWind,
-  listIntoWindFacts,
+  INTO_WIND_CAVEAT,
   RUNWAY_TABLE_LEGEND,
 } from '@downroute/aviation';
-import { useAirportNotams, useAirportWeather, useRunwayWinds } from '@downroute/client';
+import { type TimedNotam, useRunwaysTab } from '@downroute/client';
+import { colors } from '@downroute/theme';
 import { type ReactElement, useState } from 'react';
 import { IoRemoveOutline } from 'react-icons/io5';
 
@@ -19,55 +18,27 @@ import styles from './Airports.module.css';
 import { FactRow } from './FactRow';
 
 export function RunwaysTab({ airport }: { airport: Airport }): ReactElement {
-  const weather = useAirportWeather(airport.icao);
-  const notams = useAirportNotams(airport.icao);
-  const winds = useRunwayWinds(airport);
-  const [openedNotam, setOpenedNotam] = useState<{ notam: DecodedNotam; at: Date }>();
-  if (winds.tables.length === 0) {
-    return (
-      <EmptyState
-        icon={IoRemoveOutline}
-        title="No runway data"
-        message={`Downroute has no runways on record for ${airport.icao}. Check the airport's charts.`}
-      />
-    );
-  }
-  if (weather.isLoading || notams.isLoading) return <Skeleton />;
+  const view = useRunwaysTab(airport);
+  const [openedNotam, setOpenedNotam] = useState<TimedNotam>();
+  if (view.emptyState) return <EmptyState icon={IoRemoveOutline} {...view.emptyState} />;
+  if (view.isLoading) return <Skeleton />;
 
-  const { source, assessment } = winds.selected;
-  const intoWindRunway = findIntoWindRunway(assessment.ends);
-  const outdatedLabels = winds.columns.flatMap((column) =>
-    column.source.isOutdated ? column.source.label : [],
-  );
-  const windText = source.wind ? formatWind(source.wind) : 'Wind unknown';
+  const { source, assessment } = view.selected;
   return (
     <Grid minimumWidth={420}>
       <Column gap="sm" className={styles.diagramColumn}>
-        {!weather.data && (
-          <Notice
-            tone="warning"
-            title="Weather not loaded"
-            action={<Button label="Retry" variant="secondary" onClick={weather.refetch} />}
-          />
-        )}
-        {outdatedLabels.length > 0 && (
-          <Notice tone="warning" title={`Outdated wind: ${outdatedLabels.join(', ')}`} />
-        )}
-        {!notams.data?.notams && (
-          <Notice tone="warning" title="No NOTAM data" message="Runway closures are not known." />
-        )}
-        {assessment.unmatchedNotams.map((notam, index) => (
+        {view.warnings.map(({ title, message, retry, timedNotam }, index) => (
           <Notice
             key={index}
             tone="warning"
-            title={notam.summary}
-            message="This runway is not in the list."
+            title={title}
+            message={message}
             action={
-              <Button
-                label="Read"
-                variant="secondary"
-                onClick={() => setOpenedNotam({ notam, at: source.time })}
-              />
+              timedNotam ? (
+                <Button label="Read" variant="secondary" onClick={() => setOpenedNotam(timedNotam)} />
+              ) : (
+                retry && <Button label="Retry" variant="secondary" onClick={retry} />
+              )
             }
           />
         ))}
@@ -75,31 +46,31 @@ export function RunwaysTab({ airport }: { airport: Airport }): ReactElement {
           <Column gap="sm" style={{ padding: 'var(--spacing-lg)' }}>
             <Row wrap justify="space-between" align="flex-start">
               <Column>
-                <Text variant="largeValue">{windText}</Text>
+                <Text variant="largeValue">{source.wind ? formatWind(source.wind) : 'Wind unknown'}</Text>
                 <Text variant="small">{source.description}</Text>
               </Column>
-              <Choice
-                label="Wind"
-                options={winds.sources.map(({ key, label }) => ({ value: key, label }))}
-                value={source.key}
-                onChange={winds.selectSource}
-              />
+              <Choice label="Wind" {...view.windChoice} />
             </Row>
             <Diagram
-              shapes={drawRunwayDiagram(winds.diagram, source.wind, assessment.ends, DIAGRAM_PALETTE)}
+              shapes={drawRunwayDiagram(view.diagram, source.wind, assessment.ends, DIAGRAM_PALETTE)}
               maxWidth={460}
-              description={`Runways of ${airport.icao}. ${windText}`}
+              description={view.diagramDescription}
             />
             <Text variant="caption" align="center">
-              {winds.diagramCaption}
+              {view.diagramCaption}
             </Text>
           </Column>
-          {intoWindRunway && <FactRow facts={listIntoWindFacts(intoWindRunway)} />}
+          {view.intoWindFacts && <FactRow facts={view.intoWindFacts} />}
         </Card>
+        {view.intoWindFacts && (
+          <Text variant="caption" color={colors.textSoft} align="center">
+            {INTO_WIND_CAVEAT}
+          </Text>
+        )}
       </Column>
       <Column gap="lg">
-        {winds.tables.map((table, index) => (
-          <RunwayCard key={index} table={table} winds={winds} onOpenClosure={setOpenedNotam} />
+        {view.tables.map((table, index) => (
+          <RunwayCard key={index} table={table} view={view} onOpenNotam={setOpenedNotam} />
         ))}
         <Text variant="caption">{RUNWAY_TABLE_LEGEND}</Text>
         {openedNotam && (

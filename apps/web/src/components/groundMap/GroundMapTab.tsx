@@ -1,4 +1,4 @@
-import type { GroundMapDrawing, MapSize } from '@downroute/aviation';
+import type { Airport, GroundMapDrawing, MapSize } from '@downroute/aviation';
 import { useGroundMapView } from '@downroute/client';
 import { type ReactElement, useCallback, useState } from 'react';
 
@@ -23,7 +23,7 @@ function MapFrame({ icao, drawing }: { icao: string; drawing: GroundMapDrawing }
   );
 }
 
-export function GroundMapTab({ icao }: { icao: string }): ReactElement {
+export function GroundMapTab({ airport: { icao } }: { airport: Airport }): ReactElement {
   const { isLoading, drawing, drawingKey, credit, notice, retry } = useGroundMapView(groundMapStore, icao);
 
   if (isLoading) return <Skeleton cardCount={2} />;

@@ -74,13 +74,7 @@ export function NotamFilterBar({ state }: { state: NotamListState }): ReactEleme
           </Text>
         )}
       </Row>
-      {isTimeDialogOpen && (
-        <NotamTimeDialog
-          time={filter.at}
-          onChoose={state.chooseTime}
-          onClose={() => setIsTimeDialogOpen(false)}
-        />
-      )}
+      {isTimeDialogOpen && <NotamTimeDialog state={state} onClose={() => setIsTimeDialogOpen(false)} />}
     </Column>
   );
 }

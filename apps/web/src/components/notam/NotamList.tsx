@@ -14,7 +14,7 @@ interface NotamListProps {
   /** Memoize this array: a new one is filtered and sorted again. */
   notams: readonly DecodedNotam[];
   /** The time of the statuses until the pilot chooses one. Defaults to the present. */
-  defaultTime?: Date;
+  arrivalTime?: Date;
   /** For the notices of a single airport: no airport headings, and each card starts with a Decode button. */
   isForOneAirport?: boolean;
 }
@@ -34,8 +34,8 @@ function GroupHeading({ group: { code, name, criticalCount } }: { group: NotamGr
 }
 
 /** A list of at least one notice, with its filters. It scrolls with the window. */
-export function NotamList({ notams, defaultTime, isForOneAirport }: NotamListProps): ReactElement {
-  const state = useNotamList(notams, defaultTime);
+export function NotamList({ notams, arrivalTime, isForOneAirport }: NotamListProps): ReactElement {
+  const state = useNotamList(notams, arrivalTime);
   const rows = useNotamRows(state.list.groups, !isForOneAirport);
   return (
     <Column gap="md">

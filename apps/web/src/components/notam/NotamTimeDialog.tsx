@@ -1,20 +1,15 @@
-import { useNotamTimeForm } from '@downroute/client';
+import { type NotamListState, useNotamTimeForm } from '@downroute/client';
 import type { ReactElement } from 'react';
 
 import { Button, Column, Dialog, Grid, Row, TextField, TimeField } from '../ui';
 
 interface NotamTimeDialogProps {
-  time: Date;
-  /** Receives null for the present. */
-  onChoose: (time: Date | null) => void;
+  state: NotamListState;
   onClose: () => void;
 }
 
-export function NotamTimeDialog({ time, onChoose, onClose }: NotamTimeDialogProps): ReactElement {
-  const { shortcuts, dateField, timeField, submit } = useNotamTimeForm(time, (chosenTime) => {
-    onChoose(chosenTime);
-    onClose();
-  });
+export function NotamTimeDialog({ state, onClose }: NotamTimeDialogProps): ReactElement {
+  const { shortcuts, dateField, timeField, submit } = useNotamTimeForm(state, onClose);
   return (
     <Dialog title="In force at" onClose={onClose}>
       <Row wrap gap="xs">

@@ -5,7 +5,7 @@ import {
   isTailwind,
   type RunwayTable,
 } from '@downroute/aviation';
-import type { RunwayWinds } from '@downroute/client';
+import type { RunwaysTabView, TimedNotam } from '@downroute/client';
 import { colors, diagramColors } from '@downroute/theme';
 import { Fragment, type ReactElement } from 'react';
 import { IoCloseCircle } from 'react-icons/io5';
@@ -15,8 +15,8 @@ import styles from './RunwayCard.module.css';
 
 interface RunwayCardProps {
   table: RunwayTable;
-  winds: RunwayWinds;
-  onOpenClosure: (closure: NonNullable<EndTable['closure']>) => void;
+  view: RunwaysTabView;
+  onOpenNotam: (timedNotam: TimedNotam) => void;
 }
 
 function WindRow({ label, isSteady, cells }: EndTable['rows'][number]): ReactElement {
@@ -44,7 +44,7 @@ function WindRow({ label, isSteady, cells }: EndTable['rows'][number]): ReactEle
   );
 }
 
-export function RunwayCard({ table, winds, onOpenClosure }: RunwayCardProps): ReactElement {
+export function RunwayCard({ table, view, onOpenNotam }: RunwayCardProps): ReactElement {
   return (
     <Section title={table.title} detail={table.detail}>
       <Card isFlush>
@@ -52,9 +52,9 @@ export function RunwayCard({ table, winds, onOpenClosure }: RunwayCardProps): Re
           <thead>
             <tr>
               <td rowSpan={2} className={styles.rowHeadings} />
-              {winds.columns.map((column) => (
+              {view.columns.map((column) => (
                 <th key={column.source.key} scope="colgroup" colSpan={2}>
-                  <Text variant="label" color={column === winds.selected ? colors.accent : colors.textSoft}>
+                  <Text variant="label" color={column === view.selected ? colors.accent : colors.textSoft}>
                     {column.source.label}
                   </Text>
                 </th>
@@ -87,7 +87,7 @@ export function RunwayCard({ table, winds, onOpenClosure }: RunwayCardProps): Re
                         label={closure.text}
                         icon={IoCloseCircle}
                         variant={closure.isClosed ? 'danger' : 'secondary'}
-                        onClick={() => onOpenClosure(closure)}
+                        onClick={() => onOpenNotam(closure)}
                       />
                     )}
                   </Row>

@@ -12,12 +12,13 @@ import type { ReactElement } from 'react';
 import { FactRow } from '../airports/FactRow';
 import { Column, HeroCard, Row, Skeleton, Text } from '../ui';
 import { CategoryBadge, getCategoryColor, OutdatedBadge } from './CategoryBadge';
+import styles from './Weather.module.css';
 
 /** What awaits the pilot at the end of `sector`. With `to`, the card is a link. */
 export function BriefingCard({ sector, to }: { sector: SectorDetails; to?: string }): ReactElement {
   const briefing = useArrivalBriefing(sector);
   if (briefing.isLoading) return <Skeleton cardCount={1} />;
-  const { flightCategory, wind, worstOverlay, unavailableIdents } = briefing;
+  const { flightCategory, wind, worstOverlay, closureText, runwayCaveat } = briefing;
   const color = getCategoryColor(flightCategory);
   return (
     <HeroCard
@@ -25,7 +26,16 @@ export function BriefingCard({ sector, to }: { sector: SectorDetails; to?: strin
       detail={formatWeekdayTime(sector.sta)}
       color={color}
       to={to}
-      footer={<FactRow facts={briefing.facts} />}
+      footer={
+        <>
+          <FactRow facts={briefing.facts} />
+          {runwayCaveat && (
+            <Text as="p" variant="caption" color={colors.textSoft} align="center" className={styles.caveat}>
+              {runwayCaveat}
+            </Text>
+          )}
+        </>
+      }
     >
       <Row justify="space-between">
         <Column>
@@ -50,9 +60,7 @@ export function BriefingCard({ sector, to }: { sector: SectorDetails; to?: strin
           <Text variant="small">{joinPhrases(worstOverlay.phrases)}</Text>
         </Row>
       )}
-      {unavailableIdents.length > 0 && (
-        <Text color={colors.danger}>Closed or restricted: {unavailableIdents.join(', ')}</Text>
-      )}
+      {closureText && <Text color={colors.danger}>{closureText}</Text>}
       <Text variant="caption">{briefing.dataAge}</Text>
     </HeroCard>
   );

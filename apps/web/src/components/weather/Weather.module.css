@@ -14,6 +14,9 @@
 .group {
   padding: var(--spacing-md) var(--spacing-lg);
 }
+.caveat {
+  padding: var(--spacing-sm) var(--spacing-lg);
+}
 .arrivalGroup {
   background: color-mix(in srgb, var(--color-accent) 10%, transparent);
   box-shadow: inset 3px 0 var(--color-accent);

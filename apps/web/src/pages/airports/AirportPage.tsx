@@ -1,12 +1,18 @@
 import { type Airport, findAirport, formatAirportCodes } from '@downroute/aviation';
-import { FREE_FAVORITE_LIMIT, useFavorites, useSavedStatus } from '@downroute/client';
+import {
+  AIRPORT_TABS,
+  FREE_FAVORITE_LIMIT,
+  parseAirportTabKey,
+  useFavorites,
+  useSavedStatus,
+} from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { type ReactElement, useState } from 'react';
 import { IoDownloadOutline, IoSearchOutline, IoStar, IoStarOutline } from 'react-icons/io5';
 import { Link, useParams, useSearchParams } from 'react-router';
 
 import styles from '../../components/airports/Airports.module.css';
-import { AIRPORT_TABS } from '../../components/airports/airportTabs';
+import { AIRPORT_TAB_CONTENTS } from '../../components/airports/airportTabContents';
 import { SubscriptionStatus } from '../../components/settings/SubscriptionStatus';
 import { Badge, Button, Dialog, EmptyState, Page, showErrorToast, Text } from '../../components/ui';
 
@@ -60,7 +66,8 @@ export function AirportPage(): ReactElement {
     );
   }
 
-  const selectedTab = AIRPORT_TABS.find(({ key }) => key === searchParams.get('tab')) ?? AIRPORT_TABS[0];
+  const selectedKey = parseAirportTabKey(searchParams.get('tab'));
+  const Content = AIRPORT_TAB_CONTENTS[selectedKey];
   return (
     <Page
       title={formatAirportCodes(airport)}
@@ -71,17 +78,12 @@ export function AirportPage(): ReactElement {
     >
       <nav aria-label="Airport" className={styles.tabs} data-screen-only>
         {AIRPORT_TABS.map(({ key, label }) => (
-          <Link
-            key={key}
-            to={`?tab=${key}`}
-            replace
-            aria-current={key === selectedTab.key ? 'page' : undefined}
-          >
+          <Link key={key} to={`?tab=${key}`} replace aria-current={key === selectedKey ? 'page' : undefined}>
             {label}
           </Link>
         ))}
       </nav>
-      <selectedTab.Content key={airport.icao} airport={airport} />
+      <Content key={airport.icao} airport={airport} />
     </Page>
   );
 }

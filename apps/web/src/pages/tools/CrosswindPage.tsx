@@ -1,18 +1,12 @@
 import {
   type Airport,
-  changeNorthReference,
   type CrosswindInput,
   drawCrosswindDiagram,
-  EMPTY_CROSSWIND_INPUT,
-  findAirport,
-  formatDirection,
   listComponentFacts,
-  listCrosswindFields,
   NORTH_REFERENCE_OPTIONS,
-  solveCrosswind,
 } from '@downroute/aviation';
-import { useCrosswindShortcuts } from '@downroute/client';
-import { type ReactElement, useState } from 'react';
+import { useCrosswindForm, useCrosswindShortcuts } from '@downroute/client';
+import type { ReactElement } from 'react';
 
 import { FactRow } from '../../components/airports/FactRow';
 import { Diagram, DIAGRAM_PALETTE } from '../../components/runways/Diagram';
@@ -59,10 +53,8 @@ function Shortcuts({
 }
 
 export function CrosswindPage(): ReactElement {
-  const [input, setInput] = useState(EMPTY_CROSSWIND_INPUT);
-  const [airportCode, setAirportCode] = useState('');
-  const airport = findAirport(airportCode);
-  const { headingDeg, wind, components, errors } = solveCrosswind(input);
+  const form = useCrosswindForm();
+  const { input, solution, airport, setInput } = form;
   return (
     <Page title="Crosswind" backTo="/tools" hasDisclaimer>
       <Grid>
@@ -73,18 +65,14 @@ export function CrosswindPage(): ReactElement {
               label="Directions"
               options={NORTH_REFERENCE_OPTIONS}
               value={input.reference}
-              onChange={(reference) =>
-                setInput(changeNorthReference(input, reference, airport?.magneticVariationDeg))
-              }
+              onChange={form.setReference}
             />
-            {listCrosswindFields(input).map((fields, index) => (
+            {form.fieldRows.map((fields, index) => (
               <Grid key={index} minimumWidth={130}>
                 {fields.map(({ name, isDisabled, ...field }) => (
                   <TextField
                     key={name}
                     {...field}
-                    onChange={(text) => setInput({ ...input, [name]: text.replace(/\D/g, '') })}
-                    error={errors[name]}
                     disabled={isDisabled}
                     font="mono"
                     inputMode="numeric"
@@ -100,25 +88,20 @@ export function CrosswindPage(): ReactElement {
             />
           </Card>
           <Card>
-            <AirportField
-              label="Fill from an airport"
-              hint="Offers its runways and its latest wind"
-              value={airportCode}
-              onChange={setAirportCode}
-            />
+            <AirportField {...form.airportField} />
             {airport && <Shortcuts airport={airport} input={input} onChange={setInput} />}
           </Card>
         </Column>
         <HeroCard
-          label={headingDeg === undefined ? 'Runway' : `Runway ${formatDirection(headingDeg)}`}
+          label={form.runwayLabel}
           detail={input.reference}
           footer={
             <div aria-live="polite">
-              <FactRow facts={listComponentFacts(components)} />
+              <FactRow facts={listComponentFacts(solution.components)} />
             </div>
           }
         >
-          <Diagram shapes={drawCrosswindDiagram(headingDeg, wind, DIAGRAM_PALETTE)} maxWidth={360} />
+          <Diagram shapes={drawCrosswindDiagram(solution, input.reference, DIAGRAM_PALETTE)} maxWidth={360} />
         </HeroCard>
       </Grid>
     </Page>

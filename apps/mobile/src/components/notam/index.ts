@@ -1,2 +1,0 @@
-export { NotamCard } from './NotamCard';
-export { NotamList } from './NotamList';

@@ -1,0 +1,25 @@
+import { useClient } from '@downroute/client';
+import { colors } from '@downroute/theme';
+import { type ReactElement, useState } from 'react';
+import { RefreshControl, type RefreshControlProps } from 'react-native';
+
+/** Pull to refresh for everything shown about one airport, or about all of them without `icao`. */
+export function useAirportRefreshControl(icao?: string): ReactElement<RefreshControlProps> {
+  const { queryClient } = useClient();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshQueries = (): void => {
+    setIsRefreshing(true);
+    void queryClient
+      .invalidateQueries({ queryKey: icao ? ['airports', icao] : ['airports'] })
+      .finally(() => setIsRefreshing(false));
+  };
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshQueries}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}
