@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from tests.community.support import (
     create_member,
     create_note_body,
+    get_json,
     list_ids,
     list_items,
     post_reply,
@@ -77,3 +78,31 @@ async def test_spot_takes_replies(author: Pilot, reader: Pilot) -> None:
 
     assert await list_ids(author, "/replies", parentId=spot["id"]) == [reply["id"]]
     assert (await list_items(author, "/airports/ESSA/spots"))[0]["replyCount"] == 1
+
+
+async def test_spot_replies_of_an_airport_are_complete_over_pages(
+    author: Pilot, reader: Pilot
+) -> None:
+    path = "/airports/LOWW/spot-replies"
+    spots = [await post_to_airport(author, "spots", "LOWW") for _ in range(2)]
+    await post_reply(author, await post_to_airport(author, "spots", "LSZH"))
+    replies = [await post_reply(pilot, spot) for pilot in (author, reader) * 26 for spot in spots]
+
+    first = await get_json(reader, path)
+    last = await get_json(reader, path, cursor=first["nextCursor"])
+
+    assert (first["items"] + last["items"], last["nextCursor"]) == (replies[::-1], None)
+
+
+async def test_spot_replies_omit_hidden_spots_and_blocked_pilots(
+    author: Pilot, reader: Pilot, moderator: Pilot
+) -> None:
+    spot, hidden_spot = [await post_to_airport(moderator, "spots", "LPPT") for _ in range(2)]
+    reply = await post_reply(moderator, spot)
+    await post_reply(moderator, hidden_spot)
+    await post_reply(author, spot)
+
+    await send_action(moderator, "POST", f"/moderation/posts/{hidden_spot['id']}/hide")
+    await send_action(reader, "PUT", f"/pilots/{author.id}/block")
+
+    assert await list_ids(reader, "/airports/LPPT/spot-replies") == [reply["id"]]

@@ -11,10 +11,12 @@ from tests.community.support import (
     list_ids,
     list_items,
     post_reply,
+    post_to_airport,
     post_topic,
     send_action,
 )
-from tests.support import Pilot
+from tests.media.test_media import upload_photo
+from tests.support import Pilot, expect_json
 
 
 async def test_profile_has_counts_and_public_fields_only(author: Pilot, reader: Pilot) -> None:
@@ -96,3 +98,52 @@ async def test_deleted_account_leaves_posts_without_personal_rows(
     assert (stored["score"], stored["replyCount"], stored["mentions"]) == (0, 1, [])
     assert (reply["author"], reply["body"]) == (None, "Agreed.")
     assert (await get_json(reader, f"/pilots/{reader.id}"))["followerCount"] == 0
+
+
+async def test_author_of_a_post_equals_the_pilot_of_the_profile(author: Pilot) -> None:
+    photo = await upload_photo(author, "avatar")
+    expect_json(await author.client.patch("/me", json={"avatarId": photo["id"], "airline": "Oy"}))
+
+    topic = await post_topic(author)
+
+    assert topic["author"] == (await get_json(author, f"/pilots/{author.id}"))["pilot"]
+    assert topic["author"]["avatarUrl"] == photo["url"]
+
+
+async def test_profile_lists_replies_and_airport_posts(author: Pilot, reader: Pilot) -> None:
+    path = f"/pilots/{author.id}/posts"
+    topic = await post_topic(reader, "Hotel in Oslo")
+    await post_reply(reader, topic)
+    reply = await post_reply(author, topic)
+    posts = [await post_to_airport(author, tab) for tab in ("notes", "noise", "spots")]
+
+    [listed_reply] = await list_items(reader, path, kind="replies")
+
+    assert (listed_reply["id"], listed_reply["parent"]["title"]) == (reply["id"], "Hotel in Oslo")
+    assert await list_ids(reader, path, kind="airports") == [post["id"] for post in posts[::-1]]
+
+
+async def test_profile_omits_replies_that_the_viewer_cannot_open(
+    app: FastAPI, author: Pilot, reader: Pilot, moderator: Pilot
+) -> None:
+    blocked_pilot = await create_member(app)
+    topic, hidden_topic, deleted_topic = [await post_topic(moderator) for _ in range(3)]
+    visible_reply, hidden_reply = await post_reply(author, topic), await post_reply(author, topic)
+    for parent in (hidden_topic, deleted_topic, await post_topic(blocked_pilot)):
+        await post_reply(author, parent)
+
+    for post in (hidden_topic, hidden_reply):
+        await send_action(moderator, "POST", f"/moderation/posts/{post['id']}/hide")
+    await send_action(moderator, "DELETE", f"/posts/{deleted_topic['id']}")
+    await send_action(reader, "PUT", f"/pilots/{blocked_pilot.id}/block")
+
+    path = f"/pilots/{author.id}/posts"
+    assert await list_ids(reader, path, kind="replies") == [visible_reply["id"]]
+
+
+async def test_profile_lists_nothing_across_a_block(author: Pilot, reader: Pilot) -> None:
+    await post_to_airport(author, "notes")
+
+    await send_action(author, "PUT", f"/pilots/{reader.id}/block")
+
+    assert await list_items(reader, f"/pilots/{author.id}/posts", kind="airports") == []

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 from pydantic import TypeAdapter
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete
 from sqlalchemy.dialects.postgresql import insert
 
 from downroute.accounts.sessions import CurrentUser
@@ -15,19 +15,39 @@ from downroute.airports.models import Airport
 from downroute.airports.service import UnknownAirportError
 from downroute.community import schemas, service
 from downroute.community.models import Confirmation, Post, PostType
-from downroute.community.pagination import Cursor, SortKey, read_page
-from downroute.community.queries import NOISE_PROCEDURES, NOTES, SPOTS
+from downroute.community.pagination import (
+    BY_CREATION,
+    Cursor,
+    PagedQuery,
+    SortKey,
+    build_merged_page_filter,
+)
+from downroute.community.queries import IS_VISIBLE
+from downroute.community.rows import NOISE_PROCEDURES, NOTES, REPLIES, SPOTS
 from downroute.community.service import PostingUser
 from downroute.core.dependencies import Database
 from downroute.core.errors import FieldError
 from downroute.core.fields import IcaoCode, UtcDateTime
 from downroute.idempotency.decorator import idempotent
 
-# Large, because the app saves only the first page for offline use.
+# Large, because the app reads every page to save an airport.
 PAGE_SIZE = 100
 MAX_FLIGHT_AGE = timedelta(days=731)
 BY_FLIGHT_DATE = SortKey(
-    (Post.flight_date, Post.created_at, Post.id), TypeAdapter(tuple[date, UtcDateTime, UUID])
+    (Post.flight_date, Post.created_at, Post.id),
+    TypeAdapter(tuple[date, UtcDateTime, UUID]),
+    (date.max, *BY_CREATION.maximum),
+)
+
+IS_AT_AIRPORT = Post.icao == bindparam("icao")
+SPOT_IDS = SPOTS.with_only_columns(Post.id).where(IS_AT_AIRPORT)
+NOTE_LIST = PagedQuery(NOTES.where(IS_AT_AIRPORT), schemas.Note, PAGE_SIZE, BY_FLIGHT_DATE)
+NOISE_LIST = PagedQuery(NOISE_PROCEDURES.where(IS_AT_AIRPORT), schemas.NoiseProcedure, PAGE_SIZE)
+SPOT_LIST = PagedQuery(SPOTS.where(IS_AT_AIRPORT), schemas.Spot, PAGE_SIZE)
+SPOT_REPLY_LIST = PagedQuery(
+    REPLIES.where(build_merged_page_filter(Post.parent_id, SPOT_IDS, [IS_VISIBLE], PAGE_SIZE)),
+    schemas.Reply,
+    PAGE_SIZE,
 )
 
 router = APIRouter()
@@ -55,15 +75,7 @@ async def list_notes(
     icao: KnownIcao, user: CurrentUser, database: Database, cursor: Cursor = None
 ) -> schemas.Page[schemas.Note]:
     """Return the notes, newest flight date first."""
-    return await read_page(
-        database,
-        NOTES.where(Post.icao == icao),
-        schemas.Note,
-        cursor=cursor,
-        page_size=PAGE_SIZE,
-        viewer_id=user.id,
-        sort_key=BY_FLIGHT_DATE,
-    )
+    return await NOTE_LIST.read_page(database, cursor, viewer_id=user.id, icao=icao)
 
 
 @router.post("/airports/{icao}/notes", status_code=HTTPStatus.CREATED)
@@ -73,7 +85,7 @@ async def create_note(
 ) -> schemas.Note:
     check_flight_date(body.flight_date)
     await service.create_post(database, user, PostType.NOTE, icao=icao, **body.model_dump())
-    return schemas.Note.model_validate(await service.read_post(database, NOTES, body.id, user))
+    return await service.read_post(database, schemas.Note, body.id, user)
 
 
 @router.put("/notes/{post_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -91,14 +103,7 @@ async def edit_note(
 async def list_noise_procedures(
     icao: KnownIcao, user: CurrentUser, database: Database, cursor: Cursor = None
 ) -> schemas.Page[schemas.NoiseProcedure]:
-    return await read_page(
-        database,
-        NOISE_PROCEDURES.where(Post.icao == icao),
-        schemas.NoiseProcedure,
-        cursor=cursor,
-        page_size=PAGE_SIZE,
-        viewer_id=user.id,
-    )
+    return await NOISE_LIST.read_page(database, cursor, viewer_id=user.id, icao=icao)
 
 
 @router.post("/airports/{icao}/noise", status_code=HTTPStatus.CREATED)
@@ -107,8 +112,7 @@ async def create_noise_procedure(
     icao: KnownIcao, body: schemas.NewNoiseProcedure, user: PostingUser, database: Database
 ) -> schemas.NoiseProcedure:
     await service.create_post(database, user, PostType.NOISE, icao=icao, **body.model_dump())
-    procedure = await service.read_post(database, NOISE_PROCEDURES, body.id, user)
-    return schemas.NoiseProcedure.model_validate(procedure)
+    return await service.read_post(database, schemas.NoiseProcedure, body.id, user)
 
 
 @router.put("/noise/{post_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -137,10 +141,15 @@ async def confirm_noise_procedure(post_id: UUID, user: CurrentUser, database: Da
 async def list_spots(
     icao: KnownIcao, user: CurrentUser, database: Database, cursor: Cursor = None
 ) -> schemas.Page[schemas.Spot]:
-    query = SPOTS.where(Post.icao == icao)
-    return await read_page(
-        database, query, schemas.Spot, cursor=cursor, page_size=PAGE_SIZE, viewer_id=user.id
-    )
+    return await SPOT_LIST.read_page(database, cursor, viewer_id=user.id, icao=icao)
+
+
+@router.get("/airports/{icao}/spot-replies")
+async def list_spot_replies(
+    icao: KnownIcao, user: CurrentUser, database: Database, cursor: Cursor = None
+) -> schemas.Page[schemas.Reply]:
+    """Return the replies to all crew spots of the airport, newest first."""
+    return await SPOT_REPLY_LIST.read_page(database, cursor, viewer_id=user.id, icao=icao)
 
 
 @router.post("/airports/{icao}/spots", status_code=HTTPStatus.CREATED)
@@ -149,7 +158,7 @@ async def create_spot(
     icao: KnownIcao, body: schemas.NewSpot, user: PostingUser, database: Database
 ) -> schemas.Spot:
     await service.create_post(database, user, PostType.SPOT, icao=icao, **body.model_dump())
-    return schemas.Spot.model_validate(await service.read_post(database, SPOTS, body.id, user))
+    return await service.read_post(database, schemas.Spot, body.id, user)
 
 
 @router.put("/spots/{post_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -3,51 +3,33 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import ColumnElement, Select, delete, select, true
+from sqlalchemy import bindparam, delete, select
 
 from downroute.accounts.sessions import CurrentUser
 from downroute.community import schemas, service
 from downroute.community.categories import categorize_topic
 from downroute.community.events import publish_post_change
 from downroute.community.mentions import notify_pilots
-from downroute.community.models import Follow, NotificationKind, Post, PostType, TopicCategory, Vote
-from downroute.community.pagination import BY_CREATION, Cursor, limit_to_page, read_page
-from downroute.community.queries import (
-    FOLLOWED_IDS,
-    REPLIES,
-    TOPICS,
-    VIEWER_ID,
-    select_matching_topics,
-)
+from downroute.community.models import NotificationKind, Post, PostType, TopicCategory, Vote
+from downroute.community.pagination import Cursor, PagedQuery
+from downroute.community.queries import IS_VISIBLE, build_type_filter
+from downroute.community.rows import REPLIES
 from downroute.community.service import PostingUser
+from downroute.community.topic_lists import build_topic_list, create_search_terms
 from downroute.core.database import upsert_rows
 from downroute.core.dependencies import Database
 from downroute.core.errors import RequestError
 from downroute.idempotency.decorator import idempotent
 
-TOPIC_PAGE_SIZE = 20
 REPLY_PAGE_SIZE = 30
 PARENT_TYPES = (PostType.TOPIC, PostType.SPOT)
+PARENT_ID = bindparam("parent_id", type_=Post.id.type)
+VISIBLE_PARENT = select(Post.id).where(
+    Post.id == PARENT_ID, build_type_filter(*PARENT_TYPES), IS_VISIBLE
+)
+REPLY_LIST = PagedQuery(REPLIES.where(Post.parent_id == PARENT_ID), schemas.Reply, REPLY_PAGE_SIZE)
 
 router = APIRouter()
-
-
-def select_followed_page(filters: list[ColumnElement[bool]], cursor: str | None) -> Select[UUID]:
-    """Merge a page from each followed pilot. A plain join can scan every topic to fill a page."""
-    own_topics = (
-        select(Post.id, Post.created_at)
-        .where(Post.author_id == Follow.followee_id, Post.type == PostType.TOPIC)
-        .where(~Post.is_hidden, *filters)
-        .correlate(Follow)
-    )
-    page = limit_to_page(own_topics, BY_CREATION, cursor, TOPIC_PAGE_SIZE).lateral()
-    return (
-        select(page.c.id)
-        .join_from(Follow, page, true())
-        .where(Follow.follower_id == VIEWER_ID)
-        .order_by(page.c.created_at.desc(), page.c.id.desc())
-        .limit(TOPIC_PAGE_SIZE + 1)
-    )
 
 
 @router.get("/topics")
@@ -61,22 +43,25 @@ async def list_topics(
     cursor: Cursor = None,
 ) -> schemas.Page[schemas.Topic]:
     """Return the topics that match every given filter, newest first."""
-    filters = [Post.topic_category == category] if category else []
-    if author_id:
-        filters.append(Post.author_id == author_id)
-    query = (select_matching_topics(search) if search else TOPICS).where(*filters)
-    if feed == "following" and search:
-        query = query.where(Post.author_id.in_(FOLLOWED_IDS))
-    elif feed == "following":
-        query = query.where(Post.id.in_(select_followed_page(filters, cursor)))
-    return await read_page(
-        database, query, schemas.Topic, cursor=cursor, page_size=TOPIC_PAGE_SIZE, viewer_id=user.id
+    query = build_topic_list(
+        is_following=feed == "following",
+        has_category=category is not None,
+        has_author=author_id is not None,
+        has_search=bool(search),
+    )
+    return await query.read_page(
+        database,
+        cursor,
+        viewer_id=user.id,
+        category=category,
+        author_id=author_id,
+        search=create_search_terms(search or ""),
     )
 
 
 @router.get("/topics/{post_id}")
 async def get_topic(post_id: UUID, user: CurrentUser, database: Database) -> schemas.Topic:
-    return schemas.Topic.model_validate(await service.read_post(database, TOPICS, post_id, user))
+    return await service.read_post(database, schemas.Topic, post_id, user)
 
 
 @router.post("/topics", status_code=HTTPStatus.CREATED)
@@ -127,11 +112,9 @@ async def list_replies(
     cursor: Cursor = None,
 ) -> schemas.Page[schemas.Reply]:
     """Return the replies to a topic or a crew spot, newest first."""
-    await service.read_post(database, service.select_visible(*PARENT_TYPES), parent_id, user)
-    query = REPLIES.where(Post.parent_id == parent_id)
-    return await read_page(
-        database, query, schemas.Reply, cursor=cursor, page_size=REPLY_PAGE_SIZE, viewer_id=user.id
-    )
+    if not await database.scalar(VISIBLE_PARENT, {"parent_id": parent_id, "viewer_id": user.id}):
+        raise service.PostNotFoundError
+    return await REPLY_LIST.read_page(database, cursor, viewer_id=user.id, parent_id=parent_id)
 
 
 @router.post("/replies", status_code=HTTPStatus.CREATED)
@@ -144,7 +127,7 @@ async def create_reply(
     if parent.author_id:
         await notify_pilots(database, reply, {parent.author_id}, NotificationKind.REPLY)
     await publish_post_change(database, reply)
-    return schemas.Reply.model_validate(await service.read_post(database, REPLIES, reply.id, user))
+    return await service.read_post(database, schemas.Reply, reply.id, user)
 
 
 @router.put("/replies/{post_id}", status_code=HTTPStatus.NO_CONTENT)

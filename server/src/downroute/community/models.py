@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, SmallInteger, func, text
 from sqlalchemy.dialects.postgresql import TSVECTOR
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from downroute.accounts.models import User
 from downroute.airports.models import Airport
@@ -111,7 +111,6 @@ class Post(Base):
         ),
         # A search for a common word reads the newest topics instead of sorting every match.
         Index("ix_posts_search_order", "created_at", "id", postgresql_where=IS_SEARCHABLE),
-        # The included columns make a reply count an index-only scan.
         Index(
             "ix_posts_replies",
             "parent_id",
@@ -120,7 +119,22 @@ class Post(Base):
             postgresql_include=["author_id", "is_hidden"],
             postgresql_where=text("parent_id IS NOT NULL"),
         ),
-        Index("ix_posts_airport", "icao", "type", postgresql_where=text("icao IS NOT NULL")),
+        Index(
+            "ix_posts_airport",
+            "icao",
+            "type",
+            "created_at",
+            "id",
+            postgresql_where=text("icao IS NOT NULL"),
+        ),
+        Index(
+            "ix_posts_notes",
+            "icao",
+            "flight_date",
+            "created_at",
+            "id",
+            postgresql_where=text("type = 'note'"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -145,17 +159,19 @@ class Post(Base):
     lat: Mapped[float | None]
     lon: Mapped[float | None]
 
-    author: Mapped[User | None] = relationship(lazy="raise", viewonly=True)
-    parent: Mapped["Post | None"] = relationship(remote_side="Post.id", lazy="raise", viewonly=True)
-    mentions: Mapped[list[User]] = relationship(secondary="mentions", lazy="raise", viewonly=True)
 
-    # Aggregated on read (see queries.py), so that no stored counter can drift.
-    score: Mapped[int] = query_expression()
-    my_vote: Mapped[int] = query_expression()
-    reply_count: Mapped[int] = query_expression()
-    confirm_count: Mapped[int] = query_expression()
-    last_confirmed_at: Mapped[datetime | None] = query_expression()
-    is_confirmed: Mapped[bool] = query_expression()
+class PostTotal(Base):
+    """Only triggers on `votes` and `posts` write this table. A post without a row has zeros.
+
+    The totals are not columns of `posts`, whose every update can rewrite all its indexes.
+    """
+
+    __tablename__ = "post_totals"
+
+    post_id: Mapped[UUID] = create_post_key()
+    score: Mapped[int] = mapped_column(server_default="0")
+    # Excludes hidden replies. Those that a block conceals are subtracted on read.
+    reply_count: Mapped[int] = mapped_column(server_default="0")
 
 
 class Vote(Base):
@@ -184,14 +200,13 @@ class Mention(Base):
 
 class Notification(Base):
     __tablename__ = "notifications"
+    __table_args__ = (Index("ix_notifications_list", "user_id", "created_at", "post_id"),)
 
     post_id: Mapped[UUID] = create_post_key()
-    user_id: Mapped[UUID] = create_user_key()
+    user_id: Mapped[UUID] = create_user_key(index=False)
     kind: Mapped[NotificationKind]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     is_read: Mapped[bool] = mapped_column(server_default="false")
-
-    post: Mapped[Post] = relationship(lazy="raise", viewonly=True)
 
 
 class Follow(Base):

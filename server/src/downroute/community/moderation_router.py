@@ -10,8 +10,8 @@ from downroute.accounts.sessions import CurrentUser
 from downroute.community import schemas, service
 from downroute.community.events import publish_post_change
 from downroute.community.models import Post, Report, ReportState
-from downroute.community.pagination import TIME_AND_ID, Cursor, SortKey, read_rows
-from downroute.community.queries import AS_SUMMARY
+from downroute.community.pagination import Cursor, PagedQuery, create_time_key
+from downroute.community.rows import SUMMARY
 from downroute.community.service import PostingUser
 from downroute.core.dependencies import Database
 from downroute.core.errors import RequestError
@@ -30,8 +30,15 @@ open_reports = (
     .group_by(Report.post_id)
     .subquery()
 )
-REPORTED_POSTS = select(Post, open_reports.c.reasons).join(open_reports).options(*AS_SUMMARY)
-BY_LAST_REPORT = SortKey((open_reports.c.reported_at, Post.id), TIME_AND_ID)
+REPORTED_POSTS = select(
+    SUMMARY, Post.is_hidden, open_reports.c.reasons, open_reports.c.reported_at
+).join_from(Post, open_reports)
+REPORT_LIST = PagedQuery(
+    REPORTED_POSTS,
+    schemas.ReportedPost,
+    PAGE_SIZE,
+    create_time_key(open_reports.c.reported_at, Post.id),
+)
 
 
 async def require_moderator(user: CurrentUser) -> None:
@@ -91,22 +98,10 @@ async def report_post(body: schemas.NewReport, user: PostingUser, database: Data
 
 @router.get("/reports")
 async def list_reported_posts(
-    user: CurrentUser, database: Database, cursor: Cursor = None
+    database: Database, cursor: Cursor = None
 ) -> schemas.Page[schemas.ReportedPost]:
     """Return the posts that have open reports, most recently reported first."""
-    rows, next_cursor = await read_rows(
-        database, REPORTED_POSTS, BY_LAST_REPORT, cursor, PAGE_SIZE, user.id
-    )
-    items = [
-        schemas.ReportedPost(
-            post=schemas.PostSummary.model_validate(row.Post),
-            is_hidden=row.Post.is_hidden,
-            reasons=row.reasons,
-            reported_at=row.reported_at,
-        )
-        for row in rows
-    ]
-    return schemas.Page(items=items, next_cursor=next_cursor)
+    return await REPORT_LIST.read_page(database, cursor)
 
 
 @router.post("/posts/{post_id}/hide", status_code=HTTPStatus.NO_CONTENT)

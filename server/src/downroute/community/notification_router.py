@@ -4,21 +4,28 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 from sqlalchemy import func, select, update
-from sqlalchemy.orm import contains_eager
 
 from downroute.accounts.sessions import CurrentUser
 from downroute.community import schemas
-from downroute.community.models import Notification
-from downroute.community.pagination import TIME_AND_ID, Cursor, SortKey, read_page
-from downroute.community.queries import AS_SUMMARY, IS_VISIBLE_WITH_PARENT, VIEWER_ID
+from downroute.community.models import Notification, Post
+from downroute.community.pagination import Cursor, PagedQuery, create_time_key
+from downroute.community.queries import IS_VISIBLE_WITH_PARENT, VIEWER_ID
+from downroute.community.rows import SUMMARY
 from downroute.core.dependencies import Database
 
 PAGE_SIZE = 30
 NOTIFICATIONS = (
-    select(Notification)
-    .join(Notification.post)
+    select(Notification.kind, Notification.created_at, Notification.is_read, SUMMARY)
+    .join_from(Notification, Post)
     .where(Notification.user_id == VIEWER_ID, IS_VISIBLE_WITH_PARENT)
 )
+NOTIFICATION_LIST = PagedQuery(
+    NOTIFICATIONS,
+    schemas.Notification,
+    PAGE_SIZE,
+    create_time_key(Notification.created_at, Notification.post_id),
+)
+UNREAD_COUNT = NOTIFICATIONS.with_only_columns(func.count()).where(~Notification.is_read)
 
 router = APIRouter(prefix="/me/notifications")
 
@@ -27,21 +34,12 @@ router = APIRouter(prefix="/me/notifications")
 async def list_notifications(
     user: CurrentUser, database: Database, cursor: Cursor = None
 ) -> schemas.Page[schemas.Notification]:
-    return await read_page(
-        database,
-        NOTIFICATIONS.options(contains_eager(Notification.post).options(*AS_SUMMARY)),
-        schemas.Notification,
-        cursor=cursor,
-        page_size=PAGE_SIZE,
-        viewer_id=user.id,
-        sort_key=SortKey((Notification.created_at, Notification.post_id), TIME_AND_ID),
-    )
+    return await NOTIFICATION_LIST.read_page(database, cursor, viewer_id=user.id)
 
 
 @router.get("/unread-count")
 async def count_unread_notifications(user: CurrentUser, database: Database) -> schemas.UnreadCount:
-    query = NOTIFICATIONS.with_only_columns(func.count()).where(~Notification.is_read)
-    result = await database.execute(query, {"viewer_id": user.id})
+    result = await database.execute(UNREAD_COUNT, {"viewer_id": user.id})
     return schemas.UnreadCount(unread_count=result.scalar_one())
 
 

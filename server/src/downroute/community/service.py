@@ -2,26 +2,35 @@
 
 from datetime import UTC, datetime
 from http import HTTPStatus
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeVar
 from uuid import UUID
 
 from fastapi import Depends
 from psycopg.errors import UniqueViolation
-from sqlalchemy import Select, delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from downroute.accounts.models import User
 from downroute.accounts.sessions import CurrentUser
+from downroute.community import schemas
 from downroute.community.events import publish_post_change
 from downroute.community.mentions import store_mentions
 from downroute.community.models import Post, PostType, Report, ReportState
 from downroute.community.queries import IS_VISIBLE_WITH_PARENT
+from downroute.community.rows import ROWS_BY_ID
 from downroute.core.dependencies import Context
 from downroute.core.errors import NotFoundError, RequestError
 from downroute.core.rate_limits import enforce_rate_limit
 
 TYPES_WITH_MENTIONS = (PostType.TOPIC, PostType.REPLY)
+LOCKED_POST = (
+    select(Post)
+    .where(Post.id == bindparam("post_id"), IS_VISIBLE_WITH_PARENT)
+    .with_for_update(of=Post, key_share=True)
+)
+
+PostT = TypeVar("PostT", bound=schemas.Post)
 
 
 class PostNotFoundError(NotFoundError):
@@ -42,23 +51,24 @@ async def authorize_posting(user: CurrentUser, context: Context) -> User:
 PostingUser = Annotated[User, Depends(authorize_posting)]
 
 
-async def read_post(database: AsyncSession, query: Select[Post], post_id: UUID, user: User) -> Post:
-    post = await database.scalar(query.where(Post.id == post_id), {"viewer_id": user.id})
-    if post is None:
+async def read_post(
+    database: AsyncSession, schema: type[PostT], post_id: UUID, user: User
+) -> PostT:
+    result = await database.execute(ROWS_BY_ID[schema], {"post_id": post_id, "viewer_id": user.id})
+    row = result.one_or_none()
+    if row is None:
         raise PostNotFoundError
-    return post
-
-
-def select_visible(*post_types: PostType) -> Select[Post]:
-    return select(Post).where(Post.type.in_(post_types), IS_VISIBLE_WITH_PARENT)
+    return schema.model_validate(row)
 
 
 async def lock_post(
     database: AsyncSession, post_id: UUID, user: User, *post_types: PostType
 ) -> Post:
     """Load a visible post, and make other writes to it wait for this transaction."""
-    query = select_visible(*post_types).with_for_update(of=Post, key_share=True)
-    return await read_post(database, query, post_id, user)
+    post = await database.scalar(LOCKED_POST, {"post_id": post_id, "viewer_id": user.id})
+    if post is None or post.type not in post_types:
+        raise PostNotFoundError
+    return post
 
 
 def require_author(post: Post, user: User) -> None:
