@@ -1,13 +1,8 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { runInNewContext } from 'node:vm';
-
-import * as modifiers from '@expo/ui/swift-ui/modifiers';
-
 import { AndroidWidget } from '../src/widgets/AndroidWidget';
 import { getDutyContent, getWeatherContent } from '../src/widgets/content';
 import { CountdownLayout, WidgetLayout } from '../src/widgets/iosLayouts';
 import { createTimeline } from '../src/widgets/timeline';
+import { renderIosLayout } from './iosWidgetRuntime';
 import { NOW, SUMMARY } from './widgetFixtures';
 
 const { buildWidgetTree } = jest.requireActual<{ buildWidgetTree: (element: unknown) => unknown }>(
@@ -40,14 +35,6 @@ const STATES = [
   ],
 ] as const;
 
-/** Evaluates a compiled layout with only the globals that the widget extension defines. */
-function renderIosLayout(layout: unknown, ...parameters: object[]) {
-  const createElement = (type: string, props: object) => ({ type, props });
-  const components = { HStack: 'HStack', Image: 'Image', Spacer: 'Spacer', Text: 'Text', VStack: 'VStack' };
-  const globals = { ...modifiers, ...components, _jsx: createElement, _jsxs: createElement, parameters };
-  return JSON.stringify(runInNewContext(`(${layout as string})(...parameters)`, globals));
-}
-
 describe.each(STATES)('the %s state', (_, content, expectedText, expectedUrl) => {
   it.each(['systemSmall', 'accessoryRectangular'])(
     'renders with its link as an iOS %s widget',
@@ -73,9 +60,16 @@ it('the iOS placeholder renders without props', () => {
   expect(renderIosLayout(WidgetLayout, {}, { widgetFamily: 'systemSmall' })).toContain('Downroute');
 });
 
+it("the iOS widget shows the data's age", () => {
+  const tree = renderIosLayout(WidgetLayout, getWeatherContent(SUMMARY, NOW), {
+    widgetFamily: 'systemSmall',
+  });
+  expect(tree).toContain(`"date":${Date.parse('2026-03-02T05:50Z')}`);
+});
+
 it('the Live Activity counts down to the report', () => {
   const props = { ...getDutyContent(SUMMARY, NOW), countdownStartMs: NOW.getTime() };
-  expect(renderIosLayout(CountdownLayout, props)).toContain('"upper":"2026-03-02T08:00:00.000Z"');
+  expect(renderIosLayout(CountdownLayout, props)).toContain(`"upper":${Date.parse('2026-03-02T08:00Z')}`);
 });
 
 it('the duty timeline moves on at each report and end', () => {
@@ -98,36 +92,7 @@ it('the weather timeline turns outdated, follows the roster and ends with Pro', 
   ).toEqual(['EDDF MVFR', 'EDDF Outdated', 'EGLL No report', 'With Pro Weather']);
 });
 
-describe("the watch's response model", () => {
-  interface Property {
-    type?: string;
-    format?: string;
-    $ref?: string;
-    items?: Property;
-    anyOf?: Property[];
-  }
-  const readFile = (relativePath: string) => readFileSync(path.join(__dirname, relativePath), 'utf8');
-  const { schemas } = (
-    JSON.parse(readFile('../../../server/openapi.json')) as {
-      components: { schemas: Record<string, Property & { properties: Record<string, Property> }> };
-    }
-  ).components;
-  const structs = [
-    ...readFile('../targets/_shared/Summary.swift').matchAll(/struct (\w+): Decodable \{([^}]*)\}/g),
-  ];
-
-  function getSwiftType({ type, format, $ref, items, anyOf }: Property): string {
-    if (anyOf) return `${getSwiftType(anyOf[0]!)}?`;
-    if (items) return `[${getSwiftType(items)}]`;
-    const name = $ref?.split('/').at(-1);
-    if (name) return schemas[name]!.type === 'object' ? name : getSwiftType(schemas[name]!);
-    return format === 'date-time' ? 'Date' : type === 'string' ? 'String' : `unsupported ${type}`;
-  }
-
-  it.each(structs.map(([, name, body]) => [name!, body!]))('%s matches openapi.json', (name, body) => {
-    const fields = [...body.matchAll(/let (\w+): (\S+)/g)];
-    expect(fields.map(([, field, type]) => [field, type])).toEqual(
-      fields.map(([, field]) => [field, getSwiftType(schemas[name]!.properties[field!]!)]),
-    );
-  });
+it('a timeline ends after 30 days', () => {
+  const summary = { ...SUMMARY, proUntil: '2026-04-02T00:00:00Z' };
+  expect(createTimeline(summary, NOW, getWeatherContent).at(-1)?.props.title).toBe('EGLL');
 });

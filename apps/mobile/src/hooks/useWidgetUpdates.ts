@@ -5,8 +5,6 @@ import { useEffect } from 'react';
 
 import { useServices } from '../services/context';
 
-const MAX_DUTY_COUNT = 20;
-
 /** Keeps the widgets equal to the server's summary with this device's duties, pending writes included. */
 function useSummaryUpdates(): void {
   const { widgets } = useServices();
@@ -27,8 +25,7 @@ function useSummaryUpdates(): void {
     if (!summary || !user) return;
     const comingDuties = duties
       .filter(({ type, endAt }) => isWorkingType(type) && new Date(endAt) > now)
-      .sort((left, right) => Date.parse(left.reportAt) - Date.parse(right.reportAt))
-      .slice(0, MAX_DUTY_COUNT);
+      .sort((left, right) => Date.parse(left.reportAt) - Date.parse(right.reportAt));
     // The system refuses a Live Activity that the pilot has turned off, which needs no message.
     widgets.showSummary({ ...summary, proUntil, duties: comingDuties }).catch(() => undefined);
   }, [widgets, summary, user, proUntil, duties, now]);
@@ -38,15 +35,14 @@ function useWatchAccessUpdates(): void {
   const { widgets, apiUrl } = useServices();
   const { api } = useClient();
   const userId = useSession().user?.id;
-  const { data, dataUpdatedAt } = useQuery({
+  const { data } = useQuery({
     queryKey: ['watch-token'],
     queryFn: ({ signal }) => api.get('/me/watch-token', { signal }),
   });
 
-  // Repeated after each refresh, since the watch may have been paired in the meantime.
   useEffect(() => {
     if (data && userId) widgets.setWatchAccess({ apiUrl, userId, token: data.token });
-  }, [widgets, apiUrl, userId, data, dataUpdatedAt]);
+  }, [widgets, apiUrl, userId, data]);
 }
 
 export function useWidgetUpdates(): void {
@@ -61,6 +57,6 @@ export function useWidgetSignOut(): void {
   useEffect(() => {
     if (!isSignedOut) return;
     widgets.setWatchAccess(null);
-    void widgets.showSummary(null);
+    widgets.showSummary(null).catch(() => undefined);
   }, [widgets, isSignedOut]);
 }

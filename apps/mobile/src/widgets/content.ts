@@ -71,7 +71,7 @@ function parseDuties({ duties }: Summary): Duty[] {
 
 export function getDutyContent(summary: Summary | null, now: Date): WidgetContent {
   if (!summary) return SIGNED_OUT_CONTENT;
-  const source = { name: 'Synced', timeMs: Date.parse(summary.generatedAt) };
+  const source = { name: 'Roster', timeMs: Date.parse(summary.generatedAt) };
   const duty = findCurrentOrNextDuty(parseDuties(summary), now);
   if (!duty)
     return createContent({

@@ -87,11 +87,11 @@ export function WidgetLayout(props: Partial<WidgetContent>, environment: WidgetE
       {isLockScreen ? null : countdown}
       {isLockScreen ? null : <Spacer />}
       {source ? (
-        <Text modifiers={noteModifiers}>
-          {`${source.name} `}
-          <Text date={new Date(source.timeMs)} dateStyle="relative" />
-          {' ago'}
-        </Text>
+        // The widget runtime drops a Text that is nested in another.
+        <HStack spacing={4}>
+          <Text modifiers={noteModifiers}>{`${source.name} age`}</Text>
+          <Text date={new Date(source.timeMs)} dateStyle="relative" modifiers={noteModifiers} />
+        </HStack>
       ) : null}
     </VStack>
   );

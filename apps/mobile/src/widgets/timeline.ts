@@ -1,7 +1,10 @@
-import { MAX_WEATHER_AGE_MS } from '@downroute/aviation';
+import { DAY_MS, MAX_WEATHER_AGE_MS } from '@downroute/aviation';
 
 import type { Summary } from '../services/widgets';
 import type { WidgetContent } from './content';
+
+/** WidgetKit renders every entry in advance, within the extension's memory limit. */
+const TIMELINE_DURATION_MS = 30 * DAY_MS;
 
 export interface TimelineEntry {
   date: Date;
@@ -27,7 +30,7 @@ export function createTimeline(
   getContent: (summary: Summary | null, now: Date) => WidgetContent,
 ): TimelineEntry[] {
   const futureTimesMs = (summary ? listChangeTimesMs(summary) : [])
-    .filter((timeMs) => timeMs > now.getTime())
+    .filter((timeMs) => timeMs > now.getTime() && timeMs <= now.getTime() + TIMELINE_DURATION_MS)
     .sort((left, right) => left - right);
   const entries = [now, ...futureTimesMs.map((timeMs) => new Date(timeMs))].map((date) => ({
     date,

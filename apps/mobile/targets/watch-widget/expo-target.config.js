@@ -2,6 +2,7 @@
 module.exports = {
   type: 'watch-widget',
   name: 'DownrouteComplication',
+  displayName: 'Downroute',
   bundleIdentifier: '.watchkitapp.complication',
   deploymentTarget: '10.0',
   entitlements: { 'com.apple.security.application-groups': ['group.app.downroute'] },

@@ -32,6 +32,8 @@ async function keepAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<str
   );
   const keptFile = new File(openPhotoDirectory(), convertedFile.name);
   await convertedFile.move(keptFile);
+  // The picker's own copy would otherwise remain in the cache after sign-out.
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   return keptFile.uri;
 }
 

@@ -21,12 +21,22 @@ const REMINDER: Reminder = {
   body: 'Starts at 06:30Z',
 };
 
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-10-04T04:00Z') }));
+
 it.each([
   [false, { sound: true, interruptionLevel: 'active' }, 'reminders'],
   [true, { sound: false, interruptionLevel: 'passive' }, 'reminders-during-leave'],
 ])('schedules a reminder with isMuted %s', async (isMuted, content, channelId) => {
   await devicePush.scheduleNotification({ ...REMINDER, isMuted });
   expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([
-    { content, trigger: { date: REMINDER.fireAt, channelId } },
+    { content, trigger: { date: REMINDER.fireAt.getTime(), channelId } },
+  ]);
+});
+
+it('gives a future trigger to a reminder that became due during scheduling', async () => {
+  jest.setSystemTime(REMINDER.fireAt);
+  await devicePush.scheduleNotification(REMINDER);
+  expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([
+    { trigger: { date: Date.parse('2027-10-04T05:00:02Z') } },
   ]);
 });

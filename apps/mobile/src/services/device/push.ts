@@ -1,4 +1,5 @@
 import type { Reminder } from '@downroute/aviation';
+import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
@@ -6,6 +7,8 @@ import { Linking, Platform } from 'react-native';
 import type { NotificationPermission, Push, ReminderTarget } from '../push';
 
 const ANDROID_12_API_LEVEL = 31;
+/** iOS truncates a trigger's date to seconds, and throws unless the result is in the future. */
+const MIN_TRIGGER_DELAY_MS = 2000;
 
 // On Android the channel, not the notification, decides whether there is a sound.
 const AUDIBLE_CHANNEL_ID = 'reminders';
@@ -61,7 +64,7 @@ async function scheduleNotification({
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: fireAt,
+      date: Math.max(fireAt.getTime(), Date.now() + MIN_TRIGGER_DELAY_MS),
       channelId: isMuted ? SILENT_CHANNEL_ID : AUDIBLE_CHANNEL_ID,
     },
   });
@@ -91,6 +94,14 @@ function addOpenListener(listener: (target: ReminderTarget) => void): () => void
   return () => subscription.remove();
 }
 
+async function openExactAlarmSettings(): Promise<void> {
+  // Without the package, Android opens a list of all apps.
+  const packageName = Constants.expoConfig?.android?.package;
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+    data: packageName && `package:${packageName}`,
+  });
+}
+
 export const devicePush: Push = {
   getPermission: async () => readPermission(await Notifications.getPermissionsAsync()),
   async requestPermission() {
@@ -100,9 +111,7 @@ export const devicePush: Push = {
   },
   openPermissionSettings: () => Linking.openSettings(),
   openExactAlarmSettings:
-    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL
-      ? async () => void (await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM))
-      : null,
+    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL ? openExactAlarmSettings : null,
   async registerDevice() {
     const token: unknown = (await Notifications.getDevicePushTokenAsync()).data;
     return typeof token === 'string' ? { token, platform: Platform.OS === 'ios' ? 'ios' : 'android' } : null;
