@@ -1,8 +1,8 @@
-// This build holds the rules for five years before and after its release; it needs no Intl.
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+// This build needs no Intl. The smaller builds silently apply one fixed offset outside their range of years.
+import moment from 'moment-timezone/builds/moment-timezone-with-data';
 
 import { type CalendarDate, createUtcTime, getUtcCalendarDate } from './calendarDate';
-import { formatDuration, formatUtcClock, MINUTE_MS } from './format';
+import { DAY_MS, formatDuration, formatUtcClock, MINUTE_MS } from './format';
 
 export interface LocalTime {
   date: CalendarDate;
@@ -39,12 +39,28 @@ export function getLocalTime(time: Date, timeZone: string): LocalTime {
 }
 
 /**
- * Returns the instant of a wall-clock time. As in RFC 5545, a repeated time is its first occurrence,
- * and a skipped time uses the offset from before the change.
+ * Returns the function that converts a wall-clock time, encoded as if it were UTC, to epoch milliseconds. As in
+ * RFC 5545, a repeated time is its first occurrence, and a skipped time uses the offset from before the change.
  */
+export function createZoneConverter(timeZone: string): (wallClockMs: number) => number {
+  const zone = getZone(timeZone);
+  // `zone.parse` gives the same result, but scans every transition; `zone.utcOffset` is a binary search.
+  return (wallClockMs) => {
+    const earlierOffsetMin = zone.utcOffset(wallClockMs - DAY_MS);
+    const laterOffsetMin = zone.utcOffset(wallClockMs + DAY_MS);
+    const isValidOffset = (offsetMin: number): boolean =>
+      zone.utcOffset(wallClockMs + offsetMin * MINUTE_MS) === offsetMin;
+    const isAfterChange =
+      earlierOffsetMin !== laterOffsetMin &&
+      !isValidOffset(earlierOffsetMin) &&
+      isValidOffset(laterOffsetMin);
+    return wallClockMs + (isAfterChange ? laterOffsetMin : earlierOffsetMin) * MINUTE_MS;
+  };
+}
+
+/** Returns the instant of a wall-clock time, by the rules of `createZoneConverter`. */
 export function createZonedTime(date: CalendarDate, minuteOfDay: number, timeZone: string): Date {
-  const wallClockMs = createUtcTime(date, minuteOfDay).getTime();
-  return new Date(wallClockMs + getZone(timeZone).parse(wallClockMs) * MINUTE_MS);
+  return new Date(createZoneConverter(timeZone)(createUtcTime(date, minuteOfDay).getTime()));
 }
 
 /** "15:30" */

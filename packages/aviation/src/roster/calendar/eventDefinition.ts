@@ -32,6 +32,9 @@ const MAX_EVENT_DURATION_MS = 366 * DAY_MS;
 const MAX_SHORT_TEXT_LENGTH = 500;
 const MAX_DESCRIPTION_LENGTH = 20_000;
 const MAX_UID_LENGTH = 200;
+// RFC 5545 forbids these in text, and the server rejects a whole import for one.
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTERS = /[\0-\x08\x0b-\x1f\x7f]/g;
 // jCal renders a date that lacks VALUE=DATE as "2027-03-12T::".
 const JCAL_TIME = /^(\d{4})-(\d\d)-(\d\d)(?:T(?:(\d\d):(\d\d):(?:\d\d)?(Z)?|::))?$/;
 
@@ -42,6 +45,7 @@ export function getText(component: EventComponent, name: string, maxLength = MAX
   return properties
     .map((property) => property.slice(3).join(' '))
     .join('\n')
+    .replace(CONTROL_CHARACTERS, ' ')
     .slice(0, maxLength)
     .trim();
 }

@@ -22,6 +22,11 @@ describe('zones', () => {
     expect(describeEvents([createZonedStandby(tzid)])).toEqual(['standby 30 04:00 to 30 12:00']);
   });
 
+  it('applies the summer time of a past year', () => {
+    const event = createZonedStandby('Europe/Oslo').replaceAll('20271030', '20190715');
+    expect(parseEvents([event]).duties[0]?.reportAt).toEqual(new Date('2019-07-15T04:00Z'));
+  });
+
   it("resolves another TZID by the file's VTIMEZONE", () => {
     const zone =
       'BEGIN:VTIMEZONE\nTZID:Crew time\nBEGIN:STANDARD\nDTSTART:19700101T000000\nTZOFFSETFROM:+0530\nTZOFFSETTO:+0530\nEND:STANDARD\nEND:VTIMEZONE';

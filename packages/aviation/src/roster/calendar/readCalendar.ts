@@ -1,8 +1,8 @@
-import { DAY_MS } from '../../time';
+import { createZoneConverter, DAY_MS } from '../../time';
 import { readComponents } from './components';
 import { type EventDefinition, getText, readEventDefinition } from './eventDefinition';
 import { expandRecurrence, getOccurrenceUid, MAX_OCCURRENCE_COUNT } from './recurrence';
-import { createTzidResolver, createZoneConverter } from './timeZones';
+import { createTzidResolver } from './timeZones';
 import { type CalendarEvent, createSkippedEvent, type SkippedEvent } from './types';
 
 export interface Calendar {

@@ -1,17 +1,12 @@
 import ICAL from 'ical.js';
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
 
-import { createZonedTime, isKnownTimeZone, MINUTE_MS } from '../../time';
+import { createZoneConverter, isKnownTimeZone, MINUTE_MS } from '../../time';
 import type { ZoneConverter } from './types';
 
-const EPOCH_DATE = '1970-01-01';
 const FIXED_OFFSET = /^(?:UTC|GMT)?\s?([+-])(\d{1,2}):?(\d{2})?$/;
 
 export const convertFromUtc: ZoneConverter = (wallClockMs) => wallClockMs;
-
-export function createZoneConverter(timeZone: string): ZoneConverter {
-  return (wallClockMs) => createZonedTime(EPOCH_DATE, wallClockMs / MINUTE_MS, timeZone).getTime();
-}
 
 export function createFloatingIcalTime(wallClockMs: number): InstanceType<typeof ICAL.Time> {
   return ICAL.Time.fromDateTimeString(new Date(wallClockMs).toISOString().slice(0, 19));

@@ -1,5 +1,4 @@
-import { HOUR_MS } from '../../time';
-import { createZoneConverter } from '../calendar/timeZones';
+import { createZoneConverter, HOUR_MS } from '../../time';
 import type { CalendarEvent, CalendarTime } from '../calendar/types';
 import { findKeyword, type Keyword, type KeywordKind } from './keywords';
 import { findRoute, findStation, hasCarrierCode, type Route } from './routes';

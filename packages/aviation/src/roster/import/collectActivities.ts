@@ -56,9 +56,7 @@ function addDuty(
   }
   activities.duties.push({
     type,
-    title: Array.from(event.summary.replace(/[\s\0]+/g, ' '))
-      .slice(0, MAX_DUTY_TITLE_LENGTH)
-      .join(''),
+    title: Array.from(event.summary.replace(/\s+/g, ' ')).slice(0, MAX_DUTY_TITLE_LENGTH).join(''),
     reportAt: new Date(event.startMs),
     endAt: new Date(event.endMs),
     isAllDay: event.start.kind === 'date',

@@ -1,6 +1,6 @@
 import { type Airport, calculateDistanceKm } from '../../airports';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time';
-import { convertFromUtc, createZoneConverter } from '../calendar/timeZones';
+import { createZoneConverter, DAY_MS, HOUR_MS, MINUTE_MS } from '../../time';
+import { convertFromUtc } from '../calendar/timeZones';
 import type { CalendarEvent, ZoneConverter } from '../calendar/types';
 import { ESTIMATED_POST_FLIGHT_MIN, ESTIMATED_REPORT_LEAD_MIN } from '../duty';
 import type { ClockReading, ItineraryLeg } from './itinerary';

@@ -247,6 +247,11 @@ describe('input', () => {
     expect(JSON.stringify(roster)).not.toContain('Jansen');
   });
 
+  it('keeps no control character in a title or a UID', () => {
+    const { duties } = parseEvents([createEvent('SBY\x1b home', '04 05:00', '04 13:00', 'UID:a\0')]);
+    expect(duties).toMatchObject([{ title: 'SBY home', importUid: 'a' }]);
+  });
+
   it('returns only valid duties for a damaged file', () => {
     const text = createCalendar([
       OUTBOUND,
