@@ -24,7 +24,7 @@ async function renderDocuments(path: string, document = MEDICAL) {
   };
 }
 
-it('acceptance check 9: a document that expires in 20 days is amber and has a 7-day reminder', async () => {
+it('shows a document that expires in 20 days in amber, with a 7-day reminder', async () => {
   const { listReminderDates } = await renderDocuments('documents');
   expect(await screen.findByText('Expires in 20 days')).toBeOnTheScreen();
   expect(screen.getAllByText('Due').at(-1)).toHaveStyle({ color: colors.gold });
@@ -51,6 +51,15 @@ it('asks for the expiry date of a new document', async () => {
   await renderDocuments('documents/edit');
   await pressButton('Save document');
   expect(await screen.findByText('Choose the expiry date.')).toBeOnTheScreen();
+});
+
+it('refuses an expiry year that the server would reject', async () => {
+  await renderDocuments('documents/edit/medical');
+  await pressButton(/^Expiry date/);
+  await typeText('Date as YYYY-MM-DD', '9999-12-31');
+  await pressButton('Done');
+  await pressButton('Save document');
+  expect(await screen.findByText('Check the year.')).toBeOnTheScreen();
 });
 
 it('removes document photos from the device at sign-out', async () => {

@@ -128,6 +128,27 @@ describe('the entry form', () => {
     );
   });
 
+  it('saves equal times as 24 hours only when the pilot confirms them', async () => {
+    const { listEntries } = await renderUnlocked({ path: 'logbook/entry' });
+    await typeFlight();
+    await typeText('On blocks', '1700');
+    await pressButton('Save entry');
+    await screen.findByText('Block time must be over 0:00.');
+    fireEvent.press(screen.getByRole('checkbox', { name: /exactly 24:00/ }));
+    await pressButton('Save entry');
+    await waitFor(() => expect(listEntries()).toMatchObject([{ blockMin: 1440 }]));
+  });
+
+  it('withdraws the confirmation of 24 hours when a time changes', async () => {
+    await renderUnlocked({ path: 'logbook/entry' });
+    await typeFlight();
+    await typeText('On blocks', '1700');
+    fireEvent.press(screen.getByRole('checkbox', { name: /exactly 24:00/ }));
+    await typeText('Off blocks', '1800');
+    await typeText('On blocks', '1800');
+    expect(screen.getByLabelText('Block time 0:00')).toBeOnTheScreen();
+  });
+
   it('asks before it saves an overlapping entry', async () => {
     const { listEntries } = await renderUnlocked({ path: 'logbook/entry', records: { logEntry: [ENTRY] } });
     await typeFlight();
@@ -174,7 +195,8 @@ describe('Log from roster', () => {
   it('takes a delay past midnight and a diversion', async () => {
     const { listEntries } = await renderUnlocked({ path: 'logbook/entry?sectorId=late', records });
     await typeText('Off blocks', '0020');
-    await typeText('To', 'EDDK');
+    await typeText('To', 'CGN');
+    expect(screen.getByText('Diversion: the roster has EDDF')).toBeOnTheScreen();
     await pressButton('Save entry');
     const expectedEntry = {
       sectorId: 'late',
@@ -198,7 +220,7 @@ it('adds previous experience to the totals, also offline', async () => {
 });
 
 describe('PDF export', () => {
-  it('shares the pages for a Pro pilot', async () => {
+  it('shows progress, then shares the pages of a Pro pilot', async () => {
     const pdf = createFakePdf();
     await renderUnlocked({
       path: 'logbook/export',
@@ -206,8 +228,10 @@ describe('PDF export', () => {
       records: { logEntry: [ENTRY] },
       services: { pdf },
     });
-    await pressButton('Create PDF');
-    expect(pdf.files.get('Pilot logbook.pdf')).toContain(ENTRY.registration);
+    fireEvent.press(await screen.findByRole('button', { name: 'Create PDF' }));
+    expect(screen.getByText('Creating PDF…')).toBeOnTheScreen();
+    expect(pdf.files.size).toBe(0);
+    await waitFor(() => expect(pdf.files.get('Pilot logbook.pdf')).toContain(ENTRY.registration));
   });
 
   it('offers Pro to a free pilot', async () => {

@@ -1,5 +1,5 @@
 import { formatUtcClock, HOUR_MS, MAX_ROSTER_FILE_BYTES, MINUTE_MS } from '@downroute/aviation';
-import type { SyncedRecord } from '@downroute/client';
+import { formatWeekdayDate, type SyncedRecord } from '@downroute/client';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeFiles } from '../../../dev/fakes/files';
@@ -53,6 +53,17 @@ describe('Home', () => {
     }
   });
 
+  it('offers the next day for a report time that has just passed', async () => {
+    const { client } = await renderApp({ records: { duty: [createTimedDuty('reserve', -4, 6)] } });
+    await pressButton('Called out');
+    await typeText('Report time', formatUtcClock(getTime(-3)));
+    await chooseOption(formatWeekdayDate(getTime(21)));
+    await pressButton('Confirm call-out');
+    await waitFor(() =>
+      expect(client.listRecords('duty')).toMatchObject([{ reportAt: getTime(21).toISOString() }]),
+    );
+  });
+
   it('undoes a call-out', async () => {
     const standby = createTimedDuty('standby', -2, 6);
     const { api } = await renderApp({ records: { duty: [standby] } });
@@ -71,7 +82,7 @@ describe('Home', () => {
 });
 
 describe('reminders', () => {
-  it('acceptance check 6: a reminder during leave is silent', async () => {
+  it('silences only the reminders during leave', async () => {
     const push = createFakePush();
     const duty = [
       createTimedDuty('annual_leave', -24, 48),
@@ -193,6 +204,15 @@ describe('import', () => {
     await renderApp({ path: 'roster/import', services: { files: createFakeFiles(text) } });
     await pressButton('Choose file');
     expect(await screen.findByText(message)).toBeTruthy();
+  });
+
+  it('shows progress while it reads the file in the chosen zone', async () => {
+    const text = createCalendar([createEvent('SBY', '05 08:00', '05 12:00')]).replaceAll('00Z', '00');
+    await renderApp({ path: 'roster/import', services: { files: createFakeFiles(text) } });
+    await pressButton('Choose file');
+    fireEvent.press(await screen.findByRole('button', { name: /Zulu times/ }));
+    expect(screen.getByText('Reading your file…')).toBeOnTheScreen();
+    expect(await screen.findByText('5 Oct – 5 Oct 2027')).toBeOnTheScreen();
   });
 
   it('queues the ticked duties, with a changed type, as one write', async () => {

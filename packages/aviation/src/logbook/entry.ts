@@ -1,5 +1,6 @@
 import type { Position } from '../airports';
 import { calculateNightMinutes, isNight } from '../calculators';
+import { calculateElapsedMinutes, DAY_MIN } from '../roster/elapsedTime';
 import { createUtcTime, DAY_MS, getUtcCalendarDate, MINUTE_MS, type CalendarDate } from '../time';
 
 export const PILOT_ROLES = ['pic', 'copilot', 'dual'] as const;
@@ -47,11 +48,22 @@ export function formatEntryTime(time: Date): string {
   return `${time.toISOString().slice(0, 19)}Z`;
 }
 
-/** `offMinute` and `onMinute` count from 00:00 UTC. An earlier `onMinute` is on the next day. */
-export function resolveBlockTimes(date: CalendarDate, offMinute: number, onMinute: number): BlockTimes {
-  const offBlock = createUtcTime(date, offMinute);
-  const blockMs = ((onMinute - offMinute) * MINUTE_MS + DAY_MS) % DAY_MS;
-  return { offBlock, onBlock: new Date(offBlock.getTime() + blockMs), blockMin: blockMs / MINUTE_MS };
+/**
+ * `offMinute` and `onMinute` count from 00:00 UTC. An earlier `onMinute` is on the next day. Equal minutes
+ * give a block time of 0, or of 24 hours with `isFullDay`.
+ */
+export function resolveBlockTimes(
+  date: CalendarDate,
+  offMinute: number,
+  onMinute: number,
+  isFullDay = false,
+): BlockTimes {
+  const blockMin = calculateElapsedMinutes(offMinute, onMinute) ?? (isFullDay ? DAY_MIN : 0);
+  return {
+    offBlock: createUtcTime(date, offMinute),
+    onBlock: createUtcTime(date, offMinute + blockMin),
+    blockMin,
+  };
 }
 
 /** Returns the date on which `minuteOfDay` UTC is nearest to `reference`, for a delay past midnight. */

@@ -36,13 +36,17 @@ footer { margin-top: 40px; }
 const LABEL_COLUMN_COUNT = countLabelColumns(SPREAD_COLUMNS);
 
 function escapeHtml(text: string): string {
+  // On Hermes, the three searches take less time than a `replace` that finds nothing.
+  if (!text.includes('&') && !text.includes('<') && !text.includes('>')) return text;
   return text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
+const CELL_START_TAGS = SPREAD_COLUMNS.map(({ isText }, index) =>
+  isText ? `<td class="text${index === LEFT_PAGE_COLUMNS.length ? ' fold' : ''}">` : '<td>',
+);
+
 function renderCell(columnIndex: number, text: string): string {
-  const isFold = columnIndex === LEFT_PAGE_COLUMNS.length;
-  const attribute = SPREAD_COLUMNS[columnIndex]?.isText ? ` class="text${isFold ? ' fold' : ''}"` : '';
-  return `<td${attribute}>${escapeHtml(text)}</td>`;
+  return `${CELL_START_TAGS[columnIndex]}${escapeHtml(text)}</td>`;
 }
 
 function renderTableHead(): string {

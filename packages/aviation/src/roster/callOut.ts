@@ -1,6 +1,6 @@
 import { addCalendarDays, getLocalTime } from '../time';
 import { type CallOut, type Duty, getMinutesBetween, isStandbyType } from './duty';
-import { createAllDayPeriod, getLocalDateRange } from './localDays';
+import { createAllDayPeriod, getLocalDateRange, getWholeDayRange } from './localDays';
 
 export type CallOutAssignment = Pick<Duty, 'reportAt' | 'endAt' | 'isEndEstimated' | 'sectors'>;
 
@@ -24,7 +24,7 @@ export function callOutStandby(
   if (!isStandbyType(standbyType))
     throw new RangeError(`standby.type is "${standbyType}", not standby or reserve`);
   const { now, homeTimeZone, createId } = context;
-  const { firstDate, lastDate } = getLocalDateRange(standby, homeTimeZone);
+  const { firstDate, lastDate } = getWholeDayRange(standby, homeTimeZone);
   const flightDates = getLocalDateRange(assignment, homeTimeZone);
   const isBlock = standby.isAllDay && flightDates.firstDate >= firstDate && flightDates.firstDate <= lastDate;
   const lastReplacedDate = flightDates.lastDate < lastDate ? flightDates.lastDate : lastDate;

@@ -5,15 +5,18 @@ import { z } from 'zod';
 import { useActionForm, type ActionForm } from '../account/actionForm';
 import { useClient } from '../ClientProvider';
 import { setFormValues } from '../forms/changeValues';
+import { isStorableDate } from '../roster/dates';
 import type { DocumentRecord } from './hooks';
 import { uploadDocumentPhoto, type PhotoStore } from './photoStore';
+
+const optionalDate = z.string().refine((date) => date === '' || isStorableDate(date), 'Check the year.');
 
 const documentSchema = z
   .object({
     type: z.enum(DOCUMENT_TYPES),
     title: z.string().trim().max(120, 'Use at most 120 characters.'),
     number: z.string().trim().max(60, 'Use at most 60 characters.'),
-    issueDate: z.string(),
+    issueDate: optionalDate,
     hasExpiry: z.boolean(),
     expiryDate: z.string(),
     /** The photo that the server holds. */
@@ -26,6 +29,7 @@ const documentSchema = z
       context.addIssue({ code: 'custom', path: ['expiryDate'], message });
     if (!hasExpiry) return;
     if (expiryDate === '') reject('Choose the expiry date.');
+    else if (!isStorableDate(expiryDate)) reject('Check the year.');
     else if (expiryDate < issueDate) reject("The expiry date can't be before the issue date.");
   });
 

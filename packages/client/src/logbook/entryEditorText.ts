@@ -12,6 +12,8 @@ import type { LogEntryEditor } from './useLogEntryEditor';
 
 const EMPTY_DURATION = '-:--';
 
+export const FULL_DAY_LABEL = 'The block time was exactly 24:00';
+
 export const PILOT_ROLE_OPTIONS = PILOT_ROLES.map((role) => ({
   value: role,
   label: PILOT_ROLE_LABELS[role],

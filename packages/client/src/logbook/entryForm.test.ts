@@ -39,6 +39,18 @@ test.each<[Partial<LogEntryValues>, string]>([
   expect(parseChanges(changes).error?.issues.map(({ path }) => path[0])).toEqual([field]);
 });
 
+test('equal times are 24 hours once confirmed', () => {
+  expect(parseChanges({ onTime: '17:00', isFullDay: true }).data).toMatchObject({
+    onBlock: '2026-03-21T17:00:00Z',
+    blockMin: 1440,
+  });
+});
+
+test('an edit keeps 24 hours of block time and night time', () => {
+  const stored = { onBlock: '2026-03-21T17:00:00Z', blockMin: 1440, nightMin: 1440 };
+  expect(logEntrySchema.parse(createEditValues({ ...ENTRY, ...stored }))).toMatchObject(stored);
+});
+
 test('an edit keeps night time and landings that differ from the calculation', () => {
   const stored = { nightMin: 60, landingsDay: 3, landingsNight: 0 };
   expect(logEntrySchema.parse(createEditValues({ ...ENTRY, ...stored }))).toMatchObject(stored);
@@ -48,7 +60,12 @@ test.each([
   [['first', 'second'], 'G-ABCD'],
   [['second'], ''],
 ])('with the duty sectors %j, the registration starts as "%s"', (dutySectorIds, registration) => {
-  const sector = { ...createSector('second'), dutySectorIds };
+  const sector = {
+    ...createSector('second'),
+    std: new Date(ENTRY.offBlock),
+    sta: new Date(ENTRY.onBlock),
+    dutySectorIds,
+  };
   const values = createNewValues({
     entries: [{ ...ENTRY, sectorId: 'first' }],
     sector,

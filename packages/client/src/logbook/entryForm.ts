@@ -1,5 +1,6 @@
 import {
   calculateNightDetails,
+  DAY_MIN,
   findAirport,
   findOverlappingEntries,
   formatCalendarDate,
@@ -17,15 +18,14 @@ import {
   type PilotRole,
 } from '@downroute/aviation';
 import { z } from 'zod';
-import type { LogEntryRecord, RosterSector } from './hooks';
+import { isStorableDate } from '../roster/dates';
+import type { LogEntryRecord } from './hooks';
+import type { RosterSector } from './rosterSectors';
 
 export const MAX_LANDING_COUNT = 99;
 export const MAX_REMARKS_LENGTH = 2000;
 /** A longer block time is usually an on-blocks time that was typed earlier than off blocks. */
 const LONGEST_USUAL_BLOCK_MIN = 20 * 60;
-
-/** A browser's date input turns the year 26 into 0026. */
-const EARLIEST_DATE = '1900-01-01';
 
 const limitText = (maxLength: number): z.ZodString =>
   z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
@@ -39,13 +39,13 @@ const clockTime = z
 const landingCount = z.number().int().min(0).max(MAX_LANDING_COUNT);
 
 const fieldsSchema = z.object({
-  date: z.iso
-    .date('Choose the date of the flight.')
-    .refine((date) => date >= EARLIEST_DATE, 'Enter the year with four digits.'),
+  date: z.iso.date('Choose the date of the flight.').refine(isStorableDate, 'Check the year.'),
   dep: airportCode,
   arr: airportCode,
   offTime: clockTime,
   onTime: clockTime,
+  /** Equal times mean 24 hours only with this, since they are usually a typing error. */
+  isFullDay: z.boolean(),
   aircraftType: limitText(30).toUpperCase(),
   registration: limitText(20).toUpperCase(),
   role: z.enum(PILOT_ROLES),
@@ -68,15 +68,15 @@ export interface FlightPreview extends BlockTimes {
   night?: { nightMin: number; isNightLanding: boolean };
 }
 
-export type FlightValues = Pick<LogEntryValues, 'date' | 'dep' | 'arr' | 'offTime' | 'onTime'>;
+export type FlightValues = Pick<LogEntryValues, 'date' | 'dep' | 'arr' | 'offTime' | 'onTime' | 'isFullDay'>;
 
 /** Returns null until the date and both times are complete. */
-export function previewFlight({ date, dep, arr, offTime, onTime }: FlightValues): FlightPreview | null {
+export function previewFlight(values: FlightValues): FlightPreview | null {
+  const { date, dep, arr, offTime, onTime, isFullDay } = values;
   const offMinute = parseClockTime(offTime);
   const onMinute = parseClockTime(onTime);
-  if (offMinute === null || onMinute === null || date < EARLIEST_DATE || Number.isNaN(Date.parse(date)))
-    return null;
-  const times = resolveBlockTimes(date, offMinute, onMinute);
+  if (offMinute === null || onMinute === null || !isStorableDate(date)) return null;
+  const times = resolveBlockTimes(date, offMinute, onMinute, isFullDay);
   const departure = findAirport(dep);
   const arrival = findAirport(arr);
   return {
@@ -100,6 +100,15 @@ export function countLandings(
     : { landingsDay: 1, landingsNight: 0 };
 }
 
+/** "01:30", as a time field holds it. */
+export function formatNightTime(nightMin: number): string {
+  return formatDuration(nightMin).padStart(5, '0');
+}
+
+function parseNightTime(text: string): number | null {
+  return text === formatNightTime(DAY_MIN) ? DAY_MIN : parseClockTime(text);
+}
+
 export type LogEntryFields = Omit<LogEntry, 'id' | 'sectorId'>;
 
 export const logEntrySchema = fieldsSchema.transform((values, context): LogEntryFields => {
@@ -111,7 +120,7 @@ export const logEntrySchema = fieldsSchema.transform((values, context): LogEntry
   if (!flight?.night) return reject('onTime', 'Block time must be over 0:00.');
   if (flight.onBlock.getTime() > Date.now() + HOUR_MS)
     return reject('date', 'This flight ends in the future. Check the UTC date.');
-  const nightMin = values.isNightOverridden ? parseClockTime(values.nightTime) : flight.night.nightMin;
+  const nightMin = values.isNightOverridden ? parseNightTime(values.nightTime) : flight.night.nightMin;
   if (nightMin === null) return reject('nightTime', 'Enter four digits, such as 0130.');
   if (nightMin > flight.blockMin) return reject('nightTime', "Night time can't be longer than block time.");
 
@@ -134,11 +143,6 @@ export const logEntrySchema = fieldsSchema.transform((values, context): LogEntry
   };
 });
 
-/** "01:30", as a time field holds it. */
-export function formatNightTime(nightMin: number): string {
-  return formatDuration(nightMin).padStart(5, '0');
-}
-
 export function createEditValues(entry: LogEntry): LogEntryValues {
   const { date, dep, arr, aircraftType, registration, role, picName, landingsDay, landingsNight, remarks } =
     entry;
@@ -155,6 +159,7 @@ export function createEditValues(entry: LogEntry): LogEntryValues {
     remarks,
     offTime: getEntryClock(entry.offBlock),
     onTime: getEntryClock(entry.onBlock),
+    isFullDay: entry.blockMin === DAY_MIN,
     nightTime: formatNightTime(entry.nightMin),
     isNightOverridden: false,
     isMyLanding: landingsDay + landingsNight > 0,
@@ -185,11 +190,12 @@ export function createNewValues({ entries, sector, defaultRole, now }: NewEntryC
     .pop();
   const lastEntry = sameDutyEntry ?? entries[entries.length - 1];
   return {
-    date: getUtcCalendarDate(sector ? new Date(sector.std) : now),
+    date: getUtcCalendarDate(sector?.std ?? now),
     dep: sector?.dep ?? lastEntry?.arr ?? '',
     arr: sector?.arr ?? '',
-    offTime: sector ? formatUtcClock(new Date(sector.std)) : '',
-    onTime: sector ? formatUtcClock(new Date(sector.sta)) : '',
+    offTime: sector ? formatUtcClock(sector.std) : '',
+    onTime: sector ? formatUtcClock(sector.sta) : '',
+    isFullDay: false,
     aircraftType: lastEntry?.aircraftType ?? '',
     registration: sameDutyEntry?.registration ?? '',
     role: lastEntry?.role ?? defaultRole,
@@ -217,7 +223,8 @@ export interface EntryWarning {
 /** Returns what the pilot must confirm before `entry` is saved. */
 export function listEntryWarnings(entry: LogEntryRecord, entries: readonly LogEntry[]): EntryWarning[] {
   const warnings: EntryWarning[] = [];
-  if (entry.blockMin > LONGEST_USUAL_BLOCK_MIN) {
+  // The pilot has already confirmed 24 hours with `isFullDay`.
+  if (entry.blockMin > LONGEST_USUAL_BLOCK_MIN && entry.blockMin < DAY_MIN) {
     warnings.push({
       title: `Is ${formatDuration(entry.blockMin)} block time right?`,
       message: 'An on-blocks time earlier than off blocks counts as the next day.',

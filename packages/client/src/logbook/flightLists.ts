@@ -13,7 +13,7 @@ import {
   type LogEntry,
 } from '@downroute/aviation';
 import { formatCount } from '../roster/dutyText';
-import type { RosterSector } from './hooks';
+import type { RosterSector } from './rosterSectors';
 
 export interface MonthSection<Item> {
   title: string;
@@ -65,18 +65,16 @@ export function formatLandingBadge({ landingsDay, landingsNight }: LogEntry): st
 export function listSectorMonths(
   sectors: readonly RosterSector[],
 ): MonthSection<FlightSummary & { id: string }>[] {
-  const summaries = sectors.map(({ id, dep, arr, flightNo, ...sector }) => {
-    const std = new Date(sector.std);
-    const sta = new Date(sector.sta);
-    return {
-      id,
-      dep,
-      arr,
-      date: getUtcCalendarDate(std),
-      detail: [flightNo, 'Scheduled'].filter(Boolean).join(' · '),
-      blockMin: getMinutesBetween(std, sta),
-      times: `${formatUtcClock(std)}–${formatUtcTime(sta)}`,
-    };
-  });
+  // The sectors of overlapping duties interleave.
+  const sortedSectors = [...sectors].sort((left, right) => right.std.getTime() - left.std.getTime());
+  const summaries = sortedSectors.map(({ id, dep, arr, flightNo, std, sta }) => ({
+    id,
+    dep,
+    arr,
+    date: getUtcCalendarDate(std),
+    detail: [flightNo, 'Scheduled'].filter(Boolean).join(' · '),
+    blockMin: getMinutesBetween(std, sta),
+    times: `${formatUtcClock(std)}–${formatUtcTime(sta)}`,
+  }));
   return groupByMonth(summaries).map((month) => ({ ...month, detail: `${month.items.length} to log` }));
 }

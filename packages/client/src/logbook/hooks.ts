@@ -3,17 +3,14 @@ import { useMemo } from 'react';
 import type { Client } from '../client';
 import { useRecords, useRecordWrites } from '../records/hooks';
 import type { SyncedRecord } from '../records/types';
+import { useDuties } from '../roster/hooks';
 import { useNow } from '../session/hooks';
 import { useSyncStatus } from '../writes/hooks';
 import type { QueuedWrite } from '../writes/types';
 import { usePreviousExperience } from './previousExperience';
+import { listUnloggedSectors, type RosterSector } from './rosterSectors';
 
 export type LogEntryRecord = SyncedRecord<'logEntry'>;
-
-type DutyRecord = SyncedRecord<'duty'>;
-
-/** A roster sector, with the ids of all sectors of its duty. */
-export type RosterSector = DutyRecord['sectors'][number] & { dutySectorIds: string[] };
 
 export interface LogbookResult {
   logbook: Logbook<LogEntryRecord>;
@@ -53,24 +50,13 @@ export function useLogbook(): LogbookResult {
   };
 }
 
-export function listRosterSectors(duties: readonly DutyRecord[]): RosterSector[] {
-  return duties.flatMap(({ sectors }) =>
-    sectors.map((sector) => ({ ...sector, dutySectorIds: sectors.map(({ id }) => id) })),
-  );
-}
-
 /** Returns the operated sectors that have ended and that no entry refers to, newest first. */
 export function useUnloggedSectors(): RosterSector[] {
-  const duties = useRecords('duty');
+  const duties = useDuties();
   const entries = useRecords('logEntry');
   const now = useNow(MINUTE_MS);
-  const sectors = useMemo(() => {
-    const loggedIds = new Set(entries.map((entry) => entry.sectorId));
-    return listRosterSectors(duties.filter((duty) => duty.type === 'flight'))
-      .filter((sector) => !sector.isPositioning && !loggedIds.has(sector.id))
-      .sort((left, right) => Date.parse(right.std) - Date.parse(left.std));
-  }, [duties, entries]);
-  return useMemo(() => sectors.filter((sector) => Date.parse(sector.sta) <= now.getTime()), [sectors, now]);
+  const sectors = useMemo(() => listUnloggedSectors(duties, entries), [duties, entries]);
+  return useMemo(() => sectors.filter((sector) => sector.sta.getTime() <= now.getTime()), [sectors, now]);
 }
 
 /** The list of unsent changes has no PIN, so the label holds only the date. */

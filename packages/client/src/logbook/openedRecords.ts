@@ -2,7 +2,8 @@ import { useFirstDefined } from '../forms/useFirstDefined';
 import { useRecord } from '../records/hooks';
 import { usePendingWrites } from '../writes/hooks';
 import { getEntryConflict, type EntryConflict } from './entryConflict';
-import { useUnloggedSectors, type LogEntryRecord, type RosterSector } from './hooks';
+import { useUnloggedSectors, type LogEntryRecord } from './hooks';
+import type { RosterSector } from './rosterSectors';
 
 interface OpenedFlight {
   entry?: LogEntryRecord;
@@ -26,18 +27,4 @@ export function useOpenedFlight(id: string | undefined, sectorId: string | undef
 export function useOpenedConflict(writeId: string | undefined): EntryConflict | undefined {
   const write = usePendingWrites().find(({ id }) => id === writeId);
   return useFirstDefined(write && getEntryConflict(write));
-}
-
-export function describeConflict({ mine, theirs, differences }: EntryConflict): {
-  title: string;
-  message: string;
-} {
-  return {
-    title:
-      mine?.id === theirs?.id
-        ? 'You changed this entry on two devices'
-        : 'You logged this flight on two devices',
-    message:
-      differences.length > 0 ? 'Choose what to keep wherever the two differ.' : 'Both versions are the same.',
-  };
 }

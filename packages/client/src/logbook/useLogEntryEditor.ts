@@ -1,7 +1,8 @@
-import { findNearestDate, formatUtcClock, parseClockTime } from '@downroute/aviation';
+import { findAirport, findNearestDate, formatUtcClock, parseClockTime } from '@downroute/aviation';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useActionForm, type ActionForm } from '../account/actionForm';
+import { confirmAction } from '../account/dialog';
 import { useClient } from '../ClientProvider';
 import { setFormValues } from '../forms/changeValues';
 import { useSession } from '../session/hooks';
@@ -13,19 +14,18 @@ import {
   listEntryWarnings,
   logEntrySchema,
   previewFlight,
-  type EntryWarning,
   type FlightPreview,
   type LogEntryFields,
   type LogEntryValues,
 } from './entryForm';
-import { saveLogEntry, useLogbook, type LogEntryRecord, type RosterSector } from './hooks';
+import { saveLogEntry, useLogbook, type LogEntryRecord } from './hooks';
+import type { RosterSector } from './rosterSectors';
 
 interface EditorOptions {
   /** The entry to edit. Only its value at the first render counts. */
   entry?: LogEntryRecord;
   /** The sector that a new entry logs. */
   sector?: RosterSector;
-  confirmWarning: (warning: EntryWarning) => Promise<boolean>;
   onSaved: () => void;
 }
 
@@ -37,11 +37,15 @@ export interface LogEntryEditor {
   entries: readonly LogEntryRecord[];
   /** Which times still hold the roster's schedule. */
   isScheduled: { offTime: boolean; onTime: boolean };
+  /** Both times are complete and equal, so the form offers `isFullDay`. */
+  hasEqualTimes: boolean;
+  /** Set while the arrival differs from the roster's. */
+  diversionNotice: string | undefined;
   /** Also updates the fields that depend on the changed ones. */
   changeValues: (changes: Partial<LogEntryValues>) => void;
 }
 
-export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: EditorOptions): LogEntryEditor {
+export function useLogEntryEditor({ entry, sector, onSaved }: EditorOptions): LogEntryEditor {
   const client = useClient();
   const { entries } = useLogbook().logbook;
   const defaultRole = useSession().user?.rank === 'captain' ? 'pic' : 'copilot';
@@ -57,16 +61,16 @@ export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: Ed
   const [isDateChosen, setIsDateChosen] = useState(false);
   const form = useActionForm(logEntrySchema, defaultValues, saveFields);
   const values = useWatch({ control: form.control }) as LogEntryValues;
-  const { date, dep, arr, offTime, onTime } = values;
+  const { date, dep, arr, offTime, onTime, isFullDay } = values;
   const flight = useMemo(
-    () => previewFlight({ date, dep, arr, offTime, onTime }),
-    [date, dep, arr, offTime, onTime],
+    () => previewFlight({ date, dep, arr, offTime, onTime, isFullDay }),
+    [date, dep, arr, offTime, onTime, isFullDay],
   );
 
   function listDependentChanges(changes: Partial<LogEntryValues>): Partial<LogEntryValues> {
     const offMinute = parseClockTime(changes.offTime ?? '');
     if (sector && !isDateChosen && offMinute !== null)
-      return { date: findNearestDate(new Date(sector.std), offMinute) };
+      return { date: findNearestDate(sector.std, offMinute) };
     if (changes.isNightOverridden) return { nightTime: formatNightTime(flight?.night?.nightMin ?? 0) };
     if (changes.hasLandingCounts) return countLandings(values, flight);
     // Taking or giving up command makes the name of the PIC wrong.
@@ -77,20 +81,29 @@ export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: Ed
 
   function changeValues(changes: Partial<LogEntryValues>): void {
     if (changes.date) setIsDateChosen(true);
-    setFormValues(form, { ...listDependentChanges(changes), ...changes });
+    // The confirmation of 24 hours applies only to the times for which it was given.
+    const isTimeChanged = 'offTime' in changes || 'onTime' in changes;
+    setFormValues(form, {
+      ...(isTimeChanged && { isFullDay: false }),
+      ...listDependentChanges(changes),
+      ...changes,
+    });
   }
 
   async function saveFields(fields: LogEntryFields): Promise<void> {
     const record = { ...fields, ...identity };
     for (const warning of listEntryWarnings(record, entries)) {
-      if (!(await confirmWarning(warning))) return;
+      if (!(await confirmAction({ ...warning, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' })))
+        return;
     }
     await saveLogEntry(client, record);
     onSaved();
   }
 
-  const isScheduledTime = (time: string | undefined, clock: string): boolean =>
-    time !== undefined && formatUtcClock(new Date(time)) === clock;
+  const isScheduledTime = (time: Date | undefined, clock: string): boolean =>
+    time !== undefined && formatUtcClock(time) === clock;
+  const arrival = findAirport(arr);
+  const isDiverted = sector && arrival && arrival.icao !== sector.arr;
   return {
     form,
     values,
@@ -100,6 +113,8 @@ export function useLogEntryEditor({ entry, sector, confirmWarning, onSaved }: Ed
       offTime: isScheduledTime(sector?.std, offTime),
       onTime: isScheduledTime(sector?.sta, onTime),
     },
+    hasEqualTimes: offTime === onTime && parseClockTime(offTime) !== null,
+    diversionNotice: isDiverted ? `Diversion: the roster has ${sector.arr}` : undefined,
     changeValues,
   };
 }

@@ -8,6 +8,7 @@ import {
   type LogbookPeriod,
 } from '@downroute/aviation';
 import { useMemo, useState } from 'react';
+import { useBlockingTask } from '../forms/useBlockingTask';
 import { useSession } from '../session/hooks';
 import { useLogbook, type LogbookResult } from './hooks';
 
@@ -29,7 +30,9 @@ interface LogbookExport {
   stats: { label: string; value: string }[];
   /** False without entries, and while totals may be too low. */
   canExport: boolean;
-  renderHtml: () => string;
+  isExporting: boolean;
+  /** Renders the selection's print layout and passes it to `printHtml`. */
+  exportSelection: (printHtml: (html: string) => unknown) => Promise<void>;
 }
 
 function createYearToDate(): LogbookPeriod {
@@ -42,6 +45,7 @@ export function useLogbookExport(): LogbookExport {
   const result = useLogbook();
   const [hasRange, setHasRange] = useState(false);
   const [range, setRange] = useState(createYearToDate);
+  const { isRunning, runTask } = useBlockingTask();
   const selection = useMemo(
     () => (hasRange ? selectDateRange(result.logbook, range) : result.logbook),
     [hasRange, range, result.logbook],
@@ -63,6 +67,7 @@ export function useLogbookExport(): LogbookExport {
       { label: 'Total time', value: formatDuration(totals.blockMin) },
     ],
     canExport: entries.length > 0 && result.isComplete,
-    renderHtml: () => renderLogbookHtml(selection, pilotName),
+    isExporting: isRunning,
+    exportSelection: (printHtml) => runTask(() => printHtml(renderLogbookHtml(selection, pilotName))),
   };
 }

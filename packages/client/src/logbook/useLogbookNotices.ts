@@ -22,7 +22,7 @@ export function useLogbookNotices(): LogbookNotices {
   );
   return {
     sectorNotice:
-      latestSector && now.getTime() - Date.parse(latestSector.sta) < RECENT_SECTOR_MS
+      latestSector && now.getTime() - latestSector.sta.getTime() < RECENT_SECTOR_MS
         ? {
             title: `${formatCount(sectors.length, 'flight')} to log`,
             message: `Latest: ${latestSector.dep} → ${latestSector.arr}`,

@@ -7,12 +7,13 @@ import {
   type DutyType,
   findAirport,
   formatUtcClock,
-  getLocalDateRange,
   getLocalTime,
+  getWholeDayRange,
   isLeaveType,
   parseClockTime,
 } from '@downroute/aviation';
-import { z } from 'zod';
+
+import { isDutyDate } from './dates';
 
 export type TimeMode = 'utc' | 'local';
 
@@ -52,11 +53,6 @@ export interface ResolvedTime {
   timeZone: string;
 }
 
-/** False for an empty or half-typed date, and for a year outside 1970 to 2099. */
-export function isDutyDate(text: string): boolean {
-  return /^(?:19[7-9]|20\d)\d-/.test(text) && z.iso.date().safeParse(text).success;
-}
-
 export function isAllDayForm({ type, isAllDay }: Pick<DutyFormValues, 'type' | 'isAllDay'>): boolean {
   return isLeaveType(type) || (isAllDay && type !== 'flight');
 }
@@ -88,11 +84,10 @@ export function createEmptyDutyValues(date: CalendarDate, firstSector: SectorFor
 export function createDutyValues(duty: Duty, homeTimeZone: string): DutyFormValues {
   const [firstSector] = duty.sectors;
   // Two times of day cannot express a duty of 24 hours or more.
-  const isAllDay = isAllDayForm({
-    ...duty,
-    isAllDay: duty.isAllDay || +duty.endAt - +duty.reportAt >= DAY_MS,
-  });
-  const { firstDate, lastDate } = getLocalDateRange(duty, homeTimeZone);
+  const spansDays = duty.isAllDay || +duty.endAt - +duty.reportAt >= DAY_MS;
+  // An imported event of an unknown type is a flight without sectors, and keeps its days when the type is corrected.
+  const isAllDay = isLeaveType(duty.type) || (spansDays && !firstSector);
+  const { firstDate, lastDate } = getWholeDayRange(duty, homeTimeZone);
   const hasReportTime = !isAllDay && !(firstSector && duty.isReportEstimated);
   const hasEndTime = !isAllDay && !(firstSector && duty.isEndEstimated);
   const firstTime = hasReportTime ? duty.reportAt : (firstSector?.std ?? duty.reportAt);

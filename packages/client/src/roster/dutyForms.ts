@@ -1,6 +1,7 @@
 import {
   type CalendarDate,
   callOutStandby,
+  DAY_MS,
   type Duty,
   type DutyType,
   findOverlappingDuties,
@@ -20,19 +21,19 @@ import type { z } from 'zod';
 import { type ActionForm, useActionForm } from '../account/actionForm';
 import { confirmAction } from '../account/dialog';
 import { useClient } from '../ClientProvider';
+import { isDutyDate } from './dates';
 import {
   createDutyValues,
   createEmptyDutyValues,
   createSectorValues,
   type DutyFormValues,
-  isDutyDate,
   resolveFormTimes,
   type TimeFieldName,
   type TimeMode,
 } from './dutyFormValues';
 import { convertRecordToDuty, type StoredDuty } from './dutyRecords';
 import { createDutySchema, type DutyEntry } from './dutySchema';
-import { describeDutyRow, formatLocalTime } from './dutyText';
+import { describeDutyRow, formatLocalTime, formatWeekdayDate } from './dutyText';
 import { useDuties, useDutyActions, useHomeBase } from './hooks';
 
 export interface DutyForm extends ActionForm<z.ZodType<DutyEntry, DutyFormValues>> {
@@ -50,6 +51,16 @@ export interface DutyForm extends ActionForm<z.ZodType<DutyEntry, DutyFormValues
   /** Returns a field's instant in the other time mode, with its weekday: "Tue 07:30L". */
   getTimeHint: (name: TimeFieldName) => string | undefined;
   getTime: (name: TimeFieldName) => Date | undefined;
+}
+
+export interface CallOutForm extends DutyForm {
+  /** Set while the report time has just passed, and so may also mean the following day. */
+  reportDateChoice?: {
+    options: { value: boolean; label: string }[];
+    /** True for the following day. */
+    value: boolean;
+    onChange: (isNextDay: boolean) => void;
+  };
 }
 
 /** A call-out can be entered this long after its report time. */
@@ -188,16 +199,17 @@ export function useDutyForm(
 }
 
 /** The form of the Called out sheet, which converts `standby` into a flight duty. */
-export function useCallOutForm(standby: StoredDuty, onSaved: (duty: Duty) => void): DutyForm {
+export function useCallOutForm(standby: StoredDuty, onSaved: (duty: Duty) => void): CallOutForm {
   const { createId } = useClient();
   const duties = useDuties();
   const { homeBase, homeTimeZone } = useHomeBase();
   const { saveDuty } = useDutyActions();
   const confirmOverlaps = useOverlapCheck();
-  const [earliestReportAt] = useState(
-    () => new Date(Math.max(+standby.reportAt, Date.now() - MAX_LATE_ENTRY_MS)),
-  );
-  return useDutyFields(
+  const [openedAt] = useState(() => new Date());
+  const [isNextDay, setIsNextDay] = useState(false);
+  const lateEntryStart = new Date(Math.max(+standby.reportAt, +openedAt - MAX_LATE_ENTRY_MS));
+  const earliestReportAt = isNextDay ? openedAt : lateEntryStart;
+  const form = useDutyFields(
     () =>
       createEmptyDutyValues(
         getLocalTime(earliestReportAt, 'UTC').date,
@@ -216,6 +228,15 @@ export function useCallOutForm(standby: StoredDuty, onSaved: (duty: Duty) => voi
     },
     earliestReportAt,
   );
+
+  const reportAt = form.getTime('reportTime');
+  const pastReportAt = reportAt && new Date(+reportAt - (isNextDay ? DAY_MS : 0));
+  if (!pastReportAt || pastReportAt < lateEntryStart || pastReportAt >= openedAt) return form;
+  const options = [
+    { value: false, label: formatWeekdayDate(pastReportAt) },
+    { value: true, label: formatWeekdayDate(new Date(+pastReportAt + DAY_MS)) },
+  ];
+  return { ...form, reportDateChoice: { options, value: isNextDay, onChange: setIsNextDay } };
 }
 
 /** Returns the function that turns a called-out duty back into its standby. */

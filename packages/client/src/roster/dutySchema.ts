@@ -12,11 +12,11 @@ import {
 } from '@downroute/aviation';
 import { z } from 'zod';
 
+import { isDutyDate } from './dates';
 import {
   type DutyFormValues,
   isAllDayForm,
   isBlankSector,
-  isDutyDate,
   type ResolvedTime,
   resolveFormTimes,
   type TimeFieldName,

@@ -1,5 +1,7 @@
 import {
   assessFdp,
+  countWholeDays,
+  createUtcTime,
   DAY_MS,
   type Duty,
   DUTY_TYPE_LABELS,
@@ -8,6 +10,7 @@ import {
   findAirport,
   findLeaveAt,
   formatDuration,
+  formatLocalClock,
   formatUtcClock,
   formatUtcTime,
   getDutyState,
@@ -17,21 +20,21 @@ import {
   getRouteCodes,
   getScheduledBlockMinutes,
   getStandbyMinutes,
+  getWholeDayRange,
   isStandbyType,
   MINUTE_MS,
   type NoFdpLimitReason,
   padTwoDigits,
-  shiftToWallClock,
 } from '@downroute/aviation';
 import { useMemo } from 'react';
 
 import { useSettings } from '../session/settings';
 import {
-  countLocalDays,
   formatLocalTime,
   formatWeekdayDate,
   getDistinctTitle,
   getDutyTimeZones,
+  getListedDay,
   isDayBased,
   type Tone,
 } from './dutyText';
@@ -144,7 +147,7 @@ function findMilestone(duty: Duty, { homeTimeZone, now }: StatusContext): DutyMi
     label,
     time,
     utcClock: formatUtcClock(time),
-    localClock: formatUtcClock(shiftToWallClock(time, timeZone)),
+    localClock: formatLocalClock(time, timeZone),
   };
 }
 
@@ -152,11 +155,11 @@ function listStats(duty: Duty, homeTimeZone: string): DutyStatus['stats'] {
   const { reportAt, endAt } = duty;
   const { reportZone, endZone } = getDutyTimeZones(duty, homeTimeZone);
   if (isDayBased(duty)) {
-    const formatDay = (time: Date): string => formatWeekdayDate(shiftToWallClock(time, homeTimeZone));
+    const { firstDate, lastDate } = getWholeDayRange(duty, homeTimeZone);
     return [
-      { label: 'First day', value: formatDay(reportAt) },
-      { label: 'Last day', value: formatDay(new Date(endAt.getTime() - 1)) },
-      { label: 'Days', value: String(countLocalDays(duty)) },
+      { label: 'First day', value: formatWeekdayDate(createUtcTime(firstDate)) },
+      { label: 'Last day', value: formatWeekdayDate(createUtcTime(lastDate)) },
+      { label: 'Days', value: String(countWholeDays(duty)) },
     ];
   }
   const blockMin = getScheduledBlockMinutes(duty);
@@ -238,7 +241,7 @@ export function describeDutyStatus(duty: Duty, context: StatusContext): DutyStat
   const fdp = assessFdp(duty, duties, fdpTable, homeTimeZone);
   return {
     heading: getHeading(duty, now),
-    date: formatWeekdayDate(shiftToWallClock(duty.reportAt, homeTimeZone)),
+    date: formatWeekdayDate(getListedDay(duty, homeTimeZone)),
     route: describeRoute(duty),
     subtitle: [getDistinctTitle(duty), duty.type === 'flight' && 'No sectors yet']
       .filter(Boolean)

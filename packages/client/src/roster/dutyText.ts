@@ -1,6 +1,8 @@
 import {
   capitalizeFirst,
+  countWholeDays,
   createUtcTime,
+  type LocalDateRange,
   DAY_MS,
   type Duty,
   DUTY_TYPE_LABELS,
@@ -17,11 +19,11 @@ import {
   getMinutesBetween,
   getRosterCode,
   getUtcCalendarDate,
+  getWholeDayRange,
   isWorkingType,
   MONTH_NAMES,
   type Rest,
   type SectorDetails,
-  shiftToWallClock,
 } from '@downroute/aviation';
 
 export type Tone = 'neutral' | 'good' | 'warning' | 'danger';
@@ -88,14 +90,19 @@ export function isDayBased(duty: Duty): boolean {
   );
 }
 
-export function countLocalDays(duty: Pick<Duty, 'reportAt' | 'endAt'>): number {
-  return Math.max(1, Math.round(getMinutesBetween(duty.reportAt, duty.endAt) / (24 * 60)));
+/** Returns the home base's date under which lists file a duty, as midnight UTC. */
+export function getListedDay(duty: Duty, homeTimeZone: string): Date {
+  return createUtcTime(getDutyDates(duty, homeTimeZone).firstDate);
+}
+
+export function getDutyDates(duty: Duty, homeTimeZone: string): LocalDateRange {
+  return (isDayBased(duty) ? getWholeDayRange : getLocalDateRange)(duty, homeTimeZone);
 }
 
 function describeTimes(duty: Duty, homeTimeZone: string): [string, string] {
   if (isDayBased(duty)) {
-    const dayCount = countLocalDays(duty);
-    const lastDay = createUtcTime(getLocalDateRange(duty, homeTimeZone).lastDate);
+    const dayCount = countWholeDays(duty);
+    const lastDay = createUtcTime(getWholeDayRange(duty, homeTimeZone).lastDate);
     return dayCount === 1 ? ['All day', ''] : [`${dayCount} days`, `to ${formatWeekdayDate(lastDay)}`];
   }
   const { reportAt, endAt } = duty;
@@ -116,7 +123,7 @@ export function getDistinctTitle({ title, type }: Duty): string {
 }
 
 export function describeDutyRow(duty: Duty, homeTimeZone: string): DutyRowText {
-  const localStart = shiftToWallClock(duty.reportAt, homeTimeZone);
+  const day = getListedDay(duty, homeTimeZone);
   const flightNumbers = duty.sectors.map(({ flightNo, isPositioning }) =>
     (isPositioning ? `DH ${flightNo}` : flightNo).trim(),
   );
@@ -124,14 +131,14 @@ export function describeDutyRow(duty: Duty, homeTimeZone: string): DutyRowText {
   const name = formatDutyName(duty);
   const [primaryTimes, secondaryTimes] = describeTimes(duty, homeTimeZone);
   return {
-    weekday: formatUtcWeekday(localStart),
-    dayOfMonth: String(localStart.getUTCDate()),
-    month: MONTH_NAMES[localStart.getUTCMonth()]?.slice(0, 3) ?? '',
+    weekday: formatUtcWeekday(day),
+    dayOfMonth: String(day.getUTCDate()),
+    month: MONTH_NAMES[day.getUTCMonth()]?.slice(0, 3) ?? '',
     name,
     detail,
     primaryTimes,
     secondaryTimes,
-    accessibilityLabel: `${name}, ${formatWeekdayDate(localStart)}, ${primaryTimes}`,
+    accessibilityLabel: `${name}, ${formatWeekdayDate(day)}, ${primaryTimes}`,
   };
 }
 

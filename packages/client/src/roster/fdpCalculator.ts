@@ -19,7 +19,8 @@ import {
 import { useState } from 'react';
 
 import { useSettings } from '../session/settings';
-import { isDutyDate, type TimeMode } from './dutyFormValues';
+import { isDutyDate } from './dates';
+import type { TimeMode } from './dutyFormValues';
 import { formatLocalTime } from './dutyText';
 import { useFdpTable, useHomeBase } from './hooks';
 

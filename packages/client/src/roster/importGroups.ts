@@ -2,9 +2,9 @@ import type { Duty, ImportItem } from '@downroute/aviation';
 
 import { describeDutyRow, type Tone } from './dutyText';
 import { IMPORT_WARNING_TEXTS } from './importText';
-import type { ImportGroup, ImportPreview } from './rosterImport';
+import type { ImportGroup, ImportPreview, ImportRow } from './importPreview';
 
-export interface ImportGroupHeading {
+interface ImportGroupHeading {
   key: ImportGroup;
   title: string;
   /** Set for the groups that the summary counts. */
@@ -12,10 +12,12 @@ export interface ImportGroupHeading {
   tone: Tone;
 }
 
+export type ImportListRow = ImportRow | (ImportGroupHeading & { kind: 'heading'; rowCount: number });
+
 const MAX_NAMED_CONFLICT_COUNT = 3;
 
 /** In the order of the preview: what needs a decision comes first. */
-export const IMPORT_GROUPS: readonly ImportGroupHeading[] = [
+const IMPORT_GROUPS: readonly ImportGroupHeading[] = [
   { key: 'conflicting', title: 'Conflicts', statLabel: 'Conflicts', tone: 'danger' },
   { key: 'changed', title: 'Changed', statLabel: 'Changed', tone: 'warning' },
   { key: 'removable', title: 'No longer in the file: tick to remove', tone: 'warning' },
@@ -23,6 +25,14 @@ export const IMPORT_GROUPS: readonly ImportGroupHeading[] = [
   { key: 'skipped', title: 'Skipped', statLabel: 'Skipped', tone: 'neutral' },
   { key: 'unchanged', title: 'Unchanged', tone: 'neutral' },
 ];
+
+/** Flattens the groups that have rows for a virtualized list, each below its heading. */
+export function listImportRows(rowsByGroup: ImportPreview['rowsByGroup']): ImportListRow[] {
+  return IMPORT_GROUPS.flatMap((group): ImportListRow[] => {
+    const rows = rowsByGroup[group.key];
+    return rows.length > 0 ? [{ ...group, kind: 'heading', rowCount: rows.length }, ...rows] : [];
+  });
+}
 
 /** Lists what the pilot should know about a duty of the preview. */
 export function listImportNotes(

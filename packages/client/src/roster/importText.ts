@@ -1,6 +1,7 @@
 import {
   AIRPORT_LOCAL_TIME,
   type DutyPeriod,
+  formatUtcDate,
   formatUtcDayMonth,
   shiftToWallClock,
   type ImportWarning,
@@ -12,7 +13,7 @@ import {
 
 import { formatCount } from './dutyText';
 import type { HomeBase } from './hooks';
-import type { ImportPreview } from './rosterImport';
+import type { ImportPreview } from './importPreview';
 
 const SKIP_REASON_TEXTS: Record<SkipReason, string> = {
   cancelled: 'Cancelled',
@@ -37,6 +38,8 @@ export const IMPORT_WARNING_TEXTS: Record<ImportWarning, string> = {
   implausible_block_time: 'A sector is too short for its distance. Check the time zone.',
 };
 
+export const READING_FILE_TEXT = 'Reading your file…';
+
 export interface FloatingZoneOption {
   /** A value of `floatingTimeZone`. */
   value: string;
@@ -56,10 +59,12 @@ export function listFloatingZoneOptions({ homeBase, homeTimeZone }: HomeBase): F
   ];
 }
 
-/** "1 Mar – 31 Mar" */
+/** "1 Mar – 31 Mar 2027" or "1 Dec 2026 – 31 Jan 2027" */
 function formatImportRange({ reportAt, endAt }: DutyPeriod, homeTimeZone: string): string {
-  const times = [reportAt, new Date(endAt.getTime() - 1)];
-  return times.map((time) => formatUtcDayMonth(shiftToWallClock(time, homeTimeZone))).join(' – ');
+  const start = shiftToWallClock(reportAt, homeTimeZone);
+  const end = shiftToWallClock(new Date(endAt.getTime() - 1), homeTimeZone);
+  const formatStart = start.getUTCFullYear() === end.getUTCFullYear() ? formatUtcDayMonth : formatUtcDate;
+  return `${formatStart(start)} – ${formatUtcDate(end)}`;
 }
 
 /** Returns the label of the confirm button, or null when nothing is selected. */

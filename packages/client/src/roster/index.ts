@@ -14,6 +14,7 @@ export * from './elapsedTimeCalculator';
 export * from './fdpCalculator';
 export * from './fdpTableForm';
 export * from './hooks';
+export type { ImportPreview, ImportRow } from './importPreview';
 export * from './importText';
 export * from './reminders';
 export * from './rosterImport';

@@ -1,42 +1,26 @@
 import {
-  type Duty,
   type DutyType,
-  type ImportItem,
   MAX_ROSTER_FILE_BYTES,
   type ParsedRoster,
   parseRoster,
   planImport,
-  type SkippedEvent,
 } from '@downroute/aviation';
 import { useMemo, useState } from 'react';
 
 import { createRequest } from '../api/api';
 import { useClient } from '../ClientProvider';
+import { useBlockingTask } from '../forms/useBlockingTask';
 import { useRecordWrites } from '../records/hooks';
 import { useSession } from '../session/hooks';
 import { convertDutyToRecord } from './dutyRecords';
 import { formatCount } from './dutyText';
 import { useDuties, useHomeBase } from './hooks';
+import { createImportPreview, type ImportPreview } from './importPreview';
 
 export interface RosterFile {
   name: string;
   byteCount: number;
   readText: () => Promise<string>;
-}
-
-export type ImportGroup = 'conflicting' | 'new' | 'changed' | 'removable' | 'unchanged' | 'skipped';
-
-export type ImportRow =
-  | { kind: 'item'; key: string; item: ImportItem; isSelected: boolean }
-  | { kind: 'removable'; key: string; duty: Duty; isSelected: boolean }
-  | { kind: 'skipped'; key: string; event: SkippedEvent };
-
-export interface ImportPreview {
-  fileName: string;
-  roster: ParsedRoster;
-  rowsByGroup: Record<ImportGroup, ImportRow[]>;
-  savedDuties: Duty[];
-  removedDuties: Duty[];
 }
 
 export interface RosterImport {
@@ -45,8 +29,11 @@ export interface RosterImport {
   /** Undefined until the pilot has chosen the zone of a file with floating times. */
   floatingTimeZone: string | undefined;
   preview: ImportPreview | undefined;
+  /** `openFile` or `setFloatingTimeZone` is parsing the file, which can take seconds. */
+  isReading: boolean;
+  isSaving: boolean;
   openFile: (file: RosterFile) => Promise<void>;
-  setFloatingTimeZone: (timeZone: string) => void;
+  setFloatingTimeZone: (timeZone: string) => Promise<void>;
   toggleRow: (key: string) => void;
   setType: (key: string, type: DutyType) => void;
   /** Queues the selected changes as one atomic write. */
@@ -75,13 +62,6 @@ const FILE_ERRORS = {
   },
 };
 
-function applyType(item: ImportItem, type: DutyType | undefined): ImportItem {
-  if (type === undefined || type === item.duty.type) return item;
-  const isFlight = type === 'flight';
-  const duty = { ...item.duty, type, sectors: isFlight ? item.duty.sectors : [] };
-  return { ...item, duty, status: item.previous ? 'changed' : 'new' };
-}
-
 export function useRosterImport(): RosterImport {
   const { enqueueWrite } = useClient();
   const duties = useDuties();
@@ -92,44 +72,14 @@ export function useRosterImport(): RosterImport {
   const [fileError, setFileError] = useState<RosterImport['fileError']>();
   const [toggledKeys, setToggledKeys] = useState<Record<string, boolean>>({});
   const [typesByKey, setTypesByKey] = useState<Record<string, DutyType>>({});
+  const reading = useBlockingTask();
+  const saving = useBlockingTask();
   const plan = useMemo(() => file && planImport(file.roster, duties, pilotId), [file, duties, pilotId]);
 
-  const preview = useMemo((): ImportPreview | undefined => {
-    if (!file || !plan) return undefined;
-    const rowsByGroup: ImportPreview['rowsByGroup'] = {
-      conflicting: [],
-      new: [],
-      changed: [],
-      removable: [],
-      unchanged: [],
-      skipped: [],
-    };
-    const savedDuties: Duty[] = [];
-    const removedDuties: Duty[] = [];
-    for (const plannedItem of plan.items) {
-      const key = plannedItem.parsed.importKey;
-      const item = applyType(plannedItem, typesByKey[key]);
-      const isSelected = item.status !== 'unchanged' && !toggledKeys[key];
-      rowsByGroup[item.conflicts.length > 0 ? 'conflicting' : item.status].push({
-        kind: 'item',
-        key,
-        item,
-        isSelected,
-      });
-      if (isSelected) savedDuties.push(item.duty);
-    }
-    for (const { duty, isReplaced } of plan.removableDuties) {
-      const isSelected = isReplaced !== (toggledKeys[duty.id] ?? false);
-      rowsByGroup.removable.push({ kind: 'removable', key: duty.id, duty, isSelected });
-      if (isSelected) removedDuties.push(duty);
-    }
-    rowsByGroup.skipped = file.roster.skippedEvents.map((event, index) => ({
-      kind: 'skipped',
-      key: `skipped/${index}`,
-      event,
-    }));
-    return { fileName: file.name, roster: file.roster, rowsByGroup, savedDuties, removedDuties };
-  }, [file, plan, toggledKeys, typesByKey]);
+  const preview = useMemo(
+    () => file && plan && createImportPreview(file, plan, { toggledKeys, typesByKey }),
+    [file, plan, toggledKeys, typesByKey],
+  );
 
   function showFile(nextFile: OpenFile | undefined, error?: RosterImport['fileError']): void {
     setFile(nextFile);
@@ -138,7 +88,7 @@ export function useRosterImport(): RosterImport {
     setTypesByKey({});
   }
 
-  async function openFile({ name, byteCount, readText }: RosterFile): Promise<void> {
+  async function readFile({ name, byteCount, readText }: RosterFile): Promise<void> {
     if (byteCount > MAX_ROSTER_FILE_BYTES) return showFile(undefined, FILE_ERRORS.tooLarge);
     const text = await readText().catch(() => '');
     const roster = parseRoster(text, { floatingTimeZone: 'UTC', homeTimeZone });
@@ -148,7 +98,13 @@ export function useRosterImport(): RosterImport {
     showFile(hasEvents ? { name, text, roster } : undefined, hasEvents ? undefined : FILE_ERRORS.noDuties);
   }
 
-  async function confirmImport(): Promise<void> {
+  function applyFloatingTimeZone(floatingTimeZone: string): void {
+    if (!file) return;
+    const roster = parseRoster(file.text, { floatingTimeZone, homeTimeZone });
+    showFile({ ...file, floatingTimeZone, roster });
+  }
+
+  async function enqueueImport(): Promise<void> {
     if (!preview) return;
     const versionsById = new Map(duties.map(({ id, version }) => [id, version]));
     const records = preview.savedDuties.map((duty) =>
@@ -175,16 +131,12 @@ export function useRosterImport(): RosterImport {
     fileError,
     floatingTimeZone: file?.floatingTimeZone,
     preview,
-    openFile,
-    setFloatingTimeZone: (floatingTimeZone) =>
-      file &&
-      showFile({
-        ...file,
-        floatingTimeZone,
-        roster: parseRoster(file.text, { floatingTimeZone, homeTimeZone }),
-      }),
+    isReading: reading.isRunning,
+    isSaving: saving.isRunning,
+    openFile: (rosterFile) => reading.runTask(() => readFile(rosterFile)),
+    setFloatingTimeZone: (timeZone) => reading.runTask(() => applyFloatingTimeZone(timeZone)),
     toggleRow: (key) => setToggledKeys((keys) => ({ ...keys, [key]: !keys[key] })),
     setType: (key, type) => setTypesByKey((types) => ({ ...types, [key]: type })),
-    confirmImport,
+    confirmImport: () => saving.runTask(enqueueImport),
   };
 }

@@ -9,7 +9,6 @@ import {
   type DutyType,
   formatDuration,
   getDutyStart,
-  getLocalDateRange,
   getLocalTime,
   getMinutesBetween,
   getOperatingSectors,
@@ -21,8 +20,8 @@ import {
   MONTH_NAMES,
 } from '@downroute/aviation';
 
-import { isDutyDate } from './dutyFormValues';
-import { countLocalDays, isDayBased } from './dutyText';
+import { isDutyDate } from './dates';
+import { getDutyDates, isDayBased } from './dutyText';
 
 /** The first date of a month. */
 export type RosterMonth = CalendarDate;
@@ -68,19 +67,13 @@ export function matchesDutyFilter(type: DutyType, filter: DutyFilter): boolean {
   return filter === 'all' || filter === type;
 }
 
-function calculateTotals(duties: readonly Duty[], period: DutyPeriod): MonthTotals {
-  const totals = { blockMin: 0, dutyMin: 0, sectorCount: 0, freeDayCount: 0 };
+function calculateWorkTotals(duties: readonly Duty[], period: DutyPeriod): Omit<MonthTotals, 'freeDayCount'> {
+  const totals = { blockMin: 0, dutyMin: 0, sectorCount: 0 };
   for (const duty of duties) {
-    if (!isWorkingType(duty.type)) {
-      totals.freeDayCount += countLocalDays({
-        reportAt: duty.reportAt > period.reportAt ? duty.reportAt : period.reportAt,
-        endAt: duty.endAt < period.endAt ? duty.endAt : period.endAt,
-      });
-    } else if (duty.reportAt >= period.reportAt && !duty.isAllDay) {
-      totals.blockMin += getScheduledBlockMinutes(duty);
-      totals.dutyMin += getMinutesBetween(getDutyStart(duty), duty.endAt);
-      totals.sectorCount += getOperatingSectors(duty.sectors).length;
-    }
+    if (!isWorkingType(duty.type) || duty.isAllDay || duty.reportAt < period.reportAt) continue;
+    totals.blockMin += getScheduledBlockMinutes(duty);
+    totals.dutyMin += getMinutesBetween(getDutyStart(duty), duty.endAt);
+    totals.sectorCount += getOperatingSectors(duty.sectors).length;
   }
   return totals;
 }
@@ -91,9 +84,20 @@ export function selectRosterMonth<Item extends Duty>(
   month: RosterMonth,
   homeTimeZone: string,
 ): { duties: Item[]; totals: MonthTotals } {
-  const period = createAllDayPeriod(month, addCalendarDays(addRosterMonths(month, 1), -1), homeTimeZone);
-  const monthDuties = duties.filter((duty) => doDutiesOverlap(duty, period));
-  return { duties: monthDuties, totals: calculateTotals(monthDuties, period) };
+  const lastMonthDate = addCalendarDays(addRosterMonths(month, 1), -1);
+  const period = createAllDayPeriod(month, lastMonthDate, homeTimeZone);
+  const monthDuties = duties.filter((duty) => {
+    if (!doDutiesOverlap(duty, period)) return false;
+    const { firstDate, lastDate } = getDutyDates(duty, homeTimeZone);
+    return firstDate <= lastMonthDate && lastDate >= month;
+  });
+  const freeDays = listCalendarDays(monthDuties, month, homeTimeZone).filter((day) =>
+    day.duties.some(({ type }) => !isWorkingType(type)),
+  );
+  return {
+    duties: monthDuties,
+    totals: { ...calculateWorkTotals(monthDuties, period), freeDayCount: freeDays.length },
+  };
 }
 
 export function listMonthStats({
@@ -124,7 +128,7 @@ export function listCalendarDays<Item extends Duty>(
   month: RosterMonth,
   homeTimeZone: string,
 ): { date: CalendarDate; duties: Item[] }[] {
-  const entries = monthDuties.map((duty) => ({ duty, ...getLocalDateRange(duty, homeTimeZone) }));
+  const entries = monthDuties.map((duty) => ({ duty, ...getDutyDates(duty, homeTimeZone) }));
   const days = [];
   for (let date = month; date < addRosterMonths(month, 1); date = addCalendarDays(date, 1)) {
     const dayEntries = entries.filter(({ duty, firstDate, lastDate }) =>

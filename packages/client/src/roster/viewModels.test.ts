@@ -1,6 +1,7 @@
 import { DAY_MS, type Duty, getFdpTable, HOUR_MS } from '@downroute/aviation';
 
 import { createDuty, createSector, parseTime } from '../../../aviation/src/roster/tests/builders';
+import { createDutyValues } from './dutyFormValues';
 import { convertDutyToRecord, convertRecordToDuty } from './dutyRecords';
 import { describeDutyStatus, formatCountdown } from './dutyStatus';
 import { describeDutyRow } from './dutyText';
@@ -82,6 +83,43 @@ it('shows leave on each of its days, and a night duty on the day of its report o
     '2027-10-10',
     '2027-10-11',
   ]);
+});
+
+describe('leave from 25 to 31 October whose midnights are in UTC', () => {
+  const leave = createDuty('25 00:00', '31 00:00', {
+    type: 'annual_leave',
+    isAllDay: true,
+    endAt: new Date('2027-11-01T00:00Z'),
+  });
+
+  it.each([ZONE, 'America/New_York'])('keeps its dates at a home base in %s', (timeZone) => {
+    expect(describeDutyRow(leave, timeZone)).toMatchObject({
+      dayOfMonth: '25',
+      secondaryTimes: 'to Sun 31 Oct',
+    });
+    expect(createDutyValues(leave, timeZone)).toMatchObject({ date: '2027-10-25', lastDate: '2027-10-31' });
+  });
+
+  it('is not in November', () => {
+    expect(selectRosterMonth([leave], '2027-11-01', ZONE)).toMatchObject({
+      duties: [],
+      totals: { freeDayCount: 0 },
+    });
+  });
+
+  it('counts a day off within it once', () => {
+    const dayOff = createDuty('25 22:00', '26 22:00', { type: 'off', isAllDay: true });
+    expect(selectRosterMonth([leave, dayOff], '2027-10-01', ZONE).totals.freeDayCount).toBe(7);
+  });
+});
+
+it('opens an all-day event that was imported as a flight with its local days', () => {
+  const duty = createDuty('04 22:00', '06 22:00', { isAllDay: true });
+  expect(createDutyValues(duty, ZONE)).toMatchObject({
+    date: '2027-10-05',
+    lastDate: '2027-10-06',
+    isAllDay: true,
+  });
 });
 
 it('converts a duty to a record and back', () => {

@@ -2,12 +2,14 @@ import {
   FLIGHT_ENDS,
   formatBlockTimeHint,
   formatEntryDurations,
+  FULL_DAY_LABEL,
   type LogEntryEditor,
 } from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Checkbox } from '../roster/Checkbox';
 import { AirportField, Card, Column, Icon, Row, Text, TimeField } from '../ui';
 
 function Readout({ label, text, color }: { label: string; text: string; color: string }): ReactElement {
@@ -65,6 +67,15 @@ export function RouteCard({ editor }: { editor: LogEntryEditor }): ReactElement 
           </Column>
         ))}
       </Row>
+      {editor.hasEqualTimes && (
+        <Checkbox
+          label={FULL_DAY_LABEL}
+          isChecked={values.isFullDay}
+          onPress={() => changeValues({ isFullDay: !values.isFullDay })}
+        >
+          <Text variant="small">{FULL_DAY_LABEL}</Text>
+        </Checkbox>
+      )}
       <Row align="stretch" style={styles.pair}>
         <Readout label="Block time" text={blockTime} color={colors.accent} />
         <Readout label="Night time" text={nightTime} color={colors.night} />

@@ -1,7 +1,7 @@
 import { confirmAction, DISCARD_CHANGES_DIALOG, type StoredDuty, useCallOutForm } from '@downroute/client';
 import type { ReactElement } from 'react';
 
-import { Column, Row, Sheet, SubmitButton, Text } from '../ui';
+import { Column, Field, Row, SegmentedControl, Sheet, SubmitButton, Text } from '../ui';
 import { DutyTimeField } from './editor/DutyTimeField';
 import { SectorList } from './editor/SectorList';
 import { TimeModeField } from './editor/TimeModeField';
@@ -31,6 +31,11 @@ export function CallOutSheet({ standby, onClose, onSaved }: CallOutSheetProps): 
           <TimeModeField value={form.values.timeMode} onChange={form.setTimeMode} />
         </Column>
       </Row>
+      {form.reportDateChoice && (
+        <Field label="Report date (UTC)">
+          <SegmentedControl label="Report date" {...form.reportDateChoice} />
+        </Field>
+      )}
       <SectorList form={form} />
       <SubmitButton label="Confirm call-out" form={form} />
     </Sheet>

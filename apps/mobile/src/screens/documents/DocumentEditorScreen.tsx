@@ -122,6 +122,7 @@ function DocumentForm({ document }: { document?: DocumentRecord }): ReactElement
               label="Issue date"
               value={values.issueDate}
               onChange={(issueDate) => changeValues({ issueDate })}
+              error={form.formState.errors.issueDate?.message}
             />
             {values.hasExpiry && (
               <DateField

@@ -1,16 +1,14 @@
 import {
-  combineEntries,
   type ConflictOption,
-  describeConflict,
   describeFlight,
   type EntryConflict,
   type EntryDifference,
-  useClient,
+  useConflictReview,
   useOpenedConflict,
 } from '@downroute/client';
 import { colors, createTint, radii, spacing } from '@downroute/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LogbookGate } from '../../components/logbook/LogbookGate';
@@ -65,11 +63,11 @@ function DifferenceChoice({ difference, choice, onChange }: DifferenceProps): Re
 }
 
 function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement {
-  const client = useClient();
   const navigation = useNavigation();
-  const [choices, setChoices] = useState<Record<string, ConflictOption>>({});
-  const { writeId, mine, theirs, differences } = conflict;
-  const entry = mine ?? theirs;
+  const review = useConflictReview(conflict);
+  const { title, message } = review;
+  const entry = conflict.theirs ?? conflict.mine;
+  const subtitle = entry ? describeFlight(entry) : undefined;
 
   function finishReview(change: Promise<void>): Promise<void> {
     return change.then(() => {
@@ -78,43 +76,40 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
     }, showErrorToast);
   }
 
-  if (!mine || !theirs) {
-    const keepMine = (): Promise<void> => finishReview(client.keepMine(writeId));
-    const keepTheirs = (): Promise<void> => finishReview(client.keepTheirs(writeId));
+  if (review.isDeletion) {
     return (
-      <Screen title={TITLE}>
-        <EmptyState
-          icon="git-compare-outline"
-          title={mine ? 'Edited here, deleted on another device' : 'Deleted here, edited on another device'}
-          message={entry ? describeFlight(entry) : ''}
-        >
-          <Button label="Keep the entry" onPress={mine ? keepMine : keepTheirs} />
-          <Button label="Delete the entry" variant="danger" onPress={mine ? keepTheirs : keepMine} />
+      <Screen title={TITLE} subtitle={subtitle}>
+        <EmptyState icon="git-compare-outline" title={title} message={message}>
+          <Button label="Keep the entry" onPress={() => finishReview(review.keepEntry())} />
+          <Button
+            label="Delete the entry"
+            variant="danger"
+            onPress={() => finishReview(review.deleteEntry())}
+          />
         </EmptyState>
       </Screen>
     );
   }
 
-  const isChosen = differences.every(({ label }) => label in choices);
   return (
     <Screen
       title={TITLE}
-      subtitle={describeFlight(theirs)}
+      subtitle={subtitle}
       footer={
         <Button
           label="Save as one entry"
-          disabled={!isChosen}
-          onPress={() => finishReview(combineEntries(client, conflict, Object.values(choices)))}
+          disabled={!review.hasAllChoices}
+          onPress={() => finishReview(review.saveChoices())}
         />
       }
     >
-      <Notice icon="git-compare-outline" {...describeConflict(conflict)} />
-      {differences.map((difference) => (
+      <Notice icon="git-compare-outline" title={title} message={message} />
+      {conflict.differences.map((difference) => (
         <DifferenceChoice
           key={difference.label}
           difference={difference}
-          choice={choices[difference.label]}
-          onChange={(option) => setChoices({ ...choices, [difference.label]: option })}
+          choice={review.choices[difference.label]}
+          onChange={(option) => review.chooseOption(difference.label, option)}
         />
       ))}
     </Screen>

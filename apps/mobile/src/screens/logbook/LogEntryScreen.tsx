@@ -30,7 +30,6 @@ import {
   SubmitButton,
 } from '../../components/ui';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
-import { confirmAction } from '../../store/dialog';
 
 /** With `id` it edits that entry, with `sectorId` it logs that roster sector, and otherwise it starts blank. */
 type Params = { id?: string; sectorId?: string } | undefined;
@@ -41,14 +40,12 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
   const editor = useLogEntryEditor({
     entry,
     sector,
-    confirmWarning: (warning) =>
-      confirmAction({ ...warning, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }),
     onSaved: () => {
       showToast(entry ? 'Entry updated' : 'Flight logged');
       closeEditor();
     },
   });
-  const { form, values, changeValues } = editor;
+  const { form, values, changeValues, diversionNotice } = editor;
   const closeEditor = useDiscardConfirmation(form.formState.isDirty);
   const write = useRecordWrites('logEntry').get(entry?.id ?? '');
 
@@ -96,9 +93,7 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
               error={form.formState.errors.date?.message}
             />
             <RouteCard editor={editor} />
-            {sector && values.arr.length === 4 && values.arr !== sector.arr && (
-              <Notice icon="git-branch-outline" title={`Diversion: the roster has ${sector.arr}`} />
-            )}
+            {diversionNotice && <Notice icon="git-branch-outline" title={diversionNotice} />}
             <LandingCard editor={editor} />
           </>
         }

@@ -1,6 +1,6 @@
 import { EXPORT_SCOPE_OPTIONS, useIsPro, useLogbookExport } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { LogbookGate } from '../../components/logbook/LogbookGate';
 import { IncompleteNotice } from '../../components/logbook/LogbookPrompts';
@@ -24,17 +24,14 @@ function ExportForm(): ReactElement {
   const { pdf } = useServices();
   const isPro = useIsPro();
   const logbookExport = useLogbookExport();
-  const { result, hasRange, setHasRange, range, setRange, pilotName, stats } = logbookExport;
-  const [isExporting, setIsExporting] = useState(false);
+  const { result, hasRange, setHasRange, range, setRange, pilotName, stats, isExporting } = logbookExport;
 
-  async function exportPdf(): Promise<void> {
-    setIsExporting(true);
-    await pdf
-      .sharePdf(logbookExport.renderHtml(), FILE_NAME)
+  function exportPdf(): Promise<void> {
+    return logbookExport
+      .exportSelection((html) => pdf.sharePdf(html, FILE_NAME))
       .catch(() =>
         showErrorToast('The PDF could not be created. Free up some space or choose a shorter range.'),
       );
-    setIsExporting(false);
   }
 
   return (
@@ -43,7 +40,7 @@ function ExportForm(): ReactElement {
       footer={
         isPro ? (
           <Button
-            label="Create PDF"
+            label={isExporting ? 'Creating PDF…' : 'Create PDF'}
             icon="share-outline"
             isLoading={isExporting}
             disabled={!logbookExport.canExport}

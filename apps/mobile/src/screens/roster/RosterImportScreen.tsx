@@ -1,7 +1,13 @@
-import { formatImportAction, listFloatingZoneOptions, useHomeBase, useRosterImport } from '@downroute/client';
+import {
+  formatImportAction,
+  listFloatingZoneOptions,
+  READING_FILE_TEXT,
+  useHomeBase,
+  useRosterImport,
+} from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { ImportPreviewList } from '../../components/roster/import/ImportPreviewList';
 import {
@@ -25,38 +31,29 @@ export function RosterImportScreen(): ReactElement {
   const navigation = useNavigation();
   const { files } = useServices();
   const requestReminderPermission = useReminderPermissionRequest();
-  const {
-    preview,
-    fileError,
-    floatingTimeZone,
-    openFile,
-    setFloatingTimeZone,
-    confirmImport,
-    toggleRow,
-    setType,
-  } = useRosterImport();
-  const [isBusy, setIsBusy] = useState(false);
+  const rosterImport = useRosterImport();
+  const { preview, fileError, floatingTimeZone, isReading } = rosterImport;
   const zoneOptions = listFloatingZoneOptions(useHomeBase());
+  const readingButton = isReading && <Button label={READING_FILE_TEXT} isLoading onPress={() => undefined} />;
 
-  async function runAction(action: () => Promise<void>): Promise<void> {
-    setIsBusy(true);
-    await action().catch(showErrorToast);
-    setIsBusy(false);
+  function chooseFile(): Promise<void> {
+    return files
+      .pickFile()
+      .then((file) => (file ? rosterImport.openFile(file) : undefined))
+      .catch(showErrorToast);
   }
 
-  const chooseFile = (): Promise<void> =>
-    runAction(async () => {
-      const file = await files.pickFile();
-      if (file) await openFile(file);
-    });
+  function setFloatingTimeZone(timeZone: string): void {
+    rosterImport.setFloatingTimeZone(timeZone).catch(showErrorToast);
+  }
 
-  const importDuties = (): Promise<void> =>
-    runAction(async () => {
-      await confirmImport();
+  function importDuties(): Promise<void> {
+    return rosterImport.confirmImport().then(() => {
       navigation.goBack();
       showToast('Roster imported');
       void requestReminderPermission();
-    });
+    }, showErrorToast);
+  }
 
   if (!preview) {
     return (
@@ -70,12 +67,13 @@ export function RosterImportScreen(): ReactElement {
             'Export your roster from your crew system or roster app as a calendar file (.ics).'
           }
         >
-          <Button
-            label={fileError ? 'Choose another file' : 'Choose file'}
-            icon="folder-open-outline"
-            isLoading={isBusy}
-            onPress={chooseFile}
-          />
+          {readingButton || (
+            <Button
+              label={fileError ? 'Choose another file' : 'Choose file'}
+              icon="folder-open-outline"
+              onPress={chooseFile}
+            />
+          )}
         </EmptyState>
         <ListGroup>
           <ListRow
@@ -103,7 +101,7 @@ export function RosterImportScreen(): ReactElement {
   const { hasFloatingTimes } = preview.roster;
   if (hasFloatingTimes && floatingTimeZone === undefined) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={TITLE} footer={readingButton}>
         <EmptyState
           icon="globe-outline"
           title="Which time zone does this file use?"
@@ -124,23 +122,22 @@ export function RosterImportScreen(): ReactElement {
   }
 
   const actionLabel = formatImportAction(preview);
+  const actionButton = actionLabel ? (
+    <Button label={actionLabel} isLoading={rosterImport.isSaving} onPress={importDuties} />
+  ) : (
+    <Button label="Nothing to import. Close" variant="secondary" onPress={() => navigation.goBack()} />
+  );
   return (
     <Screen
       title={TITLE}
       isScrollable={false}
       actions={<IconButton icon="folder-open-outline" label="Choose another file" onPress={chooseFile} />}
-      footer={
-        actionLabel ? (
-          <Button label={actionLabel} isLoading={isBusy} onPress={importDuties} />
-        ) : (
-          <Button label="Nothing to import. Close" variant="secondary" onPress={() => navigation.goBack()} />
-        )
-      }
+      footer={readingButton || actionButton}
     >
       <ImportPreviewList
         preview={preview}
-        toggleRow={toggleRow}
-        setType={setType}
+        toggleRow={rosterImport.toggleRow}
+        setType={rosterImport.setType}
         zoneControl={
           hasFloatingTimes ? (
             <Field label="The file’s times are in">

@@ -4,6 +4,7 @@ import {
   FLIGHT_ENDS,
   formatBlockTimeHint,
   formatEntryDurations,
+  FULL_DAY_LABEL,
   listAircraftSuggestions,
   type LogEntryEditor,
   MAX_LANDING_COUNT,
@@ -76,6 +77,13 @@ export function RouteCard({ editor }: CardProps): ReactElement {
         <Readout label="Block time" text={blockTime} color={colors.accent} />
         <Readout label="Night time" text={nightTime} color={colors.night} />
       </div>
+      {editor.hasEqualTimes && (
+        <Checkbox
+          label={FULL_DAY_LABEL}
+          value={values.isFullDay}
+          onChange={(isFullDay) => changeValues({ isFullDay })}
+        />
+      )}
     </Card>
   );
 }

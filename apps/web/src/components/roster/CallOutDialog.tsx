@@ -7,7 +7,7 @@ import {
 } from '@downroute/client';
 import type { ReactElement } from 'react';
 
-import { Dialog, Form, Grid, showErrorToast, showToast, Text } from '../ui';
+import { Choice, Dialog, Field, Form, Grid, showErrorToast, showToast, Text } from '../ui';
 import { DutyTimeField, TimeModeField } from './DutyFields';
 import { SectorList } from './SectorList';
 
@@ -42,6 +42,11 @@ export function CallOutDialog({
           <DutyTimeField form={form} name="reportTime" label="Report time" />
           <TimeModeField value={form.values.timeMode} onChange={form.setTimeMode} />
         </Grid>
+        {form.reportDateChoice && (
+          <Field label="Report date (UTC)">
+            <Choice label="Report date" appearance="segments" {...form.reportDateChoice} />
+          </Field>
+        )}
         <SectorList form={form} />
       </Form>
     </Dialog>

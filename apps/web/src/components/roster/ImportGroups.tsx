@@ -3,19 +3,22 @@ import {
   describeDutyRow,
   describeSkippedEvent,
   DUTY_TYPE_OPTIONS,
-  IMPORT_GROUPS,
   type ImportPreview,
   type ImportRow,
   listImportNotes,
+  listImportRows,
   type RosterImport,
   useHomeBase,
 } from '@downroute/client';
 import { colors, dutyToneColors } from '@downroute/theme';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
-import { Card, Column, Row, Section, Text } from '../ui';
+import { Column, Row, Section, Text } from '../ui';
+import { VirtualList } from '../ui/VirtualList';
 import { DutySummary } from './DutyRow';
 import styles from './RosterImport.module.css';
+
+const ESTIMATED_ROW_HEIGHT = 72;
 
 type RowActions = Pick<RosterImport, 'toggleRow' | 'setType'>;
 
@@ -78,22 +81,18 @@ export function ImportGroups({
   rowsByGroup,
   ...actions
 }: RowActions & Pick<ImportPreview, 'rowsByGroup'>): ReactElement {
+  const rows = useMemo(() => listImportRows(rowsByGroup), [rowsByGroup]);
   return (
-    <Column gap="lg">
-      {IMPORT_GROUPS.filter(({ key }) => rowsByGroup[key].length > 0).map(({ key, title, tone }) => (
-        <Section
-          key={key}
-          title={title}
-          color={dutyToneColors[tone]}
-          detail={String(rowsByGroup[key].length)}
-        >
-          <Card isFlush>
-            {rowsByGroup[key].map((row) => (
-              <PreviewRow key={row.key} row={row} {...actions} />
-            ))}
-          </Card>
-        </Section>
-      ))}
-    </Column>
+    <VirtualList
+      rows={rows}
+      estimatedRowHeight={ESTIMATED_ROW_HEIGHT}
+      renderRow={(row) =>
+        row.kind === 'heading' ? (
+          <Section title={row.title} color={dutyToneColors[row.tone]} detail={String(row.rowCount)} />
+        ) : (
+          <PreviewRow row={row} {...actions} />
+        )
+      }
+    />
   );
 }

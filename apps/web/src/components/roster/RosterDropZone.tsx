@@ -1,4 +1,4 @@
-import type { RosterFile } from '@downroute/client';
+import { READING_FILE_TEXT, type RosterFile } from '@downroute/client';
 import { type DragEvent, type ReactElement, useState } from 'react';
 import { IoCalendarOutline } from 'react-icons/io5';
 
@@ -7,12 +7,15 @@ import styles from './RosterImport.module.css';
 
 export function RosterDropZone({
   isCompact,
+  isReading,
   onFile,
 }: {
-  isCompact?: boolean;
+  isCompact: boolean;
+  isReading: boolean;
   onFile: (file: RosterFile) => void;
 }): ReactElement {
   const [isDragging, setIsDragging] = useState(false);
+  const prompt = isCompact ? 'Drop or choose another file' : 'Drop your roster file here, or choose it';
 
   function openFile(file: File | undefined): void {
     if (file) onFile({ name: file.name, byteCount: file.size, readText: () => file.text() });
@@ -33,8 +36,8 @@ export function RosterDropZone({
       onDrop={handleDrag}
     >
       <IconTile icon={IoCalendarOutline} size={isCompact ? 36 : 64} />
-      <Text variant={isCompact ? 'small' : 'heading'}>
-        {isCompact ? 'Drop or choose another file' : 'Drop your roster file here, or choose it'}
+      <Text variant={isCompact ? 'small' : 'heading'} aria-live="polite">
+        {isReading ? READING_FILE_TEXT : prompt}
       </Text>
       {!isCompact && (
         <Text variant="small">

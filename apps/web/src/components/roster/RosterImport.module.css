@@ -40,8 +40,11 @@
 }
 .row {
   padding: var(--spacing-sm) var(--spacing-md);
-  content-visibility: auto;
-  contain-intrinsic-size: auto 60px;
+  /* Halves the gap that VirtualList leaves between rows. */
+  margin-bottom: -6px;
+  background: var(--color-card);
+  border: 1px solid var(--color-border);
+  border-radius: var(--radius-button);
 }
 .duty {
   display: flex;

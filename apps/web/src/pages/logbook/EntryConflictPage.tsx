@@ -1,14 +1,12 @@
 import {
-  combineEntries,
   type ConflictOption,
-  describeConflict,
   describeFlight,
   type EntryConflict,
   type EntryDifference,
-  useClient,
+  useConflictReview,
   useOpenedConflict,
 } from '@downroute/client';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { IoCheckmarkDoneOutline, IoGitCompareOutline } from 'react-icons/io5';
 import { useNavigate, useParams } from 'react-router';
 
@@ -62,10 +60,9 @@ function DifferenceChoice({
 }
 
 function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement {
-  const client = useClient();
   const navigate = useNavigate();
-  const [choices, setChoices] = useState<Record<string, ConflictOption>>({});
-  const { writeId, mine, theirs, differences } = conflict;
+  const review = useConflictReview(conflict);
+  const { title, message } = review;
 
   function finishReview(change: Promise<void>): Promise<void> {
     return change.then(() => {
@@ -74,36 +71,34 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
     }, showErrorToast);
   }
 
-  if (!mine || !theirs) {
-    const keepMine = (): Promise<void> => finishReview(client.keepMine(writeId));
-    const keepTheirs = (): Promise<void> => finishReview(client.keepTheirs(writeId));
+  if (review.isDeletion) {
     return (
-      <EmptyState
-        icon={IoGitCompareOutline}
-        title={mine ? 'Edited here, deleted on another device' : 'Deleted here, edited on another device'}
-        message="Choose whether this flight stays in your logbook."
-      >
-        <Button label="Keep the entry" onClick={mine ? keepMine : keepTheirs} />
-        <Button label="Delete the entry" variant="danger" onClick={mine ? keepTheirs : keepMine} />
+      <EmptyState icon={IoGitCompareOutline} title={title} message={message}>
+        <Button label="Keep the entry" onClick={() => finishReview(review.keepEntry())} />
+        <Button
+          label="Delete the entry"
+          variant="danger"
+          onClick={() => finishReview(review.deleteEntry())}
+        />
       </EmptyState>
     );
   }
 
   return (
     <>
-      <Notice {...describeConflict(conflict)} />
-      {differences.map((difference) => (
+      <Notice title={title} message={message} />
+      {conflict.differences.map((difference) => (
         <DifferenceChoice
           key={difference.label}
           difference={difference}
-          choice={choices[difference.label]}
-          onChange={(option) => setChoices({ ...choices, [difference.label]: option })}
+          choice={review.choices[difference.label]}
+          onChange={(option) => review.chooseOption(difference.label, option)}
         />
       ))}
       <Button
         label="Save as one entry"
-        disabled={!differences.every(({ label }) => label in choices)}
-        onClick={() => finishReview(combineEntries(client, conflict, Object.values(choices)))}
+        disabled={!review.hasAllChoices}
+        onClick={() => finishReview(review.saveChoices())}
       />
     </>
   );

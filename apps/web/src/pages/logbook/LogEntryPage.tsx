@@ -1,5 +1,4 @@
 import {
-  confirmAction,
   deleteLogEntry,
   type LogEntryRecord,
   type RosterSector,
@@ -35,14 +34,12 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
   const editor = useLogEntryEditor({
     entry,
     sector,
-    confirmWarning: (warning) =>
-      confirmAction({ ...warning, confirmLabel: 'Save anyway', cancelLabel: 'Keep editing' }),
     onSaved: () => {
       showToast(entry ? 'Entry updated' : 'Flight logged');
       closeEditor(returnPath);
     },
   });
-  const { form, values } = editor;
+  const { form, diversionNotice } = editor;
   const closeEditor = useDiscardConfirmation(form.formState.isDirty);
   const write = useRecordWrites('logEntry').get(entry?.id ?? '');
 
@@ -82,9 +79,7 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
         <Grid>
           <Column gap="lg">
             <RouteCard editor={editor} />
-            {sector && values.arr.length === 4 && values.arr !== sector.arr && (
-              <Notice title={`Diversion: the roster has ${sector.arr}`} />
-            )}
+            {diversionNotice && <Notice title={diversionNotice} />}
             <LandingCard editor={editor} />
           </Column>
           <AircraftCard editor={editor} />

@@ -21,14 +21,17 @@ import {
 import styles from './Logbook.module.css';
 
 /** Opens the print dialog for `html` once. The sandbox allows no script in the document. */
-function PrintFrame({ html }: { html: string }): ReactElement {
+function PrintFrame({ html, onPrinted }: { html: string; onPrinted: () => void }): ReactElement {
   return (
     <iframe
       title="Logbook print layout"
       sandbox="allow-modals allow-same-origin"
       srcDoc={html}
       className={styles.printFrame}
-      onLoad={({ currentTarget }) => currentTarget.contentWindow?.print()}
+      onLoad={({ currentTarget }) => {
+        currentTarget.contentWindow?.print();
+        onPrinted();
+      }}
     />
   );
 }
@@ -37,7 +40,7 @@ export function LogbookExportPage(): ReactElement {
   const isPro = useIsPro();
   const logbookExport = useLogbookExport();
   const { hasRange, range, setRange, selection } = logbookExport;
-  const [printJob, setPrintJob] = useState<{ id: number; html: string }>();
+  const [printJob, setPrintJob] = useState<{ id: number; html: string; isLoading: boolean }>();
 
   return (
     <Page
@@ -86,7 +89,12 @@ export function LogbookExportPage(): ReactElement {
                 label="Print logbook"
                 icon={IoPrintOutline}
                 disabled={!logbookExport.canExport}
-                onClick={() => setPrintJob({ id: Date.now(), html: logbookExport.renderHtml() })}
+                isLoading={logbookExport.isExporting || printJob?.isLoading}
+                onClick={() =>
+                  logbookExport.exportSelection((html) =>
+                    setPrintJob({ id: Date.now(), html, isLoading: true }),
+                  )
+                }
               />
               <Text variant="caption" align="center">
                 For a file, choose “Save as PDF” in the print dialog.
@@ -106,7 +114,13 @@ export function LogbookExportPage(): ReactElement {
           <PaperSpread page={getLogbookPage(selection, 0)} />
         </Section>
       )}
-      {printJob && <PrintFrame key={printJob.id} html={printJob.html} />}
+      {printJob && (
+        <PrintFrame
+          key={printJob.id}
+          html={printJob.html}
+          onPrinted={() => setPrintJob({ ...printJob, isLoading: false })}
+        />
+      )}
     </Page>
   );
 }

@@ -8,7 +8,7 @@ import {
   useRosterImport,
 } from '@downroute/client';
 import { dutyToneColors } from '@downroute/theme';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { IoGlobeOutline } from 'react-icons/io5';
 import { useNavigate } from 'react-router';
 
@@ -60,24 +60,20 @@ function PreviewSummary({
 export function RosterImportPage(): ReactElement {
   const navigate = useNavigate();
   const homeBase = useHomeBase();
-  const {
-    preview,
-    fileError,
-    floatingTimeZone,
-    openFile,
-    setFloatingTimeZone,
-    confirmImport,
-    toggleRow,
-    setType,
-  } = useRosterImport();
-  const [isSaving, setIsSaving] = useState(false);
+  const rosterImport = useRosterImport();
+  const { preview, fileError, floatingTimeZone, isReading } = rosterImport;
   const zoneOptions = listFloatingZoneOptions(homeBase);
   const dropZone = (
     <RosterDropZone
       isCompact={preview !== undefined}
-      onFile={(file) => void openFile(file).catch(showErrorToast)}
+      isReading={isReading}
+      onFile={(file) => void rosterImport.openFile(file).catch(showErrorToast)}
     />
   );
+
+  function setFloatingTimeZone(timeZone: string): void {
+    rosterImport.setFloatingTimeZone(timeZone).catch(showErrorToast);
+  }
 
   if (!preview) {
     return (
@@ -107,20 +103,16 @@ export function RosterImportPage(): ReactElement {
             />
           ))}
         </EmptyState>
+        {dropZone}
       </Page>
     );
   }
 
-  async function importDuties(): Promise<void> {
-    setIsSaving(true);
-    try {
-      await confirmImport();
+  function importDuties(): Promise<void> {
+    return rosterImport.confirmImport().then(() => {
       showToast('Roster imported');
-      await navigate(range ? getPeriodRosterPath(range, homeBase.homeTimeZone) : '/roster');
-    } catch (error) {
-      showErrorToast(error);
-      setIsSaving(false);
-    }
+      return navigate(range ? getPeriodRosterPath(range, homeBase.homeTimeZone) : '/roster');
+    }, showErrorToast);
   }
 
   const actionLabel = formatImportAction(preview);
@@ -143,12 +135,16 @@ export function RosterImportPage(): ReactElement {
           <Button
             label={actionLabel ?? 'Nothing to import'}
             disabled={!actionLabel}
-            isLoading={isSaving}
+            isLoading={isReading || rosterImport.isSaving}
             onClick={importDuties}
           />
           {dropZone}
         </Column>
-        <ImportGroups rowsByGroup={preview.rowsByGroup} toggleRow={toggleRow} setType={setType} />
+        <ImportGroups
+          rowsByGroup={preview.rowsByGroup}
+          toggleRow={rosterImport.toggleRow}
+          setType={rosterImport.setType}
+        />
       </div>
     </Page>
   );

@@ -1,10 +1,8 @@
 import type { Duty } from '@downroute/aviation';
 import {
-  IMPORT_GROUPS,
-  type ImportGroupHeading,
   type ImportPreview,
-  type ImportRow,
   type RosterImport,
+  listImportRows,
   listImportStats,
   summarizeImport,
   useHomeBase,
@@ -18,8 +16,6 @@ import { Column, HeroCard, ListCell, Notice, SectionHeader, Sheet, StatRow, Text
 import { DutySummary } from '../DutySummary';
 import { DutyTypeChips } from '../DutyTypeChips';
 import { ImportRowCard } from './ImportRowCard';
-
-type ListRow = ImportRow | (ImportGroupHeading & { kind: 'header' });
 
 function PreviewSummary({
   preview: { fileName, roster, rowsByGroup },
@@ -60,14 +56,7 @@ export function ImportPreviewList({
   setType,
 }: ImportPreviewListProps): ReactElement {
   const [retyped, setRetyped] = useState<{ key: string; duty: Duty }>();
-  const { rowsByGroup } = preview;
-  const rows = useMemo(
-    () =>
-      IMPORT_GROUPS.flatMap((group): ListRow[] =>
-        rowsByGroup[group.key].length > 0 ? [{ ...group, kind: 'header' }, ...rowsByGroup[group.key]] : [],
-      ),
-    [rowsByGroup],
-  );
+  const rows = useMemo(() => listImportRows(preview.rowsByGroup), [preview.rowsByGroup]);
 
   return (
     <>
@@ -84,12 +73,12 @@ export function ImportPreviewList({
           </Column>
         }
         renderItem={({ item: row }) =>
-          row.kind === 'header' ? (
+          row.kind === 'heading' ? (
             <Column style={styles.header}>
               <SectionHeader
                 title={row.title}
                 color={dutyToneColors[row.tone]}
-                detail={String(rowsByGroup[row.key].length)}
+                detail={String(row.rowCount)}
               />
             </Column>
           ) : (
