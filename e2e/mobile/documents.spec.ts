@@ -1,4 +1,4 @@
-import { createPilot } from '../support/api';
+import { callApi, createPilot } from '../support/api';
 import { API_URL } from '../support/environment';
 import { getDateFromToday, pickSpecimenPhoto, readRecords } from '../support/logbook';
 import {
@@ -7,10 +7,37 @@ import {
   fillField,
   findButton,
   findText,
+  openTab,
   setOffline,
   signIn,
   test,
 } from '../support/preview';
+import { listScheduledReminders } from '../support/roster';
+
+const AMBER = 'rgb(255, 184, 48)';
+
+test('acceptance check 9: a document that expires in 20 days is amber and has a 7-day reminder', async ({
+  page,
+}) => {
+  // Reykjavik keeps UTC all year, so the home base's date is the UTC date.
+  const pilot = await createPilot({ homeBase: 'BIKF' });
+  await signIn(page, pilot.email);
+  await openTab(page, 'More');
+  await findButton(page, /Documents/).click();
+  await findButton(page, 'Add a document').click();
+  await chooseDate(page, 'Expiry date', getDateFromToday(20));
+  await findButton(page, 'Save document').click();
+
+  const badge = findButton(page, /Expires in 20 days/).getByText('Due', { exact: true });
+  await expect(badge).toHaveCSS('color', AMBER);
+  const fireAt = `${getDateFromToday(13)}T09:00:00Z`;
+  await expect
+    .poll(() => listScheduledReminders(page))
+    .toMatchObject([{ title: 'Medical expires in 7 days', fireAt: new Date(fireAt), isMuted: false }]);
+  await expect
+    .poll(() => callApi('GET', '/me/reminders', undefined, pilot))
+    .toMatchObject({ reminders: [{ kind: 'expiry', fireAt, state: 'scheduled' }] });
+});
 
 test('a failed upload keeps the form, and the photo then opens offline on another device', async ({
   page,

@@ -18,6 +18,7 @@ import {
   createCalendarText,
   getTimeInHours,
   listDuties,
+  listScheduledReminders,
   storeDuty,
 } from '../support/roster';
 
@@ -81,7 +82,7 @@ test('acceptance check 5: a call-out turns the standby into a flight and stops i
     .toMatchObject([{ id, type: 'flight', calledOutAt: expect.any(String) }]);
 });
 
-test('acceptance check 6: a reminder during leave is stored as muted', async ({ page }) => {
+test('acceptance check 6: a reminder during leave is scheduled without sound', async ({ page }) => {
   const pilot = await createPilot();
   await storeDuty(pilot, { type: 'annual_leave', reportAt: getTimeInHours(-24), endAt: getTimeInHours(48) });
   const targetId = await storeDuty(pilot, {
@@ -91,6 +92,7 @@ test('acceptance check 6: a reminder during leave is stored as muted', async ({ 
   });
   await signIn(page, pilot.email);
   await expect(findText(page, /reminder is silent/)).toBeVisible();
+  await expect.poll(() => listScheduledReminders(page)).toMatchObject([{ targetId, isMuted: true }]);
   await expect
     .poll(() => callApi('GET', '/me/reminders', undefined, pilot))
     .toMatchObject({ reminders: [{ targetId, state: 'muted' }] });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { HOUR_MS, MINUTE_MS } from '@downroute/aviation';
+import { HOUR_MS, MINUTE_MS, type Reminder } from '@downroute/aviation';
 import type { Page } from '@playwright/test';
 
 import { callApi, type Pilot } from './api';
@@ -68,4 +68,9 @@ export async function dropRosterFile(page: Page, text: string): Promise<void> {
     return transfer;
   }, text);
   await page.getByText(/^Drop /).dispatchEvent('drop', { dataTransfer });
+}
+
+/** Returns the notifications that the preview has scheduled on its push fake. */
+export function listScheduledReminders(page: Page): Promise<Reminder[]> {
+  return page.evaluate<Reminder[]>('previewPush.scheduledReminders');
 }
