@@ -53,7 +53,7 @@ def test_existing_accounts_are_unverified(old_database: Engine) -> None:
     with old_database.begin() as connection:
         connection.execute(
             text(
-                "INSERT INTO users (id, email, is_moderator) VALUES (:id, 'a@example.com', false)"
+                "INSERT INTO users (id, email, is_moderator) VALUES (:id, 'a@b.example', false)"
             ),
             {"id": uuid4()},
         )
