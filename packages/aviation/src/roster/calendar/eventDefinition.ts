@@ -33,7 +33,6 @@ const MAX_SHORT_TEXT_LENGTH = 500;
 const MAX_DESCRIPTION_LENGTH = 20_000;
 const MAX_UID_LENGTH = 200;
 // RFC 5545 forbids these in text, and the server rejects a whole import for one.
-// eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\0-\x08\x0b-\x1f\x7f]/g;
 // jCal renders a date that lacks VALUE=DATE as "2027-03-12T::".
 const JCAL_TIME = /^(\d{4})-(\d\d)-(\d\d)(?:T(?:(\d\d):(\d\d):(?:\d\d)?(Z)?|::))?$/;
