@@ -1,6 +1,5 @@
+import type { GroundMapStore } from '@downroute/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import type { GroundMapStore } from '../../apps/mobile/src/services/groundMapStore';
 
 const KEY_PREFIX = 'ground-maps/';
 

@@ -1,4 +1,4 @@
-import type { GroundMapStore } from '../../apps/mobile/src/services/groundMapStore';
+import type { GroundMapStore } from '@downroute/client';
 
 export function createFakeGroundMapStore(): GroundMapStore {
   const textByIcao = new Map<string, string>();

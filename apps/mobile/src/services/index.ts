@@ -1,17 +1,20 @@
-import type { ClientOptions, OpenSocket } from '@downroute/client';
+import type {
+  ClientOptions,
+  GroundMapStore,
+  LocationService,
+  OpenSocket,
+  WeatherCache,
+} from '@downroute/client';
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
 import type { DatePickerProps } from './datePicker';
 import type { Files } from './files';
-import type { GroundMapStore } from './groundMapStore';
-import type { Location } from './location';
 import type { Pdf } from './pdf';
 import type { Photos } from './photos';
 import type { PlatformSignIn } from './platformSignIn';
 import type { Push } from './push';
 import type { ScreenPrivacy } from './screenPrivacy';
-import type { WeatherCache } from './weatherCache';
 import type { Widgets } from './widgets';
 
 /** Everything that touches the device or an outside service. An entry point passes it to `registerApp`. */
@@ -23,7 +26,7 @@ export interface AppServices extends Pick<
   DatePicker: ComponentType<DatePickerProps>;
   files: Files;
   groundMapStore: GroundMapStore;
-  location: Location;
+  location: LocationService;
   openSocket: OpenSocket;
   pdf: Pdf;
   photos: Photos;

@@ -19,3 +19,9 @@ export const DATA_CREDITS = [
     credit: 'Fraunces, JetBrains Mono, Chakra Petch and DSEG, under the SIL Open Font License.',
   },
 ] as const;
+
+export const NAVIGATION_WARNING = {
+  title: 'Not for navigational use',
+  message:
+    "Plan and fly with official sources and your operator's manuals. Duty limits and decodings here are advisory.",
+} as const;

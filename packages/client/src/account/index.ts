@@ -1,4 +1,5 @@
 export * from './actionForm';
+export * from './authFields';
 export * from './authForms';
 export * from './conflictDifferences';
 export * from './connectionSummary';

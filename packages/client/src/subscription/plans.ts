@@ -26,7 +26,7 @@ export const PRO_BENEFITS = [
   {
     id: 'weather',
     title: 'Watch and widget weather',
-    description: 'METAR and TAF on your wrist, home screen and lock screen.',
+    description: 'The METAR in your widgets, with the TAF on Apple Watch.',
   },
   {
     id: 'export',

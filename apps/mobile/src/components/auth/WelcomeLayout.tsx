@@ -1,11 +1,12 @@
 import { colors, spacing } from '@downroute/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Column, IconButton, Row, Text } from '../ui';
 import { Background } from '../ui/Background';
+import { FormScrollView } from '../ui/FormScrollView';
 
 interface WelcomeLayoutProps {
   title: string;
@@ -29,10 +30,7 @@ export function WelcomeLayout({
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Background />
       <SafeAreaView style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, isTablet && styles.centered]}
-        >
+        <FormScrollView contentContainerStyle={[styles.content, isTablet && styles.centered]}>
           <Row style={styles.header}>
             {onBack && (
               <IconButton
@@ -52,7 +50,7 @@ export function WelcomeLayout({
             <Text color={colors.textSoft}>{message}</Text>
           </Column>
           <Column gap="lg">{children}</Column>
-        </ScrollView>
+        </FormScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

@@ -1,31 +1,8 @@
+import { AUTH_FIELDS } from '@downroute/client';
+
 const PLAIN_TEXT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-export const EMAIL_FIELD = {
-  ...PLAIN_TEXT,
-  name: 'email',
-  label: 'Email',
-  inputMode: 'email',
-  autoComplete: 'email',
-} as const;
-
-export const PASSWORD_FIELD = {
-  ...PLAIN_TEXT,
-  name: 'password',
-  label: 'Password',
-  secureTextEntry: true,
-  autoComplete: 'current-password',
-} as const;
-
-export const NEW_PASSWORD_FIELD = {
-  ...PASSWORD_FIELD,
-  autoComplete: 'new-password',
-  hint: 'At least 8 characters',
-} as const;
-
-export const CODE_FIELD = {
-  name: 'code',
-  label: 'Code',
-  inputMode: 'numeric',
-  autoComplete: 'one-time-code',
-  placeholder: '6 digits',
-} as const;
+export const EMAIL_FIELD = { ...AUTH_FIELDS.email, ...PLAIN_TEXT, inputMode: 'email' } as const;
+export const PASSWORD_FIELD = { ...AUTH_FIELDS.password, ...PLAIN_TEXT, secureTextEntry: true } as const;
+export const NEW_PASSWORD_FIELD = { ...PASSWORD_FIELD, ...AUTH_FIELDS.newPassword } as const;
+export const CODE_FIELD = AUTH_FIELDS.code;

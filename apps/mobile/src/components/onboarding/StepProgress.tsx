@@ -21,6 +21,6 @@ export function StepProgress({
 }
 
 const styles = StyleSheet.create({
-  segment: { flex: 1, height: 4, borderRadius: radii.round, backgroundColor: colors.border },
+  segment: { flex: 1, height: 4, borderRadius: radii.round, backgroundColor: colors.inputBorder },
   reachedSegment: { backgroundColor: colors.accent },
 });

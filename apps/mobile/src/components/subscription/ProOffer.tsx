@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
 
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
 import { useServices } from '../../services/context';
 import { Button, Column, Notice, Row, Screen, showErrorToast, Skeleton, Text } from '../ui';
@@ -11,24 +12,32 @@ import { ProCard } from './ProCard';
 
 export function ProOffer(): ReactElement {
   const { billing } = useServices();
-  const offerQuery = useQuery({ queryKey: ['planOffers'], queryFn: () => billing.listOffers() });
+  const isTablet = useIsTablet();
+  const offerQuery = useQuery({ queryKey: ['plan-offers'], queryFn: () => billing.listOffers() });
   const { runningAction, notice, purchasePlan, restorePurchases } = usePurchaseFlow();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
   const offers = offerQuery.data ?? [];
   const offer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
 
-  const footer = (
-    <>
-      {notice && <Notice {...notice} />}
-      {offer || offerQuery.isPending ? (
-        <Button
-          label={offer ? `Subscribe for ${offer.displayPrice} a ${PLANS[offer.plan].period}` : 'Subscribe'}
-          variant="gold"
-          isLoading={runningAction === 'purchase'}
-          disabled={!offer || runningAction !== null}
-          onPress={() => offer && purchasePlan(offer.plan)}
-        />
-      ) : (
+  const action =
+    offer || offerQuery.isPending ? (
+      <Button
+        label={offer ? `Subscribe for ${offer.displayPrice} a ${PLANS[offer.plan].period}` : 'Subscribe'}
+        variant="gold"
+        isLoading={runningAction === 'purchase'}
+        disabled={!offer || runningAction !== null}
+        onPress={() => offer && purchasePlan(offer.plan)}
+      />
+    ) : (
+      <>
+        {!notice && (
+          <Notice
+            tone="warning"
+            icon="cloud-offline-outline"
+            title="Prices are not available"
+            message="The store could not be reached. Check your connection and retry."
+          />
+        )}
         <Button
           label="Retry"
           icon="refresh"
@@ -36,35 +45,33 @@ export function ProOffer(): ReactElement {
           isLoading={offerQuery.isFetching}
           onPress={offerQuery.refetch}
         />
-      )}
-      <Button
-        label="Restore purchases"
-        variant="text"
-        isLoading={runningAction === 'restore'}
-        disabled={runningAction !== null}
-        onPress={restorePurchases}
-      />
-    </>
+      </>
+    );
+  const checkout = (
+    <Column gap="sm">
+      {notice && <Notice {...notice} />}
+      {action}
+    </Column>
   );
 
   return (
-    <Screen title="Subscription" footer={footer}>
-      <ProCard title="Every airport you fly to, ready offline" isActive={false} />
+    <Screen title="Subscription" footer={isTablet ? undefined : checkout}>
+      <ProCard title="Every airport, ready offline" isActive={false} />
       {offerQuery.isPending && <Skeleton cardCount={1} />}
       {offer && <PlanTiles offers={offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />}
-      {!offer && !offerQuery.isPending && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          title="Prices are not available"
-          message="The store could not be reached. Check your connection and retry."
-        />
-      )}
+      {isTablet && checkout}
       <Column>
         <Text variant="caption" align="center">
           Billed to your store account. Renews automatically unless you cancel there at least 24 hours before
           the period ends.
         </Text>
+        <Button
+          label="Restore purchases"
+          variant="text"
+          isLoading={runningAction === 'restore'}
+          disabled={runningAction !== null}
+          onPress={restorePurchases}
+        />
         <Row justify="center" wrap>
           {billing.legalLinks.map(({ label, url }) => (
             <Button

@@ -18,7 +18,6 @@ export function SubscriptionCard(): ReactElement {
   return (
     <Card
       color={colors.gold}
-
       aria-label={`Subscription: ${isPro ? 'Pro' : 'Free'}. ${summary}`}
       onPress={() => navigation.navigate('Subscription')}
     >

@@ -7,10 +7,7 @@ import { ListGroup, ListRow, Screen, Section, SubmitButton } from '../../compone
 export function DeleteAccountScreen(): ReactElement {
   const form = useAccountDeletionForm();
   return (
-    <Screen
-      title="Delete account"
-      footer={<SubmitButton label="Delete my account" variant="danger" form={form} />}
-    >
+    <Screen title="Delete account">
       <ListGroup>
         {ACCOUNT_DELETION_EFFECTS.map((effect) => (
           <ListRow key={effect.title} {...effect} />
@@ -19,6 +16,7 @@ export function DeleteAccountScreen(): ReactElement {
       <Section title="Confirm that it is you">
         <IdentityProofFields form={form} />
       </Section>
+      <SubmitButton label="Delete my account" variant="danger" form={form} />
     </Screen>
   );
 }

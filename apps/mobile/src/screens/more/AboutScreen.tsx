@@ -1,4 +1,4 @@
-import { DATA_CREDITS } from '@downroute/client';
+import { DATA_CREDITS, NAVIGATION_WARNING } from '@downroute/client';
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
@@ -11,11 +11,7 @@ export function AboutScreen(): ReactElement {
         <Wordmark />
         <Text variant="caption">Version {Constants.expoConfig?.version}</Text>
       </Column>
-      <Notice
-        tone="warning"
-        title="Not for navigational use"
-        message="Plan and fly with official sources and your operator's manuals. Duty limits and decodings here are advisory."
-      />
+      <Notice tone="warning" {...NAVIGATION_WARNING} />
       <Section title="Data credits">
         <ListGroup>
           {DATA_CREDITS.map(({ subject, credit }) => (

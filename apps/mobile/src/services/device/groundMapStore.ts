@@ -1,6 +1,5 @@
+import type { GroundMapStore } from '@downroute/client';
 import { Directory, File, Paths } from 'expo-file-system';
-
-import type { GroundMapStore } from '../groundMapStore';
 
 // The system may empty the cache directory, which would lose the maps in flight.
 function getDirectory(): Directory {
@@ -20,9 +19,9 @@ export const deviceGroundMapStore: GroundMapStore = {
   async writeMap(icao, text) {
     getDirectory().create({ idempotent: true });
     // A full device then leaves the previous map intact.
-    const draft = new File(getDirectory(), `${encodeURIComponent(icao)}.draft`);
-    draft.write(text);
-    await draft.move(getFile(icao), { overwrite: true });
+    const partialFile = new File(getDirectory(), `${encodeURIComponent(icao)}.partial`);
+    partialFile.write(text);
+    await partialFile.move(getFile(icao), { overwrite: true });
   },
 
   removeAllMaps() {

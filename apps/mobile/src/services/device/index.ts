@@ -1,3 +1,4 @@
+import { createWeatherCache } from '@downroute/client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
@@ -12,7 +13,6 @@ import { devicePhotos } from './photos';
 import { devicePush } from './push';
 import { deviceScreenPrivacy } from './screenPrivacy';
 import { openDeviceSocket } from './socket';
-import { deviceWeatherCache } from './weatherCache';
 
 /** The services that need no native module beyond the Expo SDK and no store account. */
 export const deviceServices: Omit<AppServices, 'apiUrl' | 'billing' | 'platformSignIn' | 'widgets'> = {
@@ -28,5 +28,5 @@ export const deviceServices: Omit<AppServices, 'apiUrl' | 'billing' | 'platformS
   photos: devicePhotos,
   push: devicePush,
   screenPrivacy: deviceScreenPrivacy,
-  weatherCache: deviceWeatherCache,
+  weatherCache: createWeatherCache(AsyncStorage),
 };

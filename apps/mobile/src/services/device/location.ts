@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@downroute/aviation';
-import type { LocationPermission } from '@downroute/client';
+import type { LocationPermission, LocationService } from '@downroute/client';
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -9,8 +9,6 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
-import type { Location } from '../location';
-
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 
 function convertPermission({ granted, canAskAgain }: LocationPermissionResponse): LocationPermission {
@@ -18,13 +16,13 @@ function convertPermission({ granted, canAskAgain }: LocationPermissionResponse)
   return canAskAgain ? 'requestable' : 'blocked';
 }
 
-export const deviceLocation: Location = {
+export const deviceLocation: LocationService = {
   getPermission: async () => convertPermission(await getForegroundPermissionsAsync()),
   requestPermission: async () => convertPermission(await requestForegroundPermissionsAsync()),
   async getPosition() {
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-      // The position is also read on return to the foreground, where a system dialog would be unasked for.
+      // The position is also read on return to the foreground, which must not open a system dialog.
       (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false }));
     return { lat: coords.latitude, lon: coords.longitude };
   },

@@ -22,7 +22,7 @@ function openPhotoDirectory(): Directory {
 const getFileName = (photoId: string): string => `${photoId}.jpg`;
 
 /** Converts any format, HEIC included, and moves the result out of the cache, which the system can purge. */
-async function keepAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
+async function saveAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_SIDE_PIXELS)
     context.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
@@ -30,11 +30,11 @@ async function keepAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<str
   const convertedFile = new File(
     (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri,
   );
-  const keptFile = new File(openPhotoDirectory(), convertedFile.name);
-  await convertedFile.move(keptFile);
+  const savedFile = new File(openPhotoDirectory(), convertedFile.name);
+  await convertedFile.move(savedFile);
   // The picker's own copy would otherwise remain in the cache after sign-out.
   if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
-  return keptFile.uri;
+  return savedFile.uri;
 }
 
 export const devicePhotos: Photos = {
@@ -43,7 +43,7 @@ export const devicePhotos: Photos = {
     if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
     const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-    return asset ? { status: 'picked', uri: await keepAsJpeg(asset) } : { status: 'cancelled' };
+    return asset ? { status: 'picked', uri: await saveAsJpeg(asset) } : { status: 'cancelled' };
   },
 
   createUploadFile: (uri) => Promise.resolve({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
@@ -64,8 +64,8 @@ export const devicePhotos: Photos = {
   },
 
   removePhotosExcept(photoIds) {
-    const keptNames = photoIds.map(getFileName);
-    for (const file of openPhotoDirectory().list()) if (!keptNames.includes(file.name)) file.delete();
+    const retainedNames = photoIds.map(getFileName);
+    for (const file of openPhotoDirectory().list()) if (!retainedNames.includes(file.name)) file.delete();
     return Promise.resolve();
   },
 };

@@ -1,4 +1,4 @@
-import { DATA_CREDITS } from '@downroute/client';
+import { DATA_CREDITS, NAVIGATION_WARNING } from '@downroute/client';
 import type { ReactElement } from 'react';
 
 import { Card, ListRow, Notice, Page, Section } from '../../components/ui';
@@ -6,11 +6,7 @@ import { Card, ListRow, Notice, Page, Section } from '../../components/ui';
 export function AboutPage(): ReactElement {
   return (
     <Page title="About" backTo="/settings" isNarrow>
-      <Notice
-        tone="warning"
-        title="Not for navigational use"
-        message="Plan and fly with official sources and your operator's manuals. Duty limits and decodings here are advisory."
-      />
+      <Notice tone="warning" {...NAVIGATION_WARNING} />
       <Section title="Data credits">
         <Card isFlush>
           {DATA_CREDITS.map(({ subject, credit }) => (

@@ -1,1 +1,0 @@
-export type { GroundMapStore } from '@downroute/client';

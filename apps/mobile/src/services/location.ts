@@ -1,1 +1,0 @@
-export type { LocationService as Location } from '@downroute/client';

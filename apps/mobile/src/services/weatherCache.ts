@@ -1,1 +1,0 @@
-export type { WeatherCache } from '@downroute/client';
