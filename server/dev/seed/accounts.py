@@ -47,6 +47,7 @@ async def seed_accounts(database: AsyncSession, services: Services) -> SeedUsers
         if await find_user(database, user.email):
             return None
         user.password_hash = services.password_context.hash(SEED_PASSWORD)
+        user.is_email_verified = True
     database.add_all(users)
     await database.flush()
     return users

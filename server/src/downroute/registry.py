@@ -50,5 +50,6 @@ JOBS: list[Job] = [
 # Every task that a worker can receive.
 TASKS: list[Task] = [
     account_tasks.send_password_change_notice,
+    account_tasks.send_password_removal_notice,
     *(job.task for job in JOBS if job.is_queued),
 ]

@@ -1,6 +1,7 @@
 import asyncio
 import re
 from collections.abc import Awaitable, Callable
+from functools import partial
 
 import pytest
 from fastapi import FastAPI
@@ -12,6 +13,7 @@ from downroute.accounts.models import CodePurpose, EmailCode
 from downroute.core.database import SessionFactory
 from downroute.core.mail import Mail, MailDeliveryError
 from downroute.core.tasks import Task, TaskQueueError
+from tests.accounts.mail import request_emailed_code
 from tests.support import (
     PASSWORD,
     Pilot,
@@ -38,13 +40,8 @@ class UnreachableTaskQueue:
 
 
 @pytest.fixture
-def request_code(client: AsyncClient, pilot: Pilot, mailer: ConsoleMailer) -> RequestCode:
-    async def request_code(purpose: str) -> str:
-        await client.post("/auth/codes", json={"email": pilot.email, "purpose": purpose})
-        [code] = re.findall(r"\b\d{6}\b", mailer.list_mail(pilot.email)[0].text)
-        return str(code)
-
-    return request_code
+def request_code(pilot: Pilot, mailer: ConsoleMailer) -> RequestCode:
+    return partial(request_emailed_code, pilot, mailer)
 
 
 def get_wrong_code(code: str) -> str:
@@ -58,6 +55,50 @@ async def sign_in(pilot: Pilot, code: str) -> Response:
 async def reset_password(pilot: Pilot, code: str, password: str = NEW_PASSWORD) -> Response:
     body = {"email": pilot.email, "code": code, "password": password}
     return await pilot.client.post("/auth/reset", json=body)
+
+
+async def sign_in_with_password(pilot: Pilot, password: str) -> Response:
+    return await pilot.client.post("/auth/login", json={"email": pilot.email, "password": password})
+
+
+async def test_first_code_sign_in_ends_the_access_of_whoever_registered_the_address(
+    app: FastAPI, pilot: Pilot, request_code: RequestCode
+) -> None:
+    session = expect_json(await sign_in(pilot, await request_code("sign_in")))
+
+    assert (await pilot.client.get("/me")).status_code == 401
+    assert (await sign_in_with_password(pilot, PASSWORD)).status_code == 401
+    assert (await create_client(app, session["token"]).get("/me")).status_code == 200
+
+
+async def test_removal_of_the_password_notifies_the_pilot(
+    pilot: Pilot, request_code: RequestCode, mailer: ConsoleMailer
+) -> None:
+    await sign_in(pilot, await request_code("sign_in"))
+
+    assert mailer.list_mail(pilot.email)[0].subject == "Set a new Downroute password"
+
+
+async def test_code_sign_in_keeps_a_password_from_a_reset(
+    pilot: Pilot, request_code: RequestCode
+) -> None:
+    await reset_password(pilot, await request_code("password_reset"))
+
+    expect_json(await sign_in(pilot, await request_code("sign_in")))
+
+    assert (await sign_in_with_password(pilot, NEW_PASSWORD)).status_code == 200
+
+
+@pytest.mark.parametrize(("proof_field", "expected_status"), [("code", 200), ("password", 401)])
+async def test_only_a_confirmation_by_code_verifies_the_address(
+    pilot: Pilot, request_code: RequestCode, proof_field: str, expected_status: int
+) -> None:
+    proof = await request_code("sign_in") if proof_field == "code" else PASSWORD
+    await pilot.client.post("/auth/confirm", json={proof_field: proof})
+
+    expect_json(await sign_in(pilot, await request_code("sign_in")))
+
+    assert (await pilot.client.get("/me")).status_code == expected_status
 
 
 async def test_code_signs_in_once(pilot: Pilot, request_code: RequestCode) -> None:
@@ -154,8 +195,7 @@ async def test_reset_replaces_the_password(pilot: Pilot, request_code: RequestCo
     await reset_password(pilot, await request_code("password_reset"))
 
     responses = [
-        await pilot.client.post("/auth/login", json={"email": pilot.email, "password": password})
-        for password in (PASSWORD, NEW_PASSWORD)
+        await sign_in_with_password(pilot, password) for password in (PASSWORD, NEW_PASSWORD)
     ]
 
     assert [response.status_code for response in responses] == [401, 200]

@@ -1,10 +1,8 @@
 """The production verifiers, with locally generated keys behind a local server."""
 
 import json
-import threading
 from collections.abc import Iterator
 from datetime import UTC, datetime, timedelta
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from typing import Any
 from uuid import uuid4
 
@@ -16,9 +14,12 @@ from fastapi import FastAPI
 from httpx2 import AsyncClient, Response
 from jwt.algorithms import RSAAlgorithm
 
+from dev.fakes import ConsoleMailer
 from downroute.platform_sign_in.models import Provider
 from downroute.platform_sign_in.settings import AppleSignInSettings, GoogleSignInSettings
 from downroute.platform_sign_in.verifiers import AppleIdentityVerifier, GoogleIdentityVerifier
+from tests.accounts.mail import request_emailed_code
+from tests.mock_server import run_mock_server
 from tests.support import PASSWORD, Json, Pilot, create_email, expect_json, override_services
 
 AUDIENCE = "app.downroute"
@@ -34,19 +35,12 @@ KEY_DOCUMENTS = {
 }
 
 
-class KeyHandler(BaseHTTPRequestHandler):
-    def do_GET(self) -> None:
-        self.send_response(200 if self.path in KEY_DOCUMENTS else 503)
-        self.end_headers()
-        self.wfile.write(json.dumps(KEY_DOCUMENTS.get(self.path)).encode())
-
-
 @pytest.fixture(scope="module")
 def keys_url() -> Iterator[str]:
-    with ThreadingHTTPServer(("127.0.0.1", 0), KeyHandler) as server:
-        threading.Thread(target=server.serve_forever, daemon=True).start()
-        yield f"http://127.0.0.1:{server.server_port}"
-        server.shutdown()
+    with run_mock_server() as mock:
+        for path, document in KEY_DOCUMENTS.items():
+            mock.responses[path] = (200, json.dumps(document).encode())
+        yield mock.url
 
 
 def create_verifiers(keys_url: str) -> Json:
@@ -157,6 +151,29 @@ async def test_existing_account_links_only_with_its_password(
 
     assert (missing.status_code, wrong.status_code) == (409, 422)
     assert expect_json(correct)["user"]["id"] == str(pilot.id)
+
+
+async def test_link_by_code_ends_the_access_of_whoever_registered_the_address(
+    client: AsyncClient, provider: str, pilot: Pilot, mailer: ConsoleMailer
+) -> None:
+    login = await build_login(client, provider, email=pilot.email)
+    proof = {"code": await request_emailed_code(pilot, mailer, "sign_in")}
+
+    expect_json(await client.post("/auth/platform", json=login | {"proof": proof}))
+
+    password_login = {"email": pilot.email, "password": PASSWORD}
+    assert (await pilot.client.get("/me")).status_code == 401
+    assert (await client.post("/auth/login", json=password_login)).status_code == 401
+
+
+async def test_link_by_password_keeps_the_other_sessions(
+    client: AsyncClient, provider: str, pilot: Pilot
+) -> None:
+    login = await build_login(client, provider, email=pilot.email)
+
+    expect_json(await client.post("/auth/platform", json=login | {"proof": {"password": PASSWORD}}))
+
+    assert (await pilot.client.get("/me")).status_code == 200
 
 
 async def test_unreachable_provider_gives_503(

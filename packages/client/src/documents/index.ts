@@ -1,5 +1,5 @@
 export * from './documentText';
 export * from './hooks';
-export { uploadPhoto, type UploadFile } from './media';
+export { PHOTO_JPEG_QUALITY, PHOTO_MAX_SIDE_PIXELS, uploadPhoto, type UploadFile } from './media';
 export { useDocumentPhoto, type PhotoStore } from './photoStore';
 export * from './useDocumentEditor';

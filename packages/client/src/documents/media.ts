@@ -3,6 +3,10 @@ import type { Client } from '../client';
 
 const TRANSFER_TIMEOUT_MS = 60_000;
 
+/** The largest size that the server keeps. */
+export const PHOTO_MAX_SIDE_PIXELS = 2400;
+export const PHOTO_JPEG_QUALITY = 0.85;
+
 /** A browser passes a `Blob`. React Native's `FormData` takes the description of a file instead. */
 export type UploadFile = Blob | { uri: string; name: string; type: string };
 

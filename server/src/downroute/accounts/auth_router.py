@@ -51,6 +51,7 @@ async def sign_in_with_code(
     body: schemas.CodeLogin, database: Database, context: Context
 ) -> schemas.AuthSession:
     user = await service.authenticate_code(database, context, body, CodePurpose.SIGN_IN)
+    await service.claim_account(database, user)
     return await service.start_session(database, context, user)
 
 
@@ -70,6 +71,8 @@ async def confirm_identity(
 ) -> None:
     """Check the signed-in pilot's password or sign-in code. A wrong one gives 422."""
     await service.verify_identity(database, context, user, body)
+    if body.code is not None:
+        user.is_email_verified = True
 
 
 @router.post("/logout", status_code=HTTPStatus.NO_CONTENT)

@@ -30,6 +30,7 @@ class User(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
     password_hash: Mapped[str | None]
+    # False while only the registration, which anyone can make, ties the account to `email`.
     is_email_verified: Mapped[bool] = mapped_column(server_default=false())
     display_name: Mapped[str | None]
     rank: Mapped[Rank | None]

@@ -9,7 +9,7 @@ from downroute.accounts import schemas
 from downroute.accounts.codes import InvalidCodeError, redeem_code
 from downroute.accounts.models import CodePurpose, EmailCode, User
 from downroute.accounts.sessions import create_session, revoke_all_sessions
-from downroute.accounts.tasks import send_password_change_notice
+from downroute.accounts.tasks import send_password_change_notice, send_password_removal_notice
 from downroute.core.dependencies import AppContext
 from downroute.core.errors import FieldError, RequestError
 from downroute.core.rate_limits import enforce_rate_limit
@@ -92,9 +92,22 @@ async def replace_password(
 ) -> None:
     """Set the password, and invalidate every session and code."""
     user.password_hash = await hash_password(context, password)
+    user.is_email_verified = True
     await revoke_all_sessions(database, user.id)
     await database.execute(delete(EmailCode).filter_by(user_id=user.id))
     enqueue_after_commit(database, send_password_change_notice, str(user.id))
+
+
+async def claim_account(database: AsyncSession, user: User) -> None:
+    """Give the account to the owner of its email address, who signed in without the password.
+
+    Someone else may have registered an unverified address, so their password and sessions end.
+    """
+    if not user.is_email_verified and user.password_hash is not None:
+        user.password_hash = None
+        await revoke_all_sessions(database, user.id)
+        enqueue_after_commit(database, send_password_removal_notice, str(user.id))
+    user.is_email_verified = True
 
 
 async def verify_identity(

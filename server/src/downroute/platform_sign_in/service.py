@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from downroute.accounts.models import User
-from downroute.accounts.service import find_user, verify_identity
+from downroute.accounts.service import claim_account, find_user, verify_identity
 from downroute.core.dependencies import AppContext
 from downroute.core.errors import RequestError
 from downroute.platform_sign_in.models import PlatformIdentity, SignInNonce
@@ -75,6 +75,9 @@ async def find_or_create_user(
         )
     else:
         await verify_identity(database, context, user, login.proof)
+        if login.proof.code is not None:
+            await claim_account(database, user)
+    user.is_email_verified = True
     return user
 
 

@@ -5,15 +5,7 @@ import type { ReactElement } from 'react';
 import { PlatformSignInButtons } from '../../components/account/PlatformSignInButtons';
 import { EMAIL_FIELD, PASSWORD_FIELD } from '../../components/auth/fieldProps';
 import { WelcomeLayout } from '../../components/auth/WelcomeLayout';
-import {
-  Button,
-  FormTextField,
-  Notice,
-  Row,
-  SectionHeader,
-  SubmitButton,
-  Wordmark,
-} from '../../components/ui';
+import { Button, FormTextField, Notice, Row, SubmitButton, Wordmark } from '../../components/ui';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
@@ -60,9 +52,8 @@ export function SignInScreen(): ReactElement {
           onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
         />
       </Row>
-      <PlatformSignInButtons />
-      <SectionHeader title="New to Downroute" />
       <Button label="Create an account" variant="secondary" onPress={() => navigation.navigate('Register')} />
+      <PlatformSignInButtons />
     </WelcomeLayout>
   );
 }

@@ -1,3 +1,4 @@
+import { PHOTO_JPEG_QUALITY, PHOTO_MAX_SIDE_PIXELS } from '@downroute/client';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
@@ -8,10 +9,6 @@ import {
 } from 'expo-image-picker';
 
 import type { Photos } from '../photos';
-
-/** The largest size that the server keeps. */
-const MAX_SIDE_PIXELS = 2400;
-const JPEG_QUALITY = 0.85;
 
 function openPhotoDirectory(): Directory {
   const directory = new Directory(Paths.document, 'photos');
@@ -24,11 +21,11 @@ const getFileName = (photoId: string): string => `${photoId}.jpg`;
 /** Converts any format, HEIC included, and moves the result out of the cache, which the system can purge. */
 async function saveAsJpeg({ uri, width, height }: ImagePickerAsset): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_SIDE_PIXELS)
-    context.resize(width > height ? { width: MAX_SIDE_PIXELS } : { height: MAX_SIDE_PIXELS });
+  if (Math.max(width, height) > PHOTO_MAX_SIDE_PIXELS)
+    context.resize(width > height ? { width: PHOTO_MAX_SIDE_PIXELS } : { height: PHOTO_MAX_SIDE_PIXELS });
   const image = await context.renderAsync();
   const convertedFile = new File(
-    (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri,
+    (await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY })).uri,
   );
   const savedFile = new File(openPhotoDirectory(), convertedFile.name);
   await convertedFile.move(savedFile);
