@@ -52,9 +52,7 @@ def test_existing_posts_get_their_totals(old_database: Engine) -> None:
 def test_existing_accounts_are_unverified(old_database: Engine) -> None:
     with old_database.begin() as connection:
         connection.execute(
-            text(
-                "INSERT INTO users (id, email, is_moderator) VALUES (:id, 'a@b.example', false)"
-            ),
+            text("INSERT INTO users (id, email, is_moderator) VALUES (:id, 'a@b.example', false)"),
             {"id": uuid4()},
         )
 
@@ -62,3 +60,35 @@ def test_existing_accounts_are_unverified(old_database: Engine) -> None:
 
     with old_database.connect() as connection:
         assert connection.scalar(text("SELECT is_email_verified FROM users")) is False
+
+
+def test_existing_topics_can_be_searched_unless_hidden(old_database: Engine) -> None:
+    with old_database.begin() as connection:
+        connection.execute(
+            text(
+                "INSERT INTO posts (id, type, title, body, topic_category, is_hidden) "
+                "SELECT gen_random_uuid(), 'topic', 'Zürich', 'Hotels', 'layovers', is_hidden "
+                "FROM unnest(ARRAY[false, true]) is_hidden"
+            )
+        )
+
+    upgrade_database(old_database.url.render_as_string(hide_password=False))
+
+    with old_database.connect() as connection:
+        entries = connection.scalars(text("SELECT words::text FROM search_entries"))
+        assert list(entries) == ["'hotel' 'zurich'"]
+
+
+def test_downgrade_restores_the_first_schema(old_database: Engine) -> None:
+    def read_index_definitions() -> set[str]:
+        with old_database.connect() as connection:
+            query = text("SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'")
+            return set(connection.scalars(query))
+
+    url = old_database.url.render_as_string(hide_password=False)
+    expected_definitions = read_index_definitions()
+    upgrade_database(url)
+
+    command.downgrade(create_alembic_config(url), FIRST_RELEASE_REVISION)
+
+    assert read_index_definitions() == expected_definitions

@@ -177,3 +177,43 @@ async def test_posting_requires_a_name(pilot: Pilot) -> None:
     response = await pilot.client.post("/topics", json={"title": "A question", "body": ""})
 
     assert expect_json(response, 403)["code"] == "profile_required"
+
+
+async def test_search_combines_with_the_feed_and_the_category(author: Pilot, reader: Pilot) -> None:
+    word = create_unique_word()
+    hotel = await post_topic(author, f"Hotel {word}")
+    pension = await post_topic(author, f"Pension {word}")
+    own_hotel = await post_topic(reader, f"Hotel {word}")
+    assert await list_ids(reader, "/topics", search=word, feed="following") == []
+
+    await send_action(reader, "PUT", f"/pilots/{author.id}/follow")
+
+    followed_ids = await list_ids(reader, "/topics", search=word, feed="following")
+    layover_ids = await list_ids(reader, "/topics", search=word, category="layovers")
+    assert followed_ids == [pension["id"], hotel["id"]]
+    assert layover_ids == [own_hotel["id"], hotel["id"]]
+
+
+async def test_search_follows_edits_and_deletion(author: Pilot) -> None:
+    old_word, new_word = create_unique_word(), create_unique_word()
+    post_id = (await post_topic(author, old_word))["id"]
+
+    await send_action(author, "PUT", f"/topics/{post_id}", {"title": "Hotel", "body": new_word})
+    await send_action(author, "PUT", f"/topics/{post_id}/category", {"topicCategory": "ops"})
+
+    assert await list_ids(author, "/topics", search=old_word) == []
+    assert await list_ids(author, "/topics", search=new_word, category="ops") == [post_id]
+    await send_action(author, "DELETE", f"/posts/{post_id}")
+    assert await list_ids(author, "/topics", search=new_word) == []
+
+
+async def test_search_pages_are_full_despite_a_blocked_author(author: Pilot, reader: Pilot) -> None:
+    word = create_unique_word()
+    topics = [await post_topic(reader, word) for _ in range(22)]
+    await post_topic(author, word)
+    await send_action(reader, "PUT", f"/pilots/{author.id}/block")
+
+    first = await get_json(reader, "/topics", search=word)
+    last = await get_json(reader, "/topics", search=word, cursor=first["nextCursor"])
+
+    assert (first["items"], last["items"]) == (topics[:1:-1], topics[1::-1])

@@ -15,7 +15,7 @@ from downroute.community.pagination import Cursor, PagedQuery
 from downroute.community.queries import IS_VISIBLE, build_type_filter
 from downroute.community.rows import REPLIES
 from downroute.community.service import PostingUser
-from downroute.community.topic_lists import build_topic_list, create_search_terms
+from downroute.community.topic_lists import read_topics
 from downroute.core.database import upsert_rows
 from downroute.core.dependencies import Database
 from downroute.core.errors import RequestError
@@ -43,19 +43,14 @@ async def list_topics(
     cursor: Cursor = None,
 ) -> schemas.Page[schemas.Topic]:
     """Return the topics that match every given filter, newest first."""
-    query = build_topic_list(
-        is_following=feed == "following",
-        has_category=category is not None,
-        has_author=author_id is not None,
-        has_search=bool(search),
-    )
-    return await query.read_page(
+    return await read_topics(
         database,
         cursor,
         viewer_id=user.id,
+        is_following=feed == "following",
         category=category,
         author_id=author_id,
-        search=create_search_terms(search or ""),
+        search=search,
     )
 
 

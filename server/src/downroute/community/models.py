@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, SmallInteger, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, func, text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -10,12 +10,6 @@ from downroute.accounts.models import User
 from downroute.airports.models import Airport
 from downroute.core.database import Base
 
-# English stemming without accents. The migration creates it.
-SEARCH_CONFIGURATION = "forum"
-SEARCH_VECTOR_SQL = (
-    f"CASE WHEN type = 'topic' THEN to_tsvector('{SEARCH_CONFIGURATION}', "
-    "regexp_replace(title || ' ' || body, '<@[0-9a-f-]{36}>|[[:punct:]]', ' ', 'g')) END"
-)
 REQUIRED_COLUMNS_SQL = """CASE type
     WHEN 'topic' THEN num_nulls(title, topic_category) = 0
     WHEN 'reply' THEN parent_id IS NOT NULL
@@ -24,7 +18,6 @@ REQUIRED_COLUMNS_SQL = """CASE type
     WHEN 'spot' THEN num_nulls(icao, title, spot_kind, lat, lon) = 0
     ELSE false END"""
 IS_TOPIC = text("type = 'topic'")
-IS_SEARCHABLE = text("search_vector IS NOT NULL")
 
 
 class PostType(StrEnum):
@@ -104,14 +97,6 @@ class Post(Base):
             postgresql_include=["topic_category", "is_hidden"],
         ),
         Index(
-            "ix_posts_search",
-            "search_vector",
-            postgresql_using="gin",
-            postgresql_where=IS_SEARCHABLE,
-        ),
-        # A search for a common word reads the newest topics instead of sorting every match.
-        Index("ix_posts_search_order", "created_at", "id", postgresql_where=IS_SEARCHABLE),
-        Index(
             "ix_posts_replies",
             "parent_id",
             "created_at",
@@ -148,9 +133,6 @@ class Post(Base):
 
     topic_category: Mapped[TopicCategory | None]
     is_category_changed: Mapped[bool] = mapped_column(server_default="false")
-    search_vector: Mapped[str | None] = mapped_column(
-        TSVECTOR, Computed(SEARCH_VECTOR_SQL, persisted=True), deferred=True
-    )
     parent_id: Mapped[UUID | None] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))
     icao: Mapped[str | None] = mapped_column(ForeignKey(Airport.icao))
     note_category: Mapped[NoteCategory | None]
@@ -172,6 +154,28 @@ class PostTotal(Base):
     score: Mapped[int] = mapped_column(server_default="0")
     # Excludes hidden replies. Those that a block conceals are subtracted on read.
     reply_count: Mapped[int] = mapped_column(server_default="0")
+
+
+class SearchEntry(Base):
+    """A topic that is not hidden. Only a trigger on `posts` writes this table.
+
+    Among the replies in `posts`, each topic is on a disk page of its own, and the planner
+    underestimates the matches of every filter.
+    """
+
+    __tablename__ = "search_entries"
+    __table_args__ = (
+        Index("ix_search_entries_words", "words", postgresql_using="gin"),
+        # A search for a common word reads the newest topics instead of sorting every match.
+        Index("ix_search_entries_order", "created_at", "post_id"),
+        Index("ix_search_entries_category", "topic_category", "created_at", "post_id"),
+    )
+
+    post_id: Mapped[UUID] = create_post_key()
+    created_at: Mapped[datetime]
+    author_id: Mapped[UUID | None] = mapped_column(index=True)
+    topic_category: Mapped[str]
+    words: Mapped[str] = mapped_column(TSVECTOR)
 
 
 class Vote(Base):

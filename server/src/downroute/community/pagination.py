@@ -67,6 +67,11 @@ def limit_to_page(query: RowSelect, sort_key: SortKey, page_size: int) -> RowSel
     )
 
 
+def build_id_filter(post_ids: RowSelect) -> ColumnElement[bool]:
+    """Unlike IN, an array makes PostgreSQL run `post_ids` first, and then use the primary key."""
+    return Post.id == any_(func.array(post_ids.scalar_subquery()))
+
+
 def build_merged_page_filter(
     column: Any, values: Select[Any], filters: Sequence[ColumnElement[bool]], page_size: int
 ) -> ColumnElement[bool]:
@@ -83,7 +88,7 @@ def build_merged_page_filter(
         .order_by(page.c.created_at.desc(), page.c.id.desc())
         .limit(page_size + 1)
     )
-    return Post.id == any_(func.array(post_ids.scalar_subquery()))
+    return build_id_filter(post_ids)
 
 
 class PagedQuery(Generic[ItemT]):

@@ -34,14 +34,12 @@ def build_type_filter(*post_types: PostType) -> ColumnElement[bool]:
     return Post.type.in_([literal_column(f"'{post_type}'") for post_type in post_types])
 
 
-def build_visibility_filter(
-    is_hidden: SQLColumnExpression[bool], author_id: SQLColumnExpression[Any]
-) -> ColumnElement[bool]:
-    return and_(~is_hidden, or_(author_id.is_(None), author_id.not_in(BLOCKED_IDS)))
+def build_block_filter(author_id: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    return or_(author_id.is_(None), author_id.not_in(BLOCKED_IDS))
 
 
-IS_VISIBLE = build_visibility_filter(Post.is_hidden, Post.author_id)
-IS_RELATED_VISIBLE = build_visibility_filter(related.c.is_hidden, related.c.author_id)
+IS_VISIBLE = and_(~Post.is_hidden, build_block_filter(Post.author_id))
+IS_RELATED_VISIBLE = and_(~related.c.is_hidden, build_block_filter(related.c.author_id))
 # A scalar subquery reads one parent for each post. PostgreSQL may run EXISTS as a scan of all.
 IS_PARENT_VISIBLE = or_(
     Post.parent_id.is_(None),
