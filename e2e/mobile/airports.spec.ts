@@ -1,35 +1,39 @@
-import { createArrivalDuty, createPilotWithFavorites, replaceReports } from '../support/airports';
+import { createArrivalDuty, createPilotWithFavorites, loadReport } from '../support/airports';
 import { createPilot } from '../support/api';
 import { expect, findButton, findText, openTab, setOffline, signIn, test } from '../support/preview';
+
+const REFERENCE_TIME = '2030-03-20T12:00:00';
 
 test('acceptance check 3: runway 27 with wind 300/20 has 17 kt headwind and 10 kt crosswind', async ({
   page,
 }) => {
-  await page.clock.setFixedTime('2030-03-20T12:00:00Z');
-  await replaceReports(page, 'EGLL', {
-    metarRaw: 'EGLL 201150Z 30020KT CAVOK 10/04 Q1013',
-    observedAt: '2030-03-20T11:50:00Z',
-  });
+  await page.clock.setFixedTime(`${REFERENCE_TIME}Z`);
+  await loadReport('metar', 'LEZL 201150Z 30020KT CAVOK 10/04 Q1013', REFERENCE_TIME);
   await signIn(page, (await createPilot()).email);
-  await page.goto('/airports/EGLL');
+  await page.goto('/airports/LEZL');
   await openTab(page, 'Runways');
-  await expect(page.getByLabel(/^Runway 27L, Now:/)).toHaveText('17 kt10 kt R');
+  await expect(findText(page, '270° true')).toBeVisible();
+  await expect(page.getByLabel('Runway 27, Now: headwind 17 kt, crosswind 10 kt from the right')).toHaveText(
+    '1710 R',
+  );
+  await expect(findText(page, /^Into wind27Headwind17 ktCrosswind10 kt R$/)).toBeVisible();
 });
 
 test('acceptance check 4: the TAF group that covers a 14:30Z arrival is highlighted', async ({ page }) => {
   const pilot = await createPilot();
-  await createArrivalDuty(pilot, 'EDDF', new Date('2030-03-20T14:30:00Z'));
-  await page.clock.setFixedTime('2030-03-20T12:00:00Z');
-  await replaceReports(page, 'EDDF', {
-    tafRaw: 'TAF EDDF 201100Z 2012/2118 24008KT CAVOK FM201400 30020KT 9999 BKN020 FM201800 27010KT CAVOK',
-    tafIssuedAt: '2030-03-20T11:00:00Z',
-  });
+  await createArrivalDuty(pilot, 'ENVA', new Date('2030-03-20T14:30:00Z'));
+  await page.clock.setFixedTime(`${REFERENCE_TIME}Z`);
+  await loadReport(
+    'taf',
+    'TAF ENVA 201100Z 2012/2118 24008KT CAVOK FM201400 30020KT 9999 BKN020 FM201800 27010KT CAVOK',
+    REFERENCE_TIME,
+  );
   await signIn(page, pilot.email);
   await findButton(page, /^On arrival/).click();
   await expect(page.getByTestId('arrival-period')).toHaveText([/Your arrival 14:30Z.*14:00 – 18:00Z/]);
 });
 
-test('acceptance check 10: a favorite that was never opened shows offline, on every tab', async ({
+test('acceptance check 10: a favorite that was never opened shows its data offline, with the Saved offline badge', async ({
   page,
 }) => {
   const pilot = await createPilotWithFavorites(['KJFK']);

@@ -31,4 +31,10 @@ test('abbreviation screens', async ({ page }) => {
   await searchFor('glide pizza');
   await findText(page, 'Did you mean').waitFor();
   await captureScreenshot(page, 'abbreviations/no-results');
+  await searchFor('zzzzqqqq'.repeat(20));
+  await findButton(page, 'Browse A–Z').waitFor();
+  await captureScreenshot(page, 'abbreviations/no-suggestions');
+  await searchFor('qmxlc');
+  await findButton(page, /^QMXLC,/).click();
+  await captureScreenshot(page, 'abbreviations/q-code');
 });

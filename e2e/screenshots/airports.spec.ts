@@ -60,10 +60,14 @@ test('airport with an arrival', async ({ page }) => {
   await captureScreenshot(page, 'airport-runway-notam');
   await page.goto('/airports/EDDF?tab=notams');
   await captureWhenVisible(page, /^Decode$/, 'airport-notams');
+  await findButton(page, /^Change time/).click();
+  await captureWhenVisible(page, /^At my arrival/, 'airport-notam-time');
   await setOffline(page, true);
   await page.clock.setFixedTime(Date.now() + 3.5 * HOUR_MS);
   await page.goto('/airports/EDDF');
   await captureWhenVisible(page, 'Outdated', 'airport-offline-outdated');
+  await openTab(page, 'Runways');
+  await captureWhenVisible(page, 'Outdated NOTAMs', 'airport-runways-outdated');
 });
 
 test('other airports and states', async ({ page }) => {
@@ -83,12 +87,19 @@ test('other airports and states', async ({ page }) => {
     await page.goto(`/airports/${path}`);
     await captureWhenVisible(page, text, name);
   }
+  await page.goto('/airports/LSZH?tab=runways');
+  await scrollToTop(page, /^16\/34$/);
+  await captureScreenshot(page, 'airport-variable-components');
   await page.route(`${API_URL}/airports/LIRF/**`, () => undefined);
   await page.goto('/airports/LIRF');
   await captureWhenVisible(page, 'LIRF', 'airport-loading');
   await setOffline(page, true);
   await page.goto('/airports/LOWW');
   await captureWhenVisible(page, 'Weather not loaded', 'airport-error');
+  await openTab(page, 'Runways');
+  await captureWhenVisible(page, 'Runway closures are not known', 'airport-runways-error');
+  await openTab(page, 'NOTAMs');
+  await captureWhenVisible(page, 'NOTAMs not loaded', 'airport-notams-error');
 });
 
 test('crosswind and night time', async ({ page }) => {

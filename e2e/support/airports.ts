@@ -1,9 +1,13 @@
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
 
-import type { Page } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { callApi, createPilot, type Pilot } from './api';
-import { API_URL } from './environment';
+import { getTestDatabaseUrl } from './environment';
 
 export async function createPilotWithFavorites(icaos: string[]): Promise<Pilot> {
   const pilot = await createPilot();
@@ -35,16 +39,20 @@ export async function createArrivalDuty(pilot: Pilot, icao: string, sta: Date): 
   await callApi('PUT', `/duties/${randomUUID()}`, duty, pilot);
 }
 
-/** Replaces the server's sample reports for one airport, in single and in batch responses. */
-export async function replaceReports(
-  page: Page,
-  icao: string,
-  reports: Record<string, string | null>,
+/**
+ * Stores `report` with the operator's command. `referenceTime` is UTC without a zone, and supplies the
+ * report's month. Use an airport that has no sample data and that no other test opens.
+ */
+export async function loadReport(
+  kind: 'metar' | 'taf',
+  report: string,
+  referenceTime: string,
 ): Promise<void> {
-  await page.route(new RegExp(`^${API_URL}/airports/(${icao}/)?weather`), async (route) => {
-    const response = await route.fetch();
-    const json = (await response.json()) as { icao?: string; items?: { icao: string }[] };
-    for (const item of json.items ?? [json]) if (item.icao === icao) Object.assign(item, reports);
-    await route.fulfill({ response, json });
-  });
+  const filePath = test.info().outputPath(`${kind}.txt`);
+  await writeFile(filePath, report);
+  await promisify(execFile)(
+    'poetry',
+    ['-C', 'server', 'run', 'downroute', 'load-feed', kind, filePath, '--reference-time', referenceTime],
+    { cwd: path.join(__dirname, '../..'), env: { ...process.env, DATABASE_URL: getTestDatabaseUrl() } },
+  );
 }

@@ -1,16 +1,16 @@
-import { createArrivalDuty, createPilotWithFavorites, replaceReports } from '../support/airports';
+import { createArrivalDuty, createPilotWithFavorites, loadReport } from '../support/airports';
 import { createPilot } from '../support/api';
 import { expect, fillField, findButton, findLink, findText, setOffline, signIn, test } from '../support/web';
 
 test('the keyboard opens an airport, whose runways show the wind components', async ({ page }) => {
-  await replaceReports(page, 'EGLL', { metarRaw: 'EGLL 101150Z 30020KT CAVOK 10/04 Q1013 RMK <b>BIRDS</b>' });
+  await loadReport('metar', 'LIPQ 101150Z 30020KT CAVOK 10/04 Q1013 RMK <b>BIRDS</b>', '2026-01-10T12:00:00');
   await signIn(page, (await createPilot()).email);
   await page.goto('/airports');
-  await fillField(page, 'Search airports', 'heathrow');
+  await fillField(page, 'Search airports', 'trieste');
   await page.keyboard.press('Enter');
   await expect(findText(page, 'RMK <b>BIRDS</b>')).toBeVisible();
   await findLink(page, 'Runways').click();
-  await expect(page.getByTestId('runway-27L')).toContainText('Wind17 kt10 kt R');
+  await expect(page.getByTestId('runway-27')).toContainText('Wind17 kt10 kt R');
 });
 
 test('the arrival period is highlighted, also offline after a reload', async ({ page }) => {

@@ -58,14 +58,17 @@ it('previews the best match beside the list on a tablet', async () => {
   expect(screen.getByText(TODA_EXPLANATION)).toBeOnTheScreen();
 });
 
-it("lists the sense in the caller's category first", async () => {
+it.each([
+  { abbreviation: 'RA', category: 'weather' },
+  { abbreviation: 'RA', meaning: 'rain' },
+] as const)('lists the sense that %j selects first', async (selection) => {
   await renderApp({ path: 'tools' });
-  await act(() => Promise.resolve(showGlossaryTerm('RA', 'weather')));
+  await act(() => Promise.resolve(showGlossaryTerm(selection)));
   expect((await screen.findAllByText(/^(Rain|Resolution advisory)$/))[0]).toHaveTextContent('Rain');
 });
 
 it('says when the glossary lacks a term', async () => {
   await renderApp({ path: 'tools' });
-  await act(() => Promise.resolve(showGlossaryTerm('HEATHROW')));
+  await act(() => Promise.resolve(showGlossaryTerm({ abbreviation: 'HEATHROW' })));
   expect(screen.getByText('Not in the glossary')).toBeOnTheScreen();
 });

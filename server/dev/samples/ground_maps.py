@@ -26,7 +26,7 @@ def create_sample_rows() -> list[dict[str, object]]:
             layout := create_sample_layout(runways, float(lat), float(lon))
         ):
             row = {"icao": icao, "issued_at": datetime.now(UTC), "source": LAYOUT_SOURCE}
-            rows.append({**row, "layout": layout.model_dump_json()})
+            rows.append({**row, "layout": layout.model_dump_json(by_alias=True)})
     return rows
 
 

@@ -8,6 +8,8 @@ from dev.samples.feeds import list_sample_airports, load_sample_feeds
 from dev.samples.ground_maps import load_ground_maps
 from downroute.airports.feeds.loader import LoadResult
 from downroute.airports.feeds.records import FeedError
+from downroute.airports.ground_maps.schemas import GroundLayout
+from downroute.airports.store_models import StoredGroundMap
 from downroute.core.database import SessionFactory
 from tests.airports.feeds import METAR, NOW, TAF, build_overpass_json, load_text
 from tests.support import Json, Pilot, expect_json, record_queries
@@ -173,6 +175,19 @@ async def test_older_map_does_not_replace_a_newer(store: SessionFactory, pilot: 
 
     assert ground_map["surveyedAt"] == "2026-01-05T00:00:00Z"
     assert [runway["ref"] for runway in ground_map["layout"]["runways"]] == ["09/27"]
+
+
+async def test_map_stored_in_snake_case_gives_the_same_response(
+    store: SessionFactory, pilot: Pilot
+) -> None:
+    await load_text(store, "ground-map", build_overpass_json(), "EGLL")
+    expected = await get_json(pilot, "EGLL/ground-map")
+    async with store.begin() as database:
+        stored_map = await database.get_one(StoredGroundMap, "EGLL")
+        stored_map.layout = GroundLayout.model_validate_json(stored_map.layout).model_dump_json()
+
+    assert await get_json(pilot, "EGLL/ground-map") == expected
+    assert expected["layout"]["runways"][0]["widthM"] == 45
 
 
 async def test_sample_airports_have_marked_data(store: SessionFactory, pilot: Pilot) -> None:

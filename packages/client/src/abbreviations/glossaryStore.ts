@@ -1,4 +1,3 @@
-import type { AbbreviationCategory } from '@downroute/aviation';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
@@ -18,16 +17,9 @@ export function useShownGlossaryTerm(): GlossaryState {
   return useGlossaryStore();
 }
 
-export function showGlossarySelection(selection: TermSelection): void {
+/** Opens the glossary sheet. The abbreviation may be inflected (TWYS), coded (BKN020) or a Q code. */
+export function showGlossaryTerm(selection: TermSelection): void {
   useGlossaryStore.setState({ selection, isVisible: true });
-}
-
-/**
- * Opens the glossary sheet with the senses in `category` first. `abbreviation` may be inflected (TWYS), coded
- * (BKN020) or a Q code.
- */
-export function showGlossaryTerm(abbreviation: string, category?: AbbreviationCategory): void {
-  showGlossarySelection({ abbreviation, category });
 }
 
 export function hideGlossaryTerm(): void {

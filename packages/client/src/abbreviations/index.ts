@@ -9,9 +9,4 @@ export {
 export { type NoResultsView, useGlossarySearch } from './useGlossarySearch';
 export { useSavedTerms } from './useSavedTerms';
 export { createTermSelection, type TermHistory, type TermSelection, useTermHistory } from './useTermHistory';
-export {
-  hideGlossaryTerm,
-  showGlossarySelection,
-  showGlossaryTerm,
-  useShownGlossaryTerm,
-} from './glossaryStore';
+export { hideGlossaryTerm, showGlossaryTerm, useShownGlossaryTerm } from './glossaryStore';

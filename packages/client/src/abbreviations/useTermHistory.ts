@@ -15,7 +15,7 @@ export interface TermSelection {
   abbreviation: string;
   /** The senses in this category are listed first: in a weather report, RA is rain. */
   category?: AbbreviationCategory;
-  /** The sense with this meaning is listed first. */
+  /** The sense with this meaning, in any case, is listed first. */
   meaning?: string;
 }
 
@@ -41,7 +41,9 @@ function orderSenses(
   { senses }: AbbreviationEntry,
   { category, meaning }: TermSelection,
 ): AbbreviationSense[] {
-  const preferredSenses = senses.filter((sense) => sense.category === category || sense.meaning === meaning);
+  const preferredSenses = senses.filter(
+    (sense) => sense.category === category || sense.meaning.toLowerCase() === meaning?.toLowerCase(),
+  );
   return [...preferredSenses, ...senses.filter((sense) => !preferredSenses.includes(sense))];
 }
 

@@ -42,6 +42,7 @@ export interface LocationService {
 
 export interface NearbyAirportsResult {
   status: 'loading' | 'failed' | LocationPermission;
+  /** Empty unless `status` is `granted`: after a failure, the previous position may be far away. */
   items: AirportListItem[];
   /** Asks for the permission if it is missing, and reads the position again. */
   locateDevice: () => Promise<void>;
@@ -108,9 +109,10 @@ export function useNearbyAirports(location: LocationService): NearbyAirportsResu
     );
   }, [position]);
 
+  const status = isError && !isFetching ? 'failed' : (data?.permission ?? 'loading');
   return {
-    status: isError && !isFetching ? 'failed' : (data?.permission ?? 'loading'),
-    items,
+    status,
+    items: status === 'granted' ? items : [],
     locateDevice: async () => {
       await location.requestPermission();
       await refetch();

@@ -11,9 +11,12 @@ NOT_MODIFIED_RESPONSES: dict[int | str, dict[str, Any]] = {
 }
 
 
-def create_etag_response(request: Request, body: ApiModel) -> Response:
-    """Return `body` with its ETag, or 304 when the request's If-None-Match has that ETag."""
-    content = body.model_dump_json(by_alias=True).encode()
+def create_etag_response(request: Request, body: ApiModel | str) -> Response:
+    """Return `body` with its ETag, or 304 when the request's If-None-Match has that ETag.
+
+    A string is JSON that is already serialized.
+    """
+    content = (body if isinstance(body, str) else body.model_dump_json(by_alias=True)).encode()
     digest = f'"{hashlib.sha256(content).hexdigest()[:32]}"'
     # Weak, because compression changes the bytes.
     headers = {"ETag": f"W/{digest}", "Cache-Control": "private, no-cache"}

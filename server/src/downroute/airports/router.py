@@ -51,4 +51,4 @@ async def get_airport_info(icao: IcaoCode, request: Request, database: Database)
 
 @router.get("/{icao}/ground-map", response_model=schemas.AirportGroundMap)
 async def get_ground_map(icao: IcaoCode, request: Request, database: Database) -> Response:
-    return create_etag_response(request, await service.read_ground_map(database, icao))
+    return create_etag_response(request, await service.read_ground_map_json(database, icao))

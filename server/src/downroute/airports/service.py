@@ -93,13 +93,24 @@ async def read_info(database: AsyncSession, icao: str) -> schemas.AirportInfo:
     return schemas.AirportInfo(icao=icao, has_atis=airport.has_atis or bool(atis), atis=atis)
 
 
-async def read_ground_map(database: AsyncSession, icao: str) -> schemas.AirportGroundMap:
+def convert_layout_json(layout: str) -> str:
+    """Return a stored layout with the API's field names. Older rows have them in snake_case."""
+    if not layout.startswith('{"origin_lat"'):
+        return layout
+    return GroundLayout.model_validate_json(layout).model_dump_json(by_alias=True)
+
+
+async def read_ground_map_json(database: AsyncSession, icao: str) -> str:
+    """Return a serialized AirportGroundMap. Parsing a large layout would block the event loop."""
     _, maps = await read_feed_rows(database, StoredGroundMap, icao)
-    if not maps:
-        return schemas.AirportGroundMap(icao=icao, layout=None, surveyed_at=None, source=None)
-    return schemas.AirportGroundMap(
+    stored_map = maps[0] if maps else None
+    envelope = schemas.AirportGroundMap(
         icao=icao,
-        layout=GroundLayout.model_validate_json(maps[0].layout),
-        surveyed_at=maps[0].issued_at,
-        source=maps[0].source,
-    )
+        layout=None,
+        surveyed_at=stored_map.issued_at if stored_map else None,
+        source=stored_map.source if stored_map else None,
+    ).model_dump_json(by_alias=True)
+    if stored_map is None:
+        return envelope
+    layout = convert_layout_json(stored_map.layout)
+    return envelope.replace('"layout":null', f'"layout":{layout}', 1)

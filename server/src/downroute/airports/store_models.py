@@ -56,5 +56,5 @@ class AtisReport(FeedRow):
 class StoredGroundMap(FeedRow):
     __tablename__ = "ground_maps"
 
-    # A serialized GroundLayout.
+    # A GroundLayout, serialized as the API sends it.
     layout: Mapped[str]

@@ -42,6 +42,7 @@ export function SavedTerms({ onOpen, onSearch }: SavedTermsProps): ReactElement 
       aria-label="Clear recent terms"
       variant="text"
       onPress={() => clearRecent().catch(showErrorToast)}
+      style={styles.clearButton}
     />
   );
   return (
@@ -55,5 +56,7 @@ export function SavedTerms({ onOpen, onSearch }: SavedTermsProps): ReactElement 
 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xs },
+  // Keeps the heading as low as the ones without a button.
+  clearButton: { marginVertical: -spacing.md },
   chips: { columnGap: 6, rowGap: 0 },
 });

@@ -5,22 +5,11 @@ import {
 } from '@downroute/aviation';
 import { formatEntryText, type TermHistory, useSavedTerms } from '@downroute/client';
 import { colors } from '@downroute/theme';
-import * as Clipboard from 'expo-clipboard';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  Badge,
-  Button,
-  Column,
-  Divider,
-  EmptyState,
-  Row,
-  Section,
-  showErrorToast,
-  showToast,
-  Text,
-} from '../ui';
+import { copyText } from '../notam/sharing';
+import { Badge, Button, Column, Divider, EmptyState, Row, Section, showErrorToast, Text } from '../ui';
 import { RelatedTermRow } from './RelatedTermRow';
 
 function SenseBlock({ sense, isFirst }: { sense: AbbreviationSense; isFirst: boolean }): ReactElement {
@@ -47,10 +36,6 @@ function SenseBlock({ sense, isFirst }: { sense: AbbreviationSense; isFirst: boo
 function TermActions({ entry }: { entry: AbbreviationEntry }): ReactElement {
   const { starred, setStarred } = useSavedTerms();
   const isStarred = starred.includes(entry.abbreviation);
-  const copyEntry = async (): Promise<void> => {
-    await Clipboard.setStringAsync(formatEntryText(entry));
-    showToast('Copied');
-  };
   return (
     <Row>
       <Button
@@ -66,7 +51,7 @@ function TermActions({ entry }: { entry: AbbreviationEntry }): ReactElement {
         icon="copy-outline"
         variant="secondary"
         isCompact
-        onPress={() => copyEntry().catch(showErrorToast)}
+        onPress={() => copyText(formatEntryText(entry))}
         style={styles.fill}
       />
     </Row>

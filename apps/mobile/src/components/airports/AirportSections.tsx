@@ -175,7 +175,7 @@ export function NearbySection(): ReactElement {
     <AirportSection
       title="Nearby"
       detail={`Within ${NEARBY_RADIUS_KM} km`}
-      items={status === 'granted' ? items : []}
+      items={items}
       placeholder={placeholders[status]}
     />
   );

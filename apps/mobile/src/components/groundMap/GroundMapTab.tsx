@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/context';
-import { Button, Column, Notice, Skeleton, Text } from '../ui';
+import { Column, Notice, Skeleton, Text } from '../ui';
 import { ZoomableMap } from './ZoomableMap';
 
 function MapFrame({ icao, drawing }: { icao: string; drawing: GroundMapDrawing }): ReactElement {
@@ -31,8 +31,9 @@ export function GroundMapTab({ airport: { icao } }: { airport: Airport }): React
   if (isLoading) return <Skeleton cardCount={2} />;
   return (
     <Column fill gap="sm" style={styles.tab}>
-      {notice && <Notice {...notice} />}
-      {retry && <Button label="Retry" icon="refresh" variant="secondary" isCompact onPress={retry} />}
+      {notice && (
+        <Notice {...notice} message={`${notice.message}${retry ? ' Tap to retry.' : ''}`} onPress={retry} />
+      )}
       {drawing && (
         <>
           <MapFrame key={drawingKey} icao={icao} drawing={drawing} />

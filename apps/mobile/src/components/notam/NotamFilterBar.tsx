@@ -21,8 +21,8 @@ export function NotamFilterBar({ state }: { state: NotamListState }): ReactEleme
   const hiddenText = describeHiddenNotams(list);
   return (
     <Column gap="xs">
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column style={styles.timeFilter}>
           <SegmentedControl
             label="Show"
             options={NOTAM_TIME_FILTER_OPTIONS}
@@ -37,7 +37,6 @@ export function NotamFilterBar({ state }: { state: NotamListState }): ReactEleme
           variant="secondary"
           isCompact
           onPress={() => setIsTimeSheetOpen(true)}
-          style={styles.timeButton}
         />
       </Row>
       {list.categories.length > 1 && (
@@ -79,5 +78,5 @@ export function NotamFilterBar({ state }: { state: NotamListState }): ReactEleme
 
 const styles = StyleSheet.create({
   countRow: { minHeight: MIN_TOUCH_SIZE },
-  timeButton: { maxWidth: '55%' },
+  timeFilter: { flexGrow: 1, flexBasis: 150 },
 });

@@ -39,6 +39,6 @@ export function NotamOriginal({ notam }: { notam: DecodedNotam }): ReactElement 
 const styles = StyleSheet.create({
   box: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.page },
   rawText: { fontSize: fontSizes.caption, lineHeight: 18 },
-  label: { minWidth: 72 },
+  label: { minWidth: 84 },
   value: { flex: 1 },
 });

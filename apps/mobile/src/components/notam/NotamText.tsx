@@ -1,10 +1,10 @@
 import { createExcerpt, type TextSegment } from '@downroute/aviation';
-import { showGlossaryTerm } from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as InlineText } from 'react-native';
 
+import { GlossaryLink } from '../abbreviations/GlossaryLink';
 import { Button, Column, Text } from '../ui';
 
 function renderSegment(segment: TextSegment, index: number): ReactElement | string {
@@ -17,14 +17,12 @@ function renderSegment(segment: TextSegment, index: number): ReactElement | stri
     );
   }
   return (
-    <InlineText
+    <GlossaryLink
       key={index}
-      role="link"
-      onPress={() => showGlossaryTerm(segment.abbreviation)}
-      style={styles.term}
-    >
-      {segment.text}
-    </InlineText>
+      text={segment.text}
+      abbreviation={segment.abbreviation}
+      meaning={segment.text}
+    />
   );
 }
 
@@ -51,11 +49,6 @@ export function NotamText({ segments }: { segments: readonly TextSegment[] }): R
 
 const styles = StyleSheet.create({
   text: { alignSelf: 'stretch' },
-  term: {
-    textDecorationLine: 'underline',
-    textDecorationStyle: 'dotted',
-    textDecorationColor: colors.inputBorder,
-  },
   unknown: { color: colors.gold, fontStyle: 'italic' },
   button: { paddingHorizontal: 0 },
 });

@@ -5,7 +5,7 @@ import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row, Text, Touchable } from '../ui';
+import { Column, Row, SINGLE_LINE, Text, Touchable } from '../ui';
 
 const TRACK_HEIGHT = 48;
 const MIN_PERIOD_HEIGHT = 2;
@@ -56,7 +56,8 @@ export function WeekStrip({
             <Text
               variant="caption"
               align="center"
-              numberOfLines={1}
+              {...SINGLE_LINE}
+              style={styles.weekday}
               color={index === selectedIndex ? colors.text : undefined}
             >
               {day.weekday}
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  weekday: { marginHorizontal: -spacing.xs },
   axis: { height: TRACK_HEIGHT + spacing.sm, alignSelf: 'flex-end' },
   selectedDay: { borderColor: colors.inputBorder },
   track: {

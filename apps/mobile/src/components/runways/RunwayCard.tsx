@@ -20,6 +20,11 @@ interface RunwayCardProps {
   onOpenNotam: (timedNotam: TimedNotam) => void;
 }
 
+/** The table's heading names the unit, so that four figures fit a small phone at a large font size. */
+function removeUnit(text: string): string {
+  return text.replace(' kt', '');
+}
+
 function ComponentCells({
   components,
   label,
@@ -53,12 +58,12 @@ function ComponentCells({
         {...SINGLE_LINE}
         variant={variant}
         color={isTailwind(components) ? colors.gold : color}
-        style={[styles.cell, components.headwindKt === undefined && styles.variableText]}
+        style={[styles.headwindCell, components.headwindKt === undefined && styles.variableText]}
       >
-        {formatHeadwind(components)}
+        {removeUnit(formatHeadwind(components))}
       </Text>
-      <Text {...SINGLE_LINE} variant={variant} color={color} style={[styles.cell, styles.crosswindCell]}>
-        {formatCrosswind(components)}
+      <Text {...SINGLE_LINE} variant={variant} color={color} style={styles.crosswindCell}>
+        {removeUnit(formatCrosswind(components))}
       </Text>
     </Row>
   );
@@ -112,17 +117,19 @@ export function RunwayCard({ table, view, onOpenNotam }: RunwayCardProps): React
     <Section title={table.title} detail={table.detail}>
       <ListGroup>
         <Row aria-hidden align="flex-end" style={styles.columnHeadings}>
-          <Column style={styles.rowLabel} />
+          <Text variant="caption" style={styles.rowLabel}>
+            kt
+          </Text>
           {view.columns.map((column) => (
             <Column key={column.source.key} fill>
               <Text variant="label" color={column === view.selected ? colors.accent : colors.textSoft}>
                 {column.source.label}
               </Text>
               <Row gap="xxs">
-                <Text variant="caption" style={styles.cell}>
+                <Text variant="caption" style={styles.headwindCell}>
                   Head
                 </Text>
-                <Text variant="caption" style={[styles.cell, styles.crosswindCell]}>
+                <Text variant="caption" style={styles.crosswindCell}>
                   Cross
                 </Text>
               </Row>
@@ -142,9 +149,9 @@ const styles = StyleSheet.create({
   end: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm + spacing.xxs },
   intoWindEnd: { backgroundColor: applyOpacity(diagramColors.highlight, 0.07) },
   heading: { flexGrow: 1 },
-  rowLabel: { minWidth: 38 },
-  cell: { flex: 1, fontSize: 13 },
-  crosswindCell: { flex: 1.15 },
+  rowLabel: { minWidth: 44 },
+  crosswindCell: { flex: 1 },
+  headwindCell: { flex: 1.2 },
   variableText: { fontSize: 11, letterSpacing: -0.6 },
   closure: {
     minHeight: MIN_TOUCH_SIZE,

@@ -1,25 +1,23 @@
 import { splitReportTerms } from '@downroute/aviation';
-import { showGlossaryTerm } from '@downroute/client';
 import { applyOpacity, colors, radii, spacing } from '@downroute/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text as InlineText } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { GlossaryLink } from '../abbreviations/GlossaryLink';
 import { Card, Notice, Text } from '../ui';
+
+/** Adds a word joiner, since a line break after the sign of "-RA" would make light rain read as moderate. */
+function preventLineBreak(group: string): string {
+  return group.replace(/^-/, '-\u2060');
+}
 
 /** Inline text in which a tap on a coded group opens its glossary entry. */
 export function ReportGroups({ text }: { text: string }): ReactNode {
   return splitReportTerms(text).map(({ text: group, term }, index) =>
     term === undefined ? (
-      group
+      preventLineBreak(group)
     ) : (
-      <InlineText
-        key={index}
-        role="link"
-        onPress={() => showGlossaryTerm(term, 'weather')}
-        style={styles.term}
-      >
-        {group}
-      </InlineText>
+      <GlossaryLink key={index} text={preventLineBreak(group)} abbreviation={term} category="weather" />
     ),
   );
 }
@@ -42,11 +40,6 @@ export function UndecodedReport({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  term: {
-    textDecorationLine: 'underline',
-    textDecorationStyle: 'dotted',
-    textDecorationColor: colors.inputBorder,
-  },
   report: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

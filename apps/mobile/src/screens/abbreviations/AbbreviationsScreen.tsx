@@ -3,7 +3,7 @@ import {
   createTermSelection,
   type GlossaryTerm,
   listCategoryOptions,
-  showGlossarySelection,
+  showGlossaryTerm,
   type TermSelection,
   useGlossarySearch,
   useSavedTerms,
@@ -39,7 +39,7 @@ export function AbbreviationsScreen(): ReactElement {
     Keyboard.dismiss();
     addRecent(selection.abbreviation);
     if (isTablet) setChosenSelection(selection);
-    else showGlossarySelection(selection);
+    else showGlossaryTerm(selection);
   };
   const openTerm = (term: GlossaryTerm): void => openSelection(createTermSelection(term));
 
@@ -81,7 +81,7 @@ export function AbbreviationsScreen(): ReactElement {
         <Column>
           <SearchField
             label="Search abbreviations"
-            placeholder="Abbreviation, meaning or Q code"
+            placeholder="Term, meaning or Q code"
             value={query}
             onChangeText={changeQuery}
             onSubmitEditing={() => bestTerm && openTerm(bestTerm)}

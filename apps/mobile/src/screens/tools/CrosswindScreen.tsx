@@ -14,6 +14,7 @@ import {
   Row,
   Screen,
   SegmentedControl,
+  SINGLE_LINE,
   SplitColumns,
   SwitchRow,
   ListGroup,
@@ -31,14 +32,14 @@ function CrosswindResult({ form: { input, solution, runwayLabel } }: { form: Cro
               <Text variant="label" color={colors.gold}>
                 {fact.label}
               </Text>
-              <Text variant="largeValue" color={getFactColor(fact)}>
+              <Text {...SINGLE_LINE} variant="largeValue" color={getFactColor(fact)}>
                 {fact.value}
               </Text>
               {fact.note !== undefined && <Text variant="small">{fact.note}</Text>}
             </Column>
           ))}
         </Column>
-        <Diagram shapes={drawCrosswindDiagram(solution, input.reference, DIAGRAM_PALETTE)} width="54%" />
+        <Diagram shapes={drawCrosswindDiagram(solution, input.reference, DIAGRAM_PALETTE)} width="45%" />
       </Row>
     </HeroCard>
   );

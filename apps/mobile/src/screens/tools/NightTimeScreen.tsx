@@ -92,14 +92,10 @@ export function NightTimeScreen(): ReactElement {
   return (
     <Screen title="Night time" isWide hasDisclaimer>
       <SplitColumns
-        first={
-          <>
-            <NightTimeCard solution={solution} />
-            {form}
-          </>
-        }
+        first={<NightTimeCard solution={solution} />}
         second={
           <>
+            {form}
             {solution && (
               <ListGroup>
                 {solution.segments.map(({ phase, from, to, minutes }, index) => (

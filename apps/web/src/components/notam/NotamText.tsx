@@ -25,7 +25,7 @@ function renderSegment(segment: TextSegment, index: number): ReactElement | stri
       className={styles.term}
       onClick={(event) => {
         event.preventDefault();
-        showGlossaryTerm(segment.abbreviation);
+        showGlossaryTerm({ abbreviation: segment.abbreviation, meaning: segment.text });
       }}
     >
       {segment.text}

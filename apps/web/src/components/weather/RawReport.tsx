@@ -13,7 +13,7 @@ export function ReportGroups({ text }: { text: string }): ReactNode {
         key={index}
         type="button"
         className={styles.term}
-        onClick={() => showGlossaryTerm(term, 'weather')}
+        onClick={() => showGlossaryTerm({ abbreviation: term, category: 'weather' })}
       >
         {group}
       </button>

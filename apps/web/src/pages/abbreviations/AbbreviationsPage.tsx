@@ -4,7 +4,7 @@ import {
   type GlossaryList,
   type GlossaryTerm,
   listCategoryOptions,
-  showGlossarySelection,
+  showGlossaryTerm,
   type TermSelection,
   useGlossarySearch,
   useSavedTerms,
@@ -78,7 +78,7 @@ export function AbbreviationsPage(): ReactElement {
   const openSelection = (newSelection: TermSelection): void => {
     addRecent(newSelection.abbreviation);
     setChosenSelection(newSelection);
-    if (matchMedia(NARROW_WINDOW_QUERY).matches) showGlossarySelection(newSelection);
+    if (matchMedia(NARROW_WINDOW_QUERY).matches) showGlossaryTerm(newSelection);
   };
   const openTerm = (term: GlossaryTerm): void => openSelection(createTermSelection(term));
   const handleKeyDown = (event: KeyboardEvent): void => {
@@ -100,7 +100,7 @@ export function AbbreviationsPage(): ReactElement {
       <Column gap="md" className={styles.content}>
         <TextField
           label="Search abbreviations"
-          placeholder="Abbreviation, meaning or Q code"
+          placeholder="Term, meaning or Q code"
           type="search"
           role="combobox"
           aria-expanded={terms !== undefined}

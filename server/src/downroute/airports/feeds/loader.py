@@ -66,7 +66,7 @@ async def parse_ground_map(database: AsyncSession, icao: str | None, text: str) 
     if airport is None:
         raise FeedError(f"airport {icao} is not in the airport table")
     converted = convert_overpass_json(text, Position(lat=airport.lat, lon=airport.lon))
-    layout = converted.layout.model_dump_json()
+    layout = converted.layout.model_dump_json(by_alias=True)
     row = {"icao": icao, "issued_at": converted.surveyed_at, "layout": layout}
     return ParsedFeed([row], converted.skipped_count)
 
