@@ -1,3 +1,4 @@
+import { createBriefing } from '../../benchmarks/notam/briefing';
 import { captureScreenshot, fillField, findButton, findText, signIn, test } from '../support/preview';
 
 const DOUBTFUL_NOTAMS = `A0420/20 NOTAMN
@@ -43,4 +44,22 @@ test('NOTAM decoder', async ({ page }) => {
   await findButton(page, 'Paste and decode').click();
   await page.getByRole('alert').waitFor();
   await captureScreenshot(page, 'notam/recent-and-error');
+});
+
+test('NOTAM decoder with a long briefing', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/tools/notam');
+  await fillField(page, 'NOTAM text', createBriefing(300));
+  // The decoding runs in timers, so a paused clock holds its progress state.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 10_000);
+  await findButton(page, 'Decode').click();
+  await findText(page, /^Decoding…/).waitFor();
+  await captureScreenshot(page, 'notam/decoding');
+  await page.clock.resume();
+  await findText(page, '300 NOTAMs').waitFor();
+  await captureScreenshot(page, 'notam/long-briefing');
+  await page.getByRole('radio', { name: 'In force', exact: true }).click();
+  await findButton(page, 'Show all').waitFor();
+  await captureScreenshot(page, 'notam/empty-filter');
 });

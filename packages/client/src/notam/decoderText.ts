@@ -23,3 +23,7 @@ export function describeRecentPaste({ notamCount, pastedAt }: RecentPaste, now: 
 export function formatSkippedLineCount(lineCount: number): string {
   return lineCount === 1 ? '1 heading line skipped' : `${lineCount} heading lines skipped`;
 }
+
+export function formatDecodingProgress(fraction: number): string {
+  return fraction === 0 ? 'Decoding…' : `Decoding… ${Math.floor(fraction * 100)}%`;
+}

@@ -68,3 +68,19 @@ test('a refused input keeps the previous result', async () => {
   expect(decoder.error).toContain('Nothing to paste');
   expect(decoder.result?.notams).toHaveLength(1);
 });
+
+test('clearing cancels a running decoding', async () => {
+  const decoder = await runDecoder(({ decodeText, clearResult }) =>
+    Promise.all([decodeText(createNotam('SEA')), clearResult()]),
+  );
+
+  expect(decoder).toMatchObject({ result: undefined, progress: undefined, recentPastes: [] });
+});
+
+test('a second input cancels the decoding of the first', async () => {
+  const decoder = await runDecoder(({ decodeText }) =>
+    Promise.all([decodeText(createNotam('SEA')), decodeText(createNotam('BOS'))]),
+  );
+
+  expect(decoder.recentPastes.map(({ title }) => title)).toEqual(['BOS']);
+});

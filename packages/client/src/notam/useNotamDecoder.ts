@@ -6,8 +6,9 @@ import {
   MAX_NOTAM_INPUT_LENGTH,
   NotamInputTooLargeError,
 } from '@downroute/aviation';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
+import { runInSlices } from './runInSlices';
 import { type RecentPaste, useRecentPastes } from './useRecentPastes';
 
 export interface NotamDecoderResult extends DecodedBriefing {
@@ -24,7 +25,8 @@ export interface NotamFile {
 
 export interface NotamDecoder {
   result?: NotamDecoderResult;
-  isDecoding: boolean;
+  /** The decoded fraction of the input, from 0 to 1. Undefined unless a decoding is running. */
+  progress?: number;
   /** Why the latest input was refused, for the pilot. */
   error?: string;
   recentPastes: RecentPaste[];
@@ -35,12 +37,20 @@ export interface NotamDecoder {
   decodeExample: () => Promise<void>;
   decodeRecentPaste: (paste: RecentPaste) => Promise<void>;
   clearRecentPastes: () => Promise<void>;
+  /** Also cancels a running decoding. */
   clearResult: () => void;
 }
 
 const MAX_TITLE_LOCATION_COUNT = 4;
 /** The start of a PDF or ZIP file, or bytes that are not UTF-8 text. */
 const BINARY_CONTENT = /^%PDF|^PK\x03\x04|\ufffd[^\ufffd]{0,20}\ufffd[^\ufffd]{0,20}\ufffd|\0/;
+
+function* decodeBriefingInSteps(
+  ...parameters: Parameters<typeof decodeBriefing>
+): Generator<number, DecodedBriefing> {
+  yield 0;
+  return decodeBriefing(...parameters);
+}
 
 function createTitle(notams: DecodedNotam[]): string {
   const locations = [...new Set(notams.flatMap((notam) => notam.locations))];
@@ -55,17 +65,23 @@ function createTitle(notams: DecodedNotam[]): string {
 export function useNotamDecoder(): NotamDecoder {
   const { recentPastes, addRecentPaste, clearRecentPastes } = useRecentPastes();
   const [result, setResult] = useState<NotamDecoderResult>();
-  const [isDecoding, setIsDecoding] = useState(false);
+  const [progress, setProgress] = useState<number>();
   const [error, setError] = useState<string>();
+  const controllerRef = useRef<AbortController>(undefined);
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function decode(text: string, referenceTime: Date, isExample = false): Promise<void> {
     if (text.length > MAX_NOTAM_INPUT_LENGTH) return setError(new NotamInputTooLargeError().message);
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
     setError(undefined);
-    setIsDecoding(true);
-    // Decoding blocks the thread, so the loading state must be rendered first.
-    await new Promise((resolve) => setTimeout(resolve));
-    const briefing = decodeBriefing(text, { referenceTime });
-    setIsDecoding(false);
+    setProgress(0);
+    const briefing = await runInSlices(decodeBriefingInSteps(text, { referenceTime }), {
+      signal: controllerRef.current.signal,
+      onProgress: setProgress,
+    });
+    if (!briefing) return;
+    setProgress(undefined);
     const { notams } = briefing;
     if (notams.length === 0) return setError('No NOTAM found. Type or paste the text of a notice.');
     setResult((previous) => ({ ...briefing, id: (previous?.id ?? 0) + 1, isExample }));
@@ -101,7 +117,7 @@ export function useNotamDecoder(): NotamDecoder {
 
   return {
     result,
-    isDecoding,
+    progress,
     error,
     recentPastes,
     decodeText: (text) => decode(text, new Date()),
@@ -110,6 +126,10 @@ export function useNotamDecoder(): NotamDecoder {
     decodeExample: () => decode(createExampleBriefing(new Date()), new Date(), true),
     decodeRecentPaste: (paste) => decode(paste.text, new Date(paste.pastedAt)),
     clearRecentPastes,
-    clearResult: () => setResult(undefined),
+    clearResult() {
+      controllerRef.current?.abort();
+      setProgress(undefined);
+      setResult(undefined);
+    },
   };
 }

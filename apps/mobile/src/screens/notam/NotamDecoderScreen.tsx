@@ -1,4 +1,9 @@
-import { NOTAM_DECODER_TEXT, type NotamDecoder, useNotamDecoder } from '@downroute/client';
+import {
+  formatDecodingProgress,
+  NOTAM_DECODER_TEXT,
+  type NotamDecoder,
+  useNotamDecoder,
+} from '@downroute/client';
 import { spacing } from '@downroute/theme';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -6,11 +11,21 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { NotamInput } from '../../components/notam/NotamInput';
 import { NotamResult } from '../../components/notam/NotamResult';
-import { Column, EmptyState, Row, Screen, Skeleton } from '../../components/ui';
+import { Button, Column, EmptyState, Row, Screen, Skeleton, Text } from '../../components/ui';
 import { useIsTablet } from '../../hooks/useIsTablet';
 
 function DecoderOutput({ decoder }: { decoder: NotamDecoder }): ReactElement {
-  if (decoder.isDecoding) return <Skeleton />;
+  if (decoder.progress !== undefined) {
+    return (
+      <Column gap="sm">
+        <Row justify="space-between">
+          <Text variant="label">{formatDecodingProgress(decoder.progress)}</Text>
+          <Button label="Cancel" variant="text" onPress={decoder.clearResult} />
+        </Row>
+        <Skeleton />
+      </Column>
+    );
+  }
   if (decoder.result) return <NotamResult result={decoder.result} />;
   return <EmptyState icon="reader-outline" {...NOTAM_DECODER_TEXT.emptyState} />;
 }
@@ -20,7 +35,7 @@ export function NotamDecoderScreen(): ReactElement {
   const navigation = useNavigation();
   const decoder = useNotamDecoder();
   const isTablet = useIsTablet();
-  const isInputHidden = !isTablet && (decoder.isDecoding || decoder.result !== undefined);
+  const isInputHidden = !isTablet && (decoder.progress !== undefined || decoder.result !== undefined);
 
   usePreventRemove(isInputHidden, ({ data: { action } }) => {
     if (action.type === 'GO_BACK' || action.type === 'POP') decoder.clearResult();

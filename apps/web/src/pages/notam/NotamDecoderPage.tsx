@@ -1,14 +1,33 @@
-import { NOTAM_DECODER_TEXT, type NotamDecoder, useNotamDecoder } from '@downroute/client';
+import {
+  formatDecodingProgress,
+  NOTAM_DECODER_TEXT,
+  type NotamDecoder,
+  useNotamDecoder,
+} from '@downroute/client';
 import { type DragEvent, type ReactElement, useState } from 'react';
 import { IoReaderOutline } from 'react-icons/io5';
 
 import styles from '../../components/notam/NotamDecoder.module.css';
 import { NotamInput } from '../../components/notam/NotamInput';
 import { NotamResult } from '../../components/notam/NotamResult';
-import { EmptyState, Page, Skeleton } from '../../components/ui';
+import { Button, Column, EmptyState, Page, Row, Skeleton, Text } from '../../components/ui';
 
-function DecoderOutput({ decoder: { isDecoding, result } }: { decoder: NotamDecoder }): ReactElement {
-  if (isDecoding) return <Skeleton />;
+function DecoderOutput({
+  decoder: { progress, result, clearResult },
+}: {
+  decoder: NotamDecoder;
+}): ReactElement {
+  if (progress !== undefined) {
+    return (
+      <Column gap="sm">
+        <Row justify="space-between">
+          <Text variant="label">{formatDecodingProgress(progress)}</Text>
+          <Button label="Cancel" variant="text" onClick={clearResult} />
+        </Row>
+        <Skeleton />
+      </Column>
+    );
+  }
   if (result) return <NotamResult key={result.id} result={result} />;
   return <EmptyState icon={IoReaderOutline} {...NOTAM_DECODER_TEXT.emptyState} />;
 }
