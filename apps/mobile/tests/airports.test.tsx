@@ -129,7 +129,7 @@ describe('Airport screen', () => {
     expect(
       await screen.findByLabelText('Runway 27L, Now: headwind 17 kt, crosswind 10 kt from the right'),
     ).toBeOnTheScreen();
-    expect(screen.getAllByText('−17')[0]).toHaveStyle({ color: colors.gold });
+    expect(screen.getAllByText('−17 kt')[0]).toHaveStyle({ color: colors.gold });
   });
 
   it('links a closed runway to its notice, and does not call it most into wind', async () => {
@@ -139,9 +139,9 @@ describe('Airport screen', () => {
     expect(await screen.findByText('Runway NOTAM')).toBeOnTheScreen();
   });
 
-  it('says that the runway most into wind is not the runway in use', async () => {
+  it('says that the runway most into wind may not be in use', async () => {
     await renderApp({ path: 'airports/EGLL?tab=runways', routes: createRoutes() });
-    expect(await screen.findByText(/not the runway in use.*departures only/)).toBeOnTheScreen();
+    expect(await screen.findByText(/may not be in use.*departures only/)).toBeOnTheScreen();
   });
 
   it('opens the glossary from within the sheet of a runway notice', async () => {
@@ -226,7 +226,7 @@ describe('Home', () => {
     await renderApp({ routes: createRoutes(), records: { duty: [ARRIVAL_DUTY] } });
     await screen.findByText('Critical at STA');
     expect(screen.getByRole('button', { name: /On arrival/ })).toHaveTextContent(
-      /MVFR.*TEMPOIFR.*09L, 27R.*Into wind27L.*not the runway in use/,
+      /MVFR.*TEMPOIFR.*09L, 27R.*Into wind27L.*may not be in use/,
     );
   });
 });

@@ -148,6 +148,10 @@ describe('listWindSources', () => {
     expect(listWindSources(WEATHER, visit, NOW).forecasts[0].description).toBe(expectedDescription);
   });
 
+  it('does not call the wind unreported when the weather did not load', () => {
+    expect(listWindSources(undefined, {}, NOW).current.description).toBe('Wind unknown');
+  });
+
   it('adds an overlay only when it states a wind', () => {
     expect(listWindSources(WEATHER, { arrival: sector }, NOW).forecasts.map(({ label }) => label)).toEqual([
       '14:30Z',

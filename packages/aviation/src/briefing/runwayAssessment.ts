@@ -28,7 +28,7 @@ export interface IntoWindRunway {
 
 /** Accompanies each display of an into-wind runway: the airport table does not know how a runway is used. */
 export const INTO_WIND_CAVEAT =
-  'Into wind is not the runway in use. It may be for departures only, or not available.';
+  'By wind alone: this runway may not be in use, or may be for departures only.';
 
 /** A strip shorter than this fraction of the longest runway serves light aircraft only. */
 const MIN_RELATIVE_LENGTH = 0.5;

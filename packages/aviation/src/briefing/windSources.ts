@@ -45,10 +45,13 @@ export function listWindSources(
   now: Date,
 ): WindSources {
   const { metar, taf } = weather ?? {};
+  const gapDescription = weather ? undefined : 'Wind unknown';
   const current: WindSource = {
     key: 'current',
     label: 'Now',
-    description: metar?.wind ? `Observed at ${formatUtcTime(metar.observedAt)}` : 'No wind reported',
+    description: metar?.wind
+      ? `Observed at ${formatUtcTime(metar.observedAt)}`
+      : (gapDescription ?? 'No wind reported'),
     time: now,
     wind: metar?.wind,
     isOutdated: weather !== undefined && isMetarOutdated(weather, now),
@@ -61,7 +64,11 @@ export function listWindSources(
   const prevailing: WindSource = {
     key: 'forecast',
     label: taf ? formatUtcTime(time) : 'Forecast',
-    description: forecast ? `Forecast for ${subject}` : taf ? `The TAF does not cover ${subject}` : 'No TAF',
+    description: forecast
+      ? `Forecast for ${subject}`
+      : taf
+        ? `The TAF does not cover ${subject}`
+        : (gapDescription ?? 'No TAF'),
     time,
     wind: forecast?.prevailing.conditions.wind,
     isOutdated,

@@ -70,9 +70,11 @@ test('a refused input keeps the previous result', async () => {
 });
 
 test('clearing cancels a running decoding', async () => {
-  const decoder = await runDecoder(({ decodeText, clearResult }) =>
-    Promise.all([decodeText(createNotam('SEA')), clearResult()]),
-  );
+  const decoder = await runDecoder(({ decodeText, clearResult }) => {
+    const decoding = decodeText(createNotam('SEA'));
+    clearResult();
+    return decoding;
+  });
 
   expect(decoder).toMatchObject({ result: undefined, progress: undefined, recentPastes: [] });
 });

@@ -46,7 +46,7 @@ export function SavedTerms({ onOpen, onSearch }: SavedTermsProps): ReactElement 
     />
   );
   return (
-    <Column style={styles.container}>
+    <Column gap="sm" style={styles.container}>
       <ChipSection title="Try" labels={examples} icon="search" onPress={onSearch} />
       <ChipSection title="Starred" labels={starred} icon="star" onPress={onOpen} />
       <ChipSection title="Recent" labels={recent} action={clearButton} onPress={onOpen} />

@@ -1,6 +1,6 @@
 import type { WeekStripDay } from '@downroute/aviation';
 import { describeScheduleDay } from '@downroute/client';
-import { applyOpacity, colors, radii, spacing } from '@downroute/theme';
+import { applyOpacity, colors, fontSizes, radii, spacing } from '@downroute/theme';
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  weekday: { marginHorizontal: -spacing.xs },
+  weekday: { fontSize: fontSizes.label },
   axis: { height: TRACK_HEIGHT + spacing.sm, alignSelf: 'flex-end' },
   selectedDay: { borderColor: colors.inputBorder },
   track: {

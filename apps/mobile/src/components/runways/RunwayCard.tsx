@@ -20,9 +20,17 @@ interface RunwayCardProps {
   onOpenNotam: (timedNotam: TimedNotam) => void;
 }
 
-/** The table's heading names the unit, so that four figures fit a small phone at a large font size. */
-function removeUnit(text: string): string {
-  return text.replace(' kt', '');
+/** Sets the unit in small type, so that four figures fit a small phone at a large font size. */
+function renderFigure(text: string, color: string): ReactElement {
+  const [figure = ''] = text.split(' ');
+  return (
+    <>
+      {figure}
+      <Text variant="caption" color={color}>
+        {text.slice(figure.length)}
+      </Text>
+    </>
+  );
 }
 
 function ComponentCells({
@@ -45,6 +53,7 @@ function ComponentCells({
       </Row>
     );
   }
+  const headwindColor = isTailwind(components) ? colors.gold : color;
   return (
     <Row
       fill
@@ -57,13 +66,13 @@ function ComponentCells({
       <Text
         {...SINGLE_LINE}
         variant={variant}
-        color={isTailwind(components) ? colors.gold : color}
+        color={headwindColor}
         style={[styles.headwindCell, components.headwindKt === undefined && styles.variableText]}
       >
-        {removeUnit(formatHeadwind(components))}
+        {renderFigure(formatHeadwind(components), headwindColor)}
       </Text>
       <Text {...SINGLE_LINE} variant={variant} color={color} style={styles.crosswindCell}>
-        {removeUnit(formatCrosswind(components))}
+        {renderFigure(formatCrosswind(components), color)}
       </Text>
     </Row>
   );
@@ -117,9 +126,7 @@ export function RunwayCard({ table, view, onOpenNotam }: RunwayCardProps): React
     <Section title={table.title} detail={table.detail}>
       <ListGroup>
         <Row aria-hidden align="flex-end" style={styles.columnHeadings}>
-          <Text variant="caption" style={styles.rowLabel}>
-            kt
-          </Text>
+          <Column style={styles.rowLabel} />
           {view.columns.map((column) => (
             <Column key={column.source.key} fill>
               <Text variant="label" color={column === view.selected ? colors.accent : colors.textSoft}>
@@ -150,8 +157,8 @@ const styles = StyleSheet.create({
   intoWindEnd: { backgroundColor: applyOpacity(diagramColors.highlight, 0.07) },
   heading: { flexGrow: 1 },
   rowLabel: { minWidth: 44 },
-  crosswindCell: { flex: 1 },
-  headwindCell: { flex: 1.2 },
+  crosswindCell: { flex: 1, fontSize: 14 },
+  headwindCell: { flex: 1.1, fontSize: 14 },
   variableText: { fontSize: 11, letterSpacing: -0.6 },
   closure: {
     minHeight: MIN_TOUCH_SIZE,
