@@ -3,9 +3,9 @@ import { defineConfig } from '@playwright/test';
 import { findChromium, PREVIEW_URL } from './support/environment';
 import { API_SERVER, PREVIEW_SERVER } from './support/servers';
 
-const PHONE = { width: 390, height: 844 };
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SCREENSHOT_VIEWPORTS = {
-  phone: PHONE,
+  phone: PHONE_VIEWPORT,
   'small-phone': { width: 360, height: 740 },
   'large-text': { width: 360, height: 740 },
   tablet: { width: 1180, height: 820 },
@@ -27,7 +27,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'mobile', testDir: 'mobile', use: { viewport: PHONE } },
+    { name: 'mobile', testDir: 'mobile', use: { viewport: PHONE_VIEWPORT } },
     ...Object.entries(SCREENSHOT_VIEWPORTS).map(([name, viewport]) => ({
       name: `screenshots-${name}`,
       testDir: 'screenshots',

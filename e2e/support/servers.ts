@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import {
   API_PORT,
   API_URL,
@@ -8,7 +10,11 @@ import {
   WEB_URL,
 } from './environment';
 
-const SERVER_OPTIONS = { cwd: '..', timeout: 600_000, reuseExistingServer: !process.env.CI };
+const SERVER_OPTIONS = {
+  cwd: path.join(__dirname, '../..'),
+  timeout: 600_000,
+  reuseExistingServer: !process.env.CI,
+};
 
 export const API_SERVER = {
   ...SERVER_OPTIONS,
