@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppServices } from '../../apps/mobile/src/services';
 import { browserLocation } from '../../apps/web/src/services/location';
+import { indexedDbStorage } from '../../apps/web/src/services/storage';
 import { createFakePush } from '../fakes/push';
 import { createFakeScreenPrivacy } from '../fakes/screenPrivacy';
 import { BrowserDatePicker } from './DatePicker';
@@ -19,6 +20,8 @@ export function createBrowserServices(apiPort: string): Partial<AppServices> {
   return {
     // End-to-end tests set the address at run time, because Metro caches inlined environment variables.
     apiUrl: localStorage.getItem('preview/apiUrl') ?? `http://${location.hostname}:${apiPort}`,
+    // AsyncStorage uses localStorage here, whose quota is too small for the benchmark's large logbook.
+    storage: localStorage.getItem('preview/storage') === 'indexedDb' ? indexedDbStorage : AsyncStorage,
     secureStorage: {
       getItem: (key) => AsyncStorage.getItem(`secure/${key}`),
       setItem: (key, value) => AsyncStorage.setItem(`secure/${key}`, value),

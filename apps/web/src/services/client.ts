@@ -1,19 +1,13 @@
-import { type Client, createClient, type KeyValueStorage } from '@downroute/client';
-import { del, get, keys, set } from 'idb-keyval';
+import { type Client, createClient } from '@downroute/client';
 
-const storage: KeyValueStorage = {
-  getItem: async (key) => (await get<string>(key)) ?? null,
-  setItem: set,
-  removeItem: del,
-  getAllKeys: () => keys<string>(),
-};
+import { indexedDbStorage } from './storage';
 
 /** Creates the client on IndexedDB, and refreshes it when the tab or the network returns. */
 export function startBrowserClient(apiUrl: string): Client {
   const client = createClient({
     apiUrl,
-    storage,
-    secureStorage: storage,
+    storage: indexedDbStorage,
+    secureStorage: indexedDbStorage,
     createId: () => crypto.randomUUID(),
   });
   void client.start();
