@@ -34,6 +34,14 @@ export class TestDevice {
     await this.client.refresh();
   }
 
+  /** Starts another client on the same storage, as a second browser tab does. */
+  async startSecondClient(): Promise<Client> {
+    const client = this.createClient();
+    await client.start();
+    await client.refresh();
+    return client;
+  }
+
   async signIn(userId: string): Promise<void> {
     await this.client.auth.signIn({ email: `${userId}@example.com`, password: 'correct horse' });
     await this.client.refresh();

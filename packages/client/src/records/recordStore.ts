@@ -70,6 +70,7 @@ export class RecordStore {
           (table.getRecord(change.id)?.version ?? -1) !== (change.record?.version ?? -1),
       );
       if (newChanges.length === 0) continue;
+      await this.rewindStoredCursor();
       await table.applyChanges(newChanges);
       this.publishRecords(kind);
     }
@@ -88,6 +89,16 @@ export class RecordStore {
       this.cursor = position.cursor;
       this.state.setState({ isComplete: position.isComplete });
     } while (page.hasMore);
+  }
+
+  /**
+   * Another browser tab may have stored newer records and their cursor. This tab's chunks would replace those
+   * records, so the stored cursor returns to this tab's, and the next start downloads them again.
+   */
+  private async rewindStoredCursor(): Promise<void> {
+    const stored = await this.storage.read<SyncPosition>(CURSOR_KEY).catch(() => null);
+    const cursor = this.cursor ?? 0;
+    if (stored && stored.cursor > cursor) await this.storage.write(CURSOR_KEY, { ...stored, cursor });
   }
 
   private publishRecords(kind: RecordKind): void {

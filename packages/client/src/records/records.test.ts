@@ -189,6 +189,15 @@ test('saving one of many records rewrites one chunk', async () => {
   expect(setItem.mock.calls.filter(([key]) => key.includes('/records/'))).toHaveLength(1);
 });
 
+test('a save in a stale browser tab does not hide the records that another tab downloaded', async () => {
+  const staleTab = await device.startSecondClient();
+  await downloadDocuments(3);
+  await staleTab.saveRecord('document', createDocument('new'), 'Medical');
+  await staleTab.session.account.synchronizer.flush();
+  await device.restart();
+  expect(device.client.listRecords('document')).toHaveLength(4);
+});
+
 test('an unreadable chunk is downloaded again', async () => {
   await downloadDocuments(450);
   device.values.set([...device.values.keys()].find((key) => key.endsWith('/document/1')) ?? '', '[{"id"');
