@@ -2,7 +2,7 @@ import { colors, spacing } from '@downroute/theme';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTHS } from '../../constants/layout';
@@ -11,6 +11,7 @@ import { ConnectionStatus } from '../sync/ConnectionStatus';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { NavigationDisclaimer } from './Notice';
+import { RefreshControl, type RefreshProps } from './RefreshControl';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -29,7 +30,7 @@ interface ScreenProps {
   isWide?: boolean;
   /** Shows "Not for navigational use" at the bottom. */
   hasDisclaimer?: boolean;
-  refresh?: { isRefreshing: boolean; onRefresh: () => void };
+  refresh?: RefreshProps;
   children: ReactNode;
 }
 
@@ -96,17 +97,7 @@ export function Screen({
             styles.content,
             { paddingBottom: hasBottomBar ? spacing.xl : bottomInset },
           ]}
-          refreshControl={
-            refresh && (
-              <RefreshControl
-                refreshing={refresh.isRefreshing}
-                onRefresh={refresh.onRefresh}
-                tintColor={colors.accent}
-                colors={[colors.accent]}
-                progressBackgroundColor={colors.card}
-              />
-            )
-          }
+          refreshControl={refresh && <RefreshControl {...refresh} />}
         >
           {children}
           {isTab && hasDisclaimer && <NavigationDisclaimer />}

@@ -13,6 +13,7 @@ export { ListCell } from './ListCell';
 export { ListGroup, ListRow, SwitchRow } from './ListRow';
 export { Logo, Wordmark } from './Logo';
 export { NavigationDisclaimer, Notice } from './Notice';
+export { RefreshControl } from './RefreshControl';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { Divider, Section, SectionHeader } from './Section';
