@@ -4,6 +4,7 @@ export { createClient, type Client, type ClientOptions, type ProfileUpdate } fro
 export { ClientProvider, useClient } from './ClientProvider';
 export * from './forms/accountSchemas';
 export { setServerErrors } from './forms/serverErrors';
+export { useSavedPageEviction } from './queries/eviction';
 export * from './queries/hooks';
 export * from './records/hooks';
 export { getConflictingRecord, getSingleChange } from './records/recordWrites';

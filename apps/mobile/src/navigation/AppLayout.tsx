@@ -1,4 +1,4 @@
-import { useCanOpenApp } from '@downroute/client';
+import { useCanOpenApp, useSavedPageEviction } from '@downroute/client';
 import type { ReactElement, ReactNode } from 'react';
 
 import { GlossarySheet } from '../components/abbreviations/GlossarySheet';
@@ -13,6 +13,7 @@ import { useWidgetSignOut, useWidgetUpdates } from '../hooks/useWidgetUpdates';
 function AccountEffects(): null {
   useReminderScheduling();
   useAirportSaving();
+  useSavedPageEviction();
   useLogbookAutoLock();
   useLogbookSaving();
   useRealtimeUpdates();

@@ -79,7 +79,7 @@ function useSavedResult<Data>(
   return { data, error, isLoading: !hasData && error === null, isFetching, savedAt, isSavedCopy, refetch };
 }
 
-/** A query whose last response stays on the device, without expiry. */
+/** A query whose last response stays on the device. */
 export function useSavedQuery<Data>(options: SavedQueryOptions<Data>): SavedQueryResult<Data> {
   const query = useQuery({
     ...options,

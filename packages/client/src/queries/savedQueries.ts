@@ -1,6 +1,10 @@
 import { hashKey, type InfiniteData, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { ApiError } from '../api/errors';
 import type { AccountStorage } from '../storage/accountStorage';
+import { QueryUsage } from './queryUsage';
+
+const KEY_PREFIX = 'queries/';
+const MAX_UNUSED_DAYS = 60;
 
 interface SavedQuery {
   data: unknown;
@@ -16,22 +20,25 @@ export function isGoneError(error: unknown): boolean {
 }
 
 function getStorageKey(queryKey: QueryKey): string {
-  return `queries/${hashKey(queryKey)}`;
+  return KEY_PREFIX + hashKey(queryKey);
 }
 
 function selectFirstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }
 
-/** Stores the data of each query that has `meta.saved`, under its own key and without expiry. */
+/** Stores the data of each query that has `meta.saved`, under its own key. */
 export class SavedQueries {
   private readonly restoredTimes = new Map<string, number>();
+  private readonly usage: QueryUsage;
 
   constructor(
     private readonly queryClient: QueryClient,
     private readonly storage: AccountStorage,
     private readonly onStorageError: (error: unknown) => void,
-  ) {}
+  ) {
+    this.usage = new QueryUsage(storage);
+  }
 
   /** Starts storing query results. Returns the function that stops it. */
   subscribe(): () => void {
@@ -63,6 +70,7 @@ export class SavedQueries {
     if (!saved || hasData() || !this.queryClient.getQueryState(queryKey)) return;
     this.restoredTimes.set(hashKey(queryKey), saved.savedAt);
     this.queryClient.setQueryData(queryKey, saved.data, { updatedAt: saved.savedAt });
+    this.markUsed(queryKey);
   }
 
   /** Sets the data of a query that may not be in the cache. */
@@ -76,7 +84,22 @@ export class SavedQueries {
     return this.storage.remove(getStorageKey(queryKey));
   }
 
+  /** Removes the queries that were neither stored nor read for `MAX_UNUSED_DAYS`, unless they are in use. */
+  async evictUnused(isPinned: (queryKey: QueryKey) => boolean): Promise<void> {
+    const storedHashes = (await this.storage.listKeys(KEY_PREFIX)).map((key) => key.slice(KEY_PREFIX.length));
+    for (const hash of await this.usage.listUnused(storedHashes, MAX_UNUSED_DAYS)) {
+      // TanStack's hash of a key is its JSON.
+      const queryKey = JSON.parse(hash) as QueryKey;
+      if (!isPinned(queryKey) && !this.queryClient.getQueryState(queryKey)) await this.remove(queryKey);
+    }
+  }
+
+  private markUsed(queryKey: QueryKey): void {
+    this.usage.markUsed(hashKey(queryKey)).catch(this.onStorageError);
+  }
+
   private store(queryKey: QueryKey, saved: SavedQuery): Promise<void> {
+    this.markUsed(queryKey);
     return this.storage.write(getStorageKey(queryKey), saved);
   }
 }

@@ -1,4 +1,4 @@
-import { useLogbookStorage } from '@downroute/client';
+import { useLogbookStorage, useSavedPageEviction } from '@downroute/client';
 import type { ReactElement } from 'react';
 
 import { useAirportSaving } from '../../hooks/useAirportSaving';
@@ -10,6 +10,7 @@ import { GlossaryDialog } from '../abbreviations/GlossaryDialog';
 /** The work that runs on every page while an account is open. */
 export function AccountEffects(): ReactElement {
   useAirportSaving();
+  useSavedPageEviction();
   useLogbookAutoLock();
   useLogbookStorage(photoStore);
   useRealtimeUpdates();
