@@ -1,4 +1,4 @@
-import { findToken } from './clauses';
+import { containsWord, findToken } from './clauses';
 import type { StatedClosure } from './closures';
 import { splitWords } from './lexicon';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
@@ -61,13 +61,14 @@ const KEYWORD_WINDOW = 60;
 
 let keywordCategories: Map<string, NotamCategory> | undefined;
 
-function getKeywordCategory({ raw, role, text }: Token): NotamCategory | undefined {
+function getKeywordCategory({ raw, role, text, previous }: Token): NotamCategory | undefined {
   keywordCategories ??= new Map(
     Object.entries(KEYWORDS).flatMap(([category, words]) =>
       splitWords(words).map((word) => [word, category as NotamCategory] as const),
     ),
   );
-  const isReference = raw === 'AD' && text === raw;
+  // In `SIGN FOR ILS RWY 09`, the ILS is not the subject.
+  const isReference = (raw === 'AD' && text === raw) || previous.previous.raw === 'SIGN';
   return (role === 'term' || role === 'text') && !isReference ? keywordCategories.get(raw) : undefined;
 }
 
@@ -111,7 +112,10 @@ export function isOutage(token: Token): boolean {
   if (!(token.classes & WordClass.Negation)) return (token.classes & OUTAGE_CLASSES) !== 0;
   if (token.raw === 'OUT')
     return token.next.raw === 'OF' && isOneOf(token.next.next, 'SERVICE SER SVC ORDER USE');
-  return isOneOf(token.next, 'AVBL AVAILABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR');
+  return isOneOf(
+    token.next,
+    'AVBL AVAILABLE AVLB AVAIL AVAILBLE AVIALABLE AUTH AUTHORIZED AUTHORISED USABLE USE OPR',
+  );
 }
 
 /** Returns the lowest code of a `5/5/3` runway condition group. */
@@ -124,10 +128,6 @@ function getLowestConditionCode(first: Token): number | undefined {
     if (/^[0-6]\/[0-6]\/[0-6]$/.test(group)) lowest = Math.min(lowest ?? 6, ...group.split('/').map(Number));
   }
   return lowest;
-}
-
-function containsWord(first: Token, words: string): boolean {
-  return findToken(first, BOUNDARY, (token) => isOneOf(token, words)) !== undefined;
 }
 
 function getSurfaceSeverity(first: Token, category: NotamCategory): NotamSeverity {

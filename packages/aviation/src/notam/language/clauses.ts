@@ -1,4 +1,5 @@
-import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
+import { startsSentence } from './sentenceStarts';
+import { appendSymbol, BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
@@ -11,6 +12,7 @@ export interface Clause {
 
 /** Offices wrap text at 55 to 69 columns, so a line that had room for the next word was broken on purpose. */
 const MIN_WRAP_COLUMN = 46;
+const MAX_WRAP_COLUMN = 62;
 
 function isLinkMarker(token: Token): boolean {
   if (token.shape === 'symbol') return token.isAttached && token.raw === '@';
@@ -62,8 +64,13 @@ function isWrappedDecimalPoint({ raw, previous, next }: Token): boolean {
 function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   const { previous } = token;
   if (isWrappedDecimalPoint(previous)) return false;
+  if (previous.raw === ':' && token.raw === '/') return false;
   if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
-  const isOpen = hasClass(previous, WordClass.Function | WordClass.RunwayLabel | WordClass.TaxiwayLabel);
+  if (previous.raw === 'FLW' && previous.previous.raw === 'AS') return true;
+  const isOpen = hasClass(
+    previous,
+    WordClass.Function | WordClass.Determiner | WordClass.RunwayLabel | WordClass.TaxiwayLabel,
+  );
   if (isOpen || isOneOf(previous, '- / (') || hasClass(token.next, WordClass.Closed)) return false;
   if (token.raw === '-') return !hasDigits(token.next);
   if (token.shape === 'number' && findListMarkerEnd(token)) return token.next.next.lineBreakCount === 0;
@@ -71,20 +78,24 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
     token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
   if (isParagraphNumber && !isOneOf(previous, 'AD ENR GEN ITEM PARA SECTION')) return true;
   if (
-    isOneOf(previous, 'TEMPORARY FLIGHT UNMANNED FURTHER INSTR INSTRUMENT LATERAL VERTICAL') ||
+    isOneOf(previous, 'STRONGLY TWO TEMPORARY FLIGHT UNMANNED FURTHER INSTR INSTRUMENT LATERAL VERTICAL') ||
     (token.raw === 'NR' && token.next.raw !== ':')
   )
     return false;
-  if (isLabelLine(token)) return !hasClass(previous, WordClass.Determiner) && previous.raw !== 'FLW';
   const width = previous.offset + previous.raw.length - lineOffset + token.raw.length;
-  const startsSentence = hasClass(token, WordClass.Determiner) && previous.shape !== 'word';
-  const isConnective = hasClass(token, WordClass.Function) && !startsSentence;
+  if (isLabelLine(token)) {
+    const continuesWrappedLine = width >= MAX_WRAP_COLUMN && token.next.next.lineBreakCount > 0;
+    return !continuesWrappedLine;
+  }
+  const opensSentence = hasClass(token, WordClass.Determiner) && previous.shape !== 'word';
+  const isConnective = hasClass(token, WordClass.Function) && !opensSentence;
   const isContinuation =
     token.shape === 'symbol' ||
     (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') ||
     isConnective ||
     hasClass(token, WordClass.Closed) ||
-    isOneOf(token, 'REQUIRED TAKING U/S');
+    isOneOf(token, 'REQUIRED TAKING U/S ADJUSTED ADVISED ADZ FACILITY THROUGH') ||
+    isOneOf(previous, 'DISTANCE RESULT');
   return width < MIN_WRAP_COLUMN && previous.raw !== ',' && !isContinuation && token.next.lineBreakCount < 2;
 }
 
@@ -110,13 +121,19 @@ function endsSentence(token: Token): boolean {
   return !next.isAttached || (next.shape === 'word' && next.raw.length > 1);
 }
 
+/** `OCA(H)`, `720(367)` and `AREA(S)` are written without a space. */
+function isSuffixParenthesis({ previous, next }: Token): boolean {
+  if (next.next.raw !== ')') return false;
+  return next.raw === 'S' || hasDigits(previous) || (previous.raw.length <= 4 && next.raw.length <= 3);
+}
+
 /** Sets the space before `token`, which follows or is a punctuation mark. */
 function normalizeGap(token: Token): void {
   const { previous, raw } = token;
   if (token.shape === 'symbol') {
-    if (raw.length > 2 && raw[0] === '-') token.text = '—';
+    if (raw.length > 2 && (raw[0] === '-' || raw[0] === '=')) token.text = '—';
     if (raw === ',' || raw === ':' || raw === ';' || raw === ')' || raw[0] === '.') token.gap = '';
-    else if (raw === '(' && previous.shape !== 'symbol' && token.next.next.raw !== ')') token.gap = ' ';
+    else if (raw === '(' && previous.shape !== 'symbol' && !isSuffixParenthesis(token)) token.gap = ' ';
   } else if (previous.raw === '(' || isWrappedDecimalPoint(previous)) {
     token.gap = '';
   } else if (previous.raw === ',' || previous.raw === ':' || previous.raw === ';') {
@@ -130,6 +147,16 @@ function normalizeGap(token: Token): void {
   }
 }
 
+/** Returns the depth after the symbol `token`, and omits a parenthesis that only closes the message. */
+function trackParenthesis(token: Token, depth: number, markerEnd: Token | undefined): number {
+  if (token.raw === '(') return depth + 1;
+  if (token.raw !== ')') return depth;
+  if (depth > 0) return depth - 1;
+  if (token !== markerEnd && (token.next === BOUNDARY || token.lineBreakCount > 0))
+    token.gap = token.text = '';
+  return 0;
+}
+
 /** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
 export function splitClauses(first: Token): Clause[] {
   const clauses: Clause[] = [];
@@ -137,6 +164,8 @@ export function splitClauses(first: Token): Clause[] {
   let markerEnd = findListMarkerEnd(first);
   let lineOffset = first.offset;
   let isSentenceEnded = false;
+  let parenthesisDepth = 0;
+  let last = first;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const { previous } = token;
     if (
@@ -155,6 +184,10 @@ export function splitClauses(first: Token): Clause[] {
     } else if (previous.raw === ':' && token.raw === '1' && findListMarkerEnd(token)) {
       startsClause = true;
     }
+    if (!startsClause && token.shape === 'word' && previous !== markerEnd && startsSentence(token)) {
+      token.gap = '\n';
+      startsClause = true;
+    }
     if (startsClause) {
       clause.end = token;
       clauses.push(clause);
@@ -163,6 +196,8 @@ export function splitClauses(first: Token): Clause[] {
     }
     clause.classes |= token.classes;
     if ((token.classes & WordClass.Link || token.raw === '@') && isLinkMarker(token)) token = markLink(token);
+    if (token.shape === 'symbol') parenthesisDepth = trackParenthesis(token, parenthesisDepth, markerEnd);
+    last = token;
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
     if (isSentenceEnded) token.text = '.';
@@ -170,6 +205,7 @@ export function splitClauses(first: Token): Clause[] {
   }
   if (first !== BOUNDARY) {
     first.gap = '';
+    if (parenthesisDepth > 0) appendSymbol(last, parenthesisDepth > 1 ? '))' : ')');
     clauses.push(clause);
   }
   return clauses;
@@ -187,4 +223,9 @@ export function findToken(first: Token, end: Token, predicate: (token: Token) =>
     if (predicate(token)) return token;
   }
   return undefined;
+}
+
+/** Whether a token from `first` up to but excluding `end` is one of `words`; see `isOneOf`. */
+export function containsWord(first: Token, words: string, end = BOUNDARY): boolean {
+  return findToken(first, end, (token) => isOneOf(token, words)) !== undefined;
 }

@@ -30,6 +30,8 @@ describe('closures', () => {
     ['TWY KILO CLSD', ['taxiway K full']],
     ['TWY K BTN THR 07 ORAZ TWY L CLSD', ['taxiway K partial']],
     ['KILO TWY CLSD', ['taxiway K full']],
+    ['TWY A9 K Z CLSD', ['taxiway A9 full', 'taxiway K full', 'taxiway Z full']],
+    ['TWY L BTN THR RWY 30 AND TWY S CLSD', ['taxiway L partial']],
   ])('reads %s', (text, expected) => {
     expect(listClosures(text)).toEqual(expected);
   });
@@ -37,6 +39,9 @@ describe('closures', () => {
   it.each([
     'ILS RWY 07 NOT AVBL',
     'RWY 07 PAPI U/S',
+    'RWY07L MM U/S',
+    'RWY 07 XQZ U/S',
+    'CALL FIC WHEN ALPHAVILLE AIRPORT IS CLOSED',
     'RWY 07/25 NORTHERN ARRESTOR CABLE U/S',
     'CRANE WILL OPR WHEN RWY 07/25 IS CLSD',
     'HOLDING BAY RWY 07 CLSD',

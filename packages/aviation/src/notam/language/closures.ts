@@ -31,6 +31,7 @@ const MAX_LOOKAROUND = 60;
 const PREDICATE_CLASSES = WordClass.Closed | WordClass.Outage | WordClass.Negation;
 const FILLER_WORDS =
   'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE - : /';
+const CONDITION_WORDS = 'WHEN WHENEVER WHILE IF UNLESS';
 const EQUIPMENT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING SIGN SIGNS MARKING MARKINGS BAR BARS SYSTEM';
 const REASON_WORDS =
   'MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION REPAIR REPAIRS INSPECTION RESURFACING SNOW PARKING';
@@ -122,7 +123,7 @@ function readSubjectTail(mention: Mention, limit: Token): Qualifiers | undefined
     } else if (isOneOf(token, 'AND , &')) {
       // Another subject follows. Only a closure is sure to apply to both.
       if (!isOutagePredicate(limit)) break;
-    } else if (token.shape === 'word' && token.role !== 'identifier') {
+    } else if (token.shape === 'word' && (token.role !== 'identifier' || isOutagePredicate(limit))) {
       if (!hasClass(token, WordClass.Auxiliary) && !isOneOf(token, FILLER_WORDS)) return undefined;
     }
   }
@@ -138,8 +139,8 @@ function readSubjectHead(mention: Mention, clause: Clause, isStrict: boolean): Q
   }
   const { previous } = token;
   if (token === clause.first || token === skipListMarker(clause)) return { isPartial: false };
+  if ([previous, previous.previous].some((word) => isOneOf(word, CONDITION_WORDS))) return undefined;
   const owner = previous.raw === 'OF' ? previous.previous : previous;
-
   if (hasClass(owner, WordClass.Section) || isLength(owner)) return { isPartial: true };
   if (previous.role === 'identifier' && previous === clause.first) return { isPartial: false };
   if (hasClass(previous, WordClass.Closed) || previous.previous.raw === 'NOT') return { isPartial: false };

@@ -100,6 +100,16 @@ function isRangeSeparator({ raw, isAttached }: Token): boolean {
   return raw === 'THRU' || (raw === '-' && isAttached);
 }
 
+/** Whether `token` belongs to a list without separators, as in `A9 B5 K Z CLSD`. */
+function continuesList(token: Token): boolean {
+  if (token.shape === 'code') return /^[A-Z]/.test(token.raw);
+  let last = token;
+  while (last.shape === 'word' && last.raw.length === 1) last = last.next;
+  // A single compass point is a part of the taxiway before it.
+  const isCompassPoint = last === token.next && hasClass(token, WordClass.Direction);
+  return last !== token && !isCompassPoint && hasClass(last, WordClass.Closed);
+}
+
 /** Reads a list of taxiway designators at `first`; a range such as `A1-A6` stays one designator. */
 export function readTaxiways(first: Token): DesignatorList {
   const list: DesignatorList = { designators: [], last: first.previous };
@@ -124,7 +134,7 @@ export function readTaxiways(first: Token): DesignatorList {
     if (isOneOf(candidate, LIST_SEPARATORS)) {
       candidate = candidate.next.raw === 'AND' ? candidate.next.next : candidate.next;
       if (candidate.shape === 'number' && last.shape !== 'number') break;
-    } else if (candidate.shape !== 'code' || !/^[A-Z]/.test(candidate.raw)) {
+    } else if (!continuesList(candidate)) {
       break;
     }
   }

@@ -3,6 +3,7 @@ import { findToken } from './clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
+const PLACE_NOUNS = 'AIRPORT AERODROME REGION SECTOR DISTRICT RANGE STADIUM';
 const MAX_GEOMETRY_LENGTH = 70;
 const MAX_PARENTHESIS_TOKEN_COUNT = 30;
 const MAX_FRAGMENT_TOKEN_COUNT = 3;
@@ -36,17 +37,29 @@ export function startsDetail(token: Token): boolean {
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
   if (token.raw === 'AS')
-    return isOneOf(token.next, 'FLW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
+    return isOneOf(token.next, 'FLW FOLLOW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
   if (token.next.raw === 'POINT') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
       isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') ||
-      isOneOf(token.next, 'LINE LGT ARE TO SHOULD READ ,');
+      isOneOf(token.next, 'LINE LGT ARE TO SHALL SHOULD READ ,') ||
+      (token.previous.raw === "'" && token.isAttached) ||
+      isOneOf(token.previous, 'INFORMATION COORDINATION CONTROL');
     return !isFacilityPart && precedesCoordinate(token);
   }
   if (hasClass(token, WordClass.Reference))
-    return !hasClass(token.previous, WordClass.Function | WordClass.Determiner) || token.raw === 'SEE';
+    return (
+      !(
+        hasClass(token.previous, WordClass.Function | WordClass.Determiner) || token.previous.raw === 'THEY'
+      ) || token.raw === 'SEE'
+    );
   return token.raw === 'DUE' || token.raw === 'PURSUANT';
+}
+
+function getDepthChange({ raw, text }: Token): number {
+  if (raw === '(') return 1;
+  // The parentheses that an author left open are closed by one token.
+  return raw === ')' ? -Math.max(1, text.length) : 0;
 }
 
 /** Returns the closing parenthesis when the one at `token` can be left out without changing the meaning. */
@@ -58,29 +71,32 @@ export function findAsideEnd(token: Token, end: Token): Token | undefined {
   )
     return undefined;
   let count = 0;
+  let depth = 0;
   const last = findToken(
     token,
     end,
     (inner) =>
-      inner.raw === ')' ||
+      (depth += getDepthChange(inner)) <= 0 ||
       hasClass(inner, WordClass.Exception | WordClass.Negation) ||
       isOutage(inner) ||
       ++count > MAX_PARENTHESIS_TOKEN_COUNT,
   );
-  return last?.raw === ')' ? last : undefined;
+  return last?.raw === ')' && !(last.next.isAttached && last.next.shape === 'code') ? last : undefined;
 }
 
 function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
-  if (token.raw === ')' && token.previous.raw === '.') return true;
+  if (token.raw === ')' && (token.previous.raw === '.' || token.text === '')) return true;
   if (token.shape === 'symbol') return !isOneOf(token, `) ' " %`);
-  if (hasClass(token, WordClass.Function)) return !isOneOf(token, 'ONLY OUT OFF UP ALL');
-  if (isOneOf(token, 'NOW DESCRIBED NAMELY')) return true;
+  if (isOneOf(token, 'ABV ABOVE BLW BELOW') && isOneOf(token.previous, 'AND OR')) return false;
+  if (hasClass(token, WordClass.Function))
+    return !isOneOf(token, 'ONLY OUT OFF UP ALL') && token.text !== 'May';
+  if (isOneOf(token, 'NOW DESCRIBED NAMELY LATITUDE EMAIL CONTAINS REFERENCE')) return true;
   if (isOneOf(token, 'FLW FOLLOWING')) return isBeforeGeometry || token.next.shape === 'word';
   if (token.raw === 'READ') return isBeforeGeometry;
-  if (token.raw === '1' && token.previous.raw === ':') return true;
+  if (token.raw === '1' && (token.previous.raw === ':' || token.next.raw === '.')) return true;
   const { previous } = token;
   const isShape = isOneOf(token, 'AREA AREAS LINE POINT POINTS');
-  if (isShape && isOneOf(previous, 'FLW FOLLOWING WI WITHIN IN')) return true;
+  if (isShape && isOneOf(previous, 'FLW FOLLOWING WI WITHIN IN REFERENCE')) return true;
   if (!isBeforeGeometry) return false;
   const isExtent =
     hasDigits(token) && !isOneOf(token.previous, 'BLW BELOW ABV ABOVE')
@@ -92,7 +108,7 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     (isShape && (hasClass(previous, WordClass.Function) || isOneOf(previous, 'PLACE ACT ACTIVATED'))) ||
     isOneOf(
       token,
-      'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED VCY VICINITY DELIMITED GEO GEOGRAPHICAL',
+      'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED VCY VICINITY DELIMITED GEO GEOGRAPHICAL DISTANCE POSITIONED LOCATION LOCATIONS',
     )
   );
 }
@@ -108,6 +124,25 @@ function findOpenParenthesisIndex(tokens: readonly Token[]): number {
   return -1;
 }
 
+/** After `WILL TAKE PLACE`, keeps only a phrase that ends with the name of a place. */
+function trimActivityTail(kept: Token[]): void {
+  const index = kept.findIndex(({ raw, previous }) => raw === 'PLACE' && isOneOf(previous, 'TAKE TAKING'));
+  const preposition = kept[index + 1];
+  if (index < 0 || !preposition) return;
+  if (!hasClass(preposition, WordClass.Function)) kept.length = index + 1;
+  for (let last = kept[kept.length - 1]; last && kept.length > index + 1; last = kept[kept.length - 1]) {
+    if (
+      last.shape !== 'symbol' &&
+      (last.role !== 'text' ||
+        isOneOf(last, PLACE_NOUNS) ||
+        (last.raw === 'AREA' && last.previous.role === 'name')) &&
+      !isOneOf(last, 'FLW FOLLOWING')
+    )
+      return;
+    kept.pop();
+  }
+}
+
 /** Removes the words that only introduce what was cut, such as `WI AN AREA`. */
 export function trimDanglingEnd(kept: Token[], cut: Token, end: Token): void {
   const isBeforeGeometry = cut !== end && startsGeometry(cut);
@@ -115,6 +150,7 @@ export function trimDanglingEnd(kept: Token[], cut: Token, end: Token): void {
   const openingIndex = cut === end && end !== BOUNDARY ? findOpenParenthesisIndex(kept) : -1;
   if (openingIndex > MAX_FRAGMENT_TOKEN_COUNT) kept.length = openingIndex;
 
+  trimActivityTail(kept);
   while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? BOUNDARY, isBeforeGeometry)) kept.pop();
   if (!isBeforeGeometry) return;
   // In `THREE MASTS: T01 <position>` and `DRONES, AREA OF OPS <position>`, the last words label the position.

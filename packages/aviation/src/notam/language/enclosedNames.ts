@@ -6,12 +6,17 @@ import { WordClass } from './wordClasses';
 
 const MAX_NAME_TOKEN_COUNT = 10;
 
+function isShortParenthesis({ next }: Token): boolean {
+  return next.next.raw === ')' || next.next.next.raw === ')';
+}
+
 /** Marks every word between parentheses or quotes that hold only a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
 export function markEnclosedName(opening: Token, { end }: Clause): void {
   if (hasClass(opening.next, WordClass.Function)) return;
   const closing = opening.raw === '(' ? ')' : opening.raw;
   if (closing !== ')' && (opening.isAttached || opening.next.next.raw === closing)) return;
-  let hasName = false;
+  // A few words after a position say where it is.
+  let hasName = opening.previous.role === 'coordinate' && isShortParenthesis(opening);
   let token = opening.next;
   for (let count = 0; token.raw !== closing; token = token.next, count++) {
     if (token === end || count > MAX_NAME_TOKEN_COUNT || hasDigits(token) || token.role === 'identifier')
@@ -34,6 +39,7 @@ export function markEnclosedName(opening: Token, { end }: Clause): void {
     if (
       word.shape === 'word' &&
       word.role === 'pending' &&
+      word.raw !== 'RNAS' &&
       !hasClass(word, WordClass.Function) &&
       !isShortCode
     ) {

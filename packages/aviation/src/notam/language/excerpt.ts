@@ -48,7 +48,7 @@ function describePlace(first: Token, end: Token): string {
   const closing =
     opening &&
     findToken(opening, end, (token) => tokens.push(token) > MAX_PLACE_TOKEN_COUNT || token.raw === ')');
-  return closing?.raw === ')' ? ` ${joinTokens(tokens)}` : '';
+  return closing?.raw === ')' ? ` ${joinTokens(tokens).replace('.)', ')')}` : '';
 }
 
 /** Whether `token` is the verb or the state of the main clause, as opposed to that of a relative clause. */
@@ -121,7 +121,9 @@ function readHead(first: Token, end: Token, maxLength: number): Head {
 /** Returns what follows the subject that ends before `cut`: its predicate, an ellipsis or its place. */
 function describeRest({ kept, cut, isTruncated, ending }: Head, end: Token): string {
   const statementEnd = findToken(cut, end, ({ raw }) => raw === 'DUE') ?? end;
-  const isComplete = kept.some(isTruncated ? isPredicate : isOutage);
+  const isComplete = kept.some(
+    isTruncated ? isPredicate : (token) => isOutage(token) || token.raw === 'PLACE',
+  );
   const outage = isComplete ? undefined : findToken(cut, statementEnd, isOutage);
   const lacksPredicate = isTruncated ? !isComplete : kept[0]?.raw === 'PURSUANT' && !kept.some(isPredicate);
   const predicate = lacksPredicate ? findToken(cut, statementEnd, isPredicate) : undefined;
@@ -134,6 +136,13 @@ function describeRest({ kept, cut, isTruncated, ending }: Head, end: Token): str
     return `${isSubject ? '' : ' …'} ${joinTokens(listOutageWords(outage, cut))}`;
   }
   if (isTruncated) return ending;
+  const activation = findToken(cut, statementEnd, ({ raw }) => raw === 'ACTIVATED');
+  if (
+    activation &&
+    !kept.some((token) => isOneOf(token, 'ACT ACTIVATED PLACE')) &&
+    !isOneOf(activation.previous, 'BE WHEN IS')
+  )
+    return ' activated';
   return startsGeometry(cut) ? describePlace(cut, end) : '';
 }
 

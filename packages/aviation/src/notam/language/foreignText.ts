@@ -18,12 +18,19 @@ function isEnglishEvidence(token: Token): boolean {
   );
 }
 
+/** Italian NOTAMs give their Italian text first, between two labels. */
+function startsItalianText({ first }: Clause): boolean {
+  return first.raw === 'TESTO' && first.next.raw === 'ITALIANO';
+}
+
 function isForeignClause({ first, end, classes }: Clause, followsForeignClause: boolean): boolean {
   let markerCount = 0;
   let unlistedCount = 0;
   let englishCount = 0;
   let otherCount = 0;
   for (let token = first; token !== end; token = token.next) {
+    // The elided article of `D'APPROCHE`.
+    if (token.next.raw === "'" && token.next.next.isAttached && isOneOf(token, 'D L')) markerCount++;
     if (token.shape !== 'word' || token.role !== 'pending' || token.raw.length < 2) continue;
     const { form } = token.lexeme;
     if (form !== 'word' && form !== 'name' && hasClass(token, WordClass.Foreign)) markerCount++;
@@ -66,7 +73,8 @@ export function markForeignText(clauses: readonly Clause[]): void {
   let isForeign = false;
   let hasForeignClause = false;
   for (const clause of clauses) {
-    isTranslation ||= startsTranslation(clause);
+    isTranslation ||= startsTranslation(clause) || startsItalianText(clause);
+    isTranslation &&= clause.first.raw !== 'ENGLISH';
     isForeign = isTranslation || isForeignClause(clause, isForeign);
     if (isForeign) markClause(clause);
     hasForeignClause ||= isForeign && !isTranslation;

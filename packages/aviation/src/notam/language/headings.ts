@@ -1,11 +1,12 @@
-import type { Clause } from './clauses';
+import { type Clause, findToken } from './clauses';
+import { PROCEDURE_LABELS } from './faaKeywords';
 import { toTitleCase } from './lexicon';
 import { isUnlisted, markName } from './names';
+import { isBearing } from './senses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const MAX_HEADING_LENGTH = 120;
-const PROCEDURE_LABELS = 'IAP SID STAR ODP VFP SPECIAL CHART';
 
 /** Returns the state that ends a heading such as `SALEM MUNI, SALEM, OR.` at `start`. */
 function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined {
@@ -22,6 +23,7 @@ function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined 
 
 /** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
 export function markProcedureHeading(first: Token): Token | undefined {
+  if (first.next.raw === '..') return undefined;
   if (
     first.lexeme.form === 'contraction' &&
     !isOneOf(first, PROCEDURE_LABELS) &&
@@ -39,13 +41,35 @@ export function markProcedureHeading(first: Token): Token | undefined {
   const state = findHeadingEnd(start, hasLabel ? 1 : 2);
   if (!state) return undefined;
   if (label !== first) markVerbatim(first, 'identifier');
+  if (hasLabel) start.gap = ': ';
+  else if (label !== first) start.gap = ' – ';
   for (let token = start; token !== state; token = token.next) {
+    if (token.gap === '\n') token.gap = ' ';
     if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
     const isExpanded = isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML') && token.lexeme.form === 'contraction';
     markName(token);
     if (isExpanded) token.text = toTitleCase(token.lexeme.text.toUpperCase());
   }
   return state.next.next;
+}
+
+/** Returns the keyword of `NV..AIRSPACE RENO, NV..`, which opens an FAA flight restriction. */
+export function findAirspaceHeading(first: Token): Token | undefined {
+  let token = first.next.next.raw === '..' ? first.next : first;
+  while (token.next.raw === '..' && token.raw.length === 2) token = token.next.next;
+  return token.raw === 'AIRSPACE' && token.previous.raw === '..' ? token : undefined;
+}
+
+/** Marks the place name in the heading of an FAA flight restriction. */
+export function markAirspaceHeading(first: Token): void {
+  const keyword = findAirspaceHeading(first);
+  if (!keyword) return;
+  const comma = findToken(keyword, BOUNDARY, ({ raw, offset }) => raw === ',' || offset > MAX_HEADING_LENGTH);
+  if (!comma || !hasClass(comma.next, WordClass.UsState)) return;
+  for (let token = comma.previous; token !== keyword; token = token.previous) {
+    if (token.shape !== 'word' || token.raw === 'OF' || isBearing(token)) break;
+    markName(token);
+  }
 }
 
 /** A Canadian NOTAM for a small aerodrome opens with a line of its identifier and name. */

@@ -1,9 +1,10 @@
 import { getCategory, getSeverity } from './classify';
 import { splitClauses } from './clauses';
 import { type AnalyzedClause, findClosures, type StatedClosure } from './closures';
+import { rewordFaaOpening } from './faaKeywords';
 import { findForeignClosures } from './foreignClosures';
 import { markForeignText } from './foreignText';
-import { markCanadianAerodromeName, markProcedureHeading } from './headings';
+import { markAirspaceHeading, markCanadianAerodromeName, markProcedureHeading } from './headings';
 import { findMentions } from './mentions';
 
 import { renderClause } from './render';
@@ -51,6 +52,7 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const first = tokenize(text);
   const plainClauses = splitClauses(first);
   const procedureStart = markProcedureHeading(first);
+  markAirspaceHeading(first);
   markCanadianAerodromeName(plainClauses[0]);
   markForeignText(plainClauses);
   const clauses = plainClauses.map((clause) => ({
@@ -62,12 +64,14 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const isRouteText = procedureStart !== undefined || /^Q(?:P|A[NPRX])/.test(qCode ?? '');
   const context = { locations: locations.slice(0, MAX_MATCHED_LOCATIONS), isRouteText };
   for (const clause of clauses) renderClause(clause, context);
+  rewordFaaOpening(first);
 
   const englishClosures = findClosures(clauses, qCode !== undefined);
   const closures = englishClosures.length > 0 ? englishClosures : findForeignClosures(clauses, qCode);
   const { segments, plainText, unknownTerms, wordCount, unknownWordCount, foreignWordCount } =
     buildText(first);
   const category = getCategory(first, qCode, closures);
+  const runways = listAffected(clauses, closures, 'runway');
 
   return {
     segments,
@@ -76,10 +80,10 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
     wordCount,
     unknownWordCount,
     foreignWordCount,
-    summary: buildSummary({ category, clauses, closures, qCode, procedureStart }),
+    summary: buildSummary({ category, clauses, closures, qCode, procedureStart, runways }),
     category,
     severity: getSeverity(first, qCode, category, closures),
-    runways: listAffected(clauses, closures, 'runway'),
+    runways,
     taxiways: listAffected(clauses, closures, 'taxiway'),
     closures: closures.map(toClosure),
   };

@@ -1,23 +1,21 @@
-import { describeQCode } from '../../abbreviations/qCodes';
 import { isOutage } from './classify';
-import { type Clause, findToken, skipListMarker } from './clauses';
+import { type Clause, containsWord, findToken, skipListMarker } from './clauses';
 import { isPosition } from './details';
-import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
+import { buildExcerpt } from './excerpt';
 import { isCanadianAerodromeLine } from './headings';
+import { findSelfContainedPart, MAX_LEAD_LENGTH, VAGUE_PATTERN } from './leadText';
 import { isFaaKeyword } from './names';
+import { isCitationLabel, skipCitation } from './references';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 export const MAX_LEAD_CLAUSES = 6;
 const MIN_STATEMENT_WORD_COUNT = 3;
 const MAX_HEADING_LENGTH = 60;
-const MAX_SUBHEADING_LENGTH = 30;
+const MAX_LIST_LENGTH = 130;
 const STATE_WORD_PATTERN = /(?:[a-z]{3}ed|able|active|progress|operating|operational|withdrawn)$/;
 /** A trigger NOTAM that has named only its publication and dates so far. */
 const TRIGGER_HEADING_PATTERN = /^(?:Trigger NOTAM|NOTAM trigger)[^:]{0,120}(?:\d\w*\)?|modified|UTC)$/;
-/** A line made only of words that any notice could start with. */
-const VAGUE_PATTERN =
-  /^(?:(?:hand|amendment|amend|changes?|to|read|navigation warning|caution|advised|attention|airmen|notice|note|new|add|correction|page \S+)[ :-]*)+$/i;
 
 function countWords({ first, end }: Clause): number {
   let count = 0;
@@ -29,23 +27,33 @@ function countWords({ first, end }: Clause): number {
 function isFilingLine({ first, end }: Clause): boolean {
   if (
     isCanadianAerodromeLine({ first, end }) ||
-    (first.raw === 'THIS' && isOneOf(first.next.next, 'REPLACES CANCELS'))
+    (first.raw === 'THIS' && isOneOf(first.next.next, 'REPLACES CANCELS IS'))
   )
     return true;
   if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE')))
     return true;
-  if (first.raw === 'DUPLICATE' || (first.raw === 'NOTAM' && first.next.raw === 'TEXT')) return true;
+  if (
+    isOneOf(first, 'DUPLICATE QUOTE') ||
+    (first.raw === 'ENGLISH' && first.next.raw === 'TEXT') ||
+    (first.raw === 'NOTAM' && first.next.raw === 'TEXT')
+  )
+    return true;
   const keyword = first.role === 'identifier' ? first.next : first;
   return keyword.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(keyword.next.raw);
 }
 
 /** Returns the statement after the colon or comma of `REF AIP AD 2.14: ...`; a few words there only extend the reference. */
-function findTextAfterReference(reference: Token, { end }: Clause): Token | undefined {
+function findTextAfterReference(reference: Token, clause: Clause): Token | undefined {
+  const { end } = clause;
   const colon = findToken(reference, end, (token) => token.raw === ':' && token.previous !== reference);
   if (!colon) {
     const comma = findToken(reference, end, ({ raw, next }) => raw === ',' && next.shape === 'word');
     const citesAip = isOneOf(reference.next, 'AIP AIRAC AD ENR SUP');
-    return citesAip && comma && hasVerb(comma, end) ? comma.next : undefined;
+    if (citesAip && comma && hasVerb(comma, end)) return comma.next;
+    const text = skipCitation(reference, clause);
+    const isSubject =
+      text && !hasClass(text, WordClass.Function | WordClass.Correction) && text.previous.raw !== '(';
+    return isSubject && hasVerb(text.next, end) && !findToken(text, end, isCitationLabel) ? text : undefined;
   }
   let wordCount = 0;
   const hasStatement = findToken(
@@ -70,16 +78,28 @@ function findStatement(clause: Clause): Token | undefined {
   }
   const isGeometry =
     start.role === 'coordinate' ||
+    start.role === 'time' ||
+    (start.shape === 'code' && isOneOf(start.next, 'AMSL AGL')) ||
     hasClass(start, WordClass.Geometry) ||
     (isOneOf(start, 'GND SFC AREA') && isOneOf(start.next, '- :'));
   if (isGeometry || countWords(clause) === 0 || isFilingLine(clause)) return undefined;
 
+  if (isOneOf(start, 'RMK DATED REGARDING') && clause.end !== BOUNDARY) return undefined;
   if (hasClass(start, WordClass.Reference)) return findTextAfterReference(start, clause);
+  if (
+    start.raw === 'DUE' &&
+    (!hasVerb(start, clause.end) ||
+      (clause.end.previous.raw === ':' && !containsWord(start, ', FLW FOLLOWING', clause.end)))
+  )
+    return undefined;
   if (start.raw !== 'DUE') return start;
   const separator = findToken(
     start,
     clause.end,
-    ({ raw, next }) => raw === ',' || (next.raw === 'THE' && isOneOf(next.next, 'FLW FOLLOWING')),
+    ({ raw, next }) =>
+      raw === ',' ||
+      (raw === 'REASONS' && next.raw !== ',') ||
+      (next.raw === 'THE' && isOneOf(next.next, 'FLW FOLLOWING')),
   );
   const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
   return hasStatement ? separator.next : start;
@@ -100,7 +120,6 @@ function isHeading(excerpt: string, clauses: readonly Clause[], index: number): 
   const clause = clauses[index];
   const next = clauses[index + 1];
   if (!clause || !next) return false;
-  if (clause.first.raw === 'TEMPORARY' && clause.first.next.raw === 'FLIGHT') return false;
   if (isOutage(next.first) || TRIGGER_HEADING_PATTERN.test(excerpt)) return true;
   const { first, end } = clause;
   if (excerpt.length > MAX_HEADING_LENGTH || findToken(first, end, isOutage)) return false;
@@ -118,25 +137,17 @@ function isHeading(excerpt: string, clauses: readonly Clause[], index: number): 
   return (end.previous.raw === ':' || !hasVerb(first, end)) && precedesStatement(clauses, index);
 }
 
-/** Returns the Q code in words; a condition such as "see the text" adds nothing to the subject. */
-function summarizeQCode(qCode: string | undefined): string | undefined {
-  const description = describeQCode(qCode ?? '');
-  if (!description?.subject || description.code.startsWith('QXX')) return undefined;
-  if (description.code.endsWith('TT')) return `Trigger NOTAM: ${description.subject.toLowerCase()}`;
-  return description.condition && !/(?:XX|LW)$/.test(description.code)
-    ? description.text
-    : description.subject;
+/** Whether the clause at `first` only says where the notice is published, or repeats it in French. */
+function isRemarkStart(first: Token): boolean {
+  return hasClass(first, WordClass.Reference) || isOneOf(first, 'FR AMD AMEND MODIFY ASECNA UK THIS');
 }
 
 /** Returns a line that ends with a colon together with all its items, when they fit and hold no position. */
 function joinShortList(start: Token, clauses: readonly Clause[]): string | undefined {
-  const end =
-    clauses.find(
-      ({ first }, index) => index > 0 && (hasClass(first, WordClass.Reference) || first.raw === 'FR'),
-    )?.first ?? BOUNDARY;
+  const end = clauses.find(({ first }, index) => index > 0 && isRemarkStart(first))?.first ?? BOUNDARY;
   let text = '';
   for (let token = start; token !== end; token = token.next) {
-    if (text.length > MAX_SUMMARY_LENGTH || token.role === 'foreign' || isPosition(token)) return undefined;
+    if (text.length > MAX_LIST_LENGTH || token.role === 'foreign' || isPosition(token)) return undefined;
     const { previous } = token;
     if (token.gap !== '\n' || token === start) {
       text += (text && token.gap) + token.text;
@@ -149,48 +160,74 @@ function joinShortList(start: Token, clauses: readonly Clause[]): string | undef
   return text.endsWith(':') ? undefined : text.replace(/\.$/, '');
 }
 
+/** `TYPE: MAST` or `RDL: 196/05NM`. */
+function isLabelledValue(start: Token, clause: Clause): boolean {
+  return start.next.raw === ':' && !hasVerb(start, clause.end) && !isOneOf(start, 'SUBJECT SUBJ');
+}
+
 function precedesStatement(clauses: readonly Clause[], index: number): boolean {
   return clauses.slice(index + 1, index + 3).some(({ first, end }) => hasVerb(first, end));
 }
 
-function findLeadText(clauses: readonly Clause[]): string {
+/** Whether the clauses from `index` on hold nothing but references, reasons and advice. */
+function isOnlyRemarks(clauses: readonly Clause[], index: number): boolean {
+  const first = clauses[index]?.first;
+  return !first || isRemarkStart(first) || isOneOf(first, 'DUE CTN CAUTION EXER EXERCISE PILOTS');
+}
+
+/** Joins `heading` to the clause at `index`, unless more clauses belong under the heading. */
+function joinHeading(heading: string, start: Token, clauses: readonly Clause[], index: number): string {
+  const clause = clauses[index];
+  if (!clause) return heading;
+  const excerpt = buildExcerpt(start, clause.end);
+  const isSentence =
+    hasVerb(start, clause.end) && clause.end.previous.raw === '.' && start.previous.raw !== ':';
+  const isWhole =
+    isOnlyRemarks(clauses, index + 1) || (isSentence && skipListMarker(clause) === clause.first);
+  const isStatement = isOutage(start) || (excerpt.includes(' ') && !isLabelledValue(start, clause));
+  // Two lines that start alike are two subjects of one predicate.
+  const separator = start.raw === clauses[index - 1]?.first.raw && start.role === 'term' ? ', ' : ': ';
+  const text = heading + separator + uncapitalize(excerpt, start);
+  return isWhole && isStatement && text.length <= MAX_LEAD_LENGTH ? text : heading;
+}
+
+/** Lists the possible leads, the fullest first: a line with its short list, then the line alone. */
+function listLeads(clauses: readonly Clause[]): string[] {
   let heading = '';
-  for (let index = 0; index < MAX_LEAD_CLAUSES; index++) {
+  const firstIndex = Math.max(
+    0,
+    clauses.findIndex(({ first }) => first.raw === 'ENGLISH' && first.previous.role === 'foreign'),
+  );
+  for (let index = firstIndex; index < firstIndex + MAX_LEAD_CLAUSES; index++) {
     const clause = clauses[index];
     if (!clause || clause.first.role === 'foreign') break;
     const start = findStatement(clause);
     const hasHeading = heading !== '' && !VAGUE_PATTERN.test(heading);
     if (!start && hasHeading) break;
     if (!start) continue;
+    if (hasHeading) return [joinHeading(heading, start, clauses, index), heading];
     const excerpt = buildExcerpt(start, clause.end);
-    const list = clause.end.previous.raw === ':' && !hasHeading && joinShortList(start, clauses.slice(index));
-    if (list && !VAGUE_PATTERN.test(excerpt)) return list;
-    if (hasHeading) {
-      if ((!excerpt.includes(' ') && !isOutage(start)) || excerpt.endsWith('…')) break;
-      const isSubheading =
-        excerpt.length <= MAX_SUBHEADING_LENGTH &&
-        !hasVerb(start, clause.end) &&
-        !hasVerb(clauses[index - 1]?.first ?? start, start);
-      heading = `${heading}: ${uncapitalize(excerpt, start)}`;
-      if (isSubheading && precedesStatement(clauses, index)) continue;
-      break;
-    }
+    const list = clause.end.previous.raw === ':' && joinShortList(start, clauses.slice(index));
+    if (list && !VAGUE_PATTERN.test(excerpt)) return [list, excerpt];
     const isStatement = excerpt.includes(' ') && !VAGUE_PATTERN.test(excerpt);
-    if (isStatement && !isHeading(excerpt, clauses, index)) return excerpt;
+    if (isStatement && !isHeading(excerpt, clauses, index)) return [excerpt];
     heading = excerpt;
   }
-  return heading;
+  return [heading];
 }
 
-/** Summarises a notice by its first statement, or by its Q code when that statement is missing or incomplete. */
-export function summarizeLead(clauses: readonly Clause[], qCode: string | undefined): string {
-  const lead = findLeadText(clauses);
-  if (lead.includes(' ') && !lead.endsWith('…') && !VAGUE_PATTERN.test(lead)) return lead;
-  const [firstClause] = clauses;
-  const isForeign = !lead && clauses.some(({ first }) => first.role === 'foreign');
-  const codeSummary = isForeign || !qCode?.endsWith('XX') ? summarizeQCode(qCode) : undefined;
-  if (codeSummary) return isForeign ? `${codeSummary} (text not in English)` : codeSummary;
-  return lead || (firstClause ? buildExcerpt(firstClause.first, firstClause.end) : '');
+/** Returns the first statement of a notice, or undefined when none can stand alone. */
+export function findLead(clauses: readonly Clause[]): string | undefined {
+  for (const lead of listLeads(clauses)) {
+    const text = findSelfContainedPart(lead);
+    if (text) return text;
+  }
+  return undefined;
+}
+
+/** Returns the first statement of a notice, even if it is long or shortened. */
+export function findLongLead(clauses: readonly Clause[]): string | undefined {
+  return listLeads(clauses).pop() || undefined;
 }
 
 /** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */

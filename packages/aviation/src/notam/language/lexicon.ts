@@ -10,6 +10,7 @@ import {
   WORDINGS,
 } from './terms';
 import type { WordRules } from './render';
+import type { SentenceStartRule } from './sentenceStarts';
 import { listStems } from './stems';
 import { isListedWord, isProperName } from './vocabulary';
 import { WordClass, WORDS_BY_CLASS } from './wordClasses';
@@ -31,6 +32,8 @@ export interface Lexeme {
   classes: number;
   /** The wording rules of the spelling, which the renderer looks up at first use. */
   rules: WordRules | undefined;
+  /** Likewise looked up at first use; false when the spelling has no rule. */
+  sentenceStartRule: SentenceStartRule | false | undefined;
 }
 
 const CALENDAR_NAMES: readonly string[] = [...MONTH_NAMES, ...WEEKDAY_NAMES];
@@ -71,6 +74,7 @@ function buildTables(): Tables {
 }
 
 export function toTitleCase(word: string): string {
+  if (word.length > 4 && word.startsWith('MC')) return `Mc${toTitleCase(word.slice(2))}`;
   return word.charAt(0) + word.slice(1).toLowerCase();
 }
 
@@ -117,6 +121,7 @@ function readSpelling(word: string, forms: Tables['forms']): Reading {
   const form = forms.get(word);
   if (form === 'contraction' || form === 'acronym') return readListedTerm(word, form);
   if (form === 'literal' || word.length === 1) return { form: 'literal', text: word };
+  if (word === 'STARS') return { form: 'acronym', text: 'STARs', abbreviation: 'STAR' };
   if (form === 'word') return { form: 'word', text: word.toLowerCase() };
   if (form === undefined && isListedWord(word)) return { form: 'word', text: word.toLowerCase() };
   const meaning = findMeaning(word);
@@ -150,6 +155,7 @@ function createLexeme(word: string, key: string | number): Lexeme {
     abbreviation,
     classes: tables.classes.get(word) ?? 0,
     rules: undefined,
+    sentenceStartRule: undefined,
   };
   if (cache.size >= MAX_CACHE_SIZE) cache.clear();
   cache.set(key, lexeme);

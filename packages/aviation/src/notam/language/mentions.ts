@@ -93,7 +93,8 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
     let mention: Mention | undefined;
     if (hasClass(token, FACILITY_LABELS)) {
       mention = readMention(token, expectsLandmark);
-      expectsLandmark = false;
+      // In `THR RWY 30`, the second label names the same landmark.
+      expectsLandmark &&= mention.designators.length === 0 && hasClass(token.next, WordClass.RunwayLabel);
       if (mention.designators.length > 1) expectsSecondLandmark = false;
     } else if (hasClass(token, WordClass.DesignatorLabel)) {
       markOtherDesignators(token);

@@ -58,7 +58,7 @@ export function isAcronymOfPrecedingWords({ previous, next }: Token): boolean {
 }
 
 function isQuoted({ previous, next }: Token): boolean {
-  return previous.raw === next.raw && (next.raw === "'" || next.raw === '"');
+  return next.isAttached && previous.raw === next.raw && (next.raw === "'" || next.raw === '"');
 }
 
 /** `(ABC)`, or the FAA's `/ABC/`. */
@@ -71,6 +71,7 @@ export function isBearingOrigin({ previous, next, raw }: Token): boolean {
   return (
     next.raw === ')' &&
     raw.length <= 4 &&
+    raw !== 'AD' &&
     previous.raw.length <= 3 &&
     previous.previous.raw.endsWith('NM') &&
     /^[NESW]+$/.test(previous.raw)
@@ -137,7 +138,10 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
     const isBesideNavaid =
       hasClass(previous.previous, WordClass.Navaid) || hasClass(next.next, WordClass.Navaid);
     if (isBracketed(token) && isBesideNavaid && form !== 'acronym') return true;
-    if (form === 'word' && isBracketed(token) && isAcronymOfPrecedingWords(previous)) return true;
+    if (form !== 'acronym' && isBracketed(token) && isAcronymOfPrecedingWords(previous)) return true;
+    if (raw === 'IF' && isBracketed(token)) return true;
+    const isInRoute = previous.raw === '-' && token.isAttached && previous.previous.role === 'identifier';
+    if (raw.length === 4 && isInRoute && findAirport(raw)?.icao === raw) return true;
     // `AIRCRAFT (ACFT)` defines the contraction.
     if (form === 'contraction' && isBracketed(token) && previous.previous.text === token.lexeme.text)
       return true;
@@ -151,7 +155,7 @@ export function isCertainIdentifier(token: Token, { locations }: NameContext): b
     raw.length === 3 &&
     form === 'word' &&
     hasClass(previous, WordClass.Navaid) &&
-    hasClass(next, WordClass.RunwayLabel);
+    (hasClass(next, WordClass.RunwayLabel) || /^\d{3}[.MK]/.test(next.raw));
   if (isNavaidIdentifier) return !isOneOf(token, 'FOR AND ALL');
   if (raw.length === 3 && form === 'word' && isJoinedToWaypoint(token))
     return !isOneOf(token, 'NON PRE SUB MID');
@@ -271,6 +275,12 @@ export function isPartOfName(token: Token): boolean {
       previous.shape === 'word' &&
       !hasClass(previous, WordClass.Function)
     );
+  if (previous.raw === "'" && previous.previous.raw === 'O') return true;
+  if (
+    next.raw === 'ARTCC' ||
+    (previous.raw === 'SVC' && previous.previous === BOUNDARY && next.raw === 'APP')
+  )
+    return !hasClass(token, WordClass.Function) && !isOneOf(token, 'CONTACT NEAREST APPROPRIATE');
   if (next.raw === 'SEA' && isOneOf(token, 'NORTH BLACK RED IRISH')) return true;
   if (raw === 'NEW') return isOneOf(next, 'YORK ZEALAND ORLEANS JERSEY MEXICO DELHI GUINEA CALEDONIA');
   if (raw === 'UNITED') return isOneOf(next, 'STATES KINGDOM NATIONS ARAB');

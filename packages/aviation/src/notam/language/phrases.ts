@@ -1,12 +1,12 @@
-import { toTitleCase } from './lexicon';
-import { isFaaKeyword } from './names';
-import { isExceptionNotice } from './senses';
+import { isBearing, isExceptionNotice } from './senses';
 import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 /** Adds the small words and punctuation that the telegraphic style leaves out around `token`. */
 export type PhraseRule = (token: Token) => void;
 
+const SNOW_OBSTRUCTIONS = 'SNOWBANKS SNOWDRIFTS SNOWPILES BERMS DRIFTS WINDROWS';
+const SURFACE_REMARKS = 'DEICED PLOWED SWEPT SANDED SCARIFIED BA REMAINDER OBS';
 const HEIGHT_PATTERN = /^(?:[\d.]+(?:FT|M)|FL\d+|UNL)$/;
 
 function omit(token: Token): void {
@@ -14,9 +14,42 @@ function omit(token: Token): void {
   token.role = 'text';
 }
 
+/** Returns the label of the designator that ends at `token`, as `RWY` of `RWY 09/27`. */
+function findLabel(token: Token): Token | undefined {
+  if (token.role !== 'identifier') return undefined;
+  return token.previous.raw === '/' ? token.previous.previous.previous : token.previous;
+}
+
+/** The second label of `TWY TWY` or `RWY 09 RWY END LGT`. */
+function isRepeatedLabel({ raw, gap, previous, next }: Token): boolean {
+  if (gap !== ' ') return false;
+  if (previous.raw === raw) return true;
+  return findLabel(previous)?.raw === raw && next.shape === 'word' && next.role === 'pending';
+}
+
+/** `RWY 09 REDL`, whose last term has "runway" in its meaning. */
+const shortenRunwayTerm: PhraseRule = (term) => {
+  if (term.gap === ' ' && findLabel(term.previous)?.raw === 'RWY')
+    term.text = term.text.replace(/^runway /, '');
+};
+
+/** Separates the parts of a surface report: `5/5/5 100 PCT WET DEICED SOLID 2FT BERMS BA GOOD`. */
+const punctuateSurfaceReport: PhraseRule = (keyword) => {
+  for (let token = keyword.next.next; token.gap !== '\n' && token.shape !== 'boundary'; token = token.next) {
+    const { previous, next } = token;
+    if (token.raw === '.' || hasClass(token, WordClass.SurfaceReport)) return;
+    if (token.gap !== ' ' || previous.shape === 'symbol' || previous.raw === 'AND') continue;
+    const followsCodes = previous.raw.length === 1 && previous.previous.previous.previous.raw === '/';
+    const isObstruction =
+      token.shape === 'code' && (isOneOf(next, SNOW_OBSTRUCTIONS) || next.next.raw === 'PILES');
+    if (followsCodes || isObstruction || isOneOf(token, SURFACE_REMARKS)) token.gap = ', ';
+  }
+};
+
 /** `TWY B7, B8` and `FLW TWY` name several. */
 const pluralizeLabel: PhraseRule = (label) => {
   const { previous } = label;
+  if (isRepeatedLabel(label)) return omit(label);
   const first = label.next.raw === 'NR' ? label.next.next : label.next;
   const last = first.next.raw === '/' && first.next.next.role === 'identifier' ? first.next.next : first;
   const isList =
@@ -70,10 +103,32 @@ const joinPredicate: PhraseRule = (predicate) => {
 
 export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   CLSD: joinPredicate,
-  'U/S': joinPredicate,
+  'U/S': (token) => {
+    joinPredicate(token);
+    const { previous, next } = token;
+    const namesObstacle =
+      next.gap === ' ' && next.shape === 'word' && isOneOf(next, 'TOWER SMOKE CRANE WIND');
+    if (previous.previous.raw === 'OBST' && namesObstacle) next.gap = ' on ';
+  },
+  APN: (token) => {
+    if (token.previous.raw === 'APN' && token.gap === ' ') omit(token);
+  },
+  NA: ({ next }) => {
+    if (next.raw === '-' && next.isAttached && next.next.lexeme.form === 'word')
+      next.gap = next.next.gap = ' ';
+  },
+  FICON: punctuateSurfaceReport,
+  RSC: punctuateSurfaceReport,
+  RCLL: shortenRunwayTerm,
+  REDL: shortenRunwayTerm,
+  RENL: shortenRunwayTerm,
+  RTHL: shortenRunwayTerm,
+  RTZL: shortenRunwayTerm,
   CONST: rewordConstructionWork,
-  PPR: ({ previous }) => {
-    if (isExceptionNotice(previous)) previous.gap = ' with ';
+  PPR: ({ previous, next }) => {
+    if (!isExceptionNotice(previous)) return;
+    previous.gap = ' with ';
+    if (next.shape === 'number' && next.gap === ' ') next.gap = ' on ';
   },
   RADIUS: ({ previous, next }) => {
     const followsDistance = hasDigits(previous) || isOneOf(previous, 'NM KM M');
@@ -86,20 +141,6 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     next.text = ':';
     next.next.gap = ' ';
   },
-  REF: (token) => {
-    const { previous, next } = token;
-    const followsStatement =
-      previous.shape !== 'symbol' && !hasClass(previous, WordClass.Function | WordClass.Determiner);
-    if (
-      token.gap !== ' ' ||
-      !followsStatement ||
-      previous.previous.raw === 'FOR' ||
-      !isOneOf(next, 'AIP MILAIP SUP AIRAC AIC')
-    )
-      return;
-    token.gap = '. ';
-    token.text = toTitleCase(token.text.toUpperCase());
-  },
   RWY: pluralizeLabel,
   STAND: pluralizeLabel,
   TWY: pluralizeLabel,
@@ -110,23 +151,14 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   },
 };
 
-/** Rewords the keyword that opens an FAA notice: `TWY ALL` and the headings `OBST`, `NAV`, `COM` and `SVC`. */
-export function rewordFaaKeyword(keyword: Token): void {
-  const { next } = keyword;
-  if (keyword.raw === 'SECURITY' && next.raw === 'SPECIAL') keyword.text += ':';
-  if (!isFaaKeyword(keyword)) return;
-  if (next.raw === 'ALL' && isOneOf(keyword, 'RWY TWY APRON')) {
-    keyword.text = `all ${keyword.text}s`;
-    next.gap = next.text = '';
-  } else if (
-    (keyword.raw === 'OBST' && isOneOf(next, 'TOWER CRANE WIND STACK POLE RIG BLDG POWER SILO MOORED')) ||
-    (keyword.raw === 'AD' && next.raw === 'RDO' && next.next.raw === 'ALTIMETER') ||
-    (keyword.raw === 'AIRSPACE' &&
-      isOneOf(next, 'UAS PJE RDO AEROBATIC GLD UNMANNED CONTROLLED HOT PYROTECHNIC')) ||
-    (isOneOf(keyword, 'NAV COM SVC') &&
-      next.shape === 'word' &&
-      !isOneOf(next, 'AID AIDS WARNING WRNG CANADA OF HR FAILURE'))
-  ) {
-    keyword.text += ':';
-  }
+/** Adds the "of" that `3NM NW ALPHA AD` leaves out after the compass point `token`. */
+export function rewordBearing(token: Token): void {
+  const { previous, next } = token;
+  if (next.gap !== ' ' || next.shape !== 'word' || !isBearing(token)) return;
+  const isLongDistance = previous.raw.endsWith('NM') || previous.raw.endsWith('KM');
+  const namesOrigin = isLongDistance
+    ? !hasClass(next, WordClass.Function | WordClass.Direction | WordClass.Closed) &&
+      !isOneOf(next, 'SIDE END')
+    : isOneOf(next, 'EXTENDED RCL THR APCH AD ARP');
+  if (namesOrigin) next.gap = ' of ';
 }

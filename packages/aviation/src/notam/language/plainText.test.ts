@@ -88,7 +88,7 @@ describe('identifiers and names', () => {
     ['STUDY 2026-AGL-17-OE', 'Study 2026-AGL-17-OE'],
     ['FIRING NEAR HAMBURG AND WI KVALOYA CTR', 'Firing near Hamburg and within Kvaloya CTR'],
     ['SEE WWW.EXAMPLE.COM/AD/INFO.', 'See WWW.EXAMPLE.COM/AD/INFO.'],
-    ['IAP GREEN FLD, SALEM, OR.', 'Instrument approach procedure Green Field, Salem, OR.'],
+    ['IAP GREEN FLD, SALEM, OR.', 'Instrument approach procedure: Green Field, Salem, OR.'],
   ])('reads %s', (text, expected) => {
     expect(interpret(text)).toMatchObject({ plainText: expected, unknownTerms: [] });
   });

@@ -2,7 +2,7 @@ import { formatUtcDateTime, MONTH_NAMES } from '../../time/format';
 import { getLexeme, toTitleCase } from './lexicon';
 import { isBearingOrigin } from './names';
 import { UNITS } from './terms';
-import { hasClass, isOneOf, type Token } from './tokens';
+import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const SUFFIXED_COORDINATE_PATTERN =
@@ -46,6 +46,13 @@ function formatCoordinate({ raw, next }: Token): string | undefined {
     formatAngle(parts[2], parts[3], parts[4], parts[1]),
     formatAngle(parts[6], parts[7], parts[8], parts[5]),
   );
+}
+
+/** Some offices leave out the leading zero of the longitude that follows a latitude: `410715N 155753E`. */
+function formatShortLongitude({ raw, previous }: Token): string | undefined {
+  if (previous.role !== 'coordinate' || !/^\d{6}[NS]$/.test(previous.raw)) return undefined;
+  const parts = /^(\d\d)([0-5]\d)([0-5]\d)([EW])$/.exec(raw);
+  return parts ? formatAngle(parts[1], parts[2], parts[3], parts[4]) : undefined;
 }
 
 /** Returns the unit that `unit` stands for after `value`, with its leading space. */
@@ -106,7 +113,7 @@ function formatCode(token: Token): string | undefined {
 }
 
 export function renderCode(token: Token): void {
-  const coordinate = formatCoordinate(token);
+  const coordinate = formatCoordinate(token) ?? formatShortLongitude(token);
   token.role = coordinate ? 'coordinate' : 'text';
   token.text = coordinate ?? formatCode(token) ?? token.raw;
   if (token.text === token.raw) token.role = 'identifier';
@@ -137,7 +144,10 @@ function formatDateTimeGroup(token: Token): string | undefined {
 /** A day in a list of dates, as opposed to a group of a telephone number. */
 function isDayOfMonth({ raw, role, previous }: Token): boolean {
   if (role !== 'text' || !/^(?:0[1-9]|[12]\d|3[01])$/.test(raw)) return false;
-  const isInList = previous.shape === 'number' ? previous.raw.length === 2 : previous.shape !== 'word';
+  const isInList =
+    previous.shape === 'number'
+      ? previous.raw.length === 2 || previous.role === 'time'
+      : previous.shape !== 'word';
   return (
     (isInList && previous.raw !== '+' && previous.previous.raw !== 'TEL') ||
     hasClass(previous, WordClass.Month)
@@ -172,6 +182,8 @@ function isClock(token: Token): boolean {
     );
   }
   if (next.next.next.raw === '-' && next.next.next.isAttached) return false;
+  if (token.raw[0] === '0' && next.raw === '-' && !hasDigits(previous) && !isOneOf(previous, '+ - / TEL ('))
+    return !isOneOf(previous.previous, 'TEL PHONE FAX');
   const lead = isOneOf(previous, ': , AND') ? previous.previous : previous;
   return (
     lead.role === 'time' ||

@@ -8,11 +8,12 @@ import {
   type NameContext,
   resolveUnlistedWord,
 } from './names';
-import { PHRASE_RULES, type PhraseRule, rewordFaaKeyword, rewordHeightRange } from './phrases';
+import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases';
 import { formatUnit, renderCode, renderNumber } from './quantities';
 import { SENSE_RULES } from './senseRules';
 import type { SenseRule } from './senses';
 import { markVerbatim, type Token } from './tokens';
+import { WordClass } from './wordClasses';
 
 export interface WordRules {
   sense: SenseRule | undefined;
@@ -66,6 +67,7 @@ export function renderClause(clause: Clause, context: NameContext): void {
     if (shape === 'word') {
       const { sense, phrase } = (lexeme.rules ??= { sense: SENSE_RULES[raw], phrase: PHRASE_RULES[raw] });
       if (token.role === 'pending') renderWord(token, sense, context);
+      if (token.classes & WordClass.Direction) rewordBearing(token);
       if (phrase && (token.role === 'term' || token.role === 'text')) phrase(token);
     } else if (token.role === 'pending') {
       if (shape === 'code') renderCode(token);
@@ -76,7 +78,6 @@ export function renderClause(clause: Clause, context: NameContext): void {
     }
   }
   const start = skipListMarker(clause);
-  if (start.offset === 0) rewordFaaKeyword(start.role === 'identifier' ? start.next : start);
   const isSkipped = start.shape === 'symbol' || start.text === '';
   const initial = isSkipped && start.next !== clause.end ? start.next : start;
   if (initial.shape === 'word') initial.text = capitalize(initial.text);

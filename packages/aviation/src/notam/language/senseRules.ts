@@ -1,3 +1,5 @@
+import { findToken } from './clauses';
+import { isPosition } from './details';
 import {
   endsPhrase,
   followsBe,
@@ -8,6 +10,7 @@ import {
   pluralizeTraffic,
   readActivity,
   readAerodrome,
+  readAircraft,
   readArticle,
   readCompassPoint,
   readFollowing,
@@ -38,8 +41,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   S: (token) => (token.previous.raw === "'" && token.previous.isAttached ? 's' : readCompassPoint(token)),
   E: readCompassPoint,
   W: readCompassPoint,
-  ACFT: (token) =>
-    token.previous.raw === 'UNMANNED' && readUnmannedAircraft(token) ? 'aircraft activity' : undefined,
+  ACFT: readAircraft,
+  AIRCRAFT: readAircraft,
   ACT: readActivity,
   AD: (token) =>
     token.previous.raw === 'AERODROME' && token.next.shape === 'word' ? '' : readAerodrome(token),
@@ -58,6 +61,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     return previous.raw === 'AD' ? '' : undefined;
   },
   AMDT: (token) => (isVerbPosition(token) ? 'amend' : undefined),
+  AN: ({ next }) => (next.raw === '-' && next.isAttached && hasDigits(next.next) ? 'An' : undefined),
   APN: ({ next }) => (next.raw === 'APRON' ? '' : undefined),
   APP: ({ next }) => (/^\d/.test(next.raw) && next.raw.length < 3 ? 'APP' : undefined),
   AR: ({ previous }) => (previous.raw === 'RNP' ? 'AR' : undefined),
@@ -65,7 +69,10 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     isOneOf(previous, 'ACFT FLT FLTS FLIGHTS') && next.raw !== '/' ? 'arriving' : undefined,
   ASR: ({ previous }) => (previous.raw === '(' ? 'antenna registration' : undefined),
   AUTH: (token) =>
-    isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') ? 'authorisation' : undefined,
+    (isOneOf(token.previous, 'PRIOR SPECIAL WITHOUT WO OF FOR SUBJ ATC') || isOneOf(token.next, 'HAS IS')) &&
+    !isOneOf(token.next, 'AIRPORTS AP AD PERSONNEL')
+      ? 'authorisation'
+      : undefined,
   BA: ({ next }) => (isOneOf(next, 'GOOD MEDIUM POOR NIL') ? undefined : 'BA'),
   // The name of the Italian low flying zones.
   BOAT: ({ previous }) => (previous.raw === 'ZONE' ? 'BOAT' : undefined),
@@ -75,15 +82,17 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     previous.raw === 'ALL' || next.role === 'identifier' ? 'categories' : undefined,
   CH: ({ next }) => (next.shape === 'number' || /^\d+[XY]$/.test(next.raw) ? undefined : 'CH'),
   CHEM: ({ next }) => (next.raw.endsWith('ED') ? 'chemically' : undefined),
-  CHG: (token) =>
-    followsBe(token) || isOneOf(token.next, 'TO AS') || endsPhrase(token) ? 'changed' : undefined,
+  CHG: (token) => {
+    if (isOneOf(token.previous, 'FLW FOLLOWING')) return 'changes';
+    const isState = followsBe(token) || isOneOf(token.next, 'TO AS FM FROM DUE') || endsPhrase(token);
+    return isState && !isVerbPosition(token) ? 'changed' : undefined;
+  },
   CLR: (token) => (token.next.raw === 'OF' ? 'clear' : inflect('clear', 'cleared')(token)),
   CNL: inflect('cancel', 'cancelled'),
-  CONS: ({ next }) => (next.shape === 'word' ? 'continuous' : undefined),
-
+  CONS: ({ next }) => (next.shape === 'word' ? 'continuous' : 'continuously'),
   CONT: ({ next }) => (isOneOf(next, 'OPS OPR WATCH') ? 'continuous' : undefined),
   COOR: (token) =>
-    isOneOf(token.previous, 'FLW FOLLOWING PSN')
+    isOneOf(token.previous, 'FLW FOLLOWING PSN THR DTHR') || isPosition(token.next)
       ? 'coordinates'
       : inflect('coordinate', 'coordinated')(token),
   COORD: (token) =>
@@ -104,6 +113,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
       : undefined;
   },
   DIST: pluralize('distances'),
+  DT: ({ next }) => (next.shape === 'number' && hasClass(next.next, WordClass.Month) ? 'dated' : undefined),
   DUE: ({ previous, next }) =>
     next.shape !== 'symbol' &&
     next.shape !== 'boundary' &&
@@ -114,8 +124,24 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
       : undefined,
   EN: ({ next }) => (next.raw === 'ROUTE' || next.next.raw === 'ROUTE' ? 'en' : undefined),
   DES: ({ next }) => (isOneOf(next, 'TO GRADIENT') ? 'descent' : undefined),
+  DEL: ({ previous, next }) => (previous.raw === ',' && next.lexeme.form === 'word' ? 'delete' : undefined),
+  BC: ({ previous }) => (isOneOf(previous, 'LOC DME') ? 'back course' : undefined),
+  GA: ({ next }) => (next.shape === 'word' || next.raw === '/' ? 'GA' : undefined),
+  GEO: ({ previous }) => (previous.raw.endsWith('DEG') ? 'true' : undefined),
+  INSTL: (token) => {
+    const lead = findToken(token.previous.previous.previous.previous, token, (word) =>
+      isOneOf(word, 'DUE FOR'),
+    );
+    return lead || token.next.raw === 'OF' ? 'installation' : undefined;
+  },
+  REP: ({ previous, next }) => {
+    if (previous.raw === 'NOT') return 'reported';
+    return previous.raw === 'PILOT' || next.raw === 'TO' ? 'report' : undefined;
+  },
+  FLY: ({ previous, next }) => (previous.raw === 'AVOID' || next.raw === 'ACT' ? 'flying' : undefined),
   ENR: ({ previous, next }) =>
-    next.shape === 'word' && !isOneOf(previous, 'AIP AND -') && next.lexeme.form === 'word'
+    !isOneOf(previous, 'AIP AND -') &&
+    (next.lexeme.form === 'word' || next.raw === 'SUP' || previous.raw === 'SERVICE')
       ? 'en-route'
       : undefined,
   EST: ({ previous }) => (hasDigits(previous) ? undefined : 'EST'),
@@ -126,6 +152,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   FM: ({ previous, next }) =>
     isOneOf(next, 'RADIO BROADCAST IMMUNITY') || previous.previous.raw === 'TV' ? 'FM' : undefined,
   FREQ: pluralize('frequencies'),
+  HAS: ({ previous, next }) => (previous.raw === '/' && hasDigits(next) ? 'HAS' : undefined),
   HEL: pluralizeTraffic('helicopters'),
   HOL: ({ previous }) => (isOneOf(previous, 'AND EXC EXCEPT , PUBLIC PUB') ? 'holidays' : undefined),
   HR: ({ previous }) => (isOneOf(previous, 'PER ONE AN HALF EVERY') ? 'hour' : 'hours'),
@@ -133,6 +160,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   INSTR: ({ previous, next }) =>
     isOneOf(previous, 'ATC TWR ATS FLW') && !isOneOf(next, 'APCH DEP') ? 'instructions' : undefined,
   LCA: ({ previous, next }) => {
+    if (next.next.raw === 'DME') return 'LCA';
     if (next.raw === ':' || isOneOf(previous, 'AT AROUND')) return 'location';
     return hasDigits(next) || hasClass(next, WordClass.Function | WordClass.Direction)
       ? 'located'
@@ -141,11 +169,20 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   LGT: readLight,
   LOC: ({ previous, next }) =>
     isOneOf(previous, 'OR - /') || isOneOf(next, '- /') ? undefined : 'localiser',
-  LONG: ({ previous }) => (previous.previous.raw === 'LAT' ? 'longitude' : undefined),
+  LONG: ({ previous }) =>
+    previous.raw === 'LAT' || previous.previous.raw === 'LAT' ? 'longitude' : undefined,
   MAX: ({ previous }) =>
-    /^B?737$/.test(previous.raw) || /^B?737$/.test(previous.previous.previous.raw) ? 'MAX' : undefined,
+    /^B?737$/.test(previous.raw) ||
+    /^B?737$/.test(previous.previous.raw) ||
+    /^B?737$/.test(previous.previous.previous.raw)
+      ? 'MAX'
+      : undefined,
   MAY: readMay,
   MIN: readMinutes,
+  MM: ({ previous, next }) =>
+    previous.raw === 'ILS' || hasClass(next, WordClass.Outage | WordClass.RunwayLabel)
+      ? 'middle marker'
+      : undefined,
   MNT: (token) => inflect('monitor', 'monitored', endsPhrase(token) ? 'monitored' : undefined)(token),
   MOD: ({ next }) => (isOneOf(next, 'TURB TURBULENCE ICE ICING') ? 'moderate' : undefined),
   MOV: ({ next, previous }) =>
@@ -163,12 +200,15 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   OPR: readOperating,
   OPS: ({ previous }) =>
     previous.raw === 'OF' && isOneOf(previous.previous, 'HR HRS HOURS') ? 'operation' : undefined,
-  PARA: ({ next }) => (hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA'),
+  PARA: ({ next }) => {
+    if (next.raw.startsWith('DROP') || next.raw.startsWith('JUMP')) return 'parachute';
+    return hasDigits(next) || isOneOf(next, '. (') ? 'paragraph' : 'PARA';
+  },
   PERM: readPermanent,
   PPR: ({ previous, next }) =>
     isExceptionNotice(previous) ||
     isOneOf(previous.previous, 'WITH ON') ||
-    isOneOf(previous, 'WITH WITHOUT BY ON TO') ||
+    isOneOf(previous, 'WITH WITHOUT BY ON TO OBTAIN') ||
     isOneOf(next, 'REQUIRED IS ARE APPROVED REQUEST REQUESTS NR NUMBER')
       ? 'prior permission'
       : undefined,
@@ -183,6 +223,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   // SE is also a Spanish and Portuguese pronoun.
   SE: ({ next }) => (next.lexeme.form === 'unlisted' && /[AE]R[AE]N?$/.test(next.raw) ? 'SE' : undefined),
   SER: (token) => (isOneOf(token.previous, 'HR HRS') ? 'of service' : pluralizeService(token)),
+  SKED: (token) => (endsPhrase(token) || token.previous.raw === 'ATS' ? 'schedule' : undefined),
+  TEL: ({ next }) => (next.raw === 'AVIV' ? 'Tel' : undefined),
   STD: ({ next }) => (next.shape === 'number' && next.raw.length <= 3 ? 'STD' : undefined),
   SUBJ: ({ next }) => (next.raw === 'TO' ? 'subject' : undefined),
   SUM: ({ next }) => (next.raw === 'OF' ? 'sum' : undefined),
@@ -199,9 +241,11 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
       ? 'temperature'
       : readTemporary(token),
   TEMPO: readTemporary,
-  UA: readUnmannedAircraft,
+  // `UA/A 451` names an upper and a lower airway.
+  UA: (token) => (token.next.next.raw === 'A' && token.next.raw === '/' ? 'UA' : readUnmannedAircraft(token)),
   UAS: readUnmannedAircraft,
   US: ({ previous }) => (isOneOf(previous, 'CONTACT CTC INFORM') ? undefined : 'US'),
+  X: ({ previous, next }) => (hasDigits(previous) && /^\d+(?:M|FT)?$/.test(next.raw) ? '×' : undefined),
   WS: ({ previous, next }) =>
     previous.previous.raw === 'MBST' || isOneOf(next, 'DETECTION WARNING WRNG ALERT')
       ? 'wind shear'

@@ -5,8 +5,8 @@ import { WordClass } from './wordClasses';
 /** Returns the wording of an ambiguous token in its context, or undefined for its default wording. */
 export type SenseRule = (token: Token) => string | undefined;
 
-const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS';
-const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH CONSTITUTE CONSTITUTES`;
+const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS OPR';
+const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH OPR AGAINST BOOK CONSTITUTE CONSTITUTES`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
 
@@ -78,6 +78,11 @@ export function pluralizeTraffic(plural: string): SenseRule {
   };
 }
 
+/** Whether `token` is the compass point of `3NM NW`. */
+export function isBearing(token: Token): boolean {
+  return hasClass(token, WordClass.Direction) && DISTANCE_PATTERN.test(token.previous.raw);
+}
+
 export const readCompassPoint: SenseRule = ({ raw, previous, next }) => {
   const isDirection =
     DISTANCE_PATTERN.test(previous.raw) ||
@@ -94,9 +99,14 @@ export const readArticle: SenseRule = ({ previous, next }) => {
     (form === 'word' || form === 'name' || form === 'contraction' || form === 'acronym' || hasDigits(next)) &&
     !hasClass(next, WordClass.Function | WordClass.Closed | WordClass.Outage);
   if (!precedesNoun || next.isAttached) return undefined;
-  if (previous.shape === 'boundary' || previous.raw === '.' || isOneOf(next, 'NEW FEW MINIMUM MAXIMUM VALID'))
+  if (
+    previous.shape === 'boundary' ||
+    isOneOf(previous, '. REMAINS') ||
+    isOneOf(next, 'NEW FEW MINIMUM MAXIMUM VALID')
+  )
     return 'a';
-  if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier') return undefined;
+  if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier' && next.raw !== 'POINT')
+    return undefined;
   const followsVerb =
     isOneOf(previous, ARTICLE_VERBS) ||
     (/(?:ED|ING)$/.test(previous.raw) && !isOneOf(previous, 'BUILDING PARKING LANDING'));
@@ -130,7 +140,7 @@ export const readActivity: SenseRule = (token) => {
     ) ||
     isOneOf(
       previous,
-      'FLY FLT FLIGHT LAUNCH REAL ACTUAL LASER FIREWORKS FRNG RESPONSE BALLOON UNMANNED AERIAL AEROBATIC CONST OF TIME FOR',
+      'FLY FLT FLIGHT LAUNCH REAL ACTUAL LASER FIREWORKS FRNG RESPONSE BALLOON UNMANNED AERIAL AEROBATIC CONST OF TIME FOR ABOUT SPECIAL AIR',
     );
   return isNoun ? 'activity' : undefined;
 };
@@ -140,8 +150,16 @@ export const readOperating: SenseRule = (token) => {
   if (next.raw === 'WILL' && next.next.raw !== 'TAKE') return 'operator';
   if (isVerbPosition(token) || (previous.raw === 'ONLY' && previous.previous.raw === 'WILL'))
     return 'operate';
-  if (isOneOf(next, 'REASON REASONS RQMNTS REQUIREMENTS RESTRICTIONS')) return 'operational';
-  if (isOneOf(next, 'CTC CONTACT TEL MUST SHALL') || (next.raw === ':' && previous.shape !== 'word'))
+  if (isOneOf(next, 'REASON REASONS RQMNTS REQUIREMENTS RESTRICTIONS BUT') || previous.raw === 'YET')
+    return 'operational';
+  if (next.raw === 'ARE' || isOneOf(previous, 'ALL PRIVATE')) return 'operators';
+  if (isOneOf(previous, 'DAYLIGHT DAY NGT NIGHT') && !isOneOf(next, 'HR HRS HOURS')) return 'operation';
+  if (next.raw === 'OF' && isOneOf(previous, 'FLT FLIGHT')) return 'operations';
+  if (endsPhrase(token) && previous.role === 'identifier') return 'operational';
+  if (
+    isOneOf(next, 'CTC CONTACT TEL MUST SHALL') ||
+    (next.raw === ':' && (previous.shape !== 'word' || hasClass(previous, WordClass.AerodromeLabel)))
+  )
     return 'operator';
   if (isOneOf(previous, 'THE') && (endsPhrase(token) || hasClass(next, WordClass.Function)))
     return 'operator';
@@ -176,8 +194,12 @@ export const readAerodrome: SenseRule = ({ previous, next }) => {
   const isSection =
     /^[0-4](?:$|\.|[A-Z]{4})/.test(number.raw) && (number.raw.length < 3 || number.raw[1] === '.');
   const isReference =
-    isOneOf(previous, 'AIP PAGE PAGES MILAIP') || (previous.raw === '-' && previous.isAttached);
+    isOneOf(previous, 'AIP PAGE PAGES MILAIP PART') ||
+    (previous.raw === '-' && previous.isAttached) ||
+    (previous.raw === 'REF' && next.raw === '-');
   if (number.raw === 'HOC') return 'ad';
+  if (next.raw === 'ARP') return '';
+  if (isBearing(previous)) return 'the aerodrome';
   if (isOneOf(next, 'AERODROME AD') && !isReference && !hasDigits(next.next)) return '';
   return isSection || isReference ? 'AD' : undefined;
 };
@@ -213,7 +235,7 @@ export const readRequest: SenseRule = (token) => {
   if (isVerbPosition(token) || isOneOf(previous, 'ON UPON BY AT THE')) return undefined;
   // The contraction means "request", but offices use it as a predicate for "required".
   if (followsBe(token) && next.raw === 'TO') return 'requested';
-  if (isOneOf(previous, 'PRIOR OF') || next.raw === 'CTC') return undefined;
+  if (isOneOf(previous, 'PRIOR OF CREW PILOT') || next.raw === 'CTC') return undefined;
   if (hasDigits(next)) return 'require';
   return followsBe(token) || endsPhrase(token) || isOneOf(next, 'FOR PRIOR') ? 'required' : undefined;
 };
@@ -260,6 +282,9 @@ export const readUnmannedAircraft: SenseRule = ({ previous, next }) => {
       : next;
   return verb.raw === 'WILL' && verb.next.raw === 'TAKE' ? 'unmanned aircraft activity' : undefined;
 };
+
+export const readAircraft: SenseRule = (token) =>
+  token.previous.raw === 'UNMANNED' && readUnmannedAircraft(token) ? 'aircraft activity' : undefined;
 
 /** The `30MIN` of the FAA's `CLSD EXC TAX 30MIN PPR`. */
 export function isExceptionNotice({ raw, previous }: Token): boolean {

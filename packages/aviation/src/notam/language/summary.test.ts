@@ -21,7 +21,31 @@ describe('summary', () => {
     ['MAST 401122N 0801122W OBST LGT PARTLY U/S', 'Mast obstacle light partly unserviceable'],
     ['DME KLO ON TEST. DO NOT USE.', 'DME KLO on test, do not use'],
     ['SID KLO 1A NOT AVBL. EXC FOR HEL.', 'SID KLO 1A not available (with exceptions)'],
-    ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Crane, 200 ft above ground level'],
+    ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Obstacle: crane, 200 ft above ground level'],
+    ['ZONE 4 OBST: RADIO MAST ID 77 HGT AGL 200FT', 'Obstacle: radio mast, 200 ft above ground level'],
+    ['CRANE 1 90FT AGL, CRANE 2 120FT AGL', 'Obstacle: crane, up to 120 ft above ground level'],
+    ['CRANE ID 4 LGT RED. CRANE WILL NOT OPR IN LVP', 'Obstacle: crane'],
+    ['OBST ID 4, WIND TURBINE, COMPLETELY WITHDRAWN', 'Obstacle removed: wind turbine'],
+    [
+      'NV..AIRSPACE COLD CREEK, NV..TEMPORARY FLIGHT RESTRICTIONS WI 5NM OF ABC SFC-9000FT',
+      'Temporary flight restriction (Cold Creek, NV), surface to 9000 ft',
+    ],
+    [
+      'IAP GREEN FLD, SALEM, OR.\nILS RWY 7, AMDT 2...\nMISSED APPROACH: CLIMB TO 900, ABC VOR U/S.',
+      'ILS runway 7: missed approach changed',
+    ],
+    ['ATS ROUTE M1 AVBL FL220 AND ABV.', 'ATS route M1 available FL220 and above'],
+    [
+      'TRIGGER NOTAM - AIP SUP 1/26 WEF 11 MAY',
+      'Trigger NOTAM - AIP supplement 1/26 with effect from 11 May',
+    ],
+    ['UA OPS WILL TAKE PLACE STARTING POINT 401122N0801122W', 'Unmanned aircraft operations will take place'],
+    ['DANGER AREA BOUNDED BY 401122N0801122W - 401222N0801122W ACTIVATED', 'Danger area activated'],
+    [
+      'TWR HR SER:\nMON 0600-1000\nTUE 0700-1000',
+      'Tower hours of service: Monday 06:00-10:00; Tuesday 07:00-10:00',
+    ],
+    ['REF AIP PART 2 AD 2.14 APCH LGT REDUCED TO 800M', 'Approach lights reduced to 800 m'],
     ['FLIGHT INFORMATION CENTRE CLSD', 'Flight information centre closed'],
     ['REF AIP AD 2.14: PAPI DOES NOT GIVE WHEEL CLEARANCE. GP AVBL.', 'PAPI does not give wheel clearance'],
     ['THREE NEW MASTS: T01 401122N0801122W, T02 401123N0801123W', 'Three new masts'],
@@ -58,6 +82,17 @@ describe('summary', () => {
     );
   });
 
+  it('names the topic of a sentence that is too long for one line', () => {
+    const text = `AIR CARRIERS ARE RECOMMENDED TO AVOID ABC FIR ${'AT ALL LEVELS AND TIMES '.repeat(12)}`;
+    expect(interpret(text).summary).toBe('Airspace warning for operators');
+  });
+
+  it('names the subject of a correction whose text is a table', () => {
+    expect(interpret('REF AIP AD 2.24\nLINE 3, COLUMN 2:\nREAD 4 INSTEAD OF 5', 'QPDXX').summary).toBe(
+      'Correction to the published data: standard instrument departure',
+    );
+  });
+
   it('uses the Q code for a long sentence that has no phrase boundary', () => {
     expect(interpret('PILOTS SHALL KEEP WATCH AND '.repeat(20), 'QFAHX').summary).toBe(
       'Aerodrome: concentration of birds',
@@ -80,6 +115,7 @@ describe('category and severity', () => {
     ['TWY K BTN RWY 07/25 AND TWY L CLSD', 'QXXXX', 'taxiway', 'caution'],
     ['NAV ILS RWY 07 U/S', undefined, 'navigation', 'critical'],
     ['NAV ILS RWY 07 DME U/S', undefined, 'navigation', 'caution'],
+    ['TWY A SIGN FOR ILS RWY 07 LGT U/S', undefined, 'lighting', 'caution'],
     ['RWY 07 PAPI U/S', undefined, 'lighting', 'caution'],
     ['THR RWY 07 DISPLACED 300M', 'QMTCM', 'runway', 'critical'],
     ['OBST TOWER LGT U/S', undefined, 'obstacle', 'information'],

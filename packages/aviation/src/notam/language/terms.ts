@@ -10,7 +10,7 @@ export const EXPANDED_TERMS = `A/C A/D A/G ABM ABT ABV AD ADJ AFT AGL ALS ALT AM
   PWR RCL RCLL RDL RDO RDR REDL REF RENL REQ RMK RPT RQ RQR RSC RTE RTHL RTZL RW RWY RY SAR SAT SE SEP SER SFC SGL SN SR
   SRY SS SSE SSW STD STN STS SUBJ SUP SVC SW SWY TDZ TECR TEL TFC TFR THR THU TIL TRG TUE TWR TWY TXL U/S UA UFN UNL VCY
   VEH VIS VOL WDI WED WEF WI WID WIE WIP WNW WO WPT WSW WX XCP XNG CAT CLR COM CH HR HRS MIN OBS ACT AP NA
-  CLD DIA HOR TXT SEV ABN HJ HN ASN ATCT SUN TAX ID APP EST RVRT RVRM RVRR`;
+  CLD DIA HOR TXT SEV ABN HJ HN ASN ATCT SUN TAX ID APP EST WB EB NB SB COP CW CCW PAL O/T PCD DEV CNTRLN RVRT RVRM RVRR`;
 
 /** Terms that pilots read as acronyms. They stay as written even where they resemble a word or a name. */
 export const ACRONYMS = `AIP AIC AIRAC AIS ATC ATS ATIS AFIS ILS DME VOR DVOR NDB TACAN VORTAC RNAV RNP GNSS GPS GLS GBAS SBAS
@@ -18,14 +18,15 @@ export const ACRONYMS = `AIP AIC AIRAC AIS ATC ATS ATIS AFIS ILS DME VOR DVOR ND
   SIGMET METAR TAF PIREP ICAO IATA EASA FAA UTC RVR MDA MDH DA DH OCA OCH MSA MEA MOCA TORA TODA ASDA LDA RESA MSL FL
   FANS FLIP BASH AIM MOD DVORDME VORDME MILAIP PAR UPS RFFS ARFF HAT HAA SA UAV RPA RPAS VLOS BVLOS VHF UHF HF QNH CTAF UNICOM TRACON ARTCC MOA CFR GRF TALPA CRFI MEDEVAC HEMS
   AVGAS FATO TLOF RAIM GEN ENR WGS PRM HUD SATCOM SELCAL VOLMET NOF GAT OAT AOC MTOW MTOM CAA PBN IAF FAF MAPT
-  ADS-B ADS-C ADS-R TIS-B FIS-B D-ATIS A-CDM MALSR ALSF REIL`;
+  ADS-B ADS-C ADS-R TIS-B FIS-B D-ATIS A-CDM MALSR ALSF REIL FMS TV VORDME BRNAV`;
 
 /** Contractions that offices use in several senses, or that are also words of other languages. */
 export const AMBIGUOUS_TERMS = `AERO ALTA APPL APPR COLL COMP CONF CONN CONT CONTR CORR DEPO GRAD HYDRO INTS JOUR MESO PERI
   PERS PRES PROF PROV RESP SPEC SUPR TAND TRAN TRANS TROP`;
 
 /** Capitals that are not abbreviations of the glossary: Roman numerals, states and datums. */
-export const LITERALS = 'I II III IV VI VII VIII IX XI XII IIIA IIIB IIIC UK USA UAE EU NATO COVID CS RNAS';
+export const LITERALS =
+  'I II III IV VI VII VIII IX XI XII IIIA IIIB IIIC UK USA UAE EU NATO COVID CS RNAS USC AFRU';
 
 /**
  * The wording of a term in running NOTAM text, where it differs from the first glossary sense: another sense,
@@ -99,6 +100,25 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   TEMPO: 'temporary',
   UAS: 'unmanned aircraft',
   WT: 'weight',
+  SB: 'southbound',
+  ENG: 'engine',
+  OPRG: 'operating',
+  OT: 'other times',
+  PSG: 'passing',
+  IMG: 'immigration',
+  SUPP: 'supplement',
+  SDBY: 'standby',
+  EXCL: 'excluding',
+  MAGVAR: 'magnetic variation',
+  UNSAT: 'unsatisfactory',
+  NU: 'not usable',
+  TXY: 'taxiway',
+  AVLB: 'available',
+  AVAIL: 'available',
+  AVAILBLE: 'available',
+  AVIALABLE: 'available',
+  UNSERVICABLE: 'unserviceable',
+  UNSERVICIABLE: 'unserviceable',
 };
 
 /** Unit symbols after a number. */

@@ -43,6 +43,7 @@ const NO_LEXEME: Lexeme = {
   abbreviation: undefined,
   classes: 0,
   rules: undefined,
+  sentenceStartRule: false,
 };
 /** Labels that are often written without a space before their number, as in `RWY09`. */
 const ATTACHED_LABEL_PATTERN = /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL|WEF)$/;
@@ -59,6 +60,7 @@ const COMMA = 44;
 const HYPHEN = 45;
 const FULL_STOP = 46;
 const SLASH = 47;
+const EQUALS_SIGN = 61;
 const LETTER_C = 67;
 const NO_BREAK_SPACE = 160;
 
@@ -183,7 +185,7 @@ export function tokenize(text: string): Token {
       end = skipNumber(text, start);
       shape = isLetter(text.charCodeAt(end)) ? 'code' : 'number';
       if (shape === 'code') end = skipCode(text, end);
-    } else if (code === FULL_STOP || code === HYPHEN) {
+    } else if (code === FULL_STOP || code === HYPHEN || code === EQUALS_SIGN) {
       while (text.charCodeAt(end) === code) end++;
     }
     const lexeme = shape === 'word' ? getLexemeAt(text, start, end, packedLetters) : NO_LEXEME;
@@ -209,6 +211,12 @@ export function tokenize(text: string): Token {
     lineBreakCount = 0;
   }
   return first;
+}
+
+/** Adds the symbols `text` after the final token `last`. */
+export function appendSymbol(last: Token, text: string): void {
+  const raw = text.charAt(0);
+  last.next = { ...BOUNDARY, raw, shape: 'symbol', offset: last.offset + 1, text, previous: last };
 }
 
 /** Whether `token` has any of the `WordClass` flags in `classes`. */

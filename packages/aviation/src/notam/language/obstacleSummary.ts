@@ -1,0 +1,54 @@
+import { isOutage } from './classify';
+import { findToken } from './clauses';
+import { BOUNDARY, isOneOf, type Token } from './tokens';
+
+const OBSTACLE_NOUNS = `CRANE CRANES MAST MASTS POLE POLES TOWER TOWERS TURBINE TURBINES WINDTURBINE WINDTURBINES WINDMILL
+  WINDMILLS WINDFARM WINDPARK FARM ANTENNA ANTENNAS BUILDING BUILDINGS BLDG RIG RIGS CHIMNEY CHIMNEYS STACK PYLON PYLONS
+  CABLEWAY PLATFORM TREE TREES SILO BALLOON EQUIPMENT EQPT`;
+const MODIFIERS = `MOBILE TOWER CRAWLER FIXED LIT WIND TURBINE ANEMOMETRIC MEASURING MEASUREMENT RADIO LINK SMOKE POWER LINE
+  PILING DRILLING CONSTRUCTION MECHANICAL MOORED`;
+const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING';
+
+/** Returns the kind of the first obstacle that the text names, such as "mobile crane". */
+function findObstacleKind(first: Token): string | undefined {
+  let noun = findToken(
+    first,
+    BOUNDARY,
+    (token) => token.role !== 'name' && token.role !== 'foreign' && isOneOf(token, OBSTACLE_NOUNS),
+  );
+  if (!noun) return undefined;
+  while (isOneOf(noun, MODIFIERS) && isOneOf(noun.next, OBSTACLE_NOUNS)) noun = noun.next;
+  let kind = noun.text;
+  for (let token = noun.previous; isOneOf(token, MODIFIERS); token = token.previous)
+    kind = `${token.text} ${kind}`;
+  return kind.toLowerCase();
+}
+
+function isLightsOut({ raw, previous }: Token): boolean {
+  return raw === 'OUT' && isOneOf(previous, LIGHT_WORDS);
+}
+
+function describeState(first: Token): string {
+  const state = findToken(
+    first,
+    BOUNDARY,
+    (token) =>
+      (isOutage(token) && token.next.raw !== 'OPR') ||
+      isOneOf(token, 'REMOVED DISMANTLED CHANGED CHG READ ERECTED') ||
+      isLightsOut(token),
+  );
+  if (!state || state.raw === 'ERECTED') return 'Obstacle';
+  if (isOneOf(state, 'REMOVED DISMANTLED WITHDRAWN')) return 'Obstacle removed';
+  if (!isOutage(state) && !isLightsOut(state)) return 'Obstacle data changed';
+  return findToken(first, state, (token) => isOneOf(token, LIGHT_WORDS))
+    ? 'Obstacle light unserviceable'
+    : 'Obstacle';
+}
+
+/** Summarises an obstacle by its state and kind, as "Obstacle removed: radio mast". */
+export function summarizeObstacle(first: Token): string | undefined {
+  const kind = findObstacleKind(first);
+  const state = describeState(first);
+  if (kind) return `${state}: ${kind}`;
+  return state === 'Obstacle' ? undefined : state;
+}

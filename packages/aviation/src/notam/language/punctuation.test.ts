@@ -1,0 +1,45 @@
+import { interpretNotamBody } from './index';
+
+const getPlainText = (text: string) => interpretNotamBody({ text, locations: ['KDTW'] }).plainText;
+
+describe('sentences without a full stop', () => {
+  it.each([
+    ['DME U/S RMK: EXP DLA', 'DME unserviceable\nRemark: expect delay'],
+    ['STAND 4 CLSD EXER CTN', 'Stand 4 closed\nExercise caution'],
+    ['MAST HGT: 20M ELEV: 90M', 'Mast height: 20 m\nElevation: 90 m'],
+    ['NOTE 1 DELETED AMD ENR SUP', 'Note 1 deleted\nAmend en-route supplement'],
+  ])('breaks the line in %s', (text, expected) => {
+    expect(getPlainText(text)).toBe(expected);
+  });
+
+  it('keeps an instruction together with its subject', () => {
+    expect(getPlainText('PILOTS TO EXER CTN')).toBe('Pilots to exercise caution');
+  });
+});
+
+describe('parentheses', () => {
+  it.each([
+    ['APRON CLSD (SNOW REMOVAL', 'Apron closed (snow removal)'],
+    ['APRON CLSD)', 'Apron closed'],
+    ['PRIOR PERMISSION REQUEST(PPR) BY PHONE', 'Prior permission request (PPR) by phone'],
+    ['OCA(H) 720(367)', 'OCA(H) 720(367)'],
+  ])('reads %s', (text, expected) => {
+    expect(getPlainText(text)).toBe(expected);
+  });
+});
+
+describe('telegraphic phrases', () => {
+  it.each([
+    ['RWY 09 REDL U/S', 'Runway 09 edge lights unserviceable'],
+    ['TWY J TWY CL LGT U/S', 'Taxiway J centre line lights unserviceable'],
+    ['MAST 3NM NW AD', 'Mast 3 NM north-west of the aerodrome'],
+    ['DTW NAV VOR U/S', 'DTW – Navigation: VOR unserviceable'],
+    ['NY..NJ..ROUTE ZNY.', 'NY, NJ: route notice for ZNY.'],
+    [
+      'RWY 09 FICON 5/5/5 100 PCT WET DEICED SOLID 2FT BERMS',
+      'Runway 09 field condition: 5/5/5, 100% wet, deiced solid, 2 ft berms',
+    ],
+  ])('reads %s', (text, expected) => {
+    expect(getPlainText(text)).toBe(expected);
+  });
+});
