@@ -1,5 +1,5 @@
 import { findToken } from './clauses';
-import { BOUNDARY, isOneOf, type Token } from './tokens';
+import { BOUNDARY, getWordSet, isOneOf, type Token } from './tokens';
 
 const HEIGHT_PATTERN = /^[\d.]+(?:FT|M)$/;
 
@@ -34,8 +34,12 @@ function describeGreatest(
 ): string | undefined {
   let highest: Token | undefined;
   let hasSeveral = false;
+  const markerSet = getWordSet(markers);
   for (let token = first; token !== BOUNDARY; token = token.next) {
-    const height = token.role !== 'foreign' && isOneOf(token, markers) ? findValue(token) : undefined;
+    const height =
+      token.shape === 'word' && token.role !== 'foreign' && markerSet.has(token.raw)
+        ? findValue(token)
+        : undefined;
     if (!height || (highest && highest.raw.endsWith('M') !== height.raw.endsWith('M'))) continue;
     hasSeveral ||= highest !== undefined && highest.raw !== height.raw;
     if (!highest || parseFloat(height.raw) > parseFloat(highest.raw)) highest = height;

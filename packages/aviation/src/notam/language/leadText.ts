@@ -5,22 +5,43 @@ export const VAGUE_PATTERN =
 const MAX_PART_COUNT = 3;
 export const MAX_LEAD_LENGTH = 180;
 const MAX_ELIDED_LENGTH = 230;
-/** An ending that promises more, an unbalanced parenthesis, or a place in a table. */
-const INCOMPLETE_PATTERN =
-  /…$|the text\)$|^(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read) |^Runway \S+$|^Airspace \(|to contact$|^\d{4}-\d{4}|^\w+day\b.*\d:\d|\b(?:says?|thence|must route|shall adhere|in|as follows)$|^[^(]*\)|\([^)]*$|\b(?:column|line) \d|: -/;
+/** A citation, a schedule or a subordinate phrase in place of the subject, or a subject alone. */
+const FRAGMENT_PATTERN =
+  /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read) |Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
+const OPEN_ENDINGS = [
+  '…',
+  'the text)',
+  ' say',
+  ' says',
+  ' thence',
+  'must route',
+  'shall adhere',
+  ' in',
+  'as follows',
+  'to contact',
+];
+const TABLE_PATTERN = /(?:column|line) \d|: -/;
 const LIST_INTRODUCTION_PATTERN =
   / (?:at|in|with|to|under|between|within|according to|on) (?:the )?followings?(?: [\w-]+){0,2}$|^(?:The )?following (?!.*:)/i;
 const READ_INTRODUCTION_PATTERN = /(?::| to| shall| should| to be)? read$/;
 const PREDICATE_PATTERN =
   /\b(?:[a-z]{3,}ed|[a-z]+able|active|progress|operating|operational|withdrawn|is|are|will|shall|must|may|can|apply|not|out|read|instead|add|insert|delete|change|changes|amend|correct|modification|test)\b/i;
 
+function hasUnbalancedParenthesis(text: string): boolean {
+  const openingIndex = text.indexOf('(');
+  if (openingIndex < 0) return text.includes(')');
+  return text.indexOf(')') < openingIndex || text.lastIndexOf(')') < text.lastIndexOf('(');
+}
+
 function isSelfContained(text: string): boolean {
-  const maxLength = text.includes(' … ') ? MAX_ELIDED_LENGTH : MAX_LEAD_LENGTH;
+  const isTooLong =
+    text.length > MAX_LEAD_LENGTH && (text.length > MAX_ELIDED_LENGTH || !text.includes(' … '));
+  if (isTooLong || !text.includes(' ') || VAGUE_PATTERN.test(text) || FRAGMENT_PATTERN.test(text))
+    return false;
   return (
-    text.length <= maxLength &&
-    text.includes(' ') &&
-    !VAGUE_PATTERN.test(text) &&
-    !INCOMPLETE_PATTERN.test(text)
+    !OPEN_ENDINGS.some((ending) => text.endsWith(ending)) &&
+    !hasUnbalancedParenthesis(text) &&
+    !TABLE_PATTERN.test(text)
   );
 }
 
@@ -34,12 +55,12 @@ function removeIntroduction(text: string): string {
 
 /** Returns `lead`, or its longest part before a colon, that reads as a whole without the lines around it. */
 export function findSelfContainedPart(lead: string): string | undefined {
-  const parts = lead.split(': ');
+  const parts = lead.includes(': ') ? lead.split(': ') : [lead];
   // With many colons the text is a table, which only its heading summarises.
   const maxPartCount =
     parts.length > MAX_PART_COUNT ? (VAGUE_PATTERN.test(parts[0] ?? '') ? 2 : 1) : parts.length;
   for (let count = maxPartCount; count > 0; count--) {
-    const text = removeIntroduction(parts.slice(0, count).join(': '));
+    const text = removeIntroduction(count === parts.length ? lead : parts.slice(0, count).join(': '));
     if (isSelfContained(text)) return text;
   }
   return undefined;

@@ -216,7 +216,21 @@ export function tokenize(text: string): Token {
 /** Adds the symbols `text` after the final token `last`. */
 export function appendSymbol(last: Token, text: string): void {
   const raw = text.charAt(0);
-  last.next = { ...BOUNDARY, raw, shape: 'symbol', offset: last.offset + 1, text, previous: last };
+  // A spread of `BOUNDARY` would have another hidden class, which slows every access to a token.
+  last.next = {
+    raw,
+    shape: 'symbol',
+    lexeme: NO_LEXEME,
+    classes: 0,
+    offset: last.offset + 1,
+    lineBreakCount: 0,
+    isAttached: true,
+    gap: '',
+    text,
+    role: 'text',
+    previous: last,
+    next: BOUNDARY,
+  };
 }
 
 /** Whether `token` has any of the `WordClass` flags in `classes`. */
@@ -231,12 +245,17 @@ export function hasDigits(token: Token): boolean {
 
 const wordSets = new Map<string, Set<string>>();
 
+/** Returns the set of the space-separated `words`, which must be a constant. */
+export function getWordSet(words: string): ReadonlySet<string> {
+  let wordSet = wordSets.get(words);
+  if (!wordSet) wordSets.set(words, (wordSet = new Set(splitWords(words))));
+  return wordSet;
+}
+
 /** Whether the spelling of `token` is one of the space-separated `words`, which must be a constant without digits. */
 export function isOneOf(token: Token, words: string): boolean {
   if (token.shape !== 'word' && token.shape !== 'symbol') return false;
-  let wordSet = wordSets.get(words);
-  if (!wordSet) wordSets.set(words, (wordSet = new Set(splitWords(words))));
-  return wordSet.has(token.raw);
+  return (wordSets.get(words) ?? getWordSet(words)).has(token.raw);
 }
 
 /** Keeps `token` as written, and stops other passes from reading it as a word. */

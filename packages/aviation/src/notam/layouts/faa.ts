@@ -20,16 +20,15 @@ export function hasReportValidity(line: string): boolean {
 export function parseFaaLayout(notice: string): LayoutFields {
   const header = HEADER.exec(notice);
   const body = notice.slice(header?.[0].length).trim();
-  const identity = {
-    id: header?.[1] === 'FDC' ? `FDC ${header[2]}` : header?.[2],
-    locations: header?.[3] ? [header[3]] : [],
-  };
-  const validity = VALIDITY.exec(body.slice(-MAX_VALIDITY_LENGTH));
-  if (!validity)
-    return { ...identity, text: body, warnings: ['The validity is missing: the notice may be cut off.'] };
-  const [matchedText, startText = '', endText = ''] = validity;
+  const id = header?.[1] === 'FDC' ? `FDC ${header[2]}` : header?.[2];
+  const locations = header?.[3] ? [header[3]] : [];
+  const validityMatch = VALIDITY.exec(body.slice(-MAX_VALIDITY_LENGTH));
+  if (!validityMatch)
+    return { id, locations, text: body, warnings: ['The validity is missing: the notice may be cut off.'] };
+  const [matchedText, startText = '', endText = ''] = validityMatch;
   const text = body.slice(0, matchedText.indexOf(startText) - matchedText.length).trim();
-  return { ...identity, ...parseValidity(startText, endText), text };
+  const { validity, warnings } = parseValidity(startText, endText);
+  return { id, locations, validity, warnings, text };
 }
 
 /** Parses a body followed by "<time> UNTIL <time>". Returns undefined for other text. */

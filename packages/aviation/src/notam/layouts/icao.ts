@@ -77,9 +77,14 @@ export function parseNatsLayout(notice: string): LayoutFields | undefined {
   if (!trailer || !head) return undefined;
   const qLine = parseQLine(head[1]?.trim() ?? '');
   const locations = parseLocations(head[2]);
+  const { text, lowerLimit, upperLimit } = extractLimits(notice.slice(head[0].length, trailer.index).trim());
+  const { validity, warnings } = parseValidity(trailer[2] ?? '', trailer[3]?.trim() ?? '');
   return {
-    ...extractLimits(notice.slice(head[0].length, trailer.index).trim()),
-    ...parseValidity(trailer[2] ?? '', trailer[3]?.trim() ?? ''),
+    text,
+    lowerLimit,
+    upperLimit,
+    validity,
+    warnings,
     layout: 'nats',
     id: trailer[1],
     qLine,
