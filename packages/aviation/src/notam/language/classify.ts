@@ -197,6 +197,7 @@ export function getSeverity(
     hasRestriction ||
     isFireCategoryChange(first, category) ||
     category === 'procedure' ||
+    (category === 'airspace' && !qCode && containsWord(first, 'FIRING FRNG SEGREGATED')) ||
     (first.raw === 'AIRSPACE' && /^[PR]\d/.test(first.next.raw)) ||
     (qCode && CAUTION_Q_CODE_PATTERN.test(qCode));
   return isCaution ? 'caution' : 'information';

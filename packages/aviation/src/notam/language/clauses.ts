@@ -1,4 +1,4 @@
-import { startsSentence } from './sentenceStarts';
+import { isFinalWord, startsSentence } from './sentenceStarts';
 import { appendSymbol, BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -13,6 +13,8 @@ export interface Clause {
 /** Offices wrap text at 55 to 69 columns, so a line that had room for the next word was broken on purpose. */
 const MIN_WRAP_COLUMN = 46;
 const MAX_WRAP_COLUMN = 62;
+/** The `E) ` before the first line is not part of the body. */
+const ITEM_MARKER_WIDTH = 4;
 
 function isLinkMarker(token: Token): boolean {
   if (token.shape === 'symbol') return token.isAttached && token.raw === '@';
@@ -61,7 +63,47 @@ function isWrappedDecimalPoint({ raw, previous, next }: Token): boolean {
   );
 }
 
-function isDeliberateBreak(token: Token, lineOffset: number): boolean {
+/** Whether a line ends with a time range and the next one starts with a subject, or the reverse. */
+function isScheduleEdge(token: Token): boolean {
+  const { previous } = token;
+  if (hasClass(token, WordClass.Month | WordClass.Weekday))
+    return (
+      previous.lexeme.form === 'word' &&
+      previous.raw.endsWith('ED') &&
+      previous.raw !== 'DATED' &&
+      !hasClass(previous, WordClass.Closed)
+    );
+  const endsRange =
+    previous.shape === 'number' &&
+    previous.raw.length === 4 &&
+    isOneOf(previous.previous, '- /') &&
+    previous.previous.previous.raw.length === 4;
+  return (
+    endsRange &&
+    token.shape === 'word' &&
+    !hasClass(token, WordClass.Function) &&
+    !isOneOf(token, 'UTC LT LMT LOCAL LCL HR HRS DATED')
+  );
+}
+
+/** Whether `token` opens a row of a table of declared distances, such as `14 2444 2589`. */
+function startsDistanceRow(token: Token): boolean {
+  const { previous, next } = token;
+  const isAfterRow = previous.raw === 'LDA' || previous.raw === ')' || /^\d{3,5}M?$/.test(previous.raw);
+  if (!isAfterRow || !/^(?:0[1-9]|[12]\d|3[0-6])[LRC]?$/.test(token.raw)) return false;
+  const value = next.raw === '(' ? next.next.next.next : next;
+  return (
+    /^\d{3,5}M?$/.test(value.raw) && !value.isAttached && (hasDigits(value.next) || value.next.raw === '(')
+  );
+}
+
+function endsStatement(token: Token): boolean {
+  const { form } = token.lexeme;
+  if (form === 'name' || form === 'unlisted' || token.raw === "'") return false;
+  return isFinalWord(token);
+}
+
+function isDeliberateBreak(token: Token, lineOffset: number, wrapColumn: number): boolean {
   const { previous } = token;
   if (isWrappedDecimalPoint(previous)) return false;
   if (previous.raw === ':' && token.raw === '/') return false;
@@ -73,6 +115,9 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
   );
   if (isOpen || isOneOf(previous, '- / (') || hasClass(token.next, WordClass.Closed)) return false;
   if (token.raw === '-') return !hasDigits(token.next);
+  if (previous.raw.startsWith('FL') && previous.shape === 'code' && token.lexeme.form === 'unlisted')
+    return true;
+  if (hasDigits(token) ? startsDistanceRow(token) : isScheduleEdge(token)) return true;
   if (token.shape === 'number' && findListMarkerEnd(token)) return token.next.next.lineBreakCount === 0;
   const isParagraphNumber =
     token.shape === 'number' && /^\d\.\d\d?$/.test(token.raw) && token.next.lexeme.form === 'word';
@@ -94,9 +139,19 @@ function isDeliberateBreak(token: Token, lineOffset: number): boolean {
     (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') ||
     isConnective ||
     hasClass(token, WordClass.Closed) ||
-    isOneOf(token, 'REQUIRED TAKING U/S ADJUSTED ADVISED ADZ FACILITY THROUGH') ||
+    isOneOf(token, 'REQUIRED TAKING U/S ADJUSTED ADVISED ADZ FACILITY THROUGH DATED INSTEAD') ||
     isOneOf(previous, 'DISTANCE RESULT');
-  return width < MIN_WRAP_COLUMN && previous.raw !== ',' && !isContinuation && token.next.lineBreakCount < 2;
+  // A single word on a line is what a second wrapping left of the line before.
+  const isOrphan =
+    previous.lineBreakCount === 1 &&
+    previous.gap === ' ' &&
+    previous.lexeme.form === 'word' &&
+    token.lexeme.form === 'word';
+  const hadRoom =
+    width < MIN_WRAP_COLUMN
+      ? !isOrphan
+      : width < wrapColumn && endsStatement(previous) && token.shape !== 'code';
+  return hadRoom && previous.raw !== ',' && !isContinuation && token.next.lineBreakCount < 2;
 }
 
 /** The full stop of `REF. AIP` or `NR. 5`. */
@@ -157,8 +212,16 @@ function trackParenthesis(token: Token, depth: number, markerEnd: Token | undefi
   return 0;
 }
 
+/** Returns a column that every wrapped line of `text` would reach with the next word. */
+export function findWrapColumn(text: string): number {
+  let longest = 0;
+  for (let start = 0, end = text.indexOf('\n'); end >= 0; start = end + 1, end = text.indexOf('\n', start))
+    longest = Math.max(longest, end - start);
+  return Math.min(longest, MAX_WRAP_COLUMN) - ITEM_MARKER_WIDTH;
+}
+
 /** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
-export function splitClauses(first: Token): Clause[] {
+export function splitClauses(first: Token, wrapColumn: number): Clause[] {
   const clauses: Clause[] = [];
   let clause: Clause = { first, end: BOUNDARY, classes: 0 };
   let markerEnd = findListMarkerEnd(first);
@@ -176,7 +239,7 @@ export function splitClauses(first: Token): Clause[] {
     let startsClause = isSentenceEnded;
     if (isSentenceEnded || previous === markerEnd) token.gap = ' ';
     if (token.lineBreakCount > 0 && token !== first) {
-      if (previous !== markerEnd && isDeliberateBreak(token, lineOffset)) {
+      if (previous !== markerEnd && isDeliberateBreak(token, lineOffset, wrapColumn)) {
         token.gap = '\n';
         startsClause = true;
       }

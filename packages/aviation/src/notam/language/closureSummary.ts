@@ -8,6 +8,10 @@ const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
 const MAX_CONDITION_LENGTH = 80;
 
+function isRange(designator: string): boolean {
+  return /\d-[A-Z]*\d/.test(designator);
+}
+
 function listDesignators(designators: string[]): string {
   // "And 1 more" would be longer than the designator that it hides.
   const shown = designators.slice(
@@ -15,7 +19,12 @@ function listDesignators(designators: string[]): string {
     designators.length > MAX_LISTED_DESIGNATORS + 1 ? MAX_LISTED_DESIGNATORS : undefined,
   );
   const hiddenCount = designators.length - shown.length;
-  const last = hiddenCount > 0 ? `${hiddenCount} more` : shown.pop();
+  const last =
+    hiddenCount > 0
+      ? designators.slice(shown.length).some(isRange)
+        ? 'others'
+        : `${hiddenCount} more`
+      : shown.pop();
   return shown.length > 0 ? `${shown.join(', ')} and ${last}` : (last ?? '');
 }
 
@@ -26,7 +35,7 @@ function isStated(condition: Token): boolean {
 
 function describeClosureGroup(closure: StatedClosure, designators: string[], isOnlyGroup: boolean): string {
   const { facility, extent, condition, clause, isAll } = closure;
-  const isPlural = designators.length > 1 || designators.some((designator) => /\d-[A-Z]*\d/.test(designator));
+  const isPlural = designators.length > 1 || designators.some(isRange);
   const subject =
     isAll && designators.length === 0
       ? `all ${facility}s`

@@ -4,6 +4,7 @@ import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const PLACE_NOUNS = 'AIRPORT AERODROME REGION SECTOR DISTRICT RANGE STADIUM';
+const MAX_LINK_INTRODUCTION_TOKEN_COUNT = 4;
 const MAX_GEOMETRY_LENGTH = 70;
 const MAX_PARENTHESIS_TOKEN_COUNT = 30;
 const MAX_FRAGMENT_TOKEN_COUNT = 3;
@@ -41,6 +42,7 @@ export function startsDetail(token: Token): boolean {
   if (token.next.raw === 'POINT') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
+      isOutage(token.next) ||
       isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') ||
       isOneOf(token.next, 'LINE LGT ARE TO SHALL SHOULD READ ,') ||
       (token.previous.raw === "'" && token.isAttached) ||
@@ -53,7 +55,9 @@ export function startsDetail(token: Token): boolean {
         hasClass(token.previous, WordClass.Function | WordClass.Determiner) || token.previous.raw === 'THEY'
       ) || token.raw === 'SEE'
     );
-  return token.raw === 'DUE' || token.raw === 'PURSUANT';
+  // A call for caution says nothing without its reason.
+  if (token.raw === 'DUE') return !isOneOf(token.previous, 'CTN CAUTION ADZ ADVISED DELAY DELAYS DLA');
+  return token.raw === 'PURSUANT';
 }
 
 function getDepthChange({ raw, text }: Token): number {
@@ -87,7 +91,8 @@ export function findAsideEnd(token: Token, end: Token): Token | undefined {
 function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   if (token.raw === ')' && (token.previous.raw === '.' || token.text === '')) return true;
   if (token.shape === 'symbol') return !isOneOf(token, `) ' " %`);
-  if (isOneOf(token, 'ABV ABOVE BLW BELOW') && isOneOf(token.previous, 'AND OR')) return false;
+  if (isOneOf(token, 'ABV ABOVE BLW BELOW BFR BEFORE') && isOneOf(token.previous, 'AND OR HR HRS HOURS MIN'))
+    return false;
   if (hasClass(token, WordClass.Function))
     return !isOneOf(token, 'ONLY OUT OFF UP ALL') && token.text !== 'May';
   if (isOneOf(token, 'NOW DESCRIBED NAMELY LATITUDE EMAIL CONTAINS REFERENCE')) return true;
@@ -143,14 +148,27 @@ function trimActivityTail(kept: Token[]): void {
   }
 }
 
+/** `COORD` in `RDH 51FT, COORD ...` opens a new item, so the value is no part of the geometry. */
+function followsValue({ previous, shape }: Token): boolean {
+  return shape === 'word' && previous.raw === ',' && previous.previous.shape === 'code';
+}
+
+/** Removes the `FOR LATEST PUBLICATIONS:` or `AVAILABLE FROM OUR WEBSITE` before an address. */
+function trimLinkIntroduction(kept: Token[]): void {
+  const tail = kept.slice(-MAX_LINK_INTRODUCTION_TOKEN_COUNT);
+  const index = tail.findIndex((token) => isOneOf(token, 'FOR AVAILABLE AVBL'));
+  if (index >= 0 && kept.length > tail.length + MAX_FRAGMENT_TOKEN_COUNT) kept.length -= tail.length - index;
+}
+
 /** Removes the words that only introduce what was cut, such as `WI AN AREA`. */
 export function trimDanglingEnd(kept: Token[], cut: Token, end: Token): void {
-  const isBeforeGeometry = cut !== end && startsGeometry(cut);
+  const isBeforeGeometry = cut !== end && startsGeometry(cut) && !followsValue(cut);
   // A parenthesis that stays open at the end of the sentence holds a longer aside.
   const openingIndex = cut === end && end !== BOUNDARY ? findOpenParenthesisIndex(kept) : -1;
   if (openingIndex > MAX_FRAGMENT_TOKEN_COUNT) kept.length = openingIndex;
 
   trimActivityTail(kept);
+  if (cut.role === 'link') trimLinkIntroduction(kept);
   while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? BOUNDARY, isBeforeGeometry)) kept.pop();
   if (!isBeforeGeometry) return;
   // In `THREE MASTS: T01 <position>` and `DRONES, AREA OF OPS <position>`, the last words label the position.

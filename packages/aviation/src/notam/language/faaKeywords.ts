@@ -47,6 +47,7 @@ function rewordStates(first: Token): void {
 /** Punctuates the rendered opening of an FAA notice: its location, its states and its keyword. */
 export function rewordFaaOpening(first: Token): void {
   const { next } = first;
+  if (first.raw === '...') first.text = next.gap = '';
   const isKeyword = isFaaKeyword(next) || isOneOf(next, PROCEDURE_LABELS) || next.raw === 'ROUTE';
   const hasLocation =
     first.role === 'identifier' && first.raw.length === 3 && (isKeyword || next.next.raw === '..');

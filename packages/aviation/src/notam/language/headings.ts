@@ -23,7 +23,7 @@ function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined 
 
 /** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
 export function markProcedureHeading(first: Token): Token | undefined {
-  if (first.next.raw === '..') return undefined;
+  if (first.next.raw === '..' || first.shape === 'symbol' || first.next.raw === 'SECURITY') return undefined;
   if (
     first.lexeme.form === 'contraction' &&
     !isOneOf(first, PROCEDURE_LABELS) &&

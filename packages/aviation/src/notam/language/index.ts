@@ -1,5 +1,5 @@
 import { getCategory, getSeverity } from './classify';
-import { splitClauses } from './clauses';
+import { findWrapColumn, splitClauses } from './clauses';
 import { type AnalyzedClause, findClosures, type StatedClosure } from './closures';
 import { rewordFaaOpening } from './faaKeywords';
 import { findForeignClosures } from './foreignClosures';
@@ -50,7 +50,7 @@ function toClosure({ facility, designator, extent }: StatedClosure): Closure {
 /** Puts the body of one NOTAM into plain English and says what it affects. */
 export function interpretNotamBody({ text, qCode, locations }: NotamBody): NotamInterpretation {
   const first = tokenize(text);
-  const plainClauses = splitClauses(first);
+  const plainClauses = splitClauses(first, findWrapColumn(text));
   const procedureStart = markProcedureHeading(first);
   markAirspaceHeading(first);
   markCanadianAerodromeName(plainClauses[0]);

@@ -34,6 +34,7 @@ function isFilingLine({ first, end }: Clause): boolean {
     return true;
   if (
     isOneOf(first, 'DUPLICATE QUOTE') ||
+    first.next.next.next.raw === 'QUERY' ||
     (first.raw === 'ENGLISH' && first.next.raw === 'TEXT') ||
     (first.raw === 'NOTAM' && first.next.raw === 'TEXT')
   )
@@ -79,6 +80,7 @@ function findStatement(clause: Clause): Token | undefined {
   const isGeometry =
     start.role === 'coordinate' ||
     start.role === 'time' ||
+    (hasClass(start, WordClass.Weekday) && clause.end !== BOUNDARY && !hasVerb(start, clause.end)) ||
     (start.shape === 'code' && isOneOf(start.next, 'AMSL AGL')) ||
     hasClass(start, WordClass.Geometry) ||
     (isOneOf(start, 'GND SFC AREA') && isOneOf(start.next, '- :'));

@@ -1,13 +1,13 @@
 /** A line made only of words that any notice could start with. */
 export const VAGUE_PATTERN =
-  /^(?:(?:hand|amendment|amend|changes?|to|read|na[vw]igation warning|publications|caution|advised|attention|airmen|notice|note|new|add|correction|page \S+|testo italiano|where it says|item \S+)[ :-]*)+$/i;
+  /^(?:(?:hand|amendment|amend|changes?|to|read|na[vw]igation warning|publications|notes|the|following|covid[ -]19|caution|advised|attention|airmen|notice|note|new|add|correction|page \S+|testo italiano|where it says|item \S+)[ :-]*)+$/i;
 
 const MAX_PART_COUNT = 3;
 export const MAX_LEAD_LENGTH = 180;
 const MAX_ELIDED_LENGTH = 230;
 /** A citation, a schedule or a subordinate phrase in place of the subject, or a subject alone. */
 const FRAGMENT_PATTERN =
-  /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read) |Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
+  /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read|With reference) |Navigation(?:al)? warning to all|Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
 const OPEN_ENDINGS = [
   '…',
   'the text)',
@@ -20,6 +20,9 @@ const OPEN_ENDINGS = [
   'as follows',
   'to contact',
 ];
+/** The first phrase of a long sentence, when it reports an outage that no exception follows. */
+const OUTAGE_PHRASE_PATTERN =
+  /^(?:No [^,]{5,80} available|[^,]{5,80} (?:not available|unserviceable))[^,]{0,80}(?=, (?!except))/;
 const TABLE_PATTERN = /(?:column|line) \d|: -/;
 const LIST_INTRODUCTION_PATTERN =
   / (?:at|in|with|to|under|between|within|according to|on) (?:the )?followings?(?: [\w-]+){0,2}$|^(?:The )?following (?!.*:)/i;
@@ -63,7 +66,8 @@ export function findSelfContainedPart(lead: string): string | undefined {
     const text = removeIntroduction(count === parts.length ? lead : parts.slice(0, count).join(': '));
     if (isSelfContained(text)) return text;
   }
-  return undefined;
+  const outage = lead.length > MAX_LEAD_LENGTH ? OUTAGE_PHRASE_PATTERN.exec(lead)?.[0] : undefined;
+  return outage && `${outage} (more in the text)`;
 }
 
 /** Whether `lead` says what happens, as opposed to only naming a subject. */

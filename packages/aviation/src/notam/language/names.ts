@@ -271,13 +271,17 @@ export function isPartOfName(token: Token): boolean {
   }
   if (hasClass(token, WordClass.Numeral))
     return (
-      isOneOf(next, 'DEPARTURE ARRIVAL') &&
+      (isOneOf(next, 'DEPARTURE ARRIVAL') || (previous.role === 'identifier' && next.raw === '(')) &&
       previous.shape === 'word' &&
       !hasClass(previous, WordClass.Function)
     );
   if (previous.raw === "'" && previous.previous.raw === 'O') return true;
   if (
     next.raw === 'ARTCC' ||
+    (previous.raw === 'AIRSPACE' &&
+      previous.previous === BOUNDARY &&
+      next.shape === 'number' &&
+      next.next.next.raw === 'MOA') ||
     (previous.raw === 'SVC' && previous.previous === BOUNDARY && next.raw === 'APP')
   )
     return !hasClass(token, WordClass.Function) && !isOneOf(token, 'CONTACT NEAREST APPROPRIATE');

@@ -117,8 +117,22 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     if (next.raw === '-' && next.isAttached && next.next.lexeme.form === 'word')
       next.gap = next.next.gap = ' ';
   },
+  PSN: (token) => {
+    const { previous, next } = token;
+    const followsSubject = previous.raw === 'OPR' || isOneOf(previous, 'OPERATING ERECTED CRANE');
+    if (followsSubject && token.gap === ' ' && next.shape === 'code') token.gap = ' at ';
+  },
+  ARP: (token) => {
+    const distance = token.previous.role === 'identifier' ? token.previous.previous : token.previous;
+    if (distance.raw.endsWith('NM') && distance.next.gap === ' ') distance.next.gap = ' from ';
+  },
   FICON: punctuateSurfaceReport,
-  RSC: punctuateSurfaceReport,
+  RSC: (keyword) => {
+    const { next } = keyword;
+    const lastRunway = next.next.raw === '/' ? next.next.next : next;
+    if (lastRunway.role === 'identifier' && lastRunway.next.gap === ' ') lastRunway.next.gap = ': ';
+    punctuateSurfaceReport(keyword);
+  },
   RCLL: shortenRunwayTerm,
   REDL: shortenRunwayTerm,
   RENL: shortenRunwayTerm,

@@ -91,10 +91,12 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   CNL: inflect('cancel', 'cancelled'),
   CONS: ({ next }) => (next.shape === 'word' ? 'continuous' : 'continuously'),
   CONT: ({ next }) => (isOneOf(next, 'OPS OPR WATCH') ? 'continuous' : undefined),
-  COOR: (token) =>
-    isOneOf(token.previous, 'FLW FOLLOWING PSN THR DTHR') || isPosition(token.next)
-      ? 'coordinates'
-      : inflect('coordinate', 'coordinated')(token),
+  COOR: (token) => {
+    if (isOneOf(token.previous, 'FLW FOLLOWING PSN THR DTHR') || isPosition(token.next)) return 'coordinates';
+    return token.gap === '\n' && isOneOf(token.next, 'TWR APP')
+      ? 'coordinate with'
+      : inflect('coordinate', 'coordinated')(token);
+  },
   COORD: (token) =>
     inflect(
       'coordinate',
@@ -154,6 +156,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   FREQ: pluralize('frequencies'),
   HAS: ({ previous, next }) => (previous.raw === '/' && hasDigits(next) ? 'HAS' : undefined),
   HEL: pluralizeTraffic('helicopters'),
+  HELI: ({ previous, next }) => (previous.raw === '(' && next.raw === ')' ? 'heliport' : undefined),
   HOL: ({ previous }) => (isOneOf(previous, 'AND EXC EXCEPT , PUBLIC PUB') ? 'holidays' : undefined),
   HR: ({ previous }) => (isOneOf(previous, 'PER ONE AN HALF EVERY') ? 'hour' : 'hours'),
   ID: ({ previous }) => (previous.raw === 'END' ? 'identifier' : 'ID'),
@@ -197,6 +200,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   NR: readNumber,
   OBS: readObservation,
   OBST: pluralize('obstacles'),
+  ON: (token) =>
+    token.previous.raw === ',' && (endsPhrase(token) || token.next.raw === '(') ? 'ON' : undefined,
   OPR: readOperating,
   OPS: ({ previous }) =>
     previous.raw === 'OF' && isOneOf(previous.previous, 'HR HRS HOURS') ? 'operation' : undefined,
@@ -223,7 +228,10 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   // SE is also a Spanish and Portuguese pronoun.
   SE: ({ next }) => (next.lexeme.form === 'unlisted' && /[AE]R[AE]N?$/.test(next.raw) ? 'SE' : undefined),
   SER: (token) => (isOneOf(token.previous, 'HR HRS') ? 'of service' : pluralizeService(token)),
-  SKED: (token) => (endsPhrase(token) || token.previous.raw === 'ATS' ? 'schedule' : undefined),
+  SKED: (token) => {
+    if (token.next.raw === 'SER') return 'schedule of';
+    return endsPhrase(token) || token.previous.raw === 'ATS' ? 'schedule' : undefined;
+  },
   TEL: ({ next }) => (next.raw === 'AVIV' ? 'Tel' : undefined),
   STD: ({ next }) => (next.shape === 'number' && next.raw.length <= 3 ? 'STD' : undefined),
   SUBJ: ({ next }) => (next.raw === 'TO' ? 'subject' : undefined),

@@ -6,7 +6,7 @@ import { WordClass } from './wordClasses';
 export type SenseRule = (token: Token) => string | undefined;
 
 const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS OPR';
-const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH OPR AGAINST BOOK CONSTITUTE CONSTITUTES`;
+const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH OPR AGAINST LAW BOOK CONSTITUTE CONSTITUTES`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
 
@@ -223,7 +223,13 @@ export const readObservation: SenseRule = ({ previous, next }) => {
 export const readLight: SenseRule = ({ previous, next }) => {
   if (isOneOf(next, 'SYSTEM SYSTEMS EQPT') || (next.raw === ':' && previous.raw !== 'OBST'))
     return 'lighting';
-  if (isOneOf(previous, 'NOT')) return 'lighted';
+  if (
+    previous.raw === 'NOT' ||
+    (next.raw === 'AT' && isOneOf(next.next, 'NGT NIGHT')) ||
+    previous.previous.raw === 'MARKED'
+  )
+    return 'lighted';
+  if (next.raw === 'OUT' && next.next.raw !== 'OF') return 'lights';
   if (isOneOf(next, 'ARE WERE')) return 'lights';
   return isOneOf(previous, 'CL RCL EDGE THR APCH TDZ GUARD ID END RWY TWY ALL BAR CENTERLINE')
     ? 'lights'

@@ -17,7 +17,7 @@ function canEndSentence(token: Token): boolean {
 }
 
 /** Whether `token` is a value, a name or a state, which no following noun can belong to. */
-function isFinalWord(token: Token): boolean {
+export function isFinalWord(token: Token): boolean {
   const { form } = token.lexeme;
   return (form !== 'word' && form !== 'contraction') || isOneOf(token, STATE_WORDS);
 }
@@ -26,7 +26,8 @@ const startsField: SentenceStartRule = ({ previous, next }) =>
   next.raw === ':' &&
   (hasDigits(previous) || previous.raw === ')' || isOneOf(previous, 'FT M AGL AMSL YES NO'));
 
-const startsAmendment: SentenceStartRule = ({ next }) =>
+const startsAmendment: SentenceStartRule = ({ next, lineBreakCount }) =>
+  (lineBreakCount > 0 && next.raw === 'AIP') ||
   isOneOf(next, 'ENR EN ENROUTE DESIGNATED INTEGRATED') ||
   (isOneOf(next, 'DEP DEPARTURE') && next.next.raw === 'AND');
 
@@ -35,6 +36,9 @@ const startsInstruction: SentenceStartRule = ({ previous, next }) =>
 
 const startsWarning: SentenceStartRule = ({ previous, next }) =>
   isOneOf(next, 'CTN CAUTION') && !isOneOf(previous, CREW_WORDS);
+
+const startsAdvice: SentenceStartRule = ({ previous, next }) =>
+  isOneOf(next, 'ADZ ADVISED RECOMMENDED') && !isOneOf(previous, 'EXTREME EXTRA SPECIAL');
 
 const startsLine: SentenceStartRule = (token) => token.lineBreakCount > 0 && isFinalWord(token.previous);
 
@@ -53,10 +57,14 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   AMEND: startsAmendment,
   ASECNA: ({ previous, next }) => isOneOf(next, 'AIP EAIP') && previous.raw !== 'MODIFY',
   CANCELED: startsCancellation,
+  CAUTION: startsAdvice,
   CONTACT: startsContact,
   COORD: startsField,
   CREWS: startsInstruction,
+  COOR: ({ previous, next }) =>
+    isOneOf(next, 'TWR APP') && next.next === BOUNDARY && previous.raw !== 'PRIOR',
   CTC: startsContact,
+  CTN: startsAdvice,
   DECLARED: startsLine,
   ELEV: startsField,
   ELEVATION: startsField,
@@ -66,6 +74,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
     isOneOf(token.next, 'INFO INFORMATION FURTHER') &&
     token.next.next.raw !== '.' &&
     (startsLine(token) || hasDigits(token.previous)),
+  FLW: ({ previous, next }) => isOneOf(previous, 'ADZ ADVISED') && isOneOf(next, 'ATC TWR'),
   HEIGHT: startsField,
   HGT: startsField,
   IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),

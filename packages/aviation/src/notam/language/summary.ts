@@ -1,11 +1,11 @@
-import { type Clause, findToken } from './clauses';
+import { type Clause, containsWord, findToken, skipListMarker } from './clauses';
 import type { StatedClosure } from './closures';
 import { summarizeClosures } from './closureSummary';
 import { buildExcerpt } from './excerpt';
 import { summarizeFlightRestriction, summarizeProcedures } from './faaSummary';
 import { describeHeight, describeVerticalRange } from './heights';
-import { findLead, findLongLead, MAX_LEAD_CLAUSES } from './lead';
-import { hasPredicate } from './leadText';
+import { findLead, findLongLead, MAX_LEAD_CLAUSES, uncapitalize } from './lead';
+import { hasPredicate, MAX_LEAD_LENGTH } from './leadText';
 import { summarizeObstacle } from './obstacleSummary';
 import { capitalize } from './render';
 import { BOUNDARY, hasClass, type Token } from './tokens';
@@ -18,11 +18,13 @@ const MAX_SHORT_SUMMARY_LENGTH = 60;
 const MAX_OBSTACLE_LEAD_LENGTH = 70;
 /** A lead that only names the publication that changes. */
 const PUBLICATION_PATTERN =
-  /^(?:AIP [^:]*amend(?:ed|ment)|Modification of [^:]*AIP[^:]*|Amendments? (?:is|are) made)$/;
+  /^(?:AIP [^:]*amend(?:ed|ment)|(?:Local traffic regulations|Flight procedures) amended|Modification of [^:]*AIP[^:]*|Amendments? (?:is|are) made)$/;
 
 /** A lead without a verb that still tells what goes on. */
 const ACTIVITY_PATTERN =
   /^Trigger|: |\(|alert|hours|schedule|ing\b|(?<!Military )activit|exercise|display|survey|birds|ion of|restriction|M[EOC]C?A/;
+
+const OUTAGE_END_PATTERN = /(?:unserviceable|not available|suspended|closed|out of service|not authorised)$/;
 
 export interface SummarySource {
   category: NotamCategory;
@@ -35,12 +37,19 @@ export interface SummarySource {
   runways: readonly string[];
 }
 
+function exemptsMannedAircraft(first: Token, end: Token): boolean {
+  const negation = findToken(first, end, ({ raw, next }) => raw === 'NOT' && next.raw.startsWith('AFFECT'));
+  return negation !== undefined && containsWord(first, 'MANNED', end);
+}
+
 /** Returns what a later sentence adds to an outage in `summary`, when the summary would mislead without it. */
 function describeLaterWarning(clauses: readonly Clause[], summary: string): string | undefined {
-  for (const { first } of clauses.slice(1)) {
+  for (const { first, end, classes } of clauses.slice(1)) {
     if (first.raw === 'DO' && first.next.raw === 'NOT' && first.next.next.raw === 'USE') {
       return /not use|unserviceable/.test(summary) ? undefined : ', do not use';
     }
+    if (classes & WordClass.Negation && exemptsMannedAircraft(first, end))
+      return ', manned aircraft not affected';
     if (hasClass(first, WordClass.Exception))
       return /except|changed$/.test(summary) ? undefined : ' (with exceptions)';
   }
@@ -54,7 +63,7 @@ function isCorrection(clauses: readonly Clause[]): boolean {
 /** Keeps a short lead, or one that places the obstacle on the aerodrome; any other is mostly geometry. */
 function chooseObstacleSummary(lead: string | undefined, first: Token): string | undefined {
   const isShort =
-    lead !== undefined && lead.length <= MAX_OBSTACLE_LEAD_LENGTH && !/\d|zone|changed/.test(lead);
+    lead !== undefined && lead.length <= MAX_OBSTACLE_LEAD_LENGTH && !/\d|zone|changed|^AIP/.test(lead);
   const isPlaced = lead !== undefined && /^Trigger|runway|threshold|taxiway|apron|surface/.test(lead);
   return isShort || isPlaced ? lead : (summarizeObstacle(first) ?? lead);
 }
@@ -62,8 +71,11 @@ function chooseObstacleSummary(lead: string | undefined, first: Token): string |
 /** Adds what happens to the subject that `lead` only names, when later lines tell it. */
 function completeLead(lead: string, { clauses, qCode, runways }: SummarySource): string {
   if (PUBLICATION_PATTERN.test(lead)) {
-    const subject = describeSubject(qCode, runways);
-    return subject ? `${lead}: ${subject}` : lead;
+    // Offices code such an amendment loosely, so its next line names the subject better than the Q code does.
+    const subject = clauses[1] && findLead(clauses.slice(1, 2));
+    return subject && subject.length <= MAX_SHORT_SUMMARY_LENGTH
+      ? `${lead}: ${uncapitalize(subject, clauses[1]?.first ?? BOUNDARY)}`
+      : lead;
   }
   if (/^(?:Runway )?declared distances?(?: and gradient changes|: day)?$/i.test(lead))
     return `Declared distances changed${describeRunways(runways)}`;
@@ -88,12 +100,24 @@ function summarizeWithoutLead({ clauses, qCode, runways }: SummarySource, first:
   if (foreignStart && foreignStart.raw !== 'FR') return `${topic ?? 'Notice'} (text not in English)`;
   const subject = describeSubject(qCode, runways);
   if (isCorrection(clauses)) return `Correction to the published data${subject ? `: ${subject}` : ''}`;
-  if (topic && isSpecificQCode(qCode)) return topic + describeRunways(runways);
-  if (qCode?.endsWith('AH')) return 'Hours of service changed';
   const textTopic = findTextTopic(first);
   if (textTopic) return textTopic;
+  if (topic && isSpecificQCode(qCode)) return topic + describeRunways(runways);
+  if (qCode?.endsWith('AH')) return 'Hours of service changed';
   if (subject) return `${subject}: ${describeEffect(first) ?? 'see the text'}`;
   return findLongLead(clauses) ?? buildExcerpt(first, clauses[0]?.end ?? BOUNDARY);
+}
+
+/** Returns the second sentence of a notice that reports two outages, since either may be the one that matters. */
+function describeSecondOutage(lead: string, clauses: readonly Clause[]): string {
+  const [firstClause, secondClause] = clauses;
+  if (!firstClause || !secondClause || !OUTAGE_END_PATTERN.test(lead) || firstClause.end.previous.raw !== '.')
+    return '';
+  const second = findLead([secondClause]);
+  const isOutageToo = second && OUTAGE_END_PATTERN.test(second) && !lead.endsWith(second.slice(1));
+  return isOutageToo && lead.length + second.length < MAX_LEAD_LENGTH
+    ? `; ${uncapitalize(second, skipListMarker(secondClause))}`
+    : '';
 }
 
 function summarizeText(source: SummarySource, first: Token): string {
@@ -101,14 +125,22 @@ function summarizeText(source: SummarySource, first: Token): string {
   const lead = findLead(clauses);
   if (category === 'obstacle')
     return chooseObstacleSummary(lead, first) ?? summarizeWithoutLead(source, first);
-  return lead ? completeLead(lead, source) : summarizeWithoutLead(source, first);
+  return lead
+    ? completeLead(lead, source) + describeSecondOutage(lead, clauses)
+    : summarizeWithoutLead(source, first);
+}
+
+function isUnlit({ raw, next }: Token): boolean {
+  return raw === 'NOT' && next.raw === 'LGTD';
 }
 
 /** Returns the vertical extent that a short `summary` of an airspace or an obstacle lacks. */
 function describeExtent(summary: string, { category, clauses }: SummarySource, first: Token): string {
   if (summary.length >= MAX_SHORT_SUMMARY_LENGTH) return '';
   if (category === 'obstacle')
-    return /\d|service|removed|changed|amended/.test(summary) ? '' : describeHeight(first);
+    return /\d|service|removed|changed|amended/.test(summary)
+      ? ''
+      : describeHeight(first) + (findToken(first, BOUNDARY, isUnlit) ? ', not lighted' : '');
   const lacksRange =
     category === 'airspace' &&
     clauses.length <= MAX_LEAD_CLAUSES &&

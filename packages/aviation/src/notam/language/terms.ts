@@ -101,6 +101,8 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   UAS: 'unmanned aircraft',
   WT: 'weight',
   SB: 'southbound',
+  FRQ: 'frequency',
+  'G/A': 'ground-to-air',
   ENG: 'engine',
   OPRG: 'operating',
   OT: 'other times',

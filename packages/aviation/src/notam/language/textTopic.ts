@@ -4,6 +4,10 @@ import { WordClass } from './wordClasses';
 
 /** A topic applies when the text has one word of each of its lists. The first that applies is taken. */
 const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
+  {
+    wordLists: ['TURKISH TURKIYE TURKEY', 'GREEK HELLENIC GREECE', 'NOTAM NOTAMS AIP'],
+    text: 'Statement in the Greek-Turkish airspace dispute',
+  },
   { wordLists: ['COVID'], text: 'COVID-19 restrictions' },
   {
     wordLists: [
@@ -13,6 +17,10 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
       'FIR AIRSPACE',
     ],
     text: 'Airspace warning for operators',
+  },
+  {
+    wordLists: ['PROHIBITED DENIED FORBIDDEN', 'OVERFLY', 'RUSSIAN RUSSIA'],
+    text: 'Airspace ban related to Russia',
   },
   {
     wordLists: ['PROHIBITED DENIED FORBIDDEN', 'OVERFLY AIRSPACE FIR', 'ACFT AIRCRAFT'],
