@@ -1,3 +1,5 @@
+import { callApi, createPilot } from '../support/api';
+import { postReply, postTopic } from '../support/community';
 import {
   captureScreenshot,
   fillField,
@@ -30,6 +32,9 @@ test('forum', async ({ page }) => {
     .click();
   await findButton(page, 'Unfollow').waitFor();
   await captureScreenshot(page, 'community/profile');
+  await page.getByRole('radio', { name: 'Replies' }).click();
+  await findText(page, /^Reply in/).waitFor();
+  await captureScreenshot(page, 'community/profile-replies');
 });
 
 test('own pages and composer', async ({ page }) => {
@@ -82,4 +87,58 @@ test('reports', async ({ page }) => {
   await page.goto('/community/reports');
   await findText(page, 'Spam ×2').waitFor();
   await captureScreenshot(page, 'community/reports');
+  await page.goto('/community');
+  await findText(page, /^Holding at Lambourne/).waitFor();
+  await setOffline(page, true);
+  await fillField(page, 'Search topics', 'de-icing');
+  await findText(page, 'Couldn’t load the topics').waitFor();
+  await captureScreenshot(page, 'community/search-offline');
+});
+
+test('long names and empty lists', async ({ page }) => {
+  const pilot = await createPilot();
+  const author = await createPilot({
+    displayName: 'Maximiliane Featherstonehaugh-Cholmondeley de la Peña',
+    airline: 'Transcontinental and Intercoastal Airways Regional Express',
+  });
+  const { id: authorId } = await callApi<{ id: string }>('GET', '/me', undefined, author);
+  const title =
+    'Has anyone had the late runway change at Keflavík with a gusting crosswind and a contaminated taxiway?';
+  const topicId = await postTopic(
+    author,
+    title,
+    `The briefing is at https://example.com/${'winter-'.repeat(9)}`,
+  );
+  await postReply(author, topicId, `Twice last week, <@${authorId}>.`);
+  await signIn(page, pilot.email);
+
+  await page.goto(`/community/topics/${topicId}`);
+  await findText(page, /^Twice last week/).waitFor();
+  await captureScreenshot(page, 'community/long-topic');
+  await findButton(page, /^Options for topic/).click();
+  await captureScreenshot(page, 'community/long-menu');
+  await page.goto(`/community/pilots/${authorId}`);
+  await findText(page, title).waitFor();
+  await captureScreenshot(page, 'community/long-profile');
+  // The topic would otherwise head the feed in the other screenshots.
+  await callApi('DELETE', `/posts/${topicId}`, undefined, author);
+  await callApi('PUT', `/pilots/${authorId}/block`, undefined, pilot);
+  await page.goto('/blocked-pilots');
+  await findButton(page, 'Unblock').waitFor();
+  await captureScreenshot(page, 'community/long-blocked');
+  await page.goto(`/community/topics/${topicId}`);
+  await findText(page, 'No longer available').waitFor();
+  await captureScreenshot(page, 'community/deleted');
+
+  await page.goto('/community');
+  await page.getByRole('radio', { name: 'Following' }).click();
+  await findText(page, 'Nothing from pilots you follow').waitFor();
+  await captureScreenshot(page, 'community/following-empty');
+  await page.goto('/airports/BIKF?tab=spots');
+  await findText(page, 'No crew spots yet').waitFor();
+  await captureScreenshot(page, 'community/spots-empty');
+  await page.goto('/airports/BIKF/edit/spot');
+  await findButton(page, 'Post').click();
+  await findText(page, 'Enter the name of the place.').waitFor();
+  await captureScreenshot(page, 'community/spot-editor-errors');
 });

@@ -19,6 +19,9 @@ test('forum pages', async ({ page }) => {
     .click();
   await findButton(page, 'Unfollow').waitFor();
   await checkPage(page, 'community/profile');
+  await page.getByRole('radio', { name: 'Replies' }).click();
+  await findText(page, /^Reply in/).waitFor();
+  await checkPage(page, 'community/profile-replies');
   await page.goto('/community/compose');
   await fillField(page, 'Title', 'Crosswind landing technique on the A320');
   await fillField(page, 'Details', 'How late do you leave the de-crab, @');

@@ -1,4 +1,12 @@
-import { getWrittenPost, type Post, type QueuedWrite } from '@downroute/client';
+import { getWrittenPost, type Post, type QueuedWrite, type Schemas } from '@downroute/client';
+
+/** Returns the path of the page on which `post` is shown. */
+export function getPostPath(post: Schemas['PostSummary']): string {
+  const { id, type, icao } = post.parent ?? post;
+  if (type === 'topic') return `/community/topics/${id}`;
+  if (type === 'spot') return `/airports/${icao}/spots/${id}`;
+  return `/airports/${icao}?tab=${type === 'note' ? 'notes' : 'noise'}`;
+}
 
 export function getPostEditPath(post: Post): string {
   if (post.type === 'topic') return `/community/compose?id=${post.id}`;

@@ -10,6 +10,7 @@ import {
   MINUTE_MS,
   type Position,
 } from '@downroute/aviation';
+import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
 import { type ActionForm, useActionForm } from '../account/actionForm';
@@ -27,6 +28,8 @@ type SpotContent = Pick<CrewSpot, 'title' | 'spotKind' | 'body' | 'lat' | 'lon'>
 type SpotValues = Omit<SpotContent, 'lat' | 'lon'>;
 
 export interface NoteForm extends ActionForm<z.ZodType<NoteContent, NoteContent>> {
+  flightDate: { value: CalendarDate; onChange: (date: CalendarDate) => void };
+  flightDateError: string | undefined;
   minimumDate: CalendarDate;
   maximumDate: CalendarDate;
   /** The dates of the pilot's last flights at this airport, newest first. */
@@ -88,7 +91,15 @@ export function useNoteForm(icao: string, note: CrewNote | undefined): NoteForm 
     defaultValues,
     useSavePost<CrewNote, NoteContent>(note, { type: 'note', icao }),
   );
-  return { ...form, minimumDate, maximumDate, suggestedDates };
+  const { field, fieldState } = useController({ control: form.control, name: 'flightDate' });
+  return {
+    ...form,
+    flightDate: { value: field.value, onChange: field.onChange },
+    flightDateError: fieldState.error?.message,
+    minimumDate,
+    maximumDate,
+    suggestedDates,
+  };
 }
 
 export function useNoiseForm(

@@ -5,16 +5,28 @@ import { useClient } from '../ClientProvider';
 import { prefetchSavedQuery, type SavedQueryOptions, useSavedQuery } from '../queries/hooks';
 import type { Feed, ItemPage } from './feeds';
 import { usePendingPosts } from './pendingPosts';
-import { COMMUNITY_KEY, type CrewNote, type CrewSpot, type NoiseProcedure, type Post } from './types';
+import {
+  COMMUNITY_KEY,
+  type CrewNote,
+  type CrewSpot,
+  type NoiseProcedure,
+  type Post,
+  type Reply,
+} from './types';
 
-type AirportPost = CrewNote | NoiseProcedure | CrewSpot;
+type AirportPost = CrewNote | NoiseProcedure | CrewSpot | Reply;
 
 const PATHS = {
   note: '/airports/{icao}/notes',
   noise: '/airports/{icao}/noise',
   spot: '/airports/{icao}/spots',
+  reply: '/airports/{icao}/spot-replies',
 } as const;
 const NO_POSTS: never[] = [];
+
+export function getAirportPostsKey(icao: string, type: AirportPost['type']): unknown[] {
+  return [COMMUNITY_KEY, 'airport', icao, type];
+}
 
 /** Fetches every page, so that the saved list and its filters are complete. */
 function createListQuery<Item extends AirportPost>(
@@ -23,7 +35,7 @@ function createListQuery<Item extends AirportPost>(
   icao: string,
 ): SavedQueryOptions<Item[]> {
   return {
-    queryKey: [COMMUNITY_KEY, 'airport', icao, type],
+    queryKey: getAirportPostsKey(icao, type),
     queryFn: async ({ signal }) => {
       const items: Item[] = [];
       let cursor: string | null = null;
@@ -39,7 +51,7 @@ function createListQuery<Item extends AirportPost>(
 }
 
 export function prefetchAirportPosts(client: Client, icao: string): Promise<unknown> {
-  const types = ['note', 'noise', 'spot'] as const;
+  const types = ['note', 'noise', 'spot', 'reply'] as const;
   return Promise.all(types.map((type) => prefetchSavedQuery(client, createListQuery(client, type, icao))));
 }
 

@@ -1,12 +1,13 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import type { Schemas } from '../api/api';
 import { useClient } from '../ClientProvider';
 import { useSavedQuery } from '../queries/hooks';
 import { isGoneError } from '../queries/savedQueries';
 import { type Feed, useOnlineFeed, useStoredFeed } from './feeds';
-import { usePendingPosts } from './pendingPosts';
-import { COMMUNITY_KEY, type Post, type Reply, type Topic } from './types';
+import { isUnsent, usePendingPosts } from './pendingPosts';
+import { restoreSpotReplies } from './spotReplies';
+import { COMMUNITY_KEY, type CrewSpot, type Post, type Reply, type Topic } from './types';
 import { useDebouncedValue } from './useDebouncedValue';
 
 export const MAX_SEARCH_LENGTH = 100;
@@ -91,11 +92,13 @@ export function useTopic(topicId: string | undefined): Feed<Topic> {
   };
 }
 
+const getRepliesKey = (parentId: string): string[] => ['thread', parentId, 'replies'];
+
 /** Returns the replies oldest first; `nextPage` loads earlier ones. They update live while in use. */
 export function useReplies(parentId: string, isParentUnsent = false): Feed<Reply> {
   const { api } = useClient();
   const feed = useStoredFeed({
-    key: ['thread', parentId, 'replies'],
+    key: getRepliesKey(parentId),
     fetchPage: (cursor, signal) => api.get('/replies', { query: { parentId, cursor }, signal }),
     enabled: !isParentUnsent,
   });
@@ -106,4 +109,17 @@ export function useReplies(parentId: string, isParentUnsent = false): Feed<Reply
   const replies = usePendingPosts<Reply>(feed.items, isListed);
   const items = useMemo(() => [...replies].reverse(), [replies]);
   return { ...feed, items, isLoading: feed.isLoading && !isParentUnsent };
+}
+
+/** Like `useReplies`. The replies to a crew spot also open offline if its airport is saved. */
+export function useThreadReplies(post: Topic | CrewSpot): Feed<Reply> {
+  const client = useClient();
+  const { id, replyCount } = post;
+  const icao = post.type === 'spot' ? post.icao : undefined;
+  const replies = useReplies(id, isUnsent(post));
+  useEffect(() => {
+    if (icao)
+      void restoreSpotReplies(client, { id, icao, replyCount }, [COMMUNITY_KEY, ...getRepliesKey(id)]);
+  }, [client, id, icao, replyCount]);
+  return replies;
 }

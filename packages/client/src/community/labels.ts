@@ -57,11 +57,15 @@ export function listLabelOptions<Value extends string>(
 }
 
 /** Like `listLabelOptions`, after an option whose null value selects everything. */
-export function listFilterOptions<Value extends string>(
+function listFilterOptions<Value extends string>(
   labels: Record<Value, { label: string }>,
 ): { value: Value | null; label: string }[] {
   return [{ value: null, label: 'All' }, ...listLabelOptions(labels)];
 }
+
+export const TOPIC_FILTER_OPTIONS = listFilterOptions(TOPIC_CATEGORIES);
+export const NOTE_FILTER_OPTIONS = listFilterOptions(NOTE_CATEGORIES);
+export const SPOT_FILTER_OPTIONS = listFilterOptions(SPOT_KINDS);
 
 export function getPilotName(pilot: Pilot | null): string {
   return pilot?.displayName ?? 'Deleted user';
@@ -150,8 +154,6 @@ export const EMPTY_STATES = {
     message: 'Know a good place to eat, walk or rest? Put it on the map.',
   },
   replies: { title: 'No replies yet', message: 'Be the first. Type @ to bring in another pilot.' },
-  topics: { title: 'No topics yet', message: 'Topics that this pilot starts appear here.' },
-  blockedTopics: { title: 'You blocked this pilot', message: 'Unblock them to see their topics.' },
   notifications: {
     title: 'Nothing new',
     message: 'Replies to your posts, and posts that mention you, appear here.',

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { TypedRequest } from '../api/api';
 import { usePendingWrites } from '../writes/hooks';
 import type { QueuedWrite, WriteInput } from '../writes/types';
-import { COMMUNITY_KEY, type Post, type VoteValue } from './types';
+import { COMMUNITY_KEY, type Post, type Topic, type VoteValue } from './types';
 
 const WRITE_TYPE = 'post';
 
@@ -11,6 +11,7 @@ const WRITE_TYPE = 'post';
 export type PostChange =
   | { action: 'create' | 'edit'; post: Post }
   | { action: 'vote'; postId: string; value: VoteValue }
+  | { action: 'category'; postId: string; topicCategory: Topic['topicCategory'] }
   | { action: 'confirm' | 'delete'; postId: string };
 
 export function createPostWrite(
@@ -41,9 +42,12 @@ export function isUnsent({ write }: Post): boolean {
 }
 
 /** Has no further effect on a post that the server has already changed. */
-function applyReaction(post: Post, change: PostChange, time: string): Post {
+function applyChange(post: Post, change: PostChange, time: string): Post {
   if (change.action === 'vote' && 'score' in post) {
     return { ...post, score: post.score - post.myVote + change.value, myVote: change.value };
+  }
+  if (change.action === 'category' && post.type === 'topic') {
+    return { ...post, topicCategory: change.topicCategory, isCategoryChanged: true };
   }
   if (change.action === 'confirm' && post.type === 'noise' && !post.isConfirmed) {
     return { ...post, isConfirmed: true, confirmCount: post.confirmCount + 1, lastConfirmedAt: time };
@@ -51,7 +55,7 @@ function applyReaction(post: Post, change: PostChange, time: string): Post {
   return post;
 }
 
-export function applyWrites(
+function applyWrites(
   storedPosts: readonly Post[],
   writes: readonly QueuedWrite[],
   isListed: (post: Post) => boolean,
@@ -70,7 +74,7 @@ export function applyWrites(
     if (write.error) return posts;
     if (change.action === 'delete') return posts.filter(({ id }) => id !== change.postId);
     return posts.map((post) =>
-      post.id === change.postId ? applyReaction(post, change, write.createdAt) : post,
+      post.id === change.postId ? applyChange(post, change, write.createdAt) : post,
     );
   }, storedPosts);
 }

@@ -30,15 +30,14 @@ export async function changeTopicCategory(
   topic: Topic,
   topicCategory: Schemas['TopicCategory'],
 ): Promise<void> {
-  await client.submitWrite({
-    type: 'topicCategory',
-    label: `Move “${topic.title}” to ${TOPIC_CATEGORIES[topicCategory].label}`,
-    request: createRequest('put', '/topics/{post_id}/category', {
-      path: { post_id: topic.id },
-      body: { topicCategory },
-    }),
-    invalidates: [[COMMUNITY_KEY]],
+  const label = `Move “${topic.title}” to ${TOPIC_CATEGORIES[topicCategory].label}`;
+  const request = createRequest('put', '/topics/{post_id}/category', {
+    path: { post_id: topic.id },
+    body: { topicCategory },
   });
+  await client.submitWrite(
+    createPostWrite(label, request, { action: 'category', postId: topic.id, topicCategory }),
+  );
 }
 
 export async function reportPost(client: Client, post: Post, reason: Schemas['ReportReason']): Promise<void> {

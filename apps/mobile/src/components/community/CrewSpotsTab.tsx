@@ -4,7 +4,7 @@ import {
   describeReplyCount,
   describeWriteStatus,
   EMPTY_STATES,
-  listFilterOptions,
+  SPOT_FILTER_OPTIONS,
   SPOT_KINDS,
   useCrewSpots,
 } from '@downroute/client';
@@ -12,14 +12,13 @@ import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { useIsTablet } from '../../hooks/useIsTablet';
 import type { AirportTabProps } from '../airports/TabPage';
 import { Card, ChipGroup, Column, IconButton, Row, Text } from '../ui';
 import { FeedList, getId } from './FeedList';
 import { LabelBadge } from './LabelBadge';
 import { PostExcerpt } from './PostBody';
 import { SpotMap } from './SpotMap';
-
-const KIND_OPTIONS = listFilterOptions(SPOT_KINDS);
 
 function SpotCard({
   airport,
@@ -54,10 +53,10 @@ function SpotCard({
 export function CrewSpotsTab({ airport }: AirportTabProps): ReactElement {
   const navigation = useNavigation();
   const [kind, setKind] = useState<CrewSpot['spotKind'] | null>(null);
+  const isTablet = useIsTablet();
   const spots = useCrewSpots(airport.icao, kind);
   return (
     <FeedList
-      isGrid
       feed={spots}
       getKey={getId}
       renderItem={(spot) => (
@@ -65,11 +64,11 @@ export function CrewSpotsTab({ airport }: AirportTabProps): ReactElement {
       )}
       noun="the crew spots"
       emptyState={{ icon: 'restaurant-outline', ...EMPTY_STATES.spots }}
-      header={
+      aside={
         <>
           <Row>
             <Column fill>
-              <ChipGroup label="Kind" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+              <ChipGroup label="Kind" options={SPOT_FILTER_OPTIONS} value={kind} onChange={setKind} />
             </Column>
             <IconButton
               icon="add"
@@ -78,7 +77,7 @@ export function CrewSpotsTab({ airport }: AirportTabProps): ReactElement {
               onPress={() => navigation.navigate('SpotEditor', { icao: airport.icao })}
             />
           </Row>
-          {spots.items.length > 0 && <SpotMap airport={airport} pins={spots.items} />}
+          {(isTablet || spots.items.length > 0) && <SpotMap airport={airport} pins={spots.items} />}
         </>
       }
     />

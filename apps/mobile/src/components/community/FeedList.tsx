@@ -2,7 +2,7 @@ import type { Feed } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -13,6 +13,8 @@ interface FeedListProps<Item> {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   header?: ReactNode;
+  /** Beside the list on a tablet, and above `header` on a phone. */
+  aside?: ReactNode;
   /** Completes "Couldn't load". */
   noun: string;
   emptyState: { icon: IconName; title: string; message: string };
@@ -29,13 +31,15 @@ export function FeedList<Item>({
   getKey,
   renderItem,
   header,
+  aside,
   noun,
   emptyState,
   isGrid,
   ref,
 }: FeedListProps<Item>): ReactElement {
   const paddingBottom = useBottomInset();
-  const columnCount = useIsTablet() && isGrid ? 2 : 1;
+  const isTablet = useIsTablet();
+  const columnCount = isTablet && isGrid ? 2 : 1;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { items, isLoading, error, nextPage } = feed;
 
@@ -46,49 +50,69 @@ export function FeedList<Item>({
 
   return (
     <View style={styles.frame}>
-      <FlashList
-        CellRendererComponent={ListCell}
-        key={columnCount}
-        ref={ref}
-        data={items}
-        keyExtractor={getKey}
-        renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
-        numColumns={columnCount}
-        masonry={columnCount > 1}
-        // New posts arrive at the top, and must not be inserted out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={{ paddingBottom }}
-        onEndReached={nextPage?.load}
-        refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={refreshFeed} tintColor={colors.accent} />
-        }
-        ListHeaderComponent={
-          header ? (
-            <Column gap="md" style={styles.cell}>
-              {header}
-            </Column>
-          ) : null
-        }
-        ListFooterComponent={
-          <View style={styles.cell}>
-            {isLoading && <Skeleton />}
-            {error && <ErrorState title={`Couldn’t load ${noun}`} error={error} onRetry={feed.refetch} />}
-            {!isLoading && !error && items.length === 0 && <EmptyState {...emptyState} />}
-            {nextPage?.isLoading && <ActivityIndicator color={colors.accent} aria-label="Loading more" />}
-            {nextPage?.hasFailed && (
-              <Button label="Couldn’t load more. Retry" variant="text" onPress={nextPage.load} />
-            )}
-          </View>
-        }
-      />
+      {isTablet && aside && (
+        <Column fill>
+          <ScrollView
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={[styles.cell, styles.aside, { paddingBottom }]}
+          >
+            {aside}
+          </ScrollView>
+        </Column>
+      )}
+      <Column fill>
+        <FlashList
+          CellRendererComponent={ListCell}
+          key={columnCount}
+          ref={ref}
+          data={items}
+          keyExtractor={getKey}
+          renderItem={({ item }) => <View style={styles.cell}>{renderItem(item)}</View>}
+          numColumns={columnCount}
+          masonry={columnCount > 1}
+          // New posts arrive at the top, and must not be inserted out of sight.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={{ paddingBottom }}
+          onEndReached={nextPage?.load}
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={refreshFeed}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+              progressBackgroundColor={colors.card}
+            />
+          }
+          ListHeaderComponent={
+            header || (aside && !isTablet) ? (
+              <Column gap="md" style={styles.cell}>
+                {!isTablet && aside}
+                {header}
+              </Column>
+            ) : null
+          }
+          ListFooterComponent={
+            <View style={styles.cell}>
+              {isLoading && <Skeleton />}
+              {error && <ErrorState title={`Couldn’t load ${noun}`} error={error} onRetry={feed.refetch} />}
+              {!isLoading && !error && items.length === 0 && <EmptyState {...emptyState} />}
+              {nextPage?.isLoading && <ActivityIndicator color={colors.accent} aria-label="Loading more" />}
+              {nextPage?.hasFailed && (
+                <Button label="Couldn’t load more. Retry" variant="text" onPress={nextPage.load} />
+              )}
+            </View>
+          }
+        />
+      </Column>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, marginHorizontal: -spacing.xs },
+  frame: { flex: 1, flexDirection: 'row', gap: spacing.lg, marginHorizontal: -spacing.xs },
+  aside: { gap: spacing.md },
   cell: { padding: spacing.xs },
 });

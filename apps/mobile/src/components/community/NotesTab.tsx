@@ -2,8 +2,8 @@ import { formatCalendarDate } from '@downroute/aviation';
 import {
   type CrewNote,
   EMPTY_STATES,
-  listFilterOptions,
   NOTE_CATEGORIES,
+  NOTE_FILTER_OPTIONS,
   useCrewNotes,
 } from '@downroute/client';
 import { useNavigation } from '@react-navigation/native';
@@ -15,8 +15,6 @@ import { FeedList, getId } from './FeedList';
 import { LabelBadge } from './LabelBadge';
 import { PostBody } from './PostBody';
 import { PostHeader } from './PostHeader';
-
-const CATEGORY_OPTIONS = listFilterOptions(NOTE_CATEGORIES);
 
 function NoteCard({ note }: { note: CrewNote }): ReactElement {
   return (
@@ -45,7 +43,12 @@ export function NotesTab({ airport: { icao } }: AirportTabProps): ReactElement {
       header={
         <Row>
           <Column fill>
-            <ChipGroup label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
+            <ChipGroup
+              label="Category"
+              options={NOTE_FILTER_OPTIONS}
+              value={category}
+              onChange={setCategory}
+            />
           </Column>
           <IconButton
             icon="add"

@@ -83,7 +83,6 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps): ReactElement {
             <Byline post={post} />
           )}
         </Column>
-        <LabelBadge value={describeWriteStatus(post)} />
         <IconButton
           icon="ellipsis-horizontal"
           label={`Options for ${POST_NOUNS[post.type]} by ${getPilotName(author)}`}
@@ -92,10 +91,17 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps): ReactElement {
           style={styles.menuButton}
         />
       </Row>
-      {post.write?.error && (
-        <Text variant="small" color={colors.danger}>
-          {post.write.error.message}
-        </Text>
+      {post.write && (
+        <Row wrap>
+          <LabelBadge value={describeWriteStatus(post)} />
+          <Text
+            variant="small"
+            color={post.write.error ? colors.danger : colors.textSoft}
+            style={styles.status}
+          >
+            {post.write.error?.message ?? 'Not sent yet'}
+          </Text>
+        </Row>
       )}
       {menuPostId === post.id && (
         <PostMenuSheet post={post} onRemoved={onRemoved} onClose={() => setMenuPostId(null)} />
@@ -106,5 +112,6 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   author: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  status: { flexShrink: 1 },
   menuButton: { marginRight: -spacing.sm },
 });

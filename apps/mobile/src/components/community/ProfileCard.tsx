@@ -17,8 +17,12 @@ export function ProfileCard(): ReactElement | null {
       <Row gap="md">
         <Avatar pilot={pilot} size={56} />
         <Column fill>
-          <Text variant="heading">{pilot.displayName}</Text>
-          <Text variant="small">{describePilot(pilot)}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {pilot.displayName}
+          </Text>
+          <Text variant="small" numberOfLines={2}>
+            {describePilot(pilot)}
+          </Text>
         </Column>
         <Icon name="create-outline" />
       </Row>

@@ -1,35 +1,27 @@
-import { type Airport, type Position, SPOT_MAP_SIZE, SPOT_PIN_PATH } from '@downroute/aviation';
-import { type CrewSpot, SPOT_KINDS, useSpotMap } from '@downroute/client';
+import { SPOT_MAP_SIZE, SPOT_PIN_PATH } from '@downroute/aviation';
+import { SPOT_KINDS, type SpotMapProps, useSpotMap } from '@downroute/client';
 import { colors, diagramColors, spacing } from '@downroute/theme';
 import { type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 
 import { fonts } from '../../constants/fonts';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Card, Column, IconButton } from '../ui';
-
-interface SpotMapProps {
-  airport: Airport;
-  /** Several pins are numbered in this order. */
-  pins: readonly (Position & Pick<CrewSpot, 'spotKind'>)[];
-  /** Makes a tap choose a position. */
-  onPlace?: (position: Position) => void;
-}
 
 export function SpotMap({ airport, pins, onPlace }: SpotMapProps): ReactElement {
   const map = useSpotMap(airport, pins);
+  const isTablet = useIsTablet();
   const surface = useRef<View>(null);
 
   function placePin({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     surface.current?.measure((_x, _y, width, height, left, top) => {
       const unitsPerPoint = SPOT_MAP_SIZE / Math.min(width, height);
       map.holdRange();
-      onPlace?.(
-        map.locatePoint({
-          x: (pageX - left - width / 2) * unitsPerPoint,
-          y: (pageY - top - height / 2) * unitsPerPoint,
-        }),
-      );
+      const x = (pageX - left - width / 2) * unitsPerPoint;
+      const y = (pageY - top - height / 2) * unitsPerPoint;
+      // A press from TalkBack or a keyboard has no coordinates.
+      onPlace?.(map.locatePoint(Number.isFinite(x + y) ? { x, y } : { x: 0, y: 0 }));
     });
   }
 
@@ -41,7 +33,7 @@ export function SpotMap({ airport, pins, onPlace }: SpotMapProps): ReactElement 
         aria-label={`Map around ${airport.icao}`}
         disabled={!onPlace}
         onPress={placePin}
-        style={styles.surface}
+        style={{ height: isTablet ? 400 : 280 }}
       >
         <Svg width="100%" height="100%" viewBox={map.viewBox}>
           {map.rings.map(({ radius, label }) => (
@@ -93,6 +85,5 @@ const LABEL_PROPS = { fontFamily: fonts.monoBold, fontSize: 12, textAnchor: 'mid
 
 const styles = StyleSheet.create({
   card: { backgroundColor: diagramColors.ground },
-  surface: { height: 280 },
   zoom: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

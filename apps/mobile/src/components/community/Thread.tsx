@@ -1,4 +1,4 @@
-import { type CrewSpot, EMPTY_STATES, isUnsent, type Reply, type Topic, useReplies } from '@downroute/client';
+import { type CrewSpot, EMPTY_STATES, type Reply, type Topic, useThreadReplies } from '@downroute/client';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 
@@ -22,14 +22,14 @@ const ReplyCard = memo(function ReplyCard({ reply }: { reply: Reply }): ReactEle
     <Card>
       <PostHeader post={reply} />
       <PostBody post={reply} />
-      {!isUnsent(reply) && <VoteControl post={reply} />}
+      <VoteControl post={reply} />
     </Card>
   );
 });
 
 /** The screen of a topic or a crew spot, with its replies and the composer. */
 export function Thread({ title, post, refetchPost, children }: ThreadProps): ReactElement {
-  const { nextPage, ...replies } = useReplies(post.id, isUnsent(post));
+  const { nextPage, ...replies } = useThreadReplies(post);
   const list = useRef<FlashListRef<Reply>>(null);
   return (
     <Screen

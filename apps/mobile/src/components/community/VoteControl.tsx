@@ -1,4 +1,4 @@
-import { type Reply, toggleVote, type Topic, useClient } from '@downroute/client';
+import { isUnsent, type Reply, toggleVote, type Topic, useClient } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,7 +25,8 @@ function VoteButton({ post, direction }: { post: Topic | Reply; direction: 'up' 
   );
 }
 
-export function VoteControl({ post }: { post: Topic | Reply }): ReactElement {
+export function VoteControl({ post }: { post: Topic | Reply }): ReactElement | null {
+  if (isUnsent(post)) return null;
   return (
     <Row gap="xxs" style={styles.control}>
       <VoteButton post={post} direction="up" />

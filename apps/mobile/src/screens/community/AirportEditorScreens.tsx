@@ -12,7 +12,6 @@ import {
 } from '@downroute/client';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 
 import { ChoiceField } from '../../components/community/ChoiceField';
 import { EditorScreen } from '../../components/community/EditorScreen';
@@ -23,9 +22,7 @@ export type AirportEditorProps = StaticScreenProps<{ icao: string; id?: string }
 
 function NoteEditor({ icao, note }: { icao: string; note: CrewNote | undefined }): ReactElement {
   const form = useNoteForm(icao, note);
-  const { control, minimumDate, maximumDate, suggestedDates } = form;
-  const { field, fieldState } = useController({ control, name: 'flightDate' });
-  const dateProps = { value: field.value, onChange: field.onChange };
+  const { control, flightDate, flightDateError, minimumDate, maximumDate, suggestedDates } = form;
   return (
     <EditorScreen
       title={note ? 'Edit note' : 'New note'}
@@ -42,14 +39,14 @@ function NoteEditor({ icao, note }: { icao: string; note: CrewNote | undefined }
       <FormTextField control={control} name="body" label="Note" hint={AIRPORT_TEXT_HINT} multiline />
       <DateField
         label="Flight date (UTC)"
-        error={fieldState.error?.message}
+        error={flightDateError}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
-        {...dateProps}
+        {...flightDate}
       />
       {suggestedDates.length > 0 && (
         <Field label="From your roster">
-          <ChipGroup wrap label="From your roster" options={suggestedDates} {...dateProps} />
+          <ChipGroup wrap label="From your roster" options={suggestedDates} {...flightDate} />
         </Field>
       )}
     </EditorScreen>

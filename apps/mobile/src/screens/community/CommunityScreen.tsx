@@ -1,30 +1,32 @@
 import {
   FEED_OPTIONS,
-  listFilterOptions,
   MAX_SEARCH_LENGTH,
-  TOPIC_CATEGORIES,
+  TOPIC_FILTER_OPTIONS,
   useForum,
+  useOwnPilot,
   useSession,
   useUnreadCount,
 } from '@downroute/client';
-import { colors, radii } from '@downroute/theme';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Avatar } from '../../components/community/Avatar';
 import { FeedList, getId } from '../../components/community/FeedList';
 import { TopicCard } from '../../components/community/TopicCard';
 import {
   ChipGroup,
   Column,
   IconButton,
+  Row,
   Screen,
   SearchField,
   SegmentedControl,
   Text,
+  Touchable,
 } from '../../components/ui';
-
-const CATEGORY_OPTIONS = listFilterOptions(TOPIC_CATEGORIES);
+import { useIsTablet } from '../../hooks/useIsTablet';
 
 function MentionsButton(): ReactElement {
   const navigation = useNavigation();
@@ -45,9 +47,22 @@ function MentionsButton(): ReactElement {
   );
 }
 
+function OwnProfileButton(): ReactElement | null {
+  const navigation = useNavigation();
+  const pilot = useOwnPilot();
+  return (
+    pilot && (
+      <Touchable aria-label="My profile" onPress={() => navigation.navigate('Pilot', { id: pilot.id })}>
+        <Avatar pilot={pilot} size={MIN_TOUCH_SIZE} />
+      </Touchable>
+    )
+  );
+}
+
 export function CommunityScreen(): ReactElement {
   const navigation = useNavigation();
   const { user } = useSession();
+  const isTablet = useIsTablet();
   const { filter, changeFilter, topics, emptyState } = useForum();
   return (
     <Screen
@@ -73,13 +88,18 @@ export function CommunityScreen(): ReactElement {
         </>
       }
       toolbar={
-        <SearchField
-          label="Search topics"
-          placeholder="Search topics"
-          maxLength={MAX_SEARCH_LENGTH}
-          value={filter.search}
-          onChangeText={(search) => changeFilter({ search })}
-        />
+        <Row>
+          <Column fill>
+            <SearchField
+              label="Search topics"
+              placeholder="Search topics"
+              maxLength={MAX_SEARCH_LENGTH}
+              value={filter.search}
+              onChangeText={(search) => changeFilter({ search })}
+            />
+          </Column>
+          <OwnProfileButton />
+        </Row>
       }
     >
       <FeedList
@@ -90,19 +110,23 @@ export function CommunityScreen(): ReactElement {
         noun="the topics"
         emptyState={{ icon: 'chatbubbles-outline', ...emptyState }}
         header={
-          <Column gap="xs">
-            <SegmentedControl
-              label="Feed"
-              options={FEED_OPTIONS}
-              value={filter.feed}
-              onChange={(feed) => changeFilter({ feed })}
-            />
-            <ChipGroup
-              label="Category"
-              options={CATEGORY_OPTIONS}
-              value={filter.category}
-              onChange={(category) => changeFilter({ category })}
-            />
+          <Column gap="xs" style={isTablet && styles.filterRow}>
+            <View style={isTablet && styles.feedSwitch}>
+              <SegmentedControl
+                label="Feed"
+                options={FEED_OPTIONS}
+                value={filter.feed}
+                onChange={(feed) => changeFilter({ feed })}
+              />
+            </View>
+            <Column fill={isTablet}>
+              <ChipGroup
+                label="Category"
+                options={TOPIC_FILTER_OPTIONS}
+                value={filter.category}
+                onChange={(category) => changeFilter({ category })}
+              />
+            </Column>
           </Column>
         }
       />
@@ -111,6 +135,8 @@ export function CommunityScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  filterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  feedSwitch: { width: 260 },
   count: {
     position: 'absolute',
     top: 3,

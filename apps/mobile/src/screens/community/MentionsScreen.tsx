@@ -7,17 +7,15 @@ import { Byline } from '../../components/community/Byline';
 import { FeedList } from '../../components/community/FeedList';
 import { PostExcerpt } from '../../components/community/PostBody';
 import { Badge, Card, Column, Row, Screen, Text } from '../../components/ui';
+import { getPostOpenAction } from '../../navigation/routes/communityEditors';
 
 function NotificationCard({ notification }: { notification: Schemas['Notification'] }): ReactElement {
   const navigation = useNavigation();
   const { post, isRead } = notification;
-  const { id, icao } = post.parent ?? post;
   return (
     <Card
       color={isRead ? undefined : colors.gold}
-      onPress={() =>
-        icao ? navigation.navigate('Spot', { icao, id }) : navigation.navigate('Topic', { id })
-      }
+      onPress={() => navigation.dispatch(getPostOpenAction(post))}
     >
       <Row>
         <Column fill>

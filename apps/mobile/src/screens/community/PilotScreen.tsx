@@ -1,14 +1,14 @@
 import {
   blockPilot,
-  EMPTY_STATES,
   listProfileStats,
+  PILOT_POST_OPTIONS,
   type Schemas,
   setFollowing,
   unblockPilot,
   useClient,
+  usePilotPosts,
   usePilotProfile,
   useSession,
-  useTopics,
 } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
@@ -16,6 +16,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FeedList, getId } from '../../components/community/FeedList';
+import { PostSummaryCard } from '../../components/community/PostSummaryCard';
 import { ProfileBanner } from '../../components/community/ProfileBanner';
 import { TopicCard } from '../../components/community/TopicCard';
 import {
@@ -26,7 +27,7 @@ import {
   IconButton,
   Row,
   Screen,
-  SectionHeader,
+  SegmentedControl,
   showErrorToast,
   Skeleton,
   StatRow,
@@ -79,10 +80,10 @@ function ProfileActions({ pilot, isFollowed, isBlocked }: Schemas['PilotProfile'
 
 export function PilotScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactElement {
   const { data: profile, error, refetch } = usePilotProfile(params.id);
-  const topics = useTopics({ authorId: params.id });
+  const { kind, setKind, feed, emptyState } = usePilotPosts(params.id, profile?.isBlocked);
   if (!profile) {
     return (
-      <Screen title="Profile">
+      <Screen title="Profile" isWide>
         {error ? (
           <ErrorState title="Couldn’t load the profile" error={error} onRetry={refetch} />
         ) : (
@@ -92,27 +93,26 @@ export function PilotScreen({ route: { params } }: StaticScreenProps<{ id: strin
     );
   }
   return (
-    <Screen title="Profile" isScrollable={false}>
+    <Screen title="Profile" isScrollable={false} isWide>
       <FeedList
-        feed={{ ...topics, refetch: () => Promise.all([topics.refetch(), refetch()]) }}
+        feed={{ ...feed, refetch: () => Promise.all([feed.refetch(), refetch()]) }}
         getKey={getId}
-        renderItem={(topic) => <TopicCard topic={topic} />}
-        noun="the topics"
-        emptyState={{
-          icon: 'chatbubbles-outline',
-          ...EMPTY_STATES[profile.isBlocked ? 'blockedTopics' : 'topics'],
-        }}
+        renderItem={(post) =>
+          'topicCategory' in post ? <TopicCard topic={post} /> : <PostSummaryCard post={post} />
+        }
+        noun="the posts"
+        emptyState={{ icon: 'chatbubbles-outline', ...emptyState }}
+        aside={
+          <Card isFlush>
+            <ProfileBanner pilot={profile.pilot} coverUrl={profile.coverUrl} />
+            <Column style={styles.actions}>
+              <ProfileActions {...profile} />
+            </Column>
+            <StatRow stats={listProfileStats(profile)} />
+          </Card>
+        }
         header={
-          <>
-            <Card isFlush>
-              <ProfileBanner pilot={profile.pilot} coverUrl={profile.coverUrl} />
-              <Column style={styles.actions}>
-                <ProfileActions {...profile} />
-              </Column>
-              <StatRow stats={listProfileStats(profile)} />
-            </Card>
-            <SectionHeader title="Topics" />
-          </>
+          <SegmentedControl label="Posts" options={PILOT_POST_OPTIONS} value={kind} onChange={setKind} />
         }
       />
     </Screen>

@@ -1,16 +1,14 @@
-import { type Airport, describeSpotLocation, findAirport } from '@downroute/aviation';
+import { type Airport, findAirport } from '@downroute/aviation';
 import {
   AIRPORT_TEXT_HINT,
   type CrewSpot,
   listLabelOptions,
   SPOT_KINDS,
   useCrewSpots,
-  useDevicePin,
   useListedPost,
-  useSpotForm,
+  useSpotEditor,
 } from '@downroute/client';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '../../components/community/ChoiceField';
 import { EditorScreen } from '../../components/community/EditorScreen';
@@ -21,31 +19,24 @@ import { useServices } from '../../services/context';
 import type { AirportEditorProps } from './AirportEditorScreens';
 
 function SpotEditor({ airport, spot }: { airport: Airport; spot: CrewSpot | undefined }): ReactElement {
-  const form = useSpotForm(airport, spot);
+  const { form, mapProps, pinLocation, pinError, devicePin } = useSpotEditor(
+    airport,
+    spot,
+    useServices().location,
+  );
   const { control } = form;
-  const spotKind = useWatch({ control, name: 'spotKind' });
-  const { field, fieldState } = useController({ control, name: 'position' });
-  const devicePin = useDevicePin(airport, useServices().location, field.onChange);
   return (
     <EditorScreen
       title={spot ? 'Edit crew spot' : 'New crew spot'}
       subtitle={airport.icao}
       submitLabel={spot ? 'Save' : 'Post'}
-      form={{ ...form, formError: form.formError ?? fieldState.error?.message }}
+      form={{ ...form, formError: form.formError ?? pinError }}
     >
       <FormTextField control={control} name="title" label="Name" />
       <ChoiceField control={control} name="spotKind" label="Kind" options={listLabelOptions(SPOT_KINDS)} />
       <FormTextField control={control} name="body" label="Description" hint={AIRPORT_TEXT_HINT} multiline />
-      <Field
-        label="Pin"
-        hint={field.value ? describeSpotLocation(airport, field.value) : 'Tap the map to place the pin.'}
-      >
-        <SpotMap
-          key={devicePin.placementCount}
-          airport={airport}
-          pins={field.value ? [{ ...field.value, spotKind }] : []}
-          onPlace={field.onChange}
-        />
+      <Field label="Pin" hint={pinLocation ?? 'Tap the map to place the pin.'}>
+        <SpotMap key={devicePin.placementCount} {...mapProps} />
       </Field>
       <Button
         label="Use my location"

@@ -14,7 +14,8 @@ import { Button, HeroCard, showErrorToast, Text } from '../../components/ui';
 
 function openMapsApp({ title, lat, lon }: CrewSpot): Promise<unknown> {
   const position = `${lat.toFixed(6)},${lon.toFixed(6)}`;
-  const name = encodeURIComponent(title);
+  // encodeURIComponent keeps parentheses, which delimit the label of a geo: URL.
+  const name = encodeURIComponent(title).replaceAll('(', '%28').replaceAll(')', '%29');
   const url =
     Platform.OS === 'android'
       ? `geo:0,0?q=${position}(${name})`

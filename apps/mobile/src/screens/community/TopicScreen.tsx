@@ -25,7 +25,7 @@ export function TopicScreen({ route: { params } }: StaticScreenProps<{ id: strin
         </Text>
         <PostHeader post={topic} onRemoved={() => navigation.canGoBack() && navigation.goBack()} />
         <PostBody post={topic} />
-        {!isUnsent(topic) && <VoteControl post={topic} />}
+        <VoteControl post={topic} />
       </HeroCard>
     </Thread>
   );

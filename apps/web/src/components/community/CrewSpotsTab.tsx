@@ -4,7 +4,7 @@ import {
   describeReplyCount,
   describeWriteStatus,
   EMPTY_STATES,
-  listFilterOptions,
+  SPOT_FILTER_OPTIONS,
   SPOT_KINDS,
   useCrewSpots,
 } from '@downroute/client';
@@ -24,7 +24,7 @@ export function CrewSpotsTab({ airport }: { airport: Airport }): ReactElement {
   return (
     <Column gap="lg">
       <Row wrap justify="space-between">
-        <Choice label="Kind" options={listFilterOptions(SPOT_KINDS)} value={kind} onChange={setKind} />
+        <Choice label="Kind" options={SPOT_FILTER_OPTIONS} value={kind} onChange={setKind} />
         <Button
           label="Add a crew spot"
           icon={IoAdd}

@@ -2,8 +2,8 @@ import { type Airport, formatCalendarDate } from '@downroute/aviation';
 import {
   type CrewNote,
   EMPTY_STATES,
-  listFilterOptions,
   NOTE_CATEGORIES,
+  NOTE_FILTER_OPTIONS,
   useCrewNotes,
 } from '@downroute/client';
 import { type ReactElement, useState } from 'react';
@@ -21,12 +21,7 @@ export function NotesTab({ airport: { icao } }: { airport: Airport }): ReactElem
   return (
     <Column gap="lg">
       <Row wrap justify="space-between">
-        <Choice
-          label="Category"
-          options={listFilterOptions(NOTE_CATEGORIES)}
-          value={category}
-          onChange={setCategory}
-        />
+        <Choice label="Category" options={NOTE_FILTER_OPTIONS} value={category} onChange={setCategory} />
         <Button label="Add a note" icon={IoAdd} variant="secondary" to={`/airports/${icao}/edit/note`} />
       </Row>
       <FeedView

@@ -1,12 +1,11 @@
 import {
   type CrewSpot,
   EMPTY_STATES,
-  isUnsent,
   type ReplyValues,
   type Topic,
-  useReplies,
   useReplyDraft,
   useReplyForm,
+  useThreadReplies,
 } from '@downroute/client';
 import type { ReactElement } from 'react';
 import { IoChatbubbleOutline } from 'react-icons/io5';
@@ -30,7 +29,7 @@ function ReplyComposer({ parentId, draft }: { parentId: string; draft: ReplyValu
 }
 
 export function Replies({ post }: { post: Topic | CrewSpot }): ReactElement {
-  const { nextPage, ...replies } = useReplies(post.id, isUnsent(post));
+  const { nextPage, ...replies } = useThreadReplies(post);
   const draft = useReplyDraft(post.id);
   return (
     <Section title="Replies">

@@ -1,5 +1,5 @@
-import { type Airport, type Position, SPOT_MAP_SIZE, SPOT_PIN_PATH } from '@downroute/aviation';
-import { type CrewSpot, SPOT_KINDS, useSpotMap } from '@downroute/client';
+import { SPOT_MAP_SIZE, SPOT_PIN_PATH } from '@downroute/aviation';
+import { SPOT_KINDS, type SpotMapProps, useSpotMap } from '@downroute/client';
 import { colors, diagramColors } from '@downroute/theme';
 import type { KeyboardEvent, MouseEvent, ReactElement } from 'react';
 import { IoAdd, IoRemove } from 'react-icons/io5';
@@ -13,14 +13,6 @@ const KEY_OFFSETS: Record<string, [x: number, y: number]> = {
   ArrowUp: [0, -4],
   ArrowDown: [0, 4],
 };
-
-interface SpotMapProps {
-  airport: Airport;
-  /** Several pins are numbered in this order. */
-  pins: readonly (Position & Pick<CrewSpot, 'spotKind'>)[];
-  /** Makes a click or an arrow key choose a position. */
-  onPlace?: (position: Position) => void;
-}
 
 export function SpotMap({ airport, pins, onPlace }: SpotMapProps): ReactElement {
   const map = useSpotMap(airport, pins);

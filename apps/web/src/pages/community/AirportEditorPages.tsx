@@ -11,7 +11,6 @@ import {
   useNoteForm,
 } from '@downroute/client';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useParams, useSearchParams } from 'react-router';
 
 import { ChoiceField } from '../../components/community/ChoiceField';
@@ -27,8 +26,7 @@ interface EditorProps<Post> {
 
 function NoteEditor({ icao, backTo, post }: EditorProps<CrewNote>): ReactElement {
   const form = useNoteForm(icao, post);
-  const { control, minimumDate, maximumDate, suggestedDates } = form;
-  const { field, fieldState } = useController({ control, name: 'flightDate' });
+  const { control, flightDate, flightDateError, minimumDate, maximumDate, suggestedDates } = form;
   return (
     <EditorPage
       title={post ? 'Edit note' : 'New note'}
@@ -45,21 +43,16 @@ function NoteEditor({ icao, backTo, post }: EditorProps<CrewNote>): ReactElement
       />
       <FormField control={control} name="body" label="Note" hint={AIRPORT_TEXT_HINT} rows={6} />
       <TextField
-        {...field}
+        {...flightDate}
         label="Flight date (UTC)"
         type="date"
         min={minimumDate}
         max={maximumDate}
-        error={fieldState.error?.message}
+        error={flightDateError}
       />
       {suggestedDates.length > 0 && (
         <Field label="From your roster">
-          <Choice
-            label="From your roster"
-            options={suggestedDates}
-            value={field.value}
-            onChange={field.onChange}
-          />
+          <Choice label="From your roster" options={suggestedDates} {...flightDate} />
         </Field>
       )}
     </EditorPage>

@@ -1,9 +1,8 @@
 import {
   FEED_OPTIONS,
   type ForumFilter,
-  listFilterOptions,
   MAX_SEARCH_LENGTH,
-  TOPIC_CATEGORIES,
+  TOPIC_FILTER_OPTIONS,
   useForum,
   useSession,
   useUnreadCount,
@@ -22,12 +21,10 @@ import { FeedView } from '../../components/community/FeedView';
 import { TopicCard } from '../../components/community/TopicCard';
 import { Button, Choice, Page, Row, TextField } from '../../components/ui';
 
-const CATEGORY_OPTIONS = listFilterOptions(TOPIC_CATEGORIES);
-
 function parseFilter(parameters: URLSearchParams): ForumFilter {
   return {
     feed: parameters.get('feed') === 'following' ? 'following' : 'all',
-    category: CATEGORY_OPTIONS.find(({ value }) => value === parameters.get('category'))?.value ?? null,
+    category: TOPIC_FILTER_OPTIONS.find(({ value }) => value === parameters.get('category'))?.value ?? null,
     search: parameters.get('search')?.slice(0, MAX_SEARCH_LENGTH) ?? '',
   };
 }
@@ -90,7 +87,7 @@ export function ForumPage(): ReactElement {
         />
         <Choice
           label="Category"
-          options={CATEGORY_OPTIONS}
+          options={TOPIC_FILTER_OPTIONS}
           value={filter.category}
           onChange={(category) => changeFilter({ category })}
         />

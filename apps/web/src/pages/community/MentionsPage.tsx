@@ -7,15 +7,12 @@ import { Byline } from '../../components/community/Byline';
 import { FeedView } from '../../components/community/FeedView';
 import { PostExcerpt } from '../../components/community/PostBody';
 import { Badge, Card, Column, Page, Row, Text } from '../../components/ui';
+import { getPostPath } from '../../routes/communityEditors';
 
 function NotificationCard(notification: Schemas['Notification']): ReactElement {
   const { post, isRead } = notification;
-  const { id, icao } = post.parent ?? post;
   return (
-    <Card
-      to={icao ? `/airports/${icao}/spots/${id}` : `/community/topics/${id}`}
-      color={isRead ? undefined : colors.gold}
-    >
+    <Card to={getPostPath(post)} color={isRead ? undefined : colors.gold}>
       <Row justify="space-between">
         <Byline post={post} />
         {!isRead && <Badge label="New" color={colors.gold} />}

@@ -1,25 +1,27 @@
 import {
   blockPilot,
-  EMPTY_STATES,
   listProfileStats,
+  PILOT_POST_OPTIONS,
   type Schemas,
   setFollowing,
   unblockPilot,
   useClient,
+  usePilotPosts,
   usePilotProfile,
   useSession,
-  useTopics,
 } from '@downroute/client';
 import type { ReactElement } from 'react';
 import { IoChatbubblesOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
 
 import { FeedView } from '../../components/community/FeedView';
+import { PostSummaryCard } from '../../components/community/PostSummaryCard';
 import { ProfileBanner } from '../../components/community/ProfileBanner';
 import { TopicCard } from '../../components/community/TopicCard';
 import {
   Button,
   Card,
+  Choice,
   ErrorState,
   Grid,
   Page,
@@ -58,7 +60,7 @@ function ProfileActions({ pilot, isFollowed, isBlocked }: Schemas['PilotProfile'
 export function PilotPage(): ReactElement {
   const { id = '' } = useParams();
   const { data: profile, isLoading, error, refetch } = usePilotProfile(id);
-  const topics = useTopics({ authorId: id });
+  const { kind, setKind, feed, emptyState } = usePilotPosts(id, profile?.isBlocked);
   return (
     <Page title="Profile" backTo="/community">
       {isLoading && <Skeleton />}
@@ -71,18 +73,22 @@ export function PilotPage(): ReactElement {
             </ProfileBanner>
             <StatRow stats={listProfileStats(profile)} />
           </Card>
-          <Section title="Topics">
-            <FeedView
-              feed={topics}
-              noun="the topics"
-              emptyState={{
-                icon: IoChatbubblesOutline,
-                ...EMPTY_STATES[profile.isBlocked ? 'blockedTopics' : 'topics'],
-              }}
-            >
-              {topics.items.map((topic) => (
-                <TopicCard key={topic.id} topic={topic} />
-              ))}
+          <Section title="Posts">
+            <Choice
+              label="Kind of post"
+              appearance="segments"
+              options={PILOT_POST_OPTIONS}
+              value={kind}
+              onChange={setKind}
+            />
+            <FeedView feed={feed} noun="the posts" emptyState={{ icon: IoChatbubblesOutline, ...emptyState }}>
+              {feed.items.map((post) =>
+                'topicCategory' in post ? (
+                  <TopicCard key={post.id} topic={post} />
+                ) : (
+                  <PostSummaryCard key={post.id} post={post} />
+                ),
+              )}
             </FeedView>
           </Section>
         </Grid>

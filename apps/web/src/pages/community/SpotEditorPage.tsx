@@ -1,16 +1,14 @@
-import { type Airport, describeSpotLocation, findAirport } from '@downroute/aviation';
+import { type Airport, findAirport } from '@downroute/aviation';
 import {
   AIRPORT_TEXT_HINT,
   type CrewSpot,
   listLabelOptions,
   SPOT_KINDS,
   useCrewSpots,
-  useDevicePin,
   useListedPost,
-  useSpotForm,
+  useSpotEditor,
 } from '@downroute/client';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
 import { IoLocateOutline } from 'react-icons/io5';
 import { useParams, useSearchParams } from 'react-router';
 
@@ -22,11 +20,8 @@ import { Button, Field, FormField, Notice } from '../../components/ui';
 import { browserLocation } from '../../services/location';
 
 function SpotEditor({ airport, spot }: { airport: Airport; spot: CrewSpot | undefined }): ReactElement {
-  const form = useSpotForm(airport, spot);
+  const { form, mapProps, pinLocation, pinError, devicePin } = useSpotEditor(airport, spot, browserLocation);
   const { control } = form;
-  const spotKind = useWatch({ control, name: 'spotKind' });
-  const { field, fieldState } = useController({ control, name: 'position' });
-  const devicePin = useDevicePin(airport, browserLocation, field.onChange);
   return (
     <EditorPage
       title={spot ? 'Edit crew spot' : 'New crew spot'}
@@ -38,21 +33,8 @@ function SpotEditor({ airport, spot }: { airport: Airport; spot: CrewSpot | unde
       <FormField control={control} name="title" label="Name" />
       <ChoiceField control={control} name="spotKind" label="Kind" options={listLabelOptions(SPOT_KINDS)} />
       <FormField control={control} name="body" label="Description" hint={AIRPORT_TEXT_HINT} rows={3} />
-      <Field
-        label="Pin"
-        hint={
-          field.value
-            ? describeSpotLocation(airport, field.value)
-            : 'Click the map, or use the arrow keys on it.'
-        }
-        error={fieldState.error?.message}
-      >
-        <SpotMap
-          key={devicePin.placementCount}
-          airport={airport}
-          pins={field.value ? [{ ...field.value, spotKind }] : []}
-          onPlace={field.onChange}
-        />
+      <Field label="Pin" hint={pinLocation ?? 'Click the map, or use the arrow keys on it.'} error={pinError}>
+        <SpotMap key={devicePin.placementCount} {...mapProps} />
       </Field>
       <Button
         label="Use my location"

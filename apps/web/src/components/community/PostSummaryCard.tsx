@@ -1,0 +1,21 @@
+import { formatAge, MINUTE_MS } from '@downroute/aviation';
+import { describePostContext, type Schemas, useNow } from '@downroute/client';
+import type { ReactElement } from 'react';
+
+import { getPostPath } from '../../routes/communityEditors';
+import { Card, Column, Text } from '../ui';
+import { PostExcerpt } from './PostBody';
+
+/** A reply or an airport post on its author's profile. */
+export function PostSummaryCard({ post }: { post: Schemas['PostSummary'] }): ReactElement {
+  const now = useNow(MINUTE_MS);
+  return (
+    <Card to={getPostPath(post)}>
+      <Column gap="xs">
+        <Text variant="strong">{describePostContext(post)}</Text>
+        <PostExcerpt post={post} />
+        <Text variant="caption">{formatAge(new Date(post.createdAt), now)}</Text>
+      </Column>
+    </Card>
+  );
+}
