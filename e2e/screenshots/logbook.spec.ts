@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { createLogEntry } from '../../packages/client/tests/records';
-import { createPilot } from '../support/api';
+import { ZERO_TOTALS } from '@downroute/aviation';
+
+import { createDocument, createLogEntry } from '../../packages/client/tests/records';
+import { callApi, createPilot } from '../support/api';
 import { choosePin, enterPin, pickSpecimenPhoto, storeRecord } from '../support/logbook';
 import {
   captureScreenshot,
@@ -90,6 +92,57 @@ test('logbook states', async ({ page }) => {
   await setOffline(page, false);
   await findButton(page, /needs review/).click();
   await captureScreenshot(page, 'logbook/conflict');
+});
+
+test('long names and a long career', async ({ page }) => {
+  const pilot = await createPilot({ displayName: 'Maximiliane Featherstonehaugh-Cholmondeley' });
+  const experience = {
+    ...ZERO_TOTALS,
+    blockMin: 1_460_000,
+    picMin: 780_000,
+    copilotMin: 660_000,
+    nightMin: 610_000,
+    landingsDay: 11_200,
+    landingsNight: 3400,
+  };
+  await callApi('PUT', '/me/previous-experience', experience, pilot);
+  const entry = createLogEntry(randomUUID(), {
+    aircraftType: 'DHC-8-402 Q400',
+    registration: 'RA-73456ABC',
+    picName: 'Capt. Bartholomew Wolfeschlegelsteinhausen',
+    remarks:
+      'Diverted after a passenger was taken ill; overweight landing, inspection completed on stand. '.repeat(
+        2,
+      ),
+  });
+  await storeRecord(pilot, '/log-entries', entry);
+  const title = 'A350 type rating with low visibility and steep approach endorsements';
+  await storeRecord(
+    pilot,
+    '/documents',
+    createDocument(randomUUID(), { title, number: 'GBR.FCL.AT.482913F.A/2026-0001' }),
+  );
+  await signIn(page, pilot.email);
+  await openTab(page, 'Logbook');
+  await choosePin(page);
+  await captureScreenshot(page, 'logbook/long-pages');
+  await page.mouse.wheel(0, 2000);
+  await captureScreenshot(page, 'logbook/long-pages-right');
+  await page.getByRole('radio', { name: 'Flights' }).click();
+  await captureScreenshot(page, 'logbook/long-flights');
+  await findButton(page, /RA-73456ABC/).click();
+  await fillField(page, 'On blocks', '1700');
+  await page.getByRole('checkbox', { name: /24:00/ }).click();
+  await captureScreenshot(page, 'logbook/entry-24-hours');
+  await findButton(page, 'Save entry').click();
+  await page.getByRole('radio', { name: 'Totals' }).click();
+  await captureScreenshot(page, 'logbook/long-totals');
+  await findButton(page, /Export as PDF/).click();
+  await page.getByRole('radio', { name: 'Date range' }).click();
+  await captureScreenshot(page, 'logbook/long-export');
+  await page.goto('/documents');
+  await findText(page, title).waitFor();
+  await captureScreenshot(page, 'documents/long-name');
 });
 
 test('documents', async ({ page }) => {

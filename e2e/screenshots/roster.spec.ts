@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { addCalendarDays, createAllDayPeriod, formatUtcClock, getLocalTime } from '@downroute/aviation';
 import type { Page } from '@playwright/test';
 
 import { createPilot } from '../support/api';
+import { API_URL } from '../support/environment';
 import {
   captureScreenshot,
   fillField,
@@ -70,6 +73,65 @@ test('standby and call-out', async ({ page }) => {
   await findButton(page, 'Confirm call-out').click();
   await findButton(page, 'Undo').waitFor();
   await captureScreenshot(page, 'roster/home-called-out-offline');
+});
+
+test('call-out for the next day', async ({ page }) => {
+  const pilot = await createPilot();
+  await storeDuty(pilot, { type: 'reserve', reportAt: getTimeInHours(-5), endAt: getTimeInHours(6) });
+  await signIn(page, pilot.email);
+  await findButton(page, 'Called out').click();
+  await fillField(page, 'Report time', formatUtcClock(getTimeInHours(-3)));
+  await captureScreenshot(page, 'roster/called-out-date');
+});
+
+test('a long duty', async ({ page }) => {
+  const pilot = await createPilot();
+  const route = ['EGLL', 'EDDF', 'LIMC', 'EGLL', 'EGPH', 'EGNS', 'EIDW', 'EGLL'];
+  const sectors = route.slice(1).map((arr, index) => ({
+    id: randomUUID(),
+    flightNo: `ABC12${index}4Z`,
+    dep: route[index],
+    arr,
+    std: getTimeInHours(27 + 2 * index),
+    sta: getTimeInHours(28.25 + 2 * index),
+    isPositioning: index === 0,
+  }));
+  await storeDuty(pilot, {
+    type: 'flight',
+    reportAt: getTimeInHours(26),
+    endAt: getTimeInHours(41),
+    sectors,
+  });
+  const title = 'Recurrent safety and emergency procedures with the cabin crew, hangar 4';
+  const id = await storeDuty(pilot, {
+    type: 'training',
+    title,
+    reportAt: getTimeInHours(40),
+    endAt: getTimeInHours(48),
+  });
+  await signIn(page, pilot.email);
+  await page.getByRole('timer').waitFor();
+  await captureScreenshot(page, 'roster/long-home');
+  await findText(page, 'Next 7 days').evaluate((element) => element.scrollIntoView());
+  await captureScreenshot(page, 'roster/long-chain');
+  await page.goto(`/duties/${id}`);
+  await findButton(page, 'Edit duty').waitFor();
+  await captureScreenshot(page, 'roster/long-title');
+});
+
+test('past duties only, and a failed download', async ({ page }) => {
+  const pilot = await createPilot();
+  await storeDuty(pilot, { type: 'training', reportAt: getTimeInHours(-1000), endAt: getTimeInHours(-994) });
+  await page.route(`${API_URL}/sync*`, (route) => route.abort());
+  await signIn(page, pilot.email);
+  await findText(page, 'Your roster could not be loaded').waitFor();
+  await captureScreenshot(page, 'roster/home-error');
+  await page.unroute(`${API_URL}/sync*`);
+  await page.reload();
+  await findText(page, 'No duties ahead').waitFor();
+  await captureScreenshot(page, 'roster/home-nothing-ahead');
+  await findButton(page, 'Roster').click();
+  await captureScreenshot(page, 'roster/month-empty');
 });
 
 test('leave', async ({ page }) => {

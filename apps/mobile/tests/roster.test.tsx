@@ -1,5 +1,5 @@
 import { formatUtcClock, HOUR_MS, MAX_ROSTER_FILE_BYTES, MINUTE_MS } from '@downroute/aviation';
-import { formatWeekdayDate, type SyncedRecord } from '@downroute/client';
+import { DISCARD_CHANGES_DIALOG, formatWeekdayDate, type SyncedRecord } from '@downroute/client';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeFiles } from '../../../dev/fakes/files';
@@ -196,6 +196,20 @@ describe('duty editor', () => {
   });
 });
 
+it('opens the roster month of a chosen date', async () => {
+  const duty = createDuty('old', {
+    type: 'training',
+    reportAt: '2019-07-15T08:00:00Z',
+    endAt: '2019-07-15T12:00:00Z',
+  });
+  await renderApp({ path: 'roster', records: { duty: [duty] } });
+  await pressButton(/Go to a date/);
+  await typeText('Date as YYYY-MM-DD', '2019-07-20');
+  await pressButton('Done');
+  expect(await screen.findByText('July 2019')).toBeOnTheScreen();
+  expect(screen.getByText('4:00')).toBeOnTheScreen();
+});
+
 describe('import', () => {
   it.each([
     ['No duties found in this file', 'Dear crew,'],
@@ -213,6 +227,15 @@ describe('import', () => {
     fireEvent.press(await screen.findByRole('button', { name: /Zulu times/ }));
     expect(screen.getByText('Reading your file…')).toBeOnTheScreen();
     expect(await screen.findByText('5 Oct – 5 Oct 2027')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards changes to the preview', async () => {
+    const text = createCalendar([createEvent('SBY', '05 08:00', '05 12:00')]);
+    await renderApp({ path: 'roster/import', services: { files: createFakeFiles(text) } });
+    await pressButton('Choose file');
+    fireEvent.press(await screen.findByRole('checkbox', { name: /^Import Standby/ }));
+    await pressButton('Back');
+    expect(await screen.findByText(DISCARD_CHANGES_DIALOG.title)).toBeOnTheScreen();
   });
 
   it('queues the ticked duties, with a changed type, as one write', async () => {

@@ -10,7 +10,7 @@ import { useNow } from '../session/hooks';
 
 interface LogbookTotals {
   totalTime: string;
-  /** "12 day and 3 night landings" */
+  /** "Landings: 12 day, 3 night" */
   landingsText: string;
   previousExperienceText: string;
   roleStats: { label: string; value: string }[];
@@ -25,7 +25,7 @@ export function useLogbookTotals({ entries, totals, broughtForward }: Logbook): 
   const { landingsDay, landingsNight } = periods.last90Days;
   return {
     totalTime: formatDuration(totals.blockMin),
-    landingsText: `${totals.landingsDay} day and ${totals.landingsNight} night landings`,
+    landingsText: `Landings: ${totals.landingsDay} day, ${totals.landingsNight} night`,
     previousExperienceText:
       broughtForward.blockMin > 0
         ? `${formatDuration(broughtForward.blockMin)} brought forward`

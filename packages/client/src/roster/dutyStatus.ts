@@ -134,13 +134,20 @@ function createGauge(duty: Duty, fdp: FdpAssessment | null, now: Date): DutyGaug
   };
 }
 
+function hasReportTime({ type }: Duty): boolean {
+  return type === 'flight' || type === 'training';
+}
+
 function findMilestone(duty: Duty, { homeTimeZone, now }: StatusContext): DutyMilestone | undefined {
   const state = getDutyState(duty, now);
   if (state === 'done') return undefined;
   const { reportZone, endZone } = getDutyTimeZones(duty, homeTimeZone);
-  const hasReport = duty.type === 'flight' || duty.type === 'training';
   const [countdownLabel, label] =
-    state === 'active' ? ['Ends in', 'End'] : hasReport ? ['Report in', 'Report'] : ['Starts in', 'Start'];
+    state === 'active'
+      ? ['Ends in', 'End']
+      : hasReportTime(duty)
+        ? ['Report in', 'Report']
+        : ['Starts in', 'Start'];
   const [time, timeZone] = state === 'active' ? [duty.endAt, endZone] : [duty.reportAt, reportZone];
   return {
     countdownLabel,
@@ -165,7 +172,7 @@ function listStats(duty: Duty, homeTimeZone: string): DutyStatus['stats'] {
   const blockMin = getScheduledBlockMinutes(duty);
   return [
     {
-      label: duty.type === 'flight' ? 'Report' : 'Start',
+      label: hasReportTime(duty) ? 'Report' : 'Start',
       value: formatUtcTime(reportAt),
       note: formatLocalTime(reportAt, reportZone),
     },

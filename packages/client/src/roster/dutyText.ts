@@ -174,7 +174,10 @@ export function describeRestNotice(rest: Rest): {
 } {
   const { title, note, tone } = describeRest(rest);
   return {
-    title: `${title} before this duty`,
+    title:
+      rest.status === 'overlap'
+        ? `Overlaps the previous duty by ${formatDuration(-rest.minutes)}`
+        : `${title} before this duty`,
     message: note ? capitalizeFirst(note) : undefined,
     tone: tone === 'danger' ? 'error' : tone === 'warning' ? 'warning' : 'info',
   };

@@ -32,6 +32,8 @@ export interface RosterImport {
   /** `openFile` or `setFloatingTimeZone` is parsing the file, which can take seconds. */
   isReading: boolean;
   isSaving: boolean;
+  /** The pilot has ticked, unticked or retyped a row of the preview. */
+  hasChanges: boolean;
   openFile: (file: RosterFile) => Promise<void>;
   setFloatingTimeZone: (timeZone: string) => Promise<void>;
   toggleRow: (key: string) => void;
@@ -133,6 +135,7 @@ export function useRosterImport(): RosterImport {
     preview,
     isReading: reading.isRunning,
     isSaving: saving.isRunning,
+    hasChanges: Object.values(toggledKeys).includes(true) || Object.keys(typesByKey).length > 0,
     openFile: (rosterFile) => reading.runTask(() => readFile(rosterFile)),
     setFloatingTimeZone: (timeZone) => reading.runTask(() => applyFloatingTimeZone(timeZone)),
     toggleRow: (key) => setToggledKeys((keys) => ({ ...keys, [key]: !keys[key] })),

@@ -54,7 +54,7 @@ export function EntryList({
           {header}
           <SearchField
             label="Search flights"
-            placeholder="Airport, aircraft, name or remark"
+            placeholder="Airport, aircraft, remark"
             value={query}
             onChangeText={setQuery}
           />

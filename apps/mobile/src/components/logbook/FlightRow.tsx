@@ -28,23 +28,25 @@ export function FlightRow({
         <Text variant="label">{formatUtcWeekday(createUtcTime(date))}</Text>
       </Column>
       <Column fill gap="xxs">
-        <Row wrap style={styles.route}>
-          <Text variant="value">
-            {dep}{' '}
-            <Text variant="value" color={colors.accent}>
-              →
-            </Text>{' '}
-            {arr}
-          </Text>
-          {badges}
+        <Row align="flex-start">
+          <Row fill wrap style={styles.line}>
+            <Text variant="value">
+              {dep}{' '}
+              <Text variant="value" color={colors.accent}>
+                →
+              </Text>{' '}
+              {arr}
+            </Text>
+            {badges}
+          </Row>
+          <Text variant="value">{formatDuration(blockMin)}</Text>
         </Row>
-        <Text variant="caption" numberOfLines={1}>
-          {detail}
-        </Text>
-      </Column>
-      <Column align="flex-end" gap="xxs">
-        <Text variant="value">{formatDuration(blockMin)}</Text>
-        <Text variant="caption">{times}</Text>
+        <Row wrap justify="space-between" style={styles.line}>
+          <Text variant="caption" style={styles.detail}>
+            {detail}
+          </Text>
+          <Text variant="caption">{times}</Text>
+        </Row>
       </Column>
       <Icon name="chevron-forward" size={16} />
     </Touchable>
@@ -59,6 +61,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingLeft: spacing.sm,
   },
-  route: { columnGap: 6, rowGap: spacing.xxs },
+  line: { columnGap: 6, rowGap: spacing.xxs },
+  detail: { flexShrink: 1 },
   day: { minWidth: 40 },
 });

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 
 import { Checkbox } from '../roster/Checkbox';
 import { AirportField, Card, Column, Icon, Row, Text, TimeField } from '../ui';
+import { SINGLE_LINE } from '../ui/Text';
 
 function Readout({ label, text, color }: { label: string; text: string; color: string }): ReactElement {
   return (
@@ -21,7 +22,9 @@ function Readout({ label, text, color }: { label: string; text: string; color: s
       aria-label={`${label} ${text}`}
       style={[styles.readout, createTint(color)]}
     >
-      <Text variant="largeClock">{text}</Text>
+      <Text variant="largeClock" {...SINGLE_LINE}>
+        {text}
+      </Text>
       <Text variant="label" color={color}>
         {label}
       </Text>
@@ -89,5 +92,10 @@ const CONNECTOR_WIDTH = 18;
 const styles = StyleSheet.create({
   connector: { width: CONNECTOR_WIDTH, marginTop: 37 },
   pair: { gap: CONNECTOR_WIDTH + 2 * spacing.xs },
-  readout: { paddingVertical: spacing.sm, borderWidth: 1, borderRadius: radii.button },
+  readout: {
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xxs,
+    borderWidth: 1,
+    borderRadius: radii.button,
+  },
 });

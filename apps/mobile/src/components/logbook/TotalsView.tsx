@@ -25,7 +25,13 @@ export function TimeTotals({ logbook }: { logbook: Logbook }): ReactElement {
       <HeroCard
         label="Total time"
         detail={`${logbook.entries.length} logged`}
-        footer={<StatRow stats={roleStats} />}
+        footer={
+          // Four totals of five-digit hours do not fit one row of a phone.
+          <>
+            <StatRow stats={roleStats.slice(0, 2)} />
+            <StatRow stats={roleStats.slice(2)} />
+          </>
+        }
       >
         <Column gap="xs">
           <Text variant="largeClock">{totalTime}</Text>

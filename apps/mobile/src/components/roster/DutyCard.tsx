@@ -6,9 +6,9 @@ import {
   isStandbyType,
 } from '@downroute/aviation';
 import { type DutyStatus, formatSectorName } from '@downroute/client';
-import { colors, dutyTypeColors } from '@downroute/theme';
-import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { colors, dutyTypeColors, spacing } from '@downroute/theme';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, HeroCard, Icon, IconTile, Row, StatRow, Text } from '../ui';
 import { DUTY_TYPE_ICONS } from './dutyIcons';
@@ -18,14 +18,15 @@ const MAX_LARGE_ROUTE_LENGTH = 3;
 
 function Route({ route: { codes, cities } }: Pick<DutyStatus, 'route'>): ReactElement {
   const isLarge = codes.length <= MAX_LARGE_ROUTE_LENGTH;
+  const gap = isLarge ? 'sm' : 'xxs';
   return (
     <Column gap="xxs">
-      <Row gap={isLarge ? 'sm' : 'xxs'} wrap>
+      <Row gap={gap} wrap>
         {codes.map((code, index) => (
-          <Fragment key={index}>
+          <Row key={index} gap={gap}>
             {index > 0 && <Icon name="arrow-forward" size={isLarge ? 18 : 13} color={colors.accent} />}
             <Text variant={isLarge ? 'display' : 'heading'}>{code}</Text>
-          </Fragment>
+          </Row>
         ))}
       </Row>
       <Text variant="caption" color={colors.textSoft}>
@@ -37,9 +38,9 @@ function Route({ route: { codes, cities } }: Pick<DutyStatus, 'route'>): ReactEl
 
 function SectorLines({ duty }: { duty: Duty }): ReactElement {
   return (
-    <Column>
+    <Column gap="xxs">
       {duty.sectors.map((sector, index) => (
-        <Row key={sector.id} accessible wrap>
+        <View key={sector.id} accessible style={styles.sectorLine}>
           <Text variant="mono" color={colors.accent} style={styles.flightNumber}>
             {formatSectorName(sector, index)}
           </Text>
@@ -48,7 +49,7 @@ function SectorLines({ duty }: { duty: Duty }): ReactElement {
             variant="mono"
             color={colors.textSoft}
           >{`${formatUtcClock(sector.std)}–${formatUtcTime(sector.sta)}`}</Text>
-        </Row>
+        </View>
       ))}
     </Column>
   );
@@ -100,4 +101,8 @@ export function DutyCard({
   );
 }
 
-const styles = StyleSheet.create({ flightNumber: { minWidth: 76 }, sectorRoute: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  sectorLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, justifyContent: 'flex-end' },
+  flightNumber: { minWidth: 64 },
+  sectorRoute: { flexGrow: 1 },
+});

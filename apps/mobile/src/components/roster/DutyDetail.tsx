@@ -89,7 +89,7 @@ function SectorSummary({ sector, index }: { sector: Sector; index: number }): Re
   );
 }
 
-export function DutyDetail({ duty, onDeleted }: { duty: StoredDuty; onDeleted?: () => void }): ReactElement {
+export function DutyDetail({ duty, onDelete }: { duty: StoredDuty; onDelete?: () => void }): ReactElement {
   const navigation = useNavigation();
   const now = useNow(MINUTE_MS);
   const { deleteDuty } = useDutyActions();
@@ -98,8 +98,8 @@ export function DutyDetail({ duty, onDeleted }: { duty: StoredDuty; onDeleted?: 
   const rest = useRests().get(duty.id);
 
   async function deleteWithUndo(): Promise<void> {
+    onDelete?.();
     const undoDeletion = await deleteDuty(duty);
-    onDeleted?.();
     showToast('Duty deleted', { label: 'Undo', onPress: () => undoDeletion().catch(showErrorToast) });
   }
 

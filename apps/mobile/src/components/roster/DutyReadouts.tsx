@@ -20,7 +20,7 @@ function Readout({ label, value, color, role }: ReadoutProps): ReactElement {
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
-      <Text variant="clock" color={color}>
+      <Text variant="clock" color={color} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: applyOpacity(colors.page, 0.6),
   },
-  label: { flexShrink: 1, letterSpacing: 0.4 },
+  label: { flex: 1, letterSpacing: 0.4 },
+  value: { flexShrink: 0 },
 });

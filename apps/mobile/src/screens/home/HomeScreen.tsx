@@ -52,7 +52,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title="Home"
-      subtitle={`${formatWeekdayDate(now)} · ${formatUtcTime(now)}`}
+      subtitle={`${formatUtcTime(now)} · ${formatWeekdayDate(now)}`}
       refresh={{ isRefreshing, onRefresh: refreshHome }}
       actions={
         <>

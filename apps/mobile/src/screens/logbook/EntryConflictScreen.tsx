@@ -67,7 +67,7 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
   const review = useConflictReview(conflict);
   const { title, message } = review;
   const entry = conflict.theirs ?? conflict.mine;
-  const subtitle = entry ? describeFlight(entry) : undefined;
+  const flightText = entry && <Text variant="strong">{describeFlight(entry)}</Text>;
 
   function finishReview(change: Promise<void>): Promise<void> {
     return change.then(() => {
@@ -78,7 +78,8 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
 
   if (review.isDeletion) {
     return (
-      <Screen title={TITLE} subtitle={subtitle}>
+      <Screen title={TITLE}>
+        {flightText}
         <EmptyState icon="git-compare-outline" title={title} message={message}>
           <Button label="Keep the entry" onPress={() => finishReview(review.keepEntry())} />
           <Button
@@ -94,7 +95,6 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
   return (
     <Screen
       title={TITLE}
-      subtitle={subtitle}
       footer={
         <Button
           label="Save as one entry"
@@ -103,6 +103,7 @@ function ConflictReview({ conflict }: { conflict: EntryConflict }): ReactElement
         />
       }
     >
+      {flightText}
       <Notice icon="git-compare-outline" title={title} message={message} />
       {conflict.differences.map((difference) => (
         <DifferenceChoice

@@ -58,7 +58,7 @@ function EntryForm({ entry, sector }: { entry?: LogEntryRecord; sector?: RosterS
   return (
     <Screen
       title={entry ? 'Edit entry' : `Log ${sector?.flightNo || 'a flight'}`}
-      subtitle={sector && 'Times are as scheduled. Tap one to correct it.'}
+      subtitle={sector && 'Scheduled times. Tap to correct.'}
       isWide
       actions={
         entry && (

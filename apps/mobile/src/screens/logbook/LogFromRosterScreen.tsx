@@ -13,11 +13,7 @@ function UnloggedSectors(): ReactElement {
   const sections = useMemo(() => listSectorMonths(sectors), [sectors]);
 
   return (
-    <Screen
-      title="Log from roster"
-      subtitle="Flown sectors that are not in your logbook"
-      isScrollable={false}
-    >
+    <Screen title="Log from roster" subtitle="Flown sectors not logged yet" isScrollable={false}>
       <MonthList
         sections={sections}
         renderRow={(sector) => (

@@ -75,7 +75,7 @@ function ExportForm(): ReactElement {
         />
       )}
       <HeroCard label="Pilot logbook" detail="A4 landscape" footer={<StatRow stats={stats} />}>
-        <Text variant="title">{pilotName}</Text>
+        <Text variant="heading">{pilotName}</Text>
         <Text variant="small">{logbookExport.periodText}</Text>
       </HeroCard>
       <Notice

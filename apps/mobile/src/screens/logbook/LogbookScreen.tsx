@@ -23,6 +23,7 @@ import {
   SegmentedControl,
   Skeleton,
 } from '../../components/ui';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsTablet } from '../../hooks/useIsTablet';
 
 const VIEWS = [
@@ -57,7 +58,11 @@ function UnlockedLogbook(): ReactElement {
   const navigation = useNavigation();
   const { refresh } = useClient();
   const isTablet = useIsTablet();
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= MIN_WIDE_WIDTH;
+  // The spread fills less than half of this window, so the totals follow it.
+  const isTabletPortrait = isTablet && height > width;
+  const paddingBottom = useBottomInset();
   const result = useLogbook();
   const { logbook, isComplete, loadError } = result;
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('pages');
@@ -90,7 +95,7 @@ function UnlockedLogbook(): ReactElement {
             <EntryList entries={logbook.entries} header={prompts} />
           </Column>
           {isWide && (
-            <ScrollView style={styles.totals}>
+            <ScrollView style={styles.totals} contentContainerStyle={{ paddingBottom }}>
               <TimeTotals logbook={logbook} />
             </ScrollView>
           )}
@@ -100,11 +105,8 @@ function UnlockedLogbook(): ReactElement {
     return (
       <Column gap="md">
         {prompts}
-        {view === 'pages' ? (
-          <PaperPages key={logbook.pageCount} logbook={logbook} />
-        ) : (
-          <TotalsView logbook={logbook} />
-        )}
+        {view === 'pages' && <PaperPages key={logbook.pageCount} logbook={logbook} />}
+        {(view === 'totals' || isTabletPortrait) && <TotalsView logbook={logbook} />}
       </Column>
     );
   }

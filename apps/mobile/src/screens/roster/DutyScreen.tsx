@@ -1,7 +1,7 @@
 import { DUTY_TYPE_LABELS } from '@downroute/aviation';
-import { useDuties } from '@downroute/client';
+import { type StoredDuty, useDuties } from '@downroute/client';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { DutyDetail } from '../../components/roster/DutyDetail';
 import { MissingDuty } from '../../components/roster/MissingDuty';
@@ -10,8 +10,16 @@ import { IconButton, Screen } from '../../components/ui';
 export function DutyScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
   const navigation = useNavigation();
   const { id } = route.params;
-  const duty = useDuties().find((candidate) => candidate.id === id);
+  // Shown during the closing transition, which would otherwise say that the duty is missing.
+  const [deletedDuty, setDeletedDuty] = useState<StoredDuty>();
+  const duty = useDuties().find((candidate) => candidate.id === id) ?? deletedDuty;
   if (!duty) return <MissingDuty />;
+
+  function closeScreen(): void {
+    setDeletedDuty(duty);
+    navigation.goBack();
+  }
+
   return (
     <Screen
       title={DUTY_TYPE_LABELS[duty.type]}
@@ -23,7 +31,7 @@ export function DutyScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
         />
       }
     >
-      <DutyDetail duty={duty} onDeleted={() => navigation.goBack()} />
+      <DutyDetail duty={duty} onDelete={closeScreen} />
     </Screen>
   );
 }

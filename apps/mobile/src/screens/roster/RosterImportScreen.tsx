@@ -6,8 +6,7 @@ import {
   useRosterImport,
 } from '@downroute/client';
 import { colors } from '@downroute/theme';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ImportPreviewList } from '../../components/roster/import/ImportPreviewList';
 import {
@@ -22,23 +21,27 @@ import {
   showErrorToast,
   showToast,
 } from '../../components/ui';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useReminderPermissionRequest } from '../../hooks/useReminderPermissionRequest';
 import { useServices } from '../../services/context';
 
 const TITLE = 'Import roster';
 
 export function RosterImportScreen(): ReactElement {
-  const navigation = useNavigation();
   const { files } = useServices();
   const requestReminderPermission = useReminderPermissionRequest();
   const rosterImport = useRosterImport();
   const { preview, fileError, floatingTimeZone, isReading } = rosterImport;
+  const closeScreen = useDiscardConfirmation(rosterImport.hasChanges);
+  const [isPicking, setIsPicking] = useState(false);
   const zoneOptions = listFloatingZoneOptions(useHomeBase());
   const readingButton = isReading && <Button label={READING_FILE_TEXT} isLoading onPress={() => undefined} />;
 
   function chooseFile(): Promise<void> {
+    setIsPicking(true);
     return files
       .pickFile()
+      .finally(() => setIsPicking(false))
       .then((file) => (file ? rosterImport.openFile(file) : undefined))
       .catch(showErrorToast);
   }
@@ -49,7 +52,7 @@ export function RosterImportScreen(): ReactElement {
 
   function importDuties(): Promise<void> {
     return rosterImport.confirmImport().then(() => {
-      navigation.goBack();
+      closeScreen();
       showToast('Roster imported');
       void requestReminderPermission();
     }, showErrorToast);
@@ -71,6 +74,7 @@ export function RosterImportScreen(): ReactElement {
             <Button
               label={fileError ? 'Choose another file' : 'Choose file'}
               icon="folder-open-outline"
+              isLoading={isPicking}
               onPress={chooseFile}
             />
           )}
@@ -125,13 +129,20 @@ export function RosterImportScreen(): ReactElement {
   const actionButton = actionLabel ? (
     <Button label={actionLabel} isLoading={rosterImport.isSaving} onPress={importDuties} />
   ) : (
-    <Button label="Nothing to import. Close" variant="secondary" onPress={() => navigation.goBack()} />
+    <Button label="Nothing to import. Close" variant="secondary" onPress={closeScreen} />
   );
   return (
     <Screen
       title={TITLE}
       isScrollable={false}
-      actions={<IconButton icon="folder-open-outline" label="Choose another file" onPress={chooseFile} />}
+      actions={
+        <IconButton
+          icon="folder-open-outline"
+          label="Choose another file"
+          disabled={isPicking}
+          onPress={chooseFile}
+        />
+      }
       footer={readingButton || actionButton}
     >
       <ImportPreviewList

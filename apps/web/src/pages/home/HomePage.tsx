@@ -53,7 +53,7 @@ export function HomePage(): ReactElement {
   return (
     <Page
       title="Home"
-      subtitle={`${formatWeekdayDate(now)} · ${formatUtcTime(now)}`}
+      subtitle={`${formatUtcTime(now)} · ${formatWeekdayDate(now)}`}
       actions={nextDuty && <RosterActions />}
     >
       {duties.length === 0 ? (

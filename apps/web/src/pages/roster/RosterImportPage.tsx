@@ -10,7 +10,6 @@ import {
 import { dutyToneColors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 import { IoGlobeOutline } from 'react-icons/io5';
-import { useNavigate } from 'react-router';
 
 import { ImportGroups } from '../../components/roster/ImportGroups';
 import { getPeriodRosterPath } from '../../components/roster/paths';
@@ -30,6 +29,7 @@ import {
   StatRow,
   Text,
 } from '../../components/ui';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 
 const PAGE_PROPS = { title: 'Import roster', backTo: '/roster' };
 
@@ -58,10 +58,10 @@ function PreviewSummary({
 }
 
 export function RosterImportPage(): ReactElement {
-  const navigate = useNavigate();
   const homeBase = useHomeBase();
   const rosterImport = useRosterImport();
   const { preview, fileError, floatingTimeZone, isReading } = rosterImport;
+  const closePage = useDiscardConfirmation(rosterImport.hasChanges);
   const zoneOptions = listFloatingZoneOptions(homeBase);
   const dropZone = (
     <RosterDropZone
@@ -111,7 +111,7 @@ export function RosterImportPage(): ReactElement {
   function importDuties(): Promise<void> {
     return rosterImport.confirmImport().then(() => {
       showToast('Roster imported');
-      return navigate(range ? getPeriodRosterPath(range, homeBase.homeTimeZone) : '/roster');
+      closePage(range ? getPeriodRosterPath(range, homeBase.homeTimeZone) : '/roster');
     }, showErrorToast);
   }
 

@@ -95,7 +95,7 @@ export function SectorCard({ form, index }: { form: DutyForm; index: number }): 
           <FormTextField
             control={control}
             name={`${path}.flightNo`}
-            label="Flight number"
+            label="Flight no."
             aria-label={`${title} flight number`}
             placeholder="Optional"
             autoCapitalize="characters"
