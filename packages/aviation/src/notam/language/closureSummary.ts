@@ -1,10 +1,11 @@
-import { type Clause, findToken } from './clauses';
+import { type Clause, containsWord, findToken, skipListMarker } from './clauses';
 import type { StatedClosure } from './closures';
 import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
 import { hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const MAX_LISTED_DESIGNATORS = 5;
+const PARKING_WORDS = 'STAND STANDS SPOT SPOTS BAY BAYS GATE GATES APN APRON RAMP PRKG PARKING';
 const MAX_CLOSURE_GROUPS = 3;
 const MAX_CONDITION_LENGTH = 80;
 
@@ -60,7 +61,24 @@ function findConditionEnd(condition: Token, { end }: Clause): Token {
   );
 }
 
-export function summarizeClosures(closures: readonly StatedClosure[]): string {
+function isClosurePredicate(token: Token): boolean {
+  return hasClass(token, WordClass.Closed) || (token.raw === 'NOT' && isOneOf(token.next, 'AVBL AVAILABLE'));
+}
+
+/** Whether the text also closes stands or an apron, which are no facility of a `Closure`. */
+function closesParking(clauses: readonly Clause[], closures: readonly StatedClosure[]): boolean {
+  if (clauses.length === 1) return false;
+  const isList = closures.some(({ predicate }) => predicate === undefined);
+  const closureEnds = new Set(closures.map(({ clause }) => clause.end));
+  return clauses.some((clause) => {
+    if (closureEnds.has(clause.end)) return false;
+    if (isList && isOneOf(skipListMarker(clause), PARKING_WORDS)) return true;
+    const predicate = findToken(clause.first, clause.end, isClosurePredicate);
+    return predicate !== undefined && containsWord(clause.first, PARKING_WORDS, predicate);
+  });
+}
+
+export function summarizeClosures(closures: readonly StatedClosure[], clauses: readonly Clause[]): string {
   const groups = new Map<string, { closure: StatedClosure; designators: Set<string> }>();
   for (const facility of ['aerodrome', 'runway', 'taxiway']) {
     for (const closure of closures) {
@@ -75,5 +93,7 @@ export function summarizeClosures(closures: readonly StatedClosure[]): string {
     .slice(0, MAX_CLOSURE_GROUPS)
     .map(({ closure, designators }) => describeClosureGroup(closure, [...designators], groups.size === 1))
     .join('; ');
-  return groups.size > MAX_CLOSURE_GROUPS ? `${text}; other closures` : text;
+  return groups.size > MAX_CLOSURE_GROUPS || closesParking(clauses, closures)
+    ? `${text}; other closures`
+    : text;
 }

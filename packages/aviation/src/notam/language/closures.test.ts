@@ -30,6 +30,10 @@ describe('closures', () => {
     ['TWY KILO CLSD', ['taxiway K full']],
     ['TWY K BTN THR 07 ORAZ TWY L CLSD', ['taxiway K partial']],
     ['KILO TWY CLSD', ['taxiway K full']],
+    ['RWY 27L AVBL FOR TKOF ONLY', ['runway 27L conditional']],
+    ['RWY 27L DEP ONLY', ['runway 27L conditional']],
+    ['LDG RWY 27L PROHIBITED', ['runway 27L conditional']],
+    ['REF AIP SUP 19/21 ITEM TWY:A,B,C,D,E,F,G,H,I\nTWY B4-CLSD', ['taxiway B4 full']],
     ['TWY A9 K Z CLSD', ['taxiway A9 full', 'taxiway K full', 'taxiway Z full']],
     ['TWY L BTN THR RWY 30 AND TWY S CLSD', ['taxiway L partial']],
   ])('reads %s', (text, expected) => {

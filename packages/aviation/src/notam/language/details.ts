@@ -5,6 +5,7 @@ import { WordClass } from './wordClasses';
 
 const PLACE_NOUNS = 'AIRPORT AERODROME REGION SECTOR DISTRICT RANGE STADIUM';
 const MAX_LINK_INTRODUCTION_TOKEN_COUNT = 4;
+const MAX_CAUTION_LENGTH = 30;
 const MAX_GEOMETRY_LENGTH = 70;
 const MAX_PARENTHESIS_TOKEN_COUNT = 30;
 const MAX_FRAGMENT_TOKEN_COUNT = 3;
@@ -28,6 +29,14 @@ function isTelephoneNumber({ raw, next }: Token): boolean {
 /** Whether `token` is a latitude or a longitude, even a malformed one. */
 export function isPosition({ raw, role, shape }: Token): boolean {
   return role === 'coordinate' || (shape === 'code' && raw.length > 6 && /^\d{6,}[\d.]*[NS]/.test(raw));
+}
+
+/** Whether the few words before `token` are a bare call for caution, as `CTN TAX TWY J`. */
+function startsWithCaution(token: Token): boolean {
+  let first = token;
+  while (first.previous !== BOUNDARY && token.offset - first.offset < MAX_CAUTION_LENGTH)
+    first = first.previous;
+  return first.previous === BOUNDARY && isOneOf(first, 'CTN CAUTION');
 }
 
 /** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
@@ -56,7 +65,8 @@ export function startsDetail(token: Token): boolean {
       ) || token.raw === 'SEE'
     );
   // A call for caution says nothing without its reason.
-  if (token.raw === 'DUE') return !isOneOf(token.previous, 'CTN CAUTION ADZ ADVISED DELAY DELAYS DLA');
+  if (token.raw === 'DUE')
+    return !isOneOf(token.previous, 'CTN CAUTION ADZ ADVISED DELAY DELAYS DLA') && !startsWithCaution(token);
   return token.raw === 'PURSUANT';
 }
 
@@ -98,7 +108,12 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
   if (isOneOf(token, 'NOW DESCRIBED NAMELY LATITUDE EMAIL CONTAINS REFERENCE')) return true;
   if (isOneOf(token, 'FLW FOLLOWING')) return isBeforeGeometry || token.next.shape === 'word';
   if (token.raw === 'READ') return isBeforeGeometry;
-  if (token.raw === '1' && (token.previous.raw === ':' || token.next.raw === '.')) return true;
+  if (
+    token.raw === '1' &&
+    (token.previous.raw === ':' ||
+      (token.next.raw === '.' && token.role === 'text' && token.next.next !== BOUNDARY))
+  )
+    return true;
   const { previous } = token;
   const isShape = isOneOf(token, 'AREA AREAS LINE POINT POINTS');
   if (isShape && isOneOf(previous, 'FLW FOLLOWING WI WITHIN IN REFERENCE')) return true;

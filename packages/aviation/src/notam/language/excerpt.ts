@@ -169,6 +169,7 @@ export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_L
   const isExceptionHidden =
     exception &&
     !text.includes(exception.text) &&
-    findToken(first, exception, (token) => isOutage(token) || hasClass(token, WordClass.Restriction));
+    (head.isTruncated ||
+      findToken(first, exception, (token) => isOutage(token) || hasClass(token, WordClass.Restriction)));
   return isExceptionHidden ? `${text.replace(MORE_SUFFIX, '')} (with exceptions)` : text;
 }

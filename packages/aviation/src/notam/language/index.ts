@@ -1,13 +1,15 @@
 import { getCategory, getSeverity } from './classify';
-import { findWrapColumn, splitClauses } from './clauses';
+import { splitClauses } from './clauses';
 import { type AnalyzedClause, findClosures, type StatedClosure } from './closures';
 import { rewordFaaOpening } from './faaKeywords';
 import { findForeignClosures } from './foreignClosures';
 import { markForeignText } from './foreignText';
 import { markAirspaceHeading, markCanadianAerodromeName, markProcedureHeading } from './headings';
+import { findWrapColumn } from './lineBreaks';
 import { findMentions } from './mentions';
 
 import { renderClause } from './render';
+import { findRunwayLimits } from './runwayLimits';
 import { buildText } from './segments';
 import { buildSummary } from './summary';
 import { tokenize } from './tokens';
@@ -71,6 +73,7 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
   const { segments, plainText, unknownTerms, wordCount, unknownWordCount, foreignWordCount } =
     buildText(first);
   const category = getCategory(first, qCode, closures);
+  const runwayLimits = findRunwayLimits(clauses);
   const runways = listAffected(clauses, closures, 'runway');
 
   return {
@@ -82,9 +85,9 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
     foreignWordCount,
     summary: buildSummary({ category, clauses, closures, qCode, procedureStart, runways }),
     category,
-    severity: getSeverity(first, qCode, category, closures),
+    severity: runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode, category, closures),
     runways,
     taxiways: listAffected(clauses, closures, 'taxiway'),
-    closures: closures.map(toClosure),
+    closures: closures.map(toClosure).concat(runwayLimits),
   };
 }

@@ -126,6 +126,9 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     const distance = token.previous.role === 'identifier' ? token.previous.previous : token.previous;
     if (distance.raw.endsWith('NM') && distance.next.gap === ' ') distance.next.gap = ' from ';
   },
+  FLT: (token) => {
+    if (token.previous.raw === 'FLT' && token.lineBreakCount > 0) token.gap = '; ';
+  },
   FICON: punctuateSurfaceReport,
   RSC: (keyword) => {
     const { next } = keyword;

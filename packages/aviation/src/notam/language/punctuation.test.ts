@@ -7,6 +7,10 @@ describe('sentences without a full stop', () => {
     ['DME U/S RMK: EXP DLA', 'DME unserviceable\nRemark: expect delay'],
     ['STAND 4 CLSD EXER CTN', 'Stand 4 closed\nExercise caution'],
     ['MAST HGT: 20M ELEV: 90M', 'Mast height: 20 m\nElevation: 90 m'],
+    [
+      'TORA TODA ASDA LDA OF THE SHORTENED RUNWAY ARE: LDA\n09 2400 2500',
+      'TORA TODA ASDA LDA of the shortened runway are: LDA\n09 2400 2500',
+    ],
     ['NOTE 1 DELETED AMD ENR SUP', 'Note 1 deleted\nAmend en-route supplement'],
   ])('breaks the line in %s', (text, expected) => {
     expect(getPlainText(text)).toBe(expected);

@@ -221,7 +221,10 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   PUB: ({ next }) => (next.raw.startsWith('HOL') ? 'public' : undefined),
   REF: ({ next }) => (next.raw === 'TO' ? 'refer' : undefined),
   REQ: readRequest,
-  RQ: (token) => (followsBe(token) ? 'requested' : undefined),
+  RQ: (token) => {
+    if (followsBe(token)) return 'requested';
+    return hasDigits(token.next) ? 'require' : undefined;
+  },
   RT: ({ previous, next }) => (previous.raw === ',' && next.raw === ',' ? 'right turns' : undefined),
   RTE: pluralize('routes'),
   SAT: readWeekday('SAT'),

@@ -132,7 +132,7 @@ export const readActivity: SenseRule = (token) => {
   const isNoun =
     isOneOf(next, 'WILL SUBJ IS MAY SHALL OF INCREASED ANNOUNCED TAKING KNOWN INPR') ||
     next.next.raw === 'PROGRESS' ||
-    hasClass(previous, WordClass.Determiner) ||
+    (hasClass(previous, WordClass.Determiner) && !isOneOf(next, 'AREA AREAS RWY')) ||
     previous.raw.endsWith('ING') ||
     isOneOf(
       previous,

@@ -46,7 +46,9 @@ const followsEndedLine: SentenceStartRule = ({ previous, lineBreakCount }) =>
   lineBreakCount > 0 && isOneOf(previous, 'WIP MAINT U/S');
 
 const startsContact: SentenceStartRule = (token) =>
-  isOneOf(token.previous, STATE_WORDS) || (isOneOf(token.previous, 'AVBL') && token.next.raw !== 'WITH');
+  isOneOf(token.previous, STATE_WORDS) ||
+  (token.lineBreakCount > 0 && token.next.raw === 'ATC' && !isOneOf(token.previous, CREW_WORDS)) ||
+  (isOneOf(token.previous, 'AVBL') && token.next.raw !== 'WITH');
 
 const startsCancellation: SentenceStartRule = ({ previous, next }) =>
   next === BOUNDARY && hasClass(previous, WordClass.Closed | WordClass.Outage);

@@ -64,6 +64,11 @@ describe('summary', () => {
       'VORTAC KLO AVBL AS FLW:\n- VOR OPERATIVE\n- DME NOT AVBL\nREF AIP ENR 4.1',
       'VORTAC KLO available as follows: VOR operative; DME not available',
     ],
+    ['FLW CLSD:\n- STANDS 1-6,\n- TWY A.', 'Taxiway A closed; other closures'],
+    ['AIRSPACE CLSD.\nMANNED ACFT NOT AFFECTED.', 'Airspace closed, manned aircraft not affected'],
+    ['RVR NOT AVBL. LVP SUSPENDED.', 'RVR not available; low-visibility procedures suspended'],
+    ['EXER CTN DUE TO BIRDS', 'Exercise caution due to birds'],
+    ['USE TWY C TO APRON 1.', 'Use taxiway C to apron 1'],
     ['SRA RWY 07 MINIMA RAISED', 'SRA runway 07 minima raised'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {

@@ -152,7 +152,7 @@ export function buildSummary(source: SummarySource): string {
   const { clauses, closures, qCode, procedureStart } = source;
   const first = clauses[0]?.first ?? BOUNDARY;
   if (qCode === 'QKKKK' || first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
-  if (closures.length > 0) return capitalize(summarizeClosures(closures));
+  if (closures.length > 0) return capitalize(summarizeClosures(closures, clauses));
   const restriction = summarizeFlightRestriction(first);
   if (restriction) return restriction;
   const procedure = procedureStart && summarizeProcedures(clauses, procedureStart);
