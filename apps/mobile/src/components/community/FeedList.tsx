@@ -2,11 +2,20 @@ import type { Feed } from '@downroute/client';
 import { colors, spacing } from '@downroute/theme';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsTablet } from '../../hooks/useIsTablet';
-import { Button, Column, EmptyState, ErrorState, type IconName, ListCell, Skeleton } from '../ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ErrorState,
+  type IconName,
+  ListCell,
+  RefreshControl,
+  Skeleton,
+} from '../ui';
 
 interface FeedListProps<Item> {
   feed: Feed<Item>;
@@ -77,15 +86,7 @@ export function FeedList<Item>({
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{ paddingBottom }}
           onEndReached={nextPage?.load}
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshFeed}
-              tintColor={colors.accent}
-              colors={[colors.accent]}
-              progressBackgroundColor={colors.card}
-            />
-          }
+          refreshControl={<RefreshControl isRefreshing={isRefreshing} onRefresh={refreshFeed} />}
           ListHeaderComponent={
             header || (aside && !isTablet) ? (
               <Column gap="md" style={styles.cell}>

@@ -92,16 +92,14 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps): ReactElement {
         />
       </Row>
       {post.write && (
-        <Row wrap>
+        <Column gap="xs" align="flex-start">
           <LabelBadge value={describeWriteStatus(post)} />
-          <Text
-            variant="small"
-            color={post.write.error ? colors.danger : colors.textSoft}
-            style={styles.status}
-          >
-            {post.write.error?.message ?? 'Not sent yet'}
-          </Text>
-        </Row>
+          {post.write.error && (
+            <Text variant="small" color={colors.danger}>
+              {post.write.error.message}
+            </Text>
+          )}
+        </Column>
       )}
       {menuPostId === post.id && (
         <PostMenuSheet post={post} onRemoved={onRemoved} onClose={() => setMenuPostId(null)} />
@@ -112,6 +110,5 @@ export function PostHeader({ post, onRemoved }: PostHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   author: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  status: { flexShrink: 1 },
   menuButton: { marginRight: -spacing.sm },
 });

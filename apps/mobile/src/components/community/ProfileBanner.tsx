@@ -8,6 +8,7 @@ import { Column, Text } from '../ui';
 import { Avatar } from './Avatar';
 
 const AVATAR_SIZE = 76;
+const MAX_TITLE_LENGTH = 24;
 
 /** The cover, avatar and name, for the top of a flush card. */
 export function ProfileBanner({ pilot, coverUrl }: { pilot: Pilot; coverUrl: string | null }): ReactElement {
@@ -26,11 +27,13 @@ export function ProfileBanner({ pilot, coverUrl }: { pilot: Pilot; coverUrl: str
           />
         )}
       </LinearGradient>
-      <Column gap="xxs" align="flex-start" style={styles.identity}>
+      <Column gap="xxs" style={styles.identity}>
         <View style={styles.avatar}>
           <Avatar pilot={pilot} size={AVATAR_SIZE} />
         </View>
-        <Text variant="title">{pilot.displayName}</Text>
+        <Text variant={pilot.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+          {pilot.displayName}
+        </Text>
         <Text variant="small">{describePilot(pilot)}</Text>
       </Column>
     </View>
@@ -40,5 +43,5 @@ export function ProfileBanner({ pilot, coverUrl }: { pilot: Pilot; coverUrl: str
 const styles = StyleSheet.create({
   cover: { height: 116, alignItems: 'flex-end', padding: spacing.md },
   identity: { paddingHorizontal: 14, paddingBottom: spacing.md, marginTop: -AVATAR_SIZE / 2 },
-  avatar: { padding: 3, borderRadius: radii.round, backgroundColor: colors.card },
+  avatar: { alignSelf: 'flex-start', padding: 3, borderRadius: radii.round, backgroundColor: colors.card },
 });

@@ -19,8 +19,12 @@ function BlockedPilotCard({ pilot }: { pilot: Pilot }): ReactElement {
       <Row gap="md">
         <Avatar pilot={pilot} />
         <Column fill>
-          <Text variant="strong">{pilot.displayName}</Text>
-          <Text variant="caption">{describePilot(pilot)}</Text>
+          <Text variant="strong" numberOfLines={1}>
+            {pilot.displayName}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {describePilot(pilot)}
+          </Text>
         </Column>
         <Button
           label="Unblock"

@@ -69,23 +69,12 @@ export function CommunityScreen(): ReactElement {
       title="Community"
       isScrollable={false}
       actions={
-        <>
-          {user?.isModerator && (
-            <IconButton
-              icon="flag-outline"
-              label="Reports"
-              color={colors.gold}
-              onPress={() => navigation.navigate('Reports')}
-            />
-          )}
-          <MentionsButton />
-          <IconButton
-            icon="add"
-            label="New topic"
-            isTinted
-            onPress={() => navigation.navigate('TopicEditor')}
-          />
-        </>
+        <IconButton
+          icon="add"
+          label="New topic"
+          isTinted
+          onPress={() => navigation.navigate('TopicEditor')}
+        />
       }
       toolbar={
         <Row>
@@ -98,6 +87,7 @@ export function CommunityScreen(): ReactElement {
               onChangeText={(search) => changeFilter({ search })}
             />
           </Column>
+          <MentionsButton />
           <OwnProfileButton />
         </Row>
       }
@@ -111,14 +101,25 @@ export function CommunityScreen(): ReactElement {
         emptyState={{ icon: 'chatbubbles-outline', ...emptyState }}
         header={
           <Column gap="xs" style={isTablet && styles.filterRow}>
-            <View style={isTablet && styles.feedSwitch}>
-              <SegmentedControl
-                label="Feed"
-                options={FEED_OPTIONS}
-                value={filter.feed}
-                onChange={(feed) => changeFilter({ feed })}
-              />
-            </View>
+            <Row style={isTablet && styles.feedSwitch}>
+              <Column fill>
+                <SegmentedControl
+                  label="Feed"
+                  options={FEED_OPTIONS}
+                  value={filter.feed}
+                  onChange={(feed) => changeFilter({ feed })}
+                />
+              </Column>
+              {user?.isModerator && (
+                <IconButton
+                  icon="flag-outline"
+                  label="Reports"
+                  color={colors.gold}
+                  isTinted
+                  onPress={() => navigation.navigate('Reports')}
+                />
+              )}
+            </Row>
             <Column fill={isTablet}>
               <ChipGroup
                 label="Category"
@@ -136,7 +137,7 @@ export function CommunityScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   filterRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  feedSwitch: { width: 260 },
+  feedSwitch: { width: 300 },
   count: {
     position: 'absolute',
     top: 3,
