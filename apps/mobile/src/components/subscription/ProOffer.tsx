@@ -56,7 +56,7 @@ export function ProOffer(): ReactElement {
 
   return (
     <Screen title="Subscription" footer={isTablet ? undefined : checkout}>
-      <ProCard title="All your airports, ready offline" isActive={false} />
+      <ProCard title={'All your airports, ready\u00a0offline'} isActive={false} />
       {offerQuery.isPending && <Skeleton cardCount={1} />}
       {offer && <PlanTiles offers={offers} selectedPlan={offer.plan} onSelect={setSelectedPlan} />}
       {isTablet && checkout}
