@@ -31,6 +31,7 @@ describe('closures', () => {
     ['TWY K BTN THR 07 ORAZ TWY L CLSD', ['taxiway K partial']],
     ['KILO TWY CLSD', ['taxiway K full']],
     ['RWY 27L AVBL FOR TKOF ONLY', ['runway 27L conditional']],
+    ['AD NOT AVBL AS ALTN', ['aerodrome conditional']],
     ['RWY 27L DEP ONLY', ['runway 27L conditional']],
     ['LDG RWY 27L PROHIBITED', ['runway 27L conditional']],
     ['REF AIP SUP 19/21 ITEM TWY:A,B,C,D,E,F,G,H,I\nTWY B4-CLSD', ['taxiway B4 full']],

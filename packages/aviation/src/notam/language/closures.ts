@@ -81,6 +81,14 @@ function namesSomeTraffic(preposition: Token): boolean {
   return !isOneOf(after, 'DUE REF RMK FM FROM') && !hasClass(after, WordClass.Exception);
 }
 
+/** `AS ALTN` or `AS AN ALTERNATE`. */
+function isAlternateUse({ raw, next }: Token): boolean {
+  return (
+    raw === 'AS' &&
+    [next, next.next].some((token) => isOneOf(token, 'ALTN ALT ALTERNATE ALTERNATIVE DIVERSION'))
+  );
+}
+
 /** Reads what limits the closure whose predicate ends at `predicate`. */
 function readQualifiers(predicate: Token, end: Token, hasScheduleItem: boolean): Qualifiers {
   const qualifiers: Qualifiers = { isPartial: false };
@@ -95,7 +103,10 @@ function readQualifiers(predicate: Token, end: Token, hasScheduleItem: boolean):
       qualifiers.isPartial = true;
     } else if (token.raw === 'FOR' || (token.raw === 'TO' && !qualifiers.isPartial)) {
       if (namesSomeTraffic(token) && !hasDigits(token.previous)) qualifiers.condition = token;
-    } else if (isOneOf(token, 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE')) {
+    } else if (
+      isAlternateUse(token) ||
+      isOneOf(token, 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE')
+    ) {
       qualifiers.condition = token;
     } else if (hasScheduleItem && isTime(token) && !qualifiers.isPartial) {
       qualifiers.condition = isLocator(token.previous) ? token.previous : token;
@@ -162,7 +173,10 @@ function getExtent(isPartial: boolean, isConditional: boolean): ClosureExtent {
 function excludesMinorTraffic(condition: Token): boolean {
   const { next } = condition;
   const subjects = [next, next.next, next.next.next];
-  return isOneOf(condition, 'TO FOR VIA') && subjects.some((token) => isOneOf(token, MINOR_TRAFFIC_WORDS));
+  return (
+    isAlternateUse(condition) ||
+    (isOneOf(condition, 'TO FOR VIA') && subjects.some((token) => isOneOf(token, MINOR_TRAFFIC_WORDS)))
+  );
 }
 
 function createClosures(mention: Mention, clause: Clause, qualifiers: Qualifiers): StatedClosure[] {

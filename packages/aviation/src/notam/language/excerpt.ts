@@ -136,6 +136,12 @@ function describeRest({ kept, cut, isTruncated, ending }: Head, end: Token): str
     return `${isSubject ? '' : ' …'} ${joinTokens(listOutageWords(outage, cut))}`;
   }
   if (isTruncated) return ending;
+  const restriction = findToken(
+    cut,
+    statementEnd,
+    ({ raw, previous }) => previous.raw === 'IS' && raw === 'RESTRICTED',
+  );
+  if (restriction) return ' is restricted';
   const activation = findToken(cut, statementEnd, ({ raw }) => raw === 'ACTIVATED');
   if (
     activation &&

@@ -3,7 +3,7 @@ import { type Clause, containsWord, findToken, skipListMarker } from './clauses'
 import { isPosition } from './details';
 import { buildExcerpt } from './excerpt';
 import { isCanadianAerodromeLine } from './headings';
-import { findSelfContainedPart, MAX_LEAD_LENGTH, VAGUE_PATTERN } from './leadText';
+import { findSelfContainedPart, getMaxLeadLength, VAGUE_PATTERN } from './leadText';
 import { isFaaKeyword } from './names';
 import { isCitationLabel, skipCitation } from './references';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
@@ -50,6 +50,8 @@ function findTextAfterReference(reference: Token, clause: Clause): Token | undef
   if (!colon) {
     const comma = findToken(reference, end, ({ raw, next }) => raw === ',' && next.shape === 'word');
     const citesAip = isOneOf(reference.next, 'AIP AIRAC AD ENR SUP');
+    // A phase is identified only by the supplement that defines it.
+    if (comma?.next.raw === 'PHASE') return reference.next;
     if (citesAip && comma && hasVerb(comma, end)) return comma.next;
     const text = skipCitation(reference, clause);
     const isSubject =
@@ -103,6 +105,8 @@ function findStatement(clause: Clause): Token | undefined {
       (raw === 'REASONS' && next.raw !== ',') ||
       (next.raw === 'THE' && isOneOf(next.next, 'FLW FOLLOWING')),
   );
+  // After a colon, a comma only separates the items of a list.
+  if (separator && containsWord(start, ':', separator)) return undefined;
   const hasStatement = separator && separator.next !== clause.end && separator.next.lexeme.form !== 'literal';
   return hasStatement ? separator.next : start;
 }
@@ -190,7 +194,7 @@ function joinHeading(heading: string, start: Token, clauses: readonly Clause[], 
   // Two lines that start alike are two subjects of one predicate.
   const separator = start.raw === clauses[index - 1]?.first.raw && start.role === 'term' ? ', ' : ': ';
   const text = heading + separator + uncapitalize(excerpt, start);
-  return isWhole && isStatement && text.length <= MAX_LEAD_LENGTH ? text : heading;
+  return isWhole && isStatement && text.length <= getMaxLeadLength(text) ? text : heading;
 }
 
 /** Lists the possible leads, the fullest first: a line with its short list, then the line alone. */

@@ -4,10 +4,10 @@ export const VAGUE_PATTERN =
 
 const MAX_PART_COUNT = 3;
 export const MAX_LEAD_LENGTH = 180;
-const MAX_ELIDED_LENGTH = 230;
+const MAX_EXTENDED_LENGTH = 240;
 /** A citation, a schedule or a subordinate phrase in place of the subject, or a subject alone. */
 const FRAGMENT_PATTERN =
-  /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read|With reference) |Navigation(?:al)? warning to all|Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
+  /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read|With reference|Attention) |Navigation(?:al)? warning to all|Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
 const OPEN_ENDINGS = [
   '…',
   'the text)',
@@ -30,20 +30,29 @@ const READ_INTRODUCTION_PATTERN = /(?::| to| shall| should| to be)? read$/;
 const PREDICATE_PATTERN =
   /\b(?:[a-z]{3,}ed|[a-z]+able|active|progress|operating|operational|withdrawn|is|are|will|shall|must|may|can|apply|not|out|read|instead|add|insert|delete|change|changes|amend|correct|modification|test)\b/i;
 
+/** A trigger NOTAM spends much of its line on the publication, and a shortened sentence on its subject. */
+export function getMaxLeadLength(text: string): number {
+  return text.startsWith('Trigger') || text.includes(' … ') ? MAX_EXTENDED_LENGTH : MAX_LEAD_LENGTH;
+}
+
 function hasUnbalancedParenthesis(text: string): boolean {
   const openingIndex = text.indexOf('(');
   if (openingIndex < 0) return text.includes(')');
   return text.indexOf(')') < openingIndex || text.lastIndexOf(')') < text.lastIndexOf('(');
 }
 
+function hasOpenQuotation(text: string): boolean {
+  return text.includes(" '") && !text.includes("'", text.lastIndexOf(" '") + 2);
+}
+
 function isSelfContained(text: string): boolean {
-  const isTooLong =
-    text.length > MAX_LEAD_LENGTH && (text.length > MAX_ELIDED_LENGTH || !text.includes(' … '));
+  const isTooLong = text.length > getMaxLeadLength(text);
   if (isTooLong || !text.includes(' ') || VAGUE_PATTERN.test(text) || FRAGMENT_PATTERN.test(text))
     return false;
   return (
     !OPEN_ENDINGS.some((ending) => text.endsWith(ending)) &&
     !hasUnbalancedParenthesis(text) &&
+    !hasOpenQuotation(text) &&
     !TABLE_PATTERN.test(text)
   );
 }
@@ -61,7 +70,11 @@ export function findSelfContainedPart(lead: string): string | undefined {
   const parts = lead.includes(': ') ? lead.split(': ') : [lead];
   // With many colons the text is a table, which only its heading summarises.
   const maxPartCount =
-    parts.length > MAX_PART_COUNT ? (VAGUE_PATTERN.test(parts[0] ?? '') ? 2 : 1) : parts.length;
+    parts.length > MAX_PART_COUNT
+      ? VAGUE_PATTERN.test(parts[0] ?? '') || parts[0]?.includes('AIP')
+        ? 2
+        : 1
+      : parts.length;
   for (let count = maxPartCount; count > 0; count--) {
     const text = removeIntroduction(count === parts.length ? lead : parts.slice(0, count).join(': '));
     if (isSelfContained(text)) return text;

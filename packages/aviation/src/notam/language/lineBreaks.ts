@@ -96,7 +96,13 @@ export function isDeliberateBreak(token: Token, lineOffset: number, wrapColumn: 
   if (previous.raw === ':' && token.raw === '/') return false;
   if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
   if (previous.raw === 'FLW' && previous.previous.raw === 'AS') return true;
-  if (startsNextOutage(token)) return true;
+  if (
+    startsNextOutage(token) ||
+    (token.shape === 'number' &&
+      token.next.raw === ')' &&
+      hasClass(token.next.next, WordClass.TaxiwayLabel | WordClass.RunwayLabel))
+  )
+    return true;
   const isOpen = hasClass(
     previous,
     WordClass.Function | WordClass.Determiner | WordClass.RunwayLabel | WordClass.TaxiwayLabel,

@@ -9,13 +9,19 @@ const MODIFIERS = `MOBILE TOWER CRAWLER FIXED LIT WIND TURBINE ANEMOMETRIC MEASU
   PILING DRILLING CONSTRUCTION MECHANICAL MOORED`;
 const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING';
 
-/** Returns the kind of the first obstacle that the text names, such as "mobile crane". */
-function findObstacleKind(first: Token): string | undefined {
-  let noun = findToken(
+function findNoun(first: Token, nouns: string): Token | undefined {
+  return findToken(
     first,
     BOUNDARY,
-    (token) => token.role !== 'name' && token.role !== 'foreign' && isOneOf(token, OBSTACLE_NOUNS),
+    (token) => token.role !== 'name' && token.role !== 'foreign' && isOneOf(token, nouns),
   );
+}
+
+/** Returns the kind of the first obstacle that the text names, such as "mobile crane". */
+function findObstacleKind(first: Token): string | undefined {
+  let noun = findNoun(first, OBSTACLE_NOUNS);
+  // A building beside a crane only says where the crane works.
+  if (noun && isOneOf(noun, 'BUILDING BLDG EQUIPMENT EQPT')) noun = findNoun(noun, 'CRANE CRANES') ?? noun;
   if (!noun) return undefined;
   while (isOneOf(noun, MODIFIERS) && isOneOf(noun.next, OBSTACLE_NOUNS)) noun = noun.next;
   let kind = noun.text;

@@ -129,6 +129,13 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   FLT: (token) => {
     if (token.previous.raw === 'FLT' && token.lineBreakCount > 0) token.gap = '; ';
   },
+  LGT: (token) => {
+    const { next } = token;
+    if (next.raw !== "'" || next.next.raw !== 'D') return;
+    token.text = 'lighted';
+    omit(next);
+    omit(next.next);
+  },
   FICON: punctuateSurfaceReport,
   RSC: (keyword) => {
     const { next } = keyword;

@@ -83,7 +83,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   CH: ({ next }) => (next.shape === 'number' || /^\d+[XY]$/.test(next.raw) ? undefined : 'CH'),
   CHEM: ({ next }) => (next.raw.endsWith('ED') ? 'chemically' : undefined),
   CHG: (token) => {
-    if (isOneOf(token.previous, 'FLW FOLLOWING')) return 'changes';
+    if (isOneOf(token.previous, 'FLW FOLLOWING WO WITHOUT NO')) return 'changes';
     const isState = followsBe(token) || isOneOf(token.next, 'TO AS FM FROM DUE') || endsPhrase(token);
     return isState && !isVerbPosition(token) ? 'changed' : undefined;
   },
@@ -246,7 +246,7 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     return isVerbPosition(token) || isOneOf(token.next, 'RTE ROUTE OUT IN') ? 'taxi' : undefined;
   },
   TEMP: (token) =>
-    hasDigits(token.next) ||
+    (hasDigits(token.next) && !isOneOf(token.previous, 'OBST OBSTACLE')) ||
     isOneOf(token.next, 'AND / SENSOR BLW ABV IS') ||
     isOneOf(token.previous, 'AIR AND /')
       ? 'temperature'

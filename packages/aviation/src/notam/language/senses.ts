@@ -246,8 +246,10 @@ export const readRequest: SenseRule = (token) => {
   return followsBe(token) || endsPhrase(token) || isOneOf(next, 'FOR PRIOR') ? 'required' : undefined;
 };
 
-export const readPermanent: SenseRule = ({ next }) =>
-  hasClass(next, WordClass.Closed) || next.raw.endsWith('ED') ? 'permanently' : undefined;
+export const readPermanent: SenseRule = ({ previous, next }) =>
+  previous.raw === 'CTC' || hasClass(next, WordClass.Closed) || next.raw.endsWith('ED')
+    ? 'permanently'
+    : undefined;
 
 export const readWeekday =
   (ordinaryWord: string): SenseRule =>

@@ -69,6 +69,7 @@ describe('summary', () => {
     ['RVR NOT AVBL. LVP SUSPENDED.', 'RVR not available; low-visibility procedures suspended'],
     ['EXER CTN DUE TO BIRDS', 'Exercise caution due to birds'],
     ['USE TWY C TO APRON 1.', 'Use taxiway C to apron 1'],
+    ['AD NOT AVBL AS ALTN FOR CODE E', 'Aerodrome not available as alternate for code E'],
     ['SRA RWY 07 MINIMA RAISED', 'SRA runway 07 minima raised'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {

@@ -97,7 +97,8 @@ function summarizeWithoutLead({ clauses, qCode, runways }: SummarySource, first:
   if (triggerEnd) return buildExcerpt(first, triggerEnd);
   const topic = describeTopic(qCode);
   const foreignStart = clauses.find((clause) => clause.first.role === 'foreign')?.first;
-  if (foreignStart && foreignStart.raw !== 'FR') return `${topic ?? 'Notice'} (text not in English)`;
+  if (foreignStart && foreignStart.raw !== 'FR' && foreignStart.offset < MAX_LEAD_LENGTH)
+    return `${topic ?? 'Notice'} (text not in English)`;
   const subject = describeSubject(qCode, runways);
   if (isCorrection(clauses)) return `Correction to the published data${subject ? `: ${subject}` : ''}`;
   const textTopic = findTextTopic(first);

@@ -101,6 +101,7 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   UAS: 'unmanned aircraft',
   WT: 'weight',
   SB: 'southbound',
+  NXT: 'next',
   FRQ: 'frequency',
   'G/A': 'ground-to-air',
   ENG: 'engine',
