@@ -30,7 +30,7 @@ def test_empty_database_becomes_a_working_deployment(
     environment: Environment, tmp_path: Path
 ) -> None:
     for arguments in (["migrate"], ["import-airports", str(AIRPORT_TABLE_PATH)]):
-        assert CliRunner().invoke(cli, arguments, env=environment).exit_code == 0
+        subprocess.run([*CLI_COMMAND, *arguments], env=environment, cwd=tmp_path, check=True)
     port = find_free_port()
     inbox = mailbox.Maildir(tmp_path / "mail")
 

@@ -18,6 +18,8 @@ from downroute.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# JIT compilation would take longer than any query of a request.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -56,7 +58,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
 
