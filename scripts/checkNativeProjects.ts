@@ -13,10 +13,12 @@ const EXPECTED_TEXTS = {
   ],
   'ios/Downroute/Info.plist': ['NSSupportsLiveActivities', 'NSLocationWhenInUseUsageDescription'],
   'ios/Downroute/Downroute.entitlements': ['com.apple.developer.applesignin', 'group.app.downroute'],
+  'ios/Downroute/PrivacyInfo.xcprivacy': ['1C8F.1'],
   'android/app/src/main/AndroidManifest.xml': [
     '.widget.NextDuty',
     '.widget.AirportWeather',
     'SCHEDULE_EXACT_ALARM',
+    'READ_MEDIA_IMAGES" tools:node="remove"',
   ],
   'android/gradle.properties': ['AsyncStorage_db_size_in_MB=256'],
 };

@@ -13,6 +13,12 @@ const LARGE_FONT_SCALE = 1.3;
 
 /** Runs in the page. A browser has no font scale, so this scales the text rules as they are inserted. */
 function scaleFonts(scale: number): void {
+  // The tab bar's labels have a maxFontSizeMultiplier of 1.
+  const tabLabelSheet = new CSSStyleSheet();
+  tabLabelSheet.replaceSync(
+    `[role="tablist"][aria-label="Main"] [dir]:not([aria-hidden]) { zoom: ${1 / scale} }`,
+  );
+  document.adoptedStyleSheets = [tabLabelSheet];
   for (const prototype of [CSSStyleSheet.prototype, CSSGroupingRule.prototype]) {
     // eslint-disable-next-line @typescript-eslint/unbound-method -- It is called with its own `this` below.
     const insertRule = prototype.insertRule;

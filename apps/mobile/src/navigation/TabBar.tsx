@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={[styles.container, { bottom }]}>
-      <View role="tablist" style={styles.capsule}>
+      <View role="tablist" aria-label="Main" style={styles.capsule}>
         {Platform.OS === 'ios' && <BlurView tint="dark" intensity={60} style={StyleSheet.absoluteFill} />}
         <SlidingThumb index={state.index} segmentCount={state.routes.length} style={styles.thumb} />
         {state.routes.map(({ key, name }, index) => {

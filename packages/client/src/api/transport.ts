@@ -77,7 +77,7 @@ export function createTransport({ apiUrl, adapter, onReachability }: TransportOp
     const { signals = [], token, idempotencyKey, timeoutMs = REQUEST_TIMEOUT_MS } = options;
     if (signals.some((signal) => signal?.aborted)) throw createAbortedError();
 
-    // React Native has no AbortSignal.any.
+    // Expo's AbortSignal.any would leave a listener on the account's signal after each request.
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     for (const signal of signals) signal?.addEventListener('abort', abortRequest);

@@ -21,8 +21,10 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, color, children }: EmptyStateProps): ReactElement {
   return (
     <Column gap="lg" style={styles.container}>
-      <Column gap="sm" align="center">
-        <IconTile name={icon} size={64} color={color} />
+      <Column gap="sm">
+        <Column align="center">
+          <IconTile name={icon} size={64} color={color} />
+        </Column>
         <Text variant="heading" role="heading" align="center" style={styles.title}>
           {title}
         </Text>
