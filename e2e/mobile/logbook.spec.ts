@@ -4,7 +4,16 @@ import type { Page } from '@playwright/test';
 
 import { createLogEntry } from '../../packages/client/tests/records';
 import { createPilot, PASSWORD, type Pilot } from '../support/api';
-import { choosePin, createPastSector, enterPin, readRecords, storeRecord } from '../support/logbook';
+import {
+  choosePin,
+  createPastSector,
+  enterPin,
+  hideTab,
+  LAYOUT_SETTLE_MS,
+  MAX_MOUNTED_ROW_COUNT,
+  readRecords,
+  storeRecord,
+} from '../support/logbook';
 import {
   expect,
   fillField,
@@ -59,6 +68,20 @@ test('acceptance check 8: five wrong PINs give a one-minute wait that survives a
   await page.clock.setSystemTime(Date.now() + 60_000);
   await enterPin(page);
   await expect(findText(page, 'No flights logged yet')).toBeVisible();
+});
+
+test('locking does not mount the whole list of flights', async ({ page }) => {
+  await openLogbook(page, { email: 'pro@example.com' });
+  await page.getByRole('radio', { name: 'Flights' }).click();
+  const rowName = /→ [A-Z]{4}/;
+  await expect(findButton(page, rowName).first()).toBeVisible();
+  await hideTab(page, 5);
+  await expect(findText(page, 'Enter your PIN')).toBeVisible();
+  await expect(findButton(page, rowName)).toHaveCount(0);
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  expect(await page.getByText(rowName).count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+  await enterPin(page);
+  await expect(findButton(page, rowName).first()).toBeVisible();
 });
 
 test('a PIN reset needs the password and keeps the entries', async ({ page }) => {

@@ -9,6 +9,25 @@ import { findButton, findText } from './preview';
 
 export const PIN = '2759';
 
+/** The sample logbooks have 150 entries. */
+export const MAX_MOUNTED_ROW_COUNT = 60;
+export const LAYOUT_SETTLE_MS = 2000;
+
+/** Sends the page to the background for `minutes`, and brings it back. */
+export async function hideTab(page: Page, minutes: number): Promise<void> {
+  const setHidden = (isHidden: boolean): Promise<void> =>
+    page.evaluate((value) => {
+      Object.defineProperties(document, {
+        hidden: { value, configurable: true },
+        visibilityState: { value: value ? 'hidden' : 'visible', configurable: true },
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, isHidden);
+  await setHidden(true);
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * 60_000);
+  await setHidden(false);
+}
+
 export async function enterPin(page: Page, digits = PIN): Promise<void> {
   for (const digit of digits) await findButton(page, digit).click();
 }

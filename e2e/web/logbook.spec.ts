@@ -1,25 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { createLogEntry } from '../../packages/client/tests/records';
 import { callApi, createPilot, PASSWORD } from '../support/api';
-import { createPastSector, getDateFromToday, readRecords, storeRecord } from '../support/logbook';
+import {
+  createPastSector,
+  getDateFromToday,
+  hideTab,
+  LAYOUT_SETTLE_MS,
+  MAX_MOUNTED_ROW_COUNT,
+  readRecords,
+  storeRecord,
+} from '../support/logbook';
 import { expect, fillField, findButton, findLink, findText, setOffline, signIn, test } from '../support/web';
 import { failPhotoUpload, openEntryConflict, openLogbook, setPin, typePin } from '../support/webLogbook';
 
 const MARKUP = '<img src=x onerror="alert(1)"><b>Bold</b>';
-
-async function hideTab(page: Page, minutes: number): Promise<void> {
-  const setHidden = (isHidden: boolean): Promise<void> =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'hidden', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, isHidden);
-  await setHidden(true);
-  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + minutes * 60_000);
-  await setHidden(false);
-}
 
 test('the PIN covers every logbook route, and its wait survives a reload until a reset', async ({ page }) => {
   await openLogbook(page, (await createPilot()).email);
@@ -53,6 +48,17 @@ test('the logbook locks after five minutes hidden and keeps the typed text', asy
   await expect(page.getByLabel('Remarks')).toBeHidden();
   await typePin(page);
   await expect(page.getByRole('textbox', { name: 'Remarks' })).toHaveValue('Line check');
+});
+
+test('locking does not mount the whole list of flights', async ({ page }) => {
+  await openLogbook(page, 'pro@example.com');
+  await page.getByRole('radio', { name: 'Flights' }).click();
+  const rows = page.locator('a[href^="/logbook/entry/"]');
+  await expect(rows.first()).toBeVisible();
+  await hideTab(page, 5);
+  await expect(rows.first()).toBeHidden();
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 });
 
 test('a roster sector is logged from Home with a corrected time', async ({ page }) => {

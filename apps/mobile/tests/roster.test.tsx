@@ -207,7 +207,7 @@ it('opens the roster month of a chosen date', async () => {
   await typeText('Date as YYYY-MM-DD', '2019-07-20');
   await pressButton('Done');
   expect(await screen.findByText('July 2019')).toBeOnTheScreen();
-  expect(screen.getByText('4:00')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Training, Mon 15 Jul, 08:00–12:00Z' })).toBeOnTheScreen();
 });
 
 describe('import', () => {

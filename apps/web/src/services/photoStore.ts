@@ -1,16 +1,14 @@
-import type { PhotoStore } from '@downroute/client';
+import { PHOTO_JPEG_QUALITY, PHOTO_MAX_SIDE_PIXELS, type PhotoStore } from '@downroute/client';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
-const MAX_SIDE_PIXELS = 2400;
 const JPEG_TYPE = 'image/jpeg';
-const JPEG_QUALITY = 0.85;
 
 const database = createStore('document-photos', 'photos');
 
 /** Converts `file` to an upright JPEG and resolves with its object URL. Rejects if it is not an image. */
 export async function createPhotoUri(file: File): Promise<string> {
   const bitmap = await createImageBitmap(file);
-  const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height));
+  const scale = Math.min(1, PHOTO_MAX_SIDE_PIXELS / Math.max(bitmap.width, bitmap.height));
   const canvas = new OffscreenCanvas(Math.ceil(bitmap.width * scale), Math.ceil(bitmap.height * scale));
   const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   // JPEG has no alpha channel, and transparent pixels would turn black.
@@ -18,7 +16,7 @@ export async function createPhotoUri(file: File): Promise<string> {
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
-  return URL.createObjectURL(await canvas.convertToBlob({ type: JPEG_TYPE, quality: JPEG_QUALITY }));
+  return URL.createObjectURL(await canvas.convertToBlob({ type: JPEG_TYPE, quality: PHOTO_JPEG_QUALITY }));
 }
 
 export const photoStore: PhotoStore = {

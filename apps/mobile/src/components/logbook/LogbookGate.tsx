@@ -63,7 +63,11 @@ export function LogbookGate({ children }: { children: ReactNode }): ReactElement
 
   return (
     <>
-      {wasUnlocked && <View style={isUnlocked ? styles.content : styles.hidden}>{children}</View>}
+      {wasUnlocked && (
+        <View aria-hidden={!isUnlocked} style={isUnlocked ? styles.content : styles.hidden}>
+          {children}
+        </View>
+      )}
       {isUnlocked ? (
         <AppSwitcherCover />
       ) : (
@@ -77,7 +81,8 @@ export function LogbookGate({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  hidden: { display: 'none' },
+  // Under `display: 'none'` a virtualized list measures its rows as 0 high, and mounts all of them.
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
   cover: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -6,6 +6,7 @@ import { Outlet } from 'react-router';
 
 import { useLogbookLock } from '../../hooks/useLogbookLock';
 import { Button, EmptyState, Page, Skeleton } from '../ui';
+import styles from './Pin.module.css';
 import { PinEntry, PinSetup } from './PinForms';
 
 function LockedContent(): ReactElement {
@@ -36,7 +37,7 @@ export function LogbookGate(): ReactElement {
   return (
     <>
       {wasUnlocked && (
-        <div hidden={!isUnlocked}>
+        <div className={isUnlocked ? undefined : styles.locked}>
           <Outlet />
         </div>
       )}

@@ -33,3 +33,9 @@
 .input:read-only {
   opacity: 0.5;
 }
+/* Under `display: none` a virtualized list measures its rows as 0 high, and mounts all of them. */
+.locked {
+  height: 0;
+  overflow: hidden;
+  visibility: hidden;
+}
