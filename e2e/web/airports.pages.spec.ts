@@ -19,7 +19,7 @@ test('airport tabs', async ({ page }) => {
   await checkPage(page, 'airports/weather');
   for (const [tab, text] of [
     ['Runways', 'Most into wind'],
-    ['NOTAMs', /^Arrival \d/],
+    ['NOTAMs', /^STA \d/],
     ['Map', /runways|OpenStreetMap|Sample/i],
   ] as const) {
     await findLink(page, tab).click();

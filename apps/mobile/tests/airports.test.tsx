@@ -102,6 +102,12 @@ describe('Airports tab', () => {
     expect(api.requests.filter(({ url }) => url.endsWith('/weather'))).toHaveLength(1);
   });
 
+  it('keeps the favorites of a lapsed subscription, and says that more need Pro', async () => {
+    const routes = createRoutes(['EGLL', 'EDDF', 'EHAM', 'LSZH', 'KJFK', 'ESSA']);
+    await renderApp({ path: 'airports', routes });
+    expect(await screen.findByText('6, Pro needed for more')).toBeOnTheScreen();
+  });
+
   it('keeps the prompt and the favorites when location is denied', async () => {
     await renderApp({ path: 'airports', routes: createRoutes(['ESSA']) });
     await pressButton(/Enable location/);
@@ -166,11 +172,11 @@ describe('Airport screen', () => {
   it('shows the NOTAMs at the arrival time, and returns to it from the present', async () => {
     const records = { duty: [ARRIVAL_DUTY] };
     await renderApp({ path: 'airports/EGLL?tab=notams', routes: createRoutes(), records });
-    await pressButton(/^Change time: Arrival/);
+    await pressButton(/^Change time: STA/);
     await pressButton('Now');
     await pressButton(/^Change time: Now/);
     await pressButton(/^At my arrival/);
-    expect(await screen.findByRole('button', { name: /^Change time: Arrival/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Change time: STA/ })).toBeOnTheScreen();
   });
 
   it('does not present missing NOTAM data as no NOTAMs', async () => {

@@ -1,7 +1,8 @@
 import { useClient } from '@downroute/client';
-import { colors } from '@downroute/theme';
 import { type ReactElement, useState } from 'react';
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
+
+import { RefreshControl } from '../components/ui';
 
 /** Pull to refresh for everything shown about one airport, or about all of them without `icao`. */
 export function useAirportRefreshControl(icao?: string): ReactElement<RefreshControlProps> {
@@ -13,13 +14,5 @@ export function useAirportRefreshControl(icao?: string): ReactElement<RefreshCon
       .invalidateQueries({ queryKey: icao ? ['airports', icao] : ['airports'] })
       .finally(() => setIsRefreshing(false));
   };
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={refreshQueries}
-      tintColor={colors.accent}
-      colors={[colors.accent]}
-      progressBackgroundColor={colors.card}
-    />
-  );
+  return <RefreshControl isRefreshing={isRefreshing} onRefresh={refreshQueries} />;
 }

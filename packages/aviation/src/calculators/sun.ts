@@ -33,7 +33,7 @@ export function getSunTimes(time: Date, position: Position): SunTimes {
 }
 
 /** Geometric altitude of the sun's centre in degrees: exact below the horizon, up to 0.5° low above it. */
-export function getSunAltitude(time: Date, position: Position): number {
+function getSunAltitude(time: Date, position: Position): number {
   return getPosition(time, position.lat, position.lon).altitude - REFRACTION_BELOW_HORIZON_DEG;
 }
 

@@ -8,7 +8,6 @@ export {
   isCalm,
   joinPhrases,
 } from './describe';
-export { getCategoryRank, getFlightCategory } from './flightCategory';
 export * from './forecast';
 export * from './metar';
 export * from './metarDescription';

@@ -20,8 +20,15 @@ export interface FavoritesResult extends Pick<SavedQueryResult<unknown>, 'error'
   icaos: string[];
   /** False until the list has arrived from the server or from storage. */
   isLoaded: boolean;
+  /** "3 of 5" for a free account. */
+  countLabel?: string;
   /** Works offline. Resolves with `limitReached`, and changes nothing, when a free account has no room. */
   setFavorite: (icao: string, isFavorite: boolean) => Promise<'saved' | 'limitReached'>;
+}
+
+/** A lapsed Pro account keeps its favorites above the limit. */
+function formatFreeCount(count: number): string {
+  return count > FREE_FAVORITE_LIMIT ? `${count}, Pro needed for more` : `${count} of ${FREE_FAVORITE_LIMIT}`;
 }
 
 export function useFavorites(): FavoritesResult {
@@ -60,5 +67,6 @@ export function useFavorites(): FavoritesResult {
     }
   };
 
-  return { icaos, isLoaded: data !== undefined, error, refetch, setFavorite };
+  const countLabel = data && !isPro ? formatFreeCount(icaos.length) : undefined;
+  return { icaos, isLoaded: data !== undefined, countLabel, error, refetch, setFavorite };
 }

@@ -10,6 +10,6 @@ export * from './saving';
 export * from './tabs';
 export * from './unitOptions';
 export * from './visits';
-export { prefetchWeather, useAirportWeather } from './weather';
+export { useAirportWeather } from './weather';
 export * from './weatherCache';
 export * from './groundMaps';

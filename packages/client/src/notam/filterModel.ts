@@ -25,11 +25,11 @@ export function listNotamCategoryOptions(list: NotamList): { value: NotamCategor
   ];
 }
 
-/** "Now 14:30Z", "Arrival 14:30Z" or "3 May 14:30Z" */
+/** "Now 14:30Z", "3 May 14:30Z", or "STA 3 May 14:30Z" for the arrival */
 export function formatNotamFilterTime({ isNow, arrivalTime, filter: { at } }: NotamListState): string {
   if (isNow) return `Now ${formatUtcTime(at)}`;
   const isArrival = at.getTime() === arrivalTime?.getTime();
-  return `${isArrival ? 'Arrival' : formatUtcDayMonth(at)} ${formatUtcTime(at)}`;
+  return `${isArrival ? 'STA ' : ''}${formatUtcDayMonth(at)} ${formatUtcTime(at)}`;
 }
 
 /** The empty state of a list in which `filter` hides every notice. */

@@ -1,11 +1,9 @@
 import { NEARBY_RADIUS_KM } from '@downroute/aviation';
 import {
   type AirportListItem,
-  FREE_FAVORITE_LIMIT,
   listCivilAirports,
   useFavorites,
   useFlownAirports,
-  useIsPro,
   useNearbyAirports,
   useNextAirports,
 } from '@downroute/client';
@@ -81,8 +79,7 @@ export function NextSection(): ReactElement {
 }
 
 export function FavoritesSection(): ReactElement {
-  const { icaos, isLoaded, error, refetch } = useFavorites();
-  const isPro = useIsPro();
+  const { icaos, isLoaded, countLabel, error, refetch } = useFavorites();
   const selectPlaceholder = (): ReactElement => {
     if (isLoaded)
       return (
@@ -107,7 +104,7 @@ export function FavoritesSection(): ReactElement {
   return (
     <AirportSection
       title="Favorites"
-      detail={isLoaded && !isPro ? `${icaos.length} of ${FREE_FAVORITE_LIMIT}` : undefined}
+      detail={countLabel}
       items={listCivilAirports(icaos)}
       placeholder={selectPlaceholder()}
     />

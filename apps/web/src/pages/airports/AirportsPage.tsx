@@ -1,11 +1,9 @@
 import { formatAirportLocation, NEARBY_RADIUS_KM, searchAirports } from '@downroute/aviation';
 import {
-  FREE_FAVORITE_LIMIT,
   listCivilAirports,
   type NearbyAirportsResult,
   useFavorites,
   useFlownAirports,
-  useIsPro,
   useNearbyAirports,
   useNextAirports,
 } from '@downroute/client';
@@ -56,10 +54,9 @@ const NEARBY_PROMPTS: Record<
 };
 
 function FavoriteList(): ReactElement {
-  const { icaos, isLoaded, error, refetch } = useFavorites();
-  const detail = useIsPro() || !isLoaded ? undefined : `${icaos.length} of ${FREE_FAVORITE_LIMIT}`;
+  const { icaos, isLoaded, countLabel, error, refetch } = useFavorites();
   return (
-    <AirportList title="Favorites" detail={detail} items={listCivilAirports(icaos)}>
+    <AirportList title="Favorites" detail={countLabel} items={listCivilAirports(icaos)}>
       {isLoaded && (
         <ListRow
           icon={IoStarOutline}
