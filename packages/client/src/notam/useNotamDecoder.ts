@@ -1,6 +1,6 @@
 import {
   createExampleBriefing,
-  decodeBriefing,
+  decodeBriefingInSteps,
   type DecodedBriefing,
   type DecodedNotam,
   MAX_NOTAM_INPUT_LENGTH,
@@ -44,13 +44,6 @@ export interface NotamDecoder {
 const MAX_TITLE_LOCATION_COUNT = 4;
 /** The start of a PDF or ZIP file, or bytes that are not UTF-8 text. */
 const BINARY_CONTENT = /^%PDF|^PK\x03\x04|\ufffd[^\ufffd]{0,20}\ufffd[^\ufffd]{0,20}\ufffd|\0/;
-
-function* decodeBriefingInSteps(
-  ...parameters: Parameters<typeof decodeBriefing>
-): Generator<number, DecodedBriefing> {
-  yield 0;
-  return decodeBriefing(...parameters);
-}
 
 function createTitle(notams: DecodedNotam[]): string {
   const locations = [...new Set(notams.flatMap((notam) => notam.locations))];
