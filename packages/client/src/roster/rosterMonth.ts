@@ -31,7 +31,7 @@ export const DUTY_FILTERS = [
   { value: 'flight', label: 'Flights' },
   { value: 'standby', label: 'Standby' },
   { value: 'training', label: 'Training' },
-  { value: 'off', label: 'Days off' },
+  { value: 'off', label: 'Off' },
   { value: 'leave', label: 'Leave' },
 ] as const;
 

@@ -102,7 +102,7 @@ export function DutyCard({
 }
 
 const styles = StyleSheet.create({
-  sectorLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs, justifyContent: 'flex-end' },
-  flightNumber: { minWidth: 64 },
+  sectorLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, justifyContent: 'flex-end' },
+  flightNumber: { minWidth: 60 },
   sectorRoute: { flexGrow: 1 },
 });

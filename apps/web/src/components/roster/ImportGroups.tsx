@@ -88,7 +88,9 @@ export function ImportGroups({
       estimatedRowHeight={ESTIMATED_ROW_HEIGHT}
       renderRow={(row) =>
         row.kind === 'heading' ? (
-          <Section title={row.title} color={dutyToneColors[row.tone]} detail={String(row.rowCount)} />
+          <div className={styles.heading}>
+            <Section title={row.title} color={dutyToneColors[row.tone]} detail={String(row.rowCount)} />
+          </div>
         ) : (
           <PreviewRow row={row} {...actions} />
         )

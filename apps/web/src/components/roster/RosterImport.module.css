@@ -38,6 +38,9 @@
 .layout > :last-child {
   flex: 2 1 480px;
 }
+.heading {
+  padding-top: var(--spacing-sm);
+}
 .row {
   padding: var(--spacing-sm) var(--spacing-md);
   /* Halves the gap that VirtualList leaves between rows. */
