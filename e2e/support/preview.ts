@@ -83,6 +83,19 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
+/** Fills localStorage, which is the preview's device storage, up to its quota. */
+export async function fillDeviceStorage(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (let length = 2 ** 23; length >= 1; length /= 2) {
+      try {
+        localStorage.setItem(`filler/${length}`, 'x'.repeat(length));
+      } catch {
+        // A shorter value may still fit.
+      }
+    }
+  });
+}
+
 /** Saves screenshots/<size>/<name>.png. */
 export async function captureScreenshot(page: Page, name: string): Promise<void> {
   const sizeName = test.info().project.name.replace('screenshots-', '');
