@@ -1,4 +1,4 @@
-import { formatUtcDateTime, formatUtcTime } from '@downroute/aviation';
+import { formatCalendarDate, formatUtcDateTime, formatUtcTime } from '@downroute/aviation';
 
 import { getConflictingRecord, getSingleChange } from '../records/recordWrites';
 import type { SyncedRecord } from '../records/types';
@@ -18,24 +18,12 @@ const FIELD_LABELS = {
   sectors: 'Sectors',
   calledOutAt: 'Called out',
   isAugmented: 'Augmented crew',
-  date: 'Date',
-  aircraftType: 'Aircraft',
-  registration: 'Registration',
-  dep: 'From',
-  arr: 'To',
-  offBlock: 'Off blocks',
-  onBlock: 'On blocks',
-  nightMin: 'Night minutes',
-  role: 'Role',
-  picName: 'PIC',
-  landingsDay: 'Day landings',
-  landingsNight: 'Night landings',
-  remarks: 'Remarks',
   number: 'Number',
   issueDate: 'Issued',
   expiryDate: 'Expires',
 };
-const INSTANT_FIELDS = ['reportAt', 'endAt', 'calledOutAt', 'offBlock', 'onBlock'];
+const INSTANT_FIELDS = ['reportAt', 'endAt', 'calledOutAt'];
+const DATE_FIELDS = ['issueDate', 'expiryDate'];
 
 type Sector = SyncedRecord<'duty'>['sectors'][number];
 type FieldValue = string | number | boolean | Sector[] | null | undefined;
@@ -50,10 +38,11 @@ function formatField(record: SyncedRecord, field: string): string {
   if (value === null || value === undefined || value === '') return 'None';
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (INSTANT_FIELDS.includes(field)) return formatUtcDateTime(new Date(value));
+  if (DATE_FIELDS.includes(field)) return formatCalendarDate(String(value));
   return field === 'type' ? String(value).replace('_', ' ') : String(value);
 }
 
-/** Lists what differs between a conflicting write and the server's record, for the pilot to choose from. */
+/** Lists what differs between a conflicting write of a duty or a document and the server's record. */
 export function listConflictDifferences(write: QueuedWrite): ConflictDifference[] {
   const localRecord = getSingleChange(write)?.record;
   const serverRecord = getConflictingRecord(write);

@@ -1,9 +1,15 @@
 import { useClient } from '../ClientProvider';
 import { useConnection } from '../session/hooks';
 import { usePendingWrites, useSyncStatus } from '../writes/hooks';
-import type { QueuedWrite } from '../writes/types';
+import type { QueuedWrite, WriteStatus } from '../writes/types';
 import { ApiError } from '../api/errors';
 import { confirmAction } from './dialog';
+
+export const WRITE_STATUS_LABELS: Record<WriteStatus, string> = {
+  pending: 'Waiting',
+  rejected: 'Not accepted',
+  conflict: 'Conflict',
+};
 
 export interface WriteFailure {
   message: string;

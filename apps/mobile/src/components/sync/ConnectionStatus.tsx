@@ -1,5 +1,5 @@
 import { useConnectionSummary, useCanOpenApp } from '@downroute/client';
-import { colors, MIN_TOUCH_SIZE } from '@downroute/theme';
+import { colors, MIN_TOUCH_SIZE, spacing } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,4 +27,7 @@ export function ConnectionStatus(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ touchArea: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  // The margin keeps the touch area from adding to the header's height.
+  touchArea: { minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.sm, justifyContent: 'center' },
+});

@@ -1,5 +1,11 @@
 import { formatAge } from '@downroute/aviation';
-import { listConflictDifferences, type QueuedWrite, useClient, useWriteFailure } from '@downroute/client';
+import {
+  listConflictDifferences,
+  type QueuedWrite,
+  useClient,
+  useWriteFailure,
+  WRITE_STATUS_LABELS,
+} from '@downroute/client';
 import { colors } from '@downroute/theme';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
@@ -8,12 +14,6 @@ import { getCommunityEditAction } from '../../navigation/routes/communityEditors
 import { getLogbookEditAction } from '../../navigation/routes/logbookEditors';
 import { getRosterEditAction } from '../../navigation/routes/rosterEditors';
 import { Badge, Button, Card, Column, Divider, Row, showErrorToast, Text } from '../ui';
-
-const STATUS_BADGES = {
-  pending: { label: 'Waiting', color: colors.gold },
-  rejected: { label: 'Not accepted', color: colors.danger },
-  conflict: { label: 'Conflict', color: colors.danger },
-};
 
 function ConflictChoice({ write }: { write: QueuedWrite }): ReactElement {
   const navigation = useNavigation();
@@ -106,13 +106,16 @@ function FailureChoice({ write }: { write: QueuedWrite }): ReactElement | null {
 export function UnsentChangeCard({ write, now }: { write: QueuedWrite; now: Date }): ReactElement {
   return (
     <Card>
-      <Row align="flex-start">
-        <Column fill>
-          <Text variant="strong">{write.label}</Text>
+      <Column gap="xs">
+        <Text variant="strong">{write.label}</Text>
+        <Row wrap justify="space-between">
           <Text variant="caption">Saved {formatAge(new Date(write.createdAt), now)}</Text>
-        </Column>
-        <Badge {...STATUS_BADGES[write.status]} />
-      </Row>
+          <Badge
+            label={WRITE_STATUS_LABELS[write.status]}
+            color={write.status === 'pending' ? colors.gold : colors.danger}
+          />
+        </Row>
+      </Column>
       {write.status === 'conflict' && <ConflictChoice write={write} />}
       <FailureChoice write={write} />
     </Card>

@@ -75,17 +75,20 @@ export function Screen({
               style={styles.backButton}
             />
           )}
-          <Column fill>
-            <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="caption" numberOfLines={1}>
-                {subtitle}
+          {/* Wrapping moves the connection status under a title that leaves it no room. */}
+          <Row fill wrap gap="xs">
+            <Column style={styles.titles}>
+              <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+                {title}
               </Text>
-            )}
-          </Column>
-          <ConnectionStatus />
+              {subtitle !== undefined && (
+                <Text variant="caption" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            <ConnectionStatus />
+          </Row>
           {actions}
         </Row>
         {toolbar}
@@ -124,6 +127,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
   header: { paddingVertical: spacing.sm },
   titleRow: { minHeight: 48 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   backButton: { marginLeft: -spacing.md },
   content: { gap: spacing.lg, paddingTop: spacing.xs },
   bottomBar: { borderTopWidth: 1, borderColor: colors.separator },

@@ -40,11 +40,13 @@ export function UnsentChangesScreen(): ReactElement {
         renderItem={({ item }) => <UnsentChangeCard write={item} now={now} />}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <Column gap="sm">
-            {notices.map((notice) => (
-              <Notice key={notice.title} {...notice} />
-            ))}
-          </Column>
+          notices.length === 0 ? null : (
+            <Column gap="sm">
+              {notices.map((notice) => (
+                <Notice key={notice.title} {...notice} />
+              ))}
+            </Column>
+          )
         }
         ListEmptyComponent={
           <EmptyState

@@ -1,5 +1,11 @@
 import { formatAge } from '@downroute/aviation';
-import { listConflictDifferences, type QueuedWrite, useClient, useWriteFailure } from '@downroute/client';
+import {
+  listConflictDifferences,
+  type QueuedWrite,
+  useClient,
+  useWriteFailure,
+  WRITE_STATUS_LABELS,
+} from '@downroute/client';
 import { colors } from '@downroute/theme';
 import type { ReactElement } from 'react';
 
@@ -7,8 +13,6 @@ import { getCommunityEditPath } from '../../routes/communityEditors';
 import { getLogbookEditPath } from '../../routes/logbookEditors';
 import { getRosterEditPath } from '../../routes/rosterEditors';
 import { Badge, Button, Card, Column, Row, Section, showErrorToast, Text } from '../ui';
-
-const STATUS_LABELS = { pending: 'Waiting', rejected: 'Not accepted', conflict: 'Conflict' };
 
 function ConflictChoice({ write }: { write: QueuedWrite }): ReactElement {
   const { keepMine, keepTheirs } = useClient();
@@ -80,7 +84,7 @@ export function UnsentChangeCard({ write, now }: { write: QueuedWrite; now: Date
           <Text variant="caption">Saved {formatAge(new Date(write.createdAt), now)}</Text>
         </Column>
         <Badge
-          label={STATUS_LABELS[write.status]}
+          label={WRITE_STATUS_LABELS[write.status]}
           color={write.status === 'pending' ? colors.gold : colors.danger}
         />
       </Row>
