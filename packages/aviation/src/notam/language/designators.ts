@@ -156,16 +156,15 @@ function isOtherDesignator(token: Token, isFirst: boolean): boolean {
 /** Marks the designators after a label such as `STAND` or `CAT`, so that `5M` and `A/C` stay as written. */
 export function markOtherDesignators(label: Token): void {
   const allowsMetres = isOneOf(label, 'PSN POSITION POINT AREA ZONE SECTION PART');
-  let candidate = label.next;
-  while (isOtherDesignator(candidate, candidate === label.next)) {
-    if (
-      candidate.shape === 'code' &&
-      /^\d+M$/.test(candidate.raw) &&
-      (allowsMetres || candidate !== label.next)
-    ) {
+  const isStand = isOneOf(label, 'STAND STANDS') || label.previous.raw === 'STAND';
+  const first = isStand && label.next.raw === '.' && label.raw === 'NR' ? label.next.next : label.next;
+  let candidate = first;
+  while (isOtherDesignator(candidate, candidate === first)) {
+    if (candidate.shape === 'code' && /^\d+M$/.test(candidate.raw) && (allowsMetres || candidate !== first)) {
       return;
     }
     markVerbatim(candidate, 'identifier');
+    if (candidate.previous.raw === ',' && isStand) candidate.gap ||= ' ';
     if (!isOneOf(candidate.next, ', AND & OR / - TO THRU')) return;
     candidate = candidate.next.next;
   }

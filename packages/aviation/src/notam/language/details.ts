@@ -105,9 +105,10 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     return false;
   if (hasClass(token, WordClass.Function))
     return !isOneOf(token, 'ONLY OUT OFF UP ALL') && token.text !== 'May';
-  if (isOneOf(token, 'NOW DESCRIBED NAMELY LATITUDE EMAIL CONTAINS REFERENCE')) return true;
+  if (isOneOf(token, 'NOW DESCRIBED NAMELY LATITUDE EMAIL CONTAINS REFERENCE DETAILS')) return true;
   if (isOneOf(token, 'FLW FOLLOWING')) return isBeforeGeometry || token.next.shape === 'word';
   if (token.raw === 'READ') return isBeforeGeometry;
+  if (token.raw === 'SUBJECT' || token.raw === 'SUBJ') return token.next.raw === 'TO';
   if (
     token.raw === '1' &&
     (token.previous.raw === ':' ||

@@ -24,9 +24,9 @@ function describeChange({ first, end }: Clause, hasMinima: boolean): string | un
   if (hasWord('ALTERNATE') && hasWord('MINIMUMS')) return 'alternate minimums changed';
   if (hasWord('MISSED')) return 'missed approach changed';
   if (hasMinima) return 'minima changed';
-  if (hasWord('NOTE NOTES')) return 'notes changed';
+  if (hasWord('NOTE NOTES ATTENTION')) return 'notes changed';
   if (hasWord('TRANSITION')) return 'transition changed';
-  if (hasWord('ROUTE')) return 'route changed';
+  if (hasWord('ROUTE')) return 'route description changed';
   return end.previous.raw === ':' ? 'procedure changed' : undefined;
 }
 

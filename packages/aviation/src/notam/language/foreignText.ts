@@ -44,6 +44,13 @@ function isForeignClause({ first, end, classes }: Clause, followsForeignClause: 
   }
   const foreignCount = markerCount + unlistedCount;
   if (otherCount > 3 * foreignCount + 1) return false;
+  // The name of an aerodrome, as the heading `'LE NOM' (ABCD) AD:`.
+  if (
+    end.previous.raw === ':' &&
+    end.previous.previous.raw === 'AD' &&
+    end.previous.previous.previous.raw === ')'
+  )
+    return false;
   // Place names after a list of positions are no sign of another language.
   if (!followsForeignClause && isPosition(first)) return false;
   if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;

@@ -115,7 +115,7 @@ function findStatement(clause: Clause): Token | undefined {
 function hasVerb(first: Token, end: Token): boolean {
   const isVerb = (token: Token): boolean =>
     (hasClass(token, WordClass.Auxiliary | WordClass.Correction) && token.text !== 'May') ||
-    isOneOf(token, 'MEA MOCA MRA MCA DOES OCCUR') ||
+    isOneOf(token, 'MEA MOCA MRA MCA DOES OCCUR REMOVE') ||
     isOutage(token) ||
     (token.role !== 'name' && STATE_WORD_PATTERN.test(token.text));
   return findToken(first, end, isVerb) !== undefined;
@@ -159,7 +159,7 @@ function joinShortList(start: Token, clauses: readonly Clause[]): string | undef
       text += (text && token.gap) + token.text;
       continue;
     }
-    text = previous.raw === ':' || previous.raw === ',' ? `${text} ` : `${text.replace(/\.$/, '')}; `;
+    text = isOneOf(previous, ': , READ') ? `${text} ` : `${text.replace(/\.$/, '')}; `;
     if (token.raw === '-' && token.next !== end) token = token.next;
     text += uncapitalize(token.text, token);
   }

@@ -25,7 +25,7 @@ const OUTAGE_PHRASE_PATTERN =
   /^(?:No [^,]{5,80} available|[^,]{5,80} (?:not available|unserviceable))[^,]{0,80}(?=, (?!except))/;
 const TABLE_PATTERN = /(?:column|line) \d|: -/;
 const LIST_INTRODUCTION_PATTERN =
-  / (?:at|in|with|to|under|between|within|according to|on) (?:the )?followings?(?: [\w-]+){0,2}$|^(?:The )?following (?!.*:)/i;
+  /(?: subject)? (?:at|in|with|to|under|between|within|according to|on) (?:the )?followings?(?: [\w-]+){0,2}$|^(?:The )?following (?!.*:)/i;
 const READ_INTRODUCTION_PATTERN = /(?::| to| shall| should| to be)? read$/;
 const PREDICATE_PATTERN =
   /\b(?:[a-z]{3,}ed|[a-z]+able|active|progress|operating|operational|withdrawn|is|are|will|shall|must|may|can|apply|not|out|read|instead|add|insert|delete|change|changes|amend|correct|modification|test)\b/i;

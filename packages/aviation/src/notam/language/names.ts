@@ -87,6 +87,7 @@ function isWordLikeWaypoint(token: Token): boolean {
   if (hasClass(next, WordClass.Numeral)) return isOneOf(next.next, 'DEPARTURE ARRIVAL DEP ARR');
   if (next.raw === 'FIX' || next.raw === 'TRANSITION')
     return previous.shape === 'symbol' && !/^(?:FINAL|OUTER|RADAR)$/.test(raw);
+  if (next.raw === ',' && /^[VJQT]\d+$/.test(previous.raw)) return true;
   if (next.raw === ',' && isUsState(next.next)) return !next.next.next.raw.startsWith('.');
   // `R-175 TO ALGAE, LA`.
   if (next.raw === ',' && previous.raw === 'TO' && previous.previous.previous.previous.raw === 'R')

@@ -36,6 +36,7 @@ describe('telegraphic phrases', () => {
   it.each([
     ['RWY 09 REDL U/S', 'Runway 09 edge lights unserviceable'],
     ['TWY J TWY CL LGT U/S', 'Taxiway J centre line lights unserviceable'],
+    ['STAND NR.312,313R,313 CLSD', 'Stand number 312, 313R, 313 closed'],
     ['MAST 3NM NW AD', 'Mast 3 NM north-west of the aerodrome'],
     ['DTW NAV VOR U/S', 'DTW – Navigation: VOR unserviceable'],
     ['NY..NJ..ROUTE ZNY.', 'NY, NJ: route notice for ZNY.'],

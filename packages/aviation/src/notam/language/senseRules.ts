@@ -88,6 +88,8 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
     return isState && !isVerbPosition(token) ? 'changed' : undefined;
   },
   CLR: (token) => (token.next.raw === 'OF' ? 'clear' : inflect('clear', 'cleared')(token)),
+  CLSD: ({ previous, next }) =>
+    hasClass(previous, WordClass.RunwayLabel) && next.raw === 'WILL' ? 'closure' : undefined,
   CNL: inflect('cancel', 'cancelled'),
   CONS: ({ next }) => (next.shape === 'word' ? 'continuous' : 'continuously'),
   CONT: ({ next }) => (isOneOf(next, 'OPS OPR WATCH') ? 'continuous' : undefined),

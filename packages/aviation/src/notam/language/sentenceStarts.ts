@@ -94,7 +94,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
     (startsLine(token) && token.next.next.raw !== 'DAY') ||
     (token.lineBreakCount > 0 && isOneOf(token.next.next, 'WILL INCLUDES')),
   THERE: ({ previous, next }) =>
-    isOneOf(next, 'IS ARE') && !isOneOf(previous, 'WHERE WHENEVER SINCE BECAUSE'),
+    isOneOf(next, 'IS ARE') && !isOneOf(previous, 'WHERE WHENEVER SINCE BECAUSE SEGMENT AREA'),
   THIS: (token) => startsLine(token) || (isOneOf(token.next, 'NOTAM AIP') && isFinalWord(token.previous)),
   TWY: followsEndedLine,
   UK: ({ next }) => next.raw === 'AIP' || next.next.raw === 'AIP',

@@ -18,7 +18,7 @@ const MAX_SHORT_SUMMARY_LENGTH = 60;
 const MAX_OBSTACLE_LEAD_LENGTH = 70;
 /** A lead that only names the publication that changes. */
 const PUBLICATION_PATTERN =
-  /^(?:AIP [^:]*amend(?:ed|ment)|(?:Local traffic regulations|Flight procedures) amended|Modification of [^:]*AIP[^:]*|Amendments? (?:is|are) made)$/;
+  /^(?:AIP (?!will)[^:]*amend(?:ed|ment)|(?:Local traffic regulations|Flight procedures) amended|Modification of [^:]*AIP[^:]*|Amendments? (?:is|are) made)$/;
 
 /** A lead without a verb that still tells what goes on. */
 const ACTIVITY_PATTERN =
@@ -100,7 +100,12 @@ function summarizeWithoutLead({ clauses, qCode, runways }: SummarySource, first:
   if (foreignStart && foreignStart.raw !== 'FR' && foreignStart.offset < MAX_LEAD_LENGTH)
     return `${topic ?? 'Notice'} (text not in English)`;
   const subject = describeSubject(qCode, runways);
-  if (isCorrection(clauses)) return `Correction to the published data${subject ? `: ${subject}` : ''}`;
+  if (isCorrection(clauses)) {
+    const corrected =
+      subject ??
+      (containsWord(first, 'DA MDA OCA') ? `approach minima${describeRunways(runways)}` : undefined);
+    return `Correction to the published data${corrected ? `: ${corrected}` : ''}`;
+  }
   const textTopic = findTextTopic(first);
   if (textTopic) return textTopic;
   if (topic && isSpecificQCode(qCode)) return topic + describeRunways(runways);

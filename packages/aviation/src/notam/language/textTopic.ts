@@ -8,6 +8,10 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
     wordLists: ['TURKISH TURKIYE TURKEY', 'GREEK HELLENIC GREECE', 'NOTAM NOTAMS AIP'],
     text: 'Statement in the Greek-Turkish airspace dispute',
   },
+  {
+    wordLists: ['CARRIERS OPERATORS', 'WEAPON WEAPONS WEAPONRY'],
+    text: 'Airspace warning: risk from weapons',
+  },
   { wordLists: ['COVID'], text: 'COVID-19 restrictions' },
   {
     wordLists: [
@@ -31,7 +35,7 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
   { wordLists: ['FICON'], text: 'Surface condition report' },
   { wordLists: ['LASER LASERS'], text: 'Laser activity' },
   { wordLists: ['BIRDS WILDLIFE'], text: 'Bird or wildlife hazard' },
-  { wordLists: ['FPL PLAN PLANNING', 'SHALL MUST'], text: 'Flight planning requirement' },
+  { wordLists: ['FPL PLAN FILE FILING', 'SHALL MUST RQMNTS'], text: 'Flight planning requirement' },
 ];
 
 /** Names the topic of a text whose statements are too long for a summary. */
