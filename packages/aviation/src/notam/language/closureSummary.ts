@@ -48,6 +48,8 @@ function describeClosureGroup(closure: StatedClosure, designators: string[], isO
     const end = findToken(condition, clause.end, (token) => token.raw === ';') ?? clause.end;
     return `${subject} ${predicate} ${preposition}${buildExcerpt(condition, end, MAX_SUMMARY_LENGTH - 30)}`;
   }
+  if (extent === 'partial' && condition && isStated(condition))
+    return `${subject} ${predicate}, with conditions`;
   if (extent !== 'conditional') return `${subject} ${predicate}`;
   if (!condition || !isStated(condition) || hasClass(condition, WordClass.Exception))
     return `${subject} ${state}, with exceptions`;

@@ -9,6 +9,8 @@ export interface DesignatorList {
 
 const RUNWAY_END_PATTERN = /^(?:0?[1-9]|[12]\d|3[0-6])[LRCTGW]?$/;
 const TAXIWAY_CODE_PATTERN = /^(?:[A-Z]{1,3}\d{1,3}[A-Z]{0,2}|\d{1,2}[A-LN-Z]?)$/;
+/** Bounds the look-ahead from each letter of a list, which keeps the time linear. */
+const MAX_LETTER_LIST_LENGTH = 60;
 const MEASUREMENT_WORDS = 'FT M KM NM PCT PERCENT PER MIN HR DEG';
 const LIST_SEPARATORS = ', AND & OR /';
 /** Includes "and" in other languages; after a taxiway, these may be designators. */
@@ -104,7 +106,12 @@ function isRangeSeparator({ raw, isAttached }: Token): boolean {
 function continuesList(token: Token): boolean {
   if (token.shape === 'code') return /^[A-Z]/.test(token.raw);
   let last = token;
-  while (last.shape === 'word' && last.raw.length === 1) last = last.next;
+  while (
+    last.shape === 'word' &&
+    last.raw.length === 1 &&
+    last.offset < token.offset + MAX_LETTER_LIST_LENGTH
+  )
+    last = last.next;
   // A single compass point is a part of the taxiway before it.
   const isCompassPoint = last === token.next && hasClass(token, WordClass.Direction);
   return last !== token && !isCompassPoint && hasClass(last, WordClass.Closed);

@@ -187,7 +187,9 @@ function joinHeading(heading: string, start: Token, clauses: readonly Clause[], 
   if (!clause) return heading;
   const excerpt = buildExcerpt(start, clause.end);
   const isSentence =
-    hasVerb(start, clause.end) && clause.end.previous.raw === '.' && start.previous.raw !== ':';
+    (heading.startsWith('Trigger') || hasVerb(start, clause.end)) &&
+    clause.end.previous.raw === '.' &&
+    start.previous.raw !== ':';
   const isWhole =
     isOnlyRemarks(clauses, index + 1) || (isSentence && skipListMarker(clause) === clause.first);
   const isStatement = isOutage(start) || (excerpt.includes(' ') && !isLabelledValue(start, clause));

@@ -1,13 +1,13 @@
 /** A line made only of words that any notice could start with. */
 export const VAGUE_PATTERN =
-  /^(?:(?:hand|amendment|amend|changes?|to|read|na[vw]igation warning|publications|notes|the|following|covid[ -]19|caution|advised|attention|airmen|notice|note|new|add|correction|page \S+|testo italiano|where it says|item \S+)[ :-]*)+$/i;
+  /^(?:(?:hand|amendment|amend|changes?|to|read|na[vw]igation warning|publications|notes|the|following|covid[ -]19|caution|advised|attention|airmen|notice|note|new|add|correction|(?:page|item) \S+(?!\S)|testo italiano|where it says)[ :-]*)+$/i;
 
 const MAX_PART_COUNT = 3;
 export const MAX_LEAD_LENGTH = 180;
 const MAX_EXTENDED_LENGTH = 240;
 /** A citation, a schedule or a subordinate phrase in place of the subject, or a subject alone. */
 const FRAGMENT_PATTERN =
-  /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read|With reference|Attention) |Navigation(?:al)? warning to all|Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
+  /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read|With reference|Attention|Hereby|Insert the following) |AD \d[^:]*$|Navigation(?:al)? warning to all|Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
 const OPEN_ENDINGS = [
   '…',
   'the text)',
@@ -79,7 +79,7 @@ export function findSelfContainedPart(lead: string): string | undefined {
     const text = removeIntroduction(count === parts.length ? lead : parts.slice(0, count).join(': '));
     if (isSelfContained(text)) return text;
   }
-  const outage = lead.length > MAX_LEAD_LENGTH ? OUTAGE_PHRASE_PATTERN.exec(lead)?.[0] : undefined;
+  const outage = OUTAGE_PHRASE_PATTERN.exec(lead)?.[0];
   return outage && `${outage} (more in the text)`;
 }
 

@@ -1,6 +1,7 @@
 import { isOutage } from './classify';
 import { findToken } from './clauses';
-import { BOUNDARY, isOneOf, type Token } from './tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
+import { WordClass } from './wordClasses';
 
 const OBSTACLE_NOUNS = `CRANE CRANES MAST MASTS POLE POLES TOWER TOWERS TURBINE TURBINES WINDTURBINE WINDTURBINES WINDMILL
   WINDMILLS WINDFARM WINDPARK FARM ANTENNA ANTENNAS BUILDING BUILDINGS BLDG RIG RIGS CHIMNEY CHIMNEYS STACK PYLON PYLONS
@@ -30,6 +31,11 @@ function findObstacleKind(first: Token): string | undefined {
   return kind.toLowerCase();
 }
 
+/** False for `WILL NOT OPR` and `WHEN RWY 09 IS CLSD`, which say when a crane works. */
+function isEquipmentOutage(token: Token): boolean {
+  return isOutage(token) && token.next.raw !== 'OPR' && !hasClass(token, WordClass.Closed);
+}
+
 function isLightsOut({ raw, previous }: Token): boolean {
   return raw === 'OUT' && isOneOf(previous, LIGHT_WORDS);
 }
@@ -39,7 +45,7 @@ function describeState(first: Token): string {
     first,
     BOUNDARY,
     (token) =>
-      (isOutage(token) && token.next.raw !== 'OPR') ||
+      isEquipmentOutage(token) ||
       isOneOf(token, 'REMOVED DISMANTLED CHANGED CHG READ ERECTED') ||
       isLightsOut(token),
   );

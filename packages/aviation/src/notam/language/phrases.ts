@@ -63,6 +63,7 @@ const pluralizeLabel: PhraseRule = (label) => {
   const isCollective =
     isOneOf(previous, 'FLW FOLLOWING ALL') &&
     first.role !== 'identifier' &&
+    !(first.raw === '-' && first.isAttached) &&
     (first.shape !== 'word' || hasClass(first, WordClass.Closed | WordClass.Function));
   if (isList || isRange || isCollective) label.text += 's';
 };
@@ -135,6 +136,9 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     token.text = 'lighted';
     omit(next);
     omit(next.next);
+  },
+  DER: (token) => {
+    if (token.next.raw === 'RWY') token.text = 'departure end of';
   },
   FICON: punctuateSurfaceReport,
   RSC: (keyword) => {

@@ -245,7 +245,11 @@ export const SENSE_RULES: Readonly<Record<string, SenseRule>> = {
   SVC: pluralizeService,
   TAX: (token) => {
     if (isOneOf(token.previous, 'PAY SALES FUEL')) return 'tax';
-    return isVerbPosition(token) || isOneOf(token.next, 'RTE ROUTE OUT IN') ? 'taxi' : undefined;
+    return isVerbPosition(token) ||
+      isOneOf(token.next, 'RTE ROUTE OUT IN') ||
+      (token.previous.raw === '.' && token.next.raw === 'WITH')
+      ? 'taxi'
+      : undefined;
   },
   TEMP: (token) =>
     (hasDigits(token.next) && !isOneOf(token.previous, 'OBST OBSTACLE')) ||

@@ -70,6 +70,7 @@ describe('summary', () => {
     ['EXER CTN DUE TO BIRDS', 'Exercise caution due to birds'],
     ['USE TWY C TO APRON 1.', 'Use taxiway C to apron 1'],
     ['AD NOT AVBL AS ALTN FOR CODE E', 'Aerodrome not available as alternate for code E'],
+    ['CRANE ID 4 LGT RED. OPR WHEN 09L/27R IS CLSD', 'Obstacle: crane'],
     ['SRA RWY 07 MINIMA RAISED', 'SRA runway 07 minima raised'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {
@@ -122,6 +123,7 @@ describe('category and severity', () => {
     ['NAV ILS RWY 07 U/S', undefined, 'navigation', 'critical'],
     ['NAV ILS RWY 07 DME U/S', undefined, 'navigation', 'caution'],
     ['TWY A SIGN FOR ILS RWY 07 LGT U/S', undefined, 'lighting', 'caution'],
+    ['OPERATORS ARE ADVISED TO AVOID THE AIRSPACE', 'QXXXX', 'airspace', 'caution'],
     ['RWY 07 PAPI U/S', undefined, 'lighting', 'caution'],
     ['THR RWY 07 DISPLACED 300M', 'QMTCM', 'runway', 'critical'],
     ['OBST TOWER LGT U/S', undefined, 'obstacle', 'information'],

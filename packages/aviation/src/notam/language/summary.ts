@@ -78,7 +78,7 @@ function completeLead(lead: string, { clauses, qCode, runways }: SummarySource):
       : lead;
   }
   if (/^(?:Runway )?declared distances?(?: and gradient changes|: day)?$/i.test(lead))
-    return `Declared distances changed${describeRunways(runways)}`;
+    return 'Declared distances changed';
   if (hasPredicate(lead)) return lead;
   if (isCorrection(clauses)) return `Correction: ${lead}`;
   if (clauses.length === 1 || lead.length > MAX_SHORT_SUMMARY_LENGTH) return lead;

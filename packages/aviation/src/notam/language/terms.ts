@@ -101,6 +101,8 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   UAS: 'unmanned aircraft',
   WT: 'weight',
   SB: 'southbound',
+  DTLS: 'details',
+  FLWNG: 'following',
   NXT: 'next',
   FRQ: 'frequency',
   'G/A': 'ground-to-air',

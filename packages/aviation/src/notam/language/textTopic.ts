@@ -35,7 +35,6 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
   { wordLists: ['FICON'], text: 'Surface condition report' },
   { wordLists: ['LASER LASERS'], text: 'Laser activity' },
   { wordLists: ['BIRDS WILDLIFE'], text: 'Bird or wildlife hazard' },
-  { wordLists: ['FPL PLAN FILE FILING', 'SHALL MUST RQMNTS'], text: 'Flight planning requirement' },
 ];
 
 /** Names the topic of a text whose statements are too long for a summary. */
