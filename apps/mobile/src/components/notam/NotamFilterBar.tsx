@@ -78,5 +78,5 @@ export function NotamFilterBar({ state }: { state: NotamListState }): ReactEleme
 
 const styles = StyleSheet.create({
   countRow: { minHeight: MIN_TOUCH_SIZE },
-  timeFilter: { flexGrow: 1, flexBasis: 144 },
+  timeFilter: { flexGrow: 1, flexBasis: 136 },
 });

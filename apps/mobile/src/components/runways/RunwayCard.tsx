@@ -20,16 +20,24 @@ interface RunwayCardProps {
   onOpenNotam: (timedNotam: TimedNotam) => void;
 }
 
-/** Sets the unit in small type, so that four figures fit a small phone at a large font size. */
-function renderFigure(text: string, color: string): ReactElement {
-  const [figure = ''] = text.split(' ');
+interface FigureProps {
+  text: string;
+  variant: 'value' | 'mono';
+  color: string;
+}
+
+/** Sets the words after the number in narrow type, so that four figures fit a small phone at a large font size. */
+function Figure({ text, variant, color }: FigureProps): ReactElement {
+  const words = text.replace(/^−?\d+/, '');
   return (
-    <>
-      {figure}
-      <Text variant="caption" color={color}>
-        {text.slice(figure.length)}
+    <Row fill align="baseline" style={styles.figure}>
+      <Text variant={variant} color={color} style={styles.number}>
+        {text.slice(0, -words.length)}
       </Text>
-    </>
+      <Text {...SINGLE_LINE} variant="caption" color={color} style={styles.words}>
+        {words.replace(' ', '\u00a0')}
+      </Text>
+    </Row>
   );
 }
 
@@ -63,17 +71,8 @@ function ComponentCells({
       role="group"
       aria-label={`${label}: ${describeWindComponents(components)}`}
     >
-      <Text
-        {...SINGLE_LINE}
-        variant={variant}
-        color={headwindColor}
-        style={[styles.headwindCell, components.headwindKt === undefined && styles.variableText]}
-      >
-        {renderFigure(formatHeadwind(components), headwindColor)}
-      </Text>
-      <Text {...SINGLE_LINE} variant={variant} color={color} style={styles.crosswindCell}>
-        {renderFigure(formatCrosswind(components), color)}
-      </Text>
+      <Figure text={formatHeadwind(components)} variant={variant} color={headwindColor} />
+      <Figure text={formatCrosswind(components)} variant={variant} color={color} />
     </Row>
   );
 }
@@ -133,10 +132,10 @@ export function RunwayCard({ table, view, onOpenNotam }: RunwayCardProps): React
                 {column.source.label}
               </Text>
               <Row gap="xxs">
-                <Text variant="caption" style={styles.headwindCell}>
+                <Text variant="caption" style={styles.columnLabel}>
                   Head
                 </Text>
-                <Text variant="caption" style={styles.crosswindCell}>
+                <Text variant="caption" style={styles.columnLabel}>
                   Cross
                 </Text>
               </Row>
@@ -158,8 +157,10 @@ const styles = StyleSheet.create({
   heading: { flexGrow: 1 },
   rowLabel: { minWidth: 44 },
   crosswindCell: { flex: 1, fontSize: 14 },
-  headwindCell: { flex: 1.1, fontSize: 14 },
-  variableText: { fontSize: 11, letterSpacing: -0.6 },
+  columnLabel: { flex: 1 },
+  figure: { gap: 0 },
+  number: { fontSize: 14 },
+  words: { flexShrink: 1 },
   closure: {
     minHeight: MIN_TOUCH_SIZE,
     marginBottom: -spacing.sm,
