@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../time/format';
-import { MONTH_PATTERN, parseYearlessTime } from './dateTime';
+import { MONTH_PATTERN, parseNotamTime, parseYearlessTime } from './dateTime';
 import { interpretNotamBody, type NotamInterpretation, type TextSegment } from './language';
 import { assessRunwayConditions } from './runwayConditions/assess';
 import { findFieldConditions } from './runwayConditions/fieldConditions';
@@ -30,9 +30,21 @@ function spanValidity(startTimes: (Date | undefined)[], endTimes: (Date | undefi
   return { ...UNKNOWN_VALIDITY, validFrom: sortTimes(startTimes)[0], validTo: sortTimes(endTimes).pop() };
 }
 
-function interpretPassages(passages: SnowtamReport['passages'], locations: string[]): NotamInterpretation {
+/** Returns the time near which a report without a year was issued. */
+function findIssueTime({ createdAtText }: ParsedNotam, referenceTime: Date | undefined): Date | undefined {
+  return (createdAtText ? parseNotamTime(createdAtText.trim()) : undefined) ?? referenceTime;
+}
+
+function interpretPassages(
+  { passages, runwayConditions }: SnowtamReport,
+  locations: string[],
+): NotamInterpretation {
   const freeText = passages.filter((passage) => !passage.isDecoded).map((passage) => passage.text.trim());
-  const remarks = interpretNotamBody({ text: freeText.filter(Boolean).join('\n'), locations });
+  const remarks = interpretNotamBody({
+    text: freeText.filter(Boolean).join('\n'),
+    locations,
+    hasOwnSummary: runwayConditions.length > 0,
+  });
   const decodedLines = passages.filter((passage) => passage.isDecoded).map((passage) => passage.text);
   const decodedText = decodedLines.join('\n') + (remarks.plainText && decodedLines.length > 0 ? '\n' : '');
   const decodedSegment: TextSegment = { kind: 'text', text: decodedText };
@@ -43,14 +55,16 @@ function interpretPassages(passages: SnowtamReport['passages'], locations: strin
   };
 }
 
-function interpretSnowtam({ text, locations }: ParsedNotam, referenceTime: Date | undefined): Content {
+function interpretSnowtam(notam: ParsedNotam, referenceTime: Date | undefined): Content {
+  const { text, locations } = notam;
+  const issueTime = findIssueTime(notam, referenceTime);
   const report = /^B\)/.test(text) ? parseLegacySnowtam(text) : parseGrfSnowtam(text);
   // The SNOWTAM is issued with its latest observation; earlier ones are repeated for other runways.
-  const observationTimes = report.observationTimes.map((time) => parseYearlessTime(time, referenceTime));
+  const observationTimes = report.observationTimes.map((time) => parseYearlessTime(time, issueTime));
   const issuedAt = spanValidity([], observationTimes).validTo;
   const validTo = issuedAt && new Date(issuedAt.getTime() + report.validityHours * HOUR_MS);
   return {
-    interpretation: interpretPassages(report.passages, locations),
+    interpretation: interpretPassages(report, locations),
     runwayConditions: report.runwayConditions,
     validity: { ...UNKNOWN_VALIDITY, validFrom: issuedAt, validTo },
   };
@@ -64,20 +78,21 @@ function findRscValidity(text: string, referenceTime: Date | undefined): NotamVa
   );
 }
 
-function interpretBody(
-  { text, qLine, locations, validity }: ParsedNotam,
-  referenceTime: Date | undefined,
-): Content {
+function interpretBody(notam: ParsedNotam, referenceTime: Date | undefined): Content {
+  const { text, qLine, locations, validity, action } = notam;
   const runwayConditions = findFieldConditions(text);
   return {
     interpretation: interpretNotamBody({
       text,
       qCode: qLine?.code,
       locations,
+      hasOwnSummary: action === 'cancel' || runwayConditions.length > 0,
     }),
     runwayConditions,
     validity:
-      runwayConditions.length > 0 && !validity.validFrom ? findRscValidity(text, referenceTime) : validity,
+      runwayConditions.length > 0 && !validity.validFrom
+        ? findRscValidity(text, findIssueTime(notam, referenceTime))
+        : validity,
   };
 }
 
@@ -111,7 +126,7 @@ function findSchedule({
 
 export function interpretNotam(notam: ParsedNotam, referenceTime: Date | undefined): DecodedNotam {
   const interpret = notam.layout === 'snowtam' ? interpretSnowtam : interpretBody;
-  const content = interpret(notam, notam.createdAt ?? referenceTime);
+  const content = interpret(notam, referenceTime);
   const schedule = findSchedule(notam);
   const scheduleWarnings =
     schedule?.isParsed === false

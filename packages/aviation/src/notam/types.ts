@@ -62,8 +62,8 @@ interface NotamHeader {
 export interface ParsedNotam extends NotamHeader {
   validity: NotamValidity;
   scheduleText?: string;
-  /** The time in the CREATED footer. */
-  createdAt?: Date;
+  /** The time in the CREATED footer, as written. */
+  createdAtText?: string;
 }
 
 export interface DecodedNotam extends NotamHeader, NotamValidity, NotamInterpretation {

@@ -1,6 +1,15 @@
 import { findListMarkerEnd, isDeliberateBreak, isWrappedDecimalPoint } from './lineBreaks';
 import { startsSentence } from './sentenceStarts';
-import { appendSymbol, BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
+import {
+  appendSymbol,
+  BOUNDARY,
+  getWordSet,
+  hasClass,
+  hasDigits,
+  isOneOf,
+  markVerbatim,
+  type Token,
+} from './tokens';
 import { WordClass } from './wordClasses';
 
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
@@ -119,7 +128,8 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     } else if (previous.raw === ':' && token.raw === '1' && findListMarkerEnd(token)) {
       startsClause = true;
     }
-    if (!startsClause && token.shape === 'word' && previous !== markerEnd && startsSentence(token)) {
+    const canStart = token.lexeme.sentenceStartRule !== false && !startsClause && previous !== markerEnd;
+    if (canStart && startsSentence(token)) {
       token.gap = '\n';
       startsClause = true;
     }
@@ -162,5 +172,6 @@ export function findToken(first: Token, end: Token, predicate: (token: Token) =>
 
 /** Whether a token from `first` up to but excluding `end` is one of `words`; see `isOneOf`. */
 export function containsWord(first: Token, words: string, end = BOUNDARY): boolean {
-  return findToken(first, end, (token) => isOneOf(token, words)) !== undefined;
+  const wordSet = getWordSet(words);
+  return findToken(first, end, (token) => !hasDigits(token) && wordSet.has(token.raw)) !== undefined;
 }

@@ -99,6 +99,7 @@ export function findAsideEnd(token: Token, end: Token): Token | undefined {
 }
 
 function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
+  if (token.classes & (WordClass.Outage | WordClass.Closed)) return false;
   if (token.raw === ')' && (token.previous.raw === '.' || token.text === '')) return true;
   if (token.shape === 'symbol') return !isOneOf(token, `) ' " %`);
   if (isOneOf(token, 'ABV ABOVE BLW BELOW BFR BEFORE') && isOneOf(token.previous, 'AND OR HR HRS HOURS MIN'))

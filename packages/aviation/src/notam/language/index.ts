@@ -50,7 +50,12 @@ function toClosure({ facility, designator, extent }: StatedClosure): Closure {
 }
 
 /** Puts the body of one NOTAM into plain English and says what it affects. */
-export function interpretNotamBody({ text, qCode, locations }: NotamBody): NotamInterpretation {
+export function interpretNotamBody({
+  text,
+  qCode,
+  locations,
+  hasOwnSummary,
+}: NotamBody): NotamInterpretation {
   const first = tokenize(text);
   const plainClauses = splitClauses(first, findWrapColumn(text));
   const procedureStart = markProcedureHeading(first);
@@ -83,7 +88,10 @@ export function interpretNotamBody({ text, qCode, locations }: NotamBody): Notam
     wordCount,
     unknownWordCount,
     foreignWordCount,
-    summary: buildSummary({ category, clauses, closures, qCode, procedureStart, runways }),
+    summary:
+      hasOwnSummary && closures.length === 0
+        ? ''
+        : buildSummary({ category, clauses, closures, qCode, procedureStart, runways }),
     category,
     severity: runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode, category, closures),
     runways,

@@ -201,6 +201,11 @@ function joinHeading(heading: string, start: Token, clauses: readonly Clause[], 
 
 /** Lists the possible leads, the fullest first: a line with its short list, then the line alone. */
 function listLeads(clauses: readonly Clause[]): string[] {
+  const [onlyClause] = clauses;
+  if (onlyClause && clauses.length === 1) {
+    const start = onlyClause.first.role === 'foreign' ? undefined : findStatement(onlyClause);
+    return [start ? buildExcerpt(start, onlyClause.end) : ''];
+  }
   let heading = '';
   const firstIndex = Math.max(
     0,

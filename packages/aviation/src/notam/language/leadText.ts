@@ -8,18 +8,9 @@ const MAX_EXTENDED_LENGTH = 240;
 /** A citation, a schedule or a subordinate phrase in place of the subject, or a subject alone. */
 const FRAGMENT_PATTERN =
   /^(?:(?:Page|Section|Table|Item|Reference|For traffic|For VFR|As|Read|With reference|Attention|Hereby|Insert the following) |AD \d[^:]*$|Navigation(?:al)? warning to all|Runway \S+$|Airspace \(|\d{4}-\d{4}|\w+day\b.*\d:\d)/;
-const OPEN_ENDINGS = [
-  '…',
-  'the text)',
-  ' say',
-  ' says',
-  ' thence',
-  'must route',
-  'shall adhere',
-  ' in',
-  'as follows',
-  'to contact',
-];
+const OPEN_ENDING_PATTERN =
+  /(?:…|the text\)| says?| thence|must route|shall adhere| in|as follows|to contact)$/;
+const MAX_ENDING_LENGTH = 12;
 /** The first phrase of a long sentence, when it reports an outage that no exception follows. */
 const OUTAGE_PHRASE_PATTERN =
   /^(?:No [^,]{5,80} available|[^,]{5,80} (?:not available|unserviceable))[^,]{0,80}(?=, (?!except))/;
@@ -50,7 +41,7 @@ function isSelfContained(text: string): boolean {
   if (isTooLong || !text.includes(' ') || VAGUE_PATTERN.test(text) || FRAGMENT_PATTERN.test(text))
     return false;
   return (
-    !OPEN_ENDINGS.some((ending) => text.endsWith(ending)) &&
+    !OPEN_ENDING_PATTERN.test(text.slice(-MAX_ENDING_LENGTH)) &&
     !hasUnbalancedParenthesis(text) &&
     !hasOpenQuotation(text) &&
     !TABLE_PATTERN.test(text)

@@ -92,7 +92,7 @@ function endsStatement(token: Token): boolean {
 /** Whether the author broke the line before `token`, whose previous line starts at `lineOffset`. */
 export function isDeliberateBreak(token: Token, lineOffset: number, wrapColumn: number): boolean {
   const { previous } = token;
-  if (isWrappedDecimalPoint(previous)) return false;
+  if (previous.shape === 'symbol' && isWrappedDecimalPoint(previous)) return false;
   if (previous.raw === ':' && token.raw === '/') return false;
   if (token.lineBreakCount > 1 || isOneOf(previous, '. : ...')) return true;
   if (previous.raw === 'FLW' && previous.previous.raw === 'AS') return true;

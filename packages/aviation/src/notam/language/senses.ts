@@ -5,7 +5,8 @@ import { WordClass } from './wordClasses';
 /** Returns the wording of an ambiguous token in its context, or undefined for its default wording. */
 export type SenseRule = (token: Token) => string | undefined;
 
-const SUBJECT_NOUNS = 'ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS OPR';
+const INFINITIVE_LEADS = `ACFT AIRCRAFT PILOT PILOTS CREW CREWS TFC TRAFFIC FLT FLIGHTS OPERATORS OPR ARE IS REQ REQUESTED
+  ADZ ADVISED REQUIRED ALLOWED PERMITTED NOT`;
 const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND  SUCH OPR AGAINST REFLECT LAW BOOK CONSTITUTE CONSTITUTES`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const COMPASS_POINTS: Readonly<Record<string, string>> = { N: 'north', S: 'south', E: 'east', W: 'west' };
@@ -18,10 +19,7 @@ export function followsBe({ previous }: Token): boolean {
 export function isVerbPosition({ previous }: Token): boolean {
   const lead = previous.raw === 'NOT' ? previous.previous : previous;
   if (lead.raw === 'TO') {
-    return isOneOf(
-      lead.previous,
-      `${SUBJECT_NOUNS} ARE IS REQ REQUESTED ADZ ADVISED REQUIRED ALLOWED PERMITTED NOT`,
-    );
+    return isOneOf(lead.previous, INFINITIVE_LEADS);
   }
   return isOneOf(lead, 'WILL SHALL MUST SHOULD MAY CAN CANNOT DO PLEASE PLS');
 }

@@ -44,7 +44,8 @@ function exemptsMannedAircraft(first: Token, end: Token): boolean {
 
 /** Returns what a later sentence adds to an outage in `summary`, when the summary would mislead without it. */
 function describeLaterWarning(clauses: readonly Clause[], summary: string): string | undefined {
-  for (const { first, end, classes } of clauses.slice(1)) {
+  for (const { first, end, classes } of clauses) {
+    if (first.previous === BOUNDARY) continue;
     if (first.raw === 'DO' && first.next.raw === 'NOT' && first.next.next.raw === 'USE') {
       return /not use|unserviceable/.test(summary) ? undefined : ', do not use';
     }
@@ -70,6 +71,8 @@ function chooseObstacleSummary(lead: string | undefined, first: Token): string |
 
 /** Adds what happens to the subject that `lead` only names, when later lines tell it. */
 function completeLead(lead: string, { clauses, qCode, runways }: SummarySource): string {
+  if (clauses.length === 1)
+    return isCorrection(clauses) && !hasPredicate(lead) ? `Correction: ${lead}` : lead;
   if (PUBLICATION_PATTERN.test(lead)) {
     // Offices code such an amendment loosely, so its next line names the subject better than the Q code does.
     const subject = clauses[1] && findLead(clauses.slice(1, 2));
@@ -81,8 +84,7 @@ function completeLead(lead: string, { clauses, qCode, runways }: SummarySource):
     return 'Declared distances changed';
   if (hasPredicate(lead)) return lead;
   if (isCorrection(clauses)) return `Correction: ${lead}`;
-  if (clauses.length === 1 || lead.length > MAX_SHORT_SUMMARY_LENGTH) return lead;
-  if (ACTIVITY_PATTERN.test(lead)) return lead;
+  if (lead.length > MAX_SHORT_SUMMARY_LENGTH || ACTIVITY_PATTERN.test(lead)) return lead;
   const effect = describeCondition(qCode) ?? describeEffect(clauses[1]?.first ?? BOUNDARY);
   return effect ? `${lead}: ${effect}` : lead;
 }

@@ -4,6 +4,8 @@ export interface NotamBody {
   /** The five-letter NOTAM code, such as `QMRLC`. */
   qCode?: string;
   locations: readonly string[];
+  /** True when the caller summarises the notice itself. The summary then holds only the closures, if any. */
+  hasOwnSummary?: boolean;
 }
 
 /** Concatenating the `text` of all segments gives the plain text. */

@@ -1,5 +1,4 @@
 import type { Notice } from '../briefing/splitBriefing';
-import { parseNotamTime } from '../dateTime';
 import type { NotamLayout, NotamParts, ParsedNotam } from '../types';
 import { UNKNOWN_VALIDITY } from '../validity';
 import { parseFaaLayout, parseFaaReportLayout } from './faa';
@@ -81,7 +80,7 @@ export function parseNotice({ layout, rawText, headingLocation }: Notice): Parse
     lowerLimit: fields.lowerLimit,
     upperLimit: fields.upperLimit,
     parts: parts ?? fields.parts,
-    createdAt: footer?.[1] ? parseNotamTime(footer[1].trim()) : undefined,
+    createdAtText: footer?.[1],
     rawText,
     text: fields.text,
     warnings: fields.warnings ?? [],
