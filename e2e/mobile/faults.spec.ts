@@ -26,6 +26,7 @@ interface Backend {
 /** Provides an API process and a PostgreSQL cluster that no other test uses. */
 const test = baseTest.extend<{ backend: Backend }>({
   backend: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, use) => {
       const cluster = await createTemporaryCluster();
       const port = await findFreePort();
