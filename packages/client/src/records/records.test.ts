@@ -198,6 +198,13 @@ test('a save in a stale browser tab does not hide the records that another tab d
   expect(device.client.listRecords('document')).toHaveLength(4);
 });
 
+test('a failed download stays reported after a flush with nothing to send', async () => {
+  api.intercept = ({ url }) => (url === '/sync' ? createErrorResponse(503, 'unavailable') : undefined);
+  await device.client.refresh();
+  await device.flush();
+  expect(device.client.session.account.synchronizer.state.getState().error).toMatchObject({ status: 503 });
+});
+
 test('an unreadable chunk is downloaded again', async () => {
   await downloadDocuments(450);
   device.values.set([...device.values.keys()].find((key) => key.endsWith('/document/1')) ?? '', '[{"id"');

@@ -71,7 +71,8 @@ export class Synchronizer {
 
   private async run(): Promise<void> {
     const { queue, records, sendRequest } = this.dependencies;
-    let error: unknown = null;
+    // A run with nothing to send leaves the previous failure in place.
+    let { error } = this.state.getState();
     this.state.setState({ isRunning: true });
     try {
       while (queue.findNextWrite() || this.isDownloadRequested) {
@@ -82,6 +83,7 @@ export class Synchronizer {
           this.isDownloadRequested = false;
           await records.sync(sendRequest);
         }
+        error = null;
         this.retryDelayMs = FIRST_RETRY_DELAY_MS;
       }
     } catch (thrown) {
