@@ -94,7 +94,7 @@ export function RosterScreen(): ReactElement {
       <Row fill gap="xl" align="stretch">
         <Column fill gap="xs">
           <MonthSummary month={month} totals={totals} onChange={setMonth} />
-          <ChipGroup label="Duty type" options={DUTY_FILTERS} value={filter} onChange={setFilter} />
+          <ChipGroup label="Duty type" options={DUTY_FILTERS} value={filter} onChange={setFilter} wrap />
           <FlashList
             CellRendererComponent={ListCell}
             key={`${month}/${filter}`}
