@@ -45,6 +45,10 @@ test('empty roster and editor', async ({ page }) => {
   await fillSector(page, 1, { arrival: 'QQQ', STD: '0700' });
   await findButton(page, 'Save duty').click();
   await captureScreenshot(page, 'roster/editor-errors');
+  await page.getByRole('radio', { name: 'Standby' }).click();
+  await fillField(page, 'Report time', '0600');
+  await fillField(page, 'End time', '0600');
+  await captureScreenshot(page, 'roster/editor-24-hours');
   await page.getByRole('radio', { name: 'Annual leave' }).click();
   await captureScreenshot(page, 'roster/editor-leave');
 });

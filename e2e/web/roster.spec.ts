@@ -49,3 +49,20 @@ test('a call-out can be undone', async ({ page }) => {
   await findButton(page, 'Undo').click();
   await expect(page.getByRole('timer')).toContainText('Ends in');
 });
+
+test('a standby of exactly 24 hours is saved after confirmation', async ({ page }) => {
+  const pilot = await createPilot();
+  await signIn(page, pilot.email);
+  await findLink(page, 'Add duty').click();
+  await findText(page, 'Standby').click();
+  await fillField(page, 'Date', '2027-10-04');
+  await fillField(page, 'Report time', '0600');
+  await fillField(page, 'End time', '0600');
+  await findButton(page, 'Save duty').click();
+  await expect(findText(page, 'The duty must end after its report time.')).toBeVisible();
+  await findText(page, 'The duty lasts exactly 24:00').click();
+  await findButton(page, 'Save duty').click();
+  await expect
+    .poll(() => listDuties(pilot))
+    .toMatchObject([{ reportAt: '2027-10-04T06:00:00Z', endAt: '2027-10-05T06:00:00Z' }]);
+});

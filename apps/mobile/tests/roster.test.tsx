@@ -64,8 +64,8 @@ describe('Home', () => {
     );
   });
 
-  it('undoes a call-out', async () => {
-    const standby = createTimedDuty('standby', -2, 6);
+  it('undoes a call-out, with the note of the standby', async () => {
+    const standby = { ...createTimedDuty('standby', -2, 6), title: 'Crew room 2' };
     const { api } = await renderApp({ records: { duty: [standby] } });
     await pressButton('Called out');
     await typeText('Report time', formatUtcClock(getTime(1)));
@@ -184,6 +184,24 @@ describe('duty editor', () => {
     expect(screen.getByLabelText('Sector 1 STA')).toHaveDisplayValue('10:15');
   });
 
+  it('saves a standby of 24 hours only after the pilot confirms it, also across a clock change', async () => {
+    const { client } = await renderApp({ path: 'roster/edit?date=2027-10-30' });
+    await chooseOption('Standby');
+    await typeText('Report time', '0600');
+    await typeText('End time', '0600');
+    await pressButton('Save duty');
+    await screen.findByText('The duty must end after its report time.');
+    fireEvent.press(screen.getByRole('checkbox', { name: /exactly 24:00/ }));
+    await waitFor(() => expect(screen.queryByText('The duty must end after its report time.')).toBeNull());
+    await chooseOption('Local');
+    await pressButton('Save duty');
+    await waitFor(() =>
+      expect(client.listRecords('duty')).toMatchObject([
+        { reportAt: '2027-10-30T06:00:00.000Z', endAt: '2027-10-31T06:00:00.000Z', isAllDay: false },
+      ]),
+    );
+  });
+
   it('restores a deleted duty', async () => {
     const { client } = await renderApp({
       path: 'duties/training-5',
@@ -262,6 +280,13 @@ describe('import', () => {
 });
 
 describe('FDP table', () => {
+  it('names the EASA table when the pilot has no own table', async () => {
+    await renderApp({ path: 'tools/max-fdp' });
+    await typeText('Report time', '0800');
+    await chooseOption('Own');
+    expect(await screen.findByText(/not entered your own table. This is EASA table 2/)).toBeOnTheScreen();
+  });
+
   it("saves and selects the pilot's own table", async () => {
     const { api } = await renderApp({ path: 'settings/fdp-table' });
     await typeText('Row 5 max FDP', '1230');

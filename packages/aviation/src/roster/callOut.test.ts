@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { callOutStandby, getStandbyMinutes, undoCallOut } from './callOut';
+import { callOutStandby, createCallOutTitle, getStandbyMinutes, undoCallOut } from './callOut';
 import { createDuty, parseTime } from './tests/builders';
 
 const ZONE = 'Europe/Amsterdam';
@@ -34,6 +34,12 @@ describe('callOutStandby', () => {
 
   it('can be undone', () => {
     expect(undoCallOut(flight, ZONE)).toEqual(STANDBY);
+  });
+
+  it.each(['Airport standby', ''])('restores the note "%s" without the flight number', (note) => {
+    const title = createCallOutTitle('KL1603', createCallOutTitle('KL1601', note));
+    const result = callOutStandby({ ...STANDBY, title: note }, { ...ASSIGNMENT, title }, CONTEXT);
+    expect(undoCallOut(result.flight, ZONE).title).toBe(note);
   });
 
   it('keeps the other days of a block of reserve', () => {

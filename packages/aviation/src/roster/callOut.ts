@@ -2,12 +2,26 @@ import { addCalendarDays, getLocalTime } from '../time';
 import { type CallOut, type Duty, getMinutesBetween, isStandbyType } from './duty';
 import { createAllDayPeriod, getLocalDateRange, getWholeDayRange } from './localDays';
 
-export type CallOutAssignment = Pick<Duty, 'reportAt' | 'endAt' | 'isEndEstimated' | 'sectors'>;
+/** Without `title`, the flight duty has the standby's. */
+export type CallOutAssignment = Pick<Duty, 'reportAt' | 'endAt' | 'isEndEstimated' | 'sectors'> &
+  Partial<Pick<Duty, 'title'>>;
 
 export interface CallOutResult {
   flight: Duty;
   /** New duties for the days of a multi-day standby before the call-out and after the flight. */
   otherDays: Duty[];
+}
+
+const FLIGHT_NUMBER_PREFIX = /^Called out for \S+(?: · |$)/;
+
+/** Returns the standby's note from the `title` of a called-out duty. */
+export function getStandbyNote(title: string): string {
+  return title.replace(FLIGHT_NUMBER_PREFIX, '');
+}
+
+/** Returns the title of a called-out duty whose route is unknown: `flightNo`, then the standby's note in `title`. */
+export function createCallOutTitle(flightNo: string, title: string): string {
+  return [`Called out for ${flightNo}`, getStandbyNote(title)].filter(Boolean).join(' · ');
 }
 
 /**
@@ -70,6 +84,7 @@ export function undoCallOut(duty: Duty, homeTimeZone: string): Duty {
   return {
     ...duty,
     type: standbyType,
+    title: getStandbyNote(duty.title),
     reportAt: standbyStartAt,
     endAt: standbyEndAt,
     isAllDay: [standbyStartAt, standbyEndAt].every(

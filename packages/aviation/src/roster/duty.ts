@@ -55,7 +55,7 @@ export interface DutyPeriod {
 /** The fields that a parsed duty and a stored duty have in common. */
 export interface DutyDetails extends DutyPeriod {
   type: DutyType;
-  /** Free text for a duty without sectors; may be empty. */
+  /** Free text for a duty without sectors; may be empty. A called-out duty keeps its standby's note here. */
   title: string;
   /** The duty spans whole local days of the home base; `endAt` is the midnight after the last day. */
   isAllDay: boolean;

@@ -41,7 +41,11 @@ export interface DutyFormValues {
   /** With sectors, an empty report or end time is estimated. */
   reportTime: string;
   endTime: string;
+  /** The pilot confirms that equal report and end times mean 24 hours. */
+  isFullDay: boolean;
   isAugmented: boolean;
+  /** The duty replaces a standby, whose note `title` holds. */
+  isCalledOut: boolean;
   sectors: SectorFormValues[];
 }
 
@@ -55,6 +59,17 @@ export interface ResolvedTime {
 
 export function isAllDayForm({ type, isAllDay }: Pick<DutyFormValues, 'type' | 'isAllDay'>): boolean {
   return isLeaveType(type) || (isAllDay && type !== 'flight');
+}
+
+/** Whether the form offers `isFullDay`: a timed duty other than a flight has complete and equal times. */
+export function hasEqualDutyTimes(values: DutyFormValues): boolean {
+  if (values.type === 'flight' || isAllDayForm(values)) return false;
+  const reportMinute = parseClockTime(values.reportTime);
+  return reportMinute !== null && reportMinute === parseClockTime(values.endTime);
+}
+
+export function isFullDayForm(values: DutyFormValues): boolean {
+  return values.isFullDay && hasEqualDutyTimes(values);
 }
 
 /** A row with at most a flight number and the suggested departure is not a sector. */
@@ -76,15 +91,19 @@ export function createEmptyDutyValues(date: CalendarDate, firstSector: SectorFor
     timeMode: 'utc',
     reportTime: '',
     endTime: '',
+    isFullDay: false,
     isAugmented: false,
+    isCalledOut: false,
     sectors: [firstSector],
   };
 }
 
 export function createDutyValues(duty: Duty, homeTimeZone: string): DutyFormValues {
   const [firstSector] = duty.sectors;
-  // Two times of day cannot express a duty of 24 hours or more.
-  const spansDays = duty.isAllDay || +duty.endAt - +duty.reportAt >= DAY_MS;
+  const durationMs = +duty.endAt - +duty.reportAt;
+  const isFullDay = duty.type !== 'flight' && !isAllDayForm(duty) && durationMs === DAY_MS;
+  // Two times of day cannot express any other duty of 24 hours or more.
+  const spansDays = duty.isAllDay || (durationMs >= DAY_MS && !isFullDay);
   // An imported event of an unknown type is a flight without sectors, and keeps its days when the type is corrected.
   const isAllDay = isLeaveType(duty.type) || (spansDays && !firstSector);
   const { firstDate, lastDate } = getWholeDayRange(duty, homeTimeZone);
@@ -101,7 +120,9 @@ export function createDutyValues(duty: Duty, homeTimeZone: string): DutyFormValu
     timeMode: 'utc',
     reportTime: hasReportTime ? formatUtcClock(duty.reportAt) : '',
     endTime: hasEndTime ? formatUtcClock(duty.endAt) : '',
+    isFullDay,
     isAugmented: duty.isAugmented,
+    isCalledOut: Boolean(duty.callOut),
     sectors: duty.sectors.map(({ id, flightNo, dep, arr, std, sta, isPositioning }) => ({
       sectorId: id,
       flightNo,
@@ -159,5 +180,8 @@ export function resolveFormTimes(
     times.set(name, { time, timeZone });
     previous = time;
   }
+  const report = times.get('reportTime');
+  if (report && isFullDayForm(values))
+    times.set('endTime', { ...report, time: new Date(+report.time + DAY_MS) });
   return times;
 }

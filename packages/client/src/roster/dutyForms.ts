@@ -27,6 +27,8 @@ import {
   createEmptyDutyValues,
   createSectorValues,
   type DutyFormValues,
+  hasEqualDutyTimes,
+  isFullDayForm,
   resolveFormTimes,
   type TimeFieldName,
   type TimeMode,
@@ -48,6 +50,9 @@ export interface DutyForm extends ActionForm<z.ZodType<DutyEntry, DutyFormValues
   setDate: (date: CalendarDate) => void;
   /** Rewrites the complete times so that they keep their instants. */
   setTimeMode: (timeMode: TimeMode) => void;
+  /** The report and end times are equal, so the form offers `setFullDay`. */
+  hasEqualTimes: boolean;
+  setFullDay: (isFullDay: boolean) => void;
   /** Returns a field's instant in the other time mode, with its weekday: "Tue 07:30L". */
   getTimeHint: (name: TimeFieldName) => string | undefined;
   getTime: (name: TimeFieldName) => Date | undefined;
@@ -72,6 +77,8 @@ const OVERLAP_DIALOG = {
   confirmLabel: 'Save anyway',
   cancelLabel: 'Keep editing',
 };
+
+export const FULL_DAY_DUTY_LABEL = 'The duty lasts exactly 24:00';
 
 export const UNDO_CALL_OUT_DIALOG = {
   title: 'Undo the call-out?',
@@ -145,6 +152,13 @@ function useDutyFields(
         form.setValue(name, formatLocalClock(time, inputZone));
         if (index === 0) form.setValue('date', getLocalTime(time, inputZone).date);
       });
+      // Across a clock change, 24 hours end at another local time, which would be read as a shorter duty.
+      if (isFullDayForm(values)) form.setValue('endTime', form.getValues('reportTime'));
+    },
+    hasEqualTimes: hasEqualDutyTimes(values),
+    setFullDay(isFullDay) {
+      form.setValue('isFullDay', isFullDay, { shouldDirty: true });
+      if (form.formState.isSubmitted) void form.trigger('endTime');
     },
     getTime: (name) => times.get(name)?.time,
     getTimeHint(name) {
@@ -210,11 +224,14 @@ export function useCallOutForm(standby: StoredDuty, onSaved: (duty: Duty) => voi
   const lateEntryStart = new Date(Math.max(+standby.reportAt, +openedAt - MAX_LATE_ENTRY_MS));
   const earliestReportAt = isNextDay ? openedAt : lateEntryStart;
   const form = useDutyFields(
-    () =>
-      createEmptyDutyValues(
+    () => ({
+      ...createEmptyDutyValues(
         getLocalTime(earliestReportAt, 'UTC').date,
         createSectorValues(createId(), findLocation(duties, standby.reportAt, homeBase)),
       ),
+      title: standby.title,
+      isCalledOut: true,
+    }),
     async (entry) => {
       const { flight, otherDays } = callOutStandby(standby, entry, {
         now: new Date(),

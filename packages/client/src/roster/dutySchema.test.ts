@@ -68,6 +68,7 @@ describe('duty schema', () => {
     [{}, ['reportTime', 'endTime']],
     [{ date: '0020-10-30' }, ['date']],
     [{ type: 'standby', reportTime: '06:00', endTime: '06:00' }, ['endTime']],
+    [{ reportTime: '06:00', endTime: '06:00', isFullDay: true }, ['endTime']],
     [{ type: 'sick_leave', lastDate: '2027-10-29' }, ['lastDate']],
     [{ sectors: [createSector('LHR', 'QQQ', '07:00', '08')] }, ['sectors.0.arr', 'sectors.0.sta']],
     [{ reportTime: '08:00', sectors: [createSector('LHR', 'AMS', '07:00', '08:15')] }, ['sectors.0.std']],
@@ -75,6 +76,25 @@ describe('duty schema', () => {
     [{ endTime: '08:00', sectors: [createSector('LHR', 'AMS', '07:00', '08:15')] }, ['endTime']],
   ])('rejects case %#', (values, fields) => {
     expect(listErrorFields(values)).toEqual(fields);
+  });
+
+  it.each([
+    ['06:00', '2027-10-31T06:00Z'],
+    ['14:00', '2027-10-30T14:00Z'],
+  ])('applies isFullDay only to equal times: 06:00 to %s', (endTime, expected) => {
+    const { data } = parseValues({ type: 'standby', reportTime: '06:00', endTime, isFullDay: true });
+    expect(data?.endAt).toEqual(new Date(expected));
+  });
+
+  it.each([
+    [NIGHT_SECTORS, 'Airport standby'],
+    [
+      [{ ...createSectorValues('blank', 'EGLL'), flightNo: 'ba 430' }],
+      'Called out for BA430 · Airport standby',
+    ],
+  ])("keeps the standby's note in called-out duty %#", (sectors, expected) => {
+    const values = { title: 'Airport standby', isCalledOut: true, reportTime: '20:00', endTime: '03:00' };
+    expect(parseValues({ ...values, sectors }).data?.title).toBe(expected);
   });
 
   it('dates a call-out after midnight from its report time alone', () => {
@@ -93,6 +113,7 @@ describe('duty schema', () => {
     { sectors: [createSector('LHR', 'AMS', '00:30', '01:45')] },
     { reportTime: '20:00', sectors: NIGHT_SECTORS },
     { type: 'reserve', isAllDay: true, lastDate: '2027-11-02' },
+    { type: 'standby', reportTime: '06:00', endTime: '06:00', isFullDay: true },
   ])('leaves duty %# and its sector ids unchanged when it is opened and saved', (values) => {
     const entry = parseValues(values).data;
     expect(entry).toBeDefined();

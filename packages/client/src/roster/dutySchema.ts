@@ -1,10 +1,12 @@
 import {
   createAllDayPeriod,
+  createCallOutTitle,
   DAY_MS,
   type Duty,
   ESTIMATED_POST_FLIGHT_MIN,
   ESTIMATED_REPORT_LEAD_MIN,
   findAirport,
+  getStandbyNote,
   HOUR_MS,
   MINUTE_MS,
   parseClockTime,
@@ -42,6 +44,10 @@ const UNKNOWN_FLIGHT_DUTY_MS = 8 * HOUR_MS;
 const TIME_MESSAGE = 'Enter four digits, such as 0630.';
 const AIRPORT_MESSAGE = 'Enter an airport code, such as EGLL or LHR.';
 
+function normalizeFlightNumber(text: string): string {
+  return text.replace(/\s/g, '').toUpperCase();
+}
+
 function readSectors(
   values: DutyFormValues,
   times: Map<TimeFieldName, ResolvedTime>,
@@ -68,7 +74,7 @@ function readSectors(
     if (+sta === +std || +sta - +std > MAX_BLOCK_TIME_MS)
       reportIssue(`${path}.sta`, 'STA must be after STD.');
     previousAt = sta;
-    const flightNo = sector.flightNo.replace(/\s/g, '').toUpperCase();
+    const flightNo = normalizeFlightNumber(sector.flightNo);
     return [{ id: sector.sectorId, flightNo, dep, arr, std, sta, isPositioning: sector.isPositioning }];
   });
 }
@@ -84,6 +90,14 @@ function readAllDayEntry(
     reportIssue('lastDate', 'Enter at most a year at a time.');
   const flags = { isAllDay: true, isAugmented: false, isReportEstimated: false, isEndEstimated: false };
   return { type, title: title.trim(), ...period, ...flags, sectors: [] };
+}
+
+/** A flight number without a route is kept in the title, and so is the note of a called-out standby. */
+function readTitle({ type, title, sectors, isCalledOut }: DutyFormValues, hasSectors: boolean): string {
+  if (hasSectors) return isCalledOut ? getStandbyNote(title) : '';
+  const flightNo = type === 'flight' ? normalizeFlightNumber(sectors[0]?.flightNo ?? '') : '';
+  if (!flightNo) return title.trim();
+  return isCalledOut ? createCallOutTitle(flightNo, title) : flightNo;
 }
 
 function readTimedEntry(
@@ -114,11 +128,9 @@ function readTimedEntry(
   if (lastSta && +endAt - +lastSta > MAX_GROUND_TIME_MS)
     reportIssue('endTime', 'The duty must end after the last STA.');
 
-  // A flight number without a route is kept as the title.
-  const flightNo = values.type === 'flight' ? (values.sectors[0]?.flightNo ?? '') : '';
   return {
     type: values.type,
-    title: sectors.length > 0 ? '' : (flightNo || values.title).trim(),
+    title: readTitle(values, sectors.length > 0),
     reportAt,
     endAt,
     isAllDay: false,

@@ -117,9 +117,10 @@ function describeTimes(duty: Duty, homeTimeZone: string): [string, string] {
   ];
 }
 
-/** Returns the title, unless it only repeats the type, as an imported "Standby" does. */
-export function getDistinctTitle({ title, type }: Duty): string {
-  return title.toLowerCase() === DUTY_TYPE_LABELS[type].toLowerCase() ? '' : title;
+/** Returns the title of a duty without sectors, unless it only repeats the type, as an imported "Standby" does. */
+export function getDistinctTitle({ title, type, callOut, sectors }: Duty): string {
+  const label = DUTY_TYPE_LABELS[callOut?.standbyType ?? type];
+  return sectors.length > 0 || title.toLowerCase() === label.toLowerCase() ? '' : title;
 }
 
 export function describeDutyRow(duty: Duty, homeTimeZone: string): DutyRowText {

@@ -2,6 +2,7 @@ import {
   type CalendarDate,
   createUtcTime,
   createZonedTime,
+  FDP_TABLE_NAMES,
   type FdpTable,
   type FdpTableId,
   findAirport,
@@ -25,6 +26,7 @@ import { formatLocalTime } from './dutyText';
 import { useFdpTable, useHomeBase } from './hooks';
 
 export const MAX_FDP_SECTOR_COUNT = 10;
+const MISSING_TABLE_NAME = `You have not entered your own table. This is ${FDP_TABLE_NAMES.easa}`;
 
 export interface FdpCalculatorInput {
   table: FdpTable;
@@ -100,8 +102,9 @@ export function useFdpCalculator(): FdpCalculator {
   const [today] = useState(() => getLocalTime(new Date(), homeTimeZone).date);
   const [{ tableId, ...changes }, setChanges] = useState<FdpInputChanges>({});
   const table = tableId ? getFdpTable(tableId, customBands) : defaultTable;
+  const isTableMissing = table.id === 'custom' && !customBands?.length;
   const input: FdpCalculatorInput = {
-    table,
+    table: isTableMissing ? { ...table, name: MISSING_TABLE_NAME } : table,
     airportCode: homeBase,
     date: today,
     reportTime: '',

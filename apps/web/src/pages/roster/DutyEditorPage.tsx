@@ -2,6 +2,7 @@ import { type Duty, isLeaveType, MAX_DUTY_TITLE_LENGTH } from '@downroute/aviati
 import {
   DUTY_TYPE_OPTIONS,
   type DutyForm,
+  FULL_DAY_DUTY_LABEL,
   isAllDayForm,
   type StoredDuty,
   useDutyForm,
@@ -78,13 +79,16 @@ function DutyEditor({
     showToast('Duty saved');
   });
   useEffect(() => savedDuty && finishEditing(savedDuty), [savedDuty]);
-  const { type, isAllDay, isAugmented } = form.values;
+  const { type, isAllDay, isFullDay, isAugmented } = form.values;
 
   return (
     <Page title={duty ? 'Edit duty' : 'New duty'} backTo={duty ? `/duties/${duty.id}` : '/roster'}>
       <Form form={form} submitLabel="Save duty">
         <Choice label="Duty type" options={DUTY_TYPE_OPTIONS} value={type} onChange={form.setType} />
         <ScheduleFields form={form} />
+        {form.hasEqualTimes && (
+          <Checkbox label={FULL_DAY_DUTY_LABEL} value={isFullDay} onChange={form.setFullDay} />
+        )}
         {type === 'flight' ? (
           <>
             <SectorList form={form} />

@@ -137,7 +137,12 @@ describe('planImport', () => {
     expect(items.map(({ status }) => status)).toEqual(['unchanged', 'changed']);
     expect(items[1]).toMatchObject({
       conflicts: [],
-      duty: { id: stored[0]?.id, callOut: stored[0]?.callOut, sectors: [{ flightNo: 'KL1603' }] },
+      duty: {
+        id: stored[0]?.id,
+        title: stored[0]?.title,
+        callOut: stored[0]?.callOut,
+        sectors: [{ flightNo: 'KL1603' }],
+      },
     });
   });
 

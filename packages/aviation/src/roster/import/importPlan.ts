@@ -137,6 +137,7 @@ function mergeDuty(parsed: ParsedDuty, previous: Duty | undefined, deriveId: IdD
   // With an unchanged key the file's type is unchanged too, so a different stored type is the pilot's choice.
   if (hasSameKey && previous.type !== parsed.type) return previous;
   if (hasSameKey && parsed.sectors.length === 0) merged.sectors = previous.sectors;
+  if (previous.callOut) merged.title = previous.title;
   if (previous.callOut || previous.source === 'manual') {
     Object.assign(merged, { importKey: previous.importKey, importUid: previous.importUid });
   }

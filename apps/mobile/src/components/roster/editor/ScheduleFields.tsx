@@ -1,9 +1,10 @@
 import { isLeaveType } from '@downroute/aviation';
-import { type DutyForm, isAllDayForm } from '@downroute/client';
+import { type DutyForm, FULL_DAY_DUTY_LABEL, isAllDayForm } from '@downroute/client';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, DateField, ListGroup, Row, SwitchRow } from '../../ui';
+import { Column, DateField, ListGroup, Row, SwitchRow, Text } from '../../ui';
+import { Checkbox } from '../Checkbox';
 import { DutyTimeField } from './DutyTimeField';
 import { TimeModeField } from './TimeModeField';
 
@@ -27,7 +28,7 @@ function DateRangeFields({ form }: { form: DutyForm }): ReactElement {
 }
 
 function TimeFields({ form }: { form: DutyForm }): ReactElement {
-  const { type, date, timeMode } = form.values;
+  const { type, date, timeMode, isFullDay } = form.values;
   const isFlight = type === 'flight';
   return (
     <>
@@ -57,6 +58,15 @@ function TimeFields({ form }: { form: DutyForm }): ReactElement {
           />
         </Column>
       </Row>
+      {form.hasEqualTimes && (
+        <Checkbox
+          label={FULL_DAY_DUTY_LABEL}
+          isChecked={isFullDay}
+          onPress={() => form.setFullDay(!isFullDay)}
+        >
+          <Text variant="small">{FULL_DAY_DUTY_LABEL}</Text>
+        </Checkbox>
+      )}
     </>
   );
 }
