@@ -83,18 +83,18 @@ async def create_private_data(pilot: Pilot, secret: str) -> dict[str, str]:
 
 
 async def create_community_data(app: FastAPI, pilot: Pilot) -> dict[str, str]:
-    friend, stranger = await create_member(app), await create_member(app)
+    peer, blocked_pilot = await create_member(app), await create_member(app)
     posts = {tab: await post_to_airport(pilot, tab) for tab in ("notes", "noise", "spots")}
     posts["topic"] = await post_topic(pilot)
-    posts["reply"] = await post_reply(pilot, await post_topic(friend))
-    await post_reply(friend, posts["topic"], f"Thanks, <@{pilot.id}>")
-    await cast_vote(pilot, await post_topic(friend), 1)
-    await report_post(pilot, await post_topic(friend))
-    procedure = await post_to_airport(friend, "noise")
+    posts["reply"] = await post_reply(pilot, await post_topic(peer))
+    await post_reply(peer, posts["topic"], f"Thanks, <@{pilot.id}>")
+    await cast_vote(pilot, await post_topic(peer), 1)
+    await report_post(pilot, await post_topic(peer))
+    procedure = await post_to_airport(peer, "noise")
     await send_write(pilot, "POST", f"/noise/{procedure['id']}/confirm")
-    for source, target in ((pilot, friend), (friend, pilot)):
+    for source, target in ((pilot, peer), (peer, pilot)):
         await send_write(source, "PUT", f"/pilots/{target.id}/follow")
-    await send_write(pilot, "PUT", f"/pilots/{stranger.id}/block")
+    await send_write(pilot, "PUT", f"/pilots/{blocked_pilot.id}/block")
     await send_write(await create_member(app), "PUT", f"/pilots/{pilot.id}/block")
     return {name: post["id"] for name, post in posts.items()}
 
