@@ -216,6 +216,15 @@ describe('createRunwayDiagram', () => {
     expect(northWestEnd!.y).toBeLessThan(southWestEnd!.y);
   });
 
+  it('places each label of LSZH nearest to its own threshold, although 32 points at 28', () => {
+    const ends = listEnds('LSZH');
+    const nearestIdents = ends.map(({ label }) => {
+      const distances = ends.map(({ threshold }) => Math.hypot(threshold.x - label.x, threshold.y - label.y));
+      return ends[distances.indexOf(Math.min(...distances))]!.ident;
+    });
+    expect(nearestIdents).toEqual(ends.map(({ ident }) => ident));
+  });
+
   it.each(['KORD', 'KATL', 'KDFW', 'KSFO', 'EHAM', 'LTFM'])('keeps the labels of %s apart', (icao) => {
     const labels = listEnds(icao).map(({ label }) => label);
     const overlappingLabels = labels.filter((label) =>

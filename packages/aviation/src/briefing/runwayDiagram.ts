@@ -29,6 +29,7 @@ export const RUNWAY_LABEL_SIZE = { width: 28, height: 15 };
 const LAYOUT_RADIUS = 94;
 const LABEL_GAP = 17;
 const LABEL_STEP = 4;
+const MIN_LABEL_SHIFT = -12;
 const MAX_LABEL_SHIFT = 48;
 const SIDEWAYS_SHIFTS = [0, -4, 4, -8, 8, -14, 14, -22, 22];
 const DEFAULT_LENGTH_M = 1500;
@@ -96,10 +97,21 @@ function getDistanceToSegment(point: Point, [start, end]: Segment): number {
   return Math.hypot(point.x - start.x - fraction * dx, point.y - start.y - fraction * dy);
 }
 
-/** Keeps a label close to its extended centreline, off other labels and, if possible, off runways. */
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/**
+ * Keeps a label close to its extended centreline and off other labels. If possible, it is also off
+ * runways and nearer to `threshold` than to any other runway end.
+ */
 function placeLabel(headingDeg: number, threshold: Point, placedLabels: Point[], segments: Segment[]): Point {
   let best = { label: threshold, cost: Infinity };
-  for (let outward = 0; outward <= MAX_LABEL_SHIFT && outward < best.cost; outward += LABEL_STEP) {
+  for (
+    let outward = MIN_LABEL_SHIFT;
+    outward <= MAX_LABEL_SHIFT && outward < best.cost;
+    outward += LABEL_STEP
+  ) {
     const centerlinePoint = projectPoint(headingDeg + 180, LABEL_GAP + outward, threshold);
     for (const sideways of SIDEWAYS_SHIFTS) {
       const label = projectPoint(headingDeg + 90, sideways, centerlinePoint);
@@ -107,9 +119,16 @@ function placeLabel(headingDeg: number, threshold: Point, placedLabels: Point[],
       const isOnRunway = segments.some(
         (segment) => getDistanceToSegment(label, segment) < RUNWAY_LABEL_SIZE.height,
       );
+      const isNearerOtherEnd = segments
+        .flat()
+        .some((end) => getDistance(label, end) < getDistance(label, threshold));
       const isOutside = Math.hypot(label.x, label.y) > COMPASS_RADIUS;
       const cost =
-        outward + 4 * Math.abs(sideways) + (isOnRunway ? 40 : 0) + (isOnLabel || isOutside ? 1000 : 0);
+        Math.abs(outward) +
+        4 * Math.abs(sideways) +
+        (isOnRunway ? 40 : 0) +
+        (isNearerOtherEnd ? 100 : 0) +
+        (isOnLabel || isOutside ? 1000 : 0);
       if (cost < best.cost) best = { label, cost };
     }
   }
