@@ -7,7 +7,7 @@ export const DATA_CREDITS = [
   {
     subject: 'Abbreviations and Q codes',
     credit:
-      'Terms follow ICAO Doc 8400, FAA JO 7340.2 and other public lists. Categories, order and explanations are model-labelled.',
+      'Terms follow ICAO Doc 8400, FAA JO 7340.2 and other public lists. Categories, order and explanations are model-labelled: an AI model wrote them.',
   },
   {
     subject: 'English word list',

@@ -75,7 +75,7 @@ function listNotamWarnings(
 function listColumnWarnings(columns: WindColumn[], selected: WindColumn): RunwayWarning[] {
   const outdatedLabels = columns.flatMap(({ source }) => (source.isOutdated ? source.label : []));
   return [
-    ...(outdatedLabels.length > 0 ? [{ title: `Outdated wind: ${outdatedLabels.join(', ')}` }] : []),
+    ...(outdatedLabels.length > 0 ? [{ title: `Outdated wind (${outdatedLabels.join(', ')})` }] : []),
     ...selected.assessment.unmatchedNotams.map((notam) => ({
       title: notam.summary,
       message: 'This runway is not in the list.',

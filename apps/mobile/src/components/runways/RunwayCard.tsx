@@ -168,5 +168,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  closureText: { fontWeight: '700' },
+  closureText: { fontWeight: '700', paddingVertical: spacing.sm },
 });

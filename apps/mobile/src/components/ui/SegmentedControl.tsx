@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   label: { fontWeight: '700', flexShrink: 1 },
 });

@@ -78,11 +78,13 @@ function ExportForm(): ReactElement {
         <Text variant="heading">{pilotName}</Text>
         <Text variant="small">{logbookExport.periodText}</Text>
       </HeroCard>
-      <Notice
-        title="Ready to sign"
-        icon="create-outline"
-        message="Each page carries your totals forward, earlier flights included, and has a signature line."
-      />
+      {logbookExport.canExport && (
+        <Notice
+          title="Ready to sign"
+          icon="create-outline"
+          message="Each page carries your totals forward, earlier flights included, and has a signature line."
+        />
+      )}
     </Screen>
   );
 }

@@ -34,6 +34,8 @@ const VIEWS = [
 
 /** From this window width, the header has room for Log from roster, and totals fit beside the flights. */
 const MIN_WIDE_WIDTH = 1000;
+/** Below this window height, as on a phone in landscape, the pages take the room of Log from roster. */
+const MIN_PROMPT_HEIGHT = 500;
 
 function EmptyLogbook(): ReactElement {
   const navigation = useNavigation();
@@ -67,6 +69,7 @@ function UnlockedLogbook(): ReactElement {
   const { logbook, isComplete, loadError } = result;
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('pages');
   const hasEntries = logbook.entries.length > 0;
+  const isPromptShown = !isWide && (view !== 'pages' || height >= MIN_PROMPT_HEIGHT);
   const viewControl = <SegmentedControl label="View" options={VIEWS} value={view} onChange={setView} />;
 
   function renderWithoutEntries(): ReactElement {
@@ -82,7 +85,7 @@ function UnlockedLogbook(): ReactElement {
     <>
       <IncompleteNotice {...result} />
       <FailedEntryNotice />
-      {!isWide && <LogFromRosterButton />}
+      {isPromptShown && <LogFromRosterButton />}
     </>
   );
 

@@ -52,7 +52,7 @@ function DutyEditor({ duty, date }: { duty: StoredDuty | undefined; date?: Calen
               <ListGroup>
                 <SwitchRow
                   title="Augmented crew"
-                  subtitle="No FDP limit is shown for this duty"
+                  subtitle="When on, this duty shows no FDP limit"
                   value={isAugmented}
                   onChange={(value) => form.setValue('isAugmented', value, { shouldDirty: true })}
                 />
