@@ -126,8 +126,8 @@ function placeLabel(headingDeg: number, threshold: Point, placedLabels: Point[],
       const cost =
         Math.abs(outward) +
         4 * Math.abs(sideways) +
-        (isOnRunway ? 40 : 0) +
-        (isNearerOtherEnd ? 100 : 0) +
+        (isOnRunway ? 70 : 0) +
+        (isNearerOtherEnd ? 30 : 0) +
         (isOnLabel || isOutside ? 1000 : 0);
       if (cost < best.cost) best = { label, cost };
     }
