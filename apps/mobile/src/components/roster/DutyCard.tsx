@@ -38,7 +38,7 @@ function Route({ route: { codes, cities } }: Pick<DutyStatus, 'route'>): ReactEl
 
 function SectorLines({ duty }: { duty: Duty }): ReactElement {
   return (
-    <Column gap="xxs">
+    <Column gap="xs">
       {duty.sectors.map((sector, index) => (
         <View key={sector.id} accessible style={styles.sectorLine}>
           <Text variant="mono" color={colors.accent} style={styles.flightNumber}>

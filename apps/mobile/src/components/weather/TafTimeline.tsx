@@ -1,6 +1,6 @@
 import { createTafTimeline, type DecodedTaf } from '@downroute/aviation';
 import { applyOpacity, colors, radii, spacing } from '@downroute/theme';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '../ui';
@@ -16,23 +16,23 @@ const BAR_HEIGHT = 24;
 const OVERLAY_HEIGHT = 18;
 const MARKER_HEIGHT = 18;
 const LABEL_WIDTH = 48;
+/** Below this fraction of the timeline, the dot for now would overlap the aircraft. */
+const MIN_MARKER_DISTANCE = 0.04;
 
 const formatPercent = (fraction: number): DimensionValue => `${fraction * 100}%`;
 
 function Marker({
   position,
   color,
-  isArrival,
+  head,
 }: {
   position: number;
   color: string;
-  isArrival?: boolean;
+  head: ReactNode;
 }): ReactElement {
   return (
     <View style={[styles.marker, { left: formatPercent(position) }]}>
-      <View style={styles.markerHead}>
-        {isArrival ? <Icon name="airplane" size={16} color={color} /> : <View style={styles.nowDot} />}
-      </View>
+      <View style={styles.markerHead}>{head}</View>
       <View style={[styles.markerLine, { backgroundColor: color }]} />
     </View>
   );
@@ -84,9 +84,23 @@ export function TafTimeline({ taf, now, arrivalTime }: TafTimelineProps): ReactE
             </View>
           );
         })}
-        {nowPosition !== undefined && <Marker position={nowPosition} color={colors.text} />}
+        {nowPosition !== undefined && (
+          <Marker
+            position={nowPosition}
+            color={colors.text}
+            head={
+              Math.abs(nowPosition - (arrivalPosition ?? Infinity)) >= MIN_MARKER_DISTANCE && (
+                <View style={styles.nowDot} />
+              )
+            }
+          />
+        )}
         {arrivalPosition !== undefined && (
-          <Marker position={arrivalPosition} color={colors.accent} isArrival />
+          <Marker
+            position={arrivalPosition}
+            color={colors.accent}
+            head={<Icon name="airplane" size={16} color={colors.accent} />}
+          />
         )}
       </View>
       <View style={styles.ticks}>
