@@ -15,7 +15,7 @@ from tests.community.support import (
     post_topic,
     send_action,
 )
-from tests.media.test_media import upload_photo
+from tests.media.support import upload_photo
 from tests.support import Pilot, expect_json
 
 

@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import pytest
-from httpx2 import AsyncClient, Response
+from httpx2 import AsyncClient
 from PIL import Image
 from sqlalchemy import delete, update
 
@@ -14,29 +14,11 @@ from downroute.media.models import MediaFile
 from downroute.media.router import MAX_FILE_BYTES
 from downroute.media.service import get_media_path
 from downroute.media.tasks import delete_unused_media
+from tests.media.support import create_photo, post_media, upload_photo
 from tests.records import build_document, delete_record, put_record, save_record
 from tests.support import Json, Pilot, expect_json
 
 MEBIBYTE = 1024 * 1024
-
-
-def create_photo() -> bytes:
-    output = io.BytesIO()
-    Image.new("RGB", (64, 48), "navy").save(output, "JPEG")
-    return output.getvalue()
-
-
-async def post_media(pilot: Pilot, purpose: str, content: bytes, key: str = "") -> Response:
-    return await pilot.client.post(
-        "/media",
-        data={"purpose": purpose},
-        files={"file": ("photo.jpg", content)},
-        headers={"Idempotency-Key": key} if key else {},
-    )
-
-
-async def upload_photo(pilot: Pilot, purpose: str) -> Json:
-    return expect_json(await post_media(pilot, purpose, create_photo()), 201)
 
 
 def is_stored(context: TaskContext, media: Json) -> bool:

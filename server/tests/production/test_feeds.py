@@ -17,7 +17,7 @@ def list_reports(environment: Environment) -> list[tuple[str, str]]:
 
 
 def test_scheduler_has_a_worker_load_a_feed(environment: Environment, tmp_path: Path) -> None:
-    CliRunner().invoke(cli, ["migrate"], env=environment)
+    assert CliRunner().invoke(cli, ["migrate"], env=environment).exit_code == 0
     metar = f"EGLL {datetime.now(UTC):%d%H%M}Z 24012KT CAVOK 11/06 Q1015"
 
     with run_mock_server() as provider:
@@ -35,7 +35,7 @@ def test_scheduler_has_a_worker_load_a_feed(environment: Environment, tmp_path: 
 
 
 def test_command_loads_a_file(environment: Environment, tmp_path: Path) -> None:
-    CliRunner().invoke(cli, ["migrate"], env=environment)
+    assert CliRunner().invoke(cli, ["migrate"], env=environment).exit_code == 0
     path = tmp_path / "metars.txt"
     path.write_text(f"{METAR}=\nEGKK NIL=")
 

@@ -18,7 +18,7 @@ from tests.community.support import (
     post_topic,
     report_post,
 )
-from tests.media.test_media import upload_photo
+from tests.media.support import upload_photo
 from tests.records import build_document, build_duty, build_log_entry, delete_record, save_record
 from tests.support import PASSWORD, Json, Pilot, create_client, expect_json, register_pilot
 
