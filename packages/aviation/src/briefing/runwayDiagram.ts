@@ -75,7 +75,7 @@ function createSegment(
 function createFitTransform(points: Point[]): (point: Point) => Point {
   const getMiddle = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2;
   const center = { x: getMiddle(points.map(({ x }) => x)), y: getMiddle(points.map(({ y }) => y)) };
-  const radius = Math.max(1, ...points.map(({ x, y }) => Math.hypot(x - center.x, y - center.y)));
+  const radius = Math.max(1, ...points.map((point) => getDistance(point, center)));
   return ({ x, y }) => ({
     x: ((x - center.x) * LAYOUT_RADIUS) / radius,
     y: ((y - center.y) * LAYOUT_RADIUS) / radius,
@@ -106,6 +106,7 @@ function getDistance(first: Point, second: Point): number {
  * runways and nearer to `threshold` than to any other runway end.
  */
 function placeLabel(headingDeg: number, threshold: Point, placedLabels: Point[], segments: Segment[]): Point {
+  const runwayEnds = segments.flat();
   let best = { label: threshold, cost: Infinity };
   for (
     let outward = MIN_LABEL_SHIFT;
@@ -119,9 +120,9 @@ function placeLabel(headingDeg: number, threshold: Point, placedLabels: Point[],
       const isOnRunway = segments.some(
         (segment) => getDistanceToSegment(label, segment) < RUNWAY_LABEL_SIZE.height,
       );
-      const isNearerOtherEnd = segments
-        .flat()
-        .some((end) => getDistance(label, end) < getDistance(label, threshold));
+      const isNearerOtherEnd = runwayEnds.some(
+        (end) => getDistance(label, end) < getDistance(label, threshold),
+      );
       const isOutside = Math.hypot(label.x, label.y) > COMPASS_RADIUS;
       const cost =
         Math.abs(outward) +

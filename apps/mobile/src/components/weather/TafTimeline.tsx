@@ -21,6 +21,10 @@ const MIN_MARKER_DISTANCE = 0.04;
 
 const formatPercent = (fraction: number): DimensionValue => `${fraction * 100}%`;
 
+function isNearArrival(position: number, arrivalPosition: number | undefined): boolean {
+  return arrivalPosition !== undefined && Math.abs(position - arrivalPosition) < MIN_MARKER_DISTANCE;
+}
+
 function Marker({
   position,
   color,
@@ -88,11 +92,7 @@ export function TafTimeline({ taf, now, arrivalTime }: TafTimelineProps): ReactE
           <Marker
             position={nowPosition}
             color={colors.text}
-            head={
-              Math.abs(nowPosition - (arrivalPosition ?? Infinity)) >= MIN_MARKER_DISTANCE && (
-                <View style={styles.nowDot} />
-              )
-            }
+            head={!isNearArrival(nowPosition, arrivalPosition) && <View style={styles.nowDot} />}
           />
         )}
         {arrivalPosition !== undefined && (
