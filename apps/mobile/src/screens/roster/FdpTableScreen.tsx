@@ -66,7 +66,7 @@ function FdpTableEditor(): ReactElement {
         sectors.
       </Text>
       <Row gap="md" align="flex-start">
-        <TableField form={form} name="sectorReductionMin" label="Reduction per sector" />
+        <TableField form={form} name="sectorReductionMin" label="Cut per sector" />
         <TableField form={form} name="floorMin" label="Lowest limit" />
       </Row>
       <Section title="Report time bands">

@@ -38,7 +38,7 @@ function FdpTableEditor(): ReactElement {
     >
       <Form form={form} submitLabel="Save and use" onSuccess={finishEditing}>
         <Grid minimumWidth={140}>
-          <FormField {...durationProps} name="sectorReductionMin" label="Reduction per sector" />
+          <FormField {...durationProps} name="sectorReductionMin" label="Cut per sector" />
           <FormField {...durationProps} name="floorMin" label="Lowest limit" />
         </Grid>
         <Section title="Report time bands">
