@@ -1,5 +1,5 @@
 import { type Clause, findToken } from './clauses';
-import { isPosition } from './details';
+import { isPosition } from './summary/details';
 import { hasClass, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 

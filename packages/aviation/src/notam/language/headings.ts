@@ -2,7 +2,7 @@ import { type Clause, findToken } from './clauses';
 import { PROCEDURE_LABELS } from './faaKeywords';
 import { toTitleCase } from './lexicon';
 import { isUnlisted, markName } from './names';
-import { isBearing } from './senses';
+import { isBearing } from './senses/senses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 

@@ -91,7 +91,7 @@ export function interpretNotamBody({
     summary:
       hasOwnSummary && closures.length === 0
         ? ''
-        : buildSummary({ category, clauses, closures, qCode, procedureStart, runways }),
+        : buildSummary({ first, category, clauses, closures, qCode, procedureStart, runways }),
     category,
     severity: runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode, category, closures),
     runways,

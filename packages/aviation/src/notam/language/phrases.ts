@@ -1,4 +1,4 @@
-import { isBearing, isExceptionNotice } from './senses';
+import { isBearing, isExceptionNotice } from './senses/senses';
 import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 

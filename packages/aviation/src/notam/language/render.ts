@@ -10,8 +10,8 @@ import {
 } from './names';
 import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases';
 import { formatUnit, renderCode, renderNumber } from './quantities';
-import { SENSE_RULES } from './senseRules';
-import type { SenseRule } from './senses';
+import { SENSE_RULES } from './senses/senseRules';
+import type { SenseRule } from './senses/senses';
 import { markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 

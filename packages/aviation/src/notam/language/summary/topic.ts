@@ -1,4 +1,4 @@
-import { describeQCode } from '../../abbreviations/qCodes';
+import { describeQCode } from '../../../abbreviations/qCodes';
 
 /** Subjects that tell no more than the location of the notice does. */
 const GENERIC_SUBJECT_PATTERN = /^Q(?:XX|FA|AF|OA)/;

@@ -1,4 +1,4 @@
-import { interpretNotamBody } from './index';
+import { interpretNotamBody } from '../index';
 
 const interpret = (text: string, qCode?: string) => interpretNotamBody({ text, qCode, locations: ['EDDX'] });
 

@@ -1,8 +1,8 @@
-import { isOutage } from './classify';
-import { findToken } from './clauses';
+import { isOutage } from '../classify';
+import { findToken } from '../clauses';
 import { findAsideEnd, startsDetail, startsGeometry, trimDanglingEnd } from './details';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 export const MAX_SUMMARY_LENGTH = 220;
 const MAX_PREDICATE_LENGTH = 170;

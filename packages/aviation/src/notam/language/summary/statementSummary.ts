@@ -1,21 +1,14 @@
-import { type Clause, containsWord, findToken, skipListMarker } from './clauses';
-import type { StatedClosure } from './closures';
-import { summarizeClosures } from './closureSummary';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses';
 import { buildExcerpt } from './excerpt';
-import { summarizeFlightRestriction, summarizeProcedures } from './faaSummary';
-import { describeHeight, describeVerticalRange } from './heights';
 import { findLead, findLongLead, MAX_LEAD_CLAUSES, uncapitalize } from './lead';
 import { hasPredicate, MAX_LEAD_LENGTH } from './leadText';
-import { summarizeObstacle } from './obstacleSummary';
-import { capitalize } from './render';
-import { BOUNDARY, hasClass, type Token } from './tokens';
+import { BOUNDARY, hasClass, type Token } from '../tokens';
 import { describeEffect, findTextTopic } from './textTopic';
 import { describeCondition, describeRunways, describeSubject, describeTopic, isSpecificQCode } from './topic';
-import type { NotamCategory } from './types';
-import { WordClass } from './wordClasses';
+import type { SummarySource } from './types';
+import { WordClass } from '../wordClasses';
 
-const MAX_SHORT_SUMMARY_LENGTH = 60;
-const MAX_OBSTACLE_LEAD_LENGTH = 70;
+export const MAX_SHORT_SUMMARY_LENGTH = 60;
 /** A lead that only names the publication that changes. */
 const PUBLICATION_PATTERN =
   /^(?:AIP (?!will)[^:]*amend(?:ed|ment)|(?:Local traffic regulations|Flight procedures) amended|Modification of [^:]*AIP[^:]*|Amendments? (?:is|are) made)$/;
@@ -26,24 +19,13 @@ const ACTIVITY_PATTERN =
 
 const OUTAGE_END_PATTERN = /(?:unserviceable|not available|suspended|closed|out of service|not authorised)$/;
 
-export interface SummarySource {
-  category: NotamCategory;
-  clauses: readonly Clause[];
-  closures: readonly StatedClosure[];
-  qCode: string | undefined;
-  /** The token after the heading of an FAA procedure notice. */
-  procedureStart: Token | undefined;
-  /** The runways that the text is about. */
-  runways: readonly string[];
-}
-
 function exemptsMannedAircraft(first: Token, end: Token): boolean {
   const negation = findToken(first, end, ({ raw, next }) => raw === 'NOT' && next.raw.startsWith('AFFECT'));
   return negation !== undefined && containsWord(first, 'MANNED', end);
 }
 
 /** Returns what a later sentence adds to an outage in `summary`, when the summary would mislead without it. */
-function describeLaterWarning(clauses: readonly Clause[], summary: string): string | undefined {
+export function describeLaterWarning(clauses: readonly Clause[], summary: string): string | undefined {
   for (const { first, end, classes } of clauses) {
     if (first.previous === BOUNDARY) continue;
     if (first.raw === 'DO' && first.next.raw === 'NOT' && first.next.next.raw === 'USE') {
@@ -61,16 +43,8 @@ function isCorrection(clauses: readonly Clause[]): boolean {
   return clauses.some(({ classes }, index) => index < MAX_LEAD_CLAUSES && classes & WordClass.Correction);
 }
 
-/** Keeps a short lead, or one that places the obstacle on the aerodrome; any other is mostly geometry. */
-function chooseObstacleSummary(lead: string | undefined, first: Token): string | undefined {
-  const isShort =
-    lead !== undefined && lead.length <= MAX_OBSTACLE_LEAD_LENGTH && !/\d|zone|changed|^AIP/.test(lead);
-  const isPlaced = lead !== undefined && /^Trigger|runway|threshold|taxiway|apron|surface/.test(lead);
-  return isShort || isPlaced ? lead : (summarizeObstacle(first) ?? lead);
-}
-
 /** Adds what happens to the subject that `lead` only names, when later lines tell it. */
-function completeLead(lead: string, { clauses, qCode, runways }: SummarySource): string {
+function completeLead(lead: string, { clauses, qCode }: SummarySource): string {
   if (clauses.length === 1)
     return isCorrection(clauses) && !hasPredicate(lead) ? `Correction: ${lead}` : lead;
   if (PUBLICATION_PATTERN.test(lead)) {
@@ -94,7 +68,7 @@ function followsYear({ previous }: Token): boolean {
 }
 
 /** Summarises a notice whose text has no statement that can stand alone. */
-function summarizeWithoutLead({ clauses, qCode, runways }: SummarySource, first: Token): string {
+export function summarizeWithoutLead({ first, clauses, qCode, runways }: SummarySource): string {
   const triggerEnd = first.raw === 'TRIGGER' ? findToken(first, BOUNDARY, followsYear) : undefined;
   if (triggerEnd) return buildExcerpt(first, triggerEnd);
   const topic = describeTopic(qCode);
@@ -128,42 +102,12 @@ function describeSecondOutage(lead: string, clauses: readonly Clause[]): string 
     : '';
 }
 
-function summarizeText(source: SummarySource, first: Token): string {
-  const { category, clauses } = source;
+/** Summarises a notice by its first statement, or by its topic when no statement can stand alone. */
+export function summarizeStatement(source: SummarySource): string {
+  const { clauses } = source;
   const lead = findLead(clauses);
-  if (category === 'obstacle')
-    return chooseObstacleSummary(lead, first) ?? summarizeWithoutLead(source, first);
-  return lead
+  const summary = lead
     ? completeLead(lead, source) + describeSecondOutage(lead, clauses)
-    : summarizeWithoutLead(source, first);
-}
-
-function isUnlit({ raw, next }: Token): boolean {
-  return raw === 'NOT' && next.raw === 'LGTD';
-}
-
-/** Returns the vertical extent that a short `summary` of an airspace or an obstacle lacks. */
-function describeExtent(summary: string, { category, clauses }: SummarySource, first: Token): string {
-  if (summary.length >= MAX_SHORT_SUMMARY_LENGTH) return '';
-  if (category === 'obstacle')
-    return /\d|service|removed|changed|amended/.test(summary)
-      ? ''
-      : describeHeight(first) + (findToken(first, BOUNDARY, isUnlit) ? ', not lighted' : '');
-  const lacksRange =
-    category === 'airspace' &&
-    clauses.length <= MAX_LEAD_CLAUSES &&
-    !/\d (?:ft|m)|FL\d|surface/.test(summary);
-  return lacksRange ? describeVerticalRange(first) : '';
-}
-
-export function buildSummary(source: SummarySource): string {
-  const { clauses, closures, qCode, procedureStart } = source;
-  const first = clauses[0]?.first ?? BOUNDARY;
-  if (qCode === 'QKKKK' || first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
-  if (closures.length > 0) return capitalize(summarizeClosures(closures, clauses));
-  const restriction = summarizeFlightRestriction(first);
-  if (restriction) return restriction;
-  const procedure = procedureStart && summarizeProcedures(clauses, procedureStart);
-  const summary = capitalize(procedure ?? summarizeText(source, first));
-  return summary + (describeLaterWarning(clauses, summary) ?? describeExtent(summary, source, first));
+    : summarizeWithoutLead(source);
+  return summary + (describeLaterWarning(clauses, summary) ?? '');
 }

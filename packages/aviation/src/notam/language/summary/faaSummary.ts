@@ -1,11 +1,9 @@
-import { isOutage } from './classify';
-import { type Clause, containsWord, findToken } from './clauses';
+import { isOutage } from '../classify';
+import { type Clause, containsWord, findToken } from '../clauses';
 import { buildExcerpt } from './excerpt';
-import { findAirspaceHeading } from './headings';
-import { describeVerticalRange } from './heights';
 import { findLead, uncapitalize } from './lead';
-import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 const MAX_TITLE_LENGTH = 70;
 
@@ -64,13 +62,4 @@ export function summarizeProcedures(clauses: readonly Clause[], start: Token): s
   const effect = (isComplete ? sentence : describeChange(change, hasMinima !== undefined)) ?? sentence;
   if (title.first.raw === 'TAKEOFF' && /^take-?off|^add take/i.test(effect)) return effect;
   return `${buildExcerpt(title.first, titleEnd, MAX_TITLE_LENGTH)}${others}: ${uncapitalize(effect, statement)}`;
-}
-
-/** Summarises `NV..AIRSPACE RENO, NV..TEMPORARY FLIGHT RESTRICTIONS` by its place and its top. */
-export function summarizeFlightRestriction(first: Token): string | undefined {
-  const keyword = findAirspaceHeading(first);
-  const placeEnd = keyword && findToken(keyword, BOUNDARY, ({ raw }) => raw.startsWith('..'));
-  if (!keyword || placeEnd?.next.raw !== 'TEMPORARY' || placeEnd.next.next.raw !== 'FLIGHT') return undefined;
-  const place = keyword.next === placeEnd ? '' : ` (${buildExcerpt(keyword.next, placeEnd)})`;
-  return `Temporary flight restriction${place}${describeVerticalRange(placeEnd)}`;
 }

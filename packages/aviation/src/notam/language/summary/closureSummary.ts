@@ -1,8 +1,8 @@
-import { type Clause, containsWord, findToken, skipListMarker } from './clauses';
-import type { StatedClosure } from './closures';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses';
+import type { StatedClosure } from '../closures';
 import { buildExcerpt, MAX_SUMMARY_LENGTH } from './excerpt';
-import { hasClass, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 const MAX_LISTED_DESIGNATORS = 5;
 const PARKING_WORDS = 'STAND STANDS SPOT SPOTS BAY BAYS GATE GATES APN APRON RAMP PRKG PARKING';

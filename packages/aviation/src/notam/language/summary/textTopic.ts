@@ -1,6 +1,6 @@
-import { containsWord, findToken } from './clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { containsWord, findToken } from '../clauses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 /** A topic applies when the text has one word of each of its lists. The first that applies is taken. */
 const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [

@@ -1,6 +1,6 @@
-import { findToken } from './clauses';
-import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { findToken } from '../clauses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 /** Returns the wording of an ambiguous token in its context, or undefined for its default wording. */
 export type SenseRule = (token: Token) => string | undefined;

@@ -1,5 +1,5 @@
-import { findToken } from './clauses';
-import { isPosition } from './details';
+import { findToken } from '../clauses';
+import { isPosition } from '../summary/details';
 import {
   endsPhrase,
   followsBe,
@@ -27,8 +27,8 @@ import {
   readWeekday,
   type SenseRule,
 } from './senses';
-import { hasClass, hasDigits, isOneOf } from './tokens';
-import { WordClass } from './wordClasses';
+import { hasClass, hasDigits, isOneOf } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 const pluralizeAltitude = pluralize('altitudes');
 const pluralizeDeparture = pluralize('departures');

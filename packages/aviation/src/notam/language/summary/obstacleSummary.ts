@@ -1,8 +1,13 @@
-import { isOutage } from './classify';
-import { findToken } from './clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { isOutage } from '../classify';
+import { findToken } from '../clauses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
+import { describeHeight } from './heights';
+import { findLead } from './lead';
+import { MAX_SHORT_SUMMARY_LENGTH, summarizeWithoutLead } from './statementSummary';
+import type { SummarySource } from './types';
 
+const MAX_OBSTACLE_LEAD_LENGTH = 70;
 const OBSTACLE_NOUNS = `CRANE CRANES MAST MASTS POLE POLES TOWER TOWERS TURBINE TURBINES WINDTURBINE WINDTURBINES WINDMILL
   WINDMILLS WINDFARM WINDPARK FARM ANTENNA ANTENNAS BUILDING BUILDINGS BLDG RIG RIGS CHIMNEY CHIMNEYS STACK PYLON PYLONS
   CABLEWAY PLATFORM TREE TREES SILO BALLOON EQUIPMENT EQPT`;
@@ -58,9 +63,29 @@ function describeState(first: Token): string {
 }
 
 /** Summarises an obstacle by its state and kind, as "Obstacle removed: radio mast". */
-export function summarizeObstacle(first: Token): string | undefined {
+function describeObstacle(first: Token): string | undefined {
   const kind = findObstacleKind(first);
   const state = describeState(first);
   if (kind) return `${state}: ${kind}`;
   return state === 'Obstacle' ? undefined : state;
+}
+
+/** Keeps a short lead, or one that places the obstacle on the aerodrome; any other is mostly geometry. */
+function chooseObstacleSummary(lead: string | undefined, first: Token): string | undefined {
+  const isShort =
+    lead !== undefined && lead.length <= MAX_OBSTACLE_LEAD_LENGTH && !/\d|zone|changed|^AIP/.test(lead);
+  const isPlaced = lead !== undefined && /^Trigger|runway|threshold|taxiway|apron|surface/.test(lead);
+  return isShort || isPlaced ? lead : (describeObstacle(first) ?? lead);
+}
+
+function isUnlit({ raw, next }: Token): boolean {
+  return raw === 'NOT' && next.raw === 'LGTD';
+}
+
+export function summarizeObstacle(source: SummarySource): string {
+  const { first, clauses } = source;
+  const summary = chooseObstacleSummary(findLead(clauses), first) ?? summarizeWithoutLead(source);
+  if (summary.length >= MAX_SHORT_SUMMARY_LENGTH || /\d|service|removed|changed|amended/.test(summary))
+    return summary;
+  return summary + describeHeight(first) + (findToken(first, BOUNDARY, isUnlit) ? ', not lighted' : '');
 }

@@ -1,5 +1,4 @@
-import { findToken } from './clauses';
-import { BOUNDARY, getWordSet, isOneOf, type Token } from './tokens';
+import { BOUNDARY, getWordSet, isOneOf, type Token } from '../tokens';
 
 const HEIGHT_PATTERN = /^[\d.]+(?:FT|M)$/;
 
@@ -55,14 +54,4 @@ export function describeHeight(first: Token): string {
   if (height) return `, height ${height}`;
   const altitude = describeGreatest(first, 'AMSL', findAltitude);
   return altitude ? `, ${altitude} above mean sea level` : '';
-}
-
-/** Returns `, surface to 400 ft above ground level` when the text has exactly one such range. */
-export function describeVerticalRange(first: Token): string {
-  const isRangeDash = ({ raw, text }: Token): boolean => raw === '-' && text === 'to';
-  const dash = findToken(first, BOUNDARY, isRangeDash);
-  if (!dash || dash.previous.raw !== 'SFC' || findToken(dash.next, BOUNDARY, isRangeDash)) return '';
-  const { next: top } = dash;
-  if (top.shape === 'number') return '';
-  return `, surface to ${top.text}${isOneOf(top.next, 'AGL AMSL MSL') ? ` ${top.next.text}` : ''}`;
 }

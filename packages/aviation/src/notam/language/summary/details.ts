@@ -1,7 +1,7 @@
-import { isOutage } from './classify';
-import { findToken } from './clauses';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { isOutage } from '../classify';
+import { findToken } from '../clauses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 const PLACE_NOUNS = 'AIRPORT AERODROME REGION SECTOR DISTRICT RANGE STADIUM';
 const MAX_LINK_INTRODUCTION_TOKEN_COUNT = 4;

@@ -1,13 +1,13 @@
-import { isOutage } from './classify';
-import { type Clause, containsWord, findToken, skipListMarker } from './clauses';
+import { isOutage } from '../classify';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses';
 import { isPosition } from './details';
 import { buildExcerpt } from './excerpt';
-import { isCanadianAerodromeLine } from './headings';
+import { isCanadianAerodromeLine } from '../headings';
 import { findSelfContainedPart, getMaxLeadLength, VAGUE_PATTERN } from './leadText';
-import { isFaaKeyword } from './names';
+import { isFaaKeyword } from '../names';
 import { isCitationLabel, skipCitation } from './references';
-import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
 
 export const MAX_LEAD_CLAUSES = 6;
 const MIN_STATEMENT_WORD_COUNT = 3;
