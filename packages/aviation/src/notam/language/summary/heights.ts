@@ -1,57 +1,132 @@
-import { BOUNDARY, getWordSet, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasDigits, isOneOf, type Token } from '../tokens';
 
-const HEIGHT_PATTERN = /^[\d.]+(?:FT|M)$/;
+/** What a vertical measurement refers to. `height` and `elevation` are labels that state no datum. */
+type Reference = 'ground' | 'height' | 'seaLevel' | 'elevation';
 
-/** False for the digits after a decimal comma or a thousands separator. */
-function isHeight({ raw, previous, isAttached }: Token): boolean {
-  return (
-    HEIGHT_PATTERN.test(raw) && !(isAttached && previous.raw === ',' && previous.previous.shape === 'number')
-  );
+interface Length {
+  /** The number as written. */
+  value: string;
+  unit: 'ft' | 'm';
+  last: Token;
 }
 
-/** Returns the height that the datum `AGL` belongs to: `150FT AGL` or `HGT AGL 150FT`. */
-function findHeight({ previous, next }: Token): Token | undefined {
-  if (isOneOf(previous, 'HGT HEIGHT')) return isHeight(next) ? next : undefined;
-  return isHeight(previous) ? previous : undefined;
+export interface Measurement extends Length {
+  reference: Reference;
 }
 
-/** Returns the value of `HGT: 150FT`, unless a datum follows it. */
-function findLabelledHeight(label: Token): Token | undefined {
-  const value = label.next.raw === ':' ? label.next.next : label.next;
-  return HEIGHT_PATTERN.test(value.raw) && !isOneOf(value.next, 'AMSL MSL') ? value : undefined;
+/** In the order of preference for a summary. */
+const REFERENCE_WORDS: readonly [Reference, string][] = [
+  ['ground', 'AGL GND GROUND'],
+  ['height', 'HGT HEIGHT HIGHT HAUTEUR HAUT ALTURA ALTEZZA VISINA YUKSEKLIGI'],
+  ['seaLevel', 'AMSL MSL ASL'],
+  ['elevation', 'ELEV ELEVATION ALT ALTITUDE NADMORSKA'],
+];
+const REFERENCES: ReadonlyMap<string, Reference> = new Map(
+  REFERENCE_WORDS.flatMap(([reference, words]) => words.split(' ').map((word) => [word, reference] as const)),
+);
+/** Words that may stand between a label and its value, as in `ELEV AT TOP: 900FT`. */
+const LABEL_FILLERS =
+  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CRANE OBST';
+const LENGTH_PATTERN = /^(\d+(?:\.\d+)?)(FT|FEET|M)?$/;
+const FEET_PER_METRE = 3.28;
+
+function isDatum(reference: Reference | undefined): boolean {
+  return reference === 'ground' || reference === 'seaLevel';
 }
 
-function findAltitude({ previous }: Token): Token | undefined {
-  return isHeight(previous) ? previous : undefined;
+function readUnit(word: string): Length['unit'] | undefined {
+  if (word === 'FT' || word === 'FEET') return 'ft';
+  return /^(?:M|MET(?:ER|RE)S?)$/.test(word) ? 'm' : undefined;
 }
 
-/** Returns the greatest of the values that `findValue` reads at `markers`, in the unit of the first value. */
-function describeGreatest(
-  first: Token,
-  markers: string,
-  findValue: (marker: Token) => Token | undefined,
-): string | undefined {
-  let highest: Token | undefined;
-  let hasSeveral = false;
-  const markerSet = getWordSet(markers);
-  for (let token = first; token !== BOUNDARY; token = token.next) {
-    const height =
-      token.shape === 'word' && token.role !== 'foreign' && markerSet.has(token.raw)
-        ? findValue(token)
-        : undefined;
-    if (!height || (highest && highest.raw.endsWith('M') !== height.raw.endsWith('M'))) continue;
-    hasSeveral ||= highest !== undefined && highest.raw !== height.raw;
-    if (!highest || parseFloat(height.raw) > parseFloat(highest.raw)) highest = height;
+/** Reads `150FT`, `150 FT`, `1,500FT` or `13,5M` at `first`. */
+function readLength(first: Token): Length | undefined {
+  const hasComma = first.shape === 'number' && first.next.raw === ',' && first.next.next.isAttached;
+  const digits = hasComma ? first.next.next : first;
+  const [, number, attachedUnit] = LENGTH_PATTERN.exec(digits.raw) ?? [];
+  const unit = number && readUnit(attachedUnit ?? digits.next.raw);
+  if (!number || !unit) return undefined;
+  return {
+    value: hasComma ? `${first.raw},${number}` : number,
+    unit,
+    last: attachedUnit ? digits : digits.next,
+  };
+}
+
+/** Reads a length with its conversion, as `40M/131FT` or `40M (131FT)`, and keeps the feet. */
+function readConvertedLength(first: Token): Length | undefined {
+  const length = readLength(first);
+  if (!length || !isOneOf(length.last.next, '/ ( -')) return length;
+  const conversion = readLength(length.last.next.next);
+  if (!conversion || conversion.unit === length.unit) return length;
+  const [feet, metres] = length.unit === 'ft' ? [length, conversion] : [conversion, length];
+  // `ELEV 120M/90FT AGL` gives two measurements.
+  if (Math.abs(toFeet(metres) / toFeet(feet) - 1) > 0.1) return length;
+  return { ...feet, last: conversion.last.next.raw === ')' ? conversion.last.next : conversion.last };
+}
+
+function toFeet({ value, unit }: Length): number {
+  const number = Number(value.replace(/,(?=\d{3})/, '').replace(',', '.'));
+  return unit === 'm' ? number * FEET_PER_METRE : number;
+}
+
+/** Returns the references of the next values after the label `token`. `ELEV/HGT` announces two values. */
+function addLabel(pending: Reference[], reference: Reference, token: Token): Reference[] {
+  if (isDatum(reference)) return [reference];
+  if (pending.length > 0 && token.previous.raw === '/') return [...pending, reference];
+  const isQualified = isDatum(pending[0]) || token.previous.raw === 'NADMORSKA';
+  return isQualified ? pending : [reference];
+}
+
+/** Tells the label of `RADIUS 50M HGT 90FT` from the suffix of `CRANE 50M HGT`. */
+function startsValue(token: Token): boolean {
+  if (hasDigits(token)) return readLength(token) !== undefined;
+  return REFERENCES.has(token.raw) || isOneOf(token, ': = MAX APRX OF');
+}
+
+/** Reads the heights and elevations from `first` up to but excluding `end`. */
+export function readMeasurements(first: Token, end: Token): Measurement[] {
+  const measurements: Measurement[] = [];
+  const endOffset = end === BOUNDARY ? Infinity : end.offset;
+  let pending: Reference[] = [];
+  for (let token = first; token !== BOUNDARY && token.offset < endOffset; token = token.next) {
+    if (token.shape === 'word' || token.shape === 'symbol') {
+      const label = REFERENCES.get(token.raw);
+      if (label) pending = addLabel(pending, label, token);
+      else if (pending.length > 0 && !isOneOf(token, LABEL_FILLERS)) pending = [];
+      continue;
+    }
+    const length = readConvertedLength(token);
+    const label = pending.shift();
+    if (!length) continue;
+    token = length.last;
+    // In `ELEV AGL 20FT AMSL 500FT`, each datum precedes its value.
+    const suffix = isDatum(label) ? undefined : REFERENCES.get(token.next.raw);
+    const hasSuffix = isDatum(suffix) || (suffix === 'height' && !label && !startsValue(token.next.next));
+    if (hasSuffix) token = token.next;
+    const reference = hasSuffix ? suffix : label;
+    if (reference) measurements.push({ ...length, reference });
   }
-  return highest && `${hasSeveral ? 'up to ' : ''}${highest.text}`;
+  return measurements;
 }
 
-/** Returns how tall the obstacles of the text are, as `, 150 ft above ground level`. */
-export function describeHeight(first: Token): string {
-  const aboveGround = describeGreatest(first, 'AGL', findHeight);
-  if (aboveGround) return `, ${aboveGround} above ground level`;
-  const height = describeGreatest(first, 'HGT HEIGHT', findLabelledHeight);
-  if (height) return `, height ${height}`;
-  const altitude = describeGreatest(first, 'AMSL', findAltitude);
-  return altitude ? `, ${altitude} above mean sea level` : '';
+/** Returns the measurements of the most useful reference that the text gives. */
+export function selectHeights(measurements: readonly Measurement[]): Measurement[] {
+  for (const [reference] of REFERENCE_WORDS) {
+    const heights = measurements.filter((measurement) => measurement.reference === reference);
+    if (heights.length > 0) return heights;
+  }
+  return [];
+}
+
+/** Describes the greatest of `heights`, which share a reference, as `up to 150 ft above ground level`. */
+export function describeHeight(heights: readonly Measurement[]): string | undefined {
+  if (heights.length === 0) return undefined;
+  const highest = heights.reduce((left, right) => (toFeet(right) > toFeet(left) ? right : left));
+  const hasLower = heights.some((height) => height.unit === highest.unit && height.value !== highest.value);
+  const length = `${hasLower ? 'up to ' : ''}${highest.value} ${highest.unit}`;
+  if (highest.reference === 'ground') return `${length} above ground level`;
+  return highest.reference === 'seaLevel'
+    ? `${length} above mean sea level`
+    : `${highest.reference} ${length}`;
 }

@@ -1,91 +1,126 @@
 import { isOutage } from '../classify';
-import { findToken } from '../clauses';
+import { type Clause, containsWord, findToken } from '../clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
-import { describeHeight } from './heights';
-import { findLead } from './lead';
-import { MAX_SHORT_SUMMARY_LENGTH, summarizeWithoutLead } from './statementSummary';
+import { describeHeight, type Measurement, readMeasurements, selectHeights } from './heights';
+import { findObstacleKinds, type ObstacleKind } from './obstacleKinds';
+import { summarizeStatement } from './statementSummary';
 import type { SummarySource } from './types';
 
-const MAX_OBSTACLE_LEAD_LENGTH = 70;
-const OBSTACLE_NOUNS = `CRANE CRANES MAST MASTS POLE POLES TOWER TOWERS TURBINE TURBINES WINDTURBINE WINDTURBINES WINDMILL
-  WINDMILLS WINDFARM WINDPARK FARM ANTENNA ANTENNAS BUILDING BUILDINGS BLDG RIG RIGS CHIMNEY CHIMNEYS STACK PYLON PYLONS
-  CABLEWAY PLATFORM TREE TREES SILO BALLOON EQUIPMENT EQPT`;
-const MODIFIERS = `MOBILE TOWER CRAWLER FIXED LIT WIND TURBINE ANEMOMETRIC MEASURING MEASUREMENT RADIO LINK SMOKE POWER LINE
-  PILING DRILLING CONSTRUCTION MECHANICAL MOORED`;
-const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING';
+/** `other` is an outage of something else, such as a procedure, which the text must tell in its own words. */
+type ObstacleState = 'present' | 'lightOut' | 'markingErased' | 'removed' | 'changed' | 'extended' | 'other';
 
-function findNoun(first: Token, nouns: string): Token | undefined {
-  return findToken(
-    first,
-    BOUNDARY,
-    (token) => token.role !== 'name' && token.role !== 'foreign' && isOneOf(token, nouns),
-  );
+const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'other'>, string>> = {
+  present: '',
+  lightOut: ' light unserviceable',
+  markingErased: ' day marking erased',
+  removed: ' removed',
+  changed: ' data changed',
+  extended: ' notice has a new end date',
+};
+const STATE_WORDS: readonly [ObstacleState, string][] = [
+  ['present', 'ERECTED ERIGE ERIGEE ERIGEES EXIST ADD ADDED'],
+  ['markingErased', 'ERASED'],
+  [
+    'removed',
+    'REMOVE REMOVED DISMANTLED WITHDRAWN DEMOLISHED ELIMINATED DELETE DELETED DEMONTE DEMONTEE SUPPRIME',
+  ],
+  ['changed', 'CHANGED CHG READ MODIFY MODIFICATION UPDATED AMENDED CORRECTED UPDATE LIRE'],
+];
+const STATES: ReadonlyMap<string, ObstacleState> = new Map(
+  STATE_WORDS.flatMap(([state, words]) => words.split(' ').map((word) => [word, state] as const)),
+);
+const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE';
+const MAX_LISTED_KINDS = 3;
+
+/** Returns the start of the French text of a Canadian NOTAM, which only repeats the English. */
+function findTranslationStart(clauses: readonly Clause[]): Token {
+  return clauses.find(({ first }) => first.raw === 'FR' && first.next.raw === ':')?.first ?? BOUNDARY;
 }
 
-/** Returns the kind of the first obstacle that the text names, such as "mobile crane". */
-function findObstacleKind(first: Token): string | undefined {
-  let noun = findNoun(first, OBSTACLE_NOUNS);
-  // A building beside a crane only says where the crane works.
-  if (noun && isOneOf(noun, 'BUILDING BLDG EQUIPMENT EQPT')) noun = findNoun(noun, 'CRANE CRANES') ?? noun;
-  if (!noun) return undefined;
-  while (isOneOf(noun, MODIFIERS) && isOneOf(noun.next, OBSTACLE_NOUNS)) noun = noun.next;
-  let kind = noun.text;
-  for (let token = noun.previous; isOneOf(token, MODIFIERS); token = token.previous)
-    kind = `${token.text} ${kind}`;
-  return kind.toLowerCase();
-}
-
-/** False for `WILL NOT OPR` and `WHEN RWY 09 IS CLSD`, which say when a crane works. */
+/** False for `WILL NOT OPR` and `WHEN RWY 09 IS CLSD`, which say when a crane works, and for `NOT AUTH OBST`. */
 function isEquipmentOutage(token: Token): boolean {
-  return isOutage(token) && token.next.raw !== 'OPR' && !hasClass(token, WordClass.Closed);
-}
-
-function isLightsOut({ raw, previous }: Token): boolean {
-  return raw === 'OUT' && isOneOf(previous, LIGHT_WORDS);
-}
-
-function describeState(first: Token): string {
-  const state = findToken(
-    first,
-    BOUNDARY,
-    (token) =>
-      isEquipmentOutage(token) ||
-      isOneOf(token, 'REMOVED DISMANTLED CHANGED CHG READ ERECTED') ||
-      isLightsOut(token),
+  if (token.raw === 'OUT' && isOneOf(token.previous, LIGHT_WORDS)) return true;
+  if (token.raw === 'HORS') return token.next.raw === 'SERVICE';
+  return (
+    isOutage(token) &&
+    token.next.raw !== 'OPR' &&
+    token.next.next.raw !== 'OBST' &&
+    !hasClass(token, WordClass.Closed)
   );
-  if (!state || state.raw === 'ERECTED') return 'Obstacle';
-  if (isOneOf(state, 'REMOVED DISMANTLED WITHDRAWN')) return 'Obstacle removed';
-  if (!isOutage(state) && !isLightsOut(state)) return 'Obstacle data changed';
-  return findToken(first, state, (token) => isOneOf(token, LIGHT_WORDS))
-    ? 'Obstacle light unserviceable'
-    : 'Obstacle';
 }
 
-/** Summarises an obstacle by its state and kind, as "Obstacle removed: radio mast". */
-function describeObstacle(first: Token): string | undefined {
-  const kind = findObstacleKind(first);
-  const state = describeState(first);
-  if (kind) return `${state}: ${kind}`;
-  return state === 'Obstacle' ? undefined : state;
+/** True for `WILL BE REMOVED` and `NO CHG`, which do not give the present state. */
+function isHypothetical({ previous }: Token): boolean {
+  return isOneOf(previous, 'BE NO NOT');
 }
 
-/** Keeps a short lead, or one that places the obstacle on the aerodrome; any other is mostly geometry. */
-function chooseObstacleSummary(lead: string | undefined, first: Token): string | undefined {
-  const isShort =
-    lead !== undefined && lead.length <= MAX_OBSTACLE_LEAD_LENGTH && !/\d|zone|changed|^AIP/.test(lead);
-  const isPlaced = lead !== undefined && /^Trigger|runway|threshold|taxiway|apron|surface/.test(lead);
-  return isShort || isPlaced ? lead : (describeObstacle(first) ?? lead);
+/** The first word that gives a state decides; without one, the Q code does. */
+function findState(first: Token, end: Token, qCode: string | undefined): ObstacleState {
+  let hasLight = qCode?.startsWith('QOL') ?? false;
+  for (let token = first; token !== end && token.raw !== 'RMK'; token = token.next) {
+    if (token.shape !== 'word') continue;
+    hasLight ||= isOneOf(token, LIGHT_WORDS);
+    const state = STATES.get(token.raw);
+    if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
+    if (!state && isEquipmentOutage(token)) return hasLight ? 'lightOut' : 'other';
+  }
+  if (qCode === 'QOLAS') return 'lightOut';
+  if (qCode === 'QOBCH') return 'changed';
+  return qCode === undefined || /^Q(?:OBCE|..XX)/.test(qCode) ? 'present' : 'other';
 }
 
-function isUnlit({ raw, next }: Token): boolean {
-  return raw === 'NOT' && next.raw === 'LGTD';
+function statesUnlit(token: Token): boolean {
+  const { raw, next } = token;
+  if (raw === 'NOT') return isOneOf(next, 'LGTD LIGHTED LIT');
+  if (raw === 'NIL' || raw === 'NONE')
+    return isOneOf(token.previous.raw === ':' ? token.previous.previous : token.previous, LIGHT_WORDS);
+  return raw === 'UNLIT' || raw === 'UNLIGHTED' || raw === 'UNLGTD';
+}
+
+/** Keeps the subject and each later kind that has a height of its own, since the others only locate it. */
+function selectKinds(kinds: readonly ObstacleKind[], heights: readonly Measurement[]): string[] {
+  const firstOffset = heights[0]?.last.offset ?? Infinity;
+  const lastOffset = heights[heights.length - 1]?.last.offset ?? 0;
+  const names = kinds
+    .filter(({ noun }, index) => index === 0 || (noun.offset > firstOffset && noun.offset < lastOffset))
+    .map(({ name }) => name);
+  const distinct = [...new Set(names)];
+  // "Crane" adds nothing to "tower crane".
+  return distinct.filter((name) => !distinct.some((other) => other !== name && other.includes(name)));
+}
+
+function listKinds(names: readonly string[]): string {
+  return names.length > MAX_LISTED_KINDS ? `${names[0]} and others` : names.join(', ');
+}
+
+function describeState(state: Exclude<ObstacleState, 'other'>, first: Token, end: Token): string {
+  const isPartial = state === 'lightOut' && containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT', end);
+  return isPartial ? ' light partly unserviceable' : HEADINGS[state];
+}
+
+/** Composes the state, the kind and the height, as "Obstacle light unserviceable: mast, height 90 m". */
+function describeObstacle({ first, clauses, qCode }: SummarySource): string | undefined {
+  const end = findTranslationStart(clauses);
+  const isExtension =
+    first.raw === 'REF' || qCode?.endsWith('XX') ? containsWord(first, 'VALIDITY', end) : false;
+  const state = isExtension ? 'extended' : findState(first, end, qCode);
+  if (state === 'other') return undefined;
+  const isStanding = state === 'present' || state === 'lightOut' || state === 'markingErased';
+  const heights = isStanding ? selectHeights(readMeasurements(first, end)) : [];
+  const kinds = findObstacleKinds(first, end);
+  const isCoded = qCode?.startsWith('QO') ?? false;
+  const isDescribed = heights.length > 0 || (isCoded ? kinds.length > 0 : kinds[0]?.noun === first);
+  if (!isDescribed && (state === 'present' || (!isCoded && state === 'changed'))) return undefined;
+  const names = selectKinds(kinds, heights);
+  const isUnlit = state === 'present' && heights.length <= 1 && findToken(first, end, statesUnlit);
+  const details = [listKinds(names), describeHeight(heights), isUnlit && 'not lighted'].filter(Boolean);
+  const isPlural = (state === 'present' || state === 'removed') && (names.length > 1 || kinds[0]?.isPlural);
+  const heading = `Obstacle${isPlural ? 's' : ''}${describeState(state, first, end)}`;
+  return details.length > 0 ? `${heading}: ${details.join(', ')}` : heading;
 }
 
 export function summarizeObstacle(source: SummarySource): string {
-  const { first, clauses } = source;
-  const summary = chooseObstacleSummary(findLead(clauses), first) ?? summarizeWithoutLead(source);
-  if (summary.length >= MAX_SHORT_SUMMARY_LENGTH || /\d|service|removed|changed|amended/.test(summary))
-    return summary;
-  return summary + describeHeight(first) + (findToken(first, BOUNDARY, isUnlit) ? ', not lighted' : '');
+  const isTrigger = source.first.raw === 'TRIGGER' || source.qCode?.endsWith('TT');
+  return (isTrigger ? undefined : describeObstacle(source)) ?? summarizeStatement(source);
 }

@@ -11,14 +11,14 @@ describe('summary', () => {
     ['REF AIP AD 2.19. DME KLO U/S DUE TO MAINT.', 'DME KLO unserviceable'],
     [
       'OBST TOWER LGT (ASR 1000001) 401122N0801122W 900FT (200FT AGL) U/S',
-      'Obstacle: tower light unserviceable',
+      'Obstacle light unserviceable: tower, 200 ft above ground level',
     ],
     ['STAND 4 U/S DUE WIP EXC FOR HEL', 'Stand 4 unserviceable (with exceptions)'],
     [
       'IAP GREEN FLD, SALEM, OR.\nILS RWY 7, AMDT 2...\nVOR RWY 7, ORIG...\nPROCEDURE NA.',
       'ILS runway 7 and 1 more: procedure not authorised',
     ],
-    ['MAST 401122N 0801122W OBST LGT PARTLY U/S', 'Mast obstacle light partly unserviceable'],
+    ['MAST 401122N 0801122W OBST LGT PARTLY U/S', 'Obstacle light partly unserviceable: mast'],
     ['DME KLO ON TEST. DO NOT USE.', 'DME KLO on test, do not use'],
     ['SID KLO 1A NOT AVBL. EXC FOR HEL.', 'SID KLO 1A not available (with exceptions)'],
     ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Obstacle: crane, 200 ft above ground level'],
@@ -78,8 +78,8 @@ describe('summary', () => {
   });
 
   it('uses the Q code for text in another language', () => {
-    expect(interpret('LE BALISAGE DE LA GRUE EST EN PANNE', 'QOLAS').summary).toBe(
-      'Obstacle lights: unserviceable (text not in English)',
+    expect(interpret('LE BALISAGE DE LA PISTE EST EN PANNE', 'QLEAS').summary).toBe(
+      'Runway edge lights: unserviceable (text not in English)',
     );
   });
 
