@@ -1,9 +1,33 @@
-import { summarizeProcedures } from './faaSummary';
-import { describeLaterWarning } from './statementSummary';
+import type { Token } from '../tokens';
+import { summarizeCorrection } from './amendments/correctionSummary';
+import { findLooseHeadingEnd, summarizeFaaProcedure } from './amendments/faaProcedureSummary';
+import { summarizeFaaRoute } from './amendments/faaRouteSummary';
+import { summarizeProcedure } from './amendments/procedureSummary';
+import { summarizeRoute } from './amendments/routeSummary';
+import { summarizeTrigger } from './amendments/triggerSummary';
 import type { SummarySource } from './types';
 
+function isTrigger({ raw, next }: Token): boolean {
+  return raw === 'TRIGGER' || (raw === 'NOTAM' && next.raw === 'TRIGGER');
+}
+
+/** `ROUTE ZNY`, `ZNY ROUTE ZNY` or `NY..ROUTE ZNY`. */
+function mayBeFaaRoute({ raw, next }: Token): boolean {
+  return raw === 'ROUTE' || next.raw === 'ROUTE' || next.raw === '..' || next.next.raw === '..';
+}
+
 /** Summarises a notice that changes a procedure, a route or a publication; undefined for any other. */
-export function summarizeAmendment({ clauses, procedureStart }: SummarySource): string | undefined {
-  const summary = procedureStart && summarizeProcedures(clauses, procedureStart);
-  return summary && summary + (describeLaterWarning(clauses, summary) ?? '');
+export function summarizeAmendment(source: SummarySource): string | undefined {
+  const { first, category, qCode } = source;
+  if (isTrigger(first)) return summarizeTrigger(source);
+  if (category === 'obstacle') return undefined;
+  const procedureStart =
+    source.procedureStart ?? (category === 'procedure' ? findLooseHeadingEnd(first) : undefined);
+  const faaSummary = procedureStart
+    ? summarizeFaaProcedure(procedureStart)
+    : mayBeFaaRoute(first) && summarizeFaaRoute(first);
+  if (faaSummary) return faaSummary;
+  if (category === 'procedure') return summarizeProcedure(source) ?? summarizeCorrection(source);
+  const isRoute = qCode?.startsWith('QAR') || qCode?.startsWith('QAN');
+  return (isRoute ? summarizeRoute(source) : undefined) ?? summarizeCorrection(source);
 }

@@ -16,11 +16,11 @@ describe('summary', () => {
     ['STAND 4 U/S DUE WIP EXC FOR HEL', 'Stand 4 unserviceable (with exceptions)'],
     [
       'IAP GREEN FLD, SALEM, OR.\nILS RWY 7, AMDT 2...\nVOR RWY 7, ORIG...\nPROCEDURE NA.',
-      'ILS runway 7 and 1 more: procedure not authorised',
+      'ILS runway 7 and VOR runway 7: not authorised',
     ],
     ['MAST 401122N 0801122W OBST LGT PARTLY U/S', 'Obstacle light partly unserviceable: mast'],
     ['DME KLO ON TEST. DO NOT USE.', 'DME KLO on test, do not use'],
-    ['SID KLO 1A NOT AVBL. EXC FOR HEL.', 'SID KLO 1A not available (with exceptions)'],
+    ['SID KLO 1A NOT AVBL. EXC FOR HEL.', 'SID KLO 1A not available, except for helicopters'],
     ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Obstacle: crane, 200 ft above ground level'],
     ['ZONE 4 OBST: RADIO MAST ID 77 HGT AGL 200FT', 'Obstacle: radio mast, 200 ft above ground level'],
     ['CRANE 1 90FT AGL, CRANE 2 120FT AGL', 'Obstacle: crane, up to 120 ft above ground level'],
@@ -96,7 +96,7 @@ describe('summary', () => {
 
   it('names the subject of a correction whose text is a table', () => {
     expect(interpret('REF AIP AD 2.24\nLINE 3, COLUMN 2:\nREAD 4 INSTEAD OF 5', 'QPDXX').summary).toBe(
-      'Correction to the published data: standard instrument departure',
+      'SIDs changed',
     );
   });
 

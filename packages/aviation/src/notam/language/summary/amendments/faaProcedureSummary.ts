@@ -1,0 +1,224 @@
+import { findToken } from '../../clauses';
+
+import { PROCEDURE_LABELS } from '../../faaKeywords';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { WordClass } from '../../wordClasses';
+import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
+import { toStatement } from './statements';
+import {
+  describeExceptions,
+  findLabel,
+  joinList,
+  joinSource,
+  joinText,
+  type LabelRule,
+  lowerInitial,
+  removeDuplicates,
+} from './wording';
+
+const MAX_SUMMARY_LENGTH = 120;
+const MAX_HEADING_LENGTH = 120;
+const MAX_EXCEPTION_LENGTH = 70;
+const MAX_TITLE_LENGTH = 100;
+const MAX_EFFECT_LENGTH = 95;
+const MAX_EFFECT_COUNT = 3;
+
+const TITLE_END_PATTERN = /,? (?:AMDT|ORIG)\b.*|[ .:]+$/;
+const TITLE_PATTERN = /\b(?:AMDT|ORIG)\b|\.\.$|^\w+(?: \w+){1,3} (?:DEPARTURE|ARRIVAL)(?: ?\(\w+\))*[.:]?$/;
+const ROUTE_TITLE_PATTERN = /\b(?:DEPARTURE|ARRIVAL)\b(?! PROC)/;
+const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT AUTHORIZED|OTS|U\/S|NOT AVBL)\b/;
+/** The cause of a change, or a remark on the paperwork. */
+const REMARK_PATTERN =
+  /^\(|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
+const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?NOTE ?:/;
+const REASON_PATTERN = /,? DUE TO .*|, [\w-]+ (?:VOR|TACAN|NDB|DME|LOC|LOM|ILS).*/;
+
+/** The part of a procedure that a sentence rewrites. The first that matches is taken. */
+const PARTS: readonly LabelRule[] = [
+  ['obstacle notes', /OBSTACLE NOTES?|\bFROM (?:DER|DEPARTURE END)/],
+  ['notes', /^[^:]*\bNOTES?\b|^FOR INOP|^ATTENTION|HELICOPTER VIS|NOT COINCIDENT/],
+  ['takeoff minimums', /TAKE.?OFF MINIMUMS|STANDARD WITH/],
+  ['alternate minimums', /^ALTERNATE MIN/],
+  ['missed approach', /^(?:\w+ )?MISSED APPROACH/],
+  ['circling minima', /^(?:\w+ FIX MINIMUMS\W+)?CIRCLING\b.*\b(?:MDA|HAA|VIS)/],
+  ['minima', /\b(?:M?DA|HA[TA]|VIS|VISIBILITY|RVR)\b/],
+  ['climb gradient', /MINIMUM CLIMB/],
+  ['route description', /ROUTE DESCRIPTION/],
+  ['minimum safe altitude', /^MSA\b|MINIMUM SAFE ALT/],
+  ['visual descent point', /^VDP\b/],
+  ['terminal route', /^TERMINAL ROUTE/],
+];
+
+/** Parts that are named only when the part that includes them does not change too. */
+const INCLUDING_PARTS: Readonly<Record<string, string>> = {
+  'circling minima': 'minima',
+  'visual descent point': 'minima',
+  'climb gradient': 'takeoff minimums',
+};
+
+interface Sentence {
+  first: Token;
+  end: Token;
+  source: string;
+}
+
+function endsSentence({ raw, shape, next }: Token): boolean {
+  return shape === 'symbol' && raw[0] === '.' && (raw.length > 1 || !next.isAttached || next.raw.length > 1);
+}
+
+/** The title `BAKOL TWO ARRIVAL` can run on into the change without its three dots. */
+function endsRouteTitle({ raw, previous, next }: Token): boolean {
+  const isKind = (raw === 'ARRIVAL' || raw === 'DEPARTURE') && hasClass(previous, WordClass.Numeral);
+  return isKind && (next.raw === ':' || (next.shape === 'word' && !isOneOf(next, 'AMDT ORIG RNAV')));
+}
+
+function listSentences(start: Token): Sentence[] {
+  const sentences: Sentence[] = [];
+  for (let first = start; first !== BOUNDARY;) {
+    const last = findToken(
+      first,
+      BOUNDARY,
+      (token) => endsSentence(token) || (first === start && endsRouteTitle(token)),
+    );
+    const end = last?.next ?? BOUNDARY;
+    if (last !== first) sentences.push({ first, end, source: joinSource(first, end) });
+    first = end.raw === ':' ? end.next : end;
+  }
+  return sentences;
+}
+
+function formatTitle(source: string): string {
+  return source
+    .replace(TITLE_END_PATTERN, '')
+    .replace(/^(?:TAKE.?OFF MINIMUMS AND.*)/, 'departures')
+    .replace(/\bRWY\b/g, 'runway')
+    .replace(
+      /\b(?:OR|AND|DEPARTURE|ARRIVAL|VISUAL|COPTER|CONVERGING|DIVERSE VECTOR AREA|AIRPORT DIAGRAM|OBSTACLE)\b/g,
+      (word) => word.toLowerCase(),
+    );
+}
+
+function describeTitles(sources: readonly string[], maxLength: number): string {
+  const titles = removeDuplicates(sources.map(formatTitle));
+  const text = joinList(titles);
+  if (titles.length === 1 || text.length <= maxLength) return text;
+  if (ROUTE_TITLE_PATTERN.test(sources[0] ?? ''))
+    return `${titles.length} ${text.includes('arrival') ? 'arrivals' : 'departures'}`;
+  const runways = removeDuplicates(titles.map((title) => /runway (\d+[LRC]?)/.exec(title)?.[1] ?? ''));
+  const isListable = runways.length <= 3 && !runways.includes('');
+  return `${titles.length} approaches${isListable ? ` to runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}` : ''}`;
+}
+
+function startsReason({ raw, next }: Token): boolean {
+  return (
+    raw === 'DUE' ||
+    (raw === ',' && /^(?:VOR|TACAN|NDB|DME|LO[CM]|ILS)/.test(next.next.raw) && next.raw.length <= 3)
+  );
+}
+
+function quoteWords(first: Token, end: Token): string {
+  const statement = toStatement(first, end);
+  return statement ? lowerInitial(joinText(statement.first, statement.end), statement.first) : '';
+}
+
+function describeException(exception: Token, end: Token): string {
+  if (RNAV_EXCEPTION_PATTERN.test(joinSource(exception, end))) return RNAV_EXCEPTION;
+  const text = quoteWords(exception, findToken(exception, end, startsReason) ?? end);
+  return text.length <= MAX_EXCEPTION_LENGTH ? ` ${text}` : ' (with exceptions)';
+}
+
+/** Words a sentence that bars or requires something, with its exception. */
+function describeRestriction(first: Token, end: Token): string {
+  const exception = findToken(first, end, (token) => hasClass(token, WordClass.Exception));
+  const cut = findToken(first, exception ?? end, startsReason) ?? exception ?? end;
+  // A transition has the name of a fix or a navaid, which may be spelled like a word.
+  const transitions = /^([A-Z ,]+TRANSITIONS?)\W* (?:NA|NOT AUTHORIZED)\W*$/.exec(
+    joinSource(first, cut),
+  )?.[1];
+  const text = transitions
+    ? `${transitions.replace(/\b(?:AND|TRANSITIONS?)\b/g, (word) => word.toLowerCase()).replace(/, ?/g, ', ')} not authorised`
+    : quoteWords(first, cut).replace(/^(?:departure |arrival )?procedure:? (?=not)/, '');
+  if (!text || text.length > MAX_EFFECT_LENGTH) return 'use restricted';
+  return text + (exception ? describeException(exception, end) : '');
+}
+
+/** Whether the sentence bars or requires something, as opposed to rewording a note or a minimum that does. */
+function isRestriction(source: string, part: string | undefined): boolean {
+  if (/^(?:DISREGARD|DELETE|CHANGE|VDP)|\d ?\/HA[TA]|HELICOPTER VIS/.test(source)) return false;
+  if (part === 'notes' && !NEW_NOTE_PATTERN.test(source)) return false;
+  return OUTAGE_PATTERN.test(source) || (!part && /\bREQUIRED\b/.test(source));
+}
+
+function describeParts(parts: readonly string[]): string {
+  const names = removeDuplicates(parts).filter((part) => !parts.includes(INCLUDING_PARTS[part] ?? ''));
+  return names.length > 0 && names.length <= MAX_EFFECT_COUNT
+    ? `${joinList(names)} changed`
+    : 'procedure changed';
+}
+
+function combineEffects(restrictions: readonly string[], parts: readonly string[]): string {
+  const restriction = removeDuplicates(restrictions).join('; ');
+  const change = describeParts(parts);
+  const isSingle = restrictions.length === 1;
+  if (parts.length === 0)
+    return isSingle || restriction.length <= MAX_EFFECT_LENGTH ? restriction : 'use restricted';
+  const isShort = restriction.length + change.length <= MAX_EFFECT_LENGTH;
+  return isShort ? `${restriction}; ${change}` : `${change}, use restricted`;
+}
+
+function describeEffects(allSentences: readonly Sentence[]): string {
+  const sentences = allSentences.filter(({ source }, index) => index === 0 || !REMARK_PATTERN.test(source));
+  const parts: string[] = [];
+  const restrictions: string[] = [];
+  for (const { first, end, source } of sentences) {
+    const change = source.replace(REASON_PATTERN, '');
+    const part = findLabel(change, PARTS);
+    if (isRestriction(change, part)) {
+      const colon = NEW_NOTE_PATTERN.test(change)
+        ? findToken(first, end, ({ raw }) => raw === ':')
+        : undefined;
+      restrictions.push(describeRestriction(colon?.next ?? first, end));
+    } else if (part) parts.push(part);
+  }
+  const laterSources = allSentences.map(({ source }) => source);
+  if (restrictions.length > 0)
+    return (
+      combineEffects(restrictions, parts) +
+      describeExceptions(laterSources.filter((source) => source.startsWith('EXC')).join(' '))
+    );
+  const [sentence] = sentences;
+  const quote =
+    sentence &&
+    parts.length === 0 &&
+    sentences.length === 1 &&
+    quoteWords(sentence.first, findToken(sentence.first, sentence.end, startsReason) ?? sentence.end);
+  if (quote && quote.length <= MAX_EFFECT_LENGTH) return quote;
+  return describeParts(parts) + describeExceptions(laterSources.join(' '));
+}
+
+/** Returns the token after a heading that `markProcedureHeading` rejects, as `IAP PLANT 4, SALEM OR.` */
+export function findLooseHeadingEnd(first: Token): Token | undefined {
+  if (!isOneOf(first, PROCEDURE_LABELS) && !isOneOf(first.next, PROCEDURE_LABELS)) return undefined;
+  const stop = findToken(
+    first,
+    BOUNDARY,
+    (token) =>
+      token.offset > MAX_HEADING_LENGTH ||
+      (token.raw === '.' && /, (?:[A-Z ]+ )?[A-Z]{2}$/.test(joinSource(first, token))),
+  );
+  return stop?.raw === '.' ? stop.next : undefined;
+}
+
+/** Summarises the text after the heading of an FAA procedure notice: the titles, then the changes. */
+export function summarizeFaaProcedure(start: Token): string | undefined {
+  const sentences = listSentences(start);
+  const titleCount = sentences.findIndex(
+    ({ source }) =>
+      source.length > MAX_TITLE_LENGTH || !TITLE_PATTERN.test(source) || OUTAGE_PATTERN.test(source),
+  );
+  if (titleCount <= 0) return undefined;
+  const titles = sentences.slice(0, titleCount).map(({ source }) => source);
+  const changes = sentences.slice(titleCount);
+  const effects = changes[0]?.first.raw === 'CORRECT' ? 'chart corrected' : describeEffects(changes);
+  return `${describeTitles(titles, MAX_SUMMARY_LENGTH - effects.length)}: ${effects}`;
+}

@@ -1,0 +1,55 @@
+import type { Token } from '../../tokens';
+import { describeExceptions, joinList, joinSource, listMatches } from './wording';
+
+const MAX_AIRWAY_COUNT = 5;
+const AIRWAY = '[A-Z]{1,2}\\d{1,4}R?';
+const HEADING_PATTERN = /^(?:\w{3} )?(?:[A-Z]{2} ?\.\. ?)*ROUTE(?: Z[A-Z]{2})+ ?\. ?/;
+const AIRWAYS_PATTERN = new RegExp(`^${AIRWAY}(?:, ?${AIRWAY})* `);
+const SENTENCE_START_PATTERN = new RegExp(`\\. (?=${AIRWAY}[, ])`);
+/** `SALEM (SLM) VORTAC, OR R-090` or `BAKOL INT, OR`. */
+const POINT =
+  "(?:[A-Z .'/-]+\\((\\w{2,3})\\) [A-Z/]+|([A-Z]{5})(?: INT| WP| FIX)?)(?:, [A-Z]{2})?(?: R-\\d+)?";
+const SEGMENT_PATTERN = new RegExp(`^${POINT} TO ${POINT}[,.]? (.*)`);
+const ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA|MAA)\b/g;
+const PLAIN_ALTITUDE_PATTERN = /^(?:(?:GNSS )?(?:MEA|MOCA|MAA) \d+,? ?)+$/;
+
+export const RNAV_EXCEPTION_PATTERN =
+  /\bEXC(?:EPT)? FOR (?:ACFT|AIRCRAFT) EQUIPPED WITH (?:SUITABLE )?RNAV(?: SYSTEMS?)? WITH GPS/;
+export const RNAV_EXCEPTION = ' except with suitable RNAV and GPS';
+
+function describeEffect(sentences: string): string {
+  const exception = RNAV_EXCEPTION_PATTERN.test(sentences) ? RNAV_EXCEPTION : describeExceptions(sentences);
+  const altitudes = joinList(listMatches(sentences, ALTITUDE_PATTERN));
+  const effects = [
+    /(?<!MEA|MOCA|MCA|MRA) (?:NA|NOT AUTHORIZED)\b/.test(` ${sentences}`) && `not authorised${exception}`,
+    /\bDME REQUIRED/.test(sentences) && `DME required${exception}`,
+    /\bATC ASSIGNED ONLY/.test(sentences) && 'ATC assigned only',
+    altitudes && `${altitudes} changed`,
+  ].filter((effect) => effect);
+  return effects.join('; ') || 'changed';
+}
+
+/** Removes the reason that follows a change: `ABC VOR R-090 UNUSABLE`. */
+function removeReason(change: string): string {
+  return change.replace(/[.,] \w{3} (?:VOR|TACAN|NDB|DME|R-\d).*|\.$/, '');
+}
+
+/** Summarises an FAA notice that opens with `ROUTE ZNY.`; undefined for any other. */
+export function summarizeFaaRoute(first: Token): string | undefined {
+  const source = joinSource(first);
+  const body = source.replace(HEADING_PATTERN, '');
+  if (body === source || !AIRWAYS_PATTERN.test(body)) return undefined;
+  const changes = body.split(SENTENCE_START_PATTERN).map(removeReason);
+  const airways = listMatches(changes.map((change) => AIRWAYS_PATTERN.exec(change)?.[0]).join(' '), /\w+/g);
+  const subject =
+    airways.length > MAX_AIRWAY_COUNT
+      ? 'several airways'
+      : `airway${airways.length > 1 ? 's' : ''} ${joinList(airways)}`;
+  const text = changes.join('. ');
+  const segment = changes.length === 1 ? SEGMENT_PATTERN.exec(text.replace(AIRWAYS_PATTERN, '')) : null;
+  const change = segment?.[5] ?? '';
+  if (!segment || /\b(?:FROM|BEYOND|BELOW|ABOVE|TO)\b|BOUND/.test(change))
+    return `${subject}: ${describeEffect(text).replace('not authorised', 'partly not authorised')}`;
+  const effect = PLAIN_ALTITUDE_PATTERN.test(change) ? change : describeEffect(change);
+  return `${subject} from ${segment[1] ?? segment[2]} to ${segment[3] ?? segment[4]}: ${effect}`;
+}

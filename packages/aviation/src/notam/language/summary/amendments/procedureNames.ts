@@ -1,0 +1,98 @@
+import { joinList, type LabelRule, listLabels, listMatches, removeDuplicates } from './wording';
+
+const MAX_NAMES_LENGTH = 85;
+const MAX_RUNWAY_COUNT = 3;
+
+const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
+/** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
+const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|L)\\)|[/ ]DME| GNSS| CAT[ -]I+)*(?:[ -][A-Z]\\b)?`;
+const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: OR | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
+const RUNWAY = '\\d\\d[LRC]?(?:(?: ?/ ?| AND |, ?)\\d\\d[LRC]?\\b(?![.(]\\d))*\\b';
+const APPROACH_PATTERN = new RegExp(
+  `(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES})`,
+  'g',
+);
+const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTE) ${RUNWAY}`, 'g');
+/** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
+const ROUTE_NAME_PATTERN =
+  /\b(?!RWY|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)[A-Z]{3,5} ?\d[A-Z](?:\/\d?[A-Z])*\b|\b[A-Z]+ (?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)(?= (?:ARR|DEP))/g;
+
+const APPROACH = 'approach';
+const KINDS: readonly LabelRule[] = [
+  ['SID', /\bSIDS?\b|STANDARD (?:INSTRUMENT |INSTR )?DEP/],
+  ['STAR', /\bSTARS?\b|STANDARD (?:INSTRUMENT |INSTR )?ARR/],
+  [APPROACH, /\b(?:IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*)\b/],
+];
+const KINDS_BY_Q_SUBJECT: Readonly<Record<string, string>> = {
+  PA: 'STAR',
+  PD: 'SID',
+  PI: APPROACH,
+  PO: APPROACH,
+  PU: APPROACH,
+};
+
+export interface ProcedureSubject {
+  text: string;
+  /** Whether `text` names each procedure, as opposed to their kind. */
+  isNamed: boolean;
+}
+
+function listRunways(source: string): string[] {
+  return listMatches(listMatches(source, RUNWAY_PATTERN).join(' '), /\d\d[LRC]?/g);
+}
+
+/** Returns ` for runways 09 and 27`, or nothing for a long list. */
+export function describeRunways(source: string): string {
+  const runways = listRunways(source);
+  if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT) return '';
+  return ` for runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
+}
+
+/** Names the approaches runway by runway; undefined when `source` has a runway that none of them accounts for. */
+function nameApproaches(source: string): string | undefined {
+  const typesByRunway = new Map<string, string[]>();
+  for (const match of source.matchAll(APPROACH_PATTERN)) {
+    const runway = (match[2] ?? match[3] ?? '').replace(/ AND /g, ' and ');
+    const type = (match[1] ?? match[4] ?? '').replace(/ OR | AND /g, (word) => word.toLowerCase());
+    typesByRunway.set(runway, removeDuplicates([...(typesByRunway.get(runway) ?? []), type]));
+  }
+  const names = Array.from(typesByRunway, ([runway, types]) => {
+    const noun = types.length > 1 ? 'approaches' : 'approach';
+    return `${joinList(types)} ${noun} runway ${runway}`;
+  });
+  const text = joinList(names);
+  const isComplete = listRunways(source).every((runway) => text.includes(runway));
+  return text && isComplete ? text : undefined;
+}
+
+/** Names the SIDs or STARs; undefined when some are abridged, as in `KLO 1A, 1B`, or stand outside `source`. */
+function nameRoutes(kind: string, source: string, wholeSource: string): string | undefined {
+  const names = listMatches(source, ROUTE_NAME_PATTERN);
+  const isComplete =
+    names.length === listMatches(wholeSource, ROUTE_NAME_PATTERN).length &&
+    !/\b\d[A-Z]\b/.test(source.replace(ROUTE_NAME_PATTERN, ''));
+  return names.length > 0 && isComplete
+    ? `${kind}${names.length > 1 ? 's' : ''} ${joinList(names)}`
+    : undefined;
+}
+
+function pluralizeKind(kind: string): string {
+  return kind === APPROACH ? 'approaches' : `${kind}s`;
+}
+
+/** Names the procedures of `source`, or their kind and runways when the names are many or not recognised. */
+export function findProcedureSubject(
+  source: string,
+  wholeSource: string,
+  qCode = '',
+): ProcedureSubject | undefined {
+  const statedKinds = listLabels(source, KINDS);
+  const approaches = nameApproaches(source);
+  const kind = statedKinds[0] ?? KINDS_BY_Q_SUBJECT[qCode.slice(1, 3)] ?? (approaches && APPROACH);
+  if (!kind) return undefined;
+  const names = kind === APPROACH ? approaches : nameRoutes(kind, source, wholeSource);
+  if (names && names.length <= MAX_NAMES_LENGTH && statedKinds.length <= 1)
+    return { text: names, isNamed: true };
+  const kinds = statedKinds.length > 1 ? statedKinds : [kind];
+  return { text: joinList(kinds.map(pluralizeKind)) + describeRunways(source), isNamed: false };
+}

@@ -1,0 +1,68 @@
+import type { SummarySource } from '../types';
+import {
+  hasForeignText,
+  joinSources,
+  listStatements,
+  quoteHeadline,
+  quoteStatements,
+  type Statement,
+} from './statements';
+import { CHANGE_PATTERN, describeExceptions, joinList, listMatches } from './wording';
+
+const MAX_ROUTE_COUNT = 5;
+/** `A909`, `UL601` or `M/UM860`; not a flight level, a NOTAM number, a radial or a track. */
+const DESIGNATOR_PATTERN = /\b(?:[A-Z]\/)?(?:[UK]?[ABGHJLMNPQRTVWYZ])\d{1,3}[A-Z]?\b(?![/.]\d)/g;
+const CLOSURE_PATTERN = /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|SUSPENDED|KAPALIDIR)\b/;
+const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJUST\w*)\b/;
+const LEVEL_PATTERN = /\bFL ?\d|\d ?(?:FT|M)\b/;
+
+function nameRoutes(designators: readonly string[]): string {
+  if (designators.length === 0) return 'ATS routes';
+  if (designators.length > MAX_ROUTE_COUNT) return 'several ATS routes';
+  return `ATS route${designators.length > 1 ? 's' : ''} ${joinList(designators)}`;
+}
+
+/** Lists the routes before each closure, or those listed under a closure that names none. */
+function listClosedRoutes(statements: readonly Statement[]): string[] {
+  const subjects: string[] = [];
+  let isInList = false;
+  for (const { source } of statements) {
+    const closureIndex = source.search(CLOSURE_PATTERN);
+    const subject = source.slice(0, Math.max(0, closureIndex));
+    if (closureIndex >= 0) isInList = listMatches(subject, DESIGNATOR_PATTERN).length === 0;
+    const alternativeIndex = source.search(ALTERNATIVE_PATTERN);
+    subjects.push(isInList ? source.slice(0, alternativeIndex < 0 ? undefined : alternativeIndex) : subject);
+    if (alternativeIndex >= 0) isInList = false;
+  }
+  return listMatches(subjects.join(' '), DESIGNATOR_PATTERN);
+}
+
+function describeClosure(statements: readonly Statement[], source: string): string | undefined {
+  const designators = listClosedRoutes(statements);
+  if (designators.length === 0) return undefined;
+  const state = /CLSD|CLOSED|KAPALIDIR/.test(source) ? 'closed' : 'not available';
+  const hasSegments = /\b(?:SEGMENTS?|BTN|BETWEEN|PORTION)\b|[A-Z)] ?- ?[A-Z]{3}/.test(source);
+  const scope = /\b(?:FOR|WHEN|IF) /.test(source) ? ' under stated conditions' : '';
+  const limit = describeExceptions(source) || (LEVEL_PATTERN.test(source) ? ' at stated levels' : scope);
+  return `${hasSegments ? 'segments of ' : ''}${nameRoutes(designators)} ${state}${limit}`;
+}
+
+function composeSummary(statements: readonly Statement[], qCode = ''): string | undefined {
+  const source = joinSources(statements);
+  const opening = joinSources(statements.slice(0, 3));
+  if (CLOSURE_PATTERN.test(opening)) return describeClosure(statements, source);
+  const designators = listMatches(source, DESIGNATOR_PATTERN);
+  if (/^CDR\b.*ESTABLISHED/.test(source))
+    return `conditional routes established on ${nameRoutes(designators)}`;
+  if (designators.length === 0 || !CHANGE_PATTERN.test(opening) || qCode.startsWith('QAP')) return undefined;
+  return quoteHeadline(statements) ?? `changes to ${nameRoutes(designators)}`;
+}
+
+/** Summarises a notice about an ATS route in ICAO wording. */
+export function summarizeRoute({ clauses, qCode }: SummarySource): string | undefined {
+  const statements = listStatements(clauses);
+  const quote = quoteStatements(statements);
+  if (quote) return quote;
+  const summary = composeSummary(statements, qCode);
+  return summary && hasForeignText(statements.slice(0, 2)) ? `${summary} (text not in English)` : summary;
+}

@@ -1,0 +1,39 @@
+import { joinList, type LabelRule, listLabels } from './wording';
+
+const MAX_TOPIC_COUNT = 3;
+
+/** The kinds of published data, those that matter most to a flight first. */
+const TOPICS: readonly LabelRule[] = [
+  ['declared distances', /\b(?:DECLARED DIST|TORA|TODA|ASDA)/],
+  ['approach procedures', /\b(?:IA[CP]S?|(?:INSTR\w*|RNP|ILS) AP(?:CH|PROACH))\b/],
+  ['SIDs', /\bSIDS?\b|STANDARD DEP/],
+  ['STARs', /\bSTARS?\b|STANDARD ARR/],
+  ['minimum altitudes', /\b(?:MSA|MOCA|LSALT|(?:MINIMUM|MNM) (?:\w+ )?ALT\w*)\b/],
+  ['frequencies', /\b(?:FREQ\w*|COMM|COMMUNICATION FAC\w*)\b/],
+  ['navigation aids', /\b(?:NAVAIDS?|(?:NAVIGATION|NAV|LANDING) AIDS?|D?VOR|DME|NDB|TACAN|ILS)\b/],
+  ['ATS routes', /\b(?:(?:ATS|RNAV) (?:RTE|ROUTES?)|AWYS?|AIRWAYS?)\b/],
+  ['waypoints', /\b(?:WPTS?|WAYPOINTS?|(?:SIGNIFICANT|REPORTING) POINTS?|N?CRP)\b/],
+  ['airspace', /\b(?:AIRSPACES?|TMA|CTR|CTA|ATZ|TRA|TSA|(?:DANGER|RESTRICTED|PROHIBITED) AREAS?)\b/],
+  ['fire service', /\b(?:RFFS?|ARFF|FIRE ?FIGHTING)\b/],
+  ['fuel', /\b(?:FUEL\w*|AVGAS)\b/],
+  ['operating hours', /\b(?:(?:HR|HRS|HOURS) OF (?:OP|SER)|(?:OPR|OPS|OPERATI\w+|ATS|SERVICE) (?:HR|HOURS))/],
+  ['runway data', /\b(?:PHYSICAL CHARACT|RESA\b|SWY\b|CWY\b|RWY (?:CERT|DATA|STRIP|SLOPE))/],
+  ['pavement strength', /\b(?:PCN|PCR|STRENGTH)\b/],
+  ['lighting', /\b(?:LIGHTING|LGT|LIGHTS|PAPI|ARCAL)\b/],
+  ['taxiways', /\b(?:TWYS?|TAXIWAYS?|TXL|TAXILANES?)\b/],
+  ['aprons', /\b(?:APN|APRONS?|STANDS?|PRKG|PARKING)\b/],
+  ['obstacles', /\b(?:OBST|OBSTACLES?|CRANES?)\b/],
+  ['noise abatement', /\bNOISE\b/],
+  ['weather services', /\b(?:MET|METEOROLOGICAL|WX|METAR|TAF|AWOS)\b/],
+  ['local regulations', /\bLOCAL (?:\w+ )?REG/],
+  ['flight procedures', /\b(?:FLIGHT|FLT) PROC/],
+  ['contact details', /\b(?:TEL|TELEPHONE|PHONE|FAX|E-?MAIL)\b/],
+];
+const CHART_PATTERN = /\b(?:CHARTS?|ADC|VAC|AOC)\b/;
+
+/** Names the kinds of published data that `source` mentions. */
+export function describeTopics(source: string): string | undefined {
+  const topics = listLabels(source, TOPICS);
+  if (topics.length === 0) return CHART_PATTERN.test(source) ? 'charts' : undefined;
+  return joinList(topics.length > MAX_TOPIC_COUNT ? [...topics.slice(0, MAX_TOPIC_COUNT), 'more'] : topics);
+}

@@ -1,0 +1,63 @@
+import { BOUNDARY, type Token } from '../../tokens';
+
+/** A label that applies when its pattern matches the source text. */
+export type LabelRule = readonly [label: string, pattern: RegExp];
+
+/** Joins the source text of the tokens on one line, with a space between a label and its number: `RWY 09`. */
+export function joinSource(first: Token, end: Token = BOUNDARY): string {
+  let text = '';
+  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
+    const isAttached = token.isAttached && (token.shape === 'symbol' || token.previous.shape === 'symbol');
+    text += isAttached || token === first ? token.raw : ` ${token.raw}`;
+  }
+  return text;
+}
+
+/** Joins the plain text of the tokens on one line. */
+export function joinText(first: Token, end: Token): string {
+  let text = '';
+  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
+    text += (text && (token.gap === '\n' ? ' ' : token.gap)) + token.text;
+  }
+  return text;
+}
+
+/** Returns `A`, `A and B` or `A, B and C`. */
+export function joinList(items: readonly string[]): string {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
+}
+
+export function removeDuplicates(items: readonly string[]): string[] {
+  return Array.from(new Set(items));
+}
+
+/** Lists the distinct matches of the global `pattern`. */
+export function listMatches(text: string, pattern: RegExp): string[] {
+  return removeDuplicates(text.match(pattern) ?? []);
+}
+
+export function listLabels(text: string, rules: readonly LabelRule[]): string[] {
+  return rules.filter(([, pattern]) => pattern.test(text)).map(([label]) => label);
+}
+
+export function findLabel(text: string, rules: readonly LabelRule[]): string | undefined {
+  return rules.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** Lower-cases the initial of `text`, which starts at `first`, unless it belongs to a name, an acronym or a date. */
+export function lowerInitial(text: string, first: Token): string {
+  const isCommonWord = (first.role === 'text' || first.role === 'term') && /^[A-Z][a-z]/.test(text);
+  const isProperNoun = /^[A-Z]/.test(first.lexeme.text) && first.lexeme.text !== first.raw;
+  return isCommonWord && !isProperNoun ? text.charAt(0).toLowerCase() + text.slice(1) : text;
+}
+
+export const CHANGE_PATTERN =
+  /\b(?:CHANGE[DS]?|CHG|AMEND\w*|AMD|MODIF\w+|READS?|LIRE|INSTEAD|RPLCD?|REPLACED?|REVISED|CORRECT(?:ED|IONS?)?|INCREASED?|INCR|RAISED|UPDATED?|ADD|INSERT|DELETE|SAYS?|ADJUST\w*)\b/;
+export const OUTAGE_PATTERN =
+  /\b(?:NOT? (?:AVBL|AVAILABLE|AUTH\w*|USABLE|USE|TO BE USED)|U\/S|NA|SUSPEND\w+|WITHDRAWN|UNUSABLE|UNAVAILABLE|UNSERVICEABLE|PROHIBITED|CLSD|CLOSED)\b/;
+
+export function describeExceptions(text: string): string {
+  return /\b(?:EXC|EXCEPT|UNLESS)\b/.test(text) ? ' (with exceptions)' : '';
+}
