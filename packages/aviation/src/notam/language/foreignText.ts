@@ -1,93 +1,155 @@
 import { type Clause, findToken } from './clauses';
-import { isPosition } from './summary/details';
-import { hasClass, isOneOf, markVerbatim, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import {
+  FOREIGN_ENDING_PATTERN,
+  FOREIGN_PARTICLES,
+  FOREIGN_WORDS,
+  LINKING_PARTICLES,
+  SHARED_FUNCTION_WORDS,
+} from './foreignWords';
+import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from './tokens';
+import { FOREIGN_CLOSED_WORDS, WordClass } from './wordClasses';
 
-const WAYPOINT_LENGTH = 5;
-
-/** Canadian NOTAMs repeat their text in French after `FR:`. */
-function startsTranslation({ first }: Clause): boolean {
-  return first.raw === 'FR' && first.next.raw === ':';
+interface LanguageEvidence {
+  /** The number of words that only another language has. */
+  markerCount: number;
+  foreignScore: number;
+  englishFunctionWordCount: number;
+  englishScore: number;
 }
 
-/** These English function words are also common words of other languages. */
-function isEnglishEvidence(token: Token): boolean {
+const IDENTIFIER_LABELS = WordClass.Navaid | WordClass.TaxiwayLabel | WordClass.DesignatorLabel;
+/** Terms that can follow a particle in English text, as in `DE VOR` or `COSTA DEL MAR`. */
+const NAME_FOLLOWERS = WordClass.Navaid | WordClass.Function | WordClass.Month;
+const MAX_PARTICLE_LENGTH = 3;
+const MARKER_WEIGHT = 3;
+const FUNCTION_WORD_WEIGHT = 3;
+/** A shorter unlisted word is more often an identifier or a contraction. */
+const MIN_UNLISTED_LENGTH = 5;
+const MIN_UNLISTED_RUN_LENGTH = 4;
+const MIN_INFLECTED_LENGTH = 9;
+/** An English notice can quote a foreign name, so a clause of it needs this many markers to be foreign. */
+const MIN_EMBEDDED_MARKER_COUNT = 2;
+
+/** A particle after a label or a symbol may be an identifier, as in `NDB DE 350`, and one before a name belongs to it. */
+function isLinkingParticle(token: Token): boolean {
+  const { previous, next } = token;
+  if (previous.shape === 'symbol' || previous === BOUNDARY || hasClass(previous, IDENTIFIER_LABELS))
+    return false;
+  const { form } = next.lexeme;
+  const precedesCommonTerm =
+    (next.shape === 'number' && previous.shape !== 'word') ||
+    ((form === 'contraction' || form === 'acronym') && !hasClass(next, NAME_FOLLOWERS));
+  return precedesCommonTerm && isOneOf(token, LINKING_PARTICLES);
+}
+
+function isForeignMarker(token: Token): boolean {
+  if (token.role !== 'pending') return false;
+  if (token.raw.length <= MAX_PARTICLE_LENGTH) return isLinkingParticle(token);
+  // `LIRE` is also the location code of an Italian airfield.
+  if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
+    return false;
   return (
-    hasClass(token, WordClass.Function | WordClass.Closed) &&
-    !isOneOf(token, 'ON NO DO AS OR IN AN PER VIA FM')
+    isOneOf(token, FOREIGN_WORDS) ||
+    isOneOf(token, FOREIGN_CLOSED_WORDS) ||
+    (token.raw.length >= MIN_INFLECTED_LENGTH && FOREIGN_ENDING_PATTERN.test(token.raw))
   );
 }
 
-/** Italian NOTAMs give their Italian text first, between two labels. */
-function startsItalianText({ first }: Clause): boolean {
-  return first.raw === 'TESTO' && first.next.raw === 'ITALIANO';
+/** Whether a text has a word of a listed language, or so many unlisted words in a row that it may be in another. */
+function hasForeignWords(first: Token): boolean {
+  let unlistedCount = 0;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    const isUnlisted = token.lexeme.form === 'unlisted';
+    if ((isUnlisted || token.classes & WordClass.Foreign) && isForeignMarker(token)) return true;
+    unlistedCount = isUnlisted && token.raw.length > MIN_UNLISTED_LENGTH ? unlistedCount + 1 : 0;
+    if (unlistedCount === MIN_UNLISTED_RUN_LENGTH) return true;
+  }
+  return false;
 }
 
-function isForeignClause({ first, end, classes }: Clause, followsForeignClause: boolean): boolean {
-  let markerCount = 0;
-  let unlistedCount = 0;
-  let englishCount = 0;
-  let otherCount = 0;
+/** Contractions other than `CLSD` count for neither language, since offices use them in both. */
+function collectEvidence(first: Token, end: Token): LanguageEvidence {
+  const evidence = { markerCount: 0, foreignScore: 0, englishFunctionWordCount: 0, englishScore: 0 };
   for (let token = first; token !== end; token = token.next) {
-    // The elided article of `D'APPROCHE`.
-    if (token.next.raw === "'" && token.next.next.isAttached && isOneOf(token, 'D L')) markerCount++;
-    if (token.shape !== 'word' || token.role !== 'pending' || token.raw.length < 2) continue;
+    if (token.shape !== 'word' || token.role !== 'pending') continue;
     const { form } = token.lexeme;
-    if (form !== 'word' && form !== 'name' && hasClass(token, WordClass.Foreign)) markerCount++;
-    else if (form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH) unlistedCount++;
-    else if (form === 'word' || form === 'contraction') {
-      otherCount++;
-      if (!isEnglishEvidence(token)) continue;
-      if (!(classes & WordClass.Foreign)) return false;
-      englishCount++;
+    if (isForeignMarker(token)) {
+      evidence.markerCount++;
+      evidence.foreignScore += MARKER_WEIGHT;
+    } else if (isOneOf(token, FOREIGN_PARTICLES)) {
+      evidence.foreignScore++;
+    } else if (form === 'unlisted' && token.raw.length >= MIN_UNLISTED_LENGTH) {
+      evidence.foreignScore++;
+    } else if (hasClass(token, WordClass.Closed)) {
+      evidence.englishScore += FUNCTION_WORD_WEIGHT;
+    } else if (form === 'word' && !isOneOf(token, SHARED_FUNCTION_WORDS)) {
+      const isFunctionWord = hasClass(token, WordClass.Function);
+      if (isFunctionWord) evidence.englishFunctionWordCount++;
+      evidence.englishScore += isFunctionWord ? FUNCTION_WORD_WEIGHT : 1;
     }
   }
-  const foreignCount = markerCount + unlistedCount;
-  if (otherCount > 3 * foreignCount + 1) return false;
-  // The name of an aerodrome, as the heading `'LE NOM' (ABCD) AD:`.
-  if (
-    end.previous.raw === ':' &&
-    end.previous.previous.raw === 'AD' &&
-    end.previous.previous.previous.raw === ')'
-  )
-    return false;
-  // Place names after a list of positions are no sign of another language.
-  if (!followsForeignClause && isPosition(first)) return false;
-  if (markerCount >= 3 && markerCount > 2 * englishCount && unlistedCount > 0) return true;
-  if (englishCount > 0) return false;
-
-  if (followsForeignClause) return otherCount < 2 || 2 * foreignCount >= otherCount;
-  if (markerCount > 0)
-    return (
-      foreignCount >= 2 &&
-      (foreignCount >= otherCount || (unlistedCount >= 4 && 2 * foreignCount >= otherCount))
-    );
-
-  return unlistedCount >= 3 && unlistedCount > 3 * otherCount;
+  return evidence;
 }
 
-function hasUnlistedWord({ first, end }: Clause): boolean {
-  return findToken(first, end, ({ lexeme }) => lexeme.form === 'unlisted') !== undefined;
+function isForeign({ markerCount, foreignScore, englishScore }: LanguageEvidence): boolean {
+  return markerCount > 0 && foreignScore > englishScore;
+}
+
+function endsSentenceWithWord({ first, end }: Clause): boolean {
+  const fullStop = findToken(first, end, ({ raw, next }) => raw === '.' && next === end);
+  return fullStop?.previous.shape === 'word';
+}
+
+/** A label such as `ALTITUDE:` is spelled alike in several languages, so only a sentence counts as English. */
+function isEnglish(clause: Clause, evidence: LanguageEvidence): boolean {
+  const { markerCount, englishFunctionWordCount, foreignScore, englishScore } = evidence;
+  if (markerCount > 0 || englishScore <= 2 * foreignScore) return false;
+  return englishFunctionWordCount > 0 || (foreignScore === 0 && endsSentenceWithWord(clause));
 }
 
 function markClause({ first, end }: Clause): void {
   for (let token = first; token !== end; token = token.next) markVerbatim(token, 'foreign');
 }
 
-/** Keeps clauses in another language as written: their words are not English contractions. */
-export function markForeignText(clauses: readonly Clause[]): void {
+/** Canadian NOTAMs repeat their text in French after `FR:`, and Italian ones give their Italian text first. */
+function startsTranslation({ first }: Clause): boolean {
+  return first.raw === 'TESTO' || (first.raw === 'FR' && first.next.raw === ':');
+}
+
+/** Marks the clauses that a label assigns to another language, and returns whether there are any. */
+function markLabeledTranslation(clauses: readonly Clause[]): boolean {
   let isTranslation = false;
-  let isForeign = false;
-  let hasForeignClause = false;
+  let hasTranslation = false;
   for (const clause of clauses) {
-    isTranslation ||= startsTranslation(clause) || startsItalianText(clause);
-    isTranslation &&= clause.first.raw !== 'ENGLISH';
-    isForeign = isTranslation || isForeignClause(clause, isForeign);
-    if (isForeign) markClause(clause);
-    hasForeignClause ||= isForeign && !isTranslation;
+    isTranslation = startsTranslation(clause) || (isTranslation && clause.first.raw !== 'ENGLISH');
+    if (isTranslation) markClause(clause);
+    hasTranslation ||= isTranslation;
   }
-  // Short clauses show too little of their language, so they follow the rest of a text without any English.
-  const isEnglishAbsent =
-    hasForeignClause && !clauses.some(({ first, end }) => findToken(first, end, isEnglishEvidence));
-  if (isEnglishAbsent) clauses.filter(hasUnlistedWord).forEach(markClause);
+  return hasTranslation;
+}
+
+/** A clause such as `PSN: ...` shows no language, so it has that of the clause before it. */
+function markAllButEnglishClauses(clauses: readonly Clause[]): void {
+  let isInForeignText = true;
+  for (const clause of clauses) {
+    const evidence = collectEvidence(clause.first, clause.end);
+    isInForeignText = isForeign(evidence) || (isInForeignText && !isEnglish(clause, evidence));
+    if (isInForeignText) markClause(clause);
+  }
+}
+
+function markEmbeddedForeignClauses(clauses: readonly Clause[]): void {
+  for (const clause of clauses) {
+    const evidence = collectEvidence(clause.first, clause.end);
+    if (evidence.markerCount >= MIN_EMBEDDED_MARKER_COUNT && isForeign(evidence)) markClause(clause);
+  }
+}
+
+/** Keeps text in another language as written: its words are not English contractions. */
+export function markForeignText(clauses: readonly Clause[]): void {
+  const first = clauses[0]?.first ?? BOUNDARY;
+  if (markLabeledTranslation(clauses) || !hasForeignWords(first)) return;
+  const evidence = collectEvidence(first, BOUNDARY);
+  if (isForeign(evidence) || evidence.englishScore === 0) markAllButEnglishClauses(clauses);
+  else markEmbeddedForeignClauses(clauses);
 }
