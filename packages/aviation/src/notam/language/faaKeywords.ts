@@ -1,12 +1,59 @@
 import { isFaaKeyword } from './names';
 import { capitalize } from './render';
-import { BOUNDARY, isOneOf, type Token } from './tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
+import { WordClass } from './wordClasses';
 
 export const PROCEDURE_LABELS = 'IAP SID STAR ODP VFP SPECIAL CHART';
+const MAX_RAMP_NAME_LENGTH = 5;
 
 /** `APRON GA RAMP` and `APRON TERMINAL 7 RAMP`. */
-function namesRamp({ next }: Token): boolean {
-  return next.raw === 'RAMP' || next.next.raw === 'RAMP';
+function namesRamp(first: Token): boolean {
+  let token = first;
+  for (let count = 0; count < MAX_RAMP_NAME_LENGTH; count++, token = token.next) {
+    if (token.shape === 'symbol' || hasClass(token, WordClass.Function | WordClass.Closed)) return false;
+    if (token !== first && isOneOf(token, 'RAMP APN APRON PAD')) return true;
+  }
+  return false;
+}
+
+/** Returns the token after the brackets that `token` opens, or `token` if it opens none. */
+function skipBrackets(token: Token): Token {
+  if (token.raw !== '(') return token;
+  let last = token;
+  while (last !== BOUNDARY && last.raw !== ')') last = last.next;
+  return last.next;
+}
+
+/** Punctuates `CRANE (ASN 1) 401122N0751122W (1NM N ABC) 420FT (150FT AGL) LGTD NOT FLAGGED`. */
+function punctuateObstacle(keyword: Token): void {
+  let position = keyword;
+  while (position !== BOUNDARY && position.role !== 'coordinate') position = position.next;
+  let positionEnd = position;
+  while (positionEnd.role === 'coordinate') positionEnd = positionEnd.next;
+  const elevation = skipBrackets(positionEnd);
+  const height = isOneOf(elevation.next, 'MSL AMSL') ? elevation.next.next : elevation.next;
+  if (height.raw !== '(' || (elevation.raw !== 'UNKNOWN' && !elevation.raw.endsWith('FT'))) return;
+  if (position.previous.raw === ')') position.gap = ' at ';
+  elevation.gap = ', elevation ';
+  elevation.text = elevation.text.toLowerCase();
+  const status = skipBrackets(height);
+  if (status.shape !== 'word' || status.gap !== ' ') return;
+  status.gap = ', ';
+  if (status.next.raw === 'NOT') status.next.gap = ', ';
+}
+
+/** Rewords `AD AP ALL SFC` and `AD AP RVR ALL`. */
+function rewordAerodromeSubject(subject: Token): void {
+  const { previous, next } = subject;
+  if (subject.raw === 'ALL' && next.raw === 'SFC') {
+    previous.gap = '';
+    subject.gap = ', ';
+    next.text = 'surfaces';
+  } else if (subject.raw === 'RVR' && next.raw === 'ALL') {
+    previous.gap = '';
+    subject.gap = ': all ';
+    next.gap = next.text = '';
+  }
 }
 
 /** Rewords the keyword that opens an FAA notice: `TWY ALL` and the headings `OBST`, `NAV`, `COM` and `SVC`. */
@@ -14,6 +61,8 @@ function rewordKeyword(keyword: Token): void {
   const { next } = keyword;
   if (keyword.raw === 'SECURITY' && next.raw === 'SPECIAL') keyword.text += ':';
   if (!isFaaKeyword(keyword)) return;
+  if (keyword.raw === 'OBST') punctuateObstacle(keyword);
+  if (keyword.raw === 'AD' && next.raw === 'AP') rewordAerodromeSubject(next.next);
   if (next.raw === 'ALL' && isOneOf(keyword, 'RWY TWY APRON')) {
     keyword.text = `all ${keyword.text.toLowerCase()}s`;
     next.gap = next.text = '';

@@ -3,12 +3,14 @@ import { MONTH_NAMES, WEEKDAY_NAMES } from '../../time/format';
 import {
   ACRONYMS,
   AMBIGUOUS_TERMS,
+  COUNTABLE_TERMS,
   EXPANDED_TERMS,
   EXTRA_WORDS,
   LITERALS,
   PROPER_NAMES,
   WORDINGS,
 } from './terms';
+import { findCorrectSpelling } from './misspellings';
 import type { WordRules } from './render';
 import type { SentenceStartRule } from './sentenceStarts';
 import { listStems } from './stems';
@@ -109,8 +111,10 @@ function readPlural(word: string, forms: Tables['forms']): Reading | undefined {
   if (word.length < 4 || !word.endsWith('S')) return undefined;
   const { form, text, abbreviation } = readSpelling(word.slice(0, -1), forms);
   if (form === 'acronym') return { form, text: `${text}s`, abbreviation };
-  if (form !== 'contraction') return undefined;
-  if (/(?:s|ed|craft)$/.test(text)) {
+  const isCountable =
+    word.length > MIN_UNLISTED_CONTRACTION_LENGTH || splitWords(COUNTABLE_TERMS).includes(word.slice(0, -1));
+  if (form !== 'contraction' || !isCountable) return undefined;
+  if (/(?:s|ed|craft|equipment|information)$/.test(text)) {
     return { form, text, abbreviation };
   }
   const plural = text.replace(/([^aeo])y$/, '$1ie').replace(/(ch|sh|x)$/, '$1e');
@@ -147,13 +151,15 @@ export function isCompoundTerm(text: string): boolean {
 
 function createLexeme(word: string, key: string | number): Lexeme {
   tables ??= buildTables();
-  const { form, text, abbreviation } = readSpelling(word, tables.forms);
+  const reading = readSpelling(word, tables.forms);
+  const correction = reading.form === 'unlisted' ? findCorrectSpelling(word) : undefined;
+  const { form, text, abbreviation } = correction ? readSpelling(correction, tables.forms) : reading;
   const lexeme = {
     raw: word,
     form,
     text,
     abbreviation,
-    classes: tables.classes.get(word) ?? 0,
+    classes: tables.classes.get(correction ?? word) ?? 0,
     rules: undefined,
     sentenceStartRule: undefined,
   };

@@ -1,13 +1,18 @@
-import { isBearing, isExceptionNotice } from './senses/senses';
-import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
+import { COLLOCATION_RULES } from './collocations';
+import { GEOMETRY_RULES } from './geometryPhrases';
+import { isExceptionNotice } from './senses/senses';
+import { hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
+
+export { rewordBearing, rewordHeightRange } from './geometryPhrases';
 
 /** Adds the small words and punctuation that the telegraphic style leaves out around `token`. */
 export type PhraseRule = (token: Token) => void;
 
 const SNOW_OBSTRUCTIONS = 'SNOWBANKS SNOWDRIFTS SNOWPILES BERMS DRIFTS WINDROWS';
+const WORK_KINDS = `CONST SN SNOW GRASS MOWING OPN SFC HVY RESURFACING SURVEYING PAINTING STEEL RUBBER LINE CRACK
+  TRENCHING EXCAVATION ELECTRICAL SWEEPING PAVEMENT`;
 const SURFACE_REMARKS = 'DEICED PLOWED SWEPT SANDED SCARIFIED BA REMAINDER OBS';
-const HEIGHT_PATTERN = /^(?:[\d.]+(?:FT|M)|FL\d+|UNL)$/;
 
 function omit(token: Token): void {
   token.gap = token.text = '';
@@ -68,32 +73,43 @@ const pluralizeLabel: PhraseRule = (label) => {
   if (isList || isRange || isCollective) label.text += 's';
 };
 
-/** `SFC-400FT` and `3000FT AMSL-FL100`. */
-export const rewordHeightRange: PhraseRule = (dash) => {
-  const { previous, next } = dash;
-  if (next.shape === 'symbol' || previous.role === 'coordinate' || previous.role === 'time') return;
-  if (!HEIGHT_PATTERN.test(next.raw) && !isOneOf(next.next, 'FT M')) return;
-  if (!isOneOf(previous, 'SFC GND AMSL AGL MSL') && !/^(?:\d+FT|FL\d+)$/.test(previous.raw)) return;
-  if (dash.gap === '\n') return;
-  dash.gap = next.gap = ' ';
-  dash.text = 'to';
+/** `TWY A WIP GRASS CUTTING` has a subject, and then the kind of work. */
+const punctuateWork: PhraseRule = (work) => {
+  const { previous, next } = work;
+  if (next.gap !== ' ' || !isOneOf(next, WORK_KINDS)) return;
+  const hasSubject =
+    previous.shape !== 'symbol' && previous.shape !== 'boundary' && !hasClass(previous, WordClass.Function);
+  if (hasSubject && work.gap === ' ' && !hasClass(previous, WordClass.Closed)) work.gap = ': ';
+  next.gap = ', ';
 };
 
-/** `RAMP WIP CONST EAST SHOULDER`. */
+/** `WIP CONST EAST SHOULDER`. */
 const rewordConstructionWork: PhraseRule = (construction) => {
   const { previous, next } = construction;
-  if (previous.raw !== 'WIP') return;
-  const subject = previous.previous;
-  if (
-    previous.gap === ' ' &&
-    subject.shape !== 'symbol' &&
-    subject.raw !== 'DUE' &&
-    !hasClass(subject, WordClass.Function)
-  )
-    previous.gap = ': ';
+  if (previous.raw !== 'WIP' || next.raw === 'OF') return;
   previous.text = `construction ${previous.text}`;
   omit(construction);
   if (next.gap === ' ' && next.shape === 'word' && !hasClass(next, WordClass.Function)) next.gap = ', ';
+};
+
+/** `CLSD LGTD AND BARRICADED`. */
+const separateMarkingStatus: PhraseRule = (barricaded) => {
+  const { previous } = barricaded;
+  const first = previous.raw === 'AND' && previous.previous.raw === 'LGTD' ? previous.previous : barricaded;
+  const lead = first.previous;
+  if (first.gap !== ' ' || lead.shape === 'symbol' || hasClass(lead, WordClass.Function)) return;
+  if (first !== barricaded || hasClass(lead, WordClass.Closed) || lead.raw === 'ADJ') first.gap = ', ';
+};
+
+const rewordLight: PhraseRule = (light) => {
+  const { previous, next } = light;
+  // In `SIGN FOR RWY 09 LGT U/S`, the light is the sign's.
+  const label = findLabel(previous);
+  if (next.raw === 'U/S' && light.gap === ' ' && label?.previous.raw === 'FOR') light.gap = ': ';
+  if (next.raw !== "'" || next.next.raw !== 'D') return;
+  light.text = 'lighted';
+  omit(next);
+  omit(next.next);
 };
 
 const joinPredicate: PhraseRule = (predicate) => {
@@ -103,6 +119,8 @@ const joinPredicate: PhraseRule = (predicate) => {
 };
 
 export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
+  ...COLLOCATION_RULES,
+  ...GEOMETRY_RULES,
   CLSD: joinPredicate,
   'U/S': (token) => {
     joinPredicate(token);
@@ -118,24 +136,8 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     if (next.raw === '-' && next.isAttached && next.next.lexeme.form === 'word')
       next.gap = next.next.gap = ' ';
   },
-  PSN: (token) => {
-    const { previous, next } = token;
-    const followsSubject = previous.raw === 'OPR' || isOneOf(previous, 'OPERATING ERECTED CRANE');
-    if (followsSubject && token.gap === ' ' && next.shape === 'code') token.gap = ' at ';
-  },
-  ARP: (token) => {
-    const distance = token.previous.role === 'identifier' ? token.previous.previous : token.previous;
-    if (distance.raw.endsWith('NM') && distance.next.gap === ' ') distance.next.gap = ' from ';
-  },
   FLT: (token) => {
     if (token.previous.raw === 'FLT' && token.lineBreakCount > 0) token.gap = '; ';
-  },
-  LGT: (token) => {
-    const { next } = token;
-    if (next.raw !== "'" || next.next.raw !== 'D') return;
-    token.text = 'lighted';
-    omit(next);
-    omit(next.next);
   },
   DER: (token) => {
     if (token.next.raw === 'RWY') token.text = 'departure end of';
@@ -153,15 +155,13 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   RTHL: shortenRunwayTerm,
   RTZL: shortenRunwayTerm,
   CONST: rewordConstructionWork,
+  WIP: punctuateWork,
+  BARRICADED: separateMarkingStatus,
+  LGT: rewordLight,
   PPR: ({ previous, next }) => {
     if (!isExceptionNotice(previous)) return;
     previous.gap = ' with ';
     if (next.shape === 'number' && next.gap === ' ') next.gap = ' on ';
-  },
-  RADIUS: ({ previous, next }) => {
-    const followsDistance = hasDigits(previous) || isOneOf(previous, 'NM KM M');
-    const precedesPosition = isOneOf(next, 'PSN COORD') || /^\d{4,}[\d.,]*[NS]/.test(next.raw);
-    if (followsDistance && precedesPosition) next.gap = ' of ';
   },
   RMK: ({ next }) => {
     if (next.raw !== '/' || next.next.shape === 'boundary' || next.next.gap === '\n') return;
@@ -178,15 +178,3 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     token.next.gap = ' of ';
   },
 };
-
-/** Adds the "of" that `3NM NW ALPHA AD` leaves out after the compass point `token`. */
-export function rewordBearing(token: Token): void {
-  const { previous, next } = token;
-  if (next.gap !== ' ' || next.shape !== 'word' || !isBearing(token)) return;
-  const isLongDistance = previous.raw.endsWith('NM') || previous.raw.endsWith('KM');
-  const namesOrigin = isLongDistance
-    ? !hasClass(next, WordClass.Function | WordClass.Direction | WordClass.Closed) &&
-      !isOneOf(next, 'SIDE END')
-    : isOneOf(next, 'EXTENDED RCL THR APCH AD ARP');
-  if (namesOrigin) next.gap = ' of ';
-}

@@ -1,0 +1,68 @@
+import type { PhraseRule } from './phrases';
+import { hasDigits, isOneOf, type Token } from './tokens';
+
+/** Writes out a term only in the context that `isTermContext` accepts; elsewhere it may be a name or an identifier. */
+function expandWhen(text: string, isTermContext: (token: Token) => boolean): PhraseRule {
+  return (token) => {
+    if (isTermContext(token)) token.text = text;
+  };
+}
+
+function expandBefore(text: string, words: string): PhraseRule {
+  return expandWhen(text, ({ next }) => isOneOf(next, words));
+}
+
+function expandAfter(text: string, words: string): PhraseRule {
+  return expandWhen(text, ({ previous }) => isOneOf(previous, words));
+}
+
+/** `THR IDENT LGT (RTIL)` defines the term. */
+const keepInBrackets: PhraseRule = (token) => {
+  if (token.previous.raw === '(' && token.next.raw === ')') token.text = token.raw;
+};
+
+function precedesWaypoint({ next }: Token): boolean {
+  return next.shape === 'word' && next.raw.length === 5 && next.lexeme.form === 'unlisted';
+}
+
+/** Short terms that are also identifiers or words, with the neighbours that prove them terms. */
+export const COLLOCATION_RULES: Readonly<Record<string, PhraseRule>> = {
+  AUTO: expandBefore('automatic', 'DEPENDENT'),
+  BND: expandAfter('bound', 'IN OUT NORTH SOUTH EAST WEST'),
+  CRP: expandWhen('compulsory reporting point', precedesWaypoint),
+  DIV: expandBefore('diversion', 'POSSIBLE POSS AD ONLY FLT'),
+  EV: expandWhen(
+    'every',
+    ({ next }) => next.shape === 'number' || isOneOf(next, 'MON TUE WED THU FRI SAT SUN'),
+  ),
+  GEO: expandBefore('geographic', 'COORD COORDS COORDINATES PSN'),
+  GRAD: expandWhen('gradient', ({ previous, next }) => hasDigits(next) || isOneOf(previous, 'CLIMB DESCENT')),
+  INST: expandBefore('instrument', 'APCH APPROACH DEP PROC FLT'),
+  MA: expandBefore('missed approach', 'CLIMB GRADIENT PROC PROCEDURE'),
+  MED: expandBefore('medium', 'INTST INTENSITY'),
+  POS: expandWhen('position', ({ next }) => next.raw === ':' || /^\d{6}/.test(next.raw)),
+  RAD: expandWhen(
+    'radius',
+    ({ previous, next }) => /\d(?:NM|KM|M)$/.test(previous.raw) || /^[\d.]+(?:NM|KM|M)$/.test(next.raw),
+  ),
+  RAI: expandBefore('runway alignment indicator', 'LGT LGTS LIGHTS U/S'),
+  REG: expandAfter('registration', 'WITH ACFT'),
+  RTIL: keepInBrackets,
+  SALS: keepInBrackets,
+  TAR: expandWhen(
+    'terminal area radar',
+    ({ previous, next }) => previous.raw === 'SVC' || next.raw === 'U/S',
+  ),
+  TR: expandWhen('track', ({ next }) => /^\d{3}(?:DEG)?$/.test(next.raw)),
+  TRANS: (token) => {
+    const receiver = token.next.next;
+    if (receiver.raw !== 'REC') return;
+    token.text = 'transmitter';
+    receiver.text = 'receiver';
+    receiver.role = 'term';
+  },
+  VAR: expandAfter('variation', 'MAG MAGNETIC'),
+  VDP: keepInBrackets,
+  VER: expandBefore('vertical', 'LIMIT LIMITS HGT'),
+  WBAR: keepInBrackets,
+};
