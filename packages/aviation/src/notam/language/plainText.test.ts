@@ -16,9 +16,9 @@ it('keeps the letter M of a procedure designator', () => {
 
 describe('senses', () => {
   it.each([
-    ['APN LGT U/S', 'Apron light unserviceable'],
+    ['APN LGT U/S', 'Apron lights unserviceable'],
     ['RWY 19R RVRR U/S', 'Runway 19R RVR at rollout unserviceable'],
-    ['RWY 09 C/L LGT U/S', 'Runway 09 centre line light unserviceable'],
+    ['RWY 09 C/L LGT U/S', 'Runway 09 centre line lights unserviceable'],
     ['VOR GND REC CHECKPOINT U/S', 'VOR ground receiver checkpoint unserviceable'],
     ['AERODROME AD HRS OF OPS CHANGED', 'Aerodrome hours of operation changed'],
     ['TWY B CL LGT U/S', 'Taxiway B centre line lights unserviceable'],

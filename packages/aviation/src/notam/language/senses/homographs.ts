@@ -1,0 +1,179 @@
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
+import { endsPhrase, isBearing, isModifier, precedesDigits, startsPhrase } from './context';
+import type { Reading, ReadingTable } from './readings';
+
+/** `AD 2.8` and `AIP AD` name a part of the AIP. */
+function isAipSection({ previous, next }: Token): boolean {
+  const { raw } = isOneOf(next, '. -') && next.isAttached ? next.next : next;
+  return (
+    (/^[0-4](?:$|\.|[A-Z]{4})/.test(raw) && (raw.length < 3 || raw[1] === '.')) ||
+    isOneOf(previous, 'AIP PAGE PAGES MILAIP PART') ||
+    (previous.raw === '-' && previous.isAttached) ||
+    (previous.raw === 'REF' && next.raw === '-')
+  );
+}
+
+/** In a runway condition report, `NR` stands in place of a value. */
+function isMissingValue({ previous, next }: Token): boolean {
+  const value = isOneOf(next, '. :') && next.next.lineBreakCount === 0 ? next.next : next;
+  if (hasDigits(value)) return false;
+  const followsRunway = previous.role === 'identifier' && /^\d\d[LRC]?$/.test(previous.raw);
+  return followsRunway || previous.raw === '/' || next.raw === '/';
+}
+
+function isBoeing737({ raw }: Token): boolean {
+  return raw === '737' || raw === 'B737';
+}
+
+/** `B737 MAX` or `B737-8 MAX`. */
+function followsBoeing737({ previous }: Token): boolean {
+  return [previous, previous.previous, previous.previous.previous].some(isBoeing737);
+}
+
+function precedesUnlistedWord({ next }: Token): boolean {
+  const following = next.raw === '-' && next.isAttached ? next.next : next;
+  return following.lexeme.form === 'unlisted' && following.gap !== '\n';
+}
+
+/** Matches a word and its continuation, with or without a hyphen between them. */
+function readPrefix(text: string, continuations: string): Reading {
+  return { text, when: ({ next }) => isOneOf(next.raw === '-' ? next.next : next, continuations) };
+}
+
+/** The spellings that stand for unrelated words, or for a word and an identifier. */
+export const HOMOGRAPH_READINGS: ReadingTable = {
+  AD: [
+    readPrefix('ad', 'HOC'),
+    { text: '', before: 'ARP' },
+    { text: '', after: 'AERODROME', when: ({ next }) => next.shape === 'word' },
+    { text: 'the aerodrome', when: ({ previous }) => isBearing(previous) },
+    { text: 'AD', when: isAipSection },
+    { text: '', before: 'AERODROME AD', when: ({ next }) => !hasDigits(next.next) },
+  ],
+  ALTN: [{ text: 'alternating', before: 'WHITE GREEN RED FLG' }],
+  AN: [{ text: 'An', before: '-', when: ({ next }) => next.isAttached && hasDigits(next.next) }],
+  AP: [
+    {
+      text: 'autopilot',
+      when: ({ previous, next }) => isOneOf(previous.previous, 'FD HUD') || isOneOf(next.next, 'FD HUD'),
+    },
+    { text: '', after: 'AD' },
+  ],
+  APN: [{ text: '', before: 'APRON' }],
+  APP: [{ text: 'APP', when: ({ next }) => next.shape === 'number' && next.raw.length < 3 }],
+  AR: [{ text: 'AR', after: 'RNP' }],
+  ASR: [{ text: 'antenna registration', after: '(', when: ({ next }) => next.raw !== ')' }],
+  BA: [{ text: 'BA', when: ({ next }) => !isOneOf(next, 'GOOD MEDIUM POOR NIL') }],
+  BC: [{ text: 'back course', after: 'LOC DME' }],
+  // The name of the Italian low flying zones.
+  BOAT: [{ text: 'BOAT', after: 'ZONE' }],
+  CAT: [
+    { text: 'categories', after: 'ALL' },
+    {
+      text: 'CAT',
+      when: ({ next }) => next.lexeme.form === 'unlisted' && !/^[A-F]+$|^I+[A-C]$/.test(next.raw),
+    },
+  ],
+  CATS: [
+    { text: 'categories', after: 'ALL' },
+    { text: 'categories', when: ({ next }) => next.role === 'identifier' },
+  ],
+  CH: [
+    {
+      text: 'CH',
+      when: ({ next }) => next.shape !== 'number' && !/^\d+[XY]$/.test(next.raw) && !isOneOf(next, ': /'),
+    },
+  ],
+  CONC: [
+    { text: 'concentration', after: 'BIRD BIRDS HIGH' },
+    { text: 'concentration', before: 'OF' },
+  ],
+  DE: [readPrefix('de', 'ICE ICED ICING ICER')],
+  DEL: [{ text: 'delete', after: ',', when: ({ next }) => next.lexeme.form === 'word' }],
+  DER: [{ text: 'der', after: 'AUF AN VON VAN' }],
+  DES: [{ text: 'descent', before: 'TO GRADIENT' }],
+  EN: [readPrefix('en', 'ROUTE RTE')],
+  ENR: [
+    { text: 'ENR', after: 'AIP AND -' },
+    { text: 'en-route', after: 'SERVICE SER SVC' },
+    { text: 'en-route', when: ({ next }) => next.lexeme.form === 'word' || next.raw === 'SUP' },
+  ],
+  EXT: [
+    { text: 'extension', before: 'OF' },
+    { text: 'extension', when: ({ next }) => hasDigits(next) || hasDigits(next.next) },
+  ],
+  FM: [
+    { text: 'FM', before: 'BROADCAST IMMUNITY' },
+    { text: 'FM', when: ({ previous }) => previous.previous.raw === 'TV' },
+  ],
+  GA: [{ text: 'GA', when: ({ next }) => next.shape === 'word' || next.raw === '/' }],
+  GEO: [{ text: 'true', when: ({ previous }) => previous.raw.endsWith('DEG') }],
+  HAS: [{ text: 'HAS', after: '/', when: precedesDigits }],
+  HELI: [{ text: 'heliport', after: '(', before: ')' }],
+  ID: [{ text: 'identifier', after: 'END' }, { text: 'ID' }],
+  // IM, NA, SE and VOL are also words of German, Slavic and Romance languages.
+  IM: [{ text: 'IM', when: precedesUnlistedWord }],
+  INSTR: [
+    { text: 'instructions', after: 'ATC TWR ATS FLW', when: ({ next }) => !isOneOf(next, 'APCH DEP PROC') },
+  ],
+  INT: [{ text: 'international', before: 'AIRPORT AP FLT FLTS FLIGHTS' }],
+  LCA: [
+    { text: 'LCA', when: ({ next }) => next.next.raw === 'DME' },
+    { text: 'location', after: 'AT AROUND THE' },
+    { text: 'located', before: 'AT IN ON WI BTN NEAR' },
+    { text: 'located', when: ({ next }) => hasDigits(next) || hasClass(next, WordClass.Direction) },
+    { text: 'local', before: 'TFC TIME EXER FLT FLTS ACFT AUTH REGULATIONS' },
+    { text: 'location' },
+  ],
+  // `ILS OR LOC Z` names a procedure.
+  LOC: [{ text: 'LOC', after: 'OR - /' }, { text: 'LOC', before: '- / V W X Y Z' }, { text: 'localiser' }],
+  LONG: [
+    { text: 'longitude', when: ({ previous }) => previous.raw === 'LAT' || previous.previous.raw === 'LAT' },
+  ],
+  MAX: [{ text: 'MAX', when: followsBoeing737 }],
+  MET: [{ text: 'met', after: 'BE IS ARE NOT BEEN', when: (token) => !isModifier(token) }],
+  MM: [
+    { text: 'middle marker', after: 'ILS' },
+    { text: 'middle marker', when: ({ next }) => hasClass(next, WordClass.Outage | WordClass.RunwayLabel) },
+  ],
+  MOD: [{ text: 'moderate', before: 'TURB TURBULENCE ICE ICING BIRD' }],
+  NA: [{ text: 'NA', when: precedesUnlistedWord }],
+  NAV: [{ text: 'NAV', before: 'CANADA' }],
+  NO: [{ text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) }],
+  NR: [{ text: 'not reported', when: isMissingValue }],
+  OBS: [
+    { text: 'obstacle', before: 'LGT LGTS LIGHT LIGHTS LIGHTING CRANE ERECTED' },
+    { text: 'obstacle', after: 'PERM TEMP TEMPO EXISTING NEW' },
+    { text: 'observation', after: 'NEXT WX MET WEATHER LAST THE OF NO BY AUTO WIND RADAR DATA' },
+    { text: 'observation', before: ':', when: startsPhrase },
+    { text: 'observation', before: 'OF' },
+  ],
+  ON: [{ text: 'ON', after: ',', when: (token) => endsPhrase(token) || token.next.raw === '(' }],
+  PARA: [
+    readPrefix('parachute', 'DROP DROPS DROPPING JUMP JUMPS JUMPING'),
+    { text: 'paragraph', before: '. ( AD' },
+    { text: 'paragraph', when: precedesDigits },
+    { text: 'PARA' },
+  ],
+  REC: [
+    { text: 'receiver', before: 'CHECKPOINT' },
+    { text: 'receiver', after: '/', when: ({ previous }) => previous.previous.raw === 'TRANS' },
+  ],
+  RT: [{ text: 'right turns', after: ',', before: ',' }],
+  SE: [{ text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) }],
+  STD: [
+    { text: 'STD', when: ({ next }) => next.shape === 'number' && next.raw.length <= 3 && next.gap === ' ' },
+  ],
+  TEL: [{ text: 'Tel', before: 'AVIV' }],
+  US: [{ text: 'US', when: ({ previous }) => !isOneOf(previous, 'CONTACT CTC INFORM') }],
+  VIS: [{ text: 'visual', before: 'APCH APPROACH AID AIDS CTC REF' }],
+  VOL: [
+    { text: 'VOL', after: 'DE EN' },
+    { text: 'VOL', before: 'LIBRE' },
+  ],
+  WS: [
+    { text: 'wind shear', before: 'DETECTION WARNING WRNG ALERT' },
+    { text: 'wind shear', when: ({ previous }) => previous.previous.raw === 'MBST' },
+  ],
+};

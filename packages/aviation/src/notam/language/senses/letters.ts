@@ -1,0 +1,56 @@
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
+import { isDistance } from './context';
+import type { Reading, ReadingTable } from './readings';
+
+const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES
+  FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN
+  SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND SUCH OPR AGAINST REFLECT BOOK CONSTITUTE CONSTITUTES SET KEEP
+  ISSUE INDICATE FOLLOW CONDUCT EXECUTE ENSURE PRESENT BECOME REMAINS UPON INSIDE OUTSIDE`;
+/** The words that follow an article and hardly ever a designator. */
+const ARTICLE_FOLLOWERS = `NEW FEW MINIMUM MAXIMUM VALID CIRCLE RADIUS STRAIGHT POLYGON DAY WEEK MONTH YEAR SEPARATE SPECIAL
+  TEMPORARY RESULT PORTION DISTANCE HEIGHT`;
+const SIDE_NOUNS = 'OF SIDE END EDGE PART PORTION HALF SHOULDER CORNER APN APRON RAMP';
+
+function precedesNoun({ next }: Token): boolean {
+  const { form } = next.lexeme;
+  const isNoun = hasDigits(next) || (form !== 'unlisted' && form !== 'glossary' && form !== 'literal');
+  return (
+    isNoun && !next.isAttached && !hasClass(next, WordClass.Function | WordClass.Closed | WordClass.Outage)
+  );
+}
+
+function isArticle(token: Token): boolean {
+  const { previous, next } = token;
+  if (!precedesNoun(token)) return false;
+  if (previous.shape === 'boundary' || previous.raw === '.' || isOneOf(next, ARTICLE_FOLLOWERS)) return true;
+  // `BTN B AND A TWY` lists designators.
+  if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier') return next.raw === 'POINT';
+  if (previous.raw === ',') return previous.previous.lexeme.form === 'word' && next.lexeme.form === 'word';
+  if (hasClass(previous, WordClass.Function)) return !isOneOf(previous, 'VIA BTN BETWEEN');
+  const followsParticiple =
+    /(?:ED|ING)$/.test(previous.raw) && !isOneOf(previous, 'BUILDING PARKING LANDING');
+  return followsParticiple || isOneOf(previous, ARTICLE_VERBS);
+}
+
+/** `3NM N`, `N SIDE`, or the closed length in `RWY 09/27 E 500FT CLSD`. */
+function isCompassPoint({ previous, next }: Token): boolean {
+  if (next.isAttached && next.shape === 'symbol' && next.raw !== ')') return false;
+  if (isDistance(previous) || isOneOf(next, SIDE_NOUNS)) return true;
+  if (hasClass(previous, WordClass.Closed)) return hasDigits(next);
+  return previous.raw !== 'AND' && isDistance(next) && hasClass(next.next, WordClass.Closed);
+}
+
+function readCompassPoint(text: string): Reading {
+  return { text, when: isCompassPoint };
+}
+
+/** The single letters that can be words. Otherwise they are designators. */
+export const LETTER_READINGS: ReadingTable = {
+  A: [{ text: 'a', when: isArticle }],
+  N: [readCompassPoint('north')],
+  S: [{ text: 's', after: "'", when: ({ previous }) => previous.isAttached }, readCompassPoint('south')],
+  E: [readCompassPoint('east')],
+  W: [readCompassPoint('west')],
+  X: [{ text: '×', when: ({ previous, next }) => hasDigits(previous) && /^[\d.]+(?:M|FT)?$/.test(next.raw) }],
+};

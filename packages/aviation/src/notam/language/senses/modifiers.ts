@@ -1,0 +1,95 @@
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
+import { endsPhrase, followsBe, isModifier, isNounPosition, isPredicate, startsPhrase } from './context';
+import type { Reading, ReadingTable } from './readings';
+
+/** The nouns of fixed phrases such as `RESTRICTED AREA`, whose participle is no predicate. */
+const QUALIFIED_NOUNS = 'AREA AREAS AIRSPACE ZONE ZONES DIST DISTANCE DISTANCES THR THRESHOLD';
+const PLACE_CLASSES = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel;
+const PLACES = 'APN APRON RAMP GATE STAND STANDS ACFT';
+
+/** `TEMPO CLSD`, but not `TEMPO RESTRICTED AREA` or `A TEMPO COMBINED PAD`. */
+function modifiesPredicate({ previous, next }: Token): boolean {
+  if (isOneOf(next, 'NOT OUT')) return true;
+  if (!isPredicate(next) || isOneOf(next.next, QUALIFIED_NOUNS) || isOneOf(previous, 'AN THE')) return false;
+  return previous.text !== 'a' && (next.next.raw !== 'OF' || next.raw.endsWith('ED'));
+}
+
+function modifiesStatement(token: Token): boolean {
+  if (modifiesPredicate(token) || followsBe(token)) return true;
+  return !startsPhrase(token) && (endsPhrase(token) || isOneOf(token.next, 'DUE BY TO AS'));
+}
+
+function precedesPlace({ next }: Token): boolean {
+  return next.gap === ' ' && (hasClass(next, PLACE_CLASSES) || isOneOf(next, PLACES));
+}
+
+/** `DUE WIP`, but not `DUE TO`, `DUE NORTH` or `WITH DUE CARE`. */
+function introducesReason({ previous, next }: Token): boolean {
+  return (
+    (next.shape === 'word' || hasDigits(next)) &&
+    !isOneOf(next, 'TO DATE REGARD COURSE ON BY FOR') &&
+    !(hasClass(next, WordClass.Direction) && !isModifier(next)) &&
+    !isOneOf(previous, 'WITH IN')
+  );
+}
+
+const TEMPORARILY: Reading = { text: 'temporarily', when: modifiesStatement };
+
+/** The adjectives that can be adverbs or nouns, and the terms that imply a preposition. */
+export const MODIFIER_READINGS: ReadingTable = {
+  ADDN: [
+    { text: 'addition', after: 'IN' },
+    { text: 'addition', before: 'OF' },
+    { text: 'additionally', before: 'ACT ACTIVE AVBL OPN' },
+  ],
+  ADJ: [
+    {
+      text: 'adjacent to',
+      when: (token) =>
+        !hasClass(token.previous, WordClass.Function) &&
+        (precedesPlace(token) || hasClass(token.next, WordClass.Direction)),
+    },
+  ],
+  APRX: [{ text: 'approximate', before: 'COORD COORDS PSN POSITION HGT ELEV DIST LOCATION' }],
+  AVBL: [{ text: 'availability', after: 'SUBJ TO FOR DUE THE NON', when: isNounPosition }],
+  CHEM: [{ text: 'chemically', when: modifiesPredicate }],
+  CLSD: [
+    { text: 'closure', before: 'WILL', when: ({ previous }) => hasClass(previous, WordClass.RunwayLabel) },
+    { text: 'closure', after: 'THE TO DUE DRG DURING', before: 'OF' },
+  ],
+  CONS: [{ text: 'continuous', when: isModifier }, { text: 'continuously' }],
+  CONT: [{ text: 'continuous', before: 'OPS OPR WATCH' }],
+  DUE: [{ text: 'due to', when: introducesReason }],
+  EFF: [
+    { text: 'effect from', after: 'WITH', when: ({ next }) => hasDigits(next) },
+    { text: 'effect', after: 'WITH IN INTO IMMEDIATE' },
+  ],
+  PERM: [
+    { text: 'permanently', after: 'CTC' },
+    { text: 'permanently', when: modifiesPredicate },
+  ],
+  POSS: [
+    { text: 'possibility', before: 'OF' },
+    { text: 'possibility', after: 'WITH THE', before: 'TO' },
+  ],
+  SUBJ: [{ text: 'subject', before: 'TO :' }],
+  TEMP: [
+    {
+      text: 'temperature',
+      when: ({ previous, next }) => hasDigits(next) && !isOneOf(previous, 'OBST OBSTACLE'),
+    },
+    { text: 'temperature', before: 'AND / SENSOR BLW ABV IS' },
+    { text: 'temperature', before: '-', when: ({ next }) => next.next.shape === 'number' },
+    { text: 'temperature', after: 'AIR / COLD LOW' },
+    TEMPORARILY,
+  ],
+  TEMPO: [TEMPORARILY],
+  VCY: [
+    { text: 'vicinity of', after: 'IN THE WI', when: precedesPlace },
+    {
+      text: 'in the vicinity of',
+      when: (token) => isModifier(token) && !hasClass(token.previous, WordClass.Function),
+    },
+  ],
+};

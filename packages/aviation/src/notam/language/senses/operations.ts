@@ -1,0 +1,114 @@
+import { findToken } from '../clauses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
+import { endsPhrase, isModifier, isPredicatePosition, startsPhrase } from './context';
+import { inflect, type Reading, type ReadingTable } from './readings';
+
+/** The nouns that `ACT` follows as "activity"; after an airspace or its name it is "active". */
+const ACTIVITY_KINDS = `BIRD BIRDS WILDLIFE WATERFOWL ANIMAL MIL MILITARY UA UAS UAV RPA RPAS DRONE DRONES ACFT AIRCRAFT
+  VEHICLE VEHICLES SYSTEM SYSTEMS UNMANNED VOLCANIC VOLCANO PJE PARACHUTE PARAJUMP GLD GLIDER GLIDERS PARAGLIDER
+  PARAMOTOR MICROLIGHT ULTRALIGHT AEROMODEL MODEL KITE HEL HELICOPTER BALLOON BALLOONS ROCKET LAUNCH LASER FIREWORK
+  FIREWORKS PYROTECHNIC FRNG BURN FLY FLT FLIGHT AIR AERIAL AEROBATIC AEROBATICS ACROBATIC SPORT SPORTS SURVEY TRG
+  CONST CONSTRUCTION MAINT CRANE DEFENCE RESPONSE REAL ACTUAL TIME SPECIAL INTENSE INCREASED OTHER ABV`;
+const HOURS = 'HR HRS HOURS HOUR TIME TIMES';
+
+function precedesYear({ next }: Token): boolean {
+  const year = next.raw === '(' ? next.next : next;
+  return /^(?:19|20)\d\d$/.test(year.raw) && (year !== next || !year.next.isAttached);
+}
+
+function followsGerund({ previous }: Token): boolean {
+  return previous.role === 'text' && previous.raw.endsWith('ING');
+}
+
+/** Whether `token` follows `BY AD` or `FM THE AP`. */
+function followsAerodromeAgent(token: Token): boolean {
+  const { previous } = token;
+  return (
+    hasClass(previous, WordClass.AerodromeLabel) &&
+    (isOneOf(previous.previous, 'THE BY FM FROM WITH TO CTC CONTACT') || token.next.raw === ':') &&
+    !isModifier(token)
+  );
+}
+
+/** `OPR OF UAS SHALL`. */
+function isSubjectOfObligation({ next }: Token): boolean {
+  const end = next.next.next.next.next;
+  return findToken(next, end, (word) => isOneOf(word, 'SHALL MUST SHOULD')) !== undefined;
+}
+
+/** `UAS (DRONE) WILL TAKE PLACE`, where the aircraft stand for their activity. */
+function isSubjectOfTakePlace({ previous, next }: Token): boolean {
+  if (isOneOf(previous.raw === 'UNMANNED' ? previous.previous : previous, 'BY OF WITH')) return false;
+  const parenthesisEnd =
+    next.raw === '(' ? findToken(next, next.next.next.next.next, ({ raw }) => raw === ')') : undefined;
+  const verb = parenthesisEnd?.next ?? next;
+  return verb.raw === 'WILL' && verb.next.raw === 'TAKE';
+}
+
+const OPERATE: Reading[] = inflect(
+  { verb: 'operate', gerund: 'operating', plural: 'operators', noun: 'operation', other: 'operating' },
+  [
+    { text: 'operating', before: HOURS },
+    {
+      text: 'operational',
+      before: 'REASON REASONS RQMNTS REQUIREMENT REQUIREMENTS RESTRICTIONS NEEDS STATUS BUT',
+    },
+    { text: 'operational', after: 'YET FULLY NON REMAIN REMAINS' },
+    {
+      text: 'operations',
+      after: 'FLT FLIGHT IFR VFR NGT NIGHT DAY DAYLIGHT',
+      when: (token) => !isModifier(token),
+    },
+    { text: 'operation', before: 'WILL', when: ({ next }) => next.next.raw === 'TAKE' },
+    { text: 'operators', after: 'ALL PRIVATE SKED AIRLINE', when: (token) => !isModifier(token) },
+    { text: 'operators', after: 'ACFT', before: 'AND' },
+    { text: 'operator', before: 'CTC CONTACT TEL MUST SHALL SHOULD WILL' },
+    { text: 'operator', before: ':', when: startsPhrase },
+    { text: 'operator', before: 'OF', when: isSubjectOfObligation },
+    { text: 'operator', after: 'BASE', when: ({ previous }) => previous.previous.raw === 'FIXED' },
+    { text: 'operator', after: 'OR', when: ({ previous }) => previous.previous.raw === 'OWNER' },
+    { text: 'operator', after: 'THE BY', when: (token) => !isModifier(token) && token.next.raw !== 'OF' },
+    { text: 'operator', when: followsAerodromeAgent },
+    { text: 'operated', before: 'BY' },
+    { text: 'operation', after: 'NML NORMAL', when: (token) => !isModifier(token) },
+    { text: 'operation', after: 'FM FROM', when: ({ previous }) => previous.previous.raw === 'WITHDRAWN' },
+    { text: 'operation', after: 'INTO IN' },
+    { text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) },
+    { text: 'operations', after: 'MIL CIV', when: isPredicatePosition },
+    { text: 'operational', when: (token) => token.previous.role === 'identifier' && endsPhrase(token) },
+  ],
+);
+
+const AIRCRAFT: Reading[] = [{ text: 'aircraft activity', after: 'UNMANNED', when: isSubjectOfTakePlace }];
+const UNMANNED_ACTIVITY: Reading = { text: 'unmanned aircraft activity', when: isSubjectOfTakePlace };
+
+/** The terms that say that something operates or takes place. */
+export const OPERATION_READINGS: ReadingTable = {
+  ACFT: AIRCRAFT,
+  AIRCRAFT,
+  ACT: inflect({ verb: 'act', participle: 'active', plural: 'activities', noun: 'activity' }, [
+    {
+      text: 'Act',
+      after: 'AVIATION AERONAUTICS NAVIGATION SECURITY FEDERAL',
+      when: ({ next }) => next.raw !== 'WILL',
+    },
+    { text: 'Act', when: (token) => token.previous.lexeme.form === 'word' && precedesYear(token) },
+    { text: 'ACT', when: ({ next }) => hasClass(next, WordClass.Navaid) && next.gap === ' ' },
+    { text: 'active', after: 'WHEN IF WHILE REMAIN REMAINS BECOMES' },
+    { text: 'activation', before: 'OF', when: startsPhrase },
+    { text: 'activities', before: 'ARE' },
+    { text: 'activity', after: ACTIVITY_KINDS },
+    { text: 'activity', before: 'INCREASED INCREASES ANNOUNCED TAKING KNOWN INPR INFO INFORMATION PERIOD' },
+    { text: 'activity', before: 'SUBJ SUBJECT', when: ({ previous }) => !hasDigits(previous) },
+    { text: 'activity', before: 'IN', when: ({ next }) => next.next.raw === 'PROGRESS' },
+    { text: 'activity', when: followsGerund },
+    { text: 'activity', after: 'THIS THE OF', when: ({ next }) => !isOneOf(next, 'AREA AREAS AIRSPACE RWY') },
+  ]),
+  OPER: OPERATE,
+  OPR: OPERATE,
+  OPS: [{ text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) }],
+  // `UA/A 451` names an upper and a lower airway.
+  UA: [{ text: 'UA', before: '/', when: ({ next }) => next.next.raw === 'A' }, UNMANNED_ACTIVITY],
+  UAS: [UNMANNED_ACTIVITY],
+};

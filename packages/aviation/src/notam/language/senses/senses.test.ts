@@ -1,0 +1,63 @@
+import { interpretNotamBody } from '../index';
+import { READING_TABLES } from './senseRules';
+
+function testReadings(rows: readonly [text: string, expected: string][]): void {
+  it.each(rows)('reads %s', (text, expected) => {
+    expect(interpretNotamBody({ text, locations: ['EDDX'] }).plainText).toBe(expected);
+  });
+}
+
+it('lists each term in one table', () => {
+  const terms = READING_TABLES.flatMap((table) => Object.keys(table));
+  expect(terms.filter((term, index) => terms.indexOf(term) !== index)).toEqual([]);
+});
+
+describe('parts of speech', () => {
+  testReadings([
+    ['GLIDERS MAY STILL OPR', 'Gliders may still operate'],
+    ['FLIGHTS MAY BE DLA', 'Flights may be delayed'],
+    ['CNL OF SLOTS', 'Cancellation of slots'],
+    ['CNL THE NOTE', 'Cancel the note'],
+    ['OLD CHART RPLC BY NEW CHART', 'Old chart replaced by new chart'],
+    ['FLW AMD ARE MADE', 'Following amendments are made'],
+    ['FUEL HR AMD DUE STAFFING', 'Fuel hours amended due to staffing'],
+    ['CREWS TO OBTAIN AUTH', 'Crews to obtain authorisation'],
+    ['CTC BY PHONE', 'Contact by phone'],
+    ['ARR AND DEP TFC EXP DLA', 'Arriving and departing traffic expect delay'],
+    ['EXP DURATION 2 DAYS', 'Expected duration 2 days'],
+    ['STAIRS AT PILOT REQ', 'Stairs at pilot request'],
+    ['APPROVAL REQ FOR CIRCUITS', 'Approval required for circuits'],
+    ['APPROVAL FM AD OPR', 'Approval from aerodrome operator'],
+    ['DRONES ACT OVER THE TOWN', 'Drones activity over the town'],
+    ['PPR MUST BE OBTAINED', 'Prior permission must be obtained'],
+    ['FUEL SUBJ TO AVBL', 'Fuel subject to availability'],
+  ]);
+});
+
+describe('number', () => {
+  testReadings([
+    ['ALL ASSOCIATED PROC SUSPENDED', 'All associated procedures suspended'],
+    ['CLSD EXC MIL FLT', 'Closed except military flights'],
+    ['CLSD AFTER THE LAST MIL FLT', 'Closed after the last military flight'],
+    ['TWY K LGT U/S', 'Taxiway K lights unserviceable'],
+    ['OBST LGT U/S', 'Obstacle light unserviceable'],
+  ]);
+});
+
+describe('modifiers', () => {
+  testReadings([
+    ['TEMPO DISPLACED THR', 'Temporary displaced threshold'],
+    ['CHART WITHDRAWN TEMPO DUE SURVEY', 'Chart withdrawn temporarily due to survey'],
+    ['HOLE ADJ TWY K', 'Hole adjacent to taxiway K'],
+    ['GEESE VCY RWY 09', 'Geese in the vicinity of runway 09'],
+    ['TRENCH 2M WID', 'Trench 2 m wide'],
+  ]);
+});
+
+describe('homographs', () => {
+  testReadings([
+    ['THE LIMIT CANNOT BE MET', 'The limit cannot be met'],
+    ['OPEN 12 HOURS A DAY', 'Open 12 hours a day'],
+    ['BIRD CONC NEAR THE LAKE', 'Bird concentration near the lake'],
+  ]);
+});

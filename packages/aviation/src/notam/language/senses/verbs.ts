@@ -1,0 +1,235 @@
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
+import {
+  endsPhrase,
+  getValue,
+  isDuration,
+  isModifier,
+  isPredicate,
+  isPredicatePosition,
+  precedesDigits,
+  startsPhrase,
+} from './context';
+import { pluralize } from './nouns';
+import { inflect, type Reading, type ReadingTable } from './readings';
+
+const TRAFFIC = 'ACFT AIRCRAFT TFC TRAFFIC FLT FLTS FLIGHT FLIGHTS';
+const ATS_UNITS = 'ATC ATS TWR APP ACC AFIS FIS';
+const INSTRUCTIONS = 'INSTR INSTRUCTION INSTRUCTIONS';
+/** The things that a notice demands, so that `REQ` after them means "required". */
+const PREREQUISITES = `PPR PN PERMISSION APPROVAL AUTH COOR COORD COORDINATION NOTICE BOOKING FPL TRANSPONDER XPDR DME
+  GNSS GPS RADAR RDO RADIO`;
+const MAX_REASON_WORDS = 4;
+
+/** `DUE TO NEW VOR INSTL`. */
+function endsReason(token: Token): boolean {
+  let word = token.previous;
+  for (let count = 0; count < MAX_REASON_WORDS && word.shape === 'word'; count++, word = word.previous) {
+    if (word.raw === 'DUE' || word.raw === 'FOR') return true;
+  }
+  return false;
+}
+
+function precedesPosition(token: Token): boolean {
+  const value = getValue(token);
+  return /^[NS]?\d/.test(value.raw) && !isDuration(value) && !isDuration(value.next);
+}
+
+function precedesUnitName({ next }: Token): boolean {
+  return isOneOf(next, ATS_UNITS) || isOneOf(next.next, 'TWR APP ACC');
+}
+
+/** `DEP TFC`, `ARR AND DEP ACFT` or `ACFT DEP FM`. */
+function describesTraffic({ previous, next }: Token): boolean {
+  const following = isOneOf(next, '/ AND OR') && isOneOf(next.next, 'ARR DEP') ? next.next.next : next;
+  if (isOneOf(following, TRAFFIC) && following.gap !== '\n')
+    return !isOneOf(previous, 'BFR BEFORE AFTER AFT');
+  const isSecond = isOneOf(previous, '/ AND OR') && isOneOf(previous.previous, 'ARR DEP');
+  if (isSecond) return /ing$/.test(previous.previous.text);
+  return (
+    isOneOf(previous, TRAFFIC) &&
+    (isOneOf(following, 'FM FROM TO AT RWY') || following.lexeme.form === 'unlisted')
+  );
+}
+
+const COORDINATE: Reading[] = inflect({ verb: 'coordinate', participle: 'coordinated' }, [
+  { text: 'coordinate', before: 'SYSTEM' },
+  {
+    text: 'coordination with',
+    after: 'SUBJ PRIOR PREVIOUS /',
+    when: (token) => isModifier(token) && precedesUnitName(token),
+  },
+  { text: 'coordinate with', before: ATS_UNITS, when: startsPhrase },
+  { text: 'coordination', after: 'PRIOR PREVIOUS PREV SUBJ AFTER UNDER' },
+  { text: 'coordination', before: 'WITH TEL PHONE REQUIRED' },
+  { text: 'coordinates', after: 'FLW FOLLOWING PSN THR DTHR GEO WI AT CENTER CENTRE' },
+  { text: 'coordinates', when: precedesPosition },
+]);
+
+const REQUEST: Reading[] = inflect({ verb: 'request' }, [
+  {
+    text: 'required',
+    after: PREREQUISITES,
+    when: (token) => isPredicatePosition(token) && token.next.next.raw !== 'BE',
+  },
+  { text: 'required', after: 'NOT IF AS' },
+  { text: 'requested', after: 'IS ARE BE BEEN' },
+  { text: 'requested', after: 'PILOTS CREWS OPERATORS ACFT', before: 'TO' },
+  {
+    text: 'require',
+    when: ({ previous, next }) =>
+      isDuration(next) && !hasClass(previous, WordClass.Function) && previous.shape !== 'symbol',
+  },
+]);
+
+/** The contractions that stand for a verb and its derivatives. */
+export const VERB_READINGS: ReadingTable = {
+  ACPT: inflect({ verb: 'accept', noun: 'acceptance', opening: 'accept', other: 'accepted' }),
+  ADZ: inflect({ verb: 'advise' }, [{ text: 'advise', before: ATS_UNITS, when: startsPhrase }]),
+  AFCT: inflect({ verb: 'affect', other: 'affected' }),
+  AMD: inflect(
+    {
+      verb: 'amend',
+      participle: 'amended',
+      plural: 'amendments',
+      noun: 'amendment',
+      opening: 'amend',
+      other: 'amended',
+    },
+    [
+      { text: 'amend', before: 'EN ENR AIP THE FLW' },
+      { text: 'amendment', after: 'AIP AIRAC' },
+      { text: 'amended', before: 'AS', when: (token) => !startsPhrase(token) },
+      { text: 'amend', when: (token) => token.lineBreakCount > 0 && !endsPhrase(token) },
+    ],
+  ),
+  AMDT: inflect({ verb: 'amend', participle: 'amended', plural: 'amendments' }),
+  ARR: inflect({ verb: 'arrive', gerund: 'arriving' }, [
+    { text: 'arriving', when: describesTraffic },
+    ...pluralize('arrivals'),
+  ]),
+  AUTH: inflect({ verb: 'authorise', participle: 'authorised', noun: 'authorisation' }, [
+    { text: 'authorised', before: `${TRAFFIC} PERSONNEL` },
+    {
+      text: 'authority',
+      after: 'AD AP AIRPORT AVIATION CONTROLLING',
+      when: ({ next }) => !isOneOf(next, 'FOR TO ONLY'),
+    },
+    { text: 'authorisation', after: 'PRIOR PREVIOUS SPECIAL WITH WITHOUT WO SUBJ ATC OBTAIN /' },
+    { text: 'authorisation', before: 'REQUIRED REQ FM FROM', when: startsPhrase },
+  ]),
+  CHG: inflect(
+    { verb: 'change', participle: 'changed', plural: 'changes', noun: 'change', predicate: 'changed' },
+    [
+      { text: 'changes', after: 'FLW FOLLOWING WO WITHOUT NO' },
+      { text: 'changed', before: 'NOW' },
+    ],
+  ),
+  CK: inflect({ participle: 'checked' }),
+  CLR: inflect({ verb: 'clear' }, [
+    { text: 'clear', before: 'OF THE' },
+    { text: 'clear', after: 'REMAIN KEEP STAY' },
+    { text: 'cleared', after: 'IS ARE BE BEEN NOT UNLESS IF WHEN' },
+  ]),
+  CMPL: inflect({ verb: 'complete', noun: 'completion' }, [
+    { text: 'completely', when: ({ next }) => isPredicate(next) },
+  ]),
+  CNL: inflect({ verb: 'cancel', noun: 'cancellation', predicate: 'cancelled', opening: 'cancel' }),
+  COOR: COORDINATE,
+  COORD: COORDINATE,
+  CTC: inflect({ verb: 'contact', participle: 'contacted' }),
+  CTL: inflect({ participle: 'controlled' }, [{ text: 'controlled', before: 'AIRSPACE' }]),
+  DCMSN: inflect({ verb: 'decommission', noun: 'decommissioning', other: 'decommissioned' }),
+  DEP: inflect({ verb: 'depart', gerund: 'departing' }, [
+    { text: 'departing', when: describesTraffic },
+    ...pluralize('departures'),
+  ]),
+  DLA: inflect({ verb: 'delay', participle: 'delayed' }, pluralize('delays')),
+  EQPT: [{ text: 'equipped', after: 'ACFT AIRCRAFT BE NOT', before: 'WITH' }],
+  EQUIP: inflect({ verb: 'equip', participle: 'equipped' }, [
+    { text: 'equipped', after: 'ACFT AIRCRAFT', before: 'WITH' },
+  ]),
+  EXP: inflect({ verb: 'expect', participle: 'expected', other: 'expect' }, [
+    { text: 'expected', before: 'FLT TIME DURATION FLOATING AREA ALT HGT DATE' },
+    { text: 'expected', after: 'DLA DELAY DELAYS THE' },
+    {
+      text: 'expected',
+      when: (token) => isPredicatePosition(token) && !isOneOf(token.previous, 'AND OR BUT'),
+    },
+  ]),
+  EXTD: inflect({ verb: 'extend', participle: 'extended', noun: 'extension' }, [
+    { text: 'extension', before: 'REQ' },
+  ]),
+  FLW: inflect({ verb: 'follow' }, [
+    { text: 'follows', after: 'AS' },
+    { text: 'following', after: 'THE' },
+    { text: 'follow', before: `${INSTRUCTIONS} MARSHALLER ME THE` },
+    {
+      text: 'follow',
+      before: ATS_UNITS,
+      when: ({ next }) => next.raw === 'ATC' || isOneOf(next.next, INSTRUCTIONS),
+    },
+    { text: 'follow', before: '-', when: ({ next }) => next.next.raw === 'ME' },
+    { text: 'follow', after: 'TO', when: (token) => endsPhrase(token) && token.next.raw !== ':' },
+    { text: 'followed', before: 'BY' },
+  ]),
+  FLY: [
+    { text: 'flying', after: 'AVOID WHEN WHILE' },
+    { text: 'flying', before: 'ACT INPR' },
+  ],
+  INSTL: inflect({ verb: 'install', participle: 'installed', noun: 'installation' }, [
+    { text: 'installation', when: endsReason },
+  ]),
+  INTRP: inflect({ verb: 'interrupt', participle: 'interrupted', noun: 'interruption' }),
+  MNT: inflect(
+    {
+      verb: 'monitor',
+      participle: 'monitored',
+      gerund: 'monitoring',
+      noun: 'monitoring',
+      predicate: 'monitored',
+    },
+    [
+      { text: 'monitoring', after: 'ARFF' },
+      { text: 'monitoring', before: 'EQPT SYSTEM' },
+    ],
+  ),
+  MNTN: inflect({ participle: 'maintained' }),
+  MOV: inflect({ verb: 'move', participle: 'moved', gerund: 'moving', other: 'movement' }, [
+    { text: 'moving', before: 'OBST OBSTACLE LASER TOWARDS' },
+    { text: 'moving', when: ({ next }) => hasClass(next, WordClass.Direction) },
+    { text: 'moved', when: (token) => token.previous.role === 'identifier' && precedesDigits(token) },
+    { text: 'moved', after: 'TWR THR', before: 'TO' },
+    ...pluralize('movements'),
+  ]),
+  OPN: inflect({ noun: 'opening' }, [{ text: 'opening', before: 'HR HRS HOURS' }]),
+  PUB: inflect({ verb: 'publish' }, [{ text: 'public', before: 'HOL HOLS HOLIDAY HOLIDAYS' }]),
+  REF: [
+    { text: 'refer', before: 'TO', when: ({ previous }) => !isOneOf(previous, 'WITH IN') },
+    { text: 'refer to', after: 'PLEASE PLS' },
+  ],
+  REP: inflect({ verb: 'report', participle: 'reported' }, [
+    { text: 'report', after: 'PILOT PSN' },
+    { text: 'report', before: 'TO' },
+    { text: 'reporting point', after: 'VISUAL VFR COMPULSORY' },
+  ]),
+  REQ: REQUEST,
+  RPLC: inflect({ verb: 'replace', noun: 'replacement', opening: 'replace', other: 'replaced' }, [
+    { text: 'replaced', before: 'BY' },
+    { text: 'replace', after: 'AIP REF' },
+  ]),
+  RQ: REQUEST,
+  SKED: inflect({ verb: 'schedule', participle: 'scheduled', other: 'schedule' }, [
+    { text: 'schedule of', before: 'SER' },
+    { text: 'schedule', after: 'ATS AFIS ATC RFFS THESE' },
+    { text: 'scheduled', after: 'NON' },
+    { text: 'scheduled', after: '-', when: ({ previous }) => previous.previous.raw === 'NON' },
+    { text: 'scheduled', before: 'AND OR /', when: ({ next }) => isOneOf(next.next, 'NON NOT') },
+    { text: 'scheduled', when: isModifier },
+  ]),
+  TAX: inflect({ verb: 'taxi', gerund: 'taxiing' }, [
+    { text: 'tax', after: 'PAY SALES FUEL' },
+    { text: 'taxi', before: 'RTE ROUTE ROUTES OUT IN PWR CLR' },
+    { text: 'taxi', before: 'WITH VIA', when: startsPhrase },
+  ]),
+};
