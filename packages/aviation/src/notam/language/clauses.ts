@@ -1,15 +1,10 @@
-import { findListMarkerEnd, isDeliberateBreak, isWrappedDecimalPoint } from './lineBreaks';
+import { endsSentence } from './fullStops';
+import { isDeliberateBreak, type Layout, startsInlineItem } from './lineBreaks';
+import { isLinkMarker, markLink } from './links';
+import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
 import { startsSentence } from './sentenceStarts';
-import {
-  appendSymbol,
-  BOUNDARY,
-  getWordSet,
-  hasClass,
-  hasDigits,
-  isOneOf,
-  markVerbatim,
-  type Token,
-} from './tokens';
+import { normalizeGap, trackParenthesis } from './spacing';
+import { appendSymbol, BOUNDARY, getWordSet, hasDigits, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
@@ -20,95 +15,33 @@ export interface Clause {
   classes: number;
 }
 
-function isLinkMarker(token: Token): boolean {
-  if (token.shape === 'symbol') return token.isAttached && token.raw === '@';
-  if (!hasClass(token, WordClass.Link)) return false;
-  if (isOneOf(token, 'WWW HTTP HTTPS')) return token.next.isAttached;
-  return token.isAttached && token.previous.raw === '.' && token.previous.isAttached;
-}
-
-/** Marks the address around `marker` and returns its last token. */
-function markLink(marker: Token): Token {
-  let first = marker;
-  if (!isOneOf(marker, 'WWW HTTP HTTPS')) {
-    while (first.isAttached && first.previous.raw !== ':') first = first.previous;
+/** Returns the end of the list marker that opens the clause at `first`, and records the marker in `layout`. */
+function readListMarker(first: Token, layout: Layout): Token | undefined {
+  const markerEnd = findListMarkerEnd(first);
+  if (!markerEnd) return undefined;
+  if (isOrderedMarker(first)) {
+    recordMarker(first, layout.listOrdinals);
+  } else {
+    layout.hasBullets = true;
+    first.text = '-';
   }
-  let last = marker;
-  while (last.next.isAttached) last = last.next;
-  while (last !== marker && isOneOf(last, '. , ) ;')) last = last.previous;
-  for (let token = first; token !== last.next; token = token.next) {
-    markVerbatim(token, 'link');
-    if (token !== first) token.gap = '';
-  }
-  return last;
-}
-
-/** The full stop of `REF. AIP` or `NR. 5`. */
-function isAbbreviationPoint({ raw, previous, next }: Token): boolean {
-  if (raw !== '.' || !hasClass(previous, WordClass.Abbreviated) || next === BOUNDARY) return false;
-  if (isOneOf(previous, 'REF APRX APPROX ST MT MR INCL') || isOneOf(next, ': NR NO NUMBER')) return true;
-  return hasDigits(next) && !findListMarkerEnd(next);
-}
-
-function endsSentence(token: Token): boolean {
-  const { previous, next } = token;
-  if (token.raw.length > 1) return true;
-  if (isWrappedDecimalPoint(token)) return false;
-  if (isAbbreviationPoint(token)) return false;
-  const isInitial = previous.shape === 'word' && previous.raw.length === 1 && previous.previous.raw === '.';
-  if (isInitial && previous.isAttached) return false;
-  if (next.shape === 'symbol') return !next.isAttached;
-  const isInPageName =
-    next.isAttached &&
-    (/AD\d$/.test(previous.raw) || (previous.shape === 'number' && previous.previous.raw === 'AD'));
-  if (isInPageName) return false;
-  return !next.isAttached || (next.shape === 'word' && next.raw.length > 1);
-}
-
-/** `OCA(H)`, `720(367)` and `AREA(S)` are written without a space. */
-function isSuffixParenthesis({ previous, next }: Token): boolean {
-  if (next.next.raw !== ')') return false;
-  return next.raw === 'S' || hasDigits(previous) || (previous.raw.length <= 4 && next.raw.length <= 3);
-}
-
-/** Sets the space before `token`, which follows or is a punctuation mark. */
-function normalizeGap(token: Token): void {
-  const { previous, raw } = token;
-  if (token.shape === 'symbol') {
-    if (raw.length > 2 && (raw[0] === '-' || raw[0] === '=')) token.text = '—';
-    if (raw === ',' || raw === ':' || raw === ';' || raw === ')' || raw[0] === '.') token.gap = '';
-    else if (raw === '(' && previous.shape !== 'symbol' && !isSuffixParenthesis(token)) token.gap = ' ';
-  } else if (previous.raw === '(' || isWrappedDecimalPoint(previous)) {
-    token.gap = '';
-  } else if (previous.raw === ',' || previous.raw === ':' || previous.raw === ';') {
-    if (token.shape === 'word' || previous.previous.shape !== 'number' || !previous.isAttached)
-      token.gap = ' ';
-  } else if (previous.raw === ')' && token.shape === 'word') {
-    token.gap = ' ';
-  } else if (isAbbreviationPoint(previous)) {
-    token.gap = ' ';
-    if (previous.previous.lexeme.form === 'contraction') previous.text = '';
-  }
-}
-
-/** Returns the depth after the symbol `token`, and omits a parenthesis that only closes the message. */
-function trackParenthesis(token: Token, depth: number, markerEnd: Token | undefined): number {
-  if (token.raw === '(') return depth + 1;
-  if (token.raw !== ')') return depth;
-  if (depth > 0) return depth - 1;
-  if (token !== markerEnd && (token.next === BOUNDARY || token.lineBreakCount > 0))
-    token.gap = token.text = '';
-  return 0;
+  return markerEnd;
 }
 
 /** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
 export function splitClauses(first: Token, wrapColumn: number): Clause[] {
   const clauses: Clause[] = [];
   let clause: Clause = { first, end: BOUNDARY, classes: 0 };
-  let markerEnd = findListMarkerEnd(first);
-  let lineOffset = first.offset;
+  const layout: Layout = {
+    lineFirst: first,
+    rowFirst: first,
+    wrapColumn,
+    parenthesisDepth: 0,
+    listOrdinals: {},
+    hasBullets: false,
+  };
+  let markerEnd = readListMarker(first, layout);
   let isSentenceEnded = false;
-  let parenthesisDepth = 0;
   let last = first;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const { previous } = token;
@@ -120,12 +53,18 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     let startsClause = isSentenceEnded;
     if (isSentenceEnded || previous === markerEnd) token.gap = ' ';
     if (token.lineBreakCount > 0 && token !== first) {
-      if (previous !== markerEnd && isDeliberateBreak(token, lineOffset, wrapColumn)) {
+      if (previous !== markerEnd && (isSentenceEnded || isDeliberateBreak(token, layout))) {
+        layout.rowFirst = token;
         token.gap = '\n';
         startsClause = true;
       }
-      lineOffset = token.offset;
-    } else if (previous.raw === ':' && token.raw === '1' && findListMarkerEnd(token)) {
+      layout.lineFirst = token;
+    } else if (
+      token.raw.length <= 2 &&
+      previous !== markerEnd &&
+      startsInlineItem(token, isSentenceEnded, layout)
+    ) {
+      token.gap = '\n';
       startsClause = true;
     }
     const canStart = token.lexeme.sentenceStartRule !== false && !startsClause && previous !== markerEnd;
@@ -137,11 +76,12 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
       clause.end = token;
       clauses.push(clause);
       clause = { first: token, end: BOUNDARY, classes: 0 };
-      markerEnd = findListMarkerEnd(token);
+      markerEnd = readListMarker(token, layout);
     }
     clause.classes |= token.classes;
     if ((token.classes & WordClass.Link || token.raw === '@') && isLinkMarker(token)) token = markLink(token);
-    if (token.shape === 'symbol') parenthesisDepth = trackParenthesis(token, parenthesisDepth, markerEnd);
+    if (token.shape === 'symbol')
+      layout.parenthesisDepth = trackParenthesis(token, layout.parenthesisDepth, markerEnd);
     last = token;
     isSentenceEnded =
       token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
@@ -150,7 +90,7 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
   }
   if (first !== BOUNDARY) {
     first.gap = '';
-    if (parenthesisDepth > 0) appendSymbol(last, parenthesisDepth > 1 ? '))' : ')');
+    if (layout.parenthesisDepth > 0) appendSymbol(last, layout.parenthesisDepth > 1 ? '))' : ')');
     clauses.push(clause);
   }
   return clauses;

@@ -12,6 +12,7 @@ function canEndSentence(token: Token): boolean {
   if (token.shape === 'symbol') return token.raw === ')' || token.raw === "'";
   return (
     token !== BOUNDARY &&
+    !isOneOf(token, 'ADD DELETE INSERT REMOVE') &&
     !hasClass(token, WordClass.Function | WordClass.Determiner | WordClass.Auxiliary | WordClass.Reference)
   );
 }
@@ -24,7 +25,11 @@ export function isFinalWord(token: Token): boolean {
 
 const startsField: SentenceStartRule = ({ previous, next }) =>
   next.raw === ':' &&
-  (hasDigits(previous) || previous.raw === ')' || isOneOf(previous, 'FT M AGL AMSL YES NO'));
+  !hasClass(previous.previous, WordClass.RunwayLabel) &&
+  (hasDigits(previous) ||
+    previous.raw === ')' ||
+    isOneOf(previous, 'YES NO') ||
+    (isOneOf(previous, 'FT M AGL AMSL') && previous.previous.shape !== 'symbol'));
 
 const startsAmendment: SentenceStartRule = ({ next, lineBreakCount }) =>
   (lineBreakCount > 0 && next.raw === 'AIP') ||
@@ -38,7 +43,8 @@ const startsWarning: SentenceStartRule = ({ previous, next }) =>
   isOneOf(next, 'CTN CAUTION') && !isOneOf(previous, CREW_WORDS);
 
 const startsAdvice: SentenceStartRule = ({ previous, next }) =>
-  isOneOf(next, 'ADZ ADVISED RECOMMENDED') && !isOneOf(previous, 'EXTREME EXTRA SPECIAL');
+  isOneOf(next, 'ADZ ADVISED RECOMMENDED') &&
+  !isOneOf(previous, 'EXTREME EXTRA SPECIAL INCREASED TFC ACFT PILOTS');
 
 const startsLine: SentenceStartRule = (token) => token.lineBreakCount > 0 && isFinalWord(token.previous);
 
@@ -87,7 +93,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   POSITION: startsField,
   PSN: startsField,
   REF: ({ next }) => isOneOf(next, 'AIP MILAIP SUP AIRAC AIC DATASET AD ENR GEN') || next.next.raw === 'AIP',
-  REFER: ({ previous }) => isFinalWord(previous),
+  REFER: ({ previous, next }) => isFinalWord(previous) && next.shape === 'word',
   RMK: ({ next }) => next.raw === ':' || next.raw === '/',
   RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
   THE: (token) =>
