@@ -3,14 +3,24 @@ import { isOneOf } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
-import { hasForeignText, joinSources, listStatements, quoteHeadline, quoteStatements } from './statements';
-import { describeTopics } from './topics';
-import { joinSource } from './wording';
+import {
+  FILING_PATTERN,
+  hasForeignText,
+  joinSources,
+  listStatements,
+  quoteHeadline,
+  quoteStatements,
+  type Statement,
+} from './statements';
+import { listDetails, listTopics } from './topics';
+import { joinList, joinSource, lowerInitial } from './wording';
 
 const MAX_OPENING_CLAUSE_COUNT = 4;
 const CORRECTION_PATTERN =
   /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW) READ|READ\b.*\bINSTEAD|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\bREAD ?:|\bAMD$/m;
 
+const INSTRUCTION_PATTERN = /^(?!.*\b(?:DELETE|DEL|REMOVE|SAYS|RWY|TWY)\b).*\b(?:AIP|REF)\b/;
+const SUPPLEMENT_PATTERN = /\bSUP(?:PLEMENT)? (?:NR\.? ?)?([A-Z]?\d+\/\d+)/;
 /** A section of the AIP that can be about anything. */
 const GENERAL_HEADLINE_PATTERN = /regulations|flight procedures|additional information|remarks|facilities/i;
 
@@ -20,23 +30,53 @@ function mayBeCorrection({ first, end, classes }: Clause): boolean {
   );
 }
 
+/** Quotes the short text after an instruction such as `HAND AMEND AIP AD 2.8 AS FLW:`. */
+function quoteNewText([instruction, ...statements]: readonly Statement[]): string | undefined {
+  const [statement] = statements;
+  if (!statement || instruction?.end.raw !== ':' || !INSTRUCTION_PATTERN.test(instruction.source))
+    return undefined;
+  const quote = quoteStatements(statements);
+  return quote && `Correction: ${lowerInitial(quote, statement.first)}`;
+}
+
+function describeHeadline(statements: readonly Statement[]): string | undefined {
+  const headline = quoteHeadline(statements);
+  if (!headline || !GENERAL_HEADLINE_PATTERN.test(headline)) return headline;
+  const topics = joinList(listTopics(joinSources(statements.slice(1))));
+  return topics ? `${headline}: ${topics}` : headline;
+}
+
+/** The opening of a correction names its subject, and the new text after it may mention anything. */
+function describeCorrectedData(
+  statements: readonly Statement[],
+  opening: string,
+  { qCode }: SummarySource,
+): string | undefined {
+  const source = joinSources(statements);
+  return (
+    joinList(listTopics(joinSources(statements.slice(0, MAX_OPENING_CLAUSE_COUNT)))) ||
+    describeSubject(qCode, []) ||
+    joinList(listTopics(opening)) ||
+    listDetails(source)[0]
+  );
+}
+
 /** Summarises a correction to the AIP or to a chart; undefined for any other notice. */
-export function summarizeCorrection({ clauses, qCode, runways }: SummarySource): string | undefined {
+export function summarizeCorrection(source: SummarySource): string | undefined {
+  const { clauses } = source;
   if (!clauses.some((clause, index) => index < MAX_OPENING_CLAUSE_COUNT && mayBeCorrection(clause)))
     return undefined;
   const opening = clauses
     .slice(0, MAX_OPENING_CLAUSE_COUNT)
     .map(({ first, end }) => joinSource(first, end))
+    .filter((line) => !FILING_PATTERN.test(line))
     .join('\n');
   if (!CORRECTION_PATTERN.test(opening)) return undefined;
   const statements = listStatements(clauses);
   if (hasForeignText(statements.slice(0, 1))) return undefined;
-  const quote = quoteStatements(statements);
+  const quote = quoteStatements(statements) ?? quoteNewText(statements) ?? describeHeadline(statements);
   if (quote) return quote;
-  const headline = quoteHeadline(statements);
-  if (headline && !GENERAL_HEADLINE_PATTERN.test(headline)) return headline;
-  const topics = describeTopics(joinSources(statements.slice(headline ? 1 : 0)));
-  if (headline) return topics ? `${headline}: ${topics}` : headline;
-  const subject = topics ?? describeSubject(qCode, runways) ?? describeTopics(opening);
-  return `Correction to the published data${subject ? `: ${subject}` : ''}`;
+  const supplement = SUPPLEMENT_PATTERN.exec(opening)?.[1];
+  const subject = describeCorrectedData(statements, opening, source);
+  return `Correction to ${supplement ? `AIP supplement ${supplement}` : 'the published data'}${subject ? `: ${subject}` : ''}`;
 }

@@ -4,6 +4,7 @@ import { PROCEDURE_LABELS } from '../../faaKeywords';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
+import { nameRunways, NUMERAL } from './procedureNames';
 import { toStatement } from './statements';
 import {
   describeExceptions,
@@ -30,6 +31,7 @@ const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT AUTHORIZED|OTS|U\/S|NOT AVBL)\b/;
 /** The cause of a change, or a remark on the paperwork. */
 const REMARK_PATTERN =
   /^\(|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
+const NUMERAL_PATTERN = new RegExp(`^${NUMERAL}$`);
 const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?NOTE ?:/;
 const REASON_PATTERN = /,? DUE TO .*|, [\w-]+ (?:VOR|TACAN|NDB|DME|LOC|LOM|ILS).*/;
 
@@ -68,7 +70,7 @@ function endsSentence({ raw, shape, next }: Token): boolean {
 
 /** The title `BAKOL TWO ARRIVAL` can run on into the change without its three dots. */
 function endsRouteTitle({ raw, previous, next }: Token): boolean {
-  const isKind = (raw === 'ARRIVAL' || raw === 'DEPARTURE') && hasClass(previous, WordClass.Numeral);
+  const isKind = (raw === 'ARRIVAL' || raw === 'DEPARTURE') && NUMERAL_PATTERN.test(previous.raw);
   return isKind && (next.raw === ':' || (next.shape === 'word' && !isOneOf(next, 'AMDT ORIG RNAV')));
 }
 
@@ -106,7 +108,7 @@ function describeTitles(sources: readonly string[], maxLength: number): string {
     return `${titles.length} ${text.includes('arrival') ? 'arrivals' : 'departures'}`;
   const runways = removeDuplicates(titles.map((title) => /runway (\d+[LRC]?)/.exec(title)?.[1] ?? ''));
   const isListable = runways.length <= 3 && !runways.includes('');
-  return `${titles.length} approaches${isListable ? ` to runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}` : ''}`;
+  return `${titles.length} approaches${isListable ? ` to ${nameRunways(runways)}` : ''}`;
 }
 
 function startsReason({ raw, next }: Token): boolean {

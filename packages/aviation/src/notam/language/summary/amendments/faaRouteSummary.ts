@@ -22,16 +22,18 @@ function describeEffect(sentences: string): string {
   const altitudes = joinList(listMatches(sentences, ALTITUDE_PATTERN));
   const effects = [
     /(?<!MEA|MOCA|MCA|MRA) (?:NA|NOT AUTHORIZED)\b/.test(` ${sentences}`) && `not authorised${exception}`,
-    /\bDME REQUIRED/.test(sentences) && `DME required${exception}`,
+    /\bUNUSABLE/.test(sentences) && `unusable${exception}`,
+    /(?<!OR )\bDME REQUIRED/.test(sentences) && `DME required${exception}`,
     /\bATC ASSIGNED ONLY/.test(sentences) && 'ATC assigned only',
     altitudes && `${altitudes} changed`,
   ].filter((effect) => effect);
-  return effects.join('; ') || 'changed';
+  const text = effects.join('; ') || 'changed';
+  return text.includes(exception) ? text : text + exception;
 }
 
 /** Removes the reason that follows a change: `ABC VOR R-090 UNUSABLE`. */
 function removeReason(change: string): string {
-  return change.replace(/[.,] \w{3} (?:VOR|TACAN|NDB|DME|R-\d).*|\.$/, '');
+  return change.replace(/[.,] \w{3} (?:VOR|TACAN|NDB|DME|R-\d).*|\. TEMP.*|\.$/, '');
 }
 
 /** Summarises an FAA notice that opens with `ROUTE ZNY.`; undefined for any other. */
@@ -49,7 +51,7 @@ export function summarizeFaaRoute(first: Token): string | undefined {
   const segment = changes.length === 1 ? SEGMENT_PATTERN.exec(text.replace(AIRWAYS_PATTERN, '')) : null;
   const change = segment?.[5] ?? '';
   if (!segment || /\b(?:FROM|BEYOND|BELOW|ABOVE|TO)\b|BOUND/.test(change))
-    return `${subject}: ${describeEffect(text).replace('not authorised', 'partly not authorised')}`;
+    return `${subject}: ${describeEffect(text).replace(/^(?:not authorised|unusable)/, 'partly $&')}`;
   const effect = PLAIN_ALTITUDE_PATTERN.test(change) ? change : describeEffect(change);
   return `${subject} from ${segment[1] ?? segment[2]} to ${segment[3] ?? segment[4]}: ${effect}`;
 }

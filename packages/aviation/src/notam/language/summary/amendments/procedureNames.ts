@@ -3,6 +3,7 @@ import { joinList, type LabelRule, listLabels, listMatches, removeDuplicates } f
 const MAX_NAMES_LENGTH = 85;
 const MAX_RUNWAY_COUNT = 3;
 
+export const NUMERAL = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
 const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
 const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|L)\\)|[/ ]DME| GNSS| CAT[ -]I+)*(?:[ -][A-Z]\\b)?`;
@@ -12,15 +13,19 @@ const APPROACH_PATTERN = new RegExp(
   `(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES})`,
   'g',
 );
+/** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
+const LEFTOVER_PATTERN = new RegExp(`\\b${AID}\\b.{0,14}RWY`);
 const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTE) ${RUNWAY}`, 'g');
 /** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
-const ROUTE_NAME_PATTERN =
-  /\b(?!RWY|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)[A-Z]{3,5} ?\d[A-Z](?:\/\d?[A-Z])*\b|\b[A-Z]+ (?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)(?= (?:ARR|DEP))/g;
+const ROUTE_NAME_PATTERN = new RegExp(
+  `\\b(?!(?:RWY|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)\\b)[A-Z]{3,5} ?\\d[A-Z](?:/\\d?[A-Z])*\\b|\\b[A-Z]+ ${NUMERAL}(?= (?:ARR|DEP))`,
+  'g',
+);
 
 const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
-  ['SID', /\bSIDS?\b|STANDARD (?:INSTRUMENT |INSTR )?DEP/],
-  ['STAR', /\bSTARS?\b|STANDARD (?:INSTRUMENT |INSTR )?ARR/],
+  ['SID', new RegExp(`\\bSIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|${NUMERAL}) DEP`)],
+  ['STAR', new RegExp(`\\bSTARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR`)],
   [APPROACH, /\b(?:IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*)\b/],
 ];
 const KINDS_BY_Q_SUBJECT: Readonly<Record<string, string>> = {
@@ -41,11 +46,15 @@ function listRunways(source: string): string[] {
   return listMatches(listMatches(source, RUNWAY_PATTERN).join(' '), /\d\d[LRC]?/g);
 }
 
+export function nameRunways(runways: readonly string[]): string {
+  return `runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
+}
+
 /** Returns ` for runways 09 and 27`, or nothing for a long list. */
 export function describeRunways(source: string): string {
   const runways = listRunways(source);
   if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT) return '';
-  return ` for runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
+  return ` for ${nameRunways(runways)}`;
 }
 
 /** Names the approaches runway by runway; undefined when `source` has a runway that none of them accounts for. */
@@ -56,12 +65,15 @@ function nameApproaches(source: string): string | undefined {
     const type = (match[1] ?? match[4] ?? '').replace(/ OR | AND /g, (word) => word.toLowerCase());
     typesByRunway.set(runway, removeDuplicates([...(typesByRunway.get(runway) ?? []), type]));
   }
-  const names = Array.from(typesByRunway, ([runway, types]) => {
-    const noun = types.length > 1 ? 'approaches' : 'approach';
-    return `${joinList(types)} ${noun} runway ${runway}`;
-  });
-  const text = joinList(names);
-  const isComplete = listRunways(source).every((runway) => text.includes(runway));
+  const runwaysByName = new Map<string, string[]>();
+  for (const [runway, types] of typesByRunway) {
+    const name = `${joinList(types)} ${types.length > 1 ? 'approaches' : 'approach'}`;
+    runwaysByName.set(name, [...(runwaysByName.get(name) ?? []), runway]);
+  }
+  const text = joinList(Array.from(runwaysByName, ([name, runways]) => `${name} ${nameRunways(runways)}`));
+  const isComplete =
+    listRunways(source).every((runway) => text.includes(runway)) &&
+    !LEFTOVER_PATTERN.test(source.replace(APPROACH_PATTERN, '\n'));
   return text && isComplete ? text : undefined;
 }
 
@@ -77,7 +89,7 @@ function nameRoutes(kind: string, source: string, wholeSource: string): string |
 }
 
 function pluralizeKind(kind: string): string {
-  return kind === APPROACH ? 'approaches' : `${kind}s`;
+  return kind === APPROACH ? 'approach procedures' : `${kind}s`;
 }
 
 /** Names the procedures of `source`, or their kind and runways when the names are many or not recognised. */

@@ -1,6 +1,13 @@
 import type { SummarySource } from '../types';
 import { describeRunways, findProcedureSubject, type ProcedureSubject } from './procedureNames';
-import { hasForeignText, joinSources, listStatements, quoteHeadline, quoteStatements } from './statements';
+import {
+  describeLanguage,
+  joinSources,
+  listStatements,
+  quoteHeadline,
+  quoteStatements,
+  type Statement,
+} from './statements';
 import {
   CHANGE_PATTERN,
   describeExceptions,
@@ -8,14 +15,15 @@ import {
   joinSource,
   type LabelRule,
   listLabels,
+  lowerInitial,
   OUTAGE_PATTERN,
 } from './wording';
 
 /** The text of these parts is full of altitudes and tracks, so a match hides the details below. */
 const MAIN_PARTS: readonly LabelRule[] = [
-  ['minima', /\b(?:MINIMA|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H|DH|RVR)\b/],
+  ['minima', /\b(?:MINIMA|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H|DH|RVR|VIS)\b/],
   ['missed approach', /\bMISSED AP/],
-  ['climb gradient', /\b(?:PDG|CLIMB GRAD)/],
+  ['climb gradient', /\b(?:PDG|CLIMB GRAD|GRAD\b)/],
   ['minimum altitudes', /\b(?:MOCA|MSA|TAA|MEA|(?:MINIMUM|MNM) (?:\w+ ){0,2}ALT\w*)\b/],
 ];
 const DETAILS: readonly LabelRule[] = [
@@ -37,8 +45,12 @@ const OUTAGES: readonly LabelRule[] = [
 const LIMIT_PATTERN =
   /\b(?:LPV|LNAV|CAT|CIRCLING|SEGMENTS?|MINIMA|TRANSITIONS?|HLDG|HOLDING|WHEN|IF|NGT|NIGHT|ONLY|ACFT|AIRCRAFT|BTN|VIA|HUD|MISSED|DURING)\b/;
 const LPV_PATTERN = /\(LPV ONLY\)|\bLPV\b(?: MINIMA)?/g;
-/** `GP INOP` and `GP U/S` name a line of minima. */
-const MINIMA_LINE_PATTERN = /\bGP (?:U\/S|INOP)/g;
+/** `GP U/S` names a line of minima, and an unusable radial is a reason. */
+const OTHER_OUTAGE_PATTERN = /\bGP U\/S|\bR-?\d+ UNUSABLE/g;
+const TAKEOFF_MINIMA_PATTERN = /^(?=.*MINIM).*(?:TKOF|TAKE.?OFF)/;
+const VISUAL_SEGMENT_PATTERN = /^(?![^]*\b(?:NOT|NO|MINIMA)\b)(?=[^]*PENETRAT)[^]*\b(?:VSS|VISUAL SEGMENT)/;
+const PROCEDURE_PATTERN =
+  /\b(?:RWY|PROC|APCH|APPROACH|IA[CP]|SID|STAR|ARR|DEP|MINIMA|LPV|[A-Z]{3,5} ?\d[A-Z]\b)/;
 
 function describeChange(subject: ProcedureSubject, source: string): string {
   const details = listLabels(source, DETAILS);
@@ -63,7 +75,9 @@ function describeOutage({ text, isNamed }: ProcedureSubject, source: string): st
   if (isOnlyAboutLpv(source)) return `${isNamed ? '' : 'some '}${text}: LPV ${outage}`;
   if (!isNamed)
     return `${/^ALL\b/.test(source) && !LIMIT_PATTERN.test(source) ? 'all' : 'some'} ${text} ${outage}`;
-  return LIMIT_PATTERN.test(source) ? `${text}: use restricted` : `${text} ${outage}`;
+  return LIMIT_PATTERN.test(source.replace(/\bEXC[^]*/, ''))
+    ? `${text}: use restricted`
+    : `${text} ${outage}`;
 }
 
 /** Drops the lines that name what stays available, so that those procedures are not taken for the subject. */
@@ -86,41 +100,58 @@ function findSubject(source: string, { first, qCode }: SummarySource): Procedure
 function opensWithOtherState(source: string): boolean {
   const [line = ''] = source.split('\n', 1);
   if (!OUTAGE_PATTERN.test(line)) return /\b(?:AVBL|AVAILABLE)\b/.test(line);
-  return (
-    /\b(?:D?VOR|NDB|DME|TACAN)\b/.test(line) &&
-    !/\b(?:RWY|PROC\w*|APCH|APPROACH\w*|IA[CP]|SID|STAR)/.test(line)
-  );
+  return /\b(?:D?VOR|NDB|DME|TACAN)\b/.test(line) && !PROCEDURE_PATTERN.test(line);
 }
 
-function composeSummary(source: string, summarySource: SummarySource): string | undefined {
+/** Whether the notice takes procedures out of use, as opposed to changing them. */
+function isOutageNotice(source: string, condition: string | undefined): boolean {
+  const isCodedOutage = condition === 'AU' || condition === 'AW';
+  const outageLine = source.split('\n').find((line) => OUTAGE_PATTERN.test(line));
+  if (!outageLine) return isCodedOutage && !CHANGE_PATTERN.test(source);
+  return isCodedOutage || (PROCEDURE_PATTERN.test(outageLine) && !CHANGE_PATTERN.test(source));
+}
+
+function composeSummary(statedSource: string, summarySource: SummarySource): string | undefined {
+  const source = statedSource.replace(OTHER_OUTAGE_PATTERN, '');
   const condition = summarySource.qCode?.slice(3);
-  if (/^[^\n]*(?:TKOF|TAKE.?OFF)/.test(source) && /^[^\n]*MINIM/.test(source) && condition === 'CH')
+  if (condition === 'CH' && TAKEOFF_MINIMA_PATTERN.test(source))
     return `take-off minima${describeRunways(source)} changed`;
   if (opensWithOtherState(source)) return undefined;
-  const hasOutage = OUTAGE_PATTERN.test(source.replace(MINIMA_LINE_PATTERN, ''));
-  const hasChange = CHANGE_PATTERN.test(source);
-  const isCodedOutage = condition === 'AU' || condition === 'AW';
-  const isOutage = hasOutage
-    ? isCodedOutage || (!hasChange && condition !== 'CH')
-    : isCodedOutage && !hasChange;
-  const statedSource = isOutage ? removeAlternatives(source) : source;
-  const subject = findSubject(statedSource, summarySource);
+  if (isOutageNotice(source, condition)) {
+    const outages = removeAlternatives(source);
+    const subject = findSubject(outages, summarySource);
+    return subject && describeOutage(subject, outages);
+  }
+  const subject = findSubject(source, summarySource);
   if (!subject) return undefined;
-  if (isOutage) return describeOutage(subject, statedSource);
-  if (!hasChange && condition !== 'CH') return undefined;
-  return (
-    describeChange(subject, source) +
-    (hasOutage ? `, partly ${findLabel(source, OUTAGES) ?? 'not available'}` : '')
-  );
+  if (VISUAL_SEGMENT_PATTERN.test(source))
+    return `${subject.text}: obstacles penetrate the visual segment surface`;
+  if (!CHANGE_PATTERN.test(source) && condition !== 'CH') return undefined;
+  const outage = OUTAGE_PATTERN.test(source)
+    ? `, partly ${findLabel(source, OUTAGES) ?? 'not available'}`
+    : '';
+  return describeChange(subject, source) + outage;
+}
+
+/** Puts the procedure before a quotation that leaves it to the cited chart to say which is meant. */
+function completeQuote(
+  quote: string,
+  statements: readonly Statement[],
+  summarySource: SummarySource,
+): string {
+  const [statement] = statements;
+  const source = joinSources(statements);
+  if (!statement || /\b(?:RWY|RUNWAY|SID|STAR|ALL)/.test(source)) return quote;
+  const subject = findSubject(source, summarySource);
+  const isAddition = subject?.isNamed && !findProcedureSubject(source, source, summarySource.qCode)?.isNamed;
+  return isAddition ? `${subject.text}: ${lowerInitial(quote, statement.first)}` : quote;
 }
 
 /** Summarises a notice about an approach, a SID or a STAR in ICAO wording. */
 export function summarizeProcedure(summarySource: SummarySource): string | undefined {
   const statements = listStatements(summarySource.clauses);
   const quote = quoteStatements(statements);
-  if (quote) return quote;
+  if (quote) return completeQuote(quote, statements, summarySource);
   const summary = composeSummary(joinSources(statements), summarySource);
-  if (!summary) return quoteHeadline(statements);
-  const isForeign = hasForeignText(statements.slice(0, 2));
-  return isForeign ? `${summary} (text not in English)` : summary;
+  return summary ? summary + describeLanguage(statements) : quoteHeadline(statements);
 }

@@ -1,6 +1,6 @@
 import type { SummarySource } from '../types';
 import {
-  hasForeignText,
+  describeLanguage,
   joinSources,
   listStatements,
   quoteHeadline,
@@ -10,8 +10,9 @@ import {
 import { CHANGE_PATTERN, describeExceptions, joinList, listMatches } from './wording';
 
 const MAX_ROUTE_COUNT = 5;
-/** `A909`, `UL601` or `M/UM860`; not a flight level, a NOTAM number, a radial or a track. */
-const DESIGNATOR_PATTERN = /\b(?:[A-Z]\/)?(?:[UK]?[ABGHJLMNPQRTVWYZ])\d{1,3}[A-Z]?\b(?![/.]\d)/g;
+const MAX_OPENING_STATEMENT_COUNT = 3;
+/** `A909`, `UL601` or `M/UM860`; not `H24`, a flight level, a NOTAM number, a radial or a track. */
+const DESIGNATOR_PATTERN = /\b(?!H24)(?:[A-Z]\/)?(?:[UK]?[ABGHJLMNPQRTVWYZ])\d{1,3}[A-Z]?\b(?![/.]\d)/g;
 const CLOSURE_PATTERN = /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|SUSPENDED|KAPALIDIR)\b/;
 const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJUST\w*)\b/;
 const LEVEL_PATTERN = /\bFL ?\d|\d ?(?:FT|M)\b/;
@@ -42,27 +43,35 @@ function describeClosure(statements: readonly Statement[], source: string): stri
   if (designators.length === 0) return undefined;
   const state = /CLSD|CLOSED|KAPALIDIR/.test(source) ? 'closed' : 'not available';
   const hasSegments = /\b(?:SEGMENTS?|BTN|BETWEEN|PORTION)\b|[A-Z)] ?- ?[A-Z]{3}/.test(source);
-  const scope = /\b(?:FOR|WHEN|IF) /.test(source) ? ' under stated conditions' : '';
-  const limit = describeExceptions(source) || (LEVEL_PATTERN.test(source) ? ' at stated levels' : scope);
+  const scope = /(?:CLSD|CLOSED|AVBL) FOR /.test(source) ? ' for some flights' : '';
+  const limit = describeExceptions(source) || (LEVEL_PATTERN.test(source) ? ' at certain levels' : scope);
   return `${hasSegments ? 'segments of ' : ''}${nameRoutes(designators)} ${state}${limit}`;
 }
 
-function composeSummary(statements: readonly Statement[], qCode = ''): string | undefined {
+function composeSummary(statements: readonly Statement[]): string | undefined {
   const source = joinSources(statements);
-  const opening = joinSources(statements.slice(0, 3));
+  const track = /^\(?TDM TRK (\w+)/.exec(source)?.[1];
+  if (track) return `route of organised track ${track}`;
+  const opening = joinSources(statements.slice(0, MAX_OPENING_STATEMENT_COUNT));
   if (CLOSURE_PATTERN.test(opening)) return describeClosure(statements, source);
   const designators = listMatches(source, DESIGNATOR_PATTERN);
+  if (designators.length === 0) return undefined;
   if (/^CDR\b.*ESTABLISHED/.test(source))
-    return `conditional routes established on ${nameRoutes(designators)}`;
-  if (designators.length === 0 || !CHANGE_PATTERN.test(opening) || qCode.startsWith('QAP')) return undefined;
-  return quoteHeadline(statements) ?? `changes to ${nameRoutes(designators)}`;
+    return `${nameRoutes(designators).replace('ATS', 'conditional')} established`;
+  if (CHANGE_PATTERN.test(opening) || opening.includes('WITHDRAWN'))
+    return quoteHeadline(statements) ?? `changes to ${nameRoutes(designators)}`;
+  const subject = /^(.*?)\b(?:AVBL|AVAILABLE|OPEN)\b/.exec(source)?.[1] ?? '';
+  const availableRoutes = listMatches(subject, DESIGNATOR_PATTERN);
+  return availableRoutes.length > 0 && !subject.includes('ESTABLISHED')
+    ? `conditions for the use of ${nameRoutes(availableRoutes)}`
+    : undefined;
 }
 
 /** Summarises a notice about an ATS route in ICAO wording. */
-export function summarizeRoute({ clauses, qCode }: SummarySource): string | undefined {
+export function summarizeRoute({ clauses }: SummarySource): string | undefined {
   const statements = listStatements(clauses);
   const quote = quoteStatements(statements);
   if (quote) return quote;
-  const summary = composeSummary(statements, qCode);
-  return summary && hasForeignText(statements.slice(0, 2)) ? `${summary} (text not in English)` : summary;
+  const summary = composeSummary(statements);
+  return summary && summary + describeLanguage(statements);
 }

@@ -18,17 +18,17 @@ const MAX_CLAUSE_COUNT = 60;
 const CITATION_PATTERN =
   /^\(?(?:REF|REFER|REFERENCE|SEE|BKNZ|(?:UK |MIL )?E?-?AIP|AIRAC|(?:[A-Z]{4} )?(?:AD|ENR|GEN)[ -]?\d|PAGES?)/;
 /** An instruction to whoever keeps the publication. */
-const FILING_PATTERN =
-  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP AND|DESIGNATED AIRSPACE|AMDT|AIP\W*$)|ASECNA AIP|AIP ASECNA|(?:ALL )?OTHER DATA|THE \w+ VERSION|THIS NOTAM)|^.{0,40}(?:ACCORDINGLY|REFERS)\W*$/;
+export const FILING_PATTERN =
+  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP AND|DESIGNATED AIRSPACE|AMDT|AIP\W*$)|ASECNA AIP|AIP ASECNA|(?:ALL )?OTHER DATA|THE \w+ VERSION|THIS NOTAM)|^(?:AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
 /** Coordinates, tables and page numbers, which do not read as part of a sentence. */
 const UNQUOTABLE_PATTERN =
-  /\d{4}[\d.]*[NS]\b|\b[NS] ?\d{4}|\d{6}|\b(?:COLUMN|COL|ROW|PAGES?|ITEM|PARA|TABLE|DATED|AIP|SAYS|DUE|REF)\b|\b(?:AD|ENR|GEN)[ -]?\d|\.\.|\?/;
+  /\d{4}[\d.]*[NS]\b|\b[NS] ?\d{4}|\d{6}|\b(?:COLUMN|COL|ROW|PAGES?|ITEM|PARA|TABLE|DATED|AIP|SAYS?|DUE|REF|ACCORDINGLY)\b|\b(?:AD|ENR|GEN)[ -]?\d|\.\.|\?/;
 
 const STATE_PATTERN =
   /\b(?:IS|ARE|WILL|SHALL|MUST|AVBL|AVAILABLE|AUTH\w*|ESTABLISHED|LTD|LIMITED|RESTRICTED|REQUIRED|REDUCED|DELETED|ADDED)\b/;
 /** A quotation that opens in mid-instruction, or that announces a list. */
 const FRAGMENT_PATTERN =
-  /^(?:READ|TO|ADD|DELETE|INSTEAD|CHANGE TO|SHOULD|\d+ ?\()\b|\b(?<!AS )(?:FLW|FOLLOWING)\b|\bAS (?:FLW|FOLLOWS?)$/;
+  /^(?:READ|TO|INSTEAD|CHANGE TO|SHOULD|\d+ ?\()\b|\b(?<!AS )(?:FLW|FOLLOWING)\b|\bAS (?:FLW|FOLLOWS?)$/;
 
 function hasPredicate(source: string): boolean {
   return CHANGE_PATTERN.test(source) || OUTAGE_PATTERN.test(source);
@@ -101,6 +101,7 @@ export function joinSources(statements: readonly Statement[]): string {
   return statements.map(({ source }) => source).join('\n');
 }
 
+/** Also true for a stray foreign word in text that was too short to be marked as foreign. */
 function isForeign(token: Token): boolean {
   return (
     token.role === 'foreign' ||
@@ -110,6 +111,11 @@ function isForeign(token: Token): boolean {
 
 export function hasForeignText(statements: readonly Statement[]): boolean {
   return statements.some(({ first, end }) => findToken(first, end, isForeign));
+}
+
+/** Tells the reader of a composed summary that the notice itself is in another language. */
+export function describeLanguage(statements: readonly Statement[]): string {
+  return statements.slice(0, 2).some(({ first }) => first.role === 'foreign') ? ' (text not in English)' : '';
 }
 
 /** Returns undefined for a bare line break, which may be in the middle of a sentence. */

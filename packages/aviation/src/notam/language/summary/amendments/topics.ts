@@ -1,4 +1,4 @@
-import { joinList, type LabelRule, listLabels } from './wording';
+import { type LabelRule, listLabels } from './wording';
 
 const MAX_TOPIC_COUNT = 3;
 
@@ -16,7 +16,10 @@ const TOPICS: readonly LabelRule[] = [
   ['airspace', /\b(?:AIRSPACES?|TMA|CTR|CTA|ATZ|TRA|TSA|(?:DANGER|RESTRICTED|PROHIBITED) AREAS?)\b/],
   ['fire service', /\b(?:RFFS?|ARFF|FIRE ?FIGHTING)\b/],
   ['fuel', /\b(?:FUEL\w*|AVGAS)\b/],
-  ['operating hours', /\b(?:(?:HR|HRS|HOURS) OF (?:OP|SER)|(?:OPR|OPS|OPERATI\w+|ATS|SERVICE) (?:HR|HOURS))/],
+  [
+    'operating hours',
+    /\b(?:(?:HR|HRS|HOURS) (?:OF )?(?:OP|SER)|(?:OPR|OPS|OPERATI\w+|ATS|SERVICE) (?:HR|HOURS))/,
+  ],
   ['runway data', /\b(?:PHYSICAL CHARACT|RESA\b|SWY\b|CWY\b|RWY (?:CERT|DATA|STRIP|SLOPE))/],
   ['pavement strength', /\b(?:PCN|PCR|STRENGTH)\b/],
   ['lighting', /\b(?:LIGHTING|LGT|LIGHTS|PAPI|ARCAL)\b/],
@@ -27,13 +30,25 @@ const TOPICS: readonly LabelRule[] = [
   ['weather services', /\b(?:MET|METEOROLOGICAL|WX|METAR|TAF|AWOS)\b/],
   ['local regulations', /\bLOCAL (?:\w+ )?REG/],
   ['flight procedures', /\b(?:FLIGHT|FLT) PROC/],
+  ['magnetic variation', /\bMAG\w* VAR/],
+  ['bearings', /\b(?:TRUE|MAG\w*) (?:RWY )?(?:BRG|BEARING)/],
+  ['ground handling', /\bHANDLING\b/],
+  ['markings', /\bMARKINGS?\b/],
+  ['validity period', /\b(?:VALIDITY|PERIOD)\b/],
   ['contact details', /\b(?:TEL|TELEPHONE|PHONE|FAX|E-?MAIL)\b/],
 ];
-const CHART_PATTERN = /\b(?:CHARTS?|ADC|VAC|AOC)\b/;
+const DETAILS: readonly LabelRule[] = [
+  ['coordinates', /\bCOORD(?:S|INATES?)?\b/],
+  ['elevation', /\bELEV/],
+  ['charts', /\b(?:CHARTS?|ADC|VAC|AOC)\b/],
+];
 
-/** Names the kinds of published data that `source` mentions. */
-export function describeTopics(source: string): string | undefined {
-  const topics = listLabels(source, TOPICS);
-  if (topics.length === 0) return CHART_PATTERN.test(source) ? 'charts' : undefined;
-  return joinList(topics.length > MAX_TOPIC_COUNT ? [...topics.slice(0, MAX_TOPIC_COUNT), 'more'] : topics);
+/** Lists the first few kinds of published data that `source` mentions. */
+export function listTopics(source: string): string[] {
+  return listLabels(source, TOPICS).slice(0, MAX_TOPIC_COUNT);
+}
+
+/** Lists the details that `source` mentions, for a text without any of the main topics. */
+export function listDetails(source: string): string[] {
+  return listLabels(source, DETAILS);
 }

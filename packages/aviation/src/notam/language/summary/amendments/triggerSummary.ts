@@ -3,9 +3,9 @@ import { type Clause, findToken, skipListMarker } from '../../clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import type { SummarySource } from '../types';
-import { hasForeignText, joinSources, joinStatements, type Statement, toStatement } from './statements';
-import { describeTopics } from './topics';
-import { findLabel, joinSource, joinText, type LabelRule, lowerInitial } from './wording';
+import { describeLanguage, joinSources, joinStatements, type Statement, toStatement } from './statements';
+import { listDetails, listTopics } from './topics';
+import { findLabel, joinList, joinSource, joinText, type LabelRule, lowerInitial } from './wording';
 
 const MAX_SUBJECT_LENGTH = 130;
 const MAX_HEADER_LENGTH = 200;
@@ -24,12 +24,18 @@ const PUBLICATIONS: readonly LabelRule[] = [
 const AVAILABILITY_PATTERN =
   /\b(?:WWW|HTTPS?|WEBSITE|IS POSTED|SEPARATE NOTAM|UPLOADED|(?:SUP|AMDT) (?:IS |EST )?(?:AVBL|AVAILABLE|DISPONIBLE))\b|^(?:AVBL|REF \w+ AIP$)/;
 
+/** Section numbers and coordinates, which do not tell a pilot the subject. */
+const SECTION_PATTERN = /\b(?:AD|ENR|GEN)[ -]?\d|\b\d\.\d+\b(?! ?[A-Z]HZ)|\d{6}/;
+const ASIDE_PATTERN = / \((?![^)]*(?:only|except|not|GNSS))[^()]*\)/g;
+
 function isHeaderPart(token: Token): boolean {
   const { raw, next } = token;
   if (token.shape === 'symbol') return !isOneOf(token, `' "`);
   if (hasDigits(token)) return /^[A-Z]?\d/.test(raw) || /\d{4}$/.test(raw);
   if (raw === 'IN' || raw === 'WITH' || raw === 'EFFECT') return isOneOf(next, 'FORCE EFFECT FROM FM');
-  if (raw === 'ENR' || raw === 'AD' || raw === 'E') return token.previous.raw === '(';
+  // The part of the AIP, as in `(VFR AD 4 EDDX)`.
+  if (isOneOf(token, 'ENR AD E VFR IFR')) return isOneOf(token.previous, '( VFR IFR');
+  if (next.raw === ')' && token.previous.shape === 'number') return true;
   if (isOneOf(token, 'AT ON AND')) return next.shape === 'number';
   return isOneOf(token, HEADER_WORDS) || hasClass(token, WordClass.Month);
 }
@@ -46,19 +52,20 @@ function findSubjectStart(first: Token): Token {
   return end.previous.raw === '(' ? end.previous : end;
 }
 
+/** `THIS AIP SUP IS AVBL`, `AIRAC IS POSTED` or `AVBL FM OUR WEBSITE`. */
+function startsAvailability({ raw, next }: Token): boolean {
+  if (raw === 'THIS') return isOneOf(next, 'AIP AIRAC SUP');
+  if (raw === 'AVBL') return next.next.next.raw === 'WEBSITE';
+  return next.raw === 'IS' && next.next.raw === 'POSTED';
+}
+
 function listSubjectStatements(start: Token, clauses: readonly Clause[]): Statement[] {
   const statements: Statement[] = [];
   for (const clause of clauses) {
     if (start === BOUNDARY || (clause.end !== BOUNDARY && clause.end.offset <= start.offset)) continue;
     const item = skipListMarker(clause);
     const first = item.offset < start.offset ? start : item;
-    const availability = findToken(
-      first,
-      clause.end,
-      ({ raw, next }) =>
-        (raw === 'THIS' && isOneOf(next, 'AIP AIRAC SUP')) ||
-        (next.next.raw === 'POSTED' && next.raw === 'IS'),
-    );
+    const availability = findToken(first, clause.end, startsAvailability);
     const statement = toStatement(first, availability ?? clause.end, item !== clause.first);
     if (statement && AVAILABILITY_PATTERN.test(statement.source)) break;
     if (statement) statements.push(statement);
@@ -75,43 +82,48 @@ function describePublication(header: string): string {
 
 function quoteSubject(statements: readonly Statement[]): string | undefined {
   const [statement] = statements;
-  // Section numbers alone do not tell a pilot the subject.
-  if (!statement || /\b(?:AD|ENR|GEN)[ -]?\d|\b\d\.\d+\b(?! ?[A-Z]HZ)|\d{6}/.test(joinSources(statements)))
-    return undefined;
-  const text = joinStatements(statements, MAX_SUBJECT_LENGTH, '; ');
-  return text && lowerInitial(text, statement.first).replace(/\.-(?:;| -)?(?= )/, ':');
+  if (!statement || SECTION_PATTERN.test(joinSources(statements))) return undefined;
+  const text = joinStatements(statements, 2 * MAX_SUBJECT_LENGTH, '; ')
+    ?.replace(ASIDE_PATTERN, '')
+    .replace(/\.-(?:;| -)?(?= )/, ':');
+  return text && text.length <= MAX_SUBJECT_LENGTH ? lowerInitial(text, statement.first) : undefined;
+}
+
+/** Whether the title is complete before `token`, which opens its reason or its purpose. */
+function endsTitle(token: Token, title: Statement): boolean {
+  return isOneOf(token, 'REQUIRING DUE') || (token.raw === 'FOR' && title.first.raw === 'CREATION');
 }
 
 /** A supplement has one subject, which its first sentence states. */
 function quoteTitle([statement]: readonly Statement[]): string | undefined {
   if (!statement || statement.isListItem) return undefined;
-  const consequence = findToken(statement.first, statement.end, (token) => isOneOf(token, 'REQUIRING DUE'));
-  const title = consequence ? toStatement(statement.first, consequence) : statement;
-  return title && (consequence || statement.end.raw === '.') ? quoteSubject([title]) : undefined;
+  const sentence = statement.end.raw === '.' ? quoteSubject([statement]) : undefined;
+  const end = findToken(statement.first, statement.end, (token) => endsTitle(token, statement));
+  const title = end && toStatement(statement.first, end);
+  return sentence ?? (title && quoteSubject([title]));
 }
 
+/** Returns the subject of the Q code, unless that is the aerodrome, the region or the AIP itself. */
 function describeCodedSubject(qCode = ''): string | undefined {
-  const subject = qCode.startsWith('QXX') ? undefined : describeQCode(qCode)?.subject;
-  if (/^Q(?:FA|AF|OA)/.test(qCode)) return qCode.startsWith('QFA') ? 'aerodrome data' : 'published data';
+  const subject = /^Q(?:XX|FA|AF|OA)/.test(qCode) ? undefined : describeQCode(qCode)?.subject;
   return subject?.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
+}
+
+function describeChanges(source: string, qCode: string | undefined): string {
+  const topics = joinList(listTopics(source)) || describeCodedSubject(qCode) || joinList(listDetails(source));
+  if (topics) return `changes include ${topics}`;
+  return `changes to the ${qCode?.startsWith('QFA') ? 'aerodrome' : 'published'} data`;
 }
 
 /** Summarises a trigger NOTAM by its publication and what that is about. */
 export function summarizeTrigger({ first, clauses, qCode }: SummarySource): string {
   const start = findSubjectStart(first);
-  const publication = describePublication(joinSource(first, start));
-  const heading = `Trigger NOTAM${publication}`;
   const statements = listSubjectStatements(start, clauses);
-  const isAmendment = publication.includes('amendment');
-  const quote = quoteSubject(statements) ?? (isAmendment ? undefined : quoteTitle(statements));
-  if (quote) return `${heading}: ${quote}`;
   if (statements.length === 0) return joinText(first, start).replace(/\W+$/, '');
-  const codedSubject = describeCodedSubject(qCode);
-  if (hasForeignText(statements) && !isAmendment)
-    return `${heading}${codedSubject ? `: ${codedSubject}` : ''} (text not in English)`;
-  const topics = describeTopics(joinSources(statements));
-  const hasSpecificCode = !isAmendment && codedSubject && !codedSubject.endsWith(' data');
-  const subject = hasSpecificCode ? codedSubject : (topics ?? codedSubject);
-  if (!subject) return heading;
-  return `${heading}: ${hasSpecificCode ? '' : 'changes to '}${subject}`;
+  const publication = describePublication(joinSource(first, start));
+  const title = publication.includes('amendment')
+    ? undefined
+    : (quoteTitle(statements) ?? describeCodedSubject(qCode));
+  const subject = quoteSubject(statements) ?? title ?? describeChanges(joinSources(statements), qCode);
+  return `Trigger NOTAM${publication}: ${subject}${describeLanguage(statements)}`;
 }
