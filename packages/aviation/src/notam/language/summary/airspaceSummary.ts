@@ -1,38 +1,49 @@
 import { findToken } from '../clauses';
-import { findAirspaceHeading } from '../headings';
-import { BOUNDARY, isOneOf, type Token } from '../tokens';
-import { buildExcerpt } from './excerpt';
-import { MAX_LEAD_CLAUSES } from './lead';
-import { MAX_SHORT_SUMMARY_LENGTH, summarizeStatement } from './statementSummary';
+import { summarizeActivity } from './airspace/activitySummary';
+import { summarizeAdvisory } from './airspace/advisorySummary';
+import { summarizeArea, summarizeCodedArea } from './airspace/areaSummary';
+import { summarizeClosedAirspace } from './airspace/closedAirspace';
+import { summarizeControlledAirspace } from './airspace/controlledAirspace';
+import { EXEMPTION_SUFFIX } from './airspace/facts';
+import { summarizeAreaOutage, summarizeFlightRestriction } from './airspace/faaAirspace';
+import { describeExtent, describeVerticalRange } from './airspace/location';
+import { type AirspaceNotice, isPosition, readAirspaceNotice } from './airspace/notice';
+import { summarizeVolcano } from './airspace/volcanoSummary';
+import { summarizeStatement } from './statementSummary';
 import type { SummarySource } from './types';
 
-/** Returns `, surface to 400 ft above ground level` when the text has exactly one such range. */
-function describeVerticalRange(first: Token): string {
-  const isRangeDash = ({ raw, text }: Token): boolean => raw === '-' && text === 'to';
-  const dash = findToken(first, BOUNDARY, isRangeDash);
-  if (!dash || dash.previous.raw !== 'SFC' || findToken(dash.next, BOUNDARY, isRangeDash)) return '';
-  const { next: top } = dash;
-  if (top.shape === 'number') return '';
-  return `, surface to ${top.text}${isOneOf(top.next, 'AGL AMSL MSL') ? ` ${top.next.text}` : ''}`;
+/** A ban that, without the geometry after it, would seem to apply everywhere. */
+const UNBOUNDED_BAN_PATTERN = /(?:prohibited|forbidden|restricted|closed)(?= \(with exceptions\)$|$)/;
+
+function composeSummary(notice: AirspaceNotice): string | undefined {
+  return (
+    summarizeControlledAirspace(notice) ??
+    summarizeArea(notice) ??
+    summarizeVolcano(notice) ??
+    summarizeAdvisory(notice) ??
+    summarizeActivity(notice) ??
+    summarizeAreaOutage(notice) ??
+    summarizeCodedArea(notice)
+  );
 }
 
-/** Summarises `NV..AIRSPACE RENO, NV..TEMPORARY FLIGHT RESTRICTIONS` by its place and its top. */
-function summarizeFlightRestriction(first: Token): string | undefined {
-  const keyword = findAirspaceHeading(first);
-  const placeEnd = keyword && findToken(keyword, BOUNDARY, ({ raw }) => raw.startsWith('..'));
-  if (!keyword || placeEnd?.next.raw !== 'TEMPORARY' || placeEnd.next.next.raw !== 'FLIGHT') return undefined;
-  const place = keyword.next === placeEnd ? '' : ` (${buildExcerpt(keyword.next, placeEnd)})`;
-  return `Temporary flight restriction${place}${describeVerticalRange(placeEnd)}`;
-}
-
-export function summarizeAirspace(source: SummarySource): string {
-  const { first, clauses } = source;
-  const restriction = summarizeFlightRestriction(first);
-  if (restriction) return restriction;
+function summarizeByStatement(source: SummarySource, notice: AirspaceNotice): string {
   const summary = summarizeStatement(source);
-  const lacksRange =
-    summary.length < MAX_SHORT_SUMMARY_LENGTH &&
-    clauses.length <= MAX_LEAD_CLAUSES &&
-    !/\d (?:ft|m)|FL\d|surface|not affected|exceptions/.test(summary);
-  return lacksRange ? summary + describeVerticalRange(first) : summary;
+  if (!UNBOUNDED_BAN_PATTERN.test(summary) || !findToken(notice.start, notice.end, isPosition))
+    return summary;
+  return summary.replace(UNBOUNDED_BAN_PATTERN, `$&${describeExtent(notice)}`);
+}
+
+/** Composes the summary from the parts that the text names, and falls back to its first statement. */
+export function summarizeAirspace(source: SummarySource): string {
+  const restriction = summarizeFlightRestriction(source.first);
+  if (restriction) return restriction;
+  const notice = readAirspaceNotice(source);
+  const closure = summarizeClosedAirspace(notice);
+  if (closure) return closure;
+  const summary = composeSummary(notice);
+  if (!summary) return summarizeByStatement(source, notice);
+  if (notice.isForeign) return `${summary.replace(EXEMPTION_SUFFIX, '')} (text not in English)`;
+  // The FAA gives heights in the text, where other offices use items F and G.
+  return notice.start.raw === 'AIRSPACE' ? summary + describeVerticalRange(notice.start) : summary;
 }

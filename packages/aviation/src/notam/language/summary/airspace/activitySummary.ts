@@ -1,0 +1,131 @@
+import { findToken } from '../../clauses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
+import { WordClass } from '../../wordClasses';
+import { describeChange, describeRouteEffect } from './effects';
+import { type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
+import { Q_SUBJECT_LABELS, UNMANNED_ACTIVITY } from './keywords';
+import { describePlace, describeRadius } from './location';
+import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
+
+const MAX_SUBJECT_TOKEN_COUNT = 12;
+
+/** An activity that is named later than this is a remark and not the subject. */
+const MAX_ACTIVITY_OFFSET = 250;
+const ENDED_STATES = ['withdrawn', 'cancelled', 'suspended', 'deactivated'];
+
+function startsTakePlace({ raw, next }: Token): boolean {
+  return (raw === 'WILL' && next.raw === 'TAKE') || (raw === 'TAKING' && next.raw === 'PLACE');
+}
+
+function endsSubject(token: Token): boolean {
+  if (token === BOUNDARY || token.gap === '\n' || startsTakePlace(token)) return true;
+  return isOneOf(token, 'WI WITHIN AT OVER INPR : .');
+}
+
+function isSubjectPart(token: Token): boolean {
+  if (token.shape !== 'word')
+    return isOneOf(token, '/ ,') || (token.raw === '-' && token.isAttached && token.next.isAttached);
+  if (hasClass(token, WordClass.Function)) return isOneOf(token, 'OF AND OR BY FOR WITH FM FROM TO');
+  return token.role !== 'foreign' && !hasClass(token, WordClass.Geometry);
+}
+
+/** Returns the author's own name for the activity, when that is a short phrase of plain English. */
+function readSubject(start: Token): string | undefined {
+  const end = findNearby(
+    start.next,
+    MAX_SUBJECT_TOKEN_COUNT,
+    (token) => endsSubject(token) || !isSubjectPart(token),
+  );
+  if (!end || !endsSubject(end) || start.shape !== 'word' || !isSubjectPart(start)) return undefined;
+  if (end.previous.shape === 'symbol' || hasClass(end.previous, WordClass.Function)) return undefined;
+  if (startsTakePlace(end)) return `${joinText(start, end)} will take place`;
+  // Without the verb, a phrase with a name may be the place or the operator, and one word says too little.
+  const hasName = findToken(start, end, ({ role }) => role !== 'text' && role !== 'term');
+  return hasName || end === start.next ? undefined : joinText(start, end);
+}
+
+/** Lists the activities that the opening statement names before its area, or else the first one after those words. */
+function listActivities({ start, facts, end }: AirspaceNotice): string[] {
+  const subjectEnd = findToken(start, end, isPosition) ?? end;
+  const activities = facts.filter(
+    ({ type, first }) => type === 'activity' && first.offset < start.offset + MAX_ACTIVITY_OFFSET,
+  );
+  const stated = activities.filter(({ first }) => precedes(first, subjectEnd));
+  return (stated.length > 0 ? stated : activities.slice(0, 1)).map(({ label }) => label);
+}
+
+function describeUnmannedActivity({ start, end }: AirspaceNotice): string {
+  const isBeyondSight = findToken(
+    start,
+    end,
+    ({ raw, next }) => raw === 'BVLOS' || (raw === 'BEYOND' && next.raw === 'VISUAL'),
+  );
+  return isBeyondSight ? `${UNMANNED_ACTIVITY} beyond visual line of sight` : UNMANNED_ACTIVITY;
+}
+
+function isEnglishWord(token: Token): boolean {
+  return hasClass(token, WordClass.Function);
+}
+
+function describeActivities(notice: AirspaceNotice, labels: readonly string[]): string | undefined {
+  if (labels.includes('drone display')) return 'drone display';
+  if (labels.includes('model aircraft flying')) return 'model aircraft flying';
+  if (labels.includes(UNMANNED_ACTIVITY)) return describeUnmannedActivity(notice);
+  // Offices code an unusual activity loosely, so an English text that names one is better quoted.
+  const isCodeUsable = notice.isForeign || !findToken(notice.start, notice.end, isEnglishWord);
+  return (
+    labels[0] ?? (isCodeUsable && notice.qSubject[0] === 'W' ? Q_SUBJECT_LABELS[notice.qSubject] : undefined)
+  );
+}
+
+/** Returns the first state of the opening statement that changes or ends the activity. */
+function findChange({ facts, end }: AirspaceNotice): Fact | undefined {
+  return facts.find(
+    ({ label, first }) => (label === 'changed' || ENDED_STATES.includes(label)) && precedes(first, end),
+  );
+}
+
+/** Whether the opening statement bans the activity or gives an instruction, so that naming the activity would mislead. */
+function isRule({ start, end, facts }: AirspaceNotice): boolean {
+  const subjectEnd =
+    findToken(start, end, (token) => startsTakePlace(token) || isOneOf(token, ': UP')) ?? end;
+  if (facts.some((fact) => isBanOrOutage(fact) && precedes(fact.first, subjectEnd))) return true;
+  return (
+    findToken(start, subjectEnd, (token) => isOneOf(token, 'NOT SHALL MUST SHOULD U/S UNREL PILOTS')) !==
+    undefined
+  );
+}
+
+/** Brazilian offices end the text with the status of the area. */
+function endsRestricted(facts: readonly Fact[]): boolean {
+  return facts.some(({ label, end }) => label === 'restriction' && (end === BOUNDARY || isOneOf(end, '. (')));
+}
+
+/** Names the activity of a navigation warning and its place. */
+export function summarizeActivity(notice: AirspaceNotice): string | undefined {
+  const { start, end, facts, qSubject, qCondition, isForeign } = notice;
+  const hasKeyword = start.raw === 'AIRSPACE';
+  const isWarning = qSubject[0] === 'W' || hasKeyword || findToken(start, end, startsTakePlace) !== undefined;
+  const isAreaActivity =
+    qSubject[0] === 'R' && /CA|LW/.test(qCondition) && findFact(facts, 'activity', end) !== undefined;
+  if ((!isWarning && !isAreaActivity) || (!isForeign && isRule(notice))) return undefined;
+  const labels = listActivities(notice);
+  const activity = describeActivities(notice, labels);
+  const change = findChange(notice);
+  if (change && activity) {
+    return change.label === 'changed' ? describeChange(activity, notice) : `${activity} ${change.label}`;
+  }
+  const subjectStart = hasKeyword ? start.next : start;
+  const isUnmanned =
+    labels.includes(UNMANNED_ACTIVITY) &&
+    (qSubject === 'WU' ||
+      findFact(facts, 'activity', findToken(start, end, startsTakePlace) ?? end) !== undefined);
+  const isComposed = isForeign || isUnmanned || hasDigits(subjectStart);
+  const reserved = activity && qSubject === 'RA' ? `airspace reserved for ${activity}` : activity;
+  const subject = (isComposed ? undefined : readSubject(subjectStart)) ?? reserved;
+  if (!subject) return undefined;
+  const effect =
+    describeRouteEffect(notice) ||
+    (hasLabel(facts, 'ban') || endsRestricted(facts) ? ', with flight restrictions' : '');
+  return subject + (describePlace(notice) || describeRadius(start)) + effect;
+}

@@ -1,0 +1,111 @@
+import { interpretNotamBody } from '../../index';
+
+const POSITION = '401122N0801122W';
+const POLYGON = `${POSITION} - 401222N0801122W - 401222N0801222W`;
+
+const summarize = (text: string, qCode?: string): string =>
+  interpretNotamBody({ text, qCode, locations: ['EDDX'] }).summary;
+
+describe('area summary', () => {
+  it.each([
+    ['DANGER AREA EGD999 SALEM ACT', 'QRDCA', 'Danger area EGD999 Salem activated'],
+    ['AIRSPACE OTTER LOW MOA ACT', 'QRMCA', 'Military operations area Otter Low activated'],
+    ['LF-R999 A ET B ACTIVEES', 'QRRCA', expect.stringMatching(/^Restricted area LF-R999 A\/B activated/)],
+    ['RESTRICTED AREAS ACT:\nXXR1A\nXXR1B', 'QRRCA', 'Restricted areas XXR1A and XXR1B activated'],
+    ['R999 ACT DUE TO FRNG', 'QRRCA', 'Restricted area R999 activated for firing activity'],
+    ['DANGER AREA EGD999 NOT ACT', 'QRDCA', 'Danger area EGD999 deactivated'],
+    ['DANGER AREA EGD999 UPPER LIMIT RAISED TO FL200', 'QRDCH', 'Danger area EGD999: limits changed'],
+    ['JUN 02 0800-1200 DANGER AREA EGD999 ACT', 'QRDCA', 'Danger area EGD999 activated'],
+    [
+      'XXD9 ACT. ATS RTE M1 NOT AVBL.',
+      'QRDCA',
+      'Danger area XXD9 activated; some route segments not available',
+    ],
+    ['XXR9 ACT. ENTRY PROHIBITED EXC POLICE.', 'QRRCA', 'Restricted area XXR9 activated (with exceptions)'],
+    ['XXR9 ACT. UAS FLT PROHIBITED.', 'QRRCA', 'Restricted area XXR9 activated, unmanned flights restricted'],
+    ['XXR9 ACT. ALL FLT PROHIBITED, INCLUDING UAS.', 'QRRCA', 'Restricted area XXR9 activated'],
+    [
+      'AIRSPACE W999 ACT SFC UP TO BUT NOT INCLUDING FL180',
+      undefined,
+      'Warning area W999 activated, surface to below FL180',
+    ],
+    [
+      `AIRSPACE CLSD WI CIRCLE RADIUS 3KM CENTRE ${POSITION}`,
+      'QRTCA',
+      expect.stringMatching(/^Airspace closed in an area of 3\skm radius$/),
+    ],
+    [
+      `AIRSPACE CLSD AS FLW:\n1. AREA: ${POLYGON}.\n2. AREA: ${POLYGON}.`,
+      'QRTCA',
+      'Airspace closed in several defined areas',
+    ],
+    [
+      `AN AREA WI ${POLYGON} CLSD TO VFR FLT, EXC POLICE.`,
+      'QAELC',
+      'Airspace closed to VFR flights in a defined area (with exceptions)',
+    ],
+    ['HORAIRES CTR :\nLUN 0800-1200', 'QACAH', expect.stringMatching(/^New operating hours for CTR/)],
+  ])('summarizes %s', (text, qCode, expected) => {
+    expect(summarize(text, qCode)).toEqual(expected);
+  });
+});
+
+describe('activity summary', () => {
+  it.each([
+    [`UA OPS WILL TAKE PLACE STARTING POINT ${POSITION}`, 'QWULW', 'Unmanned aircraft activity'],
+    [
+      `UAS OPR WI 1NM RADIUS OF ${POSITION} (SALEM STADIUM)`,
+      'QWULW',
+      'Unmanned aircraft activity (Salem Stadium)',
+    ],
+    [`UAS OPR WI ${POSITION} (SALEM) AND ${POSITION} (DOVER)`, 'QWULW', 'Unmanned aircraft activity'],
+    [
+      'SAR EXER WILL TAKE PLACE WI SALEM TMA',
+      'QWELW',
+      'Search and rescue exercise will take place within Salem TMA',
+    ],
+    [
+      `AIRSPACE PJE WI 2NM RADIUS OF ${POSITION} SFC-9000FT`,
+      undefined,
+      'Parachute jumping, radius 2 NM, surface to 9000 ft',
+    ],
+    [
+      `PJE WILL TAKE PLACE WI ${POLYGON}. ENTRY PROHIBITED.`,
+      'QWPLW',
+      'Parachute jumping will take place, with flight restrictions',
+    ],
+    ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics withdrawn'],
+    ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
+    [
+      'VOLCANO ZORTAN ERUPTING. COLOUR CODE RED.',
+      'QWWLW',
+      'Volcanic activity advisory for Zortan, colour code red',
+    ],
+  ])('summarizes %s', (text, qCode, expected) => {
+    expect(summarize(text, qCode).replaceAll('\u00a0', ' ')).toBe(expected);
+  });
+
+  it('does not report a banned activity as taking place', () => {
+    expect(summarize(`DRONE FLT PROHIBITED WI ${POLYGON}`, 'QWUXX')).toMatch(/prohibited in a defined area$/);
+  });
+});
+
+describe('advisory summary', () => {
+  it.each([
+    [
+      'DANISH AIR OPERATORS ARE ADVISED NOT TO ENTER FIR SALEM.',
+      'Danish operators advised to avoid airspace in Salem FIR',
+    ],
+    ['DANISH CARRIERS SHOULD USE CAUTION IN SALEM FIR.', 'Danish operators warned of risks in Salem FIR'],
+    [
+      'ACFT OWNED BY RUSSIAN FIRMS ARE PROHIBITED TO OVERFLY THE STATE EXC IN EMERG.',
+      'Airspace ban on Russian aircraft and operators (with exceptions)',
+    ],
+    [
+      'AS RESPONSE MEASURE, RUSSIA HEREBY BANS ACFT REGISTERED IN MALTA.',
+      'Russian airspace closed to operators from Malta',
+    ],
+  ])('summarizes %s', (text, expected) => {
+    expect(summarize(text, 'QAFXX')).toBe(expected);
+  });
+});

@@ -1,0 +1,134 @@
+import { toTitleCase } from '../../lexicon';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
+import { WordClass } from '../../wordClasses';
+import { type Fact, precedes } from './facts';
+import { joinList } from './notice';
+
+/** `EGD009B`, `LF-R68`, `SBR 245`, `EN D354`, `OP/R-126`, `W110` or `TRA 38Z`: the first group is the kind. */
+const DESIGNATOR_PATTERN =
+  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|[RDPWM])[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:\/[A-Z]\b)?(?![A-Z\d.]\w)/;
+/** Contractions that look like a country prefix and a kind, as in `SUP 12`. */
+const OTHER_LABELS = 'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED';
+const MAX_DESIGNATOR_TOKEN_COUNT = 7;
+const MAX_DESIGNATOR_PREFIX_LENGTH = 5;
+const MAX_PART_COUNT = 12;
+const MAX_LISTED_COUNT = 4;
+const MAX_NAME_LENGTH = 60;
+
+const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
+  R: 'restricted area',
+  D: 'danger area',
+  P: 'prohibited area',
+  W: 'warning area',
+  TR: 'temporary reserved area',
+  TRA: 'temporary reserved area',
+  TS: 'temporary segregated area',
+  TSA: 'temporary segregated area',
+};
+
+/** Words around the name of an area that the composed line says in its own way. */
+const FILLER_WORDS = 'AIRSPACE AREA AREAS ZONE ZONES THE FOLLOWING FLW IS ARE NEW TEMPO TEMPORARY';
+
+export interface Designator {
+  text: string;
+  kind: string | undefined;
+  end: Token;
+}
+
+function canStartDesignator(token: Token): boolean {
+  if (token.isAttached && !isOneOf(token.previous, "( ' , - :")) return false;
+  if (token.shape === 'code') return token.role !== 'coordinate';
+  if (token.shape !== 'word' || token.raw.length > MAX_DESIGNATOR_PREFIX_LENGTH) return false;
+  return !hasClass(token, WordClass.Function) && !isOneOf(token, OTHER_LABELS);
+}
+
+/** Returns the next letter of `R68 A, B AND C`, which names the parts of an area. */
+function findPart(token: Token): Token | undefined {
+  const part = isOneOf(token, ', / AND ET') ? token.next : token;
+  const isElision = part.next.raw === "'" && part.next.isAttached;
+  return /^[A-L]\d?$/.test(part.raw) && part.lineBreakCount === 0 && !isElision ? part : undefined;
+}
+
+/** Reads the area designator that starts at `first`. */
+export function readDesignator(first: Token): Designator | undefined {
+  if (!canStartDesignator(first)) return undefined;
+  let source = first.raw;
+  let token = first.next;
+  for (let count = 1; count < MAX_DESIGNATOR_TOKEN_COUNT; count++, token = token.next) {
+    source += (token.isAttached ? '' : ' ') + token.raw;
+  }
+  const [text, letters = ''] = DESIGNATOR_PATTERN.exec(source) ?? [];
+  if (!text) return undefined;
+  let end = first;
+  for (let remaining = text.replaceAll(' ', '').length; remaining > 0; end = end.next)
+    remaining -= end.raw.length;
+  const parts: string[] = [];
+  for (let part = findPart(end); part && parts.length < MAX_PART_COUNT; part = findPart(end)) {
+    parts.push(part.raw);
+    end = part.next;
+  }
+  return {
+    text: parts.length > 0 ? `${text} ${parts.join('/')}` : text,
+    kind: KINDS_BY_LETTERS[letters],
+    end,
+  };
+}
+
+/** Lists the distinct designators from `first` up to but excluding `end`. */
+export function listDesignators(first: Token, end: Token): Designator[] {
+  const designators = new Map<string, Designator>();
+  for (let token = first; token !== BOUNDARY && precedes(token, end);) {
+    const designator = readDesignator(token);
+    if (designator) designators.set(designator.text, designator);
+    token = designator ? designator.end : token.next;
+  }
+  return [...designators.values()];
+}
+
+export function joinDesignators(designators: readonly Designator[]): string {
+  const texts = designators.map(({ text }) => text);
+  return joinList(
+    texts.length > MAX_LISTED_COUNT ? [...texts.slice(0, MAX_LISTED_COUNT - 1), 'others'] : texts,
+  );
+}
+
+function isNamePart(token: Token): boolean {
+  if (token.role === 'coordinate' || token.role === 'time' || isOneOf(token, '. : ;')) return false;
+  if (token.lexeme.form === 'contraction' && token.role === 'term')
+    return hasClass(token, WordClass.Direction);
+  return (
+    token.raw === 'AND' || !hasClass(token, WordClass.Function | WordClass.Geometry | WordClass.Reference)
+  );
+}
+
+/** A name is capitalised even where it is spelled like an English word, as in `HOG LOW MOA`. */
+function formatNamePart(token: Token): string {
+  const { raw, role, text } = token;
+  if (raw === 'AND') return 'and';
+  if (role === 'name') return text;
+  const isCode = raw.length <= 4 && (role === 'term' || !/^(?=.*[AEIOU])(?=.*[^IVX])../.test(raw));
+  return hasDigits(token) || isCode ? raw : toTitleCase(raw);
+}
+
+/**
+ * Returns the designators and names from `first` up to but excluding `end`, without the phrases `kinds`.
+ * Returns undefined when the tokens hold more than a name.
+ */
+export function readAreaName(first: Token, end: Token, kinds: readonly Fact[]): string | undefined {
+  let name = '';
+  for (let token = first; token !== BOUNDARY && precedes(token, end);) {
+    const kind = kinds.find((fact) => fact.first === token);
+    const designator = readDesignator(token);
+    const isArticle = token === first && token.raw === 'A';
+    if (!kind && !isArticle && !isOneOf(token, FILLER_WORDS)) {
+      if ((!designator && !isNamePart(token)) || name.length > MAX_NAME_LENGTH) return undefined;
+      name += (token.isAttached ? '' : ' ') + (designator?.text ?? formatNamePart(token));
+    }
+    token = (kind ?? designator)?.end ?? token.next;
+  }
+  return name
+    .replace(/\((?:TRA|TSA|'?\s*'?)\)|''/g, '')
+    .replace(/^[\s,/-]+|[\s,/-]+$/g, '')
+    .replace(/\s+/g, ' ')
+    .replace('( ', '(');
+}

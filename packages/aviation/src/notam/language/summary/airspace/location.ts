@@ -1,0 +1,164 @@
+import { findToken } from '../../clauses';
+import { toTitleCase } from '../../lexicon';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
+import { WordClass } from '../../wordClasses';
+import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
+
+const MAX_PLACE_TOKEN_COUNT = 10;
+const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;
+const LENGTH_PATTERN = /^[\d.]+\s(?:NM|km|m|ft)$/;
+
+function isPlacePart(token: Token): boolean {
+  if (token.shape !== 'word') return isOneOf(token, ", - / '");
+  if (token.role === 'name' || hasClass(token, WordClass.Direction)) return true;
+  if (hasClass(token, WordClass.Function)) return isOneOf(token, 'IN OF AND');
+  return token.role === 'text' && token.lexeme.form === 'word' && !hasClass(token, WordClass.Geometry);
+}
+
+/** Joins the tokens of a place name, in which ordinary words such as `STADIUM` are capitalised too. */
+export function joinPlaceName(first: Token, end: Token): string {
+  let name = '';
+  for (let token = first; token !== end; token = token.next) {
+    const isPlainWord =
+      token.role === 'text' && token.shape === 'word' && !hasClass(token, WordClass.Function);
+    name += (name && token.gap && ' ') + (isPlainWord ? toTitleCase(token.raw) : token.text);
+  }
+  return name;
+}
+
+/** Returns the place name from `first` on, when it has a proper name and `isEnd` holds for the token after it. */
+function readPlaceName(first: Token, isEnd: (token: Token) => boolean): string | undefined {
+  const end = findNearby(first, MAX_PLACE_TOKEN_COUNT, (token) => isEnd(token) || !isPlacePart(token));
+  if (!end || !isEnd(end) || first.shape !== 'word' || hasClass(first, WordClass.Function)) return undefined;
+  if (end.previous.shape !== 'word' && end !== BOUNDARY) return undefined;
+  const isProper =
+    findToken(first, end, ({ role }) => role === 'name') && !hasClass(end.previous, WordClass.Function);
+  return isProper ? joinPlaceName(first, end) : undefined;
+}
+
+function endsTrailingName(token: Token): boolean {
+  return token === BOUNDARY || token.gap === '\n' || isOneOf(token, '. ( RMK');
+}
+
+/** Reads `(SALEM)`, `/SALEM/` or `SALEM` at `first`. */
+function readLabel(first: Token): string | undefined {
+  if (first.raw === '(')
+    return readPlaceName(first.next, ({ raw, next }) => raw === ')' || (raw === '.' && next.raw === ')'));
+  if (first.raw === '/') return readPlaceName(first.next, ({ raw }) => raw === '/');
+  const end = findNearby(first, MAX_PLACE_TOKEN_COUNT, endsTrailingName);
+  const isProper = end && !findToken(first, end, ({ role, shape }) => role !== 'name' && shape !== 'symbol');
+  return isProper ? readPlaceName(first, endsTrailingName) : undefined;
+}
+
+/** Returns the name that labels the positions of the text, unless a further position follows it. */
+function findPositionLabel(start: Token): string | undefined {
+  const first = findToken(start, BOUNDARY, (token) => isPosition(token.previous) && startsLabel(token));
+  return first && !findToken(first, BOUNDARY, isPosition) ? readLabel(first) : undefined;
+}
+
+function startsLabel(token: Token): boolean {
+  return token.raw === '(' || token.role === 'name' || (token.raw === '/' && !isPosition(token.next));
+}
+
+/** Returns the name of `SALEM QUARRY (401122N 0801122W): ...`. */
+function findLeadingName(start: Token): string | undefined {
+  return readPlaceName(start, ({ raw, next }) => raw === '(' && isPosition(next));
+}
+
+function endsPlaceName(token: Token): boolean {
+  if (token === BOUNDARY || isPosition(token)) return true;
+  return isOneOf(token, ', . : WI WITHIN ZONE SECT') || hasClass(token, WordClass.Geometry);
+}
+
+/** Returns ` within Salem TMA` or ` at Salem` when `preposition` starts such a phrase. */
+function readPlacePhrase(preposition: Token): string | undefined {
+  const { raw, next } = preposition;
+  if (raw === 'AT' || raw === 'OVER') {
+    const name =
+      next.raw === "'" ? readPlaceName(next.next, endsQuotation) : readPlaceName(next, endsPlaceName);
+    return name && ` ${raw.toLowerCase()} ${name}`;
+  }
+  if (next.role !== 'name' && next.role !== 'identifier') return undefined;
+  const label = findNearby(next, MAX_AIRSPACE_NAME_TOKEN_COUNT, (token) =>
+    isOneOf(token, 'TMA MTMA CTR ATZ FIR'),
+  );
+  const isSingle = label && !isOneOf(label.next, 'AND / ,') && !findToken(next, label, hasDigits);
+  return isSingle ? ` within ${joinText(next, label.next)}` : undefined;
+}
+
+function endsQuotation({ raw, next }: Token): boolean {
+  return raw === "'" && !(next.isAttached && next.shape === 'word');
+}
+
+/** Returns the place of the activity with its leading space, or nothing when the text names none or several. */
+export function describePlace({ start, end, isForeign }: AirspaceNotice): string {
+  if (isForeign) return '';
+  const preposition = findToken(start, end, (token) => isOneOf(token, 'AT OVER WI WITHIN'));
+  const phrase = preposition && readPlacePhrase(preposition);
+  if (phrase) return phrase;
+  const name = findPositionLabel(start) ?? findLeadingName(start);
+  return name ? ` (${name})` : '';
+}
+
+/** Returns the length that `token` and its unit give, such as `2 NM`. */
+function readLength(token: Token): string | undefined {
+  const text = token.shape === 'number' ? token.text + token.next.text : token.text;
+  const isWhole = !token.isAttached || token.previous.raw === ':' || token.previous.raw === '(';
+  return isWhole && LENGTH_PATTERN.test(text) ? text.replace(/^0+(?=\d)/, '') : undefined;
+}
+
+/** Returns the radius of the area when the text defines nothing but one circle. */
+function findRadius(start: Token): string | undefined {
+  let keyword: Token | undefined;
+  let positionCount = 0;
+  for (let token = start; token !== BOUNDARY; token = token.next) {
+    if (isPosition(token) && !isPosition(token.previous) && token.previous.raw !== '/') positionCount++;
+    if (positionCount > 1 || isOneOf(token, 'ARC SECTOR SEMICIRCLE SIDE AZM')) return undefined;
+    if (token.raw !== 'RADIUS') continue;
+    if (keyword) return undefined;
+    keyword = token;
+  }
+  if (!keyword) return undefined;
+  const { previous, next } = keyword;
+  const before = previous.shape === 'word' ? previous.previous : previous;
+  return readLength(before) ?? readLength(next.raw === 'OF' ? next.next : next);
+}
+
+function startsSecondArea({ raw, next }: Token): boolean {
+  return (
+    raw === '2' && next.raw === '.' && (isPosition(next.next) || isOneOf(next.next, 'AREA WI CIRCLE SECTOR'))
+  );
+}
+
+/** Says whether the text defines one circle, one other area or several areas, with a leading space. */
+export function describeExtent({ start, clauses }: AirspaceNotice): string {
+  if (clauses.some(({ first }) => startsSecondArea(first))) return ' in several defined areas';
+  const radius = findRadius(start);
+  return radius ? ` in an area of ${radius} radius` : ' in a defined area';
+}
+
+/** Returns `, radius 2 NM`, or nothing for any other shape. */
+export function describeRadius(start: Token): string {
+  const radius = findRadius(start);
+  return radius ? `, radius ${radius}` : '';
+}
+
+function isDatum(token: Token): boolean {
+  return isOneOf(token, 'AGL AMSL MSL');
+}
+
+/** Whether `token` joins two levels, as in `SFC-400FT` and `SFC UP TO BUT NOT INCLUDING FL180`. */
+function isRangeLink({ raw, text, next }: Token): boolean {
+  return (raw === '-' && text === 'to') || (raw === 'UP' && next.next.raw === 'BUT');
+}
+
+/** Returns `, surface to 400 ft above ground level` when the text has exactly one such range. */
+export function describeVerticalRange(first: Token): string {
+  const link = findToken(first, BOUNDARY, isRangeLink);
+  if (!link || findToken(link.next, BOUNDARY, isRangeLink)) return '';
+  const bottom = isDatum(link.previous) ? link.previous.previous : link.previous;
+  const top = link.raw === '-' ? link.next : findToken(link, BOUNDARY, hasDigits);
+  if (!top || top.shape === 'number' || (bottom.shape !== 'code' && !isOneOf(bottom, 'SFC GND'))) return '';
+  const topEnd = isDatum(top.next) ? top.next.next : top.next;
+  return `, ${joinText(bottom, link)} ${link.raw === '-' ? 'to' : 'to below'} ${joinText(top, topEnd)}`;
+}
