@@ -2,22 +2,28 @@ import { isOutage } from '../classify';
 import { findToken } from '../clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
+import { isDenial } from './predicates';
 
 const PLACE_NOUNS = 'AIRPORT AERODROME REGION SECTOR DISTRICT RANGE STADIUM';
+const REFERENCE_COMPOUNDS = 'CODE POINT TEMPERATURE TEMP DATUM HEIGHT HGT PATH SYSTEM';
+/** The start of a position that is written with spaces or in decimal degrees. */
+const PARTIAL_POSITION_PATTERN = /^(?:[NS]\d{2,}|\d{2,}(?:\.\d+)?[NS]$|\d{6}|\d\d\.\d{4}|\d+DEG\d)/;
 const MAX_LINK_INTRODUCTION_TOKEN_COUNT = 4;
-const MAX_CAUTION_LENGTH = 30;
 const MAX_GEOMETRY_LENGTH = 70;
-const MAX_PARENTHESIS_TOKEN_COUNT = 30;
 const MAX_FRAGMENT_TOKEN_COUNT = 3;
 
-/** Tells the `CENTRE` of a circle from that of `FLIGHT INFORMATION CENTRE`. */
+function isLocation(token: Token): boolean {
+  return isPosition(token) || (hasDigits(token) && PARTIAL_POSITION_PATTERN.test(token.raw));
+}
+
+/** Tells the `CENTRE` of a circle from that of a runway, and the `PSN` of a mast from a parking position. */
 function precedesCoordinate(first: Token): boolean {
-  const isLocation = ({ role, raw }: Token): boolean =>
-    role === 'coordinate' || /^(?:[NS]?\d{2,}(?:[NS.]|$)|[\d.]+(?:NM|KM|M)$)/.test(raw);
+  if (isOneOf(first, 'RADIUS CIRCLE')) return !isOneOf(first.previous, 'TURN TURNING');
+  const maxOffset = first.offset + MAX_GEOMETRY_LENGTH;
   const last = findToken(
-    first,
+    first.next,
     BOUNDARY,
-    (token) => isLocation(token) || token.offset > first.offset + MAX_GEOMETRY_LENGTH,
+    (token) => isLocation(token) || token.offset > maxOffset || isDenial(token),
   );
   return last !== undefined && isLocation(last);
 }
@@ -31,71 +37,33 @@ export function isPosition({ raw, role, shape }: Token): boolean {
   return role === 'coordinate' || (shape === 'code' && raw.length > 6 && /^\d{6,}[\d.]*[NS]/.test(raw));
 }
 
-/** Whether the few words before `token` are a bare call for caution, as `CTN TAX TWY J`. */
-function startsWithCaution(token: Token): boolean {
-  let first = token;
-  while (first.previous !== BOUNDARY && token.offset - first.offset < MAX_CAUTION_LENGTH)
-    first = first.previous;
-  return first.previous === BOUNDARY && isOneOf(first, 'CTN CAUTION');
+/** Tells `REF AIP AD 2.2` from `REFERENCE CODE` and `SEE AND AVOID`. */
+function startsReference(token: Token): boolean {
+  const { previous, next } = token;
+  if (token.raw === 'SEE') return next.raw !== 'AND' && previous.raw !== 'TO';
+  if (isOneOf(next, REFERENCE_COMPOUNDS)) return false;
+  return !hasClass(previous, WordClass.Function | WordClass.Determiner) && previous.raw !== 'THEY';
 }
 
-/** Whether the rest of the clause is detail: a reason, a reference, an observation time or geometry. */
+/** Whether the rest of the clause is detail: a reference, an observation time or geometry. */
 export function startsDetail(token: Token): boolean {
   if (token.role === 'link') return true;
   if (token.shape === 'code') return isPosition(token);
   if (token.shape === 'number') return isTelephoneNumber(token);
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
-  if (token.raw === 'AS')
-    return isOneOf(token.next, 'FLW FOLLOW FOLLOWS') && !isOneOf(token.previous, 'AVBL AVAILABLE OPR USABLE');
   if (token.next.raw === 'POINT') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
       isOutage(token.next) ||
       isOneOf(token.previous, 'HLDG HOLDING PRKG PARKING') ||
-      isOneOf(token.next, 'LINE LGT ARE TO SHALL SHOULD READ ,') ||
+      isOneOf(token.next, 'LINE LGT SHALL SHOULD') ||
       (token.previous.raw === "'" && token.isAttached) ||
       isOneOf(token.previous, 'INFORMATION COORDINATION CONTROL');
     return !isFacilityPart && precedesCoordinate(token);
   }
-  if (hasClass(token, WordClass.Reference))
-    return (
-      !(
-        hasClass(token.previous, WordClass.Function | WordClass.Determiner) || token.previous.raw === 'THEY'
-      ) || token.raw === 'SEE'
-    );
-  // A call for caution says nothing without its reason.
-  if (token.raw === 'DUE')
-    return !isOneOf(token.previous, 'CTN CAUTION ADZ ADVISED DELAY DELAYS DLA') && !startsWithCaution(token);
+  if (hasClass(token, WordClass.Reference)) return startsReference(token);
   return token.raw === 'PURSUANT';
-}
-
-function getDepthChange({ raw, text }: Token): number {
-  if (raw === '(') return 1;
-  // The parentheses that an author left open are closed by one token.
-  return raw === ')' ? -Math.max(1, text.length) : 0;
-}
-
-/** Returns the closing parenthesis when the one at `token` can be left out without changing the meaning. */
-export function findAsideEnd(token: Token, end: Token): Token | undefined {
-  if (
-    token.gap === '' ||
-    isOneOf(token.next, 'GPS RNP GNSS CAT SA') ||
-    hasClass(token.previous, WordClass.RunwayLabel)
-  )
-    return undefined;
-  let count = 0;
-  let depth = 0;
-  const last = findToken(
-    token,
-    end,
-    (inner) =>
-      (depth += getDepthChange(inner)) <= 0 ||
-      hasClass(inner, WordClass.Exception | WordClass.Negation) ||
-      isOutage(inner) ||
-      ++count > MAX_PARENTHESIS_TOKEN_COUNT,
-  );
-  return last?.raw === ')' && !(last.next.isAttached && last.next.shape === 'code') ? last : undefined;
 }
 
 function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
@@ -106,6 +74,7 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     return false;
   if (hasClass(token, WordClass.Function))
     return !isOneOf(token, 'ONLY OUT OFF UP ALL') && token.text !== 'May';
+  if (token.previous.raw === 'AS' && isOneOf(token, 'FLW FOLLOW FOLLOWS')) return true;
   if (isOneOf(token, 'NOW DESCRIBED NAMELY LATITUDE EMAIL CONTAINS REFERENCE DETAILS')) return true;
   if (isOneOf(token, 'FLW FOLLOWING')) return isBeforeGeometry || token.next.shape === 'word';
   if (token.raw === 'READ') return isBeforeGeometry;
@@ -130,13 +99,13 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     (isShape && (hasClass(previous, WordClass.Function) || isOneOf(previous, 'PLACE ACT ACTIVATED'))) ||
     isOneOf(
       token,
-      'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED VCY VICINITY ENCLOSED DELIMITED GEO GEOGRAPHICAL DISTANCE POSITIONED LOCATION LOCATIONS',
+      'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED VCY VICINITY ENCLOSED DELIMITED GEO GEOGRAPHICAL DISTANCE POSITIONED LOCATION LOCATIONS COORD COORDS COORDINATES',
     )
   );
 }
 
 export function startsGeometry(token: Token): boolean {
-  return token.role === 'coordinate' || token.raw === 'AS' || hasClass(token, WordClass.Geometry);
+  return isPosition(token) || hasClass(token, WordClass.Geometry);
 }
 
 function findOpenParenthesisIndex(tokens: readonly Token[]): number {
@@ -184,7 +153,7 @@ export function trimDanglingEnd(kept: Token[], cut: Token, end: Token): void {
   const openingIndex = cut === end && end !== BOUNDARY ? findOpenParenthesisIndex(kept) : -1;
   if (openingIndex > MAX_FRAGMENT_TOKEN_COUNT) kept.length = openingIndex;
 
-  trimActivityTail(kept);
+  if (isBeforeGeometry) trimActivityTail(kept);
   if (cut.role === 'link') trimLinkIntroduction(kept);
   while (kept.length > 1 && isDangling(kept[kept.length - 1] ?? BOUNDARY, isBeforeGeometry)) kept.pop();
   if (!isBeforeGeometry) return;

@@ -1,22 +1,52 @@
 import { isOutage } from '../classify';
 import { findToken } from '../clauses';
-import { findAsideEnd, startsDetail, startsGeometry, trimDanglingEnd } from './details';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
+import { findAside } from './asides';
+import { startsDetail, startsGeometry, trimDanglingEnd } from './details';
+import { isDenial, isPredicate, isVerb } from './predicates';
 
 export const MAX_SUMMARY_LENGTH = 220;
-const MAX_PREDICATE_LENGTH = 170;
-const MIN_PHRASE_TOKEN_COUNT = 6;
-const MAX_ELIDED_SUBJECT_LENGTH = 75;
-/** A longer text before the cut is more than a subject, so what was left out may limit the outage. */
-const MAX_SUBJECT_LENGTH = 50;
-const MORE_SUFFIX = ' (more in the text)';
+/** A longer excerpt gives up the parentheses that it does not need. */
+const MAX_LENGTH_WITH_ASIDES = 110;
 const MAX_QUALIFIER_COUNT = 3;
-const MAX_PLACE_TOKEN_COUNT = 6;
+const MIN_PHRASE_TOKEN_COUNT = 4;
+const FINAL_STATES = 'ACTIVATED INSTALLED COMMISSIONED ESTABLISHED RESTRICTED PROHIBITED FORBIDDEN';
+const CONDITION_WORDS = 'ONLY IF WHEN WHILE SUBJ SUBJECT PPR BUT';
+const CAUTION_WORDS = 'CTN CAUTION ADZ ADVISED DELAY DELAYS DLA';
+
+export interface Excerpt {
+  text: string;
+  /** The first token that the text does not cover. */
+  cut: Token;
+  hasPredicate: boolean;
+  /** Whether the text stops in the middle of a phrase. */
+  isBroken: boolean;
+}
+
+interface Head {
+  kept: Token[];
+  cut: Token;
+  /** Why the head stops at `cut`. */
+  stop: 'end' | 'detail' | 'phrase' | 'length';
+  hasAside: boolean;
+}
+
+/** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */
+export function uncapitalize(text: string, first: Token): string {
+  const keepsCapital =
+    first.role === 'name' ||
+    (hasClass(first, WordClass.Month | WordClass.Weekday) && !/^(?:Daily|Holiday)/.test(text)) ||
+    /^[A-Z](?:[^a-z]|$)/.test(text);
+  return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
+}
 
 function joinTokens(tokens: readonly Token[]): string {
   let text = '';
-  for (const token of tokens) text += (text && token.gap === '\n' ? ' ' : text && token.gap) + token.text;
+  for (const token of tokens) {
+    if (!text) text = token.text;
+    else text += token.gap === '\n' ? ` ${uncapitalize(token.text, token)}` : token.gap + token.text;
+  }
   return text;
 }
 
@@ -41,141 +71,132 @@ function listOutageWords(outage: Token, cut: Token): Token[] {
   return words;
 }
 
-/** Returns the parenthesised place name that follows a position, with its leading space. */
-function describePlace(first: Token, end: Token): string {
-  const opening = findToken(first, end, ({ raw, next }) => raw === '(' && next.role === 'name');
-  const tokens: Token[] = [];
-  const closing =
-    opening &&
-    findToken(opening, end, (token) => tokens.push(token) > MAX_PLACE_TOKEN_COUNT || token.raw === ')');
-  return closing?.raw === ')' ? ` ${joinTokens(tokens).replace('.)', ')')}` : '';
-}
-
-/** Whether `token` is the verb or the state of the main clause, as opposed to that of a relative clause. */
-function isPredicate(token: Token): boolean {
-  if (!hasClass(token, WordClass.Auxiliary))
-    return isOutage(token) || isOneOf(token, 'PROHIBITED FORBIDDEN READ');
-  return (
-    !isOneOf(token.previous, 'THEY WHICH THAT WHO THERE IT TO') &&
-    !hasClass(token.previous, WordClass.Auxiliary)
-  );
-}
-
-interface Head {
-  kept: Token[];
-  /** The first token that is not kept. */
-  cut: Token;
-  isTruncated: boolean;
-  /** What tells the reader that the sentence goes on. */
-  ending: string;
-}
-
-function getEnding(isTruncated: boolean, isCutBetweenPhrases: boolean): string {
-  if (!isTruncated) return '';
-  return isCutBetweenPhrases ? MORE_SUFFIX : '…';
-}
-
 /** Whether a sentence that stops before `token` is still complete. */
 function startsPhrase(token: Token): boolean {
-  if (token.raw === '-') return token.gap !== '' && token.next.gap !== '';
-  if (token.raw === ',') return token.next.gap !== '';
-  if (token.raw === 'AND') return token.next.raw === 'TO' || hasClass(token.next, WordClass.Auxiliary);
-  if (token.raw === 'IN') return isOneOf(token.next, 'ORDER ACCORDANCE');
+  const { raw, next } = token;
+  if (raw === '-') return token.gap !== '' && next.gap !== '' && !hasDigits(next);
+  if (raw === ',') return startsSubclause(next);
+  if (raw === 'AND') return next.raw === 'TO' || hasClass(next, WordClass.Auxiliary);
+  if (raw === 'IN') return isOneOf(next, 'ORDER ACCORDANCE');
+  if (raw === ':') return next.gap !== '';
   return (
-    isOneOf(token, '; : WHICH WHETHER REQUIRING INCLUDING ACCORDING IAW BECAUSE SINCE') ||
+    isOneOf(token, '; DUE WHICH INCLUDING ACCORDING IAW BECAUSE SINCE') ||
     hasClass(token, WordClass.Exception)
   );
 }
 
+/** Tells a comma before a new statement from one between the items of a list. */
+function startsSubclause(first: Token): boolean {
+  if (isOneOf(first, 'AND OR')) return false;
+  if (hasClass(first, WordClass.Function) || isOneOf(first, 'PILOTS LOCATED')) return true;
+  const maxOffset = first.offset + MAX_LENGTH_WITH_ASIDES;
+  const last = findToken(
+    first,
+    BOUNDARY,
+    (token) => isVerb(token) || isOneOf(token, ', . :') || token.offset > maxOffset,
+  );
+  return last !== undefined && isVerb(last);
+}
+
 /** Returns the index of the last phrase of `tokens` that follows the predicate, or -1. */
 function findLastPhraseIndex(tokens: readonly Token[]): number {
-  const minIndex = Math.max(MIN_PHRASE_TOKEN_COUNT, tokens.findIndex(isPredicate) + 3);
-  const index = tokens.map(startsPhrase).lastIndexOf(true);
-  return index >= minIndex ? index : -1;
+  const predicateIndex = tokens.findIndex(isPredicate);
+  let depth = 0;
+  let phraseIndex = -1;
+  tokens.forEach((token, index) => {
+    if (token.raw === '(') depth++;
+    else if (token.raw === ')') depth--;
+    else if (depth === 0 && index > predicateIndex && startsPhrase(token)) phraseIndex = index;
+  });
+  return predicateIndex >= 0 && phraseIndex >= MIN_PHRASE_TOKEN_COUNT ? phraseIndex : -1;
 }
 
-/** Keeps tokens up to the first detail or `maxLength`, without asides and without a dangling end. */
-function readHead(first: Token, end: Token, maxLength: number): Head {
-  const kept: Token[] = [];
+/** A call for caution says nothing without its reason, and a bare subject gets its predicate after it. */
+function needsReason(kept: readonly Token[]): boolean {
+  if (kept.some(isDenial)) return false;
+  return !kept.some(isPredicate) || kept.some((token) => isOneOf(token, CAUTION_WORDS));
+}
+
+/** Keeps tokens up to the first detail or `maxLength`, without a dangling end. */
+function readHead(first: Token, end: Token, maxLength: number, keepsAsides: boolean): Head {
+  const head: Head = { kept: [], cut: end, stop: 'end', hasAside: false };
+  const { kept } = head;
   let length = 0;
-  let cut = first;
-  let isTruncated = false;
-  for (; cut !== end && cut !== BOUNDARY; cut = cut.next) {
-    const asideEnd = kept.length > 0 && cut.raw === '(' ? findAsideEnd(cut, end) : undefined;
-    if (asideEnd) {
-      cut = asideEnd;
+  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
+    const aside = token.raw === '(' && kept.length > 0 ? findAside(token, end) : undefined;
+    if (aside && (aside.isRedundant || !keepsAsides)) {
+      token = aside.closing;
       continue;
     }
-    if (kept.length > (cut.raw === 'SEE' ? 1 : 0) && startsDetail(cut)) break;
-    length += cut.gap.length + cut.text.length;
-    isTruncated = length > maxLength && cut.shape !== 'symbol';
-    if (isTruncated) break;
-    kept.push(cut);
+    if (aside) head.hasAside = true;
+    length += token.gap.length + token.text.length;
+    const isDetail =
+      token.raw === 'DUE' ? token.previous.raw !== '(' && !needsReason(kept) : startsDetail(token);
+    if (isDetail && kept.length > (token.raw === 'SEE' ? 1 : 0)) head.stop = 'detail';
+    else if (length > maxLength && token.shape !== 'symbol') head.stop = 'length';
+    if (head.stop !== 'end') {
+      head.cut = token;
+      break;
+    }
+    kept.push(token);
   }
-  const phraseIndex = isTruncated ? findLastPhraseIndex(kept) : -1;
-  if (phraseIndex >= 0) cut = kept.splice(phraseIndex)[0] ?? cut;
-  trimDanglingEnd(kept, cut, end);
-  return { kept, cut, isTruncated, ending: getEnding(isTruncated, phraseIndex >= 0) };
+  const phraseIndex = head.stop === 'length' ? findLastPhraseIndex(kept) : -1;
+  if (phraseIndex >= 0) {
+    head.cut = kept.splice(phraseIndex)[0] ?? head.cut;
+    head.stop = 'phrase';
+  }
+  trimDanglingEnd(kept, head.cut, end);
+  return head;
 }
 
-/** Returns what follows the subject that ends before `cut`: its predicate, an ellipsis or its place. */
-function describeRest({ kept, cut, isTruncated, ending }: Head, end: Token): string {
-  const statementEnd = findToken(cut, end, ({ raw }) => raw === 'DUE') ?? end;
-  const isComplete = kept.some(
-    isTruncated ? isPredicate : (token) => isOutage(token) || token.raw === 'PLACE',
-  );
-  const outage = isComplete ? undefined : findToken(cut, statementEnd, isOutage);
-  const lacksPredicate = isTruncated ? !isComplete : kept[0]?.raw === 'PURSUANT' && !kept.some(isPredicate);
-  const predicate = lacksPredicate ? findToken(cut, statementEnd, isPredicate) : undefined;
-  if (predicate && predicate !== outage) {
-    const rest = readHead(predicate, statementEnd, MAX_PREDICATE_LENGTH);
-    return ` … ${joinTokens(rest.kept)}${rest.ending}`;
-  }
-  if (outage) {
-    const isSubject = !isTruncated && joinTokens(kept).length <= MAX_SUBJECT_LENGTH;
-    return `${isSubject ? '' : ' …'} ${joinTokens(listOutageWords(outage, cut))}`;
-  }
-  if (isTruncated) return ending;
-  const restriction = findToken(
+/** Returns the state that follows the geometry of a subject, as the `U/S` of `MAST LGT <position> U/S`. */
+function describeStateAfterGeometry({ kept, cut }: Head, end: Token): string {
+  if (kept.some((token) => isOutage(token) || isOneOf(token, 'PLACE ACT') || isOneOf(token, FINAL_STATES)))
+    return '';
+  const state = findToken(
     cut,
-    statementEnd,
-    ({ raw, previous }) => previous.raw === 'IS' && raw === 'RESTRICTED',
+    end,
+    (token) => isOutage(token) || token.raw === 'DUE' || isOneOf(token, FINAL_STATES),
   );
-  if (restriction) return ' is restricted';
-  const activation = findToken(cut, statementEnd, ({ raw }) => raw === 'ACTIVATED');
-  if (
-    activation &&
-    !kept.some((token) => isOneOf(token, 'ACT ACTIVATED PLACE')) &&
-    !isOneOf(activation.previous, 'BE WHEN IS')
-  )
-    return ' activated';
-  return startsGeometry(cut) ? describePlace(cut, end) : '';
+  if (!state || state.raw === 'DUE') return '';
+  if (isOutage(state)) return ` ${joinTokens(listOutageWords(state, cut))}`;
+  return kept.some(isVerb) || isOneOf(state.previous, 'BE WHEN NOT') ? '' : ` ${state.text}`;
 }
 
-/**
- * Shortens the tokens from `first` up to but excluding `end` to one line. A predicate or an exception after the
- * cut is still shown, because the line would mislead without it.
- */
+/** Says that the tokens from the cut on limit the statement, because it would mislead without that. */
+function describeHiddenLimit({ kept, cut, stop }: Head, end: Token): string {
+  const exception = findToken(cut, end, (token) => hasClass(token, WordClass.Exception));
+  const isRestriction = (token: Token): boolean => isDenial(token) || hasClass(token, WordClass.Restriction);
+  if (exception && (stop !== 'detail' || findToken(kept[0] ?? cut, exception, isRestriction)))
+    return ' (with exceptions)';
+  const hasCondition = stop === 'phrase' && findToken(cut, end, (token) => isOneOf(token, CONDITION_WORDS));
+  return hasCondition ? ' (with conditions)' : '';
+}
+
+function toExcerpt(head: Head, end: Token): Excerpt {
+  const { kept, cut, stop } = head;
+  const text = joinTokens(kept);
+  const hasPredicate = kept.some(isPredicate);
+  if (stop === 'end') return { text, cut, hasPredicate, isBroken: false };
+  const state = stop === 'detail' && startsGeometry(cut) ? describeStateAfterGeometry(head, end) : '';
+  const isBroken = stop === 'length';
+  return {
+    text: text + state + (isBroken ? '…' : '') + describeHiddenLimit(head, end),
+    cut,
+    hasPredicate: hasPredicate || state !== '',
+    isBroken,
+  };
+}
+
+/** Shortens the tokens from `first` up to but excluding `end` to one line, with its parentheses if they fit. */
+export function readExcerpt(first: Token, end: Token, maxLength: number): Excerpt {
+  const head = readHead(first, end, maxLength, true);
+  const excerpt = toExcerpt(head, end);
+  const isCrowded = head.hasAside && (excerpt.text.length > MAX_LENGTH_WITH_ASIDES || head.stop === 'phrase');
+  return isCrowded ? toExcerpt(readHead(first, end, maxLength, false), end) : excerpt;
+}
+
+/** Shortens the tokens from `first` up to but excluding `end` to one line; a broken phrase ends with "…". */
 export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_LENGTH): string {
-  let head = readHead(first, end, maxLength);
-  if (head.cut === end) return joinTokens(head.kept);
-  const cutPredicate =
-    head.isTruncated && !head.kept.some(isPredicate) && findToken(head.cut, end, isPredicate);
-  // What precedes `, ALL OPERATORS ... MUST` is a preamble, and the subject starts after it.
-  const preambleEnd =
-    cutPredicate && findToken(first, cutPredicate, ({ raw, next }) => raw === ',' && next.raw === 'ALL');
-  if (cutPredicate)
-    head = readHead(
-      preambleEnd ? preambleEnd.next : first,
-      end,
-      Math.min(maxLength, MAX_ELIDED_SUBJECT_LENGTH),
-    );
-  const text = joinTokens(head.kept) + describeRest(head, end);
-  const exception = findToken(head.cut, end, (token) => hasClass(token, WordClass.Exception));
-  const isExceptionHidden =
-    exception &&
-    !text.includes(exception.text) &&
-    (head.isTruncated ||
-      findToken(first, exception, (token) => isOutage(token) || hasClass(token, WordClass.Restriction)));
-  return isExceptionHidden ? `${text.replace(MORE_SUFFIX, '')} (with exceptions)` : text;
+  return toExcerpt(readHead(first, end, maxLength, false), end).text;
 }

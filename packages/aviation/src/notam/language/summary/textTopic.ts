@@ -1,6 +1,5 @@
-import { containsWord, findToken } from '../clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { containsWord } from '../clauses';
+import type { Token } from '../tokens';
 
 /** A topic applies when the text has one word of each of its lists. The first that applies is taken. */
 const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
@@ -11,6 +10,10 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
   {
     wordLists: ['CARRIERS OPERATORS', 'WEAPON WEAPONS WEAPONRY'],
     text: 'Airspace warning: risk from weapons',
+  },
+  {
+    wordLists: ['REBROADCAST', 'MAY', 'NOT'],
+    text: 'ADS-B, TIS-B and FIS-B may not be available in a defined area',
   },
   { wordLists: ['COVID'], text: 'COVID-19 restrictions' },
   {
@@ -40,20 +43,4 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
 /** Names the topic of a text whose statements are too long for a summary. */
 export function findTextTopic(first: Token): string | undefined {
   return TOPICS.find(({ wordLists }) => wordLists.every((words) => containsWord(first, words)))?.text;
-}
-
-/** Says what kind of statement the tokens from `first` on make about the subject before them. */
-export function describeEffect(first: Token): string | undefined {
-  const effect = findToken(
-    first,
-    BOUNDARY,
-    (token) =>
-      hasClass(token, WordClass.Restriction) ||
-      isOneOf(token, 'LIMITATIONS CHANGED CHG AMENDED AMD ADD MODIFIED ESTABLISHED VOLCANO ASH'),
-  );
-  if (!effect) return undefined;
-  if (isOneOf(effect, 'VOLCANO ASH')) return 'volcanic activity';
-  if (isOneOf(effect, 'LTD LIMITED LIMITATIONS RESTRICTED RESTRICTION RESTRICTIONS PROHIBITED FORBIDDEN'))
-    return effect.previous.raw === 'WO' || effect.previous.raw === 'WITHOUT' ? undefined : 'restrictions';
-  return hasClass(effect, WordClass.Restriction) ? undefined : 'changes';
 }

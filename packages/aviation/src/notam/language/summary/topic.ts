@@ -3,27 +3,12 @@ import { describeQCode } from '../../../abbreviations/qCodes';
 /** Subjects that tell no more than the location of the notice does. */
 const GENERIC_SUBJECT_PATTERN = /^Q(?:XX|FA|AF|OA)/;
 
-/** Conditions that complete any subject. Offices use the others too loosely to add them to the text. */
-const PLAIN_CONDITION_PATTERN = /(?:AH|CH|R[DRT]CA)$/;
-
-/** Whether the Q code says both what the notice is about and what happens to it. */
-export function isSpecificQCode(qCode = ''): boolean {
-  const description = describeQCode(qCode);
-  const isAboutAirspace = qCode.startsWith('QAF') || qCode.startsWith('QRO');
-  return !!description?.subject && !!description.condition && !qCode.includes('XX') && !isAboutAirspace;
-}
-
-/** Returns the condition of the Q code, when it can follow a subject that the text names. */
-export function describeCondition(qCode = ''): string | undefined {
-  return PLAIN_CONDITION_PATTERN.test(qCode) ? describeQCode(qCode)?.condition?.toLowerCase() : undefined;
-}
-
 function toRunningText(subject: string): string {
   return /^.[A-Z]/.test(subject) ? subject : subject.charAt(0).toLowerCase() + subject.slice(1);
 }
 
 /** Returns ` (runway 09)` for one or two runways. */
-export function describeRunways(runways: readonly string[]): string {
+function describeRunways(runways: readonly string[]): string {
   if (runways.length === 0 || runways.length > 2) return '';
   return ` (runway${runways.length > 1 ? 's' : ''} ${runways.join(' and ')})`;
 }
@@ -35,13 +20,10 @@ export function describeSubject(qCode: string | undefined, runways: readonly str
   return subject && toRunningText(subject) + describeRunways(runways);
 }
 
-/** Returns the Q code in words, for a notice whose text gives no usable summary. */
-export function describeTopic(qCode: string | undefined): string | undefined {
-  const description = describeQCode(qCode ?? '');
-  if (!description?.subject || description.code.startsWith('QXX')) return undefined;
-  const { code, subject, condition, text } = description;
-  if (code.endsWith('TT')) return `Trigger NOTAM: ${toRunningText(subject)}`;
-  if (code.startsWith('QW')) return `Navigation warning: ${toRunningText(subject)}`;
-  if (code.endsWith('LW')) return subject;
-  return condition && !code.endsWith('XX') ? text : `${subject} notice`;
+/** Returns the topic of a Q code that needs no condition: a trigger NOTAM or a navigation warning. */
+export function describeTopic(qCode = ''): string | undefined {
+  const subject = qCode.startsWith('QXX') ? undefined : describeQCode(qCode)?.subject;
+  if (!subject) return undefined;
+  if (qCode.endsWith('TT')) return `Trigger NOTAM: ${toRunningText(subject)}`;
+  return qCode.startsWith('QW') ? `Navigation warning: ${toRunningText(subject)}` : undefined;
 }

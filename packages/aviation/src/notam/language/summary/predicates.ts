@@ -1,0 +1,49 @@
+import { isOutage } from '../classify';
+import { findToken } from '../clauses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../wordClasses';
+
+const VERB_CLASSES = WordClass.Auxiliary | WordClass.Correction | WordClass.Closed;
+const VERBS = `AVBL AVAILABLE AVLB SERVICEABLE USABLE APPLICABLE POSSIBLE POSS ACTIVE OPERATIVE OPERATIONAL OPEN OPN PROGRESS
+  DOES APPLY APPLIES OCCUR EXIST EXISTS REMOVE TAKE TAKES PUT SET EXP EXPECT CTC CONTACT AVOID IGNORE DISREGARD ADD INSERT
+  CONTAINS OPERATES PROVIDES REQUIRE REQUIRES MISSING UNLIT BROKEN SLIPPERY TEST NOT PPR MEA MOCA MRA MCA DOWNGRADE MEANS`;
+/** Participles that describe a noun, as in `DECLARED DISTANCES`, and other words that only look like one. */
+const ATTRIBUTES = `DECLARED UNMANNED MANNED AUTOMATED ADVANCED FIXED PAVED UNPAVED ISOLATED RELATED ASSOCIATED BASED
+  SCHEDULED PUBLISHED DESIGNATED PILOTED CONTROLLED SEQUENCED LOCATED CENTRED CENTERED DEFINED BOUNDED DATED MISSED SPEED
+  CONCERNED MENTIONED DETAILED`;
+/** Nouns that tell what goes on without a verb. */
+const ACTIVITIES = `WIP WORK WORKS MAINT MAINTENANCE CUTTING MOWING REPAIR CTN CAUTION BIRD BIRDS WILDLIFE HAZARD ACTIVITY
+  ACTIVITIES EXER EXERCISE EXERCISES DISPLAY FLYING FIRING JUMPING PJE SURVEY TRIGGER DLA DELAY DELAYS INTERFERENCE
+  JAMMING SPOOFING PRESENCE FICON FAILURE OUTAGE CLOSURE NEW`;
+const MIN_PARTICIPLE_LENGTH = 4;
+
+function isParticiple(token: Token): boolean {
+  const { text } = token;
+  return text.length >= MIN_PARTICIPLE_LENGTH && text.endsWith('ed') && !isOneOf(token, ATTRIBUTES);
+}
+
+/** Whether `token` says something about a subject, as a verb or a state does. */
+export function isVerb(token: Token): boolean {
+  if (token.shape !== 'word' || token.role === 'name' || token.role === 'identifier') return false;
+  if (hasClass(token, VERB_CLASSES)) return token.text !== 'May';
+  return isOutage(token) || isOneOf(token, VERBS) || isParticiple(token) || token.text === 'active';
+}
+
+/** Whether the tokens from `first` up to but excluding `end` hold a verb or a state. */
+export function hasVerb(first: Token, end: Token): boolean {
+  return findToken(first, end, isVerb) !== undefined;
+}
+
+/** Whether `token` tells what happens: a verb, a state or the name of an activity. */
+export function isPredicate(token: Token): boolean {
+  if (token.raw === 'NO') return token.text !== 'number' && !hasDigits(token.next);
+  if (token.raw === 'OPERATION' || token.raw === 'FORCE') return isOneOf(token.previous, 'IN INTO');
+  return isVerb(token) || isOneOf(token, ACTIVITIES);
+}
+
+/** Whether `token` says that its subject cannot or must not be used. */
+export function isDenial(token: Token): boolean {
+  if (isOutage(token) || hasClass(token, WordClass.Closed)) return true;
+  if (token.raw === 'NOT') return isOneOf(token.next, 'ALLOWED PERMITTED PROVIDED');
+  return isOneOf(token, 'PROHIBITED FORBIDDEN');
+}
