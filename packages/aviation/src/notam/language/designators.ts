@@ -85,7 +85,8 @@ function isLetterDesignator(token: Token, isFirst: boolean): boolean {
 }
 
 export function isTaxiwayDesignator(token: Token, isFirst: boolean): boolean {
-  if (token.shape === 'word') return isLetterDesignator(token, isFirst);
+  if (token.shape === 'word')
+    return (token.raw.length <= 2 && isQuoted(token)) || isLetterDesignator(token, isFirst);
   if (token.shape === 'number' && (isQuantity(token) || (!isFirst && token.next.raw === '.'))) return false;
   return token.shape !== 'symbol' && TAXIWAY_CODE_PATTERN.test(token.raw);
 }
@@ -117,11 +118,21 @@ function continuesList(token: Token): boolean {
   return last !== token && !isCompassPoint && hasClass(last, WordClass.Closed);
 }
 
+function isQuoted({ previous, next }: Token): boolean {
+  return previous.raw === "'" && next.raw === "'";
+}
+
+/** Returns the designator of `'A'` at its opening quote, and otherwise `token`. */
+function skipQuote(token: Token): Token {
+  return isQuoted(token.next) ? token.next : token;
+}
+
 /** Reads a list of taxiway designators at `first`; a range such as `A1-A6` stays one designator. */
 export function readTaxiways(first: Token): DesignatorList {
   const list: DesignatorList = { designators: [], last: first.previous };
-  let candidate = first;
-  while (isTaxiwayDesignator(candidate, candidate === first)) {
+  const start = skipQuote(first);
+  let candidate = start;
+  while (isTaxiwayDesignator(candidate, candidate === start || isQuoted(candidate))) {
     let last = candidate;
     const isPhonetic = hasClass(candidate, WordClass.Phonetic);
     let designator = markDesignator(candidate);
@@ -136,11 +147,13 @@ export function readTaxiways(first: Token): DesignatorList {
       designator += `-${markDesignator(last)}`;
     }
     list.designators.push(designator);
-    list.last = last;
-    candidate = last.next;
+    list.last = isQuoted(candidate) ? last.next : last;
+    candidate = list.last.next;
     if (isOneOf(candidate, LIST_SEPARATORS)) {
-      candidate = candidate.next.raw === 'AND' ? candidate.next.next : candidate.next;
+      candidate = skipQuote(candidate.next.raw === 'AND' ? candidate.next.next : candidate.next);
       if (candidate.shape === 'number' && last.shape !== 'number') break;
+    } else if (isQuoted(candidate.next)) {
+      candidate = candidate.next;
     } else if (!continuesList(candidate)) {
       break;
     }

@@ -22,7 +22,15 @@ const FACILITY_LABELS = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordCla
 
 /** Whether `token` starts a phrase that locates something: `BTN`, `VIA`, or the `OF` of `NORTH OF`. */
 export function isLocator(token: Token): boolean {
-  if (hasClass(token, WordClass.Locator)) return true;
+  if (hasClass(token, WordClass.Locator) || token.raw === 'BTW') return true;
+  // `TWY P NORTH TWY D` omits the `OF`.
+  if (hasClass(token, WordClass.Direction)) {
+    return (
+      token.raw.length > 2 &&
+      token.previous.role === 'identifier' &&
+      hasClass(token.next, WordClass.TaxiwayLabel | WordClass.RunwayLabel)
+    );
+  }
   if (token.raw === 'OF' || token.raw === 'WITH') {
     const { previous } = token;
     return hasClass(previous, WordClass.Direction) || isOneOf(previous, 'INT INTERSECTION JUNCTION SIDE');
@@ -89,7 +97,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
     // A word that is not understood between two mentions may be the AND of `BTN ... AND ...`.
     if (expectsSecondLandmark && token.role === 'pending' && token.lexeme.form === 'unlisted')
       expectsLandmark = true;
-    if (token.classes === 0 && token.shape !== 'symbol') continue;
+    if (token.classes === 0 && token.shape !== 'symbol' && token.raw !== 'BTW') continue;
     let mention: Mention | undefined;
     if (hasClass(token, FACILITY_LABELS)) {
       mention = readMention(token, expectsLandmark);
@@ -100,11 +108,13 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
       markOtherDesignators(token);
     } else if (isLocator(token) || (token.raw === 'AT' && subject)) {
       expectsLandmark = true;
-      expectsSecondLandmark ||= isOneOf(token, 'BTN BTWN BETWEEN FM FROM');
+      expectsSecondLandmark ||=
+        isOneOf(token, 'BTN BTWN BETWEEN FM FROM VIA') ||
+        isOneOf(token.previous, 'INT INTERSECTION JUNCTION');
       if (subject?.facility === 'taxiway') markBareTaxiways(token.next);
     } else if (!expectsLandmark && !expectsSecondLandmark && token.raw !== ')') {
       continue;
-    } else if (isOneOf(token, 'AND TO &')) {
+    } else if (isOneOf(token, 'AND TO & /')) {
       expectsLandmark = expectsSecondLandmark || (expectsLandmark && token.raw === 'TO');
       expectsSecondLandmark = false;
     } else if (hasClass(token, WordClass.Closed) || isOneOf(token, ') , : ; DUE')) {

@@ -1,6 +1,6 @@
 import type { NotamInterpretation, NotamSeverity } from '../language';
 import { SEVERITY_RANKS } from '../severity';
-import { formatConditionCodes, rateSurface } from './describe';
+import { describeBraking, formatConditionCodes, rateSurface } from './describe';
 import type { Contaminant, RunwayCondition, RunwayThird } from './types';
 
 const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
@@ -23,18 +23,27 @@ function rateSeverity(third: RunwayThird): NotamSeverity {
   return rating === 'medium' || !isClear || isUnreported ? 'caution' : 'information';
 }
 
+/** Returns the friction of the worst third of a report in the old format, unless it is good. */
+function describeLowFriction({ thirds }: RunwayCondition): string | undefined {
+  const worst =
+    thirds.find((third) => rateSurface(third) === 'poor') ??
+    thirds.find((third) => rateSurface(third) === 'medium');
+  return worst && describeBraking(worst);
+}
+
 function summarizeSurface(condition: RunwayCondition): string {
   const contaminants = condition.thirds.flatMap((third) => third.contaminants);
-  // A condition code already accounts for the coverage; without one, 10% ice and 100% ice must differ.
+  // A condition code accounts for the coverage, but "ice (6/6/6)" would contradict itself without it.
+  const showsCoverage =
+    !condition.isReportedByThird || condition.thirds.every(({ conditionCode }) => conditionCode === 6);
   const descriptions = contaminants.flatMap(({ description, coveragePercent }) => {
     if (description === undefined) return [];
-    return condition.isReportedByThird || coveragePercent === undefined
-      ? description
-      : `${coveragePercent}% ${description}`;
+    const isCoverageRelevant = showsCoverage && coveragePercent !== undefined && description !== 'dry';
+    return isCoverageRelevant ? `${coveragePercent}% ${description}` : description;
   });
   const surface = [...new Set(descriptions)].join(', ') || 'surface not reported';
-  const codes = formatConditionCodes(condition);
-  return codes ? `${surface} (${codes})` : surface;
+  const rating = formatConditionCodes(condition) ?? describeLowFriction(condition);
+  return rating ? `${surface} (${rating})` : surface;
 }
 
 /** Names together the runways that share a description. */
@@ -69,7 +78,12 @@ export function assessRunwayConditions(
     severities.add('critical');
     sentences.unshift('Snow closure');
   }
-  if (HAZARD_REMARK.test(text)) severities.add('caution');
+  if (HAZARD_REMARK.test(text)) {
+    // "Dry" alone would hide the reason for the severity.
+    if (sentences.length === 1 && severities.size === 1 && severities.has('information'))
+      sentences.push('Hazards in the remarks');
+    severities.add('caution');
+  }
   return {
     summary: sentences.join('. '),
     severity:

@@ -136,7 +136,11 @@ describe('FICON and RSC', () => {
 
   test.each([
     ['RSC 09/27 DRY.', 'Runway 09/27: dry', 'information'],
-    ['RSC 09/27 DRY. 90FT WIDTH. REMAINING WIDTH WET SNOW.', 'Runway 09/27: dry', 'caution'],
+    [
+      'RSC 09/27 DRY. 90FT WIDTH. REMAINING WIDTH WET SNOW.',
+      'Runway 09/27: dry. Hazards in the remarks',
+      'caution',
+    ],
     ['RSC 09/27 20 PCT ICE.', 'Runway 09/27: 20% ice', 'caution'],
     ['RSC 09/27 80 PCT ICE.', 'Runway 09/27: 80% ice', 'critical'],
     ['RSC 09/27 DRY. RSC 14/32 SOFT GRAVEL.', 'Runway 09/27: dry; runway 14/32: see text', 'caution'],

@@ -1,4 +1,4 @@
-import { isOutage } from '../classify';
+import { isOutage } from '../outages';
 import { type Clause, containsWord, findToken } from '../clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';

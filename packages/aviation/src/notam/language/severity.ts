@@ -1,0 +1,95 @@
+import type { StatedClosure } from './closures';
+import { isCriticalNotice, isFireCategoryNotice } from './criticalNotices';
+import { splitWords } from './lexicon';
+import { isOutage, OUTAGE_CLASSES } from './outages';
+import { getSurfaceSeverity } from './surfaceSeverity';
+import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
+import type { NotamCategory, NotamSeverity } from './types';
+import { WordClass } from './wordClasses';
+
+const RESTRICTION_CLASSES = WordClass.Restriction | OUTAGE_CLASSES | WordClass.Negation;
+
+/** Procedures; reserved airspace; GNSS; declared distances; hazardous activities; and conditions that limit any subject. */
+const CAUTION_Q_CODE_PATTERN =
+  /^Q(?:P[ADHIMOU]|R|G|MD|W[ABDEFHMPRSW]|..(?:A[CHPRSUW]|C[FGMPT]|H[HWXK]|L[^W]))/;
+
+const DEFECT_WORDS = 'MISSING OBSC OBSCURED UNLIT DAMAGED DEFECTIVE BROKEN FAULTY FAILURE';
+const MOVEMENT_AREA_WORDS = `${DEFECT_WORDS} ONLY PPR CLOSURE FOD POTHOLES SLIPPERY WORKING`;
+const EQUIPMENT_WORDS = `${DEFECT_WORDS} DEGRADED INTERMITTENT OUTAGE`;
+/** Words that make a notice of the category a caution, although other categories use them harmlessly. */
+const CAUTION_WORDS: Partial<Record<NotamCategory, string>> = {
+  aerodrome: `${MOVEMENT_AREA_WORDS} BIRD BIRDS WILDLIFE`,
+  airspace: `FIRING FRNG SEGREGATED MOA PJE PARACHUTE PARACHUTING ROCKET MISSILE EXPLOSIVES BLASTING AEROBATIC AEROBATICS LASER
+    RESERVATION RESERVATIONS VOLCANIC MEA MOCA`,
+  apron: MOVEMENT_AREA_WORDS,
+  communication: EQUIPMENT_WORDS,
+  lighting: EQUIPMENT_WORDS,
+  navigation: EQUIPMENT_WORDS,
+  other: DEFECT_WORDS,
+  runway: `${MOVEMENT_AREA_WORDS} FADED IRREGULAR FRICTION CRACKS`,
+  service: EQUIPMENT_WORDS,
+  taxiway: MOVEMENT_AREA_WORDS,
+};
+/** Words after `NOT` that forbid or withdraw something. */
+const NEGATED_WORDS = `ALLOWED PERMITTED APPROVED ACCEPTED POSSIBLE POSS OPERATIONAL OPERATIVE OPERATING WORKING SERVICEABLE MNT
+  MONITORED VISIBLE RELIABLE SUITABLE`;
+const OBSTACLE_EFFECT_WORDS = 'PROHIBITED SUSPENDED';
+
+const cautionWordSets = new Map(
+  Object.entries(CAUTION_WORDS).map(([category, words]) => [category, new Set(splitWords(words))]),
+);
+
+function isRestriction(token: Token): boolean {
+  if (hasClass(token, WordClass.Restriction) || isOutage(token)) return true;
+  if (token.raw !== 'NOT') return false;
+  const verb = token.next.raw === 'TO' ? token.next.next : token.next;
+  return (
+    isOneOf(verb, NEGATED_WORDS) ||
+    (verb.raw === 'BE' && isOneOf(verb.next, 'USED AVBL AVAILABLE ALLOWED PERMITTED'))
+  );
+}
+
+/** An obstacle matters to an airline only when the notice also restricts a procedure. */
+function getObstacleSeverity(first: Token): NotamSeverity {
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (!(token.classes & RESTRICTION_CLASSES)) continue;
+    const isForbidden = token.raw === 'NOT' && isOneOf(token.next, 'ALLOWED AUTHORIZED AUTHORISED');
+    if (isForbidden || isOneOf(token, OBSTACLE_EFFECT_WORDS)) return 'caution';
+  }
+  return 'information';
+}
+
+function isCautionSubject(first: Token, qCode: string, category: NotamCategory): boolean {
+  if (category === 'procedure' || CAUTION_Q_CODE_PATTERN.test(qCode)) return true;
+  if (category === 'service' || category === 'aerodrome') return isFireCategoryNotice(first);
+  return first.raw === 'AIRSPACE' && /^[PR]\d/.test(first.next.raw);
+}
+
+export function getSeverity(
+  first: Token,
+  qCode: string | undefined,
+  category: NotamCategory,
+  closures: readonly StatedClosure[],
+): NotamSeverity {
+  if (closures.some(({ facility, affectsMostTraffic }) => facility !== 'taxiway' && affectsMostTraffic)) {
+    return 'critical';
+  }
+  const code = qCode ?? '';
+  // A closure of a taxiway, or for minor traffic, may come with a displaced threshold.
+  if (closures.length > 0) return isCriticalNotice(first, '', category, true) ? 'critical' : 'caution';
+  if (code.endsWith('KK') || first.raw === 'CHECKLIST') return 'information';
+  if (category === 'obstacle') return getObstacleSeverity(first);
+  const cautionWords = cautionWordSets.get(category);
+  let hasRestriction = false;
+  let hasCautionWord = false;
+  for (let token = first; token !== BOUNDARY && !hasRestriction; token = token.next) {
+    if (token.shape !== 'word' || token.role === 'foreign') continue;
+    if (token.classes & WordClass.SurfaceReport) return getSurfaceSeverity(token, category);
+    if (token.classes & RESTRICTION_CLASSES) hasRestriction = isRestriction(token);
+    else hasCautionWord ||= cautionWords?.has(token.raw) ?? false;
+  }
+  if (isCriticalNotice(first, code, category, hasRestriction)) return 'critical';
+  return hasRestriction || hasCautionWord || isCautionSubject(first, code, category)
+    ? 'caution'
+    : 'information';
+}
