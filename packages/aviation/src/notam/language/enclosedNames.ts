@@ -1,49 +1,83 @@
-import { findAirport } from '../../airports';
 import type { Clause } from './clauses';
-import { isAcronymOfPrecedingWords, isPronounceable, isUnlisted, markName, WAYPOINT_LENGTH } from './names';
-import { hasClass, hasDigits, type Token } from './tokens';
+import type { LexemeForm } from './lexicon';
+import { isAcronymOfPrecedingWords, isUnlisted, type NameContext, WAYPOINT_LENGTH } from './names';
+import {
+  classifyNameWord,
+  isDivisionSuffix,
+  isHyphenatedParticle,
+  isPlaceNoun,
+  markNameWords,
+} from './nameWords';
+import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
-const MAX_NAME_TOKEN_COUNT = 10;
+const MAX_ENCLOSED_TOKEN_COUNT = 90;
+/** This many words after a position say where it is, even if all are English. */
+const MAX_ENGLISH_NAME_WORD_COUNT = 2;
+/** Contractions that mean something else in an address: `KG` is the Malay for village. */
+const ADDRESS_CONTRACTIONS = 'KG ST MT';
+const TERM_FORMS: readonly LexemeForm[] = ['contraction', 'acronym', 'literal'];
 
-function isShortParenthesis({ next }: Token): boolean {
-  return next.next.raw === ')' || next.next.next.raw === ')';
+/** Lists the words after `opening` up to its closing mark, unless they include a figure or a verb. */
+function listEnclosedWords(opening: Token, { end }: Clause): Token[] | undefined {
+  const closing = opening.raw === '(' ? ')' : opening.raw;
+  const words: Token[] = [];
+  let token = opening.next;
+  for (let count = 0; token.raw !== closing || (closing !== ')' && isApostrophe(token)); count++) {
+    if (token === end || count > MAX_ENCLOSED_TOKEN_COUNT) return undefined;
+    if (hasDigits(token) || hasClass(token, WordClass.Auxiliary)) return undefined;
+    if (token.shape === 'word' && token.role === 'pending') words.push(token);
+    token = token.next;
+  }
+  return words;
 }
 
-/** Marks every word between parentheses or quotes that hold only a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
-export function markEnclosedName(opening: Token, { end }: Clause): void {
+function isApostrophe({ isAttached, next }: Token): boolean {
+  return isAttached && next.isAttached && next.shape === 'word';
+}
+
+function isNameMember(word: Token, context: NameContext): boolean {
+  if (word.raw.length === 1) return word.previous.raw === "'" && word.raw === 'S';
+  if (word.lexeme.form === 'contraction')
+    return isOneOf(word, ADDRESS_CONTRACTIONS) || isHyphenatedParticle(word);
+  return !hasClass(word, WordClass.Function) && classifyNameWord(word, context) !== 'code';
+}
+
+/** A five-letter or shorter unlisted word may be a waypoint or an acronym, so it proves nothing. */
+function provesName(word: Token, context: NameContext): boolean {
+  const isLongOrKnown = !isUnlisted(word) || word.raw.length > WAYPOINT_LENGTH || isDivisionSuffix(word);
+  return isLongOrKnown && classifyNameWord(word, context) === 'name';
+}
+
+/** An English word that is no usual part of a name, unlike `NORTH`, `HOSPITAL` or `LAKE`. */
+function isOrdinaryWord(word: Token, context: NameContext): boolean {
+  const isNamePart =
+    isPlaceNoun(word) || hasClass(word, WordClass.Direction) || isOneOf(word, 'DISTRICT HOSPITAL PROVINCE');
+  return !isNamePart && classifyNameWord(word, context) === 'english';
+}
+
+function isPlaceName(opening: Token, words: readonly Token[], context: NameContext): boolean {
+  const englishCount = words.filter((word) => isOrdinaryWord(word, context)).length;
+  const followsPosition = opening.previous.role === 'coordinate';
+  if (followsPosition && words.length <= MAX_ENGLISH_NAME_WORD_COUNT)
+    return words.every(({ lexeme }) => !TERM_FORMS.includes(lexeme.form));
+  const maxEnglishCount = (followsPosition ? 2 : 1) * (words.length - englishCount);
+  return englishCount <= maxEnglishCount && words.some((word) => provesName(word, context));
+}
+
+/** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */
+function isDoubtful(word: Token, context: NameContext): boolean {
+  if (context.isRouteText && word.raw.length === WAYPOINT_LENGTH && isUnlisted(word)) return true;
+  return word.raw.length < 4 && classifyNameWord(word, context) === 'doubtful';
+}
+
+/** Marks the words between parentheses or quotes that hold a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
+export function markEnclosedName(opening: Token, clause: Clause, context: NameContext): void {
   if (hasClass(opening.next, WordClass.Function)) return;
-  const closing = opening.raw === '(' ? ')' : opening.raw;
-  if (closing !== ')' && (opening.isAttached || opening.next.next.raw === closing)) return;
-  // A few words after a position say where it is.
-  let hasName = opening.previous.role === 'coordinate' && isShortParenthesis(opening);
-  let token = opening.next;
-  for (let count = 0; token.raw !== closing; token = token.next, count++) {
-    if (token === end || count > MAX_NAME_TOKEN_COUNT || hasDigits(token) || token.role === 'identifier')
-      return;
-    const { form } = token.lexeme;
-    if (form === 'contraction' || form === 'acronym' || hasClass(token, WordClass.Auxiliary)) return;
-    hasName ||=
-      form === 'name' ||
-      hasClass(token, WordClass.Foreign) ||
-      (form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH);
-  }
-  if (!hasName || isAcronymOfPrecedingWords(opening)) return;
-  for (let word = opening.next; word !== token; word = word.next) {
-    const isShortCode =
-      isUnlisted(word) &&
-      (word.raw.length < 3 ||
-        word.lexeme.form === 'glossary' ||
-        findAirport(word.raw)?.icao === word.raw ||
-        !isPronounceable(word.raw));
-    if (
-      word.shape === 'word' &&
-      word.role === 'pending' &&
-      word.raw !== 'RNAS' &&
-      !hasClass(word, WordClass.Function) &&
-      !isShortCode
-    ) {
-      markName(word);
-    }
-  }
+  if (opening.raw !== '(' && (opening.isAttached || opening.next.next.raw === opening.raw)) return;
+  const words = listEnclosedWords(opening, clause);
+  if (!words || !isPlaceName(opening, words, context) || isAcronymOfPrecedingWords(opening)) return;
+  const members = words.filter((word) => isNameMember(word, context));
+  const isAddress = members.some(isDivisionSuffix);
+  markNameWords(members, isAddress || !members.some((word) => isDoubtful(word, context)));
 }

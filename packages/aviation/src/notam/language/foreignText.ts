@@ -1,4 +1,4 @@
-import { type Clause, findToken } from './clauses';
+import type { Clause } from './clauses';
 import {
   FOREIGN_ENDING_PATTERN,
   FOREIGN_PARTICLES,
@@ -13,7 +13,8 @@ interface LanguageEvidence {
   /** The number of words that only another language has. */
   markerCount: number;
   foreignScore: number;
-  englishFunctionWordCount: number;
+  /** The number of function words and participles. Nouns such as `ALTITUDE` are spelled alike in other languages. */
+  englishGrammarCount: number;
   englishScore: number;
 }
 
@@ -67,9 +68,14 @@ function hasForeignWords(first: Token): boolean {
   return false;
 }
 
-/** Contractions other than `CLSD` count for neither language, since offices use them in both. */
+/** `ERECTED` or `LGTD`. */
+function isEnglishParticiple({ raw, lexeme }: Token): boolean {
+  return raw.length > 3 && raw.endsWith('D') && lexeme.text.endsWith('ed');
+}
+
+/** Most contractions count for neither language, since offices use them in both. */
 function collectEvidence(first: Token, end: Token): LanguageEvidence {
-  const evidence = { markerCount: 0, foreignScore: 0, englishFunctionWordCount: 0, englishScore: 0 };
+  const evidence = { markerCount: 0, foreignScore: 0, englishGrammarCount: 0, englishScore: 0 };
   for (let token = first; token !== end; token = token.next) {
     if (token.shape !== 'word' || token.role !== 'pending') continue;
     const { form } = token.lexeme;
@@ -80,11 +86,12 @@ function collectEvidence(first: Token, end: Token): LanguageEvidence {
       evidence.foreignScore++;
     } else if (form === 'unlisted' && token.raw.length >= MIN_UNLISTED_LENGTH) {
       evidence.foreignScore++;
-    } else if (hasClass(token, WordClass.Closed)) {
-      evidence.englishScore += FUNCTION_WORD_WEIGHT;
+    } else if (isEnglishParticiple(token)) {
+      evidence.englishGrammarCount++;
+      evidence.englishScore++;
     } else if (form === 'word' && !isOneOf(token, SHARED_FUNCTION_WORDS)) {
       const isFunctionWord = hasClass(token, WordClass.Function);
-      if (isFunctionWord) evidence.englishFunctionWordCount++;
+      if (isFunctionWord) evidence.englishGrammarCount++;
       evidence.englishScore += isFunctionWord ? FUNCTION_WORD_WEIGHT : 1;
     }
   }
@@ -95,16 +102,13 @@ function isForeign({ markerCount, foreignScore, englishScore }: LanguageEvidence
   return markerCount > 0 && foreignScore > englishScore;
 }
 
-function endsSentenceWithWord({ first, end }: Clause): boolean {
-  const fullStop = findToken(first, end, ({ raw, next }) => raw === '.' && next === end);
-  return fullStop?.previous.shape === 'word';
-}
-
-/** A label such as `ALTITUDE:` is spelled alike in several languages, so only a sentence counts as English. */
-function isEnglish(clause: Clause, evidence: LanguageEvidence): boolean {
-  const { markerCount, englishFunctionWordCount, foreignScore, englishScore } = evidence;
-  if (markerCount > 0 || englishScore <= 2 * foreignScore) return false;
-  return englishFunctionWordCount > 0 || (foreignScore === 0 && endsSentenceWithWord(clause));
+function isEnglish({
+  markerCount,
+  englishGrammarCount,
+  foreignScore,
+  englishScore,
+}: LanguageEvidence): boolean {
+  return markerCount === 0 && englishGrammarCount > 0 && englishScore > 2 * foreignScore;
 }
 
 function markClause({ first, end }: Clause): void {
@@ -133,7 +137,7 @@ function markAllButEnglishClauses(clauses: readonly Clause[]): void {
   let isInForeignText = true;
   for (const clause of clauses) {
     const evidence = collectEvidence(clause.first, clause.end);
-    isInForeignText = isForeign(evidence) || (isInForeignText && !isEnglish(clause, evidence));
+    isInForeignText = isForeign(evidence) || (isInForeignText && !isEnglish(evidence));
     if (isInForeignText) markClause(clause);
   }
 }

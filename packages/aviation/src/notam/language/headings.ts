@@ -2,11 +2,18 @@ import { type Clause, findToken } from './clauses';
 import { PROCEDURE_LABELS } from './faaKeywords';
 import { toTitleCase } from './lexicon';
 import { isUnlisted, markName } from './names';
+import { isAbbreviationInName } from './nameWords';
 import { isBearing } from './senses/senses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 const MAX_HEADING_LENGTH = 120;
+const MAX_INITIALS_LENGTH = 3;
+
+function markHeadingWord(token: Token): void {
+  const isAbbreviation = token.raw.length <= MAX_INITIALS_LENGTH && isAbbreviationInName(token);
+  markName(token, isAbbreviation ? token.raw : undefined);
+}
 
 /** Returns the state that ends a heading such as `SALEM MUNI, SALEM, OR.` at `start`. */
 function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined {
@@ -47,8 +54,8 @@ export function markProcedureHeading(first: Token): Token | undefined {
     if (token.gap === '\n') token.gap = ' ';
     if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
     const isExpanded = isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML') && token.lexeme.form === 'contraction';
-    markName(token);
-    if (isExpanded) token.text = toTitleCase(token.lexeme.text.toUpperCase());
+    if (isExpanded) markName(token, toTitleCase(token.lexeme.text.toUpperCase()));
+    else markHeadingWord(token);
   }
   return state.next.next;
 }
@@ -68,7 +75,7 @@ export function markAirspaceHeading(first: Token): void {
   if (!comma || !hasClass(comma.next, WordClass.UsState)) return;
   for (let token = comma.previous; token !== keyword; token = token.previous) {
     if (token.shape !== 'word' || token.raw === 'OF' || isBearing(token)) break;
-    markName(token);
+    markHeadingWord(token);
   }
 }
 
@@ -85,6 +92,6 @@ export function isCanadianAerodromeLine({ first, end }: Pick<Clause, 'first' | '
 export function markCanadianAerodromeName(clause: Clause | undefined): void {
   if (!clause || !isCanadianAerodromeLine(clause)) return;
   for (let token = clause.first.next; token !== clause.end; token = token.next) {
-    if (token.shape === 'word' && token.lexeme.form !== 'contraction') markName(token);
+    if (token.shape === 'word' && token.lexeme.form !== 'contraction') markHeadingWord(token);
   }
 }

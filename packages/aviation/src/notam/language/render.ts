@@ -1,18 +1,15 @@
 import { type Clause, skipListMarker } from './clauses';
 import { markEnclosedName } from './enclosedNames';
-import {
-  isBearingOrigin,
-  isCertainIdentifier,
-  isPartOfName,
-  markName,
-  type NameContext,
-  resolveUnlistedWord,
-} from './names';
+import { markEnglishName } from './englishNames';
+import { isCertainIdentifier, recordIdentifier } from './identifiers';
+import { markNameRun } from './nameRuns';
+import { isBearingOrigin, isListedName, markName, type NameContext } from './names';
 import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases';
 import { formatUnit, renderCode, renderNumber } from './quantities';
 import { SENSE_RULES } from './senses/senseRules';
 import type { SenseRule } from './senses/senses';
 import { markVerbatim, type Token } from './tokens';
+import { resolveUnlistedWord } from './unlistedWords';
 import { WordClass } from './wordClasses';
 
 export interface WordRules {
@@ -40,16 +37,17 @@ function renderWord(token: Token, senseRule: SenseRule | undefined, context: Nam
   if (token.previous.shape === 'number' && renderUnit(token)) return;
   if (isCertainIdentifier(token, context)) {
     if (isBearingOrigin(token)) token.gap = ' of ';
+    recordIdentifier(token, context);
     markVerbatim(token, 'identifier');
     return;
   }
   const { form, text, abbreviation } = token.lexeme;
   const sense = senseRule?.(token);
   if (sense === undefined && (form === 'unlisted' || form === 'glossary')) {
-    resolveUnlistedWord(token, context);
-  } else if (form === 'name' || (form === 'word' && isPartOfName(token))) {
-    markName(token);
-  } else {
+    if (!markNameRun(token, context)) resolveUnlistedWord(token, context);
+  } else if (form === 'name') {
+    if (!isListedName(token) || !markNameRun(token, context)) markName(token);
+  } else if (form !== 'word' || !markEnglishName(token, context)) {
     token.text = sense ?? text;
     const isOtherUse =
       sense?.length === token.raw.length && sense.toUpperCase() === token.raw && sense !== token.raw;
@@ -74,7 +72,7 @@ export function renderClause(clause: Clause, context: NameContext): void {
       else renderNumber(token);
     } else if (token.role === 'text') {
       if (raw === '-') rewordHeightRange(token);
-      else if (raw === '(' || raw === "'") markEnclosedName(token, clause);
+      else if (raw === '(' || raw === "'") markEnclosedName(token, clause, context);
     }
   }
   const start = skipListMarker(clause);
