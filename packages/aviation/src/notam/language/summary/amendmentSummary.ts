@@ -1,5 +1,5 @@
 import type { Token } from '../tokens';
-import { summarizeCorrection } from './amendments/correctionSummary';
+import { summarizeChartCorrection, summarizeCorrection } from './amendments/correctionSummary';
 import { findLooseHeadingEnd, summarizeFaaProcedure } from './amendments/faaProcedureSummary';
 import { summarizeFaaRoute } from './amendments/faaRouteSummary';
 import { summarizeProcedure } from './amendments/procedureSummary';
@@ -21,6 +21,7 @@ export function summarizeAmendment(source: SummarySource): string | undefined {
   const { first, category, qCode } = source;
   if (isTrigger(first)) return summarizeTrigger(source);
   if (category === 'obstacle') return undefined;
+  if (first.raw === 'CHART' && first.next.raw === 'CORRECT') return summarizeChartCorrection(first);
   const procedureStart =
     source.procedureStart ?? (category === 'procedure' ? findLooseHeadingEnd(first) : undefined);
   const faaSummary = procedureStart

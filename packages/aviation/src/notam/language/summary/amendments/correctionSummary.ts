@@ -1,5 +1,5 @@
 import type { Clause } from '../../clauses';
-import { isOneOf } from '../../tokens';
+import { isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
@@ -17,16 +17,22 @@ import { joinList, joinSource, lowerInitial } from './wording';
 
 const MAX_OPENING_CLAUSE_COUNT = 4;
 const CORRECTION_PATTERN =
-  /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW) READ|READ\b.*\bINSTEAD|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\bREAD ?:|\bAMD$/m;
+  /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW|BE) READ|READ .{1,60} AS|AMEND AS|READ\b[^]{0,300}\bINSTEAD|INSTEAD OF PUBLISHED|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\b(?:READ|SHOULD BE) ?:|\bAMD$/m;
 
 const INSTRUCTION_PATTERN = /^(?!.*\b(?:DELETE|DEL|REMOVE|SAYS|RWY|TWY)\b).*\b(?:AIP|REF)\b/;
 const SUPPLEMENT_PATTERN = /\bSUP(?:PLEMENT)? (?:NR\.? ?)?([A-Z]?\d+\/\d+)/;
 /** A section of the AIP that can be about anything. */
 const GENERAL_HEADLINE_PATTERN = /regulations|flight procedures|additional information|remarks|facilities/i;
 
+/** Such a section is prose, in which a keyword of another topic is mostly incidental. */
+const GROUND_TOPICS = ['taxiways', 'aprons', 'noise abatement'];
+
 function mayBeCorrection({ first, end, classes }: Clause): boolean {
   return (
-    (classes & WordClass.Correction) !== 0 || isOneOf(first, 'AMEND HAND WHERE') || end.previous.raw === 'AMD'
+    (classes & WordClass.Correction) !== 0 ||
+    isOneOf(first, 'AMEND AMD HAND WHERE SHOULD') ||
+    first.next.raw === 'WHERE' ||
+    end.previous.raw === 'AMD'
   );
 }
 
@@ -36,13 +42,15 @@ function quoteNewText([instruction, ...statements]: readonly Statement[]): strin
   if (!statement || instruction?.end.raw !== ':' || !INSTRUCTION_PATTERN.test(instruction.source))
     return undefined;
   const quote = quoteStatements(statements);
-  return quote && `Correction: ${lowerInitial(quote, statement.first)}`;
+  return quote && `Correction: ${lowerInitial(quote, statement.first).replace(/^correction: /, '')}`;
 }
 
 function describeHeadline(statements: readonly Statement[]): string | undefined {
   const headline = quoteHeadline(statements);
   if (!headline || !GENERAL_HEADLINE_PATTERN.test(headline)) return headline;
-  const topics = joinList(listTopics(joinSources(statements.slice(1))));
+  const topics = joinList(
+    listTopics(joinSources(statements.slice(1))).filter((topic) => GROUND_TOPICS.includes(topic)),
+  );
   return topics ? `${headline}: ${topics}` : headline;
 }
 
@@ -56,9 +64,15 @@ function describeCorrectedData(
   return (
     joinList(listTopics(joinSources(statements.slice(0, MAX_OPENING_CLAUSE_COUNT)))) ||
     describeSubject(qCode, []) ||
-    joinList(listTopics(opening)) ||
-    listDetails(source)[0]
+    joinList(listTopics(`${opening}\n${source}`)) ||
+    listDetails(`${source}\n${opening}`)[0]
   );
+}
+
+/** Summarises the FAA's `CHART CORRECT U.S. GOVERNMENT IFR ENROUTE LOW ALTITUDE CHART L-1`. */
+export function summarizeChartCorrection(first: Token): string {
+  const kind = /\b[IV]FR\b/.exec(joinSource(first))?.[0];
+  return `Correction to a US government ${kind ? `${kind} ` : ''}chart`;
 }
 
 /** Summarises a correction to the AIP or to a chart; undefined for any other notice. */

@@ -1,4 +1,4 @@
-import { findToken } from '../../clauses';
+import { containsWord, findToken } from '../../clauses';
 
 import { PROCEDURE_LABELS } from '../../faaKeywords';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
@@ -64,7 +64,8 @@ interface Sentence {
   source: string;
 }
 
-function endsSentence({ raw, shape, next }: Token): boolean {
+function endsSentence({ raw, shape, previous, next }: Token): boolean {
+  if (previous.raw === 'TRANSITION' && isOneOf(next, 'NA NOT')) return false;
   return shape === 'symbol' && raw[0] === '.' && (raw.length > 1 || !next.isAttached || next.raw.length > 1);
 }
 
@@ -92,7 +93,7 @@ function listSentences(start: Token): Sentence[] {
 function formatTitle(source: string): string {
   return source
     .replace(TITLE_END_PATTERN, '')
-    .replace(/^(?:TAKE.?OFF MINIMUMS AND.*)/, 'departures')
+    .replace(/^(?:TAKE.?OFF MINIMUMS AND.*)/, 'departures (ODP)')
     .replace(/\bRWY\b/g, 'runway')
     .replace(
       /\b(?:OR|AND|DEPARTURE|ARRIVAL|VISUAL|COPTER|CONVERGING|DIVERSE VECTOR AREA|AIRPORT DIAGRAM|OBSTACLE)\b/g,
@@ -139,7 +140,9 @@ function describeRestriction(first: Token, end: Token): string {
   )?.[1];
   const text = transitions
     ? `${transitions.replace(/\b(?:AND|TRANSITIONS?)\b/g, (word) => word.toLowerCase()).replace(/, ?/g, ', ')} not authorised`
-    : quoteWords(first, cut).replace(/^(?:departure |arrival )?procedure:? (?=not)/, '');
+    : quoteWords(first, cut)
+        .replace(/^(?:departure |arrival )?procedure:? (?=not|runway|take-?off|\w+ required)/, '')
+        .replace(/N\/A|not authorized/, 'not authorised');
   if (!text || text.length > MAX_EFFECT_LENGTH) return 'use restricted';
   return text + (exception ? describeException(exception, end) : '');
 }
@@ -159,7 +162,10 @@ function describeParts(parts: readonly string[]): string {
 }
 
 function combineEffects(restrictions: readonly string[], parts: readonly string[]): string {
-  const restriction = removeDuplicates(restrictions).join('; ');
+  const needsRnav = restrictions.length > 1 && restrictions.every((text) => text.endsWith(RNAV_EXCEPTION));
+  const restriction = needsRnav
+    ? 'restrictions for aircraft without suitable RNAV and GPS'
+    : removeDuplicates(restrictions).join('; ');
   const change = describeParts(parts);
   const isSingle = restrictions.length === 1;
   if (parts.length === 0)
@@ -198,17 +204,20 @@ function describeEffects(allSentences: readonly Sentence[]): string {
   return describeParts(parts) + describeExceptions(laterSources.join(' '));
 }
 
+function endsHeading({ lexeme, previous, next }: Token): boolean {
+  return (lexeme.classes & WordClass.UsState) !== 0 && (previous.raw === ',' || next.raw.startsWith('.'));
+}
+
 /** Returns the token after a heading that `markProcedureHeading` rejects, as `IAP PLANT 4, SALEM OR.` */
 export function findLooseHeadingEnd(first: Token): Token | undefined {
   if (!isOneOf(first, PROCEDURE_LABELS) && !isOneOf(first.next, PROCEDURE_LABELS)) return undefined;
-  const stop = findToken(
+  const state = findToken(
     first,
     BOUNDARY,
-    (token) =>
-      token.offset > MAX_HEADING_LENGTH ||
-      (token.raw === '.' && /, (?:[A-Z ]+ )?[A-Z]{2}$/.test(joinSource(first, token))),
+    (token) => token.offset > MAX_HEADING_LENGTH || endsHeading(token),
   );
-  return stop?.raw === '.' ? stop.next : undefined;
+  if (!state || !endsHeading(state) || !containsWord(first, ',', state)) return undefined;
+  return state.next.raw.startsWith('.') ? state.next.next : state.next;
 }
 
 /** Summarises the text after the heading of an FAA procedure notice: the titles, then the changes. */
@@ -216,7 +225,10 @@ export function summarizeFaaProcedure(start: Token): string | undefined {
   const sentences = listSentences(start);
   const titleCount = sentences.findIndex(
     ({ source }) =>
-      source.length > MAX_TITLE_LENGTH || !TITLE_PATTERN.test(source) || OUTAGE_PATTERN.test(source),
+      source.length > MAX_TITLE_LENGTH ||
+      !TITLE_PATTERN.test(source) ||
+      OUTAGE_PATTERN.test(source) ||
+      /\b(?:CHANGE|READ|THENCE)\b|: ?\w/.test(source),
   );
   if (titleCount <= 0) return undefined;
   const titles = sentences.slice(0, titleCount).map(({ source }) => source);

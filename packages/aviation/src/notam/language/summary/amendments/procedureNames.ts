@@ -6,16 +6,16 @@ const MAX_RUNWAY_COUNT = 3;
 export const NUMERAL = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
 const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
-const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|L)\\)|[/ ]DME| GNSS| CAT[ -]I+)*(?:[ -][A-Z]\\b)?`;
-const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: OR | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
-const RUNWAY = '\\d\\d[LRC]?(?:(?: ?/ ?| AND |, ?)\\d\\d[LRC]?\\b(?![.(]\\d))*\\b';
+const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|L)\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
+const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: OR? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
+const RUNWAY = '\\d\\d[LRC]?(?:(?: ?/ ?| AND | ET |, ?)\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
 const APPROACH_PATTERN = new RegExp(
   `(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES})`,
   'g',
 );
 /** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
 const LEFTOVER_PATTERN = new RegExp(`\\b${AID}\\b.{0,14}RWY`);
-const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTE) ${RUNWAY}`, 'g');
+const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTES?) ${RUNWAY}`, 'g');
 /** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
 const ROUTE_NAME_PATTERN = new RegExp(
   `\\b(?!(?:RWY|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)\\b)[A-Z]{3,5} ?\\d[A-Z](?:/\\d?[A-Z])*\\b|\\b[A-Z]+ ${NUMERAL}(?= (?:ARR|DEP))`,
@@ -43,7 +43,7 @@ export interface ProcedureSubject {
 }
 
 function listRunways(source: string): string[] {
-  return listMatches(listMatches(source, RUNWAY_PATTERN).join(' '), /\d\d[LRC]?/g);
+  return listMatches(listMatches(source, RUNWAY_PATTERN).join(' '), /\d\d[LRC]?(?:\/[LRC])*/g);
 }
 
 export function nameRunways(runways: readonly string[]): string {
@@ -61,8 +61,8 @@ export function describeRunways(source: string): string {
 function nameApproaches(source: string): string | undefined {
   const typesByRunway = new Map<string, string[]>();
   for (const match of source.matchAll(APPROACH_PATTERN)) {
-    const runway = (match[2] ?? match[3] ?? '').replace(/ AND /g, ' and ');
-    const type = (match[1] ?? match[4] ?? '').replace(/ OR | AND /g, (word) => word.toLowerCase());
+    const runway = (match[2] ?? match[3] ?? '').replace(/ (?:AND|ET) /g, ' and ');
+    const type = (match[1] ?? match[4] ?? '').replace(/ OR? /g, ' or ').replace(/ AND /g, ' and ');
     typesByRunway.set(runway, removeDuplicates([...(typesByRunway.get(runway) ?? []), type]));
   }
   const runwaysByName = new Map<string, string[]>();

@@ -21,7 +21,7 @@ import {
 
 /** The text of these parts is full of altitudes and tracks, so a match hides the details below. */
 const MAIN_PARTS: readonly LabelRule[] = [
-  ['minima', /\b(?:MINIMA|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H|DH|RVR|VIS)\b/],
+  ['minima', /\b(?:MINIMA|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H|DH|RVR|VIS|CIRCLING CAT)\b/],
   ['missed approach', /\bMISSED AP/],
   ['climb gradient', /\b(?:PDG|CLIMB GRAD|GRAD\b)/],
   ['minimum altitudes', /\b(?:MOCA|MSA|TAA|MEA|(?:MINIMUM|MNM) (?:\w+ ){0,2}ALT\w*)\b/],
@@ -29,9 +29,9 @@ const MAIN_PARTS: readonly LabelRule[] = [
 const DETAILS: readonly LabelRule[] = [
   ['frequency', /\bFREQ/],
   ['holding', /\b(?:HLDG|HOLDING)\b/],
-  ['track', /\b(?:TRACK|COURSE)\b/],
+  ['track', /\b(?:TRACK|COURSE|HEADING|HDG)\b/],
   ['altitude', /\b(?:ALT|ALTITUDES?)\b/],
-  ['speed', /\bSPEED\b/],
+  ['speed', /\b(?:SPEED|IAS)\b/],
   ['distance', /\b(?:DIST|DISTANCES?)\b/],
   ['coordinates', /\b(?:COORD|COORDINATES)\b/],
   ['notes', /\b(?:NOTES?|REMARKS?)\b/],
@@ -43,7 +43,7 @@ const OUTAGES: readonly LabelRule[] = [
 ];
 /** Words that confine an outage to a part of the procedure, to some traffic or to some times. */
 const LIMIT_PATTERN =
-  /\b(?:LPV|LNAV|CAT|CIRCLING|SEGMENTS?|MINIMA|TRANSITIONS?|HLDG|HOLDING|WHEN|IF|NGT|NIGHT|ONLY|ACFT|AIRCRAFT|BTN|VIA|HUD|MISSED|DURING)\b/;
+  /\b(?:LPV|LNAV|CAT|CIRCLING|SEGMENTS?|MINIMA|TRANSITIONS?|HLDG|HOLDING|WHEN|IF|NGT|NIGHT|ONLY|ACFT|AIRCRAFT|BTN|VIA|HUD|MISSED|DURING|USING)\b/;
 const LPV_PATTERN = /\(LPV ONLY\)|\bLPV\b(?: MINIMA)?/g;
 /** `GP U/S` names a line of minima, and an unusable radial is a reason. */
 const OTHER_OUTAGE_PATTERN = /\bGP U\/S|\bR-?\d+ UNUSABLE/g;
@@ -106,9 +106,14 @@ function opensWithOtherState(source: string): boolean {
 /** Whether the notice takes procedures out of use, as opposed to changing them. */
 function isOutageNotice(source: string, condition: string | undefined): boolean {
   const isCodedOutage = condition === 'AU' || condition === 'AW';
-  const outageLine = source.split('\n').find((line) => OUTAGE_PATTERN.test(line));
+  const lines = source.split('\n');
+  const outageLine = lines.find((line) => OUTAGE_PATTERN.test(line));
   if (!outageLine) return isCodedOutage && !CHANGE_PATTERN.test(source);
-  return isCodedOutage || (PROCEDURE_PATTERN.test(outageLine) && !CHANGE_PATTERN.test(source));
+  const isOpening = outageLine === lines[0] && condition !== 'CH';
+  return (
+    isCodedOutage ||
+    (PROCEDURE_PATTERN.test(outageLine) && !CHANGE_PATTERN.test(isOpening ? outageLine : source))
+  );
 }
 
 function composeSummary(statedSource: string, summarySource: SummarySource): string | undefined {
@@ -116,7 +121,7 @@ function composeSummary(statedSource: string, summarySource: SummarySource): str
   const condition = summarySource.qCode?.slice(3);
   if (condition === 'CH' && TAKEOFF_MINIMA_PATTERN.test(source))
     return `take-off minima${describeRunways(source)} changed`;
-  if (opensWithOtherState(source)) return undefined;
+  if (opensWithOtherState(source) || /^.*\bLVP\b/.test(source)) return undefined;
   if (isOutageNotice(source, condition)) {
     const outages = removeAlternatives(source);
     const subject = findSubject(outages, summarySource);
@@ -126,7 +131,8 @@ function composeSummary(statedSource: string, summarySource: SummarySource): str
   if (!subject) return undefined;
   if (VISUAL_SEGMENT_PATTERN.test(source))
     return `${subject.text}: obstacles penetrate the visual segment surface`;
-  if (!CHANGE_PATTERN.test(source) && condition !== 'CH') return undefined;
+  if (!CHANGE_PATTERN.test(source) && !/\bAS (?:FLW|FOLLOWS)/.test(source) && condition !== 'CH')
+    return undefined;
   const outage = OUTAGE_PATTERN.test(source)
     ? `, partly ${findLabel(source, OUTAGES) ?? 'not available'}`
     : '';
@@ -144,7 +150,9 @@ function completeQuote(
   if (!statement || /\b(?:RWY|RUNWAY|SID|STAR|ALL)/.test(source)) return quote;
   const subject = findSubject(source, summarySource);
   const isAddition = subject?.isNamed && !findProcedureSubject(source, source, summarySource.qCode)?.isNamed;
-  return isAddition ? `${subject.text}: ${lowerInitial(quote, statement.first)}` : quote;
+  return isAddition
+    ? `${subject.text}: ${lowerInitial(quote, statement.first).replace(/^correction: /, '')}`
+    : quote;
 }
 
 /** Summarises a notice about an approach, a SID or a STAR in ICAO wording. */

@@ -19,16 +19,16 @@ const CITATION_PATTERN =
   /^\(?(?:REF|REFER|REFERENCE|SEE|BKNZ|(?:UK |MIL )?E?-?AIP|AIRAC|(?:[A-Z]{4} )?(?:AD|ENR|GEN)[ -]?\d|PAGES?)/;
 /** An instruction to whoever keeps the publication. */
 export const FILING_PATTERN =
-  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP AND|DESIGNATED AIRSPACE|AMDT|AIP\W*$)|ASECNA AIP|AIP ASECNA|(?:ALL )?OTHER DATA|THE \w+ VERSION|THIS NOTAM)|^(?:AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
+  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP AND|DESIGNATED AIRSPACE|AMDT|AIP\W*$)|ASECNA AIP|AIP ASECNA|(?:ALL )?OTHER DATA|THE \w+ VERSION|THIS NOTAM)|^(?:HAND )?AMEND(?:MENT)?\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
 /** Coordinates, tables and page numbers, which do not read as part of a sentence. */
 const UNQUOTABLE_PATTERN =
-  /\d{4}[\d.]*[NS]\b|\b[NS] ?\d{4}|\d{6}|\b(?:COLUMN|COL|ROW|PAGES?|ITEM|PARA|TABLE|DATED|AIP|SAYS?|DUE|REF|ACCORDINGLY)\b|\b(?:AD|ENR|GEN)[ -]?\d|\.\.|\?/;
+  /\d{4}[\d.]*[NS](?:\b|\d)|\b[NS] ?\d{4}|\d{6}|\b(?:COLUMN|COL|ROW|PAGES?|ITEM|PARA|TABLE|DATED|AIP|SAYS?|DUE|REF|ACCORDINGLY)\b|\b(?:AD|ENR|GEN)[ -]?\d|\.\.|\?/;
 
 const STATE_PATTERN =
   /\b(?:IS|ARE|WILL|SHALL|MUST|AVBL|AVAILABLE|AUTH\w*|ESTABLISHED|LTD|LIMITED|RESTRICTED|REQUIRED|REDUCED|DELETED|ADDED)\b/;
 /** A quotation that opens in mid-instruction, or that announces a list. */
 const FRAGMENT_PATTERN =
-  /^(?:READ|TO|INSTEAD|CHANGE TO|SHOULD|\d+ ?\()\b|\b(?<!AS )(?:FLW|FOLLOWING)\b|\bAS (?:FLW|FOLLOWS?)$/;
+  /^\w+\n|^(?:TO|INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|CHANGE TO|SHOULD|\d+ ?\()\b|\b(?<!AS )(?:FLW|FOLLOWING)\b|\bAS (?:FLW|FOLLOWS?)$/;
 
 function hasPredicate(source: string): boolean {
   return CHANGE_PATTERN.test(source) || OUTAGE_PATTERN.test(source);
@@ -46,8 +46,12 @@ function findColon(first: Token, end: Token): Token | undefined {
 function skipOpening(first: Token, end: Token): Token {
   if (first.raw === 'AMEND' && first.next.raw.startsWith('PUBLICATION'))
     return first.next.next.raw === ':' ? first.next.next.next : first.next.next;
-  if (first.raw === 'DUE') return findToken(first, end, (token) => isOneOf(token, ', :'))?.next ?? first;
+  if (first.raw === 'DUE') {
+    const separator = findToken(first, end, (token) => isOneOf(token, ', :'));
+    return separator && !/\bCHANGE OF\b/.test(joinSource(first, separator)) ? separator.next : first;
+  }
   const source = joinSource(first, end);
+  if (/^MODIFICATION (?:OF )?(?:\w+ )?AIP\b[^:]*:/.test(source)) return findColon(first, end)?.next ?? first;
   if (FILING_PATTERN.test(source)) return end;
   if (!CITATION_PATTERN.test(source)) return first;
   if (!hasPredicate(source) && !STATE_PATTERN.test(source)) return end;
@@ -81,18 +85,32 @@ export function toStatement(first: Token, end: Token, isListItem = false): State
   return { first: start, end: trimmedEnd, source: joinSource(start, trimmedEnd), isListItem };
 }
 
+/** Whether a line after a closing reason or citation only extends it, with a height or more pages. */
+function continuesRemark({ source, isListItem }: Statement): boolean {
+  const hasOwnContent =
+    hasPredicate(source) || STATE_PATTERN.test(source) || /\b(?:EXC|ONLY|FROM|RWY)|:/.test(source);
+  return !isListItem && !hasOwnContent;
+}
+
 /** Lists the statements of a notice up to its French translation. */
 export function listStatements(clauses: readonly Clause[]): Statement[] {
   const statements: Statement[] = [];
+  let isInRemark = false;
   for (const clause of clauses.slice(0, MAX_CLAUSE_COUNT)) {
     if (clause.first.raw === 'FR' && clause.first.next.raw === ':') break;
     if (isCanadianAerodromeLine(clause)) continue;
     const start = skipListMarker(clause);
     const first = skipOpening(start, clause.end);
-    if (first === clause.end || first === BOUNDARY) continue;
-    const isOnlyReason = first.raw === 'DUE' && statements.length > 0;
-    const statement = toStatement(first, findClosing(first, clause.end), start !== clause.first);
-    if (statement && !isOnlyReason) statements.push(statement);
+    const isEmpty = first === clause.end || first === BOUNDARY;
+    const statement = isEmpty
+      ? undefined
+      : toStatement(first, findClosing(first, clause.end), start !== clause.first);
+    if (!statement || (first.raw === 'DUE' && statements.length > 0)) {
+      isInRemark = statements.length > 0 && isOneOf(start, 'DUE REF');
+    } else if (!isInRemark || !continuesRemark(statement)) {
+      statements.push(statement);
+      isInRemark = false;
+    }
   }
   return statements;
 }
@@ -151,7 +169,11 @@ export function joinStatements(
     previous = statement;
   }
   const isBalanced = countMatches(text, /\(/g) === countMatches(text, /\)/g);
-  return text && isBalanced && countMatches(text, /: /g) <= 2 && !hasForeignText(statements)
+  return text &&
+    isBalanced &&
+    !text.includes(': -') &&
+    countMatches(text, /: /g) <= 2 &&
+    !hasForeignText(statements)
     ? text
     : undefined;
 }
@@ -162,7 +184,8 @@ export function quoteStatements(statements: readonly Statement[]): string | unde
   if (source.length > MAX_QUOTE_LENGTH || !(hasPredicate(source) || STATE_PATTERN.test(source)))
     return undefined;
   if (UNQUOTABLE_PATTERN.test(source) || FRAGMENT_PATTERN.test(source)) return undefined;
-  return joinStatements(statements, MAX_QUOTE_LENGTH)?.replace(/ as follows:/, ':');
+  const quote = joinStatements(statements, MAX_QUOTE_LENGTH)?.replace(/ as follows:/, ':');
+  return quote?.replace(/^(?:read|add|delete)\b/i, (verb) => `correction: ${verb.toLowerCase()}`);
 }
 
 /** Returns an opening line that says what changes, such as `APCH FREQ MODIFIED:`. */

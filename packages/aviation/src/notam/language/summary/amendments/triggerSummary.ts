@@ -36,7 +36,8 @@ function isHeaderPart(token: Token): boolean {
   // The part of the AIP, as in `(VFR AD 4 EDDX)`.
   if (isOneOf(token, 'ENR AD E VFR IFR')) return isOneOf(token.previous, '( VFR IFR');
   if (next.raw === ')' && token.previous.shape === 'number') return true;
-  if (isOneOf(token, 'AT ON AND')) return next.shape === 'number';
+  if (isOneOf(token, 'AT ON AND')) return next.shape === 'number' || next.next.raw === 'SUP';
+  if (next.raw === 'SUP' && token.previous.raw === 'AND') return true;
   return isOneOf(token, HEADER_WORDS) || hasClass(token, WordClass.Month);
 }
 
