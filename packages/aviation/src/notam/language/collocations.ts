@@ -29,8 +29,11 @@ function precedesWaypoint({ next }: Token): boolean {
 export const COLLOCATION_RULES: Readonly<Record<string, PhraseRule>> = {
   AUTO: expandBefore('automatic', 'DEPENDENT'),
   BND: expandAfter('bound', 'IN OUT NORTH SOUTH EAST WEST'),
+  CAR: expandWhen('CAR', ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM'),
   CRP: expandWhen('compulsory reporting point', precedesWaypoint),
+  DIS: expandWhen('distance', ({ next }) => hasDigits(next) || isOneOf(next, 'FM FRM FROM')),
   DIV: expandBefore('diversion', 'POSSIBLE POSS AD ONLY FLT'),
+  DOC: expandWhen('Doc', ({ next }) => next.shape === 'number'),
   EV: expandWhen(
     'every',
     ({ next }) => next.shape === 'number' || isOneOf(next, 'MON TUE WED THU FRI SAT SUN'),
@@ -38,8 +41,15 @@ export const COLLOCATION_RULES: Readonly<Record<string, PhraseRule>> = {
   GEO: expandBefore('geographic', 'COORD COORDS COORDINATES PSN'),
   GRAD: expandWhen('gradient', ({ previous, next }) => hasDigits(next) || isOneOf(previous, 'CLIMB DESCENT')),
   INST: expandBefore('instrument', 'APCH APPROACH DEP PROC FLT'),
+  LT: (token) => {
+    const { previous, next } = token;
+    if (previous.role === 'time') token.text = 'local time';
+    else if (previous.raw === ',' && next.raw === ',' && /^\d{3}/.test(next.next.raw))
+      token.text = 'left turns';
+  },
   MA: expandBefore('missed approach', 'CLIMB GRADIENT PROC PROCEDURE'),
   MED: expandBefore('medium', 'INTST INTENSITY'),
+  PALS: keepInBrackets,
   POS: expandWhen('position', ({ next }) => next.raw === ':' || /^\d{6}/.test(next.raw)),
   RAD: expandWhen(
     'radius',
@@ -49,6 +59,11 @@ export const COLLOCATION_RULES: Readonly<Record<string, PhraseRule>> = {
   REG: expandAfter('registration', 'WITH ACFT'),
   RTIL: keepInBrackets,
   SALS: keepInBrackets,
+  SDF: expandWhen('step-down fix', ({ previous }) => previous.shape === 'word'),
+  SEC: expandWhen(
+    'second',
+    ({ previous }) => previous.raw === '/' && /(?:M|FT)$/.test(previous.previous.raw),
+  ),
   TAR: expandWhen(
     'terminal area radar',
     ({ previous, next }) => previous.raw === 'SVC' || next.raw === 'U/S',

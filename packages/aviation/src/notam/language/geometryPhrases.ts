@@ -98,7 +98,16 @@ const rewordTrueBearing: PhraseRule = ({ next }) => {
   if (bearing.next.gap === ' ' && skipDistance(bearing.next)) bearing.next.gap = ', ';
 };
 
+/** `300FT AGL 1300FT AMSL`. */
+const separateHeights: PhraseRule = ({ raw, previous, next }) => {
+  if (next.gap !== ' ' || !endsDistance(previous)) return;
+  const datum = skipDistance(next);
+  if (datum && datum.raw !== raw && isOneOf(datum, 'AGL AMSL MSL')) next.gap = ', ';
+};
+
 export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
+  AGL: separateHeights,
+  AMSL: separateHeights,
   ARP: (token) => {
     const distance = token.previous.role === 'identifier' ? token.previous.previous : token.previous;
     if (distance.raw.endsWith('NM') && distance.next.gap === ' ') distance.next.gap = ' from ';
@@ -112,7 +121,7 @@ export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
   },
   MAG: rewordMagneticBearing,
   PSN: (token) => {
-    const followsSubject = isOneOf(token.previous, 'OPR OPERATING ERECTED CRANE');
+    const followsSubject = isOneOf(token.previous, 'OPR OPERATING ERECTED CRANE U/S PLACE');
     if (followsSubject && token.gap === ' ' && token.next.shape === 'code') token.gap = ' at ';
   },
   QTE: rewordTrueBearing,

@@ -76,16 +76,18 @@ const pluralizeLabel: PhraseRule = (label) => {
 /** `TWY A WIP GRASS CUTTING` has a subject, and then the kind of work. */
 const punctuateWork: PhraseRule = (work) => {
   const { previous, next } = work;
+  introduceReason(work);
   if (next.gap !== ' ' || !isOneOf(next, WORK_KINDS)) return;
   const hasSubject =
     previous.shape !== 'symbol' && previous.shape !== 'boundary' && !hasClass(previous, WordClass.Function);
-  if (hasSubject && work.gap === ' ' && !hasClass(previous, WordClass.Closed)) work.gap = ': ';
+  if (hasSubject && work.gap === ' ') work.gap = ': ';
   next.gap = ', ';
 };
 
 /** `WIP CONST EAST SHOULDER`. */
 const rewordConstructionWork: PhraseRule = (construction) => {
   const { previous, next } = construction;
+  introduceReason(construction);
   if (previous.raw !== 'WIP' || next.raw === 'OF') return;
   previous.text = `construction ${previous.text}`;
   omit(construction);
@@ -111,6 +113,18 @@ const rewordLight: PhraseRule = (light) => {
   omit(next);
   omit(next.next);
 };
+
+/** `MON WED FRI`. */
+const separateWeekdays: PhraseRule = (day) => {
+  const { previous } = day;
+  const followsDay = hasClass(previous, WordClass.Weekday) && !isOneOf(previous, 'DLY DAILY');
+  if (followsDay && day.gap === ' ') day.gap = ', ';
+};
+
+/** `CLSD WIP` and `U/S MAINT` give a reason. */
+function introduceReason(reason: Token): void {
+  if (reason.gap === ' ' && isOneOf(reason.previous, 'CLSD U/S')) reason.gap = ' for ';
+}
 
 const joinPredicate: PhraseRule = (predicate) => {
   if (!predicate.isAttached || predicate.previous.raw !== '-') return;
@@ -156,6 +170,19 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   RTZL: shortenRunwayTerm,
   CONST: rewordConstructionWork,
   WIP: punctuateWork,
+  MAINT: (token) => {
+    if (token.next.shape !== 'word') introduceReason(token);
+  },
+  ABN: (token) => {
+    if (token.previous.raw === 'AP') token.text = 'beacon';
+  },
+  MON: separateWeekdays,
+  TUE: separateWeekdays,
+  WED: separateWeekdays,
+  THU: separateWeekdays,
+  FRI: separateWeekdays,
+  SAT: separateWeekdays,
+  SUN: separateWeekdays,
   BARRICADED: separateMarkingStatus,
   LGT: rewordLight,
   PPR: ({ previous, next }) => {

@@ -56,6 +56,7 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   const unit = formatUnit(suffix, value);
   const isProcedureName = value.length === 1 && suffix === 'M' && isBesideProcedureName(token);
   if (unit) return isProcedureName ? undefined : value + unit;
+  if (suffix === 'GR') return `${value} g`;
   if (suffix === 'IN') return `${value} inch`;
   if (/^(?:ST|ND|RD|TH)$/.test(suffix)) return value + suffix.toLowerCase();
   if (suffix === 'H' && isNoticePeriod(token)) return value + formatUnit('HR', value);

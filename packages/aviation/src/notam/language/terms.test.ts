@@ -6,12 +6,14 @@ function expectPlainText(text: string, expected: string): void {
 
 describe('terms', () => {
   it.each([
-    ['RWY 07 RAI LGT U/S', 'Runway 07 runway alignment indicator light unserviceable'],
+    ['RWY 07 RAI LGT U/S', 'Runway 07 runway alignment indicator lights unserviceable'],
     ['REPORT OVER CRP BAKOL', 'Report over compulsory reporting point BAKOL'],
     ['CRP VORTAC U/S', 'CRP VORTAC unserviceable'],
     ['REMOTE TRANS/REC 121.1 U/S', 'Remote transmitter/receiver 121.1 unserviceable'],
     ['BIRDS IVO HLP', 'Birds in the vicinity of heliport'],
     ['THRESHOLD LIGHTS (RTIL) U/S', 'Threshold lights (RTIL) unserviceable'],
+    ['APT ELEV 30', 'Airport elevation 30'],
+    ['SEE ICAO DOC 9999', 'See ICAO Doc 9999'],
     ['SARS TEST REQUIRED', 'SARS test required'],
   ])('reads %s', expectPlainText);
 });
@@ -46,6 +48,7 @@ describe('times', () => {
     ['MON 0800-1200 (0700-1100)', 'Monday 08:00-12:00 (07:00-11:00)'],
     ['OPEN FM 0500Z TO 1200Z', 'Open from 05:00Z to 12:00Z'],
     ['OPEN 1000-1500L', 'Open 10:00-15:00 local time'],
+    ['NOT BEFORE 0715', 'Not before 07:15'],
     ['PPR 48H', 'Prior permission required 48 hours'],
     ['FUEL 1500L', 'Fuel 1500L'],
     ['BIRDS AT 1000-1500 FT', 'Birds at 1000-1500 ft'],
@@ -65,8 +68,11 @@ describe('small words', () => {
     ['BRG 096 MAG 2NM FM TOWER', 'Bearing 096° magnetic, 2 NM from tower'],
     ['TWY A CLSD LGTD AND BARRICADED', 'Taxiway A closed, lighted and barricaded'],
     ['AD AP ALL SFC WIP GRASS CUTTING', 'Aerodrome, all surfaces: work in progress, grass cutting'],
+    ['OPEN MON WED FRI', 'Open Monday, Wednesday, Friday'],
+    ['TWY A CLSD MAINT', 'Taxiway A closed for maintenance'],
+    ['MAST 90FT AGL 400FT AMSL', 'Mast 90 ft above ground level, 400 ft above mean sea level'],
     ['AD AP RVR ALL U/S', 'Aerodrome: all RVR unserviceable'],
-    ['WINDCONE FOR RWY 07 LGT U/S', 'Windcone for runway 07: light unserviceable'],
+    ['WINDCONE FOR RWY 07 LGT U/S', 'Windcone for runway 07: lights unserviceable'],
     [
       'OBST CRANE 4811N01133E (.5NM N XYZ) 420FT (150FT AGL) LGTD NOT FLAGGED',
       'Obstacle: crane 48°11′N 011°33′E (0.5 NM north of XYZ), elevation 420 ft (150 ft above ground level), lighted, not flagged',

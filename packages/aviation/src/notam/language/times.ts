@@ -6,6 +6,7 @@ const DATE_TIME_PATTERN = /^(?:20)?([1-4]\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])
 const CLOCK_PATTERN = /^(?:(?:[01]\d|2[0-3])[0-5]\d|2400)$/;
 /** Minutes that schedules use, and that heights and serial numbers seldom have. */
 const SCHEDULE_MINUTES_PATTERN = /(?:[0-5][05]|[25]9|01)$/;
+const ROUND_PATTERN = /[05]0$/;
 const YEAR_PATTERN = /^20[1-3]\d$/;
 const ZONED_CLOCK_PATTERN = /^(\d{4})(UTC|Z|L|LT|LMT|HRS?)$/;
 const TIME_ZONES = 'UTC Z LT LMT LOCAL LCL';
@@ -102,8 +103,8 @@ function isPeriod(start: Token, end: Token): boolean {
     !SCHEDULE_MINUTES_PATTERN.test(end.raw)
   )
     return false;
-  // Heights and distances ascend in round hundreds, without a leading zero.
-  const isRoundAscent = start.raw < end.raw && start.raw.endsWith('0') && end.raw.endsWith('0');
+  // Heights and distances ascend in round figures, without a leading zero.
+  const isRoundAscent = start.raw < end.raw && ROUND_PATTERN.test(start.raw) && ROUND_PATTERN.test(end.raw);
   const followsAreaName =
     previous.shape === 'code' && previous.role === 'identifier' && end.next.shape !== 'symbol';
   return (
@@ -142,6 +143,7 @@ function isClock(token: Token): boolean {
   if (hasClass(next, WordClass.Weekday) && !isYear && !hasClass(previous, WordClass.Month)) return true;
   if (rangeEnd) return isPeriod(token, rangeEnd);
   if (isOneOf(next, TIME_ZONES)) return true;
+  if (raw[0] === '0' && isOneOf(previous, 'AT BEFORE BFR AFTER UNTIL TIL TILL')) return true;
   const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
   return followsDate && (!isYear || isInReportPeriod(previous.previous));
 }
