@@ -5,7 +5,8 @@ import type { AbbreviationEntry, AbbreviationSense } from './types';
 const DEFAULT_TIER = 3;
 const NO_RELATED_TERMS: readonly string[] = [];
 
-let entriesByAbbreviation: Map<string, AbbreviationEntry> | undefined;
+const entriesByAbbreviation = new Map<string, AbbreviationEntry>();
+let categoriesByAbbreviation: Map<string, AbbreviationCategory> | undefined;
 let sortedEntries: AbbreviationEntry[] | undefined;
 
 function createEntry(
@@ -26,31 +27,37 @@ function createEntry(
   return { abbreviation, senses, tier, related };
 }
 
-function loadEntries(): Map<string, AbbreviationEntry> {
-  const entries = new Map<string, AbbreviationEntry>();
+function loadCategories(): Map<string, AbbreviationCategory> {
+  const categories = new Map<string, AbbreviationCategory>();
   const dataFiles = getDataFiles();
   for (const category of ABBREVIATION_CATEGORIES) {
-    const dataFile = dataFiles[category];
-    for (const abbreviation in dataFile) {
-      const stored = dataFile[abbreviation];
-      if (stored) entries.set(abbreviation, createEntry(abbreviation, category, stored));
-    }
+    for (const abbreviation of Object.keys(dataFiles[category])) categories.set(abbreviation, category);
   }
-  return entries;
+  return categories;
 }
 
-function getEntries(): Map<string, AbbreviationEntry> {
-  return (entriesByAbbreviation ??= loadEntries());
+function getCategories(): Map<string, AbbreviationCategory> {
+  return (categoriesByAbbreviation ??= loadCategories());
+}
+
+/** An entry is created at first use, because decoding a briefing needs few of them. */
+function loadEntry(abbreviation: string): AbbreviationEntry | undefined {
+  const category = getCategories().get(abbreviation);
+  const stored = category && getDataFiles()[category][abbreviation];
+  if (!category || !stored) return undefined;
+  const entry = createEntry(abbreviation, category, stored);
+  entriesByAbbreviation.set(abbreviation, entry);
+  return entry;
 }
 
 /** Looks up `abbreviation` exactly as the glossary spells it, in upper case and with its punctuation. */
 export function findAbbreviation(abbreviation: string): AbbreviationEntry | undefined {
-  return getEntries().get(abbreviation);
+  return entriesByAbbreviation.get(abbreviation) ?? loadEntry(abbreviation);
 }
 
 /** Returns every entry in alphabetical order. */
 export function listAbbreviations(): AbbreviationEntry[] {
-  sortedEntries ??= Array.from(getEntries().keys())
+  sortedEntries ??= Array.from(getCategories().keys())
     .sort()
     .map((abbreviation) => findAbbreviation(abbreviation) as AbbreviationEntry);
   return sortedEntries;

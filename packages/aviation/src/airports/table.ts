@@ -91,6 +91,11 @@ export function getAirportAt(rowIndex: number): Airport {
   return airport;
 }
 
+/** Whether `code` is the current ICAO code of an airport. */
+export function isIcaoAirport(code: string): boolean {
+  return findRowIndex(code) >= 0;
+}
+
 export function findAirportByIcao(icao: string): Airport | undefined {
   const rowIndex = findRowIndex(icao);
   return rowIndex < 0 ? undefined : getAirportAt(rowIndex);

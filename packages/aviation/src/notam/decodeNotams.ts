@@ -1,9 +1,9 @@
+import { isIcaoAirport } from '../airports';
 import { markSuperseded } from './briefing/markSuperseded';
 import { mergeParts } from './briefing/mergeParts';
 import { splitBriefing } from './briefing/splitBriefing';
 import { interpretNotam } from './interpretNotam';
 import { parseNotice } from './layouts/parseNotice';
-import { isIcaoAirport } from './location';
 import type { DecodedBriefing, DecodedNotam, DecodeNotamOptions, ParsedNotam } from './types';
 
 /** The longest accepted input, in characters: 2 MB of NOTAM text. */

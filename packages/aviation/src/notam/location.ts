@@ -4,10 +4,6 @@ import type { DecodedNotam } from './types';
 
 const FAA_COUNTRIES = ['US', 'PR', 'VI', 'GU', 'MP', 'AS'];
 
-export function isIcaoAirport(code: string): boolean {
-  return findAirport(code)?.icao === code;
-}
-
 /**
  * Returns the airport that `location` names in `notam`. A three-character location is an FAA identifier,
  * and an en-route notice names its FIR, which can share its code with an airport.

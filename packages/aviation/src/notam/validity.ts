@@ -18,7 +18,8 @@ export interface ValidityResult {
 }
 
 function removeSuffix(text: string): string {
-  return /\d/.test(text.slice(-1)) ? text : text.replace(TIME_SUFFIX, '');
+  const lastCharacter = text[text.length - 1] ?? '0';
+  return lastCharacter >= '0' && lastCharacter <= '9' ? text : text.replace(TIME_SUFFIX, '');
 }
 
 /** Parses the start (item B) and the end (item C) of a notice. An empty text means that the item is absent. */
@@ -35,7 +36,7 @@ export function parseValidity(startText: string, endText: string): ValidityResul
   const warnings: string[] = [];
   if (start && !validFrom && !isImmediate) warnings.push(`The start “${startText}” is not a valid time.`);
   if (hasEndTime && !validTo) warnings.push(`The end “${endText}” is not a valid time.`);
-  if (validFrom && validTo && validTo < validFrom) {
+  if (validFrom && validTo && validTo.getTime() < validFrom.getTime()) {
     warnings.push(`The end “${endText}” is before the start.`);
     validTo = undefined;
   }

@@ -1,5 +1,6 @@
 const HTML_ENTITIES: Record<string, string> = { amp: '&', apos: "'", gt: '>', lt: '<', quot: '"', nbsp: ' ' };
 const ENTITY = /&(amp|apos|gt|lt|quot|nbsp);/gi;
+const PLAIN_TEXT = /^[\n -~]*$/;
 const NON_PLAIN_CHARACTERS = /[^\n -~]+/g;
 
 /** A complete ICAO or FAA header after a space, in text that lost its line breaks. */
@@ -8,7 +9,8 @@ const INLINE_HEADER =
 
 /** A line of a NOTAM has at most 69 characters, and two notices need more than that. */
 function canHoldSeveralNotices(line: string): boolean {
-  return line.length > 69 && line.search(INLINE_HEADER) >= 0;
+  if (line.length <= 69) return false;
+  return (line.includes('!') || line.includes('Q)') || line.includes('q)')) && line.search(INLINE_HEADER) >= 0;
 }
 
 function replaceSpecialCharacters(text: string): string {
@@ -23,7 +25,7 @@ function replaceSpecialCharacters(text: string): string {
 /** Undoes what editors, web pages and mail programs do to a briefing, and returns its lines. */
 export function splitInputLines(input: string): string[] {
   let text = input.includes('\r') ? input.replace(/\r{1,2}\n/g, '\n') : input;
-  if (text.search(NON_PLAIN_CHARACTERS) >= 0)
+  if (!PLAIN_TEXT.test(text))
     text = text.normalize().replace(NON_PLAIN_CHARACTERS, replaceSpecialCharacters);
   if (text.includes('&'))
     text = text.replace(ENTITY, (entity, name: string) => HTML_ENTITIES[name.toLowerCase()] ?? entity);

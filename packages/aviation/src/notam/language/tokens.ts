@@ -84,7 +84,7 @@ function findWordEnd(text: string, start: number, end: number): number {
   if (end - start > 3) return end;
   const compoundEnd = skipLetters(text, end + 1);
   if (compoundEnd === end + 1) return end;
-  const isListMember = text.charCodeAt(start - 1) === SLASH || isDigit(text.charCodeAt(compoundEnd));
+  const isListMember = text[start - 1] === '/' || isDigit(text.charCodeAt(compoundEnd));
   return !isListMember && isCompoundTerm(text.slice(start, compoundEnd)) ? compoundEnd : end;
 }
 
@@ -133,8 +133,10 @@ function createBoundary(): Token {
 /** Stands before the first and after the last token, so that looking around needs no bounds check. */
 export const BOUNDARY = createBoundary();
 
-/** Splits upper-case `text` into linked tokens and returns the first, or `BOUNDARY` for blank text. */
-export function tokenize(text: string): Token {
+/** Splits upper-case `body` into linked tokens and returns the first, or `BOUNDARY` for blank text. */
+export function tokenize(body: string): Token {
+  // The spaces end every look-ahead within the text: a read past the end puts V8 on a slow path.
+  const text = `${body}  `;
   let first = BOUNDARY;
   let previous = BOUNDARY;
   let previousEnd = -1;
@@ -255,7 +257,8 @@ export function getWordSet(words: string): ReadonlySet<string> {
 /** Whether the spelling of `token` is one of the space-separated `words`, which must be a constant without digits. */
 export function isOneOf(token: Token, words: string): boolean {
   if (token.shape !== 'word' && token.shape !== 'symbol') return false;
-  return (wordSets.get(words) ?? getWordSet(words)).has(token.raw);
+  // The substring search rejects most tokens, and costs less than hashing `words`.
+  return words.includes(token.raw) && getWordSet(words).has(token.raw);
 }
 
 /** Keeps `token` as written, and stops other passes from reading it as a word. */

@@ -8,44 +8,54 @@ const NUMBER_LINE =
   /([A-Z]{0,2}\d{1,5}\/\d{2,4})(?:([A-Z])(\d\d))?(?:\s+NOTAM([NRC])?(?:\s+([A-Z]{0,2}\d{1,5}\/\d{2,4}))?)?/;
 const ITEM_LETTERS = 'QABCD';
 const MARKER_PREFIXES = ' \n(';
-const BODY_MARKER = /(?<![A-Z])E\)/;
+const BODY_MARKER = 'E)';
+const LOCATION_CODES = /\b[A-Z][A-Z0-9]{2,3}\b/g;
 const SOFIA_VALIDITY = /DU ?: ?(.{1,30}?)\s+AU ?: ?(.*)/;
 const NATS_TRAILER =
   /\n *(?:([A-Z]\d{4}\/\d\d) *\n *)?FROM: ?(\d.{1,30}?) +TO: ?(.*)(?:\s+SCHEDULE:([\s\S]*))?$/;
 const NATS_HEAD = /^Q\)(.*)(?:\s+A\)(.*))?/;
 const ACTIONS: Record<string, NotamAction> = { R: 'replace', C: 'cancel' };
 
-type Items = Record<string, string | undefined>;
+type Items = Record<'Q' | 'A' | 'B' | 'C' | 'D', string | undefined>;
 
 function parseLocations(itemA = ''): string[] {
-  return itemA.match(/\b[A-Z][A-Z0-9]{2,3}\b/g) ?? [];
+  return itemA.match(LOCATION_CODES) ?? [];
+}
+
+/** Returns the offset of the marker of item E, or the length of `notice` when it has none. */
+function findBodyOffset(notice: string): number {
+  for (let offset = notice.indexOf(BODY_MARKER); offset >= 0; offset = notice.indexOf(BODY_MARKER, offset + 1)) {
+    const previousCharacter = notice.charAt(offset - 1);
+    if (previousCharacter < 'A' || previousCharacter > 'Z') return offset;
+  }
+  return notice.length;
 }
 
 /** Returns the text before the first marker, and the value of each of the items Q and A to D in `head`. */
 function splitItems(head: string): { preamble: string; items: Items } {
-  const items: Items = { Q: undefined, A: undefined, B: undefined, C: undefined, D: undefined };
+  const values: (string | undefined)[] = [undefined, undefined, undefined, undefined, undefined];
   let end = head.length;
   // Searching backwards lets the first of two equal markers win.
   for (let offset = head.lastIndexOf(')'); offset > 0; offset = head.lastIndexOf(')', offset - 1)) {
-    const letter = head.charAt(offset - 1);
-    if (!ITEM_LETTERS.includes(letter) || !MARKER_PREFIXES.includes(head.charAt(offset - 2))) continue;
-    items[letter] = head.slice(offset + 1, end).trim();
+    const itemIndex = ITEM_LETTERS.indexOf(head[offset - 1] ?? '');
+    if (itemIndex < 0 || !MARKER_PREFIXES.includes(head[offset - 2] ?? '')) continue;
+    values[itemIndex] = head.slice(offset + 1, end).trim();
     end = Math.max(0, offset - 2);
   }
-  return { preamble: head.slice(0, end), items };
+  return { preamble: head.slice(0, end), items: { Q: values[0], A: values[1], B: values[2], C: values[3], D: values[4] } };
 }
 
 /** Parses the ICAO layout and its SOFIA and autorouter variants, which differ in number line and dates. */
 export function parseIcaoLayout(notice: string): LayoutFields {
-  const bodyMarker = BODY_MARKER.exec(notice);
-  const { preamble, items } = splitItems(notice.slice(0, bodyMarker?.index));
+  const bodyOffset = findBodyOffset(notice);
+  const { preamble, items } = splitItems(notice.slice(0, bodyOffset));
   const number = NUMBER_LINE.exec(preamble);
   const action = ACTIONS[number?.[4] ?? ''] ?? 'new';
   const sofiaValidity = preamble.includes('DU') ? SOFIA_VALIDITY.exec(preamble) : null;
   const startText = items.B ?? sofiaValidity?.[1] ?? '';
   const endText = items.C ?? sofiaValidity?.[2]?.trim() ?? '';
   const { validity, warnings } = parseValidity(startText, endText);
-  const body = bodyMarker ? notice.slice(bodyMarker.index + bodyMarker[0].length).trim() : '';
+  const body = notice.slice(bodyOffset + BODY_MARKER.length).trim();
   const { text, lowerLimit, upperLimit } = extractLimits(body);
   if (action !== 'cancel') {
     if (!startText) warnings.push('The start time (item B) is missing.');

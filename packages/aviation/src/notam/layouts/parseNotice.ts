@@ -9,6 +9,7 @@ import type { LayoutFields } from './types';
 
 const AFTN_HEADING = /^(?:[A-Z]{2}(?: [A-Z]{8})+\s+)?\d{6} [A-Z]{8}\s+/;
 const FOOTER = /^\sCREATED: ?(\d[\dA-Z :]{10,24}?)\s*(?:SOURCE: ?\S*)?$/;
+const MAX_FOOTER_LENGTH = 80;
 /** The marker that follows item A or the location of an FAA notice. */
 const OPENING_PART_MARKER = /^((?:!\S+ \S+ \S+|[\s\S]{0,120}?A\)[A-Z /]{4,60}?)) PART (\d\d?) OF (\d\d?)\b/;
 /** A notice that its distributor has already joined contains one of these for each part. */
@@ -64,7 +65,7 @@ function parseLayout(layout: NotamLayout, notice: string): LayoutFields {
 /** Removes the envelope (AFTN heading, footer, part markers, parentheses) and parses the layout within. */
 export function parseNotice({ layout, rawText, headingLocation }: Notice): ParsedNotam {
   const notice = rawText.toUpperCase().replace(AFTN_HEADING, '');
-  const footerOffset = notice.lastIndexOf('CREATED:') - 1;
+  const footerOffset = notice.indexOf('CREATED:', notice.length - MAX_FOOTER_LENGTH) - 1;
   const footer = footerOffset >= 0 ? FOOTER.exec(notice.slice(footerOffset)) : null;
   const { text, parts } = extractPartMarkers((footer ? notice.slice(0, footerOffset) : notice).trim());
   const fields = parseLayout(layout, removeClosingParenthesis(text));

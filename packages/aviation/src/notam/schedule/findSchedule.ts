@@ -7,7 +7,6 @@ import type { NotamSchedule } from './types';
 const WEEKDAY = '(?:MON|TUE|WED|THU|FRI|SAT|SUN)';
 const TIME = String.raw`(?:\d{4}|S[RS])`;
 const PERIOD = String.raw`(?:${TIME} ?- ?${TIME}|H24)`;
-const DAY_WORD = new RegExp(`DLY|DAILY|${WEEKDAY}`);
 const ENDS_WITH_PERIOD = new RegExp(String.raw`\b${PERIOD}\.?$`);
 const WEEKLY_TAIL = new RegExp(
   String.raw`(?:^| )((?:(?:(?:DLY|DAILY|${WEEKDAY})[ -]){1,7}(?:${PERIOD},? ?){1,6})+)\.?$`,
@@ -21,6 +20,9 @@ const EMBEDDED_DAILY_PERIOD = new RegExp(String.raw`\bDLY\s${PERIOD}`);
 const TIMES_AS_SUBJECT =
   /\b(?:HRS?|HOURS?|SKED|OPN|OPEN|ATTENDED|CHANGED TO|EXC|EXCEPT)\b:?(?: (?:OF|OPS|OPR|NOW|ARE))*$/;
 const MAX_TAIL_LENGTH = 400;
+const MAX_PERIOD_LENGTH = 13;
+/** The last characters of a period: `2200`, `SS` or `H24`. */
+const PERIOD_END = /(?:\d|S[RS])\.?$/;
 
 /** Whether `line` consists only of the words and numbers of a schedule. */
 export function isScheduleLine(line: string): boolean {
@@ -44,14 +46,14 @@ export function findScheduleInText(
   layout: NotamLayout,
   validity: NotamValidity,
 ): NotamSchedule | undefined {
-  if (layout !== 'faaReport' && !DAY_WORD.test(text)) return undefined;
-  const tail = text.slice(-MAX_TAIL_LENGTH).replace(/\s+/g, ' ');
+  if (layout !== 'faaReport' && !PERIOD_END.test(text.slice(-3)) && !text.includes('DLY')) return undefined;
+  const tail = text.slice(-MAX_TAIL_LENGTH).replace(/\s\s+|\n/g, ' ');
   const reportSchedule = layout === 'faaReport' ? findReportSchedule(tail) : undefined;
   if (reportSchedule !== undefined) return parseSchedule(reportSchedule, validity);
 
-  const match = ENDS_WITH_PERIOD.test(tail) ? WEEKLY_TAIL.exec(tail) : null;
+  const match = ENDS_WITH_PERIOD.test(tail.slice(-MAX_PERIOD_LENGTH)) ? WEEKLY_TAIL.exec(tail) : null;
   const precedingText = text.slice(0, match ? -match[0].length : undefined);
-  const embeddedPeriod = EMBEDDED_DAILY_PERIOD.exec(precedingText)?.[0];
+  const embeddedPeriod = precedingText.includes('DLY') ? EMBEDDED_DAILY_PERIOD.exec(precedingText)?.[0] : undefined;
   if (embeddedPeriod !== undefined) return { rawText: embeddedPeriod, isParsed: false, rules: [] };
   if (!match?.[1] || TIMES_AS_SUBJECT.test(tail.slice(0, match.index))) return undefined;
   // A final sentence of its own qualifies only the sentence before it.
