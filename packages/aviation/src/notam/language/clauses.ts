@@ -2,8 +2,8 @@ import { endsSentence } from './fullStops';
 import { isDeliberateBreak, type Layout, startsInlineItem } from './lineBreaks';
 import { isLinkMarker, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
-import { startsSentence } from './sentenceStarts';
-import { normalizeGap, trackParenthesis } from './spacing';
+import { startsNextField, startsSentence } from './sentenceStarts';
+import { tidyPunctuation, trackParenthesis } from './spacing';
 import { appendSymbol, BOUNDARY, getWordSet, hasDigits, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -15,84 +15,104 @@ export interface Clause {
   classes: number;
 }
 
-/** Returns the end of the list marker that opens the clause at `first`, and records the marker in `layout`. */
-function readListMarker(first: Token, layout: Layout): Token | undefined {
-  const markerEnd = findListMarkerEnd(first);
-  if (!markerEnd) return undefined;
-  if (isOrderedMarker(first)) {
-    recordMarker(first, layout.listOrdinals);
-  } else {
-    layout.hasBullets = true;
+/** The progress of `splitClauses` through a notice. */
+interface SplitState extends Layout {
+  /** The last token of the list marker that opens the current clause. */
+  markerEnd: Token | undefined;
+  /** Whether the current clause has had a colon. */
+  hasField: boolean;
+  isSentenceEnded: boolean;
+}
+
+/** Returns the clause that starts at `first`, and records its list marker in `state`. */
+function openClause(first: Token, state: SplitState): Clause {
+  state.markerEnd = findListMarkerEnd(first);
+  state.hasField = state.isSentenceEnded = false;
+  if (state.markerEnd && isOrderedMarker(first)) {
+    recordMarker(first, state.listOrdinals);
+  } else if (state.markerEnd) {
+    state.hasBullets = true;
     first.text = '-';
   }
-  return markerEnd;
+  return { first, end: BOUNDARY, classes: 0 };
+}
+
+/** Whether `token` starts a line of the plain text. */
+function startsLine(token: Token, state: SplitState): boolean {
+  const { isSentenceEnded } = state;
+  // A mark that was omitted must not leave an empty line.
+  if (token.text === '') return false;
+  if (token.lineBreakCount > 0) {
+    if (isSentenceEnded || isDeliberateBreak(token, state)) return true;
+  } else if (token.raw.length <= 2 && startsInlineItem(token, isSentenceEnded, state)) {
+    return true;
+  }
+  if (isSentenceEnded || token.shape !== 'word') return false;
+  return startsSentence(token) || (state.hasField && startsNextField(token));
+}
+
+/** Sets the space before `token` and returns whether the token starts a clause. */
+function separateToken(token: Token, state: SplitState): boolean {
+  const { previous } = token;
+  if (token.shape === 'symbol' || previous.shape === 'symbol') tidyPunctuation(token);
+  if (previous === BOUNDARY) return false;
+  const isNewLine = previous !== state.markerEnd && startsLine(token, state);
+  if (token.lineBreakCount > 0) {
+    state.lineFirst = token;
+    if (isNewLine) state.rowFirst = token;
+  }
+  if (isNewLine) token.gap = '\n';
+  else if (token.text && (state.isSentenceEnded || previous === state.markerEnd)) token.gap = ' ';
+  return isNewLine || (state.isSentenceEnded && token.text !== '');
+}
+
+/** Updates `state` for the punctuation mark `token`. */
+function readSymbol(token: Token, state: SplitState): void {
+  const { raw } = token;
+  const isInMarker = state.markerEnd !== undefined && token.offset <= state.markerEnd.offset;
+  if (raw[0] === '.' && !isInMarker && endsSentence(token)) {
+    state.isSentenceEnded = true;
+    if (token.text) token.text = token.previous.raw === 'READ' ? ':' : '.';
+    return;
+  }
+  if (raw === ':') state.hasField = true;
+  else state.parenthesisDepth = trackParenthesis(token, state.parenthesisDepth, state.markerEnd);
 }
 
 /** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
 export function splitClauses(first: Token, wrapColumn: number): Clause[] {
-  const clauses: Clause[] = [];
-  let clause: Clause = { first, end: BOUNDARY, classes: 0 };
-  const layout: Layout = {
+  if (first === BOUNDARY) return [];
+  const state: SplitState = {
     lineFirst: first,
     rowFirst: first,
     wrapColumn,
     parenthesisDepth: 0,
     listOrdinals: {},
     hasBullets: false,
+    hasField: false,
+    markerEnd: undefined,
+    isSentenceEnded: false,
   };
-  let markerEnd = readListMarker(first, layout);
-  let isSentenceEnded = false;
+  let clause = openClause(first, state);
+  const clauses = [clause];
   let last = first;
   for (let token = first; token !== BOUNDARY; token = token.next) {
-    const { previous } = token;
-    if (
-      token.shape === 'symbol' ||
-      (previous.shape === 'symbol' && previous.raw !== '-' && previous.raw !== '/')
-    )
-      normalizeGap(token);
-    let startsClause = isSentenceEnded;
-    if (isSentenceEnded || previous === markerEnd) token.gap = ' ';
-    if (token.lineBreakCount > 0 && token !== first) {
-      if (previous !== markerEnd && (isSentenceEnded || isDeliberateBreak(token, layout))) {
-        layout.rowFirst = token;
-        token.gap = '\n';
-        startsClause = true;
-      }
-      layout.lineFirst = token;
-    } else if (
-      token.raw.length <= 2 &&
-      previous !== markerEnd &&
-      startsInlineItem(token, isSentenceEnded, layout)
-    ) {
-      token.gap = '\n';
-      startsClause = true;
-    }
-    const canStart = token.lexeme.sentenceStartRule !== false && !startsClause && previous !== markerEnd;
-    if (canStart && startsSentence(token)) {
-      token.gap = '\n';
-      startsClause = true;
-    }
-    if (startsClause) {
+    // Most tokens are inside running text, and skip the calls.
+    const isNearPunctuation =
+      token.shape === 'symbol' || last.shape === 'symbol' || token.next.shape === 'symbol';
+    const mayStartClause = token.lineBreakCount > 0 || token.lexeme.sentenceStartRule !== false;
+    if ((isNearPunctuation || mayStartClause) && separateToken(token, state)) {
       clause.end = token;
+      clause = openClause(token, state);
       clauses.push(clause);
-      clause = { first: token, end: BOUNDARY, classes: 0 };
-      markerEnd = readListMarker(token, layout);
     }
     clause.classes |= token.classes;
     if ((token.classes & WordClass.Link || token.raw === '@') && isLinkMarker(token)) token = markLink(token);
-    if (token.shape === 'symbol')
-      layout.parenthesisDepth = trackParenthesis(token, layout.parenthesisDepth, markerEnd);
+    else if (token.shape === 'symbol') readSymbol(token, state);
     last = token;
-    isSentenceEnded =
-      token.shape === 'symbol' && token.raw[0] === '.' && token !== markerEnd && endsSentence(token);
-    if (isSentenceEnded) token.text = '.';
-    if (isSentenceEnded && previous.raw === '.') token.gap = token.text = '';
   }
-  if (first !== BOUNDARY) {
-    first.gap = '';
-    if (layout.parenthesisDepth > 0) appendSymbol(last, layout.parenthesisDepth > 1 ? '))' : ')');
-    clauses.push(clause);
-  }
+  first.gap = '';
+  if (state.parenthesisDepth > 0) appendSymbol(last, state.parenthesisDepth > 1 ? '))' : ')');
   return clauses;
 }
 

@@ -40,6 +40,19 @@ export function isAbbreviationPoint(token: Token): boolean {
   return hasDigits(next) && !findListMarkerEnd(next);
 }
 
+function isPointRun({ raw }: Token): boolean {
+  return raw.startsWith('..');
+}
+
+function isDelimitedLetter({ shape, raw, previous, next }: Token): boolean {
+  return shape === 'word' && raw.length === 1 && isPointRun(previous) && isPointRun(next);
+}
+
+/** Whether `token` is one of the runs of points around the letter of `ZONE ...D...`. */
+export function isLetterDelimiter(token: Token): boolean {
+  return isDelimitedLetter(token.next) || isDelimitedLetter(token.previous);
+}
+
 function isInnerPoint(token: Token): boolean {
   return token.raw === '.' && token.isAttached && token.next.isAttached && token.next.shape !== 'symbol';
 }
@@ -58,11 +71,12 @@ function endsUnspacedSentence({ previous, next }: Token): boolean {
 /** Whether the point or the run of points `token` ends a sentence. */
 export function endsSentence(token: Token): boolean {
   const { previous, next } = token;
-  if (token.raw.length > 1) return true;
+  if (token.raw.length > 1) return !isLetterDelimiter(token);
   if (isWrappedDecimalPoint(token) || isAbbreviationPoint(token)) return false;
   const endsInitialism =
     previous.shape === 'word' && previous.raw.length === 1 && previous.previous.raw === '.';
   if (endsInitialism && previous.isAttached) return false;
-  if (next.shape === 'symbol') return !next.isAttached && next.raw !== ',';
+  if (next.raw === '-' && !next.next.isAttached) return true;
+  if (next.shape === 'symbol') return !next.isAttached && next.raw !== ',' && next.raw !== ':';
   return !next.isAttached || endsUnspacedSentence(token);
 }

@@ -34,6 +34,7 @@ const BREAK_THRESHOLD = 2;
 const MAX_LABEL_TOKENS = 7;
 const MAX_ROW_TOKENS = 12;
 const MIN_COLUMN_GAP = 3;
+const MIN_RUN_WIDTH = 16;
 
 /** Returns a column that every wrapped line of `text` would reach with the next word. */
 export function findWrapColumn(text: string): number {
@@ -119,6 +120,24 @@ function startsValueRun(first: Token): boolean {
   return isSameKind(first, next) || (first.raw < 'A' && first.raw.length > 6);
 }
 
+/** Whether `token` resembles the value before it, as a latitude resembles a longitude. */
+function continuesValueRun(token: Token): boolean {
+  const { previous } = token;
+  return (
+    hasDigits(token) &&
+    token.shape === previous.shape &&
+    Math.abs(token.raw.length - previous.raw.length) <= 1
+  );
+}
+
+/** Whether the word `token` follows a line of values, which starts at `lineFirst`. */
+function endsValueRun(token: Token, lineFirst: Token): boolean {
+  const { previous } = token;
+  const isAfterValues =
+    hasDigits(previous) && (hasDigits(previous.previous) || previous.previous.raw === '/');
+  return isAfterValues && previous.offset - lineFirst.offset >= MIN_RUN_WIDTH && token.shape === 'word' && startsValueRun(lineFirst);
+}
+
 /** Whether the line at `token` starts like the row at `rowFirst`. */
 function repeatsRow(token: Token, rowFirst: Token): boolean {
   if (token.shape === 'symbol' || !isSameKind(token, rowFirst) || startsValueRun(token)) return false;
@@ -176,20 +195,26 @@ function getShapeWeight(token: Token, layout: Layout): number {
     return EdgeWeight.Certain;
   if (hasDigits(token) && (startsDistanceRow(token) || isParagraphNumber(token))) return EdgeWeight.Certain;
   if (isAerodromeHeading(layout.lineFirst)) return EdgeWeight.Likely;
+  if (endsValueRun(token, layout.lineFirst)) return EdgeWeight.Strong;
   const colon = findLabelColon(token);
   if (colon) {
     if (isFieldRow(layout.rowFirst)) return EdgeWeight.Certain;
     // A colon that ends the line may equally end a wrapped introduction.
-    return continuesLine(colon.next) ? EdgeWeight.Likely + EdgeWeight.Possible : EdgeWeight.Possible;
+    return continuesLine(colon.next) ? EdgeWeight.Strong : EdgeWeight.Possible;
   }
   if (token.shape === 'word' && token.raw === layout.lineFirst.raw) return EdgeWeight.Likely;
-  return hasDigits(token) && isSameKind(token, token.previous) ? -EdgeWeight.Possible : EdgeWeight.Neutral;
+  if (!continuesValueRun(token)) return EdgeWeight.Neutral;
+  // A run of values that was wrapped once stays in one line.
+  return layout.lineFirst === layout.rowFirst && startsValueRun(layout.lineFirst)
+    ? -EdgeWeight.Possible
+    : EdgeWeight.Rare;
 }
 
 /** Whether the author broke the line before `token` to start a statement, an item or a row. */
 export function isDeliberateBreak(token: Token, layout: Layout): boolean {
   const { previous } = token;
   if (previous.raw === ':') return token.raw !== '/';
+  if (previous.raw === '-' && previous.previous.raw === ':') return true;
   if (previous.raw === '.' && (isWrappedDecimalPoint(previous) || isAbbreviationPoint(previous)))
     return false;
   if (token.lineBreakCount > 1) return true;
@@ -207,10 +232,18 @@ export function isDeliberateBreak(token: Token, layout: Layout): boolean {
   return edgeWeight + getWidthWeight(token, width, layout) + getShapeWeight(token, layout) >= BREAK_THRESHOLD;
 }
 
+/** Whether the dash `token` opens an item in `CRANE: -HEIGHT: 90FT -LIGHTING: NIL`, a list that lost its line breaks. */
+function isInlineBullet({ isAttached, previous, next }: Token, layout: Layout): boolean {
+  if (isAttached || next.shape !== 'word' || !continuesLine(next)) return false;
+  if (previous.raw === ':') return true;
+  return layout.hasBullets && layout.rowFirst.raw !== '-' && (next.isAttached || isFieldRow(next));
+}
+
 /** Whether a list item starts at `token` in the middle of a line, as the `2.` of `1. TWY A CLSD 2. TWY B CLSD` does. */
 export function startsInlineItem(token: Token, isAfterSentence: boolean, layout: Layout): boolean {
   const { previous } = token;
-  if (token.shape === 'symbol' && token.raw !== '(') return isAfterSentence && token.raw === '-';
+  if (token.shape === 'symbol' && token.raw !== '(')
+    return token.raw === '-' && (isAfterSentence || isInlineBullet(token, layout));
   const markerEnd = findListMarkerEnd(token);
   if (!markerEnd || markerEnd.next.lineBreakCount > 0 || previous.raw === '(') return false;
   if (layout.parenthesisDepth > 0 && token.raw !== '(' && markerEnd.raw === ')') return false;

@@ -3,7 +3,15 @@ import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
 /** How strongly a token at the edge of a line speaks for a statement boundary (positive) or against one. */
-export const EdgeWeight = { Never: -9, Rare: -2, Neutral: 0, Possible: 1, Likely: 2, Certain: 4 } as const;
+export const EdgeWeight = {
+  Never: -9,
+  Rare: -2,
+  Neutral: 0,
+  Possible: 1,
+  Likely: 2,
+  Strong: 3,
+  Certain: 4,
+} as const;
 
 type WeightTable = readonly (readonly [weight: number, words: string])[];
 
@@ -54,8 +62,7 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
     EdgeWeight.Rare,
     `IF WEF THEN ACCORDING CLOSED NA AVBL AVAILABLE UNAVAILABLE UNUSABLE UNREL REQUIRED PROVIDED PUBLISHED AUTHORIZED
     PERMITTED ALLOWED PROHIBITED ESTABLISHED ACTIVATED INSTALLED ERECTED LOCATED CHANGED AMENDED ADJUSTED SUSPENDED
-    WITHDRAWN LIMITED DOWNGRADED ADVISED ADZ DEFINED BOUNDED DELIMITED CENTRED CENTERED PENETRATING CLOCKWISE SIDE
-    SYSTEM FACILITY PLACE ARP FIR NEXT COMPLETELY PARTLY PARTIALLY TEMPORARILY`,
+    WITHDRAWN LIMITED DOWNGRADED ADVISED ADZ DEFINED BOUNDED DELIMITED CENTRED CENTERED PENETRATING CLOCKWISE RADIUS CENTRE CENTER SIDE SYSTEM FACILITY PLACE ARP FIR NEXT COMPLETELY PARTLY PARTIALLY TEMPORARILY`,
   ],
   [EdgeWeight.Neutral, 'ANY AN ONLY'],
   [EdgeWeight.Possible, 'THE ALL NO IT PSN HGT HEIGHT ELEV ELEVATION OBST RWY TWY CHANGE READ USE GND SFC'],

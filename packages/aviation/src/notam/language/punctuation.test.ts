@@ -21,6 +21,30 @@ describe('sentences without a full stop', () => {
   });
 });
 
+describe('lines that lost their breaks', () => {
+  it.each([
+    ['GP ON TEST DO NOT USE', 'Do not use'],
+    ['SID SUSPENDED EXPECT VECTORS', 'Expect vectors'],
+    ['MAST: -HEIGHT: 20M -COLOUR: RED', '- Colour: red'],
+    ['LENGTH: 20M COLOUR: RED', 'Colour: red'],
+  ])('starts a line in %s', (text, expectedLine) => {
+    expect(getPlainText(text).split('\n')).toContain(expectedLine);
+  });
+});
+
+describe('marks', () => {
+  it.each([
+    ['USE CAUTION? BIRDS', 'Use caution; birds'],
+    ['ICING BELOW 5?C', 'Icing below 5°C'],
+    ['CHANGES:-\nNEW FENCE', 'Changes:\nNew fence'],
+    ['ZONE ...D... OPEN', 'Zone D open'],
+    ['PERMIT 2020-11-\n12', 'Permit 2020-11-12'],
+    ['VEHICLE(S) ON GRASS', 'Vehicle(s) on grass'],
+  ])('tidies %s', (text, expected) => {
+    expect(getPlainText(text)).toBe(expected);
+  });
+});
+
 describe('parentheses', () => {
   it.each([
     ['APRON CLSD (SNOW REMOVAL', 'Apron closed (snow removal)'],

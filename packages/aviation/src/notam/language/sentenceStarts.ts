@@ -23,13 +23,25 @@ export function isFinalWord(token: Token): boolean {
   return (form !== 'word' && form !== 'contraction') || isOneOf(token, STATE_WORDS);
 }
 
-const startsField: SentenceStartRule = ({ previous, next }) =>
-  next.raw === ':' &&
-  !hasClass(previous.previous, WordClass.RunwayLabel) &&
-  (hasDigits(previous) ||
-    previous.raw === ')' ||
-    isOneOf(previous, 'YES NO') ||
-    (isOneOf(previous, 'FT M AGL AMSL') && previous.previous.shape !== 'symbol'));
+/** Whether `token` is a measured value or a position, and not the designator of `RWY 09` or `CRANE 2`. */
+function endsValue(token: Token): boolean {
+  if (token.shape === 'code') return token.raw < 'A' && !hasClass(token.previous, WordClass.RunwayLabel);
+  if (token.shape === 'symbol') return token.raw === ')';
+  if (isOneOf(token, 'FT M NM KG MHZ AGL AMSL'))
+    return hasDigits(token.previous) || isOneOf(token.previous, 'FT M');
+  return token.previous.raw === ':' && isOneOf(token, 'YES NO NIL');
+}
+
+/** Whether the word `token` is a label with a colon after the value of another field. */
+export function startsNextField({ raw, previous, next }: Token): boolean {
+  return next.raw === ':' && raw.length > 2 && next.next.lineBreakCount === 0 && endsValue(previous);
+}
+
+const startsField: SentenceStartRule = ({ previous, next }) => next.raw === ':' && endsValue(previous);
+
+const followsState: SentenceStartRule = ({ previous }) =>
+  isOneOf(previous, 'U/S UNSERVICEABLE CLSD WIP MAINT SUSPENDED WITHDRAWN') ||
+  (previous.raw === 'AVBL' && previous.previous.raw === 'NOT');
 
 const startsAmendment: SentenceStartRule = ({ next, lineBreakCount }) =>
   (lineBreakCount > 0 && next.raw === 'AIP') ||
@@ -74,10 +86,15 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   CTC: startsContact,
   CTN: startsAdvice,
   DECLARED: startsLine,
+  DO: ({ next }) => next.raw === 'NOT' && next.next.raw === 'USE',
   ELEV: startsField,
   ELEVATION: startsField,
+  ENGLISH: ({ next }) => isOneOf(next, 'TEXT VERSION') && next.next.raw === ':',
   EXER: startsWarning,
   EXERCISE: startsWarning,
+  EXPECT: followsState,
+  FALSE: ({ previous }) => previous.raw === 'USE',
+  FOLLOW: followsState,
   FOR: (token) =>
     isOneOf(token.next, 'INFO INFORMATION FURTHER') &&
     token.next.next.raw !== '.' &&
@@ -86,6 +103,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   HEIGHT: startsField,
   HGT: startsField,
   IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),
+  LATEST: ({ next }) => next.raw === 'PUBLICATIONS',
   LIGHTING: startsField,
   MODIFY: ({ previous, next }) => isOneOf(next, 'AIP ASECNA') && previous.raw !== 'AIP',
   OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
@@ -104,6 +122,8 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   THIS: (token) => startsLine(token) || (isOneOf(token.next, 'NOTAM AIP') && isFinalWord(token.previous)),
   TWY: followsEndedLine,
   UK: ({ next }) => next.raw === 'AIP' || next.next.raw === 'AIP',
+  USE: (token) => followsState(token) && token.next.raw !== 'OF',
+  YEAR: ({ next }) => next.raw === '=',
 };
 
 /** Whether the word `token` opens a sentence that its author did not punctuate. */
