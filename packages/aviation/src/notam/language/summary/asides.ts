@@ -5,6 +5,7 @@ import { isPosition } from './details';
 import { isDenial } from './predicates';
 
 const MAX_ASIDE_TOKEN_COUNT = 50;
+const SURFACE_WORDS = 'GRASS GRAVEL TURF UNPAVED PAVED WATER GLIDER GLD EMERG EMERGENCY';
 const LABEL_CLASSES = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.DesignatorLabel;
 const LIMITING_CLASSES = WordClass.Exception | WordClass.Negation | WordClass.Locator | WordClass.Section;
 
@@ -55,9 +56,10 @@ function isRestatement({ previous, next }: Token, closing: Token): boolean {
   return isAcronym && next.lexeme.form === 'word' && previous.raw[0] === next.raw[0];
 }
 
-/** `RNAV (GPS)`, `OCA(H)` and `STANDS (4, 5)` belong to the name before them. */
+/** `RNAV (GPS)`, `OCA(H)`, `RWY 12 (GRASS)` and `STANDS (4, 5)` belong to the name before them. */
 function completesName({ gap, previous, next }: Token): boolean {
   if (gap === '' || hasClass(previous, LABEL_CLASSES) || previous.raw === 'FUEL') return true;
+  if (hasDigits(previous) && isOneOf(next, SURFACE_WORDS)) return true;
   return isOneOf(next, 'GPS RNP GNSS CAT SA');
 }
 

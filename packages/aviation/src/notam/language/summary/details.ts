@@ -7,7 +7,7 @@ import { isDenial } from './predicates';
 const PLACE_NOUNS = 'AIRPORT AERODROME REGION SECTOR DISTRICT RANGE STADIUM';
 const REFERENCE_COMPOUNDS = 'CODE POINT TEMPERATURE TEMP DATUM HEIGHT HGT PATH SYSTEM';
 /** The start of a position that is written with spaces or in decimal degrees. */
-const PARTIAL_POSITION_PATTERN = /^(?:[NS]\d{2,}|\d{2,}(?:\.\d+)?[NS]$|\d{6}|\d\d\.\d{4}|\d+DEG\d)/;
+const PARTIAL_POSITION_PATTERN = /^(?:[NS]\d{2,}|\d{2,}(?:\.\d+)?[NS]$|\d{6,7}(?!\d)|\d\d\.\d{4}|\d+DEG\d)/;
 const MAX_LINK_INTRODUCTION_TOKEN_COUNT = 4;
 const MAX_GEOMETRY_LENGTH = 70;
 const MAX_FRAGMENT_TOKEN_COUNT = 3;
@@ -87,8 +87,8 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     return true;
   const { previous } = token;
   const isShape = isOneOf(token, 'AREA AREAS LINE POINT POINTS');
-  if (isShape && isOneOf(previous, 'FLW FOLLOWING WI WITHIN IN REFERENCE')) return true;
   if (!isBeforeGeometry) return false;
+  if (isShape && isOneOf(previous, 'FLW FOLLOWING REFERENCE')) return true;
   const isExtent =
     hasDigits(token) && !isOneOf(token.previous, 'BLW BELOW ABV ABOVE')
       ? /^(?:[\d.]+(?:NM|KM|M|FT)|[\d.]{1,4})$/.test(token.raw) && token.role === 'text'
@@ -99,7 +99,7 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     (isShape && (hasClass(previous, WordClass.Function) || isOneOf(previous, 'PLACE ACT ACTIVATED'))) ||
     isOneOf(
       token,
-      'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED VCY VICINITY ENCLOSED DELIMITED GEO GEOGRAPHICAL DISTANCE POSITIONED LOCATION LOCATIONS COORD COORDS COORDINATES',
+      'APRX APPROX EITHER SIDE AROUND NM KM A ALONG LOCATED VCY VICINITY ENCLOSED DELIMITED GEO GEOGRAPHICAL DISTANCE POSITIONED LOCATION LOCATIONS NEXT NXT COORD COORDS COORDINATES',
     )
   );
 }
@@ -120,7 +120,7 @@ function trimActivityTail(kept: Token[]): void {
   const index = kept.findIndex(({ raw, previous }) => raw === 'PLACE' && isOneOf(previous, 'TAKE TAKING'));
   const preposition = kept[index + 1];
   if (index < 0 || !preposition) return;
-  if (!hasClass(preposition, WordClass.Function)) kept.length = index + 1;
+  if (!hasClass(preposition, WordClass.Function) && preposition.raw !== 'AROUND') kept.length = index + 1;
   for (let last = kept[kept.length - 1]; last && kept.length > index + 1; last = kept[kept.length - 1]) {
     if (
       last.shape !== 'symbol' &&
@@ -148,7 +148,8 @@ function trimLinkIntroduction(kept: Token[]): void {
 
 /** Removes the words that only introduce what was cut, such as `WI AN AREA`. */
 export function trimDanglingEnd(kept: Token[], cut: Token, end: Token): void {
-  const isBeforeGeometry = cut !== end && startsGeometry(cut) && !followsValue(cut);
+  const isBeforeGeometry =
+    cut === end ? end.previous.raw === ':' && isPosition(end) : startsGeometry(cut) && !followsValue(cut);
   // A parenthesis that stays open at the end of the sentence holds a longer aside.
   const openingIndex = cut === end && end !== BOUNDARY ? findOpenParenthesisIndex(kept) : -1;
   if (openingIndex > MAX_FRAGMENT_TOKEN_COUNT) kept.length = openingIndex;

@@ -14,17 +14,18 @@ const EFFECTS = [
   ['slippery surface', 'SLIPPERY GLISSANTE GLISSANCE KAYGAN RESBALADIZA'],
   ['bird or wildlife hazard', 'BIRD BIRDS WILDLIFE OISEAUX ANIMALIER AVIAIRE AVES FAUNA KUS VOLATILI PTAKOW'],
   ['declared distances changed', 'TORA TODA ASDA'],
+  ['signal quality warning', 'FLUCTUATION FLUCTUATIONS OSCILLATIONS ERRONEOUS FLAGS'],
   ['pavement strength data', 'PCN PCR'],
   ['coverage limits', 'COVERAGE COV'],
   [
     'restrictions',
     `LTD LIMITED LIMITATION LIMITATIONS RESTRICTED RESTRICTION RESTRICTIONS INTERDIT INTERDITE INTERDITS
-    INTERDITES LIMITE LIMITEE RESERVE RESERVEE PROHIBIDO PROHIBIDA LIMITADO LIMITADA YASAKTIR YASAKLANMISTIR VIETATO`,
+    INTERDITES LIMITE LIMITEE RESERVEE PROHIBIDO PROHIBIDA LIMITADO LIMITADA YASAKTIR YASAKLANMISTIR VIETATO`,
   ],
   ['grass cutting', 'MOWING FAUCHAGE'],
   [
     'work in progress',
-    'WIP CONSTRUCTION TRAVAUX CHANTIER TRABAJOS OBRAS LAVORI INSAAT CALISMASI CALISMALARI PRACE',
+    'WIP PROGRESS CONSTRUCTION TRAVAUX CHANTIER TRABAJOS OBRAS LAVORI INSAAT CALISMASI CALISMALARI PRACE',
   ],
   ['prior permission or notice rules', 'PPR PN PREAVIS'],
   ['delays possible', 'DLA DELAY DELAYS'],
@@ -36,7 +37,7 @@ const EFFECTS = [
   ['caution advised', 'CTN CAUTION PRUDENCE PRECAUCION DIKKATLI'],
   [
     'published data changed',
-    'CHANGED CHG AMENDED AMEND AMD ADD INSERT MODIFIED REVISED UPDATED MODIFIE MODIFIEE LIRE',
+    'CHANGED CHG AMENDED AMEND AMD ADD INSERT READ DELETE MODIFIED REVISED UPDATED MODIFIE MODIFIEE LIRE',
   ],
   ['hours of service', 'HORAIRE HORAIRES HORARIO ORARIO GODZINY'],
   ['frequency information', 'FREQ FREQUENCY FREQUENCE FRECUENCIA FREKANSI'],
@@ -81,7 +82,7 @@ export function describeEffect(first: Token): string | undefined {
 /** Returns the condition of the Q code as it reads after a subject; undefined when the code leaves it open. */
 export function describeCondition(qCode = ''): string | undefined {
   const conditionCode = qCode.slice(3);
-  if (OPEN_CONDITIONS.includes(conditionCode)) return undefined;
+  if (OPEN_CONDITIONS.includes(conditionCode) || qCode === 'QOECA') return undefined;
   return (
     CONDITION_NAMES[conditionCode] ??
     describeQCode(qCode)?.condition?.replace(/^./, (initial) => initial.toLowerCase())

@@ -1,5 +1,5 @@
 import { isOutage } from '../classify';
-import { findToken } from '../clauses';
+import { containsWord, findToken } from '../clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 import { findAside } from './asides';
@@ -11,7 +11,7 @@ export const MAX_SUMMARY_LENGTH = 220;
 const MAX_LENGTH_WITH_ASIDES = 110;
 const MAX_QUALIFIER_COUNT = 3;
 const MIN_PHRASE_TOKEN_COUNT = 4;
-const FINAL_STATES = 'ACTIVATED INSTALLED COMMISSIONED ESTABLISHED RESTRICTED PROHIBITED FORBIDDEN';
+const FINAL_STATES = 'ACTIVATED INSTL INSTALLED COMMISSIONED ESTABLISHED RESTRICTED PROHIBITED FORBIDDEN';
 const CONDITION_WORDS = 'ONLY IF WHEN WHILE SUBJ SUBJECT PPR BUT';
 const CAUTION_WORDS = 'CTN CAUTION ADZ ADVISED DELAY DELAYS DLA';
 
@@ -111,9 +111,10 @@ function findLastPhraseIndex(tokens: readonly Token[]): number {
   return predicateIndex >= 0 && phraseIndex >= MIN_PHRASE_TOKEN_COUNT ? phraseIndex : -1;
 }
 
-/** A call for caution says nothing without its reason, and a bare subject gets its predicate after it. */
+/** A call for caution or a bare `LTD` says nothing without its reason, and a bare subject gets its predicate after it. */
 function needsReason(kept: readonly Token[]): boolean {
   if (kept.some(isDenial)) return false;
+  if (isOneOf(kept[kept.length - 1] ?? BOUNDARY, 'LTD LIMITED')) return true;
   return !kept.some(isPredicate) || kept.some((token) => isOneOf(token, CAUTION_WORDS));
 }
 
@@ -163,13 +164,18 @@ function describeStateAfterGeometry({ kept, cut }: Head, end: Token): string {
   return kept.some(isVerb) || isOneOf(state.previous, 'BE WHEN NOT') ? '' : ` ${state.text}`;
 }
 
+function statesAvailability(token: Token): boolean {
+  return isDenial(token) || isOneOf(token, 'NO AVBL AVAILABLE ALLOWED PERMITTED AUTHORIZED AUTHORISED');
+}
+
 /** Says that the tokens from the cut on limit the statement, because it would mislead without that. */
 function describeHiddenLimit({ kept, cut, stop }: Head, end: Token): string {
   const exception = findToken(cut, end, (token) => hasClass(token, WordClass.Exception));
   const isRestriction = (token: Token): boolean => isDenial(token) || hasClass(token, WordClass.Restriction);
   if (exception && (stop !== 'detail' || findToken(kept[0] ?? cut, exception, isRestriction)))
     return ' (with exceptions)';
-  const hasCondition = stop === 'phrase' && findToken(cut, end, (token) => isOneOf(token, CONDITION_WORDS));
+  if (stop !== 'phrase' || cut.raw === 'DUE' || !kept.some(statesAvailability)) return '';
+  const hasCondition = hasClass(cut.next, WordClass.Locator) || containsWord(cut, CONDITION_WORDS, end);
   return hasCondition ? ' (with conditions)' : '';
 }
 

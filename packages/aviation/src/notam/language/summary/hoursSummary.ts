@@ -11,7 +11,7 @@ import type { SummarySource } from './types';
 const MAX_SCHEDULE_LENGTH = 140;
 const MAX_HEADING_LENGTH = 110;
 const HOURS_HEADING_PATTERN =
-  /^(?:(?:amend(?:ed)?|changes? (?:in|of|to)|new|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours))(?! a day)/i;
+  /^(?:(?:amend(?:ed)?|changes? (?:\w+ ){0,2}(?:in|of|to)|new|revised|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours))(?! a day)/i;
 
 function endsHeading(token: Token): boolean {
   return (
@@ -19,34 +19,30 @@ function endsHeading(token: Token): boolean {
   );
 }
 
+/** Whether `token` makes a sentence about hours say more than that they are new. */
+function isQualification(token: Token): boolean {
+  return isDenial(token) || isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED');
+}
+
 /** Returns "Tower hours of service" when the text opens with such a heading over a schedule. */
-function findHoursHeading(first: Token): string | undefined {
+function findHoursHeading(first: Token, isScheduleAbove: boolean): string | undefined {
   const maxOffset = first.offset + MAX_HEADING_LENGTH;
-  const end = findToken(first.next, BOUNDARY, (token) => endsHeading(token) || token.offset > maxOffset);
-  if (!end || !endsHeading(end)) return undefined;
-  if (
-    findToken(
-      first,
-      end,
-      (token) =>
-        isDenial(token) || isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED'),
-    )
-  )
-    return undefined;
+  const end =
+    findToken(first.next, BOUNDARY, (token) => endsHeading(token) || token.offset > maxOffset) ?? BOUNDARY;
+  if (end === BOUNDARY ? !isScheduleAbove : !endsHeading(end)) return undefined;
+  if (findToken(first, end, isQualification)) return undefined;
   return HOURS_HEADING_PATTERN.exec(buildExcerpt(first, end))?.[1];
 }
 
 /** Summarises new hours of service whose schedule does not fit in `lead`; undefined for any other notice. */
-export function summarizeHours(
-  { clauses, qCode }: SummarySource,
-  lead: Lead | undefined,
-): string | undefined {
+export function summarizeHours(source: SummarySource, lead: Lead | undefined): string | undefined {
+  const { clauses, qCode } = source;
   if (lead ? !/hours|schedule\b/i.test(lead.text) : !qCode?.endsWith('AH')) return undefined;
   const hasWholeSchedule =
     lead && lead.text.length <= MAX_SCHEDULE_LENGTH && /\d:\d\d|24 hours|sun(?:rise|set)/.test(lead.text);
   const isRemarkNext = lead && hasClass(lead.cut, WordClass.Reference);
   if (hasWholeSchedule && (isRemarkNext || !findToken(lead.cut, BOUNDARY, startsSchedule))) return undefined;
   const first = lead?.first ?? (clauses[0] && findStatementStart(clauses[0]));
-  const heading = first && findHoursHeading(first);
+  const heading = first && findHoursHeading(first, startsSchedule(source.first));
   return heading && `${heading} changed`;
 }

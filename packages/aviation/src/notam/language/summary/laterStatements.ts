@@ -6,13 +6,16 @@ import { type Lead, MAX_LEAD_CLAUSES, readSentence } from './lead';
 import { isRemark } from './lists';
 import { isDenial } from './predicates';
 
-const MAX_JOINED_LENGTH = 140;
+const MAX_JOINED_LENGTH = 145;
 const CHANGE_WORDS = 'CHANGED CHG AMENDED RENAMED DISPLACED REDUCED DOWNGRADED INSTALLED COMMISSIONED';
-const LIMIT_WORDS = 'LTD LIMITED RESTRICTED ONLY';
+const LIMIT_WORDS = 'LTD LIMITED RESTRICTED ONLY WINGSPAN';
 /** A sentence about these only draws the consequence of the outage before it. */
-const CONSEQUENCE_WORDS = 'FLW FOLLOWING CHART CHARTS DO IF WHEN CASE IT THEY MAY POSSIBLE';
+const CONSEQUENCE_WORDS = 'FLW FOLLOWING CHART CHARTS PROCEDURE DO IF WHEN CASE IT THEY MAY POSSIBLE';
 
-type StatementKind = 'restrictions' | 'changes';
+const REQUEST_WORDS = 'PPR PN O/R PRIOR REQ REQUEST';
+const DENIAL_END_PATTERN = /(?:closed|unserviceable|not available|prohibited)$/;
+
+type StatementKind = 'restrictions' | 'changes' | 'categories';
 
 function exemptsMannedAircraft(first: Token, end: Token): boolean {
   const negation = findToken(first, end, ({ raw, next }) => raw === 'NOT' && next.raw.startsWith('AFFECT'));
@@ -28,6 +31,13 @@ function skipRemarkLabel(clause: Clause): Token {
   return hasClass(start, WordClass.Reference) && start.next.shape === 'symbol' ? start.next.next : start;
 }
 
+/** Whether `clause` is `AVBL PPR 10 MIN` or `IT WILL BE MADE AVBL O/R`, which lifts the outage before it. */
+function grantsOnRequest({ first, end }: Clause): boolean {
+  const isAboutSameSubject =
+    isOneOf(first, 'AVBL AVAILABLE') || (first.raw === 'IT' && containsWord(first, 'AVBL AVAILABLE', end));
+  return isAboutSameSubject && containsWord(first, REQUEST_WORDS, end);
+}
+
 /** Returns what a later sentence adds to an outage in `summary`, when the summary would mislead without it. */
 export function describeLaterWarning(clauses: readonly Clause[], summary: string): string | undefined {
   for (const clause of clauses) {
@@ -38,6 +48,7 @@ export function describeLaterWarning(clauses: readonly Clause[], summary: string
     }
     if (classes & WordClass.Negation && exemptsMannedAircraft(first, end))
       return summary.includes('not affected') ? undefined : ', manned aircraft not affected';
+    if (grantsOnRequest(clause) && DENIAL_END_PATTERN.test(summary)) return ', but available on request';
     if (classes & WordClass.Exception && hasClass(skipRemarkLabel(clause), WordClass.Exception))
       return /except|changed$|English/.test(summary) ? undefined : ' (with exceptions)';
   }
@@ -46,7 +57,10 @@ export function describeLaterWarning(clauses: readonly Clause[], summary: string
 
 function getKind(first: Token, end: Token): StatementKind | undefined {
   if (findToken(first, end, (token) => isDenial(token) || isOneOf(token, LIMIT_WORDS))) return 'restrictions';
-  return containsWord(first, CHANGE_WORDS, end) ? 'changes' : undefined;
+  if (containsWord(first, CHANGE_WORDS, end)) return 'changes';
+  return containsWord(first, 'CAT CATEGORY', end) && containsWord(first, 'AVBL AVAILABLE PROVIDED', end)
+    ? 'categories'
+    : undefined;
 }
 
 /** Returns the kind of a later clause that may matter as much as a lead of `leadKind` does. */
@@ -60,13 +74,33 @@ function getPeerKind(clause: Clause, leadKind: StatementKind | undefined): State
   )
     return undefined;
   const kind = getKind(first, end);
+  if (kind === 'categories') return leadKind === kind ? kind : undefined;
   return kind === 'changes' && leadKind === 'restrictions' ? undefined : kind;
+}
+
+/** Reads the clause at `index` when it stands alone and still says what makes it a peer. */
+function readPeer(clauses: readonly Clause[], index: number): Lead | undefined {
+  const sentence = readSentence(clauses, index);
+  return sentence && getKind(sentence.first, sentence.cut) ? sentence : undefined;
+}
+
+/** Announces a peer that is not shown; a mere limit or a change beside an outage is left to the text. */
+function announcePeer(
+  { first, end }: Clause,
+  kind: StatementKind,
+  leadKind: StatementKind | undefined,
+): string {
+  if (kind !== 'restrictions') return leadKind === kind ? `; other ${kind}` : '';
+  const denial = leadKind && findToken(first, end, isDenial);
+  if (!denial) return '';
+  if (hasClass(denial, WordClass.Closed)) return '; other closures';
+  return isOneOf(denial, 'U/S UNSERVICEABLE OTS OUT') ? '; other outages' : '; other restrictions';
 }
 
 /** Adds the outages, limits and changes that follow `lead`: in full while they fit, and then by their kind. */
 export function appendPeerStatements(summary: string, lead: Lead, clauses: readonly Clause[]): string {
   if (lead.nextIndex >= clauses.length) return summary;
-  const leadKind = getKind(lead.first, lead.cut);
+  let leadKind = getKind(lead.first, lead.cut);
   const endIndex = Math.min(clauses.length, lead.nextIndex + MAX_LEAD_CLAUSES);
   let text = summary;
   for (let index = lead.nextIndex; index < endIndex; index++) {
@@ -75,13 +109,13 @@ export function appendPeerStatements(summary: string, lead: Lead, clauses: reado
     if (!clause || clause.first.previous.raw === ':' || clause.first.role === 'foreign') break;
     const kind = getPeerKind(clause, leadKind);
     if (!kind) continue;
-    const sentence = readSentence(clauses, index);
-    const addition = sentence && uncapitalize(sentence.text, sentence.first);
-    if (!addition || text.length + addition.length > MAX_JOINED_LENGTH) {
-      return kind === leadKind || text !== summary ? `${text}; other ${kind}` : text;
-    }
+    const peer = readPeer(clauses, index);
+    const addition = peer && uncapitalize(peer.text, peer.first);
+    if (!addition || text.length + addition.length > MAX_JOINED_LENGTH)
+      return text + announcePeer(clause, kind, leadKind);
     if (!text.toLowerCase().includes(addition.toLowerCase())) text += `; ${addition}`;
-    index = sentence.nextIndex - 1;
+    leadKind ??= kind;
+    index = peer.nextIndex - 1;
   }
   return text;
 }

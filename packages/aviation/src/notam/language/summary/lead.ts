@@ -9,7 +9,7 @@ import {
   isRemark,
   joinItems,
   refersToList,
-  removeAsFollows,
+  removeListPointer,
   replaceFollowing,
   startsSchedule,
 } from './lists';
@@ -20,9 +20,12 @@ export { uncapitalize };
 
 export const MAX_LEAD_CLAUSES = 6;
 const MAX_HEADING_LENGTH = 70;
-const MAX_LIST_LENGTH = 140;
+/** A longer line that ends with a full stop is a sentence of its own, even without a verb. */
+const MAX_TITLE_LENGTH = 32;
+const MAX_LIST_LENGTH = 150;
 const MAX_UNMARKED_ITEM_COUNT = 2;
 const OPEN_WORDS = 'WITH TO FOR OF BY FROM FM BTN BETWEEN THAN EXC EXCEPT ARE IS BE';
+const CHANGE_END_PATTERN = /(?:changed|amended|revised|modified|updated)$/;
 const AREA_WORDS = 'WI WITHIN RADIUS BOUNDED CIRCLE';
 
 /** The opening of a notice, reworded to stand alone. */
@@ -88,6 +91,8 @@ function findOpenPreposition({ end }: Statement): Token | undefined {
 function getSeparator(heading: Statement): string {
   const preposition = heading.cut === heading.end ? findOpenPreposition(heading) : undefined;
   if (preposition) return ` ${preposition.text}:`;
+  if (heading.text.endsWith('available') && containsWord(heading.first, 'FLW FOLLOWS', heading.end))
+    return ' as follows:';
   return isDenial(heading.end) && !heading.hasPredicate ? '' : ':';
 }
 
@@ -95,7 +100,7 @@ function getSeparator(heading: Statement): string {
 function joinBody(heading: Statement, body: readonly Clause[]): Lead | undefined {
   const items = joinItems(body, MAX_LIST_LENGTH - heading.text.length);
   if (!items) return undefined;
-  const text = `${removeAsFollows(heading.text)}${getSeparator(heading)} ${items}`;
+  const text = `${removeListPointer(heading.text)}${getSeparator(heading)} ${items}`;
   const cut = body[body.length - 1]?.end ?? BOUNDARY;
   const nextIndex = heading.nextIndex + body.length;
   return isSelfContained(text)
@@ -111,7 +116,8 @@ function joinSentence(heading: Statement, clauses: readonly Clause[]): Lead | un
   const statement = readStatement(clauses, heading.nextIndex);
   const sentence = statement?.hasPredicate ? finishStatement(statement, clauses) : undefined;
   if (!sentence) return undefined;
-  const text = `${heading.text}: ${uncapitalize(sentence.text, sentence.first)}`;
+  const isTitle = heading.end.previous.raw !== '.' || heading.text.length <= MAX_TITLE_LENGTH;
+  const text = `${heading.text}${isTitle ? ':' : ';'} ${uncapitalize(sentence.text, sentence.first)}`;
   return text.length <= MAX_LEAD_LENGTH ? { ...sentence, text, first: heading.first } : undefined;
 }
 
@@ -127,7 +133,9 @@ function finishIntroduction(statement: Statement, clauses: readonly Clause[]): L
   if (body.length === 0) return statement;
   const lead = joinBody(statement, body) ?? (hasPredicate ? undefined : joinSentence(statement, clauses));
   if (lead) return lead;
-  if (findOpenPreposition(statement) && !isPosition(end)) return undefined;
+  const lacksObject =
+    findOpenPreposition(statement) && !isPosition(end) && !CHANGE_END_PATTERN.test(statement.text);
+  if (lacksObject) return undefined;
   return { ...statement, text: closeIntroduction(statement.text, first, end) };
 }
 
@@ -147,7 +155,10 @@ function finishStatement(statement: Statement, clauses: readonly Clause[]): Lead
     const list = body.length <= MAX_UNMARKED_ITEM_COUNT ? joinBody(statement, body) : undefined;
     lead = list ?? joinSentence(statement, clauses) ?? statement;
   }
-  return lead && isSelfContained(lead.text) ? lead : undefined;
+  const isFragment =
+    !lead?.hasPredicate &&
+    (hasClass(first, WordClass.Locator) || first.shape === 'number' || first.raw === 'FOR');
+  return lead && !isFragment && isSelfContained(lead.text) ? lead : undefined;
 }
 
 /** Returns the index of the `ENGLISH TEXT:` line of a bilingual notice, or 0. */
@@ -158,10 +169,14 @@ function findEnglishIndex(clauses: readonly Clause[]): number {
   return Math.max(0, index);
 }
 
-/** Whether the clause at `index` holds the wording that a correction replaces. */
-function isOldWording(clauses: readonly Clause[], index: number): boolean {
+/** Whether the clause at `index` needs the skipped line above it: an old wording, or an item under a long citation. */
+function dependsOnSkippedLine(clauses: readonly Clause[], index: number): boolean {
   const previous = clauses[index - 1];
-  return previous?.first.raw === 'WHERE' || hasClass(previous?.first ?? BOUNDARY, WordClass.Correction);
+  const clause = clauses[index];
+  if (!previous || !clause) return false;
+  if (previous.first.raw === 'WHERE' || hasClass(previous.first, WordClass.Correction)) return true;
+  const isItem = clause.first.previous.raw === ':' && skipListMarker(clause) !== clause.first;
+  return isItem && clause.first.offset - previous.first.offset > MAX_HEADING_LENGTH;
 }
 
 /** Reads the first statement of a notice; undefined when it cannot stand alone. */
@@ -172,7 +187,7 @@ export function readLead(clauses: readonly Clause[]): Lead | undefined {
     if (!clause || clause.first.role === 'foreign') return undefined;
     const statement = readStatement(clauses, index);
     if (!statement || (statement.end !== BOUNDARY && VAGUE_PATTERN.test(statement.text))) continue;
-    return isOldWording(clauses, index) ? undefined : finishStatement(statement, clauses);
+    return dependsOnSkippedLine(clauses, index) ? undefined : finishStatement(statement, clauses);
   }
   return undefined;
 }

@@ -7,11 +7,11 @@ export const MAX_LEAD_LENGTH = 160;
 const MAX_SUFFIX_LENGTH = 20;
 /** A citation, a list marker or a subordinate phrase in place of the subject. */
 const FRAGMENT_PATTERN =
-  /^(?:(?:page|section|table|item|referring|as|and|or|read|with reference|hereby|insert the following|instead) |AD \d[^:]*$|\(?\w[.)] |Airspace \(|\d{4}-\d{4}|Q[A-Z]{4} )/i;
+  /^(?:(?:page|section|table|item|referring|as|and|or|read|with reference|hereby|insert the following|instead|below plan) |(?:length|width|height|type|location|position):|AD \d[^:]*$|\(?\w[.)] |Airspace \(|\d{4}-\d{4}|Q[A-Z]{2}XX )/i;
 const OPEN_ENDING_PATTERN =
   / (?:says?|thence|adhere|follows?|following|contact|instead|through|than|are|is|be|namely|including|see)$/;
 const MAX_ENDING_LENGTH = 12;
-const TABLE_PATTERN = /(?:column|line) \d|: -|where it says|(?:: .*){3}/i;
+const TABLE_PATTERN = /(?:column|(?<!cent(?:re|er) )line) \d|: -|where it says|(?:: .*){3}/i;
 
 function hasUnbalancedParenthesis(text: string): boolean {
   const openingIndex = text.indexOf('(');

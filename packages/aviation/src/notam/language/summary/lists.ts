@@ -1,4 +1,4 @@
-import { type Clause, findToken, skipListMarker } from '../clauses';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 import { isPosition } from './details';
@@ -8,18 +8,25 @@ import { hasVerb, isDenial } from './predicates';
 const MAX_ITEM_COUNT = 5;
 const REMARK_STARTS = `FR AMD AMEND MODIFY ASECNA UK THIS AIP DUE CTN CAUTION EXER EXERCISE PILOTS NOTE NOTES INSTRUCTIONS
   INSTR`;
-const SECTOR_WORDS = 'RDL RADIAL RADIALS BEYOND BYD SECTOR SECTORS AZM AZIMUTH';
+const SECTOR_WORDS = 'RDL RADIAL RADIALS BEYOND BYD SECTOR SECTORS AZM AZIMUTH BRG BEARING';
 const AS_FOLLOWS_PATTERN = /,? (?:(?:details |is |are )?as (?:follows?|following|below|under)|details)$/;
 /** Nouns that say no more than "as follows" does. */
 const EMPTY_REFERENCE_PATTERN =
   /,? (?:\w+ (?:the )?following(?: (?:particulars|details|data|characteristics|parameters|information|specifications?|coordinates|way|manner))?|the following)$/;
 const FOLLOWING_PATTERN = /\b(?:the )?followings? ((?:[\w/-]+ ){0,3}?[\w/-]*[^\Wsui]s\b)?/i;
+const OPEN_STATE_PATTERN = /(?:available|usable|allowed|permitted|only|limited to use)$/;
 const READ_PATTERN = /(?::| to| shall| should| to be)? read$/;
 
 /** Whether `clause` only cites a publication, gives advice or repeats the notice in another language. */
 export function isRemark(clause: Clause): boolean {
   const start = skipListMarker(clause);
-  return hasClass(start, WordClass.Reference) || start.role === 'foreign' || isOneOf(start, REMARK_STARTS);
+  const citesAip = start.next.raw === 'AIP' || start.next.next.raw === 'AIP';
+  return (
+    citesAip ||
+    hasClass(start, WordClass.Reference) ||
+    start.role === 'foreign' ||
+    isOneOf(start, REMARK_STARTS)
+  );
 }
 
 /** Whether `token` opens a day or a time of a schedule. */
@@ -49,27 +56,43 @@ export function joinItems(items: readonly Clause[], maxLength: number): string |
   return text;
 }
 
-/** Tells "the following stands" from "following the inspection". */
+/** Tells "the following stands" from "following the inspection" and from a line that holds its list. */
 export function refersToList(text: string): boolean {
-  return text.includes('ollowing') && !/ollowing (?:an?|the) /.test(text);
+  return text.includes('ollowing') && !/ollowing (?:(?:an?|the) |.*: .)/.test(text);
 }
 
-export function removeAsFollows(text: string): string {
+function removeAsFollows(text: string): string {
   return text.replace(AS_FOLLOWS_PATTERN, '');
 }
 
-/** Says how the list at `body` limits the state before it, which would otherwise read as unconditional. */
-function describeScope(body: Token): string {
-  const hasSectors = findToken(body, BOUNDARY, (token) => isOneOf(token, SECTOR_WORDS));
-  return hasSectors ? ' in certain sectors' : ' (details in the text)';
+/** Removes the words that point to a list from a line that is shown with the list. */
+export function removeListPointer(text: string): string {
+  const line = removeAsFollows(text);
+  return refersToList(line)
+    ? line.replace(EMPTY_REFERENCE_PATTERN, '').replace(/^(?:The f|F)ollowing /, '')
+    : line;
+}
+
+/** Says how the list at `body` limits the state in `text`, which would otherwise read as unconditional. */
+function describeScope(text: string, first: Token, body: Token): string {
+  const item = body.raw === '-' ? body.next : body;
+  if (startsSchedule(item))
+    return hasVerb(first, body) && !/hours|schedule/.test(text) ? ' at certain times' : '';
+  const isDenied = findToken(first, body, isDenial) !== undefined;
+  if (!isDenied && !OPEN_STATE_PATTERN.test(text)) return '';
+  if (containsWord(body, SECTOR_WORDS)) return ' in certain sectors';
+  if (findToken(body, BOUNDARY, isPosition))
+    return isDenied && containsWord(first, 'AREA', body) ? ' in a defined area' : '';
+  return isDenied ? ' (details in the text)' : ' under certain conditions';
 }
 
 /** Rewords "the following stands" as "certain stands", and "the following area" as "a defined area". */
 export function replaceFollowing(text: string): string {
+  const singularDeterminer = /lighting|equipment/.test(text) ? 'some ' : '';
   return text
     .replace(EMPTY_REFERENCE_PATTERN, '')
     .replace(/ (?:the )?following (area|zone|sector|route|position|period)\b/, ' a defined $1')
-    .replace(FOLLOWING_PATTERN, (_, plural?: string) => (plural ? `certain ${plural}` : ''));
+    .replace(FOLLOWING_PATTERN, (_, plural?: string) => (plural ? `certain ${plural}` : singularDeterminer));
 }
 
 /** Rewords the line from `first` that introduces the list at `body`, so that it stands without the list. */
@@ -77,11 +100,7 @@ export function closeIntroduction(introduction: string, first: Token, body: Toke
   const line = removeAsFollows(introduction);
   if (line.endsWith(' read')) return line.replace(READ_PATTERN, /amend|chang/i.test(line) ? '' : ' changed');
   const text = refersToList(line) ? replaceFollowing(line) : line;
-  if (/certain|defined/.test(text)) return text;
+  if (/certain|defined|some /.test(text)) return text;
   if (text.endsWith(' in sectors')) return text.replace(/sectors$/, 'certain sectors');
-  const isSchedule = startsSchedule(body.raw === '-' ? body.next : body);
-  if (isSchedule && hasVerb(first, body) && !/hours|schedule/.test(text)) return `${text} at certain times`;
-  const isOpenState =
-    findToken(first, body, isDenial) !== undefined || /(?:available|usable|allowed|only)$/.test(text);
-  return isOpenState ? text + describeScope(body) : text;
+  return text + describeScope(text, first, body);
 }

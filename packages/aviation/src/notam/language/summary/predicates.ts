@@ -6,7 +6,7 @@ import { WordClass } from '../wordClasses';
 const VERB_CLASSES = WordClass.Auxiliary | WordClass.Correction | WordClass.Closed;
 const VERBS = `AVBL AVAILABLE AVLB SERVICEABLE USABLE APPLICABLE POSSIBLE POSS ACTIVE OPERATIVE OPERATIONAL OPEN OPN PROGRESS
   DOES APPLY APPLIES OCCUR EXIST EXISTS REMOVE TAKE TAKES PUT SET EXP EXPECT CTC CONTACT AVOID IGNORE DISREGARD ADD INSERT
-  CONTAINS OPERATES PROVIDES REQUIRE REQUIRES MISSING UNLIT BROKEN SLIPPERY TEST NOT PPR MEA MOCA MRA MCA DOWNGRADE MEANS`;
+  CONTAINS OPERATES PROVIDES REQUIRE REQUIRES MISSING UNLIT BROKEN SLIPPERY TEST NOT PPR MEA MOCA MRA MCA DOWNGRADE MEANS UNSTABLE O/R AMEND AMD`;
 /** Participles that describe a noun, as in `DECLARED DISTANCES`, and other words that only look like one. */
 const ATTRIBUTES = `DECLARED UNMANNED MANNED AUTOMATED ADVANCED FIXED PAVED UNPAVED ISOLATED RELATED ASSOCIATED BASED
   SCHEDULED PUBLISHED DESIGNATED PILOTED CONTROLLED SEQUENCED LOCATED CENTRED CENTERED DEFINED BOUNDED DATED MISSED SPEED
@@ -14,12 +14,15 @@ const ATTRIBUTES = `DECLARED UNMANNED MANNED AUTOMATED ADVANCED FIXED PAVED UNPA
 /** Nouns that tell what goes on without a verb. */
 const ACTIVITIES = `WIP WORK WORKS MAINT MAINTENANCE CUTTING MOWING REPAIR CTN CAUTION BIRD BIRDS WILDLIFE HAZARD ACTIVITY
   ACTIVITIES EXER EXERCISE EXERCISES DISPLAY FLYING FIRING JUMPING PJE SURVEY TRIGGER DLA DELAY DELAYS INTERFERENCE
-  JAMMING SPOOFING PRESENCE FICON FAILURE OUTAGE CLOSURE NEW`;
+  JAMMING SPOOFING PRESENCE FICON FAILURE OUTAGE CLOSURE NEW ACT CONST CONSTRUCTION
+  CHANGES UPDATE LIMITATIONS RESTRICTION RESTRICTIONS WINGSPAN`;
 const MIN_PARTICIPLE_LENGTH = 4;
 
 function isParticiple(token: Token): boolean {
-  const { text } = token;
-  return text.length >= MIN_PARTICIPLE_LENGTH && text.endsWith('ed') && !isOneOf(token, ATTRIBUTES);
+  const { text, previous, next } = token;
+  if (text.length < MIN_PARTICIPLE_LENGTH || !text.endsWith('ed') || isOneOf(token, ATTRIBUTES)) return false;
+  const startsNounPhrase = previous.raw === ',' || hasClass(previous, WordClass.Determiner);
+  return !startsNounPhrase || next.shape !== 'word' || hasClass(next, WordClass.Function);
 }
 
 /** Whether `token` says something about a subject, as a verb or a state does. */
@@ -37,7 +40,8 @@ export function hasVerb(first: Token, end: Token): boolean {
 /** Whether `token` tells what happens: a verb, a state or the name of an activity. */
 export function isPredicate(token: Token): boolean {
   if (token.raw === 'NO') return token.text !== 'number' && !hasDigits(token.next);
-  if (token.raw === 'OPERATION' || token.raw === 'FORCE') return isOneOf(token.previous, 'IN INTO');
+  if (isOneOf(token, 'OPERATION FORCE USE')) return isOneOf(token.previous, 'IN INTO');
+  if (token.text === 'operating') return hasClass(token.next, WordClass.Function);
   return isVerb(token) || isOneOf(token, ACTIVITIES);
 }
 

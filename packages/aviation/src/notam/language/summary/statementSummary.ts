@@ -5,7 +5,7 @@ import { describeChange, describeCondition, describeEffect } from './effects';
 import { uncapitalize } from './excerpt';
 import { summarizeHours } from './hoursSummary';
 import { appendPeerStatements, describeLaterWarning } from './laterStatements';
-import { type Lead, MAX_LEAD_CLAUSES, readLead } from './lead';
+import { type Lead, readLead } from './lead';
 import { MAX_LEAD_LENGTH } from './leadText';
 import { isRemark } from './lists';
 import { nameSubject } from './subject';
@@ -16,18 +16,19 @@ import type { SummarySource } from './types';
 export { describeLaterWarning };
 
 export const MAX_SHORT_SUMMARY_LENGTH = 60;
-const MAX_SUBJECT_LENGTH = 110;
+const MAX_SUBJECT_LENGTH = 90;
+/** A longer line without a verb is a description that can stand as it is. */
+const MAX_BARE_SUBJECT_LENGTH = 35;
+const UNKNOWN_CHANGE = 'operational information';
 /** The FAA keywords that only repeat the category of the card. */
 const CATEGORY_PREFIX_PATTERN = /^(?:Navigation|Service|Communications?): /;
 /** A lead whose subject could belong to any facility. */
 const GENERIC_LEAD_PATTERN =
   /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?) /i;
 const DECLARED_DISTANCES_PATTERN =
-  /^(?:(?:new|runway) )?declared distances?(?: and \w+)?(?: changes?| changed)?$/i;
+  /^(?:(?:new|runway) )?declared distances?(?: and \w+)?(?: changes?)?(?: changed)?$/i;
 
-function isCorrection(clauses: readonly Clause[]): boolean {
-  return clauses.some(({ classes }, index) => index < MAX_LEAD_CLAUSES && classes & WordClass.Correction);
-}
+const DISTANCE_TABLE_PATTERN = /^(.{0,30}declared distances?)(?: changed)?(?: to)?:? /i;
 
 function isForeignText({ first }: SummarySource): boolean {
   const token = findToken(
@@ -47,16 +48,16 @@ function summarizeForeignText(source: SummarySource): string {
 
 /** Summarises a notice whose text has no statement that can stand alone. */
 export function summarizeWithoutLead(source: SummarySource): string {
-  const { first, clauses, qCode } = source;
+  const { first, qCode } = source;
   const topic = describeTopic(qCode);
   if (isForeignText(source)) return topic ? `${topic} (text not in English)` : summarizeForeignText(source);
   const textTopic = findTextTopic(first) ?? topic;
   if (textTopic) return textTopic;
   const subject = nameSubject(source);
-  const change = isCorrection(clauses) ? 'published data corrected' : describeChange(first, qCode);
-  if (subject === 'Declared distances') return 'Declared distances changed';
+  const change = describeChange(first, qCode);
+  if (subject?.startsWith('Declared distances')) return `${subject} changed`;
   if (subject && change) return `${subject}: ${change}`;
-  return change ?? (subject ? `${subject}: operational information` : 'Operational information');
+  return change ?? (subject ? `${subject}: ${UNKNOWN_CHANGE}` : UNKNOWN_CHANGE);
 }
 
 /** Whether the text goes on after `lead` with more than references and advice. */
@@ -73,9 +74,9 @@ function completeSubject(lead: Lead, source: SummarySource): string {
   const isWhole = !hasUncoveredText(lead, clauses);
   const isActivity = source.category === 'airspace' && !qCode?.startsWith('QA');
   if (text.length > MAX_SUBJECT_LENGTH || ((isWhole || isActivity) && text.includes(' '))) return text;
-  const change = isCorrection(clauses) ? 'published data corrected' : describeChange(cut, qCode);
+  const change = describeChange(cut, qCode);
   if (change) return text.includes(change) ? text : `${text}${text.includes(': ') ? ';' : ':'} ${change}`;
-  return text.includes(' ') || isWhole ? text : summarizeWithoutLead(source);
+  return isWhole || text.length > MAX_BARE_SUBJECT_LENGTH ? text : `${text}: ${UNKNOWN_CHANGE}`;
 }
 
 /** Returns "AIP supplement 12/26" when the text before `end` cites one. */
@@ -89,6 +90,8 @@ function findCitedSupplement(first: Token, end: Token): string | undefined {
 
 function summarizeLead(lead: Lead, source: SummarySource): string {
   if (DECLARED_DISTANCES_PATTERN.test(lead.text)) return 'Declared distances changed';
+  const tableHeading = lead.text.includes(' TORA ') && DISTANCE_TABLE_PATTERN.exec(lead.text)?.[1];
+  if (tableHeading) return `${tableHeading} changed`;
   if (!lead.hasPredicate) return completeSubject(lead, source);
   const text = appendPeerStatements(lead.text.replace(CATEGORY_PREFIX_PATTERN, ''), lead, source.clauses);
   if (!GENERIC_LEAD_PATTERN.test(text) || text.includes(':')) return text;

@@ -1,7 +1,8 @@
 import { describeQCode } from '../../../abbreviations/qCodes';
 import { findToken } from '../clauses';
-import { BOUNDARY, hasDigits, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
+import { WordClass } from '../wordClasses';
 import type { SummarySource } from './types';
 
 const MAX_DESIGNATOR_TOKEN_COUNT = 9;
@@ -75,6 +76,18 @@ function findLabelledSubject(first: Token, subjectCode: string): string | undefi
   return list && lists.size === 1 ? `${subject.noun}${/[ ,-]/.test(list) ? 's' : ''} ${list}` : undefined;
 }
 
+/** Returns "VOR/DME ABC" for the first navigation aid that the text names with its identifier. */
+function findNavaid(first: Token): string | undefined {
+  const label = findToken(
+    first,
+    BOUNDARY,
+    (token) => hasClass(token, WordClass.Navaid) && token.next.role === 'identifier',
+  );
+  if (!label || label.offset > MAX_SUBJECT_OFFSET) return undefined;
+  const prefix = label.previous.raw === '/' ? `${label.previous.previous.text}/` : '';
+  return `${prefix}${label.text} ${label.next.text}`;
+}
+
 function nameRunways(runways: readonly string[]): string | undefined {
   if (runways.length === 0 || runways.length > 2) return undefined;
   return `${runways.length > 1 ? 'runways' : 'runway'} ${runways.join(' and ')}`;
@@ -85,7 +98,8 @@ export function nameSubject({ first, qCode = '', category, runways }: SummarySou
   const subjectCode = qCode.slice(1, 3);
   const codedSubject =
     subjectCode === 'XX' ? undefined : (SUBJECT_NAMES[subjectCode] ?? describeQCode(qCode)?.subject);
-  const subject = findLabelledSubject(first, subjectCode) ?? codedSubject ?? CATEGORY_SUBJECTS[category];
+  const namedSubject = qCode.startsWith('QN') ? findNavaid(first) : findLabelledSubject(first, subjectCode);
+  const subject = namedSubject ?? codedSubject ?? CATEGORY_SUBJECTS[category];
   const runwayNames = nameRunways(runways);
   if (!runwayNames) return subject;
   if (subject === 'Runway') return runwayNames;

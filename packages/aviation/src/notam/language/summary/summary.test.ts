@@ -59,7 +59,7 @@ describe('summary', () => {
     ['RWY 07/25 CLSD EXC MIL FLT', 'Runway 07/25 closed except military flights'],
     [
       'VORTAC KLO AVBL AS FLW:\n- VOR OPERATIVE\n- DME NOT AVBL\nREF AIP ENR 4.1',
-      'VORTAC KLO available: VOR operative; DME not available',
+      'VORTAC KLO available as follows: VOR operative; DME not available',
     ],
     ['FLW CLSD:\n- STANDS 1-6,\n- TWY A.', 'Taxiway A closed; other closures'],
     ['AIRSPACE CLSD.\nMANNED ACFT NOT AFFECTED.', 'Airspace closed, manned aircraft not affected'],
