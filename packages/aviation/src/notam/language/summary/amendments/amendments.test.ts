@@ -53,6 +53,12 @@ describe('procedure summary', () => {
       'FLW SID RWY 09 SUSPENDED: BAKOL 1A, 1B',
       'Some SIDs for runway 09 suspended',
     ],
+    [
+      'an outage that follows its reason',
+      'QPAAU',
+      'DUE TO VOR FAILURE THE FLW STAR NOT AVBL: BAKOL 1A',
+      'STAR BAKOL 1A not available',
+    ],
   ])('gives %s', (_, qCode, text, expected) => {
     expect(getSummary(text, qCode)).toBe(expected);
   });

@@ -217,7 +217,7 @@ export function findLooseHeadingEnd(first: Token): Token | undefined {
     (token) => token.offset > MAX_HEADING_LENGTH || endsHeading(token),
   );
   if (!state || !endsHeading(state) || !containsWord(first, ',', state)) return undefined;
-  return state.next.raw.startsWith('.') ? state.next.next : state.next;
+  return state.next.shape === 'symbol' ? state.next.next : state.next;
 }
 
 /** Summarises the text after the heading of an FAA procedure notice: the titles, then the changes. */

@@ -47,6 +47,9 @@ const LIMIT_PATTERN =
 const LPV_PATTERN = /\(LPV ONLY\)|\bLPV\b(?: MINIMA)?/g;
 /** `GP U/S` names a line of minima, and an unusable radial is a reason. */
 const OTHER_OUTAGE_PATTERN = /\bGP U\/S|\bR-?\d+ UNUSABLE/g;
+/** Contingency, flow control, flight planning, noise and radio failure procedures only mention a SID or an approach. */
+const OTHER_PROCEDURE_PATTERN = /^QP[CFLNR]/;
+const MAX_SUMMARY_LENGTH = 160;
 const TAKEOFF_MINIMA_PATTERN = /^(?=.*MINIM).*(?:TKOF|TAKE.?OFF)/;
 const VISUAL_SEGMENT_PATTERN = /^(?![^]*\b(?:NOT|NO|MINIMA)\b)(?=[^]*PENETRAT)[^]*\b(?:VSS|VISUAL SEGMENT)/;
 const PROCEDURE_PATTERN =
@@ -104,7 +107,7 @@ function opensWithOtherState(source: string): boolean {
 }
 
 /** Whether the notice takes procedures out of use, as opposed to changing them. */
-function isOutageNotice(source: string, condition: string | undefined): boolean {
+function isOutageNotice(source: string, condition: string): boolean {
   const isCodedOutage = condition === 'AU' || condition === 'AW';
   const lines = source.split('\n');
   const outageLine = lines.find((line) => OUTAGE_PATTERN.test(line));
@@ -118,7 +121,9 @@ function isOutageNotice(source: string, condition: string | undefined): boolean 
 
 function composeSummary(statedSource: string, summarySource: SummarySource): string | undefined {
   const source = statedSource.replace(OTHER_OUTAGE_PATTERN, '');
-  const condition = summarySource.qCode?.slice(3);
+  const { qCode = '' } = summarySource;
+  if (OTHER_PROCEDURE_PATTERN.test(qCode)) return undefined;
+  const condition = qCode.slice(3);
   if (condition === 'CH' && TAKEOFF_MINIMA_PATTERN.test(source))
     return `take-off minima${describeRunways(source)} changed`;
   if (opensWithOtherState(source) || /^.*\bLVP\b/.test(source)) return undefined;
@@ -159,7 +164,8 @@ function completeQuote(
 export function summarizeProcedure(summarySource: SummarySource): string | undefined {
   const statements = listStatements(summarySource.clauses);
   const quote = quoteStatements(statements);
-  if (quote) return completeQuote(quote, statements, summarySource);
+  const completedQuote = quote && completeQuote(quote, statements, summarySource);
+  if (completedQuote && completedQuote.length <= MAX_SUMMARY_LENGTH) return completedQuote;
   const summary = composeSummary(joinSources(statements), summarySource);
   return summary ? summary + describeLanguage(statements) : quoteHeadline(statements);
 }

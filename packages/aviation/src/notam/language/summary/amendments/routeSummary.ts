@@ -55,6 +55,7 @@ function composeSummary(statements: readonly Statement[]): string | undefined {
   const opening = joinSources(statements.slice(0, MAX_OPENING_STATEMENT_COUNT));
   if (CLOSURE_PATTERN.test(opening)) return describeClosure(statements, source);
   const designators = listMatches(source, DESIGNATOR_PATTERN);
+  if (/^CONDITIONAL ROUTE.* AVBL AS/.test(source)) return 'conditional routes available at certain times';
   if (designators.length === 0) return undefined;
   if (/^CDR\b.*ESTABLISHED/.test(source))
     return `${nameRoutes(designators).replace('ATS', 'conditional')} established`;

@@ -19,7 +19,7 @@ const CITATION_PATTERN =
   /^\(?(?:REF|REFER|REFERENCE|SEE|BKNZ|(?:UK |MIL )?E?-?AIP|AIRAC|(?:[A-Z]{4} )?(?:AD|ENR|GEN)[ -]?\d|PAGES?)/;
 /** An instruction to whoever keeps the publication. */
 export const FILING_PATTERN =
-  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP AND|DESIGNATED AIRSPACE|AMDT|AIP\W*$)|ASECNA AIP|AIP ASECNA|(?:ALL )?OTHER DATA|THE \w+ VERSION|THIS NOTAM)|^(?:HAND )?AMEND(?:MENT)?\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
+  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP AND|DESIGNATED AIRSPACE|AMDT|AIP\W*$)|ASECNA AIP|AIP ASECNA|(?:ALL )?OTHER DATA|OTHERS REMAIN|THE REST UNCHANGED|THE \w+ VERSION|THIS NOTAM)|^(?:HAND )?AMEND(?:MENT)?\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
 /** Coordinates, tables and page numbers, which do not read as part of a sentence. */
 const UNQUOTABLE_PATTERN =
   /\d{4}[\d.]*[NS](?:\b|\d)|\b[NS] ?\d{4}|\d{6}|\b(?:COLUMN|COL|ROW|PAGES?|ITEM|PARA|TABLE|DATED|AIP|SAYS?|DUE|REF|ACCORDINGLY)\b|\b(?:AD|ENR|GEN)[ -]?\d|\.\.|\?/;
@@ -48,7 +48,9 @@ function skipOpening(first: Token, end: Token): Token {
     return first.next.next.raw === ':' ? first.next.next.next : first.next.next;
   if (first.raw === 'DUE') {
     const separator = findToken(first, end, (token) => isOneOf(token, ', :'));
-    return separator && !/\bCHANGE OF\b/.test(joinSource(first, separator)) ? separator.next : first;
+    return separator && !/\b(?:CHANGE OF|FLW|FOLLOWING)\b/.test(joinSource(first, separator))
+      ? separator.next
+      : first;
   }
   const source = joinSource(first, end);
   if (/^MODIFICATION (?:OF )?(?:\w+ )?AIP\b[^:]*:/.test(source)) return findColon(first, end)?.next ?? first;

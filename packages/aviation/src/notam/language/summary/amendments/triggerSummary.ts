@@ -54,8 +54,8 @@ function findSubjectStart(first: Token): Token {
 }
 
 /** `THIS AIP SUP IS AVBL`, `AIRAC IS POSTED` or `AVBL FM OUR WEBSITE`. */
-function startsAvailability({ raw, next }: Token): boolean {
-  if (raw === 'THIS') return isOneOf(next, 'AIP AIRAC SUP');
+function startsAvailability({ raw, previous, next }: Token): boolean {
+  if (raw === 'THIS') return isOneOf(next, 'AIP AIRAC SUP') && !hasClass(previous, WordClass.Function);
   if (raw === 'AVBL') return next.next.next.raw === 'WEBSITE';
   return next.raw === 'IS' && next.next.raw === 'POSTED';
 }
