@@ -36,6 +36,7 @@ export const CALENDAR_READINGS: ReadingTable = {
   ],
   EST: [
     { text: 'estimated', after: 'UTC WIND INFO' },
+    { text: 'estimated', before: 'ASCENT DURATION TIME HGT ALT' },
     { text: 'EST', when: ({ previous }) => !hasDigits(previous) },
   ],
   // MAR is also the Spanish for "sea" and the French for "Tuesday".

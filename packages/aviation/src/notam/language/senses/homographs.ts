@@ -1,6 +1,6 @@
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
-import { endsPhrase, isBearing, isModifier, precedesDigits, startsPhrase } from './context';
+import { endsPhrase, isBearing, isDistance, isModifier, precedesDigits, startsPhrase } from './context';
 import type { Reading, ReadingTable } from './readings';
 
 /** `AD 2.8` and `AIP AD` name a part of the AIP. */
@@ -63,7 +63,13 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   APN: [{ text: '', before: 'APRON' }],
   APP: [{ text: 'APP', when: ({ next }) => next.shape === 'number' && next.raw.length < 3 }],
   AR: [{ text: 'AR', after: 'RNP' }],
-  ASR: [{ text: 'antenna registration', after: '(', when: ({ next }) => next.raw !== ')' }],
+  ASR: [
+    {
+      text: 'antenna registration',
+      after: '(',
+      when: ({ next }) => hasDigits(next) || next.raw === 'UNKNOWN',
+    },
+  ],
   BA: [{ text: 'BA', when: ({ next }) => !isOneOf(next, 'GOOD MEDIUM POOR NIL') }],
   BC: [{ text: 'back course', after: 'LOC DME' }],
   // The name of the Italian low flying zones.
@@ -93,6 +99,9 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   DEL: [{ text: 'delete', after: ',', when: ({ next }) => next.lexeme.form === 'word' }],
   DER: [{ text: 'der', after: 'AUF AN VON VAN' }],
   DES: [{ text: 'descent', before: 'TO GRADIENT' }],
+  DISP: [
+    { text: 'DISP', when: ({ next }) => !hasClass(next, WordClass.RunwayLabel) && !isOneOf(next, 'BY TO') },
+  ],
   EN: [readPrefix('en', 'ROUTE RTE')],
   ENR: [
     { text: 'ENR', after: 'AIP AND -' },
@@ -127,7 +136,13 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'location' },
   ],
   // `ILS OR LOC Z` names a procedure.
-  LOC: [{ text: 'LOC', after: 'OR - /' }, { text: 'LOC', before: '- / V W X Y Z' }, { text: 'localiser' }],
+  LOC: [
+    { text: 'LOC', after: 'OR - /' },
+    { text: 'LOC', before: '- / V W X Y Z' },
+    // Some offices write LOC for "located".
+    { text: 'LOC', when: ({ next }) => isOneOf(next, 'AT IN WI') || isDistance(next) },
+    { text: 'localiser' },
+  ],
   LONG: [
     { text: 'longitude', when: ({ previous }) => previous.raw === 'LAT' || previous.previous.raw === 'LAT' },
   ],
@@ -142,6 +157,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   NAV: [{ text: 'NAV', before: 'CANADA' }],
   NO: [{ text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) }],
   NR: [{ text: 'not reported', when: isMissingValue }],
+  NXT: [{ text: 'following', before: 'GEO COORD COORDS COORDINATES CHARACTERISTICS AREAS POINTS :' }],
   OBS: [
     { text: 'obstacle', before: 'LGT LGTS LIGHT LIGHTS LIGHTING CRANE ERECTED' },
     { text: 'obstacle', after: 'PERM TEMP TEMPO EXISTING NEW' },

@@ -6,7 +6,7 @@ import type { Reading, ReadingTable } from './readings';
 const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES
   FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN
   SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND SUCH OPR AGAINST REFLECT BOOK CONSTITUTE CONSTITUTES SET KEEP
-  ISSUE INDICATE FOLLOW CONDUCT EXECUTE ENSURE PRESENT BECOME REMAINS UPON INSIDE OUTSIDE`;
+  ISSUE INDICATE FOLLOW CONDUCT EXECUTE ENSURE PRESENT BECOME REMAINS DISPLAY PREVENT COMMENCE MEANS ONTO UPTO BEHIND UPON INSIDE OUTSIDE`;
 /** The words that follow an article and hardly ever a designator. */
 const ARTICLE_FOLLOWERS = `NEW FEW MINIMUM MAXIMUM VALID CIRCLE RADIUS STRAIGHT POLYGON DAY WEEK MONTH YEAR SEPARATE SPECIAL
   TEMPORARY RESULT PORTION DISTANCE HEIGHT`;
@@ -38,7 +38,8 @@ function isCompassPoint({ previous, next }: Token): boolean {
   if (next.isAttached && next.shape === 'symbol' && next.raw !== ')') return false;
   if (isDistance(previous) || isOneOf(next, SIDE_NOUNS)) return true;
   if (hasClass(previous, WordClass.Closed)) return hasDigits(next);
-  return previous.raw !== 'AND' && isDistance(next) && hasClass(next.next, WordClass.Closed);
+  if (!isDistance(next) || previous.raw === 'AND') return false;
+  return hasClass(next.next, WordClass.Closed) || next.next.raw === 'WIP';
 }
 
 function readCompassPoint(text: string): Reading {

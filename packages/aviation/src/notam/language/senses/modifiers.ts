@@ -86,6 +86,11 @@ export const MODIFIER_READINGS: ReadingTable = {
   ],
   TEMPO: [TEMPORARILY],
   VCY: [
+    {
+      text: 'in the vicinity',
+      before: 'OF',
+      when: ({ previous }) => !hasClass(previous, WordClass.Function | WordClass.Direction),
+    },
     { text: 'vicinity of', after: 'IN THE WI', when: precedesPlace },
     {
       text: 'in the vicinity of',

@@ -39,8 +39,9 @@ function findPhraseLead(noun: Token): Token {
 /** `ALL IFR DEP`, `PROC ARE` or `2 DEP PER HR`. */
 function isPlural(token: Token): boolean {
   const { next } = token;
+  if (hasDigits(next)) return false;
   if (precedesPluralVerb(token)) return true;
-  if (isModifier(token) || hasDigits(next) || (next.isAttached && isOneOf(next, '- / ('))) return false;
+  if (isModifier(token) || (next.isAttached && isOneOf(next, '- / ('))) return false;
   const lead = findPhraseLead(token);
   // `ALPHA TWO DEP` names one procedure.
   const isProcedureName =
@@ -93,6 +94,17 @@ function describesMeasure(token: Token): boolean {
   return !hasDigits(next) || isOneOf(previous.previous, SURFACE_TREATMENTS);
 }
 
+/** `150FT GND`, but not the lower limit in `RADIUS 500M GND-900FT`. */
+function isHeightDatum({ previous, next, lineBreakCount }: Token): boolean {
+  return (
+    lineBreakCount === 0 &&
+    /^[\d.]*(?:FT|M)$/.test(previous.raw) &&
+    !isOneOf(next, '- TO UP') &&
+    previous.previous.raw !== 'RADIUS' &&
+    previous.previous.previous.raw !== 'RADIUS'
+  );
+}
+
 /** Lists the readings of a countable noun, whose contraction is the same in the singular and the plural. */
 export function pluralize(plural: string): Reading[] {
   return [{ text: plural, when: isPlural }];
@@ -110,6 +122,7 @@ export const NOUN_READINGS: ReadingTable = {
     ...pluralize('altitudes'),
   ],
   APCH: pluralize('approaches'),
+  ATTN: [{ text: 'attended', before: 'HR HRS HOURS' }],
   AWY: pluralize('airways'),
   BLDG: pluralize('buildings'),
   COND: [
@@ -124,6 +137,7 @@ export const NOUN_READINGS: ReadingTable = {
   FAC: pluralize('facilities'),
   FLT: pluralizeTraffic('flights'),
   FREQ: pluralize('frequencies'),
+  GND: [{ text: 'above ground', when: isHeightDatum }],
   HEL: [
     { text: 'helicopters', after: 'OF', when: (token) => !isModifier(token) },
     ...pluralizeTraffic('helicopters'),
@@ -136,7 +150,8 @@ export const NOUN_READINGS: ReadingTable = {
   ],
   LEN: [{ text: 'long', when: describesMeasure }],
   LGT: [
-    { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC' },
+    { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC = DAY NIL' },
+    { text: 'lighting', after: 'OTHER AD' },
     { text: 'lighting', before: ':', when: ({ previous }) => previous.raw !== 'OBST' },
     { text: 'lighted', after: 'NOT IS ARE BE' },
     { text: 'lighted', before: 'AT', when: ({ next }) => isOneOf(next.next, 'NGT NIGHT') },
@@ -148,6 +163,7 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'lights', when: isLightRow },
     ...pluralize('lights'),
   ],
+  LVP: [{ text: 'low-visibility', before: 'PROC PROCEDURE PROCEDURES OPS OPERATIONS COND CONDITIONS' }],
   OBST: pluralize('obstacles'),
   PPR: [
     { text: 'prior permission', when: isPermission },

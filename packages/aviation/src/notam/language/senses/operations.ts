@@ -9,7 +9,8 @@ const ACTIVITY_KINDS = `BIRD BIRDS WILDLIFE WATERFOWL ANIMAL MIL MILITARY UA UAS
   VEHICLE VEHICLES SYSTEM SYSTEMS UNMANNED VOLCANIC VOLCANO PJE PARACHUTE PARAJUMP GLD GLIDER GLIDERS PARAGLIDER
   PARAMOTOR MICROLIGHT ULTRALIGHT AEROMODEL MODEL KITE HEL HELICOPTER BALLOON BALLOONS ROCKET LAUNCH LASER FIREWORK
   FIREWORKS PYROTECHNIC FRNG BURN FLY FLT FLIGHT AIR AERIAL AEROBATIC AEROBATICS ACROBATIC SPORT SPORTS SURVEY TRG
-  CONST CONSTRUCTION MAINT CRANE DEFENCE RESPONSE REAL ACTUAL TIME SPECIAL INTENSE INCREASED OTHER ABV`;
+  CONST CONSTRUCTION MAINT CRANE DEFENCE RESPONSE REAL ACTUAL TIME SPECIAL INTENSE INCREASED OTHER ABV
+  BAT BATS DRG DURING CHECK`;
 const HOURS = 'HR HRS HOURS HOUR TIME TIMES';
 
 function precedesYear({ next }: Token): boolean {
@@ -52,7 +53,7 @@ const OPERATE: Reading[] = inflect(
     { text: 'operating', before: HOURS },
     {
       text: 'operational',
-      before: 'REASON REASONS RQMNTS REQUIREMENT REQUIREMENTS RESTRICTIONS NEEDS STATUS BUT',
+      before: 'REASON REASONS RQMNTS REQUIREMENT REQUIREMENTS RESTRICTIONS CONSTRAINTS NEEDS STATUS BUT',
     },
     { text: 'operational', after: 'YET FULLY NON REMAIN REMAINS' },
     {
@@ -61,7 +62,7 @@ const OPERATE: Reading[] = inflect(
       when: (token) => !isModifier(token),
     },
     { text: 'operation', before: 'WILL', when: ({ next }) => next.next.raw === 'TAKE' },
-    { text: 'operators', after: 'ALL PRIVATE SKED AIRLINE', when: (token) => !isModifier(token) },
+    { text: 'operators', after: 'ALL PRIVATE SKED AIRLINE BASED', when: (token) => !isModifier(token) },
     { text: 'operators', after: 'ACFT', before: 'AND' },
     { text: 'operator', before: 'CTC CONTACT TEL MUST SHALL SHOULD WILL' },
     { text: 'operator', before: ':', when: startsPhrase },
@@ -99,15 +100,24 @@ export const OPERATION_READINGS: ReadingTable = {
     { text: 'activation', before: 'OF', when: startsPhrase },
     { text: 'activities', before: 'ARE' },
     { text: 'activity', after: ACTIVITY_KINDS },
-    { text: 'activity', before: 'INCREASED INCREASES ANNOUNCED TAKING KNOWN INPR INFO INFORMATION PERIOD' },
+    {
+      text: 'activity',
+      before: 'INCREASED INCREASES ANNOUNCED TAKING KNOWN INPR INFO INFORMATION PERIOD TIMINGS HR',
+    },
     { text: 'activity', before: 'SUBJ SUBJECT', when: ({ previous }) => !hasDigits(previous) },
     { text: 'activity', before: 'IN', when: ({ next }) => next.next.raw === 'PROGRESS' },
     { text: 'activity', when: followsGerund },
+    { text: 'activity', when: ({ previous }) => isOneOf(previous.previous, 'DRG DURING') },
+    { text: 'activity', when: (token) => startsPhrase(token) && token.next.raw === 'COORDINATED' },
     { text: 'activity', after: 'THIS THE OF', when: ({ next }) => !isOneOf(next, 'AREA AREAS AIRSPACE RWY') },
   ]),
   OPER: OPERATE,
   OPR: OPERATE,
-  OPS: [{ text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) }],
+  OPS: [
+    { text: 'operating', before: HOURS },
+    { text: 'operation', after: 'IN INTO', when: endsPhrase },
+    { text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) },
+  ],
   // `UA/A 451` names an upper and a lower airway.
   UA: [{ text: 'UA', before: '/', when: ({ next }) => next.next.raw === 'A' }, UNMANNED_ACTIVITY],
   UAS: [UNMANNED_ACTIVITY],

@@ -50,6 +50,8 @@ describe('modifiers', () => {
     ['CHART WITHDRAWN TEMPO DUE SURVEY', 'Chart withdrawn temporarily due to survey'],
     ['HOLE ADJ TWY K', 'Hole adjacent to taxiway K'],
     ['GEESE VCY RWY 09', 'Geese in the vicinity of runway 09'],
+    ['MAST 150FT GND', 'Mast 150 ft above ground'],
+    ['LVP PROC SUSPENDED', 'Low-visibility procedure suspended'],
     ['TRENCH 2M WID', 'Trench 2 m wide'],
   ]);
 });

@@ -1,2 +1,2 @@
-export { endsPhrase, followsBe, isBearing, isExceptionNotice, isVerbPosition } from './context';
+export { isBearing, isExceptionNotice } from './context';
 export type { SenseRule } from './senseRules';

@@ -180,7 +180,7 @@ export const VERB_READINGS: ReadingTable = {
   INSTL: inflect({ verb: 'install', participle: 'installed', noun: 'installation' }, [
     { text: 'installation', when: endsReason },
   ]),
-  INTRP: inflect({ verb: 'interrupt', participle: 'interrupted', noun: 'interruption' }),
+  INTRP: inflect({ verb: 'interrupt', participle: 'interrupted', other: 'interruption' }),
   MNT: inflect(
     {
       verb: 'monitor',
