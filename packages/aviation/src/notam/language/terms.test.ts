@@ -72,7 +72,7 @@ describe('small words', () => {
     ['TWY A CLSD MAINT', 'Taxiway A closed for maintenance'],
     ['MAST 90FT AGL 400FT AMSL', 'Mast 90 ft above ground level, 400 ft above mean sea level'],
     ['AD AP RVR ALL U/S', 'Aerodrome: all RVR unserviceable'],
-    ['WINDCONE FOR RWY 07 LGT U/S', 'Windcone for runway 07: lights unserviceable'],
+    ['WINDCONE FOR RWY 07 LGT U/S', 'Windcone for runway 07: light unserviceable'],
     [
       'OBST CRANE 4811N01133E (.5NM N XYZ) 420FT (150FT AGL) LGTD NOT FLAGGED',
       'Obstacle: crane 48°11′N 011°33′E (0.5 NM north of XYZ), elevation 420 ft (150 ft above ground level), lighted, not flagged',

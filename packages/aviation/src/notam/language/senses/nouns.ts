@@ -52,6 +52,14 @@ function isPlural(token: Token): boolean {
   );
 }
 
+/** `3 LIT OBST`, but not `STAND 3 OBST`. */
+function isCounted(token: Token): boolean {
+  if (isModifier(token) || hasDigits(token.next)) return false;
+  const count = findPhraseLead(token);
+  const opensPhrase = count.previous.shape === 'boundary' || isOneOf(count.previous, ', OF BY TO');
+  return opensPhrase && /^(?:[2-9]|[1-9]\d)$/.test(count.raw) && count.role !== 'identifier';
+}
+
 /** Whether `token` names a class of traffic, as in `EXC MIL FLT` or `FOR HEL ONLY`. */
 function isTrafficClass(token: Token): boolean {
   const { previous, next } = token;
@@ -76,7 +84,8 @@ function isLightRow({ previous, next }: Token): boolean {
   if (kind.raw === 'LINE') return isOneOf(kind.previous, 'CENTRE CENTER');
   if (kind.role !== 'identifier') return isOneOf(kind, LIGHT_ROWS);
   const label = kind.previous.raw === '/' ? kind.previous.previous.previous : kind.previous;
-  return hasClass(label, WordClass.RunwayLabel | WordClass.TaxiwayLabel);
+  // In `SIGN FOR RWY 09 LGT`, the light is that of the sign.
+  return hasClass(label, WordClass.RunwayLabel | WordClass.TaxiwayLabel) && label.previous.raw !== 'FOR';
 }
 
 /** Whether `PPR` is the permission itself, as in `WITH 24HR PPR` or `PPR MUST BE`. */
@@ -164,7 +173,7 @@ export const NOUN_READINGS: ReadingTable = {
     ...pluralize('lights'),
   ],
   LVP: [{ text: 'low-visibility', before: 'PROC PROCEDURE PROCEDURES OPS OPERATIONS COND CONDITIONS' }],
-  OBST: pluralize('obstacles'),
+  OBST: [{ text: 'obstacles', when: isCounted }, ...pluralize('obstacles')],
   PPR: [
     { text: 'prior permission', when: isPermission },
     {

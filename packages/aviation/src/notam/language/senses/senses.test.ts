@@ -39,6 +39,7 @@ describe('number', () => {
     ['ALL ASSOCIATED PROC SUSPENDED', 'All associated procedures suspended'],
     ['CLSD EXC MIL FLT', 'Closed except military flights'],
     ['CLSD AFTER THE LAST MIL FLT', 'Closed after the last military flight'],
+    ['PRESENCE OF 3 LIT OBST', 'Presence of 3 lit obstacles'],
     ['TWY K LGT U/S', 'Taxiway K lights unserviceable'],
     ['OBST LGT U/S', 'Obstacle light unserviceable'],
   ]);
