@@ -1,19 +1,18 @@
-import { findToken } from '../clauses';
 import { summarizeActivity } from './airspace/activitySummary';
 import { summarizeAdvisory } from './airspace/advisorySummary';
 import { summarizeArea, summarizeCodedArea } from './airspace/areaSummary';
-import { summarizeClosedAirspace } from './airspace/closedAirspace';
+import { summarizeClosedAirspace, summarizeOverflight } from './airspace/closedAirspace';
 import { summarizeControlledAirspace } from './airspace/controlledAirspace';
-import { EXEMPTION_SUFFIX } from './airspace/facts';
+import { describeExemption, EXEMPTION_SUFFIX, findFact } from './airspace/facts';
 import { summarizeAreaOutage, summarizeFlightRestriction } from './airspace/faaAirspace';
-import { describeExtent, describeVerticalRange } from './airspace/location';
-import { type AirspaceNotice, isPosition, readAirspaceNotice } from './airspace/notice';
+import { describeVerticalRange } from './airspace/location';
+import { type AirspaceNotice, readAirspaceNotice } from './airspace/notice';
 import { summarizeVolcano } from './airspace/volcanoSummary';
 import { summarizeStatement } from './statementSummary';
 import type { SummarySource } from './types';
 
-/** A ban that, without the geometry after it, would seem to apply everywhere. */
-const UNBOUNDED_BAN_PATTERN = /(?:prohibited|forbidden|restricted|closed)(?= \(with exceptions\)$|$)/;
+/** A line that already names an exemption or ends with a remark. */
+const QUALIFIED_PATTERN = /except|unless|not affected|\)$/;
 
 function composeSummary(notice: AirspaceNotice): string | undefined {
   return (
@@ -27,11 +26,12 @@ function composeSummary(notice: AirspaceNotice): string | undefined {
   );
 }
 
-function summarizeByStatement(source: SummarySource, notice: AirspaceNotice): string {
+/** Returns the first statement, with the exemptions from a ban that later statements make. */
+function summarizeByStatement(source: SummarySource, { facts, end }: AirspaceNotice): string {
   const summary = summarizeStatement(source);
-  if (!UNBOUNDED_BAN_PATTERN.test(summary) || !findToken(notice.start, notice.end, isPosition))
-    return summary;
-  return summary.replace(UNBOUNDED_BAN_PATTERN, `$&${describeExtent(notice)}`);
+  const hidesExemption =
+    findFact(facts, 'condition', end)?.label === 'ban' && !QUALIFIED_PATTERN.test(summary);
+  return hidesExemption ? summary + describeExemption(facts) : summary;
 }
 
 /** Composes the summary from the parts that the text names, and falls back to its first statement. */
@@ -39,7 +39,7 @@ export function summarizeAirspace(source: SummarySource): string {
   const restriction = summarizeFlightRestriction(source.first);
   if (restriction) return restriction;
   const notice = readAirspaceNotice(source);
-  const closure = summarizeClosedAirspace(notice);
+  const closure = summarizeClosedAirspace(notice) ?? summarizeOverflight(notice);
   if (closure) return closure;
   const summary = composeSummary(notice);
   if (!summary) return summarizeByStatement(source, notice);

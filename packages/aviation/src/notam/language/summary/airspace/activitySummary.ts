@@ -1,17 +1,18 @@
 import { findToken } from '../../clauses';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import { describeChange, describeRouteEffect } from './effects';
 import { type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
-import { Q_SUBJECT_LABELS, UNMANNED_ACTIVITY } from './keywords';
+import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, UNMANNED_ACTIVITY } from './keywords';
 import { describePlace, describeRadius } from './location';
 import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
 
 const MAX_SUBJECT_TOKEN_COUNT = 12;
-
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
-const ENDED_STATES = ['withdrawn', 'cancelled', 'suspended', 'deactivated'];
+/** An event can take place, but a balloon cannot. */
+const EVENT_PATTERN =
+  /(?:ing|activit(?:y|ies)|exercises?|flights?|display|show|survey|launch|operations|check|work)$/i;
 
 function startsTakePlace({ raw, next }: Token): boolean {
   return (raw === 'WILL' && next.raw === 'TAKE') || (raw === 'TAKING' && next.raw === 'PLACE');
@@ -19,7 +20,7 @@ function startsTakePlace({ raw, next }: Token): boolean {
 
 function endsSubject(token: Token): boolean {
   if (token === BOUNDARY || token.gap === '\n' || startsTakePlace(token)) return true;
-  return isOneOf(token, 'WI WITHIN AT OVER INPR : .');
+  return isOneOf(token, 'WI WITHIN AT OVER INPR SUBJ : .');
 }
 
 function isSubjectPart(token: Token): boolean {
@@ -38,10 +39,11 @@ function readSubject(start: Token): string | undefined {
   );
   if (!end || !endsSubject(end) || start.shape !== 'word' || !isSubjectPart(start)) return undefined;
   if (end.previous.shape === 'symbol' || hasClass(end.previous, WordClass.Function)) return undefined;
-  if (startsTakePlace(end)) return `${joinText(start, end)} will take place`;
+  const subject = joinText(start, end);
+  if (startsTakePlace(end)) return EVENT_PATTERN.test(subject) ? `${subject} will take place` : subject;
   // Without the verb, a phrase with a name may be the place or the operator, and one word says too little.
   const hasName = findToken(start, end, ({ role }) => role !== 'text' && role !== 'term');
-  return hasName || end === start.next ? undefined : joinText(start, end);
+  return hasName || end === start.next ? undefined : subject;
 }
 
 /** Lists the activities that the opening statement names before its area, or else the first one after those words. */
@@ -73,9 +75,7 @@ function describeActivities(notice: AirspaceNotice, labels: readonly string[]): 
   if (labels.includes(UNMANNED_ACTIVITY)) return describeUnmannedActivity(notice);
   // Offices code an unusual activity loosely, so an English text that names one is better quoted.
   const isCodeUsable = notice.isForeign || !findToken(notice.start, notice.end, isEnglishWord);
-  return (
-    labels[0] ?? (isCodeUsable && notice.qSubject[0] === 'W' ? Q_SUBJECT_LABELS[notice.qSubject] : undefined)
-  );
+  return labels[0] ?? (isCodeUsable ? ACTIVITIES_BY_Q_SUBJECT[notice.qSubject] : undefined);
 }
 
 /** Returns the first state of the opening statement that changes or ends the activity. */
@@ -101,31 +101,39 @@ function endsRestricted(facts: readonly Fact[]): boolean {
   return facts.some(({ label, end }) => label === 'restriction' && (end === BOUNDARY || isOneOf(end, '. (')));
 }
 
+/** Whether the Q code, the FAA keyword or the verb announces an activity. */
+function announcesActivity({ start, end, facts, qSubject, qCondition, codedKind }: AirspaceNotice): boolean {
+  if (qSubject.startsWith('W') || findToken(start, end, startsTakePlace)) return true;
+  if (start.raw === 'AIRSPACE') return qSubject === '' || codedKind !== undefined;
+  const isReservation = codedKind !== undefined && (qCondition === 'CA' || qCondition === 'LW');
+  return isReservation && findFact(facts, 'activity', end) !== undefined;
+}
+
+/** Unmanned aircraft have many names and asides, which one wording replaces. */
+function isAboutUnmannedAircraft({ start, end, facts, qSubject }: AirspaceNotice): boolean {
+  const subjectEnd = qSubject === 'WU' ? end : (findToken(start, end, startsTakePlace) ?? end);
+  return facts.some(({ label, first }) => label === UNMANNED_ACTIVITY && precedes(first, subjectEnd));
+}
+
+function describeActivityChange(activity: string, { label }: Fact, notice: AirspaceNotice): string {
+  if (label === 'changed') return describeChange(activity, notice);
+  return label === 'withdrawn' ? `${activity} site withdrawn` : `${activity} ${label}`;
+}
+
+function describeEffect(notice: AirspaceNotice): string {
+  const isRestricted = hasLabel(notice.facts, 'ban') || endsRestricted(notice.facts);
+  return describeRouteEffect(notice) || (isRestricted ? ', with flight restrictions' : '');
+}
+
 /** Names the activity of a navigation warning and its place. */
 export function summarizeActivity(notice: AirspaceNotice): string | undefined {
-  const { start, end, facts, qSubject, qCondition, isForeign } = notice;
-  const hasKeyword = start.raw === 'AIRSPACE';
-  const isWarning = qSubject[0] === 'W' || hasKeyword || findToken(start, end, startsTakePlace) !== undefined;
-  const isAreaActivity =
-    qSubject[0] === 'R' && /CA|LW/.test(qCondition) && findFact(facts, 'activity', end) !== undefined;
-  if ((!isWarning && !isAreaActivity) || (!isForeign && isRule(notice))) return undefined;
-  const labels = listActivities(notice);
-  const activity = describeActivities(notice, labels);
+  const { start, qSubject, isForeign } = notice;
+  if (!announcesActivity(notice) || (!isForeign && isRule(notice))) return undefined;
+  const activity = describeActivities(notice, listActivities(notice));
   const change = findChange(notice);
-  if (change && activity) {
-    return change.label === 'changed' ? describeChange(activity, notice) : `${activity} ${change.label}`;
-  }
-  const subjectStart = hasKeyword ? start.next : start;
-  const isUnmanned =
-    labels.includes(UNMANNED_ACTIVITY) &&
-    (qSubject === 'WU' ||
-      findFact(facts, 'activity', findToken(start, end, startsTakePlace) ?? end) !== undefined);
-  const isComposed = isForeign || isUnmanned || hasDigits(subjectStart);
-  const reserved = activity && qSubject === 'RA' ? `airspace reserved for ${activity}` : activity;
-  const subject = (isComposed ? undefined : readSubject(subjectStart)) ?? reserved;
-  if (!subject) return undefined;
-  const effect =
-    describeRouteEffect(notice) ||
-    (hasLabel(facts, 'ban') || endsRestricted(facts) ? ', with flight restrictions' : '');
-  return subject + (describePlace(notice) || describeRadius(start)) + effect;
+  if (change && activity) return describeActivityChange(activity, change, notice);
+  const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
+  const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
+  const subject = quoted ?? (activity && qSubject === 'RA' ? `airspace reserved for ${activity}` : activity);
+  return subject && subject + (describePlace(notice) || describeRadius(start)) + describeEffect(notice);
 }

@@ -18,6 +18,20 @@ const SANCTIONED_STATES: Readonly<Record<string, string>> = {
   Belarusian: 'BELARUS BELARUSIAN BELARUSSIAN',
 };
 
+/** A topic applies when the text has one word of each of its lists before `MAX_TOPIC_OFFSET`. */
+const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
+  {
+    wordLists: ['QUOTE', 'RUSSIAN', 'UKRAINE', 'SAFETY'],
+    text: 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only',
+  },
+  { wordLists: ['TOS', 'FLW FOLLOWING'], text: 'Traffic orientation scheme: routes to be filed' },
+  {
+    wordLists: ['CRISIS CONFLICT', 'CARRIERS OPERATORS', 'ADVISED RECOMMENDED'],
+    text: 'Conflict zone warning for operators',
+  },
+];
+const MAX_TOPIC_OFFSET = 600;
+
 function describeAnyExemption(facts: readonly Fact[]): string {
   return hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : '';
 }
@@ -146,9 +160,19 @@ function summarizeOperatorAdvice({ start, clauses, facts }: AirspaceNotice): str
   return `${nationality} operators ${advice}${regions}${exemption}`;
 }
 
+function findTopic({ start }: AirspaceNotice): string | undefined {
+  const end = findToken(start, BOUNDARY, ({ offset }) => offset > MAX_TOPIC_OFFSET) ?? BOUNDARY;
+  return TOPICS.find(({ wordLists }) => wordLists.every((words) => containsWord(start, words, end)))?.text;
+}
+
 /** Summarises the long legal texts on sanctions and conflict zones, whose first statement never fits one line. */
 export function summarizeAdvisory(notice: AirspaceNotice): string | undefined {
   const { start, qSubject } = notice;
   if (start.raw !== 'SECURITY' && !ADVISORY_Q_SUBJECTS.includes(qSubject)) return undefined;
-  return summarizeCountermeasure(notice) ?? summarizeSanction(notice) ?? summarizeOperatorAdvice(notice);
+  return (
+    summarizeCountermeasure(notice) ??
+    summarizeSanction(notice) ??
+    summarizeOperatorAdvice(notice) ??
+    findTopic(notice)
+  );
 }

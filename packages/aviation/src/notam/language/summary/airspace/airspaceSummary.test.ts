@@ -12,7 +12,9 @@ describe('area summary', () => {
     ['AIRSPACE OTTER LOW MOA ACT', 'QRMCA', 'Military operations area Otter Low activated'],
     ['LF-R999 A ET B ACTIVEES', 'QRRCA', expect.stringMatching(/^Restricted area LF-R999 A\/B activated/)],
     ['RESTRICTED AREAS ACT:\nXXR1A\nXXR1B', 'QRRCA', 'Restricted areas XXR1A and XXR1B activated'],
-    ['R999 ACT DUE TO FRNG', 'QRRCA', 'Restricted area R999 activated for firing activity'],
+    ['R999 ACT DUE TO FRNG', 'QRRCA', 'Restricted area R999 activated due to firing activity'],
+    ['DANGER AREA EGD999 ACT CNL', 'QRDCA', 'Danger area EGD999 cancelled'],
+    ["TEMPO PROHIBITED AREA 'OTTER' WI " + POLYGON, 'QROLP', "Temporary prohibited area 'Otter'"],
     ['DANGER AREA EGD999 NOT ACT', 'QRDCA', 'Danger area EGD999 deactivated'],
     ['DANGER AREA EGD999 UPPER LIMIT RAISED TO FL200', 'QRDCH', 'Danger area EGD999: limits changed'],
     ['JUN 02 0800-1200 DANGER AREA EGD999 ACT', 'QRDCA', 'Danger area EGD999 activated'],
@@ -44,6 +46,7 @@ describe('area summary', () => {
       'QAELC',
       'Airspace closed to VFR flights in a defined area (with exceptions)',
     ],
+    [`OVERFLYING FORBIDDEN WI ${POLYGON}`, 'QROLP', 'Overflight prohibited in a defined area'],
     ['HORAIRES CTR :\nLUN 0800-1200', 'QACAH', expect.stringMatching(/^New operating hours for CTR/)],
   ])('summarizes %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toEqual(expected);
@@ -74,7 +77,7 @@ describe('activity summary', () => {
       'QWPLW',
       'Parachute jumping will take place, with flight restrictions',
     ],
-    ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics withdrawn'],
+    ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics site withdrawn'],
     ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
     [
       'VOLCANO ZORTAN ERUPTING. COLOUR CODE RED.',
@@ -83,6 +86,10 @@ describe('activity summary', () => {
     ],
   ])('summarizes %s', (text, qCode, expected) => {
     expect(summarize(text, qCode).replaceAll('\u00a0', ' ')).toBe(expected);
+  });
+
+  it('accepts a text that is only a heading', () => {
+    expect(summarize('NAVIGATION WARNING.\nNAVIGATION WARNING.', 'QWELW')).not.toBe('');
   });
 
   it('does not report a banned activity as taking place', () => {

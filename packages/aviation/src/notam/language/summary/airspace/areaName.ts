@@ -2,17 +2,21 @@ import { toTitleCase } from '../../lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import { type Fact, precedes } from './facts';
-import { joinList } from './notice';
+import { findNearby, joinList } from './notice';
 
 /** `EGD009B`, `LF-R68`, `SBR 245`, `EN D354`, `OP/R-126`, `W110` or `TRA 38Z`: the first group is the kind. */
 const DESIGNATOR_PATTERN =
-  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|[RDPWM])[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:\/[A-Z]\b)?(?![A-Z\d.]\w)/;
+  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|[RDP]|[WM](?! ))[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:\/[A-Z]\b)?(?![A-Z\d.]\w)/;
 /** Contractions that look like a country prefix and a kind, as in `SUP 12`. */
 const OTHER_LABELS = 'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED';
+/** Consonants only, or a Roman numeral. */
+const UNPRONOUNCEABLE_PATTERN = /^(?:[^AEIOU]+|[IVX]+)$/;
 const MAX_DESIGNATOR_TOKEN_COUNT = 7;
 const MAX_DESIGNATOR_PREFIX_LENGTH = 5;
 const MAX_PART_COUNT = 12;
 const MAX_LISTED_COUNT = 4;
+const MAX_QUOTE_DISTANCE = 4;
+const MAX_QUOTED_TOKEN_COUNT = 7;
 const MAX_NAME_LENGTH = 60;
 
 const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
@@ -27,7 +31,7 @@ const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
 };
 
 /** Words around the name of an area that the composed line says in its own way. */
-const FILLER_WORDS = 'AIRSPACE AREA AREAS ZONE ZONES THE FOLLOWING FLW IS ARE NEW TEMPO TEMPORARY';
+const FILLER_WORDS = 'AIRSPACE AREA AREAS ZONE ZONES THE FOLLOWING FLW IS ARE NEW TEMPO TEMPORARY COMPLETELY';
 
 export interface Designator {
   text: string;
@@ -93,11 +97,12 @@ export function joinDesignators(designators: readonly Designator[]): string {
 }
 
 function isNamePart(token: Token): boolean {
-  if (token.role === 'coordinate' || token.role === 'time' || isOneOf(token, '. : ;')) return false;
+  if (token.role === 'coordinate' || token.role === 'time' || isOneOf(token, '. : ; AIP')) return false;
   if (token.lexeme.form === 'contraction' && token.role === 'term')
     return hasClass(token, WordClass.Direction);
   return (
-    token.raw === 'AND' || !hasClass(token, WordClass.Function | WordClass.Geometry | WordClass.Reference)
+    token.raw === 'AND' ||
+    !hasClass(token, WordClass.Function | WordClass.Geometry | WordClass.Reference | WordClass.Navaid)
   );
 }
 
@@ -105,8 +110,10 @@ function isNamePart(token: Token): boolean {
 function formatNamePart(token: Token): string {
   const { raw, role, text } = token;
   if (raw === 'AND') return 'and';
+  if (raw.length <= 2 && !isOneOf(token, 'DE DU DI DA LA LE EL')) return raw;
   if (role === 'name') return text;
-  const isCode = raw.length <= 4 && (role === 'term' || !/^(?=.*[AEIOU])(?=.*[^IVX])../.test(raw));
+  const isEnclosed = token.previous.raw === '(' && token.next.raw === ')';
+  const isCode = raw.length <= 4 && (role === 'term' || isEnclosed || UNPRONOUNCEABLE_PATTERN.test(raw));
   return hasDigits(token) || isCode ? raw : toTitleCase(raw);
 }
 
@@ -120,15 +127,27 @@ export function readAreaName(first: Token, end: Token, kinds: readonly Fact[]): 
     const kind = kinds.find((fact) => fact.first === token);
     const designator = readDesignator(token);
     const isArticle = token === first && token.raw === 'A';
-    if (!kind && !isArticle && !isOneOf(token, FILLER_WORDS)) {
+    if ((designator ?? !kind) && !isArticle && !isOneOf(token, FILLER_WORDS)) {
       if ((!designator && !isNamePart(token)) || name.length > MAX_NAME_LENGTH) return undefined;
       name += (token.isAttached ? '' : ' ') + (designator?.text ?? formatNamePart(token));
     }
-    token = (kind ?? designator)?.end ?? token.next;
+    token = (designator ?? kind)?.end ?? token.next;
   }
   return name
-    .replace(/\((?:TRA|TSA|'?\s*'?)\)|''/g, '')
+    .replace(/\((?:TRA|'?\s*'?)\)|''/g, '')
     .replace(/^[\s,/-]+|[\s,/-]+$/g, '')
     .replace(/\s+/g, ' ')
     .replace('( ', '(');
+}
+
+/** Returns the name of `ZIT 'SAINT ROCH'`, whose quotation opens a few tokens from `first` on. */
+export function findQuotedName(first: Token): string | undefined {
+  const opening = findNearby(first, MAX_QUOTE_DISTANCE, (token) => token.raw === "'" && !token.isAttached);
+  const closing = opening && findNearby(opening.next, MAX_QUOTED_TOKEN_COUNT, ({ raw }) => raw === "'");
+  if (!closing || (closing.next.isAttached && closing.next.shape === 'word')) return undefined;
+  let name = '';
+  for (let token = opening.next; token !== closing; token = token.next) {
+    name += (token.isAttached ? '' : ' ') + formatNamePart(token);
+  }
+  return `'${name.trim()}'`;
 }

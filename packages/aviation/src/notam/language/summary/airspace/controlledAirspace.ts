@@ -1,5 +1,5 @@
-import { containsWord } from '../../clauses';
-import { isOneOf } from '../../tokens';
+import { containsWord, findToken } from '../../clauses';
+import { isOneOf, type Token } from '../../tokens';
 import { precedes } from './facts';
 import { type AirspaceNotice, findNearby, joinList } from './notice';
 
@@ -8,19 +8,26 @@ const UNITS = ['ATS', 'ATC', 'AFIS', 'TWR'];
 const KINDS = ['CTR', 'MCTR', 'TMA', 'MTMA', 'CTA', 'ATZ', 'RMZ'];
 const MAX_HEADING_TOKEN_COUNT = 11;
 
-/** Summarises the hours or the deactivation of a control zone or area, where the text has no English words for them. */
+function namesHours(token: Token): boolean {
+  return (
+    isOneOf(token, 'HR HRS HOURS SKED HORAIRES HORAIRE HOR GODZINY') && token.previous.shape !== 'number'
+  );
+}
+
+/** Summarises the hours of a control zone or area, and its deactivation in French. */
 export function summarizeControlledAirspace({
   start,
   end,
   facts,
   qSubject,
+  qCondition,
 }: AirspaceNotice): string | undefined {
   if (!Q_SUBJECTS.includes(qSubject)) return undefined;
+  const headingEnd = findToken(start, end, ({ raw }) => raw === ':') ?? end;
   const listNamed = (words: readonly string[]): string =>
-    joinList(words.filter((word) => containsWord(start, word, end)));
-  if (
-    findNearby(start, MAX_HEADING_TOKEN_COUNT, (token) => isOneOf(token, 'HORAIRES HORAIRE HOR GODZINY SKED'))
-  ) {
+    joinList(words.filter((word) => containsWord(start, word, headingEnd)));
+  const hours = findNearby(start, MAX_HEADING_TOKEN_COUNT, namesHours);
+  if (hours && (qCondition === 'AH' || qCondition === 'CA') && !containsWord(start, 'ONLY', end)) {
     const subjects = listNamed([...UNITS, ...KINDS]).replace('TWR', 'tower');
     return subjects ? `new operating hours for ${subjects}` : undefined;
   }

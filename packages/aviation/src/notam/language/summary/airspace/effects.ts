@@ -1,6 +1,8 @@
 import { containsWord } from '../../clauses';
-import { precedes } from './facts';
+import { type Fact, precedes } from './facts';
 import { type AirspaceNotice, joinList } from './notice';
+
+const MAX_OUTAGE_COUNT = 3;
 
 /** The aspects of an area that a change can concern, with the words that name each. */
 const ASPECTS: Readonly<Record<string, string>> = {
@@ -17,8 +19,10 @@ export function describeChange(subject: string, { start, end }: AirspaceNotice):
 
 /** Returns the suffix for a text that closes ATS routes, which is what an airline crew needs from it. */
 export function describeRouteEffect({ clauses, facts }: AirspaceNotice): string {
-  const outage = facts.find(({ label }) => label === 'outage');
-  const clause = outage && clauses.find(({ end }) => precedes(outage.first, end));
-  const isAboutRoutes = clause && containsWord(clause.first, 'RTE RTES ROUTE ROUTES AWY AWYS', outage.first);
-  return isAboutRoutes ? '; some route segments not available' : '';
+  const isAboutRoutes = ({ first }: Fact): boolean => {
+    const clause = clauses.find(({ end }) => precedes(first, end));
+    return clause !== undefined && containsWord(clause.first, 'RTE RTES ROUTE ROUTES AWY AWYS', first);
+  };
+  const outages = facts.filter(({ label }) => label === 'outage').slice(0, MAX_OUTAGE_COUNT);
+  return outages.some(isAboutRoutes) ? '; some route segments not available' : '';
 }

@@ -1,6 +1,7 @@
 import { findToken } from '../../clauses';
 import { findAirspaceHeading } from '../../headings';
-import { BOUNDARY, type Token } from '../../tokens';
+import { BOUNDARY, hasClass, type Token } from '../../tokens';
+import { WordClass } from '../../wordClasses';
 import { describeVerticalRange } from './location';
 import { type AirspaceNotice, joinList, joinText } from './notice';
 
@@ -23,5 +24,8 @@ export function summarizeAreaOutage({ start, end }: AirspaceNotice): string | un
   const statement = joinText(start.next, areaStart);
   const services = statement.endsWith('may not be available') && statement.match(BROADCAST_SERVICE_PATTERN);
   if (services) return `${joinList(services)} may not be available in a defined area`;
-  return statement && statement.length <= MAX_STATEMENT_LENGTH ? `${statement} in a defined area` : undefined;
+  const isOutage = findToken(start, areaStart, (token) =>
+    hasClass(token, WordClass.Outage | WordClass.Negation),
+  );
+  return isOutage && statement.length <= MAX_STATEMENT_LENGTH ? `${statement} in a defined area` : undefined;
 }

@@ -6,11 +6,12 @@ import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice'
 
 const MAX_PLACE_TOKEN_COUNT = 10;
 const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;
+const MAX_IDENTIFIER_LENGTH = 4;
 const LENGTH_PATTERN = /^[\d.]+\s(?:NM|km|m|ft)$/;
 
 function isPlacePart(token: Token): boolean {
   if (token.shape !== 'word') return isOneOf(token, ", - / '");
-  if (token.role === 'name' || hasClass(token, WordClass.Direction)) return true;
+  if (token.role === 'name') return true;
   if (hasClass(token, WordClass.Function)) return isOneOf(token, 'IN OF AND');
   return token.role === 'text' && token.lexeme.form === 'word' && !hasClass(token, WordClass.Geometry);
 }
@@ -21,7 +22,8 @@ export function joinPlaceName(first: Token, end: Token): string {
   for (let token = first; token !== end; token = token.next) {
     const isPlainWord =
       token.role === 'text' && token.shape === 'word' && !hasClass(token, WordClass.Function);
-    name += (name && token.gap && ' ') + (isPlainWord ? toTitleCase(token.raw) : token.text);
+    const isJoined = isOneOf(token.previous, '- /') ? token.previous.isAttached : token.gap === '';
+    name += (name === '' || isJoined ? '' : ' ') + (isPlainWord ? toTitleCase(token.raw) : token.text);
   }
   return name;
 }
@@ -33,7 +35,9 @@ function readPlaceName(first: Token, isEnd: (token: Token) => boolean): string |
   if (end.previous.shape !== 'word' && end !== BOUNDARY) return undefined;
   const isProper =
     findToken(first, end, ({ role }) => role === 'name') && !hasClass(end.previous, WordClass.Function);
-  return isProper ? joinPlaceName(first, end) : undefined;
+  const isIdentifier =
+    first.next === end && first.raw.length <= MAX_IDENTIFIER_LENGTH && first.lexeme.form !== 'name';
+  return isProper && !isIdentifier ? joinPlaceName(first, end) : undefined;
 }
 
 function endsTrailingName(token: Token): boolean {
@@ -160,5 +164,5 @@ export function describeVerticalRange(first: Token): string {
   const top = link.raw === '-' ? link.next : findToken(link, BOUNDARY, hasDigits);
   if (!top || top.shape === 'number' || (bottom.shape !== 'code' && !isOneOf(bottom, 'SFC GND'))) return '';
   const topEnd = isDatum(top.next) ? top.next.next : top.next;
-  return `, ${joinText(bottom, link)} ${link.raw === '-' ? 'to' : 'to below'} ${joinText(top, topEnd)}`;
+  return `, ${joinText(bottom, link).replace(/^[SG]/, (initial) => initial.toLowerCase())} ${link.raw === '-' ? 'to' : 'to below'} ${joinText(top, topEnd)}`;
 }

@@ -3,6 +3,7 @@ import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import type { SummarySource } from '../types';
 import { type Fact, findFacts } from './facts';
+import { KINDS_BY_Q_SUBJECT } from './keywords';
 
 /** The parts of an airspace notice from which its summary is composed. */
 export interface AirspaceNotice {
@@ -12,6 +13,8 @@ export interface AirspaceNotice {
   end: Token;
   clauses: readonly Clause[];
   facts: readonly Fact[];
+  /** The kind of area that the Q code names, if any. */
+  codedKind: string | undefined;
   /** The subject and the condition letters of the Q code, or empty strings. */
   qSubject: string;
   qCondition: string;
@@ -65,13 +68,15 @@ export function readAirspaceNotice({ first, clauses, qCode = '' }: SummarySource
   const opening = clauses.find(
     (clause, index) => index === MAX_PREAMBLE_CLAUSE_COUNT || !isCitation(clause, facts),
   );
-  const start = skipHeading(skipSchedule(opening ? skipListMarker(opening) : first));
+  const statement = skipHeading(skipSchedule(opening ? skipListMarker(opening) : first));
+  const start = statement === BOUNDARY ? first : statement;
   const end = clauses.find((clause) => clause.first.offset > start.offset)?.first ?? BOUNDARY;
   return {
     start,
     end,
     clauses,
     facts,
+    codedKind: KINDS_BY_Q_SUBJECT[qCode.slice(1, 3)],
     qSubject: qCode.slice(1, 3),
     qCondition: qCode.slice(3),
     isForeign: isForeignStatement(start, end),
