@@ -59,6 +59,12 @@ describe('procedure summary', () => {
       'DUE TO VOR FAILURE THE FLW STAR NOT AVBL: BAKOL 1A',
       'STAR BAKOL 1A not available',
     ],
+    [
+      'the condition of an outage',
+      'QPDAU',
+      'FLW SID RWY 09 SUSPENDED WHEN R1 ACT: BAKOL 1A, 1B',
+      'Some SIDs for runway 09 suspended at certain times',
+    ],
   ])('gives %s', (_, qCode, text, expected) => {
     expect(getSummary(text, qCode)).toBe(expected);
   });

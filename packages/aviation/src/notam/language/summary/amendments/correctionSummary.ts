@@ -15,7 +15,7 @@ import {
 import { listDetails, listTopics } from './topics';
 import { joinList, joinSource, lowerInitial } from './wording';
 
-const MAX_OPENING_CLAUSE_COUNT = 4;
+const MAX_OPENING_CLAUSE_COUNT = 5;
 const CORRECTION_PATTERN =
   /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW|BE) READ|READ .{1,60} AS|AMEND AS|READ\b[^]{0,300}\bINSTEAD|INSTEAD OF PUBLISHED|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\b(?:READ|SHOULD BE) ?:|\bAMD$/m;
 

@@ -32,7 +32,7 @@ const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT AUTHORIZED|OTS|U\/S|NOT AVBL)\b/;
 const REMARK_PATTERN =
   /^\(|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
 const NUMERAL_PATTERN = new RegExp(`^${NUMERAL}$`);
-const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?NOTE ?:/;
+const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?(?:PLANVIEW |PROFILE )?NOTE ?:/;
 const REASON_PATTERN = /,? DUE TO .*|, [\w-]+ (?:VOR|TACAN|NDB|DME|LOC|LOM|ILS).*/;
 
 /** The part of a procedure that a sentence rewrites. The first that matches is taken. */
@@ -135,11 +135,11 @@ function describeRestriction(first: Token, end: Token): string {
   const exception = findToken(first, end, (token) => hasClass(token, WordClass.Exception));
   const cut = findToken(first, exception ?? end, startsReason) ?? exception ?? end;
   // A transition has the name of a fix or a navaid, which may be spelled like a word.
-  const transitions = /^([A-Z ,]+TRANSITIONS?)\W* (?:NA|NOT AUTHORIZED)\W*$/.exec(
+  const transitions = /^([A-Z ,]+(?:TRANSITIONS?|DEPARTURES))\W* (?:NA|NOT AUTHORIZED)\W*$/.exec(
     joinSource(first, cut),
   )?.[1];
   const text = transitions
-    ? `${transitions.replace(/\b(?:AND|TRANSITIONS?)\b/g, (word) => word.toLowerCase()).replace(/, ?/g, ', ')} not authorised`
+    ? `${transitions.replace(/\b(?:AND|TRANSITIONS?|DEPARTURES)\b/g, (word) => word.toLowerCase()).replace(/, ?/g, ', ')} not authorised`
     : quoteWords(first, cut)
         .replace(/^(?:departure |arrival )?procedure:? (?=not|runway|take-?off|\w+ required)/, '')
         .replace(/N\/A|not authorized/, 'not authorised');
@@ -228,7 +228,7 @@ export function summarizeFaaProcedure(start: Token): string | undefined {
       source.length > MAX_TITLE_LENGTH ||
       !TITLE_PATTERN.test(source) ||
       OUTAGE_PATTERN.test(source) ||
-      /\b(?:CHANGE|READ|THENCE)\b|: ?\w/.test(source),
+      /\b(?:CHANGE|READ|THENCE|HA[TA]|NOTE|REQUIRED|ALL OTHER)\b|: ?\w/.test(source),
   );
   if (titleCount <= 0) return undefined;
   const titles = sentences.slice(0, titleCount).map(({ source }) => source);

@@ -14,7 +14,7 @@ const APPROACH_PATTERN = new RegExp(
   'g',
 );
 /** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
-const LEFTOVER_PATTERN = new RegExp(`\\b${AID}\\b.{0,14}RWY`);
+const LEFTOVER_PATTERN = new RegExp(`\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET) \\n)`);
 const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTES?) ${RUNWAY}`, 'g');
 /** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
 const ROUTE_NAME_PATTERN = new RegExp(

@@ -22,7 +22,7 @@ import {
 /** The text of these parts is full of altitudes and tracks, so a match hides the details below. */
 const MAIN_PARTS: readonly LabelRule[] = [
   ['minima', /\b(?:MINIMA|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H|DH|RVR|VIS|CIRCLING CAT)\b/],
-  ['missed approach', /\bMISSED AP/],
+  ['missed approach', /\bMISSED AP|\bMAPCH\b/],
   ['climb gradient', /\b(?:PDG|CLIMB GRAD|GRAD\b)/],
   ['minimum altitudes', /\b(?:MOCA|MSA|TAA|MEA|(?:MINIMUM|MNM) (?:\w+ ){0,2}ALT\w*)\b/],
 ];
@@ -44,6 +44,8 @@ const OUTAGES: readonly LabelRule[] = [
 /** Words that confine an outage to a part of the procedure, to some traffic or to some times. */
 const LIMIT_PATTERN =
   /\b(?:LPV|LNAV|CAT|CIRCLING|SEGMENTS?|MINIMA|TRANSITIONS?|HLDG|HOLDING|WHEN|IF|NGT|NIGHT|ONLY|ACFT|AIRCRAFT|BTN|VIA|HUD|MISSED|DURING|USING)\b/;
+const CONDITION_PATTERN =
+  /\b(?:SUSPEND\w+|AVBL|AVAILABLE) (?:WHEN|WHILE|DURING|DRG|AT N\w*T|LORSQUE|QUAND)\b/;
 const LPV_PATTERN = /\(LPV ONLY\)|\bLPV\b(?: MINIMA)?/g;
 /** `GP U/S` names a line of minima, and an unusable radial is a reason. */
 const OTHER_OUTAGE_PATTERN = /\bGP U\/S|\bR-?\d+ UNUSABLE/g;
@@ -74,7 +76,8 @@ function isOnlyAboutLpv(source: string): boolean {
 }
 
 function describeOutage({ text, isNamed }: ProcedureSubject, source: string): string {
-  const outage = (findLabel(source, OUTAGES) ?? 'not available') + describeExceptions(source);
+  const condition = CONDITION_PATTERN.test(source) ? ' at certain times' : '';
+  const outage = (findLabel(source, OUTAGES) ?? 'not available') + condition + describeExceptions(source);
   if (isOnlyAboutLpv(source)) return `${isNamed ? '' : 'some '}${text}: LPV ${outage}`;
   if (!isNamed)
     return `${/^ALL\b/.test(source) && !LIMIT_PATTERN.test(source) ? 'all' : 'some'} ${text} ${outage}`;
