@@ -101,6 +101,7 @@ export function getEndWeight(token: Token): number {
   if (token.shape === 'symbol') return getLastSymbolWeight(token);
   if (hasDigits(token)) return EdgeWeight.Possible;
   if (endsClosingPhrase(token)) return EdgeWeight.Certain;
+  if (token.raw === 'RADIUS' && token.previous.shape === 'code') return EdgeWeight.Possible;
   if (
     hasClass(token, WordClass.UsState) &&
     token.previous.raw === ',' &&
@@ -126,14 +127,25 @@ function isSentenceTail({ raw, lexeme, next }: Token): boolean {
   return next === BOUNDARY || next.raw === '.' || (raw.endsWith('ED') && hasClass(next, WordClass.Function));
 }
 
+/** Whether `token` opens a subject with its verb, such as `UAS OPS WILL`, that the value before it cannot be part of. */
+function isSubjectAfterValue({ previous, next }: Token): boolean {
+  if (!hasDigits(previous) && !isOneOf(previous, ') RADIUS')) return false;
+  return (
+    hasClass(next, WordClass.Auxiliary) || (next.shape === 'word' && hasClass(next.next, WordClass.Auxiliary))
+  );
+}
+
 /** Returns the `EdgeWeight` of `token` as the first of a statement. */
 export function getStartWeight(token: Token): number {
   if (token.shape === 'symbol') return ',.:;()/'.includes(token.raw) ? EdgeWeight.Never : EdgeWeight.Rare;
   if (hasDigits(token)) return EdgeWeight.Neutral;
   if (startsSchedule(token)) return EdgeWeight.Possible;
   if (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') return EdgeWeight.Rare;
+  // After a verb, `THE` opens its object.
+  if (token.raw === 'THE' && token.previous.raw.endsWith('ING')) return EdgeWeight.Rare;
   const weight = (firstWordWeights ??= indexWeights(FIRST_WORD_WEIGHTS)).get(token.raw);
   if (weight !== undefined) return weight;
   if (hasClass(token, WordClass.Function) && token.next.raw !== ':') return EdgeWeight.Never;
-  return isSentenceTail(token) ? EdgeWeight.Rare : EdgeWeight.Neutral;
+  if (isSentenceTail(token)) return EdgeWeight.Rare;
+  return isSubjectAfterValue(token) ? EdgeWeight.Possible : EdgeWeight.Neutral;
 }

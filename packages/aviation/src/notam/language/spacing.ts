@@ -15,11 +15,12 @@ function isSuffixParenthesis({ previous, next }: Token): boolean {
   return form !== 'word' && form !== 'contraction' && previous.raw.length <= 4 && next.raw.length <= 3;
 }
 
-/** The `S` of `AREA(S)` or `PILOT'S`. */
-function isSuffixLetter({ raw, isAttached, previous, next }: Token): boolean {
-  if (raw !== 'S' || !isAttached || !previous.isAttached || previous.previous.raw.length < 3) return false;
-  if (previous.raw === "'") return !next.isAttached || next.raw !== "'";
-  return previous.raw === '(' && next.raw === ')' && previous.previous.shape === 'word';
+/** The `S` of `AREA(S)`. */
+function isPluralSuffix({ raw, previous, next }: Token): boolean {
+  const { form } = previous.previous.lexeme;
+  return (
+    raw === 'S' && previous.isAttached && next.raw === ')' && (form === 'word' || form === 'contraction')
+  );
 }
 
 function omit(token: Token): void {
@@ -90,9 +91,8 @@ function tidyGapAfterSymbol(token: Token): void {
       if (isWrappedCompound(token)) token.gap = '';
       break;
     case '(':
-    case "'":
-      if (previous.raw === '(') token.gap = '';
-      if (isSuffixLetter(token)) {
+      token.gap = '';
+      if (isPluralSuffix(token)) {
         token.text = 's';
         token.role = 'text';
       }
