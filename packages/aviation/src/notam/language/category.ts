@@ -40,7 +40,7 @@ const KEYWORDS: Partial<Record<NotamCategory, string>> = {
   administrative: 'CHECKLIST TRIGGER',
   aerodrome: 'AD AP AERODROME AIRPORT BIRD BIRDS WILDLIFE',
   airspace: `AIRSPACE UAS UAV UA RPAS UNMANNED DRONE PJE FRNG FIRING DANGER TFR MOA FIREWORKS AEROBATIC AEROBATICS
-    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING PARAGLIDER EXERCISE LASER SEARCHLIGHT`,
+    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING PARAGLIDER EXERCISE LASER SEARCHLIGHT OVERFLY OVERFLYING OVERFLIGHT TERRITORY`,
   apron: 'APN APRON RAMP STAND STANDS PRKG GATE',
   communication: 'COM FREQ CPDLC RCO',
   lighting: 'LGT LGTS LIGHT LIGHTS LIGHTING PAPI VASI ALS REIL REDL RCLL MALSR ALSF ABN',
@@ -60,15 +60,27 @@ const KEYWORD_WINDOW = 60;
 
 let keywordCategories: Map<string, NotamCategory> | undefined;
 
-function getKeywordCategory({ raw, role, text, previous }: Token): NotamCategory | undefined {
+/** `STAND 4 RESTRICTED` and `TAXI ROUTE` are not about airspace, and a late `OBSTACLE` is no subject. */
+function isOtherSense(token: Token): boolean {
+  if (isOneOf(token, 'RESTRICTED PROHIBITED RESERVED DANGER'))
+    return !isOneOf(token.next, 'AREA AREAS AIRSPACE ZONE') && !isOneOf(token.next.next, 'LAND ENTER');
+  if (isOneOf(token, 'ROUTE RTE')) return isOneOf(token.previous, 'TAX TAXI TAXIING TOWING');
+  return token.offset > KEYWORD_WINDOW && isOneOf(token, 'OBSTACLE OBSTACLES CRANE');
+}
+
+function getKeywordCategory(token: Token): NotamCategory | undefined {
+  const { raw, role, text, previous } = token;
   keywordCategories ??= new Map(
     Object.entries(KEYWORDS).flatMap(([category, words]) =>
       splitWords(words).map((word) => [word, category as NotamCategory] as const),
     ),
   );
+  const category = role === 'term' || role === 'text' ? keywordCategories.get(raw) : undefined;
+  if (!category) return undefined;
   // In `SIGN FOR ILS RWY 09`, the ILS is not the subject.
-  const isReference = (raw === 'AD' && text === raw) || previous.previous.raw === 'SIGN';
-  return (role === 'term' || role === 'text') && !isReference ? keywordCategories.get(raw) : undefined;
+  const isReference =
+    (raw === 'AD' && text === raw) || previous.previous.raw === 'SIGN' || isOtherSense(token);
+  return isReference ? undefined : category;
 }
 
 function findTextCategory(first: Token): NotamCategory | undefined {

@@ -15,7 +15,7 @@ export interface Qualifiers {
 /** Bounds each look-around, which keeps the time linear in a clause of any length. */
 export const MAX_LOOKAROUND = 60;
 export const REASON_WORDS =
-  'MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION REPAIR REPAIRS INSPECTION RESURFACING SNOW PARKING';
+  'MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION REPAIR REPAIRS INSPECTION RESURFACING SNOW PARKING SEALING PAINTING PAVING MOWING SWEEPING';
 const CONDITION_WORDS = 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE';
 const MINOR_TRAFFIC_WORDS = `WINGSPAN VFR TRG TRAINING VISITING HEL HELICOPTER HELICOPTERS MIL MILITARY GA GLIDERS ULM TAX TAXIING
   DIVERSION DIVERSIONS ALTN RALT`;
@@ -58,6 +58,12 @@ function namesSomeTraffic({ next }: Token): boolean {
   );
 }
 
+/** The `AVBL` of `CLSD, AVBL FOR TAXI`, which states an exception. */
+export function isAvailability(token: Token): boolean {
+  if (!isOneOf(token, 'AVBL AVAILABLE')) return false;
+  return hasClass(token.previous, WordClass.Closed) || isOneOf(token.previous, ', - BUT ONLY WIP MAINT');
+}
+
 /** `AS ALTN` or `AS AN ALTERNATE`. */
 function isAlternateUse({ raw, next }: Token): boolean {
   return (
@@ -78,7 +84,9 @@ export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: bo
     if (hasClass(token, WordClass.Exception)) return { condition: token, ...qualifiers };
     if (hasClass(token, WordClass.Closed | WordClass.Reference) || isOneOf(token, ': VALIDITY')) break;
     if (qualifiers.condition) continue;
-    isInReason ||= token.raw === 'DUE' || isOneOf(token, REASON_WORDS);
+    if (isAvailability(token)) return { ...qualifiers, condition: token };
+    // In `CLSD, NOT AVBL AS TWY BTN A AND B`, the rest belongs to the second predicate.
+    isInReason ||= isOneOf(token, 'DUE NOT') || isOneOf(token, REASON_WORDS);
     if (isInReason) {
       if (isOneOf(token, 'WHEN IF')) qualifiers.condition = token;
     } else if (isSectionMarker(token)) {

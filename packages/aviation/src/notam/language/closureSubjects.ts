@@ -129,6 +129,7 @@ export function isPrefixOf(mention: Mention, nextSubject: Mention | undefined): 
   if (mention.designators.length > 0 || !nextSubject) return false;
   const { next } = mention.last;
   if (next === nextSubject.first) return true;
-  const isSeparated = isOneOf(nextSubject.first.previous, '- : ,');
-  return mention.facility === 'aerodrome' && isSeparated && !isOneOf(next, CONJUNCTIONS);
+  if (mention.facility !== 'aerodrome' || !isOneOf(nextSubject.first.previous, '- : ,')) return false;
+  // In `AD, RWY 09 AND TWY A CLSD`, the aerodrome has no name before it.
+  return !isOneOf(next, CONJUNCTIONS) || (next.raw === ',' && mention.first.previous.shape === 'word');
 }

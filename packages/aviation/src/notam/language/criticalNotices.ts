@@ -46,8 +46,20 @@ function isFireServiceDowngrade(first: Token, qCode: string): boolean {
   return isCoded && !containsWord(first, 'UPGRADED INCREASED RAISED');
 }
 
+/** `FUEL NOT AVBL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
+function statesFuelOutage(first: Token): boolean {
+  const outage = findToken(first, BOUNDARY, isOutage);
+  if (!outage || !isOneOf(outage.previous, 'FUEL REFUELLING REFUELING') || outage.raw !== 'NOT') return false;
+  const { next } = outage.next;
+  const isUnlimited = next === BOUNDARY || isOneOf(next, '. DUE');
+  const qualifier = outage.previous.previous;
+  return (
+    isUnlimited && (qualifier === BOUNDARY || qualifier.raw === 'JET' || qualifier.previous.raw === 'JET')
+  );
+}
+
 function isJetFuelOutage(first: Token, qCode: string): boolean {
-  if (qCode !== 'QFUAU') return false;
+  if (qCode !== 'QFUAU' && !statesFuelOutage(first)) return false;
   const namesAvgas = findToken(first, BOUNDARY, ({ raw }) => /^(?:AVGAS|MOGAS|100LL|UL91)$/.test(raw));
   return !namesAvgas || findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET')) !== undefined;
 }

@@ -112,9 +112,13 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
         isOneOf(token, 'BTN BTWN BETWEEN FM FROM VIA') ||
         isOneOf(token.previous, 'INT INTERSECTION JUNCTION');
       if (subject?.facility === 'taxiway') markBareTaxiways(token.next);
+    } else if (token.raw === '/') {
+      // `JUNCTION OF TWY A/TWY B` names one landmark.
+      expectsLandmark ||=
+        mentions[mentions.length - 1]?.isLandmark === true && hasClass(token.next, FACILITY_LABELS);
     } else if (!expectsLandmark && !expectsSecondLandmark && token.raw !== ')') {
       continue;
-    } else if (isOneOf(token, 'AND TO & /')) {
+    } else if (isOneOf(token, 'AND TO &')) {
       expectsLandmark = expectsSecondLandmark || (expectsLandmark && token.raw === 'TO');
       expectsSecondLandmark = false;
     } else if (hasClass(token, WordClass.Closed) || isOneOf(token, ') , : ; DUE')) {

@@ -1,3 +1,4 @@
+import { isAvailability } from '../closureQualifiers';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 
@@ -25,8 +26,17 @@ function startsNextClosure(token: Token): boolean {
   return hasClass(word, WordClass.Closed | WordClass.Negation);
 }
 
+/** The schedule after `EXC TAX DLY 0100-0500` is that of the closure, and the card shows it apart. */
+function startsSchedule(token: Token): boolean {
+  const { previous } = token;
+  const continuesPhrase =
+    previous.shape === 'symbol' || hasClass(previous, WordClass.Function | WordClass.Weekday);
+  return hasClass(token, WordClass.Weekday) && !continuesPhrase && previous.raw !== 'EVERY';
+}
+
 /** A reason, a remark or a telephone number, none of which limits the closure. */
 function startsDetail(token: Token): boolean {
+  if (token.raw === 'DECLARED') return token.next.raw.startsWith('DIST');
   if (token.raw === ':' && token.previous.shape !== 'number') return true;
   if (token.shape === 'number')
     return token.raw.length === 3 && token.next.raw === '-' && token.next.next.next.raw === '-';
@@ -41,8 +51,9 @@ function readCondition(first: Token): { limit: Token[]; exception: Token[] } {
   let token = first;
   for (let count = 0; count < MAX_CONDITION_TOKEN_COUNT; count++, token = token.next) {
     if (count > 0 && (endsSentence(token) || startsNextClosure(token))) break;
-    if (hasClass(token, WordClass.Exception) && exception.length === 0) current = exception;
-    else if (startsDetail(token)) current = undefined;
+    const startsException = hasClass(token, WordClass.Exception) || (count === 0 && isAvailability(token));
+    if (startsException && exception.length === 0) current = exception;
+    else if (startsDetail(token) || (current === exception && startsSchedule(token))) current = undefined;
     current?.push(token);
   }
   return { limit, exception };
@@ -80,7 +91,7 @@ export function describeCondition(first: Token, maxLength: number): ConditionTex
   const fitsLimit = limitWords !== undefined && limitWords.length <= maxLength;
   const limitText = limit.length === 0 ? '' : fitsLimit ? preposition + limitWords : genericLimit;
   const exceptionWords = joinWords(exception);
-  const text = `${limitText} ${exceptionWords}`.trim();
+  const text = `${isAvailability(first) ? 'but' : limitText} ${exceptionWords}`.trim();
   return exceptionWords && text.length <= maxLength
     ? { text, hidesException: false }
     : { text: limitText, hidesException: exception.length > 0 };

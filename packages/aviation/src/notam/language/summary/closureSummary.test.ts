@@ -7,6 +7,8 @@ describe('closure summary', () => {
   it.each([
     ['RWY 07/25 CLSD DUE WIP EXC HEL', 'Runway 07/25 closed except helicopters'],
     ['TWY K BTN L AND M CLSD\nRMK: EXC SAR', 'Taxiway K partly closed (with exceptions)'],
+    ['RWY 07/25 CLSD EXC XNG DLY 0100-0500', 'Runway 07/25 closed except crossing'],
+    ['RWY 07/25 CLSD, AVBL FOR TOWING', 'Runway 07/25 closed but available for towing'],
     ['AD CLSD TO NIGHT FLIGHTS', 'Aerodrome closed to night flights'],
     ['TWY K CLSD FROM 3 MAY TO 9 MAY', 'Taxiway K closed from 3 May to 9 May'],
     ['TWY K CLSD TO THE FLW ACFT: B747', 'Taxiway K closed to some traffic'],

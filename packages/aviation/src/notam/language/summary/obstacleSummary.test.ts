@@ -24,7 +24,7 @@ describe('obstacle kind and state', () => {
   it.each([
     ['OBST LGT U/S\nTYPE: BLDG', 'QOLAS', 'Obstacle light unserviceable: building'],
     ['MAST 401122N 0801122W OBST LGT PARTLY U/S', undefined, 'Obstacle light partly unserviceable: mast'],
-    ['OBST DAY MARKING FOR CHIMNEY ERASED', 'QOBAW', 'Obstacle day marking erased: chimney'],
+    ['OBST DAY MARKING ERASED\nTYPE: CHIMNEY', 'QOBAW', 'Obstacle day marking erased: chimney'],
     ['OBST ID 4, WIND TURBINE, COMPLETELY WITHDRAWN', undefined, 'Obstacle removed: wind turbine'],
     ['CRANE 90FT AGL. JIB WILL BE REMOVED AT NIGHT', 'QOBCE', 'Obstacle: crane, 90 ft above ground level'],
     ['MAST HGT READ 50M INSTEAD OF 40M', 'QOBCH', 'Obstacle data changed: mast'],

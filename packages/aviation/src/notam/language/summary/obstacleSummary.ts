@@ -8,15 +8,17 @@ import { summarizeStatement } from './statementSummary';
 import type { SummarySource } from './types';
 
 /** `other` is an outage of something else, such as a procedure, which the text must tell in its own words. */
-type ObstacleState = 'present' | 'lightOut' | 'markingErased' | 'removed' | 'changed' | 'extended' | 'other';
+type ObstacleState =
+  'present' | 'lightOut' | 'markingErased' | 'removed' | 'changed' | 'extended' | 'cancelled' | 'other';
 
-const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'other'>, string>> = {
+const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'lightOut' | 'other'>, string>> = {
   present: '',
-  lightOut: ' light unserviceable',
+
   markingErased: ' day marking erased',
   removed: ' removed',
   changed: ' data changed',
   extended: ' notice has a new end date',
+  cancelled: ' notice cancelled',
 };
 const STATE_WORDS: readonly [ObstacleState, string][] = [
   ['present', 'ERECTED ERIGE ERIGEE ERIGEES EXIST ADD ADDED'],
@@ -32,6 +34,7 @@ const STATES: ReadonlyMap<string, ObstacleState> = new Map(
 );
 const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE';
 const MAX_LISTED_KINDS = 3;
+const MAX_PROSE_LENGTH = 110;
 
 /** Returns the start of the French text of a Canadian NOTAM, which only repeats the English. */
 function findTranslationStart(clauses: readonly Clause[]): Token {
@@ -55,6 +58,13 @@ function isHypothetical({ previous }: Token): boolean {
   return isOneOf(previous, 'BE NO NOT');
 }
 
+/** Returns what a notice that cites a supplement does to it. */
+function findSupplementState(first: Token, end: Token): ObstacleState | undefined {
+  if (findToken(first, end, ({ raw, previous }) => raw === 'CNL' && previous.raw === 'SUP'))
+    return 'cancelled';
+  return containsWord(first, 'VALIDITY', end) ? 'extended' : undefined;
+}
+
 /** The first word that gives a state decides; without one, the Q code does. */
 function findState(first: Token, end: Token, qCode: string | undefined): ObstacleState {
   let hasLight = qCode?.startsWith('QOL') ?? false;
@@ -63,7 +73,9 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
     hasLight ||= isOneOf(token, LIGHT_WORDS);
     const state = STATES.get(token.raw);
     if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
-    if (!state && isEquipmentOutage(token)) return hasLight ? 'lightOut' : 'other';
+    if (qCode?.startsWith('QOL') && statesUnlit(token)) return 'lightOut';
+    if (!state && isEquipmentOutage(token))
+      return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
   }
   if (qCode === 'QOLAS') return 'lightOut';
   if (qCode === 'QOBCH') return 'changed';
@@ -95,19 +107,28 @@ function listKinds(names: readonly string[]): string {
 }
 
 function describeState(state: Exclude<ObstacleState, 'other'>, first: Token, end: Token): string {
-  const isPartial = state === 'lightOut' && containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT', end);
-  return isPartial ? ' light partly unserviceable' : HEADINGS[state];
+  if (state !== 'lightOut') return HEADINGS[state];
+  const lights = containsWord(first, 'LGTS LIGHTS', end) ? 'lights' : 'light';
+  return ` ${lights} ${containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT', end) ? 'partly ' : ''}unserviceable`;
+}
+
+/** Without a height or a position, one short English sentence says more than its state and kind do. */
+function isShortProse([clause, ...others]: readonly Clause[]): boolean {
+  if (!clause || others.length > 0) return false;
+  const isDetail = ({ role, offset }: Token): boolean =>
+    role === 'coordinate' || role === 'foreign' || offset > MAX_PROSE_LENGTH;
+  return !findToken(clause.first, clause.end, isDetail);
 }
 
 /** Composes the state, the kind and the height, as "Obstacle light unserviceable: mast, height 90 m". */
 function describeObstacle({ first, clauses, qCode }: SummarySource): string | undefined {
   const end = findTranslationStart(clauses);
-  const isExtension =
-    first.raw === 'REF' || qCode?.endsWith('XX') ? containsWord(first, 'VALIDITY', end) : false;
-  const state = isExtension ? 'extended' : findState(first, end, qCode);
+  const citesSupplement = first.raw === 'REF' || qCode?.endsWith('XX');
+  const state = (citesSupplement && findSupplementState(first, end)) || findState(first, end, qCode);
   if (state === 'other') return undefined;
   const isStanding = state === 'present' || state === 'lightOut' || state === 'markingErased';
   const heights = isStanding ? selectHeights(readMeasurements(first, end)) : [];
+  if (isStanding && heights.length === 0 && isShortProse(clauses)) return undefined;
   const kinds = findObstacleKinds(first, end);
   const isCoded = qCode?.startsWith('QO') ?? false;
   const isDescribed = heights.length > 0 || (isCoded ? kinds.length > 0 : kinds[0]?.noun === first);

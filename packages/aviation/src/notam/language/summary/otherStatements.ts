@@ -5,7 +5,7 @@ import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 
 const SURFACE_WORDS = `STAND STANDS SPOT SPOTS BAY BAYS GATE GATES APN APRON APRONS RAMP PRKG PARKING PSN TWY TWYS TAXIWAY TAXIWAYS
-  TXL TAXILANE RWY RUNWAY EXIT LINK INT INTERSECTION JUNCTION HELIPAD FATO PAD`;
+  TXL TAXILANE RWY RUNWAY EXIT LINK INT INTERSECTION JUNCTION HELIPAD FATO PAD RTE`;
 const STATEMENT_CLASSES = WordClass.Closed | WordClass.Outage | WordClass.Negation | WordClass.Restriction;
 
 /** False for the adjective of `CLSD AREA MARKED` and for `WHEN RWY 09 CLSD`. */
