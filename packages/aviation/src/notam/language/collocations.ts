@@ -38,6 +38,7 @@ export const COLLOCATION_RULES: Readonly<Record<string, PhraseRule>> = {
     'every',
     ({ next }) => next.shape === 'number' || isOneOf(next, 'MON TUE WED THU FRI SAT SUN'),
   ),
+  GEN: expandBefore('general', 'AVIATION'),
   GEO: expandBefore('geographic', 'COORD COORDS COORDINATES PSN'),
   GRAD: expandWhen('gradient', ({ previous, next }) => hasDigits(next) || isOneOf(previous, 'CLIMB DESCENT')),
   INST: expandBefore('instrument', 'APCH APPROACH DEP PROC FLT'),
@@ -56,7 +57,13 @@ export const COLLOCATION_RULES: Readonly<Record<string, PhraseRule>> = {
     ({ previous, next }) => /\d(?:NM|KM|M)$/.test(previous.raw) || /^[\d.]+(?:NM|KM|M)$/.test(next.raw),
   ),
   RAI: expandBefore('runway alignment indicator', 'LGT LGTS LIGHTS U/S'),
-  REG: expandAfter('registration', 'WITH ACFT'),
+  REG: (token) => {
+    const { previous, next } = token;
+    if (isOneOf(previous, 'WITH ACFT')) token.text = 'registration';
+    // It follows a cited number: `SUP 12/26 REG RWY 09`.
+    else if (previous.previous.raw === '/' && previous.shape === 'number' && next.shape === 'word')
+      token.text = 'regarding';
+  },
   RTIL: keepInBrackets,
   SALS: keepInBrackets,
   SDF: expandWhen('step-down fix', ({ previous }) => previous.shape === 'word'),

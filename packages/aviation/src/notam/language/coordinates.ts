@@ -35,6 +35,11 @@ function isHemisphere(letter: string | undefined): boolean {
   return isLatitudeLetter(letter) || isLongitudeLetter(letter);
 }
 
+/** `N48`, `22N` or `2N0113344E`. */
+function isLatitudePiece(code: string): boolean {
+  return (code.includes('N') || code.includes('S')) && /^[NS]\d|\d[NS](?:\d|$)/.test(code);
+}
+
 /** Formats a latitude, a longitude or both that fill one token. */
 function formatWholeCoordinate({ raw, next }: Token): string | undefined {
   if (raw.length < MIN_COORDINATE_LENGTH) return undefined;
@@ -125,7 +130,7 @@ function leadsToLatitudeLetter(token: Token): boolean {
   for (let count = 1; count < MAX_ANGLE_TOKEN_COUNT; count++) {
     piece = piece.next.raw === "'" ? piece.next.next : piece.next;
     if (piece.shape === 'number') continue;
-    return piece.shape === 'code' ? /\d[NS]/.test(piece.raw) : isLatitudeLetter(piece.raw);
+    return piece.shape === 'code' ? isLatitudePiece(piece.raw) : isLatitudeLetter(piece.raw);
   }
   return false;
 }
@@ -155,7 +160,7 @@ function precedesIrregularLongitude({ raw, next }: Token): boolean {
 /** Renders the coordinate that starts with the code `token`. */
 export function renderCodeAsCoordinate(token: Token): boolean {
   const text = formatWholeCoordinate(token);
-  const mayStartPair = text ? precedesIrregularLongitude(token) : /^[NS]\d|\d\d[NS](?:\d|$)/.test(token.raw);
+  const mayStartPair = text ? precedesIrregularLongitude(token) : isLatitudePiece(token.raw);
   if (!mayStartPair || !renderSplitPair(token)) {
     if (!text) return false;
     token.role = 'coordinate';

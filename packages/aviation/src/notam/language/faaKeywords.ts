@@ -60,6 +60,7 @@ function rewordAerodromeSubject(subject: Token): void {
 function rewordKeyword(keyword: Token): void {
   const { next } = keyword;
   if (keyword.raw === 'SECURITY' && next.raw === 'SPECIAL') keyword.text += ':';
+  if (keyword.raw === 'RAMP' && namesRamp(next)) keyword.text += ':';
   if (!isFaaKeyword(keyword)) return;
   if (keyword.raw === 'OBST') punctuateObstacle(keyword);
   if (keyword.raw === 'AD' && next.raw === 'AP') rewordAerodromeSubject(next.next);
@@ -93,16 +94,26 @@ function rewordStates(first: Token): void {
   if (token.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(token.next.raw)) token.next.gap = ' notice for ';
 }
 
+/** Returns the token after the location that opens an FAA notice: `ABC NAV` or `/ABC/ NAV`. */
+function skipLocation(first: Token): Token {
+  const { next } = first;
+  if (first.raw === '/' && next.raw.length === 3 && next.next.raw === '/' && isFaaKeyword(next.next.next)) {
+    first.text = next.next.text = '';
+    return next.next.next;
+  }
+  const isKeyword = isFaaKeyword(next) || isOneOf(next, PROCEDURE_LABELS) || next.raw === 'ROUTE';
+  const isLocation =
+    first.role === 'identifier' && first.raw.length === 3 && (isKeyword || next.next.raw === '..');
+  return isLocation ? next : first;
+}
+
 /** Punctuates the rendered opening of an FAA notice: its location, its states and its keyword. */
 export function rewordFaaOpening(first: Token): void {
   const { next } = first;
   if (first.raw === '...') first.text = next.gap = '';
-  const isKeyword = isFaaKeyword(next) || isOneOf(next, PROCEDURE_LABELS) || next.raw === 'ROUTE';
-  const hasLocation =
-    first.role === 'identifier' && first.raw.length === 3 && (isKeyword || next.next.raw === '..');
-  const start = hasLocation ? next : first;
+  const start = skipLocation(first);
   if (start === BOUNDARY) return;
-  if (hasLocation) start.gap = ' – ';
+  if (start !== first) start.gap = ' – ';
   rewordStates(start);
   rewordKeyword(start);
   start.text = capitalize(start.text);

@@ -52,6 +52,7 @@ export function rewordBearing(token: Token): void {
     ? !hasClass(next, WordClass.Function | WordClass.Direction | WordClass.Closed) &&
       !isOneOf(next, 'SIDE END')
     : isOneOf(next, LANDMARKS) ||
+      (next.raw.length > 3 && next.lexeme.form === 'unlisted') ||
       hasClass(next, WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel);
   if (namesOrigin) next.gap = ' of ';
 }
@@ -79,7 +80,8 @@ const rewordRadius: PhraseRule = (radius) => {
 /** `RADIUS 3KM CENTRE 4811N01133E`. */
 const rewordCentre: PhraseRule = (centre) => {
   const { previous, next } = centre;
-  if (endsDistance(previous) && startsPosition(next)) centre.text = 'centred on';
+  const position = next.raw === '(' ? next.next : next;
+  if (endsDistance(previous) && startsPosition(position)) centre.text = 'centred on';
 };
 
 /** `BRG 096 MAG 2NM FM ARP`. */
@@ -95,7 +97,6 @@ const rewordTrueBearing: PhraseRule = ({ next }) => {
   if (next.raw !== '/' || !bearing.raw.endsWith('DEG')) return;
   next.text = '';
   bearing.gap = ' ';
-  if (bearing.next.gap === ' ' && skipDistance(bearing.next)) bearing.next.gap = ', ';
 };
 
 /** `300FT AGL 1300FT AMSL`. */

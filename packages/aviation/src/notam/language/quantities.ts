@@ -91,14 +91,21 @@ function addLeadingZero({ previous, isAttached }: Token): void {
   if (previous.raw === '.' && isAttached && previous.previous.raw === '(') previous.text = '0.';
 }
 
+/** `240DEG 900M`. */
+function separateBearing({ raw, next }: Token): void {
+  if (next.shape === 'code' && next.gap === ' ' && raw.endsWith('DEG') && next.raw.endsWith('M'))
+    next.gap = ', ';
+}
+
 export function renderCode(token: Token): void {
   if (renderCodeAsCoordinate(token)) return;
-  const time = token.raw.length > 4 ? formatZonedClock(token) : undefined;
+  const time = formatZonedClock(token);
   token.text = time ?? formatCode(token) ?? token.raw;
   if (time) token.role = 'time';
   else token.role = token.text === token.raw ? 'identifier' : 'text';
   if (isBearingOrigin(token)) token.gap = ' of ';
   addLeadingZero(token);
+  separateBearing(token);
 }
 
 export function renderNumber(token: Token): void {

@@ -14,6 +14,7 @@ describe('terms', () => {
     ['THRESHOLD LIGHTS (RTIL) U/S', 'Threshold lights (RTIL) unserviceable'],
     ['APT ELEV 30', 'Airport elevation 30'],
     ['SEE ICAO DOC 9999', 'See ICAO Doc 9999'],
+    ['SEE SUP 12/26 REG WORKS', 'See supplement 12/26 regarding works'],
     ['SARS TEST REQUIRED', 'SARS test required'],
   ])('reads %s', expectPlainText);
 });
@@ -71,6 +72,8 @@ describe('small words', () => {
     ['OPEN MON WED FRI', 'Open Monday, Wednesday, Friday'],
     ['TWY A CLSD MAINT', 'Taxiway A closed for maintenance'],
     ['MAST 90FT AGL 400FT AMSL', 'Mast 90 ft above ground level, 400 ft above mean sea level'],
+    ['/XYZ/ NAV VOR U/S', 'XYZ – Navigation: VOR unserviceable'],
+    ['CRANE 240DEG 900M FM TOWER', 'Crane 240°, 900 m from tower'],
     ['AD AP RVR ALL U/S', 'Aerodrome: all RVR unserviceable'],
     ['WINDCONE FOR RWY 07 LGT U/S', 'Windcone for runway 07: light unserviceable'],
     [

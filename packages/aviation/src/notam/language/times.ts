@@ -9,10 +9,11 @@ const SCHEDULE_MINUTES_PATTERN = /(?:[0-5][05]|[25]9|01)$/;
 const ROUND_PATTERN = /[05]0$/;
 const YEAR_PATTERN = /^20[1-3]\d$/;
 const ZONED_CLOCK_PATTERN = /^(\d{4})(UTC|Z|L|LT|LMT|HRS?)$/;
+const ZONE_INITIALS = 'UZLH';
 const TIME_ZONES = 'UTC Z LT LMT LOCAL LCL';
 const RANGE_SEPARATORS = '- / TO UNTIL TIL TILL AND';
 const TIME_LABELS = `HR HRS HOURS TIME TIMES AVBL OPS OPERATION SER SERVICE DURING DRG EXC EXCEPT ACT ACTIVE HOLIDAY
-  HOLIDAYS WEEKDAYS WEEKENDS`;
+  HOLIDAYS SLOT PERIOD WEEKDAYS WEEKENDS`;
 const NUMBER_LABELS =
   'TEL PHONE FAX NR NUMBER RVR VIS SQUAWK SQUAWKS CODE CODES ALT ALTITUDE HGT HEIGHT ELEV';
 const LENGTH_UNITS = 'FT M KM NM KG KHZ MHZ AGL AMSL MSL FEET METERS METRES';
@@ -45,6 +46,7 @@ export function formatDateTimeGroup(token: Token): string | undefined {
 
 /** Formats `0600Z`, `0600L` or `0600HR`. */
 export function formatZonedClock({ raw, previous, next }: Token): string | undefined {
+  if (!ZONE_INITIALS.includes(raw[4] ?? ' ')) return undefined;
   const [, digits = '', zone] = ZONED_CLOCK_PATTERN.exec(raw) ?? [];
   if (!CLOCK_PATTERN.test(digits)) return undefined;
   const clock = formatClock(digits);
