@@ -1,13 +1,13 @@
 import type { Clause } from './clauses';
 import type { LexemeForm } from './lexicon';
-import { isAcronymOfPrecedingWords, isUnlisted, type NameContext, WAYPOINT_LENGTH } from './names';
 import {
-  classifyNameWord,
-  isDivisionSuffix,
-  isHyphenatedParticle,
-  isPlaceNoun,
-  markNameWords,
-} from './nameWords';
+  isAcronymOfPrecedingWords,
+  isBracketed,
+  isUnlisted,
+  type NameContext,
+  WAYPOINT_LENGTH,
+} from './names';
+import { classifyNameWord, isDivisionSuffix, isInnerParticle, isPlaceNoun, markNameWords } from './nameWords';
 import { hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -38,8 +38,8 @@ function isApostrophe({ isAttached, next }: Token): boolean {
 
 function isNameMember(word: Token, context: NameContext): boolean {
   if (word.raw.length === 1) return word.previous.raw === "'" && word.raw === 'S';
-  if (word.lexeme.form === 'contraction')
-    return isOneOf(word, ADDRESS_CONTRACTIONS) || isHyphenatedParticle(word);
+  if (isInnerParticle(word)) return true;
+  if (word.lexeme.form === 'contraction') return isOneOf(word, ADDRESS_CONTRACTIONS);
   return !hasClass(word, WordClass.Function) && classifyNameWord(word, context) !== 'code';
 }
 
@@ -61,14 +61,15 @@ function isPlaceName(opening: Token, words: readonly Token[], context: NameConte
   const followsPosition = opening.previous.role === 'coordinate';
   if (followsPosition && words.length <= MAX_ENGLISH_NAME_WORD_COUNT)
     return words.every(({ lexeme }) => !TERM_FORMS.includes(lexeme.form));
-  const maxEnglishCount = (followsPosition ? 2 : 1) * (words.length - englishCount);
+  const maxEnglishCount = (followsPosition ? 3 : 1) * (words.length - englishCount);
   return englishCount <= maxEnglishCount && words.some((word) => provesName(word, context));
 }
 
 /** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */
 function isDoubtful(word: Token, context: NameContext): boolean {
   if (context.isRouteText && word.raw.length === WAYPOINT_LENGTH && isUnlisted(word)) return true;
-  return word.raw.length < 4 && classifyNameWord(word, context) === 'doubtful';
+
+  return (word.raw.length < 4 || isBracketed(word)) && classifyNameWord(word, context) === 'doubtful';
 }
 
 /** Marks the words between parentheses or quotes that hold a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */

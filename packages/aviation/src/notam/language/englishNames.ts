@@ -1,4 +1,4 @@
-import { markName, type NameContext } from './names';
+import { isProcedureNumber, markName, type NameContext } from './names';
 import { isAirportWord } from './nameWords';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
@@ -13,7 +13,7 @@ const SECOND_WORDS: ReadonlyMap<string, string> = new Map([
   ['YELLOW', 'SEA'],
   ['CAPE', 'TOWN'],
 ]);
-const PROCEDURE_NOUNS = 'DEPARTURE ARRIVAL';
+
 const STATION_LABELS = 'TWR TOWER APP APPROACH RADAR RADIO CTR TMA ATZ MATZ AIRPORT';
 
 /** `WHITE CLOUD (HIC) VOR/DME`. */
@@ -21,10 +21,6 @@ function namesNavaid({ previous, next }: Token): boolean {
   if (next.raw === '(') return hasClass(next.next.next.next, WordClass.Navaid);
   const opensName = next.next.raw === '(' && (previous.raw === 'TO' || previous.role === 'identifier');
   return opensName && hasClass(next.next.next.next.next, WordClass.Navaid);
-}
-
-function isProcedureNumber(token: Token): boolean {
-  return hasClass(token, WordClass.Numeral) && isOneOf(token.next, PROCEDURE_NOUNS);
 }
 
 /** The FAA's `COYOTE FOUR DEPARTURE` or `LONG ISLAND SEVEN DEPARTURE`. */
@@ -63,6 +59,8 @@ function markProcedureNumber(token: Token): boolean {
   const isNamed = previous.role === 'name' || previous.role === 'identifier';
   if (!isNamed || previous.shape !== 'word' || !(isProcedureNumber(token) || next.raw === '(')) return false;
   markName(token, previous.text === previous.raw ? token.raw : undefined);
+  // The noun after it stays singular only after a numeral.
+  token.classes = WordClass.Numeral;
   return true;
 }
 

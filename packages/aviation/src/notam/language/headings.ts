@@ -53,7 +53,8 @@ export function markProcedureHeading(first: Token): Token | undefined {
   for (let token = start; token !== state; token = token.next) {
     if (token.gap === '\n') token.gap = ' ';
     if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
-    const isExpanded = isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML') && token.lexeme.form === 'contraction';
+    const isExpanded =
+      isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML ARPT') && token.lexeme.form === 'contraction';
     if (isExpanded) markName(token, toTitleCase(token.lexeme.text.toUpperCase()));
     else markHeadingWord(token);
   }

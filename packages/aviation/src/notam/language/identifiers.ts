@@ -5,6 +5,7 @@ import {
   isBracketed,
   isFaaKeyword,
   isNameLike,
+  isProcedureNumber,
   isQuoted,
   isUnlisted,
   type NameContext,
@@ -16,10 +17,13 @@ import { WordClass } from './wordClasses';
 
 const NAVAID_IDENTIFIER_LENGTH = 3;
 const LOCATION_CODE_LENGTH = 4;
+const MAX_AIRPORT_LIST_LENGTH = 40;
 /** Three-letter words that keep their meaning before a navaid type, as in `NEW VOR`. */
 const WORDS_BEFORE_NAVAID = 'NEW OLD USE ADD SEE ONE TWO NOR NON SET';
 /** Three-letter words that keep their meaning after a navaid type, as in `DME ARC`. */
 const WORDS_AFTER_NAVAID = 'ARC FIX PAD USE ADD SEE NEW OLD ONE TWO NON LOW AID MAP SET LEG DAY NOW END KEY';
+
+const CONTRACTIONS_BESIDE_NAVAID = 'NAV IAP AMD FLW MIL FRQ OPR CHG RDL TWY TXL RTE AWY ACT';
 
 export function isLocationCode({ raw }: Token): boolean {
   return raw.length === LOCATION_CODE_LENGTH && findAirport(raw)?.icao === raw;
@@ -33,6 +37,9 @@ function isUsState(token: Token): boolean {
   if (previous.raw !== ',' || (previous.previous.shape !== 'word' && previous.previous.raw !== ')'))
     return false;
   if (next.raw.startsWith('.') || next.raw === ',') return true;
+  // `LA` opens the next name of a list in `MUCHACHOS, LA PALMA`.
+  const precedesName = next.lexeme.form === 'unlisted' || next.lexeme.form === 'name';
+  if (precedesName && isOneOf(token, 'LA DE AL') && !isProcedureNumber(next.next)) return false;
   const followsFix = hasClass(previous.previous, WordClass.Navaid) || isNameLike(previous.previous);
   if (hasClass(token, WordClass.Function)) return followsFix && isOneOf(next, 'TO R MEA MOCA NA');
   return followsFix || previous.previous.raw === 'INT';
@@ -55,8 +62,9 @@ function standsForLocation({ previous, next }: Token): boolean {
 
 function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
   const { raw, previous, next } = token;
-  if (previous === BOUNDARY && isUnlisted(token) && isFaaKeyword(next) && findAirport(raw))
-    return !isOneOf(token, 'SRA ASR');
+  const airport = previous === BOUNDARY && isFaaKeyword(next) ? findAirport(raw) : undefined;
+  if (airport && isUnlisted(token)) return !isOneOf(token, 'SRA ASR');
+  if (airport && token.lexeme.form === 'word' && locations.includes(airport.icao)) return true;
   if (!isAmongLocations(raw, locations)) return false;
   const { form } = token.lexeme;
   if (form === 'contraction') return previous === BOUNDARY && isFaaKeyword(next);
@@ -67,15 +75,30 @@ function isFrequency({ raw, next }: Token): boolean {
   return /^\d{3}(?:\.\d|[MK]HZ)/.test(raw) || isOneOf(next, 'MHZ KHZ');
 }
 
-/** `HAM` in `HAM VOR` or `DVOR/DME HAM 113.1MHZ`. */
+function precedesRadial({ next }: Token): boolean {
+  return next.raw === 'R' && next.next.raw === '-' && next.next.next.shape === 'number';
+}
+
+/** A contraction is usual beside a navaid, so it needs a frequency or the FAA's wording, as in `GPS, ALS VOR OUT OF SERVICE`. */
+function isContractionLikeNavaid(token: Token): boolean {
+  const { previous, next } = token;
+  if (isOneOf(token, CONTRACTIONS_BESIDE_NAVAID)) return false;
+  if (hasClass(previous, WordClass.Navaid)) return hasDigits(next) && isFrequency(next);
+  const isInEquipmentNote = previous.raw === ',' && previous.previous.raw === 'GPS';
+  return (
+    next.raw === 'VORTAC' || precedesRadial(token) || (isInEquipmentNote && hasClass(next, WordClass.Navaid))
+  );
+}
+
+/** `HAM` in `HAM VOR`, `HAM R-090` or `DVOR/DME HAM 113.1MHZ`. */
 function isNavaidIdentifier(token: Token): boolean {
   const { previous, next } = token;
   const { form } = token.lexeme;
-  const followsNavaid = hasClass(previous, WordClass.Navaid);
-  if (form === 'contraction')
-    return followsNavaid && hasDigits(next) && isFrequency(next) && !isOneOf(token, 'FRQ OPR CHG');
+
+  if (form === 'contraction') return isContractionLikeNavaid(token);
   if (form !== 'word' && form !== 'name') return false;
-  if (followsNavaid) return !isOneOf(token, WORDS_AFTER_NAVAID);
+  if (precedesRadial(token)) return !isOneOf(token, WORDS_BEFORE_NAVAID);
+  if (hasClass(previous, WordClass.Navaid)) return !isOneOf(token, WORDS_AFTER_NAVAID);
   if (hasClass(next, WordClass.Navaid)) return !isOneOf(token, WORDS_BEFORE_NAVAID);
   return isJoinedToWaypoint(token) && !isOneOf(token, 'NON PRE SUB MID') && form === 'word';
 }
@@ -112,8 +135,19 @@ function isHyphenatedIdentifier(token: Token): boolean {
   );
 }
 
+/** The FAA's `AIRSPACE AFFECTED MAY INCLUDE HGR, VIS, N89.` */
+function isInAirportList(token: Token): boolean {
+  if (token.raw.length !== NAVAID_IDENTIFIER_LENGTH || hasClass(token, WordClass.Function)) return false;
+  let first = token;
+  for (let count = 0; count < MAX_AIRPORT_LIST_LENGTH && first.previous.raw === ','; count++) {
+    first = first.previous.previous;
+  }
+  return first.previous.raw === 'INCLUDE' && first.previous.previous.previous.raw === 'AFFECTED';
+}
+
 function isShownByPunctuation(token: Token): boolean {
   const { previous, next } = token;
+  if ((next.raw === ',' || next.raw === '.') && isInAirportList(token)) return true;
   if (previous.raw === '-') return isHyphenatedIdentifier(token);
   if (previous.shape === 'symbol') return isUsState(token) || isEnclosedIdentifier(token);
   return next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token));
@@ -131,7 +165,10 @@ export function isCertainIdentifier(token: Token, context: NameContext): boolean
   if (raw.length === 2 || token.classes & WordClass.Function || form === 'acronym') return false;
   if (raw.length === NAVAID_IDENTIFIER_LENGTH) {
     const hasNavaidContext =
-      (previous.classes | next.classes) & WordClass.Navaid || previous.raw === '-' || next.raw === '-';
+      (previous.classes | next.classes) & WordClass.Navaid ||
+      previous.raw === '-' ||
+      next.raw === '-' ||
+      next.raw === 'R';
     if (hasNavaidContext && isNavaidIdentifier(token)) return true;
   } else if (form !== 'contraction' && standsForLocation(token) && isLocationCode(token)) {
     return !isOneOf(token, 'SAME EDGE UNIT PAST');

@@ -1,10 +1,10 @@
 import { isCertainIdentifier } from './identifiers';
-import { isListedName, type NameContext, WAYPOINT_LENGTH } from './names';
+import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
 import {
   classifyNameWord,
   isAirportWord,
   isDivisionSuffix,
-  isHyphenatedParticle,
+  isInnerParticle,
   isPlaceNoun,
   markNameWords,
 } from './nameWords';
@@ -20,7 +20,8 @@ const PLACE_LABELS = `AD AP AERODROME AIRPORT ARPT AIRFIELD HELIPORT INTL FIR UI
 const STATION_LABELS = 'APPROACH TOWER RADAR RADIO RDO CONTROL INFO INFORMATION ATIS AFIS FIS ATC MOA';
 /** English words that open a name, as in `NEW DELHI` or `SOUTH SUDAN`. */
 const NAME_OPENERS = 'NEW GRAND GREAT LITTLE BAD KING PRINCE CAMP VILLA NOVA ALTO MARIA';
-const NAMES_AFTER_DIRECTION = 'AFRICA AMERICA ATLANTIC CAROLINA DAKOTA KOREA MACEDONIA PACIFIC SUDAN';
+const NAMES_AFTER_DIRECTION =
+  'AFRICA AMERICA AMERICAN ATLANTIC CAROLINA DAKOTA KOREA MACEDONIA PACIFIC SUDAN';
 
 function isNameWord(token: Token, context: NameContext): boolean {
   const kind = classifyNameWord(token, context);
@@ -31,14 +32,15 @@ function isPendingWord(token: Token): boolean {
   return token.shape === 'word' && token.role === 'pending' && token.gap !== '\n';
 }
 
-/** `NA` in `ROSTOV-NA-DONU`, `S` in `COX'S`, `MAR` in `COSTA DEL MAR` or `D` in `BOURG D'OISANS`. */
+/** `NA` in `ROSTOV-NA-DONU`,  `MAR` in `COSTA DEL MAR` or `D` in `BOURG D'OISANS`. */
 function isEmbeddedWord(token: Token, context: NameContext): boolean {
   const { raw, previous, next } = token;
-  if (raw === 'S' && previous.raw === "'") return token.isAttached && previous.isAttached;
+
   if (raw === 'MAR') return isOneOf(previous, 'DE DEL');
   const isElided = next.raw === "'" && isOneOf(token, 'D L O');
 
-  return (isElided || isHyphenatedParticle(token)) && isNameWord(next.next, context);
+  const following = next.shape === 'symbol' ? next.next : next;
+  return (isElided || isInnerParticle(token)) && isNameWord(following, context);
 }
 
 /** `MARINA` in `MARINA DI PISA`. */
@@ -53,6 +55,7 @@ function opensNameWithParticle(word: Token, context: NameContext): boolean {
 
 function continuesName(token: Token, context: NameContext): boolean {
   if (isEmbeddedWord(token, context) || opensNameWithParticle(token, context)) return true;
+  if (isProcedureNumber(token.next) && token.previous.shape === 'word') return token.classes === 0;
   const kind = classifyNameWord(token, context);
   if (kind === 'english')
     return token.previous.shape === 'word' && isPlaceNoun(token) && !isOneOf(token, 'PORT');
@@ -67,12 +70,14 @@ function findNextWord(last: Token, context: NameContext): Token | undefined {
   const isSeparated = isOneOf(next, SEPARATORS) && next.gap !== '\n';
   if (next.raw === "'" && !(next.isAttached && next.next.isAttached)) return undefined;
   const candidate = isSeparated ? next.next : next;
+  if (next.raw === "'" && candidate.raw === 'S') return candidate;
   return isPendingWord(candidate) && continuesName(candidate, context) ? candidate : undefined;
 }
 
 function opensName(word: Token, context: NameContext): boolean {
   if (word.lexeme.form !== 'word' || word.role !== 'text' || word.next.gap === '\n') return false;
-  if (hasClass(word, WordClass.Direction)) return isOneOf(word.next, NAMES_AFTER_DIRECTION);
+  if (hasClass(word, WordClass.Direction) || word.raw === 'CENTRAL')
+    return isOneOf(word.next, NAMES_AFTER_DIRECTION);
   if (word.raw === 'NEW') return isListedName(word.next);
   return (
     hasClass(word, WordClass.PlaceNoun) ||

@@ -1,7 +1,7 @@
 import { findAirport } from '../../airports';
 import { isLocationCode } from './identifiers';
 import { splitWords, toTitleCase } from './lexicon';
-import { isListedName, isUnlisted, markName, type NameContext } from './names';
+import { isListedName, isUnlisted, markName, type NameContext, WAYPOINT_LENGTH } from './names';
 import { hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -13,6 +13,7 @@ export type NameWordKind = 'name' | 'particle' | 'doubtful' | 'code' | 'english'
 
 /** Particles that are in lower case inside a name, as in `Puerto de Arinaga`. */
 const NAME_PREPOSITIONS = 'DE DEL DELLA DES DI DU DOS DAS EN ET SUR SOUS AUX UND BEI DER VON NAD POD';
+const AMBIGUOUS_PARTICLES = 'AM IM DA';
 const NAME_PARTICLES = `${NAME_PREPOSITIONS} AL EL LA LE LES ST STE MT MC SAO RIO SUD NORD LAC BIN ABU SRI`;
 /** Japanese and Korean units of administration, as in `SANO-SHI`. */
 const DIVISION_SUFFIXES = 'SHI GUN KU CHO MACHI MURA KEN';
@@ -53,9 +54,16 @@ function isTightHyphen({ raw, isAttached, next }: Token): boolean {
   return raw === '-' && isAttached && next.isAttached;
 }
 
-/** `NA` in `ROSTOV-NA-DONU`. */
-export function isHyphenatedParticle({ raw, previous, next }: Token): boolean {
-  return raw.length <= 3 && raw !== 'DCT' && isTightHyphen(previous) && isTightHyphen(next);
+function isLongName(token: Token): boolean {
+  return isListedName(token) || (token.lexeme.form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH);
+}
+
+/** A particle that is spelled like a term, as in `ROSTOV-NA-DONU` or `FREIBURG IM BREISGAU`. */
+export function isInnerParticle(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (raw.length > 3 || raw === 'DCT') return false;
+  if (isTightHyphen(previous)) return isTightHyphen(next);
+  return isOneOf(token, AMBIGUOUS_PARTICLES) && isLongName(previous) && isLongName(next);
 }
 
 export function isPlaceNoun(token: Token): boolean {
@@ -110,7 +118,11 @@ export function classifyNameWord(token: Token, context: NameContext): NameWordKi
 
 function getNameText(token: Token, isInner: boolean): string {
   const isPossessive = token.raw === 'S' && token.previous.raw === "'";
-  const isInnerPreposition = isInner && (isOneOf(token, NAME_PREPOSITIONS) || token.raw === 'NA');
+  const isInnerPreposition =
+    isInner &&
+    (isOneOf(token, NAME_PREPOSITIONS) ||
+      isOneOf(token, AMBIGUOUS_PARTICLES) ||
+      isOneOf(token, 'NA IN ON OF BY THE'));
   return isPossessive || isInnerPreposition ? token.raw.toLowerCase() : toTitleCase(token.raw);
 }
 

@@ -10,6 +10,7 @@ describe('place names', () => {
     ["FLYPAST OVER DRUMMOND'S CREEK", "Flypast over Drummond's Creek"],
     ['MAST (OKA-SHI, TONE-GUN IN NAGANO)', 'Mast (Oka-Shi, Tone-Gun in Nagano)'],
     ['KITE (NORTH WEXCOMBE HOSPITAL)', 'Kite (North Wexcombe Hospital)'],
+    ['CRANE AT OBERWALD IM TANNENTAL', 'Crane at Oberwald im Tannental'],
     ['FLT OVER SOUTH SUDAN', 'Flight over South Sudan'],
   ])('gives all words of the name initial capitals in %s', (text, expected) => {
     expect(toPlainText(text)).toBe(expected);
@@ -37,6 +38,9 @@ describe('identifiers spelled like words', () => {
     ['SID TIGER 2B SUSPENDED', 'SID TIGER 2B suspended'],
     ['HOLD AT OSVAK, MAPLE OR BIRKO', 'Hold at OSVAK, MAPLE or BIRKO'],
     ['CLIMB DIRECT LEMON THEN HOLD AT LEMON', 'Climb direct LEMON then hold at LEMON'],
+    ['OSVAK LEMON BIRKO', 'OSVAK LEMON BIRKO'],
+    ['PUB VORTAC U/S', 'PUB VORTAC unserviceable'],
+    ['AIRSPACE AFFECTED MAY INCLUDE XYZ, VIS.', 'Airspace affected may include XYZ, VIS.'],
     ['USE DME BOX INSTEAD', 'Use DME BOX instead'],
     ['VOR MAG 113.2MHZ', 'VOR MAG 113.2 MHz'],
     ['SEE AD 2 LIME 4-1', 'See AD 2 LIME 4-1'],

@@ -31,6 +31,12 @@ export function isNameLike(token: Token): boolean {
   );
 }
 
+/** `FOUR` in `COYOTE FOUR DEPARTURE` or `SHARK FOUR RNAV ARR`. */
+export function isProcedureNumber({ classes, next }: Token): boolean {
+  if (!(classes & WordClass.Numeral)) return false;
+  return isOneOf(next.raw === 'RNAV' ? next.next : next, 'DEPARTURE ARRIVAL DEP ARR');
+}
+
 export function markName(token: Token, text = toTitleCase(token.raw)): void {
   token.role = 'name';
   token.text = text;

@@ -1,4 +1,4 @@
-import { isListedName, type NameContext, WAYPOINT_LENGTH } from './names';
+import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
 import { hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -12,7 +12,11 @@ const FIX_INTRODUCERS = 'DCT DIRECT WPT WAYPOINT IAF FAF';
 const FIX_LABELS = 'INT DCT FIX WP WPT LOM';
 const PROCEDURE_NOUNS = 'DEPARTURE DEPARTURES ARRIVAL ARRIVALS DEP ARR TRANSITION';
 const PROCEDURE_SUFFIX_PATTERN = /^\d[A-Z]$/;
-const AIRWAY_PATTERN = /^U?[A-Z]\d{2,3}$/;
+const FAA_AIRWAY_PATTERN = /^[VJQT]\d+$/;
+
+function isTrackPoint({ raw, role, shape }: Token): boolean {
+  return shape === 'word' && raw.length === WAYPOINT_LENGTH && (role === 'identifier' || role === 'unknown');
+}
 
 function isUnlistedWaypoint({ raw, lexeme }: Token): boolean {
   return raw.length === WAYPOINT_LENGTH && lexeme.form === 'unlisted';
@@ -37,14 +41,18 @@ function namesProcedure({ previous, next }: Token): boolean {
   return previous.shape === 'symbol' && isOneOf(next, PROCEDURE_NOUNS);
 }
 
-/** `V23 ALGAE` or `TO ALGAE, LA`, where the FAA adds the state. */
-function isOnAirway({ previous, next }: Token): boolean {
-  if (next.raw === ',' && hasClass(next.next, WordClass.UsState) && !next.next.next.raw.startsWith('.'))
-    return !hasClass(next.next, WordClass.Function);
-  if (previous.shape !== 'code') return false;
-  return next.raw === ','
-    ? /^[VJQT]\d+$/.test(previous.raw)
-    : AIRWAY_PATTERN.test(previous.raw) && isListedName(previous.next);
+/** `V23 ALGAE, OR` or `TO ALGAE, LA`, where the FAA adds the state to a fix. */
+function isFixWithState({ previous, next }: Token): boolean {
+  if (next.raw !== ',' || !hasClass(next.next, WordClass.UsState)) return false;
+  return previous.raw === 'TO' || FAA_AIRWAY_PATTERN.test(previous.raw);
+}
+
+/** `BOXER` in a track such as `AMAKR BOXER FULMR`, which has no word between its waypoints. */
+function isInTrack({ previous, next }: Token): boolean {
+  if (isUnlistedWaypoint(next)) return isTrackPoint(previous) || isUnlistedWaypoint(next.next);
+  const precedesTrack =
+    isUnlistedWaypoint(next.next) && next.raw.length === WAYPOINT_LENGTH && next.classes === 0;
+  return precedesTrack && isTrackPoint(previous) && isTrackPoint(previous.previous);
 }
 
 function isInRoutePosition(token: Token): boolean {
@@ -52,12 +60,7 @@ function isInRoutePosition(token: Token): boolean {
   // A known name without a label, unlike `CAIRO FIR` or `AIP INDIA`, has no other reason to be in a route.
   if (isListedName(token) && isOneOf(previous, 'TO AT FROM FM VIA OVER'))
     return next.shape !== 'word' || hasClass(next, WordClass.Function);
-  return (
-    isOneOf(previous, FIX_INTRODUCERS) ||
-    namesProcedure(token) ||
-    isOnAirway(token) ||
-    isListedWithWaypoint(token)
-  );
+  return isOneOf(previous, FIX_INTRODUCERS) || namesProcedure(token) || isListedWithWaypoint(token);
 }
 
 /** Whether the five-letter word or name `token` is a waypoint, as in `WIDER INT`, `CHAMP ONE ARRIVAL` or `SID TULIP 1A`. */
@@ -69,7 +72,9 @@ export function isWordLikeWaypoint(token: Token, { isRouteText }: NameContext): 
   const isInFixPosition =
     previous.raw === 'DCT' ||
     isOneOf(next, FIX_LABELS) ||
-    (hasClass(next, WordClass.Numeral) && isOneOf(next.next, PROCEDURE_NOUNS)) ||
+    isFixWithState(token) ||
+    isInTrack(token) ||
+    isProcedureNumber(next) ||
     (previous.previous.raw === 'INSTEAD' && previous.previous.previous.role === 'identifier') ||
     (isRouteText && isInRoutePosition(token));
   return isInFixPosition && !isOneOf(token, ROUTE_VOCABULARY);
