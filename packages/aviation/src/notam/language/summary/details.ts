@@ -34,7 +34,10 @@ function isTelephoneNumber({ raw, next }: Token): boolean {
 
 /** Whether `token` is a latitude or a longitude, even a malformed one. */
 export function isPosition({ raw, role, shape }: Token): boolean {
-  return role === 'coordinate' || (shape === 'code' && raw.length > 6 && /^\d{6,}[\d.]*[NS]/.test(raw));
+  return (
+    role === 'coordinate' ||
+    (shape === 'code' && raw.length > 6 && /^(?:\d{6,}[\d.]*|\d\d\.\d{4,})[NS]/.test(raw))
+  );
 }
 
 /** Tells `REF AIP AD 2.2` from `REFERENCE CODE` and `SEE AND AVOID`. */
@@ -47,12 +50,12 @@ function startsReference(token: Token): boolean {
 
 /** Whether the rest of the clause is detail: a reference, an observation time or geometry. */
 export function startsDetail(token: Token): boolean {
-  if (token.role === 'link') return true;
+  if (token.role === 'link' || token.role === 'coordinate') return true;
   if (token.shape === 'code') return isPosition(token);
   if (token.shape === 'number') return isTelephoneNumber(token);
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
-  if (token.next.raw === 'POINT') return false;
+  if (token.next.raw === 'POINT' || token.previous.raw === 'NEW') return false;
   if (hasClass(token, WordClass.Geometry)) {
     const isFacilityPart =
       isOutage(token.next) ||
@@ -87,7 +90,7 @@ function isDangling(token: Token, isBeforeGeometry: boolean): boolean {
     return true;
   const { previous } = token;
   const isShape = isOneOf(token, 'AREA AREAS LINE POINT POINTS');
-  if (!isBeforeGeometry) return false;
+  if (!isBeforeGeometry || previous.raw === 'NEW') return false;
   if (isShape && isOneOf(previous, 'FLW FOLLOWING REFERENCE')) return true;
   const isExtent =
     hasDigits(token) && !isOneOf(token.previous, 'BLW BELOW ABV ABOVE')

@@ -11,7 +11,7 @@ import type { SummarySource } from './types';
 const MAX_SCHEDULE_LENGTH = 140;
 const MAX_HEADING_LENGTH = 110;
 const HOURS_HEADING_PATTERN =
-  /^(?:(?:amend(?:ed)?|changes? (?:\w+ ){0,2}(?:in|of|to)|new|revised|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours))(?! a day)/i;
+  /^(?:(?:amend(?:ed)?|changes? (?:\w+ ){0,2}(?:in|of|to)|new|revised|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours)(?: of [^:\d]{3,50}$)?)(?! a day)/i;
 
 function endsHeading(token: Token): boolean {
   return (
@@ -31,7 +31,8 @@ function findHoursHeading(first: Token, isScheduleAbove: boolean): string | unde
     findToken(first.next, BOUNDARY, (token) => endsHeading(token) || token.offset > maxOffset) ?? BOUNDARY;
   if (end === BOUNDARY ? !isScheduleAbove : !endsHeading(end)) return undefined;
   if (findToken(first, end, isQualification)) return undefined;
-  return HOURS_HEADING_PATTERN.exec(buildExcerpt(first, end))?.[1];
+  const heading = HOURS_HEADING_PATTERN.exec(buildExcerpt(first, end))?.[1];
+  return heading && !/ (?:is|are|will|shall) /.test(heading) ? heading : undefined;
 }
 
 /** Summarises new hours of service whose schedule does not fit in `lead`; undefined for any other notice. */

@@ -48,6 +48,8 @@ export function describeLaterWarning(clauses: readonly Clause[], summary: string
     }
     if (classes & WordClass.Negation && exemptsMannedAircraft(first, end))
       return summary.includes('not affected') ? undefined : ', manned aircraft not affected';
+    if (first.raw === 'HOWEVER')
+      return /\(with|however|changed$/.test(summary) ? undefined : ' (with conditions)';
     if (grantsOnRequest(clause) && DENIAL_END_PATTERN.test(summary)) return ', but available on request';
     if (classes & WordClass.Exception && hasClass(skipRemarkLabel(clause), WordClass.Exception))
       return /except|changed$|English/.test(summary) ? undefined : ' (with exceptions)';

@@ -2,7 +2,7 @@ import { type Clause, containsWord, findToken, skipListMarker } from '../clauses
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 import { isPosition, startsGeometry } from './details';
-import { type Excerpt, readExcerpt, uncapitalize } from './excerpt';
+import { type Excerpt, MAX_SUMMARY_LENGTH, readExcerpt, uncapitalize } from './excerpt';
 import { isSelfContained, MAX_LEAD_LENGTH, VAGUE_PATTERN } from './leadText';
 import {
   closeIntroduction,
@@ -47,6 +47,7 @@ interface Statement extends Lead, Excerpt {
 function isUnfinished(end: Token, next: Clause): boolean {
   const last = end.previous;
   if (skipListMarker(next) !== end || isPosition(end) || isRemark(next)) return false;
+  if (last.shape !== 'symbol' && isOneOf(end, 'AND OR')) return true;
   if (last.raw === ',') return end.next.raw !== ':';
   return isOneOf(last, 'AND OR OF TO BTN BETWEEN THROUGH THRU WITH FOR THE CTC CONTACT ARE IS BE');
 }
@@ -130,13 +131,20 @@ function describeArea({ text, first, cut, end }: Statement): string {
 function finishIntroduction(statement: Statement, clauses: readonly Clause[]): Lead | undefined {
   const { first, end, nextIndex, hasPredicate } = statement;
   const body = listBody(clauses, nextIndex);
-  if (body.length === 0) return statement;
+  if (body.length === 0 && !refersToList(statement.text)) return statement;
   const lead = joinBody(statement, body) ?? (hasPredicate ? undefined : joinSentence(statement, clauses));
   if (lead) return lead;
   const lacksObject =
     findOpenPreposition(statement) && !isPosition(end) && !CHANGE_END_PATTERN.test(statement.text);
   if (lacksObject) return undefined;
   return { ...statement, text: closeIntroduction(statement.text, first, end) };
+}
+
+/** Whether a line without a predicate that starts at `first` can only be part of a sentence. */
+function startsModifier(first: Token): boolean {
+  return (
+    hasClass(first, WordClass.Locator) || first.shape === 'number' || isOneOf(first, 'FOR FLW FOLLOWING')
+  );
 }
 
 /** Completes `statement` with the lines that it needs; undefined when it still cannot stand alone. */
@@ -155,9 +163,7 @@ function finishStatement(statement: Statement, clauses: readonly Clause[]): Lead
     const list = body.length <= MAX_UNMARKED_ITEM_COUNT ? joinBody(statement, body) : undefined;
     lead = list ?? joinSentence(statement, clauses) ?? statement;
   }
-  const isFragment =
-    !lead?.hasPredicate &&
-    (hasClass(first, WordClass.Locator) || first.shape === 'number' || first.raw === 'FOR');
+  const isFragment = !lead?.hasPredicate && cut !== BOUNDARY && startsModifier(first);
   return lead && !isFragment && isSelfContained(lead.text) ? lead : undefined;
 }
 
@@ -198,6 +204,16 @@ export function readSentence(clauses: readonly Clause[], index: number): Lead | 
   return statement?.hasPredicate && !isIntroduction(statement)
     ? finishStatement(statement, clauses)
     : undefined;
+}
+
+/** Returns the first sentence when it is too long for a lead but otherwise stands alone. */
+export function findLongSentence(clauses: readonly Clause[]): string | undefined {
+  const [clause] = clauses;
+  const first = clause && findStatementStart(clause);
+  if (!first || clause.end.previous.raw === ':') return undefined;
+  const { text, hasPredicate, isBroken } = readExcerpt(first, clause.end, MAX_SUMMARY_LENGTH);
+  const isWhole = hasPredicate && !isBroken && text.length > MAX_LEAD_LENGTH && !refersToList(text);
+  return isWhole && isSelfContained(text, MAX_SUMMARY_LENGTH) ? text : undefined;
 }
 
 /** Returns the first statement of a notice, or undefined when none can stand alone. */

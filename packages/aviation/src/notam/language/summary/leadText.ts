@@ -1,13 +1,13 @@
 /** A line made only of words that any notice could start with. */
 export const VAGUE_PATTERN =
-  /^(?:(?:hand|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|covid[ -]19|caution|advised|attention|airmen|notice|note|new|add|correction|(?:page|item) \S+(?!\S)|where it says)[ :-]*)+$/i;
+  /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|covid[ -]19|caution|advised|attention|airmen|notice|note|new|add|correction|(?:page|item) \S+(?!\S)|where it says)[ :-]*)+$/i;
 
 export const MAX_LEAD_LENGTH = 160;
 /** The room for a remark such as "(with exceptions)". */
 const MAX_SUFFIX_LENGTH = 20;
 /** A citation, a list marker or a subordinate phrase in place of the subject. */
 const FRAGMENT_PATTERN =
-  /^(?:(?:page|section|table|item|referring|as|and|or|read|with reference|hereby|insert the following|instead|below plan) |(?:length|width|height|type|location|position):|AD \d[^:]*$|\(?\w[.)] |Airspace \(|\d{4}-\d{4}|Q[A-Z]{2}XX )/i;
+  /^(?:(?:page|section|table|item|referring|designation:|shall|as|and|or|read|with reference|hereby|insert|instead|below plan) |conditions of use|(?:length|width|height|type|location|position):|AD \d[^:]*$|\(?\w[.)] |Airspace \(|\d{4}-\d{4})/i;
 const OPEN_ENDING_PATTERN =
   / (?:says?|thence|adhere|follows?|following|contact|instead|through|than|are|is|be|namely|including|see)$/;
 const MAX_ENDING_LENGTH = 12;
@@ -24,8 +24,8 @@ function hasOpenQuotation(text: string): boolean {
 }
 
 /** Whether `text` reads as a whole without the lines around it. */
-export function isSelfContained(text: string): boolean {
-  if (text.length > MAX_LEAD_LENGTH + MAX_SUFFIX_LENGTH || FRAGMENT_PATTERN.test(text)) return false;
+export function isSelfContained(text: string, maxLength = MAX_LEAD_LENGTH): boolean {
+  if (text.length > maxLength + MAX_SUFFIX_LENGTH || FRAGMENT_PATTERN.test(text)) return false;
   return (
     !OPEN_ENDING_PATTERN.test(text.slice(-MAX_ENDING_LENGTH)) &&
     !hasUnbalancedParenthesis(text) &&

@@ -12,7 +12,7 @@ const SECTOR_WORDS = 'RDL RADIAL RADIALS BEYOND BYD SECTOR SECTORS AZM AZIMUTH B
 const AS_FOLLOWS_PATTERN = /,? (?:(?:details |is |are )?as (?:follows?|following|below|under)|details)$/;
 /** Nouns that say no more than "as follows" does. */
 const EMPTY_REFERENCE_PATTERN =
-  /,? (?:\w+ (?:the )?following(?: (?:particulars|details|data|characteristics|parameters|information|specifications?|coordinates|way|manner))?|the following)$/;
+  /,? (?:(?:with|in|at|on|to|by|as|of) (?:the )?following(?: (?:particulars|details|data|characteristics|parameters|information|specifications?|coordinates|way|manner))?|(?:the )?following)$/;
 const FOLLOWING_PATTERN = /\b(?:the )?followings? ((?:[\w/-]+ ){0,3}?[\w/-]*[^\Wsui]s\b)?/i;
 const OPEN_STATE_PATTERN = /(?:available|usable|allowed|permitted|only|limited to use)$/;
 const READ_PATTERN = /(?::| to| shall| should| to be)? read$/;
@@ -31,7 +31,11 @@ export function isRemark(clause: Clause): boolean {
 
 /** Whether `token` opens a day or a time of a schedule. */
 export function startsSchedule(token: Token): boolean {
-  return token.role === 'time' || hasClass(token, WordClass.Weekday | WordClass.Month);
+  return (
+    token.role === 'time' ||
+    hasClass(token, WordClass.Weekday | WordClass.Month) ||
+    isOneOf(token, 'SR SS EVERY')
+  );
 }
 
 function isUnfitForLine(token: Token): boolean {
@@ -69,7 +73,7 @@ function removeAsFollows(text: string): string {
 export function removeListPointer(text: string): string {
   const line = removeAsFollows(text);
   return refersToList(line)
-    ? line.replace(EMPTY_REFERENCE_PATTERN, '').replace(/^(?:The f|F)ollowing /, '')
+    ? line.replace(EMPTY_REFERENCE_PATTERN, '').replace(/(^|: )(?:the )?following /i, '$1')
     : line;
 }
 

@@ -4,7 +4,8 @@ import { isFaaKeyword } from '../names';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 import { startsDetail, startsGeometry } from './details';
-import { hasVerb, isVerb } from './predicates';
+import { startsSchedule } from './lists';
+import { hasVerb, isPredicate, isVerb } from './predicates';
 import { isCitationLabel, skipCitation } from './references';
 
 const MIN_STATEMENT_WORD_COUNT = 3;
@@ -26,6 +27,15 @@ function isFilingLine({ first, end }: Clause): boolean {
   return keyword.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(keyword.next.raw);
 }
 
+/** Returns the first token after the colon of a citation and the numbers of `ITEM TWY: 4,5`. */
+function skipItemNumbers(colon: Token): Token {
+  let token = colon.next;
+  const hasItemNumbers = colon.previous.previous.raw === 'ITEM';
+  while (token.raw === '-' || (hasItemNumbers && (token.shape === 'number' || token.raw === ',')))
+    token = token.next;
+  return token;
+}
+
 /** Returns the statement after the colon or comma of `REF AIP AD 2.14: ...`; a few words there only extend the reference. */
 function findTextAfterReference(reference: Token, clause: Clause): Token | undefined {
   const { end } = clause;
@@ -35,13 +45,14 @@ function findTextAfterReference(reference: Token, clause: Clause): Token | undef
     const citesAip = isOneOf(reference.next, 'AIP AIRAC AD ENR SUP');
     // A phase is identified only by the supplement that defines it.
     if (comma?.next.raw === 'PHASE') return reference.next;
-    if (citesAip && comma && hasVerb(comma, end)) return comma.next;
+    if (citesAip && comma && !hasClass(comma.next, WordClass.Auxiliary) && hasVerb(comma, end))
+      return comma.next;
     const text = skipCitation(reference, clause);
+    if (text?.raw === 'HEREBY') return reference.next;
     const isSubject =
       text &&
       !hasClass(text, WordClass.Function | WordClass.Correction) &&
       !isVerb(text) &&
-      text.raw !== 'HEREBY' &&
       text.previous.raw !== '(';
     return isSubject && hasVerb(text.next, end) && !findToken(text, end, isCitationLabel) ? text : undefined;
   }
@@ -51,7 +62,7 @@ function findTextAfterReference(reference: Token, clause: Clause): Token | undef
     end,
     ({ lexeme }) => lexeme.form === 'word' && ++wordCount >= MIN_STATEMENT_WORD_COUNT,
   );
-  return hasStatement && (colon.next.raw === '-' ? colon.next.next : colon.next);
+  return hasStatement && skipItemNumbers(colon);
 }
 
 /** Returns the statement that follows the reason at `due`, as in `DUE TO WIP, STAND 4 CLSD`. */
@@ -75,7 +86,7 @@ function findTextAfterReason(due: Token, { end }: Clause): Token | undefined {
 /** Whether the line at `start` only gives a position, a time or a level. */
 function isDataLine(start: Token, end: Token): boolean {
   if (start.role === 'coordinate') return true;
-  if (start.role === 'time' || hasClass(start, WordClass.Weekday)) return !hasVerb(start, end);
+  if (startsSchedule(start)) return end !== BOUNDARY && !findToken(start, end, isPredicate);
   if (hasClass(start, WordClass.Geometry)) return startsDetail(start) && startsGeometry(start);
   if (start.shape === 'code') return isOneOf(start.next, 'AMSL AGL');
   return isOneOf(start, 'GND SFC AREA') && isOneOf(start.next, '- :');
@@ -96,7 +107,9 @@ export function findStatementStart(clause: Clause): Token | undefined {
   const { first, end } = clause;
   let start = skipListMarker(clause);
   while (isOneOf(start, '( - * . :') && start.next !== end) start = start.next;
-  if (isFaaLocation(start)) start = start.next;
+  if (isOneOf(start, 'SUBJECT SUBJ') && start.next.raw === ':' && start.next.next !== end)
+    start = start.next.next;
+  if (isFaaLocation(start) || start.raw === 'QXXXX') start = start.next;
   if (isDataLine(start, end) || !findToken(first, end, isWord) || isFilingLine(clause)) return undefined;
   if (isOneOf(start, 'RMK DATED REGARDING AND') && end !== BOUNDARY) return undefined;
   if (hasClass(start, WordClass.Reference) && startsDetail(start))

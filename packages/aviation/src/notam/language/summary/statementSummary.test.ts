@@ -11,6 +11,8 @@ const LONG_TAIL = 'NEAR THE OLD FENCE AND '.repeat(9);
 describe('first statement', () => {
   it.each([
     ['NAV VOR KLO U/S', 'VOR KLO unserviceable'],
+    ['/KLO/ NAV VOR U/S', 'KLO VOR unserviceable'],
+    ['STAND 4 NEW COORD 401122N 0801122W', 'Stand 4 new coordinates'],
     ['HELICOPTER POSITION H7 NOT AVBL. MAX LENGTH 17.5M', 'Helicopter position H7 not available'],
     ['TWY Q AVBL UP TO REFERENCE CODE D', 'Taxiway Q available up to reference code D'],
     ['CTN ADZ DURING TAXI DUE TO LOOSE GRAVEL', 'Caution advised during taxi due to loose gravel'],

@@ -1,11 +1,11 @@
 import { type Clause, findToken } from '../clauses';
-import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 import { describeChange, describeCondition, describeEffect } from './effects';
 import { uncapitalize } from './excerpt';
 import { summarizeHours } from './hoursSummary';
 import { appendPeerStatements, describeLaterWarning } from './laterStatements';
-import { type Lead, readLead } from './lead';
+import { findLongSentence, type Lead, readLead } from './lead';
 import { MAX_LEAD_LENGTH } from './leadText';
 import { isRemark } from './lists';
 import { nameSubject } from './subject';
@@ -16,19 +16,25 @@ import type { SummarySource } from './types';
 export { describeLaterWarning };
 
 export const MAX_SHORT_SUMMARY_LENGTH = 60;
-const MAX_SUBJECT_LENGTH = 90;
+const MAX_SUBJECT_LENGTH = 120;
 /** A longer line without a verb is a description that can stand as it is. */
 const MAX_BARE_SUBJECT_LENGTH = 35;
-const UNKNOWN_CHANGE = 'operational information';
-/** The FAA keywords that only repeat the category of the card. */
-const CATEGORY_PREFIX_PATTERN = /^(?:Navigation|Service|Communications?): /;
+
+/** The FAA keywords that only repeat the category of the card, and the slashes of the aid in `/ABC/ NAV VOR`. */
+const CATEGORY_PREFIX_PATTERN =
+  /^(?:(?:Navigation|Service|Communications?): |\/(\w+)\/( )(?:navigation )?(?:\1 )?)/;
 /** A lead whose subject could belong to any facility. */
 const GENERIC_LEAD_PATTERN =
-  /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?) /i;
+  /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?|works?(?= completed| finished)) /i;
 const DECLARED_DISTANCES_PATTERN =
-  /^(?:(?:new|runway) )?declared distances?(?: and \w+)?(?: changes?)?(?: changed)?$/i;
+  /^(?:(?:new|runway) )?declared distances?(?: and \w+ changes.*| changes?| changed)?$/i;
 
 const DISTANCE_TABLE_PATTERN = /^(.{0,30}declared distances?)(?: changed)?(?: to)?:? /i;
+
+/** A notice that opens with a citation changes what the cited page says. */
+function describeUnknownChange(first: Token): string {
+  return hasClass(first, WordClass.Reference) ? 'published data changed' : 'operational information';
+}
 
 function isForeignText({ first }: SummarySource): boolean {
   const token = findToken(
@@ -54,16 +60,18 @@ export function summarizeWithoutLead(source: SummarySource): string {
   const textTopic = findTextTopic(first) ?? topic;
   if (textTopic) return textTopic;
   const subject = nameSubject(source);
-  const change = describeChange(first, qCode);
   if (subject?.startsWith('Declared distances')) return `${subject} changed`;
-  if (subject && change) return `${subject}: ${change}`;
-  return change ?? (subject ? `${subject}: ${UNKNOWN_CHANGE}` : UNKNOWN_CHANGE);
+  const change = describeChange(first, qCode);
+  const sentence = change && subject ? undefined : findLongSentence(source.clauses);
+  if (sentence) return sentence;
+  const description = change ?? describeUnknownChange(first);
+  return subject ? `${subject}: ${description}` : description;
 }
 
 /** Whether the text goes on after `lead` with more than references and advice. */
 function hasUncoveredText({ cut, nextIndex }: Lead, clauses: readonly Clause[]): boolean {
   const next = clauses[nextIndex];
-  const isCutEarly = cut !== (next?.first ?? BOUNDARY) && !(cut.classes & WordClass.Reference);
+  const isCutEarly = cut !== (next?.first ?? BOUNDARY) && !hasClass(cut, WordClass.Reference);
   return isCutEarly || (next !== undefined && !isRemark(next));
 }
 
@@ -76,7 +84,9 @@ function completeSubject(lead: Lead, source: SummarySource): string {
   if (text.length > MAX_SUBJECT_LENGTH || ((isWhole || isActivity) && text.includes(' '))) return text;
   const change = describeChange(cut, qCode);
   if (change) return text.includes(change) ? text : `${text}${text.includes(': ') ? ';' : ':'} ${change}`;
-  return isWhole || text.length > MAX_BARE_SUBJECT_LENGTH ? text : `${text}: ${UNKNOWN_CHANGE}`;
+  return isWhole || text.length > MAX_BARE_SUBJECT_LENGTH
+    ? text
+    : `${text}: ${describeUnknownChange(source.first)}`;
 }
 
 /** Returns "AIP supplement 12/26" when the text before `end` cites one. */
@@ -93,7 +103,7 @@ function summarizeLead(lead: Lead, source: SummarySource): string {
   const tableHeading = lead.text.includes(' TORA ') && DISTANCE_TABLE_PATTERN.exec(lead.text)?.[1];
   if (tableHeading) return `${tableHeading} changed`;
   if (!lead.hasPredicate) return completeSubject(lead, source);
-  const text = appendPeerStatements(lead.text.replace(CATEGORY_PREFIX_PATTERN, ''), lead, source.clauses);
+  const text = appendPeerStatements(lead.text.replace(CATEGORY_PREFIX_PATTERN, '$1$2'), lead, source.clauses);
   if (!GENERIC_LEAD_PATTERN.test(text) || text.includes(':')) return text;
   const subject = findCitedSupplement(source.first, lead.first) ?? nameSubject(source);
   return subject ? `${subject}: ${uncapitalize(text.replace(/^certain /, ''), lead.first)}` : text;

@@ -15,6 +15,7 @@ const LABELLED_SUBJECTS: Readonly<Record<string, { labels: string; noun: string 
   MK: STAND_LABELS,
   MP: STAND_LABELS,
   MN: { labels: 'APN APRON', noun: 'Apron' },
+  MR: { labels: 'RWY PISTE PISTA', noun: 'Runway' },
   MX: { labels: 'TWY TWYS TAXIWAY TAXIWAYS', noun: 'Taxiway' },
 };
 /** Shorter or plainer names than those of the Q code table. */
@@ -102,6 +103,6 @@ export function nameSubject({ first, qCode = '', category, runways }: SummarySou
   const subject = namedSubject ?? codedSubject ?? CATEGORY_SUBJECTS[category];
   const runwayNames = nameRunways(runways);
   if (!runwayNames) return subject;
-  if (subject === 'Runway') return runwayNames;
+  if (subject === 'Runway' || subjectCode === 'MR') return runwayNames;
   return RUNWAY_EQUIPMENT_PATTERN.test(qCode) && subject ? `${subject} (${runwayNames})` : subject;
 }
