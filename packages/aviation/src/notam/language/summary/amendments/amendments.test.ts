@@ -121,6 +121,10 @@ describe('trigger summary', () => {
 
 describe('correction summary', () => {
   it.each([
+    [
+      'REF AIP SUP 7/26 ITEM 3 (CHANGE TO READ)\nNO LONGER IN FORCE',
+      'Part of AIP supplement 7/26 no longer in force',
+    ],
     ['AMEND PUBLICATIONS: RWY 09 TODA TO READ: 3000', 'Runway 09 TODA to read: 3000'],
     [
       'REF AIP AD 2.13\nCOLUMN 2, TORA:\nREAD 2000 INSTEAD OF 2100',

@@ -91,6 +91,8 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
   const quote = quoteStatements(statements) ?? quoteNewText(statements) ?? describeHeadline(statements);
   if (quote) return quote;
   const supplement = SUPPLEMENT_PATTERN.exec(opening)?.[1];
+  if (supplement && opening.includes('NO LONGER IN FORCE'))
+    return `Part of AIP supplement ${supplement} no longer in force`;
   const subject = describeCorrectedData(statements, opening, source);
   return `Correction to ${supplement ? `AIP supplement ${supplement}` : 'the published data'}${subject ? `: ${subject}` : ''}`;
 }

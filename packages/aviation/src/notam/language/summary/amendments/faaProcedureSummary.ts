@@ -115,6 +115,7 @@ function describeTitles(sources: readonly string[], maxLength: number): string {
 function startsReason({ raw, next }: Token): boolean {
   return (
     raw === 'DUE' ||
+    (raw === ',' && next.raw === 'I' && next.next.raw === '-') ||
     (raw === ',' && /^(?:VOR|TACAN|NDB|DME|LO[CM]|ILS)/.test(next.next.raw) && next.raw.length <= 3)
   );
 }

@@ -6,7 +6,7 @@ const MAX_RUNWAY_COUNT = 3;
 export const NUMERAL = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
 const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
-const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|L)\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
+const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|[LW-Z])\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
 const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: OR? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
 const RUNWAY = '\\d\\d[LRC]?(?:(?: ?/ ?| AND | ET |, ?)\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
 const APPROACH_PATTERN = new RegExp(

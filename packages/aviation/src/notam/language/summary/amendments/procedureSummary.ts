@@ -46,6 +46,7 @@ const LIMIT_PATTERN =
   /\b(?:LPV|LNAV|CAT|CIRCLING|SEGMENTS?|MINIMA|TRANSITIONS?|HLDG|HOLDING|WHEN|IF|NGT|NIGHT|ONLY|ACFT|AIRCRAFT|BTN|VIA|HUD|MISSED|DURING|USING)\b/;
 const CONDITION_PATTERN =
   /\b(?:SUSPEND\w+|AVBL|AVAILABLE) (?:WHEN|WHILE|DURING|DRG|AT N\w*T|LORSQUE|QUAND)\b/;
+const PART_PATTERN = /\b(?:CIRCLING|MINIMA|OC[AH]|SEGMENTS?|HLDG|HOLDING|MISSED)\b/;
 const LPV_PATTERN = /\(LPV ONLY\)|\bLPV\b(?: MINIMA)?/g;
 /** `GP U/S` names a line of minima, and an unusable radial is a reason. */
 const OTHER_OUTAGE_PATTERN = /\bGP U\/S|\bR-?\d+ UNUSABLE/g;
@@ -79,6 +80,7 @@ function describeOutage({ text, isNamed }: ProcedureSubject, source: string): st
   const condition = CONDITION_PATTERN.test(source) ? ' at certain times' : '';
   const outage = (findLabel(source, OUTAGES) ?? 'not available') + condition + describeExceptions(source);
   if (isOnlyAboutLpv(source)) return `${isNamed ? '' : 'some '}${text}: LPV ${outage}`;
+  if (!isNamed && PART_PATTERN.test(source)) return `${text}: use restricted`;
   if (!isNamed)
     return `${/^ALL\b/.test(source) && !LIMIT_PATTERN.test(source) ? 'all' : 'some'} ${text} ${outage}`;
   return LIMIT_PATTERN.test(source.replace(/\bEXC[^]*/, ''))

@@ -44,7 +44,9 @@ function describeClosure(statements: readonly Statement[], source: string): stri
   const state = /CLSD|CLOSED|KAPALIDIR/.test(source) ? 'closed' : 'not available';
   const hasSegments = /\b(?:SEGMENTS?|BTN|BETWEEN|PORTION)\b|[A-Z)] ?- ?[A-Z]{3}/.test(source);
   const scope = /(?:CLSD|CLOSED|AVBL) FOR /.test(source) ? ' for some flights' : '';
-  const limit = describeExceptions(source) || (LEVEL_PATTERN.test(source) ? ' at certain levels' : scope);
+  const limit =
+    describeExceptions(source) ||
+    (LEVEL_PATTERN.test(source) && !/(?:GND|SFC)(?: TO |-)UNL/.test(source) ? ' at certain levels' : scope);
   return `${hasSegments ? 'segments of ' : ''}${nameRoutes(designators)} ${state}${limit}`;
 }
 

@@ -20,7 +20,7 @@ const TOPICS: readonly LabelRule[] = [
     'operating hours',
     /\b(?:(?:HR|HRS|HOURS) (?:OF )?(?:OP|SER)|(?:OPR|OPS|OPERATI\w+|ATS|SERVICE) (?:HR|HOURS))/,
   ],
-  ['runway data', /\b(?:PHYSICAL CHARACT|AGN\b|RESA\b|SWY\b|CWY\b|RWY (?:CERT|DATA|STRIP|SLOPE))/],
+  ['runway data', /\b(?:PHYSICAL CHARACT|RWY \S+ AGN\b|RESA\b|SWY\b|CWY\b|RWY (?:CERT|DATA|STRIP|SLOPE))/],
   ['pavement strength', /\b(?:PCN|PCR|STRENGTH)\b/],
   ['lighting', /\b(?:LIGHTING|LGT|LIGHTS|PAPI|ARCAL)\b/],
   ['taxiways', /\b(?:TWYS?|TAXIWAYS?|TXL|TAXILANES?)\b/],

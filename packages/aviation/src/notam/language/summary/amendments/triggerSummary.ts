@@ -26,7 +26,7 @@ const AVAILABILITY_PATTERN =
 
 /** Section numbers and coordinates, which do not tell a pilot the subject. */
 const SECTION_PATTERN = /\b(?:AD|ENR|GEN)[ -]?\d|\b\d\.\d+\b(?! ?[A-Z]HZ)|\d{6}/;
-const ASIDE_PATTERN = / \((?![^)]*(?:only|except|not|GNSS))[^()]*\)/g;
+const ASIDE_PATTERN = / \((?![^)]*(?:only|except|no[nt]|GNSS))[^()]*\)/g;
 
 function isHeaderPart(token: Token): boolean {
   const { raw, next } = token;
