@@ -38,6 +38,7 @@ describe('line breaks', () => {
       'UPPER LIMIT: FL100',
     ],
     ['numbered items', '1- TWY A RENAMED TWY B AND FITTED WITH NEW CENTRE LINE LIGHTS AND', '2- TWY C'],
+    ['a schedule row and the next period', 'SUN CLSD', 'FROM 01/06 TO 30/09'],
     ['dotted items', '. HEIGHT 20M', '. NOT LIT'],
   ])('keeps the break between %s', (_, firstLine, secondLine) => {
     expect(getClauseTexts(`${firstLine}\n${secondLine}`)).toEqual(
@@ -51,6 +52,7 @@ describe('line breaks', () => {
     ['a participle', 'EDGE LIGHTS ON TWY B\nSWITCHED OFF'],
     ['a state after a dash', 'TWY B(BTN C AND D)\n-CLSD'],
     ['a run of numbers', '0101 0102 0103 0104 0105 0106 0107 0108 0109 0110 0111\n0112 0113'],
+    ['a number in parentheses', 'ANGLE DIFFERS (HEIGHT\n(50))'],
     ['an abbreviation point', 'STAND NR.\n12 CLSD'],
   ])('joins the lines at %s', (_, text) => {
     expect(getClauseTexts(text)).toHaveLength(1);

@@ -83,8 +83,9 @@ function indexWeights(table: WeightTable): Map<string, number> {
 let lastWordWeights: Map<string, number> | undefined;
 let firstWordWeights: Map<string, number> | undefined;
 
-function getLastSymbolWeight({ raw }: Token): number {
+function getLastSymbolWeight({ raw, next }: Token): number {
   if (raw === ';' || raw === '?' || raw === '!') return EdgeWeight.Certain;
+  if (raw === '/' && next.shape === 'word') return EdgeWeight.Neutral;
   return ',-/(&+='.includes(raw) ? EdgeWeight.Never : EdgeWeight.Possible;
 }
 

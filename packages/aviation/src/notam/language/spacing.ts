@@ -60,7 +60,8 @@ function tidySymbol(token: Token): void {
       if (isLetterDelimiter(token) || (isOneOf(previous, '. : ,') && !findListMarkerEnd(token))) omit(token);
       break;
     case '(':
-      if (previous.shape !== 'symbol' && !isSuffixParenthesis(token)) token.gap = ' ';
+      if (previous.raw === ')' && previous.previous.shape === 'word' && previous.previous.raw.length > 1) token.gap = ' ';
+      else if (previous.shape !== 'symbol' && !isSuffixParenthesis(token)) token.gap = ' ';
       break;
     case '-':
     case '=':
