@@ -42,16 +42,28 @@ function isCompassPoint({ previous, next }: Token): boolean {
   return hasClass(next.next, WordClass.Closed) || next.next.raw === 'WIP';
 }
 
-function readCompassPoint(text: string): Reading {
-  return { text, when: isCompassPoint };
+/** The direction from a town in a site name, as in `/ALPHA - N BRAVO/`. */
+function precedesTown({ next }: Token): boolean {
+  const isName = next.lexeme.form === 'name' || next.lexeme.form === 'unlisted';
+  return isName && next.raw.length > 3 && isOneOf(next.next, '/ )');
+}
+
+function listCompassReadings(text: string): Reading[] {
+  return [
+    { text, when: isCompassPoint },
+    { text: `${text} of`, after: '-', when: precedesTown },
+  ];
 }
 
 /** The single letters that can be words. Otherwise they are designators. */
 export const LETTER_READINGS: ReadingTable = {
   A: [{ text: 'a', when: isArticle }],
-  N: [readCompassPoint('north')],
-  S: [{ text: 's', after: "'", when: ({ previous }) => previous.isAttached }, readCompassPoint('south')],
-  E: [readCompassPoint('east')],
-  W: [readCompassPoint('west')],
+  N: listCompassReadings('north'),
+  S: [
+    { text: 's', after: "'", when: ({ previous }) => previous.isAttached },
+    ...listCompassReadings('south'),
+  ],
+  E: listCompassReadings('east'),
+  W: listCompassReadings('west'),
   X: [{ text: '×', when: ({ previous, next }) => hasDigits(previous) && /^[\d.]+(?:M|FT)?$/.test(next.raw) }],
 };

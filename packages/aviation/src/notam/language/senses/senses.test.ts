@@ -61,6 +61,7 @@ describe('homographs', () => {
   testReadings([
     ['THE LIMIT CANNOT BE MET', 'The limit cannot be met'],
     ['OPEN 12 HOURS A DAY', 'Open 12 hours a day'],
+    ['MAST (FARM - N LONDON)', 'Mast (farm - north of London)'],
     ['BIRD CONC NEAR THE LAKE', 'Bird concentration near the lake'],
   ]);
 });
