@@ -16,6 +16,8 @@ const PLURAL_VERBS = 'ARE WERE HAVE REMAIN';
 /** Contractions and words that state something about the noun before them. */
 const PREDICATES =
   'AVBL AVAILABLE ACT ACTIVE LTD CHG INSTL CNL AUTH OBSC RPLC SUBJ SUBJECT INPR POSS POSSIBLE';
+/** The participles that follow the noun that they describe. */
+const TRAILING_PARTICIPLES = 'INCLUDING EXCLUDING USING INTENDING ENTERING OVERFLYING DEPARTING ARRIVING';
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const DURATION_PATTERN = /^\d*(?:MINS?|HRS?|H|HOURS?|MINUTES|DAYS?)$/;
 
@@ -75,7 +77,8 @@ export function isModifier({ next }: Token): boolean {
     next.shape === 'word' &&
     next.gap !== '\n' &&
     !hasClass(next, WordClass.Function | WordClass.Auxiliary) &&
-    !isPredicate(next)
+    !isPredicate(next) &&
+    !isOneOf(next, TRAILING_PARTICIPLES)
   );
 }
 

@@ -22,6 +22,10 @@ function isMissingValue({ previous, next }: Token): boolean {
   return followsRunway || previous.raw === '/' || next.raw === '/';
 }
 
+function isCoordinate({ raw }: Token): boolean {
+  return /^[NS]?\d{6}/.test(raw);
+}
+
 function isBoeing737({ raw }: Token): boolean {
   return raw === '737' || raw === 'B737';
 }
@@ -102,6 +106,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   DISP: [
     { text: 'DISP', when: ({ next }) => !hasClass(next, WordClass.RunwayLabel) && !isOneOf(next, 'BY TO') },
   ],
+  EB: [{ text: 'EB', after: 'BULLETIN' }],
   EN: [readPrefix('en', 'ROUTE RTE')],
   ENR: [
     { text: 'ENR', after: 'AIP AND -' },
@@ -142,7 +147,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'LOC', after: 'OR - /' },
     { text: 'LOC', before: '- / V W X Y Z' },
     // Some offices write LOC for "located".
-    { text: 'LOC', when: ({ next }) => isOneOf(next, 'AT IN WI') || isDistance(next) },
+    { text: 'LOC', when: ({ next }) => isOneOf(next, 'AT IN WI') || isDistance(next) || isCoordinate(next) },
     { text: 'localiser' },
   ],
   LONG: [

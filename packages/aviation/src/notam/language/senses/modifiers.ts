@@ -65,6 +65,7 @@ export const MODIFIER_READINGS: ReadingTable = {
     { text: 'effect from', after: 'WITH', when: ({ next }) => hasDigits(next) },
     { text: 'effect', after: 'WITH IN INTO IMMEDIATE' },
   ],
+  IVO: [{ text: 'in the vicinity', before: 'OF' }],
   PERM: [
     { text: 'permanently', after: 'CTC' },
     { text: 'permanently', when: modifiesPredicate },

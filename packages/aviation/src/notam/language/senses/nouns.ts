@@ -175,6 +175,8 @@ export const NOUN_READINGS: ReadingTable = {
   LVP: [{ text: 'low-visibility', before: 'PROC PROCEDURE PROCEDURES OPS OPERATIONS COND CONDITIONS' }],
   OBST: [{ text: 'obstacles', when: isCounted }, ...pluralize('obstacles')],
   PPR: [
+    { text: 'PPR', after: 'EXC EXCEPT OR', when: isModifier },
+    { text: 'with prior permission', after: 'EXC EXCEPT' },
     { text: 'prior permission', when: isPermission },
     {
       text: 'prior permission',

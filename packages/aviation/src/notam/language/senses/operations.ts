@@ -115,7 +115,12 @@ export const OPERATION_READINGS: ReadingTable = {
   OPR: OPERATE,
   OPS: [
     { text: 'operating', before: HOURS },
-    { text: 'operation', after: 'IN INTO', when: endsPhrase },
+    { text: 'operation', after: 'IN INTO', when: (token) => !isModifier(token) },
+    {
+      text: 'of operation',
+      after: 'HR HRS HOURS',
+      when: (token) => token.lineBreakCount === 0 && endsPhrase(token),
+    },
     { text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) },
   ],
   // `UA/A 451` names an upper and a lower airway.

@@ -61,7 +61,9 @@ describe('homographs', () => {
   testReadings([
     ['THE LIMIT CANNOT BE MET', 'The limit cannot be met'],
     ['OPEN 12 HOURS A DAY', 'Open 12 hours a day'],
-    ['MAST (FARM - N LONDON)', 'Mast (farm - north of London)'],
+    ['MAST (TOWER - N LONDON)', 'Mast (Tower - north of London)'],
+    ['CLSD TO ALL FLT INCLUDING SAR', 'Closed to all flights including search and rescue'],
+    ['CLSD EXC PPR', 'Closed except with prior permission'],
     ['BIRD CONC NEAR THE LAKE', 'Bird concentration near the lake'],
   ]);
 });
