@@ -49,7 +49,9 @@ function describeHeadline(statements: readonly Statement[]): string | undefined 
   const headline = quoteHeadline(statements);
   if (!headline || !GENERAL_HEADLINE_PATTERN.test(headline)) return headline;
   const topics = joinList(
-    listTopics(joinSources(statements.slice(1))).filter((topic) => GROUND_TOPICS.includes(topic)),
+    listTopics(joinSources(statements.slice(1))).filter(
+      (topic) => GROUND_TOPICS.includes(topic) && !headline.includes(topic),
+    ),
   );
   return topics ? `${headline}: ${topics}` : headline;
 }
@@ -61,8 +63,12 @@ function describeCorrectedData(
   { qCode }: SummarySource,
 ): string | undefined {
   const source = joinSources(statements);
+  // New declared distances matter wherever they stand.
+  const subjects = statements.filter(
+    (statement, index) => index < MAX_OPENING_CLAUSE_COUNT || statement.source.startsWith('DECLARED'),
+  );
   return (
-    joinList(listTopics(joinSources(statements.slice(0, MAX_OPENING_CLAUSE_COUNT)))) ||
+    joinList(listTopics(joinSources(subjects))) ||
     describeSubject(qCode, []) ||
     joinList(listTopics(`${opening}\n${source}`)) ||
     listDetails(`${source}\n${opening}`)[0]

@@ -26,6 +26,7 @@ function describeEffect(sentences: string): string {
     /(?<!OR )\bDME REQUIRED/.test(sentences) && `DME required${exception}`,
     /\bATC ASSIGNED ONLY/.test(sentences) && 'ATC assigned only',
     altitudes && `${altitudes} changed`,
+    /\bCHANGE COP|COP MOVED/.test(sentences) && 'changeover point moved',
   ].filter((effect) => effect);
   const text = effects.join('; ') || 'changed';
   return text.includes(exception) ? text : text + exception;

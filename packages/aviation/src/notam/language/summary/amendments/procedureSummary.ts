@@ -21,6 +21,7 @@ import {
 
 /** The text of these parts is full of altitudes and tracks, so a match hides the details below. */
 const MAIN_PARTS: readonly LabelRule[] = [
+  ['notes', /^.*\b(?:NOTE|REMARK) (?:AMENDED|CHANGED|TO READ)/],
   ['minima', /\b(?:MINIMA|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H|DH|RVR|VIS|CIRCLING CAT)\b/],
   ['missed approach', /\bMISSED AP|\bMAPCH\b/],
   ['climb gradient', /\b(?:PDG|CLIMB GRAD|GRAD\b)/],
@@ -47,6 +48,8 @@ const LIMIT_PATTERN =
 const CONDITION_PATTERN =
   /\b(?:SUSPEND\w+|AVBL|AVAILABLE) (?:WHEN|WHILE|DURING|DRG|AT N\w*T|LORSQUE|QUAND)\b/;
 const PART_PATTERN = /\b(?:CIRCLING|MINIMA|OC[AH]|SEGMENTS?|HLDG|HOLDING|MISSED)\b/;
+/** A cancelled supplement restores the procedure that it names. */
+const CANCELLATION_PATTERN = /^.*\bSUP.*\b(?:CANCELL?ED|CNL)\b/;
 const LPV_PATTERN = /\(LPV ONLY\)|\bLPV\b(?: MINIMA)?/g;
 /** `GP U/S` names a line of minima, and an unusable radial is a reason. */
 const OTHER_OUTAGE_PATTERN = /\bGP U\/S|\bR-?\d+ UNUSABLE/g;
@@ -131,7 +134,8 @@ function composeSummary(statedSource: string, summarySource: SummarySource): str
   const condition = qCode.slice(3);
   if (condition === 'CH' && TAKEOFF_MINIMA_PATTERN.test(source))
     return `take-off minima${describeRunways(source)} changed`;
-  if (opensWithOtherState(source) || /^.*\bLVP\b/.test(source)) return undefined;
+  if (opensWithOtherState(source) || CANCELLATION_PATTERN.test(source) || /^.*\bLVP\b/.test(source))
+    return undefined;
   if (isOutageNotice(source, condition)) {
     const outages = removeAlternatives(source);
     const subject = findSubject(outages, summarySource);

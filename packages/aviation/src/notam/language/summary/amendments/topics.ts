@@ -26,6 +26,7 @@ const TOPICS: readonly LabelRule[] = [
   ['taxiways', /\b(?:TWYS?|TAXIWAYS?|TXL|TAXILANES?)\b/],
   ['aprons', /\b(?:APN|APRONS?|STANDS?|PRKG|PARKING)\b/],
   ['obstacles', /\b(?:OBST|OBSTACLES?|CRANES?)\b/],
+  ['low-visibility procedures', /\bLVP\b|LOW VIS/],
   ['noise abatement', /\bNOISE\b/],
   ['weather services', /\b(?:MET|METEOROLOGICAL|WX|METAR|TAF|AWOS)\b/],
   ['local regulations', /\bLOCAL (?:\w+ )?REG/],
