@@ -34,7 +34,12 @@ function isLength({ raw, role }: Token): boolean {
 function namesPart(token: Token): boolean {
   if (hasClass(token, WordClass.Direction))
     return token.next.raw !== '-' || token.next.next.shape !== 'number';
-  return isLength(token) || token.raw === 'END';
+  return isLength(token) || isOneOf(token, 'END HALF');
+}
+
+/** The second end of `RWY 09L/27RR`, which is no valid designator. */
+function isMistypedEnd({ previous, isAttached, raw }: Token, { last }: Mention): boolean {
+  return isAttached && previous === last.next && previous.raw === '/' && /^\d\d/.test(raw);
 }
 
 function isFiller(token: Token): boolean {
@@ -75,7 +80,10 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
     } else if (isOneOf(token, CONJUNCTIONS)) {
       // Another subject follows. Only a closure is sure to apply to both.
       if (!isStrict) return { isPartial, hasOtherSubject: hasContentWord(token.next, limit) };
-    } else if (token.shape === 'word' || (token.shape === 'code' && mention.facility === 'runway')) {
+    } else if (
+      token.shape === 'word' ||
+      (token.shape === 'code' && mention.facility === 'runway' && !isMistypedEnd(token, mention))
+    ) {
       // An identifier may continue a list of taxiways, but `RWY 09 A4 CLSD` closes no runway.
       const continuesList = token.role === 'identifier' && !isStrict && mention.facility !== 'runway';
       if (!continuesList && !isFiller(token)) return undefined;
@@ -129,7 +137,7 @@ export function isPrefixOf(mention: Mention, nextSubject: Mention | undefined): 
   if (mention.designators.length > 0 || !nextSubject) return false;
   const { next } = mention.last;
   if (next === nextSubject.first) return true;
-  if (mention.facility !== 'aerodrome' || !isOneOf(nextSubject.first.previous, '- : ,')) return false;
+  if (mention.facility !== 'aerodrome' || !isOneOf(nextSubject.first.previous, '- : , )')) return false;
   // In `AD, RWY 09 AND TWY A CLSD`, the aerodrome has no name before it.
   return !isOneOf(next, CONJUNCTIONS) || (next.raw === ',' && mention.first.previous.shape === 'word');
 }

@@ -166,7 +166,8 @@ function isOtherDesignator(token: Token, isFirst: boolean): boolean {
   if (token.shape === 'code') return /^(?:\d{1,3}[A-Z]|[A-Z]{1,2}\d{1,3}[A-Z]?)$/.test(token.raw);
   if (token.shape !== 'word') return token.shape === 'number' && token.raw.length <= 3 && !isQuantity(token);
   if (token.raw === 'A/C' || token.raw === 'A/D') return true;
-  if (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') return false;
+  // `APN SW 150FT` and `APN N OF` name a part of the apron.
+  if (hasClass(token, WordClass.Direction) && /^(?:OF|\d+(?:FT|M))$/.test(token.next.raw)) return false;
   const { form } = token.lexeme;
   const isTerm = form === 'contraction' || form === 'acronym';
   if (token.raw.length > 2 || (isTerm && !hasClass(token, WordClass.Direction))) return false;

@@ -6,7 +6,10 @@ import type { Contaminant, RunwayCondition, RunwayThird } from './types';
 const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
 /** Up to this coverage, the Global Reporting Format does not count a third as contaminated. */
 const MAX_UNCONTAMINATED_PERCENT = 25;
+const MAX_CONDITIONS_LENGTH = 130;
 const SNOW_CLOSURE = /\bSNOCLO|\bSNOW\s?(?:CLSD|CLOSED)\b/;
+const UNCLEARED_EDGES = /\b(?:REMAINDER|REMAINING\s+WIDTH)\s+(?!(?:DRY|WET)(?:\.|\s+OBS))/;
+const LOW_FRICTION_INDEX = /\bCRFI \S+ -?\d+C (\.[012]\d)\b/;
 const HAZARD_REMARK =
   /\b(?:ICE|SLIPPERY|POOR|REDUCED|WINDROWS?|BERMS?|(?:SNOW\s?)?(?:BANKS?|DRIFTS?)|DRIFTING|REMAINDER|REMAINING\sWIDTH|WORKING|CLSD|CLOSED)\b/;
 
@@ -46,6 +49,22 @@ function summarizeSurface(condition: RunwayCondition): string {
   return rating ? `${surface} (${rating})` : surface;
 }
 
+/** Returns what the remarks add to the surface: uncleared edges, and a Canadian friction index below 0.30. */
+function summarizeRemarks(text: string): string[] {
+  const lowIndex = text.includes('CRFI') ? LOW_FRICTION_INDEX.exec(text)?.[1] : undefined;
+  return [
+    ...(UNCLEARED_EDGES.test(text) ? ['Not cleared to full width'] : []),
+    ...(lowIndex ? [`Low friction index (0${lowIndex})`] : []),
+  ];
+}
+
+/** Orders reports from the worst: by severity, then by the lowest condition code, which is 4 where none is given. */
+function rankCondition({ thirds }: RunwayCondition): number {
+  return Math.min(
+    ...thirds.map((third) => 10 * SEVERITY_RANKS[rateSeverity(third)] + (third.conditionCode ?? 4)),
+  );
+}
+
 /** Names together the runways that share a description. */
 function summarizeConditions(conditions: RunwayCondition[]): string {
   const runwaysBySurface = new Map<string, Set<string>>();
@@ -57,7 +76,12 @@ function summarizeConditions(conditions: RunwayCondition[]): string {
     ([surface, runways]) =>
       `${runways.size > 1 ? 'runways' : 'runway'} ${[...runways].join(', ')}: ${surface}`,
   );
-  return `R${phrases.join('; ').slice(1)}`;
+  const text = `R${phrases.join('; ').slice(1)}`;
+  if (phrases.length === 1 || text.length <= MAX_CONDITIONS_LENGTH) return text;
+  const worst = conditions.reduce((left, right) =>
+    rankCondition(right) < rankCondition(left) ? right : left,
+  );
+  return `Runway ${worst.runway}: ${summarizeSurface(worst)}; other runways in the text`;
 }
 
 /**
@@ -78,6 +102,9 @@ export function assessRunwayConditions(
     severities.add('critical');
     sentences.unshift('Snow closure');
   }
+  const remarks = summarizeRemarks(text);
+  if (remarks.length > 0) severities.add('caution');
+  sentences.push(...remarks);
   if (HAZARD_REMARK.test(text)) {
     // "Dry" alone would hide the reason for the severity.
     if (sentences.length === 1 && severities.size === 1 && severities.has('information'))

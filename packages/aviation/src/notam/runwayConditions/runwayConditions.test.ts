@@ -138,14 +138,26 @@ describe('FICON and RSC', () => {
     ['RSC 09/27 DRY.', 'Runway 09/27: dry', 'information'],
     [
       'RSC 09/27 DRY. 90FT WIDTH. REMAINING WIDTH WET SNOW.',
-      'Runway 09/27: dry. Hazards in the remarks',
+      'Runway 09/27: dry. Not cleared to full width',
       'caution',
     ],
+    ['RSC 09/27 DRY. LOOSE ICE ON TWY A.', 'Runway 09/27: dry. Hazards in the remarks', 'caution'],
+    ['RSC 09/27 WET. CRFI 09/27 -2C .24 OBS', 'Runway 09/27: wet. Low friction index (0.24)', 'caution'],
+    ['RSC 09 6/6/6 10 PCT FROST.', 'Runway 09: 10% frost (6/6/6)', 'caution'],
     ['RSC 09/27 20 PCT ICE.', 'Runway 09/27: 20% ice', 'caution'],
     ['RSC 09/27 80 PCT ICE.', 'Runway 09/27: 80% ice', 'critical'],
     ['RSC 09/27 DRY. RSC 14/32 SOFT GRAVEL.', 'Runway 09/27: dry; runway 14/32: see text', 'caution'],
   ])('%s', (text, summary, severity) => {
     expect(decodeSingleNotam(text)).toMatchObject({ summary, severity });
+  });
+
+  test('a long report is summarised by its worst runway', () => {
+    const text = [5, 4, 3, 4, 5]
+      .map((code, index) => `RSC 0${index + 1} ${code}/${index + 2}/5 WET SNOW AND SLUSH.`)
+      .join(' ');
+    expect(decodeSingleNotam(text).summary).toBe(
+      'Runway 01: wet snow, slush (5/2/5); other runways in the text',
+    );
   });
 
   test('a taxiway FICON that names a runway has no runway thirds', () => {
