@@ -147,7 +147,10 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'LOC', after: 'OR - /' },
     { text: 'LOC', before: '- / V W X Y Z' },
     // Some offices write LOC for "located".
-    { text: 'LOC', when: ({ next }) => isOneOf(next, 'AT IN WI') || isDistance(next) || isCoordinate(next) },
+    {
+      text: 'LOC',
+      when: ({ next }) => isOneOf(next, 'AT IN WI FLW FOLLOWING') || isDistance(next) || isCoordinate(next),
+    },
     { text: 'localiser' },
   ],
   LONG: [
