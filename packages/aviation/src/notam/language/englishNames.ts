@@ -1,4 +1,4 @@
-import { isProcedureNumber, markName, type NameContext } from './names';
+import { isListedName, isProcedureNumber, markName, type NameContext } from './names';
 import { isAirportWord } from './nameWords';
 import { BOUNDARY, hasClass, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
@@ -12,6 +12,9 @@ const SECOND_WORDS: ReadonlyMap<string, string> = new Map([
   ['DEAD', 'SEA'],
   ['YELLOW', 'SEA'],
   ['CAPE', 'TOWN'],
+  ['WESTERN', 'CAPE'],
+  ['EASTERN', 'CAPE'],
+  ['NORTHERN', 'CAPE'],
 ]);
 
 const STATION_LABELS = 'TWR TOWER APP APPROACH RADAR RADIO CTR TMA ATZ MATZ AIRPORT';
@@ -47,6 +50,7 @@ function namesFacility(token: Token): boolean {
 function isNameByPosition(token: Token, context: NameContext): boolean {
   const { previous, next } = token;
   if (previous.raw === "'" && previous.previous.raw === 'O') return true;
+  if (next.raw === 'OF' && token.classes & WordClass.PlaceNoun) return isListedName(next.next);
   if (context.isRouteText && (namesProcedure(token) || namesTransition(token))) return true;
   if (next.classes & WordClass.NameLabel && isOneOf(next, STATION_LABELS) && isAirportWord(token, context))
     return true;

@@ -2,7 +2,7 @@ import type { Clause } from './clauses';
 import {
   FOREIGN_ENDING_PATTERN,
   FOREIGN_PARTICLES,
-  FOREIGN_WORDS,
+  isForeignWord,
   LINKING_PARTICLES,
   SHARED_FUNCTION_WORDS,
 } from './foreignWords';
@@ -50,7 +50,7 @@ function isForeignMarker(token: Token): boolean {
   if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
     return false;
   return (
-    isOneOf(token, FOREIGN_WORDS) ||
+    isForeignWord(token.raw) ||
     isOneOf(token, FOREIGN_CLOSED_WORDS) ||
     (token.raw.length >= MIN_INFLECTED_LENGTH && FOREIGN_ENDING_PATTERN.test(token.raw))
   );

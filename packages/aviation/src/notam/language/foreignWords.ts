@@ -1,3 +1,5 @@
+import { splitWords } from './lexicon';
+
 // Frequent words of national NOTAM series, without accents as offices send them. A word that is common in place
 // names, such as MONT or PLAYA, is left out, since an English notice may quote it.
 
@@ -51,9 +53,13 @@ const OTHER_SLAVIC = `AKTIVAN AKTIVIRAN AKTIVIRANA AKTIVNA AKTIVNO AKTIVNOSTI BE
   SREDISCE STEZA STRANI SVETLA UPORABLJA UPORABLJAJ UPOTREBE UPOTREBI UZAVRETA VAZDUHOPLOVA VISINA VOLJO VREME ZACASNO
   ZAKAZ ZAPRT ZARADI ZATVORENE ZATVORENO ZBOG ZERJAV`;
 
-export const FOREIGN_WORDS = [FRENCH, SPANISH_AND_PORTUGUESE, ITALIAN, TURKISH, POLISH, OTHER_SLAVIC].join(
-  ' ',
-);
+const WORD_LISTS = [FRENCH, SPANISH_AND_PORTUGUESE, ITALIAN, TURKISH, POLISH, OTHER_SLAVIC];
+let foreignWords: ReadonlySet<string> | undefined;
+
+export function isForeignWord(word: string): boolean {
+  foreignWords ??= new Set(WORD_LISTS.flatMap(splitWords));
+  return foreignWords.has(word);
+}
 
 /** Turkish verbs have too many forms to list, but few endings, as in `YAPILACAKTIR`. */
 export const FOREIGN_ENDING_PATTERN = /(?:M[AE]KT[AE]D|[AE]C[AE]KT|M[IU][SŞ]T)[IİU]R$|M[IU]YOR$/;

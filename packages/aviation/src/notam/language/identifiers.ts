@@ -25,6 +25,8 @@ const WORDS_AFTER_NAVAID = 'ARC FIX PAD USE ADD SEE NEW OLD ONE TWO NON LOW AID 
 
 const CONTRACTIONS_BESIDE_NAVAID = 'NAV IAP AMD FLW MIL FRQ OPR CHG RDL TWY TXL RTE AWY ACT';
 
+const COMMON_WORDS_AMONG_LOCATIONS = 'EDGE FACT FALL FOOT HEAR HEAT KIND LIFT LINE LOAD PAST SAME UNIT WAKE';
+
 export function isLocationCode({ raw }: Token): boolean {
   return raw.length === LOCATION_CODE_LENGTH && findAirport(raw)?.icao === raw;
 }
@@ -54,10 +56,16 @@ function isAmongLocations(word: string, locations: readonly string[]): boolean {
   return false;
 }
 
-/** `LIME` in `AD 2 LIME 1-1` or `LIME ARP`, but not the English word in a notice of that aerodrome. */
-function standsForLocation({ previous, next }: Token): boolean {
+/** `LIME` in `AD 2 LIME 1-1` or `LIME ARP`, or anywhere in a notice of that aerodrome. */
+function isWordLikeLocation(token: Token, locations: readonly string[]): boolean {
+  const { raw, previous, next } = token;
   const followsSection = previous.raw === 'AD2' || (previous.raw === '2' && previous.previous.raw === 'AD');
-  return followsSection || next.raw === 'AD2' || isOneOf(next, 'AD ARP FIR') || previous.raw === 'ARP';
+  if (followsSection) return isLocationCode(token);
+  const isBesideLabel =
+    next.raw === 'ARP' || next.raw === 'AD' || next.raw === 'FIR' || previous.raw === 'ARP';
+  const isOwnLocation = locations.includes(raw);
+  if (!isOwnLocation && !(isBesideLabel && isLocationCode(token))) return false;
+  return (isOwnLocation && isBesideLabel) || !isOneOf(token, COMMON_WORDS_AMONG_LOCATIONS);
 }
 
 function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
@@ -79,11 +87,12 @@ function precedesRadial({ next }: Token): boolean {
   return next.raw === 'R' && next.next.raw === '-' && next.next.next.shape === 'number';
 }
 
-/** A contraction is usual beside a navaid, so it needs a frequency or the FAA's wording, as in `GPS, ALS VOR OUT OF SERVICE`. */
+/** A contraction is usual beside a navaid, so it needs a frequency, a closing parenthesis or the FAA's wording, as in `GPS, ALS VOR OUT OF SERVICE`. */
 function isContractionLikeNavaid(token: Token): boolean {
   const { previous, next } = token;
   if (isOneOf(token, CONTRACTIONS_BESIDE_NAVAID)) return false;
-  if (hasClass(previous, WordClass.Navaid)) return hasDigits(next) && isFrequency(next);
+  if (hasClass(previous, WordClass.Navaid))
+    return next.raw === ')' ? !hasClass(token, WordClass.Outage) : hasDigits(next) && isFrequency(next);
   const isInEquipmentNote = previous.raw === ',' && previous.previous.raw === 'GPS';
   return (
     next.raw === 'VORTAC' || precedesRadial(token) || (isInEquipmentNote && hasClass(next, WordClass.Navaid))
@@ -170,8 +179,8 @@ export function isCertainIdentifier(token: Token, context: NameContext): boolean
       next.raw === '-' ||
       next.raw === 'R';
     if (hasNavaidContext && isNavaidIdentifier(token)) return true;
-  } else if (form !== 'contraction' && standsForLocation(token) && isLocationCode(token)) {
-    return !isOneOf(token, 'SAME EDGE UNIT PAST');
+  } else if (form !== 'contraction' && isWordLikeLocation(token, context.locations)) {
+    return true;
   }
   const isEnglish = form === 'word' || form === 'contraction';
   return (

@@ -9,6 +9,7 @@ import {
   markNameWords,
 } from './nameWords';
 import { hasClass, isOneOf, type Token } from './tokens';
+import { isUnlistedWaypoint } from './waypoints';
 import { WordClass } from './wordClasses';
 
 /** Bounds the look-ahead; a longer list of names continues as another run. */
@@ -102,19 +103,25 @@ function isPlaceLabel(token: Token): boolean {
   return isOneOf(token, PLACE_LABELS) || hasClass(token, WordClass.Navaid);
 }
 
+/** `AICHI` in `AISAI-SHI IN AICHI`. */
+function followsSmallerPlace({ previous }: Token): boolean {
+  return previous.raw === 'IN' && previous.previous.role === 'name';
+}
+
 function precedesLabel({ next }: Token): boolean {
-  const label = hasClass(next, WordClass.Direction) || next.raw === "'" ? next.next : next;
+  const label = hasClass(next, WordClass.Direction) || isOneOf(next, "' MIL") ? next.next : next;
   const precedesNavaid = next.raw === '(' && hasClass(next.next.next.next, WordClass.Navaid);
   return isPlaceLabel(label) || isOneOf(label, STATION_LABELS) || precedesNavaid;
 }
 
 /** `NEAR ...`, `3NM W OF ...`, `VOLCANO ...` or a position. */
-function followsPlaceIntroduction({ previous }: Token): boolean {
+function followsPlaceIntroduction(first: Token): boolean {
+  const { previous } = first;
   const introduction = isOneOf(previous, `' " / , -`) ? previous.previous : previous;
   const bearing = introduction.raw === 'OF' ? introduction.previous : introduction;
   return (
     introduction.role === 'coordinate' ||
-    (introduction.raw === 'IN' && introduction.previous.role === 'name') ||
+    followsSmallerPlace(first) ||
     isOneOf(introduction, 'AT NEAR OVER FIR TMA CTR VOLCANO WINDPARK DISTRICT') ||
     hasClass(bearing, WordClass.Direction)
   );
@@ -127,10 +134,11 @@ function isAlone({ previous, next }: Token, words: readonly Token[]): boolean {
 /** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */
 function isDoubtful(word: Token, words: readonly Token[], context: NameContext): boolean {
   if (classifyNameWord(word, context) === 'doubtful') return true;
-  if (word.raw.length !== WAYPOINT_LENGTH || word.lexeme.form !== 'unlisted') return false;
+  if (!isUnlistedWaypoint(word)) return false;
   const isLabeled = isOneOf(word.next, PLACE_LABELS) || isOneOf(word.next, STATION_LABELS);
   if (isAirportWord(word, context)) return context.isRouteText && !isLabeled && isAlone(word, words);
-  return context.isRouteText || (isAlone(word, words) && !isLabeled);
+  if (context.isRouteText || (isUnlistedWaypoint(word.next) && words.length > 2)) return true;
+  return isAlone(word, words) && !isLabeled && !followsSmallerPlace(word);
 }
 
 function isKnownNamePart(word: Token, context: NameContext): boolean {

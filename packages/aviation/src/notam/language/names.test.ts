@@ -11,6 +11,7 @@ describe('place names', () => {
     ['MAST (OKA-SHI, TONE-GUN IN NAGANO)', 'Mast (Oka-Shi, Tone-Gun in Nagano)'],
     ['KITE (NORTH WEXCOMBE HOSPITAL)', 'Kite (North Wexcombe Hospital)'],
     ['CRANE AT OBERWALD IM TANNENTAL', 'Crane at Oberwald im Tannental'],
+    ['FLT OVER THE GULF OF FINLAND', 'Flight over the Gulf of Finland'],
     ['FLT OVER SOUTH SUDAN', 'Flight over South Sudan'],
   ])('gives all words of the name initial capitals in %s', (text, expected) => {
     expect(toPlainText(text)).toBe(expected);
@@ -41,6 +42,7 @@ describe('identifiers spelled like words', () => {
     ['OSVAK LEMON BIRKO', 'OSVAK LEMON BIRKO'],
     ['PUB VORTAC U/S', 'PUB VORTAC unserviceable'],
     ['AIRSPACE AFFECTED MAY INCLUDE XYZ, VIS.', 'Airspace affected may include XYZ, VIS.'],
+    ['HOLD (NEAR VOR/DME FLD)', 'Hold (near VOR/DME FLD)'],
     ['USE DME BOX INSTEAD', 'Use DME BOX instead'],
     ['VOR MAG 113.2MHZ', 'VOR MAG 113.2 MHz'],
     ['SEE AD 2 LIME 4-1', 'See AD 2 LIME 4-1'],

@@ -18,7 +18,7 @@ function isTrackPoint({ raw, role, shape }: Token): boolean {
   return shape === 'word' && raw.length === WAYPOINT_LENGTH && (role === 'identifier' || role === 'unknown');
 }
 
-function isUnlistedWaypoint({ raw, lexeme }: Token): boolean {
+export function isUnlistedWaypoint({ raw, lexeme }: Token): boolean {
   return raw.length === WAYPOINT_LENGTH && lexeme.form === 'unlisted';
 }
 
