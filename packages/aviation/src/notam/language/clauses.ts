@@ -3,7 +3,7 @@ import { isDeliberateBreak, type Layout, startsInlineItem } from './lineBreaks';
 import { isLinkMarker, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
 import { startsNextField, startsSentence } from './sentenceStarts';
-import { tidyPunctuation, trackParenthesis } from './spacing';
+import { tidyGapAfterSymbol, tidySymbol, trackParenthesis } from './spacing';
 import { appendSymbol, BOUNDARY, getWordSet, hasDigits, type Token } from './tokens';
 import { WordClass } from './wordClasses';
 
@@ -19,17 +19,19 @@ export interface Clause {
 interface SplitState extends Layout {
   /** The last token of the list marker that opens the current clause. */
   markerEnd: Token | undefined;
-  /** Whether the current clause has had a colon. */
-  hasField: boolean;
+  /** Whether the line has had a colon or an ordered list marker, so that a word can open the next field or item. */
+  hasFieldOrList: boolean;
   isSentenceEnded: boolean;
 }
 
 /** Returns the clause that starts at `first`, and records its list marker in `state`. */
 function openClause(first: Token, state: SplitState): Clause {
   state.markerEnd = findListMarkerEnd(first);
-  state.hasField = state.isSentenceEnded = false;
+  state.isSentenceEnded = false;
+  if (first.gap === '\n') state.hasFieldOrList = false;
   if (state.markerEnd && isOrderedMarker(first)) {
     recordMarker(first, state.listOrdinals);
+    state.hasFieldOrList = true;
   } else if (state.markerEnd) {
     state.hasBullets = true;
     first.text = '-';
@@ -42,19 +44,23 @@ function startsLine(token: Token, state: SplitState): boolean {
   const { isSentenceEnded } = state;
   // A mark that was omitted must not leave an empty line.
   if (token.text === '') return false;
+  const { shape, raw } = token;
+  const mayBeMarker =
+    shape === 'symbol' ? raw === '-' || raw === '(' : raw.length <= 2 && token.next.shape === 'symbol';
   if (token.lineBreakCount > 0) {
     if (isSentenceEnded || isDeliberateBreak(token, state)) return true;
-  } else if (token.raw.length <= 2 && startsInlineItem(token, isSentenceEnded, state)) {
+  } else if (mayBeMarker && startsInlineItem(token, isSentenceEnded, state)) {
     return true;
   }
-  if (isSentenceEnded || token.shape !== 'word') return false;
-  return startsSentence(token) || (state.hasField && startsNextField(token));
+  if (isSentenceEnded || shape !== 'word') return false;
+  return startsSentence(token) || (state.hasFieldOrList && startsNextField(token));
 }
 
 /** Sets the space before `token` and returns whether the token starts a clause. */
 function separateToken(token: Token, state: SplitState): boolean {
   const { previous } = token;
-  if (token.shape === 'symbol' || previous.shape === 'symbol') tidyPunctuation(token);
+  if (token.shape === 'symbol') tidySymbol(token);
+  else if (previous.shape === 'symbol') tidyGapAfterSymbol(token);
   if (previous === BOUNDARY) return false;
   const isNewLine = previous !== state.markerEnd && startsLine(token, state);
   if (token.lineBreakCount > 0) {
@@ -75,8 +81,9 @@ function readSymbol(token: Token, state: SplitState): void {
     if (token.text) token.text = token.previous.raw === 'READ' ? ':' : '.';
     return;
   }
-  if (raw === ':') state.hasField = true;
-  else state.parenthesisDepth = trackParenthesis(token, state.parenthesisDepth, state.markerEnd);
+  if (raw === ':') state.hasFieldOrList = true;
+  else if (raw === '(' || raw === ')')
+    state.parenthesisDepth = trackParenthesis(token, state.parenthesisDepth, state.markerEnd);
 }
 
 /** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
@@ -89,26 +96,35 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     parenthesisDepth: 0,
     listOrdinals: {},
     hasBullets: false,
-    hasField: false,
+    hasFieldOrList: false,
     markerEnd: undefined,
     isSentenceEnded: false,
   };
   let clause = openClause(first, state);
   const clauses = [clause];
   let last = first;
+  let isAfterMark = false;
   for (let token = first; token !== BOUNDARY; token = token.next) {
-    // Most tokens are inside running text, and skip the calls.
-    const isNearPunctuation =
-      token.shape === 'symbol' || last.shape === 'symbol' || token.next.shape === 'symbol';
-    const mayStartClause = token.lineBreakCount > 0 || token.lexeme.sentenceStartRule !== false;
-    if ((isNearPunctuation || mayStartClause) && separateToken(token, state)) {
+    const { shape, classes, raw } = token;
+    // Most tokens are running text, or the `/` and `-` that join it, and skip the calls.
+    const isMark: boolean =
+      shape === 'symbol' &&
+      (isAfterMark || !token.isAttached || (raw !== '/' && raw !== '-') || token === state.markerEnd);
+    const mayStartClause =
+      isMark ||
+      isAfterMark ||
+      token.lineBreakCount > 0 ||
+      token.lexeme.sentenceStartRule !== false ||
+      (state.hasFieldOrList && token.next.shape === 'symbol');
+    if (mayStartClause && separateToken(token, state)) {
       clause.end = token;
       clause = openClause(token, state);
       clauses.push(clause);
     }
-    clause.classes |= token.classes;
-    if ((token.classes & WordClass.Link || token.raw === '@') && isLinkMarker(token)) token = markLink(token);
-    else if (token.shape === 'symbol') readSymbol(token, state);
+    clause.classes |= classes;
+    isAfterMark = isMark;
+    if ((classes & WordClass.Link || (isMark && raw === '@')) && isLinkMarker(token)) token = markLink(token);
+    else if (isMark) readSymbol(token, state);
     last = token;
   }
   first.gap = '';

@@ -42,7 +42,7 @@ function restoreLostSymbol(token: Token): void {
 }
 
 /** Sets the text of the punctuation mark `token` and the space before it. */
-function tidySymbol(token: Token): void {
+export function tidySymbol(token: Token): void {
   const { previous, raw } = token;
   switch (raw[0]) {
     case ',':
@@ -60,7 +60,8 @@ function tidySymbol(token: Token): void {
       if (isLetterDelimiter(token) || (isOneOf(previous, '. : ,') && !findListMarkerEnd(token))) omit(token);
       break;
     case '(':
-      if (previous.raw === ')' && previous.previous.shape === 'word' && previous.previous.raw.length > 1) token.gap = ' ';
+      if (previous.raw === ')' && previous.previous.shape === 'word' && previous.previous.raw.length > 1)
+        token.gap = ' ';
       else if (previous.shape !== 'symbol' && !isSuffixParenthesis(token)) token.gap = ' ';
       break;
     case '-':
@@ -85,7 +86,7 @@ function isWrappedCompound(token: Token): boolean {
 }
 
 /** Sets the space between a punctuation mark and the word or number `token` after it. */
-function tidyGapAfterSymbol(token: Token): void {
+export function tidyGapAfterSymbol(token: Token): void {
   const { previous } = token;
   switch (previous.raw[0]) {
     case '-':
@@ -124,16 +125,9 @@ function tidyGapAfterPoint(token: Token): void {
   }
 }
 
-/** Tidies `token`, which is or follows a punctuation mark, and the space before it. */
-export function tidyPunctuation(token: Token): void {
-  if (token.shape === 'symbol') tidySymbol(token);
-  else tidyGapAfterSymbol(token);
-}
-
-/** Returns the depth after the symbol `token`, and omits a parenthesis that only closes the message. */
+/** Returns the depth after the parenthesis `token`, and omits a parenthesis that only closes the message. */
 export function trackParenthesis(token: Token, depth: number, markerEnd: Token | undefined): number {
   if (token.raw === '(') return depth + 1;
-  if (token.raw !== ')') return depth;
   if (depth > 0) return depth - 1;
   if (token !== markerEnd && (token.next === BOUNDARY || token.lineBreakCount > 0)) omit(token);
   return 0;
