@@ -4,12 +4,13 @@ import { WordClass } from '../../wordClasses';
 import { describeChange, describeRouteEffect } from './effects';
 import { type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, UNMANNED_ACTIVITY } from './keywords';
-import { describePlace, describeRadius } from './location';
+import { describeExtent, describePlace, describeRadius } from './location';
 import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
 
 const MAX_SUBJECT_TOKEN_COUNT = 12;
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
+const GENERIC_Q_SUBJECTS = ['', 'FA', 'XX'];
 /** An event can take place, but a balloon cannot. */
 const EVENT_PATTERN =
   /(?:ing|activit(?:y|ies)|exercises?|flights?|display|show|survey|launch|operations|check|work)$/i;
@@ -101,12 +102,13 @@ function endsRestricted(facts: readonly Fact[]): boolean {
   return facts.some(({ label, end }) => label === 'restriction' && (end === BOUNDARY || isOneOf(end, '. (')));
 }
 
-/** Whether the Q code, the FAA keyword or the verb announces an activity. */
+/** Whether the Q code, the FAA keyword, the verb or a position announces an activity. */
 function announcesActivity({ start, end, facts, qSubject, qCondition, codedKind }: AirspaceNotice): boolean {
   if (qSubject.startsWith('W') || findToken(start, end, startsTakePlace)) return true;
   if (start.raw === 'AIRSPACE') return qSubject === '' || codedKind !== undefined;
-  const isReservation = codedKind !== undefined && (qCondition === 'CA' || qCondition === 'LW');
-  return isReservation && findFact(facts, 'activity', end) !== undefined;
+  if (!findFact(facts, 'activity', end)) return false;
+  if (codedKind) return qCondition === 'CA' || qCondition === 'LW';
+  return GENERIC_Q_SUBJECTS.includes(qSubject) && findToken(start, end, isPosition) !== undefined;
 }
 
 /** Unmanned aircraft have many names and asides, which one wording replaces. */
@@ -118,6 +120,14 @@ function isAboutUnmannedAircraft({ start, end, facts, qSubject }: AirspaceNotice
 function describeActivityChange(activity: string, { label }: Fact, notice: AirspaceNotice): string {
   if (label === 'changed') return describeChange(activity, notice);
   return label === 'withdrawn' ? `${activity} site withdrawn` : `${activity} ${label}`;
+}
+
+/** Without a place or a radius, the line still says that the activity does not fill the region. */
+function describeLocation(notice: AirspaceNotice): string {
+  const { start, isForeign } = notice;
+  const location = describePlace(notice) || describeRadius(start);
+  if (location || isForeign || start.raw === 'AIRSPACE') return location;
+  return findToken(start, BOUNDARY, isPosition) ? describeExtent(notice) : '';
 }
 
 function describeEffect(notice: AirspaceNotice): string {
@@ -135,5 +145,5 @@ export function summarizeActivity(notice: AirspaceNotice): string | undefined {
   const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
   const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
   const subject = quoted ?? (activity && qSubject === 'RA' ? `airspace reserved for ${activity}` : activity);
-  return subject && subject + (describePlace(notice) || describeRadius(start)) + describeEffect(notice);
+  return subject && subject + describeLocation(notice) + describeEffect(notice);
 }

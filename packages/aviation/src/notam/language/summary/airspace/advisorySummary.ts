@@ -24,6 +24,10 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
     wordLists: ['QUOTE', 'RUSSIAN', 'UKRAINE', 'SAFETY'],
     text: 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only',
   },
+  {
+    wordLists: ['NAVIGATIONAL', 'GREEK GREECE', 'NOTAM'],
+    text: 'Statement in the Greek-Turkish airspace dispute',
+  },
   { wordLists: ['TOS', 'FLW FOLLOWING'], text: 'Traffic orientation scheme: routes to be filed' },
   {
     wordLists: ['CRISIS CONFLICT', 'CARRIERS OPERATORS', 'ADVISED RECOMMENDED'],
@@ -160,7 +164,8 @@ function summarizeOperatorAdvice({ start, clauses, facts }: AirspaceNotice): str
   return `${nationality} operators ${advice}${regions}${exemption}`;
 }
 
-function findTopic({ start }: AirspaceNotice): string | undefined {
+function findTopic({ clauses }: AirspaceNotice): string | undefined {
+  const start = clauses[0]?.first ?? BOUNDARY;
   const end = findToken(start, BOUNDARY, ({ offset }) => offset > MAX_TOPIC_OFFSET) ?? BOUNDARY;
   return TOPICS.find(({ wordLists }) => wordLists.every((words) => containsWord(start, words, end)))?.text;
 }
@@ -168,6 +173,8 @@ function findTopic({ start }: AirspaceNotice): string | undefined {
 /** Summarises the long legal texts on sanctions and conflict zones, whose first statement never fits one line. */
 export function summarizeAdvisory(notice: AirspaceNotice): string | undefined {
   const { start, qSubject } = notice;
+  const isFaaNotice = start.raw === 'AIRSPACE' && qSubject === '';
+  if (isFaaNotice) return undefined;
   if (start.raw !== 'SECURITY' && !ADVISORY_Q_SUBJECTS.includes(qSubject)) return undefined;
   return (
     summarizeCountermeasure(notice) ??

@@ -12,6 +12,11 @@ describe('area summary', () => {
     ['AIRSPACE OTTER LOW MOA ACT', 'QRMCA', 'Military operations area Otter Low activated'],
     ['LF-R999 A ET B ACTIVEES', 'QRRCA', expect.stringMatching(/^Restricted area LF-R999 A\/B activated/)],
     ['RESTRICTED AREAS ACT:\nXXR1A\nXXR1B', 'QRRCA', 'Restricted areas XXR1A and XXR1B activated'],
+    [
+      'AIRSPACE LGT OUT/NIGHT VISION GOGGLE TRAINING OTTER MOA ACT',
+      'QRMCA',
+      'Military operations area Otter activated for lights-out night vision training',
+    ],
     ['R999 ACT DUE TO FRNG', 'QRRCA', 'Restricted area R999 activated due to firing activity'],
     ['DANGER AREA EGD999 ACT CNL', 'QRDCA', 'Danger area EGD999 cancelled'],
     ["TEMPO PROHIBITED AREA 'OTTER' WI " + POLYGON, 'QROLP', "Temporary prohibited area 'Otter'"],
@@ -55,13 +60,21 @@ describe('area summary', () => {
 
 describe('activity summary', () => {
   it.each([
-    [`UA OPS WILL TAKE PLACE STARTING POINT ${POSITION}`, 'QWULW', 'Unmanned aircraft activity'],
+    [
+      `UA OPS WILL TAKE PLACE STARTING POINT ${POSITION}`,
+      'QWULW',
+      'Unmanned aircraft activity in a defined area',
+    ],
     [
       `UAS OPR WI 1NM RADIUS OF ${POSITION} (SALEM STADIUM)`,
       'QWULW',
       'Unmanned aircraft activity (Salem Stadium)',
     ],
-    [`UAS OPR WI ${POSITION} (SALEM) AND ${POSITION} (DOVER)`, 'QWULW', 'Unmanned aircraft activity'],
+    [
+      `UAS OPR WI AREAS ${POSITION} (SALEM) AND ${POSITION} (DOVER)`,
+      'QWULW',
+      'Unmanned aircraft activity in several defined areas',
+    ],
     [
       'SAR EXER WILL TAKE PLACE WI SALEM TMA',
       'QWELW',
@@ -75,8 +88,9 @@ describe('activity summary', () => {
     [
       `PJE WILL TAKE PLACE WI ${POLYGON}. ENTRY PROHIBITED.`,
       'QWPLW',
-      'Parachute jumping will take place, with flight restrictions',
+      'Parachute jumping will take place in a defined area, with flight restrictions',
     ],
+    [`EXER, NO FIRING, WILL TAKE PLACE WI ${POLYGON}`, 'QWELW', 'Exercise without firing in a defined area'],
     ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics site withdrawn'],
     ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
     [

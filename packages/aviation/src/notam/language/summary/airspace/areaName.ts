@@ -111,7 +111,7 @@ function formatNamePart(token: Token): string {
   const { raw, role, text } = token;
   if (raw === 'AND') return 'and';
   if (raw.length <= 2 && !isOneOf(token, 'DE DU DI DA LA LE EL')) return raw;
-  if (role === 'name') return text;
+  if (role === 'name' && text !== raw) return text;
   const isEnclosed = token.previous.raw === '(' && token.next.raw === ')';
   const isCode = raw.length <= 4 && (role === 'term' || isEnclosed || UNPRONOUNCEABLE_PATTERN.test(raw));
   return hasDigits(token) || isCode ? raw : toTitleCase(raw);

@@ -2,7 +2,7 @@ import { containsWord, findToken } from '../../clauses';
 import { hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import { type Fact, findFact, precedes } from './facts';
-import { UNMANNED_ACTIVITY } from './keywords';
+import { LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY } from './keywords';
 import { type AirspaceNotice, findNearby } from './notice';
 
 const MAX_PURPOSE_TOKEN_COUNT = 4;
@@ -42,6 +42,7 @@ export function describeScope(notice: AirspaceNotice): string {
   if (rules) return ` for ${rules.raw} flights`;
   const activity = findFact(facts, 'activity');
   if (!activity) return '';
+  if (activity.label === LIGHTS_OUT_TRAINING) return ` for ${LIGHTS_OUT_TRAINING}`;
   if (activity.label === UNMANNED_ACTIVITY && activity.end.raw === 'ONLY')
     return ' for unmanned aircraft only';
   if (bansOnlyUnmannedAircraft(notice)) return ', unmanned flights restricted';

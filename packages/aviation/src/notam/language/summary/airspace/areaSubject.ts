@@ -8,7 +8,8 @@ import {
   readAreaName,
   readDesignator,
 } from './areaName';
-import { type Fact, findFact } from './facts';
+import { type Fact, findFact, precedes } from './facts';
+import { LIGHTS_OUT_TRAINING } from './keywords';
 import { type AirspaceNotice, findNearby, isPosition } from './notice';
 
 const MAX_LIST_INTRODUCTION_TOKEN_COUNT = 6;
@@ -35,13 +36,21 @@ function findSubjectEnd({ start, end, isForeign }: AirspaceNotice, state: Fact |
   return findToken(start.next, end, endsSubject) ?? end;
 }
 
+/** Skips the words before a kind that a designator follows, and the FAA's phrase for night training. */
+function findNameStart({ start, facts }: AirspaceNotice, state: Fact): Token {
+  const [fact] = facts;
+  if (!fact || !precedes(fact.first, state.first)) return start;
+  if (fact.label === LIGHTS_OUT_TRAINING) return fact.end;
+  return fact.type === 'area' && readDesignator(fact.end) ? fact.first : start;
+}
+
 /** Returns the name that the author gives the area, when nothing else stands before the state. */
 function readStatedName(notice: AirspaceNotice, state: Fact, hasDesignator: boolean): string | undefined {
-  const { start, facts, isForeign } = notice;
+  const { facts, isForeign } = notice;
   const isDescribed = state.label === 'changed' || findFact(facts, 'activity', state.first) !== undefined;
   if (isForeign || (hasDesignator && isDescribed)) return undefined;
   const kinds = facts.filter(({ type }) => type === 'area').slice(0, MAX_KIND_PHRASE_COUNT);
-  return readAreaName(start, state.first, kinds);
+  return readAreaName(findNameStart(notice, state), state.first, kinds);
 }
 
 function findCommonKind(designators: readonly Designator[]): string | undefined {

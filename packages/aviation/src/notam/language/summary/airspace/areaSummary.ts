@@ -84,9 +84,11 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
   return line + describeScope(notice) + place + describeRouteEffect(notice) + describeExemption(facts);
 }
 
-/** Summarises by the Q code a text that defines an area and says nothing that could contradict the code. */
+/** Summarises by the Q code a text that defines or changes an area and says nothing that could contradict the code. */
 export function summarizeCodedArea(notice: AirspaceNotice): string | undefined {
   const { start, end, facts, codedKind, qCondition } = notice;
+  if (codedKind && qCondition === 'CH' && findFact(facts, 'state', end)?.label === 'changed')
+    return describeChange(codedKind, notice);
   if (!codedKind || qCondition !== 'CA' || findFact(facts, 'condition', end)) return undefined;
   const isList =
     containsWord(start, 'AREAS') &&

@@ -1,4 +1,4 @@
-import { findToken } from '../../clauses';
+import { containsWord, findToken } from '../../clauses';
 import { toTitleCase } from '../../lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
@@ -7,6 +7,7 @@ import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice'
 const MAX_PLACE_TOKEN_COUNT = 10;
 const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;
 const MAX_IDENTIFIER_LENGTH = 4;
+const AREA_START_WORDS = 'AREA WI CIRCLE RADIUS SECTOR';
 const LENGTH_PATTERN = /^[\d.]+\s(?:NM|km|m|ft)$/;
 
 function isPlacePart(token: Token): boolean {
@@ -16,14 +17,20 @@ function isPlacePart(token: Token): boolean {
   return token.role === 'text' && token.lexeme.form === 'word' && !hasClass(token, WordClass.Geometry);
 }
 
+/** Capitalises a word of a place name. A short word that is in capitals in the plain text is an identifier. */
+function formatPlacePart(token: Token): string {
+  const { raw, role, shape, text } = token;
+  if (shape !== 'word' || role === 'term' || hasClass(token, WordClass.Function)) return text;
+  if (text === raw) return raw.length > MAX_IDENTIFIER_LENGTH ? toTitleCase(raw) : raw;
+  return role === 'name' ? text : toTitleCase(raw);
+}
+
 /** Joins the tokens of a place name, in which ordinary words such as `STADIUM` are capitalised too. */
 export function joinPlaceName(first: Token, end: Token): string {
   let name = '';
   for (let token = first; token !== end; token = token.next) {
-    const isPlainWord =
-      token.role === 'text' && token.shape === 'word' && !hasClass(token, WordClass.Function);
     const isJoined = isOneOf(token.previous, '- /') ? token.previous.isAttached : token.gap === '';
-    name += (name === '' || isJoined ? '' : ' ') + (isPlainWord ? toTitleCase(token.raw) : token.text);
+    name += (name === '' || isJoined ? '' : ' ') + formatPlacePart(token);
   }
   return name;
 }
@@ -87,7 +94,7 @@ function readPlacePhrase(preposition: Token): string | undefined {
     isOneOf(token, 'TMA MTMA CTR ATZ FIR'),
   );
   const isSingle = label && !isOneOf(label.next, 'AND / ,') && !findToken(next, label, hasDigits);
-  return isSingle ? ` within ${joinText(next, label.next)}` : undefined;
+  return isSingle ? ` within ${joinPlaceName(next, label.next)}` : undefined;
 }
 
 function endsQuotation({ raw, next }: Token): boolean {
@@ -128,15 +135,30 @@ function findRadius(start: Token): string | undefined {
   return readLength(before) ?? readLength(next.raw === 'OF' ? next.next : next);
 }
 
-function startsSecondArea({ raw, next }: Token): boolean {
-  return (
-    raw === '2' && next.raw === '.' && (isPosition(next.next) || isOneOf(next.next, 'AREA WI CIRCLE SECTOR'))
-  );
+/** Whether `token` is the marker of `2. AREA: 401122N...` or the number of `AREA 2`. */
+function namesSecondArea({ raw, previous, next, lineBreakCount }: Token): boolean {
+  if (raw !== '2') return false;
+  if (isOneOf(previous, 'AREA ZONE')) return next.raw === ':' || isPosition(next);
+  const isMarker =
+    (next.raw === '.' || next.raw === ')') && (lineBreakCount > 0 || isOneOf(previous, '. , ('));
+  return isMarker && (isPosition(next.next) || isOneOf(next.next, AREA_START_WORDS));
+}
+
+function namesFirstArea({ raw, previous, next }: Token): boolean {
+  if (raw !== '1') return false;
+  return isOneOf(previous, 'AREA ZONE') || isPosition(next.next) || isOneOf(next.next, AREA_START_WORDS);
+}
+
+/** Whether the text numbers its areas or speaks of areas before its first position. */
+function hasSeveralAreas(start: Token): boolean {
+  const firstArea = findToken(start, BOUNDARY, namesFirstArea);
+  if (firstArea && findToken(firstArea, BOUNDARY, namesSecondArea)) return true;
+  return containsWord(start, 'AREAS PLACES LOCATIONS', findToken(start, BOUNDARY, isPosition) ?? start);
 }
 
 /** Says whether the text defines one circle, one other area or several areas, with a leading space. */
-export function describeExtent({ start, clauses }: AirspaceNotice): string {
-  if (clauses.some(({ first }) => startsSecondArea(first))) return ' in several defined areas';
+export function describeExtent({ start }: AirspaceNotice): string {
+  if (hasSeveralAreas(start)) return ' in several defined areas';
   const radius = findRadius(start);
   return radius ? ` in an area of ${radius} radius` : ' in a defined area';
 }
