@@ -3,7 +3,7 @@ import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../wordClasses';
 import { describeChange, describeRouteEffect } from './effects';
 import { type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
-import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, UNMANNED_ACTIVITY } from './keywords';
+import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
 import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
 
@@ -11,6 +11,7 @@ const MAX_SUBJECT_TOKEN_COUNT = 12;
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
 const GENERIC_Q_SUBJECTS = ['', 'FA', 'XX'];
+const FIRING_PATTERN = /fir(?:e|ing)|shoot|gun/i;
 /** An event can take place, but a balloon cannot. */
 const EVENT_PATTERN =
   /(?:ing|activit(?:y|ies)|exercises?|flights?|display|show|survey|launch|operations|check|work)$/i;
@@ -21,7 +22,10 @@ function startsTakePlace({ raw, next }: Token): boolean {
 
 function endsSubject(token: Token): boolean {
   if (token === BOUNDARY || token.gap === '\n' || startsTakePlace(token)) return true;
-  return isOneOf(token, 'WI WITHIN AT OVER INPR SUBJ : .');
+  return (
+    isOneOf(token, 'WI WITHIN AT OVER INPR SUBJ : .') ||
+    (token.shape === 'code' && token.next.raw === 'RADIUS')
+  );
 }
 
 function isSubjectPart(token: Token): boolean {
@@ -135,15 +139,29 @@ function describeEffect(notice: AirspaceNotice): string {
   return describeRouteEffect(notice) || (isRestricted ? ', with flight restrictions' : '');
 }
 
+/** Keeps the hazard of `TEST FLIGHT WILL TAKE PLACE (FIRING)`, which the subject does not name. */
+function addFiring(subject: string, { facts, end }: AirspaceNotice): string {
+  const isHidden =
+    findFact(facts, 'activity', end)?.label === FIRING_ACTIVITY && !FIRING_PATTERN.test(subject);
+  return isHidden ? `${subject} with firing` : subject;
+}
+
+/** Adds the area that only the Q code names. */
+function addCodedArea(activity: string, { start, codedKind, qSubject, qCondition }: AirspaceNotice): string {
+  if (qSubject === 'RA') return `airspace reserved for ${activity}`;
+  const isActivated = codedKind !== undefined && qCondition === 'CA' && start.raw !== 'AIRSPACE';
+  return isActivated ? `${codedKind} activated: ${activity}` : activity;
+}
+
 /** Names the activity of a navigation warning and its place. */
 export function summarizeActivity(notice: AirspaceNotice): string | undefined {
-  const { start, qSubject, isForeign } = notice;
+  const { start, isForeign } = notice;
   if (!announcesActivity(notice) || (!isForeign && isRule(notice))) return undefined;
   const activity = describeActivities(notice, listActivities(notice));
   const change = findChange(notice);
   if (change && activity) return describeActivityChange(activity, change, notice);
   const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
   const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
-  const subject = quoted ?? (activity && qSubject === 'RA' ? `airspace reserved for ${activity}` : activity);
+  const subject = quoted ? addFiring(quoted, notice) : activity && addCodedArea(activity, notice);
   return subject && subject + describeLocation(notice) + describeEffect(notice);
 }

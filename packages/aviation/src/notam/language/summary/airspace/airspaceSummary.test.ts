@@ -91,6 +91,9 @@ describe('activity summary', () => {
       'Parachute jumping will take place in a defined area, with flight restrictions',
     ],
     [`EXER, NO FIRING, WILL TAKE PLACE WI ${POLYGON}`, 'QWELW', 'Exercise without firing in a defined area'],
+    ['TEST FLIGHT WILL TAKE PLACE (FIRING)', 'QWMLW', 'Test flight will take place with firing'],
+    ['RPAS FLT', 'QRPCA', 'Prohibited area activated: unmanned aircraft activity'],
+    [`GLIDER AEROBATICS 2NM RADIUS OF ${POSITION}`, 'QWBLW', 'Glider aerobatics, radius 2 NM'],
     ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics site withdrawn'],
     ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
     [

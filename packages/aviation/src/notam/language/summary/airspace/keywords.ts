@@ -38,6 +38,7 @@ export const AREA_KINDS: PhraseTable = {
 
 export const UNMANNED_ACTIVITY = 'unmanned aircraft activity';
 export const LIGHTS_OUT_TRAINING = 'lights-out night vision training';
+export const FIRING_ACTIVITY = 'firing activity';
 export const VOLCANIC_ACTIVITY = 'volcanic activity';
 
 export const ACTIVITIES: PhraseTable = {
@@ -68,7 +69,7 @@ export const ACTIVITIES: PhraseTable = {
     RADIOSONDE, RDO SONDE, RADIO SONDE`,
   'hot-air balloon flights': 'HOT AIR BALLOON, HOT AIR BALLOONS, HOT - AIR BALLOON, HOT - AIR BALLOONS',
   'kite flying': 'KITE, KITES',
-  'firing activity':
+  [FIRING_ACTIVITY]:
     'FRNG, FIRING, FIRINGS, GUNFIRING, GUNNERY, SHOOTING, LIVE FIRE, TIR, TIRS, ATISLI, ATISI, ATISLARI',
   'rocket launch': 'ROCKET LAUNCH, ROCKET LAUNCHING, UNMANNED ROCKET, MODEL ROCKET',
   fireworks: "FIREWORK, FIREWORKS, FIRE WORKS, PYROTECHNICS, FEU D ' ARTIFICE, HAVAI FISEK",

@@ -17,11 +17,12 @@ function isPlacePart(token: Token): boolean {
   return token.role === 'text' && token.lexeme.form === 'word' && !hasClass(token, WordClass.Geometry);
 }
 
-/** Capitalises a word of a place name. A short word that is in capitals in the plain text is an identifier. */
+/** Capitalises a word of a place name. Identifiers and words of two letters keep their capitals. */
 function formatPlacePart(token: Token): string {
   const { raw, role, shape, text } = token;
   if (shape !== 'word' || role === 'term' || hasClass(token, WordClass.Function)) return text;
-  if (text === raw) return raw.length > MAX_IDENTIFIER_LENGTH ? toTitleCase(raw) : raw;
+  const isIdentifier = text === raw && role !== 'name' && raw.length <= MAX_IDENTIFIER_LENGTH;
+  if (text === raw) return isIdentifier || raw.length <= 2 ? raw : toTitleCase(raw);
   return role === 'name' ? text : toTitleCase(raw);
 }
 
