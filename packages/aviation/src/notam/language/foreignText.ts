@@ -4,7 +4,7 @@ import {
   FOREIGN_PARTICLES,
   isForeignWord,
   LINKING_PARTICLES,
-  SHARED_FUNCTION_WORDS,
+  SHARED_WORDS,
 } from './foreignWords';
 import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from './tokens';
 import { FOREIGN_CLOSED_WORDS, WordClass } from './wordClasses';
@@ -89,7 +89,7 @@ function collectEvidence(first: Token, end: Token): LanguageEvidence {
     } else if (isEnglishParticiple(token)) {
       evidence.englishGrammarCount++;
       evidence.englishScore++;
-    } else if (form === 'word' && !isOneOf(token, SHARED_FUNCTION_WORDS)) {
+    } else if (form === 'word' && !isOneOf(token, SHARED_WORDS)) {
       const isFunctionWord = hasClass(token, WordClass.Function);
       if (isFunctionWord) evidence.englishGrammarCount++;
       evidence.englishScore += isFunctionWord ? FUNCTION_WORD_WEIGHT : 1;

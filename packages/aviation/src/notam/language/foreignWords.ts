@@ -71,5 +71,6 @@ export const FOREIGN_PARTICLES = `AL AU AUX BIR BYC CE CON DA DAS DE DEL DELLA D
 /** Particles that show another language where no name follows them, as in `RWY 09 ET 27` or `OBRAS EN RWY`. */
 export const LINKING_PARTICLES = 'AU DE DEL DES DU EN ET LES POR';
 
-/** English function words that other languages spell alike. */
-export const SHARED_FUNCTION_WORDS = 'ON NO NOT DO AS OR IN AN PER VIA FM WI BTN EXC DUE MAY UP';
+/** English words that other languages spell alike. */
+export const SHARED_WORDS = `ABSENCE ALTITUDE AN AS CAUSE DISTANCES DO DUE IN MAY MINIMA MINIMUM MODIFICATION MODIFIES NO NON NOT ON OR
+  PER PRESENCE SUPPRESSION UP VIA ZONE ZONES`;

@@ -11,6 +11,7 @@ const MAX_HEADING_LENGTH = 120;
 const MAX_INITIALS_LENGTH = 3;
 
 function markHeadingWord(token: Token): void {
+  if (token.raw === 'S' && token.previous.raw === "'") return markName(token, 's');
   const isAbbreviation = token.raw.length <= MAX_INITIALS_LENGTH && isAbbreviationInName(token);
   markName(token, isAbbreviation ? token.raw : undefined);
 }
