@@ -117,6 +117,7 @@ export function readSubjectHead(
   const whole = { isPartial: false, hasOtherSubject: false };
   if (token === clause.first || token === skipListMarker(clause)) return whole;
   if ([previous, previous.previous].some((word) => isOneOf(word, CONDITION_WORDS))) return undefined;
+  if (clause.first.raw === 'IN' && isOneOf(clause.first.next, 'CASE EVENT')) return undefined;
   const owner = previous.raw === 'OF' ? previous.previous : previous;
   if (hasClass(owner, WordClass.Section) || owner.raw === 'SECN' || isLength(owner)) {
     const sectionLead = owner.previous;

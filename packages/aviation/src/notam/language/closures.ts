@@ -36,10 +36,16 @@ export interface StatedClosure extends Closure {
 
 const PREDICATE_CLASSES = WordClass.Closed | WordClass.Outage | WordClass.Negation;
 const MAX_CANCELLATION_DISTANCE = 4;
+const MAX_HEADING_LENGTH = 60;
+const MAX_COMPARED_CLOSURES = 40;
 
 /** Returns the last token of `CLSD`, `NOT AVBL` or `U/S` at `token`. */
 function findPredicateEnd(token: Token): Token | undefined {
-  if (hasClass(token, WordClass.Closed)) return token.previous.raw === 'NOT' ? undefined : token;
+  if (hasClass(token, WordClass.Closed)) {
+    const { previous } = token;
+    const isPossibility = previous.raw === 'BE' && isOneOf(previous.previous, 'MAY CAN COULD MIGHT');
+    return previous.raw === 'NOT' || isPossibility ? undefined : token;
+  }
   if (token.raw === 'NOT') return isOneOf(token.next, 'AVBL AVAILABLE USABLE') ? token.next : undefined;
   const isOutage = hasClass(token, WordClass.Outage);
   return isOutage && isOneOf(token, 'U/S UNSERVICEABLE UNAVAILABLE UNUSABLE') ? token : undefined;
@@ -119,7 +125,12 @@ function introducesList(predicate: Token, subjects: Mention[], clause: Clause): 
   }
   const lead = subjects[0]?.first.previous ?? predicate.previous;
   if (isOneOf(lead, 'FLW FOLLOWING') || predicate === clause.first || predicate.next.raw === ':') return true;
-  return subjects[0]?.facility === 'taxiway' && containsWord(predicate, 'FLW FOLLOWS BELOW', clause.end);
+  const opensClause = predicate.offset - clause.first.offset < MAX_HEADING_LENGTH;
+  return (
+    opensClause &&
+    subjects[0]?.facility === 'taxiway' &&
+    containsWord(predicate, 'FLW FOLLOWS BELOW', clause.end)
+  );
 }
 
 /** Reads the items of a list that `introducesList` found. `isInline` says that they share its clause. */
@@ -136,6 +147,19 @@ function readListItems(
     firstItem.first.offset <= (followsSectionWord(firstItem) ? start.next : start).next.offset;
   if (!isInline && !opensClause) return [];
   return readSubjects(items, clause.end, { ...clause, first: firstItem.first }, qualifiers);
+}
+
+/** Whether `clause` opens with a facility that none of `closures` closes, as in `RWY 09 CLSD. TWY A AVBL PPR`. */
+function hasOwnSubject(clause: AnalyzedClause, closures: readonly StatedClosure[]): boolean {
+  const [mention] = clause.mentions;
+  if (mention?.first !== skipListMarker(clause)) return false;
+  const [designator] = mention.designators;
+  return !closures
+    .slice(-MAX_COMPARED_CLOSURES)
+    .some(
+      (closure) =>
+        closure.facility === mention.facility && (!designator || closure.designator === designator),
+    );
 }
 
 function addException(closures: readonly StatedClosure[]): void {
@@ -155,7 +179,7 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
   let unconditionedIndex = 0;
   let isUnderHeading = false;
   for (const clause of clauses) {
-    if (unconditionedIndex < closures.length && statesException(clause)) {
+    if (unconditionedIndex < closures.length && statesException(clause) && !hasOwnSubject(clause, closures)) {
       addException(closures.slice(unconditionedIndex));
       unconditionedIndex = closures.length;
     }

@@ -30,8 +30,9 @@ function statesLandingAidOutage(first: Token, qCode: string): boolean {
   return false;
 }
 
-function isLandingAidOutage(first: Token, qCode: string): boolean {
-  const isOutOfService = LANDING_AID_CODE_PATTERN.test(qCode) || statesLandingAidOutage(first, qCode);
+function isLandingAidOutage(first: Token, qCode: string, hasRestriction: boolean): boolean {
+  const isOutOfService =
+    LANDING_AID_CODE_PATTERN.test(qCode) || (hasRestriction && statesLandingAidOutage(first, qCode));
   return isOutOfService && !containsWord(first, MINOR_ILS_WORDS);
 }
 
@@ -85,7 +86,8 @@ export function isCriticalNotice(
 ): boolean {
   if (isCodedClosure(first, qCode, hasRestriction)) return true;
   if (category === 'runway') return changesRunwayLength(first, qCode);
-  if (category === 'navigation') return isLandingAidOutage(first, qCode);
+  if (category === 'navigation') return isLandingAidOutage(first, qCode, hasRestriction);
   if (category !== 'service' && category !== 'aerodrome') return false;
+  if (!hasRestriction && !/^QF[FU]/.test(qCode)) return false;
   return isFireServiceDowngrade(first, qCode) || isJetFuelOutage(first, qCode);
 }

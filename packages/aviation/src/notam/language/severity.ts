@@ -53,6 +53,12 @@ function isRestriction(token: Token): boolean {
   );
 }
 
+function isCautionWord(token: Token, cautionWords: ReadonlySet<string> | undefined): boolean {
+  return token.role === 'foreign'
+    ? isOneOf(token, FOREIGN_RESTRICTION_WORDS)
+    : (cautionWords?.has(token.raw) ?? false);
+}
+
 /** An obstacle matters to an airline only when the notice also restricts a procedure. */
 function getObstacleSeverity(first: Token): NotamSeverity {
   for (let token = first; token !== BOUNDARY; token = token.next) {
@@ -93,20 +99,13 @@ export function getSeverity(
   if (code.endsWith('KK') || first.raw === 'CHECKLIST' || isCancellation(first)) return 'information';
   if (category === 'obstacle') return getObstacleSeverity(first);
   const cautionWords = cautionWordSets.get(category);
+  let isCaution = isCautionSubject(first, code, category);
   let hasRestriction = false;
-  let hasCautionWord = false;
   for (let token = first; token !== BOUNDARY && !hasRestriction; token = token.next) {
-    if (token.shape !== 'word') continue;
-    if (token.role === 'foreign') {
-      hasCautionWord ||= isOneOf(token, FOREIGN_RESTRICTION_WORDS);
-      continue;
-    }
     if (token.classes & WordClass.SurfaceReport) return getSurfaceSeverity(token, category);
     if (token.classes & RESTRICTION_CLASSES) hasRestriction = isRestriction(token);
-    else hasCautionWord ||= cautionWords?.has(token.raw) ?? false;
+    else if (!isCaution && token.shape === 'word') isCaution = isCautionWord(token, cautionWords);
   }
   if (isCriticalNotice(first, code, category, hasRestriction)) return 'critical';
-  return hasRestriction || hasCautionWord || isCautionSubject(first, code, category)
-    ? 'caution'
-    : 'information';
+  return hasRestriction || isCaution ? 'caution' : 'information';
 }

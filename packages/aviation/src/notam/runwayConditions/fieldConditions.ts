@@ -11,10 +11,14 @@ const MATERIAL = String.raw`(?:(?:DRY|WET|COMPACTED) (?:SNOW|SN)|WET ICE|SLIPPER
 const CONTAMINANT = new RegExp(
   String.raw`^(?:(\d{1,3}) PCT )?(?:(PATCHY) )?(?:(\d[\d/. ]{0,6}?) ?IN )?(${MATERIAL}(?: (?:OVER|ON TOP OF) ${MATERIAL})?)(,| AND\b)? ?`,
 );
+/** A FICON may report only what lies along the runway. */
+const BANKS = /^(\d+) ?(IN|FT) (SNOWBANKS|BERMS|WINDROWS|DRIFTS)\b/;
 const MAX_DESCRIPTION_LENGTH = 500;
 
 /** Reads the comma-separated descriptions at the start of `text`, up to the first treatment or remark. */
 function readSurfaces(text: string): Contaminant[][] {
+  const [, height, unit, banks] = BANKS.exec(text) ?? [];
+  if (banks) return [[{ description: banks.toLowerCase(), depth: `${height} ${unit?.toLowerCase()}` }]];
   const surfaces: Contaminant[][] = [];
   let remainingText = text;
   let separator: string | undefined = ',';

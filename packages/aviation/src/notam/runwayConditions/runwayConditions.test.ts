@@ -144,6 +144,7 @@ describe('FICON and RSC', () => {
     ['RSC 09/27 DRY. LOOSE ICE ON TWY A.', 'Runway 09/27: dry. Hazards in the remarks', 'caution'],
     ['RSC 09/27 WET. CRFI 09/27 -2C .24 OBS', 'Runway 09/27: wet. Low friction index (0.24)', 'caution'],
     ['RSC 09 6/6/6 10 PCT FROST.', 'Runway 09: 10% frost (6/6/6)', 'caution'],
+    ['RWY 09 FICON 3FT BERMS', 'Runway 09: berms', 'caution'],
     ['RSC 09/27 20 PCT ICE.', 'Runway 09/27: 20% ice', 'caution'],
     ['RSC 09/27 80 PCT ICE.', 'Runway 09/27: 80% ice', 'critical'],
     ['RSC 09/27 DRY. RSC 14/32 SOFT GRAVEL.', 'Runway 09/27: dry; runway 14/32: see text', 'caution'],
