@@ -114,7 +114,8 @@ export function isDeliberateBreak(token: Token, layout: Layout): boolean {
 /** Whether the dash `token` opens an item in `CRANE: -HEIGHT: 90FT -LIGHTING: NIL`, a list that lost its line breaks. */
 function isInlineBullet({ isAttached, previous, next }: Token, layout: Layout): boolean {
   if (isAttached || next.shape !== 'word' || !continuesLine(next)) return false;
-  if (previous.raw === ':') return true;
+  const opensField = next.isAttached && next.next.raw === ':' && continuesLine(next.next.next);
+  if (previous.raw === ':' || opensField) return true;
   return layout.hasBullets && layout.rowFirst.raw !== '-' && (next.isAttached || isFieldRow(next));
 }
 
@@ -128,7 +129,8 @@ export function startsInlineItem(token: Token, isAfterSentence: boolean, layout:
   if (isParenthesisEnd(token, markerEnd, layout)) return false;
   if (isAfterSentence) return true;
   if (markerEnd.raw === '-' || markerEnd.raw === '/') return false;
-  if (previous.raw === ':') return isFirstMarker(token) && (token.shape !== 'word' || !token.isAttached);
+  const isAfterLabel = previous.raw === ':' || (previous.raw === '/' && previous.previous.raw === 'RMK');
+  if (isAfterLabel) return isFirstMarker(token) && (token.shape !== 'word' || !token.isAttached);
   if (token.isAttached || markerEnd.next.shape === 'symbol' || !isNextMarker(token, layout.listOrdinals))
     return false;
   return previous.raw === ',' || getEndWeight(previous) >= EdgeWeight.Neutral;

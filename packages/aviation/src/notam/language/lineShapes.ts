@@ -6,6 +6,8 @@ const MAX_LABEL_TOKENS = 7;
 const MAX_ROW_TOKENS = 12;
 const MIN_COLUMN_GAP = 3;
 const MIN_RUN_WIDTH = 16;
+/** A latitude and a longitude in one code, such as `500000N0100000E`. */
+const MIN_POSITION_LENGTH = 15;
 
 export function getEndOffset(token: Token): number {
   return token.offset + token.raw.length;
@@ -120,6 +122,13 @@ export function startsNextPeriod(token: Token, rowFirst: Token): boolean {
   return isDate && isOneOf(token, 'FROM FM') && hasClass(rowFirst, WordClass.Weekday);
 }
 
+/** Whether `token` opens the limits `GND-800M AMSL` or `300M AMSL-800M AMSL` under the coordinates of an area. */
+function startsVerticalLimits(token: Token): boolean {
+  const { previous, next } = token;
+  if (previous.shape !== 'code' || previous.raw.length < MIN_POSITION_LENGTH) return false;
+  return isOneOf(token, 'GND SFC') ? next.raw === '-' : isOneOf(next, 'AMSL AGL') && next.next.raw === '-';
+}
+
 /** A Canadian notice opens with a line such as `CAB2 SMALLTOWN REGIONAL`. */
 function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
   return previous === BOUNDARY && shape === 'code' && /^C[A-Z][A-Z\d]\d$/.test(raw);
@@ -130,7 +139,7 @@ export function getShapeWeight(token: Token, lineFirst: Token, rowFirst: Token):
   if (repeatsRow(token, rowFirst) || (isTableRow(token) && isTableRow(lineFirst))) return EdgeWeight.Certain;
   if (hasDigits(token) && (startsDistanceRow(token) || isParagraphNumber(token))) return EdgeWeight.Certain;
   if (isAerodromeHeading(lineFirst)) return EdgeWeight.Likely;
-  if (endsValueRun(token, lineFirst)) return EdgeWeight.Strong;
+  if (endsValueRun(token, lineFirst) || startsVerticalLimits(token)) return EdgeWeight.Strong;
   const colon = findLabelColon(token);
   if (colon) {
     if (isFieldRow(rowFirst)) return EdgeWeight.Certain;

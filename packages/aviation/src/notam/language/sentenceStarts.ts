@@ -87,6 +87,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   CTN: startsAdvice,
   DECLARED: startsLine,
   DO: ({ next }) => next.raw === 'NOT' && next.next.raw === 'USE',
+  DOES: ({ previous, next }) => next.raw === 'NOT' && next.next.raw === 'APPLY' && endsValue(previous),
   ELEV: startsField,
   ELEVATION: startsField,
   ENGLISH: ({ next }) => isOneOf(next, 'TEXT VERSION') && next.next.raw === ':',

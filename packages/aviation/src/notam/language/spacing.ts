@@ -30,7 +30,8 @@ function omit(token: Token): void {
 /** The teleprinter alphabet has no semicolon and no degree sign, so each arrives as `?`. */
 function restoreLostSymbol(token: Token): void {
   const { raw, previous, next } = token;
-  if (!token.isAttached) return;
+  // Beside a minimum, the lost symbol is the mark of a footnote.
+  if (!token.isAttached || isOneOf(previous, 'DA MDA') || isOneOf(next, 'DA MDA')) return;
   if (previous.shape === 'number' && next.isAttached && isOneOf(next, 'C F')) token.text = '°';
   else if (
     raw === '?' &&
@@ -120,7 +121,11 @@ function tidyGapAfterPoint(token: Token): void {
   } else if (isAbbreviationPoint(point)) {
     token.gap = ' ';
     if (point.previous.lexeme.form === 'contraction') point.text = '';
-  } else if (!point.text) {
+  } else if (
+    !point.text ||
+    (token.raw.length > 2 && point.previous.raw === 'S' && point.previous.previous.raw === '.')
+  ) {
+    // An omitted point, or the last one of `U.S.MILITARY`.
     token.gap = ' ';
   }
 }
