@@ -50,8 +50,8 @@ function startsReference(token: Token): boolean {
 
 /** Whether the rest of the clause is detail: a reference, an observation time or geometry. */
 export function startsDetail(token: Token): boolean {
-  if (token.role === 'link' || token.role === 'coordinate') return true;
-  if (token.shape === 'code') return isPosition(token);
+  if (token.role === 'link') return true;
+ if (isPosition(token)) return !isOneOf(token.previous, 'PARALLEL MERIDIAN');
   if (token.shape === 'number') return isTelephoneNumber(token);
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';
@@ -66,7 +66,7 @@ export function startsDetail(token: Token): boolean {
     return !isFacilityPart && precedesCoordinate(token);
   }
   if (hasClass(token, WordClass.Reference)) return startsReference(token);
-  return token.raw === 'PURSUANT';
+  return token.raw === 'PURSUANT' || (token.raw === 'POC' && token.previous.raw === ',');
 }
 
 function isDangling(token: Token, isBeforeGeometry: boolean): boolean {

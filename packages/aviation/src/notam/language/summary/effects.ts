@@ -1,4 +1,5 @@
 import { describeQCode } from '../../../abbreviations/qCodes';
+import { containsWord } from '../clauses';
 import { splitWords } from '../lexicon';
 import { BOUNDARY, type Token } from '../tokens';
 import { isPosition } from './details';
@@ -14,10 +15,10 @@ const EFFECTS = [
   ['slippery surface', 'SLIPPERY GLISSANTE GLISSANCE KAYGAN RESBALADIZA'],
   ['bird or wildlife hazard', 'BIRD BIRDS WILDLIFE OISEAUX ANIMALIER AVIAIRE AVES FAUNA KUS VOLATILI PTAKOW'],
   [
-    'outage',
-    'INDISPONIBLE INDISPONIBLES INOPERATIVO INOPERANTE CALISMAMAKTADIR GAYRIFAAL NIEDOSTEPNY NIEDOSTEPNA',
+    'limited availability',
+    'INDISPONIBLE INDISPONIBLES INOPERATIVO INOPERANTE CALISMAMAKTADIR GAYRIFAAL NIEDOSTEPNY NIEDOSTEPNA NIEDOSTEPNE VERILMEYECEKTIR VERILMEMEKTEDIR',
   ],
-  ['declared distances changed', 'TORA TODA ASDA'],
+  ['declared distances changed', 'TORA ASDA'],
   ['signal quality warning', 'FLUCTUATION FLUCTUATIONS OSCILLATIONS ERRONEOUS FLAGS'],
   ['pavement strength data', 'PCN PCR'],
   ['coverage limits', 'COVERAGE COV RECEPTION INTERCEPTION'],
@@ -57,7 +58,7 @@ const POSITION_RANK = EFFECTS.length - 1;
 
 /** Conditions that read better than in the Q code table after a subject. */
 const CONDITION_NAMES: Readonly<Record<string, string>> = {
-  CS: 'commissioned',
+  CS: 'new or changed',
   LT: 'restrictions',
 };
 /** Conditions that add nothing to a subject. */
@@ -99,5 +100,6 @@ export function describeChange(first: Token, qCode = ''): string | undefined {
     return qCode.endsWith('LC') ? 'closures' : 'limited availability';
   const condition = describeCondition(qCode);
   if (condition && !BROAD_CONDITION_PATTERN.test(qCode)) return condition;
+  if (/^Q[IN]/.test(qCode) && containsWord(first, 'RANGE ANGLES SECTOR BEYOND')) return 'coverage limits';
   return qCode.endsWith('CS') ? condition : (describeEffect(first) ?? condition);
 }

@@ -198,7 +198,8 @@ function toExcerpt(head: Head, end: Token): Excerpt {
 export function readExcerpt(first: Token, end: Token, maxLength: number): Excerpt {
   const head = readHead(first, end, maxLength, true);
   const excerpt = toExcerpt(head, end);
-  const isCrowded = head.hasAside && (excerpt.text.length > MAX_LENGTH_WITH_ASIDES || head.stop === 'phrase');
+  const isShortened = head.stop === 'phrase' || startsGeometry(head.cut);
+  const isCrowded = head.hasAside && (excerpt.text.length > MAX_LENGTH_WITH_ASIDES || isShortened);
   return isCrowded ? toExcerpt(readHead(first, end, maxLength, false), end) : excerpt;
 }
 

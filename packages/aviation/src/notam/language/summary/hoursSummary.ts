@@ -40,7 +40,9 @@ export function summarizeHours(source: SummarySource, lead: Lead | undefined): s
   const { clauses, qCode } = source;
   if (lead ? !/hours|schedule\b/i.test(lead.text) : !qCode?.endsWith('AH')) return undefined;
   const hasWholeSchedule =
-    lead && lead.text.length <= MAX_SCHEDULE_LENGTH && /\d:\d\d|24 hours|sun(?:rise|set)/.test(lead.text);
+    lead &&
+    lead.text.length <= MAX_SCHEDULE_LENGTH &&
+    /\d:\d\d|24 hours|sun(?:rise|set)|closed/.test(lead.text);
   const isRemarkNext = lead && hasClass(lead.cut, WordClass.Reference);
   if (hasWholeSchedule && (isRemarkNext || !findToken(lead.cut, BOUNDARY, startsSchedule))) return undefined;
   const first = lead?.first ?? (clauses[0] && findStatementStart(clauses[0]));

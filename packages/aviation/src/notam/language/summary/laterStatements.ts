@@ -7,7 +7,8 @@ import { isRemark } from './lists';
 import { isDenial } from './predicates';
 
 const MAX_JOINED_LENGTH = 145;
-const CHANGE_WORDS = 'CHANGED CHG AMENDED RENAMED DISPLACED REDUCED DOWNGRADED INSTALLED COMMISSIONED';
+const CHANGE_WORDS =
+  'CHANGED CHG AMENDED RENAMED DISPLACED REDUCED DOWNGRADED INSTALLED COMMISSIONED RELOCATED REMOVED';
 const LIMIT_WORDS = 'LTD LIMITED RESTRICTED ONLY WINGSPAN';
 /** A sentence about these only draws the consequence of the outage before it. */
 const CONSEQUENCE_WORDS = 'FLW FOLLOWING CHART CHARTS PROCEDURE DO IF WHEN CASE IT THEY MAY POSSIBLE';
@@ -57,9 +58,22 @@ export function describeLaterWarning(clauses: readonly Clause[], summary: string
   return undefined;
 }
 
+/** The participle of `ON CLSD SEGMENT` or `DISPLACED THR MARKED`, which reports nothing new. */
+function isAdjective({ previous, next }: Token): boolean {
+  const startsPhrase = previous.raw === '.' || isOneOf(previous, 'OF ON THE AT FOR');
+  return startsPhrase && next.shape === 'word' && !hasClass(next, WordClass.Function);
+}
+
+function statesDenial(token: Token): boolean {
+  // A bare `NOT USABLE.` only repeats the outage before it.
+ if (token.raw === 'NOT') return isDenial(token) && !(token.previous.raw === '.' && isOneOf(token.next.next, '. DUE'));
+ return isDenial(token) && !isAdjective(token);
+}
+
 function getKind(first: Token, end: Token): StatementKind | undefined {
-  if (findToken(first, end, (token) => isDenial(token) || isOneOf(token, LIMIT_WORDS))) return 'restrictions';
-  if (containsWord(first, CHANGE_WORDS, end)) return 'changes';
+  if (findToken(first, end, (token) => statesDenial(token) || isOneOf(token, LIMIT_WORDS)))
+    return 'restrictions';
+  if (findToken(first, end, (token) => isOneOf(token, CHANGE_WORDS) && !isAdjective(token))) return 'changes';
   return containsWord(first, 'CAT CATEGORY', end) && containsWord(first, 'AVBL AVAILABLE PROVIDED', end)
     ? 'categories'
     : undefined;
@@ -93,10 +107,15 @@ function announcePeer(
   leadKind: StatementKind | undefined,
 ): string {
   if (kind !== 'restrictions') return leadKind === kind ? `; other ${kind}` : '';
-  const denial = leadKind && findToken(first, end, isDenial);
+  const denial = leadKind && findToken(first, end, statesDenial);
   if (!denial) return '';
   if (hasClass(denial, WordClass.Closed)) return '; other closures';
   return isOneOf(denial, 'U/S UNSERVICEABLE OTS OUT') ? '; other outages' : '; other restrictions';
+}
+
+/** Whether `clause` is paragraph 2 of a notice whose lead is paragraph 1. */
+function startsNextParagraph({ first }: Clause, lead: Lead): boolean {
+  return first.raw === '2' && first.next.raw === '.' && lead.first.previous.previous.raw === '1';
 }
 
 /** Adds the outages, limits and changes that follow `lead`: in full while they fit, and then by their kind. */
@@ -105,10 +124,14 @@ export function appendPeerStatements(summary: string, lead: Lead, clauses: reado
   let leadKind = getKind(lead.first, lead.cut);
   const endIndex = Math.min(clauses.length, lead.nextIndex + MAX_LEAD_CLAUSES);
   let text = summary;
+  let isUnderHeading = false;
   for (let index = lead.nextIndex; index < endIndex; index++) {
     const clause = clauses[index];
-    // The lines under a later heading make no sense without it.
-    if (!clause || clause.first.previous.raw === ':' || clause.first.role === 'foreign') break;
+    if (!clause || clause.first.role === 'foreign') break;
+    // The lines under a later heading make no sense without it, up to the next numbered paragraph.
+    isUnderHeading =
+      clause.first.previous.raw === ':' || (isUnderHeading && !startsNextParagraph(clause, lead));
+    if (isUnderHeading) continue;
     const kind = getPeerKind(clause, leadKind);
     if (!kind) continue;
     const peer = readPeer(clauses, index);

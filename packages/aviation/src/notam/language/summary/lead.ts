@@ -99,6 +99,9 @@ function getSeparator(heading: Statement): string {
 
 /** Joins `heading` to all the lines under it, when they fit. */
 function joinBody(heading: Statement, body: readonly Clause[]): Lead | undefined {
+  // A long reason may have swallowed the first item.
+  if (heading.end.previous.raw !== ':' && heading.end.offset - heading.cut.offset > MAX_TITLE_LENGTH)
+    return undefined;
   const items = joinItems(body, MAX_LIST_LENGTH - heading.text.length);
   if (!items) return undefined;
   const text = `${removeListPointer(heading.text)}${getSeparator(heading)} ${items}`;

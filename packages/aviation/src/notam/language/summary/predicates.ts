@@ -15,7 +15,7 @@ const ATTRIBUTES = `DECLARED UNMANNED MANNED AUTOMATED ADVANCED FIXED PAVED UNPA
 const ACTIVITIES = `WIP WORK WORKS MAINT MAINTENANCE CUTTING MOWING REPAIR CTN CAUTION BIRD BIRDS WILDLIFE HAZARD ACTIVITY
   ACTIVITIES EXER EXERCISE EXERCISES DISPLAY FLYING FIRING JUMPING PJE SURVEY TRIGGER DLA DELAY DELAYS INTERFERENCE
   JAMMING SPOOFING PRESENCE FICON FAILURE OUTAGE CLOSURE NEW ACT CONST CONSTRUCTION
-  CHANGES CONCENTRATION WITHDRAWAL LIMITATIONS RESTRICTION RESTRICTIONS WINGSPAN`;
+  CHANGES CONCENTRATION WITHDRAWAL ESTABLISHMENT LIMITATIONS RESTRICTION RESTRICTIONS WINGSPAN`;
 const MIN_PARTICIPLE_LENGTH = 4;
 
 function isParticiple(token: Token): boolean {
@@ -48,6 +48,9 @@ export function isPredicate(token: Token): boolean {
 /** Whether `token` says that its subject cannot or must not be used. */
 export function isDenial(token: Token): boolean {
   if (isOutage(token) || hasClass(token, WordClass.Closed)) return true;
-  if (token.raw === 'NOT') return isOneOf(token.next, 'ALLOWED PERMITTED PROVIDED');
+  if (token.raw === 'NOT') {
+    const state = token.next.raw === 'BE' ? token.next.next : token.next;
+    return isOneOf(state, 'ALLOWED PERMITTED PROVIDED AVBL AVAILABLE');
+  }
   return isOneOf(token, 'PROHIBITED FORBIDDEN');
 }

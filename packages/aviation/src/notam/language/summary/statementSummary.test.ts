@@ -11,6 +11,7 @@ const LONG_TAIL = 'NEAR THE OLD FENCE AND '.repeat(9);
 describe('first statement', () => {
   it.each([
     ['NAV VOR KLO U/S', 'VOR KLO unserviceable'],
+    ['DLY 0600-1000\nATIS AVBL', 'ATIS available at certain times'],
     ['/KLO/ NAV VOR U/S', 'KLO VOR unserviceable'],
     ['STAND 4 NEW COORD 401122N 0801122W', 'Stand 4 new coordinates'],
     ['HELICOPTER POSITION H7 NOT AVBL. MAX LENGTH 17.5M', 'Helicopter position H7 not available'],
@@ -61,6 +62,7 @@ describe('lists', () => {
 describe('later statements', () => {
   it.each([
     ['ATIS U/S.\nRMK: EXC ON 123.450', 'ATIS unserviceable (with exceptions)'],
+    ['THR 07 DISPLACED 90M. ELEV OF DISPLACED THR 80FT.', 'Threshold 07 displaced 90 m'],
     ['PAR U/S. AVBL PPR 20 MIN.', 'PAR unserviceable, but available on request'],
     [`PAR U/S. SIGNS ${LONG_TAIL}GATE U/S.`, 'PAR unserviceable; other outages'],
   ])('summarizes %s', (text, expected) => {
@@ -73,6 +75,7 @@ describe('composed line', () => {
     ['QMPLT', `STANDS 4 AND 5 ${LONG_TAIL}GATE ARE RESTRICTED`, 'Stands 4 and 5: restrictions'],
     ['QMRXX', `RWY 07/25 ${LONG_TAIL}GATE IS SLIPPERY`, 'Runway 07/25: slippery surface'],
     ['QNVAS', `VOR KLO ${LONG_TAIL}GATE U/S`, 'VOR KLO: limited availability'],
+    ['QFFCH', `RFFS CHANGED TO:\nCAT 6${LONG_LIST}`, 'RFFS changed: category 6'],
     ['QMPXX', 'STAND 4 COORD 401122N 0801122W', 'Stand 4: position data'],
     [
       'QFAXX',

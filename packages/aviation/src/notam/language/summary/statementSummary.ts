@@ -1,4 +1,4 @@
-import { type Clause, findToken } from '../clauses';
+import { type Clause, containsWord, findToken } from '../clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 import { describeChange, describeCondition, describeEffect } from './effects';
@@ -7,7 +7,7 @@ import { summarizeHours } from './hoursSummary';
 import { appendPeerStatements, describeLaterWarning } from './laterStatements';
 import { findLongSentence, type Lead, readLead } from './lead';
 import { MAX_LEAD_LENGTH } from './leadText';
-import { isRemark } from './lists';
+import { isRemark, startsSchedule } from './lists';
 import { nameSubject } from './subject';
 import { findTextTopic } from './textTopic';
 import { describeTopic } from './topic';
@@ -20,9 +20,8 @@ const MAX_SUBJECT_LENGTH = 120;
 /** A longer line without a verb is a description that can stand as it is. */
 const MAX_BARE_SUBJECT_LENGTH = 35;
 
-/** The FAA keywords that only repeat the category of the card, and the slashes of the aid in `/ABC/ NAV VOR`. */
-const CATEGORY_PREFIX_PATTERN =
-  /^(?:(?:Navigation|Service|Communications?): |\/(\w+)\/( )(?:navigation )?(?:\1 )?)/;
+/** The FAA keywords that only repeat the category of the card, after the identifier of an aid if there is one. */
+const CATEGORY_PREFIX_PATTERN = /^(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?/;
 /** A lead whose subject could belong to any facility. */
 const GENERIC_LEAD_PATTERN =
   /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?|works?(?= completed| finished)) /i;
@@ -30,6 +29,9 @@ const DECLARED_DISTANCES_PATTERN =
   /^(?:(?:new|runway) )?declared distances?(?: and \w+ changes.*| changes?| changed)?$/i;
 
 const DISTANCE_TABLE_PATTERN = /^(.{0,30}declared distances?)(?: changed)?(?: to)?:? /i;
+
+const LIMITING_CODE_PATTERN = /(?:A[SU]|L[BCINPV])$/;
+const FOREIGN_EXCEPTION_WORDS = 'SAUF EXC EXCEPTO EXCETO ECCETTO HARIC HARICINDE WYJATKIEM';
 
 /** A notice that opens with a citation changes what the cited page says. */
 function describeUnknownChange(first: Token): string {
@@ -48,7 +50,10 @@ function isForeignText({ first }: SummarySource): boolean {
 function summarizeForeignText(source: SummarySource): string {
   const subject = nameSubject(source);
   const change = describeCondition(source.qCode) ?? describeEffect(source.first);
-  if (subject && change) return `${subject}: ${change} (text not in English)`;
+  const hasException =
+    LIMITING_CODE_PATTERN.test(source.qCode ?? '') && containsWord(source.first, FOREIGN_EXCEPTION_WORDS);
+  if (subject && change)
+    return `${subject}: ${change}${hasException ? ', with exceptions' : ''} (text not in English)`;
   return `${change ?? (subject ? `${subject} notice` : 'Notice')} (text not in English)`;
 }
 
@@ -60,7 +65,7 @@ export function summarizeWithoutLead(source: SummarySource): string {
   const textTopic = findTextTopic(first) ?? topic;
   if (textTopic) return textTopic;
   const subject = nameSubject(source);
-  if (subject?.startsWith('Declared distances')) return `${subject} changed`;
+  if (subject && /^(?:Declared distances|Bearing strength)/.test(subject)) return `${subject} changed`;
   const change = describeChange(first, qCode);
   const sentence = change && subject ? undefined : findLongSentence(source.clauses);
   if (sentence) return sentence;
@@ -98,12 +103,31 @@ function findCitedSupplement(first: Token, end: Token): string | undefined {
     : undefined;
 }
 
+/** Returns ": category 7" when a notice about the fire service gives one category, and `lead` does not. */
+function describeFireCategory({ text, cut }: Lead, qCode = ''): string {
+  if (!qCode.startsWith('QFF') || !text.endsWith('changed')) return '';
+  const isCategory = (token: Token): boolean =>
+    isOneOf(token, 'CAT CATEGORY') && /^(?:\d+|[IVX]+)$/.test(token.next.raw);
+  const label = findToken(cut, BOUNDARY, isCategory);
+  return label && !findToken(label.next, BOUNDARY, isCategory) ? `: category ${label.next.raw}` : '';
+}
+
+/** Says that `lead` holds only at the times in the line above it. */
+function describeTimesAbove({ text, first }: Lead, source: SummarySource): string {
+  const isUnderSchedule = first !== source.first && startsSchedule(source.first);
+  return isUnderSchedule && /(?:available|provided|closed)$/.test(text) ? ' at certain times' : '';
+}
+
 function summarizeLead(lead: Lead, source: SummarySource): string {
   if (DECLARED_DISTANCES_PATTERN.test(lead.text)) return 'Declared distances changed';
   const tableHeading = lead.text.includes(' TORA ') && DISTANCE_TABLE_PATTERN.exec(lead.text)?.[1];
   if (tableHeading) return `${tableHeading} changed`;
   if (!lead.hasPredicate) return completeSubject(lead, source);
-  const text = appendPeerStatements(lead.text.replace(CATEGORY_PREFIX_PATTERN, '$1$2'), lead, source.clauses);
+  const statement =
+    lead.text.replace(CATEGORY_PREFIX_PATTERN, '$1') +
+    describeFireCategory(lead, source.qCode) +
+    describeTimesAbove(lead, source);
+  const text = appendPeerStatements(statement, lead, source.clauses);
   if (!GENERIC_LEAD_PATTERN.test(text) || text.includes(':')) return text;
   const subject = findCitedSupplement(source.first, lead.first) ?? nameSubject(source);
   return subject ? `${subject}: ${uncapitalize(text.replace(/^certain /, ''), lead.first)}` : text;

@@ -23,10 +23,11 @@ const SUBJECT_NAMES: Readonly<Record<string, string>> = {
   CA: 'Radio communication',
   GA: 'GNSS',
   GW: 'GNSS',
+  
   LR: 'Aerodrome lighting',
+  
   MW: 'Runway strip or shoulder',
   MX: 'Taxiways',
-  OA: 'Aeronautical information',
 };
 const CATEGORY_SUBJECTS: Partial<Record<NotamCategory, string>> = {
   aerodrome: 'Aerodrome',
