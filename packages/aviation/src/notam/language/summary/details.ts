@@ -51,7 +51,7 @@ function startsReference(token: Token): boolean {
 /** Whether the rest of the clause is detail: a reference, an observation time or geometry. */
 export function startsDetail(token: Token): boolean {
   if (token.role === 'link') return true;
- if (isPosition(token)) return !isOneOf(token.previous, 'PARALLEL MERIDIAN');
+  if (isPosition(token)) return !isOneOf(token.previous, 'PARALLEL MERIDIAN');
   if (token.shape === 'number') return isTelephoneNumber(token);
   if (token.shape !== 'word') return false;
   if (token.raw === 'OBS') return token.next.raw === 'AT';

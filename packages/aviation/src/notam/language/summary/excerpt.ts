@@ -150,6 +150,12 @@ function readHead(first: Token, end: Token, maxLength: number, keepsAsides: bool
   return head;
 }
 
+/** Whether the `CLSD` at `state` belongs to a runway or a taxiway that is named after `cut`. */
+function closesOtherFacility(state: Token, cut: Token): boolean {
+  const isLabel = (token: Token): boolean => hasClass(token, WordClass.RunwayLabel | WordClass.TaxiwayLabel);
+  return hasClass(state, WordClass.Closed) && findToken(cut, state, isLabel) !== undefined;
+}
+
 /** Returns the state that follows the geometry of a subject, as the `U/S` of `MAST LGT <position> U/S`. */
 function describeStateAfterGeometry({ kept, cut }: Head, end: Token): string {
   if (kept.some((token) => isOutage(token) || isOneOf(token, 'PLACE ACT') || isOneOf(token, FINAL_STATES)))
@@ -159,7 +165,7 @@ function describeStateAfterGeometry({ kept, cut }: Head, end: Token): string {
     end,
     (token) => isOutage(token) || token.raw === 'DUE' || isOneOf(token, FINAL_STATES),
   );
-  if (!state || state.raw === 'DUE') return '';
+  if (!state || state.raw === 'DUE' || closesOtherFacility(state, cut)) return '';
   if (isOutage(state)) return ` ${joinTokens(listOutageWords(state, cut))}`;
   return kept.some(isVerb) || isOneOf(state.previous, 'BE WHEN NOT') ? '' : ` ${state.text}`;
 }

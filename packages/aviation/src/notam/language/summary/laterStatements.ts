@@ -66,8 +66,9 @@ function isAdjective({ previous, next }: Token): boolean {
 
 function statesDenial(token: Token): boolean {
   // A bare `NOT USABLE.` only repeats the outage before it.
- if (token.raw === 'NOT') return isDenial(token) && !(token.previous.raw === '.' && isOneOf(token.next.next, '. DUE'));
- return isDenial(token) && !isAdjective(token);
+  if (token.raw === 'NOT')
+    return isDenial(token) && !(token.previous.raw === '.' && isOneOf(token.next.next, '. DUE'));
+  return isDenial(token) && !isAdjective(token);
 }
 
 function getKind(first: Token, end: Token): StatementKind | undefined {

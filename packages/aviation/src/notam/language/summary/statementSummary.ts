@@ -2,7 +2,7 @@ import { type Clause, containsWord, findToken } from '../clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
 import { describeChange, describeCondition, describeEffect } from './effects';
-import { uncapitalize } from './excerpt';
+import { readExcerpt, uncapitalize } from './excerpt';
 import { summarizeHours } from './hoursSummary';
 import { appendPeerStatements, describeLaterWarning } from './laterStatements';
 import { findLongSentence, type Lead, readLead } from './lead';
@@ -57,12 +57,20 @@ function summarizeForeignText(source: SummarySource): string {
   return `${change ?? (subject ? `${subject} notice` : 'Notice')} (text not in English)`;
 }
 
+/** Summarises a field condition report whose list of taxiways or aprons is too long for one line. */
+function summarizeFieldCondition({ first, category }: SummarySource): string | undefined {
+  const keyword = findToken(first, BOUNDARY, ({ raw }) => raw === 'FICON');
+  if (!keyword || (category !== 'taxiway' && category !== 'apron')) return undefined;
+  const condition = readExcerpt(keyword, BOUNDARY, MAX_SUBJECT_LENGTH);
+  return condition.isBroken ? undefined : `Several ${category}s, ${condition.text}`;
+}
+
 /** Summarises a notice whose text has no statement that can stand alone. */
 export function summarizeWithoutLead(source: SummarySource): string {
   const { first, qCode } = source;
   const topic = describeTopic(qCode);
   if (isForeignText(source)) return topic ? `${topic} (text not in English)` : summarizeForeignText(source);
-  const textTopic = findTextTopic(first) ?? topic;
+  const textTopic = summarizeFieldCondition(source) ?? findTextTopic(first) ?? topic;
   if (textTopic) return textTopic;
   const subject = nameSubject(source);
   if (subject && /^(?:Declared distances|Bearing strength)/.test(subject)) return `${subject} changed`;

@@ -23,9 +23,9 @@ const SUBJECT_NAMES: Readonly<Record<string, string>> = {
   CA: 'Radio communication',
   GA: 'GNSS',
   GW: 'GNSS',
-  
+
   LR: 'Aerodrome lighting',
-  
+
   MW: 'Runway strip or shoulder',
   MX: 'Taxiways',
 };
