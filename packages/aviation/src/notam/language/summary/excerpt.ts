@@ -12,7 +12,7 @@ const MAX_LENGTH_WITH_ASIDES = 110;
 const MAX_QUALIFIER_COUNT = 3;
 const MIN_PHRASE_TOKEN_COUNT = 4;
 const FINAL_STATES = 'ACTIVATED INSTL INSTALLED COMMISSIONED ESTABLISHED RESTRICTED PROHIBITED FORBIDDEN';
-const CONDITION_WORDS = 'ONLY IF WHEN WHILE SUBJ SUBJECT PPR BUT';
+const CONDITION_WORDS = 'ONLY IF WHEN WHILE SUBJ SUBJECT PPR PRIOR BUT';
 const CAUTION_WORDS = 'CTN CAUTION ADZ ADVISED DELAY DELAYS DLA';
 
 export interface Excerpt {
@@ -171,7 +171,7 @@ function describeStateAfterGeometry({ kept, cut }: Head, end: Token): string {
 }
 
 function statesAvailability(token: Token): boolean {
-  return isDenial(token) || isOneOf(token, 'NO AVBL AVAILABLE ALLOWED PERMITTED AUTHORIZED AUTHORISED');
+  return isDenial(token) || isOneOf(token, 'NO AVBL AVAILABLE PROVIDED ALLOWED PERMITTED AUTHORIZED AUTHORISED');
 }
 
 /** Says that the tokens from the cut on limit the statement, because it would mislead without that. */
@@ -193,7 +193,7 @@ function toExcerpt(head: Head, end: Token): Excerpt {
   const state = stop === 'detail' && startsGeometry(cut) ? describeStateAfterGeometry(head, end) : '';
   const isBroken = stop === 'length';
   return {
-    text: text + state + (isBroken ? '…' : '') + describeHiddenLimit(head, end),
+    text: text + state + describeHiddenLimit(head, end),
     cut,
     hasPredicate: hasPredicate || state !== '',
     isBroken,
@@ -207,9 +207,4 @@ export function readExcerpt(first: Token, end: Token, maxLength: number): Excerp
   const isShortened = head.stop === 'phrase' || startsGeometry(head.cut);
   const isCrowded = head.hasAside && (excerpt.text.length > MAX_LENGTH_WITH_ASIDES || isShortened);
   return isCrowded ? toExcerpt(readHead(first, end, maxLength, false), end) : excerpt;
-}
-
-/** Shortens the tokens from `first` up to but excluding `end` to one line; a broken phrase ends with "…". */
-export function buildExcerpt(first: Token, end: Token, maxLength = MAX_SUMMARY_LENGTH): string {
-  return toExcerpt(readHead(first, end, maxLength, false), end).text;
 }

@@ -1,7 +1,7 @@
 import { findToken } from '../clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../wordClasses';
-import { buildExcerpt } from './excerpt';
+import { MAX_SUMMARY_LENGTH, readExcerpt } from './excerpt';
 import type { Lead } from './lead';
 import { startsSchedule } from './lists';
 import { isDenial } from './predicates';
@@ -31,7 +31,7 @@ function findHoursHeading(first: Token, isScheduleAbove: boolean): string | unde
     findToken(first.next, BOUNDARY, (token) => endsHeading(token) || token.offset > maxOffset) ?? BOUNDARY;
   if (end === BOUNDARY ? !isScheduleAbove : !endsHeading(end)) return undefined;
   if (findToken(first, end, isQualification)) return undefined;
-  const heading = HOURS_HEADING_PATTERN.exec(buildExcerpt(first, end))?.[1];
+  const heading = HOURS_HEADING_PATTERN.exec(readExcerpt(first, end, MAX_SUMMARY_LENGTH).text)?.[1];
   return heading && !/ (?:is|are|will|shall) /.test(heading) ? heading : undefined;
 }
 

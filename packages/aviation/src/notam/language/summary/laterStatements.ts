@@ -11,7 +11,7 @@ const CHANGE_WORDS =
   'CHANGED CHG AMENDED RENAMED DISPLACED REDUCED DOWNGRADED INSTALLED COMMISSIONED RELOCATED REMOVED';
 const LIMIT_WORDS = 'LTD LIMITED RESTRICTED ONLY WINGSPAN';
 /** A sentence about these only draws the consequence of the outage before it. */
-const CONSEQUENCE_WORDS = 'FLW FOLLOWING CHART CHARTS PROCEDURE DO IF WHEN CASE IT THEY MAY POSSIBLE';
+const CONSEQUENCE_WORDS = 'FLW FOLLOWING CHART CHARTS PROCEDURE DO WHEN CASE IT THEY MAY POSSIBLE';
 
 const REQUEST_WORDS = 'PPR PN O/R PRIOR REQ REQUEST';
 const DENIAL_END_PATTERN = /(?:closed|unserviceable|not available|prohibited)$/;
@@ -87,7 +87,7 @@ function getPeerKind(clause: Clause, leadKind: StatementKind | undefined): State
     isRemark(clause) ||
     skipListMarker(clause).shape !== 'word' ||
     hasClass(first, WordClass.Exception) ||
-    containsWord(first, CONSEQUENCE_WORDS, end)
+    skipListMarker(clause).raw === 'IF' || containsWord(first, CONSEQUENCE_WORDS, end)
   )
     return undefined;
   const kind = getKind(first, end);

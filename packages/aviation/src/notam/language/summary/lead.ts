@@ -16,8 +16,6 @@ import {
 import { isDenial } from './predicates';
 import { findStatementStart } from './statementStart';
 
-export { uncapitalize };
-
 export const MAX_LEAD_CLAUSES = 6;
 const MAX_HEADING_LENGTH = 70;
 /** A longer line that ends with a full stop is a sentence of its own, even without a verb. */

@@ -76,7 +76,8 @@ describe('composed line', () => {
     ['QMRXX', `RWY 07/25 ${LONG_TAIL}GATE IS SLIPPERY`, 'Runway 07/25: slippery surface'],
     ['QNVAS', `VOR KLO ${LONG_TAIL}GATE U/S`, 'VOR KLO: limited availability'],
     ['QFFCH', `RFFS CHANGED TO:\nCAT 6${LONG_LIST}`, 'RFFS changed: category 6'],
-    ['QMPXX', 'STAND 4 COORD 401122N 0801122W', 'Stand 4: position data'],
+    ['QMXXX', `TWY ${'A1, '.repeat(40)}B FICON ICE`, 'Several taxiways, field condition: ice'],
+['QMPXX', 'STAND 4 COORD 401122N 0801122W', 'Stand 4: position data'],
     [
       'QFAXX',
       'PRESENCE DES OISEAUX SUR LA PISTE ET DANS LES AXES',

@@ -8,25 +8,24 @@ import { appendPeerStatements, describeLaterWarning } from './laterStatements';
 import { findLongSentence, type Lead, readLead } from './lead';
 import { MAX_LEAD_LENGTH } from './leadText';
 import { isRemark, startsSchedule } from './lists';
+import { findStatementStart } from './statementStart';
 import { nameSubject } from './subject';
 import { findTextTopic } from './textTopic';
 import { describeTopic } from './topic';
 import type { SummarySource } from './types';
 
-export { describeLaterWarning };
-
-export const MAX_SHORT_SUMMARY_LENGTH = 60;
 const MAX_SUBJECT_LENGTH = 120;
 /** A longer line without a verb is a description that can stand as it is. */
 const MAX_BARE_SUBJECT_LENGTH = 35;
 
 /** The FAA keywords that only repeat the category of the card, after the identifier of an aid if there is one. */
 const CATEGORY_PREFIX_PATTERN = /^(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?/;
+const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
 /** A lead whose subject could belong to any facility. */
 const GENERIC_LEAD_PATTERN =
   /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?|works?(?= completed| finished)) /i;
 const DECLARED_DISTANCES_PATTERN =
-  /^(?:(?:new|runway) )?declared distances?(?: and \w+ changes.*| changes?| changed)?$/i;
+  /^(?:(?:new|runway) )?declared distances?(?: and \w+ changes.*| changes?| changed|: day)?$/i;
 
 const DISTANCE_TABLE_PATTERN = /^(.{0,30}declared distances?)(?: changed)?(?: to)?:? /i;
 
@@ -57,16 +56,19 @@ function summarizeForeignText(source: SummarySource): string {
   return `${change ?? (subject ? `${subject} notice` : 'Notice')} (text not in English)`;
 }
 
-/** Summarises a field condition report whose list of taxiways or aprons is too long for one line. */
+/** Summarises a field condition report of taxiways or aprons that is too long for one line. */
 function summarizeFieldCondition({ first, category }: SummarySource): string | undefined {
   const keyword = findToken(first, BOUNDARY, ({ raw }) => raw === 'FICON');
   if (!keyword || (category !== 'taxiway' && category !== 'apron')) return undefined;
-  const condition = readExcerpt(keyword, BOUNDARY, MAX_SUBJECT_LENGTH);
-  return condition.isBroken ? undefined : `Several ${category}s, ${condition.text}`;
+  const surfaces = readExcerpt(findStatementStart({ first, end: keyword, classes: 0 }) ?? first, keyword, MAX_LEAD_LENGTH);
+  const isList = surfaces.text.includes(', ');
+  const subject = isList || surfaces.isBroken ? `Several ${category}s` : surfaces.text;
+  const condition = readExcerpt(keyword, BOUNDARY, MAX_LEAD_LENGTH - subject.length);
+  return condition.isBroken ? `${subject}: field condition report` : `${subject}, ${condition.text}`;
 }
 
 /** Summarises a notice whose text has no statement that can stand alone. */
-export function summarizeWithoutLead(source: SummarySource): string {
+function summarizeWithoutLead(source: SummarySource): string {
   const { first, qCode } = source;
   const topic = describeTopic(qCode);
   if (isForeignText(source)) return topic ? `${topic} (text not in English)` : summarizeForeignText(source);
@@ -132,7 +134,7 @@ function summarizeLead(lead: Lead, source: SummarySource): string {
   if (tableHeading) return `${tableHeading} changed`;
   if (!lead.hasPredicate) return completeSubject(lead, source);
   const statement =
-    lead.text.replace(CATEGORY_PREFIX_PATTERN, '$1') +
+    lead.text.replace(CATEGORY_PREFIX_PATTERN, '$1').replace(SLASHED_IDENTIFIER_PATTERN, '$1') +
     describeFireCategory(lead, source.qCode) +
     describeTimesAbove(lead, source);
   const text = appendPeerStatements(statement, lead, source.clauses);

@@ -27,7 +27,7 @@ const SUBJECT_NAMES: Readonly<Record<string, string>> = {
   LR: 'Aerodrome lighting',
 
   MW: 'Runway strip or shoulder',
-  MX: 'Taxiways',
+  
 };
 const CATEGORY_SUBJECTS: Partial<Record<NotamCategory, string>> = {
   aerodrome: 'Aerodrome',
@@ -40,7 +40,7 @@ const CATEGORY_SUBJECTS: Partial<Record<NotamCategory, string>> = {
   procedure: 'Flight procedures',
   runway: 'Runway',
   service: 'Services',
-  taxiway: 'Taxiways',
+  taxiway: 'Taxiway',
 };
 /** The Q code subjects that belong to one runway. */
 const RUNWAY_EQUIPMENT_PATTERN = /^Q(?:I|L[AC-FH-MPS-TVZ]|M[CDHSTUW]|FT|CP|P[ADIOU])/;
