@@ -11,8 +11,8 @@ import { isDenial } from './predicates';
  */
 const EFFECTS = [
   ['volcanic activity', 'VOLCANO VOLCANIC'],
-  ['cancellation', 'CNL CANCELLED CANCELED'],
-['interference', 'JAMMING SPOOFING INTERFERENCE BROUILLAGE'],
+
+  ['interference', 'JAMMING SPOOFING INTERFERENCE BROUILLAGE'],
   ['slippery surface', 'SLIPPERY GLISSANTE GLISSANCE KAYGAN RESBALADIZA'],
   ['bird or wildlife hazard', 'BIRD BIRDS WILDLIFE OISEAUX ANIMALIER AVIAIRE AVES FAUNA KUS VOLATILI PTAKOW'],
   [

@@ -171,7 +171,9 @@ function describeStateAfterGeometry({ kept, cut }: Head, end: Token): string {
 }
 
 function statesAvailability(token: Token): boolean {
-  return isDenial(token) || isOneOf(token, 'NO AVBL AVAILABLE PROVIDED ALLOWED PERMITTED AUTHORIZED AUTHORISED');
+  return (
+    isDenial(token) || isOneOf(token, 'NO AVBL AVAILABLE PROVIDED ALLOWED PERMITTED AUTHORIZED AUTHORISED')
+  );
 }
 
 /** Says that the tokens from the cut on limit the statement, because it would mislead without that. */

@@ -87,7 +87,8 @@ function getPeerKind(clause: Clause, leadKind: StatementKind | undefined): State
     isRemark(clause) ||
     skipListMarker(clause).shape !== 'word' ||
     hasClass(first, WordClass.Exception) ||
-    skipListMarker(clause).raw === 'IF' || containsWord(first, CONSEQUENCE_WORDS, end)
+    skipListMarker(clause).raw === 'IF' ||
+    containsWord(first, CONSEQUENCE_WORDS, end)
   )
     return undefined;
   const kind = getKind(first, end);

@@ -77,7 +77,7 @@ describe('composed line', () => {
     ['QNVAS', `VOR KLO ${LONG_TAIL}GATE U/S`, 'VOR KLO: limited availability'],
     ['QFFCH', `RFFS CHANGED TO:\nCAT 6${LONG_LIST}`, 'RFFS changed: category 6'],
     ['QMXXX', `TWY ${'A1, '.repeat(40)}B FICON ICE`, 'Several taxiways, field condition: ice'],
-['QMPXX', 'STAND 4 COORD 401122N 0801122W', 'Stand 4: position data'],
+    ['QMPXX', 'STAND 4 COORD 401122N 0801122W', 'Stand 4: position data'],
     [
       'QFAXX',
       'PRESENCE DES OISEAUX SUR LA PISTE ET DANS LES AXES',

@@ -60,11 +60,26 @@ function summarizeForeignText(source: SummarySource): string {
 function summarizeFieldCondition({ first, category }: SummarySource): string | undefined {
   const keyword = findToken(first, BOUNDARY, ({ raw }) => raw === 'FICON');
   if (!keyword || (category !== 'taxiway' && category !== 'apron')) return undefined;
-  const surfaces = readExcerpt(findStatementStart({ first, end: keyword, classes: 0 }) ?? first, keyword, MAX_LEAD_LENGTH);
+  const surfaces = readExcerpt(
+    findStatementStart({ first, end: keyword, classes: 0 }) ?? first,
+    keyword,
+    MAX_LEAD_LENGTH,
+  );
   const isList = surfaces.text.includes(', ');
   const subject = isList || surfaces.isBroken ? `Several ${category}s` : surfaces.text;
   const condition = readExcerpt(keyword, BOUNDARY, MAX_LEAD_LENGTH - subject.length);
   return condition.isBroken ? `${subject}: field condition report` : `${subject}, ${condition.text}`;
+}
+
+/** The closure in `REF SUP 12/26 ITEM 2 (TWY F CLSD) HEREBY CNL` ends, so it must not be the summary. */
+function summarizeCancellation(first: Token): string | undefined {
+  const keyword = findToken(
+    first,
+    BOUNDARY,
+    ({ raw, next }) => raw === 'HEREBY' && isOneOf(next, 'CNL CANCELLED CANCELED'),
+  );
+  const supplement = keyword && findCitedSupplement(first, keyword);
+  return supplement && `Cancellation in ${supplement}`;
 }
 
 /** Summarises a notice whose text has no statement that can stand alone. */
@@ -72,7 +87,8 @@ function summarizeWithoutLead(source: SummarySource): string {
   const { first, qCode } = source;
   const topic = describeTopic(qCode);
   if (isForeignText(source)) return topic ? `${topic} (text not in English)` : summarizeForeignText(source);
-  const textTopic = summarizeFieldCondition(source) ?? findTextTopic(first) ?? topic;
+  const textTopic =
+    summarizeFieldCondition(source) ?? summarizeCancellation(first) ?? findTextTopic(first) ?? topic;
   if (textTopic) return textTopic;
   const subject = nameSubject(source);
   if (subject && /^(?:Declared distances|Bearing strength)/.test(subject)) return `${subject} changed`;

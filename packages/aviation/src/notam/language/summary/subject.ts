@@ -27,7 +27,6 @@ const SUBJECT_NAMES: Readonly<Record<string, string>> = {
   LR: 'Aerodrome lighting',
 
   MW: 'Runway strip or shoulder',
-  
 };
 const CATEGORY_SUBJECTS: Partial<Record<NotamCategory, string>> = {
   aerodrome: 'Aerodrome',
