@@ -40,6 +40,16 @@ export function isAbbreviationPoint(token: Token): boolean {
   return hasDigits(next) && !findListMarkerEnd(next);
 }
 
+/** Whether the point `token` is the last of `U.S.` or `S.P.A.`. */
+export function endsInitialism({ previous }: Token): boolean {
+  return (
+    previous.shape === 'word' &&
+    previous.raw.length === 1 &&
+    previous.isAttached &&
+    previous.previous.raw === '.'
+  );
+}
+
 function isPointRun({ raw }: Token): boolean {
   return raw.startsWith('..');
 }
@@ -70,12 +80,10 @@ function endsUnspacedSentence({ previous, next }: Token): boolean {
 
 /** Whether the point or the run of points `token` ends a sentence. */
 export function endsSentence(token: Token): boolean {
-  const { previous, next } = token;
+  const { next } = token;
   if (token.raw.length > 1) return !isLetterDelimiter(token);
   if (isWrappedDecimalPoint(token) || isAbbreviationPoint(token)) return false;
-  const endsInitialism =
-    previous.shape === 'word' && previous.raw.length === 1 && previous.previous.raw === '.';
-  if (endsInitialism && previous.isAttached) return false;
+  if (endsInitialism(token)) return false;
   if (next.raw === '-' && !next.next.isAttached) return true;
   if (next.shape === 'symbol') return !next.isAttached && next.raw !== ',' && next.raw !== ':';
   return !next.isAttached || endsUnspacedSentence(token);

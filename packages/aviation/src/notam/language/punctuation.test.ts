@@ -24,6 +24,7 @@ describe('sentences without a full stop', () => {
 describe('lines that lost their breaks', () => {
   it.each([
     ['GP ON TEST DO NOT USE', 'Do not use'],
+    ['WHERE IT SAYS: 100 SHOULD SAY: 110', 'Should say: 110'],
     ['SID SUSPENDED EXPECT VECTORS', 'Expect vectors'],
     ['MAST: -HEIGHT: 20M -COLOUR: RED', '- Colour: red'],
     ['LENGTH: 20M COLOUR: RED', 'Colour: red'],

@@ -104,6 +104,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   HEIGHT: startsField,
   HGT: startsField,
   IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),
+  IT: ({ next }) => isOneOf(next, 'MUST SHOULD') && isOneOf(next.next, 'SAY READ'),
   LATEST: ({ next }) => next.raw === 'PUBLICATIONS',
   LIGHTING: startsField,
   MODIFY: ({ previous, next }) => isOneOf(next, 'AIP ASECNA') && previous.raw !== 'AIP',
@@ -115,6 +116,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   REFER: ({ previous, next }) => isFinalWord(previous) && next.shape === 'word',
   RMK: ({ next }) => next.raw === ':' || next.raw === '/',
   RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
+  SHOULD: ({ previous, next }) => next.raw === 'SAY' && previous.raw !== 'IT',
   THE: (token) =>
     (startsLine(token) && token.next.next.raw !== 'DAY') ||
     (token.lineBreakCount > 0 && isOneOf(token.next.next, 'WILL INCLUDES')),

@@ -1,4 +1,4 @@
-import { isAbbreviationPoint, isLetterDelimiter, isWrappedDecimalPoint } from './fullStops';
+import { endsInitialism, isAbbreviationPoint, isLetterDelimiter, isWrappedDecimalPoint } from './fullStops';
 import { findListMarkerEnd } from './listMarkers';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from './tokens';
 import { WordClass } from './wordClasses';
@@ -121,11 +121,7 @@ function tidyGapAfterPoint(token: Token): void {
   } else if (isAbbreviationPoint(point)) {
     token.gap = ' ';
     if (point.previous.lexeme.form === 'contraction') point.text = '';
-  } else if (
-    !point.text ||
-    (token.raw.length > 2 && point.previous.raw === 'S' && point.previous.previous.raw === '.')
-  ) {
-    // An omitted point, or the last one of `U.S.MILITARY`.
+  } else if (!point.text || (endsInitialism(point) && token.raw.length > 2)) {
     token.gap = ' ';
   }
 }
