@@ -36,7 +36,7 @@ function isLandingAidOutage(first: Token, qCode: string, hasRestriction: boolean
   return isOutOfService && !containsWord(first, MINOR_ILS_WORDS);
 }
 
-export function isFireCategoryNotice(first: Token): boolean {
+function isFireCategoryNotice(first: Token): boolean {
   return containsWord(first, FIRE_SERVICE_WORDS) && containsWord(first, 'CAT CATEGORY INDEX LEVEL LVL');
 }
 
@@ -71,6 +71,14 @@ function changesRunwayLength(first: Token, qCode: string): boolean {
   return /^QMD(?:CH|XX|LT)$/.test(qCode) && (containsWord(first, 'LDA ASDA REDUCED') || isForeign(first));
 }
 
+/** `RWY 09/27 DOWNGRADED TO TWY`. */
+function becomesTaxiway(first: Token): boolean {
+  const downgrade = findToken(first, BOUNDARY, ({ raw }) => raw === 'DOWNGRADED');
+  if (!downgrade) return false;
+  const object = downgrade.next.next;
+  return hasClass(object.raw === 'A' ? object.next : object, WordClass.TaxiwayLabel);
+}
+
 /** Offices also give a closure code to notices that only mention a runway, so the text must agree. */
 function isCodedClosure(first: Token, qCode: string, hasRestriction: boolean): boolean {
   if (qCode !== 'QMRLC' && qCode !== 'QFALC') return false;
@@ -85,7 +93,8 @@ export function isCriticalNotice(
   hasRestriction: boolean,
 ): boolean {
   if (isCodedClosure(first, qCode, hasRestriction)) return true;
-  if (category === 'runway') return changesRunwayLength(first, qCode);
+  if (category === 'runway')
+    return changesRunwayLength(first, qCode) || (hasRestriction && becomesTaxiway(first));
   if (category === 'navigation') return isLandingAidOutage(first, qCode, hasRestriction);
   if (category !== 'service' && category !== 'aerodrome') return false;
   if (!hasRestriction && !/^QF[FU]/.test(qCode)) return false;

@@ -1,6 +1,6 @@
 import type { NotamInterpretation, NotamSeverity } from '../language';
 import { SEVERITY_RANKS } from '../severity';
-import { describeBraking, formatConditionCodes, rateSurface } from './describe';
+import { describeBraking, formatConditionCodes, rateSurface, UNDECODED_SURFACE } from './describe';
 import type { Contaminant, RunwayCondition, RunwayThird } from './types';
 
 const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
@@ -65,6 +65,10 @@ function rankCondition({ thirds }: RunwayCondition): number {
   );
 }
 
+function isUndecoded({ thirds }: RunwayCondition): boolean {
+  return thirds.every(({ contaminants }) => contaminants.includes(UNDECODED_SURFACE));
+}
+
 /** Names together the runways that share a description. */
 function summarizeConditions(conditions: RunwayCondition[]): string {
   const runwaysBySurface = new Map<string, Set<string>>();
@@ -97,6 +101,8 @@ export function assessRunwayConditions(
   const sentences = [summarizeConditions(conditions)];
   if (interpretation.closures.length > 0) {
     severities.add(interpretation.severity);
+    // "See text" adds nothing to a closure.
+    if (conditions.every(isUndecoded)) sentences.pop();
     sentences.unshift(interpretation.summary);
   } else if (SNOW_CLOSURE.test(text)) {
     severities.add('critical');

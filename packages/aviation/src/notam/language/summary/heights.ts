@@ -26,7 +26,7 @@ const REFERENCES: ReadonlyMap<string, Reference> = new Map(
 );
 /** Words that may stand between a label and its value, as in `ELEV AT TOP: 900FT`. */
 const LABEL_FILLERS =
-  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CRANE OBST';
+  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CRANE OBST VRHA OVIRE';
 const LENGTH_PATTERN = /^(\d+(?:\.\d+)?)(FT|FEET|M)?$/;
 const FEET_PER_METRE = 3.28;
 
@@ -102,7 +102,12 @@ export function readMeasurements(first: Token, end: Token): Measurement[] {
     token = length.last;
     // In `ELEV AGL 20FT AMSL 500FT`, each datum precedes its value.
     const suffix = isDatum(label) ? undefined : REFERENCES.get(token.next.raw);
-    const hasSuffix = isDatum(suffix) || (suffix === 'height' && !label && !startsValue(token.next.next));
+    const hasSuffix =
+      isDatum(suffix) ||
+      (isOneOf(token.next, 'HGT HEIGHT') &&
+        token.next.lineBreakCount === 0 &&
+        !label &&
+        !startsValue(token.next.next));
     if (hasSuffix) token = token.next;
     const reference = hasSuffix ? suffix : label;
     if (reference) measurements.push({ ...length, reference });
