@@ -121,7 +121,7 @@ function tidyGapAfterPoint(token: Token): void {
   } else if (isAbbreviationPoint(point)) {
     token.gap = ' ';
     if (point.previous.lexeme.form === 'contraction') point.text = '';
-  } else if (!point.text || (endsInitialism(point) && token.raw.length > 2)) {
+  } else if (!point.text || (endsInitialism(point) && token.shape === 'word' && token.raw.length > 2)) {
     token.gap = ' ';
   }
 }
