@@ -5,7 +5,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { listStems } from '../../packages/aviation/src/notam/language/stems';
+import { listStems } from '../../packages/aviation/src/notam/language/lexicon/stems';
 
 const OUTPUT_PATH = 'packages/aviation/data/notam/vocabulary.json';
 const WORD_FILE_PATTERN = /^(?:english|american|british|variant_1)-words\.(\d+)$/;

@@ -1,15 +1,16 @@
-import { getCategory, getSeverity } from './classify';
-import { splitClauses } from './clauses';
-import { type AnalyzedClause, findClosures, type StatedClosure } from './closures';
-import { rewordFaaOpening } from './faaKeywords';
-import { findForeignClosures } from './foreignClosures';
-import { markForeignText } from './foreignText';
-import { markAirspaceHeading, markCanadianAerodromeName, markProcedureHeading } from './headings';
-import { findWrapColumn } from './lineBreaks';
-import { findMentions } from './mentions';
+import { getCategory } from './classification/category';
+import { getSeverity } from './classification/severity';
+import { splitClauses } from './clauses/clauses';
+import { type AnalyzedClause, findClosures, type StatedClosure } from './closures/closures';
+import { rewordFaaOpening } from './phrases/faaKeywords';
+import { findForeignClosures } from './closures/foreignClosures';
+import { markForeignText } from './names/foreignText';
+import { markAirspaceHeading, markCanadianAerodromeName, markProcedureHeading } from './names/headings';
+import { findWrapColumn } from './clauses/lineBreaks';
+import { findMentions } from './closures/mentions';
 
 import { renderClause } from './render';
-import { findRunwayLimits } from './runwayLimits';
+import { findRunwayLimits } from './closures/runwayLimits';
 import { buildText } from './segments';
 import { buildSummary } from './summary';
 import { tokenize } from './tokens';

@@ -1,5 +1,5 @@
-import { findToken } from './clauses';
-import { splitWords } from './lexicon';
+import { findToken } from './clauses/clauses';
+import { splitWords } from './lexicon/lexicon';
 import { BOUNDARY, isOneOf, type Token } from './tokens';
 import type { NotamCategory } from './types';
 

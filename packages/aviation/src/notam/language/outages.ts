@@ -1,5 +1,5 @@
 import { isOneOf, type Token } from './tokens';
-import { WordClass } from './wordClasses';
+import { WordClass } from './lexicon/wordClasses';
 
 export const OUTAGE_CLASSES = WordClass.Outage | WordClass.Closed;
 

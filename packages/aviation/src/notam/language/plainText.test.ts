@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { findAbbreviation } from '../../abbreviations';
 import { interpretNotamBody } from './index';
-import { getLexeme, splitWords } from './lexicon';
-import { EXPANDED_TERMS } from './terms';
+import { getLexeme, splitWords } from './lexicon/lexicon';
+import { EXPANDED_TERMS } from './lexicon/terms';
 
 const interpret = (text: string, locations = ['EDDX']) => interpretNotamBody({ text, locations });
 const toPlainText = (text: string) => interpret(text).plainText;

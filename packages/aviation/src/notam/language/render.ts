@@ -1,16 +1,16 @@
-import { type Clause, skipListMarker } from './clauses';
-import { markEnclosedName } from './enclosedNames';
-import { markEnglishName } from './englishNames';
-import { isCertainIdentifier, recordIdentifier } from './identifiers';
-import { markNameRun } from './nameRuns';
-import { isBearingOrigin, isListedName, markName, type NameContext } from './names';
-import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases';
-import { formatUnit, renderCode, renderNumber } from './quantities';
+import { type Clause, skipListMarker } from './clauses/clauses';
+import { markEnclosedName } from './names/enclosedNames';
+import { markEnglishName } from './names/englishNames';
+import { isCertainIdentifier, recordIdentifier } from './names/identifiers';
+import { markNameRun } from './names/nameRuns';
+import { isBearingOrigin, isListedName, markName, type NameContext } from './names/names';
+import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases/phrases';
+import { formatUnit, renderCode, renderNumber } from './phrases/quantities';
 import { SENSE_RULES } from './senses/senseRules';
-import type { SenseRule } from './senses/senses';
+import type { SenseRule } from './senses/senseRules';
 import { markVerbatim, type Token } from './tokens';
-import { resolveUnlistedWord } from './unlistedWords';
-import { WordClass } from './wordClasses';
+import { resolveUnlistedWord } from './names/unlistedWords';
+import { WordClass } from './lexicon/wordClasses';
 
 export interface WordRules {
   sense: SenseRule | undefined;

@@ -1,4 +1,4 @@
-import { getLexemeAt, isCompoundTerm, type Lexeme, splitWords } from './lexicon';
+import { getLexemeAt, isCompoundTerm, type Lexeme, splitWords } from './lexicon/lexicon';
 
 /** `code` mixes letters and digits, as in `A3`, `300FT` or `5129N`. */
 export type TokenShape = 'word' | 'number' | 'code' | 'symbol' | 'boundary';

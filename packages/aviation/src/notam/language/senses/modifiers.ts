@@ -1,5 +1,5 @@
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { endsPhrase, followsBe, isModifier, isNounPosition, isPredicate, startsPhrase } from './context';
 import type { Reading, ReadingTable } from './readings';
 

@@ -1,6 +1,6 @@
-import { findToken } from '../clauses';
+import { findToken } from '../clauses/clauses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { endsPhrase, isModifier, isPredicatePosition, startsPhrase } from './context';
 import { inflect, type Reading, type ReadingTable } from './readings';
 

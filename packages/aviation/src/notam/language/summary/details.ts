@@ -1,7 +1,7 @@
-import { isOutage } from '../classify';
-import { findToken } from '../clauses';
+import { isOutage } from '../outages';
+import { findToken } from '../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { isDenial } from './predicates';
 
 const PLACE_NOUNS = 'AIRPORT AERODROME REGION SECTOR DISTRICT RANGE STADIUM';

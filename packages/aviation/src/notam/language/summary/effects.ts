@@ -1,6 +1,6 @@
 import { describeQCode } from '../../../abbreviations/qCodes';
-import { containsWord } from '../clauses';
-import { splitWords } from '../lexicon';
+import { containsWord } from '../clauses/clauses';
+import { splitWords } from '../lexicon/lexicon';
 import { BOUNDARY, type Token } from '../tokens';
 import { isPosition } from './details';
 import { isDenial } from './predicates';

@@ -1,7 +1,7 @@
-import { isOutage } from '../classify';
-import { containsWord, findToken } from '../clauses';
+import { isOutage } from '../outages';
+import { containsWord, findToken } from '../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { findAside } from './asides';
 import { startsDetail, startsGeometry, trimDanglingEnd } from './details';
 import { isDenial, isPredicate, isVerb } from './predicates';

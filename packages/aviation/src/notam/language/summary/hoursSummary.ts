@@ -1,6 +1,6 @@
-import { findToken } from '../clauses';
+import { findToken } from '../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { MAX_SUMMARY_LENGTH, readExcerpt } from './excerpt';
 import type { Lead } from './lead';
 import { startsSchedule } from './lists';

@@ -1,8 +1,8 @@
 import { capitalize } from '../render';
-import { summarizeAirspace } from './airspaceSummary';
-import { summarizeAmendment } from './amendmentSummary';
-import { summarizeClosures } from './closureSummary';
-import { summarizeObstacle } from './obstacleSummary';
+import { summarizeAirspace } from './airspace/airspaceSummary';
+import { summarizeAmendment } from './amendments/amendmentSummary';
+import { summarizeClosures } from './closures/closureSummary';
+import { summarizeObstacle } from './obstacles/obstacleSummary';
 import { summarizeStatement } from './statementSummary';
 import type { SummarySource } from './types';
 

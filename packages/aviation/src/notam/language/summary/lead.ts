@@ -1,6 +1,6 @@
-import { type Clause, containsWord, findToken, skipListMarker } from '../clauses';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { isPosition, startsGeometry } from './details';
 import { type Excerpt, MAX_SUMMARY_LENGTH, readExcerpt, uncapitalize } from './excerpt';
 import { isSelfContained, MAX_LEAD_LENGTH, VAGUE_PATTERN } from './leadText';

@@ -1,6 +1,6 @@
-import { type Clause, containsWord, findToken, skipListMarker } from '../clauses';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { isPosition } from './details';
 import { readExcerpt, uncapitalize } from './excerpt';
 import { hasVerb, isDenial } from './predicates';

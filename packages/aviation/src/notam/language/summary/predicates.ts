@@ -1,7 +1,7 @@
-import { isOutage } from '../classify';
-import { findToken } from '../clauses';
+import { isOutage } from '../outages';
+import { findToken } from '../clauses/clauses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 
 const VERB_CLASSES = WordClass.Auxiliary | WordClass.Correction | WordClass.Closed;
 const VERBS = `AVBL AVAILABLE AVLB SERVICEABLE USABLE APPLICABLE POSSIBLE POSS ACTIVE OPERATIVE OPERATIONAL OPEN OPN PROGRESS

@@ -1,6 +1,6 @@
-import { type Clause, findToken } from '../clauses';
+import { type Clause, findToken } from '../clauses/clauses';
 import { hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 
 const CITATION_WORDS = `TO OF AND PAGE PAGES PART ITEM ITEMS PARA PARAGRAPH SECTION TABLE BOOK VOL VOLUME CHART SUP SUPPLEMENT
   AMDT AMENDMENT NR NUMBER DATED DATE DT EFF EFFECTIVE WEF AD ENR MIL MILITARY FLIGHT THE`;

@@ -1,8 +1,8 @@
-import { type Clause, containsWord, findToken, skipListMarker } from '../clauses';
-import { isCanadianAerodromeLine } from '../headings';
-import { isFaaKeyword } from '../names';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
+import { isCanadianAerodromeLine } from '../names/headings';
+import { isFaaKeyword } from '../names/names';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { startsDetail, startsGeometry } from './details';
 import { startsSchedule } from './lists';
 import { hasVerb, isPredicate, isVerb } from './predicates';

@@ -1,6 +1,6 @@
-import { type Clause, containsWord, findToken } from '../clauses';
+import { type Clause, containsWord, findToken } from '../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import { describeChange, describeCondition, describeEffect } from './effects';
 import { readExcerpt, uncapitalize } from './excerpt';
 import { summarizeHours } from './hoursSummary';

@@ -1,8 +1,8 @@
 import { describeQCode } from '../../../abbreviations/qCodes';
-import { findToken } from '../clauses';
+import { findToken } from '../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
-import { WordClass } from '../wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 import type { SummarySource } from './types';
 
 const MAX_DESIGNATOR_TOKEN_COUNT = 9;

@@ -1,4 +1,4 @@
-import { containsWord } from '../clauses';
+import { containsWord } from '../clauses/clauses';
 import type { Token } from '../tokens';
 
 /** A topic applies when the text has one word of each of its lists. The first that applies is taken. */

@@ -1,5 +1,5 @@
-import type { Clause } from '../clauses';
-import type { StatedClosure } from '../closures';
+import type { Clause } from '../clauses/clauses';
+import type { StatedClosure } from '../closures/closures';
 import type { Token } from '../tokens';
 import type { NotamCategory } from '../types';
 

@@ -1,6 +1,6 @@
-import { findToken } from '../../clauses';
+import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { describeChange, describeRouteEffect } from './effects';
 import { type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';

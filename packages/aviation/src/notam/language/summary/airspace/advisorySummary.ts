@@ -1,7 +1,7 @@
-import { containsWord, findToken } from '../../clauses';
-import { toTitleCase } from '../../lexicon';
+import { containsWord, findToken } from '../../clauses/clauses';
+import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { EXEMPTION_SUFFIX, type Fact, hasLabel, precedes } from './facts';
 import { joinPlaceName } from './location';
 import { type AirspaceNotice, findNearby, joinList } from './notice';
@@ -108,7 +108,7 @@ function readRegionName(label: Token): string | undefined {
   const words: string[] = [];
   for (let token = step(label); words.length <= MAX_QUALIFIER_COUNT; token = step(token)) {
     if (token.raw === '-' && token.isAttached) words.push('-');
-    else if (isRegionName(token) || (token.shape === 'word' && words.at(-1) === '-'))
+    else if (isRegionName(token) || (token.shape === 'word' && words[words.length - 1] === '-'))
       words.push(toTitleCase(token.raw));
     else
       return words.length > 0

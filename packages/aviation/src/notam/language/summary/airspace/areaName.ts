@@ -1,6 +1,6 @@
-import { toTitleCase } from '../../lexicon';
+import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { type Fact, precedes } from './facts';
 import { findNearby, joinList } from './notice';
 

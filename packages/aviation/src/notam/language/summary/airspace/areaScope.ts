@@ -1,6 +1,6 @@
-import { containsWord, findToken } from '../../clauses';
+import { containsWord, findToken } from '../../clauses/clauses';
 import { hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { type Fact, findFact, precedes } from './facts';
 import { LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY } from './keywords';
 import { type AirspaceNotice, findNearby } from './notice';

@@ -1,4 +1,4 @@
-import { findToken } from '../../clauses';
+import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import {
   type Designator,

@@ -1,4 +1,4 @@
-import { containsWord, findToken } from '../../clauses';
+import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { readDesignator } from './areaName';
 import { describeScope } from './areaScope';

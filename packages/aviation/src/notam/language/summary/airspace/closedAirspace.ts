@@ -1,6 +1,6 @@
-import { containsWord, findToken } from '../../clauses';
+import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { describeRouteEffect } from './effects';
 import { describeExemption, type Fact, precedes } from './facts';
 import { describeExtent } from './location';

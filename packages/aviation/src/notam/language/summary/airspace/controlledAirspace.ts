@@ -1,4 +1,4 @@
-import { containsWord, findToken } from '../../clauses';
+import { containsWord, findToken } from '../../clauses/clauses';
 import { isOneOf, type Token } from '../../tokens';
 import { precedes } from './facts';
 import { type AirspaceNotice, findNearby, joinList } from './notice';

@@ -1,4 +1,4 @@
-import { containsWord } from '../../clauses';
+import { containsWord } from '../../clauses/clauses';
 import { type Fact, precedes } from './facts';
 import { type AirspaceNotice, joinList } from './notice';
 

@@ -1,7 +1,7 @@
-import { findToken } from '../../clauses';
-import { findAirspaceHeading } from '../../headings';
+import { findToken } from '../../clauses/clauses';
+import { findAirspaceHeading } from '../../names/headings';
 import { BOUNDARY, hasClass, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { describeVerticalRange } from './location';
 import { type AirspaceNotice, joinList, joinText } from './notice';
 

@@ -1,7 +1,7 @@
-import { containsWord, findToken } from '../../clauses';
-import { toTitleCase } from '../../lexicon';
+import { containsWord, findToken } from '../../clauses/clauses';
+import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
 
 const MAX_PLACE_TOKEN_COUNT = 10;

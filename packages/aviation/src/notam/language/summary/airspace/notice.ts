@@ -1,6 +1,6 @@
-import { type Clause, findToken, skipListMarker } from '../../clauses';
+import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import type { SummarySource } from '../types';
 import { type Fact, findFacts } from './facts';
 import { KINDS_BY_Q_SUBJECT } from './keywords';
@@ -111,5 +111,7 @@ export function isPosition({ raw, role, shape }: Token): boolean {
 }
 
 export function joinList(items: readonly string[]): string {
-  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`
+    : items.join('');
 }

@@ -1,5 +1,5 @@
-import { findToken } from '../../clauses';
-import { toTitleCase } from '../../lexicon';
+import { findToken } from '../../clauses/clauses';
+import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { findFact } from './facts';
 import { VOLCANIC_ACTIVITY } from './keywords';

@@ -1,6 +1,6 @@
-import type { Clause } from '../../clauses';
+import type { Clause } from '../../clauses/clauses';
 import { isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
 import {

@@ -1,8 +1,8 @@
-import { containsWord, findToken } from '../../clauses';
+import { containsWord, findToken } from '../../clauses/clauses';
 
-import { PROCEDURE_LABELS } from '../../faaKeywords';
+import { PROCEDURE_LABELS } from '../../phrases/faaKeywords';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
 import { nameRunways, NUMERAL } from './procedureNames';
 import { toStatement } from './statements';

@@ -1,7 +1,7 @@
-import { type Clause, findToken, skipListMarker } from '../../clauses';
-import { isCanadianAerodromeLine } from '../../headings';
+import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
+import { isCanadianAerodromeLine } from '../../names/headings';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { CHANGE_PATTERN, joinSource, joinText, lowerInitial, OUTAGE_PATTERN } from './wording';
 
 /** What a clause says, without its list marker, its citation and its reason. */

@@ -1,7 +1,7 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
-import { type Clause, findToken, skipListMarker } from '../../clauses';
+import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../wordClasses';
+import { WordClass } from '../../lexicon/wordClasses';
 import type { SummarySource } from '../types';
 import { describeLanguage, joinSources, joinStatements, type Statement, toStatement } from './statements';
 import { listDetails, listTopics } from './topics';

@@ -1,3 +1,0 @@
-export { getCategory } from './category';
-export { isOutage } from './outages';
-export { getSeverity } from './severity';

@@ -1,0 +1,90 @@
+import { findListMarkerEnd } from './listMarkers';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** A longer word is not a part of an address, a page name or a route. */
+const MAX_IDENTIFIER_LENGTH = 6;
+
+/** A line break can fall after the decimal point of a coordinate. */
+export function isWrappedDecimalPoint({ raw, previous, next }: Token): boolean {
+  return (
+    raw === '.' && previous.shape === 'number' && previous.raw.length >= 6 && /^\d{1,3}[NSEW]$/.test(next.raw)
+  );
+}
+
+function isName({ shape, raw, lexeme }: Token): boolean {
+  return shape === 'word' && raw.length > 2 && (lexeme.form === 'name' || lexeme.form === 'unlisted');
+}
+
+function isKnownWord({ lexeme: { form } }: Token): boolean {
+  return form === 'word' || form === 'contraction' || form === 'acronym' || form === 'glossary';
+}
+
+/** The point of `JOHN F. KENNEDY` or `(H. STEVENS)`. */
+function isInitialPoint({ previous, next }: Token): boolean {
+  if (previous.shape !== 'word' || previous.raw.length > 1 || !isName(next)) return false;
+  const before = previous.previous;
+  return isName(before) || before.raw === '(' || (before.raw === '/' && isName(before.previous));
+}
+
+/** Whether `token` is the point of an abbreviation inside a sentence, as in `REF. AIP` or `NR. 5`. */
+export function isAbbreviationPoint(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (raw !== '.' || previous.shape !== 'word' || next === BOUNDARY) return false;
+  if (!hasClass(previous, WordClass.Abbreviated)) {
+    const isShortened = previous.lexeme.form === 'contraction' || previous.raw === 'FT';
+    return isInitialPoint(token) || (isShortened && isOneOf(next, 'OF IS ARE WILL AGL AMSL MSL'));
+  }
+  if (hasClass(previous, WordClass.UsState) && previous.previous.raw === ',') return false;
+  if (isOneOf(previous, 'REF APRX APPROX ST MT MR INCL') || isOneOf(next, ': NR NO NUMBER')) return true;
+  return hasDigits(next) && !findListMarkerEnd(next);
+}
+
+/** Whether the point `token` is the last of `U.S.` or `S.P.A.`. */
+export function endsInitialism({ previous }: Token): boolean {
+  return (
+    previous.shape === 'word' &&
+    previous.raw.length === 1 &&
+    previous.isAttached &&
+    previous.previous.raw === '.'
+  );
+}
+
+function isPointRun({ raw }: Token): boolean {
+  return raw.startsWith('..');
+}
+
+function isDelimitedLetter({ shape, raw, previous, next }: Token): boolean {
+  return shape === 'word' && raw.length === 1 && isPointRun(previous) && isPointRun(next);
+}
+
+/** Whether `token` is one of the runs of points around the letter of `ZONE ...D...`. */
+export function isLetterDelimiter(token: Token): boolean {
+  return isDelimitedLetter(token.next) || isDelimitedLetter(token.previous);
+}
+
+function isInnerPoint(token: Token): boolean {
+  return token.raw === '.' && token.isAttached && token.next.isAttached && token.next.shape !== 'symbol';
+}
+
+/** Whether the point `token`, which no space follows, ends a sentence and is not inside `AD2.LFXX` or `A1.ABC.B2`. */
+function endsUnspacedSentence({ previous, next }: Token): boolean {
+  if (next.shape !== 'word' || next.raw.length === 1 || hasClass(next, WordClass.Link)) return false;
+  if (hasClass(next, WordClass.Function) && !isInnerPoint(next.next)) return true;
+  if (isInnerPoint(next.next) || isInnerPoint(previous.previous)) return false;
+  if (isKnownWord(next) && next.raw.length > 2) return true;
+
+  const isAfterText = isKnownWord(previous) || previous.raw.length > MAX_IDENTIFIER_LENGTH;
+  return next.raw.length > 2 && (isAfterText || previous.raw === ')');
+}
+
+/** Whether the point or the run of points `token` ends a sentence. */
+export function endsSentence(token: Token): boolean {
+  const { next } = token;
+  if (token.raw.length > 1) return !isLetterDelimiter(token);
+  if (isWrappedDecimalPoint(token) || isAbbreviationPoint(token)) return false;
+  if (endsInitialism(token)) return false;
+  if (next.raw === '-' && !next.next.isAttached) return true;
+  if (next.shape === 'symbol') return !next.isAttached && next.raw !== ',' && next.raw !== ':';
+  return !next.isAttached || endsUnspacedSentence(token);
+}

@@ -1,0 +1,152 @@
+import { splitWords } from '../lexicon/lexicon';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** How strongly a token at the edge of a line speaks for a statement boundary (positive) or against one. */
+export const EdgeWeight = {
+  Never: -9,
+  Rare: -2,
+  Neutral: 0,
+  Possible: 1,
+  Likely: 2,
+  Strong: 3,
+  Certain: 4,
+} as const;
+
+type WeightTable = readonly (readonly [weight: number, words: string])[];
+
+const FOREIGN_FUNCTION_WORDS = `DE DU DES ET OU AU AUX DANS SUR SOUS POUR AVEC SANS SONT QUI QUE ENTRE DEL POR CON DI
+  DELLA UND VON VE VEYA ILE ORAZ`;
+
+/** Overrides the default of a last word, which is `Never` for a function word and `Neutral` for another. */
+const LAST_WORD_WEIGHTS: WeightTable = [
+  [
+    EdgeWeight.Never,
+    `${FOREIGN_FUNCTION_WORDS} LE LES LA UN UNE EN EL LOS LAS INCLUDING INCL EXCLUDING REGARDING CONCERNING USING
+    REQUIRING ALONG AROUND ABOUT ACROSS THRU THROUGH TOWARDS ONTO UPON BEYOND BEHIND ABEAM ABM TILL UPTO PLUS THEN
+    WHERE EITHER BOTH EVERY ALSO DOES CANNOT COULD WOULD WEF DATED IAW ACCORDING INSTEAD STRONGLY KINDLY PLEASE PLS
+    TAKE TAKING SEE REFER`,
+  ],
+  [
+    EdgeWeight.Rare,
+    `RWY RWYS RUNWAY TWY TWYS TAXIWAY TXL THR STAND STANDS SPOT GATE CAT CATEGORY CLASS CODE NR PAGE PAGES ITEM PARA
+    SECTION AIRAC REF TEL FREQ RDL RADIAL BRG HGT ELEV DIST RADIUS RDO CENTRE CENTER CENTRED CENTERED MAX MNM MAXIMUM
+    MINIMUM APRX APPROX TEMPORARY TEMPO NEW AIR FLIGHT UNMANNED FURTHER INSTR INSTRUMENT VISUAL LATERAL VERTICAL
+    HORIZONTAL INNER OUTER UPPER LOWER PRIOR SPECIAL MISSED MOBILE MILITARY CIVIL CIV DECLARED EFFECTIVE SUITABLE
+    ADDITIONAL ALTERNATIVE RELEVANT ASSOCIATED AERONAUTICAL COMMERCIAL FOREIGN MULTIPLE SIGNIFICANT EXTREME FIRST
+    LAST NEXT FULL ONE TWO THREE LOCATED BOUNDED DEFINED JOINING BEGINNING ENTERING DEPARTING ARRIVING OVERFLYING
+    OPERATING PENETRATING INCLUDE INCREASE EXPECT EXP AVOID MAINTAIN ENTER FOLLOW CTC CONTACT EXER OUTSIDE SAN FORT
+    UP OUT`,
+  ],
+  [EdgeWeight.Neutral, 'OFF IT BELOW BLW ABOVE ABV'],
+  [EdgeWeight.Possible, 'ONLY'],
+  [
+    EdgeWeight.Likely,
+    `AVBL AVAILABLE AGL AMSL UNL LGTD LIGHTED MARKED BARRICADED WIP MAINT MAINTENANCE PROGRESS FAILURE FLTCK
+    AMD AMENDED UPDATED CHANGED UNCHANGED MODIFIED ADDED REMOVED DELETED ERASED CNL CANCELLED ACTIVATED DEACTIVATED
+    INSTALLED INSTL COMMISSIONED SUSPENDED WITHDRAWN FADED MISSING OBSC ACCORDINGLY REASONS PURPOSES FOLLOWS UNREL
+    UNUSABLE UNMONITORED CLSD CLOSED`,
+  ],
+  [EdgeWeight.Certain, 'U/S UNSERVICEABLE OTS INOP UNAVAILABLE NIL'],
+];
+
+/** Overrides the default of a first word, which is `Never` for a function word and `Neutral` for another. */
+const FIRST_WORD_WEIGHTS: WeightTable = [
+  [
+    EdgeWeight.Never,
+    `${FOREIGN_FUNCTION_WORDS} BEING REMAINS CLSD U/S UNSERVICEABLE AGL AMSL MSL FT NM KM MHZ KHZ DEG UTC INTL RGNL
+    MUNI FLD TAKING DATED THRU INSTEAD INCLUDING INCL EXCLUDING REGARDING USING ALONG AROUND THROUGH TOWARDS BEYOND
+    TILL`,
+  ],
+  [
+    EdgeWeight.Rare,
+    `IF WEF THEN ACCORDING CLOSED NA AVBL AVAILABLE UNAVAILABLE UNUSABLE UNREL REQUIRED PROVIDED PUBLISHED AUTHORIZED
+    PERMITTED ALLOWED PROHIBITED ESTABLISHED ACTIVATED INSTALLED ERECTED LOCATED CHANGED AMENDED ADJUSTED SUSPENDED
+    WITHDRAWN LIMITED DOWNGRADED ADVISED ADZ DEFINED BOUNDED DELIMITED CENTRED CENTERED PENETRATING CLOCKWISE RADIUS CENTRE CENTER SIDE SYSTEM FACILITY PLACE ARP FIR NEXT COMPLETELY PARTLY PARTIALLY TEMPORARILY`,
+  ],
+  [EdgeWeight.Neutral, 'ANY AN ONLY'],
+  [EdgeWeight.Possible, 'THE ALL NO IT PSN HGT HEIGHT ELEV ELEVATION OBST RWY TWY CHANGE READ USE GND SFC'],
+  [
+    EdgeWeight.Likely,
+    `THIS THESE THERE DO PILOTS CREWS EXPECT EXP CTC CAUTION CTN PLEASE PLS ADD DELETE AMEND INSERT REMOVE
+    DISREGARD PRESENCE LATEST SEE REFER`,
+  ],
+  [EdgeWeight.Certain, 'REF REMARKS RMK RMKS'],
+];
+
+function indexWeights(table: WeightTable): Map<string, number> {
+  return new Map(
+    table.flatMap(([weight, words]) => splitWords(words).map((word) => [word, weight] as const)),
+  );
+}
+
+let lastWordWeights: Map<string, number> | undefined;
+let firstWordWeights: Map<string, number> | undefined;
+
+function getLastSymbolWeight({ raw, next }: Token): number {
+  if (raw === ';' || raw === '?' || raw === '!') return EdgeWeight.Certain;
+  if (raw === '/' && next.shape === 'word') return EdgeWeight.Neutral;
+  return ',-/(&+='.includes(raw) ? EdgeWeight.Never : EdgeWeight.Possible;
+}
+
+/** Whether `token` completes a phrase that ends a statement, such as `NOT AVBL` or `AS FLW`. */
+function endsClosingPhrase({ raw, previous }: Token): boolean {
+  if (previous.raw === 'NOT') return raw === 'AVBL' || raw === 'AVAILABLE' || raw === 'USE';
+  if (previous.raw === 'AS') return raw === 'FLW' || raw === 'FOLLOWS';
+  if (previous.raw === ':') return raw === 'NO' || raw === 'YES';
+  return raw === 'SERVICE' && previous.raw === 'OF' && previous.previous.raw === 'OUT';
+}
+
+/** Returns the `EdgeWeight` of `token` as the last of a statement. */
+export function getEndWeight(token: Token): number {
+  if (token.shape === 'symbol') return getLastSymbolWeight(token);
+  if (hasDigits(token)) return EdgeWeight.Possible;
+  if (endsClosingPhrase(token)) return EdgeWeight.Certain;
+  if (token.raw === 'RADIUS' && token.previous.shape === 'code') return EdgeWeight.Possible;
+  if (
+    hasClass(token, WordClass.UsState) &&
+    token.previous.raw === ',' &&
+    !hasClass(token, WordClass.Function)
+  )
+    return EdgeWeight.Possible;
+  const weight = (lastWordWeights ??= indexWeights(LAST_WORD_WEIGHTS)).get(token.raw);
+  if (weight !== undefined) return weight;
+  if (hasClass(token, WordClass.Function | WordClass.Determiner | WordClass.Auxiliary))
+    return EdgeWeight.Never;
+  const isUnitOrIdentifier =
+    token.lexeme.form === 'literal' || (hasDigits(token.previous) && isOneOf(token, 'FT NM KM MHZ KHZ UTC'));
+  return isUnitOrIdentifier ? EdgeWeight.Possible : EdgeWeight.Neutral;
+}
+
+function startsSchedule(token: Token): boolean {
+  return hasClass(token, WordClass.Weekday) || (hasClass(token, WordClass.Month) && hasDigits(token.next));
+}
+
+/** Whether the word `token` is too little for a statement: the last of its sentence, or the participle of `ISSUED BY`. */
+function isSentenceTail({ raw, lexeme, next }: Token): boolean {
+  if (lexeme.form !== 'word') return false;
+  return next === BOUNDARY || next.raw === '.' || (raw.endsWith('ED') && hasClass(next, WordClass.Function));
+}
+
+/** Whether `token` opens a subject with its verb, such as `UAS OPS WILL`, that the value before it cannot be part of. */
+function isSubjectAfterValue({ previous, next }: Token): boolean {
+  if (!hasDigits(previous) && !isOneOf(previous, ') RADIUS')) return false;
+  return (
+    hasClass(next, WordClass.Auxiliary) || (next.shape === 'word' && hasClass(next.next, WordClass.Auxiliary))
+  );
+}
+
+/** Returns the `EdgeWeight` of `token` as the first of a statement. */
+export function getStartWeight(token: Token): number {
+  if (token.shape === 'symbol') return ',.:;()/'.includes(token.raw) ? EdgeWeight.Never : EdgeWeight.Rare;
+  if (hasDigits(token)) return EdgeWeight.Neutral;
+  if (startsSchedule(token)) return EdgeWeight.Possible;
+  if (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') return EdgeWeight.Rare;
+  // After a verb, `THE` opens its object.
+  if (token.raw === 'THE' && token.previous.raw.endsWith('ING')) return EdgeWeight.Rare;
+  const weight = (firstWordWeights ??= indexWeights(FIRST_WORD_WEIGHTS)).get(token.raw);
+  if (weight !== undefined) return weight;
+  if (hasClass(token, WordClass.Function) && token.next.raw !== ':') return EdgeWeight.Never;
+  if (isSentenceTail(token)) return EdgeWeight.Rare;
+  return isSubjectAfterValue(token) ? EdgeWeight.Possible : EdgeWeight.Neutral;
+}

@@ -1,0 +1,153 @@
+import { EdgeWeight } from './lineEdges';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+const MAX_LABEL_TOKENS = 7;
+const MAX_ROW_TOKENS = 12;
+const MIN_COLUMN_GAP = 3;
+const MIN_RUN_WIDTH = 16;
+/** A latitude and a longitude in one code, such as `500000N0100000E`. */
+const MIN_POSITION_LENGTH = 15;
+
+export function getEndOffset(token: Token): number {
+  return token.offset + token.raw.length;
+}
+
+export function continuesLine(token: Token): boolean {
+  return token.lineBreakCount === 0 && token !== BOUNDARY;
+}
+
+/** Returns the colon of the label, such as `LOWER LIMIT:`, that starts at `first`. */
+function findLabelColon(first: Token): Token | undefined {
+  if (first.shape === 'symbol' || first.shape === 'number') return undefined;
+  let token = first.next;
+  for (let count = 1; count < MAX_LABEL_TOKENS && continuesLine(token); count++, token = token.next) {
+    if (token.raw === ':') return hasDigits(token.previous) && isClockMinute(token.next) ? undefined : token;
+    if (token.raw === '.' || token.raw === ',') return undefined;
+    if (hasClass(token, WordClass.Function) && token.raw !== 'OF' && token.raw !== 'AND') return undefined;
+  }
+  return undefined;
+}
+
+export function isFieldRow(first: Token): boolean {
+  return findLabelColon(first) !== undefined;
+}
+
+function isClockMinute(token: Token): boolean {
+  return token.isAttached && token.shape === 'number' && token.raw.length === 2;
+}
+
+/** Whether the line that starts at `first` has aligned columns. */
+function isTableRow(first: Token): boolean {
+  let token = first.next;
+  for (let count = 1; count < MAX_ROW_TOKENS && continuesLine(token); count++, token = token.next) {
+    if (token.offset - getEndOffset(token.previous) >= MIN_COLUMN_GAP) return true;
+  }
+  return false;
+}
+
+/** Whether two tokens can fill the same column, as `MON` and `TUE` or `A822` and `M97` can. */
+function isSameKind(one: Token, other: Token): boolean {
+  if (one.shape !== other.shape) return false;
+  if (one.shape === 'number') return one.raw.length === other.raw.length;
+  if (one.shape === 'code') {
+    const startsWithLetter = one.raw >= 'A';
+    return startsWithLetter === other.raw >= 'A' && (startsWithLetter || one.raw.length === other.raw.length);
+  }
+  return one.raw === other.raw || hasClass(one, other.classes & (WordClass.Weekday | WordClass.Month));
+}
+
+/** Whether `first` opens a run of like values, such as coordinates or serial numbers, which wraps anywhere. */
+function startsValueRun(first: Token): boolean {
+  if (!hasDigits(first)) return false;
+  const { next } = first;
+  if (next.shape === 'symbol') return first.raw < 'A' || next.raw === '/' || next.raw === ',';
+  return isSameKind(first, next) || (first.raw < 'A' && first.raw.length > 6);
+}
+
+/** Whether `token` resembles the value before it, as a latitude resembles a longitude. */
+function continuesValueRun(token: Token): boolean {
+  const { previous } = token;
+  return (
+    hasDigits(token) &&
+    token.shape === previous.shape &&
+    Math.abs(token.raw.length - previous.raw.length) <= 1
+  );
+}
+
+/** Whether the word `token` follows a line of values, which starts at `lineFirst`. */
+function endsValueRun(token: Token, lineFirst: Token): boolean {
+  const { previous } = token;
+  const isAfterValues =
+    hasDigits(previous) && (hasDigits(previous.previous) || previous.previous.raw === '/');
+  return (
+    isAfterValues &&
+    previous.offset - lineFirst.offset >= MIN_RUN_WIDTH &&
+    token.shape === 'word' &&
+    startsValueRun(lineFirst)
+  );
+}
+
+/** Whether the line at `token` starts like the row at `rowFirst`. */
+function repeatsRow(token: Token, rowFirst: Token): boolean {
+  if (token.shape === 'symbol' || !isSameKind(token, rowFirst) || startsValueRun(token)) return false;
+  const { next } = token;
+  if (next.shape !== rowFirst.next.shape) return false;
+  return next.shape !== 'word' || token.shape !== 'word' || next.raw === rowFirst.next.raw;
+}
+
+/** Whether `token` opens a row of a table of declared distances, such as `14 2444 2589`. */
+function startsDistanceRow(token: Token): boolean {
+  const { previous, next } = token;
+  const isAfterRow = previous.raw === 'LDA' || previous.raw === ')' || /^\d{3,5}M?$/.test(previous.raw);
+  if (!isAfterRow || !/^(?:0[1-9]|[12]\d|3[0-6])[LRC]?$/.test(token.raw)) return false;
+  const value = next.raw === '(' ? next.next.next.next : next;
+  return (
+    /^\d{3,5}M?$/.test(value.raw) && !value.isAttached && (hasDigits(value.next) || value.next.raw === '(')
+  );
+}
+
+/** `3.1 TEXT`, but not the `2.24` of a wrapped `AD 2.24 CHARTS` or the `0.5` of `0.5 NM`. */
+function isParagraphNumber({ shape, raw, previous, next }: Token): boolean {
+  if (shape !== 'number' || !/^[1-9](?:\.\d\d?){1,3}$/.test(raw)) return false;
+  const word = next.raw === '.' ? next.next : next;
+  const isText = word.shape === 'word' && word.raw.length > 2 && !isOneOf(word, 'DEG PCT PERCENT AND');
+  return isText && continuesLine(word) && !isOneOf(previous, 'AD ENR GEN');
+}
+
+/** Whether `token` opens the heading `FROM 01/06 TO 30/09` under the schedule row at `rowFirst`. */
+export function startsNextPeriod(token: Token, rowFirst: Token): boolean {
+  const { next } = token;
+  const isDate = next.shape === 'number' && (next.next.raw === '/' || hasClass(next.next, WordClass.Month));
+  return isDate && isOneOf(token, 'FROM FM') && hasClass(rowFirst, WordClass.Weekday);
+}
+
+/** Whether `token` opens the limits `GND-800M AMSL` or `300M AMSL-800M AMSL` under the coordinates of an area. */
+function startsVerticalLimits(token: Token): boolean {
+  const { previous, next } = token;
+  if (previous.shape !== 'code' || previous.raw.length < MIN_POSITION_LENGTH) return false;
+  return isOneOf(token, 'GND SFC') ? next.raw === '-' : isOneOf(next, 'AMSL AGL') && next.next.raw === '-';
+}
+
+/** A Canadian notice opens with a line such as `CAB2 SMALLTOWN REGIONAL`. */
+function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
+  return previous === BOUNDARY && shape === 'code' && /^C[A-Z][A-Z\d]\d$/.test(raw);
+}
+
+/** Returns the weight of the shape of the line that starts at `token`: a labelled field, a row or plain text. */
+export function getShapeWeight(token: Token, lineFirst: Token, rowFirst: Token): number {
+  if (repeatsRow(token, rowFirst) || (isTableRow(token) && isTableRow(lineFirst))) return EdgeWeight.Certain;
+  if (hasDigits(token) && (startsDistanceRow(token) || isParagraphNumber(token))) return EdgeWeight.Certain;
+  if (isAerodromeHeading(lineFirst)) return EdgeWeight.Likely;
+  if (endsValueRun(token, lineFirst) || startsVerticalLimits(token)) return EdgeWeight.Strong;
+  const colon = findLabelColon(token);
+  if (colon) {
+    if (isFieldRow(rowFirst)) return EdgeWeight.Certain;
+    // A colon that ends the line may equally end a wrapped introduction.
+    return continuesLine(colon.next) ? EdgeWeight.Strong : EdgeWeight.Possible;
+  }
+  if (token.shape === 'word' && token.raw === lineFirst.raw) return EdgeWeight.Likely;
+  if (!continuesValueRun(token)) return EdgeWeight.Neutral;
+  // A run of values that was wrapped once stays in one line.
+  return lineFirst === rowFirst && startsValueRun(lineFirst) ? -EdgeWeight.Possible : EdgeWeight.Rare;
+}

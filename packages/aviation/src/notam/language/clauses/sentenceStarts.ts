@@ -1,0 +1,136 @@
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** Tells whether its word opens a sentence although no full stop precedes it. */
+export type SentenceStartRule = (token: Token) => boolean;
+
+const STATE_WORDS = 'WIP MAINT U/S CLSD AMD AMENDED UPDATED CHANGED ADDED ACTIVATED INSTALLED AGL AMSL ARP';
+const CREW_WORDS = 'PILOT PILOTS CREW CREWS ACFT AIRCRAFT TFC OPERATORS AIRMEN PLEASE PLS ADZ ADVISED';
+
+/** Whether a sentence can end with `token`. */
+function canEndSentence(token: Token): boolean {
+  if (token.shape === 'symbol') return token.raw === ')' || token.raw === "'";
+  return (
+    token !== BOUNDARY &&
+    !isOneOf(token, 'ADD DELETE INSERT REMOVE') &&
+    !hasClass(token, WordClass.Function | WordClass.Determiner | WordClass.Auxiliary | WordClass.Reference)
+  );
+}
+
+/** Whether `token` is a value, a name or a state, which no following noun can belong to. */
+export function isFinalWord(token: Token): boolean {
+  const { form } = token.lexeme;
+  return (form !== 'word' && form !== 'contraction') || isOneOf(token, STATE_WORDS);
+}
+
+/** Whether `token` is a measured value or a position, and not the designator of `RWY 09` or `CRANE 2`. */
+function endsValue(token: Token): boolean {
+  if (token.shape === 'code') return token.raw < 'A' && !hasClass(token.previous, WordClass.RunwayLabel);
+  if (token.shape === 'symbol') return token.raw === ')';
+  if (isOneOf(token, 'FT M NM KG MHZ AGL AMSL'))
+    return hasDigits(token.previous) || isOneOf(token.previous, 'FT M');
+  return token.previous.raw === ':' && isOneOf(token, 'YES NO NIL');
+}
+
+/** Whether the word `token` is a label with a colon after the value of another field. */
+export function startsNextField({ raw, previous, next }: Token): boolean {
+  return next.raw === ':' && raw.length > 2 && next.next.lineBreakCount === 0 && endsValue(previous);
+}
+
+const startsField: SentenceStartRule = ({ previous, next }) => next.raw === ':' && endsValue(previous);
+
+const followsState: SentenceStartRule = ({ previous }) =>
+  isOneOf(previous, 'U/S UNSERVICEABLE CLSD WIP MAINT SUSPENDED WITHDRAWN') ||
+  (previous.raw === 'AVBL' && previous.previous.raw === 'NOT');
+
+const startsAmendment: SentenceStartRule = ({ next, lineBreakCount }) =>
+  (lineBreakCount > 0 && next.raw === 'AIP') ||
+  isOneOf(next, 'ENR EN ENROUTE DESIGNATED INTEGRATED') ||
+  (isOneOf(next, 'DEP DEPARTURE') && next.next.raw === 'AND');
+
+const startsInstruction: SentenceStartRule = ({ previous, next }) =>
+  isOneOf(next, 'ARE TO SHALL MUST SHOULD') && isFinalWord(previous);
+
+const startsWarning: SentenceStartRule = ({ previous, next }) =>
+  isOneOf(next, 'CTN CAUTION') && !isOneOf(previous, CREW_WORDS);
+
+const startsAdvice: SentenceStartRule = ({ previous, next }) =>
+  isOneOf(next, 'ADZ ADVISED RECOMMENDED') &&
+  !isOneOf(previous, 'EXTREME EXTRA SPECIAL INCREASED TFC ACFT PILOTS');
+
+const startsLine: SentenceStartRule = (token) => token.lineBreakCount > 0 && isFinalWord(token.previous);
+
+const followsEndedLine: SentenceStartRule = ({ previous, lineBreakCount }) =>
+  lineBreakCount > 0 && isOneOf(previous, 'WIP MAINT U/S');
+
+const startsContact: SentenceStartRule = (token) =>
+  isOneOf(token.previous, STATE_WORDS) ||
+  (token.lineBreakCount > 0 && token.next.raw === 'ATC' && !isOneOf(token.previous, CREW_WORDS)) ||
+  (isOneOf(token.previous, 'AVBL') && token.next.raw !== 'WITH');
+
+const startsCancellation: SentenceStartRule = ({ previous, next }) =>
+  next === BOUNDARY && hasClass(previous, WordClass.Closed | WordClass.Outage);
+
+const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
+  ALL: (token) => startsLine(token) && !hasClass(token.next, WordClass.DesignatorLabel),
+  AMD: startsAmendment,
+  AMEND: startsAmendment,
+  ASECNA: ({ previous, next }) => isOneOf(next, 'AIP EAIP') && previous.raw !== 'MODIFY',
+  CANCELED: startsCancellation,
+  CAUTION: startsAdvice,
+  CONTACT: startsContact,
+  COORD: startsField,
+  CREWS: startsInstruction,
+  COOR: ({ previous, next }) =>
+    isOneOf(next, 'TWR APP') && next.next === BOUNDARY && previous.raw !== 'PRIOR',
+  CTC: startsContact,
+  CTN: startsAdvice,
+  DECLARED: startsLine,
+  DO: ({ next }) => next.raw === 'NOT' && next.next.raw === 'USE',
+  DOES: ({ previous, next }) => next.raw === 'NOT' && next.next.raw === 'APPLY' && endsValue(previous),
+  ELEV: startsField,
+  ELEVATION: startsField,
+  ENGLISH: ({ next }) => isOneOf(next, 'TEXT VERSION') && next.next.raw === ':',
+  EXER: startsWarning,
+  EXERCISE: startsWarning,
+  EXPECT: followsState,
+  FALSE: ({ previous }) => previous.raw === 'USE',
+  FOLLOW: followsState,
+  FOR: (token) =>
+    isOneOf(token.next, 'INFO INFORMATION FURTHER') &&
+    token.next.next.raw !== '.' &&
+    (startsLine(token) || hasDigits(token.previous)),
+  FLW: ({ previous, next }) => isOneOf(previous, 'ADZ ADVISED') && isOneOf(next, 'ATC TWR'),
+  HEIGHT: startsField,
+  HGT: startsField,
+  IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),
+  IT: ({ next }) => isOneOf(next, 'MUST SHOULD') && isOneOf(next.next, 'SAY READ'),
+  LATEST: ({ next }) => next.raw === 'PUBLICATIONS',
+  LIGHTING: startsField,
+  MODIFY: ({ previous, next }) => isOneOf(next, 'AIP ASECNA') && previous.raw !== 'AIP',
+  OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
+  PILOTS: startsInstruction,
+  POSITION: startsField,
+  PSN: startsField,
+  REF: ({ next }) => isOneOf(next, 'AIP MILAIP SUP AIRAC AIC DATASET AD ENR GEN') || next.next.raw === 'AIP',
+  REFER: ({ previous, next }) => isFinalWord(previous) && next.shape === 'word',
+  RMK: ({ next }) => next.raw === ':' || next.raw === '/',
+  RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
+  SHOULD: ({ previous, next }) => next.raw === 'SAY' && previous.raw !== 'IT',
+  THE: (token) =>
+    (startsLine(token) && token.next.next.raw !== 'DAY') ||
+    (token.lineBreakCount > 0 && isOneOf(token.next.next, 'WILL INCLUDES')),
+  THERE: ({ previous, next }) =>
+    isOneOf(next, 'IS ARE') && !isOneOf(previous, 'WHERE WHENEVER SINCE BECAUSE SEGMENT AREA'),
+  THIS: (token) => startsLine(token) || (isOneOf(token.next, 'NOTAM AIP') && isFinalWord(token.previous)),
+  TWY: followsEndedLine,
+  UK: ({ next }) => next.raw === 'AIP' || next.next.raw === 'AIP',
+  USE: (token) => followsState(token) && token.next.raw !== 'OF',
+  YEAR: ({ next }) => next.raw === '=',
+};
+
+/** Whether the word `token` opens a sentence that its author did not punctuate. */
+export function startsSentence(token: Token): boolean {
+  const rule = (token.lexeme.sentenceStartRule ??= SENTENCE_START_RULES[token.raw] ?? false);
+  return rule && canEndSentence(token.previous) && rule(token);
+}

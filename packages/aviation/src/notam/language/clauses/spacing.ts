@@ -1,0 +1,135 @@
+import { endsInitialism, isAbbreviationPoint, isLetterDelimiter, isWrappedDecimalPoint } from './fullStops';
+import { findListMarkerEnd } from './listMarkers';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** After a longer word, a hyphen at the end of a line is more often a dash. */
+const MAX_STEM_LENGTH = 5;
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+/** `OCA(H)`, `720(367)` and `AREA(S)` are written without a space. */
+function isSuffixParenthesis({ previous, next }: Token): boolean {
+  if (next.next.raw !== ')') return false;
+  if (next.raw === 'S' || next.raw === 'H' || hasDigits(previous)) return true;
+  const { form } = previous.lexeme;
+  return form !== 'word' && form !== 'contraction' && previous.raw.length <= 4 && next.raw.length <= 3;
+}
+
+/** The `S` of `AREA(S)`. */
+function isPluralSuffix({ raw, previous, next }: Token): boolean {
+  const { form } = previous.previous.lexeme;
+  return (
+    raw === 'S' && previous.isAttached && next.raw === ')' && (form === 'word' || form === 'contraction')
+  );
+}
+
+function omit(token: Token): void {
+  token.gap = token.text = '';
+}
+
+/** The teleprinter alphabet has no semicolon and no degree sign, so each arrives as `?`. */
+function restoreLostSymbol(token: Token): void {
+  const { raw, previous, next } = token;
+  // Beside a minimum, the lost symbol is the mark of a footnote.
+  if (!token.isAttached || isOneOf(previous, 'DA MDA') || isOneOf(next, 'DA MDA')) return;
+  if (previous.shape === 'number' && next.isAttached && isOneOf(next, 'C F')) token.text = '°';
+  else if (
+    raw === '?' &&
+    !next.isAttached &&
+    !isOneOf(previous, '? .') &&
+    !hasClass(next, WordClass.Direction)
+  )
+    token.text = next === BOUNDARY ? '.' : ';';
+}
+
+/** Sets the text of the punctuation mark `token` and the space before it. */
+export function tidySymbol(token: Token): void {
+  const { previous, raw } = token;
+  switch (raw[0]) {
+    case ',':
+    case ':':
+    case ';':
+      token.gap = '';
+      if (previous.raw === raw) omit(token);
+
+      break;
+    case ')':
+      token.gap = '';
+      break;
+    case '.':
+      token.gap = '';
+      if (isLetterDelimiter(token) || (isOneOf(previous, '. : ,') && !findListMarkerEnd(token))) omit(token);
+      break;
+    case '(':
+      if (previous.raw === ')' && previous.previous.shape === 'word' && previous.previous.raw.length > 1)
+        token.gap = ' ';
+      else if (previous.shape !== 'symbol' && !isSuffixParenthesis(token)) token.gap = ' ';
+      break;
+    case '-':
+    case '=':
+      if (raw.length > 2) token.text = '—';
+      // The dash of `AS FOLLOWS:-` or `HEADING.-` only decorates the mark before it.
+      else if (raw === '-' && token.isAttached && isOneOf(previous, '. :') && !token.next.isAttached)
+        omit(token);
+      break;
+    case '?':
+    case REPLACEMENT_CHARACTER:
+      restoreLostSymbol(token);
+  }
+}
+
+/** Whether a line was wrapped after the hyphen of a compound such as `2021-23-12` or `FIXED-WING`. */
+function isWrappedCompound(token: Token): boolean {
+  const { previous } = token;
+  if (token.lineBreakCount !== 1 || !previous.isAttached) return false;
+  const stem = previous.previous;
+  return stem.shape === token.shape && stem.shape !== 'code' && stem.raw.length <= MAX_STEM_LENGTH;
+}
+
+/** Sets the space between a punctuation mark and the word or number `token` after it. */
+export function tidyGapAfterSymbol(token: Token): void {
+  const { previous } = token;
+  switch (previous.raw[0]) {
+    case '-':
+      if (isWrappedCompound(token)) token.gap = '';
+      break;
+    case '(':
+      token.gap = '';
+      if (isPluralSuffix(token)) {
+        token.text = 's';
+        token.role = 'text';
+      }
+      break;
+    case ',':
+    case ':':
+    case ';':
+      if (token.shape === 'word' || previous.previous.shape !== 'number' || !previous.isAttached)
+        token.gap = ' ';
+      break;
+    case ')':
+      if (token.shape === 'word' && previous.previous.raw !== 'AT') token.gap = ' ';
+      break;
+    case '.':
+      tidyGapAfterPoint(token);
+  }
+}
+
+function tidyGapAfterPoint(token: Token): void {
+  const point = token.previous;
+  if (isWrappedDecimalPoint(point)) {
+    token.gap = '';
+  } else if (isAbbreviationPoint(point)) {
+    token.gap = ' ';
+    if (point.previous.lexeme.form === 'contraction') point.text = '';
+  } else if (!point.text || (endsInitialism(point) && token.shape === 'word' && token.raw.length > 2)) {
+    token.gap = ' ';
+  }
+}
+
+/** Returns the depth after the parenthesis `token`, and omits a parenthesis that only closes the message. */
+export function trackParenthesis(token: Token, depth: number, markerEnd: Token | undefined): number {
+  if (token.raw === '(') return depth + 1;
+  if (depth > 0) return depth - 1;
+  if (token !== markerEnd && (token.next === BOUNDARY || token.lineBreakCount > 0)) omit(token);
+  return 0;
+}

@@ -1,0 +1,134 @@
+import { type Clause, containsWord } from '../clauses/clauses';
+import { isLocator } from './mentions';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** What limits a closure. */
+export interface Qualifiers {
+  isPartial: boolean;
+  /** The first token of the condition, such as `EXC` or `TO`. */
+  condition?: Token;
+  /** The first token of `CLSD` or `NOT AVBL`; absent for an item of a list. */
+  predicate?: Token;
+}
+
+/** Bounds each look-around, which keeps the time linear in a clause of any length. */
+export const MAX_LOOKAROUND = 60;
+export const REASON_WORDS =
+  'MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION REPAIR REPAIRS INSPECTION RESURFACING SNOW PARKING SEALING PAINTING PAVING MOWING SWEEPING';
+const CONDITION_WORDS = 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE';
+const MINOR_TRAFFIC_WORDS = `WINGSPAN VFR TRG TRAINING VISITING HEL HELICOPTER HELICOPTERS MIL MILITARY GA GLIDERS ULM TAX TAXIING
+  DIVERSION DIVERSIONS ALTN RALT`;
+const MAX_TRAFFIC_PHRASE_LENGTH = 3;
+const CONCESSION_WORDS = 'PPR PN O/R EMERG EMERGENCY NOTICE';
+const PERMISSION_WORDS = 'AVBL AVAILABLE ACCOMMODATED ALLOWED PERMITTED OPENED REACTIVATION';
+
+function isTime(token: Token): boolean {
+  if (hasClass(token, WordClass.Month | WordClass.Weekday) || isOneOf(token, 'SR SS HJ HN NGT NIGHT'))
+    return true;
+  if (token.shape === 'code') return /^\d{4}(?:Z|L|UTC)$/.test(token.raw);
+  if (token.shape !== 'number') return false;
+  return hasClass(token.next, WordClass.Month) || (token.raw.length >= 4 && !isOneOf(token.next, 'FT M'));
+}
+
+/** Whether `token` starts a phrase that limits a facility to a part of it, as `BTN` or `FIRST`. */
+export function isSectionMarker(token: Token): boolean {
+  if (hasClass(token, WordClass.Section) || token.raw === 'SECN')
+    return !isOneOf(token.previous, 'AFT AFTER AS');
+  if (token.raw === 'AT') {
+    return (
+      hasClass(token.next, WordClass.RunwayLabel | WordClass.TaxiwayLabel) ||
+      isOneOf(token.next, 'INT INTERSECTION')
+    );
+  }
+  return isLocator(token) && token.raw !== 'VIA' && !isTime(token.next);
+}
+
+/** Whether the words after `TO` or `FOR` name some traffic, not all traffic, a reason or a length. */
+function namesSomeTraffic({ next }: Token): boolean {
+  if (isOneOf(next, REASON_WORDS) || isOneOf(next.next, REASON_WORDS)) return false;
+  if (isOneOf(next, 'NGT NIGHT')) return true;
+  if (isTime(next) || (next.raw === 'THE' && hasClass(next.next, WordClass.Section))) return false;
+  const noun = isOneOf(next, 'ALL ANY') ? next.next : next;
+  if (!hasClass(noun, WordClass.Traffic)) return true;
+  const after = noun.next.raw === 'OPS' ? noun.next.next : noun.next;
+  if (after.shape === 'symbol' || after.shape === 'boundary' || after.gap === '\n') return false;
+  return (
+    !isOneOf(after, 'DUE REF RMK FM FROM') && !hasClass(after, WordClass.Exception) && !isSectionMarker(after)
+  );
+}
+
+/** The `AVBL` of `CLSD, AVBL FOR TAXI`, which states an exception. */
+export function isAvailability(token: Token): boolean {
+  if (!isOneOf(token, 'AVBL AVAILABLE')) return false;
+  return hasClass(token.previous, WordClass.Closed) || isOneOf(token.previous, ', - BUT ONLY WIP MAINT');
+}
+
+/** `AS ALTN` or `AS AN ALTERNATE`. */
+function isAlternateUse({ raw, next }: Token): boolean {
+  return (
+    raw === 'AS' &&
+    [next, next.next].some((token) => isOneOf(token, 'ALTN ALT ALTERNATE ALTERNATIVE DIVERSION'))
+  );
+}
+
+/**
+ * Reads what limits the closure whose predicate ends at `predicate`. With `hasScheduleItem`, the schedule is
+ * outside the text, so a time in the text is a further condition.
+ */
+export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: boolean): Qualifiers {
+  const qualifiers: Qualifiers = { isPartial: false };
+  let isInReason = false;
+  let token = predicate.next;
+  for (let count = 0; token !== end && count < MAX_LOOKAROUND; token = token.next, count++) {
+    if (hasClass(token, WordClass.Exception)) return { condition: token, ...qualifiers };
+    if (hasClass(token, WordClass.Closed | WordClass.Reference) || isOneOf(token, ': VALIDITY')) break;
+    if (qualifiers.condition) continue;
+    if (isAvailability(token)) return { ...qualifiers, condition: token };
+    // In `CLSD, NOT AVBL AS TWY BTN A AND B`, the rest belongs to the second predicate.
+    isInReason ||= isOneOf(token, 'DUE NOT') || isOneOf(token, REASON_WORDS);
+    if (isInReason) {
+      if (isOneOf(token, 'WHEN IF')) qualifiers.condition = token;
+    } else if (isSectionMarker(token)) {
+      qualifiers.isPartial = true;
+    } else if (token.raw === 'FOR' || (token.raw === 'TO' && !qualifiers.isPartial)) {
+      if (namesSomeTraffic(token) && !hasDigits(token.previous)) qualifiers.condition = token;
+    } else if (isAlternateUse(token) || isOneOf(token, CONDITION_WORDS)) {
+      qualifiers.condition = token;
+    } else if (hasScheduleItem && isTime(token) && !qualifiers.isPartial) {
+      const hasPreposition =
+        isLocator(token.previous) || isOneOf(token.previous, 'AT ON UNTIL TIL TILL EVERY');
+      qualifiers.condition = hasPreposition ? token.previous : token;
+    }
+  }
+  return qualifiers;
+}
+
+/** Whether `condition` excludes only traffic that an airline does not operate, as `TO VFR`. */
+export function excludesMinorTraffic(condition: Token): boolean {
+  if (isAlternateUse(condition)) return true;
+  if (!isOneOf(condition, 'TO FOR VIA')) return false;
+  let token = condition.next;
+  for (let count = 0; count < MAX_TRAFFIC_PHRASE_LENGTH; count++, token = token.next) {
+    if (hasClass(token, WordClass.Exception) || token.raw === 'AND') return false;
+    if (isOneOf(token, MINOR_TRAFFIC_WORDS)) return true;
+  }
+  return false;
+}
+
+/** Whether `clause` admits some traffic to what an earlier clause closes: `RMK: EXC SAR` or `AVBL 30MIN PN`. */
+export function statesException({ first, end, classes }: Clause): boolean {
+  if (classes & WordClass.Closed && first.raw !== 'RMK') return false;
+  if (first.raw === 'RMK' && classes & WordClass.Exception) return true;
+  let start = first;
+  while (
+    start !== end &&
+    (start.shape !== 'word' || hasClass(start, WordClass.Reference) || start.raw === 'NOTE')
+  ) {
+    start = start.next;
+  }
+  if (start === end) return false;
+  if (hasClass(start, WordClass.Exception) || containsWord(start, 'EXEMPT EXEMPTED', end)) return true;
+  if (classes & WordClass.Negation || !containsWord(start, PERMISSION_WORDS, end)) return false;
+  return start.raw === 'ONLY' || containsWord(start, CONCESSION_WORDS, end);
+}

@@ -1,0 +1,144 @@
+import { type Clause, skipListMarker } from '../clauses/clauses';
+import { isSectionMarker, MAX_LOOKAROUND, REASON_WORDS } from './closureQualifiers';
+import type { Mention } from './mentions';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** What the words around the mention of a closed facility add. */
+export interface SubjectReading {
+  isPartial: boolean;
+  /** Whether the predicate also applies to something that is no facility, as in `TWY A AND APN 2 CLSD`. */
+  hasOtherSubject: boolean;
+}
+
+const FILLER_WORDS =
+  'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE WI';
+/** Words that may open the next subject of a list, as in `TWY A, ACFT STAND TXL B`. */
+const NEXT_SUBJECT_WORDS = 'AND ACFT STAND RAPID EXIT';
+/** Words before the label that do not make something else the subject. A grass runway may share its designator. */
+const ATTRIBUTE_WORDS = 'THE ALL FLW FOLLOWING BOTH RAPID EXIT AD PAVED MAIN';
+const CONDITION_WORDS = 'WHEN WHENEVER WHILE IF UNLESS';
+const EQUIPMENT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING SIGN SIGNS MARKING MARKINGS BAR BARS SYSTEM';
+const CONJUNCTIONS = 'AND , & ORAZ';
+
+/** Unlike `CLSD`, `NOT AVBL` and `U/S` usually describe equipment or a procedure. */
+export function isOutagePredicate(token: Token): boolean {
+  return token.raw === 'NOT' || hasClass(token, WordClass.Outage);
+}
+
+function isLength({ raw, role }: Token): boolean {
+  return role !== 'identifier' && /^\d*(?:FT|M)$/.test(raw);
+}
+
+/** `EAST 900FT` or `NORTH END`, but not the `E` of the arresting gear `E-28`. */
+function namesPart(token: Token): boolean {
+  if (hasClass(token, WordClass.Direction))
+    return token.next.raw !== '-' || token.next.next.shape !== 'number';
+  return isLength(token) || isOneOf(token, 'END HALF');
+}
+
+/** The second end of `RWY 09L/27RR`, which is no valid designator. */
+function isMistypedEnd({ previous, isAttached, raw }: Token, { last }: Mention): boolean {
+  return isAttached && previous === last.next && previous.raw === '/' && /^\d\d/.test(raw);
+}
+
+function isFiller(token: Token): boolean {
+  return hasClass(token, WordClass.Auxiliary) || isOneOf(token, FILLER_WORDS);
+}
+
+/** Whether a word other than a filler stands from `first` up to `limit`. */
+function hasContentWord(first: Token, limit: Token): boolean {
+  let token = first;
+  while (
+    token !== limit &&
+    (token.shape === 'symbol' || isFiller(token) || isOneOf(token, NEXT_SUBJECT_WORDS))
+  )
+    token = token.next;
+  if (token === limit) return false;
+  return (
+    (token.shape === 'word' && !hasClass(token, WordClass.Section)) || isOneOf(token.previous, 'STAND EXIT')
+  );
+}
+
+/**
+ * Reads the words between `mention` and `limit`. Returns undefined when they make something else the subject,
+ * as `PAPI` in `RWY 09 PAPI U/S`.
+ */
+export function readSubjectTail(mention: Mention, limit: Token): SubjectReading | undefined {
+  const isStrict = isOutagePredicate(limit);
+  let isPartial = false;
+  let isInLocation = false;
+  let token = mention.last.next;
+  for (let count = 0; token !== limit && count < MAX_LOOKAROUND; token = token.next, count++) {
+    if (token.shape === 'boundary' || token.raw === 'DUE') break;
+    isInLocation ||= isSectionMarker(token) || isOneOf(token, 'INT INTERSECTION');
+    if (isInLocation) {
+      if (isOneOf(token, EQUIPMENT_WORDS)) return undefined;
+      isPartial = true;
+    } else if (namesPart(token)) {
+      isPartial = true;
+    } else if (isOneOf(token, CONJUNCTIONS)) {
+      // Another subject follows. Only a closure is sure to apply to both.
+      if (!isStrict) return { isPartial, hasOtherSubject: hasContentWord(token.next, limit) };
+    } else if (
+      token.shape === 'word' ||
+      (token.shape === 'code' && mention.facility === 'runway' && !isMistypedEnd(token, mention))
+    ) {
+      // An identifier may continue a list of taxiways, but `RWY 09 A4 CLSD` closes no runway.
+      const continuesList = token.role === 'identifier' && !isStrict && mention.facility !== 'runway';
+      if (!continuesList && !isFiller(token)) return undefined;
+    }
+  }
+  return { isPartial, hasOtherSubject: false };
+}
+
+/** Whether `mention` follows `PORTION OF` or `FIRST 300M OF`. */
+export function followsSectionWord(mention: Mention): boolean {
+  const { previous } = mention.first;
+  const owner = previous.raw === 'OF' ? previous.previous : previous;
+  if (hasClass(owner, WordClass.Section) || owner.raw === 'SECN') return true;
+  return previous.raw === 'OF' && isLength(owner);
+}
+
+function isEnglishWord({ lexeme: { form } }: Token): boolean {
+  return form === 'word' || form === 'contraction' || form === 'acronym';
+}
+
+/** Reads the words before the first subject. Returns undefined for `ILS RWY 09` or `WHEN RWY 09`. */
+export function readSubjectHead(
+  mention: Mention,
+  clause: Clause,
+  isStrict: boolean,
+): SubjectReading | undefined {
+  if (isOneOf(mention.first, 'THR THLD DTHR THRESHOLD RSC CRFI')) return undefined;
+  let token = mention.first;
+  while (token !== clause.first && isOneOf(token.previous, ATTRIBUTE_WORDS)) token = token.previous;
+  const { previous } = token;
+  const whole = { isPartial: false, hasOtherSubject: false };
+  if (token === clause.first || token === skipListMarker(clause)) return whole;
+  if ([previous, previous.previous].some((word) => isOneOf(word, CONDITION_WORDS))) return undefined;
+  if (clause.first.raw === 'IN' && isOneOf(clause.first.next, 'CASE EVENT')) return undefined;
+  const owner = previous.raw === 'OF' ? previous.previous : previous;
+  if (hasClass(owner, WordClass.Section) || owner.raw === 'SECN' || isLength(owner)) {
+    const sectionLead = owner.previous;
+    return { isPartial: true, hasOtherSubject: owner !== clause.first && sectionLead.raw === 'AND' };
+  }
+  if (previous.role === 'identifier' && previous === clause.first) return whole;
+  if (hasClass(previous, WordClass.Closed) || previous.previous.raw === 'NOT') return whole;
+  if (isStrict) return isOneOf(previous, ', : -') ? whole : undefined;
+  if (previous.raw === 'AND')
+    return { isPartial: false, hasOtherSubject: !hasClass(previous.previous, WordClass.Closed) };
+  return !isEnglishWord(previous) || previous.raw === 'UTC' || isOneOf(previous, REASON_WORDS)
+    ? whole
+    : undefined;
+}
+
+/** Whether `mention` only says where the next subject is: `AD` in `ALPHA AD - RWY 09 CLSD`, or `TWY TXL A`. */
+export function isPrefixOf(mention: Mention, nextSubject: Mention | undefined): boolean {
+  if (mention.designators.length > 0 || !nextSubject) return false;
+  const { next } = mention.last;
+  if (next === nextSubject.first) return true;
+  if (mention.facility !== 'aerodrome' || !isOneOf(nextSubject.first.previous, '- : , )')) return false;
+  // In `AD, RWY 09 AND TWY A CLSD`, the aerodrome has no name before it.
+  return !isOneOf(next, CONJUNCTIONS) || (next.raw === ',' && mention.first.previous.shape === 'word');
+}

@@ -1,0 +1,219 @@
+import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
+import { excludesMinorTraffic, type Qualifiers, readQualifiers, statesException } from './closureQualifiers';
+import {
+  followsSectionWord,
+  isOutagePredicate,
+  isPrefixOf,
+  readSubjectHead,
+  readSubjectTail,
+} from './closureSubjects';
+import type { Mention } from './mentions';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import type { Closure, ClosureExtent } from '../types';
+import { WordClass } from '../lexicon/wordClasses';
+
+export interface AnalyzedClause extends Clause {
+  mentions: Mention[];
+}
+
+export interface StatedClosure extends Closure {
+  clause: Clause;
+  /** The first token of `CLSD` or `NOT AVBL`; absent for an item of a list. */
+  predicate: Token | undefined;
+  /** Whether the text says `ALL RWY` or `ALL TWY`. */
+  isAll: boolean;
+  /** The first token of the condition, such as `EXC`. */
+  condition: Token | undefined;
+  /** Whether a later clause states an exception. */
+  hasLaterException: boolean;
+  /** Whether `clause` also closes something that is no facility, such as a stand. */
+  hasOtherSubject: boolean;
+  /** Tells the runway from a paved one that has the same designator. */
+  isUnpaved?: boolean;
+  /** False when only some traffic is excluded, as in `CLSD TO VFR`. */
+  affectsMostTraffic: boolean;
+}
+
+const PREDICATE_CLASSES = WordClass.Closed | WordClass.Outage | WordClass.Negation;
+const MAX_CANCELLATION_DISTANCE = 4;
+const MAX_HEADING_LENGTH = 60;
+const MAX_COMPARED_CLOSURES = 40;
+
+/** Returns the last token of `CLSD`, `NOT AVBL` or `U/S` at `token`. */
+function findPredicateEnd(token: Token): Token | undefined {
+  if (hasClass(token, WordClass.Closed)) {
+    const { previous } = token;
+    const isPossibility = previous.raw === 'BE' && isOneOf(previous.previous, 'MAY CAN COULD MIGHT');
+    return previous.raw === 'NOT' || isPossibility ? undefined : token;
+  }
+  if (token.raw === 'NOT') return isOneOf(token.next, 'AVBL AVAILABLE USABLE') ? token.next : undefined;
+  const isOutage = hasClass(token, WordClass.Outage);
+  return isOutage && isOneOf(token, 'U/S UNSERVICEABLE UNAVAILABLE UNUSABLE') ? token : undefined;
+}
+
+/** Whether the text only cites the closure to end it, as in `ITEM 2 (TWY A CLSD) CNL`. */
+function isCancelled(predicateEnd: Token, end: Token): boolean {
+  if (predicateEnd.next.raw !== ')') return false;
+  let token = predicateEnd.next;
+  for (let count = 0; token !== end && count < MAX_CANCELLATION_DISTANCE; token = token.next, count++) {
+    if (isOneOf(token, 'CNL CANCELLED CANCELED POSTPONED COMPLETED')) return true;
+  }
+  return false;
+}
+
+function getExtent(isPartial: boolean, isConditional: boolean): ClosureExtent {
+  if (isPartial) return 'partial';
+  return isConditional ? 'conditional' : 'full';
+}
+
+function createClosures(
+  mention: Mention,
+  clause: Clause,
+  { isPartial, condition, predicate }: Qualifiers,
+  hasOtherSubject: boolean,
+): StatedClosure[] {
+  const affectsMostTraffic = !condition || !excludesMinorTraffic(condition);
+  const designators = mention.designators.length > 0 ? mention.designators : [undefined];
+  return designators.map((designator) => ({
+    facility: mention.facility,
+    designator,
+    extent: getExtent(isPartial, condition !== undefined),
+    clause,
+    predicate,
+    isAll: mention.first.previous.raw === 'ALL' || mention.last.next.raw === 'ALL',
+    condition,
+    hasLaterException: false,
+    hasOtherSubject,
+    affectsMostTraffic,
+  }));
+}
+
+/** Reads the closures of `subjects`, which all stand before `limit`, under the shared `qualifiers`. */
+function readSubjects(
+  subjects: Mention[],
+  limit: Token,
+  clause: Clause,
+  qualifiers: Qualifiers,
+): StatedClosure[] {
+  const named = subjects.filter((subject, index) => !isPrefixOf(subject, subjects[index + 1]));
+  const isStrict = limit !== clause.end && isOutagePredicate(limit);
+  const head = subjects[0] && readSubjectHead(subjects[0], clause, isStrict);
+  if (!head) return [];
+  const closures: StatedClosure[] = [];
+  for (const [index, subject] of named.entries()) {
+    const tail = readSubjectTail(subject, named[index + 1]?.first ?? limit);
+    if (!tail) return [];
+    const isUnnamed = subject.designators.length === 0 && subject.facility !== 'aerodrome';
+    if (isStrict && isUnnamed && subject.first !== clause.first) return [];
+    const sharesLocation = subject.facility === named[named.length - 1]?.facility;
+    const isPartial =
+      head.isPartial ||
+      followsSectionWord(subject) ||
+      tail.isPartial ||
+      (qualifiers.isPartial && sharesLocation);
+    const hasOtherSubject = head.hasOtherSubject || tail.hasOtherSubject;
+    for (const closure of createClosures(subject, clause, { ...qualifiers, isPartial }, hasOtherSubject))
+      closures.push(closure);
+  }
+  return closures;
+}
+
+/** Whether the closed facilities follow the predicate, as in `FLW TWY CLSD:` or `CLOSED: RWY 09`. */
+function introducesList(predicate: Token, subjects: Mention[], clause: Clause): boolean {
+  if (!hasClass(predicate, WordClass.Closed) || subjects.some(({ designators }) => designators.length > 0)) {
+    return false;
+  }
+  const lead = subjects[0]?.first.previous ?? predicate.previous;
+  if (isOneOf(lead, 'FLW FOLLOWING') || predicate === clause.first || predicate.next.raw === ':') return true;
+  const opensClause = predicate.offset - clause.first.offset < MAX_HEADING_LENGTH;
+  return (
+    opensClause &&
+    subjects[0]?.facility === 'taxiway' &&
+    containsWord(predicate, 'FLW FOLLOWS BELOW', clause.end)
+  );
+}
+
+/** Reads the items of a list that `introducesList` found. `isInline` says that they share its clause. */
+function readListItems(
+  items: Mention[],
+  clause: Clause,
+  qualifiers: Qualifiers,
+  isInline: boolean,
+): StatedClosure[] {
+  const [firstItem] = items;
+  if (!firstItem || firstItem.designators.length === 0) return [];
+  const start = skipListMarker(clause);
+  const opensClause =
+    firstItem.first.offset <= (followsSectionWord(firstItem) ? start.next : start).next.offset;
+  if (!isInline && !opensClause) return [];
+  return readSubjects(items, clause.end, { ...clause, first: firstItem.first }, qualifiers);
+}
+
+/** Whether `clause` opens with a facility that none of `closures` closes, as in `RWY 09 CLSD. TWY A AVBL PPR`. */
+function hasOwnSubject(clause: AnalyzedClause, closures: readonly StatedClosure[]): boolean {
+  const [mention] = clause.mentions;
+  if (mention?.first !== skipListMarker(clause)) return false;
+  const [designator] = mention.designators;
+  return !closures
+    .slice(-MAX_COMPARED_CLOSURES)
+    .some(
+      (closure) =>
+        closure.facility === mention.facility && (!designator || closure.designator === designator),
+    );
+}
+
+function addException(closures: readonly StatedClosure[]): void {
+  for (const closure of closures) {
+    closure.hasLaterException = true;
+    if (closure.extent === 'full') closure.extent = 'conditional';
+  }
+}
+
+/**
+ * Finds what the text closes. `hasScheduleItem` says that the layout states its schedule outside the body, so
+ * that a time in the body is a further condition.
+ */
+export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem: boolean): StatedClosure[] {
+  const closures: StatedClosure[] = [];
+  let listQualifiers: Qualifiers | undefined;
+  let unconditionedIndex = 0;
+  let isUnderHeading = false;
+  for (const clause of clauses) {
+    if (unconditionedIndex < closures.length && statesException(clause) && !hasOwnSubject(clause, closures)) {
+      addException(closures.slice(unconditionedIndex));
+      unconditionedIndex = closures.length;
+    }
+    isUnderHeading ||= clause.first.previous.raw === ':';
+    if (!listQualifiers && !(clause.classes & PREDICATE_CLASSES)) continue;
+    if (clause.mentions.length === 0 && !isOneOf(clause.first, 'FLW THE')) continue;
+    const candidates = clause.mentions.filter(({ isLandmark }) => !isLandmark);
+    let candidateIndex = 0;
+    let hasPredicate = false;
+    let hasIntroduction = false;
+    for (let token = clause.first; token !== clause.end; token = token.next) {
+      const predicateEnd = hasClass(token, PREDICATE_CLASSES) && findPredicateEnd(token);
+      if (!predicateEnd || predicateEnd === clause.end) continue;
+      const firstIndex = candidateIndex;
+      while ((candidates[candidateIndex]?.first.offset ?? Infinity) < token.offset) candidateIndex++;
+      const subjects = candidates.slice(firstIndex, candidateIndex);
+      const qualifiers = readQualifiers(predicateEnd, clause.end, hasScheduleItem);
+      if (!hasIntroduction && introducesList(token, subjects, clause)) {
+        hasIntroduction = true;
+        const isPartial = subjects[0] !== undefined && followsSectionWord(subjects[0]);
+        listQualifiers = { isPartial, condition: token === clause.first ? undefined : qualifiers.condition };
+        continue;
+      }
+      hasPredicate = true;
+      // Under a heading such as `TKOF DISTANCES:`, `RWY 09 NOT AVBL` is about what the heading names.
+      if (isUnderHeading && isOutagePredicate(token) && subjects[0]?.facility === 'runway') continue;
+      if (isCancelled(predicateEnd, clause.end)) continue;
+      for (const closure of readSubjects(subjects, token, clause, { ...qualifiers, predicate: token }))
+        closures.push(closure);
+    }
+    if (!listQualifiers || hasPredicate) continue;
+    const items = candidates.slice(candidateIndex);
+    for (const closure of readListItems(items, clause, listQualifiers, hasIntroduction))
+      closures.push(closure);
+  }
+  return closures;
+}

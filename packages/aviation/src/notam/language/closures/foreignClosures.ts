@@ -1,0 +1,193 @@
+import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
+import type { StatedClosure } from './closures';
+import { type DesignatorList, readRunways } from './designators';
+import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import type { Closure, ClosureExtent } from '../types';
+import { FOREIGN_CLOSED_WORDS, WordClass } from '../lexicon/wordClasses';
+
+type Facility = Closure['facility'];
+
+interface Subject extends DesignatorList {
+  facility: Facility;
+  isUnpaved?: boolean;
+}
+
+const RUNWAY_LABELS = 'RWY RWYS PISTE PISTES PISTA PISTAS PIST VPS PSS USS';
+const TAXIWAY_LABELS = 'TWY TWYS TXL TAXIWAY TAXIWAYS BRETELLE BRETELLES';
+/** Turkish puts these after the designators. */
+const TRAILING_TAXIWAY_LABELS = 'TAKSI TAKSIYOLU TAKSIYOLLARI HIZLI';
+const FACILITY_LABELS: readonly [Facility, string][] = [
+  ['runway', RUNWAY_LABELS],
+  ['taxiway', TAXIWAY_LABELS],
+  [
+    'aerodrome',
+    'AD AERODROME AERODROMO AERÓDROMO AEROPORT AÉROPORT AEROPUERTO AEROPORTO FLUGPLATZ MEYDAN LOTNISKO',
+  ],
+];
+const Q_CODE_FACILITIES: Readonly<Record<string, Facility>> = {
+  QMRLC: 'runway',
+  QMXLC: 'taxiway',
+  QMYLC: 'taxiway',
+  QFALC: 'aerodrome',
+};
+const CLOSED_WORDS = `${FOREIGN_CLOSED_WORDS} ZAMKNIETA ZAMKNIETE ZAMKNIETY UZAVRETA UZAVRETE UZAVRENA ZATVORENE ZATVORENO ZAPRT
+  ENCERRADO ENCERRADA SULJETTU`;
+const LEADING_WORDS = "LA LE LES L ' LAS EL A O DIE DER DE DU DEL DA";
+const CLOSURE_NOUNS = 'FERMETURE CIERRE FECHAMENTO CHIUSURA SPERRUNG';
+const LINKING_WORDS = `EST SONT SERA ESTA ESTÁ ESTAN ESTARA IST JE TEMPO TEMPORAIREMENT TEMPORALMENTE TEMPORARIAMENTE
+  PARTIELLEMENT PARCIALMENTE PARZIALMENTE TEILWEISE KULLANIMINA TRAFIKLERIN YOLU YOLLARI CIKIS TAKSI TUM TRAFIGE TRAFIKLERE : - '`;
+const SECTION_WORDS = `BTN ENTRE TRA FRA ZWISCHEN ARASI ARASINDA ARASINDAKI IZMEDJU MED MEDZI MEZI POMIEDZY MIEDZY PARTIELLE
+  PARTIELLEMENT PARCIAL PARCIALMENTE PARZIALMENTE TEILWEISE KISMEN KISMI BOLUMU PREMIERS DERNIERS PRIMEROS ULTIMOS
+  PRIMEIROS TRAMO FST THR SEUIL`;
+const EXCEPTION_WORDS =
+  'EXC SAUF EXCEPTE EXCEPTO EXCETO SALVO ECCETTO AUSSER AUSGENOMMEN HARIC HARICTIR RAZEN OSIM OKREM WYJATKIEM';
+/** Words after "closed" that do not limit the closure, as in `A TOUT TRAFIC`. */
+const UNLIMITING_WORDS = `A AU AUX AL POUR PARA PER ZA DE EN Z IL LE EL TOUT TOUS TOUTE TOUTES TODO TODOS TODA TODAS TUTTI TUTTO ALLE
+  SAV SVE TRAFIC TRAFICO TRAFFICO TFC PROMET SAOBRACAJ CIRCULATION LA`;
+const REASON_WORDS = `CAUSE CAUSA RAISON POR DEBIDO DEVIDO WEGEN ZARADI ZBOG POWODU DUE TRAVAUX ENTRETIEN MAINT MAINTENANCE WIP OBRAS
+  TRABAJOS MANTENIMIENTO MANUTENCAO LAVORI PRACE KUNNOSSAPITOTOIDEN REF`;
+const CONJUNCTIONS = ', / ET Y E I VE UND ORAZ';
+const TAXIWAY_PATTERN = /^(?!(?:DE|DU|DA|DO|LA|LE|NA|ZA|OD|JE|VE|ET)$)[A-Z]{1,2}(?:\d{1,2}[A-Z]?)?$/;
+const MAX_SKIPPED_WORD_COUNT = 5;
+
+function skipWords(first: Token, words: string): Token {
+  let token = first;
+  for (let count = 0; count < MAX_SKIPPED_WORD_COUNT && isOneOf(token, words); count++) token = token.next;
+  return token;
+}
+
+function isClosedWord(token: Token): boolean {
+  return isOneOf(token, CLOSED_WORDS) || (token.raw === 'CLSD' && token.role === 'foreign');
+}
+
+/** Reads `A, B1 ET TWY C` at `first`. */
+function readTaxiways(first: Token): DesignatorList {
+  const list: DesignatorList = { designators: [], last: first.previous };
+  let token = skipWords(first, "'");
+  while (TAXIWAY_PATTERN.test(token.raw) && token.next.raw !== '-') {
+    list.designators.push(token.raw);
+    list.last = token;
+    const separator = skipWords(token.next, "'");
+    if (!isOneOf(separator, CONJUNCTIONS)) break;
+    token = skipWords(skipWords(separator.next, TAXIWAY_LABELS), "'");
+  }
+  return list;
+}
+
+/** Returns the last word of `REVETUE` or `NON REVETUE` after `token`, and otherwise `token`. */
+function skipSurface(token: Token): Token {
+  const surface = token.next.raw === 'NON' ? token.next.next : token.next;
+  return isOneOf(surface, 'REVETUE REVETUES') ? surface : token;
+}
+
+function readRunwaySubject(label: Token): Subject {
+  const { designators, last } = readRunways(skipSurface(label));
+  const isUnpaved = [label, last].some((token) => token.next.raw === 'NON' && skipSurface(token) !== token);
+  return { facility: 'runway', designators, last: skipSurface(last), isUnpaved };
+}
+
+function readSubject(start: Token, label: Token): Subject | undefined {
+  const leading = readTaxiways(start);
+  if (leading.designators.length > 0 && isOneOf(leading.last.next, TRAILING_TAXIWAY_LABELS)) {
+    return { facility: 'taxiway', designators: leading.designators, last: leading.last.next };
+  }
+  const facility = FACILITY_LABELS.find(([, labels]) => isOneOf(label, labels))?.[0];
+  if (!facility) return undefined;
+  if (facility === 'aerodrome') return { facility, designators: [], last: label };
+  const subject =
+    facility === 'runway' ? readRunwaySubject(label) : { facility, ...readTaxiways(label.next) };
+  return subject.designators.length > 0 || isClosedWord(label.next) ? subject : undefined;
+}
+
+/** Reads the runways of `PISTE 09/27 ET PISTE 18/36`, of which `first` is the first. */
+function listSubjects(first: Subject): Subject[] {
+  const subjects = [first];
+  let { last } = first;
+  while (
+    first.facility === 'runway' &&
+    isOneOf(last.next, CONJUNCTIONS) &&
+    isOneOf(last.next.next, RUNWAY_LABELS)
+  ) {
+    const subject = readRunwaySubject(last.next.next);
+    subjects.push(subject);
+    last = subject.last;
+  }
+  return subjects;
+}
+
+/** In any language, a second runway or taxiway before the reason marks the end of a section. */
+function marksSection(token: Token): boolean {
+  if (token.shape === 'code') return TAXIWAY_PATTERN.test(token.raw);
+  const isLabel = isOneOf(token, RUNWAY_LABELS) || isOneOf(token, TAXIWAY_LABELS);
+  return isOneOf(token, SECTION_WORDS) || (isLabel && token.next.raw !== ')');
+}
+
+/** A closure is full only when every word before the reason is known not to limit it. */
+function getExtent({ first, end }: Clause, subject: Subject): ClosureExtent {
+  const reason = findToken(subject.last.next, end, (token) => isOneOf(token, REASON_WORDS)) ?? end;
+  const isSection = findToken(first, subject.last, (token) => isOneOf(token, SECTION_WORDS));
+  if (isSection || findToken(subject.last.next, reason, marksSection)) return 'partial';
+  const isUnknown = (token: Token): boolean =>
+    token.shape !== 'symbol' &&
+    !isClosedWord(token) &&
+    !isOneOf(token, LINKING_WORDS) &&
+    !isOneOf(token, UNLIMITING_WORDS);
+  const exception = findToken(subject.last.next, reason, (token) => isOneOf(token, EXCEPTION_WORDS));
+  return findToken(subject.last.next, exception ?? reason, isUnknown) ? 'conditional' : 'full';
+}
+
+/** The facility must open the clause, since `ILS PISTE 09 FERME` closes no runway. */
+function readClosures(
+  clause: Clause,
+  codedFacility: Facility | undefined,
+  hasException: boolean,
+): StatedClosure[] {
+  const opening = skipListMarker(clause);
+  const start = skipWords(opening, LEADING_WORDS);
+  const hasClosureNoun = isOneOf(start, CLOSURE_NOUNS);
+  const label = hasClosureNoun ? skipWords(skipWords(start.next, SECTION_WORDS), LEADING_WORDS) : start;
+  const firstSubject = readSubject(opening, label);
+  if (!firstSubject) return [];
+  const subjects = listSubjects(firstSubject);
+  const lastSubject = subjects[subjects.length - 1] ?? firstSubject;
+  const isStated = hasClosureNoun || isClosedWord(skipWords(lastSubject.last.next, LINKING_WORDS));
+  if (!isStated && firstSubject.facility !== codedFacility) return [];
+  const extent = getExtent(clause, lastSubject);
+  return subjects.flatMap(({ facility, designators, isUnpaved }) =>
+    (designators.length > 0 ? designators : [undefined]).map((designator) => ({
+      facility,
+      designator,
+      extent: extent === 'full' && hasException ? 'conditional' : extent,
+      clause,
+      predicate: undefined,
+      isAll: false,
+      isUnpaved,
+      condition: undefined,
+      hasLaterException: hasException,
+      hasOtherSubject: false,
+      affectsMostTraffic: true,
+    })),
+  );
+}
+
+/**
+ * Finds closures in text of another language: where the text has a known word for "closed", or where `qCode`
+ * states a closure and the first clause opens with that facility.
+ */
+export function findForeignClosures(clauses: readonly Clause[], qCode: string | undefined): StatedClosure[] {
+  const closures: StatedClosure[] = [];
+  const codedFacility = Q_CODE_FACILITIES[qCode ?? ''];
+  let hasException: boolean | undefined;
+  for (const clause of clauses) {
+    const isForeign = clause.first.role === 'foreign';
+    // The French text of a Canadian NOTAM only repeats the English.
+    if (isForeign && clause.first.raw === 'FR') break;
+    if (!isForeign && !codedFacility && !(clause.classes & WordClass.Foreign)) continue;
+    hasException ??=
+      findToken(clause.first, BOUNDARY, (token) => isOneOf(token, EXCEPTION_WORDS)) !== undefined;
+    const isCoded = clause === clauses[0] && (isForeign || findToken(clause.first, clause.end, isClosedWord));
+    for (const closure of readClosures(clause, isCoded ? codedFacility : undefined, hasException))
+      closures.push(closure);
+  }
+  return closures;
+}

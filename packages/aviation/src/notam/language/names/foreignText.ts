@@ -1,0 +1,159 @@
+import type { Clause } from '../clauses/clauses';
+import {
+  FOREIGN_ENDING_PATTERN,
+  FOREIGN_PARTICLES,
+  isForeignWord,
+  LINKING_PARTICLES,
+  SHARED_WORDS,
+} from './foreignWords';
+import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
+import { FOREIGN_CLOSED_WORDS, WordClass } from '../lexicon/wordClasses';
+
+interface LanguageEvidence {
+  /** The number of words that only another language has. */
+  markerCount: number;
+  foreignScore: number;
+  /** The number of function words and participles. Nouns such as `ALTITUDE` are spelled alike in other languages. */
+  englishGrammarCount: number;
+  englishScore: number;
+}
+
+const IDENTIFIER_LABELS = WordClass.Navaid | WordClass.TaxiwayLabel | WordClass.DesignatorLabel;
+/** Terms that can follow a particle in English text, as in `DE VOR` or `COSTA DEL MAR`. */
+const NAME_FOLLOWERS = WordClass.Navaid | WordClass.Function | WordClass.Month;
+const MAX_PARTICLE_LENGTH = 3;
+const MARKER_WEIGHT = 3;
+const FUNCTION_WORD_WEIGHT = 3;
+/** A shorter unlisted word is more often an identifier or a contraction. */
+const MIN_UNLISTED_LENGTH = 5;
+const MIN_UNLISTED_RUN_LENGTH = 4;
+const MIN_INFLECTED_LENGTH = 9;
+/** An English notice can quote a foreign name, so a clause of it needs this many markers to be foreign. */
+const MIN_EMBEDDED_MARKER_COUNT = 2;
+
+/** A particle after a label or a symbol may be an identifier, as in `NDB DE 350`, and one before a name belongs to it. */
+function isLinkingParticle(token: Token): boolean {
+  const { previous, next } = token;
+  if (previous.shape === 'symbol' || previous === BOUNDARY || hasClass(previous, IDENTIFIER_LABELS))
+    return false;
+  const { form } = next.lexeme;
+  const precedesCommonTerm =
+    (next.shape === 'number' && previous.shape !== 'word') ||
+    ((form === 'contraction' || form === 'acronym') && !hasClass(next, NAME_FOLLOWERS));
+  return precedesCommonTerm && isOneOf(token, LINKING_PARTICLES);
+}
+
+function isForeignMarker(token: Token): boolean {
+  if (token.role !== 'pending') return false;
+  if (token.raw.length <= MAX_PARTICLE_LENGTH) return isLinkingParticle(token);
+  // `LIRE` is also the location code of an Italian airfield.
+  if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
+    return false;
+  return (
+    isForeignWord(token.raw) ||
+    isOneOf(token, FOREIGN_CLOSED_WORDS) ||
+    (token.raw.length >= MIN_INFLECTED_LENGTH && FOREIGN_ENDING_PATTERN.test(token.raw))
+  );
+}
+
+/** Whether a text has a word of a listed language, or so many unlisted words in a row that it may be in another. */
+function hasForeignWords(first: Token): boolean {
+  let unlistedCount = 0;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    const isUnlisted = token.lexeme.form === 'unlisted';
+    if ((isUnlisted || token.classes & WordClass.Foreign) && isForeignMarker(token)) return true;
+    unlistedCount = isUnlisted && token.raw.length > MIN_UNLISTED_LENGTH ? unlistedCount + 1 : 0;
+    if (unlistedCount === MIN_UNLISTED_RUN_LENGTH) return true;
+  }
+  return false;
+}
+
+/** `ERECTED` or `LGTD`. */
+function isEnglishParticiple({ raw, lexeme }: Token): boolean {
+  return raw.length > 3 && raw.endsWith('D') && lexeme.text.endsWith('ed');
+}
+
+/** Most contractions count for neither language, since offices use them in both. */
+function collectEvidence(first: Token, end: Token): LanguageEvidence {
+  const evidence = { markerCount: 0, foreignScore: 0, englishGrammarCount: 0, englishScore: 0 };
+  for (let token = first; token !== end; token = token.next) {
+    if (token.shape !== 'word' || token.role !== 'pending') continue;
+    const { form } = token.lexeme;
+    if (isForeignMarker(token)) {
+      evidence.markerCount++;
+      evidence.foreignScore += MARKER_WEIGHT;
+    } else if (isOneOf(token, FOREIGN_PARTICLES)) {
+      evidence.foreignScore++;
+    } else if (form === 'unlisted' && token.raw.length >= MIN_UNLISTED_LENGTH) {
+      evidence.foreignScore++;
+    } else if (isEnglishParticiple(token)) {
+      evidence.englishGrammarCount++;
+      evidence.englishScore++;
+    } else if (form === 'word' && !isOneOf(token, SHARED_WORDS)) {
+      const isFunctionWord = hasClass(token, WordClass.Function);
+      if (isFunctionWord) evidence.englishGrammarCount++;
+      evidence.englishScore += isFunctionWord ? FUNCTION_WORD_WEIGHT : 1;
+    }
+  }
+  return evidence;
+}
+
+function isForeign({ markerCount, foreignScore, englishScore }: LanguageEvidence): boolean {
+  return markerCount > 0 && foreignScore > englishScore;
+}
+
+function isEnglish({
+  markerCount,
+  englishGrammarCount,
+  foreignScore,
+  englishScore,
+}: LanguageEvidence): boolean {
+  return markerCount === 0 && englishGrammarCount > 0 && englishScore > 2 * foreignScore;
+}
+
+function markClause({ first, end }: Clause): void {
+  for (let token = first; token !== end; token = token.next) markVerbatim(token, 'foreign');
+}
+
+/** Canadian NOTAMs repeat their text in French after `FR:`, and Italian ones give their Italian text first. */
+function startsTranslation({ first }: Clause): boolean {
+  return first.raw === 'TESTO' || (first.raw === 'FR' && first.next.raw === ':');
+}
+
+/** Marks the clauses that a label assigns to another language, and returns whether there are any. */
+function markLabeledTranslation(clauses: readonly Clause[]): boolean {
+  let isTranslation = false;
+  let hasTranslation = false;
+  for (const clause of clauses) {
+    isTranslation = startsTranslation(clause) || (isTranslation && clause.first.raw !== 'ENGLISH');
+    if (isTranslation) markClause(clause);
+    hasTranslation ||= isTranslation;
+  }
+  return hasTranslation;
+}
+
+/** A clause such as `PSN: ...` shows no language, so it has that of the clause before it. */
+function markAllButEnglishClauses(clauses: readonly Clause[]): void {
+  let isInForeignText = true;
+  for (const clause of clauses) {
+    const evidence = collectEvidence(clause.first, clause.end);
+    isInForeignText = isForeign(evidence) || (isInForeignText && !isEnglish(evidence));
+    if (isInForeignText) markClause(clause);
+  }
+}
+
+function markEmbeddedForeignClauses(clauses: readonly Clause[]): void {
+  for (const clause of clauses) {
+    const evidence = collectEvidence(clause.first, clause.end);
+    if (evidence.markerCount >= MIN_EMBEDDED_MARKER_COUNT && isForeign(evidence)) markClause(clause);
+  }
+}
+
+/** Keeps text in another language as written: its words are not English contractions. */
+export function markForeignText(clauses: readonly Clause[]): void {
+  const first = clauses[0]?.first ?? BOUNDARY;
+  if (markLabeledTranslation(clauses) || !hasForeignWords(first)) return;
+  const evidence = collectEvidence(first, BOUNDARY);
+  if (isForeign(evidence) || evidence.englishScore === 0) markAllButEnglishClauses(clauses);
+  else markEmbeddedForeignClauses(clauses);
+}

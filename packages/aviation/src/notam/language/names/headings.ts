@@ -1,0 +1,99 @@
+import { type Clause, findToken } from '../clauses/clauses';
+import { PROCEDURE_LABELS } from '../phrases/faaKeywords';
+import { toTitleCase } from '../lexicon/lexicon';
+import { isUnlisted, markName } from './names';
+import { isAbbreviationInName } from './nameWords';
+import { isBearing } from '../senses/context';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+const MAX_HEADING_LENGTH = 120;
+const MAX_INITIALS_LENGTH = 3;
+
+function markHeadingWord(token: Token): void {
+  if (token.raw === 'S' && token.previous.raw === "'") return markName(token, 's');
+  const isAbbreviation = token.raw.length <= MAX_INITIALS_LENGTH && isAbbreviationInName(token);
+  markName(token, isAbbreviation ? token.raw : undefined);
+}
+
+/** Returns the state that ends a heading such as `SALEM MUNI, SALEM, OR.` at `start`. */
+function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined {
+  let commaCount = 0;
+  for (let token = start; token !== BOUNDARY && token.offset < MAX_HEADING_LENGTH; token = token.next) {
+    if (hasDigits(token) || hasClass(token, WordClass.RunwayLabel | WordClass.Navaid)) return undefined;
+    if (token.raw === ',') commaCount++;
+    if (token.previous.raw === ',' && token.next.raw.startsWith('.') && hasClass(token, WordClass.UsState)) {
+      return commaCount >= minCommaCount ? token : undefined;
+    }
+  }
+  return undefined;
+}
+
+/** Marks the names in the heading of an FAA procedure notice, and returns the token after the heading. */
+export function markProcedureHeading(first: Token): Token | undefined {
+  if (first.next.raw === '..' || first.shape === 'symbol' || first.next.raw === 'SECURITY') return undefined;
+  if (
+    first.lexeme.form === 'contraction' &&
+    !isOneOf(first, PROCEDURE_LABELS) &&
+    !isOneOf(first.next, PROCEDURE_LABELS)
+  )
+    return undefined;
+  const hasLocation =
+    first.raw.length === 3 &&
+    !isOneOf(first, PROCEDURE_LABELS) &&
+    (first.lexeme.form !== 'name' || isOneOf(first.next, PROCEDURE_LABELS));
+  const label =
+    hasLocation && (isUnlisted(first) || isOneOf(first.next, PROCEDURE_LABELS)) ? first.next : first;
+  const hasLabel = isOneOf(label, PROCEDURE_LABELS);
+  const start = hasLabel ? label.next : label;
+  const state = findHeadingEnd(start, hasLabel ? 1 : 2);
+  if (!state) return undefined;
+  if (label !== first) markVerbatim(first, 'identifier');
+  if (hasLabel) start.gap = ': ';
+  else if (label !== first) start.gap = ' – ';
+  for (let token = start; token !== state; token = token.next) {
+    if (token.gap === '\n') token.gap = ' ';
+    if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
+    const isExpanded =
+      isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML ARPT') && token.lexeme.form === 'contraction';
+    if (isExpanded) markName(token, toTitleCase(token.lexeme.text.toUpperCase()));
+    else markHeadingWord(token);
+  }
+  return state.next.next;
+}
+
+/** Returns the keyword of `NV..AIRSPACE RENO, NV..`, which opens an FAA flight restriction. */
+export function findAirspaceHeading(first: Token): Token | undefined {
+  let token = first.next.next.raw === '..' ? first.next : first;
+  while (token.next.raw === '..' && token.raw.length === 2) token = token.next.next;
+  return token.raw === 'AIRSPACE' && token.previous.raw === '..' ? token : undefined;
+}
+
+/** Marks the place name in the heading of an FAA flight restriction. */
+export function markAirspaceHeading(first: Token): void {
+  const keyword = findAirspaceHeading(first);
+  if (!keyword) return;
+  const comma = findToken(keyword, BOUNDARY, ({ raw, offset }) => raw === ',' || offset > MAX_HEADING_LENGTH);
+  if (!comma || !hasClass(comma.next, WordClass.UsState)) return;
+  for (let token = comma.previous; token !== keyword; token = token.previous) {
+    if (token.shape !== 'word' || token.raw === 'OF' || isBearing(token)) break;
+    markHeadingWord(token);
+  }
+}
+
+/** A Canadian NOTAM for a small aerodrome opens with a line of its identifier and name. */
+export function isCanadianAerodromeLine({ first, end }: Pick<Clause, 'first' | 'end'>): boolean {
+  return (
+    first.previous === BOUNDARY &&
+    end.gap === '\n' &&
+    /^C[A-Z]{2}\d$/.test(first.raw) &&
+    end.previous.raw !== '.'
+  );
+}
+
+export function markCanadianAerodromeName(clause: Clause | undefined): void {
+  if (!clause || !isCanadianAerodromeLine(clause)) return;
+  for (let token = clause.first.next; token !== clause.end; token = token.next) {
+    if (token.shape === 'word' && token.lexeme.form !== 'contraction') markHeadingWord(token);
+  }
+}

@@ -1,0 +1,179 @@
+import { isCertainIdentifier } from './identifiers';
+import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
+import {
+  classifyNameWord,
+  isAirportWord,
+  isDivisionSuffix,
+  isInnerParticle,
+  isPlaceNoun,
+  markNameWords,
+} from './nameWords';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { isUnlistedWaypoint } from './waypoints';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** Bounds the look-ahead; a longer list of names continues as another run. */
+const MAX_RUN_WORD_COUNT = 12;
+const SEPARATORS = `- / , '`;
+/** Words that follow or precede the name of a place, and rarely a misspelt word or a waypoint. */
+const PLACE_LABELS = `AD AP AERODROME AIRPORT ARPT AIRFIELD HELIPORT INTL FIR UIR TMA CTR CTA ATZ MATZ MCTR MTMA ACC APP TWR ARTCC
+  VOLCANO DISTRICT PROVINCE MUNICIPALITY VILLAGE REGION HOSPITAL WINDPARK`;
+const STATION_LABELS = 'APPROACH TOWER RADAR RADIO RDO CONTROL INFO INFORMATION ATIS AFIS FIS ATC MOA';
+/** English words that open a name, as in `NEW DELHI` or `SOUTH SUDAN`. */
+const NAME_OPENERS = 'NEW GRAND GREAT LITTLE BAD KING PRINCE CAMP VILLA NOVA ALTO MARIA';
+const NAMES_AFTER_DIRECTION =
+  'AFRICA AMERICA AMERICAN ATLANTIC CAROLINA DAKOTA KOREA MACEDONIA PACIFIC SUDAN';
+
+function isNameWord(token: Token, context: NameContext): boolean {
+  const kind = classifyNameWord(token, context);
+  return kind !== 'code' && kind !== 'english';
+}
+
+function isPendingWord(token: Token): boolean {
+  return token.shape === 'word' && token.role === 'pending' && token.gap !== '\n';
+}
+
+/** `NA` in `ROSTOV-NA-DONU`,  `MAR` in `COSTA DEL MAR` or `D` in `BOURG D'OISANS`. */
+function isEmbeddedWord(token: Token, context: NameContext): boolean {
+  const { raw, previous, next } = token;
+
+  if (raw === 'MAR') return isOneOf(previous, 'DE DEL');
+  const isElided = next.raw === "'" && isOneOf(token, 'D L O');
+
+  const following = next.shape === 'symbol' ? next.next : next;
+  return (isElided || isInnerParticle(token)) && isNameWord(following, context);
+}
+
+/** `MARINA` in `MARINA DI PISA`. */
+function opensNameWithParticle(word: Token, context: NameContext): boolean {
+  return (
+    word.lexeme.form === 'word' &&
+    word.classes === 0 &&
+    isOneOf(word.next, 'DE DI DEL DU') &&
+    isNameWord(word.next.next, context)
+  );
+}
+
+function continuesName(token: Token, context: NameContext): boolean {
+  if (isEmbeddedWord(token, context) || opensNameWithParticle(token, context)) return true;
+  if (isProcedureNumber(token.next) && token.previous.shape === 'word') return token.classes === 0;
+  const kind = classifyNameWord(token, context);
+  if (kind === 'english')
+    return token.previous.shape === 'word' && isPlaceNoun(token) && !isOneOf(token, 'PORT');
+  if (kind === 'code' || isCertainIdentifier(token, context)) return false;
+  // A short word after a comma or a slash is a state or an identifier of its own.
+  const isSeparate = isOneOf(token.previous, ', /') && !isPendingWord(token.next);
+  return kind === 'name' || !isSeparate || token.raw.length > 3;
+}
+
+function findNextWord(last: Token, context: NameContext): Token | undefined {
+  const { next } = last;
+  const isSeparated = isOneOf(next, SEPARATORS) && next.gap !== '\n';
+  if (next.raw === "'" && !(next.isAttached && next.next.isAttached)) return undefined;
+  const candidate = isSeparated ? next.next : next;
+  if (next.raw === "'" && candidate.raw === 'S') return candidate;
+  return isPendingWord(candidate) && continuesName(candidate, context) ? candidate : undefined;
+}
+
+function opensName(word: Token, context: NameContext): boolean {
+  if (word.lexeme.form !== 'word' || word.role !== 'text' || word.next.gap === '\n') return false;
+  if (hasClass(word, WordClass.Direction) || word.raw === 'CENTRAL')
+    return isOneOf(word.next, NAMES_AFTER_DIRECTION);
+  if (word.raw === 'NEW') return isListedName(word.next);
+  return (
+    hasClass(word, WordClass.PlaceNoun) ||
+    isOneOf(word, NAME_OPENERS) ||
+    isAirportWord(word, context) ||
+    opensNameWithParticle(word, context)
+  );
+}
+
+/** Lists the words of the name, or of the list of names, of which `token` is the first that is not English. */
+function listRunWords(token: Token, context: NameContext): Token[] {
+  const words = opensName(token.previous, context) ? [token.previous, token] : [token];
+  let word = findNextWord(token, context);
+  while (word && words.length < MAX_RUN_WORD_COUNT) {
+    words.push(word);
+    word = findNextWord(word, context);
+  }
+  return words;
+}
+
+function isPlaceLabel(token: Token): boolean {
+  return isOneOf(token, PLACE_LABELS) || hasClass(token, WordClass.Navaid);
+}
+
+/** `AICHI` in `AISAI-SHI IN AICHI`. */
+function followsSmallerPlace({ previous }: Token): boolean {
+  return previous.raw === 'IN' && previous.previous.role === 'name';
+}
+
+function precedesLabel({ next }: Token): boolean {
+  const label = hasClass(next, WordClass.Direction) || isOneOf(next, "' MIL") ? next.next : next;
+  const precedesNavaid = next.raw === '(' && hasClass(next.next.next.next, WordClass.Navaid);
+  return isPlaceLabel(label) || isOneOf(label, STATION_LABELS) || precedesNavaid;
+}
+
+/** `NEAR ...`, `3NM W OF ...`, `VOLCANO ...` or a position. */
+function followsPlaceIntroduction(first: Token): boolean {
+  const { previous } = first;
+  const introduction = isOneOf(previous, `' " / , -`) ? previous.previous : previous;
+  const bearing = introduction.raw === 'OF' ? introduction.previous : introduction;
+  return (
+    introduction.role === 'coordinate' ||
+    followsSmallerPlace(first) ||
+    isOneOf(introduction, 'AT NEAR OVER FIR TMA CTR VOLCANO WINDPARK DISTRICT') ||
+    hasClass(bearing, WordClass.Direction)
+  );
+}
+
+function isAlone({ previous, next }: Token, words: readonly Token[]): boolean {
+  return words.length === 1 || !(words.includes(previous) || words.includes(next));
+}
+
+/** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */
+function isDoubtful(word: Token, words: readonly Token[], context: NameContext): boolean {
+  if (classifyNameWord(word, context) === 'doubtful') return true;
+  if (!isUnlistedWaypoint(word)) return false;
+  const isLabeled = isOneOf(word.next, PLACE_LABELS) || isOneOf(word.next, STATION_LABELS);
+  if (isAirportWord(word, context)) return context.isRouteText && !isLabeled && isAlone(word, words);
+  if (context.isRouteText || (isUnlistedWaypoint(word.next) && words.length > 2)) return true;
+  return isAlone(word, words) && !isLabeled && !followsSmallerPlace(word);
+}
+
+function isKnownNamePart(word: Token, context: NameContext): boolean {
+  return word.lexeme.form === 'name' || word.lexeme.form === 'word' || isAirportWord(word, context);
+}
+
+/** Whether anything shows `words` to be a name rather than misspelt or foreign words. */
+function isProvenName(words: readonly Token[], context: NameContext): boolean {
+  const [first] = words;
+  const last = words[words.length - 1];
+  if (!first || !last) return false;
+  if (words.every((word) => classifyNameWord(word, context) === 'particle')) return false;
+  return (
+    words.some((word) => isKnownNamePart(word, context)) ||
+    precedesLabel(last) ||
+    followsPlaceIntroduction(first)
+  );
+}
+
+/** `ABKAR-OSVUP` is a route rather than one name, so each of its words is decided alone. */
+function isIdentifierList(words: readonly Token[]): boolean {
+  return words.every(({ raw, lexeme }) => raw.length <= WAYPOINT_LENGTH && lexeme.form === 'unlisted');
+}
+
+/**
+ * Marks the name that starts at `token`: with initial capitals where that is certainly right, and otherwise as
+ * written. Returns false, and marks nothing, when `token` may as well be an identifier or a misspelt word.
+ */
+export function markNameRun(token: Token, context: NameContext): boolean {
+  if (classifyNameWord(token, context) === 'code') return false;
+  const words = listRunWords(token, context);
+  const isCapitalized =
+    words.some(isDivisionSuffix) ||
+    (isProvenName(words, context) && !words.some((word) => isDoubtful(word, words, context)));
+  if (!isCapitalized && (words.length === 1 || isIdentifierList(words))) return false;
+  markNameWords(words, isCapitalized);
+  return true;
+}

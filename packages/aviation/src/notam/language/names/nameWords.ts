@@ -1,0 +1,135 @@
+import { findAirport } from '../../../airports';
+import { isLocationCode } from './identifiers';
+import { splitWords, toTitleCase } from '../lexicon/lexicon';
+import { isListedName, isUnlisted, markName, type NameContext, WAYPOINT_LENGTH } from './names';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/**
+ * What the spelling of a word says about it within a name. A `doubtful` word may equally be an acronym or an
+ * identifier, and a `code` is certainly one.
+ */
+export type NameWordKind = 'name' | 'particle' | 'doubtful' | 'code' | 'english';
+
+/** Particles that are in lower case inside a name, as in `Puerto de Arinaga`. */
+const NAME_PREPOSITIONS = 'DE DEL DELLA DES DI DU DOS DAS EN ET SUR SOUS AUX UND BEI DER VON NAD POD';
+const AMBIGUOUS_PARTICLES = 'AM IM DA';
+const NAME_PARTICLES = `${NAME_PREPOSITIONS} AL EL LA LE LES ST STE MT MC SAO RIO SUD NORD LAC BIN ABU SRI`;
+/** Japanese and Korean units of administration, as in `SANO-SHI`. */
+const DIVISION_SUFFIXES = 'SHI GUN KU CHO MACHI MURA KEN';
+/** Acronyms that often stand beside the name of an airfield. */
+const SITE_ACRONYMS = 'RAF RNAS AFB AAF NAS MCAS ANG DOD USAF RAAF ARB JRB DND';
+/** English nouns that end a name, beside those of `WordClass.PlaceNoun`. */
+const NAME_NOUNS = `BAR BRIDGE CAMP CANYON CASTLE COMMON DAM ESTATE FALLS FOREST GREEN HALL HEAD HEATH HEIGHTS MARSH MOOR MOSS
+  MOUNTAIN MOUNTAINS PARK PLAIN RIDGE ROAD ROCK SOUND SQUARE STADIUM STREET WOOD WOODS`;
+const GENERIC_AIRPORT_WORDS = `AIR AIRPORT AIRFIELD AIRSTRIP AERODROME ARMY BASE CENTER CENTRE FIELD FORCE GENERAL HELIPORT
+  INTERNATIONAL JOINT MILITARY MUNICIPAL NATIONAL NAVAL NEW REGIONAL RESERVE STATION`;
+
+const MAX_SHORT_WORD_LENGTH = 4;
+const ONSET = '(?:[^AEIOU]|[BCFGKP][LR]|[CGKPSTZ]H|[DT]R|S[KMNPTW])';
+const CODA = '(?:[^AEIOU]|[LNR][^AEIOUHJQVW]|[CST]H|CK|FF|MP|S[KST]|T[STZ])';
+/** One or two syllables with a usual start and end, as `CHAI` or `ADAK` but not `MTBE` or `YWIN`. */
+const SHORT_NAME_PATTERN = new RegExp(`^${ONSET}?(?:[AEIOU]+|Y)(?:[^AEIOU]{1,2}[AEIOUY]+)?${CODA}?$`);
+/** Three consonants start few names, and six in a row are in none. */
+const CONSONANT_CLUSTER_PATTERN =
+  /^(?!S[CHPT][CHLR]|[CKPT]H[LMRW]|MC|DZH)[B-DF-HJ-NP-TV-XZ]{3}|[B-DF-HJ-NP-TV-XZ]{6}/;
+
+/** A contraction drops its vowels; a name keeps them. */
+export function isPronounceable(word: string): boolean {
+  return !CONSONANT_CLUSTER_PATTERN.test(word) && /[AEIOUYÀ-ԯ]/.test(word);
+}
+
+/** `AFB` or the initials `TF`, which keep their capitals within a name. */
+export function isAbbreviationInName(token: Token): boolean {
+  if (!isUnlisted(token) || token.raw.length > MAX_SHORT_WORD_LENGTH || isOneOf(token, NAME_PARTICLES))
+    return false;
+  return isOneOf(token, SITE_ACRONYMS) || !SHORT_NAME_PATTERN.test(token.raw);
+}
+
+export function isDivisionSuffix(token: Token): boolean {
+  return token.previous.raw === '-' && isOneOf(token, DIVISION_SUFFIXES);
+}
+
+function isTightHyphen({ raw, isAttached, next }: Token): boolean {
+  return raw === '-' && isAttached && next.isAttached;
+}
+
+function isLongName(token: Token): boolean {
+  return isListedName(token) || (token.lexeme.form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH);
+}
+
+/** A particle that is spelled like a term, as in `ROSTOV-NA-DONU` or `FREIBURG IM BREISGAU`. */
+export function isInnerParticle(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (raw.length > 3 || raw === 'DCT') return false;
+  if (isTightHyphen(previous)) return isTightHyphen(next);
+  return isOneOf(token, AMBIGUOUS_PARTICLES) && isLongName(previous) && isLongName(next);
+}
+
+export function isPlaceNoun(token: Token): boolean {
+  return hasClass(token, WordClass.PlaceNoun) || isOneOf(token, NAME_NOUNS);
+}
+
+const wordsByAirport = new Map<string, ReadonlySet<string>>();
+
+function listAirportWords(code: string): string[] {
+  const airport = findAirport(code);
+  if (!airport) return [];
+  const text = `${airport.name} ${airport.city ?? ''}`.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  return splitWords(text.toUpperCase().replace(/[^A-Z]/g, ' '));
+}
+
+/** Whether `token` is in the name or the city of the airport for which the notice was issued. */
+export function isAirportWord(token: Token, { locations: [code] }: NameContext): boolean {
+  if (code === undefined || token.raw.length < 3) return false;
+  let words = wordsByAirport.get(code);
+  if (!words) wordsByAirport.set(code, (words = new Set(listAirportWords(code))));
+  return (
+    words.has(token.raw) &&
+    token.raw !== code.slice(1) &&
+    !hasClass(token, WordClass.Function | WordClass.Direction) &&
+    !isOneOf(token, GENERIC_AIRPORT_WORDS)
+  );
+}
+
+/** An address of the aeronautical fixed network, as `EGLLZTZX`. */
+function isNetworkAddress({ raw }: Token): boolean {
+  return raw.length === 8 && /(?:YNY|ZPZ|ZQZ|YAY|YIY|YOY|YFY|ZTZ|ZRZ|ZAZ|ZDZ)[A-Z]$/.test(raw);
+}
+
+function classifyShortWord(token: Token): NameWordKind {
+  const { next } = token;
+  if (next.raw === '-' && isDivisionSuffix(next.next)) return 'name';
+  const isCode = token.lexeme.form === 'glossary' || isAbbreviationInName(token) || isLocationCode(token);
+  return isCode ? 'code' : 'doubtful';
+}
+
+export function classifyNameWord(token: Token, context: NameContext): NameWordKind {
+  const { form } = token.lexeme;
+  if (token.role === 'identifier' || form === 'literal' || form === 'acronym') return 'code';
+  if (isDivisionSuffix(token)) return 'name';
+  if (form !== 'word' && isOneOf(token, NAME_PARTICLES)) return 'particle';
+  if (form === 'contraction') return 'english';
+  if (isListedName(token) || (form !== 'glossary' && isAirportWord(token, context))) return 'name';
+  if (!isUnlisted(token)) return 'english';
+  if (token.raw.length <= MAX_SHORT_WORD_LENGTH) return classifyShortWord(token);
+  return form === 'glossary' || isNetworkAddress(token) || !isPronounceable(token.raw) ? 'code' : 'name';
+}
+
+function getNameText(token: Token, isInner: boolean): string {
+  const isPossessive = token.raw === 'S' && token.previous.raw === "'";
+  const isInnerPreposition =
+    isInner &&
+    (isOneOf(token, NAME_PREPOSITIONS) ||
+      isOneOf(token, AMBIGUOUS_PARTICLES) ||
+      isOneOf(token, 'NA IN ON OF BY THE'));
+  return isPossessive || isInnerPreposition ? token.raw.toLowerCase() : toTitleCase(token.raw);
+}
+
+/** Gives all `words` of a name one treatment: initial capitals, or the capitals of the source. */
+export function markNameWords(words: readonly Token[], isCapitalized: boolean): void {
+  words.forEach((word, index) => {
+    const isInner = index > 0 && index < words.length - 1 && word.previous.raw !== ',';
+    markName(word, isCapitalized ? getNameText(word, isInner) : word.raw);
+  });
+}

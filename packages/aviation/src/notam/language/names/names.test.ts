@@ -1,0 +1,56 @@
+import { interpretNotamBody } from '../index';
+
+const toPlainText = (text: string, locations: string[] = [], qCode?: string) =>
+  interpretNotamBody({ text, locations, qCode }).plainText;
+
+describe('place names', () => {
+  it.each([
+    ['FIREWORKS AT MARINA DI TORRALBA', 'Fireworks at Marina di Torralba'],
+    ['CRANE NEAR KELSWORTH HEATH', 'Crane near Kelsworth Heath'],
+    ["FLYPAST OVER DRUMMOND'S CREEK", "Flypast over Drummond's Creek"],
+    ['MAST (OKA-SHI, TONE-GUN IN NAGANO)', 'Mast (Oka-Shi, Tone-Gun in Nagano)'],
+    ['KITE (NORTH WEXCOMBE HOSPITAL)', 'Kite (North Wexcombe Hospital)'],
+    ['CRANE AT OBERWALD IM TANNENTAL', 'Crane at Oberwald im Tannental'],
+    ['FLT OVER THE GULF OF FINLAND', 'Flight over the Gulf of Finland'],
+    ['FLT OVER SOUTH SUDAN', 'Flight over South Sudan'],
+  ])('gives all words of the name initial capitals in %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['a word that may be an acronym', 'CRANE AT SEK BRISTOL', 'Crane at SEK BRISTOL'],
+    ['a word that may be a waypoint', 'HOLD AT OSVAK-HAMBURG', 'Hold at OSVAK-HAMBURG'],
+    ['a word that may be misspelt', 'APRON LIGTHNG U/S', 'Apron LIGTHNG unserviceable'],
+  ])('keeps a name with %s as written', (_, text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+
+  it('keeps the capitals of an acronym within a name', () => {
+    expect(toPlainText('MAST (RAF WEXCOMBE)')).toBe('Mast (RAF Wexcombe)');
+  });
+
+  it("takes an English word for a name when it is in the name of the notice's airport", () => {
+    expect(toPlainText('CTC CORK TWR', ['EICK'])).toBe('Contact Cork tower');
+  });
+});
+
+describe('identifiers spelled like words', () => {
+  it.each([
+    ['SID TIGER 2B SUSPENDED', 'SID TIGER 2B suspended'],
+    ['HOLD AT OSVAK, MAPLE OR BIRKO', 'Hold at OSVAK, MAPLE or BIRKO'],
+    ['CLIMB DIRECT LEMON THEN HOLD AT LEMON', 'Climb direct LEMON then hold at LEMON'],
+    ['OSVAK LEMON BIRKO', 'OSVAK LEMON BIRKO'],
+    ['PUB VORTAC U/S', 'PUB VORTAC unserviceable'],
+    ['AIRSPACE AFFECTED MAY INCLUDE XYZ, VIS.', 'Airspace affected may include XYZ, VIS.'],
+    ['HOLD (NEAR VOR/DME FLD)', 'Hold (near VOR/DME FLD)'],
+    ['USE DME BOX INSTEAD', 'Use DME BOX instead'],
+    ['VOR MAG 113.2MHZ', 'VOR MAG 113.2 MHz'],
+    ['SEE AD 2 LIME 4-1', 'See AD 2 LIME 4-1'],
+  ])('keeps the identifier in %s', (text, expected) => {
+    expect(toPlainText(text, [], 'QPDXX')).toBe(expected);
+  });
+
+  it('keeps the meaning of a word beside a waypoint', () => {
+    expect(toPlainText('AT OSVAK, CLIMB', [], 'QPDXX')).toBe('At OSVAK, climb');
+  });
+});

@@ -1,0 +1,79 @@
+import { toTitleCase } from '../lexicon/lexicon';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+export interface NameContext {
+  locations: readonly string[];
+  /** Whether the notice is about a route or a procedure, where a five-letter word is likely a waypoint. */
+  isRouteText: boolean;
+  /** English spellings that the notice has already used as identifiers, as `PAY` in `PAY VOR`. */
+  provenIdentifiers?: Set<string>;
+}
+
+export const WAYPOINT_LENGTH = 5;
+const CALENDAR_NAMES = `JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER DECEMBER MONDAY TUESDAY WEDNESDAY
+  THURSDAY FRIDAY SATURDAY SUNDAY`;
+
+export function isUnlisted({ shape, lexeme }: Token): boolean {
+  return shape === 'word' && (lexeme.form === 'unlisted' || lexeme.form === 'glossary');
+}
+
+/** A letter of the spelling alphabet or a month is listed as a name, but names no place. */
+export function isListedName(token: Token): boolean {
+  return (
+    token.lexeme.form === 'name' && !hasClass(token, WordClass.Phonetic) && !isOneOf(token, CALENDAR_NAMES)
+  );
+}
+
+export function isNameLike(token: Token): boolean {
+  return (
+    token.role === 'name' || token.role === 'identifier' || isUnlisted(token) || token.lexeme.form === 'name'
+  );
+}
+
+/** `FOUR` in `COYOTE FOUR DEPARTURE` or `SHARK FOUR RNAV ARR`. */
+export function isProcedureNumber({ classes, next }: Token): boolean {
+  if (!(classes & WordClass.Numeral)) return false;
+  return isOneOf(next.raw === 'RNAV' ? next.next : next, 'DEPARTURE ARRIVAL DEP ARR');
+}
+
+export function markName(token: Token, text = toTitleCase(token.raw)): void {
+  token.role = 'name';
+  token.text = text;
+  token.classes = 0;
+}
+
+/** Whether the word after the parenthesis `opening` abbreviates the words before it, as in `FREE ROUTE AIRSPACE (FRA)`. */
+export function isAcronymOfPrecedingWords({ previous, next }: Token): boolean {
+  let word = previous;
+  for (let index = next.raw.length - 1; index >= 0; index--, word = word.previous) {
+    if (word.raw[0] !== next.raw[index]) return false;
+  }
+  return true;
+}
+
+export function isQuoted({ previous, next }: Token): boolean {
+  return next.isAttached && previous.raw === next.raw && (next.raw === "'" || next.raw === '"');
+}
+
+/** `(ABC)`, or the FAA's `/ABC/`. */
+export function isBracketed({ previous, next }: Token): boolean {
+  return (previous.raw === '(' && next.raw === ')') || (previous.raw === '/' && next.raw === '/');
+}
+
+/** `FYV` in the FAA's `(12.5NM S FYV)`. */
+export function isBearingOrigin({ previous, next, raw }: Token): boolean {
+  return (
+    next.raw === ')' &&
+    raw.length <= 4 &&
+    raw !== 'AD' &&
+    previous.raw.length <= 3 &&
+    previous.previous.raw.endsWith('NM') &&
+    /^[NESW]+$/.test(previous.raw)
+  );
+}
+
+/** The keywords with which the text of an FAA domestic NOTAM starts. */
+export function isFaaKeyword(token: Token): boolean {
+  return isOneOf(token, 'RWY TWY APRON AD OBST NAV COM SVC AIRSPACE');
+}

@@ -1,0 +1,81 @@
+import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** Five-letter words that keep their meaning beside a route or a fix. */
+const ROUTE_VOCABULARY = `ABOUT ABEAM ADDED AFTER ALONG AMEND ANGLE BASED CHART CLIMB CROSS DAILY DELAY ENTER ENTRY EVERY FILED FINAL FIRST
+  FIXES INDEX INNER LEAST LEAVE LEVEL LIMIT LOCAL LOWER MILES MOVED NAMED NIGHT NOTES OCCUR OTHER OUTER PAGES PRIOR RADAR RADIO REACH
+  READS REFER ROUTE SHORT SINCE SPEED START STILL TABLE THEIR THERE TIMES TITLE TRACK TRIAL TURNS UPPER USAGE USING VALID VALUE WHERE
+  WIDTH WRONG`;
+const LIST_SEPARATORS = ', / - AND OR TO';
+const FIX_INTRODUCERS = 'DCT DIRECT WPT WAYPOINT IAF FAF';
+const FIX_LABELS = 'INT DCT FIX WP WPT LOM';
+const PROCEDURE_NOUNS = 'DEPARTURE DEPARTURES ARRIVAL ARRIVALS DEP ARR TRANSITION';
+const PROCEDURE_SUFFIX_PATTERN = /^\d[A-Z]$/;
+const FAA_AIRWAY_PATTERN = /^[VJQT]\d+$/;
+
+function isTrackPoint({ raw, role, shape }: Token): boolean {
+  return shape === 'word' && raw.length === WAYPOINT_LENGTH && (role === 'identifier' || role === 'unknown');
+}
+
+export function isUnlistedWaypoint({ raw, lexeme }: Token): boolean {
+  return raw.length === WAYPOINT_LENGTH && lexeme.form === 'unlisted';
+}
+
+/** Whether a hyphen without spaces joins `token` to a waypoint, as in `LAKAD-TOWER`. */
+export function isJoinedToWaypoint({ previous, next }: Token): boolean {
+  if (previous.raw === '-' && previous.isAttached) return isUnlistedWaypoint(previous.previous);
+  return next.raw === '-' && next.isAttached && isUnlistedWaypoint(next.next);
+}
+
+/** `EAGLE` in `ABKAR, EAGLE AND OSVUP`. A word that goes on as a phrase, as in `ABKAR, EAGLE NEST`, is no item. */
+function isListedWithWaypoint({ previous, next }: Token): boolean {
+  if (isOneOf(next, LIST_SEPARATORS) && isUnlistedWaypoint(next.next)) return true;
+  return isOneOf(previous, LIST_SEPARATORS) && isUnlistedWaypoint(previous.previous) && next.shape !== 'word';
+}
+
+/** `TULIP 1A`, or the FAA's `WHITE DEPARTURES` at the start of a phrase. */
+function namesProcedure({ previous, next }: Token): boolean {
+  if (next.shape === 'code') return PROCEDURE_SUFFIX_PATTERN.test(next.raw);
+
+  return previous.shape === 'symbol' && isOneOf(next, PROCEDURE_NOUNS);
+}
+
+/** `V23 ALGAE, OR` or `TO ALGAE, LA`, where the FAA adds the state to a fix. */
+function isFixWithState({ previous, next }: Token): boolean {
+  if (next.raw !== ',' || !hasClass(next.next, WordClass.UsState)) return false;
+  return previous.raw === 'TO' || FAA_AIRWAY_PATTERN.test(previous.raw);
+}
+
+/** `BOXER` in a track such as `AMAKR BOXER FULMR`, which has no word between its waypoints. */
+function isInTrack({ previous, next }: Token): boolean {
+  if (isUnlistedWaypoint(next)) return isTrackPoint(previous) || isUnlistedWaypoint(next.next);
+  const precedesTrack =
+    isUnlistedWaypoint(next.next) && next.raw.length === WAYPOINT_LENGTH && next.classes === 0;
+  return precedesTrack && isTrackPoint(previous) && isTrackPoint(previous.previous);
+}
+
+function isInRoutePosition(token: Token): boolean {
+  const { previous, next } = token;
+  // A known name without a label, unlike `CAIRO FIR` or `AIP INDIA`, has no other reason to be in a route.
+  if (isListedName(token) && isOneOf(previous, 'TO AT FROM FM VIA OVER'))
+    return next.shape !== 'word' || hasClass(next, WordClass.Function);
+  return isOneOf(previous, FIX_INTRODUCERS) || namesProcedure(token) || isListedWithWaypoint(token);
+}
+
+/** Whether the five-letter word or name `token` is a waypoint, as in `WIDER INT`, `CHAMP ONE ARRIVAL` or `SID TULIP 1A`. */
+export function isWordLikeWaypoint(token: Token, { isRouteText }: NameContext): boolean {
+  const { previous, next, classes } = token;
+  if ((previous.raw === '-' || next.raw === '-') && isJoinedToWaypoint(token))
+    return isRouteText || token.lexeme.form === 'word';
+  if (classes & ~WordClass.PlaceNoun) return next.raw === 'INT' && hasClass(token, WordClass.Phonetic);
+  const isInFixPosition =
+    previous.raw === 'DCT' ||
+    isOneOf(next, FIX_LABELS) ||
+    isFixWithState(token) ||
+    isInTrack(token) ||
+    isProcedureNumber(next) ||
+    (previous.previous.raw === 'INSTEAD' && previous.previous.previous.role === 'identifier') ||
+    (isRouteText && isInRoutePosition(token));
+  return isInFixPosition && !isOneOf(token, ROUTE_VOCABULARY);
+}

@@ -1,0 +1,119 @@
+import { MONTH_NAMES } from '../../../time/format';
+import { renderCodeAsCoordinate, renderNumberAsCoordinate } from './coordinates';
+import { getLexeme, toTitleCase } from '../lexicon/lexicon';
+import { isBearingOrigin } from '../names/names';
+import { UNITS } from '../lexicon/terms';
+import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock } from './times';
+import { isOneOf, type Token } from '../tokens';
+
+let units: Map<string, string> | undefined;
+
+/** Returns the unit that `unit` stands for after `value`, with its leading space. */
+export function formatUnit(unit: string, value: string): string | undefined {
+  units ??= new Map(Object.entries(UNITS));
+  const symbol = units.get(unit);
+  if (symbol) return symbol === '°' || symbol === '%' ? symbol : ` ${symbol}`;
+  const plural = value === '1' || value === '01' ? '' : 's';
+  if (unit === 'MIN' || unit === 'MINS') return ` minute${plural}`;
+  if (unit === 'HR' || unit === 'HRS') return ` hour${plural}`;
+  return unit === 'SEC' ? ` second${plural}` : undefined;
+}
+
+/** `2M` in `SID KLO 2M` or `DESIGNATION 2M, 2N`. */
+function isBesideProcedureName({ previous, next }: Token): boolean {
+  if (previous.role === 'identifier' || isOneOf(previous, 'DESIGNATION DESIGNATOR DESIGNATORS')) return true;
+  const sibling = previous.raw === ',' ? previous.previous : next.next;
+  return (previous.raw === ',' || next.raw === ',') && /^\d[A-LN-Z]$/.test(sibling.raw);
+}
+
+/** `24H` in `PPR 24H` or `48H BEFORE`, as opposed to a stand or a procedure. */
+function isNoticePeriod({ previous, next }: Token): boolean {
+  return isOneOf(previous, 'PPR PN LEAST') || isOneOf(next, 'PPR PN PRIOR BEFORE BFR IN NOTICE');
+}
+
+/** Formats the FAA's navaid, radial and distance: `ABC230024.5`. */
+function formatRadialFix({ raw, previous }: Token): string | undefined {
+  const parts = /^([A-Z]{3})([0-2]\d\d|3[0-5]\d|360)0{0,2}(\d{1,3}(?:\.\d)?)$/.exec(raw);
+  const hasFixLength = raw.length === 9 || raw[9] === '.';
+  const isPlace =
+    isOneOf(previous, 'OF AS TO FM RADIUS') ||
+    (previous.raw === '(' && previous.previous.role === 'coordinate');
+  return parts && hasFixLength && isPlace ? `${parts[1]} radial ${parts[2]}/${parts[3]} NM` : undefined;
+}
+
+function formatPrefixedCode(token: Token): string | undefined {
+  const { raw, previous } = token;
+  if (raw === 'H24') return '24 hours a day';
+  if (raw.length < 6) return undefined;
+  const radial = /^R(\d{3})DEG$/.exec(raw);
+  if (radial) return `${isOneOf(previous, 'RDL RADIAL -') ? '' : 'radial '}${radial[1]}°`;
+  const sunOffset = isOneOf(previous, 'SR SS') && /^(PLUS|MINUS)(\d+)$/.exec(raw);
+  if (sunOffset) return `${sunOffset[1]?.toLowerCase()} ${sunOffset[2]} minutes`;
+  return formatRadialFix(token);
+}
+
+function formatSuffixedNumber(token: Token, value: string, suffix: string): string | undefined {
+  const unit = formatUnit(suffix, value);
+  const isProcedureName = value.length === 1 && suffix === 'M' && isBesideProcedureName(token);
+  if (unit) return isProcedureName ? undefined : value + unit;
+  if (suffix === 'GR') return `${value} g`;
+  if (suffix === 'IN') return `${value} inch`;
+  if (/^(?:ST|ND|RD|TH)$/.test(suffix)) return value + suffix.toLowerCase();
+  if (suffix === 'H' && isNoticePeriod(token)) return value + formatUnit('HR', value);
+  if (suffix === 'DEGE' || suffix === 'DEGW') return `${value}°${suffix.slice(-1)}`;
+  const compound = /^(FT|M)(AGL|AMSL|MSL)$/.exec(suffix);
+  if (compound) return `${value} ${compound[1]?.toLowerCase()} ${getLexeme(compound[2] ?? '').text}`;
+  const { form, text } = getLexeme(suffix);
+  const isWord = form === 'contraction' || form === 'acronym' || (form === 'word' && suffix.length > 3);
+  return isWord && suffix.length > 2 && suffix !== 'EST' ? `${value} ${text}` : undefined;
+}
+
+function formatCode(token: Token): string | undefined {
+  const { raw } = token;
+  if (raw.charCodeAt(0) > 57) return formatPrefixedCode(token);
+  const suffixed = /^([\d.]+)([A-Z]+)$/.exec(raw);
+  if (suffixed) {
+    const [, value = '', suffix = ''] = suffixed;
+    return formatSuffixedNumber(token, value.startsWith('.') ? `0${value}` : value, suffix);
+  }
+  const date = /^(\d\d?)([A-Z]{3})(\d\d|\d{4})$/.exec(raw);
+  if (date && MONTH_NAMES.some((name) => name.slice(0, 3).toUpperCase() === date[2])) {
+    return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
+  }
+  const size = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/.exec(raw);
+  return size
+    ? `${size[1]}${size[2] ? formatUnit(size[2], '') : ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`
+    : undefined;
+}
+
+/** Adds the zero that `(.5NM` leaves out; the tokenizer takes that point for punctuation. */
+function addLeadingZero({ previous, isAttached }: Token): void {
+  if (previous.raw === '.' && isAttached && previous.previous.raw === '(') previous.text = '0.';
+}
+
+/** `240DEG 900M`. */
+function separateBearing({ raw, next }: Token): void {
+  if (next.shape === 'code' && next.gap === ' ' && raw.endsWith('DEG') && next.raw.endsWith('M'))
+    next.gap = ', ';
+}
+
+export function renderCode(token: Token): void {
+  if (renderCodeAsCoordinate(token)) return;
+  const time = formatZonedClock(token);
+  token.text = time ?? formatCode(token) ?? token.raw;
+  if (time) token.role = 'time';
+  else token.role = token.text === token.raw ? 'identifier' : 'text';
+  if (isBearingOrigin(token)) token.gap = ' of ';
+  addLeadingZero(token);
+  separateBearing(token);
+}
+
+export function renderNumber(token: Token): void {
+  if (renderNumberAsCoordinate(token)) return;
+  const { raw } = token;
+  let time: string | undefined;
+  if (raw.length === 4) time = formatTimeOfDay(token);
+  else if (raw.length === 10 || raw.length === 12) time = formatDateTimeGroup(token);
+  token.role = time ? 'time' : 'text';
+  token.text = time ?? (raw[0] === '.' ? `0${raw}` : raw);
+}

@@ -1,0 +1,156 @@
+import { formatUtcDateTime } from '../../../time/format';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+const DATE_TIME_PATTERN = /^(?:20)?([1-4]\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])([01]\d|2[0-3])([0-5]\d)$/;
+const CLOCK_PATTERN = /^(?:(?:[01]\d|2[0-3])[0-5]\d|2400)$/;
+/** Minutes that schedules use, and that heights and serial numbers seldom have. */
+const SCHEDULE_MINUTES_PATTERN = /(?:[0-5][05]|[25]9|01)$/;
+const ROUND_PATTERN = /[05]0$/;
+const YEAR_PATTERN = /^20[1-3]\d$/;
+const ZONED_CLOCK_PATTERN = /^(\d{4})(UTC|Z|L|LT|LMT|HRS?)$/;
+const ZONE_INITIALS = 'UZLH';
+const TIME_ZONES = 'UTC Z LT LMT LOCAL LCL';
+const RANGE_SEPARATORS = '- / TO UNTIL TIL TILL AND';
+const TIME_LABELS = `HR HRS HOURS TIME TIMES AVBL OPS OPERATION SER SERVICE DURING DRG EXC EXCEPT ACT ACTIVE HOLIDAY
+  HOLIDAYS SLOT PERIOD WEEKDAYS WEEKENDS`;
+const NUMBER_LABELS =
+  'TEL PHONE FAX NR NUMBER RVR VIS SQUAWK SQUAWKS CODE CODES ALT ALTITUDE HGT HEIGHT ELEV';
+const LENGTH_UNITS = 'FT M KM NM KG KHZ MHZ AGL AMSL MSL FEET METERS METRES';
+
+function formatClock(digits: string): string {
+  return `${digits.slice(0, 2)}:${digits.slice(2)}`;
+}
+
+function isCalendarWord(token: Token): boolean {
+  return hasClass(token, WordClass.Weekday | WordClass.Month);
+}
+
+export function formatDateTimeGroup(token: Token): string | undefined {
+  const { previous, next } = token;
+  const isTimeContext =
+    isOneOf(previous, 'AT BY UNTIL TIL TILL FM FROM TO EFFECTIVE WEF EFF') ||
+    isOneOf(next, TIME_ZONES) ||
+    isOneOf(next, 'UNTIL TIL TO') ||
+    previous.previous.role === 'time' ||
+    (isOneOf(next, '- /') && DATE_TIME_PATTERN.test(next.next.raw)) ||
+    token.raw.length === 12;
+  const parts = isTimeContext && DATE_TIME_PATTERN.exec(token.raw);
+  if (!parts) return undefined;
+  const [year = 0, month = 0, day, hour, minute] = parts.slice(1).map(Number);
+  const time = new Date(Date.UTC(2000 + year, month - 1, day, hour, minute));
+  if (time.getUTCDate() !== day) return undefined;
+  const text = formatUtcDateTime(time);
+  return isOneOf(next, TIME_ZONES) ? text.slice(0, -1) : text;
+}
+
+/** Formats `0600Z`, `0600L` or `0600HR`. */
+export function formatZonedClock({ raw, previous, next }: Token): string | undefined {
+  if (!ZONE_INITIALS.includes(raw[4] ?? ' ')) return undefined;
+  const [, digits = '', zone] = ZONED_CLOCK_PATTERN.exec(raw) ?? [];
+  if (!CLOCK_PATTERN.test(digits)) return undefined;
+  const clock = formatClock(digits);
+  if (zone === 'Z') return `${clock}Z`;
+  if (zone === 'UTC' || zone === 'LMT') return `${clock} ${zone}`;
+  if (zone === 'LT') return `${clock} local time`;
+  // `1500L` may be litres, and `1500HR` a duration.
+  const isInRange =
+    previous.previous.role === 'time' ||
+    (isOneOf(next, RANGE_SEPARATORS) && ZONED_CLOCK_PATTERN.test(next.next.raw));
+  if (!isInRange && digits[0] !== '0') return undefined;
+  return zone === 'L' ? `${clock} local time` : `${clock} hours`;
+}
+
+/** A day in a list of dates, as opposed to a group of a telephone number. */
+function isDayOfMonth({ raw, role, previous }: Token): boolean {
+  if (role !== 'text' || !/^(?:0?[1-9]|[12]\d|3[01])$/.test(raw)) return false;
+  if (hasClass(previous, WordClass.Month) || isOneOf(previous, 'EXC EXCEPT')) return true;
+  const isInList =
+    previous.shape === 'number'
+      ? previous.raw.length === 2 || previous.role === 'time'
+      : previous.shape !== 'word';
+  return isInList && previous.raw !== '+' && previous.previous.raw !== 'TEL';
+}
+
+/** In `OBS AT MAY 12 2030` and `VALID MAY 12 1230 - MAY 12 2030`, 2030 is not a year. */
+function isInReportPeriod({ previous }: Token): boolean {
+  return isOneOf(previous, 'AT VALID') || (previous.raw === '-' && previous.previous.role === 'time');
+}
+
+/** Whether the range from `start` to `end` is labelled or written as something other than a period. */
+function isOtherRange(start: Token, end: Token, lead: Token): boolean {
+  const isPartOfSerialNumber =
+    (isOneOf(end.next, '- /') &&
+      end.next.isAttached &&
+      end.next.next.isAttached &&
+      start.next.raw === end.next.raw) ||
+    (start.isAttached && isOneOf(start.previous, '+ - /') && start.previous.isAttached);
+  return isPartOfSerialNumber || isOneOf(lead, NUMBER_LABELS) || isOneOf(end.next, LENGTH_UNITS);
+}
+
+function isPeriod(start: Token, end: Token): boolean {
+  const { previous, next } = start;
+  const lead = isOneOf(previous, ': , ( AND FM FROM') ? previous.previous : previous;
+  if (isOtherRange(start, end, lead)) return false;
+  if (end.shape !== 'number' || isOneOf(end.next, TIME_ZONES) || hasClass(end.next, WordClass.Weekday))
+    return true;
+  if (lead.role === 'time' || hasClass(lead, WordClass.Weekday)) return true;
+  if (YEAR_PATTERN.test(start.raw) && YEAR_PATTERN.test(end.raw)) return false;
+  if (isCalendarWord(lead) || hasClass(lead, WordClass.Closed) || isOneOf(lead, TIME_LABELS)) return true;
+  if (next.shape === 'symbol' && (isDayOfMonth(lead) || isOneOf(lead, 'BTN BETWEEN'))) return true;
+  if (next.raw === '-' && start.raw[0] === '0' && !hasDigits(previous)) return true;
+  if (
+    next.raw === '/' ||
+    !SCHEDULE_MINUTES_PATTERN.test(start.raw) ||
+    !SCHEDULE_MINUTES_PATTERN.test(end.raw)
+  )
+    return false;
+  // Heights and distances ascend in round figures, without a leading zero.
+  const isRoundAscent = start.raw < end.raw && ROUND_PATTERN.test(start.raw) && ROUND_PATTERN.test(end.raw);
+  const followsAreaName =
+    previous.shape === 'code' && previous.role === 'identifier' && end.next.shape !== 'symbol';
+  return (
+    start.raw[0] === '0' || end.raw[0] === '0' || (next.raw === '-' && (!isRoundAscent || followsAreaName))
+  );
+}
+
+/** Returns the other end of the range that `token` opens. */
+function findRangeEnd({ next }: Token): Token | undefined {
+  if (!isOneOf(next, RANGE_SEPARATORS)) return undefined;
+  const end = next.next;
+  const digits = end.shape === 'code' ? ZONED_CLOCK_PATTERN.exec(end.raw)?.[1] : end.raw;
+  return end.raw === 'SS' || CLOCK_PATTERN.test(digits ?? '') ? end : undefined;
+}
+
+function endsPeriod({ raw, previous }: Token): boolean {
+  const start = previous.previous;
+  if (start.raw === 'SR') return previous.raw === '-';
+  if (start.role !== 'time' || !isOneOf(previous, RANGE_SEPARATORS)) return false;
+  return previous.shape === 'symbol' || SCHEDULE_MINUTES_PATTERN.test(raw);
+}
+
+/** Four digits are a time only with evidence: they may be a year, a height or a serial number. */
+function isClock(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (!CLOCK_PATTERN.test(raw) || isOneOf(next, LENGTH_UNITS)) return false;
+  if (endsPeriod(token)) return true;
+  const isYear = YEAR_PATTERN.test(raw);
+  const followsCalendarDate =
+    hasClass(previous, WordClass.Month) ||
+    (previous.raw === ',' && previous.previous.raw.length <= 2) ||
+    (isOneOf(previous, '/ -') && hasDigits(previous.previous));
+  const rangeEnd = findRangeEnd(token);
+  if (followsCalendarDate && isYear && !(rangeEnd && next.isAttached)) return false;
+  if (hasClass(previous, WordClass.Weekday)) return true;
+  if (hasClass(next, WordClass.Weekday) && !isYear && !hasClass(previous, WordClass.Month)) return true;
+  if (rangeEnd) return isPeriod(token, rangeEnd);
+  if (isOneOf(next, TIME_ZONES)) return true;
+  if (raw[0] === '0' && isOneOf(previous, 'AT BEFORE BFR AFTER UNTIL TIL TILL')) return true;
+  const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
+  return followsDate && (!isYear || isInReportPeriod(previous.previous));
+}
+
+/** Formats the four digits of `token` if they are a time of day. */
+export function formatTimeOfDay(token: Token): string | undefined {
+  return isClock(token) ? formatClock(token.raw) : undefined;
+}

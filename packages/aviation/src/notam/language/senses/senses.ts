@@ -1,2 +1,0 @@
-export { isBearing, isExceptionNotice } from './context';
-export type { SenseRule } from './senseRules';

@@ -1,0 +1,49 @@
+import { summarizeActivity } from './activitySummary';
+import { summarizeAdvisory } from './advisorySummary';
+import { summarizeArea, summarizeCodedArea } from './areaSummary';
+import { summarizeClosedAirspace, summarizeOverflight } from './closedAirspace';
+import { summarizeControlledAirspace } from './controlledAirspace';
+import { describeExemption, EXEMPTION_SUFFIX, findFact } from './facts';
+import { summarizeAreaOutage, summarizeFlightRestriction } from './faaAirspace';
+import { describeVerticalRange } from './location';
+import { type AirspaceNotice, readAirspaceNotice } from './notice';
+import { summarizeVolcano } from './volcanoSummary';
+import { summarizeStatement } from '../statementSummary';
+import type { SummarySource } from '../types';
+
+/** A line that already names an exemption or ends with a remark. */
+const QUALIFIED_PATTERN = /except|unless|not affected|\)$/;
+
+function composeSummary(notice: AirspaceNotice): string | undefined {
+  return (
+    summarizeControlledAirspace(notice) ??
+    summarizeArea(notice) ??
+    summarizeVolcano(notice) ??
+    summarizeAdvisory(notice) ??
+    summarizeActivity(notice) ??
+    summarizeAreaOutage(notice) ??
+    summarizeCodedArea(notice)
+  );
+}
+
+/** Returns the first statement, with the exemptions from a ban that later statements make. */
+function summarizeByStatement(source: SummarySource, { facts, end }: AirspaceNotice): string {
+  const summary = summarizeStatement(source);
+  const hidesExemption =
+    findFact(facts, 'condition', end)?.label === 'ban' && !QUALIFIED_PATTERN.test(summary);
+  return hidesExemption ? summary + describeExemption(facts) : summary;
+}
+
+/** Composes the summary from the parts that the text names, and falls back to its first statement. */
+export function summarizeAirspace(source: SummarySource): string {
+  const restriction = summarizeFlightRestriction(source.first);
+  if (restriction) return restriction;
+  const notice = readAirspaceNotice(source);
+  const closure = summarizeClosedAirspace(notice) ?? summarizeOverflight(notice);
+  if (closure) return closure;
+  const summary = composeSummary(notice);
+  if (!summary) return summarizeByStatement(source, notice);
+  if (notice.isForeign) return `${summary.replace(EXEMPTION_SUFFIX, '')} (text not in English)`;
+  // The FAA gives heights in the text, where other offices use items F and G.
+  return notice.start.raw === 'AIRSPACE' ? summary + describeVerticalRange(notice.start) : summary;
+}

@@ -1,0 +1,34 @@
+import type { Token } from '../../tokens';
+import { summarizeChartCorrection, summarizeCorrection } from './correctionSummary';
+import { findLooseHeadingEnd, summarizeFaaProcedure } from './faaProcedureSummary';
+import { summarizeFaaRoute } from './faaRouteSummary';
+import { summarizeProcedure } from './procedureSummary';
+import { summarizeRoute } from './routeSummary';
+import { summarizeTrigger } from './triggerSummary';
+import type { SummarySource } from '../types';
+
+function isTrigger({ raw, next }: Token): boolean {
+  return raw === 'TRIGGER' || (raw === 'NOTAM' && next.raw === 'TRIGGER');
+}
+
+/** `ROUTE ZNY`, `ZNY ROUTE ZNY` or `NY..ROUTE ZNY`. */
+function mayBeFaaRoute({ raw, next }: Token): boolean {
+  return raw === 'ROUTE' || next.raw === 'ROUTE' || next.raw === '..' || next.next.raw === '..';
+}
+
+/** Summarises a notice that changes a procedure, a route or a publication; undefined for any other. */
+export function summarizeAmendment(source: SummarySource): string | undefined {
+  const { first, category, qCode } = source;
+  if (isTrigger(first)) return summarizeTrigger(source);
+  if (category === 'obstacle') return undefined;
+  if (first.raw === 'CHART' && first.next.raw === 'CORRECT') return summarizeChartCorrection(first);
+  const procedureStart =
+    source.procedureStart ?? (category === 'procedure' ? findLooseHeadingEnd(first) : undefined);
+  const faaSummary = procedureStart
+    ? summarizeFaaProcedure(procedureStart)
+    : mayBeFaaRoute(first) && summarizeFaaRoute(first);
+  if (faaSummary) return faaSummary;
+  if (category === 'procedure') return summarizeProcedure(source) ?? summarizeCorrection(source);
+  const isRoute = qCode?.startsWith('QAR') || qCode?.startsWith('QAN');
+  return (isRoute ? summarizeRoute(source) : undefined) ?? summarizeCorrection(source);
+}

@@ -1,0 +1,33 @@
+import { interpretNotamBody } from '../../index';
+
+const summarize = (text: string): string =>
+  interpretNotamBody({ text, qCode: 'QMXLC', locations: ['EDDX'] }).summary;
+
+describe('closure summary', () => {
+  it.each([
+    ['RWY 07/25 CLSD DUE WIP EXC HEL', 'Runway 07/25 closed except helicopters'],
+    ['TWY K BTN L AND M CLSD\nRMK: EXC SAR', 'Taxiway K partly closed (with exceptions)'],
+    ['RWY 07/25 CLSD EXC XNG DLY 0100-0500', 'Runway 07/25 closed except crossing'],
+    ['RWY 07/25 CLSD, AVBL FOR TOWING', 'Runway 07/25 closed but available for towing'],
+    ['AD CLSD TO NIGHT FLIGHTS', 'Aerodrome closed to night flights'],
+    ['TWY K CLSD FROM 3 MAY TO 9 MAY', 'Taxiway K closed from 3 May to 9 May'],
+    ['TWY K CLSD TO THE FLW ACFT: B747', 'Taxiway K closed to some traffic'],
+    ['TWY K, TWY L WEST OF TWY M CLSD TO JETS', 'Taxiway K closed and taxiway L partly closed to jets'],
+    ['RWY 07 CLSD LDG, RWY 25 CLSD TKOF', 'Runway 07 closed for landing; runway 25 closed for take-off'],
+    ['TWY K AND APRON 2 CLSD', 'Taxiway K and apron 2 closed'],
+    ['TWY K CLSD.\nSTAND 4 CLSD.', 'Taxiway K closed; other closures'],
+    ['TWY K CLSD.\nILS RWY 07 U/S.', 'Taxiway K closed; other restrictions'],
+    ['FIRST 300M OF RWY 07 CLSD.\nTHR RWY 07 DISPLACED.', 'Runway 07 partly closed; threshold displaced'],
+    ['K, L VE M TAKSIYOLLARI KAPALIDIR', 'Taxiways K, L and M closed'],
+    ['PISTE NON REVETUE 07/25 FERMEE', 'Unpaved runway 07/25 closed'],
+    ['PISTE 07/25 FERMEE AUX PLANEURS', 'Runway 07/25 closed, possibly with limits (text not in English)'],
+  ])('summarizes %s', (text, expected) => {
+    expect(summarize(text)).toBe(expected);
+  });
+
+  it('only names an exception that is too long for one line', () => {
+    expect(summarize(`AD CLSD EXC ${'STATE FLIGHTS, '.repeat(12)}SAR`)).toBe(
+      'Aerodrome closed (with exceptions)',
+    );
+  });
+});

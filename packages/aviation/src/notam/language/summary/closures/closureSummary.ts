@@ -1,0 +1,113 @@
+import { type Clause, containsWord } from '../../clauses/clauses';
+import type { StatedClosure } from '../../closures/closures';
+import { describeCondition } from './closureCondition';
+import { findLead } from '../lead';
+import { describeOtherStatements } from '../otherStatements';
+
+/** Closures that one phrase of the summary describes. */
+interface ClosureGroup {
+  closure: StatedClosure;
+  designators: Set<string>;
+}
+
+const FACILITY_ORDER = ['aerodrome', 'runway', 'taxiway'] as const;
+const MAX_LISTED_DESIGNATORS = 5;
+const MAX_CLOSURE_GROUPS = 3;
+const MAX_LENGTH = 155;
+/** The lengths that a condition may take, tried in this order until the summary fits. */
+const CONDITION_LENGTHS = [MAX_LENGTH, 60, 0];
+const EXCEPTION_SUFFIX = ' (with exceptions)';
+
+function isRange(designator: string): boolean {
+  return /\d-[A-Z]*\d/.test(designator);
+}
+
+function listDesignators(designators: readonly string[]): string {
+  // "And 1 more" would be longer than the designator that it hides.
+  if (designators.length > MAX_LISTED_DESIGNATORS + 1) {
+    const hidden = designators.slice(MAX_LISTED_DESIGNATORS);
+    const rest = hidden.some(isRange) ? 'others' : `${hidden.length} more`;
+    return `${designators.slice(0, MAX_LISTED_DESIGNATORS).join(', ')} and ${rest}`;
+  }
+  const last = designators[designators.length - 1] ?? '';
+  return designators.length > 1 ? `${designators.slice(0, -1).join(', ')} and ${last}` : last;
+}
+
+function groupClosures(closures: readonly StatedClosure[]): ClosureGroup[] {
+  const groups = new Map<string, ClosureGroup>();
+  for (const facility of FACILITY_ORDER) {
+    for (const closure of closures) {
+      if (closure.facility !== facility) continue;
+      const key = `${facility} ${closure.extent} ${closure.condition?.offset} ${closure.isUnpaved}`;
+      const group = groups.get(key) ?? { closure, designators: new Set() };
+      if (closure.designator) group.designators.add(closure.designator);
+      groups.set(key, group);
+    }
+  }
+  return [...groups.values()];
+}
+
+function describeSubject({ closure: { facility, isAll, isUnpaved }, designators }: ClosureGroup): string {
+  if (designators.size === 0) return isAll ? `all ${facility}s` : facility;
+  const names = [...designators];
+  return `${isUnpaved ? 'unpaved ' : ''}${facility}${names.length > 1 || names.some(isRange) ? 's' : ''} ${listDesignators(names)}`;
+}
+
+function describeState({ extent, predicate, condition, hasLaterException }: StatedClosure): string {
+  if (extent === 'partial') return 'partly closed';
+  const state = predicate?.raw === 'NOT' ? 'not available' : 'closed';
+  // Text in another language may limit the closure in words that are not understood.
+  return extent === 'conditional' && !condition && !hasLaterException
+    ? `${state}, possibly with limits (text not in English)`
+    : state;
+}
+
+/** A condition whose words take more than `maxConditionLength` is only named by its kind. */
+function describeGroups(groups: readonly ClosureGroup[], maxConditionLength: number): string {
+  const conditions = groups.map(
+    ({ closure: { condition } }) => condition && describeCondition(condition, maxConditionLength),
+  );
+  // The facilities of one clause share its condition, which is then stated once.
+  const isShared = conditions.every((condition) => condition?.text && condition.text === conditions[0]?.text);
+  const phrases = groups.map((group, index) => {
+    const condition = isShared && index < groups.length - 1 ? undefined : conditions[index]?.text;
+    return [describeSubject(group), describeState(group.closure), condition].filter(Boolean).join(' ');
+  });
+  const text = [...new Set(phrases)].join(isShared ? ' and ' : '; ');
+  const hidesException =
+    conditions.some((condition) => condition?.hidesException) ||
+    (groups.some(({ closure }) => closure.hasLaterException) && !text.includes(' except '));
+  return hidesException ? text + EXCEPTION_SUFFIX : text;
+}
+
+/** Whether a composed phrase would omit a subject of the closure, or could not name it. */
+function needsOwnWords({ facility, designator, isAll, hasOtherSubject }: StatedClosure): boolean {
+  return hasOtherSubject || (!designator && !isAll && facility !== 'aerodrome');
+}
+
+/** Returns the words of the one clause that states all `closures`, when they can stand alone. */
+function quoteClosures(closures: readonly StatedClosure[]): string | undefined {
+  const [closure] = closures;
+  if (!closure?.predicate || closures.some(({ clause }) => clause !== closure.clause)) return undefined;
+  const lead = findLead([closure.clause]);
+  if (!lead || lead.length > MAX_LENGTH || !/closed|not available/.test(lead)) return undefined;
+  const hidesException =
+    closure.hasLaterException || containsWord(closure.predicate, 'EXC EXCEPT', closure.clause.end);
+  return hidesException && !lead.includes('except') ? lead + EXCEPTION_SUFFIX : lead;
+}
+
+export function summarizeClosures(closures: readonly StatedClosure[], clauses: readonly Clause[]): string {
+  const quotation = closures.some(needsOwnWords) ? quoteClosures(closures) : undefined;
+  if (quotation) return quotation + describeOtherStatements(closures, clauses, false);
+  const groups = groupClosures(closures);
+  const shownGroups = groups.slice(0, MAX_CLOSURE_GROUPS);
+  const hidesClosure =
+    groups.length > shownGroups.length || closures.some(({ hasOtherSubject }) => hasOtherSubject);
+  const suffix = describeOtherStatements(closures, clauses, hidesClosure);
+  let text = '';
+  for (const maxConditionLength of CONDITION_LENGTHS) {
+    text = describeGroups(shownGroups, maxConditionLength) + suffix;
+    if (text.length <= MAX_LENGTH) break;
+  }
+  return text;
+}

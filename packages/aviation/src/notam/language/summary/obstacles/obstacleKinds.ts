@@ -1,0 +1,124 @@
+import { isLocator } from '../../closures/mentions';
+import { hasClass, isOneOf, type Token } from '../../tokens';
+import { WordClass } from '../../lexicon/wordClasses';
+
+export interface ObstacleKind {
+  /** In English and in lower case, such as "mobile crane". */
+  name: string;
+  isPlural: boolean;
+  /** The last token of the name. */
+  noun: Token;
+}
+
+/** English nouns, which the summary gives as written. */
+const NOUNS = `CRANE CRANES MAST MASTS POLE POLES TOWER TOWERS TURBINE TURBINES WINDMILL WINDMILLS ANTENNA ANTENNAS BUILDING
+  BUILDINGS RIG RIGS CHIMNEY CHIMNEYS STACK STACKS PYLON PYLONS CABLEWAY CABLEWAYS PLATFORM PLATFORMS TREE TREES SILO SILOS
+  BALLOON BALLOONS BRIDGE HANGAR FENCE VEGETATION MOUNTAIN CONTAINER CONTAINERS MACHINERY EQUIPMENT EXCAVATOR EXCAVATORS
+  SHIP SHIPS VESSEL VESSELS ZIPLINE SLACKLINE HIGHLINE KITE TANK TANKS TRAILER CATENARY TERRAIN FLOODLIGHT FLOODLIGHTS
+  DIGGER DIGGERS BARGE CARAVAN VEHICLE VEHICLES PLANTS WALL MONUMENT FLAGPOLE MAYPOLE QUARRY STRUCTURE ANEMOMETER ANEMOMETERS MACHINE MACHINES`;
+/** Contractions, compounds and the nouns of other languages. */
+const TRANSLATIONS: Readonly<Record<string, string>> = {
+  antenna: 'ANT ANTENNE ANTENA ANTEN',
+  antennas: 'ANTENNAE ANTENNES',
+  'drilling rig': 'FOREUSE',
+  fence: 'CLOTURE',
+  'aerial platform': 'NACELLE',
+  building: 'BLDG',
+  buildings: 'BLDGS',
+  chimney: 'CHEMINEE KOMIN',
+  crane: 'GRUE GRUA GRU VINC DZWIG ZURAW ZERJAV DVIGALO DIZALICA GUINDASTE KRAN',
+  cranes: 'GRUES GRUAS DZWIGI DZWIGOW ZURAWIE',
+  equipment: 'EQPT',
+  mast: 'MAT MASZT',
+  'power line': 'POWERLINE',
+  pylon: 'PYLONE',
+  pylons: 'PYLONES',
+  tree: 'ARBRE',
+  trees: 'ARBRES ARBOLES',
+  tower: 'CELLTOWER TORRE',
+  'wind farm': 'WINDFARM WINDPARK VINDPARK EOLIEN',
+  'wind turbine': 'WINDTURBINE EOLIENNE PROPELLER TURBINA',
+  'wind turbines': 'WINDTURBINES EOLIENNES PROPELLERS',
+};
+/** Nouns that are obstacles only after one of the given words. */
+const COMPOUND_HEADS: ReadonlyMap<string, string> = new Map([
+  ['FARM', 'WIND TURBINE'],
+  ['PARK', 'WIND'],
+  ['LINE', 'POWER TRANSMISSION'],
+  ['LINES', 'POWER TRANSMISSION'],
+  ['STATION', 'MEASUREMENT MEASURING POWER'],
+  ['STATIONS', 'MEASUREMENT MEASURING POWER'],
+  ['PROPELLER', 'AEOLIC'],
+  ['PROPELLERS', 'AEOLIC'],
+  ['PUMP', 'CONCRETE'],
+  ['ROD', 'LIGHTNING'],
+  ['WHEEL', 'FERRIS'],
+  ['CROSSING', 'CABLE'],
+  ['CAR', 'CABLE'],
+  ['PLANT', 'ASPHALT BATCH CONCRETE'],
+  ['RIDE', 'FUNFAIR'],
+]);
+const MODIFIERS = `MOBILE TOWER CRAWLER FIXED TELESCOPIC WIND TURBINE ANEMOMETRIC MEASURING MEASUREMENT METEOROLOGICAL RADIO LINK
+  SMOKE POWER TRANSMISSION LINE PILING DRILLING OIL MOORED TETHERED CAPTIVE LATTICE WATER ANTENNA CONTROL LIGHTING CONCRETE
+  LIGHTNING FERRIS CABLE ASPHALT BATCH FUNFAIR LIFTING DRILL`;
+/** These often only say where a crane works. */
+const SITE_NOUNS =
+  'BUILDING BUILDINGS BLDG BRIDGE HANGAR EQUIPMENT EQPT MACHINERY TOWER FARM PLATFORM MOUNTAIN STRUCTURE MACHINE PLANT';
+const MAX_MODIFIER_COUNT = 3;
+const COUNT_WORDS = 'TWO THREE FOUR FIVE SIX MULTIPLE SEVERAL';
+
+const splitList = (words: string): string[] => words.split(/\s+/);
+const NAMES: ReadonlyMap<string, string> = new Map([
+  ...[...splitList(NOUNS), ...COMPOUND_HEADS.keys()].map((noun) => [noun, noun.toLowerCase()] as const),
+  ...Object.entries(TRANSLATIONS).flatMap(([name, words]) =>
+    splitList(words).map((word) => [word, name] as const),
+  ),
+]);
+
+function isObstacleNoun(token: Token): boolean {
+  if (token.shape !== 'word' || !NAMES.has(token.raw)) return false;
+  const leadingWords = COMPOUND_HEADS.get(token.raw);
+  if (leadingWords) return isOneOf(token.previous, leadingWords);
+  // `TOWER HILL` and `NEW BRIDGE ROAD` are places.
+  return !hasClass(token.next, WordClass.PlaceNoun) && !isOneOf(token.next, 'ROAD STREET LANE');
+}
+
+/** Whether `noun` only locates the obstacle, as in `NEAR THE TERMINAL BLDG`. */
+function isLandmark(noun: Token): boolean {
+  let token = noun.previous;
+  for (let count = 0; count < MAX_MODIFIER_COUNT && token.shape === 'word'; count++, token = token.previous) {
+    if (isLocator(token) || isOneOf(token, 'ALONG BESIDE NEARBY')) return true;
+    if (token.next.lineBreakCount > 0) break;
+  }
+  return false;
+}
+
+/** Reads the name that starts at `first`; `TOWER CRANE` and `WIND TURBINE FARM` end at their last noun. */
+function readKind(first: Token): ObstacleKind {
+  let noun = first;
+  while (isOneOf(noun, MODIFIERS) && isObstacleNoun(noun.next) && noun.next.gap !== '\n') noun = noun.next;
+  let name = NAMES.get(noun.raw) ?? '';
+  const isPlural = name.endsWith('s');
+  if (noun.next.raw === 'MOBILE' && noun.raw === 'GRUE') name = `mobile ${name}`;
+  let modifier = noun.previous;
+  for (let count = 0; count < MAX_MODIFIER_COUNT && isOneOf(modifier, MODIFIERS); count++) {
+    if (modifier.raw === 'LINE' && !isObstacleNoun(modifier)) break;
+    // `WIND WINDMILL` and `TOWER TOWER` repeat a word.
+    if (!name.startsWith(modifier.raw.toLowerCase())) name = `${modifier.raw.toLowerCase()} ${name}`;
+    modifier = modifier.previous;
+  }
+  const isCounted = !isPlural && name.endsWith('crane') && isOneOf(modifier, COUNT_WORDS);
+  return { name: isCounted ? `${name}s` : name, isPlural: isPlural || isCounted, noun };
+}
+
+/** Lists the kinds of obstacle that the text names from `first` up to but excluding `end`, the subject first. */
+export function findObstacleKinds(first: Token, end: Token): ObstacleKind[] {
+  const kinds: ObstacleKind[] = [];
+  for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
+    if (token.offset <= (kinds[kinds.length - 1]?.noun.offset ?? -1) || !isObstacleNoun(token)) continue;
+    if (!isOneOf(token, SITE_NOUNS) || !isLandmark(token)) kinds.push(readKind(token));
+  }
+  const [subject, second] = kinds;
+  const isSite = subject && isOneOf(subject.noun, SITE_NOUNS) && /cranes?$/.test(second?.name ?? '');
+  return isSite ? kinds.slice(1) : kinds;
+}

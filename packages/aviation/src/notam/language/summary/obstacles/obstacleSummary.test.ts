@@ -1,0 +1,43 @@
+import { interpretNotamBody } from '../../index';
+
+const summarize = (text: string, qCode?: string): string =>
+  interpretNotamBody({ text, qCode, locations: ['EDDX'] }).summary;
+
+describe('obstacle height', () => {
+  it.each([
+    ['900FT (200FT AGL)', '200 ft above ground level'],
+    ['ELEV/HGT: 464FT/141FT', 'height 141 ft'],
+    ['ELEV 900FT/150FT AGL', '150 ft above ground level'],
+    ['ELEV AGL 10M/33FT AMSL 100M/328FT', '33 ft above ground level'],
+    ['HGT 700 FT AMSL', '700 ft above mean sea level'],
+    ['HGT 13,5M AGL', '13,5 m above ground level'],
+    ['ELEV AT TOP: 80M', 'elevation 80 m'],
+    ['45M HGT', 'height 45 m'],
+    ['RADIUS 50M HGT 90FT', 'height 90 ft'],
+    ['1 90FT AGL, CRANE 2 120FT AGL', 'up to 120 ft above ground level'],
+  ])('reads %s', (text, expected) => {
+    expect(summarize(`CRANE ${text}`, 'QOBCE')).toBe(`Obstacle: crane, ${expected}`);
+  });
+});
+
+describe('obstacle kind and state', () => {
+  it.each([
+    ['OBST LGT U/S\nTYPE: BLDG', 'QOLAS', 'Obstacle light unserviceable: building'],
+    ['MAST 401122N 0801122W OBST LGT PARTLY U/S', undefined, 'Obstacle light partly unserviceable: mast'],
+    ['OBST DAY MARKING ERASED\nTYPE: CHIMNEY', 'QOBAW', 'Obstacle day marking erased: chimney'],
+    ['OBST ID 4, WIND TURBINE, COMPLETELY WITHDRAWN', undefined, 'Obstacle removed: wind turbine'],
+    ['CRANE 90FT AGL. JIB WILL BE REMOVED AT NIGHT', 'QOBCE', 'Obstacle: crane, 90 ft above ground level'],
+    ['MAST HGT READ 50M INSTEAD OF 40M', 'QOBCH', 'Obstacle data changed: mast'],
+    ['TWO TOWER CRANES HGT 60M, NOT LGTD', 'QOBCE', 'Obstacles: tower cranes, height 60 m, not lighted'],
+    ['CRANE HGT 60M\nMAST HGT 20M', 'QOBCE', 'Obstacles: crane, mast, height up to 60 m'],
+    ['OBST NEAR CARGO BLDG, HGT 9M', 'QOBCE', 'Obstacle: height 9 m'],
+    [
+      'GRUE MOBILE ERIGEE\nHAUTEUR : 90FT\nALT AU SOMMET : 400FT',
+      'QOBCE',
+      'Obstacle: mobile crane, height 90 ft',
+    ],
+    ['CRANE ID 4 LGT RED. CRANE WILL NOT OPR IN LVP', 'QOBCE', 'Obstacle: crane'],
+  ])('summarizes %s', (text, qCode, expected) => {
+    expect(summarize(text, qCode)).toBe(expected);
+  });
+});

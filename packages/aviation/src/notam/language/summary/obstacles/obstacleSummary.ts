@@ -1,0 +1,147 @@
+import { isOutage } from '../../outages';
+import { type Clause, containsWord, findToken } from '../../clauses/clauses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { WordClass } from '../../lexicon/wordClasses';
+import { describeHeight, type Measurement, readMeasurements, selectHeights } from './heights';
+import { findObstacleKinds, type ObstacleKind } from './obstacleKinds';
+import { summarizeStatement } from '../statementSummary';
+import type { SummarySource } from '../types';
+
+/** `other` is an outage of something else, such as a procedure, which the text must tell in its own words. */
+type ObstacleState =
+  'present' | 'lightOut' | 'markingErased' | 'removed' | 'changed' | 'extended' | 'cancelled' | 'other';
+
+const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'lightOut' | 'other'>, string>> = {
+  present: '',
+
+  markingErased: ' day marking erased',
+  removed: ' removed',
+  changed: ' data changed',
+  extended: ' notice has a new end date',
+  cancelled: ' notice cancelled',
+};
+const STATE_WORDS: readonly [ObstacleState, string][] = [
+  ['present', 'ERECTED ERIGE ERIGEE ERIGEES EXIST ADD ADDED'],
+  ['markingErased', 'ERASED'],
+  [
+    'removed',
+    'REMOVE REMOVED DISMANTLED WITHDRAWN DEMOLISHED ELIMINATED DELETE DELETED DEMONTE DEMONTEE SUPPRIME',
+  ],
+  ['changed', 'CHANGED CHG READ MODIFY MODIFICATION UPDATED AMENDED CORRECTED UPDATE LIRE'],
+];
+const STATES: ReadonlyMap<string, ObstacleState> = new Map(
+  STATE_WORDS.flatMap(([state, words]) => words.split(' ').map((word) => [word, state] as const)),
+);
+const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE';
+const MAX_LISTED_KINDS = 3;
+const MAX_PROSE_LENGTH = 110;
+
+/** Returns the start of the French text of a Canadian NOTAM, which only repeats the English. */
+function findTranslationStart(clauses: readonly Clause[]): Token {
+  return clauses.find(({ first }) => first.raw === 'FR' && first.next.raw === ':')?.first ?? BOUNDARY;
+}
+
+/** False for `WILL NOT OPR` and `WHEN RWY 09 IS CLSD`, which say when a crane works, and for `NOT AUTH OBST`. */
+function isEquipmentOutage(token: Token): boolean {
+  if (token.raw === 'OUT' && isOneOf(token.previous, LIGHT_WORDS)) return true;
+  if (token.raw === 'HORS') return token.next.raw === 'SERVICE';
+  return (
+    isOutage(token) &&
+    token.next.raw !== 'OPR' &&
+    token.next.next.raw !== 'OBST' &&
+    !hasClass(token, WordClass.Closed)
+  );
+}
+
+/** True for `WILL BE REMOVED` and `NO CHG`, which do not give the present state. */
+function isHypothetical({ previous }: Token): boolean {
+  return isOneOf(previous, 'BE NO NOT');
+}
+
+/** Returns what a notice that cites a supplement does to it. */
+function findSupplementState(first: Token, end: Token): ObstacleState | undefined {
+  if (findToken(first, end, ({ raw, previous }) => raw === 'CNL' && previous.raw === 'SUP'))
+    return 'cancelled';
+  return containsWord(first, 'VALIDITY', end) ? 'extended' : undefined;
+}
+
+/** The first word that gives a state decides; without one, the Q code does. */
+function findState(first: Token, end: Token, qCode: string | undefined): ObstacleState {
+  let hasLight = qCode?.startsWith('QOL') ?? false;
+  for (let token = first; token !== end && token.raw !== 'RMK'; token = token.next) {
+    if (token.shape !== 'word') continue;
+    hasLight ||= isOneOf(token, LIGHT_WORDS);
+    const state = STATES.get(token.raw);
+    if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
+    if (qCode?.startsWith('QOL') && statesUnlit(token)) return 'lightOut';
+    if (!state && isEquipmentOutage(token))
+      return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
+  }
+  if (qCode === 'QOLAS') return 'lightOut';
+  if (qCode === 'QOBCH') return 'changed';
+  return qCode === undefined || /^Q(?:OBCE|..XX)/.test(qCode) ? 'present' : 'other';
+}
+
+function statesUnlit(token: Token): boolean {
+  const { raw, next } = token;
+  if (raw === 'NOT') return isOneOf(next, 'LGTD LIGHTED LIT');
+  if (raw === 'NIL' || raw === 'NONE')
+    return isOneOf(token.previous.raw === ':' ? token.previous.previous : token.previous, LIGHT_WORDS);
+  return raw === 'UNLIT' || raw === 'UNLIGHTED' || raw === 'UNLGTD';
+}
+
+/** Keeps the subject and each later kind that has a height of its own, since the others only locate it. */
+function selectKinds(kinds: readonly ObstacleKind[], heights: readonly Measurement[]): string[] {
+  const firstOffset = heights[0]?.last.offset ?? Infinity;
+  const lastOffset = heights[heights.length - 1]?.last.offset ?? 0;
+  const names = kinds
+    .filter(({ noun }, index) => index === 0 || (noun.offset > firstOffset && noun.offset < lastOffset))
+    .map(({ name }) => name);
+  const distinct = [...new Set(names)];
+  // "Crane" adds nothing to "tower crane".
+  return distinct.filter((name) => !distinct.some((other) => other !== name && other.includes(name)));
+}
+
+function listKinds(names: readonly string[]): string {
+  return names.length > MAX_LISTED_KINDS ? `${names[0]} and others` : names.join(', ');
+}
+
+function describeState(state: Exclude<ObstacleState, 'other'>, first: Token, end: Token): string {
+  if (state !== 'lightOut') return HEADINGS[state];
+  const lights = containsWord(first, 'LGTS LIGHTS', end) ? 'lights' : 'light';
+  return ` ${lights} ${containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT', end) ? 'partly ' : ''}unserviceable`;
+}
+
+/** Without a height or a position, one short English sentence says more than its state and kind do. */
+function isShortProse([clause, ...others]: readonly Clause[]): boolean {
+  if (!clause || others.length > 0) return false;
+  const isDetail = ({ role, offset }: Token): boolean =>
+    role === 'coordinate' || role === 'foreign' || offset > MAX_PROSE_LENGTH;
+  return !findToken(clause.first, clause.end, isDetail);
+}
+
+/** Composes the state, the kind and the height, as "Obstacle light unserviceable: mast, height 90 m". */
+function describeObstacle({ first, clauses, qCode }: SummarySource): string | undefined {
+  const end = findTranslationStart(clauses);
+  const citesSupplement = first.raw === 'REF' || qCode?.endsWith('XX');
+  const state = (citesSupplement && findSupplementState(first, end)) || findState(first, end, qCode);
+  if (state === 'other') return undefined;
+  const isStanding = state === 'present' || state === 'lightOut' || state === 'markingErased';
+  const heights = isStanding ? selectHeights(readMeasurements(first, end)) : [];
+  if (isStanding && heights.length === 0 && isShortProse(clauses)) return undefined;
+  const kinds = findObstacleKinds(first, end);
+  const isCoded = qCode?.startsWith('QO') ?? false;
+  const isDescribed = heights.length > 0 || (isCoded ? kinds.length > 0 : kinds[0]?.noun === first);
+  if (!isDescribed && (state === 'present' || (!isCoded && state === 'changed'))) return undefined;
+  const names = selectKinds(kinds, heights);
+  const isUnlit = state === 'present' && heights.length <= 1 && findToken(first, end, statesUnlit);
+  const details = [listKinds(names), describeHeight(heights), isUnlit && 'not lighted'].filter(Boolean);
+  const isPlural = (state === 'present' || state === 'removed') && (names.length > 1 || kinds[0]?.isPlural);
+  const heading = `Obstacle${isPlural ? 's' : ''}${describeState(state, first, end)}`;
+  return details.length > 0 ? `${heading}: ${details.join(', ')}` : heading;
+}
+
+export function summarizeObstacle(source: SummarySource): string {
+  const isTrigger = source.first.raw === 'TRIGGER' || source.qCode?.endsWith('TT');
+  return (isTrigger ? undefined : describeObstacle(source)) ?? summarizeStatement(source);
+}
