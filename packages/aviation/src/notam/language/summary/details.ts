@@ -28,7 +28,7 @@ function precedesCoordinate(first: Token): boolean {
   return last !== undefined && isLocation(last);
 }
 
-function isTelephoneNumber({ raw, next }: Token): boolean {
+export function isTelephoneNumber({ raw, next }: Token): boolean {
   return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
 }
 

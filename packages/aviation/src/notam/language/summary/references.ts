@@ -1,6 +1,7 @@
 import { type Clause, findToken } from '../clauses/clauses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { isVerb } from './predicates';
 
 const CITATION_WORDS = `TO OF AND PAGE PAGES PART ITEM ITEMS PARA PARAGRAPH SECTION TABLE BOOK VOL VOLUME CHART SUP SUPPLEMENT
   AMDT AMENDMENT NR NUMBER DATED DATE DT EFF EFFECTIVE WEF AD ENR MIL MILITARY FLIGHT THE`;
@@ -23,4 +24,14 @@ export function isCitationLabel(token: Token): boolean {
 /** Returns the first word after the citation that `reference` opens, or undefined when `clause` has no more. */
 export function skipCitation(reference: Token, { end }: Clause): Token | undefined {
   return findToken(reference.next, end, (token) => !isCitationPart(token));
+}
+
+/** Returns the first word of the statement after the citation at `reference`, or `reference` when the two cannot be separated. */
+export function skipLeadingCitation(reference: Token, clause: Clause): Token {
+  const text = skipCitation(reference, clause);
+  if (!text || text.previous.raw === '(') return reference;
+  if (isOneOf(text.previous, ', :')) return text;
+  if (text.text === text.raw && isOneOf(text.next, ', :')) return text.next.next;
+  const isSubject = !hasClass(text, WordClass.Function) && !isVerb(text);
+  return isSubject && !findToken(text, clause.end, isCitationLabel) ? text : reference;
 }

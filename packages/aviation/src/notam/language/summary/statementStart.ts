@@ -11,7 +11,7 @@ import { isCitationLabel, skipCitation } from './references';
 const MIN_STATEMENT_WORD_COUNT = 3;
 
 /** `NJ..`, `ROUTE ZDC ZNY.`, `CNS4 ALEXANDRIA` and `THIS NOTAM REPLACES` only say how a notice is filed. */
-function isFilingLine({ first, end }: Clause): boolean {
+export function isFilingLine({ first, end }: Clause): boolean {
   if (isCanadianAerodromeLine({ first, end }) || (first.raw === 'THIS' && first.next.raw === 'NOTAM'))
     return true;
   if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE')))
@@ -93,7 +93,7 @@ function isDataLine(start: Token, end: Token): boolean {
 }
 
 /** The `JFK` of `JFK RWY 04L CLSD`. */
-function isFaaLocation(token: Token): boolean {
+export function isFaaLocation(token: Token): boolean {
   const { role, previous, next, raw } = token;
   return role === 'identifier' && previous === BOUNDARY && raw.length === 3 && isFaaKeyword(next);
 }
