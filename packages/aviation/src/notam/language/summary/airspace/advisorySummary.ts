@@ -1,167 +1,120 @@
 import { containsWord, findToken } from '../../clauses/clauses';
-import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
-import { EXEMPTION_SUFFIX, type Fact, hasLabel, precedes } from './facts';
-import { joinPlaceName } from './location';
-import { type AirspaceNotice, findNearby, joinList } from './notice';
+import { EXEMPTION_SUFFIX, precedes } from './facts';
+import { type AirspaceNotice, findNearby, isPosition, joinStatement } from './notice';
+import { readNationality, summarizeCountermeasure, summarizeSanction } from './sanctionSummary';
 
 const MAX_QUALIFIER_COUNT = 4;
-const MAX_VERB_TOKEN_COUNT = 10;
-const MAX_STATE_TOKEN_COUNT = 6;
-const MAX_LISTED_REGION_COUNT = 3;
+const MAX_ACTION_TOKEN_COUNT = 10;
+const MAX_REGION_TOKEN_COUNT = 6;
+const MAX_ADVICE_LENGTH = 210;
 const OPERATOR_QUALIFIERS = 'AIR CIVIL REGISTERED AIRLINE AIRCRAFT ACFT CERTIFIED';
-const RISK_WARNING = 'warned of risks';
-const ADVISORY_Q_SUBJECTS = ['', 'AF', 'RA', 'RO', 'XX'];
-const SANCTIONED_STATES: Readonly<Record<string, string>> = {
-  Russian: 'RUSSIA RUSSIAN',
-  Belarusian: 'BELARUS BELARUSIAN BELARUSSIAN',
-};
+const ADVICE_VERBS = 'SHALL MUST SHOULD ADVISED RECOMMENDED REQUESTED PROHIBITED ALLOWED';
+const ADVICE_ACTIONS =
+  'ENTER ENTERING PENETRATE AVOID OPERATE OPERATING CONDUCT FLY OVERFLY MAINTAIN CAUTION RISK RISKS CONSIDERATION';
+const REGION_WORDS = 'FIR FIRS UIR AIRSPACE REGION REGIONS';
+const EXEMPTION_WORDS = 'EXC EXCEPT UNLESS';
+const ADVISORY_Q_SUBJECTS = ['', 'AF', 'OA', 'OE', 'RA', 'RO', 'XX'];
 
 /** A topic applies when the text has one word of each of its lists before `MAX_TOPIC_OFFSET`. */
 const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
   {
-    wordLists: ['QUOTE', 'RUSSIAN', 'UKRAINE', 'SAFETY'],
+    wordLists: ['PUBLICATION', 'RUSSIAN', 'UKRAINE', 'ICAO', 'COMPLY'],
     text: 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only',
   },
   {
-    wordLists: ['NAVIGATIONAL', 'GREEK GREECE', 'NOTAM'],
+    wordLists: ['NAVIGATIONAL TURKISH TURKIYE TURKEY', 'GREEK HELLENIC GREECE', 'NOTAM NOTAMS'],
     text: 'Statement in the Greek-Turkish airspace dispute',
   },
   { wordLists: ['TOS', 'FLW FOLLOWING'], text: 'Traffic orientation scheme: routes to be filed' },
-  {
-    wordLists: ['CRISIS CONFLICT', 'CARRIERS OPERATORS', 'ADVISED RECOMMENDED'],
-    text: 'Conflict zone warning for operators',
-  },
 ];
 const MAX_TOPIC_OFFSET = 600;
 
-function describeAnyExemption(facts: readonly Fact[]): string {
-  return hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : '';
-}
-
-/** Reads the state of `CITIZENS OF THE REPUBLIC OF MALTA AND ...` or `REGISTERED IN MALTA, ...`. */
-function findTargetState(first: Token): string | undefined {
-  const noun = findToken(
-    first,
-    BOUNDARY,
-    (token) => isOneOf(token, 'CITIZENS REGISTERED PERSONS') && isOneOf(token.next, 'OF IN FROM'),
-  );
-  if (!noun) return undefined;
-  const start = noun.next.next.raw === 'THE' ? noun.next.next.next : noun.next.next;
-  const end = findNearby(
-    start,
-    MAX_STATE_TOKEN_COUNT,
-    (token) => token.shape !== 'word' || (token.raw !== 'OF' && hasClass(token, WordClass.Function)),
-  );
-  return end && end !== start && end.previous.raw !== 'OF' ? joinPlaceName(start, end) : undefined;
-}
-
-/** Summarises a ban with which Russia answers the sanctions of another state, whose text first quotes those. */
-function summarizeCountermeasure({ start, facts }: AirspaceNotice): string | undefined {
-  const isResponse =
-    start.raw === 'AS' && findNearby(start, MAX_QUALIFIER_COUNT + 1, ({ raw }) => raw === 'MEASURE');
-  if (!isResponse || !containsWord(start, 'RUSSIA RUSSIAN')) return undefined;
-  const declaration = findToken(start, BOUNDARY, ({ raw }) => raw === 'HEREBY');
-  const state = (declaration && findTargetState(declaration)) ?? 'a state that bans Russian aircraft';
-  return `Russian airspace closed to operators from ${state}${describeAnyExemption(facts)}`;
-}
-
-/** Summarises a ban on the aircraft of a sanctioned state, which are named before the verb. */
-function summarizeSanction({ start, facts }: AirspaceNotice): string | undefined {
-  const verb = findToken(
-    start,
-    BOUNDARY,
-    (token) => isOneOf(token, 'OVERFLY BANNED') || (token.raw === 'FLY' && token.previous.raw === 'SHALL'),
-  );
-  if (!verb || !hasLabel(facts, 'ban')) return undefined;
-  const isDenial = containsWord(start, 'PERMISSION', verb);
-  const subject = findToken(start, isDenial ? BOUNDARY : verb, (token) => isOneOf(token, 'OWNED OPERATED'));
-  if (!subject) return undefined;
-  const states = Object.keys(SANCTIONED_STATES).filter((state) =>
-    containsWord(subject, SANCTIONED_STATES[state] ?? '', isDenial ? BOUNDARY : verb),
-  );
-  if (states.length === 0) return undefined;
-
-  return `Airspace ban on ${joinList(states)} aircraft and operators${describeAnyExemption(facts)}`;
-}
-
 /** Returns `UK` for the last token of `UK REGISTERED AIR OPERATORS`. */
-function readNationality(noun: Token): string | undefined {
+function findNationality(noun: Token): string | undefined {
   let token = noun.previous;
   for (let count = 0; count < MAX_QUALIFIER_COUNT && isOneOf(token, OPERATOR_QUALIFIERS); count++)
     token = token.previous;
   if (token.raw === 'UK') return 'UK';
-  if (token.raw === '.' && token.previous.raw === 'S') return 'US';
-  return /(?:AN|ISH|CH|ESE|EEK|ISS)$/.test(token.raw) && token.role === 'name' ? token.text : undefined;
+  return token.raw === '.' && token.previous.raw === 'S' ? 'US' : readNationality(token);
 }
 
-function isRegionName(token: Token): boolean {
-  if (token.shape !== 'word' || hasClass(token, WordClass.Function)) return false;
-  return token.role === 'name' || token.lexeme.form === 'unlisted';
-}
-
-/** Reads the name of `MINSK FIR` or `FIR MINSK`, which can have several words. */
-function readRegionName(label: Token): string | undefined {
-  const isNameFirst = isRegionName(label.previous);
-  const step = (token: Token): Token => (isNameFirst ? token.previous : token.next);
-  const words: string[] = [];
-  for (let token = step(label); words.length <= MAX_QUALIFIER_COUNT; token = step(token)) {
-    if (token.raw === '-' && token.isAttached) words.push('-');
-    else if (isRegionName(token) || (token.shape === 'word' && words[words.length - 1] === '-'))
-      words.push(toTitleCase(token.raw));
-    else
-      return words.length > 0
-        ? (isNameFirst ? words.reverse() : words).join(' ').replaceAll(' - ', '-')
-        : undefined;
-  }
-  return undefined;
-}
-
-function isRegionLabel({ raw, next }: Token): boolean {
-  return raw === 'FIR' || (raw === 'FLIGHT' && next.next.raw === 'REGION');
-}
-
-function describeRegions(first: Token, end: Token): string {
-  const names = new Set<string>();
-  for (let token = first; token !== end; token = token.next) {
-    const name = isRegionLabel(token) && readRegionName(token);
-    if (name) names.add(name);
-  }
-  const listed = [...names];
-  if (listed.length <= 1) return listed.length === 0 ? '' : ` in ${listed.join('')} FIR`;
-  const shown = listed.length > MAX_LISTED_REGION_COUNT ? [...listed.slice(0, 2), 'other'] : listed;
-  return ` in ${joinList(shown)} FIRs`;
-}
-
-function describeAdvice(verb: Token): string | undefined {
-  const action = findNearby(verb, MAX_VERB_TOKEN_COUNT, (token) =>
-    isOneOf(token, 'ENTER PENETRATE AVOID OPERATE CONDUCT CAUTION RISK RISKS'),
+function isAdviceVerb(token: Token): boolean {
+  return (
+    isOneOf(token, ADVICE_VERBS) &&
+    findNearby(token, MAX_ACTION_TOKEN_COUNT, (action) => isOneOf(action, ADVICE_ACTIONS)) !== undefined
   );
-  if (!action) return undefined;
-  if (isOneOf(action, 'CAUTION RISK RISKS')) return RISK_WARNING;
-  if (action.raw !== 'AVOID' && !containsWord(verb, 'NOT', action)) return undefined;
-  return isOneOf(verb, 'SHALL MUST') ? 'must avoid airspace' : 'advised to avoid airspace';
 }
 
-/** Summarises the advice of a state to its own operators about a conflict zone. */
-function summarizeOperatorAdvice({ start, clauses, facts }: AirspaceNotice): string | undefined {
-  const noun = findToken(
-    start,
-    BOUNDARY,
-    (token) => isOneOf(token, 'OPERATORS CARRIERS') && !!readNationality(token),
+/** Returns the `ARE` of `ARE STRONGLY ADVISED` or `ARE NOT ALLOWED`. */
+function findPredicateStart(verb: Token): Token {
+  const token = isOneOf(verb.previous, 'NOT STRONGLY') ? verb.previous : verb;
+  return isOneOf(token.previous, 'ARE IS') ? token.previous : token;
+}
+
+/** Whether `token` starts the reason, the legal basis or a second piece of advice. */
+function endsAdvice(token: Token): boolean {
+  const { raw, next } = token;
+  if (raw === 'AND') return isOneOf(next, 'TO ENSURE ACCORDING');
+  if (raw === 'IN') return isOneOf(next, 'PARTICULAR ACCORDANCE THEIR');
+  if (raw === 'POTENTIAL') return isOneOf(next.next, 'FROM FM');
+  return isOneOf(token, 'ACCORDING DUE ENSURING MONITORING') || isOneOf(token, EXEMPTION_WORDS);
+}
+
+/** Returns ` within Salem FIR` when the subject names the region, as in `WHEN PLANNING FLIGHTS WITHIN SALEM FIR`. */
+function describeEarlierRegion(noun: Token, verb: Token): string | undefined {
+  const preposition = findToken(
+    noun,
+    verb,
+    (token) => isOneOf(token, 'WI WITHIN') || token.previous.raw === 'FLY',
   );
-  const verb =
-    noun &&
-    findToken(noun, BOUNDARY, (token) => isOneOf(token, 'SHALL MUST SHOULD ADVISED RECOMMENDED REQUESTED'));
-  const advice = verb && describeAdvice(verb);
-  if (!advice) return undefined;
-  const statementEnd = clauses.find(({ end }) => precedes(verb, end))?.end ?? BOUNDARY;
-  const regions = describeRegions(verb, statementEnd) || describeRegions(start, BOUNDARY);
-  const nationality = readNationality(noun);
-  if (!regions) return `Airspace security warning for ${nationality} operators`;
-  const exemption = advice === RISK_WARNING ? '' : describeAnyExemption(facts);
-  return `${nationality} operators ${advice}${regions}${exemption}`;
+  const label = preposition && findNearby(preposition, MAX_REGION_TOKEN_COUNT, ({ raw }) => raw === 'FIR');
+  return label && isOneOf(label.next, '( ARE INCLUDING')
+    ? ` ${joinStatement(preposition, label.next)}`
+    : undefined;
+}
+
+/** A meridian can bound the advice, but a polygon is too long to quote. */
+function startsPositionPair(token: Token): boolean {
+  return isPosition(token) && !isOneOf(token.previous.previous, 'NORTH SOUTH EAST WEST');
+}
+
+/** Quotes the advice, with its level limits, or returns undefined when that names no region or is too long. */
+function quoteAdvice(noun: Token, verb: Token, { clauses }: AirspaceNotice): string | undefined {
+  const index = clauses.findIndex(({ end }) => precedes(verb, end));
+  let sentenceEnd = clauses[index]?.end ?? BOUNDARY;
+  // The regions or the advice can be the items of a list.
+  if (sentenceEnd.previous.raw === ':')
+    sentenceEnd =
+      findToken(sentenceEnd, BOUNDARY, ({ raw, previous }) => raw === '.' && previous.shape !== 'number') ??
+      BOUNDARY;
+  const region = findToken(verb, sentenceEnd, (token) => isOneOf(token, REGION_WORDS));
+  const earlierRegion = region ? '' : describeEarlierRegion(noun, verb);
+  const end = findToken(region ?? verb, sentenceEnd, endsAdvice) ?? sentenceEnd;
+  if (earlierRegion === undefined || findToken(verb, end, startsPositionPair)) return undefined;
+  const advice =
+    joinStatement(findPredicateStart(verb), end).replace(/ to(?=: not to)|:/g, '') + earlierRegion;
+  if (advice.length > MAX_ADVICE_LENGTH) return undefined;
+  return containsWord(end, EXEMPTION_WORDS, sentenceEnd) ? advice + EXEMPTION_SUFFIX : advice;
+}
+
+/** Summarises the advice of a state to its operators, without the legal definition of those that precedes the verb. */
+function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
+  const isOperators = (token: Token): boolean =>
+    isOneOf(token, 'OPERATORS CARRIERS') && !hasClass(token.previous, WordClass.Function);
+  const noun = findToken(notice.start, BOUNDARY, isOperators);
+  const verb = noun && findToken(noun, BOUNDARY, isAdviceVerb);
+  if (!verb) return undefined;
+  const nationality = findNationality(noun);
+  const isWarning = nationality !== undefined || containsWord(notice.start, 'CRISIS SITUATION', verb);
+  if (!isWarning) return undefined;
+  const subject = nationality ? `${nationality} operators` : 'operators';
+  const advice = quoteAdvice(noun, verb, notice);
+  if (advice) return `${subject} ${advice}`;
+  return containsWord(notice.start, 'SECURITY CRISIS CONFLICT WEAPONRY')
+    ? `Airspace security warning for ${subject}`
+    : undefined;
 }
 
 function findTopic({ clauses }: AirspaceNotice): string | undefined {
@@ -173,13 +126,13 @@ function findTopic({ clauses }: AirspaceNotice): string | undefined {
 /** Summarises the long legal texts on sanctions and conflict zones, whose first statement never fits one line. */
 export function summarizeAdvisory(notice: AirspaceNotice): string | undefined {
   const { start, qSubject } = notice;
-  const isFaaNotice = start.raw === 'AIRSPACE' && qSubject === '';
+  const isFaaNotice = start.raw === 'AIRSPACE' && qSubject === '' && start.next.raw !== 'SECURITY';
   if (isFaaNotice) return undefined;
   if (start.raw !== 'SECURITY' && !ADVISORY_Q_SUBJECTS.includes(qSubject)) return undefined;
   return (
+    findTopic(notice) ??
     summarizeCountermeasure(notice) ??
     summarizeSanction(notice) ??
-    summarizeOperatorAdvice(notice) ??
-    findTopic(notice)
+    summarizeOperatorAdvice(notice)
   );
 }

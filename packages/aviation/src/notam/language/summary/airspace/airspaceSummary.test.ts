@@ -118,15 +118,27 @@ describe('advisory summary', () => {
   it.each([
     [
       'DANISH AIR OPERATORS ARE ADVISED NOT TO ENTER FIR SALEM.',
-      'Danish operators advised to avoid airspace in Salem FIR',
+      'Danish operators are advised not to enter FIR Salem',
     ],
-    ['DANISH CARRIERS SHOULD USE CAUTION IN SALEM FIR.', 'Danish operators warned of risks in Salem FIR'],
+    ['DANISH CARRIERS SHOULD USE CAUTION IN SALEM FIR.', 'Danish operators should use caution in Salem FIR'],
+    [
+      'DANISH CARRIERS AND CAPTAINS ARE REQUESTED TO AVOID SALEM FIR (XXXX) BELOW FL250 DUE TO FIGHTING.',
+      'Danish operators are requested to avoid Salem FIR below FL250',
+    ],
+    [
+      'DANISH OPERATORS ARE PROHIBITED TO ENTER SALEM FIR EXC IN EMERG. THEY ARE ADVISED TO ASSESS THE RISK.',
+      'Danish operators are prohibited to enter Salem FIR (with exceptions)',
+    ],
+    [
+      'ACFT OWNED BY RUSSIAN FIRMS ARE BANNED FROM THE AIRSPACE. ACFT OPERATED BY BELARUSIAN FIRMS ARE BANNED TOO.',
+      'Airspace ban on Russian and Belarusian aircraft and operators',
+    ],
     [
       'ACFT OWNED BY RUSSIAN FIRMS ARE PROHIBITED TO OVERFLY THE STATE EXC IN EMERG.',
       'Airspace ban on Russian aircraft and operators (with exceptions)',
     ],
     [
-      'AS RESPONSE MEASURE, RUSSIA HEREBY BANS ACFT REGISTERED IN MALTA.',
+      'AS RESPONSE TO THE AUTHORITIES OF MALTA, RUSSIA BANS THEIR ACFT.',
       'Russian airspace closed to operators from Malta',
     ],
   ])('summarizes %s', (text, expected) => {

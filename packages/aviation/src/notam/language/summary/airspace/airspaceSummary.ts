@@ -19,7 +19,6 @@ function composeSummary(notice: AirspaceNotice): string | undefined {
     summarizeControlledAirspace(notice) ??
     summarizeArea(notice) ??
     summarizeVolcano(notice) ??
-    summarizeAdvisory(notice) ??
     summarizeActivity(notice) ??
     summarizeAreaOutage(notice) ??
     summarizeCodedArea(notice)
@@ -39,8 +38,8 @@ export function summarizeAirspace(source: SummarySource): string {
   const restriction = summarizeFlightRestriction(source.first);
   if (restriction) return restriction;
   const notice = readAirspaceNotice(source);
-  const closure = summarizeClosedAirspace(notice) ?? summarizeOverflight(notice);
-  if (closure) return closure;
+  const ban = summarizeAdvisory(notice) ?? summarizeClosedAirspace(notice) ?? summarizeOverflight(notice);
+  if (ban) return ban;
   const summary = composeSummary(notice);
   if (!summary) return summarizeByStatement(source, notice);
   if (notice.isForeign) return `${summary.replace(EXEMPTION_SUFFIX, '')} (text not in English)`;

@@ -1,6 +1,8 @@
 import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
+import { findListMarkerEnd } from '../../clauses/listMarkers';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { uncapitalize } from '../excerpt';
 import type { SummarySource } from '../types';
 import { type Fact, findFacts } from './facts';
 import { KINDS_BY_Q_SUBJECT } from './keywords';
@@ -24,7 +26,7 @@ export interface AirspaceNotice {
 const MAX_PREAMBLE_CLAUSE_COUNT = 2;
 const TIME_LENGTH = 4;
 const MIN_FOREIGN_WORD_COUNT = 2;
-const HEADING_WORDS = 'NAVIGATION NAVIGATIONAL NAV WARNING WRNG TO ALL CONCERNED';
+const HEADING_WORDS = 'NAVIGATION NAWIGATION NAVIGATIONAL NAV WARNING WRNG TO ALL CONCERNED CONCERNS';
 /** The FAA opens with the centre or the state: `ZMA AIRSPACE`, `AK AIRSPACE`, `ZMA W168`. */
 const FAA_CENTRE_PATTERN = /^Z[A-Z]{2}$/;
 
@@ -40,7 +42,7 @@ function skipSchedule(first: Token): Token {
 
 function skipHeading(first: Token): Token {
   let token = first;
-  if (isOneOf(first, 'NAVIGATION NAVIGATIONAL NAV') && isOneOf(first.next, 'WARNING WRNG')) {
+  if (isOneOf(first, 'NAVIGATION NAWIGATION NAVIGATIONAL NAV') && isOneOf(first.next, 'WARNING WRNG')) {
     while (token.shape === 'symbol' || isOneOf(token, HEADING_WORDS)) token = token.next;
     return token;
   }
@@ -90,6 +92,27 @@ export function joinText(first: Token, end: Token): string {
     text += (text && (token.gap === '\n' ? ' ' : token.gap)) + token.text;
   }
   return text;
+}
+
+/** Joins like `joinText`, without parentheses, list markers and the final punctuation. */
+export function joinStatement(first: Token, end: Token): string {
+  let text = '';
+  let depth = 0;
+  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
+    const markerEnd = token.gap === '\n' && token !== first ? findListMarkerEnd(token) : undefined;
+    if (markerEnd && markerEnd !== end) token = markerEnd;
+    else if (token.raw === '(') depth++;
+    else if (token.raw === ')') depth = Math.max(depth - 1, 0);
+    else if (depth === 0) text += continueText(text, token);
+  }
+  return text.replace(/[\s.,:;-]+$/, '');
+}
+
+/** Returns the text of `token` with its space, without the capital that it has as the start of a line. */
+function continueText(text: string, token: Token): string {
+  if (!text) return token.text;
+  const startsLine = token.gap === '\n' || isOneOf(token.previous, '. ) -');
+  return (token.gap && ' ') + (startsLine ? uncapitalize(token.text, token) : token.text);
 }
 
 /** Returns the first token that satisfies `predicate` among the `maxCount` tokens from `first` on, which may be `BOUNDARY`. */
