@@ -25,8 +25,9 @@ function findRowIndex(icao: string): number {
   if (icao.length !== ICAO_LENGTH) return -1;
   let rowIndex = rowIndexByIcao.get(icao);
   if (rowIndex === undefined) {
-    const offset = AIRPORT_TABLE.icaoCodes.indexOf(` ${icao}`);
-    rowIndex = offset < 0 ? -1 : offset / (ICAO_LENGTH + 1);
+    // The space before each code is left out of the search, which would stop at every one.
+    const offset = icao.includes(' ') ? -1 : AIRPORT_TABLE.icaoCodes.indexOf(icao);
+    rowIndex = offset < 0 ? -1 : (offset - 1) / (ICAO_LENGTH + 1);
     rowIndexByIcao.set(icao, rowIndex);
   }
   return rowIndex;

@@ -17,7 +17,8 @@ export type LocationPredicate = (code: string) => boolean;
 
 /** A page number can interrupt a notice, so it is recognized anywhere. */
 export function isPageMarker(line: string): boolean {
-  if (line.length > MAX_HEADING_LENGTH) return false;
+  // The last character is a digit or part of a decoration, and all of those precede the letters.
+  if (line.length > MAX_HEADING_LENGTH || (line[line.length - 1] ?? 'A') >= 'A') return false;
   return (
     PAGE_MARKER.test(line) ||
     (line.includes('PAGE') && RUNNING_HEADER_END.test(line) && !CONDITION_WORD.test(line))

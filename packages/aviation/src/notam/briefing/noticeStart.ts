@@ -49,14 +49,15 @@ function detectBareNumber(line: string, context: LineContext): NoticeStart | und
 
 /** Classifies a trimmed, upper-cased line that may open a notice. */
 export function detectNoticeStart(line: string, context: LineContext): NoticeStart | undefined {
-  if (FAA_NUMBER.test(line)) return { stage: 'number', layout: 'faa' };
+  if (line[0] === '!') return FAA_NUMBER.test(line) ? { stage: 'number', layout: 'faa' } : undefined;
+  if (line[0] === 'A' && line[1] === ')') {
+    const hasStartTime = A_ITEM.test(line) && (B_ITEM.test(line) || B_ITEM.test(context.nextLine));
+    return hasStartTime ? { stage: 'location', layout: 'icao' } : undefined;
+  }
   if (Q_ITEM.test(line)) return { stage: 'qualifiers', layout: 'icao' };
   if (ICAO_NUMBER.test(line)) {
     const isNumberLine = context.isAtBoundary() || OPENING_ITEM.test(`${line} ${context.nextLine}`);
     return isNumberLine ? { stage: 'number', layout: 'icao' } : undefined;
-  }
-  if (A_ITEM.test(line) && (B_ITEM.test(line) || B_ITEM.test(context.nextLine))) {
-    return { stage: 'location', layout: 'icao' };
   }
   if (AFTN_ADDRESS.test(line) && AFTN_ORIGIN.test(context.nextLine)) return { stage: 'address' };
   if (AFTN_ORIGIN.test(line) && /^\(|^SW[A-Z]{2}\d/.test(context.nextLine)) return { stage: 'origin' };

@@ -114,14 +114,14 @@ function hasLaterFaaValidity(lines: Line[], index: number): boolean {
   return false;
 }
 
-/** Whether nothing but a trailer can follow the line at `index` in a notice of `layout`. */
+/** Whether nothing but a trailer can follow the line at `index` in a notice of `layout` that is no report. */
 function isFinalLine(lines: Line[], index: number, layout: NotamLayout): boolean {
   const text = lines[index]?.text ?? '';
   // Each `includes` here spares a regular expression scan, which is much slower on Hermes.
   if (text.includes('SOURCE:') && FOOTER_END.test(text)) return true;
-  if ((text.startsWith('FROM:') && NATS_VALIDITY.test(text)) || hasReportValidity(text)) return true;
+  if (text[0] === 'F' && NATS_VALIDITY.test(text)) return true;
   if (layout === 'faa') return endsWithFaaValidity(text) && !hasLaterFaaValidity(lines, index);
-  if (text.startsWith('SCHEDULE:')) return lines[index + 1]?.text === '';
+  if (text[0] === 'S' && text.startsWith('SCHEDULE:')) return lines[index + 1]?.text === '';
   return text.includes('G)') && LIMITS_END.test(text) && `${lines[index - 1]?.text} ${text}`.includes('F)');
 }
 
@@ -145,10 +145,11 @@ function findNoticeEnd(lines: Line[], startIndex: number, layout: NotamLayout): 
     hasRunwayReport ||= text.includes('RSC ');
     hasRunwayRemarks ||= hasRunwayReport && RSC_CONTINUATION.test(text);
     // A report has no opening line: its validity shows that the paragraph is a notice of its own.
-    if (layout !== 'text' && index > startIndex && hasReportValidity(text)) {
+    const endsReport = hasReportValidity(text);
+    if (layout !== 'text' && index > startIndex && endsReport) {
       return paragraphIndex > startIndex ? paragraphIndex : index;
     }
-    const isFinal = isFinalLine(lines, index, layout);
+    const isFinal = endsReport || isFinalLine(lines, index, layout);
     if (isFinal && !TRAILER.test(findNextLine(lines, index)?.text ?? '')) return index + 1;
   }
   return lines.length;
