@@ -1,9 +1,9 @@
 import { type Clause, skipListMarker } from './clauses/clauses';
 import { markEnclosedName } from './names/enclosedNames';
-import { markEnglishName } from './names/englishNames';
+import { findNameRule, type NameRule } from './names/englishNames';
 import { isCertainIdentifier, recordIdentifier } from './names/identifiers';
 import { markNameRun } from './names/nameRuns';
-import { isBearingOrigin, isListedName, markName, type NameContext } from './names/names';
+import { isBearingOrigin, isListedName, isRareShortWord, markName, type NameContext } from './names/names';
 import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases/phrases';
 import { formatUnit, renderCode, renderNumber } from './phrases/quantities';
 import { SENSE_RULES } from './senses/senseRules';
@@ -15,6 +15,11 @@ import { WordClass } from './lexicon/wordClasses';
 export interface WordRules {
   sense: SenseRule | undefined;
   phrase: PhraseRule | undefined;
+  name: NameRule | undefined;
+}
+
+function findWordRules(word: string): WordRules {
+  return { sense: SENSE_RULES[word], phrase: PHRASE_RULES[word], name: findNameRule(word) };
 }
 
 export function capitalize(text: string): string {
@@ -46,8 +51,11 @@ function renderWord(token: Token, senseRule: SenseRule | undefined, context: Nam
   if (sense === undefined && (form === 'unlisted' || form === 'glossary')) {
     if (!markNameRun(token, context)) resolveUnlistedWord(token, context);
   } else if (form === 'name') {
-    if (!isListedName(token) || !markNameRun(token, context)) markName(token);
-  } else if (form !== 'word' || !markEnglishName(token, context)) {
+    if (!isListedName(token) || !markNameRun(token, context))
+      markName(token, token.raw.length > 3 ? undefined : token.raw);
+  } else if (sense === undefined && token.raw.length <= 3 && isRareShortWord(token)) {
+    if (!markNameRun(token, context)) markVerbatim(token, 'identifier');
+  } else {
     token.text = sense ?? text;
     const isOtherUse =
       sense?.length === token.raw.length && sense.toUpperCase() === token.raw && sense !== token.raw;
@@ -63,8 +71,9 @@ export function renderClause(clause: Clause, context: NameContext): void {
   for (let token = clause.first; token !== clause.end; token = token.next) {
     const { shape, raw, lexeme } = token;
     if (shape === 'word') {
-      const { sense, phrase } = (lexeme.rules ??= { sense: SENSE_RULES[raw], phrase: PHRASE_RULES[raw] });
+      const { sense, phrase, name } = (lexeme.rules ??= findWordRules(raw));
       if (token.role === 'pending') renderWord(token, sense, context);
+      if (name) name(token, context);
       if (token.classes & WordClass.Direction) rewordBearing(token);
       if (phrase && (token.role === 'term' || token.role === 'text')) phrase(token);
     } else if (token.role === 'pending') {

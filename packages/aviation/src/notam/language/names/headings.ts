@@ -9,10 +9,13 @@ import { WordClass } from '../lexicon/wordClasses';
 
 const MAX_HEADING_LENGTH = 120;
 const MAX_INITIALS_LENGTH = 3;
+const HEADING_ACRONYMS = 'AFB DOD';
 
 function markHeadingWord(token: Token): void {
   if (token.raw === 'S' && token.previous.raw === "'") return markName(token, 's');
-  const isAbbreviation = token.raw.length <= MAX_INITIALS_LENGTH && isAbbreviationInName(token);
+  const isAbbreviation =
+    isOneOf(token, HEADING_ACRONYMS) ||
+    (token.raw.length <= MAX_INITIALS_LENGTH && isAbbreviationInName(token));
   markName(token, isAbbreviation ? token.raw : undefined);
 }
 
@@ -45,7 +48,8 @@ export function markProcedureHeading(first: Token): Token | undefined {
   const label =
     hasLocation && (isUnlisted(first) || isOneOf(first.next, PROCEDURE_LABELS)) ? first.next : first;
   const hasLabel = isOneOf(label, PROCEDURE_LABELS);
-  const start = hasLabel ? label.next : label;
+  const lastLabel = label.raw === 'SPECIAL' && isOneOf(label.next, PROCEDURE_LABELS) ? label.next : label;
+  const start = hasLabel ? lastLabel.next : label;
   const state = findHeadingEnd(start, hasLabel ? 1 : 2);
   if (!state) return undefined;
   if (label !== first) markVerbatim(first, 'identifier');
@@ -55,7 +59,8 @@ export function markProcedureHeading(first: Token): Token | undefined {
     if (token.gap === '\n') token.gap = ' ';
     if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
     const isExpanded =
-      isOneOf(token, 'INTL RGNL MUNI FLD EXEC MEML ARPT') && token.lexeme.form === 'contraction';
+      isOneOf(token, 'INTL NTL RGNL MUNI FLD EXEC MEML ARPT AFLD TRML INTCNTL') &&
+      token.lexeme.form === 'contraction';
     if (isExpanded) markName(token, toTitleCase(token.lexeme.text.toUpperCase()));
     else markHeadingWord(token);
   }

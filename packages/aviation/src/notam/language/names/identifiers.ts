@@ -1,4 +1,4 @@
-import { findAirport } from '../../../airports';
+import { findAirport, isIcaoAirport } from '../../../airports';
 import {
   isAcronymOfPrecedingWords,
   isBearingOrigin,
@@ -12,23 +12,17 @@ import {
   WAYPOINT_LENGTH,
 } from './names';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { isJoinedToWaypoint, isWordLikeWaypoint } from './waypoints';
+import { isLocalizerIdentifier, isNavaidIdentifier } from './navaids';
+import { isWordLikeWaypoint } from './waypoints';
 import { WordClass } from '../lexicon/wordClasses';
 
 const NAVAID_IDENTIFIER_LENGTH = 3;
 const LOCATION_CODE_LENGTH = 4;
 const MAX_AIRPORT_LIST_LENGTH = 40;
-/** Three-letter words that keep their meaning before a navaid type, as in `NEW VOR`. */
-const WORDS_BEFORE_NAVAID = 'NEW OLD USE ADD SEE ONE TWO NOR NON SET';
-/** Three-letter words that keep their meaning after a navaid type, as in `DME ARC`. */
-const WORDS_AFTER_NAVAID = 'ARC FIX PAD USE ADD SEE NEW OLD ONE TWO NON LOW AID MAP SET LEG DAY NOW END KEY';
-
-const CONTRACTIONS_BESIDE_NAVAID = 'NAV IAP AMD FLW MIL FRQ OPR CHG RDL TWY TXL RTE AWY ACT';
-
 const COMMON_WORDS_AMONG_LOCATIONS = 'EDGE FACT FALL FOOT HEAR HEAT KIND LIFT LINE LOAD PAST SAME UNIT WAKE';
 
 export function isLocationCode({ raw }: Token): boolean {
-  return raw.length === LOCATION_CODE_LENGTH && findAirport(raw)?.icao === raw;
+  return raw.length === LOCATION_CODE_LENGTH && isIcaoAirport(raw);
 }
 
 /** `CT` in `WINDSOR LOCKS, CT.` or `NY` in `NY..AIRSPACE`. */
@@ -60,7 +54,8 @@ function isAmongLocations(word: string, locations: readonly string[]): boolean {
 function isWordLikeLocation(token: Token, locations: readonly string[]): boolean {
   const { raw, previous, next } = token;
   const followsSection = previous.raw === 'AD2' || (previous.raw === '2' && previous.previous.raw === 'AD');
-  if (followsSection) return isLocationCode(token);
+  if (followsSection || (previous.raw === 'DCT' && previous.previous.role === 'identifier'))
+    return isLocationCode(token);
   const isBesideLabel =
     next.raw === 'ARP' || next.raw === 'AD' || next.raw === 'FIR' || previous.raw === 'ARP';
   const isOwnLocation = locations.includes(raw);
@@ -68,48 +63,19 @@ function isWordLikeLocation(token: Token, locations: readonly string[]): boolean
   return (isOwnLocation && isBesideLabel) || !isOneOf(token, COMMON_WORDS_AMONG_LOCATIONS);
 }
 
+/** The location that opens an FAA notice, or the notice's own location where it cannot be English. */
 function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
   const { raw, previous, next } = token;
-  const airport = previous === BOUNDARY && isFaaKeyword(next) ? findAirport(raw) : undefined;
-  if (airport && isUnlisted(token)) return !isOneOf(token, 'SRA ASR');
-  if (airport && token.lexeme.form === 'word' && locations.includes(airport.icao)) return true;
-  if (!isAmongLocations(raw, locations)) return false;
   const { form } = token.lexeme;
-  if (form === 'contraction') return previous === BOUNDARY && isFaaKeyword(next);
-  return form !== 'word' || previous === BOUNDARY || isBracketed(token);
-}
-
-function isFrequency({ raw, next }: Token): boolean {
-  return /^\d{3}(?:\.\d|[MK]HZ)/.test(raw) || isOneOf(next, 'MHZ KHZ');
-}
-
-function precedesRadial({ next }: Token): boolean {
-  return next.raw === 'R' && next.next.raw === '-' && next.next.next.shape === 'number';
-}
-
-/** A contraction is usual beside a navaid, so it needs a frequency, a closing parenthesis or the FAA's wording, as in `GPS, ALS VOR OUT OF SERVICE`. */
-function isContractionLikeNavaid(token: Token): boolean {
-  const { previous, next } = token;
-  if (isOneOf(token, CONTRACTIONS_BESIDE_NAVAID)) return false;
-  if (hasClass(previous, WordClass.Navaid))
-    return next.raw === ')' ? !hasClass(token, WordClass.Outage) : hasDigits(next) && isFrequency(next);
-  const isInEquipmentNote = previous.raw === ',' && previous.previous.raw === 'GPS';
-  return (
-    next.raw === 'VORTAC' || precedesRadial(token) || (isInEquipmentNote && hasClass(next, WordClass.Navaid))
-  );
-}
-
-/** `HAM` in `HAM VOR`, `HAM R-090` or `DVOR/DME HAM 113.1MHZ`. */
-function isNavaidIdentifier(token: Token): boolean {
-  const { previous, next } = token;
-  const { form } = token.lexeme;
-
-  if (form === 'contraction') return isContractionLikeNavaid(token);
-  if (form !== 'word' && form !== 'name') return false;
-  if (precedesRadial(token)) return !isOneOf(token, WORDS_BEFORE_NAVAID);
-  if (hasClass(previous, WordClass.Navaid)) return !isOneOf(token, WORDS_AFTER_NAVAID);
-  if (hasClass(next, WordClass.Navaid)) return !isOneOf(token, WORDS_BEFORE_NAVAID);
-  return isJoinedToWaypoint(token) && !isOneOf(token, 'NON PRE SUB MID') && form === 'word';
+  const opensNotice = previous === BOUNDARY && isFaaKeyword(next);
+  if (!isAmongLocations(raw, locations)) {
+    if (!opensNotice || form === 'unlisted') return opensNotice;
+    if (form === 'glossary') return !isOneOf(token, 'SRA ASR VAC') && findAirport(raw) !== undefined;
+    return locations.some((code) => isIcaoAirport(code) && findAirport(code)?.iata === raw);
+  }
+  if (form === 'contraction') return opensNotice || next.raw === 'AIRPORT';
+  if (form === 'name') return !isNameLike(next);
+  return form !== 'word' || previous === BOUNDARY || isBracketed(token) || next.raw === 'AIRPORT';
 }
 
 function isEnclosedIdentifier(token: Token): boolean {
@@ -122,12 +88,25 @@ function isEnclosedIdentifier(token: Token): boolean {
     hasClass(previous.previous, WordClass.Navaid) ||
     hasClass(next.next, WordClass.Navaid) ||
     isAcronymOfPrecedingWords(previous) ||
+    // `ORGANIZED TRACK (OTS)` leaves out the last word, and `POTOMAC (PCT)` is a code.
+    (raw.length === 3 &&
+      raw[0] === previous.previous.previous.raw[0] &&
+      raw[1] === previous.previous.raw[0]) ||
+    (previous.previous.role === 'name' &&
+      raw.length <= 3 &&
+      !isOneOf(token, 'AD MIL CIV ARP HEL APP TWR OLD NEW')) ||
     // `AIRCRAFT (ACFT)` defines the contraction.
     (form === 'contraction' && previous.previous.text === text)
   );
 }
 
-/** A part of a page name, a route, a serial number such as `2026-AGL-17`, or a localiser such as `I-SAT`. */
+/** `SX` or `9H`, which open the registration of an aircraft. */
+function isNationalityMark({ raw, shape, lexeme }: Token): boolean {
+  if (raw.length !== 2) return false;
+  return shape === 'code' ? /^\d/.test(raw) : lexeme.form === 'unlisted' && raw !== 'DE' && raw !== 'TK';
+}
+
+/** A part of a page name, a route, a serial number such as `2026-AGL-17`, a registration, or a localiser such as `I-SAT`. */
 function isHyphenatedIdentifier(token: Token): boolean {
   const { raw, next, isAttached } = token;
   const before = token.previous.previous;
@@ -137,8 +116,10 @@ function isHyphenatedIdentifier(token: Token): boolean {
   }
   const isInSerialNumber = before.shape === 'number' && next.raw === '-' && hasDigits(next.next);
   const isLocalizer = before.raw === 'I' && raw.length === NAVAID_IDENTIFIER_LENGTH;
+  const isRegistration =
+    raw.length === 3 && raw !== 'DCT' && isAttached && token.previous.isAttached && isNationalityMark(before);
   return (
-    (isInSerialNumber || isLocalizer) &&
+    (isInSerialNumber || isLocalizer || isRegistration) &&
     !hasClass(token, WordClass.Month | WordClass.Weekday) &&
     !isOneOf(token, 'SR SS')
   );
@@ -171,28 +152,31 @@ export function isCertainIdentifier(token: Token, context: NameContext): boolean
   if (raw.length === WAYPOINT_LENGTH)
     return (form === 'word' || form === 'name') && isWordLikeWaypoint(token, context);
   if ((previous.shape === 'symbol' || next.shape === 'symbol') && isShownByPunctuation(token)) return true;
-  if (raw.length === 2 || token.classes & WordClass.Function || form === 'acronym') return false;
-  if (raw.length === NAVAID_IDENTIFIER_LENGTH) {
+  if (token.classes & WordClass.Function || form === 'acronym') return false;
+  if (raw.length === LOCATION_CODE_LENGTH) {
+    if (isLocalizerIdentifier(token)) return true;
+    if (form !== 'contraction' && isWordLikeLocation(token, context.locations)) return true;
+  } else {
     const hasNavaidContext =
       (previous.classes | next.classes) & WordClass.Navaid ||
       previous.raw === '-' ||
+      previous.shape === 'code' ||
       next.raw === '-' ||
       next.raw === 'R';
     if (hasNavaidContext && isNavaidIdentifier(token)) return true;
-  } else if (form !== 'contraction' && isWordLikeLocation(token, context.locations)) {
-    return true;
+    if (raw.length === 2) return false;
   }
   const isEnglish = form === 'word' || form === 'contraction';
-  return (
-    (!isEnglish || previous === BOUNDARY || previous.raw === '(') &&
-    isNoticeLocation(token, context.locations)
-  );
+  const mayBeLocation = !isEnglish || previous === BOUNDARY || previous.raw === '(' || next.raw === 'AIRPORT';
+  return mayBeLocation && isNoticeLocation(token, context.locations);
 }
 
-/** Records the identifier `token` if it is spelled like an English word and a navaid or a fix, for its later mentions. */
+/** Records the identifier `token` if it is spelled like a word and is a navaid or a fix, for its later mentions. */
 export function recordIdentifier(token: Token, context: NameContext): void {
   const { raw, previous, next } = token;
-  if (token.lexeme.form !== 'word' || token.classes !== 0) return;
-  if (raw.length === WAYPOINT_LENGTH || (previous.classes | next.classes) & WordClass.Navaid)
+  // An FAA procedure note uses `ALS` for both the navaid and the approach lights.
+  if (isUnlisted(token) || token.classes !== 0 || raw === 'ALS') return;
+  const isBesideNavaid = (previous.classes | next.classes) & WordClass.Navaid;
+  if (raw.length === WAYPOINT_LENGTH || isBesideNavaid || isLocalizerIdentifier(token))
     (context.provenIdentifiers ??= new Set()).add(raw);
 }

@@ -5,7 +5,9 @@ import {
   isAirportWord,
   isDivisionSuffix,
   isInnerParticle,
+  isNameCandidate,
   isPlaceNoun,
+  isPlacePrefix,
   markNameWords,
 } from './nameWords';
 import { hasClass, isOneOf, type Token } from '../tokens';
@@ -54,12 +56,19 @@ function opensNameWithParticle(word: Token, context: NameContext): boolean {
   );
 }
 
+/** `GLORIOUS` in `MT GLORIOUS`, or `MAILLY` in `CHAUMONT, MAILLY, SUIPPES`. */
+function isEnglishNamePart(word: Token, context: NameContext): boolean {
+  const { previous, next } = word;
+  if (previous.shape === 'word' && isPlaceNoun(word)) return word.raw !== 'PORT';
+  const isListItem = previous.raw === ',' && next.raw === ',' && isNameWord(next.next, context);
+  return (isListItem || isPlacePrefix(previous)) && isNameCandidate(word);
+}
+
 function continuesName(token: Token, context: NameContext): boolean {
   if (isEmbeddedWord(token, context) || opensNameWithParticle(token, context)) return true;
   if (isProcedureNumber(token.next) && token.previous.shape === 'word') return token.classes === 0;
   const kind = classifyNameWord(token, context);
-  if (kind === 'english')
-    return token.previous.shape === 'word' && isPlaceNoun(token) && !isOneOf(token, 'PORT');
+  if (kind === 'english') return isEnglishNamePart(token, context);
   if (kind === 'code' || isCertainIdentifier(token, context)) return false;
   // A short word after a comma or a slash is a state or an identifier of its own.
   const isSeparate = isOneOf(token.previous, ', /') && !isPendingWord(token.next);
@@ -134,6 +143,7 @@ function isAlone({ previous, next }: Token, words: readonly Token[]): boolean {
 /** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */
 function isDoubtful(word: Token, words: readonly Token[], context: NameContext): boolean {
   if (classifyNameWord(word, context) === 'doubtful') return true;
+  if (word.raw.length <= 3) return words.length === 1 && !isAirportWord(word, context);
   if (!isUnlistedWaypoint(word)) return false;
   const isLabeled = isOneOf(word.next, PLACE_LABELS) || isOneOf(word.next, STATION_LABELS);
   if (isAirportWord(word, context)) return context.isRouteText && !isLabeled && isAlone(word, words);

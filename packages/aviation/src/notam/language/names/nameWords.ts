@@ -1,7 +1,14 @@
-import { findAirport } from '../../../airports';
+import { findAirport, isIcaoAirport } from '../../../airports';
 import { isLocationCode } from './identifiers';
 import { splitWords, toTitleCase } from '../lexicon/lexicon';
-import { isListedName, isUnlisted, markName, type NameContext, WAYPOINT_LENGTH } from './names';
+import {
+  isListedName,
+  isRareShortWord,
+  isUnlisted,
+  markName,
+  type NameContext,
+  WAYPOINT_LENGTH,
+} from './names';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -20,10 +27,15 @@ const DIVISION_SUFFIXES = 'SHI GUN KU CHO MACHI MURA KEN';
 /** Acronyms that often stand beside the name of an airfield. */
 const SITE_ACRONYMS = 'RAF RNAS AFB AAF NAS MCAS ANG DOD USAF RAAF ARB JRB DND';
 /** English nouns that end a name, beside those of `WordClass.PlaceNoun`. */
-const NAME_NOUNS = `BAR BRIDGE CAMP CANYON CASTLE COMMON DAM ESTATE FALLS FOREST GREEN HALL HEAD HEATH HEIGHTS MARSH MOOR MOSS
+const NAME_NOUNS = `BAR BOG BRIDGE CAMP CANYON CASTLE COMMON DAM ESTATE FALLS FOREST GREEN HALL HEAD HEATH HEIGHTS MARSH MOOR MOSS
   MOUNTAIN MOUNTAINS PARK PLAIN RIDGE ROAD ROCK SOUND SQUARE STADIUM STREET WOOD WOODS`;
 const GENERIC_AIRPORT_WORDS = `AIR AIRPORT AIRFIELD AIRSTRIP AERODROME ARMY BASE CENTER CENTRE FIELD FORCE GENERAL HELIPORT
   INTERNATIONAL JOINT MILITARY MUNICIPAL NATIONAL NAVAL NEW REGIONAL RESERVE STATION`;
+
+/** Words that describe a place or stand beside it without being its name. */
+const DESCRIPTIVE_WORDS = `ACROSS ACTIVITY AIRSPACE ALONG ANTENNA APPROPRIATE AROUND CHART CIVILIAN COMMERCIAL CONTACT DOMESTIC
+  EACH FIRE FLIGHT FLIGHTS FOREIGN INSIDE INTERNATIONAL LOCAL MAIN NEARBY NEAREST NEW ONTO OUTSIDE SOME THROUGH
+  TOWARDS USE VISUAL WINDFARM`;
 
 const MAX_SHORT_WORD_LENGTH = 4;
 const ONSET = '(?:[^AEIOU]|[BCFGKP][LR]|[CGKPSTZ]H|[DT]R|S[KMNPTW])';
@@ -70,10 +82,25 @@ export function isPlaceNoun(token: Token): boolean {
   return hasClass(token, WordClass.PlaceNoun) || isOneOf(token, NAME_NOUNS);
 }
 
+/** Whether the English word `token` can be a name where a label such as `LAKE` or `MOA` asks for one. */
+export function isNameCandidate(token: Token): boolean {
+  const { raw, lexeme } = token;
+  const isPlainWord = lexeme.form === 'word' && (lexeme.classes & ~WordClass.Numeral) === 0;
+  const isParticiple = raw.length > 4 && (raw.endsWith('ING') || raw.endsWith('ED'));
+  return isPlainWord && !isParticiple && !isOneOf(token, DESCRIPTIVE_WORDS);
+}
+
+/** `FORT` or `MT` before a name. After a whole number, `MT` is a length. */
+export function isPlacePrefix(token: Token): boolean {
+  if (token.raw === 'MT') return !/^\d+$/.test(token.previous.raw);
+  return isOneOf(token, 'LAKE FORT CAPE MOUNT SAINT ST SANTA') && token.previous.role !== 'name';
+}
+
 const wordsByAirport = new Map<string, ReadonlySet<string>>();
 
 function listAirportWords(code: string): string[] {
-  const airport = findAirport(code);
+  // `findAirport` is slow for a code that it lacks, such as that of a FIR.
+  const airport = code.length === 3 || isIcaoAirport(code) ? findAirport(code) : undefined;
   if (!airport) return [];
   const text = `${airport.name} ${airport.city ?? ''}`.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
   return splitWords(text.toUpperCase().replace(/[^A-Z]/g, ' '));
@@ -104,6 +131,11 @@ function classifyShortWord(token: Token): NameWordKind {
   return isCode ? 'code' : 'doubtful';
 }
 
+/** `BOB QUINN` or `JOHN DOE`. */
+function isBesideListedName({ previous, next }: Token): boolean {
+  return isListedName(previous) || isListedName(next);
+}
+
 export function classifyNameWord(token: Token, context: NameContext): NameWordKind {
   const { form } = token.lexeme;
   if (token.role === 'identifier' || form === 'literal' || form === 'acronym') return 'code';
@@ -111,6 +143,8 @@ export function classifyNameWord(token: Token, context: NameContext): NameWordKi
   if (form !== 'word' && isOneOf(token, NAME_PARTICLES)) return 'particle';
   if (form === 'contraction') return 'english';
   if (isListedName(token) || (form !== 'glossary' && isAirportWord(token, context))) return 'name';
+  if (isRareShortWord(token))
+    return isInnerParticle(token) || isBesideListedName(token) ? 'name' : 'doubtful';
   if (!isUnlisted(token)) return 'english';
   if (token.raw.length <= MAX_SHORT_WORD_LENGTH) return classifyShortWord(token);
   return form === 'glossary' || isNetworkAddress(token) || !isPronounceable(token.raw) ? 'code' : 'name';

@@ -54,3 +54,46 @@ describe('identifiers spelled like words', () => {
     expect(toPlainText('AT OSVAK, CLIMB', [], 'QPDXX')).toBe('At OSVAK, climb');
   });
 });
+
+describe('navaid identifiers', () => {
+  it.each([
+    ['NDB SE FREQ 310KHZ U/S', 'NDB SE frequency 310 kHz unserviceable'],
+    ['CRANE 4NM FM CTN VOR', 'Crane 4 NM from CTN VOR'],
+    ['VOR HGT/KELSWORTH U/S', 'VOR HGT/KELSWORTH unserviceable'],
+    ['ILS IRIS U/S', 'ILS IRIS unserviceable'],
+    ['TURN AT R120 WAX.', 'Turn at R120 WAX.'],
+  ])('keeps the identifier in %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+
+  it('expands a contraction that describes the navaid', () => {
+    expect(toPlainText('TACAN AZM U/S')).toBe('TACAN azimuth unserviceable');
+  });
+});
+
+describe('other identifiers', () => {
+  it.each([
+    ['a registration', 'EXC ACFT OY-SEE', 'Except aircraft OY-SEE'],
+    ['a rare short word', 'USE OAK INSTEAD', 'Use OAK instead'],
+    ['the end of a track', 'FILE OSVAK BIRKO LEMON MAPLE', 'File OSVAK BIRKO LEMON MAPLE'],
+    ['a waypoint after an airway', 'FILE OSVAK UN12 LEMON.', 'File OSVAK UN12 LEMON.'],
+  ])('keeps %s as written', (_, text, expected) => {
+    expect(toPlainText(text, [], 'QARXX')).toBe(expected);
+  });
+});
+
+describe('names of English words', () => {
+  it.each([
+    ['CRANE NEAR BADGER CREEK', 'Crane near Badger Creek'],
+    ['MAST ON MT PLEASANT', 'Mast on Mt Pleasant'],
+    ['FIREWORKS AT FORT HAMMER', 'Fireworks at Fort Hammer'],
+    ['AIRSPACE COPPER 2 LOW MOA ACT', 'Airspace Copper 2 Low MOA active'],
+    ["MIL EXER 'IRON SPEAR' CNL", "Military exercise 'Iron Spear' cancelled"],
+  ])('capitalises the name in %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+
+  it('does not take a parking bay for a place', () => {
+    expect(toPlainText('COMPASS BAY CLSD')).toBe('Compass bay closed');
+  });
+});

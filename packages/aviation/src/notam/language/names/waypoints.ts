@@ -12,7 +12,11 @@ const FIX_INTRODUCERS = 'DCT DIRECT WPT WAYPOINT IAF FAF';
 const FIX_LABELS = 'INT DCT FIX WP WPT LOM';
 const PROCEDURE_NOUNS = 'DEPARTURE DEPARTURES ARRIVAL ARRIVALS DEP ARR TRANSITION';
 const PROCEDURE_SUFFIX_PATTERN = /^\d[A-Z]$/;
-const FAA_AIRWAY_PATTERN = /^[VJQT]\d+$/;
+const AIRWAY_PATTERN = /^U?[ABGJL-NPQRTVWYZ]\d{1,3}[A-Z]?$/;
+
+function isAirway({ raw, shape }: Token): boolean {
+  return shape === 'code' && AIRWAY_PATTERN.test(raw);
+}
 
 function isTrackPoint({ raw, role, shape }: Token): boolean {
   return shape === 'word' && raw.length === WAYPOINT_LENGTH && (role === 'identifier' || role === 'unknown');
@@ -44,15 +48,19 @@ function namesProcedure({ previous, next }: Token): boolean {
 /** `V23 ALGAE, OR` or `TO ALGAE, LA`, where the FAA adds the state to a fix. */
 function isFixWithState({ previous, next }: Token): boolean {
   if (next.raw !== ',' || !hasClass(next.next, WordClass.UsState)) return false;
-  return previous.raw === 'TO' || FAA_AIRWAY_PATTERN.test(previous.raw);
+  return previous.raw === 'TO' || isAirway(previous);
 }
 
 /** `BOXER` in a track such as `AMAKR BOXER FULMR`, which has no word between its waypoints. */
 function isInTrack({ previous, next }: Token): boolean {
   if (isUnlistedWaypoint(next)) return isTrackPoint(previous) || isUnlistedWaypoint(next.next);
-  const precedesTrack =
-    isUnlistedWaypoint(next.next) && next.raw.length === WAYPOINT_LENGTH && next.classes === 0;
-  return precedesTrack && isTrackPoint(previous) && isTrackPoint(previous.previous);
+  return isTrackPoint(previous) && (isTrackPoint(previous.previous) || isAirway(previous.previous));
+}
+
+/** `TAFFY N693A` at the start of a line, or `B957 AMEBA` before a symbol or another airway. */
+function isBesideAirway({ previous, next, gap }: Token): boolean {
+  if (isAirway(next)) return gap === '\n' || previous.shape !== 'word';
+  return isAirway(previous) && next.shape !== 'word' && next.raw !== '(';
 }
 
 function isInRoutePosition(token: Token): boolean {
@@ -60,7 +68,12 @@ function isInRoutePosition(token: Token): boolean {
   // A known name without a label, unlike `CAIRO FIR` or `AIP INDIA`, has no other reason to be in a route.
   if (isListedName(token) && isOneOf(previous, 'TO AT FROM FM VIA OVER'))
     return next.shape !== 'word' || hasClass(next, WordClass.Function);
-  return isOneOf(previous, FIX_INTRODUCERS) || namesProcedure(token) || isListedWithWaypoint(token);
+  return (
+    isOneOf(previous, FIX_INTRODUCERS) ||
+    namesProcedure(token) ||
+    isBesideAirway(token) ||
+    isListedWithWaypoint(token)
+  );
 }
 
 /** Whether the five-letter word or name `token` is a waypoint, as in `WIDER INT`, `CHAMP ONE ARRIVAL` or `SID TULIP 1A`. */
