@@ -14,9 +14,9 @@ const MAX_NAME_LEVEL = 50;
 /** A spelling that is both a name and a word is a word up to this SCOWL level. */
 const MAX_COMMON_WORD_LEVEL = 35;
 
-/** Short rare words are excluded because they collide with contractions and identifiers. */
+/** Short rare words collide with contractions and identifiers. `SHORT_WORDS` lists those of up to three letters. */
 function getMaxWordLevel(length: number): number {
-  if (length <= 3) return 20;
+  if (length <= 3) return 0;
   if (length === 4) return 35;
   return length === 5 ? 40 : 60;
 }

@@ -104,7 +104,7 @@ describe('identifiers and names', () => {
 describe('quantities', () => {
   it.each([
     ['PSN 481122N 0113344E', 'Position 48°11′22″N 011°33′44″E'],
-    ['PSN 481122,5S0113344,1W', 'Position 48°11′22,5″S 011°33′44,1″W'],
+    ['PSN 481122,5S0113344,1W', 'Position 48°11′22.5″S 011°33′44.1″W'],
     ['PSN N481122 E0113344', 'Position 48°11′22″N 011°33′44″E'],
     ['PSN 4811N01133E', 'Position 48°11′N 011°33′E'],
     ['FREQ 118.705MHZ', 'Frequency 118.705 MHz'],

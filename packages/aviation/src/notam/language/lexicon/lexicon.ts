@@ -4,10 +4,12 @@ import {
   ACRONYMS,
   AMBIGUOUS_TERMS,
   COUNTABLE_TERMS,
+  EXCLUDED_WORDS,
   EXPANDED_TERMS,
   EXTRA_WORDS,
   LITERALS,
   PROPER_NAMES,
+  SHORT_WORDS,
   WORDINGS,
 } from './terms';
 import { findCorrectSpelling } from './misspellings';
@@ -59,7 +61,8 @@ export function splitWords(list: string): string[] {
 function buildTables(): Tables {
   const forms = new Map<string, LexemeForm>();
   const lists: [string, LexemeForm][] = [
-    [EXTRA_WORDS, 'word'],
+    [`${SHORT_WORDS} ${EXTRA_WORDS}`, 'word'],
+    [EXCLUDED_WORDS, 'unlisted'],
     [`${PROPER_NAMES} ${WORDS_BY_CLASS.Phonetic}`, 'name'],
     [LITERALS, 'literal'],
     [AMBIGUOUS_TERMS, 'glossary'],
@@ -114,7 +117,7 @@ function readPlural(word: string, forms: Tables['forms']): Reading | undefined {
   const isCountable =
     word.length > MIN_UNLISTED_CONTRACTION_LENGTH || splitWords(COUNTABLE_TERMS).includes(word.slice(0, -1));
   if (form !== 'contraction' || !isCountable) return undefined;
-  if (/(?:s|ed|craft|equipment|information)$/.test(text)) {
+  if (/(?:s|ed|craft|equipment|information|traffic)$/.test(text)) {
     return { form, text, abbreviation };
   }
   const plural = text.replace(/([^aeo])y$/, '$1ie').replace(/(ch|sh|x)$/, '$1e');
@@ -126,6 +129,7 @@ function readSpelling(word: string, forms: Tables['forms']): Reading {
   if (form === 'contraction' || form === 'acronym') return readListedTerm(word, form);
   if (form === 'literal' || word.length === 1) return { form: 'literal', text: word };
   if (word === 'STARS') return { form: 'acronym', text: 'STARs', abbreviation: 'STAR' };
+  if (form === 'unlisted') return { form, text: word };
   if (form === 'word') return { form: 'word', text: word.toLowerCase() };
   if (form === undefined && isListedWord(word)) return { form: 'word', text: word.toLowerCase() };
   const meaning = findMeaning(word);

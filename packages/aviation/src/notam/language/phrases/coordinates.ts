@@ -16,7 +16,7 @@ const MAX_ANGLE_TOKEN_COUNT = 4;
 const MAX_PAIR_TOKEN_COUNT = 2 * MAX_ANGLE_TOKEN_COUNT + 3;
 
 function formatAngle(degrees = '', minutes = '', seconds = '', hemisphere = ''): string {
-  return degrees && degrees + '°' + minutes + '′' + (seconds && seconds + '″') + hemisphere;
+  return degrees && degrees + '°' + minutes + '′' + (seconds && seconds.replace(',', '.') + '″') + hemisphere;
 }
 
 function joinAngles(latitude: string, longitude: string): string {
@@ -44,6 +44,9 @@ function isLatitudePiece(code: string): boolean {
 function formatWholeCoordinate({ raw, next }: Token): string | undefined {
   if (raw.length < MIN_COORDINATE_LENGTH) return undefined;
   if (isHemisphere(raw[raw.length - 1])) {
+    // The tokenizer takes the full stop of a list number for a decimal point: `1.481122N0113344E`.
+    const listedPair = raw[1] === '.' && raw[8] === 'N' && formatPair(raw.slice(2));
+    if (listedPair) return `${raw[0]}. ${listedPair}`;
     const parts = SUFFIXED_PATTERN.exec(raw);
     // Four digits and N or S are a latitude only beside a longitude.
     if (!parts || (raw.length === MIN_COORDINATE_LENGTH && !/^\d{5}[EW]$/.test(next.raw))) return undefined;
@@ -135,8 +138,12 @@ function leadsToLatitudeLetter(token: Token): boolean {
   return false;
 }
 
+/** Separates the coordinate `token` from the point before it. */
 function spaceSeparator(token: Token): void {
   const { previous } = token;
+  const followsLongitude =
+    previous.role === 'coordinate' && isLongitudeLetter(previous.text[previous.text.length - 1]);
+  if (followsLongitude && token.gap === ' ' && /[NS]/.test(token.text)) token.gap = ', ';
   if (previous.raw === '-' && previous.previous.role === 'coordinate') previous.gap = token.gap = ' ';
 }
 
@@ -154,7 +161,7 @@ export function renderNumberAsCoordinate(token: Token): boolean {
 function precedesIrregularLongitude({ raw, next }: Token): boolean {
   if (!isLatitudeLetter(raw[raw.length - 1])) return false;
   const longitude = next.shape === 'symbol' ? next.next : next;
-  return longitude.shape === 'number' || /^\d{6}(?:\.\d+)?[EW]$/.test(longitude.raw);
+  return longitude.shape === 'number' || /^\d{6}(?:[.,]\d+)?[EW]$/.test(longitude.raw);
 }
 
 /** Renders the coordinate that starts with the code `token`. */

@@ -1,6 +1,5 @@
-import { COLLOCATION_RULES } from './collocations';
 import { GEOMETRY_RULES } from './geometryPhrases';
-import { isExceptionNotice } from '../senses/context';
+import { isDuration, isExceptionNotice } from '../senses/context';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -132,9 +131,27 @@ const joinPredicate: PhraseRule = (predicate) => {
   predicate.gap = ' ';
 };
 
+/** `THR IDENT LGT (RTIL)` defines the term. */
+const keepInBrackets: PhraseRule = (token) => {
+  if (token.previous.raw === '(' && token.next.raw === ')') token.text = token.raw;
+};
+
+/** `AVBL 10MIN PN` states a condition. */
+function introduceNoticePeriod({ previous }: Token): void {
+  const period = previous.previous.shape === 'number' ? previous.previous : previous;
+  if (isDuration(previous) && period.gap === ' ' && isOneOf(period.previous, 'AVBL AVAILABLE EXC'))
+    period.gap = ' with ';
+}
+
 export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
-  ...COLLOCATION_RULES,
   ...GEOMETRY_RULES,
+  PAL: keepInBrackets,
+  PALS: keepInBrackets,
+  RTIL: keepInBrackets,
+  SALS: keepInBrackets,
+  VDP: keepInBrackets,
+  WBAR: keepInBrackets,
+  PN: introduceNoticePeriod,
   CLSD: joinPredicate,
   'U/S': (token) => {
     joinPredicate(token);
@@ -155,6 +172,13 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   },
   DER: (token) => {
     if (token.next.raw === 'RWY') token.text = 'departure end of';
+  },
+  'G/A': (token) => {
+    const { next } = token;
+    if (next.raw !== '/' || next.next.raw !== 'G') return;
+    token.text = 'air-ground';
+    omit(next);
+    omit(next.next);
   },
   FICON: punctuateSurfaceReport,
   RSC: (keyword) => {

@@ -6,6 +6,8 @@ import { UNITS } from '../lexicon/terms';
 import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock } from './times';
 import { isOneOf, type Token } from '../tokens';
 
+const SNOWBANK_SIDES: Readonly<Record<string, string>> = { L: 'left', R: 'right', LR: 'left and right' };
+
 let units: Map<string, string> | undefined;
 
 /** Returns the unit that `unit` stands for after `value`, with its leading space. */
@@ -44,6 +46,9 @@ function formatRadialFix({ raw, previous }: Token): string | undefined {
 function formatPrefixedCode(token: Token): string | undefined {
   const { raw, previous } = token;
   if (raw === 'H24') return '24 hours a day';
+  const side = token.next.raw === 'FM' && token.next.next.raw === 'CL' && /^(LR|L|R)(\d+)$/.exec(raw);
+  if (side && previous.raw.endsWith('BANK')) return `${side[2]} m ${SNOWBANK_SIDES[side[1] ?? '']}`;
+  if (raw.length === 5 && raw.startsWith('TR') && token.next.raw === '/') return `track ${raw.slice(2)}`;
   if (raw.length < 6) return undefined;
   const radial = /^R(\d{3})DEG$/.exec(raw);
   if (radial) return `${isOneOf(previous, 'RDL RADIAL -') ? '' : 'radial '}${radial[1]}°`;
@@ -80,6 +85,8 @@ function formatCode(token: Token): string | undefined {
   if (date && MONTH_NAMES.some((name) => name.slice(0, 3).toUpperCase() === date[2])) {
     return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
   }
+  const duration = /^(\d+)HR?(\d+)MIN$/.exec(raw);
+  if (duration) return `${duration[1]}${formatUnit('HR', duration[1] ?? '')} ${duration[2]} minutes`;
   const size = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/.exec(raw);
   return size
     ? `${size[1]}${size[2] ? formatUnit(size[2], '') : ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`
@@ -89,6 +96,15 @@ function formatCode(token: Token): string | undefined {
 /** Adds the zero that `(.5NM` leaves out; the tokenizer takes that point for punctuation. */
 function addLeadingZero({ previous, isAttached }: Token): void {
   if (previous.raw === '.' && isAttached && previous.previous.raw === '(') previous.text = '0.';
+}
+
+/** Writes the decimal comma of `5,9NM` or `109,950MHZ` as a point. Three decimals may otherwise be thousands. */
+function replaceDecimalComma({ raw, previous, isAttached }: Token): void {
+  if (previous.raw !== ',' || !isAttached || !previous.isAttached) return;
+  const whole = previous.previous;
+  const isWholePart = whole.shape === 'number' && whole.role === 'text' && whole.previous.raw !== ',';
+  if (isWholePart && !whole.raw.includes('.') && /^\d\d?(?:NM|KM|M|FT|DEG)$|^\d+MHZ$/.test(raw))
+    previous.text = '.';
 }
 
 /** `240DEG 900M`. */
@@ -105,6 +121,7 @@ export function renderCode(token: Token): void {
   else token.role = token.text === token.raw ? 'identifier' : 'text';
   if (isBearingOrigin(token)) token.gap = ' of ';
   addLeadingZero(token);
+  replaceDecimalComma(token);
   separateBearing(token);
 }
 

@@ -1,4 +1,5 @@
 import { formatUtcDateTime } from '../../../time/format';
+import { endsPhrase } from '../senses/context';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -13,7 +14,7 @@ const ZONE_INITIALS = 'UZLH';
 const TIME_ZONES = 'UTC Z LT LMT LOCAL LCL';
 const RANGE_SEPARATORS = '- / TO UNTIL TIL TILL AND';
 const TIME_LABELS = `HR HRS HOURS TIME TIMES AVBL OPS OPERATION SER SERVICE DURING DRG EXC EXCEPT ACT ACTIVE HOLIDAY
-  HOLIDAYS SLOT PERIOD WEEKDAYS WEEKENDS`;
+  HOLIDAYS PH SUMMER WINTER SLOT PERIOD WEEKDAYS WEEKENDS`;
 const NUMBER_LABELS =
   'TEL PHONE FAX NR NUMBER RVR VIS SQUAWK SQUAWKS CODE CODES ALT ALTITUDE HGT HEIGHT ELEV';
 const LENGTH_UNITS = 'FT M KM NM KG KHZ MHZ AGL AMSL MSL FEET METERS METRES';
@@ -33,8 +34,11 @@ export function formatDateTimeGroup(token: Token): string | undefined {
     isOneOf(next, TIME_ZONES) ||
     isOneOf(next, 'UNTIL TIL TO') ||
     previous.previous.role === 'time' ||
+    previous.role === 'time' ||
+    DATE_TIME_PATTERN.test(next.raw) ||
+    isOneOf(previous.previous, 'AS OBS') ||
     (isOneOf(next, '- /') && DATE_TIME_PATTERN.test(next.next.raw)) ||
-    token.raw.length === 12;
+    (token.raw.length === 12 && token.raw.startsWith('20'));
   const parts = isTimeContext && DATE_TIME_PATTERN.exec(token.raw);
   if (!parts) return undefined;
   const [year = 0, month = 0, day, hour, minute] = parts.slice(1).map(Number);
@@ -44,8 +48,9 @@ export function formatDateTimeGroup(token: Token): string | undefined {
   return isOneOf(next, TIME_ZONES) ? text.slice(0, -1) : text;
 }
 
-/** Formats `0600Z`, `0600L` or `0600HR`. */
+/** Formats `0600Z`, `0600L`, `0600HR` or `06H00`. */
 export function formatZonedClock({ raw, previous, next }: Token): string | undefined {
+  if (raw[2] === 'H' && CLOCK_PATTERN.test(raw.replace('H', ''))) return raw.replace('H', ':');
   if (!ZONE_INITIALS.includes(raw[4] ?? ' ')) return undefined;
   const [, digits = '', zone] = ZONED_CLOCK_PATTERN.exec(raw) ?? [];
   if (!CLOCK_PATTERN.test(digits)) return undefined;
@@ -84,16 +89,20 @@ function isOtherRange(start: Token, end: Token, lead: Token): boolean {
       end.next.isAttached &&
       end.next.next.isAttached &&
       start.next.raw === end.next.raw) ||
-    (start.isAttached && isOneOf(start.previous, '+ - /') && start.previous.isAttached);
+    (start.isAttached &&
+      isOneOf(start.previous, '+ - /') &&
+      start.previous.isAttached &&
+      !isCalendarWord(start.previous.previous));
   return isPartOfSerialNumber || isOneOf(lead, NUMBER_LABELS) || isOneOf(end.next, LENGTH_UNITS);
 }
 
 function isPeriod(start: Token, end: Token): boolean {
   const { previous, next } = start;
-  const lead = isOneOf(previous, ': , ( AND FM FROM') ? previous.previous : previous;
+  const lead = isOneOf(previous, ': , ( - AND FM FROM') ? previous.previous : previous;
   if (isOtherRange(start, end, lead)) return false;
   if (end.shape !== 'number' || isOneOf(end.next, TIME_ZONES) || hasClass(end.next, WordClass.Weekday))
     return true;
+  if (lead.shape === 'number' && lead.previous.raw === 'CAT') return true;
   if (lead.role === 'time' || hasClass(lead, WordClass.Weekday)) return true;
   if (YEAR_PATTERN.test(start.raw) && YEAR_PATTERN.test(end.raw)) return false;
   if (isCalendarWord(lead) || hasClass(lead, WordClass.Closed) || isOneOf(lead, TIME_LABELS)) return true;
@@ -124,16 +133,35 @@ function findRangeEnd({ next }: Token): Token | undefined {
 
 function endsPeriod({ raw, previous }: Token): boolean {
   const start = previous.previous;
-  if (start.raw === 'SR') return previous.raw === '-';
+  if (isOneOf(start, 'SR SS')) return isOneOf(previous, '- / TO');
   if (start.role !== 'time' || !isOneOf(previous, RANGE_SEPARATORS)) return false;
   return previous.shape === 'symbol' || SCHEDULE_MINUTES_PATTERN.test(raw);
+}
+
+/** `0500 (0400)` gives a time in winter and in summer. */
+function precedesSummerTime({ raw, next }: Token): boolean {
+  return (
+    next.raw === '(' &&
+    next.next.next.raw === ')' &&
+    Number(raw) - Number(next.next.raw) === 100 &&
+    CLOCK_PATTERN.test(next.next.raw)
+  );
+}
+
+function isSummerTime({ previous }: Token): boolean {
+  return previous.previous.role === 'time' && precedesSummerTime(previous.previous);
 }
 
 /** Four digits are a time only with evidence: they may be a year, a height or a serial number. */
 function isClock(token: Token): boolean {
   const { raw, previous, next } = token;
   if (!CLOCK_PATTERN.test(raw) || isOneOf(next, LENGTH_UNITS)) return false;
-  if (endsPeriod(token)) return true;
+  if (endsPeriod(token) || isSummerTime(token)) return true;
+  if (
+    precedesSummerTime(token) &&
+    (raw[0] === '0' || previous.previous.previous.role === 'time' || token.next.next.next.next.raw === '-')
+  )
+    return true;
   const isYear = YEAR_PATTERN.test(raw);
   const followsCalendarDate =
     hasClass(previous, WordClass.Month) ||
@@ -144,8 +172,11 @@ function isClock(token: Token): boolean {
   if (hasClass(previous, WordClass.Weekday)) return true;
   if (hasClass(next, WordClass.Weekday) && !isYear && !hasClass(previous, WordClass.Month)) return true;
   if (rangeEnd) return isPeriod(token, rangeEnd);
-  if (isOneOf(next, TIME_ZONES)) return true;
-  if (raw[0] === '0' && isOneOf(previous, 'AT BEFORE BFR AFTER UNTIL TIL TILL')) return true;
+  if (isOneOf(next, TIME_ZONES) || (next.raw === 'TO' && !isYear && hasClass(next.next, WordClass.Weekday)))
+    return true;
+  if (raw[0] === '0' && previous.raw === 'AT') return true;
+  if (isOneOf(previous, 'BEFORE BFR AFTER UNTIL TIL TILL'))
+    return raw[0] === '0' || (!isYear && /[03]0$/.test(raw) && endsPhrase(token));
   const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
   return followsDate && (!isYear || isInReportPeriod(previous.previous));
 }

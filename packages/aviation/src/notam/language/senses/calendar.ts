@@ -39,6 +39,7 @@ export const CALENDAR_READINGS: ReadingTable = {
     { text: 'estimated', before: 'ASCENT DURATION TIME HGT ALT' },
     { text: 'EST', when: ({ previous }) => !hasDigits(previous) },
   ],
+  JAN: [{ text: 'Jan', when: (token) => token.next.lexeme.form === 'unlisted' && isOutsideDate(token) }],
   // MAR is also the Spanish for "sea" and the French for "Tuesday".
   MAR: [
     { text: 'Mar', after: 'DEL AL' },
@@ -54,6 +55,7 @@ export const CALENDAR_READINGS: ReadingTable = {
   ],
   SAT: [{ text: 'SAT', when: isOutsideDate }],
   SEP: [{ text: 'separation', after: 'RADAR WAKE LATERAL VERTICAL LONGITUDINAL' }],
+  SEPT: [{ text: 'Sept', before: '-', when: isOutsideDate }],
   SUM: [{ text: 'sum', before: 'OF' }],
   SUN: [
     { text: 'sun', after: 'THE', when: (token) => endsPhrase(token) || isOutsideDate(token) },

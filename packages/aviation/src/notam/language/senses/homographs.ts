@@ -1,4 +1,5 @@
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { getLexeme } from '../lexicon/lexicon';
 import { WordClass } from '../lexicon/wordClasses';
 import { endsPhrase, isBearing, isDistance, isModifier, precedesDigits, startsPhrase } from './context';
 import type { Reading, ReadingTable } from './readings';
@@ -20,6 +21,25 @@ function isMissingValue({ previous, next }: Token): boolean {
   if (hasDigits(value)) return false;
   const followsRunway = previous.role === 'identifier' && /^\d\d[LRC]?$/.test(previous.raw);
   return followsRunway || previous.raw === '/' || next.raw === '/';
+}
+
+/** `NDB NW 290KHZ` or `KM NDB`, but not `2NM NW NDB`. */
+function namesNavaid({ previous, next }: Token): boolean {
+  if (hasClass(previous, WordClass.Navaid)) return isOneOf(next, 'FREQ FRQ U/S') || /^\d{3}/.test(next.raw);
+  return hasClass(next, WordClass.Navaid) && hasClass(previous, WordClass.Function);
+}
+
+/** Lists the readings of a short contraction that can be the identifier of a navaid or a waypoint. */
+function keepIdentifier(text: string): Reading[] {
+  return [
+    { text, when: namesNavaid },
+    { text, after: 'WAYPOINT WPT', when: precedesDigits },
+  ];
+}
+
+/** Whether the rest of a word follows `token` on the next line, as in `CHAN GED`. */
+function isWordFragment({ raw, next }: Token): boolean {
+  return next.lexeme.form === 'unlisted' && getLexeme(raw + next.raw).form === 'word';
 }
 
 function isCoordinate({ raw }: Token): boolean {
@@ -90,17 +110,27 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'categories', when: ({ next }) => next.role === 'identifier' },
   ],
   CH: [
+    { text: 'channel', after: 'VIA SRY PRI SINGLE DUAL ALTN' },
     {
       text: 'CH',
       when: ({ next }) => next.shape !== 'number' && !/^\d+[XY]$/.test(next.raw) && !isOneOf(next, ': /'),
     },
   ],
+  CHAN: [{ text: 'CHAN', when: isWordFragment }],
   CONC: [
     { text: 'concentration', after: 'BIRD BIRDS HIGH' },
     { text: 'concentration', before: 'OF' },
   ],
+  CRS: [{ text: 'CRS', before: '-', when: ({ next }) => next.isAttached }],
   DE: [readPrefix('de', 'ICE ICED ICING ICER')],
-  DEL: [{ text: 'delete', after: ',', when: ({ next }) => next.lexeme.form === 'word' }],
+  DEL: [
+    { text: 'delete', after: ',', when: ({ next }) => next.lexeme.form === 'word' },
+    {
+      text: 'delete',
+      when: (token) => startsPhrase(token) && isOneOf(token.next, 'FRA THE FLW ALL NOTE RMK'),
+    },
+  ],
+  DEPT: [{ text: 'departure', before: 'END' }],
   DER: [{ text: 'der', after: 'AUF AN VON VAN' }],
   DES: [{ text: 'descent', before: 'TO GRADIENT' }],
   DISP: [
@@ -122,18 +152,20 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'FM', when: ({ previous }) => previous.previous.raw === 'TV' },
   ],
   FT: [{ text: 'FT', when: ({ next }) => hasClass(next, WordClass.Navaid) }],
-  GA: [{ text: 'GA', when: ({ next }) => next.shape === 'word' || next.raw === '/' }],
   GEN: [{ text: 'general', before: 'AVIATION' }],
-  GEO: [{ text: 'true', when: ({ previous }) => previous.raw.endsWith('DEG') }],
   HAS: [{ text: 'HAS', after: '/', when: precedesDigits }],
   HELI: [{ text: 'heliport', after: '(', before: ')' }],
   ID: [{ text: 'identifier', after: 'END' }, { text: 'ID' }],
   // IM, NA, SE and VOL are also words of German, Slavic and Romance languages.
-  IM: [{ text: 'IM', when: precedesUnlistedWord }],
+  IM: [
+    { text: 'IM', when: precedesUnlistedWord },
+    { text: 'IM', before: '.', when: ({ previous }) => previous.role === 'name' },
+  ],
   INSTR: [
     { text: 'instructions', after: 'ATC TWR ATS FLW', when: ({ next }) => !isOneOf(next, 'APCH DEP PROC') },
   ],
   INT: [{ text: 'international', before: 'AIRPORT AP FLT FLTS FLIGHTS' }],
+  KM: keepIdentifier('KM'),
   LCA: [
     { text: 'LCA', when: ({ next }) => next.next.raw === 'DME' },
     { text: 'location', after: 'AT AROUND THE' },
@@ -147,6 +179,11 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'LOC', after: 'OR - /' },
     { text: 'LOC', before: '- / V W X Y Z' },
     // Some offices write LOC for "located".
+    {
+      text: 'located',
+      before: 'AT IN',
+      when: ({ previous }) => previous.shape === 'symbol' || isOneOf(previous, 'OBST CRANE'),
+    },
     {
       text: 'LOC',
       when: ({ next }) => isOneOf(next, 'AT IN WI FLW FOLLOWING') || isDistance(next) || isCoordinate(next),
@@ -165,6 +202,9 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   MOD: [{ text: 'moderate', before: 'TURB TURBULENCE ICE ICING BIRD' }],
   NA: [{ text: 'NA', when: precedesUnlistedWord }],
   NAV: [{ text: 'NAV', before: 'CANADA' }],
+  NE: keepIdentifier('NE'),
+  NW: keepIdentifier('NW'),
+  SW: keepIdentifier('SW'),
   NO: [{ text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) }],
   NR: [{ text: 'not reported', when: isMissingValue }],
   NXT: [{ text: 'following', before: 'GEO COORD COORDS COORDINATES CHARACTERISTICS AREAS POINTS :' }],
@@ -186,13 +226,15 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'receiver', before: 'CHECKPOINT' },
     { text: 'receiver', after: '/', when: ({ previous }) => previous.previous.raw === 'TRANS' },
   ],
-  RT: [{ text: 'right turns', after: ',', before: ',' }],
-  SE: [{ text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) }],
+  SE: [
+    ...keepIdentifier('SE'),
+    { text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) },
+  ],
   STD: [
+    { text: 'stand', after: 'ABEAM ABM ACFT PRKG PARKING', when: precedesDigits },
     { text: 'STD', when: ({ next }) => next.shape === 'number' && next.raw.length <= 3 && next.gap === ' ' },
   ],
   TEL: [{ text: 'Tel', before: 'AVIV' }],
-  US: [{ text: 'US', when: ({ previous }) => !isOneOf(previous, 'CONTACT CTC INFORM') }],
   VIS: [{ text: 'visual', before: 'APCH APPROACH AID AIDS CTC REF' }],
   VOL: [
     { text: 'VOL', after: 'DE EN' },

@@ -42,6 +42,10 @@ export const MODIFIER_READINGS: ReadingTable = {
     { text: 'addition', after: 'IN' },
     { text: 'addition', before: 'OF' },
     { text: 'additionally', before: 'ACT ACTIVE AVBL OPN' },
+    {
+      text: 'additionally',
+      when: (token) => !startsPhrase(token) && (endsPhrase(token) || token.next.raw === '('),
+    },
   ],
   ADJ: [
     {
@@ -51,7 +55,12 @@ export const MODIFIER_READINGS: ReadingTable = {
         (precedesPlace(token) || hasClass(token.next, WordClass.Direction)),
     },
   ],
-  APRX: [{ text: 'approximate', before: 'COORD COORDS PSN POSITION HGT ELEV DIST LOCATION' }],
+  APRX: [
+    {
+      text: 'approximate',
+      before: 'COORD COORDS PSN POSITION HGT ELEV DIST LOCATION AREA ALT TIME DURATION SIZE',
+    },
+  ],
   AVBL: [{ text: 'availability', after: 'SUBJ TO FOR DUE THE NON', when: isNounPosition }],
   CHEM: [{ text: 'chemically', when: modifiesPredicate }],
   CLSD: [

@@ -18,6 +18,7 @@ const TRAFFIC_KINDS = `MIL CIV IFR VFR SAR HOSP HUM EMERG MEDEVAC HEMS STATE POL
 /** The words before `LGT` that name a row of lights. */
 const LIGHT_ROWS = `CL RCL C/L CENTERLINE CENTRELINE EDGE THR APCH APPROACH TDZ GUARD ID IDENT END RWY TWY APN APRON BAR
   STOPBAR RAI FLG OFF ON GUIDANCE PAPI PAD SWY ALL FLW`;
+const EQUIPMENT = 'CRANE CRANES VEHICLE EQUIPMENT SENSOR ANEMOMETER CEILOMETER TRANSMISSOMETER WINDSOCK';
 const SURFACE_TREATMENTS = 'PLOWED SWEPT SANDED LIQUID SOLID';
 const MAX_MODIFIER_COUNT = 3;
 
@@ -83,7 +84,7 @@ function isLightRow({ previous, next }: Token): boolean {
   const kind = previous.raw === '-' && previous.isAttached ? previous.previous : previous;
   if (kind.raw === 'LINE') return isOneOf(kind.previous, 'CENTRE CENTER');
   if (kind.role !== 'identifier') return isOneOf(kind, LIGHT_ROWS);
-  const label = kind.previous.raw === '/' ? kind.previous.previous.previous : kind.previous;
+  const label = isOneOf(kind.previous, '/ , AND') ? kind.previous.previous.previous : kind.previous;
   // In `SIGN FOR RWY 09 LGT`, the light is that of the sign.
   return hasClass(label, WordClass.RunwayLabel | WordClass.TaxiwayLabel) && label.previous.raw !== 'FOR';
 }
@@ -159,6 +160,7 @@ export const NOUN_READINGS: ReadingTable = {
   ],
   LEN: [{ text: 'long', when: describesMeasure }],
   LGT: [
+    { text: 'light', before: 'EQPT', when: ({ previous }) => isOneOf(previous.previous, 'HVY HEAVY') },
     { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC = DAY NIL' },
     { text: 'lighting', after: 'OTHER AD' },
     { text: 'lighting', before: ':', when: ({ previous }) => previous.raw !== 'OBST' },
@@ -185,7 +187,7 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'with prior permission', after: 'AVBL AVAILABLE', when: ({ gap }) => gap === ' ' },
   ],
   PROC: pluralize('procedures'),
-  PSN: pluralize('positions'),
+  PSN: [{ text: 'positioned', after: EQUIPMENT, before: 'IN AT ON NEAR' }, ...pluralize('positions')],
   RTE: pluralize('routes'),
   SECT: pluralize('sectors'),
   SER: [{ text: 'of service', after: 'HR HRS' }, ...pluralize('services')],

@@ -9,7 +9,7 @@ const ACTIVITY_KINDS = `BIRD BIRDS WILDLIFE WATERFOWL ANIMAL MIL MILITARY UA UAS
   VEHICLE VEHICLES SYSTEM SYSTEMS UNMANNED VOLCANIC VOLCANO PJE PARACHUTE PARAJUMP GLD GLIDER GLIDERS PARAGLIDER
   PARAMOTOR MICROLIGHT ULTRALIGHT AEROMODEL MODEL KITE HEL HELICOPTER BALLOON BALLOONS ROCKET LAUNCH LASER FIREWORK
   FIREWORKS PYROTECHNIC FRNG BURN FLY FLT FLIGHT AIR AERIAL AEROBATIC AEROBATICS ACROBATIC SPORT SPORTS SURVEY TRG
-  CONST CONSTRUCTION MAINT CRANE DEFENCE RESPONSE REAL ACTUAL TIME SPECIAL INTENSE INCREASED OTHER ABV
+  TRANSPORTATION CONST CONSTRUCTION MAINT CRANE DEFENCE RESPONSE REAL ACTUAL TIME SPECIAL INTENSE INCREASED OTHER ABV
   BAT BATS DRG DURING CHECK`;
 const HOURS = 'HR HRS HOURS HOUR TIME TIMES';
 
@@ -61,6 +61,11 @@ const OPERATE: Reading[] = inflect(
       after: 'FLT FLIGHT IFR VFR NGT NIGHT DAY DAYLIGHT',
       when: (token) => !isModifier(token),
     },
+    {
+      text: 'operations',
+      when: ({ previous }) => previous.raw === 'FLT' && isOneOf(previous.previous, 'DRG DURING'),
+    },
+    { text: 'operation', after: 'UNSTABLE STABLE' },
     { text: 'operation', before: 'WILL', when: ({ next }) => next.next.raw === 'TAKE' },
     { text: 'operators', after: 'ALL PRIVATE SKED AIRLINE BASED', when: (token) => !isModifier(token) },
     { text: 'operators', after: 'ACFT', before: 'AND' },
@@ -97,7 +102,11 @@ export const OPERATION_READINGS: ReadingTable = {
     { text: 'Act', when: (token) => token.previous.lexeme.form === 'word' && precedesYear(token) },
     { text: 'ACT', when: ({ next }) => hasClass(next, WordClass.Navaid) && next.gap === ' ' },
     { text: 'active', after: 'WHEN IF WHILE REMAIN REMAINS BECOMES' },
-    { text: 'activation', before: 'OF', when: startsPhrase },
+    {
+      text: 'activation',
+      before: 'OF',
+      when: (token) => startsPhrase(token) || isOneOf(token.next.next, 'AREA AREAS AIRSPACE'),
+    },
     { text: 'activities', before: 'ARE' },
     { text: 'activity', after: ACTIVITY_KINDS },
     {
@@ -114,6 +123,8 @@ export const OPERATION_READINGS: ReadingTable = {
   OPER: OPERATE,
   OPR: OPERATE,
   OPS: [
+    { text: 'OPS', after: 'PANS MINIMA' },
+    { text: 'OPS', after: '-', when: ({ previous }) => previous.previous.raw === 'PANS' },
     { text: 'operating', before: HOURS },
     { text: 'operation', after: 'IN INTO', when: (token) => !isModifier(token) },
     {

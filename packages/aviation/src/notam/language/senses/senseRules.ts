@@ -6,6 +6,7 @@ import { MODIFIER_READINGS } from './modifiers';
 import { NOUN_READINGS } from './nouns';
 import { OPERATION_READINGS } from './operations';
 import { type ReadingTable, selectReading } from './readings';
+import { SHORT_TERM_READINGS } from './shortTerms';
 import { VERB_READINGS } from './verbs';
 
 /** Returns the wording of an ambiguous token in its context, or undefined for its default wording. */
@@ -18,6 +19,7 @@ export const READING_TABLES: readonly ReadingTable[] = [
   MODIFIER_READINGS,
   NOUN_READINGS,
   OPERATION_READINGS,
+  SHORT_TERM_READINGS,
   VERB_READINGS,
 ];
 

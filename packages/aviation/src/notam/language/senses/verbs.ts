@@ -97,6 +97,12 @@ export const VERB_READINGS: ReadingTable = {
       other: 'amended',
     },
     [
+      // A common misspelling of AND.
+      {
+        text: 'AMD',
+        before: 'TWY RWY',
+        when: ({ previous, gap }) => previous.role === 'identifier' && gap === ' ',
+      },
       { text: 'amend', before: 'EN ENR AIP THE FLW' },
       { text: 'amendment', after: 'AIP AIRAC' },
       { text: 'amended', before: 'AS', when: (token) => !startsPhrase(token) },
@@ -115,7 +121,8 @@ export const VERB_READINGS: ReadingTable = {
       after: 'AD AP AIRPORT AVIATION CONTROLLING',
       when: ({ next }) => !isOneOf(next, 'FOR TO ONLY'),
     },
-    { text: 'authorisation', after: 'PRIOR PREVIOUS SPECIAL WITH WITHOUT WO SUBJ ATC OBTAIN /' },
+    { text: 'authorisation', after: 'PRIOR PREVIOUS SPECIAL WITH WITHOUT WO SUBJ ATC UNIT OBTAIN /' },
+    { text: 'authorisation', after: '-', before: 'FM FROM' },
     { text: 'authorisation', before: 'REQUIRED REQ FM FROM', when: startsPhrase },
   ]),
   CHG: inflect(
@@ -151,6 +158,7 @@ export const VERB_READINGS: ReadingTable = {
   ]),
   EXP: inflect({ verb: 'expect', participle: 'expected', other: 'expect' }, [
     { text: 'expected', before: 'FLT TIME DURATION FLOATING AREA ALT HGT DATE' },
+    { text: 'expected', before: 'TO', when: (token) => startsPhrase(token) && token.next.next.raw === 'BE' },
     { text: 'expected', after: 'DLA DELAY DELAYS THE' },
     {
       text: 'expected',
@@ -209,6 +217,10 @@ export const VERB_READINGS: ReadingTable = {
     { text: 'refer to', after: 'PLEASE PLS' },
   ],
   REP: inflect({ verb: 'report', participle: 'reported' }, [
+    {
+      text: 'reporting point',
+      when: (token) => precedesDigits(token) || token.next.lexeme.form === 'unlisted',
+    },
     { text: 'report', after: 'PILOT PSN' },
     { text: 'report', before: 'TO' },
     { text: 'reporting point', after: 'VISUAL VFR COMPULSORY' },
@@ -221,6 +233,7 @@ export const VERB_READINGS: ReadingTable = {
   RQ: REQUEST,
   SKED: inflect({ verb: 'schedule', participle: 'scheduled', other: 'schedule' }, [
     { text: 'schedule of', before: 'SER' },
+    { text: 'schedule', before: 'AMDT CHG INFO' },
     { text: 'schedule', after: 'ATS AFIS ATC RFFS THESE' },
     { text: 'scheduled', after: 'NON' },
     { text: 'scheduled', after: '-', when: ({ previous }) => previous.previous.raw === 'NON' },

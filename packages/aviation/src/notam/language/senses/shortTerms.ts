@@ -1,0 +1,207 @@
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+import { endsPhrase, isDistance, isDuration, isModifier, precedesDigits, startsPhrase } from './context';
+import type { ReadingTable } from './readings';
+
+const APPROACH_FIXES = 'IAF FAF FAP MAPT';
+
+function precedesWaypoint({ next }: Token): boolean {
+  return next.shape === 'word' && next.raw.length === 5 && next.lexeme.form === 'unlisted';
+}
+
+function precedesNumber({ next }: Token): boolean {
+  return next.shape === 'number';
+}
+
+/** `AVBL HO` or `HOURS: HS`, but not the hot spot `HS 2`. */
+function statesHours(token: Token): boolean {
+  return isOneOf(token.previous, 'AVBL : AIS ATS FUEL') && (endsPhrase(token) || token.next.raw === 'REF');
+}
+
+/** `IAF/IF` or `(IF)`. */
+function isApproachFix({ previous, next }: Token): boolean {
+  if (previous.raw === '/') return isOneOf(previous.previous, APPROACH_FIXES);
+  return (
+    isOneOf(next, ') / , .') ||
+    isOneOf(previous, 'THE AT TO FM FROM OF BTN') ||
+    (next.raw === '-' && next.isAttached)
+  );
+}
+
+/** `SUP 12/26 REG RWY 09`. */
+function followsCitedNumber({ previous, next }: Token): boolean {
+  return previous.previous.raw === '/' && previous.shape === 'number' && next.shape === 'word';
+}
+
+/** Short terms that are also identifiers or English words, with the neighbours that show which they are. */
+export const SHORT_TERM_READINGS: ReadingTable = {
+  ADC: [{ text: 'aerodrome control', before: 'TRG TRAINING FREQ SER SERVICE' }],
+  AID: [{ text: 'aid', after: 'DIRECTIONAL' }],
+  AIPS: [{ text: 'AIP supplement', when: precedesNumber }],
+  AM: [{ text: 'am', when: ({ next }) => next.lexeme.form === 'unlisted' && next.raw.length > 4 }],
+  AS: [
+    {
+      text: 'AS',
+      after: '-',
+      when: ({ isAttached, previous }) => isAttached && hasDigits(previous.previous),
+    },
+  ],
+  AUTO: [
+    { text: 'automatic', before: 'DEPENDENT' },
+    { text: 'AUTO', after: 'METAR' },
+  ],
+  BND: [{ text: 'bound', after: 'IN OUT NORTH SOUTH EAST WEST' }],
+  CAR: [{ text: 'CAR', when: ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM' }],
+  CO: [{ text: 'co', before: '-', when: ({ next }) => /^(?:ORD|LOC|OP)/.test(next.next.raw) }],
+  CONV: [{ text: 'conventional', before: 'INSTR AND SID STAR PROC' }],
+  CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
+  DIS: [
+    { text: 'distance', before: 'FM FRM FROM' },
+    { text: 'distance', when: precedesDigits },
+  ],
+  DIV: [
+    { text: 'diversion', before: 'POSSIBLE POSS AD ONLY FLT' },
+    { text: 'diversion', when: ({ previous }) => previous.previous.raw === 'DLA' },
+  ],
+  DOC: [{ text: 'Doc', when: precedesNumber }],
+  EV: [{ text: 'every', when: (token) => precedesNumber(token) || hasClass(token.next, WordClass.Weekday) }],
+  FAR: [{ text: 'FAR', when: (token) => precedesNumber(token) || token.next.raw === 'PART' }],
+  FR: [{ text: 'from', after: 'INCREASED REDUCED CHANGED', when: precedesDigits }],
+  FRA: [{ text: 'free route airspace', before: 'RELEVANCE OPERATIONS OPS POINT POINTS' }],
+  GA: [
+    {
+      text: 'general aviation',
+      before: 'RAMP APN APRON ACFT AIRCRAFT TFC TRAFFIC FLT FLIGHTS TERMINAL PRKG PARKING',
+    },
+  ],
+  GEO: [
+    { text: 'true', when: ({ previous }) => previous.raw.endsWith('DEG') },
+    { text: 'geographic', before: 'COORD COORDS COORDINATES PSN POINT' },
+    { text: '(geographic)', after: 'COORD' },
+  ],
+  GRAD: [
+    { text: 'gradient', after: 'CLIMB DESCENT TODA' },
+    { text: 'gradient', when: precedesDigits },
+  ],
+  HO: [{ text: 'as needed for operations', when: statesHours }],
+  HS: [{ text: 'during scheduled operations', when: statesHours }],
+  HX: [
+    { text: 'no specific hours', after: '(', before: ')' },
+    { text: 'no specific hours', when: statesHours },
+  ],
+  ICF: [{ text: 'initial contact frequency', when: ({ previous }) => !isOneOf(previous, 'ILS LOC LLZ DME') }],
+  IF: [{ text: 'IF', when: isApproachFix }],
+  INS: [
+    { text: 'inches', when: ({ previous }) => previous.raw.includes('.') && previous.shape === 'number' },
+    { text: 'inch', when: ({ previous }) => previous.shape === 'number' && previous.previous.raw === '/' },
+  ],
+  INST: [{ text: 'instrument', before: 'APCH APPROACH DEP PROC FLT' }],
+  LT: [
+    { text: 'local time', when: ({ previous }) => previous.role === 'time' },
+    { text: 'left turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
+    { text: 'left turn', after: ',', before: ', ON TO DCT' },
+  ],
+  MA: [{ text: 'missed approach', before: 'CLIMB GRADIENT PROC PROCEDURE' }],
+  MAP: [
+    { text: 'MAP', after: 'LOC LNAV VOR NDB PERCENT AT FAF' },
+    {
+      text: 'MAP',
+      when: ({ previous, next }) => hasDigits(previous) || (hasDigits(next) && next.raw.length < 4),
+    },
+  ],
+  ME: [
+    {
+      text: 'ME',
+      when: ({ previous }) => !isOneOf(previous.raw === '-' ? previous.previous : previous, 'FOLLOW FLW'),
+    },
+  ],
+  MED: [
+    { text: 'medium', before: 'INTST INTENSITY' },
+    { text: 'medical', before: 'FLT FLIGHT FLIGHTS EVAC' },
+  ],
+  MSL: [
+    {
+      text: 'above mean sea level',
+      when: ({ previous }) => previous.raw.endsWith('FT') && previous.role === 'text',
+    },
+  ],
+  NC: [{ text: 'unchanged', after: 'REST' }],
+  NUM: [{ text: 'number', when: precedesNumber }],
+  POS: [{ text: 'position', when: ({ next }) => next.raw === ':' || /^\d{6}/.test(next.raw) }],
+  PS: [{ text: 'plus', when: ({ next }) => isDuration(next) }],
+  RAD: [
+    {
+      text: 'radius',
+      when: (token) =>
+        isDistance(token.previous) || isDistance(token.next.raw === ':' ? token.next.next : token.next),
+    },
+  ],
+  RAI: [{ text: 'runway alignment indicator', before: 'LGT LGTS LIGHTS U/S' }],
+  REG: [
+    { text: 'registration', after: 'WITH ACFT' },
+    { text: 'regarding', when: followsCitedNumber },
+  ],
+  RT: [
+    { text: 'right turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
+    { text: 'right turn', after: ',', before: ', ON TO DCT' },
+  ],
+  SAN: [
+    {
+      text: 'medical',
+      before: 'FLT FLTS FLIGHT FLIGHTS AVIATION',
+      when: ({ previous }) => previous.previous.raw !== 'MEDICAL',
+    },
+    { text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS' },
+    {
+      text: 'medical',
+      before: ', AND',
+      when: ({ previous, next }) => isOneOf(next.next, 'HUM SAR STATE EMERG HOSP') || previous.raw === 'SAR',
+    },
+  ],
+  SDF: [
+    {
+      text: 'step-down fix',
+      when: ({ previous }) =>
+        previous.shape === 'word' && !isOneOf(previous, 'OF OR') && !hasClass(previous, WordClass.Direction),
+    },
+    { text: 'step-down fix', when: ({ next }) => /^D?\d+\.\d/.test(next.raw) || next.raw === 'IS' },
+  ],
+  SEC: [
+    {
+      text: 'second',
+      when: ({ previous }) => isOneOf(previous, '/ BY PER') && isDistance(previous.previous),
+    },
+    { text: 'secondary', before: 'FREQ' },
+    { text: 'section', when: ({ next }) => /^\d\.\d/.test(next.raw) },
+  ],
+  SEQ: [{ text: 'sequence', after: 'IN' }],
+  SIG: [{ text: 'significant', before: 'POINT POINTS OBST WX' }],
+  TAR: [
+    { text: 'terminal area radar', after: 'SVC' },
+    { text: 'terminal area radar', before: 'U/S' },
+  ],
+  TR: [
+    { text: 'track', after: 'MAG TAX THE ON' },
+    { text: 'track', when: ({ next }) => /^\d{3}(?:DEG)?$/.test(next.raw) },
+  ],
+  TRANS: [{ text: 'transmitter', before: '/', when: ({ next }) => next.next.raw === 'REC' }],
+  TRK: [{ text: 'track', when: ({ next }) => next.raw.length === 1 || hasDigits(next) }],
+  TYP: [{ text: 'types', after: 'ALL' }],
+  UNA: [
+    { text: 'unable', after: 'IF' },
+    { text: 'unable', before: 'TO' },
+  ],
+  US: [
+    { text: 'us', after: 'CONTACT CTC INFORM' },
+    {
+      text: 'unserviceable',
+      when: (token) => token.previous.role === 'identifier' && !startsPhrase(token) && !isModifier(token),
+    },
+    { text: 'US' },
+  ],
+  VAR: [
+    { text: 'variation', after: 'MAG MAGNETIC' },
+    { text: 'variation', when: precedesDigits },
+  ],
+  VER: [{ text: 'vertical', before: 'LIMIT LIMITS HGT' }],
+};
