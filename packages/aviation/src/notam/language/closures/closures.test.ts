@@ -108,7 +108,7 @@ describe('closures in another language', () => {
 
   it('takes the closure from the Q code when the language is not known', () => {
     expect(interpret('RWY 09/27 SULJETTU KUNNOSSAPITOTOIDEN VUOKSI TOISTAISEKSI', 'QMRLC')).toMatchObject({
-      summary: 'Runway 09/27 closed',
+      summary: 'Runway 09/27 closed (text not in English)',
       runways: ['09/27'],
       closures: [{ facility: 'runway', designator: '09/27', extent: 'full' }],
     });

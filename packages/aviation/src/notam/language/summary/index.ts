@@ -2,18 +2,45 @@ import { capitalize } from '../render';
 import { summarizeAirspace } from './airspace/airspaceSummary';
 import { summarizeAmendment } from './amendments/amendmentSummary';
 import { summarizeClosures } from './closures/closureSummary';
+import { summarizeForeignText } from './foreign/foreignSummary';
+import { findEnglishPart, opensInForeignLanguage } from './foreign/languageParts';
 import { summarizeObstacle } from './obstacles/obstacleSummary';
 import { summarizeStatement } from './statementSummary';
 import type { SummarySource } from './types';
+
+const LANGUAGE_NOTE = ' (text not in English)';
+/** Restricted areas and navigation warnings, which the airspace module reads in any language. */
+const AREA_CODE_PATTERN = /^Q[RW]/;
+/** Triggers and instrument procedures, whose designators the amendment module reads in any language. */
+const AMENDMENT_CODE_PATTERN = /^Q(?:..TT|P[ADIOU])/;
 
 function summarizeByCategory(source: SummarySource): string {
   if (source.category === 'obstacle') return summarizeObstacle(source);
   return source.category === 'airspace' ? summarizeAirspace(source) : summarizeStatement(source);
 }
 
+function summarizeText(source: SummarySource): string {
+  const { clauses, closures } = source;
+  if (closures.length > 0) return summarizeClosures(closures, clauses);
+  return summarizeAmendment(source) ?? summarizeByCategory(source);
+}
+
+function summarizeForeignNotice(source: SummarySource): string {
+  const { category, closures, qCode = '' } = source;
+  if (closures.length > 0 || category === 'obstacle' || AREA_CODE_PATTERN.test(qCode))
+    return summarizeText(source);
+  const amendment = AMENDMENT_CODE_PATTERN.test(qCode) ? summarizeAmendment(source) : undefined;
+  return amendment ?? summarizeForeignText(source);
+}
+
+function appendLanguageNote(summary: string): string {
+  return summary.includes(LANGUAGE_NOTE) ? summary : summary + LANGUAGE_NOTE;
+}
+
 export function buildSummary(source: SummarySource): string {
-  const { first, clauses, closures, qCode } = source;
-  if (qCode === 'QKKKK' || first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
-  if (closures.length > 0) return capitalize(summarizeClosures(closures, clauses));
-  return capitalize(summarizeAmendment(source) ?? summarizeByCategory(source));
+  if (source.qCode === 'QKKKK' || source.first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
+  const englishSource = opensInForeignLanguage(source) ? findEnglishPart(source) : source;
+  return capitalize(
+    englishSource ? summarizeText(englishSource) : appendLanguageNote(summarizeForeignNotice(source)),
+  );
 }

@@ -81,7 +81,7 @@ describe('composed line', () => {
     [
       'QFAXX',
       'PRESENCE DES OISEAUX SUR LA PISTE ET DANS LES AXES',
-      'Aerodrome: bird or wildlife hazard (text not in English)',
+      'Runway: bird hazard (text not in English)',
     ],
   ])('names the subject and the change for %s', (qCode, text, expected) => {
     expect(summarize(text, qCode)).toBe(expected);

@@ -74,9 +74,9 @@ describe('summary', () => {
     expect(interpret(text).summary).toBe(expected);
   });
 
-  it('uses the Q code for text in another language', () => {
+  it('composes a line for text in another language', () => {
     expect(interpret('LE BALISAGE DE LA PISTE EST EN PANNE', 'QLEAS').summary).toBe(
-      'Runway edge lights: unserviceable (text not in English)',
+      'Runway lighting unserviceable (text not in English)',
     );
   });
 

@@ -52,7 +52,7 @@ describe('area summary', () => {
       'Airspace closed to VFR flights in a defined area (with exceptions)',
     ],
     [`OVERFLYING FORBIDDEN WI ${POLYGON}`, 'QROLP', 'Overflight prohibited in a defined area'],
-    ['HORAIRES CTR :\nLUN 0800-1200', 'QACAH', expect.stringMatching(/^New operating hours for CTR/)],
+    ['HORAIRES CTR :\nLUN 0800-1200', 'QACAH', expect.stringMatching(/^CTR: hours of service changed/)],
   ])('summarizes %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toEqual(expected);
   });

@@ -18,8 +18,8 @@ describe('closure summary', () => {
     ['TWY K CLSD.\nSTAND 4 CLSD.', 'Taxiway K closed; other closures'],
     ['TWY K CLSD.\nILS RWY 07 U/S.', 'Taxiway K closed; other restrictions'],
     ['FIRST 300M OF RWY 07 CLSD.\nTHR RWY 07 DISPLACED.', 'Runway 07 partly closed; threshold displaced'],
-    ['K, L VE M TAKSIYOLLARI KAPALIDIR', 'Taxiways K, L and M closed'],
-    ['PISTE NON REVETUE 07/25 FERMEE', 'Unpaved runway 07/25 closed'],
+    ['K, L VE M TAKSIYOLLARI KAPALIDIR', 'Taxiways K, L and M closed (text not in English)'],
+    ['PISTE NON REVETUE 07/25 FERMEE', 'Unpaved runway 07/25 closed (text not in English)'],
     ['PISTE 07/25 FERMEE AUX PLANEURS', 'Runway 07/25 closed, possibly with limits (text not in English)'],
   ])('summarizes %s', (text, expected) => {
     expect(summarize(text)).toBe(expected);

@@ -34,7 +34,7 @@ describe('obstacle kind and state', () => {
     [
       'GRUE MOBILE ERIGEE\nHAUTEUR : 90FT\nALT AU SOMMET : 400FT',
       'QOBCE',
-      'Obstacle: mobile crane, height 90 ft',
+      'Obstacle: mobile crane, height 90 ft (text not in English)',
     ],
     ['CRANE ID 4 LGT RED. CRANE WILL NOT OPR IN LVP', 'QOBCE', 'Obstacle: crane'],
   ])('summarizes %s', (text, qCode, expected) => {

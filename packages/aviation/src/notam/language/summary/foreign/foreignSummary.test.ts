@@ -1,0 +1,48 @@
+import { interpretNotamBody } from '../../index';
+
+const summarize = (text: string, qCode?: string) =>
+  interpretNotamBody({ text, qCode, locations: [] }).summary;
+
+describe('summary of a text in another language', () => {
+  it.each([
+    ["VOR 'KLM' 112.300MHZ HORS SERVICE CAUSE TRAVAUX.", 'QNVAS', 'VOR KLM unserviceable'],
+    ['RWY 17 PAPI CALISMIYOR. -BAKIM NEDENIYLE-', 'QLPAS', 'Runway 17 PAPI unserviceable'],
+    ['LLZ/DME KOORDINATINI 401122N 0301122E OLARAK DUZELTINIZ.', 'QIDAS', 'ILS DME: published data changed'],
+    ['ECLAIRAGE DU PARKING 7 INDISPONIBLE DE NUIT.', 'QMKLT', 'Apron 7 lighting not available at night'],
+    [
+      'BALISAGE TWY K2 HORS SERVICE : DE NUIT, SUIVRE LE VEHICULE.',
+      'QLYAS',
+      'Taxiway K2 lighting unserviceable',
+    ],
+    [
+      'TWY K4 INTERDIT AUX AVIONS LOURDS SAUF URGENCE.',
+      'QMXLT',
+      'Taxiway K4 closed for some traffic, with exceptions',
+    ],
+    ['PARKING 7 : MISE EN ROUTE INTERDITE.', 'QMKLT', 'Apron 7: use restricted'],
+    ['41 VE 42 NOLU PARK POZISYONLARI KAPALIDIR.', 'QMPLC', 'Stands 41 and 42 closed'],
+    ['AVITAILLEMENT JET A1 INDISPONIBLE JUSQU A NOUVEL AVIS.', 'QFUAU', 'Jet A1 fuel not available'],
+    ['SSLIA DECLASSE AU NIVEAU 3.', 'QFFCG', 'Fire and rescue service downgraded to category 3'],
+    [
+      'HORAIRES TWR ET CTR : 0700-1500, DIMANCHE NON ASSURE.',
+      'QACAH',
+      'Tower and CTR: hours of service changed',
+    ],
+    [
+      'FREQUENCE SOL : LIRE 121.655MHZ AU LIEU DE 121.650MHZ',
+      'QCACF',
+      'Radio frequency changed to 121.655 MHz',
+    ],
+    ['MINIMA DECOLLAGE PISTE 17 MODIFIES : RVR 600M', 'QPMCH', 'Take-off minima of runway 17 changed'],
+    ['SANGLIERS A PROXIMITE DE LA PISTE 17/35.', 'QMRXX', 'Runway 17/35: animal hazard'],
+    ['PORTAIL NORD HORS SERVICE POUR TRAVAUX.', 'QFAXX', 'Aerodrome: a facility or service is unserviceable'],
+    ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
+  ])('summarises %s', (text, qCode, expected) => {
+    expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);
+  });
+
+  it('uses the English part of a bilingual notice', () => {
+    const text = 'TESTO ITALIANO:\nMANICA A VENTO FUORI SERVIZIO\nENGLISH TEXT:\nWDI U/S';
+    expect(summarize(text, 'QFWAS')).toBe('Wind direction indicator unserviceable');
+  });
+});

@@ -1,0 +1,222 @@
+import { describeQCode } from '../../../../abbreviations/qCodes';
+import type { Clause } from '../../clauses/clauses';
+import type { SummarySource } from '../types';
+import { findPhrase, type PhraseMatch } from './phraseTable';
+import {
+  CHANGED,
+  HOURS,
+  INSTRUCTED,
+  LIMITS,
+  OUTAGES,
+  RESTRICTED,
+  STATES,
+  TOPICS,
+  WORKS,
+} from './statePhrases';
+import {
+  describeCodedSubject,
+  describeFrequency,
+  describeLocation,
+  describeRunways,
+  findNamedSubject,
+  findSurfaceSubject,
+  listServiceUnits,
+} from './subject';
+
+interface ForeignNotice {
+  /** The first statement, without its reason. */
+  statement: string;
+  text: string;
+  /** Empty when the notice has none. */
+  qCode: string;
+}
+
+/** The length of the text that is searched, which bounds the time. */
+const MAX_TEXT_LENGTH = 600;
+/** A clause that only cites a document or labels the language. */
+const CITATION_PATTERN = /^(?:(?:REF|BKNZ)\b(?!.*(?: - |LIRE|DICE|AJOUTER|SUPPRIMER))|TESTO ITALIANO:$|\W*$)/;
+const REASON_PATTERN =
+  /(?!^)\(?\b(?:CAUSE|CAUSA|CAR|EN RAISON|DEBIDO|Z POWODU|ZARADI|ZBOG|REF|GLEJ)\b[^:)]*\)?| -[^-]*NEDENIYLE.*/g;
+const EXCEPTION_PATTERN =
+  /\b(?:SAUF|EXC|EXCEPT[EO]|L'EXCEPTION|EXCETO|ECCETTO|(?<!SAATLERI )HARIC(?:INDE|TIR)?|WYJATKIEM|RAZEN|OSIM)\b/;
+const POSSIBILITY_PATTERN = /\b(?:SUS?CEPTIBLE|POTENTIELLEMENT|POURRAIT|PEUT ETRE|MOZE|POSS)\b/;
+const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL/;
+const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
+const NEW_FREQUENCY_PATTERN = /\b(?:LIRE|NUEVA FREQ)\b\D{0,30}(1\d\d\.\d+)/;
+const TEMPORARY_AREA_PATTERN = /\bZONES? (?:REGLEMENTEES?|INTERDITES?|DANGEREUSES?) TEMPORAIRE/;
+/** Without its name, one area must not read as all of them. */
+const UNNAMED_AREA_PATTERN = /^(?:apron|aircraft stands|Parking area|Movement area)$/;
+const SUPPLEMENT_PATTERN = /\bSUP (?:AIP )?(?:AIRAC )?(\d+\/\d+)/;
+
+/** A code that confirms an outage of its own subject. `FA` is also the code of anything at an aerodrome. */
+const OUTAGE_CODE_PATTERN = /^Q(?!FA|XX)..(?:A[SUW]|CD|LC)$/;
+
+/** Conditions of the Q code that read better than in its table. `XX` has none. */
+const CODED_STATES: Readonly<Record<string, string>> = {
+  CH: CHANGED,
+  CS: 'new or changed',
+  LT: RESTRICTED,
+  XX: '',
+};
+
+/** Returns the source text of each clause within `MAX_TEXT_LENGTH`. */
+function readClauseTexts(clauses: readonly Clause[]): string[] {
+  const texts: string[] = [];
+  for (const { first, end } of clauses) {
+    if (first.offset > MAX_TEXT_LENGTH) break;
+    let text = first.raw;
+    for (let token = first.next; token !== end && token.offset <= MAX_TEXT_LENGTH; token = token.next)
+      text += token.isAttached ? token.raw : ` ${token.raw}`;
+    texts.push(text);
+  }
+  return texts;
+}
+
+/** Returns the first statement without its reason. A heading is joined to the clause under it. */
+function readStatement(clauseTexts: readonly string[]): string {
+  const [first = '', second = ''] = clauseTexts.filter((text) => !CITATION_PATTERN.test(text));
+  const isHeading = !/\D\.$/.test(first) && !findPhrase(first, STATES);
+  return (isHeading ? `${first} ${second}` : first).replace(REASON_PATTERN, '').replace(/^\W+|[\s.]+$/g, '');
+}
+
+function describeCodedState(qCode: string): string | undefined {
+  return (CODED_STATES[qCode.slice(3)] ?? describeQCode(qCode)?.condition?.toLowerCase()) || undefined;
+}
+
+function isOutage({ wording }: PhraseMatch): boolean {
+  return OUTAGES.some(([outage]) => outage === wording);
+}
+
+/** Adds the limits and exceptions of an outage, since it must not read as more complete than it is. */
+function describeOutage({ wording, end }: PhraseMatch, { statement, text }: ForeignNotice): string {
+  const phrase = statement.slice(0, end) + statement.slice(end).replace(/(?::| - ).*/, '');
+  const limit = findPhrase(phrase, LIMITS)?.wording;
+  const state = POSSIBILITY_PATTERN.test(phrase) ? `possibly ${wording}` : wording;
+  const exception = EXCEPTION_PATTERN.test(text) ? ', with exceptions' : '';
+  if (!limit) return state + exception;
+  return (limit === 'in part' ? `partly ${state}` : `${state} ${limit}`) + exception;
+}
+
+function describeState(state: PhraseMatch, notice: ForeignNotice): string {
+  const { wording, end } = state;
+  if (isOutage(state)) return describeOutage(state, notice);
+  if (wording === RESTRICTED && WINGSPAN_PATTERN.test(notice.statement)) return 'restricted by wingspan';
+  const category = wording.endsWith('graded') && CATEGORY_PATTERN.exec(notice.statement.slice(end))?.[1];
+  if (category) return `${wording} to category ${category}`;
+  const limit =
+    /^(?:on prior|open to|unreliable)/.test(wording) && findPhrase(notice.statement, LIMITS)?.wording;
+  if (limit === 'in part' && wording !== 'on prior request') return `partly ${wording}`;
+  return limit === 'at certain times' ? `${wording} at certain times` : wording;
+}
+
+/** A state that is a phrase of its own follows a colon. */
+function joinState(subject: string, state: string): string {
+  return /^(?:hours|published|use|mandatory|new) /.test(state)
+    ? `${subject}: ${state}`
+    : `${subject} ${state}`;
+}
+
+function joinSurfaceState(surface: string, state: PhraseMatch, notice: ForeignNotice): string {
+  const description = describeState(state, notice).replace('prohibited', 'closed');
+  const isUnlimited = isOutage(state) && !findPhrase(notice.statement, LIMITS);
+  // The code of a limitation shows that an outage has a limit in words that are not listed.
+  if (isUnlimited && notice.qCode.endsWith('LT')) return joinState(surface, RESTRICTED);
+  const isPart = isOutage(state) && UNNAMED_AREA_PATTERN.test(surface) && !description.startsWith('partly');
+  return joinState(surface, isPart ? `partly ${description}` : description);
+}
+
+function summarizeTopic({ wording }: PhraseMatch, { statement, qCode }: ForeignNotice): string {
+  const topic = wording.replace('#', '');
+  if (topic === wording) return topic;
+  const location = describeLocation(statement) ?? (qCode.startsWith('QMR') ? 'runway' : undefined);
+  const isBeside = qCode.startsWith('QMW') || qCode === 'QFAHW';
+  if (!location) return topic;
+  return isBeside ? `${topic} near ${location}` : `${location}: ${topic}`;
+}
+
+/** Summarises the kinds of notice that one phrase or the Q code identifies, whatever the rest says. */
+function summarizeKnownKind({ statement, text, qCode }: ForeignNotice): string | undefined {
+  const supplement = TEMPORARY_AREA_PATTERN.test(text) && SUPPLEMENT_PATTERN.exec(text)?.[1];
+  if (supplement) return `Temporary airspace restrictions in AIP supplement ${supplement}`;
+  if (qCode.endsWith('CF')) {
+    const [, frequency, ...rest] = text.split(NEW_FREQUENCY_PATTERN);
+    const isSingle = frequency && rest.length === 1 && !text.includes('FREQUENCES');
+    return isSingle ? `Radio frequency changed to ${frequency} MHz` : 'Radio frequencies changed';
+  }
+  if (qCode !== 'QMDCH' && qCode !== 'QPMCH') return undefined;
+  const minima =
+    /TKOF|DECOLLAGE/.test(statement) && !statement.includes('ATTERRISSAGE') ? 'Take-off' : 'Operating';
+  const runways = describeRunways(text);
+  return `${qCode === 'QMDCH' ? 'Declared distances' : `${minima} minima`}${runways ? ` of ${runways}` : ''} changed`;
+}
+
+function summarizeHours({ statement, qCode }: ForeignNotice): string {
+  const heading = statement.replace(/:.*/, '');
+  const subject =
+    listServiceUnits(heading) ?? findNamedSubject(heading, qCode) ?? describeCodedSubject(statement, qCode);
+  return subject ? joinState(subject, HOURS) : HOURS;
+}
+
+/** Summarises a statement whose subject is not listed, which only `qCode` can then name. */
+function summarizeCodedSubject(state: PhraseMatch, notice: ForeignNotice): string {
+  const { statement, qCode } = notice;
+  const subject = findSurfaceSubject(statement, qCode) ?? describeCodedSubject(statement, qCode) ?? 'Notice';
+  const description = describeState(state, notice);
+  const codedState = describeCodedState(qCode);
+  if ([CHANGED, INSTRUCTED, RESTRICTED].includes(state.wording)) return joinState(subject, description);
+  if (codedState && isOutage(state) && OUTAGE_CODE_PATTERN.test(qCode))
+    return joinSurfaceState(subject, state, notice);
+  if (codedState) return `${subject}: ${codedState}`;
+  return qCode.startsWith('QA')
+    ? `${subject}: restrictions`
+    : `${subject}: a facility or service is ${description}`;
+}
+
+function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
+  const { statement, qCode } = notice;
+  // The subject comes before a verb, and after a noun such as `MODIFICATION`.
+  const opensStatement = state.start === 0 || state.wording === CHANGED || state.wording === INSTRUCTED;
+  const subjectText = opensStatement ? statement : statement.slice(0, state.end);
+  const description = describeState(state, notice);
+  const named = findNamedSubject(subjectText, qCode) ?? describeFrequency(subjectText);
+  if (named) return joinState(named, description.replace(/^closed/, 'not available'));
+  const surface = findSurfaceSubject(subjectText, qCode);
+  if (!surface || qCode === 'QFAXX') return summarizeCodedSubject(state, notice);
+  return joinSurfaceState(surface, state, notice);
+}
+
+function summarizeWithoutState({ statement, qCode }: ForeignNotice): string {
+  const codedState = describeCodedState(qCode);
+  const subject =
+    (codedState && !qCode.startsWith('QF') ? undefined : findNamedSubject(statement, qCode)) ??
+    findSurfaceSubject(statement, qCode) ??
+    describeCodedSubject(statement, qCode);
+  if (subject && codedState) return `${subject}: ${codedState}`;
+  return subject ? `${subject} notice` : `Notice${codedState ? `: ${codedState}` : ''}`;
+}
+
+/** A topic is taken where no state comes before it, or where that state is vague. */
+function findTopic(
+  state: PhraseMatch | undefined,
+  { statement, text, qCode }: ForeignNotice,
+): PhraseMatch | undefined {
+  const topic = findPhrase(state && state.wording !== CHANGED ? statement : text, TOPICS);
+  if (!state) return topic ?? findPhrase(qCode.endsWith('HW') ? text : statement, WORKS);
+  const isVague = [CHANGED, INSTRUCTED, RESTRICTED].includes(state.wording);
+  return topic && (isVague || topic.start <= state.start) ? topic : undefined;
+}
+
+/** Composes subject and state from the phrases of a text in another language, and else from its Q code. */
+export function summarizeForeignText({ clauses, qCode = '' }: SummarySource): string {
+  const clauseTexts = readClauseTexts(clauses);
+  const notice = { statement: readStatement(clauseTexts), text: clauseTexts.join(' '), qCode };
+  const knownKind = summarizeKnownKind(notice);
+  if (knownKind) return knownKind;
+  const state = findPhrase(notice.statement, STATES);
+  if (state?.wording === HOURS || qCode.endsWith('AH')) return summarizeHours(notice);
+  const topic = findTopic(state, notice);
+  if (topic) return summarizeTopic(topic, notice);
+  if (state) return summarizeState(state, notice);
+  const laterState = findPhrase(notice.text, STATES);
+  return laterState?.wording === CHANGED ? summarizeState(laterState, notice) : summarizeWithoutState(notice);
+}

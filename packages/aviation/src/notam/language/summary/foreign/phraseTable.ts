@@ -1,0 +1,28 @@
+/** An English wording, and the space-separated regular expressions that mean it. `_` stands for a space. */
+export type PhraseRow = readonly [wording: string, phrases: string];
+
+export interface PhraseMatch {
+  wording: string;
+  start: number;
+  end: number;
+}
+
+const tablePatterns = new Map<readonly PhraseRow[], RegExp>();
+
+/** Compiles `table` on first use into one pattern with a group for each row, so a phrase must not capture. */
+function getTablePattern(table: readonly PhraseRow[]): RegExp {
+  let pattern = tablePatterns.get(table);
+  if (!pattern) {
+    const groups = table.map(([, phrases]) => `(${phrases.replace(/\s+/g, '|').replace(/_/g, ' ')})`);
+    pattern = new RegExp(`\\b(?:${groups.join('|')})\\b`);
+    tablePatterns.set(table, pattern);
+  }
+  return pattern;
+}
+
+/** Returns the first phrase of `text` that `table` lists. Of two phrases at one offset, the earlier row is taken. */
+export function findPhrase(text: string, table: readonly PhraseRow[]): PhraseMatch | undefined {
+  const match = getTablePattern(table).exec(text);
+  const row = match && table.find((_, index) => match[index + 1] !== undefined);
+  return row ? { wording: row[0], start: match.index, end: match.index + match[0].length } : undefined;
+}

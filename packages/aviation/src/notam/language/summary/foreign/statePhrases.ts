@@ -1,0 +1,133 @@
+import type { PhraseRow } from './phraseTable';
+
+export const HOURS = 'hours of service changed';
+export const CHANGED = 'published data changed';
+export const INSTRUCTED = 'mandatory instructions';
+export const RESTRICTED = 'use restricted';
+
+/** States that take the subject out of use. */
+export const OUTAGES: readonly PhraseRow[] = [
+  [
+    'unserviceable',
+    `HORS_SERVICES? U/S EN_PANNE CALISMAMAKTADIR CAL[IS]{2}MIYOR GAYRI_?FAAL\\w* NE_DELUJE\\w* VAN_UPOTREBE NEISPRAV\\w+
+    MIMO_PREVADZKY FUERA_DE_SER\\w* FUORI_SERVIZIO INOPERA(?:TIV[OA]S?|NTE) NIECZYNN\\w NIESPRAWN\\w`,
+  ],
+  [
+    'not available',
+    `INDISPONIBLES? NON?_DISPONIB\\w+ NOT?_AVBL NON_(?:ASSURE|RENDU|FOURNI|SECOURU)\\w* NIEDOSTEPN[AEY] NI_NA_VOLJO
+    NIE_DO_UZYTKU (?:VERIL|YAPIL|BULUN|KULLANIL)[AE]?M[AE](?:M[AE]KT[AE]D|Y[AE]C[AE]KT)IR YOKTUR AUCUN_SERVICE_ATS PAS_D(?=.AVITAILLEMENT|E_DEROUTEMENT)E?`,
+  ],
+  ['unusable', 'INUTILISABLES? KULLANIM_DISIDIR'],
+  ['permanently closed', 'DEFINITIVEMENT_FERMEE? (?:FERMEE?|CLSD)_DEFINITI\\w+ FERMETURE_DEFINITIVE'],
+  [
+    'closed',
+    `FERMEE?S? CLSD KAPALI(?:DIR)? KAPATILMISTIR CERRAD[OA]S? FECHAD[OA] ENCERRAD[OA] CHIUS[OAE] ZAPRT[AEOI]? ZATVOREN[AEO]?
+    ZAMKNIET[AEY] UZAVRET[AE]`,
+  ],
+  ['prohibited', 'INTERDITE?S? PROHIBID[OA]S? VIETAT[OAEI] YASAKTIR ZABRONION[AEY]'],
+  ['suspended', 'SUSPENDUE?S? SUSPENDID[OA]S? SOSPES[OA]'],
+  ['deactivated', 'DESACTIVEE?S?'],
+  ['missing', '^ABSENCE_DE'],
+  ['withdrawn', 'SUPPRIMEE?S? KALDIRILMISTIR'],
+];
+
+export const STATES: readonly PhraseRow[] = [
+  ...OUTAGES,
+  [
+    HOURS,
+    `^(?:MODIFICATION_(?:DES_)?|NIVEAUX_ET_|NOUVEAUX_)?HOR(?:AIRES?|ARIO)? MODIFICATION_HOR GODZINY_PRACY RADNO_VREME
+    DELOVNI_CAS CALISMA_SAAT\\w+(?=:|_ASAGIDA) NUEVO_SKED`,
+  ],
+  ['on test', 'W_TESCIE EN_ESSAIS? EN_PRUEBAS? TEST_OLARAK'],
+  ['of limited reliability', 'TAHDITLI_GUVENILIR\\w*'],
+  ['unreliable', 'GUVENILMEZ\\w*'],
+  ['non-standard', 'STANDART_DEGILDIR'],
+  ['downgraded', 'DECLASSEE?S? DEGRADEE?S? DEGRADAD[OA] SE_REDUCE REDUIT(?=_NIVEAU)'],
+  ['upgraded', 'YUKSELTILMISTIR PODWYZSZONA PODNIESIONA'],
+  ['narrowed', 'ZWEZONA'],
+  ['reserved for certain users', 'RESERVEE?S?_AUX?'],
+  ['open to towing only', 'SADECE_TOWING'],
+  [
+    'on prior request',
+    'SUR_PPR PPR(?=_\\d|_LA_VEILLE|_OBLIGATOIRE) IKAZLA IKAZ_ILE ONCEDEN ONCESINDEN DEMANDE_OBLIGATOIRE',
+  ],
+  [
+    RESTRICTED,
+    `LIMITEE?S?_AUX? LIMITEE?S?(?=_A_|_?:|$) LIMITATIONS? RESTRICTIONS? RESTREINTE?S? LTD OMEJEN\\w? OGRANICEN\\w? KISITLI
+    UNIQUEMENT SADECE TYLKO WYLACZNIE SOLO`,
+  ],
+  ['now in service', 'MISE_EN_SERVICE INSTALLEE?S? INSTL HABILITAD[OA] VZPOSTAVLJEN\\w?'],
+  [
+    CHANGED,
+    `LIRE AJOUT(?:ER)? SUPPRIMER SUPPRESSION REMPLACE[RE]*S? MODIFI(?:CATIONS?|EE?S?|CA) CHANGEMENTS? CORRECTION NOUVELLES?
+    REHAUSSEE?S? DONDE_DICE INCORPORA CAMBIA\\w* NUEV[OA]S? POWINNO_BYC ZMIANA UAKTUALNIENIE DUZELT\\w+ DEGISTIRILMISTIR
+    DUZENLENMISTIR NAJ_SE_BERE REORIENTATION REORGANISATION ZMIANY`,
+  ],
+  [
+    INSTRUCTED,
+    'OBLIGATOIRES? OBLIGATION IMPERATI\\w+ DOI(?:VEN)?T GEREKMEKTEDIR DEBE(?:RA)?N? OBA?VEZN[AO] MUSZA',
+  ],
+];
+
+/** What limits an outage or a ban. */
+export const LIMITS: readonly PhraseRow[] = [
+  [
+    'at certain times',
+    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR SAATLER\\w*_(?:HARIC|DISI|ARASI)\\w+ DURANTE PODCZAS',
+  ],
+  ['at night', 'DE_NUIT GECE'],
+  ['in low visibility', 'PAR_RVR'],
+  ['for landing', 'INISE PARA_LDG'],
+  ['for take-off', 'KALKISA PARA_TKOF'],
+  [
+    'for some traffic',
+    `POUR(?!_TOUS_LES_AERONEFS$|_TRAVAUX|_MAINT) AUX PARA DLA (?<!TUM_TRAFIKLER_)ICIN (?:JET|SIVIL|VFR)_TRAFI\\w+ UCAKLAR\\w*A
+    UCUSLARINA`,
+  ],
+  [
+    'in part',
+    `PARTIE(?!_VOR|_DME) PARTIELLEMENT ENTRE BTN MED IZMEDJU ARASI\\w* KISMI KRIZISCU BOLUMU\\w* BAZILARI ADETI METRESI TARAF DESNI LEVI
+    LADO COTE CZESCIOWO ALTINDA AU_DESSUS`,
+  ],
+];
+
+/** Subjects that need no state. `#` stands for the runway or the taxiway. */
+export const TOPICS: readonly PhraseRow[] = [
+  [
+    'declared distances changed#',
+    'DISTANCES_DECLAREES DIST\\w*_DECLARADAS DISTANZE_DICHIARATE TODA(?=.*[LS]DA) TORA',
+  ],
+  ['pavement strength data#', 'PCN PCR RESISTANCE'],
+  ['bird hazard#', 'OISEAUX AVIAIRE GRUES_CENDREES AVES KUS PTAKOW VOLATILI'],
+  ['animal hazard#', 'CHEVREUILS CERVIDES SANGLIERS GIBIER ANIMAUX ANIMALES ZWIERZYNA'],
+  ['may be slippery when wet#', 'ISLAK\\w*_(?:OLDUGUNDA_)?KAYGAN'],
+  ['slippery surface#', 'GLISSANTE KAYGAN RESBALADIZA'],
+  ['surface damage#', 'BACHES? HUNDIMIENTO DESPRENDIMIENTOS COKME REVETEMENT_DEGRADE'],
+  ['crosswind limits#', 'VENT_(?:DE_)?TRAVERS\\w*'],
+  ['runway designators changed', 'NUMEROS_DES_PISTES NUMERACION DESIGNADORES DESIG_MAG'],
+  ['dimensions changed#', 'LENX?(?:/|_X_)WID NOUVELLES_DIMENSIONS ^DIMENSIONS ^LARGEUR(?=.*MODIFIEE)'],
+  ['risk of runway confusion', 'CONFUSION_DES_PISTES'],
+  ['risk of runway incursion', 'INCURSION'],
+  ['part of the aerodrome not visible from the tower', 'KULE\\w+_GORUNMEMEKTEDIR'],
+  ['GNSS interference possible', 'BROUILLAGE'],
+  ['delays possible', 'REGULATIONS_POSSIBLES POSS_DLA OPOZNIENIA'],
+  ['route segments closed or restricted', 'YOL_VE_SEGMENTLER\\w*'],
+  ['route segments added', 'AJOUTER_SEGMENTS'],
+  ['warning to French operators about foreign airspace', 'TRANSPORTEURS_AERIENS_FRANCAIS'],
+  ['flight planning restrictions', 'RESTRYKCJE_W_PLANOWANIU'],
+  ['new end date of a supplement', 'NOVA_DATA_DE_FIM OBOWIAZYWANIA_PRZEDLUZONA'],
+  ['work of a supplement completed', '(?:PRACE|ZADANIE_\\d+)_ZAKONCZONE'],
+  ['microlight activity', 'ACTIVITE_ULM PISTE_(?:\\w+_)?ULM'],
+  ['new runway', '^NUEVA_RWY'],
+  ['new heliport', '^NUEVO_HLP'],
+  ['hot spot#', 'HOT_?SPOT'],
+  ['obstacle data', 'ALT_AU_SOMMET'],
+  ['paragliding activity', 'PARAPENTES?'],
+];
+
+/** Topics that are more often the reason for a notice than its subject. */
+export const WORKS: readonly PhraseRow[] = [
+  ['obstacles#', 'OBST OBSTACLES?'],
+  ['grass cutting#', 'FAUCHAGE SFALCIO CORTE_DE_(?:MALEZA|PASTO) OTLA_MUCADELE KOSZENIE'],
+  ['work in progress#', 'WIP TRAVAUX TRABAJOS OBRAS LAVORI MAKIN[AE]L[AE]RI CALISMALARI CALISAN_EKIP'],
+];

@@ -1,0 +1,126 @@
+import { describeQCode } from '../../../../abbreviations/qCodes';
+import { findPhrase, type PhraseMatch } from './phraseTable';
+import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subjectPhrases';
+
+const RUNWAY = '[0-3]\\d[LRC]?(?:/[0-3]\\d[LRC]?)?(?![\\dA-Z]|[.,]\\d)';
+const RUNWAY_PATTERN = new RegExp(
+  `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON )?(?:REVETUE )?(${RUNWAY})(?: (?:ET|VE|Y|ORAZ) (?:RWY |PISTE )?(${RUNWAY}))?`,
+  'g',
+);
+/** Two letters are left out, since they are as often a word such as `DE`. */
+const DESIGNATOR = "(?:[A-Z]{1,2}-?\\d{1,2}[A-Z]?|\\d{1,3}[A-Z]?|(?!A \\d)[A-Z](?!'\\w))";
+const DESIGNATOR_LIST = `${DESIGNATOR}(?:(?:, ?| | ET | VE | IN | ORAZ )(?:TWY )?${DESIGNATOR})*`;
+const LEADING_DESIGNATORS_PATTERN = new RegExp(`(?:^|[A-Z]{3} )(${DESIGNATOR_LIST}) (?:NOLU |NUMARALI )?$`);
+const TRAILING_DESIGNATORS_PATTERN = new RegExp(
+  `^ (?:DE STATIONNEMENTS? |POSTOJOW\\w |HELICO\\w* )?(?:NR )?['-]?(${DESIGNATOR_LIST})\\b(?! A \\d)`,
+);
+const MAX_DESIGNATOR_COUNT = 6;
+const IDENTIFIER_AFTER_PATTERN =
+  /^ '?(?!RWY|DME|VOR|CAT|ATT|NON?\b|NE\b|DE\b|ET\b|EN\b|VE\b)([A-Z]{2,3})\b(?!\/)/;
+const IDENTIFIER_BEFORE_PATTERN = /^(?!L[AE] |DU |EL )([A-Z]{2,4}) (?:FREQ [\d.]+ ?[KM]HZ |\d+[XY] )?$/;
+const FREQUENCY_PATTERN = /\b(\d{3}[.,]\d{1,3}) ?MHZ/g;
+const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?98|UL ?91|100-130)\b/g;
+
+function joinList(items: readonly string[]): string {
+  const last = items[items.length - 1] ?? '';
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${last}` : last;
+}
+
+/** Returns "runway 09" or "runways 09 and 27", and undefined when `statement` names none or more. */
+export function describeRunways(statement: string): string | undefined {
+  const matches = Array.from(statement.matchAll(RUNWAY_PATTERN));
+  const named = new Set(matches.flatMap(([, , first, second]) => (second ? [first, second] : [first])));
+  const pairedEnds = [...named].flatMap((runway) => (runway?.includes('/') ? runway.split('/') : []));
+  const runways = [...named].filter((runway): runway is string => !!runway && !pairedEnds.includes(runway));
+  if (runways.length === 0 || runways.length > 2) return undefined;
+  return `${matches[0]?.[1] ? 'unpaved ' : ''}runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
+}
+
+/** Adds the designators to the label `surface`. Turkish puts them before it. */
+function describeSurface(statement: string, { wording, start, end }: PhraseMatch): string {
+  if (wording === 'runway') return describeRunways(statement) ?? wording;
+  if (wording.endsWith('aerodrome') || wording === 'heliport') return wording;
+  const list = (LEADING_DESIGNATORS_PATTERN.exec(statement.slice(0, start)) ??
+    TRAILING_DESIGNATORS_PATTERN.exec(statement.slice(end)))?.[1];
+  const designators = list?.split(/[, ]+/).filter((word) => !/^(?:ET|VE|IN|ORAZ|TWY)$/.test(word)) ?? [];
+  if (designators.length > MAX_DESIGNATOR_COUNT) return `several ${wording}s`;
+  if (designators.length > 0)
+    return `${wording}${designators.length > 1 ? 's' : ''} ${joinList(designators)}`;
+  return wording === 'stand' ? 'aircraft stands' : wording;
+}
+
+/** Returns the runway, taxiway or apron at which the subject of `statement` is. */
+export function describeLocation(statement: string): string | undefined {
+  const surface = findPhrase(statement, SURFACES);
+  return surface && !surface.wording.endsWith('aerodrome')
+    ? describeSurface(statement, surface)
+    : describeRunways(statement);
+}
+
+function describeNavaid(statement: string, { wording, start, end }: PhraseMatch): string {
+  const runways = describeRunways(statement);
+  if (wording.startsWith('ILS')) return runways ? `${wording} ${runways}` : wording;
+  const identifier =
+    IDENTIFIER_BEFORE_PATTERN.exec(statement.slice(0, start)) ??
+    IDENTIFIER_AFTER_PATTERN.exec(statement.slice(end));
+  return identifier ? `${wording} ${identifier[1]}` : wording;
+}
+
+function describeFacility(statement: string, { wording }: PhraseMatch): string {
+  const grades = wording === 'fuel' && statement.match(FUEL_GRADE_PATTERN);
+  if (grades) return `${joinList([...new Set(grades)]).replace('JET', 'Jet')} fuel`;
+  const location = describeLocation(statement);
+  if (!location || wording.startsWith(location)) return wording;
+  return location.includes(' and ') ? `${wording} of ${location}` : `${location} ${wording}`;
+}
+
+/** Returns the equipment, the service or the operation that `statement` names first. */
+export function findNamedSubject(statement: string, qCode: string): string | undefined {
+  const navaid = /^(?:$|Q[INX])/.test(qCode) ? findPhrase(statement, NAVAIDS) : undefined;
+  const facility = findPhrase(statement, FACILITIES) ?? findPhrase(statement, OPERATIONS);
+  if (navaid && (!facility || navaid.start < facility.start)) return describeNavaid(statement, navaid);
+  return facility && describeFacility(statement, facility);
+}
+
+/** Returns "frequency 118.100 MHz" when `statement` has one frequency. */
+export function describeFrequency(statement: string): string | undefined {
+  const [match, other] = Array.from(statement.matchAll(FREQUENCY_PATTERN));
+  return match && !other ? `frequency ${match[1]?.replace(',', '.')} MHz` : undefined;
+}
+
+/** The Q code subjects under which a notice can be about each surface. */
+const SURFACE_CODES: Readonly<Record<string, RegExp>> = {
+  'holding point': /^QM/,
+  stand: /^QM[PKN]/,
+  apron: /^QM[KNP]/,
+  taxiway: /^QM[XY]/,
+  runway: /^QMR/,
+  'helicopter landing area': /^QF[HP]/,
+  heliport: /^Q(?:F[HP]|MR)/,
+  'private aerodrome': /^Q/,
+  aerodrome: /^QFA/,
+};
+
+/** Returns the first surface of `statement`, unless `qCode` shows that it only locates an unknown subject. */
+export function findSurfaceSubject(statement: string, qCode: string): string | undefined {
+  const surface = findPhrase(statement, SURFACES);
+  const isSubject = surface && (qCode === '' || SURFACE_CODES[surface.wording]?.test(qCode));
+  return isSubject ? describeSurface(statement, surface) : undefined;
+}
+
+/** Returns the units that `statement` names before its first time. */
+export function listServiceUnits(statement: string): string | undefined {
+  const units = statement
+    .replace(/\d.*/, '')
+    .split(/\W+/)
+    .flatMap((word) => findPhrase(word, SERVICE_UNITS)?.wording ?? []);
+  return joinList([...new Set(units)]) || undefined;
+}
+
+/** Returns the subject of `qCode`, with the runway of `statement` where that can belong to it. */
+export function describeCodedSubject(statement: string, qCode: string): string | undefined {
+  const subject = qCode.startsWith('QXX') ? undefined : describeQCode(qCode)?.subject;
+  const runways = /^Q(?:M[^AXNKP]|[LI]|P[ADIU])/.test(qCode) && describeRunways(statement);
+  if (!subject || !runways) return subject;
+  return subject === 'Runway' ? runways : `${subject} (${runways})`;
+}
