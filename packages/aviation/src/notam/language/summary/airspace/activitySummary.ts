@@ -1,86 +1,86 @@
-import { findToken } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { WordClass } from '../../lexicon/wordClasses';
-import { describeChange, describeRouteEffect } from './effects';
-import { type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
+import { containsWord, findToken } from '../../clauses/clauses';
+import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { readActivityPhrase, startsTakePlace } from './activityPhrase';
+import { describeAerodromeEffect, describeChange, describeRouteEffect } from './effects';
+import {
+  describeExemption,
+  type Fact,
+  findFact,
+  hasLabel,
+  isBanOrOutage,
+  listLabels,
+  precedes,
+} from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
-import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
+import { type AirspaceNotice, isPosition, joinList, joinStatement } from './notice';
 
-const MAX_SUBJECT_TOKEN_COUNT = 12;
+const MAX_SENTENCE_LENGTH = 130;
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
 const GENERIC_Q_SUBJECTS = ['', 'FA', 'XX'];
 const FIRING_PATTERN = /fir(?:e|ing)|shoot|gun/i;
 /** An event can take place, but a balloon cannot. */
 const EVENT_PATTERN =
-  /(?:ing|activit(?:y|ies)|exercises?|flights?|display|show|survey|launch|operations|check|work)$/i;
+  /(?:ing|activit(?:y|ies)|exercises?|flights?|display|show|survey|launch|operations|check|work|emission)(?: \([^)]*\))?$/i;
 
-function startsTakePlace({ raw, next }: Token): boolean {
-  return (raw === 'WILL' && next.raw === 'TAKE') || (raw === 'TAKING' && next.raw === 'PLACE');
-}
-
-function endsSubject(token: Token): boolean {
-  if (token === BOUNDARY || token.gap === '\n' || startsTakePlace(token)) return true;
-  return (
-    isOneOf(token, 'WI WITHIN AT OVER INPR SUBJ : .') ||
-    (token.shape === 'code' && token.next.raw === 'RADIUS')
-  );
-}
-
-function isSubjectPart(token: Token): boolean {
-  if (token.shape !== 'word')
-    return isOneOf(token, '/ ,') || (token.raw === '-' && token.isAttached && token.next.isAttached);
-  if (hasClass(token, WordClass.Function)) return isOneOf(token, 'OF AND OR BY FOR WITH FM FROM TO');
-  return token.role !== 'foreign' && !hasClass(token, WordClass.Geometry);
-}
-
-/** Returns the author's own name for the activity, when that is a short phrase of plain English. */
+/** Returns the author's own name for the activity. */
 function readSubject(start: Token): string | undefined {
-  const end = findNearby(
-    start.next,
-    MAX_SUBJECT_TOKEN_COUNT,
-    (token) => endsSubject(token) || !isSubjectPart(token),
-  );
-  if (!end || !endsSubject(end) || start.shape !== 'word' || !isSubjectPart(start)) return undefined;
-  if (end.previous.shape === 'symbol' || hasClass(end.previous, WordClass.Function)) return undefined;
-  const subject = joinText(start, end);
-  if (startsTakePlace(end)) return EVENT_PATTERN.test(subject) ? `${subject} will take place` : subject;
+  const phrase = readActivityPhrase(start);
+  if (!phrase) return undefined;
+  const { text, end } = phrase;
+  if (startsTakePlace(end)) return EVENT_PATTERN.test(text) ? `${text} will take place` : text;
   // Without the verb, a phrase with a name may be the place or the operator, and one word says too little.
   const hasName = findToken(start, end, ({ role }) => role !== 'text' && role !== 'term');
-  return hasName || end === start.next ? undefined : subject;
+  return hasName || end === start.next ? undefined : text;
+}
+
+/** Quotes the text up to its area, as in `EXER. 2 JETS WILL CONDUCT LOW PASSES WI ...`. */
+function quoteUpToArea({ start, facts }: AirspaceNotice): string | undefined {
+  if (start.shape === 'code' || start.raw === 'AIRSPACE' || findFact(facts, 'area')) return undefined;
+  const isTooFar = ({ offset }: Token): boolean => offset > start.offset + MAX_SENTENCE_LENGTH;
+  const end = findToken(
+    start,
+    BOUNDARY,
+    (token) =>
+      isOneOf(token, 'WI WITHIN :') || startsTakePlace(token) || isPosition(token) || isTooFar(token),
+  );
+  if (!end || !(isOneOf(end, 'WI WITHIN') || startsTakePlace(end))) return undefined;
+  const text = joinStatement(start, end).replace('. ', ': ').replaceAll('. ', '; ');
+  return text && (startsTakePlace(end) ? `${text} will take place` : text);
 }
 
 /** Lists the activities that the opening statement names before its area, or else the first one after those words. */
-function listActivities({ start, facts, end }: AirspaceNotice): string[] {
-  const subjectEnd = findToken(start, end, isPosition) ?? end;
+function listActivities({ start, facts, end: statementEnd }: AirspaceNotice): string[] {
+  const subjectEnd = findToken(start, statementEnd, isPosition) ?? statementEnd;
   const activities = facts.filter(
-    ({ type, first }) => type === 'activity' && first.offset < start.offset + MAX_ACTIVITY_OFFSET,
+    ({ type, first, end }) =>
+      type === 'activity' && end.raw !== 'STN' && first.offset < start.offset + MAX_ACTIVITY_OFFSET,
   );
   const stated = activities.filter(({ first }) => precedes(first, subjectEnd));
-  return (stated.length > 0 ? stated : activities.slice(0, 1)).map(({ label }) => label);
+  return listLabels(stated.length > 0 ? stated : activities.slice(0, 1));
 }
 
-function describeUnmannedActivity({ start, end }: AirspaceNotice): string {
-  const isBeyondSight = findToken(
+function describeUnmannedActivity({ start }: AirspaceNotice): string {
+  const isBeyondSight = ({ raw, next }: Token): boolean =>
+    raw === 'BVLOS' || (raw === 'BEYOND' && next.raw === 'VISUAL');
+  const keyword = findToken(
     start,
-    end,
-    ({ raw, next }) => raw === 'BVLOS' || (raw === 'BEYOND' && next.raw === 'VISUAL'),
+    BOUNDARY,
+    (token) => isBeyondSight(token) || isOneOf(token, 'NOT NO EXC SHALL'),
   );
-  return isBeyondSight ? `${UNMANNED_ACTIVITY} beyond visual line of sight` : UNMANNED_ACTIVITY;
+  return keyword && isBeyondSight(keyword)
+    ? `${UNMANNED_ACTIVITY} beyond visual line of sight`
+    : UNMANNED_ACTIVITY;
 }
 
-function isEnglishWord(token: Token): boolean {
-  return hasClass(token, WordClass.Function);
-}
-
-function describeActivities(notice: AirspaceNotice, labels: readonly string[]): string | undefined {
-  if (labels.includes('drone display')) return 'drone display';
-  if (labels.includes('model aircraft flying')) return 'model aircraft flying';
-  if (labels.includes(UNMANNED_ACTIVITY)) return describeUnmannedActivity(notice);
-  // Offices code an unusual activity loosely, so an English text that names one is better quoted.
-  const isCodeUsable = notice.isForeign || !findToken(notice.start, notice.end, isEnglishWord);
-  return labels[0] ?? (isCodeUsable ? ACTIVITIES_BY_Q_SUBJECT[notice.qSubject] : undefined);
+/** Names all activities of the subject. Offices code an activity loosely, so the Q code names it only without English text. */
+function describeActivities(notice: AirspaceNotice): string | undefined {
+  const labels = listActivities(notice);
+  if (labels.length === 1 && labels[0] === UNMANNED_ACTIVITY) return describeUnmannedActivity(notice);
+  if (labels.length > 0) return joinList(labels);
+  const isCodeUsable = notice.isForeign || isPosition(notice.start);
+  return isCodeUsable ? ACTIVITIES_BY_Q_SUBJECT[notice.qSubject] : undefined;
 }
 
 /** Returns the first state of the opening statement that changes or ends the activity. */
@@ -115,10 +115,15 @@ function announcesActivity({ start, end, facts, qSubject, qCondition, codedKind 
   return GENERIC_Q_SUBJECTS.includes(qSubject) && findToken(start, end, isPosition) !== undefined;
 }
 
-/** Unmanned aircraft have many names and asides, which one wording replaces. */
-function isAboutUnmannedAircraft({ start, end, facts, qSubject }: AirspaceNotice): boolean {
+/** Unmanned aircraft have many names and asides, which one wording replaces unless other aircraft take part. */
+function isAboutUnmannedAircraft(notice: AirspaceNotice): boolean {
+  const { start, end, facts, qSubject } = notice;
   const subjectEnd = qSubject === 'WU' ? end : (findToken(start, end, startsTakePlace) ?? end);
-  return facts.some(({ label, first }) => label === UNMANNED_ACTIVITY && precedes(first, subjectEnd));
+  const fact = facts.find(({ label, first }) => label === UNMANNED_ACTIVITY && precedes(first, subjectEnd));
+  if (!fact || !listActivities(notice).includes(UNMANNED_ACTIVITY)) return false;
+  return (
+    qSubject === 'WU' || !containsWord(start, 'AND WITH BY', readActivityPhrase(start)?.end ?? fact.first)
+  );
 }
 
 function describeActivityChange(activity: string, { label }: Fact, notice: AirspaceNotice): string {
@@ -130,13 +135,19 @@ function describeActivityChange(activity: string, { label }: Fact, notice: Airsp
 function describeLocation(notice: AirspaceNotice): string {
   const { start, isForeign } = notice;
   const location = describePlace(notice) || describeRadius(start);
-  if (location || isForeign || start.raw === 'AIRSPACE') return location;
-  return findToken(start, BOUNDARY, isPosition) ? describeExtent(notice) : '';
+  if (location || isForeign) return location;
+  return findToken(start, BOUNDARY, (token) => isPosition(token) || token.raw === 'DEFINED')
+    ? describeExtent(notice)
+    : '';
 }
 
 function describeEffect(notice: AirspaceNotice): string {
   const isRestricted = hasLabel(notice.facts, 'ban') || endsRestricted(notice.facts);
-  return describeRouteEffect(notice) || (isRestricted ? ', with flight restrictions' : '');
+  return (
+    describeAerodromeEffect(notice) ||
+    describeRouteEffect(notice) ||
+    (isRestricted ? ', with flight restrictions' : '')
+  );
 }
 
 /** Keeps the hazard of `TEST FLIGHT WILL TAKE PLACE (FIRING)`, which the subject does not name. */
@@ -153,15 +164,31 @@ function addCodedArea(activity: string, { start, codedKind, qSubject, qCondition
   return isActivated ? `${codedKind} activated: ${activity}` : activity;
 }
 
+/** Summarises `UAS FLT WI ... PROHIBITED`, whose verb follows the area. */
+export function summarizeBannedActivity(notice: AirspaceNotice): string | undefined {
+  const { start, end, facts } = notice;
+  const phrase = readActivityPhrase(start);
+  if (!phrase || !isOneOf(phrase.end, 'WI WITHIN') || findFact(facts, 'condition', phrase.end))
+    return undefined;
+  if (!findFact(facts, 'activity', phrase.end) || findFact(facts, 'area', end)) return undefined;
+  const verb = findToken(phrase.end, end, (token) =>
+    isOneOf(token, 'PROHIBITED FORBIDDEN FLT ACFT TFC ENTRY AREA'),
+  );
+  if (!verb || !isOneOf(verb, 'PROHIBITED FORBIDDEN') || !findToken(start, verb, isPosition))
+    return undefined;
+  return `${phrase.text} prohibited${describeExtent(notice)}${describeExemption(facts)}`;
+}
+
 /** Names the activity of a navigation warning and its place. */
 export function summarizeActivity(notice: AirspaceNotice): string | undefined {
   const { start, isForeign } = notice;
   if (!announcesActivity(notice) || (!isForeign && isRule(notice))) return undefined;
-  const activity = describeActivities(notice, listActivities(notice));
+  const activity = describeActivities(notice);
   const change = findChange(notice);
   if (change && activity) return describeActivityChange(activity, change, notice);
   const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
   const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
-  const subject = quoted ? addFiring(quoted, notice) : activity && addCodedArea(activity, notice);
+  const described = activity ? addCodedArea(activity, notice) : isQuotable && quoteUpToArea(notice);
+  const subject = quoted ? addFiring(quoted, notice) : described || undefined;
   return subject && subject + describeLocation(notice) + describeEffect(notice);
 }

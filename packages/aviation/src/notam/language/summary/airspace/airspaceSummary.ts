@@ -1,10 +1,10 @@
-import { summarizeActivity } from './activitySummary';
+import { summarizeActivity, summarizeBannedActivity } from './activitySummary';
 import { summarizeAdvisory } from './advisorySummary';
 import { summarizeArea, summarizeCodedArea } from './areaSummary';
 import { summarizeClosedAirspace, summarizeOverflight } from './closedAirspace';
 import { summarizeControlledAirspace } from './controlledAirspace';
 import { describeExemption, EXEMPTION_SUFFIX, findFact } from './facts';
-import { summarizeAreaOutage, summarizeFlightRestriction } from './faaAirspace';
+import { summarizeAreaOutage, summarizeFlightRestriction, summarizeSecurityNotice } from './faaAirspace';
 import { describeVerticalRange } from './location';
 import { type AirspaceNotice, readAirspaceNotice } from './notice';
 import { summarizeVolcano } from './volcanoSummary';
@@ -16,9 +16,11 @@ const QUALIFIED_PATTERN = /except|unless|not affected|\)$/;
 
 function composeSummary(notice: AirspaceNotice): string | undefined {
   return (
+    summarizeSecurityNotice(notice) ??
     summarizeControlledAirspace(notice) ??
     summarizeArea(notice) ??
     summarizeVolcano(notice) ??
+    summarizeBannedActivity(notice) ??
     summarizeActivity(notice) ??
     summarizeAreaOutage(notice) ??
     summarizeCodedArea(notice)
@@ -44,5 +46,6 @@ export function summarizeAirspace(source: SummarySource): string {
   if (!summary) return summarizeByStatement(source, notice);
   if (notice.isForeign) return `${summary.replace(EXEMPTION_SUFFIX, '')} (text not in English)`;
   // The FAA gives heights in the text, where other offices use items F and G.
-  return notice.start.raw === 'AIRSPACE' ? summary + describeVerticalRange(notice.start) : summary;
+  const range = notice.start.raw === 'AIRSPACE' ? describeVerticalRange(notice.start) : '';
+  return summary.includes(range.slice(2)) ? summary : summary + range;
 }

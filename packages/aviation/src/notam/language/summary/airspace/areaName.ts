@@ -6,7 +6,7 @@ import { findNearby, joinList } from './notice';
 
 /** `EGD009B`, `LF-R68`, `SBR 245`, `EN D354`, `OP/R-126`, `W110` or `TRA 38Z`: the first group is the kind. */
 const DESIGNATOR_PATTERN =
-  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|[RDP]|[WM](?! ))[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:\/[A-Z]\b)?(?![A-Z\d.]\w)/;
+  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|AR(?=\d{3})|[RDP]|[WM](?! ))[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:[/-][A-Z]\d?\b)?(?![A-Z\d.]\w)/;
 /** Contractions that look like a country prefix and a kind, as in `SUP 12`. */
 const OTHER_LABELS = 'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED';
 /** Consonants only, or a Roman numeral. */
@@ -16,13 +16,14 @@ const MAX_DESIGNATOR_PREFIX_LENGTH = 5;
 const MAX_PART_COUNT = 12;
 const MAX_LISTED_COUNT = 4;
 const MAX_QUOTE_DISTANCE = 4;
-const MAX_QUOTED_TOKEN_COUNT = 7;
+const MAX_QUOTED_TOKEN_COUNT = 10;
 const MAX_NAME_LENGTH = 60;
 
 const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
   R: 'restricted area',
   D: 'danger area',
   P: 'prohibited area',
+  AR: 'air refuelling track',
   W: 'warning area',
   TR: 'temporary reserved area',
   TRA: 'temporary reserved area',
@@ -110,7 +111,7 @@ function isNamePart(token: Token): boolean {
 function formatNamePart(token: Token): string {
   const { raw, role, text } = token;
   if (raw === 'AND') return 'and';
-  if (raw.length <= 2 && !isOneOf(token, 'DE DU DI DA LA LE EL')) return raw;
+  if (raw.length <= 2 && !isOneOf(token, 'DE DU DI DA LA LE EL EN')) return raw;
   if (role === 'name' && text !== raw) return text;
   const isEnclosed = token.previous.raw === '(' && token.next.raw === ')';
   const isCode = raw.length <= 4 && (role === 'term' || isEnclosed || UNPRONOUNCEABLE_PATTERN.test(raw));
@@ -143,8 +144,11 @@ export function readAreaName(first: Token, end: Token, kinds: readonly Fact[]): 
 /** Returns the name of `ZIT 'SAINT ROCH'`, whose quotation opens a few tokens from `first` on. */
 export function findQuotedName(first: Token): string | undefined {
   const opening = findNearby(first, MAX_QUOTE_DISTANCE, (token) => token.raw === "'" && !token.isAttached);
-  const closing = opening && findNearby(opening.next, MAX_QUOTED_TOKEN_COUNT, ({ raw }) => raw === "'");
-  if (!closing || (closing.next.isAttached && closing.next.shape === 'word')) return undefined;
+  // The apostrophe of `D'AZUR` does not close the quotation.
+  const isClosing = ({ raw, next }: Token): boolean =>
+    raw === "'" && !(next.isAttached && next.shape === 'word');
+  const closing = opening && findNearby(opening.next, MAX_QUOTED_TOKEN_COUNT, isClosing);
+  if (!closing) return undefined;
   let name = '';
   for (let token = opening.next; token !== closing; token = token.next) {
     name += (token.isAttached ? '' : ' ') + formatNamePart(token);

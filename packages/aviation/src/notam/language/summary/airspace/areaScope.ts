@@ -1,31 +1,69 @@
 import { containsWord, findToken } from '../../clauses/clauses';
-import { hasClass, isOneOf, type Token } from '../../tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
-import { type Fact, findFact, precedes } from './facts';
-import { LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY } from './keywords';
-import { type AirspaceNotice, findNearby } from './notice';
+import { uncapitalize } from '../excerpt';
+import { readActivityPhrase, startsTakePlace } from './activityPhrase';
+import { type Fact, findFact, listLabels, precedes } from './facts';
+import { FALLING_DEBRIS, LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
+import { type AirspaceNotice, findNearby, joinList } from './notice';
 
 const MAX_PURPOSE_TOKEN_COUNT = 4;
 
 /** Returns the words that link the area to `activity`, when the text gives that as its purpose or its reason. */
-function findPurposeLink({ first, end }: Fact): string | undefined {
+function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): string | undefined {
+  if (label === FALLING_DEBRIS || label === VOLCANIC_ACTIVITY) return 'due to';
   let token = first.previous;
   for (let count = 0; count < MAX_PURPOSE_TOKEN_COUNT && token.shape === 'word'; count++) {
     if (token.raw === 'DUE') return 'due to';
     if (token.raw === 'FOR' || token.raw === 'POUR') return 'for';
     token = token.previous;
   }
-  return findNearby(end, MAX_PURPOSE_TOKEN_COUNT, ({ raw }) => raw === 'TAKE') ? 'for' : undefined;
+  const isAnnounced = findNearby(end, MAX_PURPOSE_TOKEN_COUNT, (word) => isOneOf(word, 'TAKE CONTAINED'));
+  const isLabelled = token.raw === ':' && isOneOf(token.previous, 'ACTIVITY PURPOSE');
+  const isInOpening =
+    precedes(first, notice.end) &&
+    !containsWord(notice.start, 'NO NOT COUNTER ANTI ,', first) &&
+    !isOneOf(end, 'RANGE AREA ZONE') &&
+    end.shape !== 'number';
+  return isAnnounced || isLabelled || isInOpening ? 'for' : undefined;
 }
 
-/** Whether the only ban of the text is said of unmanned aircraft alone, as in `OTHER UAS FLT PROHIBITED`. */
+/** Whether the only ban of the text is said of all unmanned aircraft alone, as in `UAS FLT PROHIBITED`. */
 function bansOnlyUnmannedAircraft({ clauses, facts }: AirspaceNotice): boolean {
-  const [ban, secondBan] = facts.filter(({ label }) => label === 'ban');
+  const [ban, secondBan] = facts.filter(({ label }) => label === 'ban' || label === 'suspended');
   const clause = ban && !secondBan ? clauses.find(({ end }) => precedes(ban.first, end)) : undefined;
   if (!ban || !clause) return false;
   const subject = facts.find(({ first }) => first.offset >= clause.first.offset);
   if (subject?.label !== UNMANNED_ACTIVITY) return false;
-  return !containsWord(clause.first, 'MANNED INCLUDING INCL INCLUDED AND OR ANTI', ban.first);
+  return !containsWord(clause.first, 'MANNED INCLUDING INCL INCLUDED AND OR ANTI OTHER', ban.first);
+}
+
+/** Quotes the purpose after `FOR` or `DUE TO`, unless that names only unmanned aircraft, which have one wording. */
+function quotePurpose({ start, end, facts, isForeign }: AirspaceNotice, limit: Token): string | undefined {
+  const link = isForeign ? undefined : findToken(start, end, (token) => isOneOf(token, 'FOR DUE'));
+  if (!link || !precedes(link, limit)) return undefined;
+  const first = link.next.raw === 'TO' ? link.next.next : link.next;
+  const phrase = isOneOf(first, 'INFO INFORMATION FURTHER MORE DETAILS')
+    ? undefined
+    : readActivityPhrase(first);
+  if (!phrase || phrase.end.raw === ':' || (limit !== BOUNDARY && precedes(limit, phrase.end)))
+    return undefined;
+  const activity = findFact(facts, 'activity', phrase.end);
+  const isUnmannedOnly =
+    activity?.label === UNMANNED_ACTIVITY && !containsWord(first, 'AND WITH BY COUNTER ANTI', phrase.end);
+  return isUnmannedOnly ? undefined : ` ${link.raw === 'DUE' ? 'due to' : 'for'} ${phrase.text}`;
+}
+
+/** Quotes `GLD AND SPORT FLT` from a later statement that says what will take place. */
+function quoteAnnouncedActivity({ clauses, start, isForeign }: AirspaceNotice): string | undefined {
+  const first = isForeign ? undefined : clauses.find((clause) => clause.first.offset > start.offset)?.first;
+  const phrase = first && readActivityPhrase(first);
+  const isAnnounced =
+    phrase &&
+    startsTakePlace(phrase.end) &&
+    phrase.end !== first.next &&
+    !isOneOf(first, 'THIS REAL ACTIVATION');
+  return isAnnounced ? ` for ${uncapitalize(phrase.text, first)}` : undefined;
 }
 
 /** Whether `token` is the `VFR` of `PROHIBITED AREA FOR VFR FLT`. */
@@ -41,14 +79,18 @@ export function describeScope(notice: AirspaceNotice): string {
   const rules = findToken(start, end, namesAffectedRules);
   if (rules) return ` for ${rules.raw} flights`;
   const activity = findFact(facts, 'activity');
-  if (!activity) return '';
-  if (activity.label === LIGHTS_OUT_TRAINING) return ` for ${LIGHTS_OUT_TRAINING}`;
-  if (activity.label === UNMANNED_ACTIVITY && activity.end.raw === 'ONLY')
+  if (activity?.label === LIGHTS_OUT_TRAINING) return ` for ${LIGHTS_OUT_TRAINING}`;
+  if (activity?.label === UNMANNED_ACTIVITY && activity.end.raw === 'ONLY')
     return ' for unmanned aircraft only';
   if (bansOnlyUnmannedAircraft(notice)) return ', unmanned flights restricted';
   // An activity that is named after a ban is what the ban covers or exempts.
-  const condition = facts.find(({ label }) => label === 'ban' || label === 'exemption');
-  const link =
-    !condition || precedes(activity.first, condition.first) ? findPurposeLink(activity) : undefined;
-  return link ? ` ${link} ${activity.label}` : '';
+  const limit = facts.find(({ label }) => label === 'ban' || label === 'exemption')?.first ?? BOUNDARY;
+  const quoted = quotePurpose(notice, limit) ?? quoteAnnouncedActivity(notice);
+  if (quoted || !activity || !precedes(activity.first, limit)) return quoted ?? '';
+  const link = findPurposeLink(activity, notice);
+  const statementEnd = notice.clauses.find((clause) => precedes(activity.first, clause.end))?.end ?? BOUNDARY;
+  const activities = facts.filter(
+    ({ type, first }) => type === 'activity' && precedes(first, statementEnd) && precedes(first, limit),
+  );
+  return link ? ` ${link} ${joinList(listLabels(activities))}` : '';
 }

@@ -1,12 +1,14 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
-import { readDesignator } from './areaName';
+import { quoteNotice } from '../quotation';
+import { readActivityPhrase } from './activityPhrase';
+import { joinDesignators, listDesignators, readDesignator } from './areaName';
 import { describeScope } from './areaScope';
 import { describeAreaSubject } from './areaSubject';
 import { describeChange, describeRouteEffect } from './effects';
 import { describeExemption, type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
 import { ENDED_STATES, MILITARY_OPERATIONS_AREA } from './keywords';
-import { describePlace, describeRadius } from './location';
+import { describeExtent, describePlace, describeRadius } from './location';
 import { type AirspaceNotice, isPosition } from './notice';
 
 const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
@@ -17,7 +19,8 @@ const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
   AW: 'withdrawn',
 };
 
-const MODAL_WORDS = 'NOT NO SHALL MUST SHOULD MAY CAN IF WHEN AFFECTED';
+const MAX_EXAMPLE_COUNT = 3;
+const MODAL_WORDS = 'NOT NO SHALL MUST SHOULD MAY CAN IF WHEN AFFECTED AVBL';
 /** The Q code conditions with which an office defines an area. */
 const DEFINING_Q_CONDITIONS = ['CA', 'CS', 'LP', 'LW'];
 
@@ -78,10 +81,28 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
   if (!subject) return undefined;
   const stateLabel = getStateLabel(notice, state);
   if (stateLabel === 'changed') return describeChange(subject, notice);
+  // `PROHIBITED AREA FOR DRONE FLT` bans the activity in some states and protects it in others.
+  if (!state && area?.label.endsWith('prohibited area') && area.end.raw === 'FOR') {
+    const traffic = readActivityPhrase(area.end.next);
+    if (traffic) return `${area.label} for ${traffic.text}${describeRadius(start)}`;
+  }
+  const isBareName =
+    !stateLabel && !findToken(start, BOUNDARY, (token) => isPosition(token) || token.raw === 'WI');
+  const quotation = isBareName ? quoteNotice(notice.clauses) : undefined;
+  if (quotation) return quotation;
   const line = stateLabel ? `${subject} ${stateLabel}` : subject;
   if (stateLabel && ENDED_STATES.includes(stateLabel)) return line;
   const place = subject === area?.label ? describePlace(notice) || describeRadius(start) : '';
-  return line + describeScope(notice) + place + describeRouteEffect(notice) + describeExemption(facts);
+  const scope = describeScope(notice);
+  const extent = subject.endsWith('reservation') && !stateLabel && !place ? describeExtent(notice) : '';
+  return line + scope + place + extent + describeRouteEffect(notice) + describeExemption(facts);
+}
+
+/** Such a list also has areas without a designator, so the line does not claim to be complete. */
+function describeAreaList({ start, clauses }: AirspaceNotice): string {
+  const purpose = containsWord(clauses[0]?.first ?? start, 'EXERCISE EXER') ? ' for an exercise' : '';
+  const examples = listDesignators(start, BOUNDARY).slice(0, MAX_EXAMPLE_COUNT);
+  return `several areas activated${purpose}${examples.length > 0 ? `, including ${joinDesignators(examples)}` : ''}`;
 }
 
 /** Summarises by the Q code a text that defines or changes an area and says nothing that could contradict the code. */
@@ -94,8 +115,7 @@ export function summarizeCodedArea(notice: AirspaceNotice): string | undefined {
     containsWord(start, 'AREAS') &&
     containsWord(start, 'ACTIVATED ACTIVATION') &&
     !hasLabel(facts, 'changed');
-  if (isList)
-    return `several areas activated${containsWord(start, 'EXERCISE EXER') ? ' for an exercise' : ''}`;
+  if (isList) return describeAreaList(notice);
   if (findFact(facts, 'state', end) || !findToken(start, BOUNDARY, isPosition)) return undefined;
   const area = findFact(facts, 'area');
   return `${area?.label ?? codedKind} activated${describeScope(notice)}${describeExemption(facts)}`;

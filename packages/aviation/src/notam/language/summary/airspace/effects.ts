@@ -1,7 +1,12 @@
-import { containsWord } from '../../clauses/clauses';
-import { type Fact, precedes } from './facts';
-import { type AirspaceNotice, joinList } from './notice';
+import { containsWord, findToken } from '../../clauses/clauses';
+import { BOUNDARY, isOneOf } from '../../tokens';
+import { uncapitalize } from '../excerpt';
+import { quoteNotice } from '../quotation';
+import { describeExemption, type Fact, precedes } from './facts';
+import { type AirspaceNotice, joinList, joinStatement } from './notice';
 
+/** The name of the changed aspect reads better than a long list of hours or limits. */
+const MAX_ASPECT_QUOTATION_LENGTH = 120;
 const MAX_OUTAGE_COUNT = 3;
 
 /** The aspects of an area that a change can concern, with the words that name each. */
@@ -11,9 +16,11 @@ const ASPECTS: Readonly<Record<string, string>> = {
   'contact details': 'CONTACT CONTACTS',
 };
 
-/** Says that `subject` changed, and in which aspects when the opening statement names them. */
-export function describeChange(subject: string, { start, end }: AirspaceNotice): string {
+/** Quotes a short notice of change, or says in which aspects `subject` changed. */
+export function describeChange(subject: string, { start, end, clauses }: AirspaceNotice): string {
   const aspects = Object.keys(ASPECTS).filter((aspect) => containsWord(start, ASPECTS[aspect] ?? '', end));
+  const quotation = quoteNotice(clauses, aspects.length > 0 ? MAX_ASPECT_QUOTATION_LENGTH : undefined);
+  if (quotation) return quotation;
   return aspects.length > 0 ? `${subject}: ${joinList(aspects)} changed` : `${subject}: details changed`;
 }
 
@@ -25,4 +32,14 @@ export function describeRouteEffect({ clauses, facts }: AirspaceNotice): string 
   };
   const outages = facts.filter(({ label }) => label === 'outage').slice(0, MAX_OUTAGE_COUNT);
   return outages.some(isAboutRoutes) ? '; some route segments not available' : '';
+}
+
+/** Quotes `RWY 05 AFFECTED`, or says that the activity stops take-offs and landings. */
+export function describeAerodromeEffect({ start, clauses, facts }: AirspaceNotice): string {
+  const ban = facts.find(({ label }) => label === 'ban');
+  const clause = ban && clauses.find(({ end }) => precedes(ban.first, end));
+  if (clause && isOneOf(clause.first, 'LANDING LANDINGS LDG TAKE TKOF'))
+    return `; ${uncapitalize(joinStatement(clause.first, ban.end), clause.first)}${describeExemption(facts)}`;
+  const runway = findToken(start, BOUNDARY, ({ raw, next }) => raw === 'RWY' && next.next.raw === 'AFFECTED');
+  return runway ? `; runway ${runway.next.text} affected` : '';
 }

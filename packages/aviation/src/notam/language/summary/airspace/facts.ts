@@ -1,5 +1,12 @@
 import { BOUNDARY, type Token } from '../../tokens';
-import { ACTIVITIES, AREA_KINDS, CONDITIONS, type PhraseTable, STATES } from './keywords';
+import {
+  ACTIVITIES,
+  AREA_KINDS,
+  CONDITIONS,
+  COVERING_ACTIVITIES,
+  type PhraseTable,
+  STATES,
+} from './keywords';
 
 export type FactType = 'area' | 'activity' | 'state' | 'condition';
 
@@ -77,6 +84,14 @@ export function findFact(facts: readonly Fact[], type: FactType, end = BOUNDARY)
 
 export function hasLabel(facts: readonly Fact[], label: string): boolean {
   return facts.some((fact) => fact.label === label);
+}
+
+/** Lists the distinct labels of `facts`, without those that a more specific one covers. */
+export function listLabels(facts: readonly Fact[]): string[] {
+  const labels = [...new Set(facts.map(({ label }) => label))];
+  return labels.filter(
+    (label) => !labels.some((other) => other !== label && COVERING_ACTIVITIES[label]?.test(other)),
+  );
 }
 
 export function isBanOrOutage({ label }: Fact): boolean {

@@ -19,6 +19,7 @@ export const AREA_KINDS: PhraseTable = {
     OBMOCJE OMEJENEGA, STREFA OGRANICZONA`,
   'danger area': `DANGER AREA, DNG AREA, DANGEROUS AREA, DANGER ZONE, D - AREA, ZONE DANGEREUSE, ZONES DANGEREUSES,
     ZONA PELIGROSA, AREA PELIGROSA, STREFA NIEBEZPIECZNA`,
+  'advisory area': 'ADVISORY AREA',
   'warning area': 'WARNING AREA',
   'no-fly zone': 'NO FLY ZONE, NO - FLY ZONE',
   'prohibited area': 'PROHIBITED AREA, P - AREA, ZONE INTERDITE, ZONA PROHIBIDA, AREA PROHIBIDA',
@@ -31,6 +32,7 @@ export const AREA_KINDS: PhraseTable = {
   'temporary training area': 'TEMPO TRAINING AREA, TEMPORARY TRAINING AREA',
   'military training area': 'MIL TRAINING AREA, MILITARY TRAINING AREA',
   'airspace reservation': 'AIRSPACE RESERVATION',
+  'mobile airspace reservation': 'MOBILE AIRSPACE RESERVATION',
   'airspace restriction': 'AIRSPACE RESTRICTION',
   'altitude reservation': 'ALT RESERVATION, ALTITUDE RESERVATION, ALTRV',
   'stationary altitude reservation': 'STNR ALT RESERVATION, STATIONARY ALTITUDE RESERVATION',
@@ -39,6 +41,7 @@ export const AREA_KINDS: PhraseTable = {
 export const UNMANNED_ACTIVITY = 'unmanned aircraft activity';
 export const LIGHTS_OUT_TRAINING = 'lights-out night vision training';
 export const FIRING_ACTIVITY = 'firing activity';
+export const FALLING_DEBRIS = 'falling debris';
 export const VOLCANIC_ACTIVITY = 'volcanic activity';
 
 export const ACTIVITIES: PhraseTable = {
@@ -66,19 +69,20 @@ export const ACTIVITIES: PhraseTable = {
   'captive balloon': 'CAPTIVE BALLOON, TETHERED BALLOON, UNMANNED CAPTIVE BALLOON, BALLON CAPTIF',
   'free balloon ascent': 'FREE BALLOON, FREE BALLOONS, UNMANNED FREE BALLOON, UNMANNED FREE BALLOONS',
   'weather balloon release': `MET BALLOON, MET BALLOONS, WX BALLOON, WEATHER BALLOON, METEOROLOGICAL BALLOON,
-    RADIOSONDE, RDO SONDE, RADIO SONDE`,
+    WX BALLOONS, WEATHER BALLOONS, RADIOSONDE, RDO SONDE, RADIO SONDE`,
   'hot-air balloon flights': 'HOT AIR BALLOON, HOT AIR BALLOONS, HOT - AIR BALLOON, HOT - AIR BALLOONS',
   'kite flying': 'KITE, KITES',
   [FIRING_ACTIVITY]:
-    'FRNG, FIRING, FIRINGS, GUNFIRING, GUNNERY, SHOOTING, LIVE FIRE, TIR, TIRS, ATISLI, ATISI, ATISLARI',
+    'FRNG, FIRING, FIRINGS, GUNFIRING, GUNNERY, SHOOTING, NAVAL ARTILLERY, LIVE FIRE, TIR, TIRS, ATISLI, ATISI, ATISLARI',
   'rocket launch': 'ROCKET LAUNCH, ROCKET LAUNCHING, UNMANNED ROCKET, MODEL ROCKET',
   fireworks: "FIREWORK, FIREWORKS, FIRE WORKS, PYROTECHNICS, FEU D ' ARTIFICE, HAVAI FISEK",
   'laser activity': 'LASER, LASERS, LAZER',
   'searchlight display': 'SEARCHLIGHT, SEARCHLIGHTS, SEARCH LGT, SEARCH LIGHT, SKYTRACKER',
   blasting: "BLASTING, TIR D ' EXPLOSIF, TIRS D ' EXPLOSIF, TIRS DE MINE",
   'exercise without firing': 'WITHOUT FIRING, WO FRNG, NO FIRING, NO FRNG, NON - FIRING, NON FIRING',
+  'weather modification': 'WEATHER MODIFICATION, CLOUD SEEDING',
   'gas release': 'GAS RELEASE, GAS VENTING',
-  'falling debris': 'DEBRIS, FALLOUT',
+  [FALLING_DEBRIS]: 'DEBRIS, FALLOUT',
   'calibration flights': 'CALIBRATION, KALIBRASYON',
   'personnel or cargo flights': 'MALZEME NAKLI',
   'demolition of explosives': 'DEMOLITION OF EXPLOSIVES, EXPLOSIVE DEMOLITION, BOMB DISPOSAL',
@@ -94,6 +98,18 @@ export const ACTIVITIES: PhraseTable = {
   'military activity':
     'MIL OPS, MIL ACT, MIL ACTIVITY, MILITARY ACTIVITY, MILITARY ACTIVITIES, MILITARY OPERATIONS',
   [VOLCANIC_ACTIVITY]: 'VOLCANO, VOLCANIC, VOLCAN',
+};
+
+/** A general activity is left out beside one that matches its pattern: `UNMANNED HELIUM BALLOON` is no drone. */
+export const COVERING_ACTIVITIES: Readonly<Record<string, RegExp>> = {
+  [UNMANNED_ACTIVITY]: /balloon|rocket|drone|model|kite/,
+  'balloon activity': /balloon/,
+  'free balloon ascent': /weather/,
+  'glider flying': /gliding|winch/,
+  'military activity': /military/,
+  'aerial photography': /unmanned/,
+  'aerial survey': /unmanned/,
+  'training flights': /./,
 };
 
 export const STATES: PhraseTable = {
@@ -150,7 +166,6 @@ export const ACTIVITIES_BY_Q_SUBJECT: Readonly<Record<string, string>> = {
   WT: 'mass movement of aircraft',
   WU: UNMANNED_ACTIVITY,
   WV: 'formation flying',
-
   WY: 'aerial survey',
   WZ: 'model flying',
 };

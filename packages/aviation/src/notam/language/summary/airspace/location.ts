@@ -2,6 +2,7 @@ import { containsWord, findToken } from '../../clauses/clauses';
 import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { findQuotedName } from './areaName';
 import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
 
 const MAX_PLACE_TOKEN_COUNT = 10;
@@ -86,8 +87,7 @@ function endsPlaceName(token: Token): boolean {
 function readPlacePhrase(preposition: Token): string | undefined {
   const { raw, next } = preposition;
   if (raw === 'AT' || raw === 'OVER') {
-    const name =
-      next.raw === "'" ? readPlaceName(next.next, endsQuotation) : readPlaceName(next, endsPlaceName);
+    const name = next.raw === "'" ? findQuotedName(next)?.slice(1, -1) : readPlaceName(next, endsPlaceName);
     return name && ` ${raw.toLowerCase()} ${name}`;
   }
   if (next.role !== 'name' && next.role !== 'identifier') return undefined;
@@ -96,10 +96,6 @@ function readPlacePhrase(preposition: Token): string | undefined {
   );
   const isSingle = label && !isOneOf(label.next, 'AND / ,') && !findToken(next, label, hasDigits);
   return isSingle ? ` within ${joinPlaceName(next, label.next)}` : undefined;
-}
-
-function endsQuotation({ raw, next }: Token): boolean {
-  return raw === "'" && !(next.isAttached && next.shape === 'word');
 }
 
 /** Returns the place of the activity with its leading space, or nothing when the text names none or several. */
