@@ -1,5 +1,8 @@
+import { separateColumns } from './columns';
+import { joinCutWord } from './cutWords';
 import { endsSentence } from './fullStops';
-import { isDeliberateBreak, type Layout, startsInlineItem } from './lineBreaks';
+import { classifyLineBreak, type Layout, startsInlineItem } from './lineBreaks';
+import { getEndOffset, isScheduleRow } from './lineShapes';
 import { isLinkMarker, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
 import { startsNextField, startsSentence } from './sentenceStarts';
@@ -14,6 +17,9 @@ export interface Clause {
   /** The union of the `WordClass` flags of the tokens, which lets a pass skip the clause. */
   classes: number;
 }
+
+/** Only a full line is cut inside a word. */
+const MIN_CUT_LINE_WIDTH = 55;
 
 /** The progress of `splitClauses` through a notice. */
 interface SplitState extends Layout {
@@ -39,37 +45,56 @@ function openClause(first: Token, state: SplitState): Clause {
   return { first, end: BOUNDARY, classes: 0 };
 }
 
-/** Whether `token` starts a line of the plain text. */
-function startsLine(token: Token, state: SplitState): boolean {
-  const { isSentenceEnded } = state;
-  // A mark that was omitted must not leave an empty line.
-  if (token.text === '') return false;
+function startsUnpunctuatedClause(token: Token, state: SplitState): boolean {
+  if (token.shape !== 'word') return false;
+  if (token.lexeme.sentenceStartRule !== false && startsSentence(token)) return true;
+  return state.hasFieldOrList && token.next.raw === ':' && startsNextField(token);
+}
+
+/** A summary ends a condition at a line break, and half of `CLSD TO ACFT ...` or `EXC ...` misleads. */
+function hasCondition(clauseClasses: number): boolean {
+  const closedToTraffic = WordClass.Closed | WordClass.Traffic;
+  return (clauseClasses & WordClass.Exception) !== 0 || (clauseClasses & closedToTraffic) === closedToTraffic;
+}
+
+/** Handles the line break before `token` and returns whether it starts a clause. */
+function readLineBreak(token: Token, clauseClasses: number, state: SplitState): boolean {
+  const lineBreak = state.isSentenceEnded ? 'deliberate' : classifyLineBreak(token, state);
+  if (lineBreak === 'deliberate' || startsUnpunctuatedClause(token, state)) {
+    state.rowFirst = token;
+    return true;
+  }
+  if (lineBreak === 'uncertain' && (!hasCondition(clauseClasses) || isScheduleRow(state.rowFirst)))
+    token.gap = '\n';
+  return false;
+}
+
+/** Whether a line of the plain text starts at `token`, which is in the middle of a source line. */
+function startsInlineClause(token: Token, state: SplitState): boolean {
   const { shape, raw } = token;
   const mayBeMarker =
     shape === 'symbol' ? raw === '-' || raw === '(' : raw.length <= 2 && token.next.shape === 'symbol';
-  if (token.lineBreakCount > 0) {
-    if (isSentenceEnded || isDeliberateBreak(token, state)) return true;
-  } else if (mayBeMarker && startsInlineItem(token, isSentenceEnded, state)) {
-    return true;
-  }
-  if (isSentenceEnded || shape !== 'word') return false;
-  return startsSentence(token) || (state.hasFieldOrList && startsNextField(token));
+  if (mayBeMarker && startsInlineItem(token, state.isSentenceEnded, state)) return true;
+  return shape === 'word' && !state.isSentenceEnded && startsUnpunctuatedClause(token, state);
 }
 
 /** Sets the space before `token` and returns whether the token starts a clause. */
-function separateToken(token: Token, state: SplitState): boolean {
-  const { previous } = token;
+function separateToken(token: Token, clauseClasses: number, state: SplitState): boolean {
+  const { previous, lineBreakCount } = token;
   if (token.shape === 'symbol') tidySymbol(token);
   else if (previous.shape === 'symbol') tidyGapAfterSymbol(token);
   if (previous === BOUNDARY) return false;
-  const isNewLine = previous !== state.markerEnd && startsLine(token, state);
-  if (token.lineBreakCount > 0) {
-    state.lineFirst = token;
-    if (isNewLine) state.rowFirst = token;
-  }
+  // A mark that was omitted must not leave an empty line.
+  const isOmitted = token.text === '';
+  const followsMarker = previous === state.markerEnd;
+  const isNewLine =
+    !isOmitted &&
+    !followsMarker &&
+    (lineBreakCount > 0 ? readLineBreak(token, clauseClasses, state) : startsInlineClause(token, state));
+  if (lineBreakCount > 0) state.lineFirst = token;
   if (isNewLine) token.gap = '\n';
-  else if (token.text && (state.isSentenceEnded || previous === state.markerEnd)) token.gap = ' ';
-  return isNewLine || (state.isSentenceEnded && token.text !== '');
+  else if (!isOmitted && (state.isSentenceEnded || followsMarker)) token.gap = ' ';
+  return isNewLine || (state.isSentenceEnded && !isOmitted);
 }
 
 /** Updates `state` for the punctuation mark `token`. */
@@ -78,6 +103,7 @@ function readSymbol(token: Token, state: SplitState): void {
   const isInMarker = state.markerEnd !== undefined && token.offset <= state.markerEnd.offset;
   if (raw[0] === '.' && !isInMarker && endsSentence(token)) {
     state.isSentenceEnded = true;
+    if (raw.length > 1 || token.next.lineBreakCount === 0) state.isProse = true;
     if (token.text) token.text = token.previous.raw === 'READ' ? ':' : '.';
     return;
   }
@@ -86,47 +112,76 @@ function readSymbol(token: Token, state: SplitState): void {
     state.parenthesisDepth = trackParenthesis(token, state.parenthesisDepth, state.markerEnd);
 }
 
-/** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
-export function splitClauses(first: Token, wrapColumn: number): Clause[] {
-  if (first === BOUNDARY) return [];
-  const state: SplitState = {
+function createState(first: Token, wrapColumn: number): SplitState {
+  return {
     lineFirst: first,
     rowFirst: first,
     wrapColumn,
     parenthesisDepth: 0,
     listOrdinals: {},
     hasBullets: false,
+    hasUnpunctuatedBreak: false,
+    isProse: false,
     hasFieldOrList: false,
     markerEnd: undefined,
     isSentenceEnded: false,
   };
+}
+
+/** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
+export function splitClauses(first: Token, wrapColumn: number): Clause[] {
+  // Hermes reads a local much faster than an import.
+  const boundary = BOUNDARY;
+  const linkClass = WordClass.Link;
+  if (first === boundary) return [];
+  const state = createState(first, wrapColumn);
   let clause = openClause(first, state);
   const clauses = [clause];
+  let clauseClasses = 0;
   let last = first;
+  let nextOffset = first.offset;
   let isAfterMark = false;
-  for (let token = first; token !== BOUNDARY; token = token.next) {
-    const { shape, classes, raw } = token;
+  let paddedLines: Set<Token> | undefined;
+  for (let token = first; token !== boundary; token = token.next) {
+    const { classes, raw, offset, lineBreakCount } = token;
+    const isPadded = offset > nextOffset;
+    nextOffset = offset + raw.length + 1;
+    if (lineBreakCount === 0) {
+      if (isPadded) (paddedLines ??= new Set()).add(state.lineFirst);
+    } else if (!isAfterMark && offset - state.lineFirst.offset >= MIN_CUT_LINE_WIDTH && joinCutWord(token)) {
+      clauseClasses |= last.classes;
+      if (token.next.lineBreakCount === 0) state.lineFirst = last;
+      continue;
+    }
     // Most tokens are running text, or the `/` and `-` that join it, and skip the calls.
     const isMark: boolean =
-      shape === 'symbol' &&
+      token.shape === 'symbol' &&
       (isAfterMark || !token.isAttached || (raw !== '/' && raw !== '-') || token === state.markerEnd);
     const mayStartClause =
       isMark ||
       isAfterMark ||
-      token.lineBreakCount > 0 ||
+      lineBreakCount > 0 ||
       token.lexeme.sentenceStartRule !== false ||
       (state.hasFieldOrList && token.next.shape === 'symbol');
-    if (mayStartClause && separateToken(token, state)) {
+    if (mayStartClause && separateToken(token, clauseClasses, state)) {
       clause.end = token;
+      clause.classes = clauseClasses;
+      clauseClasses = 0;
       clause = openClause(token, state);
       clauses.push(clause);
     }
-    clause.classes |= classes;
+    clauseClasses |= classes;
     isAfterMark = isMark;
-    if ((classes & WordClass.Link || (isMark && raw === '@')) && isLinkMarker(token)) token = markLink(token);
-    else if (isMark) readSymbol(token, state);
+    if ((classes & linkClass || (isMark && raw === '@')) && isLinkMarker(token)) {
+      token = markLink(token);
+      nextOffset = getEndOffset(token) + 1;
+    } else if (isMark && raw !== ',') {
+      readSymbol(token, state);
+    }
     last = token;
   }
+  clause.classes = clauseClasses;
+  paddedLines?.forEach(separateColumns);
   first.gap = '';
   if (state.parenthesisDepth > 0) appendSymbol(last, state.parenthesisDepth > 1 ? '))' : ')');
   return clauses;

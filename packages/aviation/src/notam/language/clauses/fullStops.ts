@@ -32,6 +32,7 @@ export function isAbbreviationPoint(token: Token): boolean {
   const { raw, previous, next } = token;
   if (raw !== '.' || previous.shape !== 'word' || next === BOUNDARY) return false;
   if (!hasClass(previous, WordClass.Abbreviated)) {
+    if (previous.raw === 'INTL' && hasClass(next, WordClass.AerodromeLabel)) return true;
     const isShortened = previous.lexeme.form === 'contraction' || previous.raw === 'FT';
     return isInitialPoint(token) || (isShortened && isOneOf(next, 'OF IS ARE WILL AGL AMSL MSL'));
   }

@@ -1,6 +1,15 @@
 import { isAbbreviationPoint, isWrappedDecimalPoint } from './fullStops';
-import { EdgeWeight, getEndWeight, getStartWeight } from './lineEdges';
-import { continuesLine, getEndOffset, getShapeWeight, isFieldRow, startsNextPeriod } from './lineShapes';
+import { EdgeWeight, getEndWeight, getStartWeight, isStatementOpener } from './lineEdges';
+import {
+  continuesLine,
+  getEndOffset,
+  getShapeWeight,
+  isFieldRow,
+  isInsteadOfHeading,
+  isScheduleRow,
+  repeatsRow,
+  startsNextPeriod,
+} from './lineShapes';
 import {
   findListMarkerEnd,
   isFirstMarker,
@@ -8,7 +17,7 @@ import {
   isOrderedMarker,
   type ListOrdinals,
 } from './listMarkers';
-import { BOUNDARY, hasDigits, type Token } from '../tokens';
+import { BOUNDARY, hasDigits, isOneOf, type Token } from '../tokens';
 
 /** What the text before a line break shows about the layout of the notice. */
 export interface Layout {
@@ -21,12 +30,23 @@ export interface Layout {
   parenthesisDepth: number;
   listOrdinals: ListOrdinals;
   hasBullets: boolean;
+  /** Whether a statement or a row has ended without a full stop, a colon or a list marker after it. */
+  hasUnpunctuatedBreak: boolean;
+  /** Whether a full line has ended in the middle of a phrase, or a sentence in the middle of a line. */
+  isProse: boolean;
 }
+
+/**
+ * A `wrap` is joined and a `deliberate` break starts a clause. An `uncertain` one stays in the text without starting
+ * a clause, because a false join changes the meaning and a false break does not.
+ */
+export type LineBreak = 'wrap' | 'uncertain' | 'deliberate';
 
 /** Offices wrap text at 55 to 69 columns, and authors who wrap by hand seldom do so below 48. */
 const SHORT_LINE_WIDTH = 48;
 const MIN_WRAP_COLUMN = 58;
 const MAX_WRAP_COLUMN = 64;
+const MAX_LINE_WIDTH = 69;
 /** The `E) ` before the first line is not part of the body. */
 const ITEM_MARKER_WIDTH = 3;
 /** The sum of weights from which a line break is kept. */
@@ -85,30 +105,85 @@ function startsListItem(token: Token, markerEnd: Token, width: number, layout: L
   return width <= MAX_WRAP_COLUMN && endWeight > EdgeWeight.Neutral;
 }
 
-/** Whether the author broke the line before `token` to start a statement, an item or a row. */
-export function isDeliberateBreak(token: Token, layout: Layout): boolean {
+/** Whether a statement may end with a line that is about full, which is so only in text that is not prose. */
+function mayEndFullLine(
+  width: number,
+  edgeWeight: number,
+  { isProse, hasUnpunctuatedBreak }: Layout,
+): boolean {
+  if (isProse) return false;
+  return hasUnpunctuatedBreak
+    ? width <= MAX_LINE_WIDTH
+    : width <= MAX_WRAP_COLUMN && edgeWeight > EdgeWeight.Neutral;
+}
+
+/** Whether the function word `token` may open a statement, as in `AFTER HOURS PPR`, after a line that had room. */
+function mayOpenStatement(token: Token, width: number, endWeight: number, layout: Layout): boolean {
+  if (endWeight < EdgeWeight.Neutral || width >= layout.wrapColumn) return false;
+  if (isScheduleRow(layout.rowFirst) && (isOneOf(token, 'EXC EXCEPT') || isStatementOpener(token)))
+    return true;
+  // After a state such as `CLSD`, the word opens its condition.
+  if (endWeight >= EdgeWeight.Likely || !isStatementOpener(token)) return false;
+  return width < SHORT_LINE_WIDTH || (endWeight > EdgeWeight.Neutral && !layout.isProse);
+}
+
+/** Classifies a break at which a function word or a mark ties the two lines together. */
+function classifyTiedBreak(token: Token, width: number, endWeight: number, layout: Layout): LineBreak {
   const { previous } = token;
-  if (previous.raw === ':') return token.raw !== '/';
-  if (previous.raw === '-' && previous.previous.raw === ':') return true;
-  if (previous.raw === '.' && (isWrappedDecimalPoint(previous) || isAbbreviationPoint(previous)))
-    return false;
-  if (token.lineBreakCount > 1) return true;
-  const width = getJoinedWidth(token, layout);
-  const markerEnd = findListMarkerEnd(token);
-  if (markerEnd) return startsListItem(token, markerEnd, width, layout);
-  if (previous.raw === ',') return isFieldRow(token) && isFieldRow(layout.rowFirst);
-  if (width < SHORT_LINE_WIDTH && startsNextPeriod(token, layout.rowFirst)) return true;
-  const edgeWeight = getEndWeight(previous) + getStartWeight(token);
-  if (edgeWeight <= EdgeWeight.Never + EdgeWeight.Likely) {
+  const bordersHeading = isInsteadOfHeading(token) || isInsteadOfHeading(layout.lineFirst);
+  if (bordersHeading || mayOpenStatement(token, width, endWeight, layout)) return 'uncertain';
+  if (width >= SHORT_LINE_WIDTH && previous.shape === 'word') {
     // An author who wraps one sentence early wraps the others there too.
-    if (width >= SHORT_LINE_WIDTH && previous.shape === 'word')
-      layout.wrapColumn = Math.min(layout.wrapColumn, width);
-    return false;
+    if (width < layout.wrapColumn) layout.wrapColumn = width;
+    layout.isProse = true;
   }
+  return 'wrap';
+}
+
+function classifyByWeight(token: Token, width: number, layout: Layout): LineBreak {
+  const endWeight = getEndWeight(token.previous);
+  const edgeWeight = endWeight === EdgeWeight.Never ? endWeight : endWeight + getStartWeight(token);
+  if (edgeWeight <= EdgeWeight.Never + EdgeWeight.Certain)
+    return classifyTiedBreak(token, width, endWeight, layout);
   const weight = edgeWeight + getWidthWeight(token, width, layout);
   // No shape weighs less than `Rare`, so a clear break needs no look at the lines.
-  if (weight + EdgeWeight.Rare >= BREAK_THRESHOLD) return true;
-  return weight + getShapeWeight(token, layout.lineFirst, layout.rowFirst) >= BREAK_THRESHOLD;
+  if (weight + EdgeWeight.Rare >= BREAK_THRESHOLD) return 'deliberate';
+  const shapeWeight = getShapeWeight(token, layout.lineFirst, layout.rowFirst);
+  if (weight + shapeWeight >= BREAK_THRESHOLD) return 'deliberate';
+  if (shapeWeight < EdgeWeight.Neutral || layout.parenthesisDepth > 0) return 'wrap';
+  if (weight + shapeWeight > 0 && shapeWeight >= EdgeWeight.Likely) return 'uncertain';
+  if (edgeWeight < EdgeWeight.Neutral) return 'wrap';
+  const hasRoom = width < layout.wrapColumn || mayEndFullLine(width, edgeWeight, layout);
+  const hasClearEdges =
+    edgeWeight >= EdgeWeight.Likely && token.shape === 'word' && token.previous.raw.length > 1;
+  return hasRoom || hasClearEdges ? 'uncertain' : 'wrap';
+}
+
+/** Tells why the line was broken before `token`, and records in `layout` what that shows. */
+export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
+  const { previous } = token;
+  if (previous.shape === 'symbol') {
+    if (previous.raw === ':') return token.raw === '/' ? 'wrap' : 'deliberate';
+    if (previous.raw === '-' && previous.previous.raw === ':') return 'deliberate';
+    if (previous.raw === '.' && (isWrappedDecimalPoint(previous) || isAbbreviationPoint(previous)))
+      return 'wrap';
+  }
+  if (token.lineBreakCount > 1) return 'deliberate';
+  const width = getJoinedWidth(token, layout);
+  const markerEnd = findListMarkerEnd(token);
+  if (markerEnd) {
+    if (startsListItem(token, markerEnd, width, layout)) return 'deliberate';
+    const mayBeItem = isOrderedMarker(token) && markerEnd.raw !== '.' && layout.parenthesisDepth === 0;
+    return mayBeItem && getEndWeight(previous) >= EdgeWeight.Neutral ? 'uncertain' : 'wrap';
+  }
+  if (previous.raw === ',') {
+    if (isFieldRow(token) && isFieldRow(layout.rowFirst)) return 'deliberate';
+    return width < layout.wrapColumn && repeatsRow(token, layout.rowFirst) ? 'uncertain' : 'wrap';
+  }
+  if (width < SHORT_LINE_WIDTH && startsNextPeriod(token, layout.rowFirst)) return 'deliberate';
+  const lineBreak = classifyByWeight(token, width, layout);
+  if (lineBreak === 'deliberate') layout.hasUnpunctuatedBreak = true;
+  return lineBreak;
 }
 
 /** Whether the dash `token` opens an item in `CRANE: -HEIGHT: 90FT -LIGHTING: NIL`, a list that lost its line breaks. */

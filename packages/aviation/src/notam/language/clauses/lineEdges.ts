@@ -36,6 +36,7 @@ const LAST_WORD_WEIGHTS: WeightTable = [
     ADDITIONAL ALTERNATIVE RELEVANT ASSOCIATED AERONAUTICAL COMMERCIAL FOREIGN MULTIPLE SIGNIFICANT EXTREME FIRST
     LAST NEXT FULL ONE TWO THREE LOCATED BOUNDED DEFINED JOINING BEGINNING ENTERING DEPARTING ARRIVING OVERFLYING
     OPERATING PENETRATING INCLUDE INCREASE EXPECT EXP AVOID MAINTAIN ENTER FOLLOW CTC CONTACT EXER OUTSIDE SAN FORT
+    ENHANCED ALTIMETER ALTERNATE CATS DISREGARD SURVEILLANCE VIS
     UP OUT`,
   ],
   [EdgeWeight.Neutral, 'OFF IT BELOW BLW ABOVE ABV'],
@@ -62,10 +63,14 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
     EdgeWeight.Rare,
     `IF WEF THEN ACCORDING CLOSED NA AVBL AVAILABLE UNAVAILABLE UNUSABLE UNREL REQUIRED PROVIDED PUBLISHED AUTHORIZED
     PERMITTED ALLOWED PROHIBITED ESTABLISHED ACTIVATED INSTALLED ERECTED LOCATED CHANGED AMENDED ADJUSTED SUSPENDED
-    WITHDRAWN LIMITED DOWNGRADED ADVISED ADZ DEFINED BOUNDED DELIMITED CENTRED CENTERED PENETRATING CLOCKWISE RADIUS CENTRE CENTER SIDE SYSTEM FACILITY PLACE ARP FIR NEXT COMPLETELY PARTLY PARTIALLY TEMPORARILY`,
+    WITHDRAWN LIMITED DOWNGRADED ADVISED ADZ DEFINED BOUNDED DELIMITED CENTRED CENTERED PENETRATING CLOCKWISE RADIUS CENTRE CENTER SIDE SYSTEM FACILITY PLACE ARP FIR NEXT COMPLETELY PARTLY PARTIALLY TEMPORARILY
+    SETTING OUTSIDE MORE LESS`,
   ],
   [EdgeWeight.Neutral, 'ANY AN ONLY'],
-  [EdgeWeight.Possible, 'THE ALL NO IT PSN HGT HEIGHT ELEV ELEVATION OBST RWY TWY CHANGE READ USE GND SFC'],
+  [
+    EdgeWeight.Possible,
+    'ALTN INFRINGES THE ALL NO IT PSN HGT HEIGHT ELEV ELEVATION OBST RWY TWY CHANGE READ USE GND SFC',
+  ],
   [
     EdgeWeight.Likely,
     `THIS THESE THERE DO PILOTS CREWS EXPECT EXP CTC CAUTION CTN PLEASE PLS ADD DELETE AMEND INSERT REMOVE
@@ -73,6 +78,12 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
   ],
   [EdgeWeight.Certain, 'REF REMARKS RMK RMKS'],
 ];
+
+/** These continue a sentence, but also open one, as in `AFTER HOURS PPR`. */
+const STATEMENT_OPENERS = 'AFTER AFT BEFORE BFR DURING DRG WHEN FOR FROM FM IN ON AT INSTEAD SHOULD UP';
+
+const HEIGHT_DATUMS = 'AGL AMSL ASL MSL';
+const DAY_PATTERN = /^\d\d?(?:TH)?$/;
 
 function indexWeights(table: WeightTable): Map<string, number> {
   return new Map(
@@ -102,6 +113,9 @@ export function getEndWeight(token: Token): number {
   if (token.shape === 'symbol') return getLastSymbolWeight(token);
   if (hasDigits(token)) return EdgeWeight.Possible;
   if (endsClosingPhrase(token)) return EdgeWeight.Certain;
+  if (hasDigits(token.next) && isOneOf(token, 'BELOW BLW ABOVE ABV')) return EdgeWeight.Never;
+  // After `WILL BE CLOSED`, the sentence goes on to say when.
+  if (token.previous.raw === 'BE') return EdgeWeight.Rare;
   if (token.raw === 'RADIUS' && token.previous.shape === 'code') return EdgeWeight.Possible;
   if (
     hasClass(token, WordClass.UsState) &&
@@ -116,6 +130,15 @@ export function getEndWeight(token: Token): number {
   const isUnitOrIdentifier =
     token.lexeme.form === 'literal' || (hasDigits(token.previous) && isOneOf(token, 'FT NM KM MHZ KHZ UTC'));
   return isUnitOrIdentifier ? EdgeWeight.Possible : EdgeWeight.Neutral;
+}
+
+/** Whether `token` is the month of a date that wrapped after its day, as in `20` and `JAN 2027`. */
+function continuesDate(token: Token): boolean {
+  return (
+    hasClass(token, WordClass.Month) &&
+    DAY_PATTERN.test(token.previous.raw) &&
+    !DAY_PATTERN.test(token.next.raw)
+  );
 }
 
 function startsSchedule(token: Token): boolean {
@@ -136,14 +159,37 @@ function isSubjectAfterValue({ previous, next }: Token): boolean {
   );
 }
 
+/** Whether `token` ends a set phrase that the line before began, such as `EXERCISE CAUTION` or `4HR PPR`. */
+function completesPhrase({ raw, previous }: Token): boolean {
+  if (raw === 'CAUTION') return previous.raw === 'EXERCISE';
+  return (raw === 'PPR' || raw === 'PN') && /(?:HRS?|MIN)$/.test(previous.raw);
+}
+
+/** Whether `token` opens the `900FT AMSL` of `300FT AGL 900FT AMSL`. */
+function isSecondHeight({ previous, next }: Token): boolean {
+  return (
+    previous.raw !== next.raw &&
+    isOneOf(previous, HEIGHT_DATUMS) &&
+    isOneOf(next, HEIGHT_DATUMS) &&
+    next.next.raw !== '-'
+  );
+}
+
+/** Whether the function word `token` can be the first of a statement. */
+export function isStatementOpener(token: Token): boolean {
+  return isOneOf(token, STATEMENT_OPENERS) || (token.raw === 'TO' && token.next.raw === 'READ');
+}
+
 /** Returns the `EdgeWeight` of `token` as the first of a statement. */
 export function getStartWeight(token: Token): number {
   if (token.shape === 'symbol') return ',.:;()/'.includes(token.raw) ? EdgeWeight.Never : EdgeWeight.Rare;
-  if (hasDigits(token)) return EdgeWeight.Neutral;
+  if (hasDigits(token)) return isSecondHeight(token) ? EdgeWeight.Rare : EdgeWeight.Neutral;
+  if (continuesDate(token)) return EdgeWeight.Rare;
   if (startsSchedule(token)) return EdgeWeight.Possible;
   if (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') return EdgeWeight.Rare;
   // After a verb, `THE` opens its object.
   if (token.raw === 'THE' && token.previous.raw.endsWith('ING')) return EdgeWeight.Rare;
+  if (completesPhrase(token)) return EdgeWeight.Never;
   const weight = (firstWordWeights ??= indexWeights(FIRST_WORD_WEIGHTS)).get(token.raw);
   if (weight !== undefined) return weight;
   if (hasClass(token, WordClass.Function) && token.next.raw !== ':') return EdgeWeight.Never;

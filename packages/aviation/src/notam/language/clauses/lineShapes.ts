@@ -6,6 +6,7 @@ const MAX_LABEL_TOKENS = 7;
 const MAX_ROW_TOKENS = 12;
 const MIN_COLUMN_GAP = 3;
 const MIN_RUN_WIDTH = 16;
+const WAYPOINT_LENGTH = 5;
 /** A latitude and a longitude in one code, such as `500000N0100000E`. */
 const MIN_POSITION_LENGTH = 15;
 
@@ -23,7 +24,8 @@ function findLabelColon(first: Token): Token | undefined {
   let token = first.next;
   for (let count = 1; count < MAX_LABEL_TOKENS && continuesLine(token); count++, token = token.next) {
     if (token.raw === ':') return hasDigits(token.previous) && isClockMinute(token.next) ? undefined : token;
-    if (token.raw === '.' || token.raw === ',') return undefined;
+    // `ALTIMETER SETTING:` ends the sentence of an FAA note.
+    if (token.raw === '.' || token.raw === ',' || token.raw === 'SETTING') return undefined;
     if (hasClass(token, WordClass.Function) && token.raw !== 'OF' && token.raw !== 'AND') return undefined;
   }
   return undefined;
@@ -31,6 +33,15 @@ function findLabelColon(first: Token): Token | undefined {
 
 export function isFieldRow(first: Token): boolean {
   return findLabelColon(first) !== undefined;
+}
+
+export function isScheduleRow(first: Token): boolean {
+  return hasClass(first.shape === 'symbol' ? first.next : first, WordClass.Weekday | WordClass.Month);
+}
+
+/** Whether the line at `first` holds only the `INSTEAD OF` between the new and the old text. */
+export function isInsteadOfHeading(first: Token): boolean {
+  return first.raw === 'INSTEAD' && first.next.next.lineBreakCount > 0;
 }
 
 function isClockMinute(token: Token): boolean {
@@ -89,7 +100,7 @@ function endsValueRun(token: Token, lineFirst: Token): boolean {
 }
 
 /** Whether the line at `token` starts like the row at `rowFirst`. */
-function repeatsRow(token: Token, rowFirst: Token): boolean {
+export function repeatsRow(token: Token, rowFirst: Token): boolean {
   if (token.shape === 'symbol' || !isSameKind(token, rowFirst) || startsValueRun(token)) return false;
   const { next } = token;
   if (next.shape !== rowFirst.next.shape) return false;
@@ -129,6 +140,32 @@ function startsVerticalLimits(token: Token): boolean {
   return isOneOf(token, 'GND SFC') ? next.raw === '-' : isOneOf(next, 'AMSL AGL') && next.next.raw === '-';
 }
 
+function isWaypoint({ raw, lexeme }: Token): boolean {
+  return raw.length === WAYPOINT_LENGTH && (lexeme.form === 'unlisted' || lexeme.form === 'name');
+}
+
+/** Whether a routing starts at `token` after the end of another: within one, an airway or `DCT` joins the waypoints. */
+function startsNextRouting(token: Token): boolean {
+  const { previous, next } = token;
+  const isLeg = next.raw === 'DCT' || (next.shape === 'code' && /^[A-Z]{1,2}\d{1,3}$/.test(next.raw));
+  return (
+    isLeg &&
+    isWaypoint(token) &&
+    (previous.lexeme.form === 'unlisted' || isWaypoint(previous)) &&
+    previous.shape === 'word'
+  );
+}
+
+/** Whether the line at `first` is a citation such as `AIP AD 2.19 REFERS`. */
+function isCitationLine(first: Token): boolean {
+  if (first.raw !== 'AIP' && first.next.raw !== 'AIP') return false;
+  let token = first.next;
+  for (let count = 1; count < MAX_ROW_TOKENS && continuesLine(token); count++, token = token.next) {
+    if (token.raw === 'REFERS') return true;
+  }
+  return false;
+}
+
 /** A Canadian notice opens with a line such as `CAB2 SMALLTOWN REGIONAL`. */
 function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
   return previous === BOUNDARY && shape === 'code' && /^C[A-Z][A-Z\d]\d$/.test(raw);
@@ -138,6 +175,8 @@ function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
 export function getShapeWeight(token: Token, lineFirst: Token, rowFirst: Token): number {
   if (repeatsRow(token, rowFirst) || (isTableRow(token) && isTableRow(lineFirst))) return EdgeWeight.Certain;
   if (hasDigits(token) && (startsDistanceRow(token) || isParagraphNumber(token))) return EdgeWeight.Certain;
+  if (token.shape === 'word' && (startsNextRouting(token) || isCitationLine(token)))
+    return EdgeWeight.Certain;
   if (isAerodromeHeading(lineFirst)) return EdgeWeight.Likely;
   if (endsValueRun(token, lineFirst) || startsVerticalLimits(token)) return EdgeWeight.Strong;
   const colon = findLabelColon(token);

@@ -10,6 +10,7 @@ const CREW_WORDS = 'PILOT PILOTS CREW CREWS ACFT AIRCRAFT TFC OPERATORS AIRMEN P
 /** Whether a sentence can end with `token`. */
 function canEndSentence(token: Token): boolean {
   if (token.shape === 'symbol') return token.raw === ')' || token.raw === "'";
+  if (token.raw === 'ONLY') return token.next.lineBreakCount > 0;
   return (
     token !== BOUNDARY &&
     !isOneOf(token, 'ADD DELETE INSERT REMOVE') &&
@@ -82,7 +83,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   COORD: startsField,
   CREWS: startsInstruction,
   COOR: ({ previous, next }) =>
-    isOneOf(next, 'TWR APP') && next.next === BOUNDARY && previous.raw !== 'PRIOR',
+    isOneOf(next, 'TWR APP') && next.next === BOUNDARY && !isOneOf(previous, 'PRIOR OPS'),
   CTC: startsContact,
   CTN: startsAdvice,
   DECLARED: startsLine,
@@ -109,11 +110,13 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   LIGHTING: startsField,
   MODIFY: ({ previous, next }) => isOneOf(next, 'AIP ASECNA') && previous.raw !== 'AIP',
   OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
+  OPS: ({ next }) => next.raw === 'COOR' && next.next.raw === 'TWR',
   PILOTS: startsInstruction,
   POSITION: startsField,
   PSN: startsField,
   REF: ({ next }) => isOneOf(next, 'AIP MILAIP SUP AIRAC AIC DATASET AD ENR GEN') || next.next.raw === 'AIP',
-  REFER: ({ previous, next }) => isFinalWord(previous) && next.shape === 'word',
+  REFER: ({ previous, next }) =>
+    isFinalWord(previous) && previous.lexeme.form !== 'name' && next.shape === 'word',
   RMK: ({ next }) => next.raw === ':' || next.raw === '/',
   RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
   SHOULD: ({ previous, next }) => next.raw === 'SAY' && previous.raw !== 'IT',

@@ -1,0 +1,87 @@
+import { continuesLine, getEndOffset } from './lineShapes';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+/** The plain text is set in a proportional font, in which spaces cannot align columns. */
+const COLUMN_SEPARATOR = ' | ';
+/** Two spaces also occur by accident in prose. */
+const MIN_CERTAIN_GAP = 3;
+const MIN_GAP_COUNT = 2;
+/** A longer line has lost its line breaks, and separators would merge its rows. */
+const MAX_ROW_TOKENS = 40;
+const MAX_NUMBER_COLUMNS = 6;
+const COLUMN_HEADINGS = 'TORA TODA ASDA LDA RVR OCH VIS';
+const CELL_VALUE_PATTERN = /^[1-9]\d{2,3}M?$/;
+
+function getGapWidth(token: Token): number {
+  return token.offset - getEndOffset(token.previous);
+}
+
+/** Whether the spaces before `token` end a cell, and do not pad a mark, a bullet or a position. */
+function followsColumnGap(token: Token): boolean {
+  const { previous } = token;
+  if (getGapWidth(token) < 2 || token.gap !== ' ' || isOneOf(token, ': /') || isOneOf(previous, ': . , ; /'))
+    return false;
+  const isPosition = /\d[NS]$/.test(previous.raw) && /\d[EW]$/.test(token.raw);
+  return !isPosition && (continuesLine(previous) || previous.shape !== 'symbol');
+}
+
+/** Whether `token` is a cell that follows its neighbour after one space, as in `RWY TORA  TODA` or `09 2400  2500`. */
+function startsNarrowCell(token: Token): boolean {
+  const { previous } = token;
+  if (token.isAttached || token.gap !== ' ') return false;
+  const isSecondCell = previous.lineBreakCount > 0 || previous.previous === BOUNDARY;
+  if (isOneOf(token, COLUMN_HEADINGS)) return isSecondCell || isOneOf(previous, COLUMN_HEADINGS);
+  const followsValue = previous.raw === ')' || (hasDigits(previous) && previous.raw.length > 2);
+  const followsKey = isSecondCell && (hasDigits(previous) || previous.raw.length === 1);
+  return (followsValue || followsKey) && CELL_VALUE_PATTERN.test(token.raw) && token.next.raw !== '-';
+}
+
+/** Returns the tokens of a line after its first, `lineFirst`. */
+function listFollowingTokens(lineFirst: Token): Token[] {
+  const tokens: Token[] = [];
+  for (let token = lineFirst.next; continuesLine(token); token = token.next) tokens.push(token);
+  return tokens;
+}
+
+function hasColumnGaps(tokens: readonly Token[]): boolean {
+  const cells = tokens.filter(followsColumnGap);
+  if (cells.length < MIN_GAP_COUNT) return false;
+  const functionWordCount = tokens.filter((token) => hasClass(token, WordClass.Function)).length;
+  return cells.filter((cell) => getGapWidth(cell) >= MIN_CERTAIN_GAP).length >= functionWordCount;
+}
+
+/** The numbers of a checklist are no columns, however they are spaced. */
+function isSerialNumberList(tokens: readonly Token[]): boolean {
+  return (
+    tokens.filter(({ shape, raw }) => shape === 'number' && raw.length === 4).length > MAX_NUMBER_COLUMNS
+  );
+}
+
+/** Under a row, `C 1200(880) 2400` is a row too, although its values fill their columns. */
+function isFilledRow(tokens: readonly Token[]): boolean {
+  return tokens.every(({ shape }) => shape !== 'word') && tokens.some(startsNarrowCell);
+}
+
+function keepLineBreak(token: Token): void {
+  if (token !== BOUNDARY && token.text) token.gap = '\n';
+}
+
+/** Separates the cells of the row at `rowFirst`, keeps its line breaks and returns the first token of the next line. */
+function separateCells(rowFirst: Token): Token {
+  let token = rowFirst.next;
+  for (; continuesLine(token); token = token.next) {
+    if (followsColumnGap(token) || startsNarrowCell(token)) token.gap = COLUMN_SEPARATOR;
+  }
+  keepLineBreak(rowFirst);
+  keepLineBreak(token);
+  return token;
+}
+
+/** Separates the columns of the line at `lineFirst` if it is a table row, and of the filled rows under it. */
+export function separateColumns(lineFirst: Token): void {
+  const tokens = listFollowingTokens(lineFirst);
+  if (tokens.length > MAX_ROW_TOKENS || !hasColumnGaps(tokens) || isSerialNumberList(tokens)) return;
+  let rowFirst = separateCells(lineFirst);
+  while (isFilledRow(listFollowingTokens(rowFirst))) rowFirst = separateCells(rowFirst);
+}

@@ -1,0 +1,45 @@
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token, tokenize } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+
+const COORDINATE_PATTERN = /^(?:\d{6}(?:\.\d+)?[NS]|[01]\d{6}(?:\.\d+)?[EW]|\d{6}[NS][01]\d{6}[EW])$/;
+const MIN_WORD_LENGTH = 3;
+
+/** Whether `part` is no word by itself. `other` is the other part: the letter of `B AND` is a designator. */
+function isFragment(part: Token, other: Token): boolean {
+  if (part.raw.length === 1) return part.raw !== 'A' && other.raw !== 'AND';
+  const { form } = part.lexeme;
+  return form === 'unlisted' || (form === 'glossary' && other.raw !== 'TO');
+}
+
+function mayBeCutWord(head: Token, tail: Token): boolean {
+  if (tail.shape !== 'word' || !(isFragment(head, tail) || isFragment(tail, head))) return false;
+  // The letter of `S-ILS` or `L'AXE` belongs to what follows it.
+  const isPrefix = tail.next.isAttached && isOneOf(tail.next, "- '");
+  return !isPrefix && !hasClass(head, WordClass.Foreign) && !hasClass(tail, WordClass.Foreign);
+}
+
+/** Returns the token that `head` and `tail` spell together, if it makes more sense than they do apart. */
+function findWhole(head: Token, tail: Token): Token | undefined {
+  if (head.shape === 'number') {
+    const isCut = hasDigits(tail) && COORDINATE_PATTERN.test(head.raw + tail.raw);
+    return isCut ? tokenize(head.raw + tail.raw) : undefined;
+  }
+  if (head.shape !== 'word' || !mayBeCutWord(head, tail)) return undefined;
+  const whole = tokenize(head.raw + tail.raw);
+  const isKnown = whole.lexeme.form === 'word' || whole.lexeme.form === 'contraction';
+  return isKnown && whole.next === BOUNDARY && whole.raw.length >= MIN_WORD_LENGTH ? whole : undefined;
+}
+
+/**
+ * Merges `tail` into the token before it if the line was cut inside a word or a coordinate, as in `CHAN` and `GED`.
+ * Returns whether `tail` was unlinked.
+ */
+export function joinCutWord(tail: Token): boolean {
+  const { previous: head, next } = tail;
+  const whole = findWhole(head, tail);
+  if (!whole) return false;
+  const { raw, shape, lexeme, classes } = whole;
+  Object.assign(head, { raw, shape, lexeme, classes, text: raw, next });
+  if (next !== BOUNDARY) next.previous = head;
+  return true;
+}

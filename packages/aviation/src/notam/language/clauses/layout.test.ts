@@ -1,0 +1,79 @@
+import { splitClauses } from './clauses';
+import { findWrapColumn } from './lineBreaks';
+import { interpretNotamBody } from '../index';
+import { tokenize } from '../tokens';
+
+const getPlainText = (text: string) => interpretNotamBody({ text, locations: ['EGLL'] }).plainText;
+const getLines = (text: string) => getPlainText(text).split('\n');
+const countClauses = (text: string) => splitClauses(tokenize(text), findWrapColumn(text)).length;
+
+describe('uncertain line breaks', () => {
+  it.each([
+    ['a line that had room', 'GRASS CUTTING BESIDE THE WHOLE NORTHERN FENCE\nWORKERS PRESENT'],
+    ['a preposition after a schedule row', 'MON 0800-1600\nAFTER HOURS PPR'],
+    ['an exception after a schedule row', 'SUN 0900-1200 PPR\nEXC JUN 07 0900-1000'],
+    ['like rows that end with a comma', 'MON 0800-1600,\nTUE 0900-1700'],
+    ['the old value of a correction', 'READ 120.500\nINSTEAD OF 120.600'],
+  ])('keeps the break without a new clause at %s', (_, text) => {
+    expect(getLines(text)).toHaveLength(2);
+    expect(countClauses(text)).toBe(1);
+  });
+
+  it.each([
+    ['full lines of prose', 'PILOTS MAY SEE REFLECTIONS FROM THE NEWLY BUILT NORTHERN SOLAR\nPANELS'],
+    ['the condition of a closure', 'TWY B CLSD TO ACFT WITH AN UNUSUALLY WIDE MAIN\nGEAR TRACK'],
+    ['a date', 'THE WORKS ON THE NORTHERN APRON ARE EXTENDED AND WILL END ON 20\nJAN 2030'],
+    ['two heights', 'THE RADIO MAST BESIDE THE NORTHERN ACCESS ROAD IS NOW 300FT AGL\n900FT AMSL'],
+    ['a notice period', 'FUEL AVBL 2HR\nPPR'],
+  ])('joins %s', (_, text) => {
+    expect(getLines(text)).toHaveLength(1);
+  });
+});
+
+describe('deliberate line breaks after a full line', () => {
+  it.each([
+    ['a routing', 'ABKOL A1 DEMIX B22 ERTUS C333 FOLPA DCT GIMRU D44 HOLVI E5 IBNAK\nJUVEX A1 DEMIX'],
+    ['a citation', 'THE BEARING OF THE NORTHERN APPROACH IS NOW GIVEN AS 123 DEGREES\nAIP AD 2.19 REFERS'],
+  ])('starts a clause at %s', (_, text) => {
+    expect(countClauses(text)).toBe(2);
+  });
+});
+
+describe('tables', () => {
+  it('separates the columns', () => {
+    expect(getLines('RWY TORA  TODA   LDA\n09  2400  2500   2300')).toEqual([
+      'Runway | TORA | TODA | LDA',
+      '09 | 2400 | 2500 | 2300',
+    ]);
+  });
+
+  it('separates a row whose values fill their columns', () => {
+    expect(getLines('CAT  MDA      RVR\nC 1100(700) 2400')[1]).toBe('C | 1100(700) | 2400');
+  });
+
+  it('keeps the overflow of a cell out of the last column', () => {
+    expect(
+      getLines('NORTH RADIO MAST NUMBER ONE        120M        RED AND WHITE     LIT\nTOP'),
+    ).toHaveLength(2);
+  });
+
+  it.each([
+    ['prose', 'STAND 4 IS  NOT TO BE  USED AT NIGHT'],
+    ['padded colons', 'HGT   :   20M'],
+    ['a checklist', 'YEAR=2030  0101  0102  0103  0104  0105  0106  0107'],
+  ])('finds no columns in %s', (_, text) => {
+    expect(getPlainText(text)).not.toContain('|');
+  });
+});
+
+describe('lines that were cut inside a word', () => {
+  const fullLine = 'THE LAYOUT OF THE NORTHERN APRON AND ITS ACCESS ROAD';
+
+  it.each([
+    ['IS CHAN\nGED', 'is changed'],
+    ['IS AT 5000\n00N 0100000E', '50°00′00″N'],
+    ['AT TWY B\nAND TWY C', 'B and'],
+  ])('reads %s', (ending, expected) => {
+    expect(getPlainText(`${fullLine} ${ending}`)).toContain(expected);
+  });
+});
