@@ -1,4 +1,4 @@
-import { type Clause, containsWord } from '../clauses/clauses';
+import type { Clause } from '../clauses/clauses';
 import { isLocator } from './mentions';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
@@ -8,22 +8,28 @@ export interface Qualifiers {
   isPartial: boolean;
   /** The first token of the condition, such as `EXC` or `TO`. */
   condition?: Token;
+  /** Whether a later phrase of the clause admits some traffic, as `, ONLY HEL ALLOWED`. */
+  hasException?: boolean;
   /** The first token of `CLSD` or `NOT AVBL`; absent for an item of a list. */
   predicate?: Token;
 }
 
 /** Bounds each look-around, which keeps the time linear in a clause of any length. */
 export const MAX_LOOKAROUND = 60;
-export const REASON_WORDS =
-  'MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION REPAIR REPAIRS INSPECTION RESURFACING SNOW PARKING SEALING PAINTING PAVING MOWING SWEEPING';
+export const REASON_WORDS = `MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION REPAIR REPAIRS INSPECTION RESURFACING SNOW
+  PARKING SEALING PAINTING PAVING MOWING SWEEPING REMOVAL CUTTING CLEANING`;
+/** Words after which the clause no longer limits the closure, as in `CLSD, ACFT SHALL CROSS VIA TWY A`. */
+const DIGRESSION_WORDS = 'DUE NOT SHALL SHOULD MUST';
 const CONDITION_WORDS = 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE';
 const MINOR_TRAFFIC_WORDS = `WINGSPAN VFR TRG TRAINING VISITING HEL HELICOPTER HELICOPTERS MIL MILITARY GA GLIDERS ULM TAX TAXIING
-  DIVERSION DIVERSIONS ALTN RALT`;
-const MAX_TRAFFIC_PHRASE_LENGTH = 3;
-const CONCESSION_WORDS = 'PPR PN O/R EMERG EMERGENCY NOTICE';
-const PERMISSION_WORDS = 'AVBL AVAILABLE ACCOMMODATED ALLOWED PERMITTED OPENED REACTIVATION';
+  DIVERSION DIVERSIONS ALTN RALT TGL TOUCH PRACTICE`;
+const MAX_TRAFFIC_PHRASE_LENGTH = 6;
+const CONCESSION_WORDS = 'PPR PN O/R EMERG EMERGENCY NOTICE MIN COOR HEL';
+const PERMISSION_WORDS =
+  'AVBL AVAILABLE ACCOMMODATED ALLOWED PERMITTED OPENED REOPENED REACTIVATION ACCEPTED';
 
 function isTime(token: Token): boolean {
+  if (token.raw === 'MAY') return hasDigits(token.next) || hasDigits(token.previous);
   if (hasClass(token, WordClass.Month | WordClass.Weekday) || isOneOf(token, 'SR SS HJ HN NGT NIGHT'))
     return true;
   if (token.shape === 'code') return /^\d{4}(?:Z|L|UTC)$/.test(token.raw);
@@ -35,6 +41,7 @@ function isTime(token: Token): boolean {
 export function isSectionMarker(token: Token): boolean {
   if (hasClass(token, WordClass.Section) || token.raw === 'SECN')
     return !isOneOf(token.previous, 'AFT AFTER AS');
+  if (isOneOf(token, 'WI WITHIN')) return isOneOf(token.next, 'FLW FOLLOWING COORD COORDINATES AREA');
   if (token.raw === 'AT') {
     return (
       hasClass(token.next, WordClass.RunwayLabel | WordClass.TaxiwayLabel) ||
@@ -72,6 +79,20 @@ function isAlternateUse({ raw, next }: Token): boolean {
   );
 }
 
+/** Whether the words from `first` up to `end` admit some traffic: `AVBL 30MIN PN` or `HEL NOT AFFECTED`. */
+function admitsTraffic(first: Token, end: Token): boolean {
+  let isPermitted = false;
+  let isLimited = first.raw === 'ONLY';
+  let token = first;
+  for (let count = 0; token !== end && count < MAX_LOOKAROUND; token = token.next, count++) {
+    if (isOneOf(token, 'NOT NO')) return isOneOf(token.next, 'AFFECTED APPLY');
+    if (isOneOf(token, 'EXEMPT EXEMPTED')) return true;
+    isPermitted ||= isOneOf(token, PERMISSION_WORDS) || isOneOf(token, 'PPR PN');
+    isLimited ||= isOneOf(token, CONCESSION_WORDS) || token.raw === 'ACCEPTED';
+  }
+  return isPermitted && isLimited;
+}
+
 /**
  * Reads what limits the closure whose predicate ends at `predicate`. With `hasScheduleItem`, the schedule is
  * outside the text, so a time in the text is a further condition.
@@ -83,10 +104,11 @@ export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: bo
   for (let count = 0; token !== end && count < MAX_LOOKAROUND; token = token.next, count++) {
     if (hasClass(token, WordClass.Exception)) return { condition: token, ...qualifiers };
     if (hasClass(token, WordClass.Closed | WordClass.Reference) || isOneOf(token, ': VALIDITY')) break;
+    if (token.raw === ',' && isInReason) qualifiers.hasException ||= admitsTraffic(token.next, end);
     if (qualifiers.condition) continue;
     if (isAvailability(token)) return { ...qualifiers, condition: token };
     // In `CLSD, NOT AVBL AS TWY BTN A AND B`, the rest belongs to the second predicate.
-    isInReason ||= isOneOf(token, 'DUE NOT') || isOneOf(token, REASON_WORDS);
+    isInReason ||= isOneOf(token, DIGRESSION_WORDS) || isOneOf(token, REASON_WORDS);
     if (isInReason) {
       if (isOneOf(token, 'WHEN IF')) qualifiers.condition = token;
     } else if (isSectionMarker(token)) {
@@ -110,8 +132,14 @@ export function excludesMinorTraffic(condition: Token): boolean {
   if (!isOneOf(condition, 'TO FOR VIA')) return false;
   let token = condition.next;
   for (let count = 0; count < MAX_TRAFFIC_PHRASE_LENGTH; count++, token = token.next) {
-    if (hasClass(token, WordClass.Exception) || token.raw === 'AND') return false;
-    if (isOneOf(token, MINOR_TRAFFIC_WORDS)) return true;
+    if (
+      hasClass(token, WordClass.Exception) ||
+      isOneOf(token, 'AND DUE , . ( LDG TKOF') ||
+      token.gap === '\n'
+    )
+      return false;
+    const includesIfr = token.previous.previous.raw === 'IFR' || token.next.next.raw === 'IFR';
+    if (isOneOf(token, MINOR_TRAFFIC_WORDS) && !(token.raw === 'VFR' && includesIfr)) return true;
   }
   return false;
 }
@@ -128,7 +156,5 @@ export function statesException({ first, end, classes }: Clause): boolean {
     start = start.next;
   }
   if (start === end) return false;
-  if (hasClass(start, WordClass.Exception) || containsWord(start, 'EXEMPT EXEMPTED', end)) return true;
-  if (classes & WordClass.Negation || !containsWord(start, PERMISSION_WORDS, end)) return false;
-  return start.raw === 'ONLY' || containsWord(start, CONCESSION_WORDS, end);
+  return hasClass(start, WordClass.Exception) || admitsTraffic(start, end);
 }

@@ -1,4 +1,4 @@
-import { type Clause, skipListMarker } from '../clauses/clauses';
+import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
 import { isSectionMarker, MAX_LOOKAROUND, REASON_WORDS } from './closureQualifiers';
 import type { Mention } from './mentions';
 import { hasClass, isOneOf, type Token } from '../tokens';
@@ -12,13 +12,14 @@ export interface SubjectReading {
 }
 
 const FILLER_WORDS =
-  'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE WI';
+  'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE WI EMERGENCY';
 /** Words that may open the next subject of a list, as in `TWY A, ACFT STAND TXL B`. */
 const NEXT_SUBJECT_WORDS = 'AND ACFT STAND RAPID EXIT';
 /** Words before the label that do not make something else the subject. A grass runway may share its designator. */
 const ATTRIBUTE_WORDS = 'THE ALL FLW FOLLOWING BOTH RAPID EXIT AD PAVED MAIN';
 const CONDITION_WORDS = 'WHEN WHENEVER WHILE IF UNLESS';
 const EQUIPMENT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING SIGN SIGNS MARKING MARKINGS BAR BARS SYSTEM';
+const MAX_EQUIPMENT_DISTANCE = 300;
 const CONJUNCTIONS = 'AND , & ORAZ';
 
 /** Unlike `CLSD`, `NOT AVBL` and `U/S` usually describe equipment or a procedure. */
@@ -85,8 +86,9 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
       (token.shape === 'code' && mention.facility === 'runway' && !isMistypedEnd(token, mention))
     ) {
       // An identifier may continue a list of taxiways, but `RWY 09 A4 CLSD` closes no runway.
+      const isRepeatedLabel = hasClass(token, WordClass.RunwayLabel) && token.next.raw === ')';
       const continuesList = token.role === 'identifier' && !isStrict && mention.facility !== 'runway';
-      if (!continuesList && !isFiller(token)) return undefined;
+      if (!continuesList && !isRepeatedLabel && !isFiller(token)) return undefined;
     }
   }
   return { isPartial, hasOtherSubject: false };
@@ -104,6 +106,17 @@ function isEnglishWord({ lexeme: { form } }: Token): boolean {
   return form === 'word' || form === 'contraction' || form === 'acronym';
 }
 
+/** Whether the words of `clause` before `end` name equipment, to which a later `U/S` belongs. */
+export function namesEquipment({ first }: Clause, end: Token): boolean {
+  return end.offset - first.offset < MAX_EQUIPMENT_DISTANCE && containsWord(first, EQUIPMENT_WORDS, end);
+}
+
+/** `NORTH RWY 09L/27R` names one of the parallel runways. */
+function isRunwayName({ facility, first, designators }: Mention, clause: Clause): boolean {
+  const isParallel = facility === 'runway' && /[LRC]$/.test(designators[0] ?? '');
+  return isParallel && first.previous === clause.first && isOneOf(clause.first, 'NORTH SOUTH CENTRE CENTER');
+}
+
 /** Reads the words before the first subject. Returns undefined for `ILS RWY 09` or `WHEN RWY 09`. */
 export function readSubjectHead(
   mention: Mention,
@@ -115,7 +128,8 @@ export function readSubjectHead(
   while (token !== clause.first && isOneOf(token.previous, ATTRIBUTE_WORDS)) token = token.previous;
   const { previous } = token;
   const whole = { isPartial: false, hasOtherSubject: false };
-  if (token === clause.first || token === skipListMarker(clause)) return whole;
+  if (token === clause.first || token === skipListMarker(clause) || isRunwayName(mention, clause))
+    return whole;
   if ([previous, previous.previous].some((word) => isOneOf(word, CONDITION_WORDS))) return undefined;
   if (clause.first.raw === 'IN' && isOneOf(clause.first.next, 'CASE EVENT')) return undefined;
   const owner = previous.raw === 'OF' ? previous.previous : previous;
@@ -125,12 +139,17 @@ export function readSubjectHead(
   }
   if (previous.role === 'identifier' && previous === clause.first) return whole;
   if (hasClass(previous, WordClass.Closed) || previous.previous.raw === 'NOT') return whole;
-  if (isStrict) return isOneOf(previous, ', : -') ? whole : undefined;
+  if (isStrict) return isOneOf(previous, ', : -') && !namesEquipment(clause, previous) ? whole : undefined;
   if (previous.raw === 'AND')
     return { isPartial: false, hasOtherSubject: !hasClass(previous.previous, WordClass.Closed) };
   return !isEnglishWord(previous) || previous.raw === 'UTC' || isOneOf(previous, REASON_WORDS)
     ? whole
     : undefined;
+}
+
+/** The second label of `RWY 09/27 (EMERGENCY RWY)`. */
+export function isApposition({ designators, last }: Mention, previousSubject: Mention | undefined): boolean {
+  return designators.length === 0 && last.next.raw === ')' && previousSubject?.last.next.raw === '(';
 }
 
 /** Whether `mention` only says where the next subject is: `AD` in `ALPHA AD - RWY 09 CLSD`, or `TWY TXL A`. */

@@ -2,8 +2,10 @@ import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
 import { excludesMinorTraffic, type Qualifiers, readQualifiers, statesException } from './closureQualifiers';
 import {
   followsSectionWord,
+  isApposition,
   isOutagePredicate,
   isPrefixOf,
+  namesEquipment,
   readSubjectHead,
   readSubjectTail,
 } from './closureSubjects';
@@ -69,7 +71,7 @@ function getExtent(isPartial: boolean, isConditional: boolean): ClosureExtent {
 function createClosures(
   mention: Mention,
   clause: Clause,
-  { isPartial, condition, predicate }: Qualifiers,
+  { isPartial, condition, predicate, hasException = false }: Qualifiers,
   hasOtherSubject: boolean,
 ): StatedClosure[] {
   const affectsMostTraffic = !condition || !excludesMinorTraffic(condition);
@@ -77,12 +79,12 @@ function createClosures(
   return designators.map((designator) => ({
     facility: mention.facility,
     designator,
-    extent: getExtent(isPartial, condition !== undefined),
+    extent: getExtent(isPartial, condition !== undefined || hasException),
     clause,
     predicate,
     isAll: mention.first.previous.raw === 'ALL' || mention.last.next.raw === 'ALL',
     condition,
-    hasLaterException: false,
+    hasLaterException: hasException,
     hasOtherSubject,
     affectsMostTraffic,
   }));
@@ -95,14 +97,24 @@ function readSubjects(
   clause: Clause,
   qualifiers: Qualifiers,
 ): StatedClosure[] {
-  const named = subjects.filter((subject, index) => !isPrefixOf(subject, subjects[index + 1]));
+  const named = subjects.filter(
+    (subject, index) =>
+      !isPrefixOf(subject, subjects[index + 1]) && !isApposition(subject, subjects[index - 1]),
+  );
   const isStrict = limit !== clause.end && isOutagePredicate(limit);
   const head = subjects[0] && readSubjectHead(subjects[0], clause, isStrict);
   if (!head) return [];
   const closures: StatedClosure[] = [];
+  let hasUnreadSubject = false;
   for (const [index, subject] of named.entries()) {
-    const tail = readSubjectTail(subject, named[index + 1]?.first ?? limit);
-    if (!tail) return [];
+    const next = named[index + 1];
+    const tail = readSubjectTail(subject, next?.first ?? limit);
+    if (!tail) {
+      // In `TWY A RUNUP PAD, TWY B CLSD`, the other taxiways of the list are still closed.
+      if (isStrict || next?.facility !== 'taxiway' || next.first.previous.raw !== ',') return [];
+      hasUnreadSubject = true;
+      continue;
+    }
     const isUnnamed = subject.designators.length === 0 && subject.facility !== 'aerodrome';
     if (isStrict && isUnnamed && subject.first !== clause.first) return [];
     const sharesLocation = subject.facility === named[named.length - 1]?.facility;
@@ -111,7 +123,7 @@ function readSubjects(
       followsSectionWord(subject) ||
       tail.isPartial ||
       (qualifiers.isPartial && sharesLocation);
-    const hasOtherSubject = head.hasOtherSubject || tail.hasOtherSubject;
+    const hasOtherSubject = hasUnreadSubject || head.hasOtherSubject || tail.hasOtherSubject;
     for (const closure of createClosures(subject, clause, { ...qualifiers, isPartial }, hasOtherSubject))
       closures.push(closure);
   }
@@ -162,6 +174,12 @@ function hasOwnSubject(clause: AnalyzedClause, closures: readonly StatedClosure[
     );
 }
 
+/** Whether `clause` is the heading `THR IDENT LGT` of the line `RWY 09 U/S`. */
+function isEquipmentHeading(clause: Clause | undefined): boolean {
+  if (!clause || clause.classes & (PREDICATE_CLASSES | WordClass.Restriction)) return false;
+  return clause.end.previous.raw !== '.' && namesEquipment(clause, clause.end);
+}
+
 function addException(closures: readonly StatedClosure[]): void {
   for (const closure of closures) {
     closure.hasLaterException = true;
@@ -205,7 +223,9 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
       }
       hasPredicate = true;
       // Under a heading such as `TKOF DISTANCES:`, `RWY 09 NOT AVBL` is about what the heading names.
-      if (isUnderHeading && isOutagePredicate(token) && subjects[0]?.facility === 'runway') continue;
+      const isRunwayOutage = isOutagePredicate(token) && subjects[0]?.facility === 'runway';
+      if (isRunwayOutage && (isUnderHeading || (clause === clauses[1] && isEquipmentHeading(clauses[0]))))
+        continue;
       if (isCancelled(predicateEnd, clause.end)) continue;
       for (const closure of readSubjects(subjects, token, clause, { ...qualifiers, predicate: token }))
         closures.push(closure);

@@ -86,6 +86,20 @@ function markBareTaxiways(first: Token): void {
   if (first.shape === 'word' && first.raw.length <= 2 && isOneOf(first.next, 'AND TO &')) readTaxiways(first);
 }
 
+/** Whether the runway `label` continues the limits of a taxiway, as in `TWY A BTN B AND SAFETY AREA RWY 09`. */
+function continuesLocation(
+  label: Token,
+  mentions: readonly Mention[],
+  subject: Mention | undefined,
+): boolean {
+  if (subject?.facility !== 'taxiway' || !hasClass(label, WordClass.RunwayLabel)) return false;
+  const { previous } = label;
+  const opensItem = previous.shape === 'symbol' || previous.raw === 'AND' || label.gap === '\n';
+  return (
+    !opensItem && mentions[mentions.length - 1]?.isLandmark === true && !hasClass(previous, WordClass.Closed)
+  );
+}
+
 /** Finds the mentions of `clause` and marks all its designators. */
 export function findMentions({ first, end, classes }: Clause): Mention[] {
   const mentions: Mention[] = [];
@@ -100,7 +114,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
     if (token.classes === 0 && token.shape !== 'symbol' && token.raw !== 'BTW') continue;
     let mention: Mention | undefined;
     if (hasClass(token, FACILITY_LABELS)) {
-      mention = readMention(token, expectsLandmark);
+      mention = readMention(token, expectsLandmark || continuesLocation(token, mentions, subject));
       // In `THR RWY 30`, the second label names the same landmark.
       expectsLandmark &&= mention.designators.length === 0 && hasClass(token.next, WordClass.RunwayLabel);
       if (mention.designators.length > 1) expectsSecondLandmark = false;

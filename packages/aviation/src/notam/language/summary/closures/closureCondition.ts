@@ -1,5 +1,6 @@
 import { isAvailability } from '../../closures/closureQualifiers';
 import { hasClass, isOneOf, type Token } from '../../tokens';
+import { uncapitalize } from '../excerpt';
 import { WordClass } from '../../lexicon/wordClasses';
 
 export interface ConditionText {
@@ -14,7 +15,7 @@ const FACILITY_LABELS = WordClass.RunwayLabel | WordClass.TaxiwayLabel;
 const MAX_CONDITION_TOKEN_COUNT = 120;
 
 function endsSentence({ raw, gap, shape, next }: Token): boolean {
-  if (shape === 'boundary' || gap === '\n' || raw === ';') return true;
+  if (shape === 'boundary' || (gap === '\n' && raw !== 'PPR') || raw === ';') return true;
   return raw[0] === '.' && (next.gap !== '' || next.shape === 'boundary');
 }
 
@@ -72,14 +73,12 @@ function joinWords(tokens: readonly Token[]): string | undefined {
   const words = tokens.slice(0, length);
   if (words.some((token) => isOneOf(token, 'FLW FOLLOWING FOLLOWS'))) return undefined;
   const text = words
-    .map((token, index) => (index > 0 ? token.gap : '') + token.text)
+    .map((token) => (token.gap === '\n' ? ` ${uncapitalize(token.text, token)}` : token.gap + token.text))
     .join('')
     .trim();
   const isBalanced = text.split('(').length === text.split(')').length;
   const isBareKeyword = length === 1 && hasClass(words[0] as Token, WordClass.Function);
-  if (length === 0 || isBareKeyword || !isBalanced) return undefined;
-  // The exception may have opened a line of its own.
-  return text.replace(/^Ex/, 'ex');
+  return length === 0 || isBareKeyword || !isBalanced ? undefined : text;
 }
 
 /** Describes the condition that starts at `first`, in its own words where they fit in `maxLength`. */

@@ -1,6 +1,8 @@
 import { type Clause, containsWord } from '../../clauses/clauses';
 import type { StatedClosure } from '../../closures/closures';
 import { describeCondition } from './closureCondition';
+import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass } from '../../tokens';
 import { findLead } from '../lead';
 import { describeOtherStatements } from '../otherStatements';
 
@@ -13,7 +15,8 @@ interface ClosureGroup {
 const FACILITY_ORDER = ['aerodrome', 'runway', 'taxiway'] as const;
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
-const MAX_LENGTH = 155;
+const MAX_NAME_WORD_COUNT = 3;
+const MAX_LENGTH = 190;
 /** The lengths that a condition may take, tried in this order until the summary fits. */
 const CONDITION_LENGTHS = [MAX_LENGTH, 60, 0];
 const EXCEPTION_SUFFIX = ' (with exceptions)';
@@ -62,6 +65,26 @@ function describeState({ extent, predicate, condition, hasLaterException }: Stat
     : state;
 }
 
+/** Gives `groups` one predicate, so that a condition after it reads as applying to all of them. */
+function describeJointClosure(groups: readonly ClosureGroup[]): string {
+  const subjects = groups.map((group) => {
+    const part = group.designators.size > 1 ? 'parts of ' : 'part of ';
+    return (group.closure.extent === 'partial' ? part : '') + describeSubject(group);
+  });
+  const state = groups[0]?.closure.predicate?.raw === 'NOT' ? 'not available' : 'closed';
+  return `${[...new Set(subjects)].join(' and ')} ${state}`;
+}
+
+/** Returns "Alphaville: " for `ALPHAVILLE AD RWY 09 CLSD`, which may be filed under another location. */
+function describeAerodrome([closure]: readonly StatedClosure[]): string {
+  const words: string[] = [];
+  let token = closure?.clause.first ?? BOUNDARY;
+  for (; token.role === 'name' && words.length < MAX_NAME_WORD_COUNT; token = token.next)
+    words.push(token.text);
+  if (words.length === 0 || !hasClass(token, WordClass.AerodromeLabel)) return '';
+  return words.join(' ') + (closure?.facility === 'aerodrome' ? ' ' : ': ');
+}
+
 /** A condition whose words take more than `maxConditionLength` is only named by its kind. */
 function describeGroups(groups: readonly ClosureGroup[], maxConditionLength: number): string {
   const conditions = groups.map(
@@ -69,11 +92,13 @@ function describeGroups(groups: readonly ClosureGroup[], maxConditionLength: num
   );
   // The facilities of one clause share its condition, which is then stated once.
   const isShared = conditions.every((condition) => condition?.text && condition.text === conditions[0]?.text);
-  const phrases = groups.map((group, index) => {
-    const condition = isShared && index < groups.length - 1 ? undefined : conditions[index]?.text;
-    return [describeSubject(group), describeState(group.closure), condition].filter(Boolean).join(' ');
-  });
-  const text = [...new Set(phrases)].join(isShared ? ' and ' : '; ');
+  const phrases = groups.map((group, index) =>
+    [describeSubject(group), describeState(group.closure), conditions[index]?.text].filter(Boolean).join(' '),
+  );
+  const text =
+    isShared && groups.length > 1
+      ? `${describeJointClosure(groups)} ${conditions[0]?.text}`
+      : [...new Set(phrases)].join('; ');
   const hidesException =
     conditions.some((condition) => condition?.hidesException) ||
     (groups.some(({ closure }) => closure.hasLaterException) && !text.includes(' except '));
@@ -109,5 +134,5 @@ export function summarizeClosures(closures: readonly StatedClosure[], clauses: r
     text = describeGroups(shownGroups, maxConditionLength) + suffix;
     if (text.length <= MAX_LENGTH) break;
   }
-  return text;
+  return describeAerodrome(closures) + text;
 }
