@@ -1,15 +1,26 @@
 import { containsWord, findToken } from '../clauses/clauses';
+import { isFireServiceDowngrade, isJetFuelOutage } from './groundServices';
 import { isOutage } from '../outages';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
 import { WordClass } from '../lexicon/wordClasses';
 
-const FIRE_SERVICE_WORDS = 'RFFS RFF ARFF FIRE FIREFIGHTING';
-const LANDING_AID_CODE_PATTERN = /^QI[CGLSTU]A[SUW]$/;
+const LANDING_AID_CODE_PATTERN = /^QI[CGLSTU](?:A[SUW]|CT)$/;
 /** The DME, a marker or a locator of an ILS. */
 const ILS_ACCESSORY_CODE_PATTERN = /^QI[DIMOXY]/;
 /** An ILS stays usable when only its monitor, its identification or the edge of its coverage is affected. */
 const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD';
+
+/** Openings of a notice that closes no runway for aeroplanes. */
+const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT';
+const DISTANCE_WORDS = 'TORA TODA ASDA LDA';
+
+/** `U/S`, `ON TEST`, `DO NOT USE` or `NOT TO BE USED`. */
+function isUnusable(token: Token): boolean {
+  if (token.raw === 'TEST') return isOneOf(token.previous, 'ON UNDER');
+  if (token.raw === 'USED') return token.previous.raw === 'BE' && isOneOf(token.previous.previous, 'NOT TO');
+  return isOutage(token);
+}
 
 function isForeign(first: Token): boolean {
   return findToken(first, BOUNDARY, ({ role }) => role === 'foreign') !== undefined;
@@ -17,7 +28,7 @@ function isForeign(first: Token): boolean {
 
 /** Whether the last aid named before the first outage is the ILS, its localiser or its glide path. */
 function statesLandingAidOutage(first: Token, qCode: string): boolean {
-  const outage = findToken(first, BOUNDARY, isOutage);
+  const outage = findToken(first, BOUNDARY, isUnusable);
   if (!outage || isOneOf(first, 'OM MM IM OUTER MIDDLE INNER')) return false;
   const aids = ILS_ACCESSORY_CODE_PATTERN.test(qCode)
     ? 'LOC LLZ GP'
@@ -30,45 +41,34 @@ function statesLandingAidOutage(first: Token, qCode: string): boolean {
   return false;
 }
 
-function isLandingAidOutage(first: Token, qCode: string, hasRestriction: boolean): boolean {
-  const isOutOfService =
-    LANDING_AID_CODE_PATTERN.test(qCode) || (hasRestriction && statesLandingAidOutage(first, qCode));
+function isLandingAidOutage(first: Token, qCode: string): boolean {
+  const isOutOfService = LANDING_AID_CODE_PATTERN.test(qCode) || statesLandingAidOutage(first, qCode);
   return isOutOfService && !containsWord(first, MINOR_ILS_WORDS);
 }
 
-function isFireCategoryNotice(first: Token): boolean {
-  return containsWord(first, FIRE_SERVICE_WORDS) && containsWord(first, 'CAT CATEGORY INDEX LEVEL LVL');
+/** False for the adjective of `PAST THE DISPLACED THR` and `THR DISPLACED MARKINGS FADED`. */
+function statesDisplacement({ raw, previous, next }: Token): boolean {
+  if (raw !== 'DISPLACED' || isOneOf(previous, 'THE OF FM FROM AT')) return false;
+  return ![next, next.next].some((token) => isOneOf(token, 'MARKING MARKINGS LGT LGTS LIGHTS'));
 }
 
-function isFireServiceDowngrade(first: Token, qCode: string): boolean {
-  const isCoded = qCode === 'QFFCG' || qCode === 'QFFAU';
-  if (!isCoded && !isFireCategoryNotice(first)) return false;
-  if (containsWord(first, 'DOWNGRADED DOWNGRADE REDUCED DECREASED')) return true;
-  return isCoded && !containsWord(first, 'UPGRADED INCREASED RAISED');
+/** `LDA 2000M`, `TODA: 2500`, or the column heading `TORA TODA`. */
+function statesDistance(token: Token): boolean {
+  if (token.role === 'foreign' || !isOneOf(token, DISTANCE_WORDS)) return false;
+  const { next } = token;
+  return isOneOf(next, DISTANCE_WORDS) || hasDigits(next) || hasDigits(next.next) || next.raw === '(';
 }
 
-/** `FUEL NOT AVBL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
-function statesFuelOutage(first: Token): boolean {
-  const outage = findToken(first, BOUNDARY, isOutage);
-  if (!outage || !isOneOf(outage.previous, 'FUEL REFUELLING REFUELING') || outage.raw !== 'NOT') return false;
-  const { next } = outage.next;
-  const isUnlimited = next === BOUNDARY || isOneOf(next, '. DUE');
-  const qualifier = outage.previous.previous;
-  return (
-    isUnlimited && (qualifier === BOUNDARY || qualifier.raw === 'JET' || qualifier.previous.raw === 'JET')
-  );
-}
-
-function isJetFuelOutage(first: Token, qCode: string): boolean {
-  if (qCode !== 'QFUAU' && !statesFuelOutage(first)) return false;
-  const namesAvgas = findToken(first, BOUNDARY, ({ raw }) => /^(?:AVGAS|MOGAS|100LL|UL91)$/.test(raw));
-  return !namesAvgas || findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET')) !== undefined;
-}
-
-/** A change of only the TODA and its gradient leaves the length of the runway as it is. */
 function changesRunwayLength(first: Token, qCode: string): boolean {
-  if (qCode === 'QMTCM' || containsWord(first, 'DISPLACED TORA')) return true;
-  return /^QMD(?:CH|XX|LT)$/.test(qCode) && (containsWord(first, 'LDA ASDA REDUCED') || isForeign(first));
+  if (qCode === 'QMTCM') return true;
+  if (
+    /^QMD(?:CH|XX|LT|TT)$/.test(qCode) &&
+    (containsWord(first, 'DECLARED TORA TODA ASDA LDA REDUCED') || isForeign(first))
+  )
+    return true;
+  const isChange = (token: Token): boolean =>
+    token.shape === 'word' && (statesDisplacement(token) || statesDistance(token));
+  return findToken(first, BOUNDARY, isChange) !== undefined;
 }
 
 /** `RWY 09/27 DOWNGRADED TO TWY`. */
@@ -82,6 +82,7 @@ function becomesTaxiway(first: Token): boolean {
 /** Offices also give a closure code to notices that only mention a runway, so the text must agree. */
 function isCodedClosure(first: Token, qCode: string, hasRestriction: boolean): boolean {
   if (qCode !== 'QMRLC' && qCode !== 'QFALC') return false;
+  if (isOneOf(first, MINOR_SURFACE_WORDS) || isOneOf(first.next, MINOR_SURFACE_WORDS)) return false;
   return hasRestriction || containsWord(first, 'CLOSURE') || isForeign(first);
 }
 
@@ -95,8 +96,10 @@ export function isCriticalNotice(
   if (isCodedClosure(first, qCode, hasRestriction)) return true;
   if (category === 'runway')
     return changesRunwayLength(first, qCode) || (hasRestriction && becomesTaxiway(first));
-  if (category === 'navigation') return isLandingAidOutage(first, qCode, hasRestriction);
-  if (category !== 'service' && category !== 'aerodrome') return false;
+  if (category === 'navigation') return isLandingAidOutage(first, qCode);
+  if (category === 'aerodrome' && !/^QF[HP]|TT$/.test(qCode) && changesRunwayLength(first, qCode))
+    return true;
+  if (category !== 'service' && category !== 'aerodrome' && category !== 'other') return false;
   if (!hasRestriction && !/^QF[FU]/.test(qCode)) return false;
   return isFireServiceDowngrade(first, qCode) || isJetFuelOutage(first, qCode);
 }

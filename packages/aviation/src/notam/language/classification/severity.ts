@@ -1,6 +1,7 @@
 import { findToken } from '../clauses/clauses';
 import type { StatedClosure } from '../closures/closures';
 import { isCriticalNotice } from './criticalNotices';
+import { describeObstacleEffect, statesMovementBan } from './operationalEffects';
 import { isCancellation, isInformational } from '../informationalNotices';
 import { isOutage, OUTAGE_CLASSES } from '../outages';
 import { getSurfaceSeverity } from './surfaceSeverity';
@@ -11,7 +12,7 @@ import { WordClass } from '../lexicon/wordClasses';
 const RESTRICTION_CLASSES = WordClass.Restriction | OUTAGE_CLASSES | WordClass.Negation;
 /** Words after `NOT` that forbid or withdraw something. */
 const NEGATED_WORDS = `ALLOWED PERMITTED APPROVED ACCEPTED POSSIBLE POSS OPERATIONAL OPERATIVE OPERATING WORKING SERVICEABLE MNT
-  MONITORED VISIBLE RELIABLE SUITABLE LGTD LIGHTED`;
+  MONITORED VISIBLE RELIABLE SUITABLE LGTD LIGHTED ASSURED PROVIDED`;
 
 function isRestriction(token: Token): boolean {
   if (hasClass(token, WordClass.Restriction) || isOutage(token)) return true;
@@ -21,15 +22,9 @@ function isRestriction(token: Token): boolean {
   return isOneOf(verb, NEGATED_WORDS);
 }
 
-function forbidsProcedure(token: Token): boolean {
-  if (!(token.classes & RESTRICTION_CLASSES)) return false;
-  if (token.raw === 'NOT') return isOneOf(token.next, 'ALLOWED AUTHORIZED AUTHORISED');
-  return isOneOf(token, 'PROHIBITED SUSPENDED');
-}
-
 /** An obstacle matters to an airline only when the notice also restricts a procedure or reports another outage. */
 function getObstacleSeverity(first: Token, qCode: string): NotamSeverity {
-  if (findToken(first, BOUNDARY, forbidsProcedure)) return 'caution';
+  if (describeObstacleEffect(first)) return statesMovementBan(first) ? 'critical' : 'caution';
   if (qCode.startsWith('QO')) return 'information';
   const subject = findToken(first, BOUNDARY, (token) => token.raw.startsWith('OBS') || isOutage(token));
   return subject && isOutage(subject) ? 'caution' : 'information';
@@ -56,5 +51,6 @@ export function getSeverity(
     if (token.classes & RESTRICTION_CLASSES) hasRestriction = isRestriction(token);
   }
   if (isCriticalNotice(first, code, category, hasRestriction)) return 'critical';
+  if (hasRestriction && statesMovementBan(first)) return 'critical';
   return !hasRestriction && isInformational(first, code, category) ? 'information' : 'caution';
 }

@@ -1,23 +1,23 @@
 import { BOUNDARY, hasDigits, isOneOf, type Token } from '../../tokens';
 
-/** What a vertical measurement refers to. `height` and `elevation` are labels that state no datum. */
-type Reference = 'ground' | 'height' | 'seaLevel' | 'elevation';
+/** What a measurement refers to. `height` and `elevation` state no datum, and `base` is the foot of the obstacle. */
+type Reference = 'ground' | 'height' | 'seaLevel' | 'elevation' | 'base';
 
 interface Length {
   /** The number as written. */
   value: string;
   unit: 'ft' | 'm';
   last: Token;
+  isUpperBound?: boolean;
 }
 
 export interface Measurement extends Length {
   reference: Reference;
 }
 
-/** In the order of preference for a summary. */
 const REFERENCE_WORDS: readonly [Reference, string][] = [
-  ['ground', 'AGL GND GROUND'],
-  ['height', 'HGT HEIGHT HIGHT HAUTEUR HAUT ALTURA ALTEZZA VISINA YUKSEKLIGI'],
+  ['ground', 'AGL GND GROUND TERENOM'],
+  ['height', 'HGT HT HEIGHT HIGHT HAUTEUR HAUT ALTURA ALTEZZA VISINA YUKSEKLIGI'],
   ['seaLevel', 'AMSL MSL ASL'],
   ['elevation', 'ELEV ELEVATION ALT ALTITUDE NADMORSKA'],
 ];
@@ -26,7 +26,8 @@ const REFERENCES: ReadonlyMap<string, Reference> = new Map(
 );
 /** Words that may stand between a label and its value, as in `ELEV AT TOP: 900FT`. */
 const LABEL_FILLERS =
-  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CRANE OBST VRHA OVIRE';
+  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CRANE OBST FM VRHA OVIRE NAD';
+const BASE_WORDS = 'GND GROUND TERRAIN BASE SITE';
 const LENGTH_PATTERN = /^(\d+(?:\.\d+)?)(FT|FEET|M)?$/;
 const FEET_PER_METRE = 3.28;
 
@@ -39,26 +40,31 @@ function readUnit(word: string): Length['unit'] | undefined {
   return /^(?:M|MET(?:ER|RE)S?)$/.test(word) ? 'm' : undefined;
 }
 
-/** Reads `150FT`, `150 FT`, `1,500FT` or `13,5M` at `first`. */
-function readLength(first: Token): Length | undefined {
+/** Reads `150FT`, `150 FT`, `1,500FT` or `13,5M` at `first`. `labelUnit` is the unit of `HGT (FT): 150`. */
+function readLength(first: Token, labelUnit?: Length['unit']): Length | undefined {
   const hasComma = first.shape === 'number' && first.next.raw === ',' && first.next.next.isAttached;
   const digits = hasComma ? first.next.next : first;
   const [, number, attachedUnit] = LENGTH_PATTERN.exec(digits.raw) ?? [];
-  const unit = number && readUnit(attachedUnit ?? digits.next.raw);
+  const ownUnit = number ? readUnit(attachedUnit ?? digits.next.raw) : undefined;
+  const unit = ownUnit ?? labelUnit;
   if (!number || !unit) return undefined;
   return {
-    value: hasComma ? `${first.raw},${number}` : number,
+    value: hasComma ? `${first.raw},${number}` : number.replace(/^0(?=\d)/, ''),
     unit,
-    last: attachedUnit ? digits : digits.next,
+    last: attachedUnit || !ownUnit ? digits : digits.next,
   };
 }
 
-/** Reads a length with its conversion, as `40M/131FT` or `40M (131FT)`, and keeps the feet. */
-function readConvertedLength(first: Token): Length | undefined {
-  const length = readLength(first);
-  if (!length || !isOneOf(length.last.next, '/ ( -')) return length;
+/** Reads a length with its conversion, as `40M/131FT` or `40M (131FT)`, and keeps the feet; of a range, the top. */
+function readConvertedLength(first: Token, labelUnit?: Length['unit']): Length | undefined {
+  const length = readLength(first, labelUnit);
+  if (!length || !isOneOf(length.last.next, '/ ( - TO')) return length;
   const conversion = readLength(length.last.next.next);
-  if (!conversion || conversion.unit === length.unit) return length;
+  if (!conversion) return length;
+  if (conversion.unit === length.unit) {
+    const isRange = isOneOf(length.last.next, '- TO') && toFeet(conversion) > toFeet(length);
+    return isRange ? { ...conversion, isUpperBound: true } : length;
+  }
   const [feet, metres] = length.unit === 'ft' ? [length, conversion] : [conversion, length];
   // `ELEV 120M/90FT AGL` gives two measurements.
   if (Math.abs(toFeet(metres) / toFeet(feet) - 1) > 0.1) return length;
@@ -72,7 +78,13 @@ function toFeet({ value, unit }: Length): number {
 
 /** Returns the references of the next values after the label `token`. `ELEV/HGT` announces two values. */
 function addLabel(pending: Reference[], reference: Reference, token: Token): Reference[] {
-  if (isDatum(reference)) return [reference];
+  const { previous } = token;
+  // `FROM GND TO 900FT` and `GND CONTROL` state no datum, and that of `(99FT) AGL` belongs to the value before it.
+  const isQualifier = isOneOf(previous, 'ABV ABOVE') || pending[0] === 'height';
+  if (isOneOf(token, 'GND GROUND') && !isQualifier) return [];
+  if (isDatum(reference)) return previous.raw === ')' && hasDigits(previous.previous) ? [] : [reference];
+  if (reference === 'elevation' && isOneOf(previous, BASE_WORDS) && token.lineBreakCount === 0)
+    return ['base'];
   if (pending.length > 0 && token.previous.raw === '/') return [...pending, reference];
   const isQualified = isDatum(pending[0]) || token.previous.raw === 'NADMORSKA';
   return isQualified ? pending : [reference];
@@ -81,7 +93,32 @@ function addLabel(pending: Reference[], reference: Reference, token: Token): Ref
 /** Tells the label of `RADIUS 50M HGT 90FT` from the suffix of `CRANE 50M HGT`. */
 function startsValue(token: Token): boolean {
   if (hasDigits(token)) return readLength(token) !== undefined;
-  return REFERENCES.has(token.raw) || isOneOf(token, ': = MAX APRX OF');
+  return REFERENCES.has(token.raw) || isOneOf(token, ': = ( MAX APRX OF');
+}
+
+/** Returns the word after a value that gives its reference: `AGL`, the `MSL` of `ABOVE MSL`, or `HGT`. */
+function findSuffix({ next }: Token, label: Reference | undefined): Token | undefined {
+  const word =
+    isOneOf(next, 'ABV ABOVE') || (next.raw === 'HGT' && next.next.raw === 'AGL' && !label)
+      ? next.next
+      : next;
+  const reference = REFERENCES.get(word.raw);
+  if (isOneOf(word, 'GND GROUND') && REFERENCES.has(word.next.raw)) return undefined;
+  // In `ELEV AGL 20FT AMSL 500FT`, each datum precedes its value.
+  if (isDatum(reference))
+    return isDatum(label) &&
+      label !== reference &&
+      (hasDigits(word.next) || word.next.raw === ':') &&
+      word.next.lineBreakCount === 0
+      ? undefined
+      : word;
+  const isHeight = reference === 'height' && !label && word.lineBreakCount === 0;
+  return isHeight && !startsValue(word.next) ? word : undefined;
+}
+
+/** Returns the unit that `HGT (FT):` gives to the value after the label. */
+function readLabelUnit({ next }: Token): Length['unit'] | undefined {
+  return next.raw === '(' && next.next.next.next.raw === ':' ? readUnit(next.next.raw) : undefined;
 }
 
 /** Reads the heights and elevations from `first` up to but excluding `end`. */
@@ -89,46 +126,55 @@ export function readMeasurements(first: Token, end: Token): Measurement[] {
   const measurements: Measurement[] = [];
   const endOffset = end === BOUNDARY ? Infinity : end.offset;
   let pending: Reference[] = [];
+  let labelUnit: Length['unit'] | undefined;
   for (let token = first; token !== BOUNDARY && token.offset < endOffset; token = token.next) {
     if (token.shape === 'word' || token.shape === 'symbol') {
       const label = REFERENCES.get(token.raw);
       if (label) pending = addLabel(pending, label, token);
-      else if (pending.length > 0 && !isOneOf(token, LABEL_FILLERS)) pending = [];
+      else if (pending.length === 0) continue;
+      else if (!isOneOf(token, LABEL_FILLERS)) pending = [];
+      labelUnit = readLabelUnit(token);
+      if (labelUnit) token = token.next.next.next.next;
       continue;
     }
-    const length = readConvertedLength(token);
     const label = pending.shift();
+    const length = readConvertedLength(token, label && labelUnit);
     if (!length) continue;
-    token = length.last;
-    // In `ELEV AGL 20FT AMSL 500FT`, each datum precedes its value.
-    const suffix = isDatum(label) ? undefined : REFERENCES.get(token.next.raw);
-    const hasSuffix =
-      isDatum(suffix) ||
-      (isOneOf(token.next, 'HGT HEIGHT') &&
-        token.next.lineBreakCount === 0 &&
-        !label &&
-        !startsValue(token.next.next));
-    if (hasSuffix) token = token.next;
-    const reference = hasSuffix ? suffix : label;
-    if (reference) measurements.push({ ...length, reference });
+    const suffix = findSuffix(length.last, label);
+    token = suffix ?? length.last;
+    const reference = suffix && label !== 'base' ? REFERENCES.get(suffix.raw) : label;
+    // `HGT 20M ABV THR` has a datum of its own.
+    if (reference && (suffix || !isOneOf(token.next, 'ABV ABOVE')))
+      measurements.push({ ...length, reference });
   }
   return measurements;
 }
 
-/** Returns the measurements of the most useful reference that the text gives. */
-export function selectHeights(measurements: readonly Measurement[]): Measurement[] {
-  for (const [reference] of REFERENCE_WORDS) {
-    const heights = measurements.filter((measurement) => measurement.reference === reference);
-    if (heights.length > 0) return heights;
-  }
-  return [];
+function findHighest(measurements: readonly Measurement[]): Measurement {
+  return measurements.reduce((left, right) => (toFeet(right) > toFeet(left) ? right : left));
 }
 
-/** Describes the greatest of `heights`, which share a reference, as `up to 150 ft above ground level`. */
+/** Returns the heights above the ground if the text gives any, and otherwise the elevations. */
+export function selectHeights(measurements: readonly Measurement[]): Measurement[] {
+  const select = (...references: Reference[]): Measurement[] =>
+    measurements.filter(({ reference }) => references.includes(reference));
+  const groundHeights = select('ground');
+  const heights = groundHeights.length > 0 ? groundHeights : select('height');
+  if (heights.length > 0) return heights;
+  // Of two equal tops, the first is described, and one with a datum says more.
+  return [...select('seaLevel'), ...select('elevation')];
+}
+
+/** Describes the greatest of `heights` as `up to 150 ft above ground level`. */
 export function describeHeight(heights: readonly Measurement[]): string | undefined {
   if (heights.length === 0) return undefined;
-  const highest = heights.reduce((left, right) => (toFeet(right) > toFeet(left) ? right : left));
-  const hasLower = heights.some((height) => height.unit === highest.unit && height.value !== highest.value);
+  const highest = findHighest(heights);
+  const hasLower =
+    highest.isUpperBound ||
+    heights.some(
+      ({ unit, value, reference }) =>
+        unit === highest.unit && reference === highest.reference && value !== highest.value,
+    );
   const length = `${hasLower ? 'up to ' : ''}${highest.value} ${highest.unit}`;
   if (highest.reference === 'ground') return `${length} above ground level`;
   return highest.reference === 'seaLevel'

@@ -1,3 +1,4 @@
+import { describeObstacleEffect } from '../../classification/operationalEffects';
 import { isOutage } from '../../outages';
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
@@ -9,12 +10,20 @@ import type { SummarySource } from '../types';
 
 /** `other` is an outage of something else, such as a procedure, which the text must tell in its own words. */
 type ObstacleState =
-  'present' | 'lightOut' | 'markingErased' | 'removed' | 'changed' | 'extended' | 'cancelled' | 'other';
+  | 'present'
+  | 'lightOut'
+  | 'markingErased'
+  | 'markingMissing'
+  | 'removed'
+  | 'changed'
+  | 'extended'
+  | 'cancelled'
+  | 'other';
 
 const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'lightOut' | 'other'>, string>> = {
   present: '',
-
   markingErased: ' day marking erased',
+  markingMissing: ' marking missing',
   removed: ' removed',
   changed: ' data changed',
   extended: ' notice has a new end date',
@@ -34,6 +43,7 @@ const STATES: ReadonlyMap<string, ObstacleState> = new Map(
 );
 const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE';
 const MAX_LISTED_KINDS = 3;
+const MAX_LIST_ITEM_LENGTH = 25;
 const MAX_PROSE_LENGTH = 110;
 
 /** Returns the start of the French text of a Canadian NOTAM, which only repeats the English. */
@@ -73,6 +83,7 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
     hasLight ||= isOneOf(token, LIGHT_WORDS);
     const state = STATES.get(token.raw);
     if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
+    if (token.raw === 'MISSING' && token.next.next.raw.startsWith('MARKING')) return 'markingMissing';
     if (qCode?.startsWith('QOL') && statesUnlit(token)) return 'lightOut';
     if (!state && isEquipmentOutage(token))
       return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
@@ -90,12 +101,23 @@ function statesUnlit(token: Token): boolean {
   return raw === 'UNLIT' || raw === 'UNLIGHTED' || raw === 'UNLGTD';
 }
 
-/** Keeps the subject and each later kind that has a height of its own, since the others only locate it. */
+/** `CRANE` in `EXCAVATOR, CRANE`. */
+function continuesList(noun: Token, previousKind: ObstacleKind | undefined): boolean {
+  const distance = noun.offset - (previousKind?.noun.offset ?? 0);
+  return isOneOf(noun.previous, ', AND') && distance < MAX_LIST_ITEM_LENGTH;
+}
+
+/** Keeps the subjects and each later kind that has a height of its own, since the others only locate it. */
 function selectKinds(kinds: readonly ObstacleKind[], heights: readonly Measurement[]): string[] {
   const firstOffset = heights[0]?.last.offset ?? Infinity;
   const lastOffset = heights[heights.length - 1]?.last.offset ?? 0;
   const names = kinds
-    .filter(({ noun }, index) => index === 0 || (noun.offset > firstOffset && noun.offset < lastOffset))
+    .filter(
+      ({ noun }, index) =>
+        index === 0 ||
+        continuesList(noun, kinds[index - 1]) ||
+        (noun.offset > firstOffset && noun.offset < lastOffset),
+    )
     .map(({ name }) => name);
   const distinct = [...new Set(names)];
   // "Crane" adds nothing to "tower crane".
@@ -131,14 +153,16 @@ function describeObstacle({ first, clauses, qCode }: SummarySource): string | un
   if (isStanding && heights.length === 0 && isShortProse(clauses)) return undefined;
   const kinds = findObstacleKinds(first, end);
   const isCoded = qCode?.startsWith('QO') ?? false;
-  const isDescribed = heights.length > 0 || (isCoded ? kinds.length > 0 : kinds[0]?.noun === first);
+  const opensWithKind = kinds[0]?.noun === (first.raw === 'OBST' ? first.next : first);
+  const isDescribed = heights.length > 0 || (kinds.length > 0 && (isCoded || opensWithKind));
   if (!isDescribed && (state === 'present' || (!isCoded && state === 'changed'))) return undefined;
   const names = selectKinds(kinds, heights);
   const isUnlit = state === 'present' && heights.length <= 1 && findToken(first, end, statesUnlit);
   const details = [listKinds(names), describeHeight(heights), isUnlit && 'not lighted'].filter(Boolean);
   const isPlural = (state === 'present' || state === 'removed') && (names.length > 1 || kinds[0]?.isPlural);
   const heading = `Obstacle${isPlural ? 's' : ''}${describeState(state, first, end)}`;
-  return details.length > 0 ? `${heading}: ${details.join(', ')}` : heading;
+  const effect = describeObstacleEffect(first);
+  return (details.length > 0 ? `${heading}: ${details.join(', ')}` : heading) + (effect ? `; ${effect}` : '');
 }
 
 export function summarizeObstacle(source: SummarySource): string {

@@ -1,0 +1,58 @@
+import { containsWord, findToken } from '../clauses/clauses';
+import { isOutage } from '../outages';
+import { BOUNDARY, isOneOf, type Token } from '../tokens';
+
+const FIRE_SERVICE_WORDS = 'RFFS RFF ARFF FIRE FIREFIGHTING';
+/** The last word of the name of the service, as opposed to one of its vehicles. */
+const FIRE_SERVICE_ENDINGS = 'RFFS RFF ARFF FIREFIGHTING FIGHTING';
+/** Fuel stays available when the notice is about one way of supplying it. */
+const FUEL_EQUIPMENT_WORDS = 'HYDRANT PUMP SELF STAND STANDS';
+
+/** `CAT 7 TO CAT 5`. */
+function lowersCategory({ raw, previous, next }: Token): boolean {
+  if (raw !== 'TO' || !isOneOf(previous.previous, 'CAT CATEGORY') || !isOneOf(next, 'CAT CATEGORY'))
+    return false;
+  return Number(next.next.raw) < Number(previous.raw);
+}
+
+/** `RFFS NOT AVBL` and `FIRE FIGHTING SERVICE U/S`. */
+function withdrawsFireService(token: Token): boolean {
+  if (!isOutage(token)) return false;
+  const { previous } = token;
+  return isOneOf(
+    isOneOf(previous, 'SER SVC SERVICE SERVICES') ? previous.previous : previous,
+    FIRE_SERVICE_ENDINGS,
+  );
+}
+
+export function isFireServiceDowngrade(first: Token, qCode: string): boolean {
+  if (!qCode.startsWith('QFF') && !containsWord(first, FIRE_SERVICE_WORDS)) return false;
+  if (containsWord(first, 'UNCHANGED') && !containsWord(first, 'DOWNGRADED')) return false;
+  if (containsWord(first, 'DOWNGRADED DOWNGRADE')) return true;
+  if (containsWord(first, 'REDUCED DECREASED') && containsWord(first, 'CAT CATEGORY INDEX LEVEL LVL'))
+    return true;
+  if (findToken(first, BOUNDARY, (token) => lowersCategory(token) || withdrawsFireService(token)))
+    return true;
+  return /^QFF(?:CG|A[SUW])$/.test(qCode) && !containsWord(first, 'UPGRADED INCREASED RAISED BOAT BOATS SEA');
+}
+
+/** `FUEL NOT AVBL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
+function statesFuelOutage(first: Token): boolean {
+  const outage = findToken(first, BOUNDARY, isOutage);
+  if (!outage || !isOneOf(outage.previous, 'FUEL REFUELLING REFUELING') || outage.raw !== 'NOT') return false;
+  const { next } = outage.next;
+  const isUnlimited = next === BOUNDARY || isOneOf(next, '. DUE');
+  const qualifier = outage.previous.previous;
+  return (
+    isUnlimited && (qualifier === BOUNDARY || qualifier.raw === 'JET' || qualifier.previous.raw === 'JET')
+  );
+}
+
+export function isJetFuelOutage(first: Token, qCode: string): boolean {
+  if (qCode !== 'QFUAU' && !statesFuelOutage(first)) return false;
+  if (containsWord(first, FUEL_EQUIPMENT_WORDS)) return false;
+  const namesOtherFuel = findToken(first, BOUNDARY, ({ raw }) =>
+    /^(?:AVGAS|MOGAS|100LL|UL91|JP4)$/.test(raw),
+  );
+  return !namesOtherFuel || findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET')) !== undefined;
+}
