@@ -7,11 +7,12 @@ const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
 /** Up to this coverage, the Global Reporting Format does not count a third as contaminated. */
 const MAX_UNCONTAMINATED_PERCENT = 25;
 const MAX_CONDITIONS_LENGTH = 130;
+const MAX_HAZARD_LENGTH = 100;
 const SNOW_CLOSURE = /\bSNOCLO|\bSNOW\s?(?:CLSD|CLOSED)\b/;
 const UNCLEARED_EDGES = /\b(?:REMAINDER|REMAINING\s+WIDTH)\s+(?!(?:DRY|WET)(?:\.|\s+OBS))/;
 const LOW_FRICTION_INDEX = /\bCRFI \S+ -?\d+C (\.[012]\d)\b/;
 const HAZARD_REMARK =
-  /\b(?:ICE|SLIPPERY|POOR|REDUCED|WINDROWS?|BERMS?|(?:SNOW\s?)?(?:BANKS?|DRIFTS?)|DRIFTING|REMAINDER|REMAINING\sWIDTH|WORKING|CLSD|CLOSED)\b/;
+  /\b(?:ICE|SLIPPERY|POOR|REDUCED|WINDROWS?|BERMS?|(?:SNOW\s?)?(?:BANKS?|DRIFTS?)|DRIFTING|WORKING|CLSD|CLOSED)\b/;
 
 function isExtensiveIce({ description = '', coveragePercent = 100 }: Contaminant): boolean {
   return /^(?:wet )?ice$|(?:over|of) ice$/.test(description) && coveragePercent > MAX_UNCONTAMINATED_PERCENT;
@@ -56,6 +57,16 @@ function summarizeRemarks(text: string): string[] {
     ...(UNCLEARED_EDGES.test(text) ? ['Not cleared to full width'] : []),
     ...(lowIndex ? [`Low friction index (0${lowIndex})`] : []),
   ];
+}
+
+/** Returns the one sentence of `plainText` that reports a hazard, or else a pointer to the remarks. */
+function quoteHazard(plainText: string): string {
+  const [hazard, ...others] = plainText
+    .split(/\.?\n|\. |\.$/)
+    .filter((sentence) => HAZARD_REMARK.test(sentence.toUpperCase()));
+  const isQuotable =
+    hazard && others.length === 0 && hazard.length <= MAX_HAZARD_LENGTH && !/\d:\d/.test(hazard);
+  return isQuotable ? hazard : 'Hazards in the remarks';
 }
 
 /** Orders reports from the worst: by severity, then by the lowest condition code, which is 4 where none is given. */
@@ -114,7 +125,7 @@ export function assessRunwayConditions(
   if (HAZARD_REMARK.test(text)) {
     // "Dry" alone would hide the reason for the severity.
     if (sentences.length === 1 && severities.size === 1 && severities.has('information'))
-      sentences.push('Hazards in the remarks');
+      sentences.push(quoteHazard(interpretation.plainText));
     severities.add('caution');
   }
   return {

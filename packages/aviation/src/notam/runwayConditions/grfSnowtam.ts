@@ -1,4 +1,5 @@
 import { describeRunwayCondition, UNDECODED_SURFACE } from './describe';
+import { parseLegacySnowtam } from './legacySnowtam';
 import type { RunwayCondition, RunwayThird, SnowtamReport } from './types';
 
 const SURFACES = [
@@ -42,6 +43,19 @@ const RUNWAY_LINE = new RegExp(
 /** The start of a runway line, for those that `RUNWAY_LINE` does not match. */
 const MALFORMED_RUNWAY_LINE = /(?:^| )(\d{8}) (\d\d[LRC]?)\b(?: ([0-6])\/([0-6])\/([0-6]))?/g;
 const GRF_VALIDITY_HOURS = 8;
+/** The European AIS Database wraps a report that was filed in the old format. */
+const QUOTED_LEGACY_REPORT = /\bQUOTE (B\).*?)\)? UNQUOTE\b/;
+/** The side and the distance in metres, as in "SNOW BANK LR22 FM CL". */
+const SNOWBANK_POSITION = /\b(SNOW ?BANKS?) (LR|L|R) ?(\d{1,3})\b/g;
+const SIDE_NAMES: Record<string, string> = { L: 'LEFT', R: 'RIGHT', LR: 'LEFT AND RIGHT' };
+
+function expandSnowbanks(text: string): string {
+  if (!text.includes('BANK')) return text;
+  return text.replace(
+    SNOWBANK_POSITION,
+    (_, label: string, side: string, distance: string) => `${label} ${SIDE_NAMES[side]}, ${distance}M`,
+  );
+}
 
 function splitThirds(field = ''): (string | undefined)[] {
   return field.split('/').map((value) => (value.trim() === 'NR' ? undefined : value.trim()));
@@ -65,7 +79,7 @@ function parseThirds(match: RegExpExecArray): RunwayThird[] {
 
 /** Keeps `text` for interpretation, and records what is legible of any runway line in it. */
 function addFreeText(report: SnowtamReport, text: string): void {
-  report.passages.push({ text, isDecoded: false });
+  report.passages.push({ text: expandSnowbanks(text), isDecoded: false });
   for (const [, time = '', runway = '', ...codes] of text.matchAll(MALFORMED_RUNWAY_LINE)) {
     const thirds = codes.map((code) => ({
       conditionCode: code ? Number(code) : undefined,
@@ -79,6 +93,16 @@ function addFreeText(report: SnowtamReport, text: string): void {
 /** Parses the body of a SNOWTAM in the Global Reporting Format. */
 export function parseGrfSnowtam(body: string): SnowtamReport {
   const text = body.replace(/\s+/g, ' ');
+  const quotation = text.includes('UNQUOTE') ? QUOTED_LEGACY_REPORT.exec(text) : null;
+  if (quotation) {
+    const legacyReport = parseLegacySnowtam(quotation[1] ?? '');
+    const notice = text.slice(0, quotation.index).replace(/^\d{8} \d\d[LRC]? /, '');
+    legacyReport.passages.push({
+      text: notice + text.slice(quotation.index + quotation[0].length),
+      isDecoded: false,
+    });
+    return legacyReport;
+  }
   const report: SnowtamReport = {
     runwayConditions: [],
     observationTimes: [],

@@ -36,11 +36,23 @@ const ITEM_LABELS: Record<string, string> = {
   S: 'Next observation',
   T: 'Remarks',
 };
+const SURFACE_WORDS: Record<string, string> = {
+  ALL: 'all',
+  APRON: 'apron',
+  APRONS: 'aprons',
+  REMAINING: 'remaining',
+  MIL: 'military',
+  RWY: 'runway',
+  TWY: 'taxiway',
+  TWYS: 'taxiways',
+};
+const COVERAGE_REMARK = /\bCONTAMINATION\/([\d/]+)\/PERCENT/g;
 const LEGACY_VALIDITY_HOURS = 24;
 
-/** A code of several digits lists the layers from the top. */
+/** A code of several digits lists the layers from the top. Some offices write the deposit in words. */
 function describeDeposit(code: string): string | undefined {
   if (code === 'NIL') return DEPOSITS[0];
+  if (/^[A-Z ]{3,}$/.test(code)) return code.toLowerCase();
   if (!/^[1-9]{1,4}$/.test(code)) return undefined;
   return [...code].map((digit) => DEPOSITS[Number(digit)]).join(' over ');
 }
@@ -52,10 +64,23 @@ function describeFriction(code: string): string | undefined {
   return `${FRICTION_ESTIMATES[estimateCode]} (0.${code})`;
 }
 
+/** A single value applies to the whole runway. */
+function splitThirds(item = ''): string[] {
+  const values = item.split(/\s?\/\s?|(?<=[\dX]|NIL) /);
+  return values.length === 1 ? [item, item, item] : values;
+}
+
+function describeSurfaceWord(word: string): string {
+  return SURFACE_WORDS[word] ?? (word.length > 3 ? word.charAt(0) + word.slice(1).toLowerCase() : word);
+}
+
+/** Separates the names in a list of taxiways or aprons, which has no punctuation. */
+function describeSurfaceNames(names: string): string {
+  return names.replace(/(?<=\w) (?=APRON |ALL )/g, ', ').replace(/\b[A-Z]{3,}\b/g, describeSurfaceWord);
+}
+
 function parseThirds(items: Record<string, string>): RunwayThird[] {
-  const [deposits, depths, frictions] = [items.F, items.G, items.H].map((item = '') =>
-    item.split(/\s?\/\s?| /),
-  );
+  const [deposits, depths, frictions] = [items.F, items.G, items.H].map(splitThirds);
   return [0, 1, 2].map((index) => {
     const description = describeDeposit(deposits?.[index] ?? '');
     const depthCode = depths?.[index] ?? '';
@@ -69,7 +94,8 @@ function parseThirds(items: Record<string, string>): RunwayThird[] {
 
 function describeItem(letter: string, value: string): SnowtamReport['passages'] {
   const label = ITEM_LABELS[letter] ?? `Item ${letter}`;
-  if (letter === 'T') return [{ text: `RMK: ${value}`, isDecoded: false }];
+  if (letter === 'T')
+    return [{ text: `RMK: ${value.replace(COVERAGE_REMARK, 'CONTAMINATION $1 PERCENT')}`, isDecoded: false }];
   let text = value;
   if (letter === 'S' && /^\d{8}$/.test(value)) text = formatObservationTime(value);
   if (letter === 'N' || letter === 'R') {
@@ -80,6 +106,7 @@ function describeItem(letter: string, value: string): SnowtamReport['passages'] 
       })
       .replace(/\/CLSD\b/g, ' – closed;')
       .replace(/;$/, '');
+    text = describeSurfaceNames(text);
   }
   return [{ text: `${label}: ${text}.`, isDecoded: true }];
 }

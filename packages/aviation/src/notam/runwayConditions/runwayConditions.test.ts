@@ -26,6 +26,20 @@ describe('SNOWTAM in the Global Reporting Format', () => {
     ]);
   });
 
+  test('expands the position of a snow bank', () => {
+    const text = SNOWTAM.replace('TWY Z POOR', 'RWY 15 SNOW BANK R18 FM CL');
+    expect(decodeSingleNotam(text).plainText).toContain('snow bank right, 18 m from');
+  });
+
+  test('decodes a quoted report in the old format', () => {
+    const text = `SWEF0211 EFHK 12312240
+(SNOWTAM 0211
+EFHK
+12312240 15
+OLD FORMAT. QUOTE B) 12312240 C) 15 F) DRY SNOW G) 04) UNQUOTE)`;
+    expect(decodeSingleNotam(text).plainText).toContain('all thirds dry snow (4 mm)');
+  });
+
   test('is summarized by runway and rated by its worst third', () => {
     expect(decodeSingleNotam(SNOWTAM)).toMatchObject({
       summary: 'Runway 04L: wet, wet snow, slush (5/3/2); runway 15: dry (6/6/6)',
@@ -141,7 +155,9 @@ describe('FICON and RSC', () => {
       'Runway 09/27: dry. Not cleared to full width',
       'caution',
     ],
-    ['RSC 09/27 DRY. LOOSE ICE ON TWY A.', 'Runway 09/27: dry. Hazards in the remarks', 'caution'],
+    ['RSC 09/27 DRY. LOOSE ICE ON TWY A.', 'Runway 09/27: dry. Loose ice on taxiway A', 'caution'],
+    ['RSC 09/27 DRY. ICE ON TWY A. TWY B POOR.', 'Runway 09/27: dry. Hazards in the remarks', 'caution'],
+    ['RSC 09/27 DRY. 80FT WIDTH. REMAINING WIDTH DRY.', 'Runway 09/27: dry', 'information'],
     ['RSC 09/27 WET. CRFI 09/27 -2C .24 OBS', 'Runway 09/27: wet. Low friction index (0.24)', 'caution'],
     ['RSC 09 6/6/6 10 PCT FROST.', 'Runway 09: 10% frost (6/6/6)', 'caution'],
     ['RWY 09 FICON 3FT BERMS', 'Runway 09: berms', 'caution'],
