@@ -32,7 +32,7 @@ describe('summary', () => {
     ],
     [
       'IAP GREEN FLD, SALEM, OR.\nILS RWY 7, AMDT 2...\nMISSED APPROACH: CLIMB TO 900, ABC VOR U/S.',
-      'ILS runway 7: missed approach changed',
+      'ILS runway 7: missed approach: climb to 900',
     ],
     ['ATS ROUTE M1 AVBL FL220 AND ABV.', 'ATS route M1 available FL220 and above'],
     [
@@ -91,7 +91,7 @@ describe('summary', () => {
 
   it('names the subject of a correction whose text is a table', () => {
     expect(interpret('REF AIP AD 2.24\nLINE 3, COLUMN 2:\nREAD 4 INSTEAD OF 5', 'QPDXX').summary).toBe(
-      'SIDs changed',
+      'AIP section amended: charts',
     );
   });
 

@@ -1,31 +1,31 @@
-import type { Clause } from '../../clauses/clauses';
+import { type Clause, findToken } from '../../clauses/clauses';
 import { isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
-import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
+import { listCitedSections } from './citations';
+import { joinStatements, MORE_TEXT, quoteOpening, quoteStatements } from './quotations';
 import {
   FILING_PATTERN,
   hasForeignText,
+  hasPredicate,
   joinSources,
   listStatements,
-  quoteHeadline,
-  quoteStatements,
   type Statement,
+  toStatement,
 } from './statements';
-import { listDetails, listTopics } from './topics';
-import { joinList, joinSource, lowerInitial } from './wording';
+import { CHANGE_PATTERN, joinList, joinSource, lowerInitial } from './wording';
 
+const MAX_ITEM_LENGTH = 130;
+const MAX_SECTION_COUNT = 3;
 const MAX_OPENING_CLAUSE_COUNT = 5;
 const CORRECTION_PATTERN =
   /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW|BE) READ|READ .{1,60} AS|AMEND AS|READ\b[^]{0,300}\bINSTEAD|INSTEAD OF PUBLISHED|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\b(?:READ|SHOULD BE) ?:|\bAMD$/m;
-
-const INSTRUCTION_PATTERN = /^(?!.*\b(?:DELETE|DEL|REMOVE|SAYS|RWY|TWY)\b).*\b(?:AIP|REF)\b/;
 const SUPPLEMENT_PATTERN = /\bSUP(?:PLEMENT)? (?:NR\.? ?)?([A-Z]?\d+\/\d+)/;
-/** A section of the AIP that can be about anything. */
-const GENERAL_HEADLINE_PATTERN = /regulations|flight procedures|additional information|remarks|facilities/i;
-
-/** Such a section is prose, in which a keyword of another topic is mostly incidental. */
-const GROUND_TOPICS = ['taxiways', 'aprons', 'noise abatement'];
+const CORRECTION_VERB_PATTERN = /\b(?:READS?|AMEND|AMENDED|AMD|CHANGED|MODIFIED|IT SAYS|SHOULD BE)\b/;
+const INCOMPLETE_ITEM_PATTERN = /^(?:and|in|on|for|by)\b|\bfollowing\b/i;
+/** The words around the name of an item that only say to correct it. */
+const INSTRUCTION_WORDS = `READ READS TO SHOULD SHALL MUST BE NOW AMEND AMD AMENDED HAND CHANGE CHANGED MODIFIED AS FLW FOLLOWS
+  FOLLOWING THE INSTEAD OF PUBLISHED WHERE IT SAYS PLEASE PLS IS ARE`;
 
 function mayBeCorrection({ first, end, classes }: Clause): boolean {
   return (
@@ -36,43 +36,50 @@ function mayBeCorrection({ first, end, classes }: Clause): boolean {
   );
 }
 
-/** Quotes the short text after an instruction such as `HAND AMEND AIP AD 2.8 AS FLW:`. */
-function quoteNewText([instruction, ...statements]: readonly Statement[]): string | undefined {
-  const [statement] = statements;
-  if (!statement || instruction?.end.raw !== ':' || !INSTRUCTION_PATTERN.test(instruction.source))
-    return undefined;
-  const quote = quoteStatements(statements);
-  return quote && `Correction: ${lowerInitial(quote, statement.first).replace(/^correction: /, '')}`;
+/** Whether the old or the new text of a correction starts at `token`. */
+function startsValue({ raw, role, previous, next }: Token): boolean {
+  if (role === 'coordinate' || raw === 'INSTEAD' || raw === 'WHERE') return true;
+  if (raw === 'AS') return /^(?:FLW|FOLLOW)/.test(next.raw);
+  if (raw === ':') return isOneOf(previous, INSTRUCTION_WORDS);
+  return raw === 'READ' && !next.raw.startsWith('COORD');
 }
 
-function describeHeadline(statements: readonly Statement[]): string | undefined {
-  const headline = quoteHeadline(statements);
-  if (!headline || !GENERAL_HEADLINE_PATTERN.test(headline)) return headline;
-  const topics = joinList(
-    listTopics(joinSources(statements.slice(1))).filter(
-      (topic) => GROUND_TOPICS.includes(topic) && !headline.includes(topic),
-    ),
-  );
-  return topics ? `${headline}: ${topics}` : headline;
+/** Returns the words before `end` without the instruction on either side. */
+function trimInstruction({ first, isListItem }: Statement, end: Token): Statement | undefined {
+  const isName = (token: Token): boolean => token.shape !== 'symbol' && !isOneOf(token, INSTRUCTION_WORDS);
+  const start = findToken(first, end, isName);
+  if (!start) return undefined;
+  let last = start;
+  for (let token = start; token !== end; token = token.next)
+    if (isName(token) || token.raw === ')') last = token;
+  return toStatement(start, last.next, isListItem);
 }
 
-/** The opening of a correction names its subject, and the new text after it may mention anything. */
-function describeCorrectedData(
-  statements: readonly Statement[],
-  opening: string,
-  { qCode }: SummarySource,
-): string | undefined {
-  const source = joinSources(statements);
-  // New declared distances matter wherever they stand.
-  const subjects = statements.filter(
-    (statement, index) => index < MAX_OPENING_CLAUSE_COUNT || statement.source.startsWith('DECLARED'),
-  );
-  return (
-    joinList(listTopics(joinSources(subjects))) ||
-    describeSubject(qCode, []) ||
-    joinList(listTopics(`${opening}\n${source}`)) ||
-    listDetails(`${source}\n${opening}`)[0]
-  );
+/** Names the item that stands before the new text, as in `TWR HR OF SER TO READ:`. */
+export function describeCorrectedItem(statements: readonly Statement[]): string | undefined {
+  const names: Statement[] = [];
+  for (const [index, statement] of statements.slice(0, MAX_OPENING_CLAUSE_COUNT).entries()) {
+    const value = findToken(statement.first, statement.end, startsValue);
+    const name = trimInstruction(statement, value ?? statement.end);
+    if (name) names.push(name);
+    if (!CORRECTION_VERB_PATTERN.test(statement.source)) {
+      if (value || hasPredicate(statement.source)) return undefined;
+      continue;
+    }
+    const item = joinStatements(names, MAX_ITEM_LENGTH)?.replace(/\b(?:read|amend) /i, '');
+    if (!item?.includes(' ') || INCOMPLETE_ITEM_PATTERN.test(item)) return undefined;
+    if (hasPredicate(joinSources(names).replace(/\b(?:READ|AMEND) /, ''))) return undefined;
+    const hasMoreItems = /\w TO READ|^AMEND /m.test(joinSources(statements.slice(index + 1)));
+    return `${item} amended${hasMoreItems ? MORE_TEXT : ''}`;
+  }
+  return undefined;
+}
+
+/** Says that `quote` is a correction, unless its words do. */
+export function labelCorrection(quote: string, [statement]: readonly Statement[]): string {
+  const isBareInstruction = /^(?:read|to read|add|delete|where|change to)\b/i.test(quote);
+  const isLabelled = !isBareInstruction && CHANGE_PATTERN.test(quote.toUpperCase());
+  return !statement || isLabelled ? quote : `Correction: ${lowerInitial(quote, statement.first)}`;
 }
 
 /** Summarises the FAA's `CHART CORRECT U.S. GOVERNMENT IFR ENROUTE LOW ALTITUDE CHART L-1`. */
@@ -94,11 +101,19 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
   if (!CORRECTION_PATTERN.test(opening)) return undefined;
   const statements = listStatements(clauses);
   if (hasForeignText(statements.slice(0, 1))) return undefined;
-  const quote = quoteStatements(statements) ?? quoteNewText(statements) ?? describeHeadline(statements);
-  if (quote) return quote;
   const supplement = SUPPLEMENT_PATTERN.exec(opening)?.[1];
   if (supplement && opening.includes('NO LONGER IN FORCE'))
     return `Part of AIP supplement ${supplement} no longer in force`;
-  const subject = describeCorrectedData(statements, opening, source);
-  return `Correction to ${supplement ? `AIP supplement ${supplement}` : 'the published data'}${subject ? `: ${subject}` : ''}`;
+  // The text of a supplement that is cited as a heading, such as a closure, may not apply now.
+  if (supplement && opening.includes('(CHANGE TO READ)')) return `Correction to AIP supplement ${supplement}`;
+  const quote = quoteStatements(statements) ?? quoteOpening(statements) ?? describeCorrectedItem(statements);
+  const [statement] = statements;
+  const isInSupplement = supplement && statement && !statement.source.includes(supplement);
+  if (quote && isInSupplement)
+    return `AIP supplement ${supplement} corrected: ${lowerInitial(quote, statement.first)}`;
+  if (quote) return labelCorrection(quote, statements);
+  const sections = listCitedSections(joinSource(source.first));
+  if (sections.length > 0 && sections.length <= MAX_SECTION_COUNT)
+    return `AIP section amended: ${joinList(sections)}`;
+  return supplement && `Correction to AIP supplement ${supplement}`;
 }

@@ -5,6 +5,7 @@ import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
 import { nameRunways, NUMERAL } from './procedureNames';
+import { MORE_TEXT } from './quotations';
 import { toStatement } from './statements';
 import {
   describeExceptions,
@@ -17,27 +18,32 @@ import {
   removeDuplicates,
 } from './wording';
 
-const MAX_SUMMARY_LENGTH = 120;
+const MAX_RESTRICTIONS_LENGTH = 130;
 const MAX_HEADING_LENGTH = 120;
-const MAX_EXCEPTION_LENGTH = 70;
+const MAX_EXCEPTION_LENGTH = 90;
 const MAX_TITLE_LENGTH = 100;
-const MAX_EFFECT_LENGTH = 95;
-const MAX_EFFECT_COUNT = 3;
+const MAX_EFFECT_LENGTH = 170;
+const MAX_PART_COUNT = 3;
+const OTHER_PART = 'other data';
 
-const TITLE_END_PATTERN = /,? (?:AMDT|ORIG)\b.*|[ .:]+$/;
-const TITLE_PATTERN = /\b(?:AMDT|ORIG)\b|\.\.$|^\w+(?: \w+){1,3} (?:DEPARTURE|ARRIVAL)(?: ?\(\w+\))*[.:]?$/;
+const TITLE_END_PATTERN = /,? (?:AMDT|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
+const TITLE_PATTERN =
+  /\b(?:AMDT|ORIG)\b|^(?!.*\b(?:ACFT|AIRCRAFT)\b).*\.\.$|^\w+(?: \w+){1,3} (?:DEPARTURE|ARRIVAL)(?: ?\(\w+\))*[.:]?$/;
+/** A line that ends like a title, and limits the change to some traffic. */
+const SCOPE_PATTERN = /^[^:]*\b(?:ACFT|AIRCRAFT)\b[^:]*\.\.$/;
 const ROUTE_TITLE_PATTERN = /\b(?:DEPARTURE|ARRIVAL)\b(?! PROC)/;
-const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT AUTHORIZED|OTS|U\/S|NOT AVBL)\b/;
+const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT A+UTH\w*|UNUSABLE|OTS|U\/S|NOT AVBL)\b/;
 /** The cause of a change, or a remark on the paperwork. */
 const REMARK_PATTERN =
-  /^\(|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
+  /^\(|, (?:AMDT \d|ORIG)|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
 const NUMERAL_PATTERN = new RegExp(`^${NUMERAL}$`);
 const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?(?:PLANVIEW |PROFILE )?NOTE ?:/;
+const INSTRUCTION_PATTERN = /^(?:DISREGARD|DELETE|CHANGE|ADD|CHART)\b/;
 const REASON_PATTERN = /,? DUE TO .*|, [\w-]+ (?:VOR|TACAN|NDB|DME|LOC|LOM|ILS).*/;
 
 /** The part of a procedure that a sentence rewrites. The first that matches is taken. */
 const PARTS: readonly LabelRule[] = [
-  ['obstacle notes', /OBSTACLE NOTES?|\bFROM (?:DER|DEPARTURE END)/],
+  ['obstacle notes', /OBSTACLE NOTES?|(?:FT|FEET|NM) FROM (?:DER|DEPARTURE END)/],
   ['notes', /^[^:]*\bNOTES?\b|^FOR INOP|^ATTENTION|HELICOPTER VIS|NOT COINCIDENT/],
   ['takeoff minimums', /TAKE.?OFF MINIMUMS|STANDARD WITH/],
   ['alternate minimums', /^ALTERNATE MIN/],
@@ -45,6 +51,8 @@ const PARTS: readonly LabelRule[] = [
   ['circling minima', /^(?:\w+ FIX MINIMUMS\W+)?CIRCLING\b.*\b(?:MDA|HAA|VIS)/],
   ['minima', /\b(?:M?DA|HA[TA]|VIS|VISIBILITY|RVR)\b/],
   ['climb gradient', /MINIMUM CLIMB/],
+  ['departure procedure', /^(?:CHANGE |ADD )?DEPARTURE PROCEDURE(?!.*REQUIRED)/],
+  ['minimum altitudes', /\b(?:MEA|MOCA|TAA)\b/],
   ['route description', /ROUTE DESCRIPTION/],
   ['minimum safe altitude', /^MSA\b|MINIMUM SAFE ALT/],
   ['visual descent point', /^VDP\b/],
@@ -66,6 +74,10 @@ interface Sentence {
 
 function endsSentence({ raw, shape, previous, next }: Token): boolean {
   if (previous.raw === 'TRANSITION' && isOneOf(next, 'NA NOT')) return false;
+  // An ellipsis character can arrive as `&`.
+  if (raw === '&') return next.lineBreakCount > 0;
+  // The dot of a computer code, as in `(BAKOL.BAKOL2)`.
+  if (next.isAttached && next.next.raw === ')') return false;
   return shape === 'symbol' && raw[0] === '.' && (raw.length > 1 || !next.isAttached || next.raw.length > 1);
 }
 
@@ -75,13 +87,19 @@ function endsRouteTitle({ raw, previous, next }: Token): boolean {
   return isKind && (next.raw === ':' || (next.shape === 'word' && !isOneOf(next, 'AMDT ORIG RNAV')));
 }
 
+/** The title `VOR RWY 7, AMDT 2` can lack its three dots too. */
+function endsAmendmentNumber({ previous, next }: Token): boolean {
+  return previous.raw === 'AMDT' && next.shape === 'word' && next.lineBreakCount > 0;
+}
+
 function listSentences(start: Token): Sentence[] {
   const sentences: Sentence[] = [];
   for (let first = start; first !== BOUNDARY;) {
     const last = findToken(
       first,
       BOUNDARY,
-      (token) => endsSentence(token) || (first === start && endsRouteTitle(token)),
+      (token) =>
+        endsSentence(token) || (first === start && (endsRouteTitle(token) || endsAmendmentNumber(token))),
     );
     const end = last?.next ?? BOUNDARY;
     if (last !== first) sentences.push({ first, end, source: joinSource(first, end) });
@@ -101,10 +119,10 @@ function formatTitle(source: string): string {
     );
 }
 
-function describeTitles(sources: readonly string[], maxLength: number): string {
+function describeTitles(sources: readonly string[]): string {
   const titles = removeDuplicates(sources.map(formatTitle));
   const text = joinList(titles);
-  if (titles.length === 1 || text.length <= maxLength) return text;
+  if (titles.length === 1 || text.length <= MAX_TITLE_LENGTH) return text;
   if (ROUTE_TITLE_PATTERN.test(sources[0] ?? ''))
     return `${titles.length} ${text.includes('arrival') ? 'arrivals' : 'departures'}`;
   const runways = removeDuplicates(titles.map((title) => /runway (\d+[LRC]?)/.exec(title)?.[1] ?? ''));
@@ -132,7 +150,7 @@ function describeException(exception: Token, end: Token): string {
 }
 
 /** Words a sentence that bars or requires something, with its exception. */
-function describeRestriction(first: Token, end: Token): string {
+function describeRestriction(first: Token, end: Token): string | undefined {
   const exception = findToken(first, end, (token) => hasClass(token, WordClass.Exception));
   const cut = findToken(first, exception ?? end, startsReason) ?? exception ?? end;
   // A transition has the name of a fix or a navaid, which may be spelled like a word.
@@ -144,35 +162,52 @@ function describeRestriction(first: Token, end: Token): string {
     : quoteWords(first, cut)
         .replace(/^(?:departure |arrival )?procedure:? (?=not|runway|take-?off|\w+ required)/, '')
         .replace(/N\/A|not authorized/, 'not authorised');
-  if (!text || text.length > MAX_EFFECT_LENGTH) return 'use restricted';
+  if (!text || text.length > MAX_EFFECT_LENGTH) return undefined;
   return text + (exception ? describeException(exception, end) : '');
 }
 
 /** Whether the sentence bars or requires something, as opposed to rewording a note or a minimum that does. */
 function isRestriction(source: string, part: string | undefined): boolean {
   if (/^(?:DISREGARD|DELETE|CHANGE|VDP)|\d ?\/HA[TA]|HELICOPTER VIS/.test(source)) return false;
+  if (part === 'alternate minimums' && source.includes('STANDARD')) return false;
   if (part === 'notes' && !NEW_NOTE_PATTERN.test(source)) return false;
   return OUTAGE_PATTERN.test(source) || (!part && /\bREQUIRED\b/.test(source));
 }
 
 function describeParts(parts: readonly string[]): string {
-  const names = removeDuplicates(parts).filter((part) => !parts.includes(INCLUDING_PARTS[part] ?? ''));
-  return names.length > 0 && names.length <= MAX_EFFECT_COUNT
-    ? `${joinList(names)} changed`
-    : 'procedure changed';
+  const names = removeDuplicates(parts).filter(
+    (part) => part !== OTHER_PART && !parts.includes(INCLUDING_PARTS[part] ?? ''),
+  );
+  if (names.length === 0) return 'procedure amended';
+  const isComplete = names.length <= MAX_PART_COUNT && !parts.includes(OTHER_PART);
+  return `${joinList(isComplete ? names : [...names.slice(0, MAX_PART_COUNT), OTHER_PART])} changed`;
 }
 
-function combineEffects(restrictions: readonly string[], parts: readonly string[]): string {
-  const needsRnav = restrictions.length > 1 && restrictions.every((text) => text.endsWith(RNAV_EXCEPTION));
-  const restriction = needsRnav
-    ? 'restrictions for aircraft without suitable RNAV and GPS'
-    : removeDuplicates(restrictions).join('; ');
-  const change = describeParts(parts);
-  const isSingle = restrictions.length === 1;
-  if (parts.length === 0)
-    return isSingle || restriction.length <= MAX_EFFECT_LENGTH ? restriction : 'use restricted';
-  const isShort = restriction.length + change.length <= MAX_EFFECT_LENGTH;
-  return isShort ? `${restriction}; ${change}` : `${change}, use restricted`;
+/** Joins as many of `restrictions` as fit, and says when there are more. */
+function joinRestrictions(restrictions: readonly string[]): string {
+  const isRnavOnly = restrictions.length > 1 && restrictions.every((text) => text.endsWith(RNAV_EXCEPTION));
+  const [first = '', ...others] = removeDuplicates(restrictions).map((text) =>
+    isRnavOnly ? text.replace(RNAV_EXCEPTION, '') : text,
+  );
+  const ending = isRnavOnly ? `, each${RNAV_EXCEPTION}` : '';
+  let text = first;
+  for (const other of others) {
+    if (text.length + other.length > MAX_RESTRICTIONS_LENGTH) return `${text}; other restrictions${ending}`;
+    text += `; ${other}`;
+  }
+  return text + ending;
+}
+
+/** Quotes all of `sentences` without their reasons; undefined when they are too long. */
+function quoteSentences(sentences: readonly Sentence[]): string | undefined {
+  const quote = sentences
+    .map(({ first, end }) => quoteWords(first, findToken(first, end, startsReason) ?? end))
+    .join('; ');
+  const losesException =
+    sentences.some(({ source }) => describeExceptions(source)) && !/except|unless/.test(quote);
+  return quote && quote.length <= MAX_EFFECT_LENGTH && !losesException && !/\?|\d{6}|″/.test(quote)
+    ? quote
+    : undefined;
 }
 
 function describeEffects(allSentences: readonly Sentence[]): string {
@@ -182,30 +217,28 @@ function describeEffects(allSentences: readonly Sentence[]): string {
   for (const { first, end, source } of sentences) {
     const change = source.replace(REASON_PATTERN, '');
     const part = findLabel(change, PARTS);
-    if (isRestriction(change, part)) {
-      const colon = NEW_NOTE_PATTERN.test(change)
-        ? findToken(first, end, ({ raw }) => raw === ':')
-        : undefined;
-      restrictions.push(describeRestriction(colon?.next ?? first, end));
-    } else if (part) parts.push(part);
+    const colon = NEW_NOTE_PATTERN.test(change) ? findToken(first, end, ({ raw }) => raw === ':') : undefined;
+    const restriction = isRestriction(change, part) && describeRestriction(colon?.next ?? first, end);
+    if (restriction) restrictions.push(restriction);
+    else if (part || restriction === undefined || INSTRUCTION_PATTERN.test(change))
+      parts.push(part ?? OTHER_PART);
   }
-  const laterSources = allSentences.map(({ source }) => source);
-  if (restrictions.length > 0)
-    return (
-      combineEffects(restrictions, parts) +
-      describeExceptions(laterSources.filter((source) => source.startsWith('EXC')).join(' '))
-    );
-  const [sentence] = sentences;
-  const quote =
-    sentence &&
-    parts.length === 0 &&
-    sentences.length === 1 &&
-    quoteWords(sentence.first, findToken(sentence.first, sentence.end, startsReason) ?? sentence.end);
-  if (quote && quote.length <= MAX_EFFECT_LENGTH) return quote;
-  return describeParts(parts) + describeExceptions(laterSources.join(' '));
+  const sources = allSentences.map(({ source }) => source);
+  const exceptions = describeExceptions(sources.filter((source) => source.startsWith('EXC')).join(' '));
+  if (restrictions.length > 0) {
+    const change = parts.every((part) => part === OTHER_PART) ? 'other changes' : describeParts(parts);
+    return joinRestrictions(restrictions) + (parts.length > 0 ? `; ${change}` : '') + exceptions;
+  }
+  // The name of the part says enough for minima and obstacles, and too little for the rest.
+  const quote = parts.some((part) => /minim|obstacle/.test(part)) ? undefined : quoteSentences(sentences);
+  if (quote) return quote + exceptions;
+  const opening = parts.every((part) => part === OTHER_PART) && quoteSentences(sentences.slice(0, 1));
+  return opening ? opening + MORE_TEXT : describeParts(parts) + describeExceptions(sources.join(' '));
 }
 
-function endsHeading({ lexeme, previous, next }: Token): boolean {
+function endsHeading({ raw, lexeme, previous, next }: Token): boolean {
+  // The heading of a Pacific island has a territory or nothing in place of a state.
+  if (previous.raw === ',' && (raw === '.' || (raw.length === 2 && next.raw === '.'))) return true;
   return (lexeme.classes & WordClass.UsState) !== 0 && (previous.raw === ',' || next.raw.startsWith('.'));
 }
 
@@ -229,11 +262,14 @@ export function summarizeFaaProcedure(start: Token): string | undefined {
       source.length > MAX_TITLE_LENGTH ||
       !TITLE_PATTERN.test(source) ||
       OUTAGE_PATTERN.test(source) ||
-      /\b(?:CHANGE|READ|THENCE|HA[TA]|NOTE|REQUIRED|ALL OTHER)\b|: ?\w/.test(source),
+      /\b(?:CHANGE|DISREGARD|READ|THENCE|HA[TA]|NOTE|REQUIRED|ALL OTHER)\b|: ?\w/.test(source),
   );
   if (titleCount <= 0) return undefined;
   const titles = sentences.slice(0, titleCount).map(({ source }) => source);
   const changes = sentences.slice(titleCount);
-  const effects = changes[0]?.first.raw === 'CORRECT' ? 'chart corrected' : describeEffects(changes);
-  return `${describeTitles(titles, MAX_SUMMARY_LENGTH - effects.length)}: ${effects}`;
+  const scope =
+    changes.length > 1 && SCOPE_PATTERN.test(changes[0]?.source ?? '') ? changes.shift() : undefined;
+  const effects = describeEffects(changes);
+  const subject = describeTitles(titles);
+  return `${subject}${scope ? `, ${quoteWords(scope.first, scope.end)}` : ''}: ${effects}`;
 }

@@ -1,4 +1,7 @@
-import type { Token } from '../../tokens';
+import { findToken } from '../../clauses/clauses';
+import { BOUNDARY, type Token } from '../../tokens';
+import { quoteStatements } from './quotations';
+import { toStatement } from './statements';
 import { describeExceptions, joinList, joinSource, listMatches } from './wording';
 
 const MAX_AIRWAY_COUNT = 5;
@@ -10,6 +13,8 @@ const SENTENCE_START_PATTERN = new RegExp(`\\. (?=${AIRWAY}[, ])`);
 const POINT =
   "(?:[A-Z .'/-]+\\((\\w{2,3})\\) [A-Z/]+|([A-Z]{5})(?: INT| WP| FIX)?)(?:, [A-Z]{2})?(?: R-\\d+)?";
 const SEGMENT_PATTERN = new RegExp(`^${POINT} TO ${POINT}[,.]? (.*)`);
+/** The state after the name of a point, in the plain text. */
+const STATE_PATTERN = /, (?:[A-Z]{2}|or|in)(?= |$)/g;
 const ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA|MAA)\b/g;
 const PLAIN_ALTITUDE_PATTERN = /^(?:(?:GNSS )?(?:MEA|MOCA|MAA) \d+,? ?)+$/;
 
@@ -17,7 +22,8 @@ export const RNAV_EXCEPTION_PATTERN =
   /\bEXC(?:EPT)? FOR (?:ACFT|AIRCRAFT) EQUIPPED WITH (?:SUITABLE )?RNAV(?: SYSTEMS?)? WITH GPS/;
 export const RNAV_EXCEPTION = ' except with suitable RNAV and GPS';
 
-function describeEffect(sentences: string): string {
+/** Returns undefined for a change of another kind. */
+function describeEffect(sentences: string): string | undefined {
   const exception = RNAV_EXCEPTION_PATTERN.test(sentences) ? RNAV_EXCEPTION : describeExceptions(sentences);
   const altitudes = joinList(listMatches(sentences, ALTITUDE_PATTERN));
   const effects = [
@@ -26,15 +32,29 @@ function describeEffect(sentences: string): string {
     /(?<!OR )\bDME REQUIRED/.test(sentences) && `DME required${exception}`,
     /\bATC ASSIGNED ONLY/.test(sentences) && 'ATC assigned only',
     altitudes && `${altitudes} changed`,
-    /\bCHANGE COP|COP MOVED/.test(sentences) && 'changeover point moved',
+    /\b(?:CHANGE|CHART|ADD) COP|COP MOVED/.test(sentences) && 'changeover point changed',
   ].filter((effect) => effect);
-  const text = effects.join('; ') || 'changed';
+  const text = effects.join('; ');
+  if (!text) return undefined;
   return text.includes(exception) ? text : text + exception;
 }
 
 /** Removes the reason that follows a change: `ABC VOR R-090 UNUSABLE`. */
 function removeReason(change: string): string {
   return change.replace(/[.,] \w{3} (?:VOR|TACAN|NDB|DME|R-\d).*|\. TEMP.*|\.$/, '');
+}
+
+/** Quotes the sentence after the heading, provided that only its reason follows. */
+function quoteChange(first: Token): string | undefined {
+  const start = findToken(first, BOUNDARY, ({ raw }) => AIRWAYS_PATTERN.test(`${raw} `));
+  if (!start) return undefined;
+  const end = findToken(start, BOUNDARY, ({ raw }) => raw === '.') ?? BOUNDARY;
+  const statement = removeReason(joinSource(end)) === '' && toStatement(start, end);
+  return statement
+    ? quoteStatements([statement])
+        ?.replace(STATE_PATTERN, '')
+        .replace(/ except for aircraft equipped with suitable RNAV systems? with GPS/, RNAV_EXCEPTION)
+    : undefined;
 }
 
 /** Summarises an FAA notice that opens with `ROUTE ZNY.`; undefined for any other. */
@@ -51,8 +71,12 @@ export function summarizeFaaRoute(first: Token): string | undefined {
   const text = changes.join('. ');
   const segment = changes.length === 1 ? SEGMENT_PATTERN.exec(text.replace(AIRWAYS_PATTERN, '')) : null;
   const change = segment?.[5] ?? '';
-  if (!segment || /\b(?:FROM|BEYOND|BELOW|ABOVE|TO)\b|BOUND/.test(change))
-    return `${subject}: ${describeEffect(text).replace(/^(?:not authorised|unusable)/, 'partly $&')}`;
-  const effect = PLAIN_ALTITUDE_PATTERN.test(change) ? change : describeEffect(change);
-  return `${subject} from ${segment[1] ?? segment[2]} to ${segment[3] ?? segment[4]}: ${effect}`;
+  if (segment && !/\b(?:FROM|BEYOND|BELOW|ABOVE|TO)\b|BOUND/.test(change)) {
+    const effect = PLAIN_ALTITUDE_PATTERN.test(change) ? change : describeEffect(change);
+    if (effect)
+      return `${subject} from ${segment[1] ?? segment[2]} to ${segment[3] ?? segment[4]}: ${effect}`;
+  }
+  const quote = changes.length === 1 && quoteChange(first);
+  if (quote) return `${airways.length > 1 ? 'airways' : 'airway'} ${quote}`;
+  return `${subject}: ${describeEffect(text)?.replace(/^(?:not authorised|unusable)/, 'partly $&') ?? 'published data amended'}`;
 }

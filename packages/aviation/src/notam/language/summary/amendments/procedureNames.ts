@@ -8,42 +8,39 @@ const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
 const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|[LW-Z])\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
 const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: OR? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
-const RUNWAY = '\\d\\d[LRC]?(?:(?: ?/ ?| AND | ET |, ?)\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
+const RUNWAY = '\\d\\d?[LRC]?(?:(?: ?/ ?| AND | ET |, ?)\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
 const APPROACH_PATTERN = new RegExp(
   `(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES})`,
   'g',
 );
 /** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
-const LEFTOVER_PATTERN = new RegExp(`\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET) \\n)`);
+const LEFTOVER_PATTERN = new RegExp(
+  `\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET|/) ?\\n)|\\n ?(?:/|OR|AND) (?:${AID}|CAT)\\b|\\b(?:L|ASR|ARA) RWY|\\b${AID} \\d\\d[LRC]?(?:\\n|$)`,
+);
 const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTES?) ${RUNWAY}`, 'g');
 /** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
 const ROUTE_NAME_PATTERN = new RegExp(
-  `\\b(?!(?:RWY|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)\\b)[A-Z]{3,5} ?\\d[A-Z](?:/\\d?[A-Z])*\\b|\\b[A-Z]+ ${NUMERAL}(?= (?:ARR|DEP))`,
+  `\\b(?!(?:RWYS?|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)\\b)[A-Z]{3,5} ?\\d[A-Z](?:/\\d?[A-Z])*\\b|\\b[A-Z]+ ${NUMERAL}(?= (?:ARR|DEP))`,
   'g',
 );
 
 const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
-  ['SID', new RegExp(`\\bSIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|${NUMERAL}) DEP`)],
+  ['SID', new RegExp(`\\bSIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|${NUMERAL}) DEP`)],
   ['STAR', new RegExp(`\\bSTARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR`)],
   [APPROACH, /\b(?:IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*)\b/],
 ];
-const KINDS_BY_Q_SUBJECT: Readonly<Record<string, string>> = {
-  PA: 'STAR',
-  PD: 'SID',
-  PI: APPROACH,
-  PO: APPROACH,
-  PU: APPROACH,
-};
 
 export interface ProcedureSubject {
   text: string;
   /** Whether `text` names each procedure, as opposed to their kind. */
   isNamed: boolean;
+  /** The kinds of the procedures with their runways, as in "SIDs for runway 09". */
+  kinds: string;
 }
 
 function listRunways(source: string): string[] {
-  return listMatches(listMatches(source, RUNWAY_PATTERN).join(' '), /\d\d[LRC]?(?:\/[LRC])*/g);
+  return listMatches(listMatches(source, RUNWAY_PATTERN).join(' '), /\d\d?[LRC]?(?:\/[LRC])*/g);
 }
 
 export function nameRunways(runways: readonly string[]): string {
@@ -93,18 +90,14 @@ function pluralizeKind(kind: string): string {
 }
 
 /** Names the procedures of `source`, or their kind and runways when the names are many or not recognised. */
-export function findProcedureSubject(
-  source: string,
-  wholeSource: string,
-  qCode = '',
-): ProcedureSubject | undefined {
+export function findProcedureSubject(source: string, wholeSource: string): ProcedureSubject | undefined {
   const statedKinds = listLabels(source, KINDS);
   const approaches = nameApproaches(source);
-  const kind = statedKinds[0] ?? KINDS_BY_Q_SUBJECT[qCode.slice(1, 3)] ?? (approaches && APPROACH);
+  const kind = statedKinds[0] ?? (approaches && APPROACH);
   if (!kind) return undefined;
   const names = kind === APPROACH ? approaches : nameRoutes(kind, source, wholeSource);
-  if (names && names.length <= MAX_NAMES_LENGTH && statedKinds.length <= 1)
-    return { text: names, isNamed: true };
-  const kinds = statedKinds.length > 1 ? statedKinds : [kind];
-  return { text: joinList(kinds.map(pluralizeKind)) + describeRunways(source), isNamed: false };
+  const kinds =
+    joinList((statedKinds.length > 1 ? statedKinds : [kind]).map(pluralizeKind)) + describeRunways(source);
+  const isNamed = names !== undefined && names.length <= MAX_NAMES_LENGTH && statedKinds.length <= 1;
+  return { text: isNamed ? names : kinds, isNamed, kinds };
 }

@@ -1,19 +1,15 @@
 import type { SummarySource } from '../types';
-import {
-  describeLanguage,
-  joinSources,
-  listStatements,
-  quoteHeadline,
-  quoteStatements,
-  type Statement,
-} from './statements';
+import { quoteOpening, quoteStatements } from './quotations';
+import { joinSources, listStatements, type Statement } from './statements';
 import { CHANGE_PATTERN, describeExceptions, joinList, listMatches } from './wording';
 
 const MAX_ROUTE_COUNT = 5;
+/** A longer quotation gives way to the list of closed routes. */
+const MAX_PREFERRED_QUOTE_LENGTH = 150;
 const MAX_OPENING_STATEMENT_COUNT = 3;
 /** `A909`, `UL601` or `M/UM860`; not `H24`, a flight level, a NOTAM number, a radial or a track. */
 const DESIGNATOR_PATTERN = /\b(?!H24)(?:[A-Z]\/)?(?:[UK]?[ABGHJLMNPQRTVWYZ])\d{1,3}[A-Z]?\b(?![/.]\d)/g;
-const CLOSURE_PATTERN = /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|SUSPENDED|KAPALIDIR)\b/;
+const CLOSURE_PATTERN = /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|SUSPENDED)\b/;
 const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJUST\w*)\b/;
 const LEVEL_PATTERN = /\bFL ?\d|\d ?(?:FT|M)\b/;
 
@@ -41,7 +37,7 @@ function listClosedRoutes(statements: readonly Statement[]): string[] {
 function describeClosure(statements: readonly Statement[], source: string): string | undefined {
   const designators = listClosedRoutes(statements);
   if (designators.length === 0) return undefined;
-  const state = /CLSD|CLOSED|KAPALIDIR/.test(source) ? 'closed' : 'not available';
+  const state = /CLSD|CLOSED/.test(source) ? 'closed' : 'not available';
   const hasSegments = /\b(?:SEGMENTS?|BTN|BETWEEN|PORTION)\b|[A-Z)] ?- ?[A-Z]{3}/.test(source);
   const scope = /(?:CLSD|CLOSED|AVBL) FOR /.test(source) ? ' for some flights' : '';
   const limit =
@@ -56,25 +52,25 @@ function composeSummary(statements: readonly Statement[]): string | undefined {
   if (track) return `route of organised track ${track}`;
   const opening = joinSources(statements.slice(0, MAX_OPENING_STATEMENT_COUNT));
   if (CLOSURE_PATTERN.test(opening)) return describeClosure(statements, source);
-  const designators = listMatches(source, DESIGNATOR_PATTERN);
-  if (/^CONDITIONAL ROUTE.* AVBL AS/.test(source)) return 'conditional routes available at certain times';
-  if (designators.length === 0) return undefined;
-  if (/^CDR\b.*ESTABLISHED/.test(source))
-    return `${nameRoutes(designators).replace('ATS', 'conditional')} established`;
-  if (CHANGE_PATTERN.test(opening) || opening.includes('WITHDRAWN'))
-    return quoteHeadline(statements) ?? `changes to ${nameRoutes(designators)}`;
-  const subject = /^(.*?)\b(?:AVBL|AVAILABLE|OPEN)\b/.exec(source)?.[1] ?? '';
-  const availableRoutes = listMatches(subject, DESIGNATOR_PATTERN);
-  return availableRoutes.length > 0 && !subject.includes('ESTABLISHED')
-    ? `conditions for the use of ${nameRoutes(availableRoutes)}`
+  return /^CONDITIONAL ROUTE.* AVBL AS/.test(source)
+    ? 'conditional routes available at certain times'
     : undefined;
+}
+
+function describeChange(statements: readonly Statement[]): string | undefined {
+  const opening = joinSources(statements.slice(0, MAX_OPENING_STATEMENT_COUNT));
+  const designators = listMatches(joinSources(statements), DESIGNATOR_PATTERN);
+  if (designators.length === 0) return undefined;
+  if (/^CDR\b.*ESTABLISHED/.test(opening))
+    return `${nameRoutes(designators).replace('ATS', 'conditional')} established`;
+  const isChange = CHANGE_PATTERN.test(opening) || opening.includes('WITHDRAWN');
+  return isChange ? `changes to ${nameRoutes(designators)}` : undefined;
 }
 
 /** Summarises a notice about an ATS route in ICAO wording. */
 export function summarizeRoute({ clauses }: SummarySource): string | undefined {
   const statements = listStatements(clauses);
   const quote = quoteStatements(statements);
-  if (quote) return quote;
-  const summary = composeSummary(statements);
-  return summary && summary + describeLanguage(statements);
+  if (quote && quote.length <= MAX_PREFERRED_QUOTE_LENGTH) return quote;
+  return composeSummary(statements) ?? quote ?? quoteOpening(statements) ?? describeChange(statements);
 }

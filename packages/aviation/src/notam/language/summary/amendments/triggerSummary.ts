@@ -3,18 +3,20 @@ import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import type { SummarySource } from '../types';
-import { describeLanguage, joinSources, joinStatements, type Statement, toStatement } from './statements';
-import { listDetails, listTopics } from './topics';
+import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';
+import { joinStatements, MORE_TEXT, quoteOpening, quoteStatements } from './quotations';
+import { hasForeignText, type Statement, toStatement } from './statements';
 import { findLabel, joinList, joinSource, joinText, type LabelRule, lowerInitial } from './wording';
 
-const MAX_SUBJECT_LENGTH = 130;
+const MAX_SECTION_COUNT = 4;
+const MAX_STATEMENT_COUNT = 20;
 const MAX_HEADER_LENGTH = 200;
 /** The name of a country or of a series can interrupt the header, as in `AIP NORWAY AIRAC AMDT`. */
 const MAX_INTERRUPTION_LENGTH = 45;
 
 const HEADER_WORDS = `TRIGGER NOTAM PERM PERMANENT AIRAC AIP MILAIP AIC AMDT AMENDMENT SUP SUPP SUPPLEMENT NR NO WEF EFF
   EFFECTIVE DATE DATED FORCE VALID FM FROM TO TIL TILL UNTIL FURTHER NOTICE UFN UNL EST UTC CONTAINS MODIFIED MODIFIE
-  JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER ABOUT REGARDING`;
+  JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER ABOUT REGARDING EXPECTED`;
 const PUBLICATIONS: readonly LabelRule[] = [
   ['AIP supplement', /\bSUP/],
   ['AIP amendment', /\bAM(?:DT|END)/],
@@ -22,11 +24,9 @@ const PUBLICATIONS: readonly LabelRule[] = [
 ];
 /** Where the publication can be found, and how it will be activated. */
 const AVAILABILITY_PATTERN =
-  /\b(?:WWW|HTTPS?|WEBSITE|IS POSTED|SEPARATE NOTAM|UPLOADED|(?:SUP|AMDT) (?:IS |EST )?(?:AVBL|AVAILABLE|DISPONIBLE))\b|^(?:AVBL|REF \w+ AIP$)/;
+  /\b(?:WWW|HTTPS?|WEBSITE|IS POSTED|SEPARATE NOTAM|UPLOADED|(?:SUP|AMDT) (?:IS |EST )?(?:AVBL|AVAILABLE|DISPONIBLE))\b|^(?:AVBL|REF\b)/;
 
-/** Section numbers and coordinates, which do not tell a pilot the subject. */
-const SECTION_PATTERN = /\b(?:AD|ENR|GEN)[ -]?\d|\b\d\.\d+\b(?! ?[A-Z]HZ)|\d{6}/;
-const ASIDE_PATTERN = / \((?![^)]*(?:only|except|no[nt]|GNSS))[^()]*\)/g;
+const ASIDE_PATTERN = / \((?![^)]*(?:only|except|no[nt]|nil|GNSS|more))[^()]*\)/g;
 
 function isHeaderPart(token: Token): boolean {
   const { raw, next } = token;
@@ -36,6 +36,7 @@ function isHeaderPart(token: Token): boolean {
   // The part of the AIP, as in `(VFR AD 4 EDDX)`.
   if (isOneOf(token, 'ENR AD E VFR IFR')) return isOneOf(token.previous, '( VFR IFR');
   if (next.raw === ')' && token.previous.shape === 'number') return true;
+  if (isOneOf(token, 'WILL BE THE FOLLOWING') && isOneOf(next, 'BE EFFECTIVE FOLLOWING :')) return true;
   if (isOneOf(token, 'AT ON AND')) return next.shape === 'number' || next.next.raw === 'SUP';
   if (next.raw === 'SUP' && token.previous.raw === 'AND') return true;
   return isOneOf(token, HEADER_WORDS) || hasClass(token, WordClass.Month);
@@ -57,7 +58,14 @@ function findSubjectStart(first: Token): Token {
 function startsAvailability({ raw, previous, next }: Token): boolean {
   if (raw === 'THIS') return isOneOf(next, 'AIP AIRAC SUP') && !hasClass(previous, WordClass.Function);
   if (raw === 'AVBL') return next.next.next.raw === 'WEBSITE';
-  return next.raw === 'IS' && next.next.raw === 'POSTED';
+  return (next.raw === 'IS' && next.next.raw === 'POSTED') || (raw === 'CE' && next.raw === 'SUP');
+}
+
+/** Returns the token after the number of a section or a page, as in `AD 2.10 OBST UPDATED`. */
+function skipSection(first: Token, end: Token): Token {
+  const isSection =
+    first.shape === 'number' ? /^\d\.\d+$/.test(first.raw) : CITATION_PATTERN.test(joinSource(first, end));
+  return isSection && first.raw !== 'REF' ? skipCitation(first, end) : first;
 }
 
 function listSubjectStatements(start: Token, clauses: readonly Clause[]): Statement[] {
@@ -65,29 +73,26 @@ function listSubjectStatements(start: Token, clauses: readonly Clause[]): Statem
   for (const clause of clauses) {
     if (start === BOUNDARY || (clause.end !== BOUNDARY && clause.end.offset <= start.offset)) continue;
     const item = skipListMarker(clause);
-    const first = item.offset < start.offset ? start : item;
+    const first = skipSection(item.offset < start.offset ? start : item, clause.end);
     const availability = findToken(first, clause.end, startsAvailability);
-    const statement = toStatement(first, availability ?? clause.end, item !== clause.first);
+    const statement = toStatement(first, availability ?? clause.end, true);
     if (statement && AVAILABILITY_PATTERN.test(statement.source)) break;
-    if (statement) statements.push(statement);
-    if (availability) break;
+    if (statement && !statements.some(({ source }) => source === statement.source))
+      statements.push(statement);
+    if (availability || statements.length > MAX_STATEMENT_COUNT) break;
   }
   return statements;
 }
 
 function describePublication(header: string): string {
   const publication = findLabel(header, PUBLICATIONS);
-  const number = /\b[A-Z]?\d+\/\d+\b/.exec(header)?.[0];
+  const number = /\b[A-Z]?\d+\/\d+\b|(?<=AMDT )\d+\b(?![-/])/.exec(header)?.[0];
   return publication ? ` - ${publication}${number ? ` ${number}` : ''}` : '';
 }
 
-function quoteSubject(statements: readonly Statement[]): string | undefined {
-  const [statement] = statements;
-  if (!statement || SECTION_PATTERN.test(joinSources(statements))) return undefined;
-  const text = joinStatements(statements, 2 * MAX_SUBJECT_LENGTH, '; ')
-    ?.replace(ASIDE_PATTERN, '')
-    .replace(/\.-(?:;| -)?(?= )/, ':');
-  return text && text.length <= MAX_SUBJECT_LENGTH ? lowerInitial(text, statement.first) : undefined;
+/** A heading such as `MODIFICATION:` or the name of the aerodrome is no subject. */
+function hasSubject(source: string): boolean {
+  return !/\b(?:FLW|FOLLOWING)\b.*$/.test(source) && (source.includes('\n') || source.split(' ').length > 4);
 }
 
 /** Whether the title is complete before `token`, which opens its reason or its purpose. */
@@ -95,13 +100,11 @@ function endsTitle(token: Token, title: Statement): boolean {
   return isOneOf(token, 'REQUIRING DUE') || (token.raw === 'FOR' && title.first.raw === 'CREATION');
 }
 
-/** A supplement has one subject, which its first sentence states. */
+/** Quotes a long title up to its reason or its purpose. */
 function quoteTitle([statement]: readonly Statement[]): string | undefined {
-  if (!statement || statement.isListItem) return undefined;
-  const sentence = statement.end.raw === '.' ? quoteSubject([statement]) : undefined;
-  const end = findToken(statement.first, statement.end, (token) => endsTitle(token, statement));
+  const end = statement && findToken(statement.first, statement.end, (token) => endsTitle(token, statement));
   const title = end && toStatement(statement.first, end);
-  return sentence ?? (title && quoteSubject([title]));
+  return title && quoteStatements([title]);
 }
 
 /** Returns the subject of the Q code, unless that is the aerodrome, the region or the AIP itself. */
@@ -110,21 +113,45 @@ function describeCodedSubject(qCode = ''): string | undefined {
   return subject?.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
 }
 
-function describeChanges(source: string, qCode: string | undefined): string {
-  const topics = joinList(listTopics(source)) || describeCodedSubject(qCode) || joinList(listDetails(source));
-  if (topics) return `changes include ${topics}`;
-  return `changes to the ${qCode?.startsWith('QFA') ? 'aerodrome' : 'published'} data`;
+function describeSections(sections: readonly string[]): string | undefined {
+  if (sections.length === 0) return undefined;
+  return `changes to ${joinList([...sections.slice(0, MAX_SECTION_COUNT), 'other data'])}`;
+}
+
+/** Quotes a line such as `NIL`, or the heading of a list of pages. */
+function quoteFirstLine([statement, next]: readonly Statement[]): string | undefined {
+  if (!statement) return undefined;
+  if (!next) return joinStatements([statement]);
+  const heading = hasSubject(statement.source) ? joinStatements([statement]) : undefined;
+  return heading && heading + MORE_TEXT;
+}
+
+function quoteSubject(statements: readonly Statement[]): string | undefined {
+  const [statement] = statements;
+  const quote =
+    quoteStatements(statements) ??
+    quoteOpening(statements, hasSubject) ??
+    quoteTitle(statements) ??
+    quoteFirstLine(statements);
+  return (
+    statement &&
+    quote &&
+    lowerInitial(
+      quote.replace(ASIDE_PATTERN, '').replace(/\.-(?:;| -)?(?= )|(?<=^[^;:]*(?:aerodrome|FIR \w+));/, ':'),
+      statement.first,
+    )
+  );
 }
 
 /** Summarises a trigger NOTAM by its publication and what that is about. */
 export function summarizeTrigger({ first, clauses, qCode }: SummarySource): string {
   const start = findSubjectStart(first);
   const statements = listSubjectStatements(start, clauses);
-  if (statements.length === 0) return joinText(first, start).replace(/\W+$/, '');
-  const publication = describePublication(joinSource(first, start));
-  const title = publication.includes('amendment')
-    ? undefined
-    : (quoteTitle(statements) ?? describeCodedSubject(qCode));
-  const subject = quoteSubject(statements) ?? title ?? describeChanges(joinSources(statements), qCode);
-  return `Trigger NOTAM${publication}: ${subject}${describeLanguage(statements)}`;
+  const title = `Trigger NOTAM${describePublication(joinSource(first, start))}`;
+  const sections = listCitedSections(joinSource(start));
+  // The titles of several sections say more than the first lines of a list of pages.
+  const quote = sections.length > 2 ? undefined : quoteSubject(statements);
+  const subject = quote ?? describeSections(sections) ?? describeCodedSubject(qCode);
+  if (subject) return `${title}: ${subject}`;
+  return hasForeignText(statements) ? title : joinText(first, start).replace(/\W+$/, '');
 }
