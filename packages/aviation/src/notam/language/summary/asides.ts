@@ -1,7 +1,7 @@
 import { findToken } from '../clauses/clauses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
-import { isPosition } from './details';
+import { isPosition } from './positions';
 import { isDenial } from './predicates';
 
 const MAX_ASIDE_TOKEN_COUNT = 50;
@@ -39,7 +39,8 @@ function isCitationOrPosition(token: Token): boolean {
     token.role === 'link' ||
     hasClass(token, WordClass.Reference) ||
     (token.raw === 'READ' && token.next.raw === ')') ||
-    isOneOf(token, 'AIP ASR ASN')
+    isOneOf(token, 'AIP ASR ASN WGS PZ') ||
+    token.raw === 'WGS84'
   );
 }
 

@@ -1,51 +1,27 @@
 import { findToken } from '../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
-import { MAX_SUMMARY_LENGTH, readExcerpt } from './excerpt';
-import type { Lead } from './lead';
+import { isOneOf, type Token } from '../tokens';
 import { startsSchedule } from './lists';
 import { isDenial } from './predicates';
-import { findStatementStart } from './statementStart';
-import type { SummarySource } from './types';
+import type { Statement } from './statements';
+import { joinWords } from './words';
 
-const MAX_SCHEDULE_LENGTH = 140;
-const MAX_HEADING_LENGTH = 110;
 const HOURS_HEADING_PATTERN =
-  /^(?:(?:amend(?:ed)?|changes? (?:\w+ ){0,2}(?:in|of|to)|new|revised|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours)(?: of [^:\d]{3,50}$)?)(?! a day)/i;
-
-function endsHeading(token: Token): boolean {
-  return (
-    startsSchedule(token) || token.raw === ':' || (token.gap === '\n' && !hasClass(token, WordClass.Function))
-  );
-}
+  /^(?:(?:temporary )?(?:amend(?:ed)?|changes? (?:\w+ ){0,2}(?:in|of|to)|new|revised|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours)(?: of [^:\d]{3,50}$)?)(?! a day)/i;
+const MAX_HEADING_LENGTH = 110;
 
 /** Whether `token` makes a sentence about hours say more than that they are new. */
 function isQualification(token: Token): boolean {
-  return isDenial(token) || isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED');
+  return (
+    isDenial(token) || isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED EXCEPTION')
+  );
 }
 
-/** Returns "Tower hours of service" when the text opens with such a heading over a schedule. */
-function findHoursHeading(first: Token, isScheduleAbove: boolean): string | undefined {
-  const maxOffset = first.offset + MAX_HEADING_LENGTH;
-  const end =
-    findToken(first.next, BOUNDARY, (token) => endsHeading(token) || token.offset > maxOffset) ?? BOUNDARY;
-  if (end === BOUNDARY ? !isScheduleAbove : !endsHeading(end)) return undefined;
-  if (findToken(first, end, isQualification)) return undefined;
-  const heading = HOURS_HEADING_PATTERN.exec(readExcerpt(first, end, MAX_SUMMARY_LENGTH).text)?.[1];
-  return heading && !/ (?:is|are|will|shall) /.test(heading) ? heading : undefined;
-}
-
-/** Summarises new hours of service whose schedule does not fit in `lead`; undefined for any other notice. */
-export function summarizeHours(source: SummarySource, lead: Lead | undefined): string | undefined {
-  const { clauses, qCode } = source;
-  if (lead ? !/hours|schedule\b/i.test(lead.text) : !qCode?.endsWith('AH')) return undefined;
-  const hasWholeSchedule =
-    lead &&
-    lead.text.length <= MAX_SCHEDULE_LENGTH &&
-    /\d:\d\d|24 hours|sun(?:rise|set)|closed/.test(lead.text);
-  const isRemarkNext = lead && hasClass(lead.cut, WordClass.Reference);
-  if (hasWholeSchedule && (isRemarkNext || !findToken(lead.cut, BOUNDARY, startsSchedule))) return undefined;
-  const first = lead?.first ?? (clauses[0] && findStatementStart(clauses[0]));
-  const heading = first && findHoursHeading(first, startsSchedule(source.first));
-  return heading && `${heading} changed`;
+/** Returns "Tower hours of service changed" when `statement` is such a heading or starts with one. */
+export function summarizeHours({ words, first, end }: Statement): string | undefined {
+  const scheduleIndex = words.findIndex(({ token }) => startsSchedule(token) || token.raw === ':');
+  const line = joinWords(scheduleIndex < 0 ? words : words.slice(0, scheduleIndex));
+  if (line.length > MAX_HEADING_LENGTH || (scheduleIndex < 0 && end.previous.raw === '.')) return undefined;
+  if (findToken(first, words[scheduleIndex]?.token ?? end, isQualification)) return undefined;
+  const heading = HOURS_HEADING_PATTERN.exec(line)?.[1];
+  return heading && !/ (?:is|are|will|shall) /.test(heading) ? `${heading} changed` : undefined;
 }

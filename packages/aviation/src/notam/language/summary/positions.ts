@@ -1,22 +1,36 @@
 import { WordClass } from '../lexicon/wordClasses';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { isPosition } from './details';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 
-const POSITION_LABELS = 'PSN POSITION POSITIONS COORD COORDS COORDINATE COORDINATES WGS';
+const POSITION_LABELS = 'PSN POSITION POSITIONS COORD COORDS COORDINATE COORDINATES';
+/** The words of `BOUNDED BY STRAIGHT LINES JOINING THE FOLLOWING POINTS`. */
+const BOUNDARY_WORDS = `BOUNDED BOUND DEFINED DELIMITED ENCLOSED FORMED DESCRIBED BY AS STRAIGHT LINE LINES JOINING
+  SUCCESSIVELY THE A FLW FOLLOWING FOLLOWS POINTS`;
 const MAX_CONNECTOR_TOKEN_COUNT = 4;
+const MALFORMED_POSITION_PATTERN = /^(?:(?:\d{4,}[\d.]*|\d\d+\.\d{4,})[NSEW]|[NSEW]\d{5,})/;
 
-/** Consecutive coordinates with their label, which a summary replaces with a phrase or omits. */
+/** Consecutive coordinates with their label. */
 export interface PositionRun {
   last: Token;
-  /** Completes the words before the run; empty when they need no object. */
-  replacement: string;
+  /** Whether the run has several points. */
+  isList: boolean;
+}
+
+/** Whether `token` is a latitude or a longitude, even a malformed one. */
+export function isPosition({ raw, role, shape }: Token): boolean {
+  return (
+    role === 'coordinate' || (shape === 'code' && raw.length > 6 && MALFORMED_POSITION_PATTERN.test(raw))
+  );
 }
 
 /** Whether `token` can stand between two points of one list. */
 function isConnector(token: Token): boolean {
   if (token.shape === 'symbol') return token.raw !== '(' && token.raw !== ')';
   const isOrdinal = hasDigits(token) && token.raw.length <= 2 && token.next.shape === 'symbol';
-  return isOrdinal || isOneOf(token, 'TO AND THEN N S E W');
+  return isOrdinal || isOneOf(token, 'TO AND THEN');
+}
+
+function isLabel(token: Token): boolean {
+  return isOneOf(token, POSITION_LABELS) || isOneOf(token, ': -');
 }
 
 function findNextPosition(first: Token, isSkipped: (token: Token) => boolean): Token | undefined {
@@ -25,28 +39,33 @@ function findNextPosition(first: Token, isSkipped: (token: Token) => boolean): T
   return isPosition(token) ? token : undefined;
 }
 
-function getReplacement(introducer: Token, isList: boolean): string {
-  if (isOneOf(introducer, 'WI WITHIN IN INSIDE')) return 'a defined area';
-  if (isOneOf(introducer, 'CENTRED CENTERED')) return 'on a given position';
-  const needsObject =
-    hasClass(introducer, WordClass.Function | WordClass.Locator | WordClass.Correction) ||
-    isOneOf(introducer, 'AROUND JOINING ALONG');
-  if (!needsObject) return '';
-  return isList ? 'given points' : 'a given position';
-}
-
-/** Reads the coordinates that start at `first` or follow the label `first`; `introducer` is the word before them. */
-export function readPositionRun(first: Token, introducer = BOUNDARY): PositionRun | undefined {
-  const isLabel = (token: Token): boolean => isOneOf(token, POSITION_LABELS) || isOneOf(token, ': -');
-  if (first.shape === 'symbol') return undefined;
-  let last = findNextPosition(first, isLabel);
+/** Reads the coordinates that start at `first` or follow the label `first`. */
+export function readPositionRun(first: Token): PositionRun | undefined {
+  const isLabelled = hasClass(first, WordClass.Geometry) && !isOneOf(first.previous, 'NEW THE FLW FOLLOWING');
+  let last = isPosition(first) ? first : isLabelled && findNextPosition(first, isLabel);
   if (!last) return undefined;
-  const start = last;
   let latitudeCount = 0;
   for (let next: Token | undefined = last; next; next = findNextPosition(last.next, isConnector)) {
     last = next;
     if (/[NS]/.test(last.raw)) latitudeCount++;
   }
-  const isSubject = first !== start && isOneOf(introducer, 'NEW THE FLW FOLLOWING');
-  return { last, replacement: isSubject ? first.text : getReplacement(introducer, latitudeCount > 1) };
+  return { last, isList: latitudeCount > 1 };
+}
+
+/** Whether `token` only introduces the points of a boundary. */
+export function isBoundaryWord(token: Token): boolean {
+  return isOneOf(token, BOUNDARY_WORDS) || isLabel(token);
+}
+
+/** Returns the phrase that replaces coordinates after `introducer`; empty when that word needs no object. */
+export function describePosition(introducer: Token, isList: boolean): string {
+  if (isOneOf(introducer, 'WI WITHIN IN INSIDE')) return 'a defined area';
+  if (isOneOf(introducer, 'CENTRED CENTERED')) return 'on a given position';
+  if (isOneOf(introducer, 'LOCATED CENTRE CENTER')) return 'at a given position';
+  if (isOneOf(introducer, 'IS ARE')) return 'as given';
+  const needsObject =
+    hasClass(introducer, WordClass.Function | WordClass.Locator | WordClass.Correction) ||
+    isOneOf(introducer, 'AROUND JOINING ALONG');
+  if (!needsObject) return '';
+  return isList ? 'given points' : 'a given position';
 }

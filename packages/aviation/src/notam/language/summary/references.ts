@@ -1,37 +1,77 @@
-import { type Clause, findToken } from '../clauses/clauses';
-import { hasClass, isOneOf, type Token } from '../tokens';
+import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
-import { isVerb } from './predicates';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { startsReference } from './details';
+import { isPredicate, isVerb } from './predicates';
 
+const PUBLICATIONS = 'AIP MILAIP MAIP EAIP ERSA FLIP CFS';
 const CITATION_WORDS = `TO OF AND PAGE PAGES PART ITEM ITEMS PARA PARAGRAPH SECTION TABLE BOOK VOL VOLUME CHART SUP SUPPLEMENT
   AMDT AMENDMENT NR NUMBER DATED DATE DT EFF EFFECTIVE WEF AD ENR MIL MILITARY FLIGHT THE`;
+/** Verbs that a citation uses of the page itself. */
+const CITATION_VERBS = 'AMD AMEND AMENDED AFFECTED';
 
 /** Whether `token` can be part of a citation such as `AIP GREECE PART 2 ENR 5.4 DATED 12 MAY 2026`. */
 function isCitationPart(token: Token): boolean {
   if (token.shape !== 'word' || (token.role !== 'text' && token.role !== 'term')) return true;
   return (
-    isOneOf(token, 'AIP AIRAC E MILAIP MAIP EAIP AIC GEN NOTAM') ||
+    isOneOf(token, PUBLICATIONS) ||
+    isOneOf(token, 'AIRAC E AIC GEN NOTAM') ||
     hasClass(token, WordClass.Month) ||
     (isOneOf(token, CITATION_WORDS) && (token.raw !== 'AD' || token.text === 'AD'))
   );
 }
 
 /** Whether `token` shows that a citation goes on. */
-export function isCitationLabel(token: Token): boolean {
+function isCitationLabel(token: Token): boolean {
   return isOneOf(token, 'ENR GEN DATED REGARDING') && token.next.shape !== 'boundary';
 }
 
-/** Returns the first word after the citation that `reference` opens, or undefined when `clause` has no more. */
-export function skipCitation(reference: Token, { end }: Clause): Token | undefined {
-  return findToken(reference.next, end, (token) => !isCitationPart(token));
+/** Whether the tokens from `start` up to `end` only cite, as `AIP AD 2.14 REFERS` and `SEE CHART 2` do. */
+export function isBareCitation(start: Token, end: Token): boolean {
+  const isSection =
+    start.shape === 'code'
+      ? /^(?:AD|ENR|GEN)\d/.test(start.raw)
+      : start.text === 'AD' && start.next.shape === 'number';
+  const isPublication =
+    isOneOf(start, PUBLICATIONS) || (isOneOf(start.next, PUBLICATIONS) && start.text === start.raw);
+  if (!isSection && !isPublication && !startsReference(start)) return false;
+  const isStatement = (token: Token): boolean =>
+    (isVerb(token) &&
+      !(
+        isOneOf(token, CITATION_VERBS) &&
+        (isCitationPart(token.next) || token.next.raw === 'ACCORDINGLY')
+      )) ||
+    (token.previous.raw === ':' &&
+      token.previous.previous !== start &&
+      !isCitationPart(token) &&
+      isPredicate(token));
+  return !findToken(start, end, isStatement);
 }
 
-/** Returns the first word of the statement after the citation at `reference`, or `reference` when the two cannot be separated. */
-export function skipLeadingCitation(reference: Token, clause: Clause): Token {
-  const text = skipCitation(reference, clause);
-  if (!text || text.previous.raw === '(') return reference;
+/** Returns the first word of the statement after the citation at `reference`, or `reference` when they are one sentence. */
+export function skipLeadingCitation(reference: Token, end: Token): Token {
+  let depth = 0;
+  const text = findToken(reference.next, end, (token) => {
+    if (isOneOf(token, '( )')) depth += token.raw === '(' ? 1 : -1;
+    return depth === 0 && !isCitationPart(token);
+  });
+  if (!text) return reference;
+  // The citation is the subject of `REF SUP 4/26, IS EXTENDED` and `REF SUP 4/26 HEREBY CNL`.
+  if (isVerb(text) && !isOneOf(text.previous, ', :')) return reference.next;
+  if (text.raw === 'HEREBY' || hasClass(text, WordClass.Auxiliary)) return reference.next;
   if (isOneOf(text.previous, ', :')) return text;
-  if (text.text === text.raw && isOneOf(text.next, ', :')) return text.next.next;
-  const isSubject = !hasClass(text, WordClass.Function) && !isVerb(text);
-  return isSubject && !findToken(text, clause.end, isCitationLabel) ? text : reference;
+  if (isOneOf(text.previous.previous, ', :') && text.previous.shape === 'word') return text.previous;
+  const colon = findToken(text, end, (token) => token.raw === ':' || isPredicate(token));
+  if (colon?.raw === ':' && colon.next !== end) return colon.next;
+  if (text.text === text.raw && text.next.raw === ',') return text.next.next;
+  return hasClass(text, WordClass.Function) || findToken(text, end, isCitationLabel) ? reference : text;
+}
+
+/** Returns "AIP supplement 12/26" when the text from `first` up to `end` cites one. */
+export function findCitedSupplement(first: Token, end: Token): string | undefined {
+  const label = findToken(first, end, (token) => isOneOf(token, 'SUP SUPPLEMENT'));
+  const slash = label && findToken(label, end, ({ raw }) => raw === '/');
+  return slash?.next.shape === 'number'
+    ? `AIP supplement ${slash.previous.raw}/${slash.next.raw}`
+    : undefined;
 }

@@ -1,52 +1,55 @@
 import { findToken } from '../clauses/clauses';
-import { WordClass } from '../lexicon/wordClasses';
-import { hasClass, isOneOf, type Token } from '../tokens';
-import { isTelephoneNumber } from './details';
-import { hasVerb, isDenial, isVerb } from './predicates';
+import { isOneOf, type Token } from '../tokens';
+import { isCondition, isContactDetail } from './details';
+import { hasVerb, isDenial } from './predicates';
+import { isBareCitation } from './references';
 
-const TELEPHONE_LABELS = 'TEL TELEPHONE PHONE FAX EMAIL MAIL POC MOBILE TFN TLF';
-const PUBLICATIONS = 'AIP MILAIP MAIP EAIP ERSA FLIP CFS';
-/** A request to update a publication, the trailer of a national series or a file number. */
-const BOILERPLATE_PATTERN =
-  /^(?:(?:amend|amd|modify) (?:accordingly|publications?|(?:\S+ )?(?:e?aip|ersa|en.?route|dap|dah))|(?:this|the) notam (?:replaces|cancels|supersedes|is issued|will be)|(?:for )?(?:further|more|additional) (?:info|details)|for info|latest publications|end part|[a-z]{2,4}-?[\d/-]{3,}\w*\.?$|created:|source:)/i;
-const MAX_BOILERPLATE_TOKEN_COUNT = 8;
+/** Matches the first words of a statement, as written. */
+const BOILERPLATE_PATTERN = new RegExp(
+  `^(?:${[
+    // A request to update a publication.
+    String.raw`(?:AMEND|AMD|MODIFY|UPDATE|INSERT|CORRECT) (?:.*ACCORDINGLY|.*AD ?2\.|PUBLICATIONS?\W*$|(?:\S+ )?(?:E?AIP|ERSA|ENR|EN.?ROUTE|DAP|DAH|INTEGRATED))`,
+    // A pointer to more information.
+    String.raw`(?:FOR )?(?:FURTHER|MORE|ADDITIONAL|ADDN) (?:INFO|DETAIL)|FOR (?:INFO|DETAIL|LATEST)|LATEST PUBLICATIONS|\w+ AIP(?:,| INSERT| MODIF| AMEND)`,
+    // How the notice is filed.
+    String.raw`THIS NOTAM (?:REPLACES|CANCELS|SUPERSEDES|IS ISSUED|WILL)|THE \w+ VERSION OF THIS|(?:MIL )?NOTAM ISSUED|END PART|[A-Z]{2,4}-[\d/-]{3,}\w*\.?$`,
+    String.raw`.* NOTAM OFFICE DISCLAIMS|THIS (?:AERONAUTICAL )?INFO\w* WILL BE|THE EXACT TIME OF NEXT`,
+  ].join('|')})`,
+);
+/** A call for caution that names no hazard. */
+const CAUTION_PATTERN =
+  /^(?:(?:ALL )?(?:PILOTS?|ACFT|CREWS?) (?:ARE |SHALL |SHOULD )?(?:ADZ |ADVISED |REQ )?(?:TO )?)?(?:EXER(?:CISE)? |USE |TAKE )?(?:CTN|CAUTION)(?: IS)?(?: ADZ| ADVISED| RECOMMENDED)?(?:\W*$| (?:DRG|DURING|WHILE|WHEN|ON|FOR) (?:LDG|LANDING|TKOF|TAKE))/;
+const MAX_OPENING_TOKEN_COUNT = 9;
 
-export function isContactDetail(token: Token): boolean {
-  if (token.shape === 'number') return isTelephoneNumber(token);
-  if (token.raw === '+') return !token.isAttached && token.next.shape === 'number';
-  return token.role === 'link' || (isOneOf(token, TELEPHONE_LABELS) && token.next.shape !== 'word');
-}
-
-function isLimit(token: Token): boolean {
-  return (
-    isDenial(token) || hasClass(token, WordClass.Exception) || isOneOf(token, 'ONLY PPR PN PRIOR SHALL MUST')
-  );
-}
-
-function matchesBoilerplate(start: Token, end: Token): boolean {
+function readOpening(start: Token, end: Token): string {
   let text = '';
   let count = 0;
   findToken(start, end, (token) => {
-    text += (token.isAttached || !text ? '' : ' ') + token.text;
-    return ++count >= MAX_BOILERPLATE_TOKEN_COUNT;
+    text += (token.isAttached || !text ? '' : ' ') + token.raw;
+    return ++count >= MAX_OPENING_TOKEN_COUNT;
   });
-  return BOILERPLATE_PATTERN.test(text);
+  return text;
 }
 
-/** Whether the tokens from `start` up to `end` only cite, as `AIP AD 2.14 REFERS` and `SEE CHART 2` do. */
-export function isBareCitation(start: Token, end: Token): boolean {
-  const namesPublication = [start, start.next].some((token) => isOneOf(token, PUBLICATIONS));
-  const isSection = /^(?:AD|ENR|GEN)\d/.test(start.raw);
-  if (!namesPublication && !isSection && !isOneOf(start, 'REF REFER SEE')) return false;
-  return !findToken(start, end, (token) => isVerb(token) && !isOneOf(token, 'AMD AMEND AMENDED AFFECTED'));
+function isLimit(token: Token): boolean {
+  return isDenial(token) || isCondition(token) || isOneOf(token, 'SHALL MUST');
 }
 
-/** Whether a quotation can omit the tokens from `start` up to `end`: a bare citation, a contact or boilerplate. */
-export function isOmissible(start: Token, end: Token): boolean {
-  if (findToken(start, end, isLimit)) return false;
-  if (isBareCitation(start, end) || matchesBoilerplate(start, end)) return true;
+function isContactLine(start: Token, end: Token): boolean {
   const contact = findToken(start, end, isContactDetail);
   return (
-    contact !== undefined && (isOneOf(start, 'FOR CTC CONTACT INFO INFORMATION') || !hasVerb(start, contact))
+    contact !== undefined && (isOneOf(start, 'CTC CONTACT INFO INFORMATION') || !hasVerb(start, contact))
   );
+}
+
+/**
+ * Whether a summary can omit the tokens from `start` up to `end`: a bare citation, or after the first statement a
+ * contact, boilerplate or a call for caution.
+ */
+export function isOmissible(start: Token, end: Token, isFirst: boolean): boolean {
+  if (isBareCitation(start, end)) return true;
+  if (isFirst) return false;
+  const opening = readOpening(start, end);
+  if (CAUTION_PATTERN.test(opening)) return true;
+  return (BOILERPLATE_PATTERN.test(opening) || isContactLine(start, end)) && !findToken(start, end, isLimit);
 }

@@ -1,0 +1,129 @@
+import { findToken } from '../clauses/clauses';
+import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { findAside } from './asides';
+import { isBareReason, isCondition, isContactDetail, startsReference } from './details';
+import { uncapitalize } from './excerpt';
+import { describePosition, isBoundaryWord, type PositionRun, readPositionRun } from './positions';
+import { isDenial, isPredicate } from './predicates';
+import { isBareCitation } from './references';
+
+const SEPARATORS = '.,;:-';
+/** The words of `FOR FURTHER DETAILS PLEASE CTC` before a citation or a contact. */
+const POINTER_WORDS = `FOR FURTHER MORE DETAILS PLEASE PLS CTC CONTACT CALL AT ON TO VIA BY FROM FM IN OR AND THE FLW
+  FOLLOWING TEL PHONE E MAIL EMAIL NR NUMBER ADDRESS LINK IS ( +`;
+
+/** A token that a summary keeps, with its text there and the space before it. */
+export interface Word {
+  token: Token;
+  text: string;
+}
+
+function getLastToken(words: readonly Word[]): Token {
+  return words[words.length - 1]?.token ?? BOUNDARY;
+}
+
+function isSeparator({ shape, raw }: Token): boolean {
+  return shape === 'symbol' && SEPARATORS.includes(raw.charAt(0));
+}
+
+function removeTrailing(words: Word[], isRemoved: (token: Token) => boolean): void {
+  while (words.length > 0 && isRemoved(getLastToken(words))) words.pop();
+}
+
+/** Rewords the end of `words`, such as `WI AN AREA BOUNDED BY`, so that it needs no points after it. */
+function closeBoundary(words: Word[], last: Token): boolean {
+  let index = words.length - 1;
+  while (index >= 0 && isBoundaryWord(words[index]?.token ?? BOUNDARY)) index--;
+  const head = words[index]?.token ?? BOUNDARY;
+  const isArea = isOneOf(head, 'AREA POLYGON');
+  if (isArea) {
+    words.length = index + 1;
+    do index--;
+    while (isOneOf(words[index]?.token ?? BOUNDARY, 'A AN THE FLW FOLLOWING'));
+  }
+  if (!isOneOf(words[index]?.token ?? BOUNDARY, 'WI WITHIN IN INSIDE OVER')) return isArea;
+  const preposition = words[index]?.token.raw === 'OVER' ? 'over' : 'in';
+  words.length = index;
+  words.push({ token: last, text: `${index > 0 ? ' ' : ''}${preposition} a defined area` });
+  return true;
+}
+
+function replacePositions(words: Word[], { last, isList }: PositionRun): void {
+  removeTrailing(words, isSeparator);
+  if (isList && closeBoundary(words, last)) return;
+  if (
+    isOneOf(words[words.length - 2]?.token ?? BOUNDARY, 'FLW FOLLOWING') &&
+    isBoundaryWord(getLastToken(words))
+  ) {
+    words.pop();
+    removeTrailing(words, (token) => isOneOf(token, 'THE FLW FOLLOWING'));
+  }
+  const phrase = describePosition(getLastToken(words), isList);
+  if (phrase) words.push({ token: last, text: ` ${phrase}` });
+}
+
+/** Whether the rest of a statement is a citation or a contact, and the words before it are complete without it. */
+function startsPointer(token: Token, end: Token, words: readonly Word[]): boolean {
+  const { previous } = token;
+  const isPointer = hasClass(token, WordClass.Reference)
+    ? startsReference(token) && isBareCitation(token, end)
+    : isContactDetail(token) && !findToken(token, end, (later) => isPredicate(later) || isCondition(later));
+  if (!isPointer || previous.raw === '(') return false;
+  return isOneOf(previous, ', -') || words.some((word) => isPredicate(word.token));
+}
+
+/** Whether the rest of a statement is an observation time or the reason for an outage. */
+function startsCircumstance(token: Token, end: Token, words: readonly Word[]): boolean {
+  const { raw, previous, next } = token;
+  if (raw === 'OBS') return next.raw === 'AT' && next.next.shape === 'number';
+  return (
+    raw === 'DUE' &&
+    previous.raw !== '(' &&
+    isBareReason(token, end) &&
+    words.some((word) => isDenial(word.token))
+  );
+}
+
+function introducesPointer(token: Token): boolean {
+  return isSeparator(token) || isOneOf(token, POINTER_WORDS);
+}
+
+/** Lists the words from `first` up to `end` without coordinates, trailing details and redundant parentheses. */
+export function listWords(first: Token, end: Token): Word[] {
+  const words: Word[] = [];
+  const endOffset = end === BOUNDARY ? Infinity : end.offset;
+  for (let token = first; token !== BOUNDARY && token.offset < endOffset; token = token.next) {
+    if (startsCircumstance(token, end, words)) break;
+    if (startsPointer(token, end, words)) {
+      removeTrailing(words, introducesPointer);
+      break;
+    }
+    const aside = token.raw === '(' ? findAside(token, end) : undefined;
+    const run = readPositionRun(token);
+    if (aside?.isRedundant) {
+      token = aside.closing;
+    } else if (run) {
+      // The coordinates are all that `STAND 4 COORD <position>` says.
+      const isSubject =
+        token.raw.startsWith('COORD') && words.length > 0 && !words.some((word) => isPredicate(word.token));
+      if (isSubject && !hasClass(token.previous, WordClass.Function) && token.previous.shape !== 'symbol')
+        words.push({ token, text: ' coordinates' });
+      else replacePositions(words, run);
+      token = run.last;
+    } else if (words.length === 0) {
+      if (!isSeparator(token) && token.text) words.push({ token, text: token.text });
+    } else {
+      const text = token.gap === '\n' ? ` ${uncapitalize(token.text, token)}` : token.gap + token.text;
+      words.push({ token, text });
+    }
+  }
+  removeTrailing(words, (token) => isSeparator(token) || token.text === '');
+  return words;
+}
+
+export function joinWords(words: readonly Word[]): string {
+  let text = '';
+  for (const word of words) text += word.text;
+  return text;
+}
