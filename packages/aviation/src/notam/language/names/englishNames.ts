@@ -1,21 +1,20 @@
-import { isListedName, isProcedureNumber, markName, type NameContext } from './names';
+import { isListedName, isProcedureNumber, isUnlisted, markName, type NameContext } from './names';
 import { isAirportWord, isNameCandidate, isPlacePrefix } from './nameWords';
-import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../tokens';
+import { getWordSet, hasClass, isOneOf, type Token } from '../tokens';
 import { splitWords } from '../lexicon/lexicon';
 import { WordClass, WORDS_BY_CLASS } from '../lexicon/wordClasses';
 
 /** Marks the name of English words that the rendered word `token` shows, such as `COLD` before `LAKE`. */
 export type NameRule = (token: Token, context: NameContext) => void;
 
-const MAX_NAME_WORD_COUNT = 4;
-const FIXED_NAMES =
-  `UNITED STATES, UNITED KINGDOM, UNITED NATIONS, UNITED ARAB, NORTH SEA, BLACK SEA, RED SEA, DEAD SEA,
-  YELLOW SEA, CAPE TOWN, WESTERN CAPE, EASTERN CAPE, NORTHERN CAPE, MIDDLE EAST, EAST MIDLANDS, THUNDER BAY, GOOSE BAY,
-  RED ARROWS, TRANSPORT CANADA, FEDERAL AVIATION ADMINISTRATION, ANCHORAGE, EMIRATES, GANDER, CAIRNS, JERSEY, PHOENIX,
-  WELLINGTON`
-    .split(/,\s+/)
-    .map(splitWords);
-const MOA_PARTS = 'LOW HIGH CENTRAL CENTER';
+const MAX_NAME_TOKEN_COUNT = 5;
+const FIXED_NAME_LIST = `UNITED STATES, UNITED KINGDOM, UNITED NATIONS, UNITED ARAB, NORTH SEA, BLACK SEA, RED SEA, DEAD SEA,
+  YELLOW SEA, CAPE TOWN, WESTERN CAPE, EASTERN CAPE, NORTHERN CAPE, MIDDLE EAST, EAST MIDLANDS, EAST SALE, THUNDER BAY,
+  GOOSE BAY, RED ARROWS, TRANSPORT CANADA, FEDERAL AVIATION ADMINISTRATION, NEW JERSEY, ANCHORAGE, EMIRATES, GANDER,
+  CAIRNS, JERSEY, PHOENIX, WELLINGTON`;
+const FIXED_NAMES = FIXED_NAME_LIST.split(/,\s+/).map(splitWords);
+const GEOGRAPHIC_NOUNS =
+  'ISLAND ISLANDS CITY COUNTY BAY LAKE RIVER GULF VALLEY BEACH COAST HILL HILLS CREEK SPRINGS HARBOUR HARBOR STRAIT REPUBLIC';
 
 /** Gives `token` an initial capital, unless it is no plain English word or is already decided. */
 function markWord(token: Token): void {
@@ -25,10 +24,14 @@ function markWord(token: Token): void {
 /** Marks the words from `first` on that satisfy `isMember`, without crossing a line break. */
 function markWords(first: Token, direction: 'previous' | 'next', isMember: (word: Token) => boolean): void {
   let word = first;
-  for (let count = 0; count < MAX_NAME_WORD_COUNT && isMember(word); count++, word = word[direction]) {
+  for (let count = 0; count < MAX_NAME_TOKEN_COUNT && isMember(word); count++, word = word[direction]) {
     markWord(word);
     if ((direction === 'next' ? word.next : word).gap === '\n') return;
   }
+}
+
+function isContentWord(token: Token): boolean {
+  return token.shape === 'word' && !hasClass(token, WordClass.Function);
 }
 
 function markFixedName(first: Token): void {
@@ -44,115 +47,85 @@ function markNameAtNoun(noun: Token): void {
   const { previous, next } = noun;
   // A bay is also a parking stand.
   if (noun.raw === 'BAY' && !hasClass(next, WordClass.AerodromeLabel | WordClass.Navaid)) return;
-  if (next.raw === 'OF') {
-    if (isListedName(next.next)) markWord(noun);
-  } else if (noun.gap === ' ' && isNameCandidate(previous) && !(isPlacePrefix(noun) && isListedName(next))) {
-    markWord(previous);
-    markWord(noun);
-  }
+  const endsName = next.raw !== 'OF' && !(isPlacePrefix(noun) && isListedName(next));
+  if (endsName && noun.gap === ' ' && isNameCandidate(previous)) [previous, noun].forEach(markWord);
+  else if (next.raw === 'OF' && isListedName(next.next)) markWord(noun);
 }
 
 /** `FORT DRUM` or `O'HARE`. */
 function markNameAfterPrefix(prefix: Token): void {
   const { raw, next } = prefix;
   if (raw === 'O' && next.raw === "'" && next.next.isAttached) markWord(next.next);
-  if (!isPlacePrefix(prefix) || next.gap !== ' ' || !isNameCandidate(next)) return;
-  markWord(prefix);
-  markWord(next);
+  if (isPlacePrefix(prefix) && next.gap === ' ' && isNameCandidate(next)) [prefix, next].forEach(markWord);
 }
 
 /** `CORK TWR` or `AT SWIFT CURRENT` in a notice of that airport. */
 function markAirportName(label: Token, context: NameContext): void {
-  const direction = label.raw === 'AT' ? 'next' : 'previous';
-  markWords(
-    label[direction],
-    direction,
-    (word) => word.lexeme.form === 'word' && isAirportWord(word, context),
-  );
+  const side = label.raw === 'AT' ? 'next' : 'previous';
+  markWords(label[side], side, (word) => word.lexeme.form === 'word' && isAirportWord(word, context));
 }
 
-/** The FAA's `WHITE CLOUD (HIC) VOR/DME`, `ANCHORAGE ARTCC` or `SVC GATEWAY APP`. */
-function markStationName(label: Token, context: NameContext): void {
-  const { raw, previous } = label;
+/** `WHITE CLOUD (HIC) VOR`, `TACAN FQF/FALCON` or `TUNG LUNG DVOR`. */
+function markNavaidName({ previous, next }: Token): void {
   const opening = previous.previous.previous;
-  const isServiceName = previous.previous.raw === 'SVC' && opening === BOUNDARY && raw === 'APP';
-  if (hasClass(label, WordClass.Navaid) && opening.raw === '(' && previous.raw === ')')
-    markWords(
-      opening.previous,
-      'previous',
-      (word) => word.shape === 'word' && !hasClass(word, WordClass.Function),
-    );
-  else if ((raw === 'ARTCC' || isServiceName) && isNameCandidate(previous)) markWord(previous);
-  else markAirportName(label, context);
+  if (opening.raw === '(' && previous.raw === ')') markWords(opening.previous, 'previous', isContentWord);
+  if (isUnlisted(next) && next.next.raw === '/') markWords(next.next.next, 'next', isNameCandidate);
+  if (previous.previous.role === 'unknown' && isNameCandidate(previous)) markName(previous, previous.raw);
+}
+
+/** Canada's `13NM S BROOKS (WATER) AD`. */
+function markNameAfterBearing({ previous, next }: Token, { locations }: NameContext): void {
+  const isPlace = previous.raw.endsWith('NM') && next.raw !== 'EXTENDED' && next.next.raw !== ')';
+  if (isPlace && locations[0]?.startsWith('C')) markWords(next, 'next', isContentWord);
 }
 
 /** The FAA's `POWDER RIVER 2 HIGH MOA`. */
 function markMoaName({ previous }: Token): void {
-  let last = previous;
-  const isPart = (token: Token) =>
-    token.raw.length < 3 || hasClass(token, WordClass.Direction) || isOneOf(token, MOA_PARTS);
-  for (let count = 0; count < MAX_NAME_WORD_COUNT && isPart(last); count++, last = last.previous) {
-    if (hasClass(last, WordClass.Function) || isOneOf(last, '. , :')) return;
-    markWord(last);
-  }
-  markWords(last, 'previous', (word) => isNameCandidate(word) || hasClass(word, WordClass.PlaceNoun));
+  const isMember = (token: Token) =>
+    (token.shape !== 'symbol' || token.raw === '/') && !hasClass(token, WordClass.Function);
+  markWords(previous, 'previous', (token) => isMember(token) && !isOneOf(token, 'AIRSPACE TRAINING'));
 }
 
-/** The FAA's `LONG ISLAND SEVEN DEPARTURE`. The number of `CHAMP ONE ARRIVAL` is written like the name before it. */
-function markProcedureName(number: Token, { isRouteText }: NameContext): void {
+/** The FAA's `LONG ISLAND SEVEN DEPARTURE` or `RED TABLE TRANSITION NA`, whose name opens a phrase. */
+function markProcedureName(label: Token, { isRouteText }: NameContext): void {
+  const isLabel = label.raw.startsWith('TRANSITION')
+    ? isOneOf(label.next, 'NA NOT AND : ,')
+    : isProcedureNumber(label);
+  const { previous } = label;
+  const opensPhrase = (word: Token) => word.previous.shape === 'symbol' || word.previous.raw === 'AND';
+  if (isRouteText && isLabel && (opensPhrase(previous) || opensPhrase(previous.previous)))
+    markWords(previous, 'previous', isContentWord);
+}
+
+/** The number of `CHAMP ONE ARRIVAL` is written like the name before it. */
+function markProcedureNumber(number: Token): void {
   const { previous, next } = number;
-  if (previous.shape !== 'word' || !(isProcedureNumber(number) || next.raw === '(')) return;
-  if (isRouteText && isProcedureNumber(number)) markShortPhrase(previous);
-  if (previous.role !== 'name' && previous.role !== 'identifier') return;
+  const isNamed = previous.shape === 'word' && (previous.role === 'name' || previous.role === 'identifier');
+  if (!isNamed || !(isProcedureNumber(number) || next.raw === '(')) return;
   markName(number, previous.text === previous.raw ? number.raw : undefined);
   // The noun after it stays singular only after a numeral.
   number.classes = WordClass.Numeral;
 }
 
-/** Marks `last`, and the word before it if a symbol precedes both. */
-function markShortPhrase(last: Token): void {
-  if (hasClass(last, WordClass.Function)) return;
-  markWord(last);
-  if (last.previous.previous.shape === 'symbol' && !hasClass(last.previous, WordClass.Function))
-    markWord(last.previous);
-}
-
-/** The FAA's `COLLEGE STATION TRANSITION NA`. */
-function markTransitionName({ previous, next }: Token, { isRouteText }: NameContext): void {
-  const opensPhrase = ({ previous: before }: Token) => isOneOf(before, '. ... , ; : AND');
-  if (
-    isRouteText &&
-    isOneOf(next, 'NA NOT AND : ,') &&
-    (opensPhrase(previous) || opensPhrase(previous.previous))
-  )
-    markShortPhrase(previous);
-}
-
 /** `EXERCISE 'IRON SPEAR'`, `MIL EXERCISE IRON SPEAR 2026` or `AIR EXERCISE SNOWFALL WILL`, but not `EXERCISE CAUTION`. */
 function markExerciseName({ previous, next }: Token): void {
-  const endsName = (token: Token) =>
-    token.raw === 'WILL' || isOneOf(token, '. (') || token.shape === 'number';
-  if (isOneOf(next, `' "`) && !next.isAttached) markWords(next.next, 'next', (word) => word.shape === 'word');
-  else if (
-    isOneOf(previous, 'MIL MILITARY AIR NAVAL NATO') &&
-    (next.next.raw === 'WILL' || endsName(next.next.next))
-  )
-    markWords(next, 'next', isNameCandidate);
+  const third = next.next.next;
+  const isShort = next.next.raw === 'WILL' || isOneOf(third, 'WILL . (') || third.shape === 'number';
+  if (isOneOf(next, `' "`) && !next.isAttached) markWords(next.next, 'next', isContentWord);
+  else if (isShort && isOneOf(previous, 'MIL MILITARY AIR NATO')) markWords(next, 'next', isNameCandidate);
 }
 
 const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
   [FIXED_NAMES.map(([first]) => first).join(' '), markFixedName],
-  [
-    `ISLAND ISLANDS CITY COUNTY BAY LAKE RIVER GULF VALLEY BEACH COAST HILL HILLS CREEK SPRINGS HARBOUR HARBOR STRAIT
-    REPUBLIC AIRLINES`,
-    markNameAtNoun,
-  ],
+  [`${GEOGRAPHIC_NOUNS} AIRLINES`, markNameAtNoun],
   ['LAKE FORT CAPE MOUNT SAINT O', markNameAfterPrefix],
-  ['AT AD AERODROME AIRPORT CTA CTR TMA ATZ MATZ', markAirportName],
-  [`${WORDS_BY_CLASS.Navaid} TWR TOWER APP APPROACH RADAR RADIO ARTCC`, markStationName],
+  ['AT AD AERODROME AIRPORT CTA CTR TMA ATZ MATZ TWR TOWER APP APPROACH RADAR RADIO', markAirportName],
+  [WORDS_BY_CLASS.Navaid, markAirportName],
+  [WORDS_BY_CLASS.Navaid, markNavaidName],
+  [WORDS_BY_CLASS.Direction, markNameAfterBearing],
   ['MOA', markMoaName],
-  [WORDS_BY_CLASS.Numeral, markProcedureName],
-  ['TRANSITION TRANSITIONS', markTransitionName],
+  [`${WORDS_BY_CLASS.Numeral} TRANSITION TRANSITIONS`, markProcedureName],
+  [WORDS_BY_CLASS.Numeral, markProcedureNumber],
   ['EXER EXERCISE', markExerciseName],
 ];
 

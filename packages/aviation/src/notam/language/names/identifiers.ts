@@ -88,10 +88,7 @@ function isEnclosedIdentifier(token: Token): boolean {
     hasClass(previous.previous, WordClass.Navaid) ||
     hasClass(next.next, WordClass.Navaid) ||
     isAcronymOfPrecedingWords(previous) ||
-    // `ORGANIZED TRACK (OTS)` leaves out the last word, and `POTOMAC (PCT)` is a code.
-    (raw.length === 3 &&
-      raw[0] === previous.previous.previous.raw[0] &&
-      raw[1] === previous.previous.raw[0]) ||
+    // `POTOMAC (PCT)` is a code.
     (previous.previous.role === 'name' &&
       raw.length <= 3 &&
       !isOneOf(token, 'AD MIL CIV ARP HEL APP TWR OLD NEW')) ||
@@ -125,9 +122,12 @@ function isHyphenatedIdentifier(token: Token): boolean {
   );
 }
 
-/** The FAA's `AIRSPACE AFFECTED MAY INCLUDE HGR, VIS, N89.` */
+/** `FST` in `PEQ, FST, MRF`, or any code of the FAA's `AIRSPACE AFFECTED MAY INCLUDE HGR, VIS, N89.` */
 function isInAirportList(token: Token): boolean {
-  if (token.raw.length !== NAVAID_IDENTIFIER_LENGTH || hasClass(token, WordClass.Function)) return false;
+  const isCode = (item: Token) => item.raw.length === token.raw.length && item.lexeme.form === 'unlisted';
+  if (hasClass(token, WordClass.Function)) return false;
+  if (token.previous.raw === ',' && isCode(token.previous.previous) && isCode(token.next.next)) return true;
+  if (token.raw.length !== NAVAID_IDENTIFIER_LENGTH) return false;
   let first = token;
   for (let count = 0; count < MAX_AIRPORT_LIST_LENGTH && first.previous.raw === ','; count++) {
     first = first.previous.previous;
@@ -135,9 +135,17 @@ function isInAirportList(token: Token): boolean {
   return first.previous.raw === 'INCLUDE' && first.previous.previous.previous.raw === 'AFFECTED';
 }
 
+/** The chart `DEP-03`, the mission `CRS-34` or the place `SEPT-ILES`. */
+function opensHyphenatedName(token: Token): boolean {
+  const part = token.next.next;
+  if (hasClass(token, WordClass.Month)) return part.lexeme.form === 'unlisted';
+  return part.isAttached && part.shape === 'number' && isOneOf(token, 'ARR CRS DEP');
+}
+
 function isShownByPunctuation(token: Token): boolean {
   const { previous, next } = token;
   if ((next.raw === ',' || next.raw === '.') && isInAirportList(token)) return true;
+  if (next.raw === '-' && next.isAttached && opensHyphenatedName(token)) return true;
   if (previous.raw === '-') return isHyphenatedIdentifier(token);
   if (previous.shape === 'symbol') return isUsState(token) || isEnclosedIdentifier(token);
   return next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token));

@@ -130,6 +130,7 @@ function followsPlaceIntroduction(first: Token): boolean {
   const bearing = introduction.raw === 'OF' ? introduction.previous : introduction;
   return (
     introduction.role === 'coordinate' ||
+    previous.role === 'name' ||
     followsSmallerPlace(first) ||
     isOneOf(introduction, 'AT NEAR OVER FIR TMA CTR VOLCANO WINDPARK DISTRICT') ||
     hasClass(bearing, WordClass.Direction)

@@ -119,21 +119,11 @@ export function isAirportWord(token: Token, { locations: [code] }: NameContext):
   );
 }
 
-/** An address of the aeronautical fixed network, as `EGLLZTZX`. */
-function isNetworkAddress({ raw }: Token): boolean {
-  return raw.length === 8 && /(?:YNY|ZPZ|ZQZ|YAY|YIY|YOY|YFY|ZTZ|ZRZ|ZAZ|ZDZ)[A-Z]$/.test(raw);
-}
-
 function classifyShortWord(token: Token): NameWordKind {
   const { next } = token;
   if (next.raw === '-' && isDivisionSuffix(next.next)) return 'name';
   const isCode = token.lexeme.form === 'glossary' || isAbbreviationInName(token) || isLocationCode(token);
   return isCode ? 'code' : 'doubtful';
-}
-
-/** `BOB QUINN` or `JOHN DOE`. */
-function isBesideListedName({ previous, next }: Token): boolean {
-  return isListedName(previous) || isListedName(next);
 }
 
 export function classifyNameWord(token: Token, context: NameContext): NameWordKind {
@@ -144,10 +134,10 @@ export function classifyNameWord(token: Token, context: NameContext): NameWordKi
   if (form === 'contraction') return 'english';
   if (isListedName(token) || (form !== 'glossary' && isAirportWord(token, context))) return 'name';
   if (isRareShortWord(token))
-    return isInnerParticle(token) || isBesideListedName(token) ? 'name' : 'doubtful';
+    return isInnerParticle(token) || [token.previous, token.next].some(isListedName) ? 'name' : 'doubtful';
   if (!isUnlisted(token)) return 'english';
   if (token.raw.length <= MAX_SHORT_WORD_LENGTH) return classifyShortWord(token);
-  return form === 'glossary' || isNetworkAddress(token) || !isPronounceable(token.raw) ? 'code' : 'name';
+  return form === 'glossary' || !isPronounceable(token.raw) ? 'code' : 'name';
 }
 
 function getNameText(token: Token, isInner: boolean): string {

@@ -74,6 +74,8 @@ describe('navaid identifiers', () => {
 describe('other identifiers', () => {
   it.each([
     ['a registration', 'EXC ACFT OY-SEE', 'Except aircraft OY-SEE'],
+    ['a chart name', 'SEE CHART DEP-04', 'See chart DEP-04'],
+    ['a code in a list of codes', 'AVBL AT XQZ, FST, XQY', 'Available at XQZ, FST, XQY'],
     ['a rare short word', 'USE OAK INSTEAD', 'Use OAK instead'],
     ['the end of a track', 'FILE OSVAK BIRKO LEMON MAPLE', 'File OSVAK BIRKO LEMON MAPLE'],
     ['a waypoint after an airway', 'FILE OSVAK UN12 LEMON.', 'File OSVAK UN12 LEMON.'],
@@ -85,12 +87,17 @@ describe('other identifiers', () => {
 describe('names of English words', () => {
   it.each([
     ['CRANE NEAR BADGER CREEK', 'Crane near Badger Creek'],
+    ['TACAN XQZ/FALCON U/S', 'TACAN XQZ/Falcon unserviceable'],
     ['MAST ON MT PLEASANT', 'Mast on Mt Pleasant'],
     ['FIREWORKS AT FORT HAMMER', 'Fireworks at Fort Hammer'],
     ['AIRSPACE COPPER 2 LOW MOA ACT', 'Airspace Copper 2 Low MOA active'],
     ["MIL EXER 'IRON SPEAR' CNL", "Military exercise 'Iron Spear' cancelled"],
   ])('capitalises the name in %s', (text, expected) => {
     expect(toPlainText(text)).toBe(expected);
+  });
+
+  it('capitalises the aerodrome after a bearing in a Canadian notice', () => {
+    expect(toPlainText('MAST 4NM S PINE DOCK AD', ['CZWG'])).toBe('Mast 4 NM south of Pine Dock aerodrome');
   });
 
   it('does not take a parking bay for a place', () => {

@@ -57,11 +57,15 @@ export function markName(token: Token, text = toTitleCase(token.raw)): void {
   token.classes = 0;
 }
 
-/** Whether the word after the parenthesis `opening` abbreviates the words before it, as in `FREE ROUTE AIRSPACE (FRA)`. */
-export function isAcronymOfPrecedingWords({ previous, next }: Token): boolean {
+/**
+ * Whether the word after the parenthesis `opening` abbreviates the words before it, as in `FREE ROUTE AIRSPACE (FRA)`.
+ * The word of its last letter may be missing: `ORGANIZED TRACK (OTS)`.
+ */
+export function isAcronymOfPrecedingWords({ previous, next: { raw } }: Token): boolean {
   let word = previous;
-  for (let index = next.raw.length - 1; index >= 0; index--, word = word.previous) {
-    if (word.raw[0] !== next.raw[index]) return false;
+  const isLastMissing = raw.length === 3 && word.raw[0] !== raw[raw.length - 1];
+  for (let index = raw.length - (isLastMissing ? 2 : 1); index >= 0; index--, word = word.previous) {
+    if (word.raw[0] !== raw[index]) return false;
   }
   return true;
 }

@@ -27,6 +27,7 @@ function followsNameContext(token: Token): boolean {
   return (
     hasClass(before, NAME_CLASSES) ||
     before.role === 'name' ||
+    before.previous.raw === 'ENR' ||
     before.role === 'coordinate' ||
     (before.role === 'identifier' && before.raw.length > 2)
   );

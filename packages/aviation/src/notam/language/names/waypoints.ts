@@ -45,10 +45,13 @@ function namesProcedure({ previous, next }: Token): boolean {
   return previous.shape === 'symbol' && isOneOf(next, PROCEDURE_NOUNS);
 }
 
-/** `V23 ALGAE, OR` or `TO ALGAE, LA`, where the FAA adds the state to a fix. */
+/** `TO ALGAE, LA`, where the FAA adds the state to a fix. */
 function isFixWithState({ previous, next }: Token): boolean {
-  if (next.raw !== ',' || !hasClass(next.next, WordClass.UsState)) return false;
-  return previous.raw === 'TO' || isAirway(previous);
+  return (
+    (previous.raw === 'TO' || isAirway(previous)) &&
+    next.raw === ',' &&
+    hasClass(next.next, WordClass.UsState)
+  );
 }
 
 /** `BOXER` in a track such as `AMAKR BOXER FULMR`, which has no word between its waypoints. */
@@ -68,12 +71,7 @@ function isInRoutePosition(token: Token): boolean {
   // A known name without a label, unlike `CAIRO FIR` or `AIP INDIA`, has no other reason to be in a route.
   if (isListedName(token) && isOneOf(previous, 'TO AT FROM FM VIA OVER'))
     return next.shape !== 'word' || hasClass(next, WordClass.Function);
-  return (
-    isOneOf(previous, FIX_INTRODUCERS) ||
-    namesProcedure(token) ||
-    isBesideAirway(token) ||
-    isListedWithWaypoint(token)
-  );
+  return isOneOf(previous, FIX_INTRODUCERS) || namesProcedure(token) || isListedWithWaypoint(token);
 }
 
 /** Whether the five-letter word or name `token` is a waypoint, as in `WIDER INT`, `CHAMP ONE ARRIVAL` or `SID TULIP 1A`. */
@@ -89,6 +87,6 @@ export function isWordLikeWaypoint(token: Token, { isRouteText }: NameContext): 
     isInTrack(token) ||
     isProcedureNumber(next) ||
     (previous.previous.raw === 'INSTEAD' && previous.previous.previous.role === 'identifier') ||
-    (isRouteText && isInRoutePosition(token));
+    (isRouteText && (isBesideAirway(token) || isInRoutePosition(token)));
   return isInFixPosition && !isOneOf(token, ROUTE_VOCABULARY);
 }
