@@ -15,7 +15,7 @@ interface Subject extends DesignatorList {
 const RUNWAY_LABELS = 'RWY RWYS PISTE PISTES PISTA PISTAS PIST VPS PSS USS';
 const TAXIWAY_LABELS = 'TWY TWYS TXL TAXIWAY TAXIWAYS BRETELLE BRETELLES';
 /** Turkish puts these after the designators. */
-const TRAILING_TAXIWAY_LABELS = 'TAKSI TAKSIYOLU TAKSIYOLLARI HIZLI';
+const TRAILING_TAXIWAY_LABELS = 'TAKSI TAKSIYOLU TAKSIYOLUNUN TAKSIYOLLARI HIZLI';
 const FACILITY_LABELS: readonly [Facility, string][] = [
   ['runway', RUNWAY_LABELS],
   ['taxiway', TAXIWAY_LABELS],
@@ -35,7 +35,7 @@ const CLOSED_WORDS = `${FOREIGN_CLOSED_WORDS} ZAMKNIETA ZAMKNIETE ZAMKNIETY UZAV
 const LEADING_WORDS = "LA LE LES L ' LAS EL A O DIE DER DE DU DEL DA";
 const CLOSURE_NOUNS = 'FERMETURE CIERRE FECHAMENTO CHIUSURA SPERRUNG';
 const LINKING_WORDS = `EST SONT SERA ESTA ESTÁ ESTAN ESTARA IST JE TEMPO TEMPORAIREMENT TEMPORALMENTE TEMPORARIAMENTE
-  PARTIELLEMENT PARCIALMENTE PARZIALMENTE TEILWEISE KULLANIMINA TRAFIKLERIN YOLU YOLLARI CIKIS TAKSI TUM TRAFIGE TRAFIKLERE : - '`;
+  PARTIELLEMENT PARCIALMENTE PARZIALMENTE TEILWEISE KULLANIMINA TRAFIKLERIN YOLU YOLLARI CIKIS TAKSI TUM TRAFIGE TRAFIGINE TRAFIKLERE : - '`;
 const SECTION_WORDS = `BTN ENTRE TRA FRA ZWISCHEN ARASI ARASINDA ARASINDAKI IZMEDJU MED MEDZI MEZI POMIEDZY MIEDZY PARTIELLE
   PARTIELLEMENT PARCIAL PARCIALMENTE PARZIALMENTE TEILWEISE KISMEN KISMI BOLUMU PREMIERS DERNIERS PRIMEROS ULTIMOS
   PRIMEIROS TRAMO FST THR SEUIL`;
@@ -68,8 +68,10 @@ function readTaxiways(first: Token): DesignatorList {
     list.designators.push(token.raw);
     list.last = token;
     const separator = skipWords(token.next, "'");
-    if (!isOneOf(separator, CONJUNCTIONS)) break;
-    token = skipWords(skipWords(separator.next, TAXIWAY_LABELS), "'");
+    const isSeparated = isOneOf(separator, CONJUNCTIONS);
+    // Only a plural label shows that `EA EB` is a list.
+    if (!isSeparated && !first.previous.raw.endsWith('S')) break;
+    token = skipWords(skipWords(isSeparated ? separator.next : separator, TAXIWAY_LABELS), "'");
   }
   return list;
 }
@@ -122,6 +124,13 @@ function marksSection(token: Token): boolean {
   return isOneOf(token, SECTION_WORDS) || (isLabel && token.next.raw !== ')');
 }
 
+/** Turkish `INIS VE KALKIS` is all traffic of a runway, while each word alone limits the closure. */
+function isInLandingAndTakeoff(token: Token): boolean {
+  return [token.previous, token, token.next].some(
+    ({ previous, raw, next }) => previous.raw === 'INIS' && raw === 'VE' && next.raw === 'KALKIS',
+  );
+}
+
 /** A closure is full only when every word before the reason is known not to limit it. */
 function getExtent({ first, end }: Clause, subject: Subject): ClosureExtent {
   const reason = findToken(subject.last.next, end, (token) => isOneOf(token, REASON_WORDS)) ?? end;
@@ -131,7 +140,8 @@ function getExtent({ first, end }: Clause, subject: Subject): ClosureExtent {
     token.shape !== 'symbol' &&
     !isClosedWord(token) &&
     !isOneOf(token, LINKING_WORDS) &&
-    !isOneOf(token, UNLIMITING_WORDS);
+    !isOneOf(token, UNLIMITING_WORDS) &&
+    !isInLandingAndTakeoff(token);
   const exception = findToken(subject.last.next, reason, (token) => isOneOf(token, EXCEPTION_WORDS));
   return findToken(subject.last.next, exception ?? reason, isUnknown) ? 'conditional' : 'full';
 }

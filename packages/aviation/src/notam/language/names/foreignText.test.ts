@@ -7,6 +7,8 @@ describe('text in another language', () => {
     ['one known word', 'TWY K ZATVORENA OD TWY K3 DO TWY K4.'],
     ['a verb ending', 'RWY 14 PAPI DEGISTIRILECEKTIR.'],
     ['a particle between designators', 'MINIMA RWY 07 ET 25: RVR 650M'],
+    ['only cognates and contractions', 'PROC APCH RWY 17 MINIMA OPS MODIFIES: RVR 900M'],
+    ['a French pair of English words', 'AD RESERVE AUX ACFT BASES.'],
     ['clauses that show no language', 'GRUE MOBILE.\nPSN: 451122N 0021344E.\nREF AIP ENR 5.4'],
   ])('is kept as written when it has %s', (_, text) => {
     expect(interpret(text).plainText).toBe(text);
@@ -23,6 +25,7 @@ describe('text in another language', () => {
     'SANTA ROSA DE LOS LLANOS',
     'PUERTO DEL MAR APP U/S',
     'NDB DE 351KHZ U/S',
+    'THIS NOTAM MODIFIES AIP SUP 12/26',
     "CRANE ERECTED AT 'GRUE BLANCHE' WITH DAY MARKING",
   ])('is not found in %s', (text) => {
     expect(interpret(text).foreignWordCount).toBe(0);

@@ -2,6 +2,7 @@ import type { Clause } from '../clauses/clauses';
 import {
   FOREIGN_ENDING_PATTERN,
   FOREIGN_PARTICLES,
+  FRENCH_PAIRS,
   isForeignWord,
   LINKING_PARTICLES,
   SHARED_WORDS,
@@ -43,12 +44,18 @@ function isLinkingParticle(token: Token): boolean {
   return precedesCommonTerm && isOneOf(token, LINKING_PARTICLES);
 }
 
+function endsFrenchPair(token: Token): boolean {
+  return hasClass(token, WordClass.Foreign) && FRENCH_PAIRS.has(`${token.previous.raw} ${token.raw}`);
+}
+
 function isForeignMarker(token: Token): boolean {
   if (token.role !== 'pending') return false;
-  if (token.raw.length <= MAX_PARTICLE_LENGTH) return isLinkingParticle(token);
+  if (token.raw.length <= MAX_PARTICLE_LENGTH) return isLinkingParticle(token) || endsFrenchPair(token);
   // `LIRE` is also the location code of an Italian airfield.
   if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
     return false;
+  // The English verb has an object, and the French participle has none.
+  if (token.raw === 'MODIFIES') return isOneOf(token.next, ': ( . - POUR CAUSE COMME');
   return (
     isForeignWord(token.raw) ||
     isOneOf(token, FOREIGN_CLOSED_WORDS) ||
@@ -61,7 +68,8 @@ function hasForeignWords(first: Token): boolean {
   let unlistedCount = 0;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const isUnlisted = token.lexeme.form === 'unlisted';
-    if ((isUnlisted || token.classes & WordClass.Foreign) && isForeignMarker(token)) return true;
+    const mayBeMarker = isUnlisted || token.classes & WordClass.Foreign || token.raw === 'MODIFIES';
+    if (mayBeMarker && isForeignMarker(token)) return true;
     unlistedCount = isUnlisted && token.raw.length > MIN_UNLISTED_LENGTH ? unlistedCount + 1 : 0;
     if (unlistedCount === MIN_UNLISTED_RUN_LENGTH) return true;
   }

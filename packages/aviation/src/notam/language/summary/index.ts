@@ -11,8 +11,8 @@ import type { SummarySource } from './types';
 const LANGUAGE_NOTE = ' (text not in English)';
 /** Restricted areas and navigation warnings, which the airspace module reads in any language. */
 const AREA_CODE_PATTERN = /^Q[RW]/;
-/** Triggers and instrument procedures, whose designators the amendment module reads in any language. */
-const AMENDMENT_CODE_PATTERN = /^Q(?:..TT|P[ADIOU])/;
+/** Instrument procedures, whose designators the amendment module reads in any language. */
+const AMENDMENT_CODE_PATTERN = /^QP[ADIOU]/;
 
 function summarizeByCategory(source: SummarySource): string {
   if (source.category === 'obstacle') return summarizeObstacle(source);
@@ -27,6 +27,7 @@ function summarizeText(source: SummarySource): string {
 
 function summarizeForeignNotice(source: SummarySource): string {
   const { category, closures, qCode = '' } = source;
+  if (qCode.endsWith('TT')) return summarizeForeignText(source);
   if (closures.length > 0 || category === 'obstacle' || AREA_CODE_PATTERN.test(qCode))
     return summarizeText(source);
   const amendment = AMENDMENT_CODE_PATTERN.test(qCode) ? summarizeAmendment(source) : undefined;
@@ -34,7 +35,9 @@ function summarizeForeignNotice(source: SummarySource): string {
 }
 
 function appendLanguageNote(summary: string): string {
-  return summary.includes(LANGUAGE_NOTE) ? summary : summary + LANGUAGE_NOTE;
+  return (
+    summary.replace(LANGUAGE_NOTE, '').replace(' (with exceptions)', ', with exceptions') + LANGUAGE_NOTE
+  );
 }
 
 export function buildSummary(source: SummarySource): string {

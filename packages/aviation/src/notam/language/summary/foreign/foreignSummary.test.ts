@@ -36,6 +36,13 @@ describe('summary of a text in another language', () => {
     ['MINIMA DECOLLAGE PISTE 17 MODIFIES : RVR 600M', 'QPMCH', 'Take-off minima of runway 17 changed'],
     ['SANGLIERS A PROXIMITE DE LA PISTE 17/35.', 'QMRXX', 'Runway 17/35: animal hazard'],
     ['PORTAIL NORD HORS SERVICE POUR TRAVAUX.', 'QFAXX', 'Aerodrome: a facility or service is unserviceable'],
+    ['PAPI 17 ET FEUX A ECLATS HORS SERVICE.', 'QLPAS', 'Runway 17 PAPI and flashing lights unserviceable'],
+    ['SI PAPI HORS SERVICE, PISTE 17 INTERDITE.', 'QMRLT', 'Runway 17: use restricted'],
+    [
+      'NOTAM TRIGGER - SUP AIP 301/26. CREATION DE ZONES DANGEREUSES TEMPORAIRES.',
+      'QRDTT',
+      'Trigger NOTAM - AIP supplement 301/26: temporary airspace restrictions',
+    ],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);

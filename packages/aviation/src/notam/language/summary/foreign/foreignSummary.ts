@@ -11,6 +11,7 @@ import {
   RESTRICTED,
   STATES,
   TOPICS,
+  TRIGGER_TOPICS,
   WORKS,
 } from './statePhrases';
 import {
@@ -40,13 +41,15 @@ const REASON_PATTERN =
 const EXCEPTION_PATTERN =
   /\b(?:SAUF|EXC|EXCEPT[EO]|L'EXCEPTION|EXCETO|ECCETTO|(?<!SAATLERI )HARIC(?:INDE|TIR)?|WYJATKIEM|RAZEN|OSIM)\b/;
 const POSSIBILITY_PATTERN = /\b(?:SUS?CEPTIBLE|POTENTIELLEMENT|POURRAIT|PEUT ETRE|MOZE|POSS)\b/;
+const UNASSERTED_PATTERN =
+  /\b(?:SI|LORSQUE|QUAND|EN CAS|CUANDO|EN CASO)\b[^:,]*$|\b(?:PAS|PLUS|NON|NO|NIE) $/;
 const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL/;
 const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
 const NEW_FREQUENCY_PATTERN = /\b(?:LIRE|NUEVA FREQ)\b\D{0,30}(1\d\d\.\d+)/;
-const TEMPORARY_AREA_PATTERN = /\bZONES? (?:REGLEMENTEES?|INTERDITES?|DANGEREUSES?) TEMPORAIRE/;
+const TEMPORARY_AREA_PATTERN = /\bZONES? (?:REGLEMENTEES?|RESERVEES?|INTERDITES?|DANGEREUSES?) TEMPORAIRE/;
 /** Without its name, one area must not read as all of them. */
 const UNNAMED_AREA_PATTERN = /^(?:apron|aircraft stands|Parking area|Movement area)$/;
-const SUPPLEMENT_PATTERN = /\bSUP (?:AIP )?(?:AIRAC )?(\d+\/\d+)/;
+const SUPPLEMENT_PATTERN = /\bSUP [A-Z -]{0,24}(\d+\/\d+)/;
 
 /** A code that confirms an outage of its own subject. `FA` is also the code of anything at an aerodrome. */
 const OUTAGE_CODE_PATTERN = /^Q(?!FA|XX)..(?:A[SUW]|CD|LC)$/;
@@ -121,7 +124,7 @@ function joinSurfaceState(surface: string, state: PhraseMatch, notice: ForeignNo
   const isUnlimited = isOutage(state) && !findPhrase(notice.statement, LIMITS);
   // The code of a limitation shows that an outage has a limit in words that are not listed.
   if (isUnlimited && notice.qCode.endsWith('LT')) return joinState(surface, RESTRICTED);
-  const isPart = isOutage(state) && UNNAMED_AREA_PATTERN.test(surface) && !description.startsWith('partly');
+  const isPart = isUnlimited && UNNAMED_AREA_PATTERN.test(surface);
   return joinState(surface, isPart ? `partly ${description}` : description);
 }
 
@@ -134,10 +137,24 @@ function summarizeTopic({ wording }: PhraseMatch, { statement, qCode }: ForeignN
   return isBeside ? `${topic} near ${location}` : `${location}: ${topic}`;
 }
 
+function describeTriggerSubject(text: string, qCode: string): string {
+  const subject =
+    describeCodedSubject('', qCode)?.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()) ?? 'the AIP';
+  return findPhrase(text, TRIGGER_TOPICS)?.wording ?? `changes to ${subject}`;
+}
+
 /** Summarises the kinds of notice that one phrase or the Q code identifies, whatever the rest says. */
 function summarizeKnownKind({ statement, text, qCode }: ForeignNotice): string | undefined {
-  const supplement = TEMPORARY_AREA_PATTERN.test(text) && SUPPLEMENT_PATTERN.exec(text)?.[1];
-  if (supplement) return `Temporary airspace restrictions in AIP supplement ${supplement}`;
+  const supplement = SUPPLEMENT_PATTERN.exec(text)?.[1];
+  const hasTemporaryArea = TEMPORARY_AREA_PATTERN.test(text);
+  if (qCode.endsWith('TT')) {
+    const subject = hasTemporaryArea
+      ? 'temporary airspace restrictions'
+      : describeTriggerSubject(text, qCode);
+    return `Trigger NOTAM${supplement ? ` - AIP supplement ${supplement}` : ''}: ${subject}`;
+  }
+  if (supplement && hasTemporaryArea)
+    return `Temporary airspace restrictions in AIP supplement ${supplement}`;
   if (qCode.endsWith('CF')) {
     const [, frequency, ...rest] = text.split(NEW_FREQUENCY_PATTERN);
     const isSingle = frequency && rest.length === 1 && !text.includes('FREQUENCES');
@@ -195,6 +212,14 @@ function summarizeWithoutState({ statement, qCode }: ForeignNotice): string {
   return subject ? `${subject} notice` : `Notice${codedState ? `: ${codedState}` : ''}`;
 }
 
+/** Returns the first state of `statement`, unless it is a condition or is denied, as in `SI PAPI HORS SERVICE`. */
+function findAssertedState(statement: string): PhraseMatch | undefined {
+  const state = findPhrase(statement, STATES);
+  return state && isOutage(state) && UNASSERTED_PATTERN.test(statement.slice(0, state.start))
+    ? undefined
+    : state;
+}
+
 /** A topic is taken where no state comes before it, or where that state is vague. */
 function findTopic(
   state: PhraseMatch | undefined,
@@ -212,7 +237,7 @@ export function summarizeForeignText({ clauses, qCode = '' }: SummarySource): st
   const notice = { statement: readStatement(clauseTexts), text: clauseTexts.join(' '), qCode };
   const knownKind = summarizeKnownKind(notice);
   if (knownKind) return knownKind;
-  const state = findPhrase(notice.statement, STATES);
+  const state = findAssertedState(notice.statement);
   if (state?.wording === HOURS || qCode.endsWith('AH')) return summarizeHours(notice);
   const topic = findTopic(state, notice);
   if (topic) return summarizeTopic(topic, notice);

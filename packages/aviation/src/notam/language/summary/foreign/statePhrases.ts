@@ -56,7 +56,7 @@ export const STATES: readonly PhraseRow[] = [
     `LIMITEE?S?_AUX? LIMITEE?S?(?=_A_|_?:|$) LIMITATIONS? RESTRICTIONS? RESTREINTE?S? LTD OMEJEN\\w? OGRANICEN\\w? KISITLI
     UNIQUEMENT SADECE TYLKO WYLACZNIE SOLO`,
   ],
-  ['now in service', 'MISE_EN_SERVICE INSTALLEE?S? INSTL HABILITAD[OA] VZPOSTAVLJEN\\w?'],
+  ['now in service', '(?:RE)?MISE?_EN_SERVICE INSTALLEE?S? INSTL HABILITAD[OA] VZPOSTAVLJEN\\w?'],
   [
     CHANGED,
     `LIRE AJOUT(?:ER)? SUPPRIMER SUPPRESSION REMPLACE[RE]*S? MODIFI(?:CATIONS?|EE?S?|CA) CHANGEMENTS? CORRECTION NOUVELLES?
@@ -97,6 +97,7 @@ export const TOPICS: readonly PhraseRow[] = [
     'declared distances changed#',
     'DISTANCES_DECLAREES DIST\\w*_DECLARADAS DISTANZE_DICHIARATE TODA(?=.*[LS]DA) TORA',
   ],
+  ['pavement strength changed#', 'NUEVO_PC[NR] RESISTANCE(?=.*LIRE)'],
   ['pavement strength data#', 'PCN PCR RESISTANCE'],
   ['bird hazard#', 'OISEAUX AVIAIRE GRUES_CENDREES AVES KUS PTAKOW VOLATILI'],
   ['animal hazard#', 'CHEVREUILS CERVIDES SANGLIERS GIBIER ANIMAUX ANIMALES ZWIERZYNA'],
@@ -123,6 +124,13 @@ export const TOPICS: readonly PhraseRow[] = [
   ['hot spot#', 'HOT_?SPOT'],
   ['obstacle data', 'ALT_AU_SOMMET'],
   ['paragliding activity', 'PARAPENTES?'],
+];
+
+export const TRIGGER_TOPICS: readonly PhraseRow[] = [
+  ['displaced threshold', 'SEUIL_DECALE DEPLACEMENT_DU_SEUIL'],
+  ['temporary transponder mandatory zones', 'TMZ'],
+  ['cranes', 'GRUES?'],
+  ['work in progress', '(?<!DATES_DES_)TRAVAUX'],
 ];
 
 /** Topics that are more often the reason for a notice than its subject. */

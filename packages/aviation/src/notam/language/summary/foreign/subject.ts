@@ -74,12 +74,20 @@ function describeFacility(statement: string, { wording }: PhraseMatch): string {
   return location.includes(' and ') ? `${wording} of ${location}` : `${location} ${wording}`;
 }
 
+/** Returns " and DME" for the `ET DME` that follows the subject `first`. */
+function describeSecondSubject(statement: string, first: PhraseMatch): string {
+  const rest = / (?:ET|VE|Y|ORAZ) (.*)/.exec(statement.slice(first.end))?.[1] ?? '';
+  const second = findPhrase(rest, NAVAIDS) ?? findPhrase(rest, FACILITIES);
+  return second?.start === 0 && second.wording !== first.wording ? ` and ${second.wording}` : '';
+}
+
 /** Returns the equipment, the service or the operation that `statement` names first. */
 export function findNamedSubject(statement: string, qCode: string): string | undefined {
   const navaid = /^(?:$|Q[INX])/.test(qCode) ? findPhrase(statement, NAVAIDS) : undefined;
   const facility = findPhrase(statement, FACILITIES) ?? findPhrase(statement, OPERATIONS);
-  if (navaid && (!facility || navaid.start < facility.start)) return describeNavaid(statement, navaid);
-  return facility && describeFacility(statement, facility);
+  if (navaid && (!facility || navaid.start < facility.start))
+    return describeNavaid(statement, navaid) + describeSecondSubject(statement, navaid);
+  return facility && describeFacility(statement, facility) + describeSecondSubject(statement, facility);
 }
 
 /** Returns "frequency 118.100 MHz" when `statement` has one frequency. */
