@@ -1,5 +1,6 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { quoteNotice } from '../quotation';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { describeAerodromeEffect, describeChange, describeRouteEffect } from './effects';
 import {
@@ -188,6 +189,14 @@ export function summarizeActivity(notice: AirspaceNotice): string | undefined {
   if (change && activity) return describeActivityChange(activity, change, notice);
   const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
   const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
+  // Without geometry, a short text says more than the name of its activity.
+  const quotation =
+    isQuotable &&
+    !quoted &&
+    !findToken(start, BOUNDARY, isPosition) &&
+    start.raw !== 'AIRSPACE' &&
+    quoteNotice(notice.clauses.filter((clause) => precedes(start, clause.end)));
+  if (quotation) return quotation;
   const described = activity ? addCodedArea(activity, notice) : isQuotable && quoteUpToArea(notice);
   const subject = quoted ? addFiring(quoted, notice) : described || undefined;
   return subject && subject + describeLocation(notice) + describeEffect(notice);

@@ -69,7 +69,13 @@ describe('area summary', () => {
       'Airspace closed to VFR flights in a defined area (with exceptions)',
     ],
     [`OVERFLYING FORBIDDEN WI ${POLYGON}`, 'QROLP', 'Overflight prohibited in a defined area'],
-    ['HORAIRES CTR :\nLUN 0800-1200', 'QACAH', expect.stringMatching(/^CTR: hours of service changed/)],
+    [
+      `PURSUANT TO THE ACT, THE AIRSPACE WI ${POLYGON} IS RESTRICTED. NO PERSON SHALL OPR A REMOTELY PILOTED ACFT THERE.`,
+      'QRTCA',
+      'Airspace restricted for unmanned aircraft in a defined area',
+    ],
+    ['XXR9 ACT. ENTRY FORBIDDEN.', 'QRRCA', 'Restricted area XXR9 activated; entry forbidden'],
+    ['CTR HOURS:\nMON 0800-1200', 'QACAH', 'New operating hours for CTR'],
   ])('summarizes %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toEqual(expected);
   });
@@ -109,6 +115,7 @@ describe('activity summary', () => {
     ],
     [`EXER, NO FIRING, WILL TAKE PLACE WI ${POLYGON}`, 'QWELW', 'Exercise without firing in a defined area'],
     ['TEST FLIGHT WILL TAKE PLACE (FIRING)', 'QWMLW', 'Test flight will take place with firing'],
+    ['SHIPS WILL DO FRNG PRACTICE NEAR THE BAY', 'QWMLW', 'Ships will do firing practice near the bay'],
     [`UNMANNED HELIUM BALLOON 2NM AROUND ${POSITION}`, 'QWCLW', 'Balloon activity in a defined area'],
     [
       `PJE AND AEROBATICS NEAR THE LAKE ${POSITION}`,

@@ -1,7 +1,11 @@
 import { summarizeActivity, summarizeBannedActivity } from './activitySummary';
 import { summarizeAdvisory } from './advisorySummary';
 import { summarizeArea, summarizeCodedArea } from './areaSummary';
-import { summarizeClosedAirspace, summarizeOverflight } from './closedAirspace';
+import {
+  summarizeClosedAirspace,
+  summarizeOverflight,
+  summarizeStatutoryRestriction,
+} from './closedAirspace';
 import { summarizeControlledAirspace } from './controlledAirspace';
 import { describeExemption, EXEMPTION_SUFFIX, findFact } from './facts';
 import { summarizeAreaOutage, summarizeFlightRestriction, summarizeSecurityNotice } from './faaAirspace';
@@ -40,11 +44,15 @@ export function summarizeAirspace(source: SummarySource): string {
   const restriction = summarizeFlightRestriction(source.first);
   if (restriction) return restriction;
   const notice = readAirspaceNotice(source);
-  const ban = summarizeAdvisory(notice) ?? summarizeClosedAirspace(notice) ?? summarizeOverflight(notice);
+  const ban =
+    summarizeAdvisory(notice) ??
+    summarizeClosedAirspace(notice) ??
+    summarizeOverflight(notice) ??
+    summarizeStatutoryRestriction(notice);
   if (ban) return ban;
   const summary = composeSummary(notice);
   if (!summary) return summarizeByStatement(source, notice);
-  if (notice.isForeign) return `${summary.replace(EXEMPTION_SUFFIX, '')} (text not in English)`;
+  if (notice.isForeign) return summary.replace(EXEMPTION_SUFFIX, '');
   // The FAA gives heights in the text, where other offices use items F and G.
   const range = notice.start.raw === 'AIRSPACE' ? describeVerticalRange(notice.start) : '';
   return summary.includes(range.slice(2)) ? summary : summary + range;

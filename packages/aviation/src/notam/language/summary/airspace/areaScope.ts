@@ -19,7 +19,7 @@ function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): s
     token = token.previous;
   }
   const isAnnounced = findNearby(end, MAX_PURPOSE_TOKEN_COUNT, (word) => isOneOf(word, 'TAKE CONTAINED'));
-  const isLabelled = token.raw === ':' && isOneOf(token.previous, 'ACTIVITY PURPOSE');
+  const isLabelled = token.raw === ':' && isOneOf(token.previous, 'ACTIVITY PURPOSE RESTRICTION');
   const isInOpening =
     precedes(first, notice.end) &&
     !containsWord(notice.start, 'NO NOT COUNTER ANTI ,', first) &&
@@ -29,13 +29,13 @@ function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): s
 }
 
 /** Whether the only ban of the text is said of all unmanned aircraft alone, as in `UAS FLT PROHIBITED`. */
-function bansOnlyUnmannedAircraft({ clauses, facts }: AirspaceNotice): boolean {
+export function bansOnlyUnmannedAircraft({ clauses, facts }: AirspaceNotice): boolean {
   const [ban, secondBan] = facts.filter(({ label }) => label === 'ban' || label === 'suspended');
   const clause = ban && !secondBan ? clauses.find(({ end }) => precedes(ban.first, end)) : undefined;
   if (!ban || !clause) return false;
   const subject = facts.find(({ first }) => first.offset >= clause.first.offset);
   if (subject?.label !== UNMANNED_ACTIVITY) return false;
-  return !containsWord(clause.first, 'MANNED INCLUDING INCL INCLUDED AND OR ANTI OTHER', ban.first);
+  return !containsWord(clause.first, 'MANNED INCLUDING INCL INCLUDED AND OR ANTI OTHER NON', ban.first);
 }
 
 /** Quotes the purpose after `FOR` or `DUE TO`, unless that names only unmanned aircraft, which have one wording. */
@@ -82,7 +82,6 @@ export function describeScope(notice: AirspaceNotice): string {
   if (activity?.label === LIGHTS_OUT_TRAINING) return ` for ${LIGHTS_OUT_TRAINING}`;
   if (activity?.label === UNMANNED_ACTIVITY && activity.end.raw === 'ONLY')
     return ' for unmanned aircraft only';
-  if (bansOnlyUnmannedAircraft(notice)) return ', unmanned flights restricted';
   // An activity that is named after a ban is what the ban covers or exempts.
   const limit = facts.find(({ label }) => label === 'ban' || label === 'exemption')?.first ?? BOUNDARY;
   const quoted = quotePurpose(notice, limit) ?? quoteAnnouncedActivity(notice);

@@ -3,9 +3,9 @@ import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { quoteNotice } from '../quotation';
 import { readActivityPhrase } from './activityPhrase';
 import { joinDesignators, listDesignators, readDesignator } from './areaName';
-import { describeScope } from './areaScope';
+import { bansOnlyUnmannedAircraft, describeScope } from './areaScope';
 import { describeAreaSubject } from './areaSubject';
-import { describeChange, describeRouteEffect } from './effects';
+import { describeChange, describeRouteEffect, quoteEntryBan } from './effects';
 import { describeExemption, type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
 import { ENDED_STATES, MILITARY_OPERATIONS_AREA } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
@@ -72,6 +72,12 @@ function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact
   return area !== undefined && isDefinition && !isOtherSubject;
 }
 
+function describeAreaEffect(notice: AirspaceNotice): string {
+  const exemption = describeExemption(notice.facts);
+  if (bansOnlyUnmannedAircraft(notice)) return `, unmanned flights restricted${exemption}`;
+  return (describeRouteEffect(notice) || (exemption ? '' : quoteEntryBan(notice))) + exemption;
+}
+
 /** Composes the kind, the name and the state of a restricted, danger or reserved area. */
 export function summarizeArea(notice: AirspaceNotice): string | undefined {
   const { start, end, facts } = notice;
@@ -93,9 +99,8 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
   const line = stateLabel ? `${subject} ${stateLabel}` : subject;
   if (stateLabel && ENDED_STATES.includes(stateLabel)) return line;
   const place = subject === area?.label ? describePlace(notice) || describeRadius(start) : '';
-  const scope = describeScope(notice);
   const extent = subject.endsWith('reservation') && !stateLabel && !place ? describeExtent(notice) : '';
-  return line + scope + place + extent + describeRouteEffect(notice) + describeExemption(facts);
+  return line + describeScope(notice) + place + extent + describeAreaEffect(notice);
 }
 
 /** Such a list also has areas without a designator, so the line does not claim to be complete. */

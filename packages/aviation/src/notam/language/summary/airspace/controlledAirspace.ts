@@ -1,6 +1,5 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { isOneOf, type Token } from '../../tokens';
-import { precedes } from './facts';
 import { type AirspaceNotice, findNearby, joinList } from './notice';
 
 const Q_SUBJECTS = ['AC', 'AE', 'AT', 'AZ'];
@@ -9,16 +8,13 @@ const KINDS = ['CTR', 'MCTR', 'TMA', 'MTMA', 'CTA', 'ATZ', 'RMZ'];
 const MAX_HEADING_TOKEN_COUNT = 11;
 
 function namesHours(token: Token): boolean {
-  return (
-    isOneOf(token, 'HR HRS HOURS SKED HORAIRES HORAIRE HOR GODZINY') && token.previous.shape !== 'number'
-  );
+  return isOneOf(token, 'HR HRS HOURS SKED') && token.previous.shape !== 'number';
 }
 
-/** Summarises the hours of a control zone or area, and its deactivation in French. */
+/** Summarises the hours of a control zone or area. */
 export function summarizeControlledAirspace({
   start,
   end,
-  facts,
   qSubject,
   qCondition,
 }: AirspaceNotice): string | undefined {
@@ -31,7 +27,5 @@ export function summarizeControlledAirspace({
     const subjects = listNamed([...UNITS, ...KINDS]).replace('TWR', 'tower');
     return subjects ? `new operating hours for ${subjects}` : undefined;
   }
-  const kinds = listNamed(KINDS);
-  const isDeactivated = facts.some(({ first }) => first.raw.startsWith('DESACTIV') && precedes(first, end));
-  return kinds && isDeactivated ? `${kinds} deactivated` : undefined;
+  return undefined;
 }

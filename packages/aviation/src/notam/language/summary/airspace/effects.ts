@@ -7,6 +7,7 @@ import { type AirspaceNotice, joinList, joinStatement } from './notice';
 
 /** The name of the changed aspect reads better than a long list of hours or limits. */
 const MAX_ASPECT_QUOTATION_LENGTH = 120;
+const MAX_BAN_LENGTH = 70;
 const MAX_OUTAGE_COUNT = 3;
 
 /** The aspects of an area that a change can concern, with the words that name each. */
@@ -30,7 +31,9 @@ export function describeRouteEffect({ clauses, facts }: AirspaceNotice): string 
     const clause = clauses.find(({ end }) => precedes(first, end));
     return clause !== undefined && containsWord(clause.first, 'RTE RTES ROUTE ROUTES AWY AWYS', first);
   };
-  const outages = facts.filter(({ label }) => label === 'outage').slice(0, MAX_OUTAGE_COUNT);
+  const outages = facts
+    .filter(({ label, first }) => label === 'outage' || first.raw === 'CLSD')
+    .slice(0, MAX_OUTAGE_COUNT);
   return outages.some(isAboutRoutes) ? '; some route segments not available' : '';
 }
 
@@ -42,4 +45,13 @@ export function describeAerodromeEffect({ start, clauses, facts }: AirspaceNotic
     return `; ${uncapitalize(joinStatement(clause.first, ban.end), clause.first)}${describeExemption(facts)}`;
   const runway = findToken(start, BOUNDARY, ({ raw, next }) => raw === 'RWY' && next.next.raw === 'AFFECTED');
   return runway ? `; runway ${runway.next.text} affected` : '';
+}
+
+/** Quotes a short last sentence such as `ENTRY FORBIDDEN FOR ALL TFC`, which no later one can qualify. */
+export function quoteEntryBan({ start, clauses, facts }: AirspaceNotice): string {
+  const first = clauses[clauses.length - 1]?.first ?? BOUNDARY;
+  const hasBan = facts.some((fact) => fact.label === 'ban' && fact.first.offset > first.offset);
+  if (!hasBan || first.offset <= start.offset || !isOneOf(first, 'ENTRY NON PENETRATION')) return '';
+  const ban = joinStatement(first, BOUNDARY);
+  return ban.length <= MAX_BAN_LENGTH ? `; ${uncapitalize(ban, first)}` : '';
 }
