@@ -35,7 +35,7 @@ export const AMBIGUOUS_TERMS = `AERO AFCT ALTA APPL APPR COLL COMP CONF CONN CON
 
 /** Capitals that are not abbreviations of the glossary: Roman numerals, states and datums. */
 export const LITERALS =
-  'I II III IV VI VII VIII IX XI XII XIII XIV XV IIIA IIIB IIIC UK USA UAE EU NATO COVID CS RNAS USC AFRU HALO';
+  'I II III IV VI VII VIII IX XI XII XIII XIV XV IIIA IIIB IIIC UK USA UAE EU NATO COVID CS RNAS USC AFRU HALO BAK ECAO';
 
 /**
  * The wording of a term in running NOTAM text, where it differs from the first glossary sense: another sense,

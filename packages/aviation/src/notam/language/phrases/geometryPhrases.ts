@@ -81,7 +81,16 @@ const rewordRadius: PhraseRule = (radius) => {
 const rewordCentre: PhraseRule = (centre) => {
   const { previous, next } = centre;
   const position = next.raw === '(' ? next.next : next;
-  if (endsDistance(previous) && startsPosition(position)) centre.text = 'centred on';
+  const precedesCoordinates = next.raw === 'COORD' && (previous.raw === 'PLACE' || centre.raw.endsWith('ED'));
+  if (precedesCoordinates || (endsDistance(previous) && startsPosition(position))) centre.text = 'centred on';
+};
+
+/** Adds the preposition that `TAKE PLACE 2NM RADIUS` or `TAKE PLACE SECT ALPHA` leaves out. */
+const introduceLocation: PhraseRule = ({ previous, next }) => {
+  if (!isOneOf(previous, 'TAKE TAKES TAKING') || next.gap !== ' ') return;
+  if (skipDistance(next)?.raw === 'RADIUS') next.gap = ' within ';
+  else if (startsPosition(next)) next.gap = ' at ';
+  else if (isOneOf(next, 'AREA SECT SECTOR ZONE')) next.gap = ' in ';
 };
 
 /** `BRG 096 MAG 2NM FM ARP`. */
@@ -99,11 +108,12 @@ const rewordTrueBearing: PhraseRule = ({ next }) => {
   bearing.gap = ' ';
 };
 
-/** `300FT AGL 1300FT AMSL`. */
+/** `300FT AGL 1300FT AMSL` or `300FT AMSL BRG 090`. */
 const separateHeights: PhraseRule = ({ raw, previous, next }) => {
   if (next.gap !== ' ' || !endsDistance(previous)) return;
   const datum = skipDistance(next);
-  if (datum && datum.raw !== raw && isOneOf(datum, 'AGL AMSL MSL')) next.gap = ', ';
+  const precedesHeight = datum && datum.raw !== raw && isOneOf(datum, 'AGL AMSL MSL');
+  if (precedesHeight || isOneOf(next, 'BRG PSN DAY ELEV HGT')) next.gap = ', ';
 };
 
 export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
@@ -114,13 +124,18 @@ export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
     if (distance.raw.endsWith('NM') && distance.next.gap === ' ') distance.next.gap = ' from ';
   },
   CENTER: rewordCentre,
+  CENTERED: rewordCentre,
   CENTRE: rewordCentre,
   CIRCLE: rewordCircle,
+  DISTANCE: ({ next }) => {
+    if (next.raw === 'VDP' && next.gap === ' ') next.gap = ' from ';
+  },
   END: ({ previous, next }) => {
     if (isOneOf(previous, 'APCH DEP APPROACH DEPARTURE') && next.raw === 'RWY' && next.gap === ' ')
       next.gap = ' of ';
   },
   MAG: rewordMagneticBearing,
+  PLACE: introduceLocation,
   PSN: (token) => {
     const followsSubject = isOneOf(token.previous, 'OPR OPERATING ERECTED CRANE U/S PLACE');
     if (followsSubject && token.gap === ' ' && token.next.shape === 'code') token.gap = ' at ';

@@ -1,5 +1,5 @@
 import { GEOMETRY_RULES } from './geometryPhrases';
-import { isDuration, isExceptionNotice } from '../senses/context';
+import { isDuration, isExceptionNotice, isModifier } from '../senses/context';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -10,7 +10,7 @@ export type PhraseRule = (token: Token) => void;
 
 const SNOW_OBSTRUCTIONS = 'SNOWBANKS SNOWDRIFTS SNOWPILES BERMS DRIFTS WINDROWS';
 const WORK_KINDS = `CONST SN SNOW GRASS MOWING OPN SFC HVY RESURFACING SURVEYING PAINTING STEEL RUBBER LINE CRACK
-  TRENCHING EXCAVATION ELECTRICAL SWEEPING PAVEMENT`;
+  TRENCHING EXCAVATION ELECTRICAL SWEEPING PAVEMENT MAINT MEN`;
 const SURFACE_REMARKS = 'DEICED PLOWED SWEPT SANDED SCARIFIED BA REMAINDER OBS';
 
 function omit(token: Token): void {
@@ -122,13 +122,24 @@ const separateWeekdays: PhraseRule = (day) => {
 
 /** `CLSD WIP` and `U/S MAINT` give a reason. */
 function introduceReason(reason: Token): void {
-  if (reason.gap === ' ' && isOneOf(reason.previous, 'CLSD U/S')) reason.gap = ' for ';
+  if (reason.gap === ' ' && isOneOf(reason.previous, 'CLSD U/S WITHDRAWN')) reason.gap = ' for ';
 }
 
 const joinPredicate: PhraseRule = (predicate) => {
   if (!predicate.isAttached || predicate.previous.raw !== '-') return;
   omit(predicate.previous);
   predicate.gap = ' ';
+};
+
+const omitRepetition: PhraseRule = (token) => {
+  if (token.previous.raw === token.raw && token.gap === ' ') omit(token);
+};
+
+/** `NR/NR/NR` reports none of the three runway thirds. */
+const mergeMissingValues: PhraseRule = (last) => {
+  const first = last.previous.previous.previous.previous;
+  if (first.raw !== 'NR' || last.previous.previous.raw !== 'NR' || last.previous.raw !== '/') return;
+  for (let token = last; token !== first; token = token.previous) omit(token);
 };
 
 /** `THR IDENT LGT (RTIL)` defines the term. */
@@ -160,8 +171,15 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
       next.gap === ' ' && next.shape === 'word' && isOneOf(next, 'TOWER SMOKE CRANE WIND');
     if (previous.previous.raw === 'OBST' && namesObstacle) next.gap = ' on ';
   },
-  APN: (token) => {
-    if (token.previous.raw === 'APN' && token.gap === ' ') omit(token);
+  APN: omitRepetition,
+  COORD: omitRepetition,
+  NR: mergeMissingValues,
+  DAY: ({ next }) => {
+    if (next.gap === ' ' && isOneOf(next, 'NGT NIGHT')) next.gap = ' and ';
+  },
+  MORE: (token) => {
+    if (token.previous.raw === 'ACFT' && token.gap === ' ' && /LBS?$/.test(token.next.next.raw))
+      token.gap = ' of ';
   },
   NA: ({ next }) => {
     if (next.raw === '-' && next.isAttached && next.next.lexeme.form === 'word')
@@ -195,7 +213,7 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   CONST: rewordConstructionWork,
   WIP: punctuateWork,
   MAINT: (token) => {
-    if (token.next.shape !== 'word') introduceReason(token);
+    if (!isModifier(token)) introduceReason(token);
   },
   ABN: (token) => {
     if (token.previous.raw === 'AP') token.text = 'beacon';

@@ -45,7 +45,7 @@ function formatRadialFix({ raw, previous }: Token): string | undefined {
 
 function formatPrefixedCode(token: Token): string | undefined {
   const { raw, previous } = token;
-  if (raw === 'H24') return '24 hours a day';
+  if (raw === 'H24') return isOneOf(previous, 'DLY DAILY') ? '24 hours' : '24 hours a day';
   const side = token.next.raw === 'FM' && token.next.next.raw === 'CL' && /^(LR|L|R)(\d+)$/.exec(raw);
   if (side && previous.raw.endsWith('BANK')) return `${side[2]} m ${SNOWBANK_SIDES[side[1] ?? '']}`;
   if (raw.length === 5 && raw.startsWith('TR') && token.next.raw === '/') return `track ${raw.slice(2)}`;

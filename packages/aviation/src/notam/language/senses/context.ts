@@ -16,8 +16,9 @@ const PLURAL_VERBS = 'ARE WERE HAVE REMAIN';
 /** Contractions and words that state something about the noun before them. */
 const PREDICATES =
   'AVBL AVAILABLE ACT ACTIVE LTD CHG INSTL CNL AUTH OBSC RPLC SUBJ SUBJECT INPR POSS POSSIBLE';
-/** The participles that follow the noun that they describe. */
-const TRAILING_PARTICIPLES = 'INCLUDING EXCLUDING USING INTENDING ENTERING OVERFLYING DEPARTING ARRIVING';
+/** The participles and prepositions that end a noun phrase, besides the function words. */
+const PHRASE_ENDERS = `INCLUDING EXCLUDING USING INTENDING ENTERING OVERFLYING DEPARTING ARRIVING OPERATING PERFORMING CARRYING
+  ALONG THROUGH THRU OUTSIDE INSIDE AROUND TOWARDS BEYOND ACROSS ONTO`;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const DURATION_PATTERN = /^\d*(?:MINS?|HRS?|H|HOURS?|MINUTES|DAYS?)$/;
 
@@ -78,7 +79,7 @@ export function isModifier({ next }: Token): boolean {
     next.gap !== '\n' &&
     !hasClass(next, WordClass.Function | WordClass.Auxiliary) &&
     !isPredicate(next) &&
-    !isOneOf(next, TRAILING_PARTICIPLES)
+    !isOneOf(next, PHRASE_ENDERS)
   );
 }
 

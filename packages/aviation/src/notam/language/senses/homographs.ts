@@ -124,6 +124,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   CRS: [{ text: 'CRS', before: '-', when: ({ next }) => next.isAttached }],
   DE: [readPrefix('de', 'ICE ICED ICING ICER')],
   DEL: [
+    { text: 'delete', after: '-', before: "'" },
     { text: 'delete', after: ',', when: ({ next }) => next.lexeme.form === 'word' },
     {
       text: 'delete',
@@ -131,7 +132,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     },
   ],
   DEPT: [{ text: 'departure', before: 'END' }],
-  DER: [{ text: 'der', after: 'AUF AN VON VAN' }],
+  DER: [{ text: 'der', after: 'AUF AN IN VON VAN' }],
   DES: [{ text: 'descent', before: 'TO GRADIENT' }],
   DISP: [
     { text: 'DISP', when: ({ next }) => !hasClass(next, WordClass.RunwayLabel) && !isOneOf(next, 'BY TO') },
@@ -240,6 +241,8 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'VOL', after: 'DE EN' },
     { text: 'VOL', before: 'LIBRE' },
   ],
+  WI: [{ text: 'Wi', before: '-', when: ({ next }) => next.next.raw === 'FI' }],
+  WO: keepIdentifier('WO'),
   WS: [
     { text: 'wind shear', before: 'DETECTION WARNING WRNG ALERT' },
     { text: 'wind shear', when: ({ previous }) => previous.previous.raw === 'MBST' },

@@ -10,6 +10,7 @@ const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CRE
 /** The words that follow an article and hardly ever a designator. */
 const ARTICLE_FOLLOWERS = `NEW FEW MINIMUM MAXIMUM VALID CIRCLE RADIUS STRAIGHT POLYGON DAY WEEK MONTH YEAR SEPARATE SPECIAL
   TEMPORARY RESULT PORTION DISTANCE HEIGHT`;
+const MEASURES = 'HGT HEIGHT ELEV ELEVATION ALT DIST DISTANCE DIMENSIONS LEN WID TORA TODA ASDA LDA';
 const SIDE_NOUNS = 'OF SIDE END EDGE PART PORTION HALF SHOULDER CORNER APN APRON RAMP';
 
 function precedesNoun({ next }: Token): boolean {
@@ -48,16 +49,28 @@ function precedesTown({ next }: Token): boolean {
   return isName && next.raw.length > 3 && isOneOf(next.next, '/ )');
 }
 
+/** `HGT (M)` or `(565)M`. */
+function isMetreSymbol({ previous, next, isAttached }: Token): boolean {
+  if (previous.raw === ')') return isAttached && previous.previous.shape === 'number';
+  return previous.raw === '(' && next.raw === ')' && isOneOf(previous.previous, MEASURES);
+}
+
 function listCompassReadings(text: string): Reading[] {
   return [
     { text, when: isCompassPoint },
     { text: `${text} of`, after: '-', when: precedesTown },
+    {
+      text: `${text} of`,
+      after: 'WINDPARK WINDMILL WINDMILLS',
+      when: ({ next }) => next.lexeme.form === 'unlisted',
+    },
   ];
 }
 
 /** The single letters that can be words. Otherwise they are designators. */
 export const LETTER_READINGS: ReadingTable = {
   A: [{ text: 'a', when: isArticle }],
+  M: [{ text: 'm', when: isMetreSymbol }],
   N: listCompassReadings('north'),
   S: [
     { text: 's', after: "'", when: ({ previous }) => previous.isAttached },

@@ -67,7 +67,8 @@ function isTrafficClass(token: Token): boolean {
   const isHead =
     !isModifier(token) &&
     !hasDigits(next) &&
-    !hasClass(next, WordClass.Auxiliary) &&
+    (!hasClass(next, WordClass.Auxiliary) ||
+      (isOneOf(next, 'SHALL SHOULD MUST MAY') && isOneOf(previous, TRAFFIC_KINDS))) &&
     !isOneOf(next, '- / ACT');
   if (!isHead) return false;
   const lead = findPhraseLead(token);
@@ -182,7 +183,8 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'prior permission', when: isPermission },
     {
       text: 'prior permission',
-      before: 'REQUIRED REQ MANDATORY APPROVED APPROVAL REQUEST REQUESTS NR NUMBER FORM',
+      before:
+        'REQUIRED REQ MANDATORY APPROVED APPROVAL OBTAINED GRANTED REQUEST REQUESTS NR NUMBER NUMBERS FORM RULES',
     },
     { text: 'with prior permission', after: 'AVBL AVAILABLE', when: ({ gap }) => gap === ' ' },
   ],

@@ -44,7 +44,7 @@ function isSubjectOfTakePlace({ previous, next }: Token): boolean {
   const parenthesisEnd =
     next.raw === '(' ? findToken(next, next.next.next.next.next, ({ raw }) => raw === ')') : undefined;
   const verb = parenthesisEnd?.next ?? next;
-  return verb.raw === 'WILL' && verb.next.raw === 'TAKE';
+  return isOneOf(verb.raw === 'WILL' ? verb.next : verb, 'TAKE TAKES TAKING');
 }
 
 const OPERATE: Reading[] = inflect(
@@ -77,6 +77,7 @@ const OPERATE: Reading[] = inflect(
     { text: 'operator', after: 'THE BY', when: (token) => !isModifier(token) && token.next.raw !== 'OF' },
     { text: 'operator', when: followsAerodromeAgent },
     { text: 'operated', before: 'BY' },
+    { text: 'operates', after: 'AD', before: 'ONLY' },
     { text: 'operation', after: 'NML NORMAL', when: (token) => !isModifier(token) },
     { text: 'operation', after: 'FM FROM', when: ({ previous }) => previous.previous.raw === 'WITHDRAWN' },
     { text: 'operation', after: 'INTO IN' },
@@ -124,6 +125,10 @@ export const OPERATION_READINGS: ReadingTable = {
   OPR: OPERATE,
   OPS: [
     { text: 'OPS', after: 'PANS MINIMA' },
+    {
+      text: 'obstacle protection surface',
+      when: ({ previous }) => previous.previous.raw === 'PAPI' && hasDigits(previous),
+    },
     { text: 'OPS', after: '-', when: ({ previous }) => previous.previous.raw === 'PANS' },
     { text: 'operating', before: HOURS },
     { text: 'operation', after: 'IN INTO', when: (token) => !isModifier(token) },

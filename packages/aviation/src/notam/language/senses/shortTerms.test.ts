@@ -31,10 +31,22 @@ describe('short contractions', () => {
   ])('reads %s', expectPlainText);
 });
 
+describe('omitted words', () => {
+  it.each([
+    ['PJE SUBJ AUTH TWR', 'Parachute jumping subject to authorisation by tower'],
+    ['FIREWORKS WILL TAKE PLACE 4811N01133E', 'Fireworks will take place at 48°11′N 011°33′E'],
+    ['LIGHTING: DAY NGT', 'Lighting: day and night'],
+    ['VOR WITHDRAWN MAINT', 'VOR withdrawn for maintenance'],
+    ['EXC MIL FLT ALONG THE COAST', 'Except military flights along the coast'],
+    ['CRFI 07 NR/NR/NR', 'CRFI 07 not reported'],
+  ])('reads %s', expectPlainText);
+});
+
 describe('numbers', () => {
   it.each([
     ['RADIUS 2,5NM', 'Radius 2.5 NM'],
     ['ELEV 2,500FT', 'Elevation 2,500 ft'],
+    ['SEE COLUMN HGT (M)', 'See column height (m)'],
     ['OPEN FM 07H30', 'Open from 07:30'],
     ['OPEN SR/2100', 'Open sunrise/21:00'],
     ['OPEN 0600 (0500) - 2100 (2000)', 'Open 06:00 (05:00) - 21:00 (20:00)'],

@@ -53,6 +53,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   BND: [{ text: 'bound', after: 'IN OUT NORTH SOUTH EAST WEST' }],
   CAR: [{ text: 'CAR', when: ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM' }],
   CO: [{ text: 'co', before: '-', when: ({ next }) => /^(?:ORD|LOC|OP)/.test(next.next.raw) }],
+  COL: [{ text: 'column', when: precedesNumber }],
   CONV: [{ text: 'conventional', before: 'INSTR AND SID STAR PROC' }],
   CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
   DIS: [

@@ -15,6 +15,7 @@ import { inflect, type Reading, type ReadingTable } from './readings';
 
 const TRAFFIC = 'ACFT AIRCRAFT TFC TRAFFIC FLT FLTS FLIGHT FLIGHTS';
 const ATS_UNITS = 'ATC ATS TWR APP ACC AFIS FIS';
+const STATIONS = 'TWR APP ACC RDO RADIO';
 const INSTRUCTIONS = 'INSTR INSTRUCTION INSTRUCTIONS';
 /** The things that a notice demands, so that `REQ` after them means "required". */
 const PREREQUISITES = `PPR PN PERMISSION APPROVAL AUTH COOR COORD COORDINATION NOTICE BOOKING FPL TRANSPONDER XPDR DME
@@ -35,8 +36,10 @@ function precedesPosition(token: Token): boolean {
   return /^[NS]?\d/.test(value.raw) && !isDuration(value) && !isDuration(value.next);
 }
 
+/** `TWR`, or the name of a place before `TWR` or `RADIO`. */
 function precedesUnitName({ next }: Token): boolean {
-  return isOneOf(next, ATS_UNITS) || isOneOf(next.next, 'TWR APP ACC');
+  if (next.gap === '\n' || next.shape !== 'word' || next.lexeme.form === 'word') return false;
+  return isOneOf(next, ATS_UNITS) || isOneOf(next.next, STATIONS) || isOneOf(next.next.next, STATIONS);
 }
 
 /** `DEP TFC`, `ARR AND DEP ACFT` or `ACFT DEP FM`. */
@@ -57,7 +60,7 @@ const COORDINATE: Reading[] = inflect({ verb: 'coordinate', participle: 'coordin
   {
     text: 'coordination with',
     after: 'SUBJ PRIOR PREVIOUS /',
-    when: (token) => isModifier(token) && precedesUnitName(token),
+    when: precedesUnitName,
   },
   { text: 'coordinate with', before: ATS_UNITS, when: startsPhrase },
   { text: 'coordination', after: 'PRIOR PREVIOUS PREV SUBJ AFTER UNDER' },
@@ -121,6 +124,7 @@ export const VERB_READINGS: ReadingTable = {
       after: 'AD AP AIRPORT AVIATION CONTROLLING',
       when: ({ next }) => !isOneOf(next, 'FOR TO ONLY'),
     },
+    { text: 'authorisation by', after: 'SUBJ', when: precedesUnitName },
     { text: 'authorisation', after: 'PRIOR PREVIOUS SPECIAL WITH WITHOUT WO SUBJ ATC UNIT OBTAIN /' },
     { text: 'authorisation', after: '-', before: 'FM FROM' },
     { text: 'authorisation', before: 'REQUIRED REQ FM FROM', when: startsPhrase },
@@ -204,6 +208,7 @@ export const VERB_READINGS: ReadingTable = {
   ),
   MNTN: inflect({ participle: 'maintained' }),
   MOV: inflect({ verb: 'move', participle: 'moved', gerund: 'moving', other: 'movement' }, [
+    { text: 'movements', after: 'ALL', when: (token) => !isModifier(token) },
     { text: 'moving', before: 'OBST OBSTACLE LASER TOWARDS' },
     { text: 'moving', when: ({ next }) => hasClass(next, WordClass.Direction) },
     { text: 'moved', when: (token) => token.previous.role === 'identifier' && precedesDigits(token) },
