@@ -19,7 +19,7 @@ export interface Clause {
 }
 
 /** Only a full line is cut inside a word. */
-const MIN_CUT_LINE_WIDTH = 55;
+const MIN_CUT_LINE_WIDTH = 61;
 
 /** The progress of `splitClauses` through a notice. */
 interface SplitState extends Layout {
@@ -46,9 +46,8 @@ function openClause(first: Token, state: SplitState): Clause {
 }
 
 function startsUnpunctuatedClause(token: Token, state: SplitState): boolean {
-  if (token.shape !== 'word') return false;
   if (token.lexeme.sentenceStartRule !== false && startsSentence(token)) return true;
-  return state.hasFieldOrList && token.next.raw === ':' && startsNextField(token);
+  return state.hasFieldOrList && token.next.raw === ':' && token.shape === 'word' && startsNextField(token);
 }
 
 /** A summary ends a condition at a line break, and half of `CLSD TO ACFT ...` or `EXC ...` misleads. */
@@ -69,32 +68,32 @@ function readLineBreak(token: Token, clauseClasses: number, state: SplitState): 
   return false;
 }
 
-/** Whether a line of the plain text starts at `token`, which is in the middle of a source line. */
-function startsInlineClause(token: Token, state: SplitState): boolean {
-  const { shape, raw } = token;
-  const mayBeMarker =
-    shape === 'symbol' ? raw === '-' || raw === '(' : raw.length <= 2 && token.next.shape === 'symbol';
-  if (mayBeMarker && startsInlineItem(token, state.isSentenceEnded, state)) return true;
-  return shape === 'word' && !state.isSentenceEnded && startsUnpunctuatedClause(token, state);
-}
-
-/** Sets the space before `token` and returns whether the token starts a clause. */
+/** Sets the space before `token`, which is or follows a mark or a line break, and returns whether it starts a clause. */
 function separateToken(token: Token, clauseClasses: number, state: SplitState): boolean {
-  const { previous, lineBreakCount } = token;
-  if (token.shape === 'symbol') tidySymbol(token);
+  const { previous, shape, raw } = token;
+  const { isSentenceEnded } = state;
+  if (shape === 'symbol') tidySymbol(token);
   else if (previous.shape === 'symbol') tidyGapAfterSymbol(token);
-  if (previous === BOUNDARY) return false;
+  if (previous.shape === 'boundary') return false;
+  let isNewLine = false;
   // A mark that was omitted must not leave an empty line.
-  const isOmitted = token.text === '';
-  const followsMarker = previous === state.markerEnd;
-  const isNewLine =
-    !isOmitted &&
-    !followsMarker &&
-    (lineBreakCount > 0 ? readLineBreak(token, clauseClasses, state) : startsInlineClause(token, state));
-  if (lineBreakCount > 0) state.lineFirst = token;
+  if (token.text === '' || previous === state.markerEnd) {
+    if (token.lineBreakCount > 0) state.lineFirst = token;
+    if (token.text === '') return false;
+    token.gap = ' ';
+  } else if (token.lineBreakCount > 0) {
+    isNewLine = readLineBreak(token, clauseClasses, state);
+    state.lineFirst = token;
+  } else {
+    const mayBeMarker =
+      shape === 'symbol' ? raw === '-' || raw === '(' : raw.length <= 2 && token.next.shape === 'symbol';
+    isNewLine =
+      (mayBeMarker && startsInlineItem(token, isSentenceEnded, state)) ||
+      (shape === 'word' && !isSentenceEnded && startsUnpunctuatedClause(token, state));
+  }
   if (isNewLine) token.gap = '\n';
-  else if (!isOmitted && (state.isSentenceEnded || followsMarker)) token.gap = ' ';
-  return isNewLine || (state.isSentenceEnded && !isOmitted);
+  else if (isSentenceEnded) token.gap = ' ';
+  return isNewLine || isSentenceEnded;
 }
 
 /** Updates `state` for the punctuation mark `token`. */
@@ -112,6 +111,17 @@ function readSymbol(token: Token, state: SplitState): void {
     state.parenthesisDepth = trackParenthesis(token, state.parenthesisDepth, state.markerEnd);
 }
 
+function recordPaddedLine({ paddedLines, lineFirst }: SplitState): void {
+  if (paddedLines[paddedLines.length - 1] !== lineFirst) paddedLines.push(lineFirst);
+}
+
+/** Closes the `depth` parentheses that are open at the end of the notice, whose last clause starts at `first`. */
+function closeParentheses(first: Token, depth: number): void {
+  let last = first;
+  while (last.next !== BOUNDARY) last = last.next;
+  appendSymbol(last, depth > 1 ? '))' : ')');
+}
+
 function createState(first: Token, wrapColumn: number): SplitState {
   return {
     lineFirst: first,
@@ -120,6 +130,7 @@ function createState(first: Token, wrapColumn: number): SplitState {
     parenthesisDepth: 0,
     listOrdinals: {},
     hasBullets: false,
+    paddedLines: [],
     hasUnpunctuatedBreak: false,
     isProse: false,
     hasFieldOrList: false,
@@ -128,42 +139,65 @@ function createState(first: Token, wrapColumn: number): SplitState {
   };
 }
 
+/** Joins `token` to the word before it if the line break between them cut a word, and returns whether it did. */
+function repairCutLine(token: Token, state: SplitState): boolean {
+  if (token.offset - state.lineFirst.offset < MIN_CUT_LINE_WIDTH || !joinCutWord(token)) return false;
+  if (token.next.lineBreakCount === 0) state.lineFirst = token.previous;
+  return true;
+}
+
+/** Whether the word `token`, which follows another on its line, starts a clause. Puts it on a new line if so. */
+function separateWord(token: Token, state: SplitState): boolean {
+  const { raw, next } = token;
+  const mayBeMarker = state.hasFieldOrList && raw.length <= 2 && next.shape === 'symbol';
+  const isNewLine =
+    (mayBeMarker && startsInlineItem(token, false, state)) || startsUnpunctuatedClause(token, state);
+  if (isNewLine) token.gap = '\n';
+  return isNewLine;
+}
+
 /** Splits the tokens into clauses, unwraps lines, tidies the spacing and marks web and mail addresses. */
 export function splitClauses(first: Token, wrapColumn: number): Clause[] {
-  // Hermes reads a local much faster than an import.
+  // Hermes reads a local much faster than an import or a property.
   const boundary = BOUNDARY;
   const linkClass = WordClass.Link;
   if (first === boundary) return [];
   const state = createState(first, wrapColumn);
   let clause = openClause(first, state);
   const clauses = [clause];
+  let { hasFieldOrList } = state;
   let clauseClasses = 0;
-  let last = first;
   let nextOffset = first.offset;
   let isAfterMark = false;
-  let paddedLines: Set<Token> | undefined;
   for (let token = first; token !== boundary; token = token.next) {
     const { classes, raw, offset, lineBreakCount } = token;
-    const isPadded = offset > nextOffset;
+    if (offset > nextOffset && lineBreakCount === 0) recordPaddedLine(state);
     nextOffset = offset + raw.length + 1;
-    if (lineBreakCount === 0) {
-      if (isPadded) (paddedLines ??= new Set()).add(state.lineFirst);
-    } else if (!isAfterMark && offset - state.lineFirst.offset >= MIN_CUT_LINE_WIDTH && joinCutWord(token)) {
-      clauseClasses |= last.classes;
-      if (token.next.lineBreakCount === 0) state.lineFirst = last;
-      continue;
-    }
     // Most tokens are running text, or the `/` and `-` that join it, and skip the calls.
     const isMark: boolean =
       token.shape === 'symbol' &&
-      (isAfterMark || !token.isAttached || (raw !== '/' && raw !== '-') || token === state.markerEnd);
-    const mayStartClause =
-      isMark ||
-      isAfterMark ||
-      lineBreakCount > 0 ||
+      (isAfterMark || (raw !== '/' && raw !== '-') || !token.isAttached || token === state.markerEnd);
+    let startsClause: boolean;
+    if (isMark || isAfterMark) {
+      startsClause = separateToken(token, clauseClasses, state);
+    } else if (lineBreakCount > 0) {
+      if (repairCutLine(token, state)) {
+        clauseClasses |= token.previous.classes;
+        continue;
+      }
+      startsClause = separateToken(token, clauseClasses, state);
+    } else if (
       token.lexeme.sentenceStartRule !== false ||
-      (state.hasFieldOrList && token.next.shape === 'symbol');
-    if (mayStartClause && separateToken(token, clauseClasses, state)) {
+      (hasFieldOrList && token.next.shape === 'symbol')
+    ) {
+      startsClause = token !== first && separateWord(token, state);
+    } else if ((classes & linkClass) === 0) {
+      clauseClasses |= classes;
+      continue;
+    } else {
+      startsClause = false;
+    }
+    if (startsClause) {
       clause.end = token;
       clause.classes = clauseClasses;
       clauseClasses = 0;
@@ -175,15 +209,15 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     if ((classes & linkClass || (isMark && raw === '@')) && isLinkMarker(token)) {
       token = markLink(token);
       nextOffset = getEndOffset(token) + 1;
-    } else if (isMark && raw !== ',') {
+    } else if (isMark && raw !== ',' && raw !== '-') {
       readSymbol(token, state);
     }
-    last = token;
+    hasFieldOrList = state.hasFieldOrList;
   }
   clause.classes = clauseClasses;
-  paddedLines?.forEach(separateColumns);
+  if (state.paddedLines.length > 0) state.paddedLines.forEach(separateColumns);
   first.gap = '';
-  if (state.parenthesisDepth > 0) appendSymbol(last, state.parenthesisDepth > 1 ? '))' : ')');
+  if (state.parenthesisDepth > 0) closeParentheses(clause.first, state.parenthesisDepth);
   return clauses;
 }
 

@@ -80,6 +80,8 @@ function separateCells(rowFirst: Token): Token {
 
 /** Separates the columns of the line at `lineFirst` if it is a table row, and of the filled rows under it. */
 export function separateColumns(lineFirst: Token): void {
+  // The days of a schedule differ in their number of periods, which are no columns.
+  if (hasClass(lineFirst, WordClass.Weekday)) return;
   const tokens = listFollowingTokens(lineFirst);
   if (tokens.length > MAX_ROW_TOKENS || !hasColumnGaps(tokens) || isSerialNumberList(tokens)) return;
   let rowFirst = separateCells(lineFirst);

@@ -1,4 +1,4 @@
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token, tokenize } from '../tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token, tokenize } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
 const COORDINATE_PATTERN = /^(?:\d{6}(?:\.\d+)?[NS]|[01]\d{6}(?:\.\d+)?[EW]|\d{6}[NS][01]\d{6}[EW])$/;
@@ -21,12 +21,14 @@ function mayBeCutWord(head: Token, tail: Token): boolean {
 /** Returns the token that `head` and `tail` spell together, if it makes more sense than they do apart. */
 function findWhole(head: Token, tail: Token): Token | undefined {
   if (head.shape === 'number') {
-    const isCut = hasDigits(tail) && COORDINATE_PATTERN.test(head.raw + tail.raw);
+    const isCut = tail.shape === 'code' && COORDINATE_PATTERN.test(head.raw + tail.raw);
     return isCut ? tokenize(head.raw + tail.raw) : undefined;
   }
   if (head.shape !== 'word' || !mayBeCutWord(head, tail)) return undefined;
   const whole = tokenize(head.raw + tail.raw);
-  const isKnown = whole.lexeme.form === 'word' || whole.lexeme.form === 'contraction';
+  const { form } = whole.lexeme;
+  const isKnown =
+    form === 'word' || form === 'contraction' || (form === 'acronym' && head.lexeme.form !== 'acronym');
   return isKnown && whole.next === BOUNDARY && whole.raw.length >= MIN_WORD_LENGTH ? whole : undefined;
 }
 

@@ -82,9 +82,13 @@ function endsUnspacedSentence({ previous, next }: Token): boolean {
 /** Whether the point or the run of points `token` ends a sentence. */
 export function endsSentence(token: Token): boolean {
   const { next } = token;
+  if (next === BOUNDARY && token.previous.raw.length > 1) return true;
   if (token.raw.length > 1) return !isLetterDelimiter(token);
-  if (isWrappedDecimalPoint(token) || isAbbreviationPoint(token)) return false;
-  if (endsInitialism(token)) return false;
+  const isInsideWord =
+    token.previous.shape === 'word'
+      ? isAbbreviationPoint(token) || endsInitialism(token)
+      : isWrappedDecimalPoint(token);
+  if (isInsideWord) return false;
   if (next.raw === '-' && !next.next.isAttached) return true;
   if (next.shape === 'symbol') return !next.isAttached && next.raw !== ',' && next.raw !== ':';
   return !next.isAttached || endsUnspacedSentence(token);

@@ -2,11 +2,11 @@ import { isAbbreviationPoint, isWrappedDecimalPoint } from './fullStops';
 import { EdgeWeight, getEndWeight, getStartWeight, isStatementOpener } from './lineEdges';
 import {
   continuesLine,
-  getEndOffset,
   getShapeWeight,
   isFieldRow,
   isInsteadOfHeading,
   isScheduleRow,
+  isTableRow,
   repeatsRow,
   startsNextPeriod,
 } from './lineShapes';
@@ -30,6 +30,8 @@ export interface Layout {
   parenthesisDepth: number;
   listOrdinals: ListOrdinals;
   hasBullets: boolean;
+  /** The first token of each line that has a run of spaces, and so may be a table row. */
+  paddedLines: Token[];
   /** Whether a statement or a row has ended without a full stop, a colon or a list marker after it. */
   hasUnpunctuatedBreak: boolean;
   /** Whether a full line has ended in the middle of a phrase, or a sentence in the middle of a line. */
@@ -55,9 +57,12 @@ const BREAK_THRESHOLD = 2;
 /** Returns a column that every wrapped line of `text` would reach with the next word. */
 export function findWrapColumn(text: string): number {
   let longest = MIN_WRAP_COLUMN;
-  for (let start = 0, end = text.indexOf('\n'); end >= 0; start = end + 1, end = text.indexOf('\n', start))
-    longest = Math.max(longest, end - start - ITEM_MARKER_WIDTH);
-  return Math.min(longest, MAX_WRAP_COLUMN);
+  for (let start = 0, end = text.indexOf('\n'); end >= 0; start = end + 1, end = text.indexOf('\n', start)) {
+    const width = end - start - ITEM_MARKER_WIDTH;
+    if (width >= MAX_WRAP_COLUMN) return MAX_WRAP_COLUMN;
+    if (width > longest) longest = width;
+  }
+  return longest;
 }
 
 /** Returns the width that the line before `token` would have with the first word of the next line. */
@@ -65,7 +70,9 @@ function getJoinedWidth(token: Token, { lineFirst }: Layout): number {
   let wordEnd = token;
   while (wordEnd.next.isAttached) wordEnd = wordEnd.next;
   const indent = lineFirst.previous === BOUNDARY ? ITEM_MARKER_WIDTH : 0;
-  return indent + getEndOffset(token.previous) - lineFirst.offset + 1 + getEndOffset(wordEnd) - token.offset;
+  const { previous } = token;
+  const lineWidth = indent + previous.offset + previous.raw.length - lineFirst.offset;
+  return lineWidth + 1 + wordEnd.offset + wordEnd.raw.length - token.offset;
 }
 
 /** A single word on a line is what a second wrapping left of the line before. */
@@ -130,8 +137,11 @@ function mayOpenStatement(token: Token, width: number, endWeight: number, layout
 /** Classifies a break at which a function word or a mark ties the two lines together. */
 function classifyTiedBreak(token: Token, width: number, endWeight: number, layout: Layout): LineBreak {
   const { previous } = token;
-  const bordersHeading = isInsteadOfHeading(token) || isInsteadOfHeading(layout.lineFirst);
-  if (bordersHeading || mayOpenStatement(token, width, endWeight, layout)) return 'uncertain';
+  const isUncertain =
+    endWeight === EdgeWeight.Never
+      ? isInsteadOfHeading(layout.lineFirst)
+      : mayOpenStatement(token, width, endWeight, layout);
+  if (isUncertain || isInsteadOfHeading(token)) return 'uncertain';
   if (width >= SHORT_LINE_WIDTH && previous.shape === 'word') {
     // An author who wraps one sentence early wraps the others there too.
     if (width < layout.wrapColumn) layout.wrapColumn = width;
@@ -148,7 +158,11 @@ function classifyByWeight(token: Token, width: number, layout: Layout): LineBrea
   const weight = edgeWeight + getWidthWeight(token, width, layout);
   // No shape weighs less than `Rare`, so a clear break needs no look at the lines.
   if (weight + EdgeWeight.Rare >= BREAK_THRESHOLD) return 'deliberate';
-  const shapeWeight = getShapeWeight(token, layout.lineFirst, layout.rowFirst);
+  const { lineFirst, paddedLines } = layout;
+  const isAfterPaddedLine = paddedLines[paddedLines.length - 1] === lineFirst;
+  if (isAfterPaddedLine && weight >= EdgeWeight.Rare && isTableRow(lineFirst) && isTableRow(token))
+    return 'deliberate';
+  const shapeWeight = getShapeWeight(token, lineFirst, layout.rowFirst);
   if (weight + shapeWeight >= BREAK_THRESHOLD) return 'deliberate';
   if (shapeWeight < EdgeWeight.Neutral || layout.parenthesisDepth > 0) return 'wrap';
   if (weight + shapeWeight > 0 && shapeWeight >= EdgeWeight.Likely) return 'uncertain';
@@ -165,6 +179,7 @@ export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
   if (previous.shape === 'symbol') {
     if (previous.raw === ':') return token.raw === '/' ? 'wrap' : 'deliberate';
     if (previous.raw === '-' && previous.previous.raw === ':') return 'deliberate';
+    if (previous === layout.lineFirst && previous.raw.startsWith('---')) return 'deliberate';
     if (previous.raw === '.' && (isWrappedDecimalPoint(previous) || isAbbreviationPoint(previous)))
       return 'wrap';
   }
@@ -180,7 +195,8 @@ export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
     if (isFieldRow(token) && isFieldRow(layout.rowFirst)) return 'deliberate';
     return width < layout.wrapColumn && repeatsRow(token, layout.rowFirst) ? 'uncertain' : 'wrap';
   }
-  if (width < SHORT_LINE_WIDTH && startsNextPeriod(token, layout.rowFirst)) return 'deliberate';
+  if (width < SHORT_LINE_WIDTH && token.shape === 'word' && startsNextPeriod(token, layout.rowFirst))
+    return 'deliberate';
   const lineBreak = classifyByWeight(token, width, layout);
   if (lineBreak === 'deliberate') layout.hasUnpunctuatedBreak = true;
   return lineBreak;

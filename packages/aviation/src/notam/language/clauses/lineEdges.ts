@@ -111,15 +111,16 @@ function endsClosingPhrase({ raw, previous }: Token): boolean {
 /** Returns the `EdgeWeight` of `token` as the last of a statement. */
 export function getEndWeight(token: Token): number {
   if (token.shape === 'symbol') return getLastSymbolWeight(token);
-  if (hasDigits(token)) return EdgeWeight.Possible;
+  if (token.shape !== 'word') return EdgeWeight.Possible;
   if (endsClosingPhrase(token)) return EdgeWeight.Certain;
-  if (hasDigits(token.next) && isOneOf(token, 'BELOW BLW ABOVE ABV')) return EdgeWeight.Never;
+  if (token.classes & WordClass.Function && hasDigits(token.next) && isOneOf(token, 'BELOW BLW ABOVE ABV'))
+    return EdgeWeight.Never;
   // After `WILL BE CLOSED`, the sentence goes on to say when.
   if (token.previous.raw === 'BE') return EdgeWeight.Rare;
   if (token.raw === 'RADIUS' && token.previous.shape === 'code') return EdgeWeight.Possible;
   if (
-    hasClass(token, WordClass.UsState) &&
     token.previous.raw === ',' &&
+    hasClass(token, WordClass.UsState) &&
     !hasClass(token, WordClass.Function)
   )
     return EdgeWeight.Possible;
@@ -183,10 +184,13 @@ export function isStatementOpener(token: Token): boolean {
 /** Returns the `EdgeWeight` of `token` as the first of a statement. */
 export function getStartWeight(token: Token): number {
   if (token.shape === 'symbol') return ',.:;()/'.includes(token.raw) ? EdgeWeight.Never : EdgeWeight.Rare;
-  if (hasDigits(token)) return isSecondHeight(token) ? EdgeWeight.Rare : EdgeWeight.Neutral;
-  if (continuesDate(token)) return EdgeWeight.Rare;
-  if (startsSchedule(token)) return EdgeWeight.Possible;
-  if (hasClass(token, WordClass.Direction) && token.next.raw === 'OF') return EdgeWeight.Rare;
+  if (token.shape !== 'word')
+    return token.previous.shape === 'word' && isSecondHeight(token) ? EdgeWeight.Rare : EdgeWeight.Neutral;
+  if (token.classes & (WordClass.Month | WordClass.Weekday)) {
+    if (continuesDate(token)) return EdgeWeight.Rare;
+    if (startsSchedule(token)) return EdgeWeight.Possible;
+  }
+  if (token.next.raw === 'OF' && hasClass(token, WordClass.Direction)) return EdgeWeight.Rare;
   // After a verb, `THE` opens its object.
   if (token.raw === 'THE' && token.previous.raw.endsWith('ING')) return EdgeWeight.Rare;
   if (completesPhrase(token)) return EdgeWeight.Never;

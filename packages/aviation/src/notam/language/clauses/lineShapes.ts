@@ -7,6 +7,8 @@ const MAX_ROW_TOKENS = 12;
 const MIN_COLUMN_GAP = 3;
 const MIN_RUN_WIDTH = 16;
 const WAYPOINT_LENGTH = 5;
+/** A longer value is neither a runway nor a paragraph number. */
+const MAX_ROW_KEY_LENGTH = 6;
 /** A latitude and a longitude in one code, such as `500000N0100000E`. */
 const MIN_POSITION_LENGTH = 15;
 
@@ -23,10 +25,11 @@ function findLabelColon(first: Token): Token | undefined {
   if (first.shape === 'symbol' || first.shape === 'number') return undefined;
   let token = first.next;
   for (let count = 1; count < MAX_LABEL_TOKENS && continuesLine(token); count++, token = token.next) {
-    if (token.raw === ':') return hasDigits(token.previous) && isClockMinute(token.next) ? undefined : token;
+    const { raw } = token;
+    if (raw === ':') return hasDigits(token.previous) && isClockMinute(token.next) ? undefined : token;
     // `ALTIMETER SETTING:` ends the sentence of an FAA note.
-    if (token.raw === '.' || token.raw === ',' || token.raw === 'SETTING') return undefined;
-    if (hasClass(token, WordClass.Function) && token.raw !== 'OF' && token.raw !== 'AND') return undefined;
+    if (raw === '.' || raw === ',' || raw === 'SETTING') return undefined;
+    if (token.classes & WordClass.Function && raw !== 'OF' && raw !== 'AND') return undefined;
   }
   return undefined;
 }
@@ -49,7 +52,7 @@ function isClockMinute(token: Token): boolean {
 }
 
 /** Whether the line that starts at `first` has aligned columns. */
-function isTableRow(first: Token): boolean {
+export function isTableRow(first: Token): boolean {
   let token = first.next;
   for (let count = 1; count < MAX_ROW_TOKENS && continuesLine(token); count++, token = token.next) {
     if (token.offset - getEndOffset(token.previous) >= MIN_COLUMN_GAP) return true;
@@ -110,8 +113,9 @@ export function repeatsRow(token: Token, rowFirst: Token): boolean {
 /** Whether `token` opens a row of a table of declared distances, such as `14 2444 2589`. */
 function startsDistanceRow(token: Token): boolean {
   const { previous, next } = token;
+  if (!/^(?:0[1-9]|[12]\d|3[0-6])[LRC]?$/.test(token.raw)) return false;
   const isAfterRow = previous.raw === 'LDA' || previous.raw === ')' || /^\d{3,5}M?$/.test(previous.raw);
-  if (!isAfterRow || !/^(?:0[1-9]|[12]\d|3[0-6])[LRC]?$/.test(token.raw)) return false;
+  if (!isAfterRow) return false;
   const value = next.raw === '(' ? next.next.next.next : next;
   return (
     /^\d{3,5}M?$/.test(value.raw) && !value.isAttached && (hasDigits(value.next) || value.next.raw === '(')
@@ -146,14 +150,10 @@ function isWaypoint({ raw, lexeme }: Token): boolean {
 
 /** Whether a routing starts at `token` after the end of another: within one, an airway or `DCT` joins the waypoints. */
 function startsNextRouting(token: Token): boolean {
+  if (!isWaypoint(token)) return false;
   const { previous, next } = token;
   const isLeg = next.raw === 'DCT' || (next.shape === 'code' && /^[A-Z]{1,2}\d{1,3}$/.test(next.raw));
-  return (
-    isLeg &&
-    isWaypoint(token) &&
-    (previous.lexeme.form === 'unlisted' || isWaypoint(previous)) &&
-    previous.shape === 'word'
-  );
+  return isLeg && (previous.lexeme.form === 'unlisted' || isWaypoint(previous)) && previous.shape === 'word';
 }
 
 /** Whether the line at `first` is a citation such as `AIP AD 2.19 REFERS`. */
@@ -173,10 +173,12 @@ function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
 
 /** Returns the weight of the shape of the line that starts at `token`: a labelled field, a row or plain text. */
 export function getShapeWeight(token: Token, lineFirst: Token, rowFirst: Token): number {
-  if (repeatsRow(token, rowFirst) || (isTableRow(token) && isTableRow(lineFirst))) return EdgeWeight.Certain;
-  if (hasDigits(token) && (startsDistanceRow(token) || isParagraphNumber(token))) return EdgeWeight.Certain;
-  if (token.shape === 'word' && (startsNextRouting(token) || isCitationLine(token)))
-    return EdgeWeight.Certain;
+  if (repeatsRow(token, rowFirst)) return EdgeWeight.Certain;
+  const isCertain =
+    token.shape === 'word'
+      ? startsNextRouting(token) || isCitationLine(token)
+      : token.raw.length <= MAX_ROW_KEY_LENGTH && (startsDistanceRow(token) || isParagraphNumber(token));
+  if (isCertain) return EdgeWeight.Certain;
   if (isAerodromeHeading(lineFirst)) return EdgeWeight.Likely;
   if (endsValueRun(token, lineFirst) || startsVerticalLimits(token)) return EdgeWeight.Strong;
   const colon = findLabelColon(token);

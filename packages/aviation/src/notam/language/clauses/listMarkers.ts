@@ -31,6 +31,7 @@ function isItemDash(label: Token): boolean {
 
 /** Returns the last token of the list marker (`-`, `1.`, `2)`, `3-`, `A)`, `(4)`) that starts at `token`. */
 export function findListMarkerEnd(token: Token): Token | undefined {
+  if (token.shape !== 'symbol' && token.next.shape !== 'symbol') return undefined;
   if (token.raw.length > MAX_LABEL_LENGTH) return undefined;
   if (token.shape === 'symbol' && token.raw !== '(') return isBullet(token) ? token : undefined;
   const label = token.raw === '(' ? token.next : token;

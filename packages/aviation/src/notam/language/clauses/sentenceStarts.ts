@@ -135,5 +135,5 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
 /** Whether the word `token` opens a sentence that its author did not punctuate. */
 export function startsSentence(token: Token): boolean {
   const rule = (token.lexeme.sentenceStartRule ??= SENTENCE_START_RULES[token.raw] ?? false);
-  return rule && canEndSentence(token.previous) && rule(token);
+  return rule && rule(token) && canEndSentence(token.previous);
 }

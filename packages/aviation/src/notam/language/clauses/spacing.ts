@@ -58,7 +58,9 @@ export function tidySymbol(token: Token): void {
       break;
     case '.':
       token.gap = '';
-      if (isLetterDelimiter(token) || (isOneOf(previous, '. : ,') && !findListMarkerEnd(token))) omit(token);
+      if (raw.length > 1 && isLetterDelimiter(token)) omit(token);
+      else if (previous.shape === 'symbol' && isOneOf(previous, '. : ,') && !findListMarkerEnd(token))
+        omit(token);
       break;
     case '(':
       if (previous.raw === ')' && previous.previous.shape === 'word' && previous.previous.raw.length > 1)
