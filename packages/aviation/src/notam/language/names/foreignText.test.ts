@@ -25,6 +25,7 @@ describe('text in another language', () => {
     'SANTA ROSA DE LOS LLANOS',
     'PUERTO DEL MAR APP U/S',
     'NDB DE 351KHZ U/S',
+    'PJE ACT (NUEVO LAREDO, COLONIA DE LAS FLORES)',
     'THIS NOTAM MODIFIES AIP SUP 12/26',
     "CRANE ERECTED AT 'GRUE BLANCHE' WITH DAY MARKING",
   ])('is not found in %s', (text) => {

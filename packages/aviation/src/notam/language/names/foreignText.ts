@@ -54,6 +54,8 @@ function isForeignMarker(token: Token): boolean {
   // `LIRE` is also the location code of an Italian airfield.
   if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
     return false;
+  // Before another word, these start a place name such as `NUEVO LEON`.
+  if (isOneOf(token, 'NUEVA NUEVO')) return isOneOf(token.next, 'SKED PCR PCN RWY TWY HLP FREQ');
   // The English verb has an object, and the French participle has none.
   if (token.raw === 'MODIFIES') return isOneOf(token.next, ': ( . - POUR CAUSE COMME');
   return (

@@ -43,6 +43,7 @@ describe('summary of a text in another language', () => {
       'QRDTT',
       'Trigger NOTAM - AIP supplement 301/26: temporary airspace restrictions',
     ],
+    ['REF AIP ENR 1.9 : LIRE 12 AU LIEU DE 21.', 'QAFXX', 'Correction to an aeronautical publication'],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);

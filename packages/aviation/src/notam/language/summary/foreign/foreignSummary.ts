@@ -43,6 +43,7 @@ const EXCEPTION_PATTERN =
 const POSSIBILITY_PATTERN = /\b(?:SUS?CEPTIBLE|POTENTIELLEMENT|POURRAIT|PEUT ETRE|MOZE|POSS)\b/;
 const UNASSERTED_PATTERN =
   /\b(?:SI|LORSQUE|QUAND|EN CAS|CUANDO|EN CASO)\b[^:,]*$|\b(?:PAS|PLUS|NON|NO|NIE) $/;
+const TREE_PATTERN = /\b(?:ARBRE|ARBOL|ALBER|DREVES|DRZEW|AGAC)/;
 const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL/;
 const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
 const NEW_FREQUENCY_PATTERN = /\b(?:LIRE|NUEVA FREQ)\b\D{0,30}(1\d\d\.\d+)/;
@@ -160,6 +161,10 @@ function summarizeKnownKind({ statement, text, qCode }: ForeignNotice): string |
     const isSingle = frequency && rest.length === 1 && !text.includes('FREQUENCES');
     return isSingle ? `Radio frequency changed to ${frequency} MHz` : 'Radio frequencies changed';
   }
+  if (qCode === 'QOBCE') {
+    const location = describeLocation(statement);
+    return `Obstacle${TREE_PATTERN.test(text) ? ': trees' : ''}${location ? ` near ${location}` : ''}`;
+  }
   if (qCode !== 'QMDCH' && qCode !== 'QPMCH') return undefined;
   const minima =
     /TKOF|DECOLLAGE/.test(statement) && !statement.includes('ATTERRISSAGE') ? 'Take-off' : 'Operating';
@@ -178,6 +183,8 @@ function summarizeHours({ statement, qCode }: ForeignNotice): string {
 function summarizeCodedSubject(state: PhraseMatch, notice: ForeignNotice): string {
   const { statement, qCode } = notice;
   const subject = findSurfaceSubject(statement, qCode) ?? describeCodedSubject(statement, qCode) ?? 'Notice';
+  if (state.wording === CHANGED && /^(?:$|Q(?:AF|XX))/.test(qCode))
+    return 'Correction to an aeronautical publication';
   const description = describeState(state, notice);
   const codedState = describeCodedState(qCode);
   if ([CHANGED, INSTRUCTED, RESTRICTED].includes(state.wording)) return joinState(subject, description);
@@ -208,6 +215,8 @@ function summarizeWithoutState({ statement, qCode }: ForeignNotice): string {
     (codedState && !qCode.startsWith('QF') ? undefined : findNamedSubject(statement, qCode)) ??
     findSurfaceSubject(statement, qCode) ??
     describeCodedSubject(statement, qCode);
+  const category = qCode.startsWith('QFF') && CATEGORY_PATTERN.exec(statement)?.[1];
+  if (category && !codedState) return `${subject} at category ${category}`;
   if (subject && codedState) return `${subject}: ${codedState}`;
   return subject ? `${subject} notice` : `Notice${codedState ? `: ${codedState}` : ''}`;
 }

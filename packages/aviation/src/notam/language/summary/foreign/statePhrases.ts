@@ -61,7 +61,7 @@ export const STATES: readonly PhraseRow[] = [
     CHANGED,
     `LIRE AJOUT(?:ER)? SUPPRIMER SUPPRESSION REMPLACE[RE]*S? MODIFI(?:CATIONS?|EE?S?|CA) CHANGEMENTS? CORRECTION NOUVELLES?
     REHAUSSEE?S? DONDE_DICE INCORPORA CAMBIA\\w* NUEV[OA]S? POWINNO_BYC ZMIANA UAKTUALNIENIE DUZELT\\w+ DEGISTIRILMISTIR
-    DUZENLENMISTIR NAJ_SE_BERE REORIENTATION REORGANISATION ZMIANY`,
+    DUZENLENMISTIR NAJ_SE_BERE NAMESTO REORIENTATION REORGANISATION ZMIANY`,
   ],
   [
     INSTRUCTED,
@@ -73,7 +73,7 @@ export const STATES: readonly PhraseRow[] = [
 export const LIMITS: readonly PhraseRow[] = [
   [
     'at certain times',
-    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR SAATLER\\w*_(?:HARIC|DISI|ARASI)\\w+ DURANTE PODCZAS',
+    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS',
   ],
   ['at night', 'DE_NUIT GECE'],
   ['in low visibility', 'PAR_RVR'],
@@ -119,6 +119,7 @@ export const TOPICS: readonly PhraseRow[] = [
   ['new end date of a supplement', 'NOVA_DATA_DE_FIM OBOWIAZYWANIA_PRZEDLUZONA'],
   ['work of a supplement completed', '(?:PRACE|ZADANIE_\\d+)_ZAKONCZONE'],
   ['microlight activity', 'ACTIVITE_ULM PISTE_(?:\\w+_)?ULM'],
+  ['flooding possible#', 'INONDABLE'],
   ['new runway', '^NUEVA_RWY'],
   ['new heliport', '^NUEVO_HLP'],
   ['hot spot#', 'HOT_?SPOT'],

@@ -15,6 +15,7 @@ export const NAVAIDS: readonly PhraseRow[] = [
 
 /** Equipment and services. A runway or taxiway in the same statement only locates them. */
 export const FACILITIES: readonly PhraseRow[] = [
+  ['PAPI angle', 'PAPI_ACISI PENTE_PAPI'],
   ['PAPI', 'A?PAPI KAZALNIK_NATANCNE'],
   ['approach lights', "YAKLASMA_ISIK\\w+ RAMPE_D'APPROCHE LUCES_DE_APROXIMACION SWIATLA_PODEJSCIA"],
   ['flashing lights', 'FEUX_A_ECLATS? (?:STROBE|FLASH)_ISIK\\w+'],
@@ -78,6 +79,8 @@ export const OPERATIONS: readonly PhraseRow[] = [
   ['landing', 'ATTERRISSAGES?(?=_(?:\\w+_){0,5}INTERDIT)'],
   ['diversions', 'DEROUTEMENTS?'],
   ['training flights', 'ENTRAINEMENTS? LOTY_SZKOL\\w+'],
+  ['VFR routes', 'CORREDORES_VISUALES ROTAS?_(?:VFR|VISUAIS) (?:ITINERAIRES|CHEMINEMENTS)_VFR'],
+  ['A-CDM procedure', 'A-?CDM'],
   ['180-degree turns', 'DEMI-TOURS?'],
   ['RNP approach', 'RNP_YAKLASMASI'],
   ['VFR flights', 'VFR(?=_INTERDIT)'],
