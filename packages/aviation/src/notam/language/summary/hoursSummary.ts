@@ -12,7 +12,8 @@ const MAX_HEADING_LENGTH = 110;
 /** Whether `token` makes a sentence about hours say more than that they are new. */
 function isQualification(token: Token): boolean {
   return (
-    isDenial(token) || isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED EXCEPTION')
+    isDenial(token) ||
+    isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED EXCEPTION ADD')
   );
 }
 
@@ -22,6 +23,6 @@ export function summarizeHours({ words, first, end }: Statement): string | undef
   const line = joinWords(scheduleIndex < 0 ? words : words.slice(0, scheduleIndex));
   if (line.length > MAX_HEADING_LENGTH || (scheduleIndex < 0 && end.previous.raw === '.')) return undefined;
   if (findToken(first, words[scheduleIndex]?.token ?? end, isQualification)) return undefined;
-  const heading = HOURS_HEADING_PATTERN.exec(line)?.[1];
+  const heading = HOURS_HEADING_PATTERN.exec(line.replace(/ (?:is|are)(?: now)?$/, ''))?.[1];
   return heading && !/ (?:is|are|will|shall) /.test(heading) ? `${heading} changed` : undefined;
 }

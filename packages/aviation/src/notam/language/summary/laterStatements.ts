@@ -2,9 +2,10 @@ import { containsWord } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { uncapitalize } from './excerpt';
-import { isSentence, type Lead, MORE_SUFFIX } from './lead';
+import { isSentence, type Lead, MAX_LEAD_LENGTH, MORE_SUFFIX } from './lead';
 import { isDenial } from './predicates';
 import { MAX_QUOTATION_LENGTH } from './quotation';
+import { isMainVerb } from './shortening';
 import type { Statement } from './statements';
 
 /** A shorter opening, such as "Works in progress", says too little without the sentence after it. */
@@ -40,10 +41,16 @@ function isRestrictive(statement: Statement): boolean {
   return findDenial(statement) !== undefined || statesException(statement) || statesLimit(statement);
 }
 
+function hasMainVerb(statement: Statement | undefined): boolean {
+  return statement?.words.some(isMainVerb) ?? false;
+}
+
 /** Returns the suffix that tells of the `omitted` statements. */
 function describeOmitted(omitted: readonly Statement[], text: string): string {
   if (text.includes('(with ')) return '';
   if (omitted[0] && statesException(omitted[0])) return ' (with exceptions)';
+  if (omitted.some((statement) => statement.isQuotable && findDenial(statement)))
+    return '; other restrictions';
   return omitted.some(isRestrictive) ? MORE_SUFFIX : '';
 }
 
@@ -53,8 +60,9 @@ export function appendLaterStatements(lead: Lead, statements: readonly Statement
   let { text } = lead;
   let index = lead.statementCount;
   for (let next = statements[index]; next?.isQuotable && isSentence(next); next = statements[++index]) {
-    const isNeeded = text.length < MIN_INFORMATIVE_LENGTH || isRestrictive(next);
-    if (!isNeeded || text.length + next.text.length > MAX_QUOTATION_LENGTH) break;
+    const isIncomplete = text.length < MIN_INFORMATIVE_LENGTH || (index === 1 && !hasMainVerb(statements[0]));
+    const maxLength = isIncomplete ? MAX_LEAD_LENGTH : MAX_QUOTATION_LENGTH;
+    if (!(isIncomplete || isRestrictive(next)) || text.length + next.text.length > maxLength) break;
     text += `; ${uncapitalize(next.text, next.first)}`;
   }
   const isBare = text.length < MIN_INFORMATIVE_LENGTH && index < statements.length;

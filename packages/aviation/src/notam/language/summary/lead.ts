@@ -2,11 +2,11 @@ import type { Clause } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf } from '../tokens';
 import { closeIntroduction, startsSchedule } from './lists';
-import { MAX_QUOTATION_LENGTH, quoteNotice } from './quotation';
+import { quoteNotice } from './quotation';
 import { shortenStatement } from './shortening';
 import { isHeading, isIntroduction, joinStatements, type Statement, type StatementList } from './statements';
 
-const MAX_LEAD_LENGTH = 240;
+export const MAX_LEAD_LENGTH = 240;
 /** A sentence that cannot be shortened is still better than a composed line up to this length. */
 const MAX_UNCUT_LENGTH = 330;
 /** A sentence without a verb describes something from this length on. */
@@ -14,6 +14,9 @@ const MIN_DESCRIPTION_LENGTH = 70;
 /** A list is quoted up to this length, or further when its first item needs it. */
 const MAX_LIST_LENGTH = 150;
 export const MORE_SUFFIX = ' (more in the text)';
+/** A heading without a verb that still names a topic, unlike the name of a place. */
+const TOPIC_PATTERN =
+  /characteristics|data|hours|procedure|categor|light|coordinates|routes?\b|minima|strength|frequenc/i;
 const OPEN_ENDING_PATTERN =
   / (?:with|to|for|of|by|from|between|than|except|are|is|be|says?|contact|including|now)(?: at certain times)?$/;
 
@@ -68,7 +71,7 @@ function quoteOpening(statements: readonly Statement[], minCount: number): Lead 
     if (!statement.isQuotable) break;
     if (index + 1 < minCount || isIntroduction(statement) || !statement.text.includes(' ')) continue;
     const text = joinStatements(statements.slice(0, index + 1));
-    if (text.length > (lead ? MAX_LIST_LENGTH : MAX_QUOTATION_LENGTH)) break;
+    if (text.length > (lead ? MAX_LIST_LENGTH : MAX_LEAD_LENGTH)) break;
     lead = { text: text + MORE_SUFFIX, statementCount: index + 1, isPartial: true };
   }
   return lead;
@@ -77,12 +80,14 @@ function quoteOpening(statements: readonly Statement[], minCount: number): Lead 
 /** Rewords the introduction at `index` so that it stands without its list. */
 function closeLead(statements: readonly Statement[], index: number): Lead | undefined {
   const introduction = statements[index];
-  if (!introduction) return undefined;
+  if (!introduction || (!introduction.hasPredicate && !TOPIC_PATTERN.test(introduction.text)))
+    return undefined;
   const line = joinStatements(statements.slice(0, index + 1));
   const text = closeIntroduction(line, introduction.first, introduction.end);
   if (text.length > MAX_LEAD_LENGTH || OPEN_ENDING_PATTERN.test(text)) return undefined;
   const isClosed =
     introduction.hasPredicate &&
+    !text.endsWith('following') &&
     (text.length > MIN_DESCRIPTION_LENGTH || /certain|defined|\(details/i.test(text));
   return {
     text: isClosed ? text : `${text} (details in the text)`,

@@ -46,12 +46,14 @@ function replaceFollowing(text: string): string {
   return text
     .replace(EMPTY_REFERENCE_PATTERN, '')
     .replace(/ (?:the )?following (area|zone|sector|route|position|period)\b/, ' a defined $1')
+    .replace(/ (?:the )?following airspace/, ' certain airspace')
     .replace(FOLLOWING_PATTERN, (_, plural?: string) => (plural ? `certain ${plural}` : singularDeterminer));
 }
 
 /** Rewords the line from `first` that introduces the list at `body`, so that it stands without the list. */
 export function closeIntroduction(introduction: string, first: Token, body: Token): string {
   const line = introduction.replace(AS_FOLLOWS_PATTERN, '');
+  if (/ (?:to|with) the following$/.test(line) && !/changed|amended/.test(line)) return line;
   if (line.endsWith(' read')) return line.replace(READ_PATTERN, /amend|chang/i.test(line) ? '' : ' changed');
   const text = refersToList(line) ? replaceFollowing(line) : line.replace(/(changed|amended) to$/, '$1');
   if (/certain|defined|some /.test(text)) return text;

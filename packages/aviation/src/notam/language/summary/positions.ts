@@ -1,10 +1,13 @@
+import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { isDenial } from './predicates';
 
 const POSITION_LABELS = 'PSN POSITION POSITIONS COORD COORDS COORDINATE COORDINATES';
 /** The words of `BOUNDED BY STRAIGHT LINES JOINING THE FOLLOWING POINTS`. */
 const BOUNDARY_WORDS = `BOUNDED BOUND DEFINED DELIMITED ENCLOSED FORMED DESCRIBED BY AS STRAIGHT LINE LINES JOINING
   SUCCESSIVELY THE A FLW FOLLOWING FOLLOWS POINTS`;
+const MAX_LEG_LENGTH = 110;
 const MAX_CONNECTOR_TOKEN_COUNT = 4;
 const MALFORMED_POSITION_PATTERN = /^(?:(?:\d{4,}[\d.]*|\d\d+\.\d{4,})[NSEW]|[NSEW]\d{5,})/;
 
@@ -39,13 +42,33 @@ function findNextPosition(first: Token, isSkipped: (token: Token) => boolean): T
   return isPosition(token) ? token : undefined;
 }
 
+/** Returns the position after `position` in the same list, also across a leg such as `THEN ALONG THE BORDER TO`. */
+function findNextPoint(position: Token): Token | undefined {
+  const adjacent = findNextPosition(position.next, isConnector);
+  let leg = position.next;
+  for (
+    let count = 0;
+    count < MAX_CONNECTOR_TOKEN_COUNT && (leg.shape === 'symbol' || leg.raw === 'AND');
+    count++
+  )
+    leg = leg.next;
+  if (adjacent || !isOneOf(leg, 'THEN THENCE ALONG CLOCKWISE')) return adjacent;
+  const maxOffset = leg.offset + MAX_LEG_LENGTH;
+  const last = findToken(
+    leg,
+    BOUNDARY,
+    (token) => isPosition(token) || isDenial(token) || token.offset > maxOffset,
+  );
+  return last && isPosition(last) ? last : undefined;
+}
+
 /** Reads the coordinates that start at `first` or follow the label `first`. */
 export function readPositionRun(first: Token): PositionRun | undefined {
   const isLabelled = hasClass(first, WordClass.Geometry) && !isOneOf(first.previous, 'NEW THE FLW FOLLOWING');
   let last = isPosition(first) ? first : isLabelled && findNextPosition(first, isLabel);
   if (!last) return undefined;
   let latitudeCount = 0;
-  for (let next: Token | undefined = last; next; next = findNextPosition(last.next, isConnector)) {
+  for (let next: Token | undefined = last; next; next = findNextPoint(last)) {
     last = next;
     if (/[NS]/.test(last.raw)) latitudeCount++;
   }
@@ -60,6 +83,7 @@ export function isBoundaryWord(token: Token): boolean {
 /** Returns the phrase that replaces coordinates after `introducer`; empty when that word needs no object. */
 export function describePosition(introducer: Token, isList: boolean): string {
   if (isOneOf(introducer, 'WI WITHIN IN INSIDE')) return 'a defined area';
+  if (introducer.text.endsWith(' on')) return 'a given position';
   if (isOneOf(introducer, 'CENTRED CENTERED')) return 'on a given position';
   if (isOneOf(introducer, 'LOCATED CENTRE CENTER')) return 'at a given position';
   if (isOneOf(introducer, 'IS ARE')) return 'as given';

@@ -50,7 +50,7 @@ export function isDenial(token: Token): boolean {
   if (isOutage(token) || hasClass(token, WordClass.Closed)) return true;
   if (token.raw === 'NOT') {
     const state = token.next.raw === 'BE' ? token.next.next : token.next;
-    return isOneOf(state, 'ALLOWED PERMITTED PROVIDED AVBL AVAILABLE');
+    return isOneOf(state, 'ALLOWED PERMITTED PROVIDED AVBL AVAILABLE POSSIBLE POSS ACCEPTED');
   }
   return isOneOf(token, 'PROHIBITED FORBIDDEN');
 }

@@ -1,6 +1,6 @@
 import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
-import { hasClass, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { startsReference } from './details';
 import { isPredicate, isVerb } from './predicates';
 
@@ -9,6 +9,9 @@ const CITATION_WORDS = `TO OF AND PAGE PAGES PART ITEM ITEMS PARA PARAGRAPH SECT
   AMDT AMENDMENT NR NUMBER DATED DATE DT EFF EFFECTIVE WEF AD ENR MIL MILITARY FLIGHT THE`;
 /** Verbs that a citation uses of the page itself. */
 const CITATION_VERBS = 'AMD AMEND AMENDED AFFECTED';
+
+/** The title of a cited section has no more words than this. */
+const MAX_TITLE_WORD_COUNT = 12;
 
 /** Whether `token` can be part of a citation such as `AIP GREECE PART 2 ENR 5.4 DATED 12 MAY 2026`. */
 function isCitationPart(token: Token): boolean {
@@ -26,26 +29,33 @@ function isCitationLabel(token: Token): boolean {
   return isOneOf(token, 'ENR GEN DATED REGARDING') && token.next.shape !== 'boundary';
 }
 
+function startsCitation(token: Token): boolean {
+  if (token.shape === 'code') return /^(?:AD|ENR|GEN)\d/.test(token.raw);
+  if (token.text === 'AD') return token.next.shape === 'number';
+  const isNationalPublication = token.text === token.raw && isOneOf(token.next, PUBLICATIONS);
+  return isNationalPublication || isOneOf(token, PUBLICATIONS) || startsReference(token);
+}
+
+/** Whether `token` makes a citation say something, unlike the `AMEND` of `AMEND AIP ACCORDINGLY`. */
+function isStatementWord(token: Token): boolean {
+  const { previous, next } = token;
+  if (isOneOf(token, CITATION_VERBS)) return !isCitationPart(next) && next.raw !== 'ACCORDINGLY';
+  return isVerb(token) || (previous.raw === ':' && !startsReference(previous.previous) && isPredicate(token));
+}
+
 /** Whether the tokens from `start` up to `end` only cite, as `AIP AD 2.14 REFERS` and `SEE CHART 2` do. */
 export function isBareCitation(start: Token, end: Token): boolean {
-  const isSection =
-    start.shape === 'code'
-      ? /^(?:AD|ENR|GEN)\d/.test(start.raw)
-      : start.text === 'AD' && start.next.shape === 'number';
-  const isPublication =
-    isOneOf(start, PUBLICATIONS) || (isOneOf(start.next, PUBLICATIONS) && start.text === start.raw);
-  if (!isSection && !isPublication && !startsReference(start)) return false;
-  const isStatement = (token: Token): boolean =>
-    (isVerb(token) &&
-      !(
-        isOneOf(token, CITATION_VERBS) &&
-        (isCitationPart(token.next) || token.next.raw === 'ACCORDINGLY')
-      )) ||
-    (token.previous.raw === ':' &&
-      token.previous.previous !== start &&
-      !isCitationPart(token) &&
-      isPredicate(token));
-  return !findToken(start, end, isStatement);
+  let wordCount = 0;
+  const exceedsTitle = (token: Token): boolean =>
+    !isCitationPart(token) && ++wordCount > MAX_TITLE_WORD_COUNT;
+  return (
+    startsCitation(start) && !findToken(start, end, (token) => isStatementWord(token) || exceedsTitle(token))
+  );
+}
+
+/** Returns the first token after the numbers of `ITEM TWY: 4,5`. */
+function skipItemNumbers(colon: Token): Token {
+  return findToken(colon.next, BOUNDARY, ({ shape, raw }) => shape !== 'number' && raw !== ',') ?? colon;
 }
 
 /** Returns the first word of the statement after the citation at `reference`, or `reference` when they are one sentence. */
@@ -57,9 +67,10 @@ export function skipLeadingCitation(reference: Token, end: Token): Token {
   });
   if (!text) return reference;
   // The citation is the subject of `REF SUP 4/26, IS EXTENDED` and `REF SUP 4/26 HEREBY CNL`.
-  if (isVerb(text) && !isOneOf(text.previous, ', :')) return reference.next;
+  if ((isVerb(text) || isOneOf(text, 'HR HOURS')) && !isOneOf(text.previous, ', :')) return reference.next;
   if (text.raw === 'HEREBY' || hasClass(text, WordClass.Auxiliary)) return reference.next;
   if (isOneOf(text.previous, ', :')) return text;
+  if (text.previous.raw === 'ITEM' && text.next.raw === ':') return skipItemNumbers(text.next);
   if (isOneOf(text.previous.previous, ', :') && text.previous.shape === 'word') return text.previous;
   const colon = findToken(text, end, (token) => token.raw === ':' || isPredicate(token));
   if (colon?.raw === ':' && colon.next !== end) return colon.next;

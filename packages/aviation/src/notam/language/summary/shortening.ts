@@ -17,7 +17,7 @@ const MIN_OBJECT_WORD_COUNT = 4;
 function startsPhrase(token: Token): boolean {
   const { raw, next } = token;
   if (raw === '-') return token.gap !== '' && next.gap !== '' && !hasDigits(next);
-  if (raw === ',') return startsSubclause(next);
+  if (raw === ',') return next.gap !== '' && startsSubclause(next);
   if (raw === 'AND') return next.raw === 'TO' || hasClass(next, WordClass.Auxiliary);
   if (raw === 'IN') return isOneOf(next, 'ORDER ACCORDANCE');
   if (raw === ':') return next.gap !== '';
@@ -49,7 +49,7 @@ function removeAsides({ words, end }: Statement): Word[] {
   });
 }
 
-function isMainVerb({ token }: Word): boolean {
+export function isMainVerb({ token }: Word): boolean {
   const isSubordinate = isOneOf(token.previous, 'THEY WHICH THAT WHO TO');
   return (
     (hasClass(token, WordClass.Auxiliary) && isVerb(token) && !isSubordinate) ||
@@ -84,7 +84,8 @@ function findCutIndex(words: readonly Word[], maxLength: number): number {
     if (token.raw === '(') depth++;
     else if (token.raw === ')') depth--;
     const isAfterOpenWord =
-      hasClass(token.previous, WordClass.Function) || isOneOf(token.previous, ', FLW FOLLOWS FOLLOWING');
+      (hasClass(token.previous, WordClass.Function) && token.raw !== ':') ||
+      isOneOf(token.previous, ', FLW FOLLOWS FOLLOWING');
     if (depth === 0 && !awaitsVerb && index >= minIndex && !isAfterOpenWord && startsPhrase(token))
       cutIndex = index;
     if (isOneOf(token, 'THAT WHETHER IF WHEN AND'))

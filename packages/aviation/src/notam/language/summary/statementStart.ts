@@ -37,9 +37,10 @@ export function findStatementStart(clause: Clause, isFirst: boolean): Token | un
   const { end } = clause;
   if (isFilingLine(clause)) return undefined;
   let start = skipListMarker(clause);
-  while (start !== end && isOneOf(start, '- * . :')) start = start.next;
+  while (start !== end && isOneOf(start, '- * . : |')) start = start.next;
   if (start !== end && isOneOf(start, 'RMK RMKS REMARK REMARKS NOTE SUBJECT SUBJ') && isLabel(start))
     start = start.next.next;
+  if (start.raw === '(' && start.next.raw === 'REF') start = start.next;
   if (isFaaLocation(start) || start.raw === 'QXXXX') start = start.next;
   const isOnlyStatement = isFirst && end === BOUNDARY;
   if (start === end || (!isOnlyStatement && isOmissible(start, end, isFirst))) return undefined;

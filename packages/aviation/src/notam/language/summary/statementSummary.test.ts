@@ -75,7 +75,7 @@ describe('later statements', () => {
     ['ATIS U/S.\nRMK: EXC ON 123.450', 'ATIS unserviceable, except on 123.450'],
     ['PAR U/S. PILOTS TO EXER CTN.', 'PAR unserviceable'],
     [`PAR U/S. EXC ${LONG_TAIL}GATE.`, 'PAR unserviceable (with exceptions)'],
-    [`PAR U/S. SIGNS ${LONG_TAIL}GATE U/S.`, 'PAR unserviceable (more in the text)'],
+    [`PAR U/S. SIGNS ${LONG_TAIL}GATE U/S.`, 'PAR unserviceable; other restrictions'],
   ])('summarizes %s', (text, expected) => {
     expect(summarize(text)).toBe(expected);
   });

@@ -2,6 +2,8 @@ import { containsWord, findToken } from '../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import { describeChange } from './effects';
 import { uncapitalize } from './excerpt';
+import { summarizeForeignText } from './foreign/foreignSummary';
+import { opensInForeignLanguage } from './foreign/languageParts';
 import { summarizeHours } from './hoursSummary';
 import { appendLaterStatements } from './laterStatements';
 import { readLead } from './lead';
@@ -27,7 +29,7 @@ const DISTANCE_HEADING_PATTERN = /^(.{0,30}declared distances?)/i;
 function summarizeFieldCondition({ words }: Statement, { category }: SummarySource): string | undefined {
   const index = words.findIndex(({ token }) => token.raw === 'FICON');
   if (index < 0 || (category !== 'taxiway' && category !== 'apron')) return undefined;
-  return `Several ${category}s,${joinWords(words.slice(index))}`;
+  return `Several ${category}s, ${joinWords(words.slice(index))}`;
 }
 
 /** Summarises the FAA notice of an outage of ADS-B services, whose subject alone fills a line. */
@@ -95,6 +97,7 @@ function rewordOpening(quotation: string, first: Token, source: SummarySource): 
 /** Summarises a notice in its own words: whole if it fits, else by its opening, else by its subject and topic. */
 export function summarizeStatement(source: SummarySource): string {
   if (source.clauses.length === 0) return '';
+  if (opensInForeignLanguage(source)) return summarizeForeignText(source);
   const list = readStatements(source.clauses);
   const quotation = quoteStatements(list, MAX_QUOTATION_LENGTH) ?? summarizeOpening(list, source);
   const first = list.statements[0]?.first;

@@ -1,6 +1,6 @@
 import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { uncapitalize } from './excerpt';
 import { refersToList, startsSchedule } from './lists';
 import { isPosition } from './positions';
@@ -11,14 +11,16 @@ import { joinWords, listWords, type Word } from './words';
 const MAX_STATEMENT_COUNT = 10;
 /** A longer line that ends with a full stop is a sentence of its own, even without a verb. */
 const MAX_TITLE_LENGTH = 55;
-const MIN_COLUMN_GAP = 3;
 /** Words that cannot end a statement, so that the next line continues it. */
 const OPEN_WORDS =
   'AND OR WI WITHIN OF TO BTN BETWEEN THROUGH THRU WITH FOR THE BY FROM FM VIA CTC CONTACT ARE IS BE';
 const DISTANCE_LABELS = 'TORA TODA ASDA LDA';
+/** A stray mark, or the label of omitted coordinates. */
+const NO_CONTENT_PATTERN = /^(?:coordinates|position)?\W*$/i;
+const PARAGRAPH_NUMBER_PATTERN = /^\d(?:\.\d+)*$/;
 /** A line made only of words that any notice could start with. */
 const VAGUE_PATTERN =
-  /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|caution|advised|attention|airmen|notice|note|new|add|correction|(?:page|item) \S+(?!\S))[ :-]*)+$/i;
+  /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|caution|advised|attention|airmen|notice|note|new|add(?: in)?|modify|in|should be|correction|(?:page|item) \S+(?!\S))[ :-]*)+$/i;
 
 /** A sentence, a heading or a list item as a summary shows it. */
 export interface Statement {
@@ -44,31 +46,24 @@ function continuesIn(next: Clause): boolean {
   const { first } = next;
   const last = first.previous;
   const start = skipListMarker(next);
-  if (isPosition(start)) return last.raw !== '.';
+  if (isPosition(start) || start.role === 'link') return last.raw !== '.';
   if (start !== first || hasClass(first, WordClass.Reference)) return false;
   if (last.raw === ',') return first.next.raw !== ':';
   if (isOneOf(last, '. : ;')) return false;
-  return isOneOf(first, 'AND OR ( IS ARE WILL SHALL MUST') || isOneOf(last, OPEN_WORDS);
+  const isVerbPhrase = hasClass(first, WordClass.Auxiliary) && !hasDigits(first.next);
+  return isVerbPhrase || isOneOf(first, 'AND OR (') || isOneOf(last, OPEN_WORDS);
 }
 
-function isColumnStart({ previous, offset, lineBreakCount }: Token): boolean {
-  return lineBreakCount === 0 && offset - previous.offset - previous.raw.length >= MIN_COLUMN_GAP;
+function isTableCell(token: Token): boolean {
+  const { previous, next } = token;
+  if (isOneOf(token, DISTANCE_LABELS))
+    return isOneOf(next, DISTANCE_LABELS) || (previous.raw === 'RWY' && !hasDigits(next));
+  return token.gap === ' | ';
 }
 
 function isQuotable(first: Token, end: Token): boolean {
-  let columnCount = 0;
-  const isTable = (token: Token): boolean =>
-    (isOneOf(token, DISTANCE_LABELS) &&
-      token.next.shape !== 'code' &&
-      token.next.shape !== 'number' &&
-      token.previous.raw === 'RWY') ||
-    (isOneOf(token, DISTANCE_LABELS) && isOneOf(token.next, DISTANCE_LABELS)) ||
-    (token !== first &&
-      isColumnStart(token) &&
-      ++columnCount > 1 &&
-      !startsSchedule(first) &&
-      !hasVerb(first, end));
-  return !findToken(first, end, (token) => token.role === 'foreign' || isTable(token));
+  const mayBeTable = !startsSchedule(first) && !hasVerb(first, end);
+  return !findToken(first, end, (token) => token.role === 'foreign' || (mayBeTable && isTableCell(token)));
 }
 
 /** Returns the index of the `ENGLISH TEXT:` line of a bilingual notice, or 0. */
@@ -79,14 +74,18 @@ function findEnglishIndex(clauses: readonly Clause[]): number {
   return Math.max(0, index);
 }
 
+/** A Canadian notice repeats its text in French, and an Italian one in Italian. */
+function startsTranslation({ raw, next }: Token): boolean {
+  return (raw === 'FR' && next.raw === ':') || raw === 'TESTO';
+}
+
 /** Reads the statements of the English text in `clauses`, without citations, contacts and boilerplate. */
 export function readStatements(clauses: readonly Clause[]): StatementList {
   const statements: Statement[] = [];
   let isAfterOmission = false;
   for (let index = findEnglishIndex(clauses); index < clauses.length; index++) {
     const clause = clauses[index];
-    // A Canadian notice repeats its text in French.
-    if (!clause || (clause.first.raw === 'FR' && clause.first.next.raw === ':')) break;
+    if (!clause || (statements.length > 0 && startsTranslation(clause.first))) break;
     const first = findStatementStart(clause, statements.length === 0);
     // A line without a predicate under an omitted one is the rest of that citation or contact.
     const isRest: boolean = isAfterOmission && statements.length > 0 && clause.first.previous.raw !== '.';
@@ -98,7 +97,10 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
       end = next.end;
     const words = listWords(first, end);
     const text = joinWords(words);
-    if (text === '' || (statements.length === 0 && end !== BOUNDARY && VAGUE_PATTERN.test(text))) continue;
+    const isPreamble =
+      statements.length === 0 && end !== BOUNDARY && (first.raw === 'AND' || VAGUE_PATTERN.test(text));
+    const isParagraphNumber = end.previous.raw === '.' && PARAGRAPH_NUMBER_PATTERN.test(text);
+    if (isPreamble || isParagraphNumber || NO_CONTENT_PATTERN.test(text)) continue;
     statements.push({
       text,
       words,

@@ -5,10 +5,12 @@ import { findAside } from './asides';
 import { isBareReason, isCondition, isContactDetail, startsReference } from './details';
 import { uncapitalize } from './excerpt';
 import { describePosition, isBoundaryWord, type PositionRun, readPositionRun } from './positions';
-import { isDenial, isPredicate } from './predicates';
+import { isDenial, isPredicate, isVerb } from './predicates';
 import { isBareCitation } from './references';
 
 const SEPARATORS = '.,;:-';
+const POSITION_ADJECTIVES = 'AVG APRX APPROX APPROXIMATE GEO GEOGRAPHIC GEOGRAPHICAL NXT NEXT';
+const MAX_TOPIC_WORD_COUNT = 5;
 /** The words of `FOR FURTHER DETAILS PLEASE CTC` before a citation or a contact. */
 const POINTER_WORDS = `FOR FURTHER MORE DETAILS PLEASE PLS CTC CONTACT CALL AT ON TO VIA BY FROM FM IN OR AND THE FLW
   FOLLOWING TEL PHONE E MAIL EMAIL NR NUMBER ADDRESS LINK IS ( +`;
@@ -23,8 +25,8 @@ function getLastToken(words: readonly Word[]): Token {
   return words[words.length - 1]?.token ?? BOUNDARY;
 }
 
-function isSeparator({ shape, raw }: Token): boolean {
-  return shape === 'symbol' && SEPARATORS.includes(raw.charAt(0));
+function isSeparator({ shape, text }: Token): boolean {
+  return shape === 'symbol' && SEPARATORS.includes(text.charAt(0));
 }
 
 function removeTrailing(words: Word[], isRemoved: (token: Token) => boolean): void {
@@ -50,7 +52,7 @@ function closeBoundary(words: Word[], last: Token): boolean {
 }
 
 function replacePositions(words: Word[], { last, isList }: PositionRun): void {
-  removeTrailing(words, isSeparator);
+  removeTrailing(words, (token) => isSeparator(token) || isOneOf(token, POSITION_ADJECTIVES));
   if (isList && closeBoundary(words, last)) return;
   if (
     isOneOf(words[words.length - 2]?.token ?? BOUNDARY, 'FLW FOLLOWING') &&
@@ -63,13 +65,18 @@ function replacePositions(words: Word[], { last, isList }: PositionRun): void {
   if (phrase) words.push({ token: last, text: ` ${phrase}` });
 }
 
+/** The `PPR` of `WWW.EXAMPLE.COM/PPR` belongs to the address, even after a wrapped line. */
+function continuesAfterContact(token: Token): boolean {
+  return token.previous.raw !== '/' && (isPredicate(token) || isCondition(token));
+}
+
 /** Whether the rest of a statement is a citation or a contact, and the words before it are complete without it. */
 function startsPointer(token: Token, end: Token, words: readonly Word[]): boolean {
   const { previous } = token;
   const isPointer = hasClass(token, WordClass.Reference)
     ? startsReference(token) && isBareCitation(token, end)
-    : isContactDetail(token) && !findToken(token, end, (later) => isPredicate(later) || isCondition(later));
-  if (!isPointer || previous.raw === '(') return false;
+    : isContactDetail(token) && !findToken(token, end, continuesAfterContact);
+  if (!isPointer || previous.raw === '(' || (token.isAttached && previous.raw === '.')) return false;
   return isOneOf(previous, ', -') || words.some((word) => isPredicate(word.token));
 }
 
@@ -89,6 +96,40 @@ function introducesPointer(token: Token): boolean {
   return isSeparator(token) || isOneOf(token, POINTER_WORDS);
 }
 
+/** Whether the coordinates after `label` are all that the statement says, as in `STAND 4 COORD <position>`. */
+function isPositionTopic(label: Token, { last }: PositionRun, words: readonly Word[]): boolean {
+  const { previous } = label;
+  if (label.shape !== 'word' || words.length === 0 || (last.next.shape === 'word' && last.next.gap !== '\n'))
+    return false;
+  if (
+    previous.shape === 'symbol' ||
+    hasClass(previous, WordClass.Function) ||
+    (words.length === 1 && isOneOf(previous, POSITION_ADJECTIVES))
+  )
+    return false;
+  return words.length <= MAX_TOPIC_WORD_COUNT && !words.some(({ token }) => isVerb(token));
+}
+
+function getRunningText(token: Token): string {
+  const { gap, text, previous } = token;
+  if (gap === '\n') return ` ${uncapitalize(text, token)}`;
+  return (gap.length > 1 && gap.includes('|')) || previous.raw === '*' ? ` ${text}` : gap + text;
+}
+
+/** Closes a parenthesis that a later statement closes, and removes the end of one that an earlier statement opens. */
+function balanceParentheses(words: Word[]): Word[] {
+  if (!words.some(({ token }) => token.raw === '(' || token.raw === ')')) return words;
+  let depth = 0;
+  const kept = words.filter(({ token, text }) => {
+    if (token.raw === '(' && text.includes('(')) depth++;
+    if (token.raw !== ')' || !text.includes(')')) return true;
+    const isMatched = depth > 0;
+    depth = Math.max(0, depth - token.text.length);
+    return isMatched;
+  });
+  return depth > 0 ? [...kept, { token: BOUNDARY, text: ')'.repeat(depth) }] : kept;
+}
+
 /** Lists the words from `first` up to `end` without coordinates, trailing details and redundant parentheses. */
 export function listWords(first: Token, end: Token): Word[] {
   const words: Word[] = [];
@@ -104,26 +145,21 @@ export function listWords(first: Token, end: Token): Word[] {
     if (aside?.isRedundant) {
       token = aside.closing;
     } else if (run) {
-      // The coordinates are all that `STAND 4 COORD <position>` says.
-      const isSubject =
-        token.raw.startsWith('COORD') && words.length > 0 && !words.some((word) => isPredicate(word.token));
-      if (isSubject && !hasClass(token.previous, WordClass.Function) && token.previous.shape !== 'symbol')
-        words.push({ token, text: ' coordinates' });
+      if (isPositionTopic(token, run, words)) words.push({ token, text: ` ${token.text}` });
       else replacePositions(words, run);
       token = run.last;
     } else if (words.length === 0) {
-      if (!isSeparator(token) && token.text) words.push({ token, text: token.text });
-    } else {
-      const text = token.gap === '\n' ? ` ${uncapitalize(token.text, token)}` : token.gap + token.text;
-      words.push({ token, text });
+      if (!isSeparator(token) && token.raw !== '*') words.push({ token, text: token.text });
+    } else if (token.raw !== '*') {
+      words.push({ token, text: getRunningText(token) });
     }
   }
-  removeTrailing(words, (token) => isSeparator(token) || token.text === '');
-  return words;
+  removeTrailing(words, (token) => isSeparator(token) || (token.text === '' && token.role !== 'coordinate'));
+  return balanceParentheses(words);
 }
 
 export function joinWords(words: readonly Word[]): string {
   let text = '';
   for (const word of words) text += word.text;
-  return text;
+  return text.trimStart();
 }
