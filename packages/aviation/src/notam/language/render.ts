@@ -3,7 +3,7 @@ import { markEnclosedName } from './names/enclosedNames';
 import { findNameRule, type NameRule } from './names/englishNames';
 import { isCertainIdentifier, recordIdentifier } from './names/identifiers';
 import { markNameRun } from './names/nameRuns';
-import { isBearingOrigin, isListedName, isRareShortWord, markName, type NameContext } from './names/names';
+import { isBearingOrigin, isListedName, markName, type NameContext } from './names/names';
 import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases/phrases';
 import { formatUnit, renderCode, renderNumber } from './phrases/quantities';
 import { SENSE_RULES } from './senses/senseRules';
@@ -53,8 +53,6 @@ function renderWord(token: Token, senseRule: SenseRule | undefined, context: Nam
   } else if (form === 'name') {
     if (!isListedName(token) || !markNameRun(token, context))
       markName(token, token.raw.length > 3 ? undefined : token.raw);
-  } else if (sense === undefined && token.raw.length <= 3 && isRareShortWord(token)) {
-    if (!markNameRun(token, context)) markVerbatim(token, 'identifier');
   } else {
     token.text = sense ?? text;
     const isOtherUse =

@@ -8,6 +8,8 @@ import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from
 import { WordClass } from '../lexicon/wordClasses';
 
 const MAX_HEADING_LENGTH = 120;
+const MAX_CANADIAN_HEADING_LENGTH = 80;
+const CANADIAN_CODE_PATTERN = /^C[A-Z]{2}\d$/;
 const MAX_INITIALS_LENGTH = 3;
 const HEADING_ACRONYMS = 'AFB DOD';
 
@@ -91,14 +93,16 @@ export function isCanadianAerodromeLine({ first, end }: Pick<Clause, 'first' | '
   return (
     first.previous === BOUNDARY &&
     end.gap === '\n' &&
-    /^C[A-Z]{2}\d$/.test(first.raw) &&
+    CANADIAN_CODE_PATTERN.test(first.raw) &&
     end.previous.raw !== '.'
   );
 }
 
 export function markCanadianAerodromeName(clause: Clause | undefined): void {
-  if (!clause || !isCanadianAerodromeLine(clause)) return;
-  for (let token = clause.first.next; token !== clause.end; token = token.next) {
+  if (!clause || !CANADIAN_CODE_PATTERN.test(clause.first.raw)) return;
+  const end = findToken(clause.first.next, BOUNDARY, (token) => token.lineBreakCount > 0);
+  if (!end || end.previous.raw === '.' || end.offset > MAX_CANADIAN_HEADING_LENGTH) return;
+  for (let token = clause.first.next; token !== end; token = token.next) {
     if (token.shape === 'word' && token.lexeme.form !== 'contraction') markHeadingWord(token);
   }
 }

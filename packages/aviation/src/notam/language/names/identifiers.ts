@@ -168,7 +168,6 @@ export function isCertainIdentifier(token: Token, context: NameContext): boolean
     const hasNavaidContext =
       (previous.classes | next.classes) & WordClass.Navaid ||
       previous.raw === '-' ||
-      previous.shape === 'code' ||
       next.raw === '-' ||
       next.raw === 'R';
     if (hasNavaidContext && isNavaidIdentifier(token)) return true;

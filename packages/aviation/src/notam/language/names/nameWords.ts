@@ -1,14 +1,7 @@
 import { findAirport, isIcaoAirport } from '../../../airports';
 import { isLocationCode } from './identifiers';
 import { splitWords, toTitleCase } from '../lexicon/lexicon';
-import {
-  isListedName,
-  isRareShortWord,
-  isUnlisted,
-  markName,
-  type NameContext,
-  WAYPOINT_LENGTH,
-} from './names';
+import { isListedName, isUnlisted, markName, type NameContext, WAYPOINT_LENGTH } from './names';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -133,8 +126,6 @@ export function classifyNameWord(token: Token, context: NameContext): NameWordKi
   if (form !== 'word' && isOneOf(token, NAME_PARTICLES)) return 'particle';
   if (form === 'contraction') return 'english';
   if (isListedName(token) || (form !== 'glossary' && isAirportWord(token, context))) return 'name';
-  if (isRareShortWord(token))
-    return isInnerParticle(token) || [token.previous, token.next].some(isListedName) ? 'name' : 'doubtful';
   if (!isUnlisted(token)) return 'english';
   if (token.raw.length <= MAX_SHORT_WORD_LENGTH) return classifyShortWord(token);
   return form === 'glossary' || !isPronounceable(token.raw) ? 'code' : 'name';

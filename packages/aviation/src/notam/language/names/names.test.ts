@@ -76,7 +76,6 @@ describe('other identifiers', () => {
     ['a registration', 'EXC ACFT OY-SEE', 'Except aircraft OY-SEE'],
     ['a chart name', 'SEE CHART DEP-04', 'See chart DEP-04'],
     ['a code in a list of codes', 'AVBL AT XQZ, FST, XQY', 'Available at XQZ, FST, XQY'],
-    ['a rare short word', 'USE OAK INSTEAD', 'Use OAK instead'],
     ['the end of a track', 'FILE OSVAK BIRKO LEMON MAPLE', 'File OSVAK BIRKO LEMON MAPLE'],
     ['a waypoint after an airway', 'FILE OSVAK UN12 LEMON.', 'File OSVAK UN12 LEMON.'],
   ])('keeps %s as written', (_, text, expected) => {

@@ -1,5 +1,5 @@
 import { toTitleCase } from '../lexicon/lexicon';
-import { getWordSet, hasClass, isOneOf, type Token } from '../tokens';
+import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
 export interface NameContext {
@@ -13,20 +13,6 @@ export interface NameContext {
 export const WAYPOINT_LENGTH = 5;
 const CALENDAR_NAMES = `JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER DECEMBER MONDAY TUESDAY WEDNESDAY
   THURSDAY FRIDAY SATURDAY SUNDAY`;
-
-/** The other English words of two or three letters are identifiers or parts of a name more often than not: `HAM`, `LED`. */
-const COMMON_SHORT_WORDS = `ADD AGE AID AIR ARC ARM ASH ASK BAD BAN BAR BAY BIG BOG BOX BUS CAR CUT DAM DAY DID DIP DOG DOT DRY DUG END
-  ETC EVE EYE FAR FAX FEE FEW FIT FIX FLY FOG GAP GAS GET GO GOT GUN HAD HE HER HIM HIS HIT HOC HOT HOW HUB ICE ICY JET JIB
-  JOB KEY KIT LAW LAY LEG LET LIE LIP LIT LOG LOT LOW MAN MAP MEN MID MIX MUD NET NEW NON NOR NOW ODD OIL OLD ONE OUR OWN PAD
-  PAY PIN PIT PRE PUT RAY RE RED RIG ROD ROW RUN RUT SAY SEA SEE SET SHE SIX SKY SO SOD SUB TAG TEN TIE TIP TOE TON TOO TOP TOW
-  TRY TUG TWO UNI USE VAN WAR WAY WE WEB WET WHO WHY YES YET YOU`;
-
-export function isRareShortWord({ raw, lexeme, previous, next }: Token): boolean {
-  if (raw.length > 3 || lexeme.form !== 'word' || lexeme.classes & WordClass.Function) return false;
-  if (raw === 'ME') return previous.raw !== 'FOLLOW' && previous.previous.raw !== 'FOLLOW';
-  if (raw === 'DON') return next.raw !== "'";
-  return !getWordSet(COMMON_SHORT_WORDS).has(raw);
-}
 
 export function isUnlisted({ shape, lexeme }: Token): boolean {
   return shape === 'word' && (lexeme.form === 'unlisted' || lexeme.form === 'glossary');

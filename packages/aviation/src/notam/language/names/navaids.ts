@@ -7,23 +7,21 @@ const WORDS_BEFORE_NAVAID = 'NEW OLD USE ADD SEE ONE TWO NOR NON SET AID BAY';
 /** Short words that keep their meaning after a navaid type, as in `DME ARC`. */
 const WORDS_AFTER_NAVAID = 'ARC FIX USE ADD SEE NEW OLD ONE TWO NON LOW AID MAP SET LEG DAY NOW END KEY';
 const CONTRACTIONS_BESIDE_NAVAID = `NAV IAP AMD FLW MIL CIV FRQ OPR CHG RDL RWY TWY TXL RTE AWY ACT AZM BC CH GP LLZ COM AD
-  AP LDG REF INT APP TWR ANT SVC OPS`;
+  AP LDG REF INT APP TWR ANT SVC OPS PSN FAC STN PWR`;
 const LOCALIZER_LABELS = 'ILS LOC LLZ LOCALIZER LOCALISER DME';
 
 function isFrequency({ raw, next }: Token): boolean {
   return /^\d{3}(?:\.\d|[MK]HZ)/.test(raw) || isOneOf(next, 'MHZ KHZ');
 }
 
-/** `HAM R-090`, or `R090 HAM` at the end of a phrase. */
-function isBesideRadial({ previous, next }: Token): boolean {
-  if (next.raw === 'R') return next.next.raw === '-' && next.next.next.shape === 'number';
-  return previous.shape === 'code' && next.shape === 'symbol' && /^R\d{3}$/.test(previous.raw);
+function precedesRadial({ next }: Token): boolean {
+  return next.raw === 'R' && next.next.raw === '-' && next.next.next.shape === 'number';
 }
 
 /** Whether `token` is what follows the identifier of a navaid: its frequency, its channel, its name or its state. */
 function describesNavaid(token: Token): boolean {
   if (hasDigits(token)) return isFrequency(token);
-  return isOneOf(token, ') / FREQ CH TACAN') || hasClass(token, WordClass.Outage);
+  return isOneOf(token, ') / FREQ FRQ CH TACAN IS') || hasClass(token, WordClass.Outage);
 }
 
 /** A contraction is usual beside a navaid, so it needs more: `NDB NW FREQ 290KHZ` or `FM DLA VOR/DME`. */
@@ -31,20 +29,20 @@ function isContractionLikeNavaid(token: Token): boolean {
   const { previous, next } = token;
   if (isOneOf(token, CONTRACTIONS_BESIDE_NAVAID) || hasClass(token, WordClass.Outage)) return false;
   if (hasClass(previous, WordClass.Navaid)) return describesNavaid(next);
-  if (!hasClass(next, WordClass.Navaid)) return next.raw === 'R' && isBesideRadial(token);
+  if (!hasClass(next, WordClass.Navaid)) return precedesRadial(token);
   const opensPhrase = previous === BOUNDARY || isOneOf(previous, '. FM FROM OF TO AT OVER VIA NAV');
   const isInEquipmentNote = previous.raw === ',' && previous.previous.raw === 'GPS';
   return opensPhrase || isInEquipmentNote || previous.role === 'name' || next.raw === 'VORTAC';
 }
 
-/** Whether the word of two or three letters is a navaid: `HAM VOR`, `HAM R-090` or `DVOR/DME HAM 113.1MHZ`. */
+/** Whether the word of two or three letters is a navaid: `BOX VOR`, `BOX R-090` or `DVOR/DME BOX 113.1MHZ`. */
 export function isNavaidIdentifier(token: Token): boolean {
   const { previous, next } = token;
   const { form } = token.lexeme;
   if (form === 'contraction') return isContractionLikeNavaid(token);
   if (form !== 'word' && form !== 'name') return false;
   if (hasClass(previous, WordClass.Navaid)) return !isOneOf(token, WORDS_AFTER_NAVAID);
-  if (hasClass(next, WordClass.Navaid) || isBesideRadial(token)) return !isOneOf(token, WORDS_BEFORE_NAVAID);
+  if (hasClass(next, WordClass.Navaid) || precedesRadial(token)) return !isOneOf(token, WORDS_BEFORE_NAVAID);
   return isJoinedToWaypoint(token) && !isOneOf(token, 'NON PRE SUB MID NEW') && form === 'word';
 }
 

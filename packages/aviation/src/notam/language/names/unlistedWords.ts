@@ -56,7 +56,7 @@ function isShortIdentifier(token: Token): boolean {
     (next.isAttached && next.next.isAttached && isOneOf(next, '- /'));
   if (isJoined && (hasDigits(before) || hasDigits(after) || before.role === 'identifier')) return true;
   if (raw.startsWith('I') && isOneOf(before, 'ILS LOC LLZ GP')) return true;
-  if (isLocationCode(token)) return true;
+  if (/^R\d{3}$/.test(previous.raw) || isLocationCode(token)) return true;
   if (token.lexeme.form === 'glossary')
     return isOneOf(previous, 'DCT IDENT ILS LOC') || isOneOf(next, 'DCT R');
   // The FAA's control centres, as `ZNY`.
