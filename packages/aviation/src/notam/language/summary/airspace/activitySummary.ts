@@ -2,7 +2,7 @@ import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { quoteNotice } from '../quotation';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
-import { describeAerodromeEffect, describeChange, describeRouteEffect } from './effects';
+import { describeAerodromeEffect, describeChange, describeLimitChange, describeRouteEffect } from './effects';
 import {
   describeExemption,
   type Fact,
@@ -147,7 +147,7 @@ function describeEffect(notice: AirspaceNotice): string {
   return (
     describeAerodromeEffect(notice) ||
     describeRouteEffect(notice) ||
-    (isRestricted ? ', with flight restrictions' : '')
+    (isRestricted ? ', with flight restrictions' : describeLimitChange(notice))
   );
 }
 

@@ -24,7 +24,7 @@ const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
     text: 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only',
   },
   {
-    wordLists: ['NAVIGATIONAL TURKISH TURKIYE TURKEY', 'GREEK HELLENIC GREECE', 'NOTAM NOTAMS'],
+    wordLists: ['NAVIGATIONAL TURKISH TURKIYE TURKEY', 'GREEK HELLENIC GREECE ATHINAI', 'NOTAM NOTAMS STATE'],
     text: 'Statement in the Greek-Turkish airspace dispute',
   },
   { wordLists: ['TOS', 'FLW FOLLOWING'], text: 'Traffic orientation scheme: routes to be filed' },

@@ -74,6 +74,9 @@ describe('area summary', () => {
       'QRTCA',
       'Airspace restricted for unmanned aircraft in a defined area',
     ],
+    ['XXD9 ACT. AWY M1 AFFECTED.', 'QRDCA', 'Danger area XXD9 activated; ATS routes affected'],
+    ['XXD9 ACT. AWY M1 NOT AFFECTED.', 'QRDCA', 'Danger area XXD9 activated'],
+    ['XXD9 ACT. UPPER LIMIT MODIFIED.', 'QRDCA', 'Danger area XXD9 activated; limits changed'],
     ['XXR9 ACT. ENTRY FORBIDDEN.', 'QRRCA', 'Restricted area XXR9 activated; entry forbidden'],
     ['CTR HOURS:\nMON 0800-1200', 'QACAH', 'New operating hours for CTR'],
   ])('summarizes %s', (text, qCode, expected) => {

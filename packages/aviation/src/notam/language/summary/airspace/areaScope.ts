@@ -8,6 +8,7 @@ import { FALLING_DEBRIS, LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY, VOLCANIC_ACTIVI
 import { type AirspaceNotice, findNearby, joinList } from './notice';
 
 const MAX_PURPOSE_TOKEN_COUNT = 4;
+const MAX_ANNOUNCEMENT_TOKEN_COUNT = 5;
 
 /** Returns the words that link the area to `activity`, when the text gives that as its purpose or its reason. */
 function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): string | undefined {
@@ -18,7 +19,9 @@ function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): s
     if (token.raw === 'FOR' || token.raw === 'POUR') return 'for';
     token = token.previous;
   }
-  const isAnnounced = findNearby(end, MAX_PURPOSE_TOKEN_COUNT, (word) => isOneOf(word, 'TAKE CONTAINED'));
+  const isAnnounced = findNearby(end, MAX_ANNOUNCEMENT_TOKEN_COUNT, (word) =>
+    isOneOf(word, 'TAKE CONTAINED'),
+  );
   const isLabelled = token.raw === ':' && isOneOf(token.previous, 'ACTIVITY PURPOSE RESTRICTION');
   const isInOpening =
     precedes(first, notice.end) &&

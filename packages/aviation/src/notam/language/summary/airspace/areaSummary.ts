@@ -5,9 +5,9 @@ import { readActivityPhrase } from './activityPhrase';
 import { joinDesignators, listDesignators, readDesignator } from './areaName';
 import { bansOnlyUnmannedAircraft, describeScope } from './areaScope';
 import { describeAreaSubject } from './areaSubject';
-import { describeChange, describeRouteEffect, quoteEntryBan } from './effects';
+import { describeChange, describeLimitChange, describeRouteEffect, quoteEntryBan } from './effects';
 import { describeExemption, type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
-import { ENDED_STATES, MILITARY_OPERATIONS_AREA } from './keywords';
+import { ENDED_STATES, MILITARY_OPERATIONS_AREA, NO_FLY_ZONE } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
 import { type AirspaceNotice, isPosition } from './notice';
 
@@ -75,13 +75,19 @@ function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact
 function describeAreaEffect(notice: AirspaceNotice): string {
   const exemption = describeExemption(notice.facts);
   if (bansOnlyUnmannedAircraft(notice)) return `, unmanned flights restricted${exemption}`;
-  return (describeRouteEffect(notice) || (exemption ? '' : quoteEntryBan(notice))) + exemption;
+  return (
+    (describeRouteEffect(notice) || (exemption ? '' : quoteEntryBan(notice)) || describeLimitChange(notice)) +
+    exemption
+  );
 }
 
 /** Composes the kind, the name and the state of a restricted, danger or reserved area. */
 export function summarizeArea(notice: AirspaceNotice): string | undefined {
   const { start, end, facts } = notice;
-  const area = findFact(facts, 'area', end);
+  const noFlyZone = facts.find(
+    ({ label, first }) => label === NO_FLY_ZONE && first.previous.raw === '(' && precedes(first, end),
+  );
+  const area = noFlyZone ?? findFact(facts, 'area', end);
   const state = findFact(facts, 'state', end);
   const subject = isAboutArea(notice, area, state) && describeAreaSubject(notice, area, state);
   if (!subject) return undefined;
@@ -97,7 +103,8 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
   const quotation = isBareName ? quoteNotice(notice.clauses) : undefined;
   if (quotation) return quotation;
   const line = stateLabel ? `${subject} ${stateLabel}` : subject;
-  if (stateLabel && ENDED_STATES.includes(stateLabel)) return line;
+  if (stateLabel && ENDED_STATES.includes(stateLabel))
+    return (subject === area?.label && quoteNotice(notice.clauses)) || line;
   const place = subject === area?.label ? describePlace(notice) || describeRadius(start) : '';
   const extent = subject.endsWith('reservation') && !stateLabel && !place ? describeExtent(notice) : '';
   return line + describeScope(notice) + place + extent + describeAreaEffect(notice);

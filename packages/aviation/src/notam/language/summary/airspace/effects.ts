@@ -34,7 +34,9 @@ export function describeRouteEffect({ clauses, facts }: AirspaceNotice): string 
   const outages = facts
     .filter(({ label, first }) => label === 'outage' || first.raw === 'CLSD')
     .slice(0, MAX_OUTAGE_COUNT);
-  return outages.some(isAboutRoutes) ? '; some route segments not available' : '';
+  if (outages.some(isAboutRoutes)) return '; some route segments not available';
+  const affected = facts.find(({ label }) => label === 'effect');
+  return affected && isAboutRoutes(affected) ? '; ATS routes affected' : '';
 }
 
 /** Quotes `RWY 05 AFFECTED`, or says that the activity stops take-offs and landings. */
@@ -54,4 +56,15 @@ export function quoteEntryBan({ start, clauses, facts }: AirspaceNotice): string
   if (!hasBan || first.offset <= start.offset || !isOneOf(first, 'ENTRY NON PENETRATION')) return '';
   const ban = joinStatement(first, BOUNDARY);
   return ban.length <= MAX_BAN_LENGTH ? `; ${uncapitalize(ban, first)}` : '';
+}
+
+/** Reports `UPPER LIMIT MODIFIED` after the statement that activates an area. */
+export function describeLimitChange({ facts }: AirspaceNotice): string {
+  const isChanged = facts.some(
+    ({ label, first }) =>
+      label === 'changed' &&
+      isOneOf(first.previous, 'LIMIT LIMITS') &&
+      isOneOf(first.previous.previous, 'UPPER LOWER VERTICAL'),
+  );
+  return isChanged ? '; limits changed' : '';
 }
