@@ -1,3 +1,4 @@
+import { containsWord, findToken } from '../clauses/clauses';
 import type { StatedClosure } from '../closures/closures';
 import { splitWords } from '../lexicon/lexicon';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
@@ -55,6 +56,9 @@ const KEYWORDS: Partial<Record<NotamCategory, string>> = {
 /** A keyword of these categories may only say where the subject is, as in `RWY 09 PAPI U/S`. */
 const LOCATION_CATEGORIES: readonly NotamCategory[] = ['aerodrome', 'runway', 'taxiway', 'apron'];
 const EQUIPMENT_CATEGORIES: readonly NotamCategory[] = ['lighting', 'navigation', 'procedure', 'obstacle'];
+/** The keywords that open most notices without a Q code, and that state their subject. */
+const FAA_KEYWORDS = 'OBST RWY TWY APRON NAV AD COM SVC';
+const DIRECTIVE_WORDS = new Set(['CARRIERS', 'RUSSIAN', 'BELARUSIAN']);
 const FIRST_KEYWORD_WINDOW = 300;
 const KEYWORD_WINDOW = 60;
 
@@ -100,6 +104,21 @@ function findTextCategory(first: Token): NotamCategory | undefined {
   return location;
 }
 
+/** Advice to a state's carriers, a sanction or a security instruction, which names its airspace only late. */
+function isAirspaceDirective(first: Token): boolean {
+  const keyword = findToken(
+    first,
+    BOUNDARY,
+    ({ raw, offset, previous }) =>
+      offset > FIRST_KEYWORD_WINDOW ||
+      DIRECTIVE_WORDS.has(raw) ||
+      (raw === 'SECURITY' && previous.raw === 'SPECIAL'),
+  );
+  if (!keyword || keyword.offset > FIRST_KEYWORD_WINDOW) return false;
+  if (keyword.raw === 'SECURITY' || containsWord(first, 'PROHIBIT PROHIBITED PROHIBITION')) return true;
+  return containsWord(first, 'CARRIERS') && containsWord(first, 'FIR AIRSPACE OVERFLY');
+}
+
 /** The text decides unless the Q code names a specific subject; a runway or aerodrome closure always does. */
 export function getCategory(
   first: Token,
@@ -110,6 +129,8 @@ export function getCategory(
     if (closures.some((closure) => closure.facility === facility)) return facility;
   }
   const subject = qCode?.slice(1, 3) ?? '';
+  if (/^(?:|XX|O[AE])$/.test(subject) && !isOneOf(first, FAA_KEYWORDS) && isAirspaceDirective(first))
+    return 'airspace';
   const coded = Q_SUBJECT_CATEGORIES[subject] ?? Q_SUBJECT_CATEGORIES[subject.charAt(0)];
   const isGeneric =
     !coded || qCode === 'QFAXX' || subject === 'MA' || (subject[0] === 'M' && qCode?.endsWith('XX'));

@@ -37,6 +37,7 @@ describe('severity', () => {
     ['BANNER TKOF AND LDG PROHIBITED', 'QFAXX', 'caution'],
     ['CRANE 90FT AGL. OCA RAISED', 'QOBCE', 'caution'],
     ['CRANE 90FT AGL. OCA NOT AFFECTED', 'QOBCE', 'information'],
+    ['ZORVALIAN CARRIERS ARE TO READ THE ADVICE ON ALPHA FIR', 'QOAXX', 'caution'],
     ['RWY 07 LDA 2000M', 'QMDCH', 'critical'],
     ['RWY 07/25 SWEPT ON REQUEST', 'QMRLC', 'caution'],
     ['TWY K CLSD. THR RWY 07 DISPLACED 200M', 'QMTCM', 'critical'],

@@ -20,7 +20,7 @@ export const REASON_WORDS = `MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION
   PARKING SEALING PAINTING PAVING MOWING SWEEPING REMOVAL CUTTING CLEANING`;
 /** Words after which the clause no longer limits the closure, as in `CLSD, ACFT SHALL CROSS VIA TWY A`. */
 const DIGRESSION_WORDS = 'DUE NOT SHALL SHOULD MUST';
-const CONDITION_WORDS = 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE';
+const CONDITION_WORDS = 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE EVERY';
 const MINOR_TRAFFIC_WORDS = `WINGSPAN VFR TRG TRAINING VISITING HEL HELICOPTER HELICOPTERS MIL MILITARY GA GLIDERS ULM TAX TAXIING
   DIVERSION DIVERSIONS ALTN RALT TGL TOUCH PRACTICE`;
 const MAX_TRAFFIC_PHRASE_LENGTH = 6;
@@ -79,6 +79,12 @@ function isAlternateUse({ raw, next }: Token): boolean {
   );
 }
 
+/** `IN LVP`, `IN CASE OF RAIN` or `ON SUNDAYS`. */
+function startsOccasion({ raw, next }: Token): boolean {
+  if (raw === 'IN') return isOneOf(next, 'LVP LVO IMC CASE LOW');
+  return raw === 'ON' && /(?:DAY|WEEKEND)S?$/.test(next.raw);
+}
+
 /** Whether the words from `first` up to `end` admit some traffic: `AVBL 30MIN PN` or `HEL NOT AFFECTED`. */
 function admitsTraffic(first: Token, end: Token): boolean {
   let isPermitted = false;
@@ -115,7 +121,7 @@ export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: bo
       qualifiers.isPartial = true;
     } else if (token.raw === 'FOR' || (token.raw === 'TO' && !qualifiers.isPartial)) {
       if (namesSomeTraffic(token) && !hasDigits(token.previous)) qualifiers.condition = token;
-    } else if (isAlternateUse(token) || isOneOf(token, CONDITION_WORDS)) {
+    } else if (isAlternateUse(token) || isOneOf(token, CONDITION_WORDS) || startsOccasion(token)) {
       qualifiers.condition = token;
     } else if (hasScheduleItem && isTime(token) && !qualifiers.isPartial) {
       const hasPreposition =

@@ -19,6 +19,9 @@ const NEXT_SUBJECT_WORDS = 'AND ACFT STAND RAPID EXIT';
 const ATTRIBUTE_WORDS = 'THE ALL FLW FOLLOWING BOTH RAPID EXIT AD PAVED MAIN';
 const CONDITION_WORDS = 'WHEN WHENEVER WHILE IF UNLESS';
 const EQUIPMENT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING SIGN SIGNS MARKING MARKINGS BAR BARS SYSTEM';
+const AID_WORDS = 'ILS LOC LLZ GP DME PAPI VASI ALS RVR REDL RCLL RTIL REIL CABLE BARRIER';
+/** Surfaces that take the name of their runway. */
+const ANNEX_WORDS = 'PAD TURNPAD BAY STOPWAY SWY';
 const MAX_EQUIPMENT_DISTANCE = 300;
 const CONJUNCTIONS = 'AND , & ORAZ';
 
@@ -108,7 +111,8 @@ function isEnglishWord({ lexeme: { form } }: Token): boolean {
 
 /** Whether the words of `clause` before `end` name equipment, to which a later `U/S` belongs. */
 export function namesEquipment({ first }: Clause, end: Token): boolean {
-  return end.offset - first.offset < MAX_EQUIPMENT_DISTANCE && containsWord(first, EQUIPMENT_WORDS, end);
+  if (end.offset - first.offset > MAX_EQUIPMENT_DISTANCE) return false;
+  return containsWord(first, EQUIPMENT_WORDS, end) || containsWord(first, AID_WORDS, end);
 }
 
 /** `NORTH RWY 09L/27R` names one of the parallel runways. */
@@ -131,6 +135,9 @@ export function readSubjectHead(
   if (token === clause.first || token === skipListMarker(clause) || isRunwayName(mention, clause))
     return whole;
   if ([previous, previous.previous].some((word) => isOneOf(word, CONDITION_WORDS))) return undefined;
+  if (isOneOf(clause.first, CONDITION_WORDS)) return undefined;
+  if (mention.facility === 'runway' && isOneOf(previous, ', : -') && isOneOf(previous.previous, ANNEX_WORDS))
+    return undefined;
   if (clause.first.raw === 'IN' && isOneOf(clause.first.next, 'CASE EVENT')) return undefined;
   const owner = previous.raw === 'OF' ? previous.previous : previous;
   if (hasClass(owner, WordClass.Section) || owner.raw === 'SECN' || isLength(owner)) {
@@ -145,6 +152,16 @@ export function readSubjectHead(
   return !isEnglishWord(previous) || previous.raw === 'UTC' || isOneOf(previous, REASON_WORDS)
     ? whole
     : undefined;
+}
+
+/** Whether a runway may only say where its neighbour is, as in `TWY A (RWY 09)` and `RWY 09: TWY A`. */
+export function locatesTaxiway(subject: Mention, previousSubject: Mention | undefined): boolean {
+  if (!previousSubject || subject.first.lineBreakCount > 0) return false;
+  const { previous } = subject.first;
+  if (subject.facility === 'taxiway' && previousSubject.facility === 'runway')
+    return previous === previousSubject.last || isOneOf(previous, ': (');
+  if (subject.facility !== 'runway' || previousSubject.facility !== 'taxiway') return false;
+  return !isOneOf(previous, ', ; & - AND THE ALL OF PAVED');
 }
 
 /** The second label of `RWY 09/27 (EMERGENCY RWY)`. */

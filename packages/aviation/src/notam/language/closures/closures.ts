@@ -5,6 +5,7 @@ import {
   isApposition,
   isOutagePredicate,
   isPrefixOf,
+  locatesTaxiway,
   namesEquipment,
   readSubjectHead,
   readSubjectTail,
@@ -46,7 +47,8 @@ function findPredicateEnd(token: Token): Token | undefined {
   if (hasClass(token, WordClass.Closed)) {
     const { previous } = token;
     const isPossibility = previous.raw === 'BE' && isOneOf(previous.previous, 'MAY CAN COULD MIGHT');
-    return previous.raw === 'NOT' || isPossibility ? undefined : token;
+    const isAdjective = isOneOf(token.next, 'MARKINGS MARKERS SIGN SIGNS') && token.next.lineBreakCount === 0;
+    return previous.raw === 'NOT' || isPossibility || isAdjective ? undefined : token;
   }
   if (token.raw === 'NOT') return isOneOf(token.next, 'AVBL AVAILABLE USABLE') ? token.next : undefined;
   const isOutage = hasClass(token, WordClass.Outage);
@@ -103,7 +105,7 @@ function readSubjects(
   );
   const isStrict = limit !== clause.end && isOutagePredicate(limit);
   const head = subjects[0] && readSubjectHead(subjects[0], clause, isStrict);
-  if (!head) return [];
+  if (!head || named.some((subject, index) => locatesTaxiway(subject, named[index - 1]))) return [];
   const closures: StatedClosure[] = [];
   let hasUnreadSubject = false;
   for (const [index, subject] of named.entries()) {

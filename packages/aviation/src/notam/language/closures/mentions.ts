@@ -48,8 +48,12 @@ function readMention(label: Token, isLandmark: boolean): Mention {
     return { facility: 'aerodrome', first: label, last: label, designators: [], isLandmark };
   }
   const isRunway = hasClass(label, WordClass.RunwayLabel);
+  const isNumberLabel =
+    label.next.raw === 'NR' && !hasClass(label.next.next, WordClass.Locator | WordClass.Closed);
   const start =
-    isOneOf(label.next, 'NR :') && label.next.next.lineBreakCount === 0 ? label.next.next : label.next;
+    (isNumberLabel || label.next.raw === ':') && label.next.next.lineBreakCount === 0
+      ? label.next.next
+      : label.next;
   const { designators, last } = isRunway ? readRunways(label) : readTaxiways(start);
   const facility = isRunway ? 'runway' : 'taxiway';
   if (!isRunway && designators.length === 0 && isLeadingDesignator(label.previous)) {
@@ -107,6 +111,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
   let subject: Mention | undefined;
   let expectsLandmark = false;
   let expectsSecondLandmark = false;
+  let isInAside = false;
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
     // A word that is not understood between two mentions may be the AND of `BTN ... AND ...`.
     if (expectsSecondLandmark && token.role === 'pending' && token.lexeme.form === 'unlisted')
@@ -132,6 +137,9 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
         mentions[mentions.length - 1]?.isLandmark === true && hasClass(token.next, FACILITY_LABELS);
     } else if (!expectsLandmark && !expectsSecondLandmark && token.raw !== ')') {
       continue;
+    } else if (token.raw === '(' || (token.raw === ')' && isInAside)) {
+      // The parenthesis of `BTN TWY A (EXCLUDED) AND RWY 09` does not end the limits.
+      isInAside = token.raw === '(' && expectsSecondLandmark;
     } else if (isOneOf(token, 'AND TO &')) {
       expectsLandmark = expectsSecondLandmark || (expectsLandmark && token.raw === 'TO');
       expectsSecondLandmark = false;

@@ -1,9 +1,9 @@
-import { type Clause, containsWord } from '../../clauses/clauses';
+import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import type { StatedClosure } from '../../closures/closures';
 import { describeCondition } from './closureCondition';
 import { WordClass } from '../../lexicon/wordClasses';
-import { BOUNDARY, hasClass } from '../../tokens';
-import { findLead } from '../lead';
+import { BOUNDARY, hasClass, hasDigits } from '../../tokens';
+import { quoteNotice } from '../quotation';
 import { describeOtherStatements } from '../otherStatements';
 
 /** Closures that one phrase of the summary describes. */
@@ -16,6 +16,8 @@ const FACILITY_ORDER = ['aerodrome', 'runway', 'taxiway'] as const;
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
 const MAX_NAME_WORD_COUNT = 3;
+const MAX_PREAMBLE_LENGTH = 130;
+const PREAMBLE_CLASSES = WordClass.Month | WordClass.Weekday | WordClass.Reference | WordClass.SurfaceReport;
 const MAX_LENGTH = 190;
 /** The lengths that a condition may take, tried in this order until the summary fits. */
 const CONDITION_LENGTHS = [MAX_LENGTH, 60, 0];
@@ -114,21 +116,45 @@ function needsOwnWords({ facility, designator, isAll, hasOtherSubject }: StatedC
 function quoteClosures(closures: readonly StatedClosure[]): string | undefined {
   const [closure] = closures;
   if (!closure?.predicate || closures.some(({ clause }) => clause !== closure.clause)) return undefined;
-  const lead = findLead([closure.clause]);
+  const lead = quoteNotice([closure.clause]);
   if (!lead || lead.length > MAX_LENGTH || !/closed|not available/.test(lead)) return undefined;
   const hidesException =
     closure.hasLaterException || containsWord(closure.predicate, 'EXC EXCEPT', closure.clause.end);
   return hidesException && !lead.includes('except') ? lead + EXCEPTION_SUFFIX : lead;
 }
 
+function announcesDistances({ first, end }: Clause): boolean {
+  const label = findToken(first, end, ({ raw, next }) => raw === 'DECLARED' && next.raw.startsWith('DIST'));
+  return label !== undefined && !containsWord(first, 'REF REFER SEE NO NOT UNCHANGED', end);
+}
+
+/** Whether much text that is no schedule, citation or runway report precedes the first closure. */
+function isLateClosure([closure]: readonly StatedClosure[], [opening]: readonly Clause[]): boolean {
+  if (!closure || !opening || hasClass(opening.first, PREAMBLE_CLASSES) || hasDigits(opening.first))
+    return false;
+  return closure.clause.first.offset - opening.first.offset > MAX_PREAMBLE_LENGTH;
+}
+
+/** Returns the suffix that tells of what the notice states beside `closures`. */
+function describeRest(
+  closures: readonly StatedClosure[],
+  clauses: readonly Clause[],
+  hidesClosure: boolean,
+): string {
+  const suffix = describeOtherStatements(closures, clauses, hidesClosure);
+  const hasDistances = !suffix.includes('threshold') && clauses.some(announcesDistances);
+  if (hasDistances) return `; declared distances changed${suffix}`;
+  return suffix || (isLateClosure(closures, clauses) ? ' (more in the text)' : '');
+}
+
 export function summarizeClosures(closures: readonly StatedClosure[], clauses: readonly Clause[]): string {
   const quotation = closures.some(needsOwnWords) ? quoteClosures(closures) : undefined;
-  if (quotation) return quotation + describeOtherStatements(closures, clauses, false);
+  if (quotation) return quotation + describeRest(closures, clauses, false);
   const groups = groupClosures(closures);
   const shownGroups = groups.slice(0, MAX_CLOSURE_GROUPS);
   const hidesClosure =
     groups.length > shownGroups.length || closures.some(({ hasOtherSubject }) => hasOtherSubject);
-  const suffix = describeOtherStatements(closures, clauses, hidesClosure);
+  const suffix = describeRest(closures, clauses, hidesClosure);
   let text = '';
   for (const maxConditionLength of CONDITION_LENGTHS) {
     text = describeGroups(shownGroups, maxConditionLength) + suffix;

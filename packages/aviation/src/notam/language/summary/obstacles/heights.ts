@@ -47,7 +47,8 @@ function readLength(first: Token, labelUnit?: Length['unit']): Length | undefine
   const [, number, attachedUnit] = LENGTH_PATTERN.exec(digits.raw) ?? [];
   const ownUnit = number ? readUnit(attachedUnit ?? digits.next.raw) : undefined;
   const unit = ownUnit ?? labelUnit;
-  if (!number || !unit) return undefined;
+  // The point of `3.425FT` may separate thousands.
+  if (!number || !unit || (!hasComma && /^\d\.\d{3}$/.test(number))) return undefined;
   return {
     value: hasComma ? `${first.raw},${number}` : number.replace(/^0(?=\d)/, ''),
     unit,
@@ -72,7 +73,7 @@ function readConvertedLength(first: Token, labelUnit?: Length['unit']): Length |
 }
 
 function toFeet({ value, unit }: Length): number {
-  const number = Number(value.replace(/,(?=\d{3})/, '').replace(',', '.'));
+  const number = Number(value.replace(/,(?=\d{3})|\.(?=\d{3},)/, '').replace(',', '.'));
   return unit === 'm' ? number * FEET_PER_METRE : number;
 }
 
@@ -103,7 +104,8 @@ function findSuffix({ next }: Token, label: Reference | undefined): Token | unde
       ? next.next
       : next;
   const reference = REFERENCES.get(word.raw);
-  if (isOneOf(word, 'GND GROUND') && REFERENCES.has(word.next.raw)) return undefined;
+  if (isOneOf(word, 'GND GROUND') && (REFERENCES.has(word.next.raw) || word.next.raw === 'VIS'))
+    return undefined;
   // In `ELEV AGL 20FT AMSL 500FT`, each datum precedes its value.
   if (isDatum(reference))
     return isDatum(label) &&

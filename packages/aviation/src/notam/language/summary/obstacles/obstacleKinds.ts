@@ -35,11 +35,11 @@ const TRANSLATIONS: Readonly<Record<string, string>> = {
   pylon: 'PYLONE',
   pylons: 'PYLONES',
   tree: 'ARBRE',
-  trees: 'ARBRES ARBOLES',
+  trees: 'ARBRES ARBOLES DRZEW DRZEWA DREVESA',
   tower: 'CELLTOWER TORRE',
   'wind farm': 'WINDFARM WINDPARK VINDPARK EOLIEN',
-  'wind turbine': 'WINDTURBINE EOLIENNE PROPELLER TURBINA',
-  'wind turbines': 'WINDTURBINES EOLIENNES PROPELLERS',
+  'wind turbine': 'WINDTURBINE EOLIENNE PROPELLER TURBINA WIATROWEJ',
+  'wind turbines': 'WINDTURBINES EOLIENNES PROPELLERS WIATROWYCH',
 };
 /** Nouns that are obstacles only after one of the given words. */
 const COMPOUND_HEADS: ReadonlyMap<string, string> = new Map([
