@@ -44,8 +44,9 @@ export const LITERALS =
 export const WORDINGS: Readonly<Record<string, string>> = {
   ADVZ: 'advised',
   ADZ: 'advised',
-  MAPP: 'missed approach',
   TKOFF: 'take-off',
+  'CO-ORDINATES': 'coordinates',
+  'WI-FI': 'Wi-Fi',
   'TK-OFF': 'take-off',
   ADDN: 'additional',
   AP: 'airport',

@@ -135,6 +135,17 @@ const omitRepetition: PhraseRule = (token) => {
   if (token.previous.raw === token.raw && token.gap === ' ') omit(token);
 };
 
+/** In `MAY 03 HR 1200-1400`, the day is not a number of hours. */
+const separateHoursLabel: PhraseRule = (label) => {
+  const { previous, next } = label;
+  const followsDay =
+    previous.shape === 'number' &&
+    (hasClass(previous.previous, WordClass.Month) || previous.previous.shape !== 'word');
+  if (!followsDay || label.gap !== '' || !/^\d{4}$/.test(next.raw) || next.next.raw !== '-') return;
+  label.gap = ', ';
+  label.text = 'hours';
+};
+
 /** `NR/NR/NR` reports none of the three runway thirds. */
 const mergeMissingValues: PhraseRule = (last) => {
   const first = last.previous.previous.previous.previous;
@@ -173,13 +184,10 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   },
   APN: omitRepetition,
   COORD: omitRepetition,
+  HR: separateHoursLabel,
   NR: mergeMissingValues,
   DAY: ({ next }) => {
     if (next.gap === ' ' && isOneOf(next, 'NGT NIGHT')) next.gap = ' and ';
-  },
-  MORE: (token) => {
-    if (token.previous.raw === 'ACFT' && token.gap === ' ' && /LBS?$/.test(token.next.next.raw))
-      token.gap = ' of ';
   },
   NA: ({ next }) => {
     if (next.raw === '-' && next.isAttached && next.next.lexeme.form === 'word')

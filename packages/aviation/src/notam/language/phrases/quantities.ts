@@ -85,8 +85,6 @@ function formatCode(token: Token): string | undefined {
   if (date && MONTH_NAMES.some((name) => name.slice(0, 3).toUpperCase() === date[2])) {
     return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
   }
-  const duration = /^(\d+)HR?(\d+)MIN$/.exec(raw);
-  if (duration) return `${duration[1]}${formatUnit('HR', duration[1] ?? '')} ${duration[2]} minutes`;
   const size = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/.exec(raw);
   return size
     ? `${size[1]}${size[2] ? formatUnit(size[2], '') : ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`

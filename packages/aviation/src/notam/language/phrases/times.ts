@@ -138,30 +138,29 @@ function endsPeriod({ raw, previous }: Token): boolean {
   return previous.shape === 'symbol' || SCHEDULE_MINUTES_PATTERN.test(raw);
 }
 
-/** `0500 (0400)` gives a time in winter and in summer. */
-function precedesSummerTime({ raw, next }: Token): boolean {
-  return (
-    next.raw === '(' &&
-    next.next.next.raw === ')' &&
-    Number(raw) - Number(next.next.raw) === 100 &&
-    CLOCK_PATTERN.test(next.next.raw)
-  );
+/** Returns the token after `0500 (0400)`, a time in winter and in summer, if `winterTime` starts one. */
+function skipSeasonalTimes(winterTime: Token): Token | undefined {
+  const summerTime = winterTime.next.next;
+  const isBracketed = winterTime.next.raw === '(' && summerTime.next.raw === ')';
+  const isHourEarlier = isBracketed && Number(winterTime.raw) - Number(summerTime.raw) === 100;
+  return isHourEarlier ? summerTime.next.next : undefined;
 }
 
-function isSummerTime({ previous }: Token): boolean {
-  return previous.previous.role === 'time' && precedesSummerTime(previous.previous);
+/** Heights are written likewise, so a winter time needs a leading zero or a range: `1000 (0900) - 2200 (2100)`. */
+function isSeasonalTime(token: Token): boolean {
+  const earlier = token.previous.previous;
+  if (earlier.role === 'time' && skipSeasonalTimes(earlier)) return true;
+  const following = skipSeasonalTimes(token);
+  if (!following) return false;
+  const startsRange = following.raw === '-' && skipSeasonalTimes(following.next) !== undefined;
+  return token.raw[0] === '0' || startsRange || earlier.previous.role === 'time';
 }
 
 /** Four digits are a time only with evidence: they may be a year, a height or a serial number. */
 function isClock(token: Token): boolean {
   const { raw, previous, next } = token;
   if (!CLOCK_PATTERN.test(raw) || isOneOf(next, LENGTH_UNITS)) return false;
-  if (endsPeriod(token) || isSummerTime(token)) return true;
-  if (
-    precedesSummerTime(token) &&
-    (raw[0] === '0' || previous.previous.previous.role === 'time' || token.next.next.next.next.raw === '-')
-  )
-    return true;
+  if (endsPeriod(token) || isSeasonalTime(token)) return true;
   const isYear = YEAR_PATTERN.test(raw);
   const followsCalendarDate =
     hasClass(previous, WordClass.Month) ||

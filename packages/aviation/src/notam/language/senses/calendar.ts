@@ -48,7 +48,7 @@ export const CALENDAR_READINGS: ReadingTable = {
   MAY: [{ text: 'May', when: isMonthOfMay }],
   // After a number, MIN is read as a unit before these readings apply.
   MIN: [
-    { text: 'minute', after: 'PER / ONE' },
+    { text: 'minute', after: 'PER BY / ONE' },
     { text: 'minutes', after: 'TWO THREE FOUR FIVE TEN FIFTEEN TWENTY THIRTY FEW' },
     { text: 'minutes', after: ')', when: ({ previous }) => previous.previous.shape === 'number' },
     { text: 'minimum' },

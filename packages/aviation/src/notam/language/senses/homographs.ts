@@ -1,5 +1,4 @@
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { getLexeme } from '../lexicon/lexicon';
 import { WordClass } from '../lexicon/wordClasses';
 import { endsPhrase, isBearing, isDistance, isModifier, precedesDigits, startsPhrase } from './context';
 import type { Reading, ReadingTable } from './readings';
@@ -35,11 +34,6 @@ function keepIdentifier(text: string): Reading[] {
     { text, when: namesNavaid },
     { text, after: 'WAYPOINT WPT', when: precedesDigits },
   ];
-}
-
-/** Whether the rest of a word follows `token` on the next line, as in `CHAN GED`. */
-function isWordFragment({ raw, next }: Token): boolean {
-  return next.lexeme.form === 'unlisted' && getLexeme(raw + next.raw).form === 'word';
 }
 
 function isCoordinate({ raw }: Token): boolean {
@@ -116,7 +110,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
       when: ({ next }) => next.shape !== 'number' && !/^\d+[XY]$/.test(next.raw) && !isOneOf(next, ': /'),
     },
   ],
-  CHAN: [{ text: 'CHAN', when: isWordFragment }],
   CONC: [
     { text: 'concentration', after: 'BIRD BIRDS HIGH' },
     { text: 'concentration', before: 'OF' },
@@ -124,12 +117,8 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   CRS: [{ text: 'CRS', before: '-', when: ({ next }) => next.isAttached }],
   DE: [readPrefix('de', 'ICE ICED ICING ICER')],
   DEL: [
-    { text: 'delete', after: '-', before: "'" },
     { text: 'delete', after: ',', when: ({ next }) => next.lexeme.form === 'word' },
-    {
-      text: 'delete',
-      when: (token) => startsPhrase(token) && isOneOf(token.next, 'FRA THE FLW ALL NOTE RMK'),
-    },
+    { text: 'delete', before: 'FRA THE FLW ALL NOTE RMK', when: startsPhrase },
   ],
   DEPT: [{ text: 'departure', before: 'END' }],
   DER: [{ text: 'der', after: 'AUF AN IN VON VAN' }],
@@ -180,11 +169,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'LOC', after: 'OR - /' },
     { text: 'LOC', before: '- / V W X Y Z' },
     // Some offices write LOC for "located".
-    {
-      text: 'located',
-      before: 'AT IN',
-      when: ({ previous }) => previous.shape === 'symbol' || isOneOf(previous, 'OBST CRANE'),
-    },
+    { text: 'located', after: '. , OBST CRANE', before: 'AT IN' },
     {
       text: 'LOC',
       when: ({ next }) => isOneOf(next, 'AT IN WI FLW FOLLOWING') || isDistance(next) || isCoordinate(next),
@@ -205,7 +190,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   NAV: [{ text: 'NAV', before: 'CANADA' }],
   NE: keepIdentifier('NE'),
   NW: keepIdentifier('NW'),
-  SW: keepIdentifier('SW'),
   NO: [{ text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) }],
   NR: [{ text: 'not reported', when: isMissingValue }],
   NXT: [{ text: 'following', before: 'GEO COORD COORDS COORDINATES CHARACTERISTICS AREAS POINTS :' }],
@@ -235,13 +219,13 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'stand', after: 'ABEAM ABM ACFT PRKG PARKING', when: precedesDigits },
     { text: 'STD', when: ({ next }) => next.shape === 'number' && next.raw.length <= 3 && next.gap === ' ' },
   ],
+  SW: keepIdentifier('SW'),
   TEL: [{ text: 'Tel', before: 'AVIV' }],
   VIS: [{ text: 'visual', before: 'APCH APPROACH AID AIDS CTC REF' }],
   VOL: [
     { text: 'VOL', after: 'DE EN' },
     { text: 'VOL', before: 'LIBRE' },
   ],
-  WI: [{ text: 'Wi', before: '-', when: ({ next }) => next.next.raw === 'FI' }],
   WO: keepIdentifier('WO'),
   WS: [
     { text: 'wind shear', before: 'DETECTION WARNING WRNG ALERT' },

@@ -1,6 +1,14 @@
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
-import { endsPhrase, followsBe, isModifier, isNounPosition, isPredicate, startsPhrase } from './context';
+import {
+  endsPhrase,
+  followsBe,
+  isDistance,
+  isModifier,
+  isNounPosition,
+  isPredicate,
+  startsPhrase,
+} from './context';
 import type { Reading, ReadingTable } from './readings';
 
 /** The nouns of fixed phrases such as `RESTRICTED AREA`, whose participle is no predicate. */
@@ -95,6 +103,7 @@ export const MODIFIER_READINGS: ReadingTable = {
     TEMPORARILY,
   ],
   TEMPO: [TEMPORARILY],
+  TIL: [{ text: 'up to', when: ({ next }) => isDistance(next) || isOneOf(next, 'TWY THR INT') }],
   VCY: [
     {
       text: 'in the vicinity',

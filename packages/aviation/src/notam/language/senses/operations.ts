@@ -61,11 +61,7 @@ const OPERATE: Reading[] = inflect(
       after: 'FLT FLIGHT IFR VFR NGT NIGHT DAY DAYLIGHT',
       when: (token) => !isModifier(token),
     },
-    {
-      text: 'operations',
-      when: ({ previous }) => previous.raw === 'FLT' && isOneOf(previous.previous, 'DRG DURING'),
-    },
-    { text: 'operation', after: 'UNSTABLE STABLE' },
+    { text: 'operations', after: 'FLT', when: ({ previous }) => isOneOf(previous.previous, 'DRG DURING') },
     { text: 'operation', before: 'WILL', when: ({ next }) => next.next.raw === 'TAKE' },
     { text: 'operators', after: 'ALL PRIVATE SKED AIRLINE BASED', when: (token) => !isModifier(token) },
     { text: 'operators', after: 'ACFT', before: 'AND' },
@@ -125,11 +121,7 @@ export const OPERATION_READINGS: ReadingTable = {
   OPR: OPERATE,
   OPS: [
     { text: 'OPS', after: 'PANS MINIMA' },
-    {
-      text: 'obstacle protection surface',
-      when: ({ previous }) => previous.previous.raw === 'PAPI' && hasDigits(previous),
-    },
-    { text: 'OPS', after: '-', when: ({ previous }) => previous.previous.raw === 'PANS' },
+    { text: 'OPS', when: ({ previous }) => isOneOf(previous.previous, 'PANS PAPI') },
     { text: 'operating', before: HOURS },
     { text: 'operation', after: 'IN INTO', when: (token) => !isModifier(token) },
     {

@@ -35,6 +35,7 @@ describe('omitted words', () => {
   it.each([
     ['PJE SUBJ AUTH TWR', 'Parachute jumping subject to authorisation by tower'],
     ['FIREWORKS WILL TAKE PLACE 4811N01133E', 'Fireworks will take place at 48°11′N 011°33′E'],
+    ['USABLE TIL 20NM', 'Usable up to 20 NM'],
     ['LIGHTING: DAY NGT', 'Lighting: day and night'],
     ['VOR WITHDRAWN MAINT', 'VOR withdrawn for maintenance'],
     ['EXC MIL FLT ALONG THE COAST', 'Except military flights along the coast'],
@@ -47,6 +48,7 @@ describe('numbers', () => {
     ['RADIUS 2,5NM', 'Radius 2.5 NM'],
     ['ELEV 2,500FT', 'Elevation 2,500 ft'],
     ['SEE COLUMN HGT (M)', 'See column height (m)'],
+    ['OPEN MAY 03 HR 1200-1400', 'Open May 03, hours 12:00-14:00'],
     ['OPEN FM 07H30', 'Open from 07:30'],
     ['OPEN SR/2100', 'Open sunrise/21:00'],
     ['OPEN 0600 (0500) - 2100 (2000)', 'Open 06:00 (05:00) - 21:00 (20:00)'],

@@ -1,12 +1,16 @@
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
-import { endsPhrase, isDistance, isDuration, isModifier, precedesDigits, startsPhrase } from './context';
+import { endsPhrase, getValue, isDistance, isDuration, precedesDigits } from './context';
 import type { ReadingTable } from './readings';
 
 const APPROACH_FIXES = 'IAF FAF FAP MAPT';
 
 function precedesWaypoint({ next }: Token): boolean {
   return next.shape === 'word' && next.raw.length === 5 && next.lexeme.form === 'unlisted';
+}
+
+function followsFraction({ previous }: Token): boolean {
+  return previous.shape === 'number' && (previous.raw.includes('.') || previous.previous.raw === '/');
 }
 
 function precedesNumber({ next }: Token): boolean {
@@ -21,11 +25,7 @@ function statesHours(token: Token): boolean {
 /** `IAF/IF` or `(IF)`. */
 function isApproachFix({ previous, next }: Token): boolean {
   if (previous.raw === '/') return isOneOf(previous.previous, APPROACH_FIXES);
-  return (
-    isOneOf(next, ') / , .') ||
-    isOneOf(previous, 'THE AT TO FM FROM OF BTN') ||
-    (next.raw === '-' && next.isAttached)
-  );
+  return isOneOf(next, ') / , . -') || isOneOf(previous, 'THE AT TO FM FROM OF BTN');
 }
 
 /** `SUP 12/26 REG RWY 09`. */
@@ -38,43 +38,25 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   ADC: [{ text: 'aerodrome control', before: 'TRG TRAINING FREQ SER SERVICE' }],
   AID: [{ text: 'aid', after: 'DIRECTIONAL' }],
   AIPS: [{ text: 'AIP supplement', when: precedesNumber }],
-  AM: [{ text: 'am', when: ({ next }) => next.lexeme.form === 'unlisted' && next.raw.length > 4 }],
-  AS: [
-    {
-      text: 'AS',
-      after: '-',
-      when: ({ isAttached, previous }) => isAttached && hasDigits(previous.previous),
-    },
-  ],
+  AS: [{ text: 'AS', after: '-', when: (token) => token.isAttached && hasDigits(token.previous.previous) }],
   AUTO: [
     { text: 'automatic', before: 'DEPENDENT' },
     { text: 'AUTO', after: 'METAR' },
   ],
   BND: [{ text: 'bound', after: 'IN OUT NORTH SOUTH EAST WEST' }],
   CAR: [{ text: 'CAR', when: ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM' }],
-  CO: [{ text: 'co', before: '-', when: ({ next }) => /^(?:ORD|LOC|OP)/.test(next.next.raw) }],
-  COL: [{ text: 'column', when: precedesNumber }],
-  CONV: [{ text: 'conventional', before: 'INSTR AND SID STAR PROC' }],
   CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
   DIS: [
     { text: 'distance', before: 'FM FRM FROM' },
     { text: 'distance', when: precedesDigits },
   ],
-  DIV: [
-    { text: 'diversion', before: 'POSSIBLE POSS AD ONLY FLT' },
-    { text: 'diversion', when: ({ previous }) => previous.previous.raw === 'DLA' },
-  ],
+  DIV: [{ text: 'diversion', before: 'POSSIBLE POSS AD ONLY FLT DUE' }],
   DOC: [{ text: 'Doc', when: precedesNumber }],
   EV: [{ text: 'every', when: (token) => precedesNumber(token) || hasClass(token.next, WordClass.Weekday) }],
   FAR: [{ text: 'FAR', when: (token) => precedesNumber(token) || token.next.raw === 'PART' }],
   FR: [{ text: 'from', after: 'INCREASED REDUCED CHANGED', when: precedesDigits }],
   FRA: [{ text: 'free route airspace', before: 'RELEVANCE OPERATIONS OPS POINT POINTS' }],
-  GA: [
-    {
-      text: 'general aviation',
-      before: 'RAMP APN APRON ACFT AIRCRAFT TFC TRAFFIC FLT FLIGHTS TERMINAL PRKG PARKING',
-    },
-  ],
+  GA: [{ text: 'general aviation', before: 'RAMP APN APRON ACFT TFC FLT FLIGHTS TERMINAL PRKG PARKING' }],
   GEO: [
     { text: 'true', when: ({ previous }) => previous.raw.endsWith('DEG') },
     { text: 'geographic', before: 'COORD COORDS COORDINATES PSN POINT' },
@@ -86,16 +68,10 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   ],
   HO: [{ text: 'as needed for operations', when: statesHours }],
   HS: [{ text: 'during scheduled operations', when: statesHours }],
-  HX: [
-    { text: 'no specific hours', after: '(', before: ')' },
-    { text: 'no specific hours', when: statesHours },
-  ],
+  HX: [{ text: 'no specific hours', when: (token) => statesHours(token) || token.next.raw === ')' }],
   ICF: [{ text: 'initial contact frequency', when: ({ previous }) => !isOneOf(previous, 'ILS LOC LLZ DME') }],
   IF: [{ text: 'IF', when: isApproachFix }],
-  INS: [
-    { text: 'inches', when: ({ previous }) => previous.raw.includes('.') && previous.shape === 'number' },
-    { text: 'inch', when: ({ previous }) => previous.shape === 'number' && previous.previous.raw === '/' },
-  ],
+  INS: [{ text: 'inch', when: followsFraction }],
   INST: [{ text: 'instrument', before: 'APCH APPROACH DEP PROC FLT' }],
   LT: [
     { text: 'local time', when: ({ previous }) => previous.role === 'time' },
@@ -105,38 +81,19 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   MA: [{ text: 'missed approach', before: 'CLIMB GRADIENT PROC PROCEDURE' }],
   MAP: [
     { text: 'MAP', after: 'LOC LNAV VOR NDB PERCENT AT FAF' },
-    {
-      text: 'MAP',
-      when: ({ previous, next }) => hasDigits(previous) || (hasDigits(next) && next.raw.length < 4),
-    },
+    { text: 'MAP', when: ({ previous }) => hasDigits(previous) },
   ],
-  ME: [
-    {
-      text: 'ME',
-      when: ({ previous }) => !isOneOf(previous.raw === '-' ? previous.previous : previous, 'FOLLOW FLW'),
-    },
-  ],
+  ME: [{ text: 'ME', when: ({ previous }) => !isOneOf(previous, '- FOLLOW FLW') }],
   MED: [
     { text: 'medium', before: 'INTST INTENSITY' },
     { text: 'medical', before: 'FLT FLIGHT FLIGHTS EVAC' },
   ],
-  MSL: [
-    {
-      text: 'above mean sea level',
-      when: ({ previous }) => previous.raw.endsWith('FT') && previous.role === 'text',
-    },
-  ],
+  MSL: [{ text: 'above mean sea level', when: ({ previous }) => previous.raw.endsWith('FT') }],
   NC: [{ text: 'unchanged', after: 'REST' }],
   NUM: [{ text: 'number', when: precedesNumber }],
   POS: [{ text: 'position', when: ({ next }) => next.raw === ':' || /^\d{6}/.test(next.raw) }],
   PS: [{ text: 'plus', when: ({ next }) => isDuration(next) }],
-  RAD: [
-    {
-      text: 'radius',
-      when: (token) =>
-        isDistance(token.previous) || isDistance(token.next.raw === ':' ? token.next.next : token.next),
-    },
-  ],
+  RAD: [{ text: 'radius', when: (token) => isDistance(token.previous) || isDistance(getValue(token)) }],
   RAI: [{ text: 'runway alignment indicator', before: 'LGT LGTS LIGHTS U/S' }],
   REG: [
     { text: 'registration', after: 'WITH ACFT' },
@@ -147,35 +104,14 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'right turn', after: ',', before: ', ON TO DCT' },
   ],
   SAN: [
-    {
-      text: 'medical',
-      before: 'FLT FLTS FLIGHT FLIGHTS AVIATION',
-      when: ({ previous }) => previous.previous.raw !== 'MEDICAL',
-    },
     { text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS' },
-    {
-      text: 'medical',
-      before: ', AND',
-      when: ({ previous, next }) => isOneOf(next.next, 'HUM SAR STATE EMERG HOSP') || previous.raw === 'SAR',
-    },
+    { text: 'air ambulance', before: ', AND', when: ({ next }) => isOneOf(next.next, 'HUM SAR STATE HOSP') },
   ],
   SDF: [
-    {
-      text: 'step-down fix',
-      when: ({ previous }) =>
-        previous.shape === 'word' && !isOneOf(previous, 'OF OR') && !hasClass(previous, WordClass.Direction),
-    },
+    { text: 'step-down fix', when: ({ previous }) => previous.shape === 'word' && previous.raw !== 'OF' },
     { text: 'step-down fix', when: ({ next }) => /^D?\d+\.\d/.test(next.raw) || next.raw === 'IS' },
   ],
-  SEC: [
-    {
-      text: 'second',
-      when: ({ previous }) => isOneOf(previous, '/ BY PER') && isDistance(previous.previous),
-    },
-    { text: 'secondary', before: 'FREQ' },
-    { text: 'section', when: ({ next }) => /^\d\.\d/.test(next.raw) },
-  ],
-  SEQ: [{ text: 'sequence', after: 'IN' }],
+  SEC: [{ text: 'second', after: '/ BY PER', when: ({ previous }) => isDistance(previous.previous) }],
   SIG: [{ text: 'significant', before: 'POINT POINTS OBST WX' }],
   TAR: [
     { text: 'terminal area radar', after: 'SVC' },
@@ -187,17 +123,13 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   ],
   TRANS: [{ text: 'transmitter', before: '/', when: ({ next }) => next.next.raw === 'REC' }],
   TRK: [{ text: 'track', when: ({ next }) => next.raw.length === 1 || hasDigits(next) }],
-  TYP: [{ text: 'types', after: 'ALL' }],
   UNA: [
     { text: 'unable', after: 'IF' },
     { text: 'unable', before: 'TO' },
   ],
   US: [
     { text: 'us', after: 'CONTACT CTC INFORM' },
-    {
-      text: 'unserviceable',
-      when: (token) => token.previous.role === 'identifier' && !startsPhrase(token) && !isModifier(token),
-    },
+    { text: 'unserviceable', when: (token) => token.previous.role === 'identifier' && endsPhrase(token) },
     { text: 'US' },
   ],
   VAR: [

@@ -101,11 +101,7 @@ export const VERB_READINGS: ReadingTable = {
     },
     [
       // A common misspelling of AND.
-      {
-        text: 'AMD',
-        before: 'TWY RWY',
-        when: ({ previous, gap }) => previous.role === 'identifier' && gap === ' ',
-      },
+      { text: 'AMD', before: 'TWY', when: ({ previous }) => previous.role === 'identifier' },
       { text: 'amend', before: 'EN ENR AIP THE FLW' },
       { text: 'amendment', after: 'AIP AIRAC' },
       { text: 'amended', before: 'AS', when: (token) => !startsPhrase(token) },
@@ -126,7 +122,6 @@ export const VERB_READINGS: ReadingTable = {
     },
     { text: 'authorisation by', after: 'SUBJ', when: precedesUnitName },
     { text: 'authorisation', after: 'PRIOR PREVIOUS SPECIAL WITH WITHOUT WO SUBJ ATC UNIT OBTAIN /' },
-    { text: 'authorisation', after: '-', before: 'FM FROM' },
     { text: 'authorisation', before: 'REQUIRED REQ FM FROM', when: startsPhrase },
   ]),
   CHG: inflect(
@@ -222,10 +217,7 @@ export const VERB_READINGS: ReadingTable = {
     { text: 'refer to', after: 'PLEASE PLS' },
   ],
   REP: inflect({ verb: 'report', participle: 'reported' }, [
-    {
-      text: 'reporting point',
-      when: (token) => precedesDigits(token) || token.next.lexeme.form === 'unlisted',
-    },
+    { text: 'reporting point', when: precedesDigits },
     { text: 'report', after: 'PILOT PSN' },
     { text: 'report', before: 'TO' },
     { text: 'reporting point', after: 'VISUAL VFR COMPULSORY' },
