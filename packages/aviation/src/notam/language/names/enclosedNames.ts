@@ -68,7 +68,6 @@ function isPlaceName(opening: Token, words: readonly Token[], context: NameConte
 /** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */
 function isDoubtful(word: Token, context: NameContext): boolean {
   if (context.isRouteText && word.raw.length === WAYPOINT_LENGTH && isUnlisted(word)) return true;
-
   return (word.raw.length < 4 || isBracketed(word)) && classifyNameWord(word, context) === 'doubtful';
 }
 

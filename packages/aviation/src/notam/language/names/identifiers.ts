@@ -97,12 +97,6 @@ function isEnclosedIdentifier(token: Token): boolean {
   );
 }
 
-/** `SX` or `9H`, which open the registration of an aircraft. */
-function isNationalityMark({ raw, shape, lexeme }: Token): boolean {
-  if (raw.length !== 2) return false;
-  return shape === 'code' ? /^\d/.test(raw) : lexeme.form === 'unlisted' && raw !== 'DE' && raw !== 'TK';
-}
-
 /** A part of a page name, a route, a serial number such as `2026-AGL-17`, a registration, or a localiser such as `I-SAT`. */
 function isHyphenatedIdentifier(token: Token): boolean {
   const { raw, next, isAttached } = token;
@@ -112,14 +106,11 @@ function isHyphenatedIdentifier(token: Token): boolean {
     if (before.role === 'identifier' && isLocationCode(token)) return true;
   }
   const isInSerialNumber = before.shape === 'number' && next.raw === '-' && hasDigits(next.next);
-  const isLocalizer = before.raw === 'I' && raw.length === NAVAID_IDENTIFIER_LENGTH;
-  const isRegistration =
-    raw.length === 3 && raw !== 'DCT' && isAttached && token.previous.isAttached && isNationalityMark(before);
-  return (
-    (isInSerialNumber || isLocalizer || isRegistration) &&
-    !hasClass(token, WordClass.Month | WordClass.Weekday) &&
-    !isOneOf(token, 'SR SS')
-  );
+  const isPrefix =
+    before.raw === 'I' || (before.raw.length === 2 && isUnlisted(before) && !isOneOf(before, 'DE TK'));
+  const isPrefixed = isPrefix && (isAttached || before.raw === 'I') && raw.length === 3 && raw !== 'DCT';
+  const isCalendarWord = hasClass(token, WordClass.Month | WordClass.Weekday) || isOneOf(token, 'SR SS');
+  return (isInSerialNumber || isPrefixed) && !isCalendarWord;
 }
 
 /** `FST` in `PEQ, FST, MRF`, or any code of the FAA's `AIRSPACE AFFECTED MAY INCLUDE HGR, VIS, N89.` */

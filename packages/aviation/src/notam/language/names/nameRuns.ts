@@ -38,22 +38,15 @@ function isPendingWord(token: Token): boolean {
 /** `NA` in `ROSTOV-NA-DONU`,  `MAR` in `COSTA DEL MAR` or `D` in `BOURG D'OISANS`. */
 function isEmbeddedWord(token: Token, context: NameContext): boolean {
   const { raw, previous, next } = token;
-
   if (raw === 'MAR') return isOneOf(previous, 'DE DEL');
   const isElided = next.raw === "'" && isOneOf(token, 'D L O');
-
   const following = next.shape === 'symbol' ? next.next : next;
   return (isElided || isInnerParticle(token)) && isNameWord(following, context);
 }
 
 /** `MARINA` in `MARINA DI PISA`. */
 function opensNameWithParticle(word: Token, context: NameContext): boolean {
-  return (
-    word.lexeme.form === 'word' &&
-    word.classes === 0 &&
-    isOneOf(word.next, 'DE DI DEL DU') &&
-    isNameWord(word.next.next, context)
-  );
+  return isOneOf(word.next, 'DE DI DEL DU') && isNameCandidate(word) && isNameWord(word.next.next, context);
 }
 
 /** `GLORIOUS` in `MT GLORIOUS`, or `MAILLY` in `CHAUMONT, MAILLY, SUIPPES`. */
@@ -89,12 +82,8 @@ function opensName(word: Token, context: NameContext): boolean {
   if (hasClass(word, WordClass.Direction) || word.raw === 'CENTRAL')
     return isOneOf(word.next, NAMES_AFTER_DIRECTION);
   if (word.raw === 'NEW') return isListedName(word.next);
-  return (
-    hasClass(word, WordClass.PlaceNoun) ||
-    isOneOf(word, NAME_OPENERS) ||
-    isAirportWord(word, context) ||
-    opensNameWithParticle(word, context)
-  );
+  if (hasClass(word, WordClass.PlaceNoun) || isOneOf(word, NAME_OPENERS)) return true;
+  return opensNameWithParticle(word, context) || isAirportWord(word, context);
 }
 
 /** Lists the words of the name, or of the list of names, of which `token` is the first that is not English. */
@@ -108,30 +97,20 @@ function listRunWords(token: Token, context: NameContext): Token[] {
   return words;
 }
 
-function isPlaceLabel(token: Token): boolean {
-  return isOneOf(token, PLACE_LABELS) || hasClass(token, WordClass.Navaid);
-}
-
-/** `AICHI` in `AISAI-SHI IN AICHI`. */
-function followsSmallerPlace({ previous }: Token): boolean {
-  return previous.raw === 'IN' && previous.previous.role === 'name';
-}
-
 function precedesLabel({ next }: Token): boolean {
   const label = hasClass(next, WordClass.Direction) || isOneOf(next, "' MIL") ? next.next : next;
-  const precedesNavaid = next.raw === '(' && hasClass(next.next.next.next, WordClass.Navaid);
-  return isPlaceLabel(label) || isOneOf(label, STATION_LABELS) || precedesNavaid;
+  const navaid = next.raw === '(' ? next.next.next.next : label;
+  return isOneOf(label, PLACE_LABELS) || isOneOf(label, STATION_LABELS) || hasClass(navaid, WordClass.Navaid);
 }
 
-/** `NEAR ...`, `3NM W OF ...`, `VOLCANO ...` or a position. */
+/** `NEAR ...`, `3NM W OF ...`, `VOLCANO ...`, a position or a smaller place. */
 function followsPlaceIntroduction(first: Token): boolean {
   const { previous } = first;
   const introduction = isOneOf(previous, `' " / , -`) ? previous.previous : previous;
   const bearing = introduction.raw === 'OF' ? introduction.previous : introduction;
   return (
     introduction.role === 'coordinate' ||
-    previous.role === 'name' ||
-    followsSmallerPlace(first) ||
+    (previous.raw === 'IN' ? previous.previous : previous).role === 'name' ||
     isOneOf(introduction, 'AT NEAR OVER FIR TMA CTR VOLCANO WINDPARK DISTRICT') ||
     hasClass(bearing, WordClass.Direction)
   );
@@ -149,7 +128,7 @@ function isDoubtful(word: Token, words: readonly Token[], context: NameContext):
   const isLabeled = isOneOf(word.next, PLACE_LABELS) || isOneOf(word.next, STATION_LABELS);
   if (isAirportWord(word, context)) return context.isRouteText && !isLabeled && isAlone(word, words);
   if (context.isRouteText || (isUnlistedWaypoint(word.next) && words.length > 2)) return true;
-  return isAlone(word, words) && !isLabeled && !followsSmallerPlace(word);
+  return isAlone(word, words) && !isLabeled;
 }
 
 function isKnownNamePart(word: Token, context: NameContext): boolean {

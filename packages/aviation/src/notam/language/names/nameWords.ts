@@ -1,7 +1,7 @@
 import { findAirport, isIcaoAirport } from '../../../airports';
 import { isLocationCode } from './identifiers';
 import { splitWords, toTitleCase } from '../lexicon/lexicon';
-import { isListedName, isUnlisted, markName, type NameContext, WAYPOINT_LENGTH } from './names';
+import { isListedName, isUnlisted, markName, type NameContext } from './names';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -59,16 +59,15 @@ function isTightHyphen({ raw, isAttached, next }: Token): boolean {
   return raw === '-' && isAttached && next.isAttached;
 }
 
-function isLongName(token: Token): boolean {
-  return isListedName(token) || (token.lexeme.form === 'unlisted' && token.raw.length > WAYPOINT_LENGTH);
-}
-
 /** A particle that is spelled like a term, as in `ROSTOV-NA-DONU` or `FREIBURG IM BREISGAU`. */
 export function isInnerParticle(token: Token): boolean {
   const { raw, previous, next } = token;
   if (raw.length > 3 || raw === 'DCT') return false;
   if (isTightHyphen(previous)) return isTightHyphen(next);
-  return isOneOf(token, AMBIGUOUS_PARTICLES) && isLongName(previous) && isLongName(next);
+  return (
+    isOneOf(token, AMBIGUOUS_PARTICLES) &&
+    [previous, next].every((word) => isListedName(word) || isUnlisted(word))
+  );
 }
 
 export function isPlaceNoun(token: Token): boolean {
@@ -104,12 +103,8 @@ export function isAirportWord(token: Token, { locations: [code] }: NameContext):
   if (code === undefined || token.raw.length < 3) return false;
   let words = wordsByAirport.get(code);
   if (!words) wordsByAirport.set(code, (words = new Set(listAirportWords(code))));
-  return (
-    words.has(token.raw) &&
-    token.raw !== code.slice(1) &&
-    !hasClass(token, WordClass.Function | WordClass.Direction) &&
-    !isOneOf(token, GENERIC_AIRPORT_WORDS)
-  );
+  if (!words.has(token.raw) || token.raw === code.slice(1)) return false;
+  return !hasClass(token, WordClass.Function | WordClass.Direction) && !isOneOf(token, GENERIC_AIRPORT_WORDS);
 }
 
 function classifyShortWord(token: Token): NameWordKind {

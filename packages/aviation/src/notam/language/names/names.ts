@@ -67,14 +67,8 @@ export function isBracketed({ previous, next }: Token): boolean {
 
 /** `FYV` in the FAA's `(12.5NM S FYV)`. */
 export function isBearingOrigin({ previous, next, raw }: Token): boolean {
-  return (
-    next.raw === ')' &&
-    raw.length <= 4 &&
-    raw !== 'AD' &&
-    previous.raw.length <= 3 &&
-    previous.previous.raw.endsWith('NM') &&
-    /^[NESW]+$/.test(previous.raw)
-  );
+  if (next.raw !== ')' || raw.length > 4 || raw === 'AD') return false;
+  return previous.previous.raw.endsWith('NM') && /^[NESW]{1,3}$/.test(previous.raw);
 }
 
 /** The keywords with which the text of an FAA domestic NOTAM starts. */

@@ -10,17 +10,13 @@ const CONTRACTIONS_BESIDE_NAVAID = `NAV IAP AMD FLW MIL CIV FRQ OPR CHG RDL RWY 
   AP LDG REF INT APP TWR ANT SVC OPS PSN FAC STN PWR`;
 const LOCALIZER_LABELS = 'ILS LOC LLZ LOCALIZER LOCALISER DME';
 
-function isFrequency({ raw, next }: Token): boolean {
-  return /^\d{3}(?:\.\d|[MK]HZ)/.test(raw) || isOneOf(next, 'MHZ KHZ');
-}
-
 function precedesRadial({ next }: Token): boolean {
   return next.raw === 'R' && next.next.raw === '-' && next.next.next.shape === 'number';
 }
 
 /** Whether `token` is what follows the identifier of a navaid: its frequency, its channel, its name or its state. */
 function describesNavaid(token: Token): boolean {
-  if (hasDigits(token)) return isFrequency(token);
+  if (hasDigits(token)) return /^\d{3}(?:\.\d|[MK]HZ)/.test(token.raw) || isOneOf(token.next, 'MHZ KHZ');
   return isOneOf(token, ') / FREQ FRQ CH TACAN IS') || hasClass(token, WordClass.Outage);
 }
 

@@ -5,7 +5,7 @@ import { WordClass } from '../lexicon/wordClasses';
 /** Five-letter words that keep their meaning beside a route or a fix. */
 const ROUTE_VOCABULARY = `ABOUT ABEAM ADDED AFTER ALONG AMEND ANGLE BASED CHART CLIMB CROSS DAILY DELAY ENTER ENTRY EVERY FILED FINAL FIRST
   FIXES INDEX INNER LEAST LEAVE LEVEL LIMIT LOCAL LOWER MILES MOVED NAMED NIGHT NOTES OCCUR OTHER OUTER PAGES PRIOR RADAR RADIO REACH
-  READS REFER ROUTE SHORT SINCE SPEED START STILL TABLE THEIR THERE TIMES TITLE TRACK TRIAL TURNS UPPER USAGE USING VALID VALUE WHERE
+  READS REFER ROUTE SHORT SINCE SPEED START STILL TABLE THEIR THERE TIMES TITLE TRACK TRIAL TURNS UNLIT UPPER USAGE USING VALID VALUE WHERE
   WIDTH WRONG`;
 const LIST_SEPARATORS = ', / - AND OR TO';
 const FIX_INTRODUCERS = 'DCT DIRECT WPT WAYPOINT IAF FAF';
@@ -41,7 +41,6 @@ function isListedWithWaypoint({ previous, next }: Token): boolean {
 /** `TULIP 1A`, or the FAA's `WHITE DEPARTURES` at the start of a phrase. */
 function namesProcedure({ previous, next }: Token): boolean {
   if (next.shape === 'code') return PROCEDURE_SUFFIX_PATTERN.test(next.raw);
-
   return previous.shape === 'symbol' && isOneOf(next, PROCEDURE_NOUNS);
 }
 
@@ -57,13 +56,8 @@ function isFixWithState({ previous, next }: Token): boolean {
 /** `BOXER` in a track such as `AMAKR BOXER FULMR`, which has no word between its waypoints. */
 function isInTrack({ previous, next }: Token): boolean {
   if (isUnlistedWaypoint(next)) return isTrackPoint(previous) || isUnlistedWaypoint(next.next);
+  if (isAirway(previous)) return isAirway(next);
   return isTrackPoint(previous) && (isTrackPoint(previous.previous) || isAirway(previous.previous));
-}
-
-/** `TAFFY N693A` at the start of a line, or `B957 AMEBA` before a symbol or another airway. */
-function isBesideAirway({ previous, next, gap }: Token): boolean {
-  if (isAirway(next)) return gap === '\n' || previous.shape !== 'word';
-  return isAirway(previous) && next.shape !== 'word' && next.raw !== '(';
 }
 
 function isInRoutePosition(token: Token): boolean {
@@ -87,6 +81,6 @@ export function isWordLikeWaypoint(token: Token, { isRouteText }: NameContext): 
     isInTrack(token) ||
     isProcedureNumber(next) ||
     (previous.previous.raw === 'INSTEAD' && previous.previous.previous.role === 'identifier') ||
-    (isRouteText && (isBesideAirway(token) || isInRoutePosition(token)));
+    (isRouteText && isInRoutePosition(token));
   return isInFixPosition && !isOneOf(token, ROUTE_VOCABULARY);
 }
