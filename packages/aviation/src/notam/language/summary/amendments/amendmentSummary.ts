@@ -1,6 +1,7 @@
 import type { Token } from '../../tokens';
 import { summarizeChartCorrection, summarizeCorrection } from './correctionSummary';
-import { findLooseHeadingEnd, summarizeFaaProcedure } from './faaProcedureSummary';
+import { summarizeFaaProcedure } from './faaProcedureSummary';
+import { findLooseHeadingEnd } from './faaTitles';
 import { summarizeFaaRoute } from './faaRouteSummary';
 import { summarizeProcedure } from './procedureSummary';
 import { summarizeRoute } from './routeSummary';

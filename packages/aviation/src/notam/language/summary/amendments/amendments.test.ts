@@ -53,6 +53,12 @@ describe('procedure summary', () => {
       'RNP RWY 09 CHG: BAKOL 501234N 0081234E. MINIMA UNCHANGED AT 500FT',
       'RNP approach runway 09: published data amended',
     ],
+    [
+      'no height of the crane that causes a change',
+      'QPOCH',
+      'RNP RWY 09 OCA RAISED TO 500FT.\nDUE TO CRANE, ELEV 300FT',
+      'RNP runway 09 OCA raised to 500 ft',
+    ],
   ])('gives %s', (_, qCode, text, expected) => {
     expect(getSummary(text, qCode)).toBe(expected);
   });

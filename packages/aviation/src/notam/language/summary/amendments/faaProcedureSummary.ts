@@ -1,11 +1,9 @@
-import { containsWord, findToken } from '../../clauses/clauses';
-
-import { PROCEDURE_LABELS } from '../../phrases/faaKeywords';
+import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
-import { nameRunways, NUMERAL } from './procedureNames';
-import { MORE_TEXT } from './quotations';
+import { describeTitles } from './faaTitles';
+import { NUMERAL } from './procedureNames';
 import { toStatement } from './statements';
 import {
   describeExceptions,
@@ -19,19 +17,16 @@ import {
 } from './wording';
 
 const MAX_RESTRICTIONS_LENGTH = 130;
-const MAX_HEADING_LENGTH = 120;
 const MAX_EXCEPTION_LENGTH = 90;
 const MAX_TITLE_LENGTH = 100;
 const MAX_EFFECT_LENGTH = 170;
 const MAX_PART_COUNT = 3;
 const OTHER_PART = 'other data';
 
-const TITLE_END_PATTERN = /,? (?:AMDT|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
 const TITLE_PATTERN =
   /\b(?:AMDT|ORIG)\b|^(?!.*\b(?:ACFT|AIRCRAFT)\b).*\.\.$|^\w+(?: \w+){1,3} (?:DEPARTURE|ARRIVAL)(?: ?\(\w+\))*[.:]?$/;
 /** A line that ends like a title, and limits the change to some traffic. */
 const SCOPE_PATTERN = /^[^:]*\b(?:ACFT|AIRCRAFT)\b[^:]*\.\.$/;
-const ROUTE_TITLE_PATTERN = /\b(?:DEPARTURE|ARRIVAL)\b(?! PROC)/;
 const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT A+UTH\w*|UNUSABLE|OTS|U\/S|NOT AVBL)\b/;
 /** The cause of a change, or a remark on the paperwork. */
 const REMARK_PATTERN =
@@ -108,28 +103,6 @@ function listSentences(start: Token): Sentence[] {
   return sentences;
 }
 
-function formatTitle(source: string): string {
-  return source
-    .replace(TITLE_END_PATTERN, '')
-    .replace(/^(?:TAKE.?OFF MINIMUMS AND.*)/, 'departures (ODP)')
-    .replace(/\bRWY\b/g, 'runway')
-    .replace(
-      /\b(?:OR|AND|DEPARTURE|ARRIVAL|VISUAL|COPTER|CONVERGING|DIVERSE VECTOR AREA|AIRPORT DIAGRAM|OBSTACLE)\b/g,
-      (word) => word.toLowerCase(),
-    );
-}
-
-function describeTitles(sources: readonly string[]): string {
-  const titles = removeDuplicates(sources.map(formatTitle));
-  const text = joinList(titles);
-  if (titles.length === 1 || text.length <= MAX_TITLE_LENGTH) return text;
-  if (ROUTE_TITLE_PATTERN.test(sources[0] ?? ''))
-    return `${titles.length} ${text.includes('arrival') ? 'arrivals' : 'departures'}`;
-  const runways = removeDuplicates(titles.map((title) => /runway (\d+[LRC]?)/.exec(title)?.[1] ?? ''));
-  const isListable = runways.length <= 3 && !runways.includes('');
-  return `${titles.length} approaches${isListable ? ` to ${nameRunways(runways)}` : ''}`;
-}
-
 function startsReason({ raw, next }: Token): boolean {
   return (
     raw === 'DUE' ||
@@ -202,6 +175,7 @@ function joinRestrictions(restrictions: readonly string[]): string {
 function quoteSentences(sentences: readonly Sentence[]): string | undefined {
   const quote = sentences
     .map(({ first, end }) => quoteWords(first, findToken(first, end, startsReason) ?? end))
+    .filter((text) => text)
     .join('; ');
   const losesException =
     sentences.some(({ source }) => describeExceptions(source)) && !/except|unless/.test(quote);
@@ -231,27 +205,7 @@ function describeEffects(allSentences: readonly Sentence[]): string {
   }
   // The name of the part says enough for minima and obstacles, and too little for the rest.
   const quote = parts.some((part) => /minim|obstacle/.test(part)) ? undefined : quoteSentences(sentences);
-  if (quote) return quote + exceptions;
-  const opening = parts.every((part) => part === OTHER_PART) && quoteSentences(sentences.slice(0, 1));
-  return opening ? opening + MORE_TEXT : describeParts(parts) + describeExceptions(sources.join(' '));
-}
-
-function endsHeading({ raw, lexeme, previous, next }: Token): boolean {
-  // The heading of a Pacific island has a territory or nothing in place of a state.
-  if (previous.raw === ',' && (raw === '.' || (raw.length === 2 && next.raw === '.'))) return true;
-  return (lexeme.classes & WordClass.UsState) !== 0 && (previous.raw === ',' || next.raw.startsWith('.'));
-}
-
-/** Returns the token after a heading that `markProcedureHeading` rejects, as `IAP PLANT 4, SALEM OR.` */
-export function findLooseHeadingEnd(first: Token): Token | undefined {
-  if (!isOneOf(first, PROCEDURE_LABELS) && !isOneOf(first.next, PROCEDURE_LABELS)) return undefined;
-  const state = findToken(
-    first,
-    BOUNDARY,
-    (token) => token.offset > MAX_HEADING_LENGTH || endsHeading(token),
-  );
-  if (!state || !endsHeading(state) || !containsWord(first, ',', state)) return undefined;
-  return state.next.shape === 'symbol' ? state.next.next : state.next;
+  return quote ? quote + exceptions : describeParts(parts) + describeExceptions(sources.join(' '));
 }
 
 /** Summarises the text after the heading of an FAA procedure notice: the titles, then the changes. */

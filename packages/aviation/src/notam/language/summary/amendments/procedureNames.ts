@@ -35,8 +35,6 @@ export interface ProcedureSubject {
   text: string;
   /** Whether `text` names each procedure, as opposed to their kind. */
   isNamed: boolean;
-  /** The kinds of the procedures with their runways, as in "SIDs for runway 09". */
-  kinds: string;
 }
 
 function listRunways(source: string): string[] {
@@ -96,8 +94,8 @@ export function findProcedureSubject(source: string, wholeSource: string): Proce
   const kind = statedKinds[0] ?? (approaches && APPROACH);
   if (!kind) return undefined;
   const names = kind === APPROACH ? approaches : nameRoutes(kind, source, wholeSource);
-  const kinds =
-    joinList((statedKinds.length > 1 ? statedKinds : [kind]).map(pluralizeKind)) + describeRunways(source);
-  const isNamed = names !== undefined && names.length <= MAX_NAMES_LENGTH && statedKinds.length <= 1;
-  return { text: isNamed ? names : kinds, isNamed, kinds };
+  if (names && names.length <= MAX_NAMES_LENGTH && statedKinds.length <= 1)
+    return { text: names, isNamed: true };
+  const kinds = statedKinds.length > 1 ? statedKinds : [kind];
+  return { text: joinList(kinds.map(pluralizeKind)) + describeRunways(source), isNamed: false };
 }

@@ -6,7 +6,6 @@ import { hasForeignText, joinSources, listStatements, type Statement } from './s
 import {
   CHANGE_PATTERN,
   describeExceptions,
-  findLabel,
   joinList,
   joinSource,
   type LabelRule,
@@ -34,12 +33,6 @@ const VALUE_PATTERN = /\d{3}|\d ?(?:PCT|PER ?CENT|%)/;
 const OTHER_PROCEDURE_PATTERN = /^QP[CFLNR]/;
 const TAKEOFF_PATTERN = /\b(?:TKOF|TAKE.?OFF)\b/;
 const VISUAL_SEGMENT_PATTERN = /^(?![^]*\b(?:NOT|NO|MINIMA)\b)(?=[^]*PENETRAT)[^]*\b(?:VSS|VISUAL SEGMENT)/;
-const FOREIGN_OUTAGES: readonly LabelRule[] = [
-  ['suspended', /\bSUSPEN[DS]/],
-  ['withdrawn', /^(?:.*\n){0,2}.*\b(?:PROC|SID|STAR).*\bSUPPRIME/],
-  ['prohibited', /^.*\b(?:PROC|SID|STAR).*\bINTERDIT/],
-  ['not available', /^.*\b(?:INDISPONIBLE|INUTILISABLE|NON DISPONIBLE|NOT? AVBL)/],
-];
 /** The Q codes of approaches, SIDs, STARs and their minima. */
 const INSTRUMENT_PROCEDURE_PATTERN = /^QP[ADHIMOU]/;
 /** `GP U/S` names a line of minima. */
@@ -60,6 +53,11 @@ function listChangedParts(line: string, nextLine = ''): string[] {
   return isChange && !MENTION_PATTERN.test(line) ? listLabels(line, PARTS) : [];
 }
 
+/** Whether `line` gives a new value, other than a row of minima. */
+function changesValue(line: string): boolean {
+  return CHANGE_PATTERN.test(line) && /\d{3}/.test(line) && !/\b(?:CAT|NOTE|RMK)\b/.test(line);
+}
+
 /** Names the parts that change; undefined when the notice also takes something out of use. */
 function describeChangedParts(source: string): string | undefined {
   if (OUTAGE_PATTERN.test(source.replace(MINIMA_LINE_PATTERN, '')) || TAKEOFF_PATTERN.test(source))
@@ -68,13 +66,7 @@ function describeChangedParts(source: string): string | undefined {
   const partsByLine = lines.map((line, index) => listChangedParts(line, lines[index + 1]));
   const parts = removeDuplicates(partsByLine.flat());
   if (parts.length === 0) return undefined;
-  const hasOtherChange = lines.some(
-    (line, index) =>
-      partsByLine[index]?.length === 0 &&
-      CHANGE_PATTERN.test(line) &&
-      /\d{3}/.test(line) &&
-      !/\b(?:CAT|NOTE|RMK)\b/.test(line),
-  );
+  const hasOtherChange = lines.some((line, index) => !partsByLine[index]?.length && changesValue(line));
   const isRaised =
     !hasOtherChange && parts.length === 1 && /INCR|RAISED/.test(source) && !/DECR|REDUCED/.test(source);
   return `${joinList(hasOtherChange ? [...parts, 'other data'] : parts)} ${isRaised ? 'raised' : 'changed'}`;
@@ -89,13 +81,14 @@ function composeChange(statements: readonly Statement[], summarySource: SummaryS
   return subject ? `${subject.text}: ${change}` : undefined;
 }
 
+function isListHeading(source: string): boolean {
+  const isLimit = OUTAGE_PATTERN.test(source) || /\bAUTH|AFFECTED/.test(source);
+  return isLimit && /\b(?<!AS )(?:FLW|FOLLOWING)\b/.test(source);
+}
+
 /** Quotes the line above a long list, such as `FLW SID SUSPENDED AT NGT:`, which carries any condition. */
 function quoteListHeading(statements: readonly Statement[]): string | undefined {
-  const index = statements.findIndex(
-    ({ source }) =>
-      (OUTAGE_PATTERN.test(source) || /\bAUTH|AFFECTED/.test(source)) &&
-      /\b(?<!AS )(?:FLW|FOLLOWING)\b/.test(source),
-  );
+  const index = statements.findIndex(({ source }) => isListHeading(source));
   const statement = index < MAX_HEADING_STATEMENT_COUNT ? statements[index] : undefined;
   const heading = statement && joinStatements([statement]);
   if (!heading || heading.includes(':')) return undefined;
@@ -103,11 +96,8 @@ function quoteListHeading(statements: readonly Statement[]): string | undefined 
   const runways = statement.source.includes('RWY')
     ? ''
     : describeRunways(list).replace(/^ for (.*)/, ' ($1)');
-  return (
-    heading.replace(/\b(?:the )?follow(?:ing)?\b/i, 'certain').replace(/\bprocedure\b/, 'procedures') +
-    runways +
-    describeExceptions(list)
-  );
+  const text = heading.replace(/\b(?:the )?follow(?:ing)?\b/i, 'certain');
+  return text.replace(/\bprocedure\b(?! chart)/, 'procedures') + runways + describeExceptions(list);
 }
 
 /** Names what the cited chart adds to `source`: the procedure, or only its runway when `source` has its type. */
@@ -130,27 +120,15 @@ function completeQuote(
   return CHANGE_PATTERN.test(quote.toUpperCase()) ? labelCorrection(quote, statements) : quote;
 }
 
-/** A text in another language cannot be quoted, and may limit its outage to a part of a procedure. */
-function describeForeignOutage(
-  statements: readonly Statement[],
-  summarySource: SummarySource,
-): string | undefined {
-  const source = joinSources(statements);
-  const outage = hasForeignText(statements) ? findLabel(source, FOREIGN_OUTAGES) : undefined;
-  const subject = outage && findSubject(source, summarySource);
-  const condition = /\b(?:LORSQUE|QUAND|NUIT|SAUF|CUANDO|EXC)/.test(source) ? ' under some conditions' : '';
-  return subject ? `some ${subject.kinds} ${outage}${condition}` : undefined;
-}
-
-/** Says no more than that the data of a procedure changes, which the text or the Q code must state. */
+/** Says no more than that the data of a procedure changes, which an English text must state itself. */
 function describeAmendment(
   statements: readonly Statement[],
   summarySource: SummarySource,
 ): string | undefined {
   const source = joinSources(statements);
+  const isCoded = hasForeignText(statements) && summarySource.qCode?.endsWith('CH');
   const isAmendment =
-    (CHANGE_PATTERN.test(source) || !!summarySource.qCode?.endsWith('CH')) &&
-    !OUTAGE_PATTERN.test(statements[0]?.source ?? '');
+    (isCoded || CHANGE_PATTERN.test(source)) && !OUTAGE_PATTERN.test(statements[0]?.source ?? '');
   const subject = isAmendment ? findSubject(source, summarySource) : undefined;
   return subject && `${subject.text}: published data amended`;
 }
@@ -164,9 +142,7 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
   if (!isInstrumentProcedure) return undefined;
   const wholeQuote = quoteStatements(statements);
   const isShort = wholeQuote !== undefined && wholeQuote.length <= MAX_PREFERRED_QUOTE_LENGTH;
-  const change = isShort
-    ? undefined
-    : (describeForeignOutage(statements, source) ?? composeChange(statements, source));
+  const change = isShort ? undefined : composeChange(statements, source);
   if (change) return change;
   const quote =
     wholeQuote ??

@@ -13,9 +13,9 @@ const MAX_OPENING_STATEMENT_COUNT = 8;
 const UNQUOTABLE_PATTERN =
   /\d{4}[\d.]*[NS](?:\b|\d)|\b[NS] ?\d{4}|\d{6}|\d \d+ \d+ \d|\b(?:CAT [DM]\w*\(H\)|(?:PAGES?|PARA) (?:NR |[A-Z]+[ -]?)?\d)|\b(?:COLUMN|COL|LINE|ROW) \d|,,|\b(?:DATED|ACCORDINGLY|WWW|HTTPS?)\b|\b(?:AD|ENR|GEN)[ -]?\d|\.\.|\?|\/ \/|--/;
 /** A quotation that opens in mid-instruction. */
-const FRAGMENT_PATTERN = /^(?:INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|SHOULD|AND|OF|BY|IS|ARE|\d+ ?\()\b/;
+const FRAGMENT_PATTERN = /^(?:INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|SHOULD|AND|OF|BY|IS|ARE)\b|^\d* ?\(/;
 /** The end of a statement that announces more. */
-const INTRODUCTION_PATTERN = /\b(?:FLW|FOLLOWING|FOLLOWS?|READS?|SAYS?|ADD|DELETE|INSTEAD OF)\)?$/;
+const INTRODUCTION_PATTERN = /\b(?:FLW|FOLLOWING|FOLLOWS?|READS?|SAYS?|ADD|DELETE|REPLACE|INSTEAD OF)\)?$/;
 /** Superseded text without the text that replaces it. */
 const OLD_TEXT_PATTERN = /IT SAYS(?![^]*\b(?:SAY|READ|BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
 const OPEN_WORD_PATTERN = /\b(?:AND|OR|OF|TO|BTN|BETWEEN|WITH|FOR|THE|BY|FROM|FM|AT|ON|IN|VIA|AS|IS|ARE|BE)$/;
@@ -41,6 +41,7 @@ function isHeading(first: Statement, second: Statement): boolean {
 function getSeparator(previous: Statement, statement: Statement, isAfterFirst: boolean): string {
   const punctuation = previous.end.raw;
   if (punctuation === ':' || INTRODUCTION_PATTERN.test(previous.source)) return ': ';
+  if (/^RWY [\dLRC/]+$/.test(previous.source) && !statement.source.startsWith('RWY')) return ': ';
   if (QUALIFIER_PATTERN.test(statement.source)) return ', ';
   if (endsInOpenWord(previous)) return ' ';
   if (punctuation !== '.' && CONTINUATION_PATTERN.test(statement.source)) return ', ';
@@ -61,7 +62,9 @@ export function joinStatements(
   let previous: Statement | undefined;
   for (const statement of statements) {
     if (statement.source.length > maxLength || UNQUOTABLE_PATTERN.test(statement.source)) return undefined;
-    const part = joinText(statement.first, statement.end).replace(INLINE_CITATION_PATTERN, '');
+    const part = joinText(statement.first, statement.end)
+      .replace(INLINE_CITATION_PATTERN, '')
+      .replace(/^[ ,]+/, '');
     text += previous
       ? getSeparator(previous, statement, previous === statements[0]) + lowerInitial(part, statement.first)
       : part;
@@ -83,7 +86,9 @@ export function quoteStatements(statements: readonly Statement[]): string | unde
   if (!quote || FRAGMENT_PATTERN.test(joinSources(statements)) || endsInIntroduction(statements))
     return undefined;
   // The list that `FLW` announces is in the quotation.
-  return quote.includes(' ') ? quote.replace(/^(?:the )?follow(?:ing)? (?=[^:]*:)/i, '') : undefined;
+  return quote.includes(' ')
+    ? quote.replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '')
+    : undefined;
 }
 
 /** Whether a quotation can stop before the statement at `index`. */

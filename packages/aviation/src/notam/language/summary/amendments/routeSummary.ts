@@ -14,7 +14,6 @@ const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJ
 const LEVEL_PATTERN = /\bFL ?\d|\d ?(?:FT|M)\b/;
 
 function nameRoutes(designators: readonly string[]): string {
-  if (designators.length === 0) return 'ATS routes';
   if (designators.length > MAX_ROUTE_COUNT) return 'several ATS routes';
   return `ATS route${designators.length > 1 ? 's' : ''} ${joinList(designators)}`;
 }

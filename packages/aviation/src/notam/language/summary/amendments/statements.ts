@@ -20,7 +20,7 @@ export const FILING_PATTERN =
   /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP\w* AND|DESIGNATED AIRSPACE|AMDT|CANADA AIR)|ASECNA AIP|AIP ASECNA|AIP DEP AND|ENR SUP AUSTRALIA|AUSTRALIAN DEFENCE|US DOD PROCEDURAL NOTAM\W*$|(?:ALL )?OTHER DATA|OTHERS REMAIN|THE REST UNCHANGED|THE \w+ VERSION|(?:RMK\W*)?THIS NOTAM|INFO\w* (?:IS TO|WILL) BE)|^(?:HAND )?(?:AMEND(?:MENT)?|AMDT)\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
 /** An introduction that names no subject. */
 const INTRODUCTION_PATTERN =
-  /^(?:(?:CHANGE|AMEND|AMD) (?:THE )?FLW(?: DETAILS)?|(?:FLW|FOLLOWING) AMENDMENTS? (?:IS|ARE) MADE|AND RELATED CHARTS.*)\W*$/;
+  /^(?:(?:CHANGE|AMEND|AMD) (?:THE )?FLW(?: DETAILS)?|(?:FLW|FOLLOWING) AMENDMENTS? (?:IS|ARE) MADE(?: 1)?|AND RELATED CHARTS.*)\W*$/;
 /** The end of a citation after an abbreviation, as in `SALEM INTL. AP`. */
 const STRAY_WORD_PATTERN = /^(?:AP|AIRPORT)$/;
 const STATE_PATTERN =
@@ -35,9 +35,10 @@ export function hasPredicate(source: string): boolean {
 function skipOpening(first: Token, end: Token, isFirstStatement: boolean): Token {
   if (first.raw === 'DUE') {
     const separator = findToken(first, end, (token) => isOneOf(token, ', :'));
-    return separator && !/\b(?:CHANGES?|FLW|FOLLOWING|AFFECTED)\b/.test(joinSource(first, separator))
-      ? separator.next
-      : first;
+    if (!separator || /\b(?:CHANGES?|FLW|FOLLOWING|AFFECTED)\b/.test(joinSource(first, separator)))
+      return first;
+    // After a statement, the comma may only continue the reason, as in `DUE TO CRANE, ELEV 300FT`.
+    return isFirstStatement || hasPredicate(joinSource(separator, end)) ? separator.next : first;
   }
   const source = joinSource(first, end);
   if (FILING_PATTERN.test(source) || INTRODUCTION_PATTERN.test(source)) return end;
@@ -53,7 +54,11 @@ function skipOpening(first: Token, end: Token, isFirstStatement: boolean): Token
 
 /** Returns where a closing reason or citation starts. What follows a colon or an exception is no part of it. */
 function findClosing(first: Token, end: Token): Token {
-  const closing = findToken(first.next, end, (token) => isOneOf(token, 'DUE REF'));
+  const closing = findToken(
+    first.next,
+    end,
+    (token) => isOneOf(token, 'DUE REF') || (token.raw === 'MODIFIES' && isOneOf(token.next, 'SUP AIP')),
+  );
   if (!closing) return end;
   const head = joinSource(first, closing);
   const tail = joinSource(closing, end);
@@ -62,10 +67,15 @@ function findClosing(first: Token, end: Token): Token {
   return continues || !hasPredicate(head) ? end : closing;
 }
 
+/** The dash in `READ 220 INSTEAD OF -` is a value. */
+function isEmptyCell({ raw, previous }: Token): boolean {
+  return raw === '-' && previous.raw === 'OF';
+}
+
 function trimEnd(first: Token, end: Token): Token {
   let last = first;
   for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
-    if (token.shape !== 'symbol' || isOneOf(token, `) ' " %`)) last = token;
+    if (token.shape !== 'symbol' || isOneOf(token, `) ' " %`) || isEmptyCell(token)) last = token;
   }
   return last.next;
 }

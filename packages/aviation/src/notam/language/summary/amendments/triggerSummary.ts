@@ -1,7 +1,7 @@
-import { describeQCode } from '../../../../abbreviations/qCodes';
 import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
 import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';
 import { joinStatements, MORE_TEXT, quoteOpening, quoteStatements } from './quotations';
@@ -26,6 +26,8 @@ const PUBLICATIONS: readonly LabelRule[] = [
 const AVAILABILITY_PATTERN =
   /\b(?:WWW|HTTPS?|WEBSITE|IS POSTED|SEPARATE NOTAM|UPLOADED|(?:SUP|AMDT) (?:IS |EST )?(?:AVBL|AVAILABLE|DISPONIBLE))\b|^(?:AVBL|REF\b)/;
 
+/** The aerodrome or the region above the subject, as in `SALEM AD.-`. */
+const LOCATION_HEADING_PATTERN = /^([^;:]*(?:aerodrome|FIR \w+))(?:;|\.-;?)/;
 const ASIDE_PATTERN = / \((?![^)]*(?:only|except|no[nt]|nil|GNSS|more))[^()]*\)/g;
 
 function isHeaderPart(token: Token): boolean {
@@ -95,24 +97,6 @@ function hasSubject(source: string): boolean {
   return !/\b(?:FLW|FOLLOWING)\b.*$/.test(source) && (source.includes('\n') || source.split(' ').length > 4);
 }
 
-/** Whether the title is complete before `token`, which opens its reason or its purpose. */
-function endsTitle(token: Token, title: Statement): boolean {
-  return isOneOf(token, 'REQUIRING DUE') || (token.raw === 'FOR' && title.first.raw === 'CREATION');
-}
-
-/** Quotes a long title up to its reason or its purpose. */
-function quoteTitle([statement]: readonly Statement[]): string | undefined {
-  const end = statement && findToken(statement.first, statement.end, (token) => endsTitle(token, statement));
-  const title = end && toStatement(statement.first, end);
-  return title && quoteStatements([title]);
-}
-
-/** Returns the subject of the Q code, unless that is the aerodrome, the region or the AIP itself. */
-function describeCodedSubject(qCode = ''): string | undefined {
-  const subject = /^Q(?:XX|FA|AF|OA)/.test(qCode) ? undefined : describeQCode(qCode)?.subject;
-  return subject?.replace(/^[A-Z](?=[a-z])/, (initial) => initial.toLowerCase());
-}
-
 function describeSections(sections: readonly string[]): string | undefined {
   if (sections.length === 0) return undefined;
   return `changes to ${joinList([...sections.slice(0, MAX_SECTION_COUNT), 'other data'])}`;
@@ -129,18 +113,9 @@ function quoteFirstLine([statement, next]: readonly Statement[]): string | undef
 function quoteSubject(statements: readonly Statement[]): string | undefined {
   const [statement] = statements;
   const quote =
-    quoteStatements(statements) ??
-    quoteOpening(statements, hasSubject) ??
-    quoteTitle(statements) ??
-    quoteFirstLine(statements);
-  return (
-    statement &&
-    quote &&
-    lowerInitial(
-      quote.replace(ASIDE_PATTERN, '').replace(/\.-(?:;| -)?(?= )|(?<=^[^;:]*(?:aerodrome|FIR \w+));/, ':'),
-      statement.first,
-    )
-  );
+    quoteStatements(statements) ?? quoteOpening(statements, hasSubject) ?? quoteFirstLine(statements);
+  const text = quote?.replace(ASIDE_PATTERN, '').replace(LOCATION_HEADING_PATTERN, '$1:');
+  return statement && text && lowerInitial(text, statement.first);
 }
 
 /** Summarises a trigger NOTAM by its publication and what that is about. */
@@ -151,7 +126,7 @@ export function summarizeTrigger({ first, clauses, qCode }: SummarySource): stri
   const sections = listCitedSections(joinSource(start));
   // The titles of several sections say more than the first lines of a list of pages.
   const quote = sections.length > 2 ? undefined : quoteSubject(statements);
-  const subject = quote ?? describeSections(sections) ?? describeCodedSubject(qCode);
+  const subject = quote ?? describeSections(sections) ?? describeSubject(qCode, []);
   if (subject) return `${title}: ${subject}`;
   return hasForeignText(statements) ? title : joinText(first, start).replace(/\W+$/, '');
 }

@@ -17,7 +17,9 @@ export function joinSource(first: Token, end: Token = BOUNDARY): string {
 export function joinText(first: Token, end: Token): string {
   let text = '';
   for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
-    text += (text && (token.gap === '\n' ? ' ' : token.gap)) + token.text;
+    text +=
+      (text && (token.gap === '\n' ? ' ' : token.gap)) +
+      (token.gap === '\n' ? lowerInitial(token.text, token) : token.text);
   }
   return text;
 }

@@ -1,0 +1,52 @@
+import { containsWord, findToken } from '../../clauses/clauses';
+import { WordClass } from '../../lexicon/wordClasses';
+import { PROCEDURE_LABELS } from '../../phrases/faaKeywords';
+import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { nameRunways } from './procedureNames';
+import { joinList, removeDuplicates } from './wording';
+
+const MAX_HEADING_LENGTH = 120;
+const MAX_TITLES_LENGTH = 100;
+const TITLE_END_PATTERN = /,? (?:AMDT|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
+const ROUTE_TITLE_PATTERN = /\b(?:DEPARTURE|ARRIVAL)\b(?! PROC)/;
+
+function endsHeading({ raw, lexeme, previous, next }: Token): boolean {
+  // The heading of a Pacific island has a territory or nothing in place of a state.
+  if (previous.raw === ',' && (raw === '.' || (raw.length === 2 && next.raw === '.'))) return true;
+  return (lexeme.classes & WordClass.UsState) !== 0 && (previous.raw === ',' || next.raw.startsWith('.'));
+}
+
+/** Returns the token after a heading that `markProcedureHeading` rejects, as `IAP PLANT 4, SALEM OR.` */
+export function findLooseHeadingEnd(first: Token): Token | undefined {
+  if (!isOneOf(first, PROCEDURE_LABELS) && !isOneOf(first.next, PROCEDURE_LABELS)) return undefined;
+  const state = findToken(
+    first,
+    BOUNDARY,
+    (token) => token.offset > MAX_HEADING_LENGTH || endsHeading(token),
+  );
+  if (!state || !endsHeading(state) || !containsWord(first, ',', state)) return undefined;
+  return state.next.shape === 'symbol' ? state.next.next : state.next;
+}
+
+function formatTitle(source: string): string {
+  return source
+    .replace(TITLE_END_PATTERN, '')
+    .replace(/^(?:TAKE.?OFF MINIMUMS AND.*)/, 'departures (ODP)')
+    .replace(/\bRWY\b/g, 'runway')
+    .replace(
+      /\b(?:OR|AND|DEPARTURE|ARRIVAL|VISUAL|COPTER|CONVERGING|DIVERSE VECTOR AREA|AIRPORT DIAGRAM|OBSTACLE)\b/g,
+      (word) => word.toLowerCase(),
+    );
+}
+
+/** Names the procedures of an FAA notice from their titles, or counts them when the names are too long. */
+export function describeTitles(sources: readonly string[]): string {
+  const titles = removeDuplicates(sources.map(formatTitle));
+  const text = joinList(titles);
+  if (titles.length === 1 || text.length <= MAX_TITLES_LENGTH) return text;
+  if (ROUTE_TITLE_PATTERN.test(sources[0] ?? ''))
+    return `${titles.length} ${text.includes('arrival') ? 'arrivals' : 'departures'}`;
+  const runways = removeDuplicates(titles.map((title) => /runway (\d+[LRC]?)/.exec(title)?.[1] ?? ''));
+  const isListable = runways.length <= 3 && !runways.includes('');
+  return `${titles.length} approaches${isListable ? ` to ${nameRunways(runways)}` : ''}`;
+}
