@@ -51,7 +51,7 @@ function describeOmitted(omitted: readonly Statement[], text: string): string {
   if (omitted[0] && statesException(omitted[0])) return ' (with exceptions)';
   if (omitted.some((statement) => statement.isQuotable && findDenial(statement)))
     return '; other restrictions';
-  return omitted.some(isRestrictive) ? MORE_SUFFIX : '';
+  return omitted[0]?.isItem || omitted.some(isRestrictive) ? MORE_SUFFIX : '';
 }
 
 /** Adds the sentences after `lead` while they fit and either restrict or complete a short line, and then a suffix. */

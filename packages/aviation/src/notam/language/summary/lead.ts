@@ -14,9 +14,8 @@ const MIN_DESCRIPTION_LENGTH = 70;
 /** A list is quoted up to this length, or further when its first item needs it. */
 const MAX_LIST_LENGTH = 150;
 export const MORE_SUFFIX = ' (more in the text)';
-/** A heading without a verb that still names a topic, unlike the name of a place. */
-const TOPIC_PATTERN =
-  /characteristics|data|hours|procedure|categor|light|coordinates|routes?\b|minima|strength|frequenc/i;
+/** Two common words name a topic; a heading with fewer is only the name of a place. */
+const TOPIC_PATTERN = / [a-z]{3,} [a-z]{2,}|^\w+ (?!aerodrome|airport)[a-z]{3,}/;
 const OPEN_ENDING_PATTERN =
   / (?:with|to|for|of|by|from|between|than|except|are|is|be|says?|contact|including|now)(?: at certain times)?$/;
 
@@ -84,7 +83,8 @@ function closeLead(statements: readonly Statement[], index: number): Lead | unde
     return undefined;
   const line = joinStatements(statements.slice(0, index + 1));
   const text = closeIntroduction(line, introduction.first, introduction.end);
-  if (text.length > MAX_LEAD_LENGTH || OPEN_ENDING_PATTERN.test(text)) return undefined;
+  if (text.length > MAX_LEAD_LENGTH || !text.includes(' ') || OPEN_ENDING_PATTERN.test(text))
+    return undefined;
   const isClosed =
     introduction.hasPredicate &&
     !text.endsWith('following') &&
@@ -96,8 +96,7 @@ function closeLead(statements: readonly Statement[], index: number): Lead | unde
   };
 }
 
-/** Reads the opening of a notice that is too long to quote whole; undefined when no opening can stand alone. */
-export function readLead({ statements }: StatementList): Lead | undefined {
+function quoteLead(statements: readonly Statement[]): Lead | undefined {
   const index = statements.findIndex(
     (statement) => !statement.isQuotable || isSentence(statement) || isIntroduction(statement),
   );
@@ -129,6 +128,17 @@ export function readLead({ statements }: StatementList): Lead | undefined {
   )
     return quoteSentence(statements, index + 1);
   return quoteOpening(statements, index + 2) ?? closeLead(statements, index);
+}
+
+/** Reads the opening of a notice that is too long to quote whole; undefined when no opening can stand alone. */
+export function readLead({ statements }: StatementList): Lead | undefined {
+  const [title] = statements;
+  const isTitle =
+    title?.isQuotable &&
+    statements.length > 1 &&
+    title.text.length < MIN_DESCRIPTION_LENGTH &&
+    !/\d:\d\d|says/.test(title.text);
+  return quoteLead(statements) ?? (isTitle ? closeLead(statements, 0) : undefined);
 }
 
 /** Returns the words of `clauses`, or undefined when they do not fit one line. */

@@ -3,7 +3,7 @@ import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { isDenial } from './predicates';
 
-const POSITION_LABELS = 'PSN POSITION POSITIONS COORD COORDS COORDINATE COORDINATES';
+const POSITION_LABELS = 'PSN POSITION POSITIONS COOR COORD COORDS COORDINATE COORDINATES';
 /** The words of `BOUNDED BY STRAIGHT LINES JOINING THE FOLLOWING POINTS`. */
 const BOUNDARY_WORDS = `BOUNDED BOUND DEFINED DELIMITED ENCLOSED FORMED DESCRIBED BY AS STRAIGHT LINE LINES JOINING
   SUCCESSIVELY THE A FLW FOLLOWING FOLLOWS POINTS`;
@@ -64,7 +64,9 @@ function findNextPoint(position: Token): Token | undefined {
 
 /** Reads the coordinates that start at `first` or follow the label `first`. */
 export function readPositionRun(first: Token): PositionRun | undefined {
-  const isLabelled = hasClass(first, WordClass.Geometry) && !isOneOf(first.previous, 'NEW THE FLW FOLLOWING');
+  const isLabelled =
+    (hasClass(first, WordClass.Geometry) || first.raw === 'COOR') &&
+    !isOneOf(first.previous, 'NEW THE FLW FOLLOWING');
   let last = isPosition(first) ? first : isLabelled && findNextPosition(first, isLabel);
   if (!last) return undefined;
   let latitudeCount = 0;
@@ -86,6 +88,7 @@ export function describePosition(introducer: Token, isList: boolean): string {
   if (introducer.text.endsWith(' on')) return 'a given position';
   if (isOneOf(introducer, 'CENTRED CENTERED')) return 'on a given position';
   if (isOneOf(introducer, 'LOCATED CENTRE CENTER')) return 'at a given position';
+  if (introducer.raw === 'WITH') return 'given coordinates';
   if (isOneOf(introducer, 'IS ARE')) return 'as given';
   const needsObject =
     hasClass(introducer, WordClass.Function | WordClass.Locator | WordClass.Correction) ||

@@ -1,5 +1,5 @@
 import type { Clause } from '../clauses/clauses';
-import { joinStatements, readStatements, type StatementList } from './statements';
+import { isIntroduction, joinStatements, readStatements, type StatementList } from './statements';
 
 export const MAX_QUOTATION_LENGTH = 200;
 
@@ -9,6 +9,9 @@ export function quoteStatements(
   maxLength: number,
 ): string | undefined {
   if (!isComplete || statements.some(({ isQuotable }) => !isQuotable)) return undefined;
+  const last = statements[statements.length - 1];
+  // The list under a final introduction was omitted.
+  if (last && isIntroduction(last) && /(?:follows?|ollowing(?: \w+){0,2})$/.test(last.text)) return undefined;
   const text = joinStatements(statements);
   return text.length <= maxLength && text.includes(' ') ? text : undefined;
 }

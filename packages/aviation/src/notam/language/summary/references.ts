@@ -2,7 +2,7 @@ import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { startsReference } from './details';
-import { isPredicate, isVerb } from './predicates';
+import { isDenial, isPredicate, isVerb } from './predicates';
 
 const PUBLICATIONS = 'AIP MILAIP MAIP EAIP ERSA FLIP CFS';
 const CITATION_WORDS = `TO OF AND PAGE PAGES PART ITEM ITEMS PARA PARAGRAPH SECTION TABLE BOOK VOL VOLUME CHART SUP SUPPLEMENT
@@ -40,6 +40,15 @@ function startsCitation(token: Token): boolean {
 function isStatementWord(token: Token): boolean {
   const { previous, next } = token;
   if (isOneOf(token, CITATION_VERBS)) return !isCitationPart(next) && next.raw !== 'ACCORDINGLY';
+  // The participle of `'TEMPORARY SEGREGATED AREAS'` is part of a title.
+  if (
+    token.text.endsWith('ed') &&
+    next.shape === 'word' &&
+    next.role === 'text' &&
+    !hasClass(next, WordClass.Function) &&
+    !isDenial(token)
+  )
+    return false;
   return isVerb(token) || (previous.raw === ':' && !startsReference(previous.previous) && isPredicate(token));
 }
 

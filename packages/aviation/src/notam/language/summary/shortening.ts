@@ -3,6 +3,7 @@ import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { findAside } from './asides';
 import { isCondition } from './details';
+import { closeIntroduction, refersToList } from './lists';
 import { isDenial, isVerb } from './predicates';
 import type { Statement } from './statements';
 import { joinWords, type Word } from './words';
@@ -68,7 +69,8 @@ function findMinimumCutIndex(words: readonly Word[]): number {
   const verbIndex = words.findIndex((word, index) => index >= startIndex && isMainVerb(word));
   const verb = words[verbIndex]?.token;
   if (!verb) return -1;
-  return verbIndex + (isDenial(verb) ? 2 : MIN_OBJECT_WORD_COUNT);
+  const isComplete = isDenial(verb) || verb.next.next.raw === ':';
+  return verbIndex + (isComplete ? 2 : MIN_OBJECT_WORD_COUNT);
 }
 
 /** Returns the index of the last phrase that starts after the main verb and within `maxLength`, or -1. */
@@ -106,6 +108,8 @@ export function shortenStatement(statement: Statement, maxLength: number): strin
   if (cutIndex < 0) return undefined;
   const text = joinWords(words.slice(0, cutIndex));
   const omitted = words.slice(cutIndex);
+  const cut = omitted[0]?.token;
+  if (cut?.raw === ':' && refersToList(text)) return closeIntroduction(text, statement.first, cut.next);
   if (omitted.some(({ token }) => hasClass(token, WordClass.Exception))) return `${text} (with exceptions)`;
   return omitted.some(({ token }) => isCondition(token)) ? `${text} (with conditions)` : text;
 }

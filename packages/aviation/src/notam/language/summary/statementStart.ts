@@ -41,7 +41,8 @@ export function findStatementStart(clause: Clause, isFirst: boolean): Token | un
   if (start !== end && isOneOf(start, 'RMK RMKS REMARK REMARKS NOTE SUBJECT SUBJ') && isLabel(start))
     start = start.next.next;
   if (start.raw === '(' && start.next.raw === 'REF') start = start.next;
-  if (isFaaLocation(start) || start.raw === 'QXXXX') start = start.next;
+  if (isFaaLocation(start) || (start.previous === BOUNDARY && /^Q[A-Z]{2}XX$/.test(start.raw)))
+    start = start.next;
   const isOnlyStatement = isFirst && end === BOUNDARY;
   if (start === end || (!isOnlyStatement && isOmissible(start, end, isFirst))) return undefined;
   return start.raw !== 'SEE' && startsReference(start) ? skipLeadingCitation(start, end) : start;

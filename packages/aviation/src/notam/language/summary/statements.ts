@@ -3,7 +3,7 @@ import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { uncapitalize } from './excerpt';
 import { refersToList, startsSchedule } from './lists';
-import { isPosition } from './positions';
+import { isBoundaryWord, isPosition } from './positions';
 import { hasVerb, isDenial, isPredicate } from './predicates';
 import { findStatementStart } from './statementStart';
 import { joinWords, listWords, type Word } from './words';
@@ -20,7 +20,7 @@ const NO_CONTENT_PATTERN = /^(?:coordinates|position)?\W*$/i;
 const PARAGRAPH_NUMBER_PATTERN = /^\d(?:\.\d+)*$/;
 /** A line made only of words that any notice could start with. */
 const VAGUE_PATTERN =
-  /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|caution|advised|attention|airmen|notice|note|new|add(?: in)?|modify|in|should be|correction|(?:page|item) \S+(?!\S))[ :-]*)+$/i;
+  /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|caution|advised|attention|airmen|notice|note|new|add(?: in)?|modify|in|additional|should be|correction|(?:page|item) \S+(?!\S))[ :-]*)+$/i;
 
 /** A sentence, a heading or a list item as a summary shows it. */
 export interface Statement {
@@ -46,7 +46,7 @@ function continuesIn(next: Clause): boolean {
   const { first } = next;
   const last = first.previous;
   const start = skipListMarker(next);
-  if (isPosition(start) || start.role === 'link') return last.raw !== '.';
+  if (isPosition(start) || start.role === 'link') return last.raw !== '.' || isBoundaryWord(last.previous);
   if (start !== first || hasClass(first, WordClass.Reference)) return false;
   if (last.raw === ',') return first.next.raw !== ':';
   if (isOneOf(last, '. : ;')) return false;

@@ -44,7 +44,9 @@ function closeBoundary(words: Word[], last: Token): boolean {
     do index--;
     while (isOneOf(words[index]?.token ?? BOUNDARY, 'A AN THE FLW FOLLOWING'));
   }
-  if (!isOneOf(words[index]?.token ?? BOUNDARY, 'WI WITHIN IN INSIDE OVER')) return isArea;
+  const hasPreposition = isOneOf(words[index]?.token ?? BOUNDARY, 'WI WITHIN IN INSIDE OVER');
+  if (!hasPreposition && !(isArea && isOneOf(head.previous, 'FLW FOLLOWING'))) return isArea;
+  if (!hasPreposition && !hasClass(words[index]?.token ?? BOUNDARY, WordClass.Function)) index++;
   const preposition = words[index]?.token.raw === 'OVER' ? 'over' : 'in';
   words.length = index;
   words.push({ token: last, text: `${index > 0 ? ' ' : ''}${preposition} a defined area` });
