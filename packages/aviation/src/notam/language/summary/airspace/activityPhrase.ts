@@ -1,7 +1,8 @@
 import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
-import { findNearby, isPosition, joinText } from './notice';
+import { isPosition } from '../positions';
+import { findNearby, joinText } from './notice';
 
 const MAX_PHRASE_TOKEN_COUNT = 18;
 const MAX_ASIDE_TOKEN_COUNT = 6;

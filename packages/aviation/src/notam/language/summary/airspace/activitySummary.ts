@@ -1,22 +1,13 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
-import { quoteNotice } from '../quotation';
+import { isPosition } from '../positions';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { describeAerodromeEffect, describeChange, describeLimitChange, describeRouteEffect } from './effects';
-import {
-  describeExemption,
-  type Fact,
-  findFact,
-  hasLabel,
-  isBanOrOutage,
-  listLabels,
-  precedes,
-} from './facts';
+import { type Fact, findFact, hasLabel, isBanOrOutage, listLabels, precedes } from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
-import { type AirspaceNotice, isPosition, joinList, joinStatement } from './notice';
+import { type AirspaceNotice, joinList } from './notice';
 
-const MAX_SENTENCE_LENGTH = 130;
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
 const GENERIC_Q_SUBJECTS = ['', 'FA', 'XX'];
@@ -34,21 +25,6 @@ function readSubject(start: Token): string | undefined {
   // Without the verb, a phrase with a name may be the place or the operator, and one word says too little.
   const hasName = findToken(start, end, ({ role }) => role !== 'text' && role !== 'term');
   return hasName || end === start.next ? undefined : text;
-}
-
-/** Quotes the text up to its area, as in `EXER. 2 JETS WILL CONDUCT LOW PASSES WI ...`. */
-function quoteUpToArea({ start, facts }: AirspaceNotice): string | undefined {
-  if (start.shape === 'code' || start.raw === 'AIRSPACE' || findFact(facts, 'area')) return undefined;
-  const isTooFar = ({ offset }: Token): boolean => offset > start.offset + MAX_SENTENCE_LENGTH;
-  const end = findToken(
-    start,
-    BOUNDARY,
-    (token) =>
-      isOneOf(token, 'WI WITHIN :') || startsTakePlace(token) || isPosition(token) || isTooFar(token),
-  );
-  if (!end || !(isOneOf(end, 'WI WITHIN') || startsTakePlace(end))) return undefined;
-  const text = joinStatement(start, end).replace('. ', ': ').replaceAll('. ', '; ');
-  return text && (startsTakePlace(end) ? `${text} will take place` : text);
 }
 
 /** Lists the activities that the opening statement names before its area, or else the first one after those words. */
@@ -93,8 +69,7 @@ function findChange({ facts, end }: AirspaceNotice): Fact | undefined {
 
 /** Whether the opening statement bans the activity or gives an instruction, so that naming the activity would mislead. */
 function isRule({ start, end, facts }: AirspaceNotice): boolean {
-  const subjectEnd =
-    findToken(start, end, (token) => startsTakePlace(token) || isOneOf(token, ': UP')) ?? end;
+  const subjectEnd = findToken(start, end, (token) => startsTakePlace(token) || token.raw === ':') ?? end;
   if (facts.some((fact) => isBanOrOutage(fact) && precedes(fact.first, subjectEnd))) return true;
   return (
     findToken(start, subjectEnd, (token) => isOneOf(token, 'NOT SHALL MUST SHOULD U/S UNREL PILOTS')) !==
@@ -165,21 +140,6 @@ function addCodedArea(activity: string, { start, codedKind, qSubject, qCondition
   return isActivated ? `${codedKind} activated: ${activity}` : activity;
 }
 
-/** Summarises `UAS FLT WI ... PROHIBITED`, whose verb follows the area. */
-export function summarizeBannedActivity(notice: AirspaceNotice): string | undefined {
-  const { start, end, facts } = notice;
-  const phrase = readActivityPhrase(start);
-  if (!phrase || !isOneOf(phrase.end, 'WI WITHIN') || findFact(facts, 'condition', phrase.end))
-    return undefined;
-  if (!findFact(facts, 'activity', phrase.end) || findFact(facts, 'area', end)) return undefined;
-  const verb = findToken(phrase.end, end, (token) =>
-    isOneOf(token, 'PROHIBITED FORBIDDEN FLT ACFT TFC ENTRY AREA'),
-  );
-  if (!verb || !isOneOf(verb, 'PROHIBITED FORBIDDEN') || !findToken(start, verb, isPosition))
-    return undefined;
-  return `${phrase.text} prohibited${describeExtent(notice)}${describeExemption(facts)}`;
-}
-
 /** Names the activity of a navigation warning and its place. */
 export function summarizeActivity(notice: AirspaceNotice): string | undefined {
   const { start, isForeign } = notice;
@@ -189,15 +149,9 @@ export function summarizeActivity(notice: AirspaceNotice): string | undefined {
   if (change && activity) return describeActivityChange(activity, change, notice);
   const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
   const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
-  // Without geometry, a short text says more than the name of its activity.
-  const quotation =
-    isQuotable &&
-    !quoted &&
-    !findToken(start, BOUNDARY, isPosition) &&
-    start.raw !== 'AIRSPACE' &&
-    quoteNotice(notice.clauses.filter((clause) => precedes(start, clause.end)));
-  if (quotation) return quotation;
-  const described = activity ? addCodedArea(activity, notice) : isQuotable && quoteUpToArea(notice);
-  const subject = quoted ? addFiring(quoted, notice) : described || undefined;
+  // Without geometry, the statement itself says more than the name of its activity.
+  const hasGeometry = start.raw === 'AIRSPACE' || findToken(start, BOUNDARY, isPosition) !== undefined;
+  if (isQuotable && !quoted && !hasGeometry) return undefined;
+  const subject = quoted ? addFiring(quoted, notice) : activity && addCodedArea(activity, notice);
   return subject && subject + describeLocation(notice) + describeEffect(notice);
 }

@@ -1,8 +1,9 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { isPosition } from '../positions';
 import { EXEMPTION_SUFFIX, precedes } from './facts';
-import { type AirspaceNotice, findNearby, isPosition, joinStatement } from './notice';
+import { type AirspaceNotice, findNearby, joinStatement } from './notice';
 import { readNationality, summarizeCountermeasure, summarizeSanction } from './sanctionSummary';
 
 const MAX_QUALIFIER_COUNT = 4;

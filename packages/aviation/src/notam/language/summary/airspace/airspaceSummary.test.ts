@@ -78,7 +78,6 @@ describe('area summary', () => {
     ['XXD9 ACT. AWY M1 NOT AFFECTED.', 'QRDCA', 'Danger area XXD9 activated'],
     ['XXD9 ACT. UPPER LIMIT MODIFIED.', 'QRDCA', 'Danger area XXD9 activated; limits changed'],
     ['XXR9 ACT. ENTRY FORBIDDEN.', 'QRRCA', 'Restricted area XXR9 activated; entry forbidden'],
-    ['CTR HOURS:\nMON 0800-1200', 'QACAH', 'New operating hours for CTR'],
   ])('summarizes %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toEqual(expected);
   });
@@ -125,8 +124,11 @@ describe('activity summary', () => {
       'QWPLW',
       'Parachute jumping and aerobatics in a defined area',
     ],
-    [`EXER. 2 JETS WILL FLY LOW WI ${POLYGON}`, 'QWELW', 'Exercise: 2 jets will fly low in a defined area'],
-    [`KITE FLYING WI ${POLYGON} UP TO 300FT PROHIBITED`, 'QWCLW', 'Kite flying prohibited in a defined area'],
+    [
+      `KITE FLYING WI ${POLYGON} UP TO 300FT PROHIBITED`,
+      'QWCLW',
+      'Kite flying in a defined area up to 300 ft prohibited',
+    ],
     [
       `AIR SHOW WI ${POLYGON}. LANDING PROHIBITED.`,
       'QWALW',

@@ -1,4 +1,4 @@
-import { summarizeActivity, summarizeBannedActivity } from './activitySummary';
+import { summarizeActivity } from './activitySummary';
 import { summarizeAdvisory } from './advisorySummary';
 import { summarizeArea, summarizeCodedArea } from './areaSummary';
 import {
@@ -6,7 +6,6 @@ import {
   summarizeOverflight,
   summarizeStatutoryRestriction,
 } from './closedAirspace';
-import { summarizeControlledAirspace } from './controlledAirspace';
 import { describeExemption, EXEMPTION_SUFFIX, findFact } from './facts';
 import { summarizeAreaOutage, summarizeFlightRestriction, summarizeSecurityNotice } from './faaAirspace';
 import { describeVerticalRange } from './location';
@@ -21,10 +20,8 @@ const QUALIFIED_PATTERN = /except|unless|not affected|\)$/;
 function composeSummary(notice: AirspaceNotice): string | undefined {
   return (
     summarizeSecurityNotice(notice) ??
-    summarizeControlledAirspace(notice) ??
     summarizeArea(notice) ??
     summarizeVolcano(notice) ??
-    summarizeBannedActivity(notice) ??
     summarizeActivity(notice) ??
     summarizeAreaOutage(notice) ??
     summarizeCodedArea(notice)

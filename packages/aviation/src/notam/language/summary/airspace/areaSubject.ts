@@ -1,5 +1,6 @@
 import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { isPosition } from '../positions';
 import {
   type Designator,
   findQuotedName,
@@ -10,7 +11,7 @@ import {
 } from './areaName';
 import { type Fact, findFact, precedes } from './facts';
 import { LIGHTS_OUT_TRAINING } from './keywords';
-import { type AirspaceNotice, findNearby, isPosition } from './notice';
+import { type AirspaceNotice, findNearby } from './notice';
 
 const MAX_LIST_INTRODUCTION_TOKEN_COUNT = 6;
 const MAX_KIND_PHRASE_COUNT = 3;

@@ -1,6 +1,7 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { quoteNotice } from '../quotation';
+import { isPosition } from '../positions';
 import { readActivityPhrase } from './activityPhrase';
 import { joinDesignators, listDesignators, readDesignator } from './areaName';
 import { bansOnlyUnmannedAircraft, describeScope } from './areaScope';
@@ -9,7 +10,7 @@ import { describeChange, describeLimitChange, describeRouteEffect, quoteEntryBan
 import { describeExemption, type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
 import { ENDED_STATES, MILITARY_OPERATIONS_AREA, NO_FLY_ZONE } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
-import { type AirspaceNotice, isPosition } from './notice';
+import { type AirspaceNotice } from './notice';
 
 const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
   CA: 'activated',
@@ -72,6 +73,10 @@ function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact
   return area !== undefined && isDefinition && !isOtherSubject;
 }
 
+function startsGeometry(token: Token): boolean {
+  return isPosition(token) || token.raw === 'WI';
+}
+
 function describeAreaEffect(notice: AirspaceNotice): string {
   const exemption = describeExemption(notice.facts);
   if (bansOnlyUnmannedAircraft(notice)) return `, unmanned flights restricted${exemption}`;
@@ -98,13 +103,13 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
     const traffic = readActivityPhrase(area.end.next);
     if (traffic) return `${area.label} for ${traffic.text}${describeRadius(start)}`;
   }
-  const isBareName =
-    !stateLabel && !findToken(start, BOUNDARY, (token) => isPosition(token) || token.raw === 'WI');
-  const quotation = isBareName ? quoteNotice(notice.clauses) : undefined;
-  if (quotation) return quotation;
   const line = stateLabel ? `${subject} ${stateLabel}` : subject;
-  if (stateLabel && ENDED_STATES.includes(stateLabel))
-    return (subject === area?.label && quoteNotice(notice.clauses)) || line;
+  const isEnded = ENDED_STATES.includes(stateLabel ?? '');
+  const isIncomplete = stateLabel
+    ? isEnded && subject === area?.label
+    : !findToken(start, BOUNDARY, startsGeometry);
+  const quotation = isIncomplete ? quoteNotice(notice.clauses) : undefined;
+  if (quotation !== undefined || isEnded) return quotation ?? line;
   const place = subject === area?.label ? describePlace(notice) || describeRadius(start) : '';
   const extent = subject.endsWith('reservation') && !stateLabel && !place ? describeExtent(notice) : '';
   return line + describeScope(notice) + place + extent + describeAreaEffect(notice);

@@ -1,12 +1,12 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { isPosition } from '../positions';
 import { describeRouteEffect } from './effects';
 import { describeExemption, EXEMPTION_SUFFIX, type Fact, hasLabel, precedes } from './facts';
 import { describeExtent } from './location';
-import { type AirspaceNotice, findNearby, isPosition, joinStatement, joinText } from './notice';
+import { type AirspaceNotice, findNearby, joinText } from './notice';
 
-const MAX_BAN_LENGTH = 180;
 const MAX_TRAFFIC_TOKEN_COUNT = 8;
 
 /** Returns ` to all domestic flights` for the tokens after `CLSD`, or a neutral phrase for a longer list. */
@@ -67,21 +67,10 @@ export function summarizeStatutoryRestriction(notice: AirspaceNotice): string | 
   if (start.raw !== 'PURSUANT' || !containsWord(start, 'AIRSPACE', end)) return undefined;
   const exemption = hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : '';
   const rule = findToken(start, BOUNDARY, ({ raw, next }) => raw === 'NO' && next.raw === 'PERSON');
-  if (!rule || !containsWord(start, 'RESTRICTED', rule)) return quoteLaterBan(notice);
+  if (!rule || !containsWord(start, 'RESTRICTED', rule)) return undefined;
   const aircraft = findNearby(rule, MAX_TRAFFIC_TOKEN_COUNT, (token) =>
     isOneOf(token, 'ACFT AIRCRAFT REMOTELY'),
   );
   const traffic = aircraft?.raw === 'REMOTELY' ? ' for unmanned aircraft' : '';
   return `airspace restricted${traffic}${describeExtent(notice)}${exemption}`;
-}
-
-/** Quotes the ban that follows a sentence with its legal basis. */
-function quoteLaterBan({ end, clauses, facts }: AirspaceNotice): string | undefined {
-  const ban = facts.find(({ label }) => label === 'ban');
-  const clause =
-    ban && !precedes(ban.first, end) && clauses.find((candidate) => precedes(ban.first, candidate.end));
-  if (!clause) return undefined;
-  const exception = findToken(ban.first, clause.end, (token) => hasClass(token, WordClass.Exception));
-  const text = joinStatement(clause.first, exception ?? clause.end);
-  return text.length <= MAX_BAN_LENGTH ? text + describeExemption(facts) : undefined;
 }

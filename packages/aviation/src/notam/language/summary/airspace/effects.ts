@@ -2,7 +2,7 @@ import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { quoteNotice } from '../quotation';
-import { describeExemption, type Fact, precedes } from './facts';
+import { describeExemption, type Fact, hasLabel, precedes } from './facts';
 import { type AirspaceNotice, joinList, joinStatement } from './notice';
 
 /** The name of the changed aspect reads better than a long list of hours or limits. */
@@ -60,6 +60,7 @@ export function quoteEntryBan({ start, clauses, facts }: AirspaceNotice): string
 
 /** Reports `UPPER LIMIT MODIFIED` after the statement that activates an area. */
 export function describeLimitChange({ facts }: AirspaceNotice): string {
+  if (hasLabel(facts, 'established')) return '';
   const isChanged = facts.some(
     ({ label, first }) =>
       label === 'changed' &&

@@ -2,8 +2,9 @@ import { containsWord, findToken } from '../../clauses/clauses';
 import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { isPosition } from '../positions';
 import { findQuotedName } from './areaName';
-import { type AirspaceNotice, findNearby, isPosition, joinText } from './notice';
+import { type AirspaceNotice, findNearby, joinText } from './notice';
 
 const MAX_PLACE_TOKEN_COUNT = 10;
 const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;

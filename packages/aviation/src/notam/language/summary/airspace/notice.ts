@@ -128,11 +128,6 @@ export function findNearby(
   return undefined;
 }
 
-/** Whether `token` is a latitude or a longitude, also one that could not be formatted. */
-export function isPosition({ raw, role, shape }: Token): boolean {
-  return role === 'coordinate' || (shape === 'code' && raw.length > 6 && /^[NSEW]?\d{6}/.test(raw));
-}
-
 export function joinList(items: readonly string[]): string {
   return items.length > 1
     ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`
