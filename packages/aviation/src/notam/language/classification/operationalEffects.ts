@@ -1,33 +1,28 @@
 import { containsWord, findToken } from '../clauses/clauses';
-import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, getWordSet, isOneOf, type Token } from '../tokens';
 
+const PROHIBITION_CLASSES = WordClass.Restriction | WordClass.Negation | WordClass.Outage;
 const TAKEOFF_WORDS = 'TKOF TAKEOFF TAKEOFFS OFF OFFS';
 const LANDING_WORDS = 'LDG LANDING LANDINGS';
 /** Words that may stand in `TAKE-OFF AND LDG OF FIXED WING ACFT ARE PROHIBITED` without narrowing it. */
 const BAN_FILLERS = 'TAKE - / AND OR OF ALL FIXED WING WINGS ACFT IS ARE';
 const PROCEDURE_WORDS = 'OCA OCH MDA MINIMA MINIMUMS ALTITUDES PROC PROCEDURE PROCEDURES';
 const OPERATION_WORDS = 'CIRCLING APCH APPROACH DEP DEPARTURES RNP ILS TKOF LDG LANDING LANDINGS FLT OPS TAX';
-const CHANGE_WORDS = new Set([
-  'RAISED',
-  'RAISES',
-  'INCREASED',
-  'VARIATION',
-  'IMPACTED',
-  'IMPACTEES',
-  'AFFECTED',
-]);
+const CHANGE_WORDS = getWordSet('RAISED RAISES INCREASED VARIATION IMPACTED IMPACTEES AFFECTED');
 const MAX_PHRASE_LENGTH = 12;
 const MAX_CHANGE_DISTANCE = 3;
 
 /** Whether `token` starts `PROHIBITED`, `SUSPENDED` or `NOT ALLOWED`. */
 function isProhibition(token: Token): boolean {
+  if (!(token.classes & PROHIBITION_CLASSES)) return false;
   if (token.raw === 'NOT') return isOneOf(token.next, 'ALLOWED PERMITTED AUTHORIZED AUTHORISED');
   return isOneOf(token, 'PROHIBITED FORBIDDEN SUSPENDED');
 }
 
 /** Whether `predicate` bans both take-off and landing, and not only of some kind or in some weather. */
 function bansMovements(predicate: Token): boolean {
-  if (predicate.classes === 0 || !isProhibition(predicate)) return false;
+  if (!isProhibition(predicate)) return false;
   const last = predicate.raw === 'NOT' ? predicate.next : predicate;
   if (isOneOf(last.next, 'WITH WHEN IF FOR TO AT')) return false;
   let hasTakeoff = false;
@@ -54,7 +49,7 @@ function changesProcedure(token: Token): boolean {
 
 /** `CIRCLING NOT AUTHORIZED`, as opposed to a ban on working the crane. */
 function forbidsProcedure(predicate: Token): boolean {
-  if (predicate.classes === 0 || !isProhibition(predicate)) return false;
+  if (!isProhibition(predicate)) return false;
   let token = predicate.previous;
   for (let count = 0; count < MAX_PHRASE_LENGTH && token.raw !== '.'; count++, token = token.previous) {
     if (isOneOf(token, PROCEDURE_WORDS) || isOneOf(token, OPERATION_WORDS)) return true;

@@ -12,7 +12,7 @@ export interface SubjectReading {
 }
 
 const FILLER_WORDS =
-  'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE WI EMERGENCY';
+  'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE WI';
 /** Words that may open the next subject of a list, as in `TWY A, ACFT STAND TXL B`. */
 const NEXT_SUBJECT_WORDS = 'AND ACFT STAND RAPID EXIT';
 /** Words before the label that do not make something else the subject. A grass runway may share its designator. */
@@ -89,9 +89,9 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
       (token.shape === 'code' && mention.facility === 'runway' && !isMistypedEnd(token, mention))
     ) {
       // An identifier may continue a list of taxiways, but `RWY 09 A4 CLSD` closes no runway.
-      const isRepeatedLabel = hasClass(token, WordClass.RunwayLabel) && token.next.raw === ')';
+
       const continuesList = token.role === 'identifier' && !isStrict && mention.facility !== 'runway';
-      if (!continuesList && !isRepeatedLabel && !isFiller(token)) return undefined;
+      if (!continuesList && !isFiller(token)) return undefined;
     }
   }
   return { isPartial, hasOtherSubject: false };
@@ -162,11 +162,6 @@ export function locatesTaxiway(subject: Mention, previousSubject: Mention | unde
     return previous === previousSubject.last || isOneOf(previous, ': (');
   if (subject.facility !== 'runway' || previousSubject.facility !== 'taxiway') return false;
   return !isOneOf(previous, ', ; & - AND THE ALL OF PAVED');
-}
-
-/** The second label of `RWY 09/27 (EMERGENCY RWY)`. */
-export function isApposition({ designators, last }: Mention, previousSubject: Mention | undefined): boolean {
-  return designators.length === 0 && last.next.raw === ')' && previousSubject?.last.next.raw === '(';
 }
 
 /** Whether `mention` only says where the next subject is: `AD` in `ALPHA AD - RWY 09 CLSD`, or `TWY TXL A`. */

@@ -2,7 +2,6 @@ import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
 import { excludesMinorTraffic, type Qualifiers, readQualifiers, statesException } from './closureQualifiers';
 import {
   followsSectionWord,
-  isApposition,
   isOutagePredicate,
   isPrefixOf,
   locatesTaxiway,
@@ -99,10 +98,7 @@ function readSubjects(
   clause: Clause,
   qualifiers: Qualifiers,
 ): StatedClosure[] {
-  const named = subjects.filter(
-    (subject, index) =>
-      !isPrefixOf(subject, subjects[index + 1]) && !isApposition(subject, subjects[index - 1]),
-  );
+  const named = subjects.filter((subject, index) => !isPrefixOf(subject, subjects[index + 1]));
   const isStrict = limit !== clause.end && isOutagePredicate(limit);
   const head = subjects[0] && readSubjectHead(subjects[0], clause, isStrict);
   if (!head || named.some((subject, index) => locatesTaxiway(subject, named[index - 1]))) return [];

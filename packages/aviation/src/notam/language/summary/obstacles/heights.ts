@@ -26,7 +26,7 @@ const REFERENCES: ReadonlyMap<string, Reference> = new Map(
 );
 /** Words that may stand between a label and its value, as in `ELEV AT TOP: 900FT`. */
 const LABEL_FILLERS =
-  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CRANE OBST FM VRHA OVIRE NAD';
+  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CABLE CRANE OBST FM VRHA OVIRE NAD';
 const BASE_WORDS = 'GND GROUND TERRAIN BASE SITE';
 const LENGTH_PATTERN = /^(\d+(?:\.\d+)?)(FT|FEET|M)?$/;
 const FEET_PER_METRE = 3.28;
