@@ -76,15 +76,17 @@ function readTaxiways(first: Token): DesignatorList {
   return list;
 }
 
-/** Returns the last word of `REVETUE` or `NON REVETUE` after `token`, and otherwise `token`. */
+/** Returns the last word of `REVETUE`, `NON REVETUE` or `EN HERBE` after `token`, and otherwise `token`. */
 function skipSurface(token: Token): Token {
-  const surface = token.next.raw === 'NON' ? token.next.next : token.next;
-  return isOneOf(surface, 'REVETUE REVETUES') ? surface : token;
+  const surface = isOneOf(token.next, 'NON EN') ? token.next.next : token.next;
+  return isOneOf(surface, 'REVETUE REVETUES HERBE') ? surface : token;
 }
 
 function readRunwaySubject(label: Token): Subject {
   const { designators, last } = readRunways(skipSurface(label));
-  const isUnpaved = [label, last].some((token) => token.next.raw === 'NON' && skipSurface(token) !== token);
+  const isUnpaved = [label, last].some(
+    (token) => isOneOf(token.next, 'NON EN') && skipSurface(token) !== token,
+  );
   return { facility: 'runway', designators, last: skipSurface(last), isUnpaved };
 }
 

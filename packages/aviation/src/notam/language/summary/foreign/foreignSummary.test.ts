@@ -44,6 +44,10 @@ describe('summary of a text in another language', () => {
       'Trigger NOTAM - AIP supplement 301/26: temporary airspace restrictions',
     ],
     ['REF AIP ENR 1.9 : LIRE 12 AU LIEU DE 21.', 'QAFXX', 'Correction to an aeronautical publication'],
+    ['ILS PISTE 17 : GP HORS SERVICE.', 'QIGAS', 'ILS glide path runway 17 unserviceable'],
+    ['JET A1 DISPONIBLE, 100LL INDISPONIBLE.', 'QFUAU', '100LL fuel not available'],
+    ['AFIS NON ASSURE', 'QSFAU', 'AFIS not available'],
+    ['PISTE EN HERBE 17/35 FERMEE', 'QMRLC', 'Unpaved runway 17/35 closed'],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);

@@ -44,6 +44,8 @@ const POSSIBILITY_PATTERN = /\b(?:SUS?CEPTIBLE|POTENTIELLEMENT|POURRAIT|PEUT ETR
 const UNASSERTED_PATTERN =
   /\b(?:SI|LORSQUE|QUAND|EN CAS|CUANDO|EN CASO)\b[^:,]*$|\b(?:PAS|PLUS|NON|NO|NIE) $/;
 const TREE_PATTERN = /\b(?:ARBRE|ARBOL|ALBER|DREVES|DRZEW|AGAC)/;
+/** The start of `JET A1 DISPONIBLE, 100LL INDISPONIBLE`, which names another subject. */
+const AVAILABLE_PART_PATTERN = /^.*\b(?:DISPONIBLES?|AVBL),/;
 const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL/;
 const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
 const NEW_FREQUENCY_PATTERN = /\b(?:LIRE|NUEVA FREQ)\b\D{0,30}(1\d\d\.\d+)/;
@@ -71,7 +73,7 @@ function readClauseTexts(clauses: readonly Clause[]): string[] {
     let text = first.raw;
     for (let token = first.next; token !== end && token.offset <= MAX_TEXT_LENGTH; token = token.next)
       text += token.isAttached ? token.raw : ` ${token.raw}`;
-    texts.push(text);
+    texts.push(text.slice(0, MAX_TEXT_LENGTH));
   }
   return texts;
 }
@@ -93,7 +95,7 @@ function isOutage({ wording }: PhraseMatch): boolean {
 
 /** Adds the limits and exceptions of an outage, since it must not read as more complete than it is. */
 function describeOutage({ wording, end }: PhraseMatch, { statement, text }: ForeignNotice): string {
-  const phrase = statement.slice(0, end) + statement.slice(end).replace(/(?::| - ).*/, '');
+  const phrase = statement.slice(0, end) + statement.slice(end).replace(/(?:[:,]| - ).*/, '');
   const limit = findPhrase(phrase, LIMITS)?.wording;
   const state = POSSIBILITY_PATTERN.test(phrase) ? `possibly ${wording}` : wording;
   const exception = EXCEPTION_PATTERN.test(text) ? ', with exceptions' : '';
@@ -200,12 +202,15 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   const { statement, qCode } = notice;
   // The subject comes before a verb, and after a noun such as `MODIFICATION`.
   const opensStatement = state.start === 0 || state.wording === CHANGED || state.wording === INSTRUCTED;
-  const subjectText = opensStatement ? statement : statement.slice(0, state.end);
+  const subjectText = opensStatement
+    ? statement
+    : statement.slice(0, state.end).replace(AVAILABLE_PART_PATTERN, '');
   const description = describeState(state, notice);
   const named = findNamedSubject(subjectText, qCode) ?? describeFrequency(subjectText);
   if (named) return joinState(named, description.replace(/^closed/, 'not available'));
   const surface = findSurfaceSubject(subjectText, qCode);
-  if (!surface || qCode === 'QFAXX') return summarizeCodedSubject(state, notice);
+  const isLocation = qCode === 'QFAXX' && !/^(?:AD|AERODROME) /.test(statement);
+  if (!surface || isLocation) return summarizeCodedSubject(state, notice);
   return joinSurfaceState(surface, state, notice);
 }
 
@@ -224,9 +229,7 @@ function summarizeWithoutState({ statement, qCode }: ForeignNotice): string {
 /** Returns the first state of `statement`, unless it is a condition or is denied, as in `SI PAPI HORS SERVICE`. */
 function findAssertedState(statement: string): PhraseMatch | undefined {
   const state = findPhrase(statement, STATES);
-  return state && isOutage(state) && UNASSERTED_PATTERN.test(statement.slice(0, state.start))
-    ? undefined
-    : state;
+  return state && UNASSERTED_PATTERN.test(statement.slice(0, state.start)) ? undefined : state;
 }
 
 /** A topic is taken where no state comes before it, or where that state is vague. */
@@ -247,7 +250,8 @@ export function summarizeForeignText({ clauses, qCode = '' }: SummarySource): st
   const knownKind = summarizeKnownKind(notice);
   if (knownKind) return knownKind;
   const state = findAssertedState(notice.statement);
-  if (state?.wording === HOURS || qCode.endsWith('AH')) return summarizeHours(notice);
+  const isSchedule = qCode.endsWith('AH') && (!state || /\d/.test(notice.text));
+  if (state?.wording === HOURS || isSchedule) return summarizeHours(notice);
   const topic = findTopic(state, notice);
   if (topic) return summarizeTopic(topic, notice);
   if (state) return summarizeState(state, notice);

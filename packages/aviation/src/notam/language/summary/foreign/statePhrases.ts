@@ -27,7 +27,7 @@ export const OUTAGES: readonly PhraseRow[] = [
   ['prohibited', 'INTERDITE?S? PROHIBID[OA]S? VIETAT[OAEI] YASAKTIR ZABRONION[AEY]'],
   ['suspended', 'SUSPENDUE?S? SUSPENDID[OA]S? SOSPES[OA]'],
   ['deactivated', 'DESACTIVEE?S?'],
-  ['missing', '^ABSENCE_DE'],
+  ['missing', '^ABSENCE_DE EFFACEE?S?'],
   ['withdrawn', 'SUPPRIMEE?S? KALDIRILMISTIR'],
 ];
 
@@ -73,12 +73,12 @@ export const STATES: readonly PhraseRow[] = [
 export const LIMITS: readonly PhraseRow[] = [
   [
     'at certain times',
-    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS',
+    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR (?:LUN|MAR|MERCRE|JEU|VENDRE|SAME)DIS? DIMANCHES? SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS',
   ],
   ['at night', 'DE_NUIT GECE'],
   ['in low visibility', 'PAR_RVR'],
-  ['for landing', 'INISE PARA_LDG'],
-  ['for take-off', 'KALKISA PARA_TKOF'],
+  ['for landing', "INISE PARA_LDG A_L'ATTERRISSAGE"],
+  ['for take-off', 'KALKISA PARA_TKOF AU_DECOLLAGE'],
   [
     'for some traffic',
     `POUR(?!_TOUS_LES_AERONEFS$|_TRAVAUX|_MAINT) AUX PARA DLA (?<!TUM_TRAFIKLER_)ICIN (?:JET|SIVIL|VFR)_TRAFI\\w+ UCAKLAR\\w*A
@@ -86,7 +86,7 @@ export const LIMITS: readonly PhraseRow[] = [
   ],
   [
     'in part',
-    `PARTIE(?!_VOR|_DME) PARTIELLEMENT ENTRE BTN MED IZMEDJU ARASI\\w* KISMI KRIZISCU BOLUMU\\w* BAZILARI ADETI METRESI TARAF DESNI LEVI
+    `^\\d+_FEUX PARTIE(?!_VOR|_DME) PARTIELLEMENT ENTRE BTN MED IZMEDJU ARASI\\w* KISMI KRIZISCU BOLUMU\\w* BAZILARI ADETI METRESI TARAF DESNI LEVI
     LADO COTE CZESCIOWO ALTINDA AU_DESSUS`,
   ],
 ];
@@ -104,9 +104,13 @@ export const TOPICS: readonly PhraseRow[] = [
   ['may be slippery when wet#', 'ISLAK\\w*_(?:OLDUGUNDA_)?KAYGAN'],
   ['slippery surface#', 'GLISSANTE KAYGAN RESBALADIZA'],
   ['surface damage#', 'BACHES? HUNDIMIENTO DESPRENDIMIENTOS COKME REVETEMENT_DEGRADE'],
+  ['threshold displaced#', '^SEUIL(?=.*DECALE_DE)'],
   ['crosswind limits#', 'VENT_(?:DE_)?TRAVERS\\w*'],
   ['runway designators changed', 'NUMEROS_DES_PISTES NUMERACION DESIGNADORES DESIG_MAG'],
-  ['dimensions changed#', 'LENX?(?:/|_X_)WID NOUVELLES_DIMENSIONS ^DIMENSIONS ^LARGEUR(?=.*MODIFIEE)'],
+  [
+    'dimensions changed#',
+    'LENX?(?:/|_X_)WID NOUVELLES_DIMENSIONS ^DIMENSIONS (?:LONGUEUR|LARGEUR)_REDUITE ^LARGEUR(?=.*MODIFIEE)',
+  ],
   ['risk of runway confusion', 'CONFUSION_DES_PISTES'],
   ['risk of runway incursion', 'INCURSION'],
   ['part of the aerodrome not visible from the tower', 'KULE\\w+_GORUNMEMEKTEDIR'],

@@ -4,7 +4,7 @@ import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subj
 
 const RUNWAY = '[0-3]\\d[LRC]?(?:/[0-3]\\d[LRC]?)?(?![\\dA-Z]|[.,]\\d)';
 const RUNWAY_PATTERN = new RegExp(
-  `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON )?(?:REVETUE )?(${RUNWAY})(?: (?:ET|VE|Y|ORAZ) (?:RWY |PISTE )?(${RUNWAY}))?`,
+  `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON |EN HERBE )?(?:REVETUE )?(${RUNWAY})(?: (?:ET|VE|Y|ORAZ) (?:RWY |PISTE )?(${RUNWAY}))?`,
   'g',
 );
 /** Two letters are left out, since they are as often a word such as `DE`. */
@@ -18,6 +18,8 @@ const MAX_DESIGNATOR_COUNT = 6;
 const IDENTIFIER_AFTER_PATTERN =
   /^ '?(?!RWY|DME|VOR|CAT|ATT|NON?\b|NE\b|DE\b|ET\b|EN\b|VE\b)([A-Z]{2,3})\b(?!\/)/;
 const IDENTIFIER_BEFORE_PATTERN = /^(?!L[AE] |DU |EL )([A-Z]{2,4}) (?:FREQ [\d.]+ ?[KM]HZ |\d+[XY] )?$/;
+const ILS_CATEGORY_PATTERN = /^ (CAT (?:I{1,3}|[1-3])(?:\/I{2,3})?)\b/;
+const CONJUNCTION_PATTERN = / (?:ET|VE|Y|ORAZ) (.*)/;
 const FREQUENCY_PATTERN = /\b(\d{3}[.,]\d{1,3}) ?MHZ/g;
 const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?98|UL ?91|100-130)\b/g;
 
@@ -59,7 +61,13 @@ export function describeLocation(statement: string): string | undefined {
 
 function describeNavaid(statement: string, { wording, start, end }: PhraseMatch): string {
   const runways = describeRunways(statement);
-  if (wording.startsWith('ILS')) return runways ? `${wording} ${runways}` : wording;
+  const rest = statement.slice(end).replace(CONJUNCTION_PATTERN, '');
+  const component =
+    wording === 'ILS' ? findPhrase(rest, NAVAIDS)?.wording.replace(/^DME/, 'ILS DME') : undefined;
+  if (wording.startsWith('ILS')) {
+    const category = ILS_CATEGORY_PATTERN.exec(statement.slice(end))?.[1];
+    return [component?.startsWith('ILS') ? component : wording, category, runways].filter(Boolean).join(' ');
+  }
   const identifier =
     IDENTIFIER_BEFORE_PATTERN.exec(statement.slice(0, start)) ??
     IDENTIFIER_AFTER_PATTERN.exec(statement.slice(end));
@@ -70,13 +78,13 @@ function describeFacility(statement: string, { wording }: PhraseMatch): string {
   const grades = wording === 'fuel' && statement.match(FUEL_GRADE_PATTERN);
   if (grades) return `${joinList([...new Set(grades)]).replace('JET', 'Jet')} fuel`;
   const location = describeLocation(statement);
-  if (!location || wording.startsWith(location)) return wording;
+  if (!location || wording.startsWith(location) || wording === 'circuits') return wording;
   return location.includes(' and ') ? `${wording} of ${location}` : `${location} ${wording}`;
 }
 
 /** Returns " and DME" for the `ET DME` that follows the subject `first`. */
 function describeSecondSubject(statement: string, first: PhraseMatch): string {
-  const rest = / (?:ET|VE|Y|ORAZ) (.*)/.exec(statement.slice(first.end))?.[1] ?? '';
+  const rest = CONJUNCTION_PATTERN.exec(statement.slice(first.end))?.[1] ?? '';
   const second = findPhrase(rest, NAVAIDS) ?? findPhrase(rest, FACILITIES);
   return second?.start === 0 && second.wording !== first.wording ? ` and ${second.wording}` : '';
 }

@@ -16,12 +16,15 @@ export const NAVAIDS: readonly PhraseRow[] = [
 /** Equipment and services. A runway or taxiway in the same statement only locates them. */
 export const FACILITIES: readonly PhraseRow[] = [
   ['PAPI angle', 'PAPI_ACISI PENTE_PAPI'],
-  ['PAPI', 'A?PAPI KAZALNIK_NATANCNE'],
-  ['approach lights', "YAKLASMA_ISIK\\w+ RAMPE_D'APPROCHE LUCES_DE_APROXIMACION SWIATLA_PODEJSCIA"],
+  ['PAPI', '(?:LUCES_|FEUX_(?:DU_)?)?A?PAPI KAZALNIK_NATANCNE'],
+  [
+    'approach lights',
+    "YAKLASMA_ISIK\\w+ (?:RAMPE|BALISAGE|FEUX)_D'APPROCHE LUCES_DE_APROXIMACION SWIATLA_PODEJSCIA",
+  ],
   ['flashing lights', 'FEUX_A_ECLATS? (?:STROBE|FLASH)_ISIK\\w+'],
   ['threshold identification lights', 'RTIL ESIK_TANITMA'],
   ['threshold lights', 'ESIK_ISIK\\w+ SVETLA_PRAGA FEUX_DE_SEUIL LUCES_DE_UMBRAL'],
-  ['centre line lights', 'MERKEZ_HATTI_ISIK\\w+ BALISAGE_AXIAL FEUX_D.AXE LUCES_DE_EJE'],
+  ['centre line lights', 'MERKEZ_HATTI_ISIK\\w+ BALISAGE_AXIAL FEUX_AXIAUX FEUX_D.AXE LUCES_DE_EJE'],
   ['edge lights', 'KENAR_ISIK\\w+ BALISAGE_LATERAL FEUX_LATERAUX LUCES_DE_BORDE'],
   ['touchdown zone lights', 'FEUX_(?:\\w+_)?DE_ZONE_DE_TOUCHER'],
   ['runway guard lights', 'WIG_WAG'],
@@ -32,7 +35,7 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['wind sock', 'MANCHES?_A_AIR MANGA_DE_VIENTO RUZGAR_TULUMU'],
   ['signs', '(?:BALISAGE_)?PANNEAUX? LEVHA\\w* TABELA\\w* LETREROS?'],
   ['signal lamp', 'ALDIS PISTOLA_DE_SENALES'],
-  ['markings', 'MARQUAGES? BALISAGE_DIURNE ISARETLEME\\w* OZNAKOWANIE SEGNALETICA'],
+  ['markings', 'MARQUAGES? MARQUES BALISAGE_DIURNE ISARETLEME\\w* OZNAKOWANIE SEGNALETICA'],
   ['lighting', 'BALISAGE ECLAIRAGE FEUX ISIKLAR\\w* ISIGI LUCES LUCI SWIATLA SWIETLNE SVETLA RAZSVETLJAV\\w'],
   ['arresting gear', "BRINS?_D'ARRET BARRIERES?_D'ARRET BARIYER\\w*"],
   ['aircraft recovery service', 'KIRIM.KURTARMA'],
@@ -65,8 +68,10 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['low-visibility procedures', 'LVP LVO'],
   ['precision approach radar', 'PAR(?=_?\\(|_HIZMET|_INUTILISABLE|_HORS)'],
   ['radar', '(?<!GUIDAGE_)RADAR ASR GCA PSR SSR'],
-  ['air traffic service', 'HAVA_TRAFIK_KONTROL SERVICES?_AT[SC]'],
+  ['air traffic control', 'HAVA_TRAFIK_KONTROL SERVICES?_(?:ATC|D[EU]_CONTROLE)'],
+  ['air traffic service', '(?<!HORS_)SERVICES?_ATS'],
   ['English-language AFIS', 'AFIS_EN_ANGLAIS'],
+  ['AFIS', '^(?:SERVICE_)?AFIS'],
   ['approach path', 'TROUEES TROUEE_(?:NOMINALE|\\d{3})'],
   ['runway strip', 'BANDE_(?:DE_PISTE|AMENAGEE) FRANJAS?(?=_(?:DE_)?RWY)'],
   ['turn pad lights', 'DONUS_CEBI_KENAR'],
@@ -77,13 +82,15 @@ export const FACILITIES: readonly PhraseRow[] = [
 export const OPERATIONS: readonly PhraseRow[] = [
   ['take-off and landing', 'DECOLLAGES?_ET_ATTERRISSAGES? ATTERRISSAGES?_ET_DECOLLAGES?'],
   ['landing', 'ATTERRISSAGES?(?=_(?:\\w+_){0,5}INTERDIT)'],
+  ['take-off', 'DECOLLAGES?(?=_(?:\\w+_){0,5}INTERDIT)'],
+  ['circuits', '^TOURS?_DE_PISTE'],
   ['diversions', 'DEROUTEMENTS?'],
   ['training flights', 'ENTRAINEMENTS? LOTY_SZKOL\\w+'],
   ['VFR routes', 'CORREDORES_VISUALES ROTAS?_(?:VFR|VISUAIS) (?:ITINERAIRES|CHEMINEMENTS)_VFR'],
   ['A-CDM procedure', 'A-?CDM'],
   ['180-degree turns', 'DEMI-TOURS?'],
   ['RNP approach', 'RNP_YAKLASMASI'],
-  ['VFR flights', 'VFR(?=_INTERDIT)'],
+  ['VFR flights', 'VFR(?=_(?:DE_NUIT_)?INTERDIT)'],
 ];
 
 export const SURFACES: readonly PhraseRow[] = [
