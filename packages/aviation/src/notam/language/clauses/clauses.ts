@@ -5,7 +5,7 @@ import { classifyLineBreak, type Layout, startsInlineItem } from './lineBreaks';
 import { getEndOffset, isScheduleRow } from './lineShapes';
 import { isLinkMarker, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
-import { startsNextField, startsSentence } from './sentenceStarts';
+import { startsNextField, startsSentence, startsSentenceOnLine } from './sentenceStarts';
 import { tidyGapAfterSymbol, tidySymbol, trackParenthesis } from './spacing';
 import { appendSymbol, BOUNDARY, getWordSet, hasDigits, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
@@ -59,7 +59,10 @@ function hasCondition(clauseClasses: number): boolean {
 /** Handles the line break before `token` and returns whether it starts a clause. */
 function readLineBreak(token: Token, clauseClasses: number, state: SplitState): boolean {
   const lineBreak = state.isSentenceEnded ? 'deliberate' : classifyLineBreak(token, state);
-  if (lineBreak === 'deliberate' || startsUnpunctuatedClause(token, state)) {
+  if (
+    lineBreak === 'deliberate' ||
+    (token.shape === 'word' && (startsSentenceOnLine(token) || startsUnpunctuatedClause(token, state)))
+  ) {
     state.rowFirst = token;
     return true;
   }
@@ -188,7 +191,7 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
       startsClause = separateToken(token, clauseClasses, state);
     } else if (
       token.lexeme.sentenceStartRule !== false ||
-      (hasFieldOrList && token.next.shape === 'symbol')
+      (hasFieldOrList && token.next.shape === 'symbol' && (raw.length <= 2 || token.next.raw === ':'))
     ) {
       startsClause = token !== first && separateWord(token, state);
     } else if ((classes & linkClass) === 0) {

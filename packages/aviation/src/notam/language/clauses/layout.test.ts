@@ -12,6 +12,7 @@ describe('uncertain line breaks', () => {
     ['a line that had room', 'GRASS CUTTING BESIDE THE WHOLE NORTHERN FENCE\nWORKERS PRESENT'],
     ['a preposition after a schedule row', 'MON 0800-1600\nAFTER HOURS PPR'],
     ['an exception after a schedule row', 'SUN 0900-1200 PPR\nEXC JUN 07 0900-1000'],
+
     ['like rows that end with a comma', 'MON 0800-1600,\nTUE 0900-1700'],
     ['the old value of a correction', 'READ 120.500\nINSTEAD OF 120.600'],
   ])('keeps the break without a new clause at %s', (_, text) => {
@@ -40,6 +41,10 @@ describe('deliberate line breaks after a full line', () => {
 });
 
 describe('tables', () => {
+  it('starts a line under a ruled line', () => {
+    expect(getLines('WORKS EXTENDED.\n-----\nNEW DATES FOLLOW')).toContain('New dates follow');
+  });
+
   it('separates the columns', () => {
     expect(getLines('RWY TORA  TODA   LDA\n09  2400  2500   2300')).toEqual([
       'Runway | TORA | TODA | LDA',

@@ -61,8 +61,7 @@ const startsAdvice: SentenceStartRule = ({ previous, next }) =>
 
 const startsLine: SentenceStartRule = (token) => token.lineBreakCount > 0 && isFinalWord(token.previous);
 
-const followsEndedLine: SentenceStartRule = ({ previous, lineBreakCount }) =>
-  lineBreakCount > 0 && isOneOf(previous, 'WIP MAINT U/S');
+const followsEndedLine: SentenceStartRule = ({ previous }) => isOneOf(previous, 'WIP MAINT U/S');
 
 const startsContact: SentenceStartRule = (token) =>
   isOneOf(token.previous, STATE_WORDS) ||
@@ -73,20 +72,14 @@ const startsCancellation: SentenceStartRule = ({ previous, next }) =>
   next === BOUNDARY && hasClass(previous, WordClass.Closed | WordClass.Outage);
 
 const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
-  ALL: (token) => startsLine(token) && !hasClass(token.next, WordClass.DesignatorLabel),
   AMD: startsAmendment,
   AMEND: startsAmendment,
   ASECNA: ({ previous, next }) => isOneOf(next, 'AIP EAIP') && previous.raw !== 'MODIFY',
   CANCELED: startsCancellation,
   CAUTION: startsAdvice,
   CONTACT: startsContact,
-  COORD: startsField,
-  CREWS: startsInstruction,
-  COOR: ({ previous, next }) =>
-    isOneOf(next, 'TWR APP') && next.next === BOUNDARY && !isOneOf(previous, 'PRIOR OPS'),
   CTC: startsContact,
   CTN: startsAdvice,
-  DECLARED: startsLine,
   DO: ({ next }) => next.raw === 'NOT' && next.next.raw === 'USE',
   DOES: ({ previous, next }) => next.raw === 'NOT' && next.next.raw === 'APPLY' && endsValue(previous),
   ELEV: startsField,
@@ -104,33 +97,43 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   FLW: ({ previous, next }) => isOneOf(previous, 'ADZ ADVISED') && isOneOf(next, 'ATC TWR'),
   HEIGHT: startsField,
   HGT: startsField,
-  IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),
   IT: ({ next }) => isOneOf(next, 'MUST SHOULD') && isOneOf(next.next, 'SAY READ'),
   LATEST: ({ next }) => next.raw === 'PUBLICATIONS',
   LIGHTING: startsField,
   MODIFY: ({ previous, next }) => isOneOf(next, 'AIP ASECNA') && previous.raw !== 'AIP',
-  OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
   OPS: ({ next }) => next.raw === 'COOR' && next.next.raw === 'TWR',
   PILOTS: startsInstruction,
-  POSITION: startsField,
   PSN: startsField,
   REF: ({ next }) => isOneOf(next, 'AIP MILAIP SUP AIRAC AIC DATASET AD ENR GEN') || next.next.raw === 'AIP',
   REFER: ({ previous, next }) =>
     isFinalWord(previous) && previous.lexeme.form !== 'name' && next.shape === 'word',
   RMK: ({ next }) => next.raw === ':' || next.raw === '/',
-  RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
   SHOULD: ({ previous, next }) => next.raw === 'SAY' && previous.raw !== 'IT',
-  THE: (token) =>
-    (startsLine(token) && token.next.next.raw !== 'DAY') ||
-    (token.lineBreakCount > 0 && isOneOf(token.next.next, 'WILL INCLUDES')),
   THERE: ({ previous, next }) =>
     isOneOf(next, 'IS ARE') && !isOneOf(previous, 'WHERE WHENEVER SINCE BECAUSE SEGMENT AREA'),
   THIS: (token) => startsLine(token) || (isOneOf(token.next, 'NOTAM AIP') && isFinalWord(token.previous)),
-  TWY: followsEndedLine,
   UK: ({ next }) => next.raw === 'AIP' || next.next.raw === 'AIP',
   USE: (token) => followsState(token) && token.next.raw !== 'OF',
   YEAR: ({ next }) => next.raw === '=',
 };
+
+/** These words are frequent, and open a sentence only at the start of a line. */
+const LINE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
+  ALL: (token) => startsLine(token) && !hasClass(token.next, WordClass.DesignatorLabel),
+  DECLARED: startsLine,
+  IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),
+  OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
+  RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
+  THE: (token) =>
+    (startsLine(token) && token.next.next.raw !== 'DAY') || isOneOf(token.next.next, 'WILL INCLUDES'),
+  TWY: followsEndedLine,
+};
+
+/** Whether the word `token`, which is the first of its line, opens a sentence by a rule for that position. */
+export function startsSentenceOnLine(token: Token): boolean {
+  const rule = LINE_START_RULES[token.raw];
+  return rule !== undefined && rule(token) && canEndSentence(token.previous);
+}
 
 /** Whether the word `token` opens a sentence that its author did not punctuate. */
 export function startsSentence(token: Token): boolean {
