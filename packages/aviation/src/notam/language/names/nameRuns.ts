@@ -49,12 +49,13 @@ function opensNameWithParticle(word: Token, context: NameContext): boolean {
   return isOneOf(word.next, 'DE DI DEL DU') && isNameCandidate(word) && isNameWord(word.next.next, context);
 }
 
-/** `GLORIOUS` in `MT GLORIOUS`, or `MAILLY` in `CHAUMONT, MAILLY, SUIPPES`. */
+/** `GLORIOUS` in `MT GLORIOUS`, `MINES` in `SION LES MINES`, or `MAILLY` in `CHAUMONT, MAILLY, SUIPPES`. */
 function isEnglishNamePart(word: Token, context: NameContext): boolean {
   const { previous, next } = word;
   if (previous.shape === 'word' && isPlaceNoun(word)) return word.raw !== 'PORT';
   const isListItem = previous.raw === ',' && next.raw === ',' && isNameWord(next.next, context);
-  return (isListItem || isPlacePrefix(previous)) && isNameCandidate(word);
+  const followsParticle = isOneOf(previous, 'LE LES LA DU DES DI EL SUR');
+  return (isListItem || followsParticle || isPlacePrefix(previous)) && isNameCandidate(word);
 }
 
 function continuesName(token: Token, context: NameContext): boolean {

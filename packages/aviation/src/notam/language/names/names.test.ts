@@ -87,6 +87,7 @@ describe('names of English words', () => {
   it.each([
     ['CRANE NEAR BADGER CREEK', 'Crane near Badger Creek'],
     ['TACAN XQZ/FALCON U/S', 'TACAN XQZ/Falcon unserviceable'],
+    ['MAST AT VERNEUIL LES FORGES', 'Mast at Verneuil Les Forges'],
     ['MAST ON MT PLEASANT', 'Mast on Mt Pleasant'],
     ['FIREWORKS AT FORT HAMMER', 'Fireworks at Fort Hammer'],
     ['AIRSPACE COPPER 2 LOW MOA ACT', 'Airspace Copper 2 Low MOA active'],
