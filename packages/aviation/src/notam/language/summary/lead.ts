@@ -1,8 +1,6 @@
-import type { Clause } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf } from '../tokens';
 import { closeIntroduction, startsSchedule } from './lists';
-import { quoteNotice } from './quotation';
 import { shortenStatement } from './shortening';
 import { isHeading, isIntroduction, joinStatements, type Statement, type StatementList } from './statements';
 
@@ -15,7 +13,7 @@ const MIN_DESCRIPTION_LENGTH = 70;
 const MAX_LIST_LENGTH = 150;
 export const MORE_SUFFIX = ' (more in the text)';
 /** Two common words name a topic; a heading with fewer is only the name of a place. */
-const TOPIC_PATTERN = / [a-z]{3,} [a-z]{2,}|^\w+ (?!aerodrome|airport)[a-z]{3,}/;
+const TOPIC_PATTERN = / [a-z]{3,} [a-z]{2,}|^\w+ (?!aerodrome|airport|runway \d)[a-z]{3,}/;
 const OPEN_ENDING_PATTERN =
   / (?:with|to|for|of|by|from|between|than|except|are|is|be|says?|contact|including|now)(?: at certain times)?$/;
 
@@ -139,9 +137,4 @@ export function readLead({ statements }: StatementList): Lead | undefined {
     title.text.length < MIN_DESCRIPTION_LENGTH &&
     !/\d:\d\d|says/.test(title.text);
   return quoteLead(statements) ?? (isTitle ? closeLead(statements, 0) : undefined);
-}
-
-/** Returns the words of `clauses`, or undefined when they do not fit one line. */
-export function findLead(clauses: readonly Clause[]): string | undefined {
-  return quoteNotice(clauses);
 }

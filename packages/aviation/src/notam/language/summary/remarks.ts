@@ -50,6 +50,6 @@ export function isOmissible(start: Token, end: Token, isFirst: boolean): boolean
   if (isBareCitation(start, end)) return true;
   if (isFirst) return false;
   const opening = readOpening(start, end);
-  if (CAUTION_PATTERN.test(opening)) return true;
+  if (CAUTION_PATTERN.test(opening)) return !findToken(start, end, isDenial);
   return (BOILERPLATE_PATTERN.test(opening) || isContactLine(start, end)) && !findToken(start, end, isLimit);
 }

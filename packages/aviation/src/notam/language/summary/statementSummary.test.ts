@@ -29,6 +29,10 @@ describe('first statement', () => {
     expect(summarize(text)).toBe(expected);
   });
 
+  it('names the subject of the Q code when the text has none', () => {
+    expect(summarize('COMPLETELY WITHDRAWN', 'QNVAW')).toBe('VOR: completely withdrawn');
+  });
+
   it('reads the English part of a bilingual notice', () => {
     expect(summarize('TESTO ITALIANO:\nLA GRUE EST EN PANNE.\nENGLISH TEXT:\nATIS NOT AVBL')).toBe(
       'ATIS not available',

@@ -23,6 +23,9 @@ const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
 /** An opening whose subject could belong to any facility. */
 const GENERIC_OPENING_PATTERN =
   /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?|works?(?= completed| finished)) /i;
+/** An opening that relies on the Q code or on an omitted citation for its subject. */
+const SUBJECTLESS_PATTERN =
+  /^(?:(?:completely |temporarily |permanently |not )?(?:withdrawn|cancelled|suspended|unserviceable|available|closed|changed|extended|completed)(?:$|[;,]| (?:to|until|for|on|due)\b)|(?:[A-Z][a-z]+day|Daily)[^;]*\d$)/i;
 const DISTANCE_HEADING_PATTERN = /^(.{0,30}declared distances?)/i;
 
 /** Summarises a field condition report whose list of taxiways or aprons is too long for one line. */
@@ -89,8 +92,10 @@ function composeSummary(source: SummarySource): string {
 /** Removes the keyword of an FAA notice, and names the subject of a generic opening. */
 function rewordOpening(quotation: string, first: Token, source: SummarySource): string {
   const text = quotation.replace(CATEGORY_PREFIX_PATTERN, '$1').replace(SLASHED_IDENTIFIER_PATTERN, '$1');
-  if (!GENERIC_OPENING_PATTERN.test(text)) return text;
-  const subject = findCitedSupplement(source.first, first);
+  const lacksSubject = SUBJECTLESS_PATTERN.test(text);
+  if (!lacksSubject && !GENERIC_OPENING_PATTERN.test(text)) return text;
+  const subject =
+    findCitedSupplement(source.first, first) ?? (lacksSubject ? nameSubject(source) : undefined);
   return subject ? `${subject}: ${uncapitalize(text, first)}` : text;
 }
 

@@ -98,7 +98,9 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
     const words = listWords(first, end);
     const text = joinWords(words);
     const isPreamble =
-      statements.length === 0 && end !== BOUNDARY && (first.raw === 'AND' || VAGUE_PATTERN.test(text));
+      statements.length === 0 &&
+      end !== BOUNDARY &&
+      ((first.raw === 'AND' && !hasVerb(first, end)) || VAGUE_PATTERN.test(text));
     const isParagraphNumber = end.previous.raw === '.' && PARAGRAPH_NUMBER_PATTERN.test(text);
     if (isPreamble || isParagraphNumber || NO_CONTENT_PATTERN.test(text)) continue;
     statements.push({
