@@ -11,6 +11,7 @@ export type PhraseRule = (token: Token) => void;
 const SNOW_OBSTRUCTIONS = 'SNOWBANKS SNOWDRIFTS SNOWPILES BERMS DRIFTS WINDROWS';
 const WORK_KINDS = `CONST SN SNOW GRASS MOWING OPN SFC HVY RESURFACING SURVEYING PAINTING STEEL RUBBER LINE CRACK
   TRENCHING EXCAVATION ELECTRICAL SWEEPING PAVEMENT MAINT MEN`;
+const HYPHENATED_LIGHT_WORDS = 'TWY RWY CL EDGE THR END TDZ APCH GUARD STOP BAR ENTRANCE TKOF HOLD HLDG PSN';
 const SURFACE_REMARKS = 'DEICED PLOWED SWEPT SANDED SCARIFIED BA REMAINDER OBS';
 
 function omit(token: Token): void {
@@ -104,6 +105,13 @@ const separateMarkingStatus: PhraseRule = (barricaded) => {
 
 const rewordLight: PhraseRule = (light) => {
   const { previous, next } = light;
+  // `TWY-CL-LGT` is one noun phrase.
+  for (
+    let word = light;
+    word.isAttached && isOneOf(word.previous.previous, HYPHENATED_LIGHT_WORDS);
+    word = word.previous.previous
+  )
+    removeHyphen(word);
   // In `SIGN FOR RWY 09 LGT U/S`, the light is the sign's.
   const label = findLabel(previous);
   if (next.raw === 'U/S' && light.gap === ' ' && label?.previous.raw === 'FOR') light.gap = ': ';
@@ -125,10 +133,10 @@ function introduceReason(reason: Token): void {
   if (reason.gap === ' ' && isOneOf(reason.previous, 'CLSD U/S WITHDRAWN')) reason.gap = ' for ';
 }
 
-const joinPredicate: PhraseRule = (predicate) => {
-  if (!predicate.isAttached || predicate.previous.raw !== '-') return;
-  omit(predicate.previous);
-  predicate.gap = ' ';
+const removeHyphen: PhraseRule = (word) => {
+  if (!word.isAttached || word.previous.raw !== '-') return;
+  omit(word.previous);
+  word.gap = ' ';
 };
 
 const omitRepetition: PhraseRule = (token) => {
@@ -174,9 +182,9 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   VDP: keepInBrackets,
   WBAR: keepInBrackets,
   PN: introduceNoticePeriod,
-  CLSD: joinPredicate,
+  CLSD: removeHyphen,
   'U/S': (token) => {
-    joinPredicate(token);
+    removeHyphen(token);
     const { previous, next } = token;
     const namesObstacle =
       next.gap === ' ' && next.shape === 'word' && isOneOf(next, 'TOWER SMOKE CRANE WIND');

@@ -36,6 +36,7 @@ describe('omitted words', () => {
     ['PJE SUBJ AUTH TWR', 'Parachute jumping subject to authorisation by tower'],
     ['FIREWORKS WILL TAKE PLACE 4811N01133E', 'Fireworks will take place at 48°11′N 011°33′E'],
     ['USABLE TIL 20NM', 'Usable up to 20 NM'],
+    ['RWY-EDGE-LGT U/S', 'Runway edge lights unserviceable'],
     ['LIGHTING: DAY NGT', 'Lighting: day and night'],
     ['VOR WITHDRAWN MAINT', 'VOR withdrawn for maintenance'],
     ['EXC MIL FLT ALONG THE COAST', 'Except military flights along the coast'],

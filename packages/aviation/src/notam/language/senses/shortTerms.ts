@@ -52,6 +52,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   ],
   DIV: [{ text: 'diversion', before: 'POSSIBLE POSS AD ONLY FLT DUE' }],
   DOC: [{ text: 'Doc', when: precedesNumber }],
+  DP: [{ text: 'dew point', when: ({ previous }) => previous.previous.raw === 'TEMP' }],
   EV: [{ text: 'every', when: (token) => precedesNumber(token) || hasClass(token.next, WordClass.Weekday) }],
   FAR: [{ text: 'FAR', when: (token) => precedesNumber(token) || token.next.raw === 'PART' }],
   FR: [{ text: 'from', after: 'INCREASED REDUCED CHANGED', when: precedesDigits }],
