@@ -16,6 +16,10 @@ const FIRING_PATTERN = /fir(?:e|ing)|shoot|gun/i;
 const EVENT_PATTERN =
   /(?:ing|activit(?:y|ies)|exercises?|flights?|display|show|survey|launch|operations|check|work|emission)(?: \([^)]*\))?$/i;
 
+function startsGeometry(token: Token): boolean {
+  return isPosition(token) || isOneOf(token, 'DEFINED BOUNDED');
+}
+
 /** Returns the author's own name for the activity. */
 function readSubject(start: Token): string | undefined {
   const phrase = readActivityPhrase(start);
@@ -36,6 +40,11 @@ function listActivities({ start, facts, end: statementEnd }: AirspaceNotice): st
   );
   const stated = activities.filter(({ first }) => precedes(first, subjectEnd));
   return listLabels(stated.length > 0 ? stated : activities.slice(0, 1));
+}
+
+/** Whether the first known activity is the second of a pair, as in `JET AND UAS FLYING`. */
+function hasUnlistedActivity({ facts, end }: AirspaceNotice): boolean {
+  return findFact(facts, 'activity', end)?.first.previous.raw === 'AND';
 }
 
 function describeUnmannedActivity({ start }: AirspaceNotice): string {
@@ -112,9 +121,7 @@ function describeLocation(notice: AirspaceNotice): string {
   const { start, isForeign } = notice;
   const location = describePlace(notice) || describeRadius(start);
   if (location || isForeign) return location;
-  return findToken(start, BOUNDARY, (token) => isPosition(token) || token.raw === 'DEFINED')
-    ? describeExtent(notice)
-    : '';
+  return findToken(start, BOUNDARY, startsGeometry) ? describeExtent(notice) : '';
 }
 
 function describeEffect(notice: AirspaceNotice): string {
@@ -150,8 +157,8 @@ export function summarizeActivity(notice: AirspaceNotice): string | undefined {
   const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
   const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
   // Without geometry, the statement itself says more than the name of its activity.
-  const hasGeometry = start.raw === 'AIRSPACE' || findToken(start, BOUNDARY, isPosition) !== undefined;
-  if (isQuotable && !quoted && !hasGeometry) return undefined;
+  const hasGeometry = findToken(start, BOUNDARY, startsGeometry) !== undefined;
+  if (!isForeign && !quoted && (!hasGeometry || hasUnlistedActivity(notice))) return undefined;
   const subject = quoted ? addFiring(quoted, notice) : activity && addCodedArea(activity, notice);
   return subject && subject + describeLocation(notice) + describeEffect(notice);
 }

@@ -103,7 +103,9 @@ function quoteAdvice(noun: Token, verb: Token, { clauses }: AirspaceNotice): str
 /** Summarises the advice of a state to its operators, without the legal definition of those that precedes the verb. */
 function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
   const isOperators = (token: Token): boolean =>
-    isOneOf(token, 'OPERATORS CARRIERS') && !hasClass(token.previous, WordClass.Function);
+    token.raw === 'OPR'
+      ? token.previous.raw === 'AIR'
+      : isOneOf(token, 'OPERATORS CARRIERS') && !hasClass(token.previous, WordClass.Function);
   const noun = findToken(notice.start, BOUNDARY, isOperators);
   const verb = noun && findToken(noun, BOUNDARY, isAdviceVerb);
   if (!verb) return undefined;
@@ -113,7 +115,8 @@ function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
   const subject = nationality ? `${nationality} operators` : 'operators';
   const advice = quoteAdvice(noun, verb, notice);
   if (advice) return `${subject} ${advice}`;
-  return containsWord(notice.start, 'SECURITY CRISIS CONFLICT WEAPONRY')
+  // A heading such as `AIRSPACE SECURITY WARNING ISSUED BY ...` names the region, so it is better quoted.
+  return notice.start.raw !== 'AIRSPACE' && containsWord(notice.start, 'SECURITY CRISIS CONFLICT WEAPONRY')
     ? `Airspace security warning for ${subject}`
     : undefined;
 }

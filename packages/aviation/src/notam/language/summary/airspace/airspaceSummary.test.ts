@@ -134,7 +134,16 @@ describe('activity summary', () => {
       'QWALW',
       'Air show in a defined area; landing prohibited',
     ],
-    ['RPAS FLT', 'QRPCA', 'Prohibited area activated: unmanned aircraft activity'],
+    [
+      `RPAS FLT ${POLYGON}`,
+      'QRPCA',
+      'Prohibited area activated: unmanned aircraft activity in a defined area',
+    ],
+    [
+      `JET AND UAS FLYING NEAR THE LAKE AT ${POSITION}`,
+      'QWTLW',
+      'Jet and unmanned aircraft flying near the lake at a given position',
+    ],
     [`GLIDER AEROBATICS 2NM RADIUS OF ${POSITION}`, 'QWBLW', 'Glider aerobatics, radius 2 NM'],
     ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics site withdrawn'],
     ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
