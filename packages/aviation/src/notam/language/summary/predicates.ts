@@ -29,7 +29,13 @@ function isParticiple(token: Token): boolean {
 export function isVerb(token: Token): boolean {
   if (token.shape !== 'word' || token.role === 'name' || token.role === 'identifier') return false;
   if (hasClass(token, VERB_CLASSES)) return token.text !== 'May';
-  return isOutage(token) || isOneOf(token, VERBS) || isParticiple(token) || token.text === 'active';
+  return (
+    isOutage(token) ||
+    isOneOf(token, VERBS) ||
+    isParticiple(token) ||
+    token.text === 'active' ||
+    token.text === 'delete'
+  );
 }
 
 /** Whether the tokens from `first` up to but excluding `end` hold a verb or a state. */

@@ -28,6 +28,12 @@ describe('quoteNotice', () => {
     ],
     ['omits item numbers', 'REF AIP SUP 4/26 ITEM TWY:1,2 PAR U/S', 'PAR unserviceable'],
     ['joins a heading with a colon', 'NORTH SECTOR.\nRADAR U/S', 'North sector: radar unserviceable'],
+    ['omits a query line', 'NOTAM SUBJECT TO QUERY - DATE TO BE CONFIRMED\nPAR U/S', 'PAR unserviceable'],
+    [
+      'separates the days of a schedule',
+      'TWR HR:\nMON CLSD\nTUE 0600-1000',
+      'Tower hours: Monday closed; Tuesday 06:00-10:00',
+    ],
     ['rejects a table', 'DECLARED DISTANCES:\nRWY TORA TODA\n07 900 900', undefined],
     ['rejects a long text', 'PILOTS SHALL KEEP WATCH. '.repeat(12), undefined],
   ])('%s', (_, text, expected) => {

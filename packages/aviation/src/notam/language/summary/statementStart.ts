@@ -1,4 +1,4 @@
-import { type Clause, skipListMarker } from '../clauses/clauses';
+import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
 import { isCanadianAerodromeLine } from '../names/headings';
 import { isFaaKeyword } from '../names/names';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
@@ -13,7 +13,6 @@ function isFilingLine({ first, end }: Clause): boolean {
     return true;
   if (
     isOneOf(first, 'DUPLICATE QUOTE') ||
-    first.next.next.next.raw === 'QUERY' ||
     (first.raw === 'ENGLISH' && first.next.raw === 'TEXT') ||
     (first.raw === 'NOTAM' && first.next.raw === 'TEXT')
   )
@@ -36,7 +35,11 @@ function isLabel({ next }: Token): boolean {
 export function findStatementStart(clause: Clause, isFirst: boolean): Token | undefined {
   const { end } = clause;
   if (isFilingLine(clause)) return undefined;
-  let start = skipListMarker(clause);
+  // `NOTAM SUBJECT TO QUERY - ...` fills one source line, and the text can follow without a full stop.
+  const isQuery = clause.first.next.next.next.raw === 'QUERY';
+  let start = isQuery
+    ? (findToken(clause.first.next, end, ({ lineBreakCount }) => lineBreakCount > 0) ?? end)
+    : skipListMarker(clause);
   while (start !== end && isOneOf(start, '- * . : |')) start = start.next;
   if (start !== end && isOneOf(start, 'RMK RMKS REMARK REMARKS NOTE SUBJECT SUBJ') && isLabel(start))
     start = start.next.next;

@@ -117,14 +117,14 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
 }
 
 /** Whether `statement` points to the lines under it. */
-export function isIntroduction({ text, end }: Statement): boolean {
+export function isIntroduction({ text, first, end }: Statement): boolean {
   if (end === BOUNDARY) return false;
   const last = end.previous;
   return (
     last.raw === ':' ||
     refersToList(text) ||
     / as follows?$/.test(text) ||
-    (last.raw !== '.' && startsSchedule(end) && !/\d:\d\d/.test(text))
+    (last.raw !== '.' && startsSchedule(end) && !startsSchedule(first) && !/\d:\d\d/.test(text))
   );
 }
 
