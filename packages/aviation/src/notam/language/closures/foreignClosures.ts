@@ -148,6 +148,14 @@ function getExtent({ first, end }: Clause, subject: Subject): ClosureExtent {
   return findToken(subject.last.next, exception ?? reason, isUnknown) ? 'conditional' : 'full';
 }
 
+/** Turkish puts the verb last, after the words that bound the section, as in `ARASINDAKI KISMI KAPALIDIR`. */
+function closesTurkishSection({ end }: Clause, { facility, last }: Subject): boolean {
+  const section = findToken(last, end, (token) => isOneOf(token, 'KISMI BOLUMU'));
+  return (
+    facility === 'taxiway' && section !== undefined && findToken(section, end, isClosedWord) !== undefined
+  );
+}
+
 /** The facility must open the clause, since `ILS PISTE 09 FERME` closes no runway. */
 function readClosures(
   clause: Clause,
@@ -162,7 +170,10 @@ function readClosures(
   if (!firstSubject) return [];
   const subjects = listSubjects(firstSubject);
   const lastSubject = subjects[subjects.length - 1] ?? firstSubject;
-  const isStated = hasClosureNoun || isClosedWord(skipWords(lastSubject.last.next, LINKING_WORDS));
+  const isStated =
+    hasClosureNoun ||
+    closesTurkishSection(clause, lastSubject) ||
+    isClosedWord(skipWords(lastSubject.last.next, LINKING_WORDS));
   if (!isStated && firstSubject.facility !== codedFacility) return [];
   const extent = getExtent(clause, lastSubject);
   return subjects.flatMap(({ facility, designators, isUnpaved }) =>

@@ -39,7 +39,7 @@ function isLinkingParticle(token: Token): boolean {
     return false;
   const { form } = next.lexeme;
   const precedesCommonTerm =
-    (next.shape === 'number' && previous.shape !== 'word') ||
+    (next.shape === 'number' && previous.shape !== 'word' && !hasClass(next.next, WordClass.Month)) ||
     ((form === 'contraction' || form === 'acronym') && !hasClass(next, NAME_FOLLOWERS));
   return precedesCommonTerm && isOneOf(token, LINKING_PARTICLES);
 }

@@ -48,6 +48,8 @@ describe('summary of a text in another language', () => {
     ['JET A1 DISPONIBLE, 100LL INDISPONIBLE.', 'QFUAU', '100LL fuel not available'],
     ['AFIS NON ASSURE', 'QSFAU', 'AFIS not available'],
     ['PISTE EN HERBE 17/35 FERMEE', 'QMRLC', 'Unpaved runway 17/35 closed'],
+    ['SID ABC 1X PISTE 17 SUPPRIMEE.', 'QPDAW', 'Some SIDs for runway 17 withdrawn'],
+    ['K TAKSIYOLUNUN K1-K2 ARASINDAKI KISMI KAPALIDIR.', undefined, 'Taxiway K partly closed'],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);

@@ -2,6 +2,7 @@ import { describeQCode } from '../../../../abbreviations/qCodes';
 import type { Clause } from '../../clauses/clauses';
 import type { SummarySource } from '../types';
 import { findPhrase, type PhraseMatch } from './phraseTable';
+import { summarizeProcedureOutage } from './procedureSummary';
 import {
   CHANGED,
   HOURS,
@@ -217,7 +218,7 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
 function summarizeWithoutState({ statement, qCode }: ForeignNotice): string {
   const codedState = describeCodedState(qCode);
   const subject =
-    (codedState && !qCode.startsWith('QF') ? undefined : findNamedSubject(statement, qCode)) ??
+    (codedState && !/^Q[FX]/.test(qCode) ? undefined : findNamedSubject(statement, qCode)) ??
     findSurfaceSubject(statement, qCode) ??
     describeCodedSubject(statement, qCode);
   const category = qCode.startsWith('QFF') && CATEGORY_PATTERN.exec(statement)?.[1];
@@ -247,7 +248,8 @@ function findTopic(
 export function summarizeForeignText({ clauses, qCode = '' }: SummarySource): string {
   const clauseTexts = readClauseTexts(clauses);
   const notice = { statement: readStatement(clauseTexts), text: clauseTexts.join(' '), qCode };
-  const knownKind = summarizeKnownKind(notice);
+  const knownKind =
+    summarizeKnownKind(notice) ?? summarizeProcedureOutage(notice.statement, notice.text, qCode);
   if (knownKind) return knownKind;
   const state = findAssertedState(notice.statement);
   const isSchedule = qCode.endsWith('AH') && (!state || /\d/.test(notice.text));

@@ -81,7 +81,7 @@ export const LIMITS: readonly PhraseRow[] = [
   ['for take-off', 'KALKISA PARA_TKOF AU_DECOLLAGE'],
   [
     'for some traffic',
-    `POUR(?!_TOUS_LES_AERONEFS$|_TRAVAUX|_MAINT) AUX PARA DLA (?<!TUM_TRAFIKLER_)ICIN (?:JET|SIVIL|VFR)_TRAFI\\w+ UCAKLAR\\w*A
+    `POUR(?!_TOUS_LES_AERONEFS$|_TRAVAUX|_MAINT) AUX(?!_INSTRUMENTS) PARA DLA (?<!TUM_TRAFIKLER_)ICIN (?:JET|SIVIL|VFR)_TRAFI\\w+ UCAKLAR\\w*A
     UCUSLARINA`,
   ],
   [
