@@ -21,11 +21,14 @@ function startsGeometry(token: Token): boolean {
 }
 
 /** Returns the author's own name for the activity. */
-function readSubject(start: Token): string | undefined {
+function readSubject({ start: opening, facts }: AirspaceNotice): string | undefined {
+  const start = opening.raw === 'AIRSPACE' ? opening.next : opening;
   const phrase = readActivityPhrase(start);
   if (!phrase) return undefined;
   const { text, end } = phrase;
   if (startsTakePlace(end)) return EVENT_PATTERN.test(text) ? `${text} will take place` : text;
+  // A whole sentence without a known activity can be a remark, such as `DETAILS TO BE CONFIRMED.`
+  if (end.raw === '.' && !findFact(facts, 'activity', end)) return undefined;
   // Without the verb, a phrase with a name may be the place or the operator, and one word says too little.
   const hasName = findToken(start, end, ({ role }) => role !== 'text' && role !== 'term');
   return hasName || end === start.next ? undefined : text;
@@ -155,7 +158,7 @@ export function summarizeActivity(notice: AirspaceNotice): string | undefined {
   const change = findChange(notice);
   if (change && activity) return describeActivityChange(activity, change, notice);
   const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
-  const quoted = isQuotable ? readSubject(start.raw === 'AIRSPACE' ? start.next : start) : undefined;
+  const quoted = isQuotable ? readSubject(notice) : undefined;
   // Without geometry, the statement itself says more than the name of its activity.
   const hasGeometry = findToken(start, BOUNDARY, startsGeometry) !== undefined;
   if (!isForeign && !quoted && (!hasGeometry || hasUnlistedActivity(notice))) return undefined;

@@ -145,6 +145,7 @@ describe('activity summary', () => {
       'Jet and unmanned aircraft flying near the lake at a given position',
     ],
     [`GLIDER AEROBATICS 2NM RADIUS OF ${POSITION}`, 'QWBLW', 'Glider aerobatics, radius 2 NM'],
+    [`DATA SUBJECT TO QUERY. PJE WI ${POLYGON}`, 'QWPLW', 'Parachute jumping in a defined area'],
     ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics site withdrawn'],
     ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
     [
