@@ -102,6 +102,10 @@ describe('route summary', () => {
       'FLW ATS RTE SEGMENTS CLSD:\nA1 BAKOL-DENUX FL100-FL200\nB2 DENUX-ELPIR FL100-FL300\nALTN RTE: C3 AND G4 FOR TFC FM THE NORTH, C5 AND G6 FOR TFC FM THE SOUTH',
       'Segments of ATS routes A1 and B2 closed at certain levels',
     ],
+    [
+      'AWY A1 BTN BAKOL AND DENUX CLSD.\nALTN RTE FOR WESTBOUND TFC: BAKOL DCT ELPIR DCT GOMAX DCT DENUX, MNM FL 200.\nALTN RTE FOR EASTBOUND TFC: DENUX DCT IBRUS DCT BAKOL.',
+      'Segments of ATS route A1 closed',
+    ],
     ['FLW CHANGES TO ATS RTE M1: AVBL H24', 'Changes to ATS route M1: available 24 hours a day'],
   ])('summarizes %s', (text, expected) => {
     expect(getSummary(text, 'QARXX')).toBe(expected);

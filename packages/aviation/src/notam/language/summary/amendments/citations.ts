@@ -7,7 +7,7 @@ export const CITATION_PATTERN =
   /^\(?(?:(?:REF|REFER|REFERENCE|SEE|BKNZ|PAGES?)\b|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;
 /** A citation or the date of a chart within a sentence, in the source or in the plain text. */
 export const INLINE_CITATION_PATTERN =
-  / ?\((?:(?:ref|reference|see|AIP)\b|(?:AD|aerodrome|ENR|IAC)[ -]?\d|[A-Z]{4}-\d)[^()]*\)|\(change to read\)| dated \d+ \w+ \d+|\b(?:AD|aerodrome) ?2\.[A-Z]{4}-[\d-]+ /gi;
+  / ?\((?:(?:ref|reference|see|AIP)\b|(?:AD|aerodrome|ENR|IAC)[ -]?\d)[^()]*\)|\(change to read\)| dated \d+ \w+ \d+|\b(?:AD|aerodrome) ?2\.[A-Z]{4}-[\d-]+ /gi;
 
 const CITATION_WORDS = `REF REFER REFERENCE SEE HAND AMEND AMD MODIFY MODIFICATION PUBLICATION PUBLICATIONS AIP EAIP AIPS
   AIRAC AMDT SUP SUPPLEMENT PAGE PAGES PART PARA ITEM SUBITEM SECTION SECN VOL BOOK NR DATED DT WEF EFF ENR GEN
@@ -18,7 +18,7 @@ const MAX_LINKING_WORD_COUNT = 3;
 /** The sections of an aerodrome's AIP entry, as ICAO numbers them from AD 2.2. */
 const AERODROME_SECTIONS =
   `aerodrome data, operating hours, handling, passenger facilities, fire service, snow clearing,
-  aprons and taxiways, ground markings, obstacles, weather services, runway data, declared distances, lighting,
+  aprons/taxiways, ground markings, obstacles, weather services, runway data, declared distances, lighting,
   other lighting, helicopter landing area, airspace, ATS communications, navigation aids, local regulations, noise abatement,
   flight procedures, additional information, charts`.split(/,\s+/);
 const EN_ROUTE_SECTIONS = [

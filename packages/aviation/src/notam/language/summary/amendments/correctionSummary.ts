@@ -13,7 +13,7 @@ import {
   type Statement,
   toStatement,
 } from './statements';
-import { CHANGE_PATTERN, joinList, joinSource, lowerInitial } from './wording';
+import { CHANGE_PATTERN, joinList, joinSource, lowerInitial, OUTAGE_PATTERN } from './wording';
 
 const MAX_ITEM_LENGTH = 130;
 const MAX_SECTION_COUNT = 3;
@@ -69,7 +69,8 @@ export function describeCorrectedItem(statements: readonly Statement[]): string 
     const item = joinStatements(names, MAX_ITEM_LENGTH)?.replace(/\b(?:read|amend) /i, '');
     if (!item?.includes(' ') || INCOMPLETE_ITEM_PATTERN.test(item)) return undefined;
     if (hasPredicate(joinSources(names).replace(/\b(?:READ|AMEND) /, ''))) return undefined;
-    const hasMoreItems = /\w TO READ|^AMEND /m.test(joinSources(statements.slice(index + 1)));
+    const rest = joinSources(statements.slice(index + 1));
+    const hasMoreItems = /\w TO READ|^AMEND /m.test(rest) || OUTAGE_PATTERN.test(rest);
     return `${item} amended${hasMoreItems ? MORE_TEXT : ''}`;
   }
   return undefined;

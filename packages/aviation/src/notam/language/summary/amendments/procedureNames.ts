@@ -28,7 +28,10 @@ const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
   ['SID', new RegExp(`\\bSIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|${NUMERAL}) DEP`)],
   ['STAR', new RegExp(`\\bSTARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR`)],
-  [APPROACH, /\b(?:IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*)\b/],
+  [
+    APPROACH,
+    /\b(?:(?<!TO )IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*)\b/,
+  ],
 ];
 
 export interface ProcedureSubject {

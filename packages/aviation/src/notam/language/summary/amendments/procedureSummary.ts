@@ -21,7 +21,10 @@ const MAX_HEADING_STATEMENT_COUNT = 3;
 
 /** The parts of a procedure whose new values are too many to quote. */
 const PARTS: readonly LabelRule[] = [
-  ['minima', /\b(?:MINIMAS?|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H)\b(?!.*(?:PERCENT|PCT))/],
+  [
+    'minima',
+    /\b(?:MINIMAS?|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H)\b(?!.*(?:PERCENT|PCT))|\bCAT [A-D]\S* \d{3,4} ?\(\d+\)/,
+  ],
   ['missed approach', /^(?:\w+ ){0,2}MISSED AP(?!.*GRAD)/],
   ['climb gradient', /\b(?:PDG|CLIMB GRAD\w*)\b/],
   ['minimum altitudes', /\b(?:MOCA|MSA|TAA|(?:MINIMUM|MNM) (?:\w+ ){0,2}ALT\w*)\b/],
@@ -128,7 +131,7 @@ function describeAmendment(
   const source = joinSources(statements);
   const isCoded = hasForeignText(statements) && summarySource.qCode?.endsWith('CH');
   const isAmendment =
-    (isCoded || CHANGE_PATTERN.test(source)) && !OUTAGE_PATTERN.test(statements[0]?.source ?? '');
+    (isCoded || CHANGE_PATTERN.test(source)) && !OUTAGE_PATTERN.test(source.replace(MINIMA_LINE_PATTERN, ''));
   const subject = isAmendment ? findSubject(source, summarySource) : undefined;
   return subject && `${subject.text}: published data amended`;
 }

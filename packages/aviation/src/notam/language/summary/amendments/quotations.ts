@@ -1,7 +1,7 @@
 import { findToken } from '../../clauses/clauses';
 import { INLINE_CITATION_PATTERN } from './citations';
 import { hasForeignText, hasPredicate, joinSources, type Statement } from './statements';
-import { joinText, lowerInitial } from './wording';
+import { joinText, lowerInitial, OUTAGE_PATTERN } from './wording';
 
 const MAX_QUOTE_LENGTH = 210;
 /** An opening takes a further statement only while it stays within this length. */
@@ -33,7 +33,7 @@ function endsInOpenWord({ source, end }: Statement): boolean {
 
 /** Whether the opening line `first` is the heading of `second`, as opposed to the first of two rows. */
 function isHeading(first: Statement, second: Statement): boolean {
-  if (first.isListItem || first.first.raw === second.first.raw) return false;
+  if (first.isListItem || first.source.includes(':') || first.first.raw === second.first.raw) return false;
   const isBareSubject = !hasPredicate(first.source) && !/\d{3}/.test(first.source) && first.end.raw !== '.';
   return isBareSubject || / AMD$/.test(first.source) || (second.isListItem && first.end.raw !== '.');
 }
@@ -114,8 +114,12 @@ export function quoteOpening(statements: readonly Statement[], isEnough = endsIn
     const quoted = statements.slice(0, count);
     const source = joinSources(quoted);
     const quote = isEnough(source) && !OLD_TEXT_PATTERN.test(source) && quoteStatements(quoted);
-    if (!quote) continue;
-    const isHeadline = count === 1 && / (?:amended|changed|modified)$/.test(quote);
+    // Two words such as "SID changed" name neither the procedure nor the change.
+    if (!quote || quote.split(' ').length <= 2) continue;
+    const isHeadline =
+      count === 1 &&
+      !OUTAGE_PATTERN.test(joinSources(statements)) &&
+      / (?:amended|changed|modified)$/.test(quote);
     if (opening?.endsWith(')') && quote.length > PREFERRED_OPENING_LENGTH) break;
     const exceptions = /^(?:EXC|UNLESS)/.test(statements[count]?.source ?? '') ? ' (with exceptions)' : '';
     opening = quote + (exceptions || (isHeadline ? '' : MORE_TEXT));

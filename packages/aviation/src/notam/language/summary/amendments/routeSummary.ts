@@ -11,6 +11,8 @@ const MAX_OPENING_STATEMENT_COUNT = 3;
 const DESIGNATOR_PATTERN = /\b(?!H24)(?:[A-Z]\/)?(?:[UK]?[ABGHJLMNPQRTVWYZ])\d{1,3}[A-Z]?\b(?![/.]\d)/g;
 const CLOSURE_PATTERN = /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|SUSPENDED)\b/;
 const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJUST\w*)\b/;
+/** The routes to fly instead, which have levels of their own, up to a line with the levels of the closure. */
+const ALTERNATIVE_TEXT_PATTERN = /\b(?:ALTN|ALTERNAT|RE-?ROUT)[^]*?(?=\n(?:FROM|VERT)|$)/g;
 const LEVEL_PATTERN = /\bFL ?\d|\d ?(?:FT|M)\b/;
 
 function nameRoutes(designators: readonly string[]): string {
@@ -37,11 +39,12 @@ function describeClosure(statements: readonly Statement[], source: string): stri
   const designators = listClosedRoutes(statements);
   if (designators.length === 0) return undefined;
   const state = /CLSD|CLOSED/.test(source) ? 'closed' : 'not available';
-  const hasSegments = /\b(?:SEGMENTS?|BTN|BETWEEN|PORTION)\b|[A-Z)] ?- ?[A-Z]{3}/.test(source);
+  const hasSegments =
+    /\b(?:SEGMENTS?|BTN|BETWEEN|PORTION|(?:FM|FROM) (?!SFC|GND)[A-Z]+ TO)\b|[A-Z)] ?- ?[A-Z]{3}/.test(source);
   const scope = /(?:CLSD|CLOSED|AVBL) FOR /.test(source) ? ' for some flights' : '';
-  const limit =
-    describeExceptions(source) ||
-    (LEVEL_PATTERN.test(source) && !/(?:GND|SFC)(?: TO |-)UNL/.test(source) ? ' at certain levels' : scope);
+  const closure = source.replace(ALTERNATIVE_TEXT_PATTERN, '');
+  const hasLevels = LEVEL_PATTERN.test(closure) && !/(?:GND|SFC)(?: TO |-)UNL/.test(closure);
+  const limit = describeExceptions(closure) || (hasLevels ? ' at certain levels' : scope);
   return `${hasSegments ? 'segments of ' : ''}${nameRoutes(designators)} ${state}${limit}`;
 }
 

@@ -17,14 +17,14 @@ const MAX_CLAUSE_COUNT = 60;
 
 /** An instruction to whoever keeps the publication. */
 export const FILING_PATTERN =
-  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP\w* AND|DESIGNATED AIRSPACE|AMDT|CANADA AIR)|ASECNA AIP|AIP ASECNA|AIP DEP AND|ENR SUP AUSTRALIA|AUSTRALIAN DEFENCE|US DOD PROCEDURAL NOTAM\W*$|(?:ALL )?OTHER DATA|OTHERS REMAIN|THE REST UNCHANGED|THE \w+ VERSION|(?:RMK\W*)?THIS NOTAM|INFO\w* (?:IS TO|WILL) BE)|^(?:HAND )?(?:AMEND(?:MENT)?|AMDT)\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
+  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP\w* AND|DESIGNATED AIRSPACE|AMDT|CANADA AIR)|ASECNA AIP|AIP ASECNA|AIP DEP AND|ENR SUP AUSTRALIA|AUSTRALIAN DEFENCE|US DOD PROCEDURAL NOTAM\W*$|(?:ALL )?OTHER DATA|OTHERS REMAIN|THE REST UNCHANGED|THE \w+ VERSION|(?:RMK\W*)?THIS NOTAM|NOTAM WILL BE INC|INFO\w* (?:IS TO|WILL) BE)|^(?:HAND )?(?:AMEND(?:MENT)?|AMDT)\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
 /** An introduction that names no subject. */
 const INTRODUCTION_PATTERN =
   /^(?:(?:CHANGE|AMEND|AMD) (?:THE )?FLW(?: DETAILS)?|(?:FLW|FOLLOWING) AMENDMENTS? (?:IS|ARE) MADE(?: 1)?|AND RELATED CHARTS.*)\W*$/;
 /** The end of a citation after an abbreviation, as in `SALEM INTL. AP`. */
 const STRAY_WORD_PATTERN = /^(?:AP|AIRPORT)$/;
 const STATE_PATTERN =
-  /\b(?:IS|ARE|WILL|SHALL|MUST|AVBL|AVAILABLE|AUTH\w*|ESTABLISHED|LTD|LIMITED|RESTRICTED|REQUIRED|NECESSARY|MANDATORY|REDUCED|UPGRADED|DOWNGRADED|INTRODUCED|DELETED|CANCELL?ED|CNL)\b/;
+  /\b(?:IS|ARE|WILL|SHALL|MUST|AVBL|AVAILABLE|AUTH\w*|ESTABLISHED|LTD|LIMITED|RESTRICTED|ALLOWED|PERMITTED|REQUIRED|NECESSARY|MANDATORY|REDUCED|UPGRADED|DOWNGRADED|INTRODUCED|DELETED|CANCELL?ED|CNL)\b/;
 
 /** Whether `source` says what happens to its subject, as opposed to a heading or a row of values. */
 export function hasPredicate(source: string): boolean {
@@ -41,7 +41,11 @@ function skipOpening(first: Token, end: Token, isFirstStatement: boolean): Token
     return isFirstStatement || hasPredicate(joinSource(separator, end)) ? separator.next : first;
   }
   const source = joinSource(first, end);
-  if (FILING_PATTERN.test(source) || INTRODUCTION_PATTERN.test(source)) return end;
+  // The line under a heading such as `AIP DEP AND APCH AMD` can belong to the same clause.
+  if (FILING_PATTERN.test(source) || INTRODUCTION_PATTERN.test(source))
+    return (
+      findToken(first.next, end, (token) => token.lineBreakCount > 0 && token.previous.raw === 'AMD') ?? end
+    );
   if (!CITATION_PATTERN.test(source)) return first;
   const start = skipCitation(first, end);
   const rest = joinSource(start, end);
@@ -89,9 +93,9 @@ export function toStatement(first: Token, end: Token, isListItem = false): State
 }
 
 /** Whether a line after a closing reason or citation only extends it, with a height or more pages. */
-function continuesRemark({ source, isListItem }: Statement): boolean {
-  const hasOwnContent = hasPredicate(source) || /\b(?:EXC|ONLY|FROM|RWY)|:/.test(source);
-  return !isListItem && !hasOwnContent;
+function continuesRemark({ first, source, isListItem }: Statement): boolean {
+  const startsRunwayRow = first.lineBreakCount > 0 && source.includes('RWY');
+  return !(isListItem || startsRunwayRow || hasPredicate(source) || /\b(?:EXC|ONLY|FROM)|:/.test(source));
 }
 
 /** Lists the statements of a notice up to its French translation. */
@@ -108,7 +112,8 @@ export function listStatements(clauses: readonly Clause[]): Statement[] {
       ? undefined
       : toStatement(first, findClosing(first, clause.end), start !== clause.first);
     if (!statement || (first.raw === 'DUE' && statements.length > 0)) {
-      isInRemark = statements.length > 0 && (isOneOf(start, 'DUE REF MODIFY') || start.next.raw === 'AIP');
+      isInRemark =
+        statements.length > 0 && (isOneOf(start, 'DUE REF MODIFY NOTAM') || start.next.raw === 'AIP');
     } else if (!(isInRemark && continuesRemark(statement)) && !STRAY_WORD_PATTERN.test(statement.source)) {
       statements.push(statement);
       isInRemark = false;
@@ -124,10 +129,8 @@ export function joinSources(statements: readonly Statement[]): string {
 /** Also true for a stray foreign word in text that was too short to be marked as foreign. */
 function isForeign(token: Token): boolean {
   if (token.raw === 'EN' && /^(?:-|ROUTE)$/.test(token.next.raw)) return false;
-  return (
-    token.role === 'foreign' ||
-    (hasClass(token, WordClass.Foreign) && token.role !== 'name' && token.role !== 'identifier')
-  );
+  const isUnresolved = token.role === 'text' || token.role === 'unknown';
+  return token.role === 'foreign' || (isUnresolved && hasClass(token, WordClass.Foreign));
 }
 
 export function hasForeignText(statements: readonly Statement[]): boolean {

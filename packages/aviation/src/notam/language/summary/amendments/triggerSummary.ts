@@ -125,7 +125,8 @@ export function summarizeTrigger({ first, clauses, qCode }: SummarySource): stri
   const title = `Trigger NOTAM${describePublication(joinSource(first, start))}`;
   const sections = listCitedSections(joinSource(start));
   // The titles of several sections say more than the first lines of a list of pages.
-  const quote = sections.length > 2 ? undefined : quoteSubject(statements);
+  const isPageList = sections.length > (statements[0]?.first.raw === 'INFORMATION' ? 0 : 2);
+  const quote = isPageList ? undefined : quoteSubject(statements);
   const subject = quote ?? describeSections(sections) ?? describeSubject(qCode, []);
   if (subject) return `${title}: ${subject}`;
   return hasForeignText(statements) ? title : joinText(first, start).replace(/\W+$/, '');
