@@ -10,7 +10,8 @@ import type { Statement } from './statements';
 
 /** A shorter opening, such as "Works in progress", says too little without the sentence after it. */
 const MIN_INFORMATIVE_LENGTH = 50;
-const LIMIT_WORDS = 'LTD LIMITED RESTRICTED ONLY WINGSPAN PPR PN O/R DISPLACED REDUCED DOWNGRADED';
+const LIMIT_WORDS =
+  'LTD LIMITED RESTRICTED ALLOWED PERMITTED ONLY WINGSPAN PPR PN O/R DISPLACED REDUCED DOWNGRADED';
 const EXEMPTION_WORDS = 'EXEMPT EXEMPTED EXCLUDED EXCEPTED EXEMPTION EXEMPTIONS EXCEPTIONS';
 
 /** The participle of `ON CLSD SEGMENT` or `DISPLACED THR MARKED`, which reports nothing new. */

@@ -77,6 +77,7 @@ describe('lists', () => {
 describe('later statements', () => {
   it.each([
     ['ATIS U/S.\nRMK: EXC ON 123.450', 'ATIS unserviceable, except on 123.450'],
+    [`PAR U/S. USE IS ALLOWED ${LONG_TAIL}GATE.`, 'PAR unserviceable (more in the text)'],
     ['PAR U/S. PILOTS TO EXER CTN.', 'PAR unserviceable'],
     [`PAR U/S. EXC ${LONG_TAIL}GATE.`, 'PAR unserviceable (with exceptions)'],
     [`PAR U/S. SIGNS ${LONG_TAIL}GATE U/S.`, 'PAR unserviceable; other restrictions'],

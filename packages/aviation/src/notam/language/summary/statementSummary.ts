@@ -18,7 +18,7 @@ import { joinWords } from './words';
 
 /** The FAA keywords that only repeat the category of the card, after the identifier of an aid if there is one. */
 const CATEGORY_PREFIX_PATTERN =
-  /^(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|^Aerodrome (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there)\b(?! rescue| fire))/;
+  /^(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|^Airspace (?=due )|^Aerodrome (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there)\b(?! rescue| fire))/;
 const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
 /** An opening whose subject could belong to any facility. */
 const GENERIC_OPENING_PATTERN =
