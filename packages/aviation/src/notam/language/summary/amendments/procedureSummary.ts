@@ -58,7 +58,7 @@ function listChangedParts(line: string, nextLine = ''): string[] {
 
 /** Whether `line` gives a new value, other than a row of minima. */
 function changesValue(line: string): boolean {
-  return CHANGE_PATTERN.test(line) && /\d{3}/.test(line) && !/\b(?:CAT|NOTE|RMK)\b/.test(line);
+  return CHANGE_PATTERN.test(line) && /\d{3}|\d\.\d/.test(line) && !/\b(?:CAT|NOTE|RMK)\b/.test(line);
 }
 
 /** Names the parts that change; undefined when the notice also takes something out of use. */
