@@ -1,4 +1,4 @@
-import type { NotamInterpretation, NotamSeverity } from '../language';
+import { interpretNotamBody, type NotamInterpretation, type NotamSeverity } from '../language';
 import { SEVERITY_RANKS } from '../severity';
 import { describeBraking, formatConditionCodes, rateSurface, UNDECODED_SURFACE } from './describe';
 import type { Contaminant, RunwayCondition, RunwayThird } from './types';
@@ -12,7 +12,9 @@ const SNOW_CLOSURE = /\bSNOCLO|\bSNOW\s?(?:CLSD|CLOSED)\b/;
 const UNCLEARED_EDGES = /\b(?:REMAINDER|REMAINING\s+WIDTH)\s+(?!(?:DRY|WET)(?:\.|\s+OBS))/;
 const LOW_FRICTION_INDEX = /\bCRFI \S+ -?\d+C (\.[012]\d)\b/;
 const HAZARD_REMARK =
-  /\b(?:ICE|SLIPPERY|POOR|REDUCED|WINDROWS?|BERMS?|(?:SNOW\s?)?(?:BANKS?|DRIFTS?)|DRIFTING|WORKING|CLSD|CLOSED)\b/;
+  /\b(?:ICE|SLIPPERY|POOR|REDUCED|WINDROWS?|BERMS?|(?:SNOW\s?)?(?:BANKS?|DRIFTS?)|DRIFTING|WORKING|SOFT|OBSCURED?|CLSD|CLOSED)\b/;
+const OUTAGE_REMARK = /\b(?:U\/S|UNSERVICEABLE|UNAVAILABLE|NOT\s+(?:AVBL|AVAILABLE)|NO\s+(?:JET\s+)?FUEL)\b/;
+const MAX_OUTAGE_REMARKS = 2;
 
 function isExtensiveIce({ description = '', coveragePercent = 100 }: Contaminant): boolean {
   return /^(?:wet )?ice$|(?:over|of) ice$/.test(description) && coveragePercent > MAX_UNCONTAMINATED_PERCENT;
@@ -57,6 +59,17 @@ function summarizeRemarks(text: string): string[] {
     ...(UNCLEARED_EDGES.test(text) ? ['Not cleared to full width'] : []),
     ...(lowIndex ? [`Low friction index (0${lowIndex})`] : []),
   ];
+}
+
+/** Interprets each remark such as `NO FUEL` or `PAPI U/S` as a notice of its own. Closures are reported apart. */
+function interpretOutages(text: string): NotamInterpretation[] {
+  if (!OUTAGE_REMARK.test(text)) return [];
+  return text
+    .split(/\.\s|RMK:/)
+    .filter((sentence) => OUTAGE_REMARK.test(sentence) && !/FICON|RSC|\d\/\d\/\d/.test(sentence))
+    .slice(0, MAX_OUTAGE_REMARKS)
+    .map((sentence) => interpretNotamBody({ text: sentence, locations: [] }))
+    .filter(({ closures }) => closures.length === 0);
 }
 
 /** Returns the one sentence of `plainText` that reports a hazard, or else a pointer to the remarks. */
@@ -119,6 +132,10 @@ export function assessRunwayConditions(
     severities.add('critical');
     sentences.unshift('Snow closure');
   }
+  for (const outage of interpretOutages(text)) {
+    severities.add(outage.severity);
+    sentences.push(outage.summary);
+  }
   const remarks = summarizeRemarks(text);
   if (remarks.length > 0) severities.add('caution');
   sentences.push(...remarks);
@@ -129,7 +146,7 @@ export function assessRunwayConditions(
     severities.add('caution');
   }
   return {
-    summary: sentences.join('. '),
+    summary: [...new Set(sentences)].join('. '),
     severity:
       [...severities].sort((left, right) => SEVERITY_RANKS[left] - SEVERITY_RANKS[right])[0] ?? 'caution',
     category: 'runway',

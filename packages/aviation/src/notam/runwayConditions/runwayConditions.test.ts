@@ -181,3 +181,12 @@ describe('FICON and RSC', () => {
     expect(describeThirds('TWY A BTN TWY B AND RWY 09 FICON PATCHY ICE OBS AT 2701010100.')).toEqual([]);
   });
 });
+
+describe('remarks of a runway report', () => {
+  test.each([
+    ['NO FUEL', 'Runway 07/25: dry. No fuel', 'critical'],
+    ['PAPI 07 U/S', 'Runway 07/25: dry. PAPI 07 unserviceable', 'caution'],
+  ])('%s reaches the summary and the severity', (remark, summary, severity) => {
+    expect(decodeSingleNotam(`RSC 07/25 DRY.\nRMK: ${remark}.`)).toMatchObject({ summary, severity });
+  });
+});

@@ -9,7 +9,7 @@ const LANDING_AID_CODE_PATTERN = /^QI[CGLSTU](?:A[SUW]|CT)$/;
 /** The DME, a marker or a locator of an ILS. */
 const ILS_ACCESSORY_CODE_PATTERN = /^QI[DIMOXY]/;
 /** An ILS stays usable when only its monitor, its identification or the edge of its coverage is affected. */
-const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD';
+const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD LIMITATION';
 
 /** Openings of a notice that closes no runway for aeroplanes. */
 const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT';
@@ -83,6 +83,8 @@ function becomesTaxiway(first: Token): boolean {
 function isCodedClosure(first: Token, qCode: string, hasRestriction: boolean): boolean {
   if (qCode !== 'QMRLC' && qCode !== 'QFALC') return false;
   if (isOneOf(first, MINOR_SURFACE_WORDS) || isOneOf(first.next, MINOR_SURFACE_WORDS)) return false;
+  // `CLSD RWY REMAINS VISIBLE` only describes a former runway.
+  if (hasClass(first, WordClass.Closed) && hasClass(first.next.next, WordClass.Auxiliary)) return false;
   return hasRestriction || containsWord(first, 'CLOSURE') || isForeign(first);
 }
 
@@ -100,6 +102,6 @@ export function isCriticalNotice(
   if (category === 'aerodrome' && !/^QF[HP]|TT$/.test(qCode) && changesRunwayLength(first, qCode))
     return true;
   if (category !== 'service' && category !== 'aerodrome' && category !== 'other') return false;
-  if (!hasRestriction && !/^QF[FU]/.test(qCode)) return false;
+  if (!hasRestriction && first.raw !== 'NO' && !/^QF[FU]/.test(qCode)) return false;
   return isFireServiceDowngrade(first, qCode) || isJetFuelOutage(first, qCode);
 }

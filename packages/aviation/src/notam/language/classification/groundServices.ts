@@ -36,20 +36,30 @@ export function isFireServiceDowngrade(first: Token, qCode: string): boolean {
   return /^QFF(?:CG|A[SUW])$/.test(qCode) && !containsWord(first, 'UPGRADED INCREASED RAISED BOAT BOATS SEA');
 }
 
-/** `FUEL NOT AVBL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
-function statesFuelOutage(first: Token): boolean {
-  const outage = findToken(first, BOUNDARY, isOutage);
-  if (!outage || !isOneOf(outage.previous, 'FUEL REFUELLING REFUELING') || outage.raw !== 'NOT') return false;
-  const { next } = outage.next;
-  const isUnlimited = next === BOUNDARY || isOneOf(next, '. DUE');
-  const qualifier = outage.previous.previous;
+/** Whether a fuel outage that is followed by `token` applies to a visiting flight. */
+function isUnlimited(token: Token): boolean {
+  return token === BOUNDARY || isOneOf(token, '. DUE') || token.next.raw === 'VISITING';
+}
+
+/** `FUEL NOT AVBL` and `NO JET FUEL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
+function statesFuelOutage(token: Token): boolean {
+  if (!isOneOf(token, 'FUEL REFUELLING REFUELING')) return false;
+  const { previous } = token;
+  const lead = previous.raw === 'JET' ? previous.previous : previous;
+  if (lead.raw === 'NO') {
+    const limit = isOneOf(token.next, 'AVBL AVAILABLE') ? token.next.next : token.next;
+    return limit.raw === 'OF' || isUnlimited(limit);
+  }
+  const predicate = token.next.next.raw === 'OIL' ? token.next.next.next : token.next;
+  if (predicate.raw !== 'NOT' || !isOutage(predicate)) return false;
   return (
-    isUnlimited && (qualifier === BOUNDARY || qualifier.raw === 'JET' || qualifier.previous.raw === 'JET')
+    isUnlimited(predicate.next.next) &&
+    (previous === BOUNDARY || isOneOf(previous, 'JET AP') || previous.previous.raw === 'JET')
   );
 }
 
 export function isJetFuelOutage(first: Token, qCode: string): boolean {
-  if (qCode !== 'QFUAU' && !statesFuelOutage(first)) return false;
+  if (qCode !== 'QFUAU' && !findToken(first, BOUNDARY, statesFuelOutage)) return false;
   if (containsWord(first, FUEL_EQUIPMENT_WORDS)) return false;
   const namesOtherFuel = findToken(first, BOUNDARY, ({ raw }) =>
     /^(?:AVGAS|MOGAS|100LL|UL91|JP4)$/.test(raw),

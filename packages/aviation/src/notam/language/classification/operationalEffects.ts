@@ -1,6 +1,6 @@
 import { containsWord, findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
-import { BOUNDARY, getWordSet, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../tokens';
 
 const PROHIBITION_CLASSES = WordClass.Restriction | WordClass.Negation | WordClass.Outage;
 const TAKEOFF_WORDS = 'TKOF TAKEOFF TAKEOFFS OFF OFFS';
@@ -57,6 +57,16 @@ function forbidsProcedure(predicate: Token): boolean {
   return false;
 }
 
+/** `FATO CLSD`, as opposed to `WHEN RWY 09 IS CLSD`, which says when a crane works. */
+function statesClosure(predicate: Token): boolean {
+  if (!(predicate.classes & WordClass.Closed)) return false;
+  let token = predicate.previous;
+  for (let count = 0; count < MAX_PHRASE_LENGTH && token.raw !== '.'; count++, token = token.previous) {
+    if (isOneOf(token, 'WHEN WHILE WHILST IF DRG DURING UNLESS')) return false;
+  }
+  return true;
+}
+
 /** Whether the text bans take-off and landing, other than under VFR. */
 export function statesMovementBan(first: Token): boolean {
   const ban = findToken(first, BOUNDARY, bansMovements);
@@ -68,9 +78,14 @@ export function describeObstacleEffect(first: Token): string | undefined {
   const effect = findToken(
     first,
     BOUNDARY,
-    (token) => token.shape === 'word' && (changesProcedure(token) || forbidsProcedure(token)),
+    (token) =>
+      token.shape === 'word' && (changesProcedure(token) || forbidsProcedure(token) || statesClosure(token)),
   );
-  if (!effect) return undefined;
+  if (!effect) {
+    const isRunwayWork = hasClass(first, WordClass.RunwayLabel) && containsWord(first, 'WIP INSAAT TRAVAUX');
+    return isRunwayWork ? 'work in progress near the runway' : undefined;
+  }
+  if (hasClass(effect, WordClass.Closed)) return 'closure in the text';
   if (bansMovements(effect)) return 'take-off and landing restricted';
   return isProhibition(effect) ? 'flight operations restricted' : 'minima or procedures affected';
 }

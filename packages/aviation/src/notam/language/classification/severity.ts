@@ -44,6 +44,7 @@ export function getSeverity(
   if (closures.length > 0) return isCriticalNotice(first, '', category, true) ? 'critical' : 'caution';
   const code = qCode ?? '';
   if (code.endsWith('KK') || first.raw === 'CHECKLIST' || isCancellation(first)) return 'information';
+  if (first.raw === 'TEST' && first.next.raw === 'NOTAM') return 'information';
   if (category === 'obstacle') return getObstacleSeverity(first, code);
   let hasRestriction = false;
   for (let token = first; token !== BOUNDARY && !hasRestriction; token = token.next) {

@@ -27,8 +27,9 @@ export function isLocator(token: Token): boolean {
   if (hasClass(token, WordClass.Direction)) {
     return (
       token.raw.length > 2 &&
-      token.previous.role === 'identifier' &&
-      hasClass(token.next, WordClass.TaxiwayLabel | WordClass.RunwayLabel)
+      (token.previous.role === 'identifier' || hasClass(token.previous, WordClass.Closed)) &&
+      (hasClass(token.next, WordClass.TaxiwayLabel | WordClass.RunwayLabel) ||
+        isOneOf(token.next, 'INT INTXN'))
     );
   }
   if (token.raw === 'OF' || token.raw === 'WITH') {

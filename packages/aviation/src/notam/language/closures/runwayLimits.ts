@@ -29,7 +29,9 @@ function isFollowedByLimit({ last }: Mention): boolean {
   if (isOneOf(predicate, PROHIBITION_WORDS)) {
     return isOneOf(predicate.next, 'TO FOR') && isOneOf(predicate.next.next, MOVEMENT_WORDS);
   }
-  const movement = skipWords(predicate, (token) => isOneOf(token, 'AVBL AVAILABLE USABLE FOR'));
+  const movement = skipWords(predicate, (token) => isOneOf(token, 'AVBL AVAILABLE USABLE OPEN FOR'));
+  // A runway that is open for flight checks is closed to other traffic.
+  if (movement.raw === 'FLTCK') return movement.previous.previous.raw === 'OPEN';
   return isOneOf(movement, MOVEMENT_WORDS) && isOneOf(movement.next, 'ONLY PROHIBITED FORBIDDEN');
 }
 

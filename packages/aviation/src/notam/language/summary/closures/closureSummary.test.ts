@@ -33,3 +33,10 @@ describe('closure summary', () => {
     );
   });
 });
+
+test.each([
+  ['BRISTOL ATZ DEACTIVATED. AD CLSD', 'Bristol aerodrome closed'],
+  ['TWY K CLSD EAST RWY 07', 'Taxiway K partly closed'],
+])('says where %s applies', (text, expected) => {
+  expect(interpretNotamBody({ text, locations: ['EDDX'] }).summary).toBe(expected);
+});

@@ -2,7 +2,7 @@ import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import type { StatedClosure } from '../../closures/closures';
 import { describeCondition } from './closureCondition';
 import { WordClass } from '../../lexicon/wordClasses';
-import { BOUNDARY, hasClass, hasDigits } from '../../tokens';
+import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { quoteNotice } from '../quotation';
 import { describeOtherStatements } from '../otherStatements';
 
@@ -15,7 +15,7 @@ interface ClosureGroup {
 const FACILITY_ORDER = ['aerodrome', 'runway', 'taxiway'] as const;
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
-const MAX_NAME_WORD_COUNT = 3;
+const MAX_NAME_LENGTH = 26;
 const MAX_PREAMBLE_LENGTH = 130;
 const PREAMBLE_CLASSES = WordClass.Month | WordClass.Weekday | WordClass.Reference | WordClass.SurfaceReport;
 const MAX_LENGTH = 190;
@@ -77,14 +77,20 @@ function describeJointClosure(groups: readonly ClosureGroup[]): string {
   return `${[...new Set(subjects)].join(' and ')} ${state}`;
 }
 
-/** Returns "Alphaville: " for `ALPHAVILLE AD RWY 09 CLSD`, which may be filed under another location. */
-function describeAerodrome([closure]: readonly StatedClosure[]): string {
-  const words: string[] = [];
-  let token = closure?.clause.first ?? BOUNDARY;
-  for (; token.role === 'name' && words.length < MAX_NAME_WORD_COUNT; token = token.next)
-    words.push(token.text);
-  if (words.length === 0 || !hasClass(token, WordClass.AerodromeLabel)) return '';
-  return words.join(' ') + (closure?.facility === 'aerodrome' ? ' ' : ': ');
+/**
+ * Returns the name in `ALPHAVILLE AD RWY 09 CLSD` or `ALPHAVILLE ATZ DEACTIVATED. AD CLSD` as a prefix, since
+ * such a notice may be filed under another location.
+ */
+function describeAerodrome({ facility, clause }: StatedClosure, opening: Token): string {
+  const zone =
+    facility === 'aerodrome' && findToken(opening, clause.end, (token) => isOneOf(token, 'CTA CTR ATZ'));
+  const isZoneName = zone && zone.offset < MAX_NAME_LENGTH && zone.previous.role === 'name';
+  let name = '';
+  let token = isZoneName ? opening : clause.first;
+  for (; isZoneName ? token !== zone : token.role === 'name'; token = token.next) name += ` ${token.text}`;
+  if (!name || name.length > MAX_NAME_LENGTH || !(isZoneName || hasClass(token, WordClass.AerodromeLabel)))
+    return '';
+  return name.trim() + (facility === 'aerodrome' ? ' ' : ': ');
 }
 
 /** A condition whose words take more than `maxConditionLength` is only named by its kind. */
@@ -160,5 +166,5 @@ export function summarizeClosures(closures: readonly StatedClosure[], clauses: r
     text = describeGroups(shownGroups, maxConditionLength) + suffix;
     if (text.length <= MAX_LENGTH) break;
   }
-  return describeAerodrome(closures) + text;
+  return closures[0] && clauses[0] ? describeAerodrome(closures[0], clauses[0].first) + text : text;
 }

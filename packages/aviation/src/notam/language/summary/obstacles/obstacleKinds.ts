@@ -1,5 +1,5 @@
 import { isLocator } from '../../closures/mentions';
-import { hasClass, isOneOf, type Token } from '../../tokens';
+import { isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 
 export interface ObstacleKind {
@@ -81,7 +81,7 @@ function isObstacleNoun(token: Token): boolean {
   const leadingWords = COMPOUND_HEADS.get(token.raw);
   if (leadingWords) return isOneOf(token.previous, leadingWords);
   // `TOWER HILL` and `NEW BRIDGE ROAD` are places.
-  return !hasClass(token.next, WordClass.PlaceNoun) && !isOneOf(token.next, 'ROAD STREET LANE');
+  return !(token.next.lexeme.classes & WordClass.PlaceNoun) && !isOneOf(token.next, 'ROAD STREET LANE');
 }
 
 /** Whether `noun` only locates the obstacle, as in `NEAR THE TERMINAL BLDG`. */

@@ -37,6 +37,7 @@ describe('obstacle kind and state', () => {
     ['MAST HGT READ 50M INSTEAD OF 40M', 'QOBCH', 'Obstacle data changed: mast'],
     ['TWO TOWER CRANES HGT 60M, NOT LGTD', 'QOBCE', 'Obstacles: tower cranes, height 60 m, not lighted'],
     ['CRANE HGT 60M\nMAST HGT 20M', 'QOBCE', 'Obstacles: crane, mast, height up to 60 m'],
+    ['OBST ON BRIDGE HILL, HGT 9M', 'QOBCE', 'Obstacle: height 9 m'],
     ['OBST NEAR CARGO BLDG, HGT 9M', 'QOBCE', 'Obstacle: height 9 m'],
     [
       'GRUE MOBILE ERIGEE\nHAUTEUR : 90FT\nALT AU SOMMET : 400FT',

@@ -26,7 +26,7 @@ const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'lightOut' | 'other'>, st
   markingMissing: ' marking missing',
   removed: ' removed',
   changed: ' data changed',
-  extended: ' notice has a new end date',
+  extended: ' with a new end date',
   cancelled: ' notice cancelled',
 };
 const STATE_WORDS: readonly [ObstacleState, string][] = [
