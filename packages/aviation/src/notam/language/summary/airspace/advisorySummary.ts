@@ -17,20 +17,14 @@ const ADVICE_ACTIONS =
 const REGION_WORDS = 'FIR FIRS UIR AIRSPACE REGION REGIONS';
 const EXEMPTION_WORDS = 'EXC EXCEPT UNLESS';
 const ADVISORY_Q_SUBJECTS = ['', 'AF', 'OA', 'OE', 'RA', 'RO', 'XX'];
-
-/** A topic applies when the text has one word of each of its lists before `MAX_TOPIC_OFFSET`. */
-const TOPICS: readonly { wordLists: readonly string[]; text: string }[] = [
-  {
-    wordLists: ['PUBLICATION', 'RUSSIAN', 'UKRAINE', 'ICAO', 'COMPLY'],
-    text: 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only',
-  },
-  {
-    wordLists: ['NAVIGATIONAL TURKISH TURKIYE TURKEY', 'GREEK HELLENIC GREECE ATHINAI', 'NOTAM NOTAMS STATE'],
-    text: 'Statement in the Greek-Turkish airspace dispute',
-  },
-  { wordLists: ['TOS', 'FLW FOLLOWING'], text: 'Traffic orientation scheme: routes to be filed' },
-];
 const MAX_TOPIC_OFFSET = 600;
+const RUSSIAN_NOTICE_WORDS = ['PUBLICATION', 'RUSSIAN', 'UKRAINE', 'ICAO', 'COMPLY'];
+/** A statement in the dispute has one word of each list. */
+const DISPUTE_WORD_LISTS = [
+  ['GREEK', 'HELLENIC', 'GREECE', 'ATHINAI'],
+  ['NAVIGATIONAL', 'TURKISH', 'TURKIYE', 'TURKEY'],
+  ['NOTAM', 'NOTAMS', 'STATE'],
+];
 
 /** Returns `UK` for the last token of `UK REGISTERED AIR OPERATORS`. */
 function findNationality(noun: Token): string | undefined {
@@ -100,6 +94,16 @@ function quoteAdvice(noun: Token, verb: Token, { clauses }: AirspaceNotice): str
   return containsWord(end, EXEMPTION_WORDS, sentenceEnd) ? advice + EXEMPTION_SUFFIX : advice;
 }
 
+/** Whether `token` starts `FOREIGN AIR CARRIERS INBOUND EU ARE RECOMMENDED TO AVOID ...`. */
+function startsForeignAdvice({ raw, next }: Token): boolean {
+  if (raw !== 'FOREIGN') return false;
+  const noun = next.raw === 'AIR' ? next.next : next;
+  return (
+    isOneOf(noun, 'OPERATORS CARRIERS') &&
+    findNearby(noun, MAX_ACTION_TOKEN_COUNT, isAdviceVerb) !== undefined
+  );
+}
+
 /** Summarises the advice of a state to its operators, without the legal definition of those that precedes the verb. */
 function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
   const isOperators = (token: Token): boolean =>
@@ -114,17 +118,30 @@ function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
   if (!isWarning) return undefined;
   const subject = nationality ? `${nationality} operators` : 'operators';
   const advice = quoteAdvice(noun, verb, notice);
-  if (advice) return `${subject} ${advice}`;
+  const addition = findToken(verb, BOUNDARY, startsForeignAdvice) ? '; advice for foreign carriers too' : '';
+  if (advice) return `${subject} ${advice}${addition}`;
   // A heading such as `AIRSPACE SECURITY WARNING ISSUED BY ...` names the region, so it is better quoted.
   return notice.start.raw !== 'AIRSPACE' && containsWord(notice.start, 'SECURITY CRISIS CONFLICT WEAPONRY')
     ? `Airspace security warning for ${subject}`
     : undefined;
 }
 
+/** Names the subject of a recurring text by the words before `MAX_TOPIC_OFFSET`. */
 function findTopic({ clauses }: AirspaceNotice): string | undefined {
-  const start = clauses[0]?.first ?? BOUNDARY;
-  const end = findToken(start, BOUNDARY, ({ offset }) => offset > MAX_TOPIC_OFFSET) ?? BOUNDARY;
-  return TOPICS.find(({ wordLists }) => wordLists.every((words) => containsWord(start, words, end)))?.text;
+  const first = clauses[0]?.first ?? BOUNDARY;
+  const words = new Set<string>();
+  for (let token = first; token !== BOUNDARY && token.offset <= MAX_TOPIC_OFFSET; token = token.next) {
+    if (token.shape === 'word') words.add(token.raw);
+  }
+  const hasWord = (word: string): boolean => words.has(word);
+  if (RUSSIAN_NOTICE_WORDS.every(hasWord))
+    return 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only';
+  if (DISPUTE_WORD_LISTS.every((list) => list.some(hasWord))) {
+    const verdict = containsWord(first, 'VOID') ? ": the other state's NOTAM is declared null and void" : '';
+    return `Statement in the Greek-Turkish airspace dispute${verdict}`;
+  }
+  const isScheme = hasWord('TOS') && (hasWord('FLW') || hasWord('FOLLOWING'));
+  return isScheme ? 'Traffic orientation scheme: routes to be filed' : undefined;
 }
 
 /** Summarises the long legal texts on sanctions and conflict zones, whose first statement never fits one line. */

@@ -17,6 +17,12 @@ describe('area summary', () => {
       'QRMCA',
       'Military operations area Otter activated for lights-out night vision training',
     ],
+    [
+      `TEMPO PROHIBITED AREA 'SALEM' WI ${POLYGON}. ENTRY PROHIBITED TO ANY UAS EXC POLICE AND CUSTOMS.`,
+      'QROLP',
+      "Temporary prohibited area 'Salem', unmanned flights restricted (with exceptions)",
+    ],
+    [`DANGER AREA XXD9 WI ${POLYGON}. READ SALEM INSTEAD OF OTTER.`, 'QRDCA', 'Danger area XXD9'],
     ['R999 ACT DUE TO FRNG', 'QRRCA', 'Restricted area R999 activated due to firing'],
     [
       'R999 ACT FOR UAS FLYING AND GUN FIRING',
@@ -176,6 +182,14 @@ describe('advisory summary', () => {
     [
       'DANISH CARRIERS AND CAPTAINS ARE REQUESTED TO AVOID SALEM FIR (XXXX) BELOW FL250 DUE TO FIGHTING.',
       'Danish operators are requested to avoid Salem FIR below FL250',
+    ],
+    [
+      'DANISH CARRIERS SHALL AVOID SALEM FIR. FOREIGN AIR CARRIERS ARE ADVISED TO AVOID IT.',
+      'Danish operators shall avoid Salem FIR; advice for foreign carriers too',
+    ],
+    [
+      'TURKISH NOTAM A9999/26 ON ATHINAI FIR IS NULL AND VOID.',
+      "Statement in the Greek-Turkish airspace dispute: the other state's NOTAM is declared null and void",
     ],
     [
       'DANISH OPERATORS ARE PROHIBITED TO ENTER SALEM FIR EXC IN EMERG. THEY ARE ADVISED TO ASSESS THE RISK.',

@@ -3,7 +3,7 @@ import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { uncapitalize } from '../excerpt';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
-import { type Fact, findFact, listLabels, precedes } from './facts';
+import { type Fact, findFact, hasLabel, listLabels, precedes } from './facts';
 import { FALLING_DEBRIS, LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
 import { type AirspaceNotice, findNearby, joinList } from './notice';
 
@@ -31,14 +31,22 @@ function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): s
   return isAnnounced || isLabelled || isInOpening ? 'for' : undefined;
 }
 
-/** Whether the only ban of the text is said of all unmanned aircraft alone, as in `UAS FLT PROHIBITED`. */
+/** Whether the only ban of the text is said of unmanned aircraft alone: `UAS FLT PROHIBITED`, `PROHIBITED TO ANY UAS`. */
 export function bansOnlyUnmannedAircraft({ clauses, facts }: AirspaceNotice): boolean {
+  if (!hasLabel(facts, UNMANNED_ACTIVITY)) return false;
   const [ban, secondBan] = facts.filter(({ label }) => label === 'ban' || label === 'suspended');
   const clause = ban && !secondBan ? clauses.find(({ end }) => precedes(ban.first, end)) : undefined;
   if (!ban || !clause) return false;
-  const subject = facts.find(({ first }) => first.offset >= clause.first.offset);
-  if (subject?.label !== UNMANNED_ACTIVITY) return false;
-  return !containsWord(clause.first, 'MANNED INCLUDING INCL INCLUDED AND OR ANTI OTHER NON', ban.first);
+  const object = isOneOf(ban.end.next, 'ANY ALL') ? ban.end.next.next : ban.end.next;
+  const hasObject = ban.end.raw === 'TO';
+  const traffic = facts.find(({ first }) =>
+    hasObject ? first === object : first.offset >= clause.first.offset,
+  );
+  if (traffic?.label !== UNMANNED_ACTIVITY) return false;
+  const end = hasObject
+    ? (findToken(object, clause.end, (token) => hasClass(token, WordClass.Exception)) ?? clause.end)
+    : ban.first;
+  return !containsWord(clause.first, 'MANNED INCLUDING INCL INCLUDED AND OR ANTI OTHER NON', end);
 }
 
 /** Quotes the purpose after `FOR` or `DUE TO`, unless that names only unmanned aircraft, which have one wording. */

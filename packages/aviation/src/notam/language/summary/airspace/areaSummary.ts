@@ -39,16 +39,24 @@ function hasOtherPredicate(
   );
 }
 
+/** Whether the first state of the text ends or changes the area, so that the Q code `CA` is no evidence of activation. */
+function contradictsActivation(facts: readonly Fact[]): boolean {
+  const label = findFact(facts, 'state')?.label ?? '';
+  return label === 'changed' || ENDED_STATES.includes(label);
+}
+
 /** Returns the state that the text gives, or else the Q code. In `ACT CNL` and `ACT HR CHG` the second word decides. */
 function getStateLabel(
   { end, facts, qCondition }: AirspaceNotice,
   state: Fact | undefined,
 ): string | undefined {
   const codedState = STATES_BY_Q_CONDITION[qCondition];
-  if (!state) return qCondition !== 'CA' && hasLabel(facts, 'changed') ? 'changed' : codedState;
+  if (!state && qCondition === 'CA') return contradictsActivation(facts) ? undefined : codedState;
+  if (!state) return hasLabel(facts, 'changed') ? 'changed' : codedState;
   const later = facts.find(
     ({ type, first }) => type === 'state' && first.offset > state.first.offset && precedes(first, end),
   );
+  if (state.first.raw === 'ADD' && hasLabel(facts, 'established')) return 'established';
   const isDecisive =
     later &&
     (later.label === codedState || (later.first === state.end && ENDED_STATES.includes(later.label)));
@@ -133,7 +141,12 @@ export function summarizeCodedArea(notice: AirspaceNotice): string | undefined {
     containsWord(start, 'ACTIVATED ACTIVATION') &&
     !hasLabel(facts, 'changed');
   if (isList) return describeAreaList(notice);
-  if (findFact(facts, 'state', end) || !findToken(start, BOUNDARY, isPosition)) return undefined;
+  if (
+    findFact(facts, 'state', end) ||
+    contradictsActivation(facts) ||
+    !findToken(start, BOUNDARY, isPosition)
+  )
+    return undefined;
   const area = findFact(facts, 'area');
   return `${area?.label ?? codedKind} activated${describeScope(notice)}${describeExemption(facts)}`;
 }
