@@ -4,14 +4,14 @@ import { hasClass, isOneOf, type Token } from '../tokens';
 import { isDenial, isVerb } from './predicates';
 
 const REFERENCE_COMPOUNDS = 'CODE POINT TEMPERATURE TEMP DATUM HEIGHT HGT PATH SYSTEM';
-const TELEPHONE_LABELS = 'TEL TELEPHONE PHONE FAX EMAIL MAIL POC MOBILE TFN TLF';
+export const TELEPHONE_LABELS = 'TEL TELEPHONE PHONE FAX EMAIL MAIL POC MOBILE TFN TLF';
 const CONDITION_WORDS = 'ONLY IF WHEN WHILE SUBJ SUBJECT PPR PN PRIOR BUT OUTSIDE DURING DRG';
 const MAX_REASON_LENGTH = 70;
 
 /** Tells `REF AIP AD 2.2` from `REFERENCE CODE` and `SEE AND AVOID`. */
 export function startsReference(token: Token): boolean {
   const { previous, next } = token;
-  if (!isOneOf(token, 'REF REFER REFERENCE SEE')) return false;
+  if (!hasClass(token, WordClass.Reference) || !isOneOf(token, 'REF REFER REFERENCE SEE')) return false;
   if (token.raw === 'SEE') return next.raw !== 'AND' && previous.raw !== 'TO';
   if (isOneOf(next, REFERENCE_COMPOUNDS)) return false;
   return (
@@ -26,7 +26,7 @@ export function isContactDetail(token: Token): boolean {
   if (token.shape === 'number')
     return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
   if (raw === '+') return !token.isAttached && next.shape === 'number' && next.next.shape === 'number';
-  return token.role === 'link' || (isOneOf(token, TELEPHONE_LABELS) && next.shape !== 'word');
+  return token.role === 'link' || (next.shape !== 'word' && isOneOf(token, TELEPHONE_LABELS));
 }
 
 /** Whether `token` starts an exception or a condition. */

@@ -1,6 +1,5 @@
 import { describeQCode } from '../../../abbreviations/qCodes';
-import { findToken } from '../clauses/clauses';
-import { splitWords } from '../lexicon/lexicon';
+import { containsWord, findToken } from '../clauses/clauses';
 import { BOUNDARY, type Token } from '../tokens';
 import { isDenial } from './predicates';
 
@@ -9,6 +8,9 @@ import { isDenial } from './predicates';
  * stays true whatever the sentence around the keyword says.
  */
 const EFFECTS = [
+  ['special security instructions', 'SSI'],
+  ['laser activity', 'LASER LASERS'],
+  ['bird or wildlife hazard', 'BIRDS WILDLIFE'],
   ['volcanic activity', 'VOLCANO VOLCANIC'],
   ['jamming or spoofing', 'JAMMING SPOOFING'],
   ['slippery surface', 'SLIPPERY'],
@@ -21,20 +23,8 @@ const EFFECTS = [
   ['ground movement instructions', 'TOW TOWED TOWING PUSHBACK MARSHALLER TAXIING'],
 ] as const;
 
-const EFFECT_RANKS = new Map(
-  EFFECTS.flatMap(([, words], rank) => splitWords(words).map((word) => [word, rank] as const)),
-);
 /** Conditions that add nothing to a subject, or that a long text nearly always qualifies. */
 const UNRELIABLE_CONDITION_PATTERN = /(?:XX|TT|A[CSUW]|L[CPTW]|C[AS])$/;
-
-/** Returns the most telling topic of the text from `first` on. */
-function describeEffect(first: Token): string | undefined {
-  let bestRank: number = EFFECTS.length;
-  for (let token = first; token !== BOUNDARY; token = token.next) {
-    bestRank = Math.min(bestRank, EFFECT_RANKS.get(token.raw) ?? bestRank);
-  }
-  return EFFECTS[bestRank]?.[0];
-}
 
 /** Says what happens to the subject, from the keywords of the text from `first` on and the Q code. */
 export function describeChange(first: Token, qCode = ''): string | undefined {
@@ -42,7 +32,7 @@ export function describeChange(first: Token, qCode = ''): string | undefined {
   const isRestricted = findToken(first, BOUNDARY, isDenial) !== undefined;
   return (
     condition?.replace(/^./, (initial) => initial.toLowerCase()) ??
-    describeEffect(first) ??
+    EFFECTS.find(([, words]) => containsWord(first, words))?.[0] ??
     (isRestricted ? 'restrictions (details in the text)' : undefined)
   );
 }

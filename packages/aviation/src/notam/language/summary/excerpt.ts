@@ -3,9 +3,11 @@ import { hasClass, type Token } from '../tokens';
 
 /** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */
 export function uncapitalize(text: string, first: Token): string {
-  const keepsCapital =
-    first.role === 'name' ||
-    (hasClass(first, WordClass.Month | WordClass.Weekday) && !/^(?:Daily|Holiday)/.test(text)) ||
-    (/^[A-Z](?:[^a-z]|$)/.test(text) && !(first.raw === 'A' && first.role === 'text'));
-  return keepsCapital ? text : text.charAt(0).toLowerCase() + text.slice(1);
+  const isDate =
+    hasClass(first, WordClass.Month | WordClass.Weekday) &&
+    !text.startsWith('Daily') &&
+    !text.startsWith('Holiday');
+  const second = text.charAt(1);
+  const isWord = (second >= 'a' && second <= 'z') || (first.raw === 'A' && first.role === 'text');
+  return isWord && !isDate && first.role !== 'name' ? text.charAt(0).toLowerCase() + text.slice(1) : text;
 }

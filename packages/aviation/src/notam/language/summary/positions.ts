@@ -72,7 +72,7 @@ export function readPositionRun(first: Token): PositionRun | undefined {
   let latitudeCount = 0;
   for (let next: Token | undefined = last; next; next = findNextPoint(last)) {
     last = next;
-    if (/[NS]/.test(last.raw)) latitudeCount++;
+    if (last.raw.includes('N') || last.raw.includes('S')) latitudeCount++;
   }
   return { last, isList: latitudeCount > 1 };
 }

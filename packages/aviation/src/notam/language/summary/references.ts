@@ -5,6 +5,7 @@ import { startsReference } from './details';
 import { isDenial, isPredicate, isVerb } from './predicates';
 
 const PUBLICATIONS = 'AIP MILAIP MAIP EAIP ERSA FLIP CFS';
+const SECTION_PATTERN = /^(?:AD|ENR|GEN)\d/;
 const CITATION_WORDS = `TO OF AND PAGE PAGES PART ITEM ITEMS PARA PARAGRAPH SECTION TABLE BOOK VOL VOLUME CHART SUP SUPPLEMENT
   AMDT AMENDMENT NR NUMBER DATED DATE DT EFF EFFECTIVE WEF AD ENR MIL MILITARY FLIGHT THE`;
 /** Verbs that a citation uses of the page itself. */
@@ -30,7 +31,7 @@ function isCitationLabel(token: Token): boolean {
 }
 
 function startsCitation(token: Token): boolean {
-  if (token.shape === 'code') return /^(?:AD|ENR|GEN)\d/.test(token.raw);
+  if (token.shape === 'code') return SECTION_PATTERN.test(token.raw);
   if (token.text === 'AD') return token.next.shape === 'number';
   const isNationalPublication = token.text === token.raw && isOneOf(token.next, PUBLICATIONS);
   return isNationalPublication || isOneOf(token, PUBLICATIONS) || startsReference(token);
@@ -54,12 +55,11 @@ function isStatementWord(token: Token): boolean {
 
 /** Whether the tokens from `start` up to `end` only cite, as `AIP AD 2.14 REFERS` and `SEE CHART 2` do. */
 export function isBareCitation(start: Token, end: Token): boolean {
+  if (!startsCitation(start)) return false;
   let wordCount = 0;
   const exceedsTitle = (token: Token): boolean =>
     !isCitationPart(token) && ++wordCount > MAX_TITLE_WORD_COUNT;
-  return (
-    startsCitation(start) && !findToken(start, end, (token) => isStatementWord(token) || exceedsTitle(token))
-  );
+  return !findToken(start, end, (token) => isStatementWord(token) || exceedsTitle(token));
 }
 
 /** Returns the first token after the numbers of `ITEM TWY: 4,5`. */

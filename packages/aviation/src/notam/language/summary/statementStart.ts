@@ -6,19 +6,19 @@ import { startsReference } from './details';
 import { skipLeadingCitation } from './references';
 import { isOmissible } from './remarks';
 
+const CENTRE_PATTERN = /^Z[A-Z]{2}$/;
+const Q_CODE_PATTERN = /^Q[A-Z]{2}XX$/;
+
 /** `NJ..`, `ROUTE ZDC ZNY.`, `CNS4 ALEXANDRIA` and `ENGLISH TEXT` only say how a notice is filed. */
-function isFilingLine({ first, end }: Clause): boolean {
-  if (isCanadianAerodromeLine({ first, end })) return true;
-  if (end.previous.raw === '..' || (first.previous.raw === '..' && isOneOf(first, 'ROUTE AIRSPACE')))
-    return true;
-  if (
-    isOneOf(first, 'DUPLICATE QUOTE') ||
-    (first.raw === 'ENGLISH' && first.next.raw === 'TEXT') ||
-    (first.raw === 'NOTAM' && first.next.raw === 'TEXT')
-  )
-    return true;
-  const keyword = first.role === 'identifier' ? first.next : first;
-  return keyword.raw === 'ROUTE' && /^Z[A-Z]{2}$/.test(keyword.next.raw);
+function isFilingLine(clause: Clause): boolean {
+  const { first, end } = clause;
+  const { raw, previous, next } = first;
+  if (isCanadianAerodromeLine(clause) || end.previous.raw === '..') return true;
+  if (previous.raw === '..' && (raw === 'ROUTE' || raw === 'AIRSPACE')) return true;
+  if (raw === 'DUPLICATE' || raw === 'QUOTE') return true;
+  if (next.raw === 'TEXT') return raw === 'ENGLISH' || raw === 'NOTAM';
+  const keyword = first.role === 'identifier' ? next : first;
+  return keyword.raw === 'ROUTE' && CENTRE_PATTERN.test(keyword.next.raw);
 }
 
 /** The `JFK` of `JFK RWY 04L CLSD`. */
@@ -27,8 +27,9 @@ function isFaaLocation(token: Token): boolean {
   return role === 'identifier' && previous === BOUNDARY && raw.length === 3 && isFaaKeyword(next);
 }
 
-function isLabel({ next }: Token): boolean {
-  return isOneOf(next, ': /');
+function isRemarkLabel(token: Token): boolean {
+  const { raw } = token.next;
+  return (raw === ':' || raw === '/') && isOneOf(token, 'RMK RMKS REMARK REMARKS NOTE SUBJECT SUBJ');
 }
 
 /** Returns where the statement of `clause` starts, after a marker, label or citation; undefined when it has none. */
@@ -40,11 +41,13 @@ export function findStatementStart(clause: Clause, isFirst: boolean): Token | un
   let start = isQuery
     ? (findToken(clause.first.next, end, ({ lineBreakCount }) => lineBreakCount > 0) ?? end)
     : skipListMarker(clause);
-  while (start !== end && isOneOf(start, '- * . : |')) start = start.next;
-  if (start !== end && isOneOf(start, 'RMK RMKS REMARK REMARKS NOTE SUBJECT SUBJ') && isLabel(start))
-    start = start.next.next;
+  while (start !== end && start.shape === 'symbol' && isOneOf(start, '- * . : |')) start = start.next;
+  if (start !== end && isRemarkLabel(start)) start = start.next.next;
   if (start.raw === '(' && start.next.raw === 'REF') start = start.next;
-  if (isFaaLocation(start) || (start.previous === BOUNDARY && /^Q[A-Z]{2}XX$/.test(start.raw)))
+  if (
+    isFaaLocation(start) ||
+    (start.previous === BOUNDARY && start.raw[0] === 'Q' && Q_CODE_PATTERN.test(start.raw))
+  )
     start = start.next;
   const isOnlyStatement = isFirst && end === BOUNDARY;
   if (start === end || (!isOnlyStatement && isOmissible(start, end, isFirst))) return undefined;

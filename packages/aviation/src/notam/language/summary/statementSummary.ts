@@ -9,16 +9,16 @@ import { appendLaterStatements } from './laterStatements';
 import { readLead } from './lead';
 import { MAX_QUOTATION_LENGTH, quoteStatements } from './quotation';
 import { findCitedSupplement } from './references';
+import { findStatementStart } from './statementStart';
 import { readStatements, type Statement, type StatementList } from './statements';
 import { nameSubject } from './subject';
-import { findTextTopic } from './textTopic';
 import { describeTopic } from './topic';
 import type { SummarySource } from './types';
-import { joinWords } from './words';
+import { joinKeptWords, joinWords } from './words';
 
 /** The FAA keywords that only repeat the category of the card, after the identifier of an aid if there is one. */
 const CATEGORY_PREFIX_PATTERN =
-  /^(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|^Airspace (?=due )|^Aerodrome (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there)\b(?! rescue| fire))/;
+  /^(?:(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|Airspace (?=due )|Aerodrome (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there|to)\b(?! rescue| fire)))/;
 const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
 /** An opening whose subject could belong to any facility. */
 const GENERIC_OPENING_PATTERN =
@@ -82,7 +82,7 @@ function summarizeOpening(list: StatementList, source: SummarySource): string | 
 /** Composes a line for a notice whose text has no statement that can stand alone. */
 function composeSummary(source: SummarySource): string {
   const { first, qCode } = source;
-  const topic = findTextTopic(first) ?? describeTopic(qCode);
+  const topic = describeTopic(qCode);
   if (topic) return topic;
   const subject = nameSubject(source);
   const description = describeChange(first, qCode) ?? 'see the text';
@@ -91,7 +91,10 @@ function composeSummary(source: SummarySource): string {
 
 /** Removes the keyword of an FAA notice, and names the subject of a generic opening. */
 function rewordOpening(quotation: string, first: Token, source: SummarySource): string {
-  const text = quotation.replace(CATEGORY_PREFIX_PATTERN, '$1').replace(SLASHED_IDENTIFIER_PATTERN, '$1');
+  const line = CATEGORY_PREFIX_PATTERN.test(quotation)
+    ? quotation.replace(CATEGORY_PREFIX_PATTERN, '$1')
+    : quotation;
+  const text = line[0] === '/' ? line.replace(SLASHED_IDENTIFIER_PATTERN, '$1') : line;
   const lacksSubject = SUBJECTLESS_PATTERN.test(text);
   if (!lacksSubject && !GENERIC_OPENING_PATTERN.test(text)) return text;
   const subject =
@@ -99,10 +102,21 @@ function rewordOpening(quotation: string, first: Token, source: SummarySource): 
   return subject ? `${subject}: ${uncapitalize(text, first)}` : text;
 }
 
+/** The early exit for the most common notice: one short clause with nothing to omit. */
+function quoteSingleClause(source: SummarySource): string | undefined {
+  const clause = source.clauses.length === 1 ? source.clauses[0] : undefined;
+  const first = clause && findStatementStart(clause, true);
+  const text = first && joinKeptWords(first);
+  const isQuotable = first && text && text.length <= MAX_QUOTATION_LENGTH && text.includes(' ');
+  return isQuotable ? rewordOpening(text, first, source) : undefined;
+}
+
 /** Summarises a notice in its own words: whole if it fits, else by its opening, else by its subject and topic. */
 export function summarizeStatement(source: SummarySource): string {
   if (source.clauses.length === 0) return '';
   if (opensInForeignLanguage(source)) return summarizeForeignText(source);
+  const singleClause = quoteSingleClause(source);
+  if (singleClause) return singleClause;
   const list = readStatements(source.clauses);
   const quotation = quoteStatements(list, MAX_QUOTATION_LENGTH) ?? summarizeOpening(list, source);
   const first = list.statements[0]?.first;

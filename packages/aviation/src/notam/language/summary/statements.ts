@@ -54,16 +54,20 @@ function continuesIn(next: Clause): boolean {
   return isVerbPhrase || isOneOf(first, 'AND OR (') || isOneOf(last, OPEN_WORDS);
 }
 
-function isTableCell(token: Token): boolean {
-  const { previous, next } = token;
-  if (isOneOf(token, DISTANCE_LABELS))
-    return isOneOf(next, DISTANCE_LABELS) || (previous.raw === 'RWY' && !hasDigits(next));
-  return token.gap === ' | ';
+/** `TORA TODA` or `RWY TORA`. */
+function startsDistanceHeader(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (raw !== 'TORA' && raw !== 'TODA' && raw !== 'ASDA' && raw !== 'LDA') return false;
+  return isOneOf(next, DISTANCE_LABELS) || (previous.raw === 'RWY' && !hasDigits(next));
 }
 
 function isQuotable(first: Token, end: Token): boolean {
-  const mayBeTable = !startsSchedule(first) && !hasVerb(first, end);
-  return !findToken(first, end, (token) => token.role === 'foreign' || (mayBeTable && isTableCell(token)));
+  let hasTableCell = false;
+  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
+    if (token.role === 'foreign') return false;
+    if (token.gap === ' | ' || (token.role === 'term' && startsDistanceHeader(token))) hasTableCell = true;
+  }
+  return !hasTableCell || startsSchedule(first) || hasVerb(first, end);
 }
 
 /** Returns the index of the `ENGLISH TEXT:` line of a bilingual notice, or 0. */

@@ -1,10 +1,11 @@
 import { findToken } from '../clauses/clauses';
+import { splitWords } from '../lexicon/lexicon';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { findAside } from './asides';
-import { isBareReason, isCondition, isContactDetail, startsReference } from './details';
+import { isBareReason, isCondition, isContactDetail, startsReference, TELEPHONE_LABELS } from './details';
 import { uncapitalize } from './excerpt';
-import { describePosition, isBoundaryWord, type PositionRun, readPositionRun } from './positions';
+import { describePosition, isBoundaryWord, isPosition, type PositionRun, readPositionRun } from './positions';
 import { isDenial, isPredicate, isVerb } from './predicates';
 import { isBareCitation } from './references';
 
@@ -14,6 +15,8 @@ const MAX_TOPIC_WORD_COUNT = 5;
 /** The words of `FOR FURTHER DETAILS PLEASE CTC` before a citation or a contact. */
 const POINTER_WORDS = `FOR FURTHER MORE DETAILS PLEASE PLS CTC CONTACT CALL AT ON TO VIA BY FROM FM IN OR AND THE FLW
   FOLLOWING TEL PHONE E MAIL EMAIL NR NUMBER ADDRESS LINK IS ( +`;
+const DETAIL_WORDS = new Set(splitWords(`DUE OBS COOR ${TELEPHONE_LABELS}`));
+const DETAIL_CLASSES = WordClass.Reference | WordClass.Geometry;
 
 /** A token that a summary keeps, with its text there and the space before it. */
 export interface Word {
@@ -112,15 +115,24 @@ function isPositionTopic(label: Token, { last }: PositionRun, words: readonly Wo
   return words.length <= MAX_TOPIC_WORD_COUNT && !words.some(({ token }) => isVerb(token));
 }
 
-function getRunningText(token: Token): string {
-  const { gap, text, previous } = token;
+/** A quick test for a token that starts no reason, citation, contact, position or parenthesis. */
+function isAlwaysKept(token: Token): boolean {
+  const { raw, role, shape } = token;
+  if (role === 'coordinate' || role === 'link') return false;
+  if (shape === 'word') return !(token.classes & DETAIL_CLASSES) && !DETAIL_WORDS.has(raw);
+  if (shape === 'symbol') return raw !== '(' && raw !== ')' && raw !== '*' && raw !== '+';
+  return shape === 'code' ? !isPosition(token) : !isContactDetail(token);
+}
+
+/** Returns the text of `token` with its gap, for a line without breaks and table columns. */
+export function getRunningText(token: Token): string {
+  const { gap, text } = token;
   if (gap === '\n') return ` ${uncapitalize(text, token)}`;
-  return (gap.length > 1 && gap.includes('|')) || previous.raw === '*' ? ` ${text}` : gap + text;
+  return gap === ' | ' || token.previous.raw === '*' ? ` ${text}` : gap + text;
 }
 
 /** Closes a parenthesis that a later statement closes, and removes the end of one that an earlier statement opens. */
 function balanceParentheses(words: Word[]): Word[] {
-  if (!words.some(({ token }) => token.raw === '(' || token.raw === ')')) return words;
   let depth = 0;
   const kept = words.filter(({ token, text }) => {
     if (token.raw === '(' && text.includes('(')) depth++;
@@ -135,8 +147,14 @@ function balanceParentheses(words: Word[]): Word[] {
 /** Lists the words from `first` up to `end` without coordinates, trailing details and redundant parentheses. */
 export function listWords(first: Token, end: Token): Word[] {
   const words: Word[] = [];
+  let hasParenthesis = false;
   const endOffset = end === BOUNDARY ? Infinity : end.offset;
   for (let token = first; token !== BOUNDARY && token.offset < endOffset; token = token.next) {
+    if (words.length > 0 && isAlwaysKept(token)) {
+      words.push({ token, text: getRunningText(token) });
+      continue;
+    }
+    hasParenthesis ||= token.raw === '(' || token.raw === ')';
     if (startsCircumstance(token, end, words)) break;
     if (startsPointer(token, end, words)) {
       removeTrailing(words, introducesPointer);
@@ -157,11 +175,23 @@ export function listWords(first: Token, end: Token): Word[] {
     }
   }
   removeTrailing(words, (token) => isSeparator(token) || (token.text === '' && token.role !== 'coordinate'));
-  return balanceParentheses(words);
+  return hasParenthesis ? balanceParentheses(words) : words;
+}
+
+/** Joins the English words from `first` to the end of the notice; undefined when `listWords` might omit one. */
+export function joinKeptWords(first: Token): string | undefined {
+  if (first.shape === 'symbol' || first.text === '') return undefined;
+  let text = '';
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (!isAlwaysKept(token) || token.role === 'foreign' || token.gap === ' | ') return undefined;
+    if (token.next === BOUNDARY && isSeparator(token)) return isSeparator(token.previous) ? undefined : text;
+    text += token === first ? token.text : getRunningText(token);
+  }
+  return text;
 }
 
 export function joinWords(words: readonly Word[]): string {
   let text = '';
-  for (const word of words) text += word.text;
+  words.forEach((word) => (text += word.text));
   return text.trimStart();
 }

@@ -1,6 +1,7 @@
 import { type Clause, findToken } from '../../clauses/clauses';
-import { isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { isOneOf, type Token } from '../../tokens';
+import { uncapitalize } from '../excerpt';
 import type { SummarySource } from '../types';
 import { listCitedSections } from './citations';
 import { joinStatements, MORE_TEXT, quoteOpening, quoteStatements } from './quotations';
@@ -13,7 +14,7 @@ import {
   type Statement,
   toStatement,
 } from './statements';
-import { CHANGE_PATTERN, joinList, joinSource, lowerInitial, OUTAGE_PATTERN } from './wording';
+import { CHANGE_PATTERN, joinList, joinSource, OUTAGE_PATTERN } from './wording';
 
 const MAX_ITEM_LENGTH = 130;
 const MAX_SECTION_COUNT = 3;
@@ -27,13 +28,13 @@ const INCOMPLETE_ITEM_PATTERN = /^(?:And|In|On|For|By|Point|Item)\b|following|AI
 const INSTRUCTION_WORDS = `READ READS TO SHOULD SHALL MUST BE NOW AMEND AMD AMENDED HAND CHANGE CHANGED MODIFIED AS FLW FOLLOWS
   FOLLOWING THE INSTEAD OF PUBLISHED WHERE IT SAYS PLEASE PLS IS ARE`;
 
-function mayBeCorrection({ first, end, classes }: Clause): boolean {
-  return (
-    (classes & WordClass.Correction) !== 0 ||
-    isOneOf(first, 'AMEND AMD HAND WHERE SHOULD') ||
-    first.next.raw === 'WHERE' ||
-    end.previous.raw === 'AMD'
-  );
+function mayBeCorrection({ first, end, classes }: Clause, index: number): boolean {
+  const { raw, next } = first;
+  const isInstruction =
+    raw === 'AMEND' || raw === 'AMD' || raw === 'HAND' || raw === 'WHERE' || raw === 'SHOULD';
+  const hasKeyword =
+    (classes & WordClass.Correction) !== 0 || next.raw === 'WHERE' || end.previous.raw === 'AMD';
+  return index < MAX_OPENING_CLAUSE_COUNT && (isInstruction || hasKeyword);
 }
 
 /** Whether the old or the new text of a correction starts at `token`. */
@@ -80,7 +81,7 @@ export function describeCorrectedItem(statements: readonly Statement[]): string 
 export function labelCorrection(quote: string, [statement]: readonly Statement[]): string {
   const isBareInstruction = /^(?:read|to read|add|delete|where|change to)\b/i.test(quote);
   const isLabelled = !isBareInstruction && CHANGE_PATTERN.test(quote.toUpperCase());
-  return !statement || isLabelled ? quote : `Correction: ${lowerInitial(quote, statement.first)}`;
+  return !statement || isLabelled ? quote : `Correction: ${uncapitalize(quote, statement.first)}`;
 }
 
 /** Summarises the FAA's `CHART CORRECT U.S. GOVERNMENT IFR ENROUTE LOW ALTITUDE CHART L-1`. */
@@ -92,8 +93,7 @@ export function summarizeChartCorrection(first: Token): string {
 /** Summarises a correction to the AIP or to a chart; undefined for any other notice. */
 export function summarizeCorrection(source: SummarySource): string | undefined {
   const { clauses } = source;
-  if (!clauses.some((clause, index) => index < MAX_OPENING_CLAUSE_COUNT && mayBeCorrection(clause)))
-    return undefined;
+  if (!clauses.some(mayBeCorrection)) return undefined;
   const opening = clauses
     .slice(0, MAX_OPENING_CLAUSE_COUNT)
     .map(({ first, end }) => joinSource(first, end))
@@ -111,7 +111,7 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
   const [statement] = statements;
   const isInSupplement = supplement && statement && !statement.source.includes(supplement);
   if (quote && isInSupplement)
-    return `AIP supplement ${supplement} corrected: ${lowerInitial(quote, statement.first)}`;
+    return `AIP supplement ${supplement} corrected: ${uncapitalize(quote, statement.first)}`;
   if (quote) return labelCorrection(quote, statements);
   const sections = listCitedSections(joinSource(source.first));
   if (sections.length > 0 && sections.length <= MAX_SECTION_COUNT)

@@ -1,6 +1,7 @@
 import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { uncapitalize } from '../excerpt';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
 import { describeTitles } from './faaTitles';
 import { NUMERAL } from './procedureNames';
@@ -12,7 +13,6 @@ import {
   joinSource,
   joinText,
   type LabelRule,
-  lowerInitial,
   removeDuplicates,
 } from './wording';
 
@@ -113,7 +113,7 @@ function startsReason({ raw, next }: Token): boolean {
 
 function quoteWords(first: Token, end: Token): string {
   const statement = toStatement(first, end);
-  return statement ? lowerInitial(joinText(statement.first, statement.end), statement.first) : '';
+  return statement ? uncapitalize(joinText(statement.first, statement.end), statement.first) : '';
 }
 
 function describeException(exception: Token, end: Token): string {

@@ -1,3 +1,4 @@
+import { uncapitalize } from '../excerpt';
 import type { SummarySource } from '../types';
 import { describeCorrectedItem, labelCorrection } from './correctionSummary';
 import { describeRunways, findProcedureSubject, type ProcedureSubject } from './procedureNames';
@@ -10,7 +11,6 @@ import {
   joinSource,
   type LabelRule,
   listLabels,
-  lowerInitial,
   OUTAGE_PATTERN,
   removeDuplicates,
 } from './wording';
@@ -119,7 +119,7 @@ function completeQuote(
 ): string {
   const [statement] = statements;
   const subject = nameCitedProcedure(joinSources(statements), summarySource);
-  if (statement && subject) return `${subject}: ${lowerInitial(quote, statement.first)}`;
+  if (statement && subject) return `${subject}: ${uncapitalize(quote, statement.first)}`;
   return CHANGE_PATTERN.test(quote.toUpperCase()) ? labelCorrection(quote, statements) : quote;
 }
 

@@ -1,7 +1,8 @@
 import { findToken } from '../../clauses/clauses';
+import { uncapitalize } from '../excerpt';
 import { INLINE_CITATION_PATTERN } from './citations';
 import { hasForeignText, hasPredicate, joinSources, type Statement } from './statements';
-import { joinText, lowerInitial, OUTAGE_PATTERN } from './wording';
+import { joinText, OUTAGE_PATTERN } from './wording';
 
 const MAX_QUOTE_LENGTH = 210;
 /** An opening takes a further statement only while it stays within this length. */
@@ -66,7 +67,7 @@ export function joinStatements(
       .replace(INLINE_CITATION_PATTERN, '')
       .replace(/^[ ,]+/, '');
     text += previous
-      ? getSeparator(previous, statement, previous === statements[0]) + lowerInitial(part, statement.first)
+      ? getSeparator(previous, statement, previous === statements[0]) + uncapitalize(part, statement.first)
       : part;
     if (text.length > maxLength || isTableRow(statement)) return undefined;
     previous = statement;

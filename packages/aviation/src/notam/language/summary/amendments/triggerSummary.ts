@@ -1,12 +1,13 @@
 import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { uncapitalize } from '../excerpt';
 import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
 import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';
 import { joinStatements, MORE_TEXT, quoteOpening, quoteStatements } from './quotations';
 import { hasForeignText, type Statement, toStatement } from './statements';
-import { findLabel, joinList, joinSource, joinText, type LabelRule, lowerInitial } from './wording';
+import { findLabel, joinList, joinSource, joinText, type LabelRule } from './wording';
 
 const MAX_SECTION_COUNT = 4;
 const MAX_STATEMENT_COUNT = 20;
@@ -115,7 +116,7 @@ function quoteSubject(statements: readonly Statement[]): string | undefined {
   const quote =
     quoteStatements(statements) ?? quoteOpening(statements, hasSubject) ?? quoteFirstLine(statements);
   const text = quote?.replace(ASIDE_PATTERN, '').replace(LOCATION_HEADING_PATTERN, '$1:');
-  return statement && text && lowerInitial(text, statement.first);
+  return statement && text && uncapitalize(text, statement.first);
 }
 
 /** Summarises a trigger NOTAM by its publication and what that is about. */

@@ -1,4 +1,5 @@
 import { BOUNDARY, type Token } from '../../tokens';
+import { getRunningText } from '../words';
 
 /** A label that applies when its pattern matches the source text. */
 export type LabelRule = readonly [label: string, pattern: RegExp];
@@ -17,9 +18,7 @@ export function joinSource(first: Token, end: Token = BOUNDARY): string {
 export function joinText(first: Token, end: Token): string {
   let text = '';
   for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
-    text +=
-      (text && (token.gap === '\n' ? ' ' : token.gap)) +
-      (token.gap === '\n' ? lowerInitial(token.text, token) : token.text);
+    text += text ? getRunningText(token) : token.text;
   }
   return text;
 }
@@ -46,13 +45,6 @@ export function listLabels(text: string, rules: readonly LabelRule[]): string[] 
 
 export function findLabel(text: string, rules: readonly LabelRule[]): string | undefined {
   return rules.find(([, pattern]) => pattern.test(text))?.[0];
-}
-
-/** Lower-cases the initial of `text`, which starts at `first`, unless it belongs to a name, an acronym or a date. */
-export function lowerInitial(text: string, first: Token): string {
-  const isCommonWord = (first.role === 'text' || first.role === 'term') && /^[A-Z][a-z]/.test(text);
-  const isProperNoun = /^[A-Z]/.test(first.lexeme.text) && first.lexeme.text !== first.raw;
-  return isCommonWord && !isProperNoun ? text.charAt(0).toLowerCase() + text.slice(1) : text;
 }
 
 export const CHANGE_PATTERN =
