@@ -1,8 +1,8 @@
 import type { Clause } from '../clauses/clauses';
 import {
   FOREIGN_ENDING_PATTERN,
+  FOREIGN_PAIRS,
   FOREIGN_PARTICLES,
-  FRENCH_PAIRS,
   isForeignWord,
   LINKING_PARTICLES,
   SHARED_WORDS,
@@ -44,13 +44,13 @@ function isLinkingParticle(token: Token): boolean {
   return precedesCommonTerm && isOneOf(token, LINKING_PARTICLES);
 }
 
-function endsFrenchPair(token: Token): boolean {
-  return hasClass(token, WordClass.Foreign) && FRENCH_PAIRS.has(`${token.previous.raw} ${token.raw}`);
+function endsForeignPair(token: Token): boolean {
+  return hasClass(token, WordClass.Foreign) && FOREIGN_PAIRS.has(`${token.previous.raw} ${token.raw}`);
 }
 
 function isForeignMarker(token: Token): boolean {
   if (token.role !== 'pending') return false;
-  if (token.raw.length <= MAX_PARTICLE_LENGTH) return isLinkingParticle(token) || endsFrenchPair(token);
+  if (token.raw.length <= MAX_PARTICLE_LENGTH) return isLinkingParticle(token) || endsForeignPair(token);
   // `LIRE` is also the location code of an Italian airfield.
   if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
     return false;

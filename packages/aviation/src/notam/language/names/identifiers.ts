@@ -19,6 +19,8 @@ import { WordClass } from '../lexicon/wordClasses';
 const NAVAID_IDENTIFIER_LENGTH = 3;
 const LOCATION_CODE_LENGTH = 4;
 const MAX_AIRPORT_LIST_LENGTH = 40;
+/** Outside the FAA's area, a word such as `STP` before `RWY` is no location. */
+const NON_FAA_LOCATION_PATTERN = /^[^KPT][A-Z]{3}$/;
 const COMMON_WORDS_AMONG_LOCATIONS = 'EDGE FACT FALL FOOT HEAR HEAT KIND LIFT LINE LOAD PAST SAME UNIT WAKE';
 
 export function isLocationCode({ raw }: Token): boolean {
@@ -69,7 +71,8 @@ function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
   const { form } = token.lexeme;
   const opensNotice = previous === BOUNDARY && isFaaKeyword(next);
   if (!isAmongLocations(raw, locations)) {
-    if (!opensNotice || form === 'unlisted') return opensNotice;
+    if (!opensNotice) return false;
+    if (form === 'unlisted') return !NON_FAA_LOCATION_PATTERN.test(locations[0] ?? '');
     if (form === 'glossary') return !isOneOf(token, 'SRA ASR VAC') && findAirport(raw) !== undefined;
     return locations.some((code) => isIcaoAirport(code) && findAirport(code)?.iata === raw);
   }
@@ -105,7 +108,9 @@ function isHyphenatedIdentifier(token: Token): boolean {
     if (before.shape === 'code' && next.raw === '-') return true;
     if (before.role === 'identifier' && isLocationCode(token)) return true;
   }
-  const isInSerialNumber = before.shape === 'number' && next.raw === '-' && hasDigits(next.next);
+  const followsSerialPart =
+    before.shape === 'number' || (isAttached && isUnlisted(before) && next.next.shape === 'number');
+  const isInSerialNumber = followsSerialPart && next.raw === '-' && hasDigits(next.next);
   const isPrefix =
     before.raw === 'I' || (before.raw.length === 2 && isUnlisted(before) && !isOneOf(before, 'DE TK'));
   const isPrefixed = isPrefix && (isAttached || before.raw === 'I') && raw.length === 3 && raw !== 'DCT';
@@ -137,6 +142,8 @@ function isShownByPunctuation(token: Token): boolean {
   const { previous, next } = token;
   if ((next.raw === ',' || next.raw === '.') && isInAirportList(token)) return true;
   if (next.raw === '-' && next.isAttached && opensHyphenatedName(token)) return true;
+  // The equipment designator `AN/FPN-63`.
+  if (next.raw === '/' && token.raw === 'AN' && !token.isAttached) return true;
   if (previous.raw === '-') return isHyphenatedIdentifier(token);
   if (previous.shape === 'symbol') return isUsState(token) || isEnclosedIdentifier(token);
   return next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token));
@@ -151,7 +158,8 @@ export function isCertainIdentifier(token: Token, context: NameContext): boolean
   if (raw.length === WAYPOINT_LENGTH)
     return (form === 'word' || form === 'name') && isWordLikeWaypoint(token, context);
   if ((previous.shape === 'symbol' || next.shape === 'symbol') && isShownByPunctuation(token)) return true;
-  if (token.classes & WordClass.Function || form === 'acronym') return false;
+  if (token.classes & WordClass.Function) return raw === 'DRG' && isNavaidIdentifier(token);
+  if (form === 'acronym') return false;
   if (raw.length === LOCATION_CODE_LENGTH) {
     if (isLocalizerIdentifier(token)) return true;
     if (form !== 'contraction' && isWordLikeLocation(token, context.locations)) return true;

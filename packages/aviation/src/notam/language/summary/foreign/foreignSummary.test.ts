@@ -22,6 +22,8 @@ describe('summary of a text in another language', () => {
     ['PARKING 7 : MISE EN ROUTE INTERDITE.', 'QMKLT', 'Apron 7: use restricted'],
     ['41 VE 42 NOLU PARK POZISYONLARI KAPALIDIR.', 'QMPLC', 'Stands 41 and 42 closed'],
     ['AVITAILLEMENT JET A1 INDISPONIBLE JUSQU A NOUVEL AVIS.', 'QFUAU', 'Jet A1 fuel not available'],
+    ['ZAKAZ LETOV BALONOV V CTR.', 'QACLP', 'Control zone: some operations prohibited'],
+    ['MODIFICATION FREQ SOL : LIRE 121.705MHZ', 'QCACS', 'Radio frequency changed to 121.705 MHz'],
     ['SSLIA DECLASSE AU NIVEAU 3.', 'QFFCG', 'Fire and rescue service downgraded to category 3'],
     [
       'HORAIRES TWR ET CTR : 0700-1500, DIMANCHE NON ASSURE.',

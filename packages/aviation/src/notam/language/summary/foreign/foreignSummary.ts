@@ -35,6 +35,8 @@ interface ForeignNotice {
 
 /** The length of the text that is searched, which bounds the time. */
 const MAX_TEXT_LENGTH = 600;
+/** A facility that is named this many characters after the state is not its subject. */
+const MAX_SUBJECT_DISTANCE = 120;
 /** A clause that only cites a document or labels the language. */
 const CITATION_PATTERN = /^(?:(?:REF|BKNZ)\b(?!.*(?: - |LIRE|DICE|AJOUTER|SUPPRIMER))|TESTO ITALIANO:$|\W*$)/;
 const REASON_PATTERN =
@@ -62,6 +64,7 @@ const OUTAGE_CODE_PATTERN = /^Q(?!FA|XX)..(?:A[SUW]|CD|LC)$/;
 const CODED_STATES: Readonly<Record<string, string>> = {
   CH: CHANGED,
   CS: 'new or changed',
+  LP: 'some operations prohibited',
   LT: RESTRICTED,
   XX: '',
 };
@@ -159,7 +162,7 @@ function summarizeKnownKind({ statement, text, qCode }: ForeignNotice): string |
   }
   if (supplement && hasTemporaryArea)
     return `Temporary airspace restrictions in AIP supplement ${supplement}`;
-  if (qCode.endsWith('CF')) {
+  if (qCode.endsWith('CF') || text.startsWith('MODIFICATION FREQ')) {
     const [, frequency, ...rest] = text.split(NEW_FREQUENCY_PATTERN);
     const isSingle = frequency && rest.length === 1 && !text.includes('FREQUENCES');
     return isSingle ? `Radio frequency changed to ${frequency} MHz` : 'Radio frequencies changed';
@@ -204,7 +207,7 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   // The subject comes before a verb, and after a noun such as `MODIFICATION`.
   const opensStatement = state.start === 0 || state.wording === CHANGED || state.wording === INSTRUCTED;
   const subjectText = opensStatement
-    ? statement
+    ? statement.slice(0, state.end + MAX_SUBJECT_DISTANCE)
     : statement.slice(0, state.end).replace(AVAILABLE_PART_PATTERN, '');
   const description = describeState(state, notice);
   const named = findNamedSubject(subjectText, qCode) ?? describeFrequency(subjectText);

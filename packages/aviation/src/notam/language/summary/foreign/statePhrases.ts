@@ -54,7 +54,7 @@ export const STATES: readonly PhraseRow[] = [
   [
     RESTRICTED,
     `LIMITEE?S?_AUX? LIMITEE?S?(?=_A_|_?:|$) LIMITATIONS? RESTRICTIONS? RESTREINTE?S? LTD OMEJEN\\w? OGRANICEN\\w? KISITLI
-    UNIQUEMENT SADECE TYLKO WYLACZNIE SOLO`,
+    TAHDITLI UNIQUEMENT SADECE TYLKO WYLACZNIE SOLO`,
   ],
   ['now in service', '(?:RE)?MISE?_EN_SERVICE INSTALLEE?S? INSTL HABILITAD[OA] VZPOSTAVLJEN\\w?'],
   [
@@ -111,6 +111,7 @@ export const TOPICS: readonly PhraseRow[] = [
     'dimensions changed#',
     'LENX?(?:/|_X_)WID NOUVELLES_DIMENSIONS ^DIMENSIONS (?:LONGUEUR|LARGEUR)_REDUITE ^LARGEUR(?=.*MODIFIEE)',
   ],
+  ['width data#', 'LARGEUR_(?:TWY|RWY|PISTE)'],
   ['risk of runway confusion', 'CONFUSION_DES_PISTES'],
   ['risk of runway incursion', 'INCURSION'],
   ['part of the aerodrome not visible from the tower', 'KULE\\w+_GORUNMEMEKTEDIR'],
@@ -122,6 +123,7 @@ export const TOPICS: readonly PhraseRow[] = [
   ['flight planning restrictions', 'RESTRYKCJE_W_PLANOWANIU'],
   ['new end date of a supplement', 'NOVA_DATA_DE_FIM OBOWIAZYWANIA_PRZEDLUZONA'],
   ['work of a supplement completed', '(?:PRACE|ZADANIE_\\d+)_ZAKONCZONE'],
+  ['unmanned flights prohibited', 'ZAKAZ_(?:CIVILNYCH_)?LETOV_BEZPILOTNYCH'],
   ['microlight activity', 'ACTIVITE_ULM PISTE_(?:\\w+_)?ULM'],
   ['flooding possible#', 'INONDABLE'],
   ['new runway', '^NUEVA_RWY'],
@@ -141,6 +143,8 @@ export const TRIGGER_TOPICS: readonly PhraseRow[] = [
 /** Topics that are more often the reason for a notice than its subject. */
 export const WORKS: readonly PhraseRow[] = [
   ['obstacles#', 'OBST OBSTACLES?'],
+  ['people moving#', 'MOV_DE_PERSONAS'],
+  ['glider activity#', 'PLANEURS?'],
   ['grass cutting#', 'FAUCHAGE SFALCIO CORTE_DE_(?:MALEZA|PASTO) OTLA_MUCADELE KOSZENIE'],
   ['work in progress#', 'WIP TRAVAUX TRABAJOS OBRAS LAVORI MAKIN[AE]L[AE]RI CALISMALARI CALISAN_EKIP'],
 ];
