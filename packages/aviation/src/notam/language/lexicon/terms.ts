@@ -65,6 +65,7 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   HOSP: 'hospital',
   HUM: 'humanitarian',
   IDENT: 'identifier',
+  MAPCH: 'missed approach',
   MIL: 'military',
   MKR: 'marker',
   MNTN: 'maintain',

@@ -45,7 +45,8 @@ function formatRadialFix({ raw, previous }: Token): string | undefined {
 
 function formatPrefixedCode(token: Token): string | undefined {
   const { raw, previous } = token;
-  if (raw === 'H24') return isOneOf(previous, 'DLY DAILY') ? '24 hours' : '24 hours a day';
+  if (raw === 'H24')
+    return isOneOf(previous, 'DLY DAILY') || token.next.raw === 'PRIOR' ? '24 hours' : '24 hours a day';
   const side = token.next.raw === 'FM' && token.next.next.raw === 'CL' && /^(LR|L|R)(\d+)$/.exec(raw);
   if (side && previous.raw.endsWith('BANK')) return `${side[2]} m ${SNOWBANK_SIDES[side[1] ?? '']}`;
   if (raw.length === 5 && raw.startsWith('TR') && token.next.raw === '/') return `track ${raw.slice(2)}`;
@@ -70,7 +71,14 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   if (compound) return `${value} ${compound[1]?.toLowerCase()} ${getLexeme(compound[2] ?? '').text}`;
   const { form, text } = getLexeme(suffix);
   const isWord = form === 'contraction' || form === 'acronym' || (form === 'word' && suffix.length > 3);
-  return isWord && suffix.length > 2 && suffix !== 'EST' ? `${value} ${text}` : undefined;
+  return isWord && suffix.length > 2 && suffix !== 'EST' && suffix !== 'AFT' ? `${value} ${text}` : undefined;
+}
+
+/** Adds the zero of `.5`, and separates the list number that the tokenizer joins to a decimal: `1.172.13`. */
+function formatValue(value: string, { previous }: Token): string {
+  if (value[0] === '.') return `0${value}`;
+  const startsWithListNumber = previous.raw !== '/' && value[1] === '.' && value.includes('.', 2);
+  return startsWithListNumber ? `${value[0]}. ${value.slice(2)}` : value;
 }
 
 function formatCode(token: Token): string | undefined {
@@ -79,7 +87,7 @@ function formatCode(token: Token): string | undefined {
   const suffixed = /^([\d.]+)([A-Z]+)$/.exec(raw);
   if (suffixed) {
     const [, value = '', suffix = ''] = suffixed;
-    return formatSuffixedNumber(token, value.startsWith('.') ? `0${value}` : value, suffix);
+    return formatSuffixedNumber(token, formatValue(value, token), suffix);
   }
   const date = /^(\d\d?)([A-Z]{3})(\d\d|\d{4})$/.exec(raw);
   if (date && MONTH_NAMES.some((name) => name.slice(0, 3).toUpperCase() === date[2])) {

@@ -61,6 +61,7 @@ function readPrefix(text: string, continuations: string): Reading {
 
 /** The spellings that stand for unrelated words, or for a word and an identifier. */
 export const HOMOGRAPH_READINGS: ReadingTable = {
+  'A/C': [{ text: 'A/C', after: 'TWY TWYS' }],
   AD: [
     readPrefix('ad', 'HOC'),
     { text: '', before: 'ARP' },
@@ -70,7 +71,10 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: '', before: 'AERODROME AD', when: ({ next }) => !hasDigits(next.next) },
   ],
   ALTN: [{ text: 'alternating', before: 'WHITE GREEN RED FLG' }],
-  AN: [{ text: 'An', before: '-', when: ({ next }) => next.isAttached && hasDigits(next.next) }],
+  AN: [
+    { text: 'An', before: '-', when: ({ next }) => next.isAttached && hasDigits(next.next) },
+    { text: 'AN', before: '/', when: ({ previous }) => previous.raw !== "'" },
+  ],
   AP: [
     {
       text: 'autopilot',
@@ -126,6 +130,8 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   DISP: [
     { text: 'DISP', when: ({ next }) => !hasClass(next, WordClass.RunwayLabel) && !isOneOf(next, 'BY TO') },
   ],
+  DRG: [{ text: 'DRG', when: ({ previous }) => hasClass(previous, WordClass.Navaid) }],
+  DUR: [{ text: 'during', before: 'LDG TKOF DEP APCH THE THIS' }],
   EB: [{ text: 'EB', after: 'BULLETIN' }],
   EN: [readPrefix('en', 'ROUTE RTE')],
   ENR: [
@@ -170,6 +176,8 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'LOC', before: '- / V W X Y Z' },
     // Some offices write LOC for "located".
     { text: 'located', after: '. , OBST CRANE', before: 'AT IN' },
+    { text: 'located at', after: 'LGTD ELIMINATED', before: 'FLW FOLLOWING' },
+    { text: 'located', after: 'LGT CTN', before: 'AT IN WI' },
     {
       text: 'LOC',
       when: ({ next }) => isOneOf(next, 'AT IN WI FLW FOLLOWING') || isDistance(next) || isCoordinate(next),
@@ -191,7 +199,10 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   NE: keepIdentifier('NE'),
   NW: keepIdentifier('NW'),
   NO: [{ text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) }],
-  NR: [{ text: 'not reported', when: isMissingValue }],
+  NR: [
+    { text: 'not reported', when: isMissingValue },
+    { text: 'NR', after: 'TWY', when: ({ next }) => hasClass(next, WordClass.Closed | WordClass.Function) },
+  ],
   NXT: [{ text: 'following', before: 'GEO COORD COORDS COORDINATES CHARACTERISTICS AREAS POINTS :' }],
   OBS: [
     { text: 'obstacle', before: 'LGT LGTS LIGHT LIGHTS LIGHTING CRANE ERECTED' },
@@ -207,10 +218,19 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'paragraph', when: precedesDigits },
     { text: 'PARA' },
   ],
+  PAX: [{ text: 'passenger', when: isModifier }],
+  PCT: [{ text: 'PCT', after: '-' }],
+  RDO: [
+    {
+      text: 'radius',
+      when: ({ next }) => isDistance(next) || next.next.raw === 'NM' || /^\d\d?NM$/.test(next.next.next.raw),
+    },
+  ],
   REC: [
     { text: 'receiver', before: 'CHECKPOINT' },
     { text: 'receiver', after: '/', when: ({ previous }) => previous.previous.raw === 'TRANS' },
   ],
+  RUN: [{ text: 'RUN', before: 'AIP' }],
   SE: [
     ...keepIdentifier('SE'),
     { text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) },

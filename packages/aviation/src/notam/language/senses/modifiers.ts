@@ -103,7 +103,7 @@ export const MODIFIER_READINGS: ReadingTable = {
     TEMPORARILY,
   ],
   TEMPO: [TEMPORARILY],
-  TIL: [{ text: 'up to', when: ({ next }) => isDistance(next) || isOneOf(next, 'TWY THR INT') }],
+  TIL: [{ text: 'up to', when: ({ next }) => isDistance(next) || isOneOf(next, 'TWY THR INT CAT') }],
   VCY: [
     {
       text: 'in the vicinity',

@@ -128,6 +128,7 @@ function pluralizeTraffic(plural: string): Reading[] {
 /** The nouns whose number or form depends on their neighbours. */
 export const NOUN_READINGS: ReadingTable = {
   ALT: [
+    { text: 'altimeter', before: 'CHK CHECKPOINT SETTING' },
     { text: 'alternate', before: 'AD AP AERODROME AIRPORT RTE ROUTE ROUTING FREQ' },
     { text: 'alternate', after: 'AS' },
     ...pluralize('altitudes'),
@@ -161,7 +162,7 @@ export const NOUN_READINGS: ReadingTable = {
   ],
   LEN: [{ text: 'long', when: describesMeasure }],
   LGT: [
-    { text: 'light', before: 'EQPT', when: ({ previous }) => isOneOf(previous.previous, 'HVY HEAVY') },
+    { text: 'light', before: 'EQPT', when: ({ previous }) => isOneOf(previous.previous, 'HVY HEAVY MEN') },
     { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC = DAY NIL' },
     { text: 'lighting', after: 'OTHER AD' },
     { text: 'lighting', before: ':', when: ({ previous }) => previous.raw !== 'OBST' },

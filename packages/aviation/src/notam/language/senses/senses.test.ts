@@ -64,6 +64,12 @@ describe('homographs', () => {
     ['MAST (TOWER - N LONDON)', 'Mast (Tower - north of London)'],
     ['CLSD TO ALL FLT INCLUDING SAR', 'Closed to all flights including search and rescue'],
     ['CLSD EXC PPR', 'Closed except with prior permission'],
+    ['TWY A/C/F WET', 'Taxiway A/C/F wet'],
+    ['TWY NR CLSD', 'Taxiway NR closed'],
+    ['DVOR DRG MOVED', 'DVOR DRG moved'],
+    ['FIRING RDO 3NM', 'Firing radius 3 NM'],
+    ['NEW PAX TERMINAL', 'New passenger terminal'],
+    ['SMR LIMITED', 'Surface movement radar limited'],
     ['BIRD CONC NEAR THE LAKE', 'Bird concentration near the lake'],
   ]);
 });

@@ -64,7 +64,7 @@ const COORDINATE: Reading[] = inflect({ verb: 'coordinate', participle: 'coordin
   },
   { text: 'coordinate with', before: ATS_UNITS, when: startsPhrase },
   { text: 'coordination', after: 'PRIOR PREVIOUS PREV SUBJ AFTER UNDER' },
-  { text: 'coordination', before: 'WITH TEL PHONE REQUIRED' },
+  { text: 'coordination', before: 'WITH BTN BTW BETWEEN TEL PHONE REQUIRED' },
   { text: 'coordinates', after: 'FLW FOLLOWING PSN THR DTHR GEO WI AT CENTER CENTRE' },
   { text: 'coordinates', when: precedesPosition },
 ]);
@@ -100,6 +100,7 @@ export const VERB_READINGS: ReadingTable = {
       other: 'amended',
     },
     [
+      { text: 'AMD', when: ({ next }) => next.raw === 'U/S' },
       // A common misspelling of AND.
       { text: 'AMD', before: 'TWY', when: ({ previous }) => previous.role === 'identifier' },
       { text: 'amend', before: 'EN ENR AIP THE FLW' },
