@@ -12,6 +12,30 @@ A) LFLL PART 1 OF 2 B) 2003090600 C) PERM
 D) MON-FRI 0800-1700 EXC HOL
 E) TWY T AND TWY TL CLSD DUE GRVTX WORKS`;
 
+const FREE_TEXT_NOTAMS = `A0510/20 NOTAMN
+Q) LFMM/QMDCH/IV/NBO/A/000/999/4544N00505E005
+A) LFLL B) 2003020600 C) PERM
+E) DECLARED DIST CHANGED:
+RWY    TORA    TODA    ASDA    LDA
+17R    3400    3460    3400    3100
+35L    3400    3400    3460    3400
+
+A0511/20 NOTAMN
+Q) LFMM/QFAXX/IV/NBO/A/000/999/4544N00505E005
+A) LFLL B) 2003020600 C) PERM
+E) ACFT WITH WINGSPAN MORE THAN 52M SHALL REQ FOLLOW ME BFR LEAVING
+APN C AND MAY EXP DLA OF UP TO 20 MIN, EXC MEDICAL FLT.`;
+
+test('NOTAM decoder with a table and a long sentence', async ({ page }) => {
+  await signIn(page);
+  await page.goto('/tools/notam');
+  await fillField(page, 'NOTAM text', FREE_TEXT_NOTAMS);
+  await findButton(page, 'Decode').click();
+  await findText(page, '2 NOTAMs').waitFor();
+  await findButton(page, 'Original').last().scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'notam/free-text');
+});
+
 test('NOTAM decoder', async ({ page }) => {
   await signIn(page);
   await page.goto('/tools/notam');

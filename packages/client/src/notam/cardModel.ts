@@ -26,6 +26,8 @@ export interface NotamHeadingModel {
   severityColor: ColorName;
   categoryLabel: string;
   summaryColor: ColorName;
+  /** A long summary is set smaller, so that it does not fill the card. */
+  summaryVariant: 'subheading' | 'strong';
   /** The notice is critical and is, or may be, in force. */
   isHighlighted: boolean;
   /** A replacement or cancellation has ended the notice. */
@@ -59,6 +61,7 @@ const RATING_COLORS: Record<SurfaceRating, ColorName> = {
   poor: 'danger',
   unrated: 'textSecondary',
 };
+const MAX_SUBHEADING_LENGTH = 90;
 const THIRD_NAMES = ['First third', 'Middle third', 'Last third'];
 
 export function createNotamHeading(notam: DecodedNotam, at: Date): NotamHeadingModel {
@@ -72,6 +75,7 @@ export function createNotamHeading(notam: DecodedNotam, at: Date): NotamHeadingM
     severityColor: isExpired ? 'textSecondary' : SEVERITY_COLORS[notam.severity],
     categoryLabel: NOTAM_CATEGORY_LABELS[notam.category],
     summaryColor: isExpired ? 'textSecondary' : 'text',
+    summaryVariant: notam.summary.length > MAX_SUBHEADING_LENGTH ? 'strong' : 'subheading',
     isHighlighted: notam.severity === 'critical' && mayBeInForce(status),
     isSuperseded: isExpired && notam.supersededBy !== undefined,
   };

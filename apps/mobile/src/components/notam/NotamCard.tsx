@@ -56,7 +56,7 @@ function NotamHeading({ notam, heading }: { notam: DecodedNotam; heading: NotamH
         {notam.id !== undefined && <Text variant="label">{notam.id}</Text>}
       </Row>
       <Text
-        variant="subheading"
+        variant={heading.summaryVariant}
         color={colors[heading.summaryColor]}
         style={heading.isSuperseded && styles.superseded}
       >

@@ -74,7 +74,7 @@ function NotamHeading({ notam, heading }: { notam: DecodedNotam; heading: NotamH
       </Row>
       <Text
         as="h3"
-        variant="subheading"
+        variant={heading.summaryVariant}
         color={colors[heading.summaryColor]}
         className={heading.isSuperseded ? styles.superseded : undefined}
       >
