@@ -1,25 +1,40 @@
 import { type Clause, skipListMarker } from './clauses/clauses';
 import { markEnclosedName } from './names/enclosedNames';
 import { findNameRule, type NameRule } from './names/englishNames';
-import { isCertainIdentifier, recordIdentifier } from './names/identifiers';
+import { findIdentifierRule, type IdentifierRule, recordIdentifier } from './names/identifiers';
 import { markNameRun } from './names/nameRuns';
 import { isBearingOrigin, isListedName, markName, type NameContext } from './names/names';
 import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases/phrases';
 import { formatUnit, renderCode, renderNumber } from './phrases/quantities';
-import { SENSE_RULES } from './senses/senseRules';
-import type { SenseRule } from './senses/senseRules';
-import { markVerbatim, type Token } from './tokens';
+import { SENSE_RULES, type SenseRule } from './senses/senseRules';
+import { markVerbatim, type Token, type TokenRole } from './tokens';
 import { resolveUnlistedWord } from './names/unlistedWords';
+import type { Lexeme } from './lexicon/lexicon';
 import { WordClass } from './lexicon/wordClasses';
 
+/** What the renderer needs of a spelling, decided once so that an ordinary word takes few comparisons. */
 export interface WordRules {
+  identifier: IdentifierRule | undefined;
   sense: SenseRule | undefined;
   phrase: PhraseRule | undefined;
   name: NameRule | undefined;
+  /** The role of a word or a term that has one reading. */
+  fixedRole: TokenRole | undefined;
 }
 
-function findWordRules(word: string): WordRules {
-  return { sense: SENSE_RULES[word], phrase: PHRASE_RULES[word], name: findNameRule(word) };
+function findWordRules(lexeme: Lexeme): WordRules {
+  const { raw, form, text, abbreviation } = lexeme;
+  const sense = SENSE_RULES[raw];
+  const hasOneReading =
+    !sense && text !== '' && (form === 'word' || form === 'contraction' || form === 'acronym');
+  const role = abbreviation ? 'term' : 'text';
+  return {
+    identifier: findIdentifierRule(lexeme),
+    sense,
+    phrase: PHRASE_RULES[raw],
+    name: findNameRule(raw),
+    fixedRole: hasOneReading ? role : undefined,
+  };
 }
 
 export function capitalize(text: string): string {
@@ -38,14 +53,14 @@ function renderUnit(token: Token): boolean {
   return true;
 }
 
-function renderWord(token: Token, senseRule: SenseRule | undefined, context: NameContext): void {
-  if (token.previous.shape === 'number' && renderUnit(token)) return;
-  if (isCertainIdentifier(token, context)) {
-    if (isBearingOrigin(token)) token.gap = ' of ';
-    recordIdentifier(token, context);
-    markVerbatim(token, 'identifier');
-    return;
-  }
+function renderIdentifier(token: Token, context: NameContext): void {
+  if (isBearingOrigin(token)) token.gap = ' of ';
+  recordIdentifier(token, context);
+  markVerbatim(token, 'identifier');
+}
+
+/** Renders a word whose reading depends on its neighbours. */
+function renderAmbiguousWord(token: Token, senseRule: SenseRule | undefined, context: NameContext): void {
   const { form, text, abbreviation } = token.lexeme;
   const sense = senseRule?.(token);
   if (sense === undefined && (form === 'unlisted' || form === 'glossary')) {
@@ -64,13 +79,22 @@ function renderWord(token: Token, senseRule: SenseRule | undefined, context: Nam
   }
 }
 
+function renderWord(token: Token, { identifier, sense, fixedRole }: WordRules, context: NameContext): void {
+  if (token.previous.shape === 'number' && renderUnit(token)) return;
+  if (identifier && identifier(token, context)) return renderIdentifier(token, context);
+  if (!fixedRole) return renderAmbiguousWord(token, sense, context);
+  token.text = token.lexeme.text;
+  token.role = fixedRole;
+}
+
 /** Sets the text and the role of every token of `clause`. */
 export function renderClause(clause: Clause, context: NameContext): void {
   for (let token = clause.first; token !== clause.end; token = token.next) {
     const { shape, raw, lexeme } = token;
     if (shape === 'word') {
-      const { sense, phrase, name } = (lexeme.rules ??= findWordRules(raw));
-      if (token.role === 'pending') renderWord(token, sense, context);
+      const rules = (lexeme.rules ??= findWordRules(lexeme));
+      const { name, phrase } = rules;
+      if (token.role === 'pending') renderWord(token, rules, context);
       if (name) name(token, context);
       if (token.classes & WordClass.Direction) rewordBearing(token);
       if (phrase && (token.role === 'term' || token.role === 'text')) phrase(token);

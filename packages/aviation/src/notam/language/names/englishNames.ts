@@ -1,6 +1,6 @@
 import { isListedName, isProcedureNumber, isUnlisted, markName, type NameContext } from './names';
 import { isAirportWord, isNameCandidate, isPlacePrefix } from './nameWords';
-import { getWordSet, hasClass, isOneOf, type Token } from '../tokens';
+import { hasClass, isOneOf, type Token } from '../tokens';
 import { splitWords } from '../lexicon/lexicon';
 import { WordClass, WORDS_BY_CLASS } from '../lexicon/wordClasses';
 
@@ -8,11 +8,10 @@ import { WordClass, WORDS_BY_CLASS } from '../lexicon/wordClasses';
 export type NameRule = (token: Token, context: NameContext) => void;
 
 const MAX_NAME_TOKEN_COUNT = 5;
-const FIXED_NAME_LIST = `UNITED STATES, UNITED KINGDOM, UNITED NATIONS, UNITED ARAB, NORTH SEA, BLACK SEA, RED SEA, DEAD SEA,
+const ONE_WORD_NAMES = 'ANCHORAGE CAIRNS EMIRATES GANDER JERSEY PHOENIX WELLINGTON';
+const FIXED_NAMES = `UNITED STATES, UNITED KINGDOM, UNITED NATIONS, UNITED ARAB, NORTH SEA, BLACK SEA, RED SEA, DEAD SEA,
   YELLOW SEA, CAPE TOWN, WESTERN CAPE, EASTERN CAPE, NORTHERN CAPE, MIDDLE EAST, EAST MIDLANDS, EAST SALE, THUNDER BAY,
-  GOOSE BAY, RED ARROWS, TRANSPORT CANADA, FEDERAL AVIATION ADMINISTRATION, NEW JERSEY, ANCHORAGE, EMIRATES, GANDER,
-  CAIRNS, JERSEY, PHOENIX, WELLINGTON`;
-const FIXED_NAMES = FIXED_NAME_LIST.split(/,\s+/).map(splitWords);
+  GOOSE BAY, RED ARROWS, TRANSPORT CANADA, FEDERAL AVIATION ADMINISTRATION, NEW JERSEY`;
 const GEOGRAPHIC_NOUNS =
   'ISLAND ISLANDS CITY COUNTY BAY LAKE RIVER GULF VALLEY BEACH COAST HILL HILLS CREEK SPRINGS HARBOUR HARBOR STRAIT REPUBLIC';
 
@@ -34,12 +33,10 @@ function isContentWord(token: Token): boolean {
   return token.shape === 'word' && !hasClass(token, WordClass.Function);
 }
 
-function markFixedName(first: Token): void {
-  for (const spellings of FIXED_NAMES) {
-    const words: Token[] = [];
-    for (let word = first; word.raw === spellings[words.length]; word = word.next) words.push(word);
-    if (words.length === spellings.length) words.forEach(markWord);
-  }
+function markFixedName(first: Token, spellings: readonly string[]): void {
+  if (first.next.raw !== spellings[1]) return;
+  const words = [first, first.next, first.next.next].slice(0, spellings.length);
+  if (words.every(({ raw }, index) => raw === spellings[index])) words.forEach(markWord);
 }
 
 /** `COLD LAKE`, `GULF OF FINLAND` or `MARATHON AIRLINES`. */
@@ -62,6 +59,7 @@ function markNameAfterPrefix(prefix: Token): void {
 /** `CORK TWR` or `AT SWIFT CURRENT` in a notice of that airport. */
 function markAirportName(label: Token, context: NameContext): void {
   const side = label.raw === 'AT' ? 'next' : 'previous';
+  if (label[side].lexeme.form !== 'word') return;
   markWords(label[side], side, (word) => word.lexeme.form === 'word' && isAirportWord(word, context));
 }
 
@@ -75,8 +73,8 @@ function markNavaidName({ previous, next }: Token): void {
 
 /** Canada's `13NM S BROOKS (WATER) AD`. */
 function markNameAfterBearing({ previous, next }: Token, { locations }: NameContext): void {
-  const isPlace = previous.raw.endsWith('NM') && next.raw !== 'EXTENDED' && next.next.raw !== ')';
-  if (isPlace && locations[0]?.startsWith('C')) markWords(next, 'next', isContentWord);
+  if (!locations[0]?.startsWith('C') || !previous.raw.endsWith('NM')) return;
+  if (next.raw !== 'EXTENDED' && next.next.raw !== ')') markWords(next, 'next', isContentWord);
 }
 
 /** The FAA's `POWDER RIVER 2 HIGH MOA`. */
@@ -88,12 +86,13 @@ function markMoaName({ previous }: Token): void {
 
 /** The FAA's `LONG ISLAND SEVEN DEPARTURE` or `RED TABLE TRANSITION NA`, whose name opens a phrase. */
 function markProcedureName(label: Token, { isRouteText }: NameContext): void {
+  if (!isRouteText) return;
   const isLabel = label.raw.startsWith('TRANSITION')
     ? isOneOf(label.next, 'NA NOT AND : ,')
     : isProcedureNumber(label);
   const { previous } = label;
   const opensPhrase = (word: Token) => word.previous.shape === 'symbol' || word.previous.raw === 'AND';
-  if (isRouteText && isLabel && (opensPhrase(previous) || opensPhrase(previous.previous)))
+  if (isLabel && (opensPhrase(previous) || opensPhrase(previous.previous)))
     markWords(previous, 'previous', isContentWord);
 }
 
@@ -116,7 +115,7 @@ function markExerciseName({ previous, next }: Token): void {
 }
 
 const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
-  [FIXED_NAMES.map(([first]) => first).join(' '), markFixedName],
+  [ONE_WORD_NAMES, markWord],
   [`${GEOGRAPHIC_NOUNS} AIRLINES`, markNameAtNoun],
   ['LAKE FORT CAPE MOUNT SAINT O', markNameAfterPrefix],
   ['AT AD AERODROME AIRPORT CTA CTR TMA ATZ MATZ TWR TOWER APP APPROACH RADAR RADIO', markAirportName],
@@ -129,8 +128,30 @@ const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
   ['EXER EXERCISE', markExerciseName],
 ];
 
+let rulesByWord: ReadonlyMap<string, NameRule> | undefined;
+
+function chainRules(first: NameRule, second: NameRule): NameRule {
+  return (token, context) => {
+    first(token, context);
+    second(token, context);
+  };
+}
+
+function indexRules(): ReadonlyMap<string, NameRule> {
+  const rules = new Map<string, NameRule>();
+  const addRule = (word: string, rule: NameRule) => {
+    const earlierRule = rules.get(word);
+    rules.set(word, earlierRule ? chainRules(earlierRule, rule) : rule);
+  };
+  for (const name of FIXED_NAMES.split(',')) {
+    const spellings = name.trim().split(' ');
+    addRule(spellings[0] ?? '', (first) => markFixedName(first, spellings));
+  }
+  for (const [words, rule] of RULES_BY_WORDS) for (const word of splitWords(words)) addRule(word, rule);
+  return rules;
+}
+
 /** Returns the rule that the spelling `word` triggers, if any. */
 export function findNameRule(word: string): NameRule | undefined {
-  const rules = RULES_BY_WORDS.filter(([words]) => getWordSet(words).has(word)).map(([, rule]) => rule);
-  return rules.length > 1 ? (token, context) => rules.forEach((rule) => rule(token, context)) : rules[0];
+  return (rulesByWord ??= indexRules()).get(word);
 }

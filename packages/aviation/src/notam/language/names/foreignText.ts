@@ -8,7 +8,7 @@ import {
   SHARED_WORDS,
 } from './foreignWords';
 import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
-import { FOREIGN_CLOSED_WORDS, WordClass } from '../lexicon/wordClasses';
+import { WordClass } from '../lexicon/wordClasses';
 
 interface LanguageEvidence {
   /** The number of words that only another language has. */
@@ -44,25 +44,28 @@ function isLinkingParticle(token: Token): boolean {
   return precedesCommonTerm && isOneOf(token, LINKING_PARTICLES);
 }
 
-function endsForeignPair(token: Token): boolean {
-  return hasClass(token, WordClass.Foreign) && FOREIGN_PAIRS.has(`${token.previous.raw} ${token.raw}`);
+function endsForeignPair({ previous, raw }: Token): boolean {
+  return FOREIGN_PAIRS.has(`${previous.raw} ${raw}`);
 }
 
 function isForeignMarker(token: Token): boolean {
   if (token.role !== 'pending') return false;
-  if (token.raw.length <= MAX_PARTICLE_LENGTH) return isLinkingParticle(token) || endsForeignPair(token);
+  if (token.raw.length <= MAX_PARTICLE_LENGTH)
+    return hasClass(token, WordClass.Foreign) && (isLinkingParticle(token) || endsForeignPair(token));
   // `LIRE` is also the location code of an Italian airfield.
   if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
     return false;
   // Before another word, these start a place name such as `NUEVO LEON`.
-  if (isOneOf(token, 'NUEVA NUEVO')) return isOneOf(token.next, 'SKED PCR PCN RWY TWY HLP FREQ');
+  if (token.raw === 'NUEVA' || token.raw === 'NUEVO')
+    return isOneOf(token.next, 'SKED PCR PCN RWY TWY HLP FREQ');
   if (token.raw === 'ASSURE') return token.previous.raw === 'NON';
   // The English verb has an object, and the French participle has none.
   if (token.raw === 'MODIFIES') return isOneOf(token.next, ': ( . - POUR CAUSE COMME');
   return (
     isForeignWord(token.raw) ||
-    isOneOf(token, FOREIGN_CLOSED_WORDS) ||
-    (token.raw.length >= MIN_INFLECTED_LENGTH && FOREIGN_ENDING_PATTERN.test(token.raw))
+    (token.raw.length >= MIN_INFLECTED_LENGTH &&
+      token.raw.endsWith('R') &&
+      FOREIGN_ENDING_PATTERN.test(token.raw))
   );
 }
 
@@ -94,9 +97,10 @@ function collectEvidence(first: Token, end: Token): LanguageEvidence {
     if (isForeignMarker(token)) {
       evidence.markerCount++;
       evidence.foreignScore += MARKER_WEIGHT;
-    } else if (isOneOf(token, FOREIGN_PARTICLES)) {
-      evidence.foreignScore++;
-    } else if (form === 'unlisted' && token.raw.length >= MIN_UNLISTED_LENGTH) {
+    } else if (
+      (form === 'unlisted' && token.raw.length >= MIN_UNLISTED_LENGTH) ||
+      isOneOf(token, FOREIGN_PARTICLES)
+    ) {
       evidence.foreignScore++;
     } else if (isEnglishParticiple(token)) {
       evidence.englishGrammarCount++;

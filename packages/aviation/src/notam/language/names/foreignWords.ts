@@ -1,4 +1,5 @@
 import { splitWords } from '../lexicon/lexicon';
+import { FOREIGN_CLOSED_WORDS } from '../lexicon/wordClasses';
 
 // Frequent words of national NOTAM series, without accents as offices send them. A word that is common in place
 // names, such as MONT or PLAYA, is left out, since an English notice may quote it.
@@ -54,11 +55,19 @@ const OTHER_SLAVIC = `AKTIVAN AKTIVIRAN AKTIVIRANA AKTIVNA AKTIVNO AKTIVNOSTI BE
   SREDISCE STEZA STRANI SVETLA UPORABLJA UPORABLJAJ UPOTREBE UPOTREBI UZAVRETA VAZDUHOPLOVA VISINA VOLJO VREME ZACASNO
   ZAKAZ ZAPRT ZARADI ZATVORENE ZATVORENO ZBOG ZERJAV`;
 
-const WORD_LISTS = [FRENCH, SPANISH_AND_PORTUGUESE, ITALIAN, TURKISH, POLISH, OTHER_SLAVIC];
+const WORD_LISTS = [
+  FRENCH,
+  SPANISH_AND_PORTUGUESE,
+  ITALIAN,
+  TURKISH,
+  POLISH,
+  OTHER_SLAVIC,
+  FOREIGN_CLOSED_WORDS,
+];
 let foreignWords: ReadonlySet<string> | undefined;
 
 export function isForeignWord(word: string): boolean {
-  foreignWords ??= new Set(WORD_LISTS.flatMap(splitWords));
+  foreignWords ??= new Set(splitWords(WORD_LISTS.join(' ')));
   return foreignWords.has(word);
 }
 

@@ -14,7 +14,11 @@ import {
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { isLocalizerIdentifier, isNavaidIdentifier } from './navaids';
 import { isWordLikeWaypoint } from './waypoints';
+import type { Lexeme } from '../lexicon/lexicon';
 import { WordClass } from '../lexicon/wordClasses';
+
+/** Whether the context proves `token` an identifier, even if it is spelled like a word or a contraction. */
+export type IdentifierRule = (token: Token, context: NameContext) => boolean;
 
 const NAVAID_IDENTIFIER_LENGTH = 3;
 const LOCATION_CODE_LENGTH = 4;
@@ -43,15 +47,6 @@ function isUsState(token: Token): boolean {
   return followsFix || previous.previous.raw === 'INT';
 }
 
-/** An FAA text names `KJFK` as `JFK`. */
-function isAmongLocations(word: string, locations: readonly string[]): boolean {
-  for (const code of locations) {
-    if (code.charCodeAt(code.length - 1) === word.charCodeAt(word.length - 1) && code.endsWith(word))
-      return true;
-  }
-  return false;
-}
-
 /** `LIME` in `AD 2 LIME 1-1` or `LIME ARP`, or anywhere in a notice of that aerodrome. */
 function isWordLikeLocation(token: Token, locations: readonly string[]): boolean {
   const { raw, previous, next } = token;
@@ -70,7 +65,8 @@ function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
   const { raw, previous, next } = token;
   const { form } = token.lexeme;
   const opensNotice = previous === BOUNDARY && isFaaKeyword(next);
-  if (!isAmongLocations(raw, locations)) {
+  // An FAA text names `KJFK` as `JFK`.
+  if (!locations.some((code) => code.endsWith(raw))) {
     if (!opensNotice) return false;
     if (form === 'unlisted') return !NON_FAA_LOCATION_PATTERN.test(locations[0] ?? '');
     if (form === 'glossary') return !isOneOf(token, 'SRA ASR VAC') && findAirport(raw) !== undefined;
@@ -120,9 +116,11 @@ function isHyphenatedIdentifier(token: Token): boolean {
 
 /** `FST` in `PEQ, FST, MRF`, or any code of the FAA's `AIRSPACE AFFECTED MAY INCLUDE HGR, VIS, N89.` */
 function isInAirportList(token: Token): boolean {
+  const { previous } = token;
+  if ((previous.raw !== ',' && previous.raw !== 'INCLUDE') || hasClass(token, WordClass.Function))
+    return false;
   const isCode = (item: Token) => item.raw.length === token.raw.length && item.lexeme.form === 'unlisted';
-  if (hasClass(token, WordClass.Function)) return false;
-  if (token.previous.raw === ',' && isCode(token.previous.previous) && isCode(token.next.next)) return true;
+  if (previous.raw === ',' && isCode(previous.previous) && isCode(token.next.next)) return true;
   if (token.raw.length !== NAVAID_IDENTIFIER_LENGTH) return false;
   let first = token;
   for (let count = 0; count < MAX_AIRPORT_LIST_LENGTH && first.previous.raw === ','; count++) {
@@ -149,32 +147,39 @@ function isShownByPunctuation(token: Token): boolean {
   return next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token));
 }
 
-/** Whether the context proves `token` an identifier, even if it is spelled like a word or a contraction. */
-export function isCertainIdentifier(token: Token, context: NameContext): boolean {
-  const { raw, previous, next } = token;
-  if (raw.length > WAYPOINT_LENGTH || raw.length < 2) return false;
-  const { form } = token.lexeme;
+/** Whether the word `token` of two to four letters is an identifier. */
+function isShortIdentifier(token: Token, context: NameContext): boolean {
+  const { raw, previous, next, lexeme } = token;
   if (context.provenIdentifiers?.has(raw)) return true;
-  if (raw.length === WAYPOINT_LENGTH)
-    return (form === 'word' || form === 'name') && isWordLikeWaypoint(token, context);
-  if ((previous.shape === 'symbol' || next.shape === 'symbol') && isShownByPunctuation(token)) return true;
+  const isBesideSymbol = previous.shape === 'symbol' || next.shape === 'symbol';
+  if (isBesideSymbol && isShownByPunctuation(token)) return true;
   if (token.classes & WordClass.Function) return raw === 'DRG' && isNavaidIdentifier(token);
+  const { form } = lexeme;
   if (form === 'acronym') return false;
   if (raw.length === LOCATION_CODE_LENGTH) {
-    if (isLocalizerIdentifier(token)) return true;
-    if (form !== 'contraction' && isWordLikeLocation(token, context.locations)) return true;
+    if (
+      form !== 'contraction' &&
+      (isLocalizerIdentifier(token) || isWordLikeLocation(token, context.locations))
+    )
+      return true;
   } else {
     const hasNavaidContext =
       (previous.classes | next.classes) & WordClass.Navaid ||
-      previous.raw === '-' ||
-      next.raw === '-' ||
+      (isBesideSymbol && (previous.raw === '-' || next.raw === '-')) ||
       next.raw === 'R';
     if (hasNavaidContext && isNavaidIdentifier(token)) return true;
     if (raw.length === 2) return false;
   }
-  const isEnglish = form === 'word' || form === 'contraction';
+  const isEnglish = form === 'contraction' || form === 'word';
   const mayBeLocation = !isEnglish || previous === BOUNDARY || previous.raw === '(' || next.raw === 'AIRPORT';
   return mayBeLocation && isNoticeLocation(token, context.locations);
+}
+
+/** Returns the rule for the kind of identifier that can be spelled like `lexeme`, if any. */
+export function findIdentifierRule({ raw, form }: Lexeme): IdentifierRule | undefined {
+  if (raw.length > WAYPOINT_LENGTH || raw.length < 2) return undefined;
+  if (raw.length < WAYPOINT_LENGTH) return isShortIdentifier;
+  return form === 'word' || form === 'name' ? isWordLikeWaypoint : undefined;
 }
 
 /** Records the identifier `token` if it is spelled like a word and is a navaid or a fix, for its later mentions. */

@@ -1,4 +1,4 @@
-import { isCertainIdentifier } from './identifiers';
+import { findIdentifierRule } from './identifiers';
 import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
 import {
   classifyNameWord,
@@ -63,7 +63,7 @@ function continuesName(token: Token, context: NameContext): boolean {
   if (isProcedureNumber(token.next) && token.previous.shape === 'word') return token.classes === 0;
   const kind = classifyNameWord(token, context);
   if (kind === 'english') return isEnglishNamePart(token, context);
-  if (kind === 'code' || isCertainIdentifier(token, context)) return false;
+  if (kind === 'code' || findIdentifierRule(token.lexeme)?.(token, context)) return false;
   // A short word after a comma or a slash is a state or an identifier of its own.
   const isSeparate = isOneOf(token.previous, ', /') && !isPendingWord(token.next);
   return kind === 'name' || !isSeparate || token.raw.length > 3;
@@ -71,7 +71,7 @@ function continuesName(token: Token, context: NameContext): boolean {
 
 function findNextWord(last: Token, context: NameContext): Token | undefined {
   const { next } = last;
-  const isSeparated = isOneOf(next, SEPARATORS) && next.gap !== '\n';
+  const isSeparated = next.shape === 'symbol' && isOneOf(next, SEPARATORS) && next.gap !== '\n';
   if (next.raw === "'" && !(next.isAttached && next.next.isAttached)) return undefined;
   const candidate = isSeparated ? next.next : next;
   if (next.raw === "'" && candidate.raw === 'S') return candidate;

@@ -1,6 +1,6 @@
 import { findAirport, isIcaoAirport } from '../../../airports';
 import { isLocationCode } from './identifiers';
-import { splitWords, toTitleCase } from '../lexicon/lexicon';
+import { toTitleCase } from '../lexicon/lexicon';
 import { isListedName, isUnlisted, markName, type NameContext } from './names';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
@@ -31,6 +31,7 @@ const DESCRIPTIVE_WORDS = `ACROSS ACTIVITY AIRSPACE ALONG ANTENNA APPROPRIATE AR
   TOWARDS USE VISUAL WINDFARM`;
 
 const MAX_SHORT_WORD_LENGTH = 4;
+const MAX_PARTICLE_LENGTH = 5;
 const ONSET = '(?:[^AEIOU]|[BCFGKP][LR]|[CGKPSTZ]H|[DT]R|S[KMNPTW])';
 const CODA = '(?:[^AEIOU]|[LNR][^AEIOUHJQVW]|[CST]H|CK|FF|MP|S[KST]|T[STZ])';
 /** One or two syllables with a usual start and end, as `CHAI` or `ADAK` but not `MTBE` or `YWIN`. */
@@ -38,10 +39,11 @@ const SHORT_NAME_PATTERN = new RegExp(`^${ONSET}?(?:[AEIOU]+|Y)(?:[^AEIOU]{1,2}[
 /** Three consonants start few names, and six in a row are in none. */
 const CONSONANT_CLUSTER_PATTERN =
   /^(?!S[CHPT][CHLR]|[CKPT]H[LMRW]|MC|DZH)[B-DF-HJ-NP-TV-XZ]{3}|[B-DF-HJ-NP-TV-XZ]{6}/;
+const VOWEL_PATTERN = /[AEIOUYÀ-ԯ]/;
 
 /** A contraction drops its vowels; a name keeps them. */
 export function isPronounceable(word: string): boolean {
-  return !CONSONANT_CLUSTER_PATTERN.test(word) && /[AEIOUYÀ-ԯ]/.test(word);
+  return !CONSONANT_CLUSTER_PATTERN.test(word) && VOWEL_PATTERN.test(word);
 }
 
 /** `AFB` or the initials `TF`, which keep their capitals within a name. */
@@ -88,23 +90,29 @@ export function isPlacePrefix(token: Token): boolean {
   return isOneOf(token, 'LAKE FORT CAPE MOUNT SAINT ST SANTA') && token.previous.role !== 'name';
 }
 
-const wordsByAirport = new Map<string, ReadonlySet<string>>();
+const NON_ASCII_PATTERN = /[^ -~]/;
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const NON_LETTER_PATTERN = /[^A-Z]+/;
+const airportNamesByCode = new Map<string, string>();
 
-function listAirportWords(code: string): string[] {
+/** Returns the name and the city of the airport `code` in capitals without accents, or an empty string. */
+function formatAirportName(code: string): string {
   // `findAirport` is slow for a code that it lacks, such as that of a FIR.
   const airport = code.length === 3 || isIcaoAirport(code) ? findAirport(code) : undefined;
-  if (!airport) return [];
-  const text = `${airport.name} ${airport.city ?? ''}`.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return splitWords(text.toUpperCase().replace(/[^A-Z]/g, ' '));
+  const name = airport ? `${airport.name} ${airport.city ?? ''}`.toUpperCase() : '';
+  return NON_ASCII_PATTERN.test(name) ? name.normalize('NFD').replace(ACCENT_PATTERN, '') : name;
 }
 
 /** Whether `token` is in the name or the city of the airport for which the notice was issued. */
-export function isAirportWord(token: Token, { locations: [code] }: NameContext): boolean {
-  if (code === undefined || token.raw.length < 3) return false;
-  let words = wordsByAirport.get(code);
-  if (!words) wordsByAirport.set(code, (words = new Set(listAirportWords(code))));
-  if (!words.has(token.raw) || token.raw === code.slice(1)) return false;
-  return !hasClass(token, WordClass.Function | WordClass.Direction) && !isOneOf(token, GENERIC_AIRPORT_WORDS);
+export function isAirportWord(token: Token, { locations }: NameContext): boolean {
+  const { raw, classes } = token;
+  const code = locations[0];
+  if (code === undefined || raw.length < 3 || classes & (WordClass.Function | WordClass.Direction))
+    return false;
+  let name = airportNamesByCode.get(code);
+  if (name === undefined) airportNamesByCode.set(code, (name = formatAirportName(code)));
+  if (!name.includes(raw) || raw === code.slice(1) || isOneOf(token, GENERIC_AIRPORT_WORDS)) return false;
+  return name.split(NON_LETTER_PATTERN).includes(raw);
 }
 
 function classifyShortWord(token: Token): NameWordKind {
@@ -115,15 +123,18 @@ function classifyShortWord(token: Token): NameWordKind {
 }
 
 export function classifyNameWord(token: Token, context: NameContext): NameWordKind {
+  const { raw } = token;
   const { form } = token.lexeme;
   if (token.role === 'identifier' || form === 'literal' || form === 'acronym') return 'code';
   if (isDivisionSuffix(token)) return 'name';
-  if (form !== 'word' && isOneOf(token, NAME_PARTICLES)) return 'particle';
-  if (form === 'contraction') return 'english';
-  if (isListedName(token) || (form !== 'glossary' && isAirportWord(token, context))) return 'name';
+  if (form !== 'word' && raw.length <= MAX_PARTICLE_LENGTH && isOneOf(token, NAME_PARTICLES))
+    return 'particle';
+  if (form === 'contraction' || token.shape !== 'word') return 'english';
+  const isLong = raw.length > MAX_SHORT_WORD_LENGTH;
+  if (isListedName(token) || (form === 'unlisted' && isLong && isPronounceable(raw))) return 'name';
+  if (form !== 'glossary' && isAirportWord(token, context)) return 'name';
   if (!isUnlisted(token)) return 'english';
-  if (token.raw.length <= MAX_SHORT_WORD_LENGTH) return classifyShortWord(token);
-  return form === 'glossary' || !isPronounceable(token.raw) ? 'code' : 'name';
+  return isLong ? 'code' : classifyShortWord(token);
 }
 
 function getNameText(token: Token, isInner: boolean): string {

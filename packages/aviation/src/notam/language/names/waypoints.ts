@@ -69,8 +69,10 @@ function isInRoutePosition(token: Token): boolean {
 }
 
 /** Whether the five-letter word or name `token` is a waypoint, as in `WIDER INT`, `CHAMP ONE ARRIVAL` or `SID TULIP 1A`. */
-export function isWordLikeWaypoint(token: Token, { isRouteText }: NameContext): boolean {
+export function isWordLikeWaypoint(token: Token, context: NameContext): boolean {
   const { previous, next, classes } = token;
+  const { isRouteText, provenIdentifiers } = context;
+  if (provenIdentifiers?.has(token.raw)) return true;
   if ((previous.raw === '-' || next.raw === '-') && isJoinedToWaypoint(token))
     return isRouteText || token.lexeme.form === 'word';
   if (classes & ~WordClass.PlaceNoun) return next.raw === 'INT' && hasClass(token, WordClass.Phonetic);
