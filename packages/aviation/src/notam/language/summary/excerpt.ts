@@ -1,6 +1,19 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, type Token } from '../tokens';
 
+/** A sentence, a heading or a list item as a summary shows it. */
+export interface Excerpt {
+  text: string;
+  first: Token;
+  /** The token after the final punctuation. */
+  end: Token;
+  hasPredicate: boolean;
+  /** Whether a list marker precedes it. */
+  isItem: boolean;
+  /** False for a table row and for another language. */
+  isQuotable: boolean;
+}
+
 /** Lower-cases the initial of a sentence that now follows a colon; names, acronyms and dates keep theirs. */
 export function uncapitalize(text: string, first: Token): string {
   const isDate =

@@ -2,14 +2,12 @@ import { containsWord } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { uncapitalize } from './excerpt';
-import { isSentence, type Lead, MAX_LEAD_LENGTH, MORE_SUFFIX } from './lead';
+import { isSentence, type Lead } from './lead';
 import { isDenial } from './predicates';
-import { MAX_QUOTATION_LENGTH } from './quotation';
+import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH, MORE_SUFFIX } from './quotation';
 import { isMainVerb } from './shortening';
 import type { Statement } from './statements';
 
-/** A shorter opening, such as "Works in progress", says too little without the sentence after it. */
-const MIN_INFORMATIVE_LENGTH = 50;
 const LIMIT_WORDS =
   'LTD LIMITED RESTRICTED ALLOWED PERMITTED ONLY WINGSPAN PPR PN O/R DISPLACED REDUCED DOWNGRADED';
 const EXEMPTION_WORDS = 'EXEMPT EXEMPTED EXCLUDED EXCEPTED EXEMPTION EXEMPTIONS EXCEPTIONS';
@@ -57,12 +55,12 @@ function describeOmitted(omitted: readonly Statement[], text: string): string {
 
 /** Adds the sentences after `lead` while they fit and either restrict or complete a short line, and then a suffix. */
 export function appendLaterStatements(lead: Lead, statements: readonly Statement[]): string {
-  if (lead.isPartial) return lead.text;
+  if (lead.statementCount === undefined) return lead.text;
   let { text } = lead;
   let index = lead.statementCount;
   for (let next = statements[index]; next?.isQuotable && isSentence(next); next = statements[++index]) {
     const isIncomplete = text.length < MIN_INFORMATIVE_LENGTH || (index === 1 && !hasMainVerb(statements[0]));
-    const maxLength = isIncomplete ? MAX_LEAD_LENGTH : MAX_QUOTATION_LENGTH;
+    const maxLength = isIncomplete ? MAX_OPENING_LENGTH : MAX_QUOTATION_LENGTH;
     if (!(isIncomplete || isRestrictive(next)) || text.length + next.text.length > maxLength) break;
     text += `; ${uncapitalize(next.text, next.first)}`;
   }

@@ -1,17 +1,15 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf } from '../tokens';
+import { isHeading, isIntroduction, joinExcerpts } from './joining';
 import { closeIntroduction, startsSchedule } from './lists';
+import { MAX_OPENING_LENGTH, quoteOpening } from './quotation';
 import { shortenStatement } from './shortening';
-import { isHeading, isIntroduction, joinStatements, type Statement, type StatementList } from './statements';
+import type { Statement, StatementList } from './statements';
 
-export const MAX_LEAD_LENGTH = 240;
 /** A sentence that cannot be shortened is still better than a composed line up to this length. */
 const MAX_UNCUT_LENGTH = 330;
 /** A sentence without a verb describes something from this length on. */
 const MIN_DESCRIPTION_LENGTH = 70;
-/** A list is quoted up to this length, or further when its first item needs it. */
-const MAX_LIST_LENGTH = 150;
-export const MORE_SUFFIX = ' (more in the text)';
 /** Two common words name a topic; a heading with fewer is only the name of a place. */
 const TOPIC_PATTERN = / [a-z]{3,} [a-z]{2,}|^\w+ (?!aerodrome|airport|runway \d)[a-z]{3,}/;
 const OPEN_ENDING_PATTERN =
@@ -20,10 +18,8 @@ const OPEN_ENDING_PATTERN =
 /** The opening statements of a notice as one line that stands alone. */
 export interface Lead {
   text: string;
-  /** The number of statements that the text covers. */
-  statementCount: number;
-  /** Whether the text already says that it omits something. */
-  isPartial: boolean;
+  /** The number of statements that the text covers; absent when the text already says that it omits something. */
+  statementCount?: number;
 }
 
 /** Whether a summary can end with `statement`. */
@@ -49,29 +45,21 @@ function quoteSentence(statements: readonly Statement[], index: number): Lead | 
   const headings = statements.slice(0, index);
   const sentence = statements[index];
   if (!sentence) return undefined;
-  const headingLength = joinStatements(headings).length;
+  const headingLength = joinExcerpts(headings).length;
   const text =
-    shortenStatement(sentence, MAX_LEAD_LENGTH - headingLength) ??
+    shortenStatement(sentence, MAX_OPENING_LENGTH - headingLength) ??
     shortenStatement(sentence, MAX_UNCUT_LENGTH - headingLength);
   if (!text) return undefined;
-  return {
-    text: joinStatements([...headings, { ...sentence, text }]),
-    statementCount: index + 1,
-    isPartial: false,
-  };
+  return { text: joinExcerpts([...headings, { ...sentence, text }]), statementCount: index + 1 };
 }
 
-/** Quotes as many statements as fit, at least `minCount`, and says that the text has more. */
-function quoteOpening(statements: readonly Statement[], minCount: number): Lead | undefined {
-  let lead: Lead | undefined;
-  for (const [index, statement] of statements.entries()) {
-    if (!statement.isQuotable) break;
-    if (index + 1 < minCount || isIntroduction(statement) || !statement.text.includes(' ')) continue;
-    const text = joinStatements(statements.slice(0, index + 1));
-    if (text.length > (lead ? MAX_LIST_LENGTH : MAX_LEAD_LENGTH)) break;
-    lead = { text: text + MORE_SUFFIX, statementCount: index + 1, isPartial: true };
-  }
-  return lead;
+/** Quotes at least `minCount` statements of a list that is too long to quote whole. */
+function quoteFirstItems(statements: readonly Statement[], minCount: number): Lead | undefined {
+  const text = quoteOpening(
+    statements,
+    (excerpt, index) => index + 1 >= minCount && !isIntroduction(excerpt) && excerpt.text.includes(' '),
+  );
+  return text ? { text } : undefined;
 }
 
 /** Rewords the introduction at `index` so that it stands without its list. */
@@ -79,19 +67,15 @@ function closeLead(statements: readonly Statement[], index: number): Lead | unde
   const introduction = statements[index];
   if (!introduction || (!introduction.hasPredicate && !TOPIC_PATTERN.test(introduction.text)))
     return undefined;
-  const line = joinStatements(statements.slice(0, index + 1));
+  const line = joinExcerpts(statements.slice(0, index + 1));
   const text = closeIntroduction(line, introduction.first, introduction.end);
-  if (text.length > MAX_LEAD_LENGTH || !text.includes(' ') || OPEN_ENDING_PATTERN.test(text))
+  if (text.length > MAX_OPENING_LENGTH || !text.includes(' ') || OPEN_ENDING_PATTERN.test(text))
     return undefined;
   const isClosed =
     introduction.hasPredicate &&
     !text.endsWith('following') &&
     (text.length > MIN_DESCRIPTION_LENGTH || /certain|defined|\(details/i.test(text));
-  return {
-    text: isClosed ? text : `${text} (details in the text)`,
-    statementCount: index + 1,
-    isPartial: true,
-  };
+  return { text: isClosed ? text : `${text} (details in the text)` };
 }
 
 function quoteLead(statements: readonly Statement[]): Lead | undefined {
@@ -101,21 +85,22 @@ function quoteLead(statements: readonly Statement[]): Lead | undefined {
   const statement = statements[index];
   // The old wording of a correction must not pass for the new one.
   if (statements.slice(0, index + 1).some(({ first }) => isOneOf(first, 'WHERE INSTEAD'))) return undefined;
-  if (!statement) return statements.length === 1 ? quoteSentence(statements, 0) : quoteOpening(statements, 2);
-  if (!statement.isQuotable) return quoteOpening(statements, 2) ?? closeLead(statements, index - 1);
+  if (!statement)
+    return statements.length === 1 ? quoteSentence(statements, 0) : quoteFirstItems(statements, 2);
+  if (!statement.isQuotable) return quoteFirstItems(statements, 2) ?? closeLead(statements, index - 1);
   if (isSentence(statement)) {
     const isFirstItem = index > 0 && statement.isItem;
     return (
-      (isFirstItem ? quoteOpening(statements, index + 1) : undefined) ??
+      (isFirstItem ? quoteFirstItems(statements, index + 1) : undefined) ??
       quoteSentence(statements, index) ??
-      quoteOpening(statements, 2)
+      quoteFirstItems(statements, 2)
     );
   }
   const body = statements[index + 1];
   if (body && startsSchedule(body.first))
     return (
       (statement.hasPredicate ? closeLead(statements, index) : undefined) ??
-      quoteOpening(statements, index + 2)
+      quoteFirstItems(statements, index + 2)
     );
   if (
     body?.isQuotable &&
@@ -125,7 +110,7 @@ function quoteLead(statements: readonly Statement[]): Lead | undefined {
     body.end.previous.raw === '.'
   )
     return quoteSentence(statements, index + 1);
-  return quoteOpening(statements, index + 2) ?? closeLead(statements, index);
+  return quoteFirstItems(statements, index + 2) ?? closeLead(statements, index);
 }
 
 /** Reads the opening of a notice that is too long to quote whole; undefined when no opening can stand alone. */

@@ -1,19 +1,53 @@
 import type { Clause } from '../clauses/clauses';
-import { isIntroduction, joinStatements, readStatements, type StatementList } from './statements';
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass } from '../tokens';
+import type { Excerpt } from './excerpt';
+import { isIntroduction, joinExcerpts } from './joining';
+import { readStatements, type StatementList } from './statements';
 
 export const MAX_QUOTATION_LENGTH = 200;
+export const MAX_OPENING_LENGTH = 240;
+/** A shorter opening, such as "Works in progress", says too little without the sentence after it. */
+export const MIN_INFORMATIVE_LENGTH = 50;
+/** An informative opening takes a further statement only while it stays within this length. */
+const PREFERRED_OPENING_LENGTH = 150;
+export const MORE_SUFFIX = ' (more in the text)';
+const LIST_ANNOUNCEMENT_PATTERN = /(?:follows?|ollowing(?: \w+){0,2})$/;
 
-/** Joins all statements of `list`; undefined when they exceed `maxLength` or one is not quotable. */
+/** Joins all of `excerpts`; undefined when they exceed `maxLength` or one is not quotable. */
+export function quoteExcerpts(excerpts: readonly Excerpt[], maxLength: number): string | undefined {
+  const last = excerpts[excerpts.length - 1];
+  if (!last || excerpts.some(({ isQuotable }) => !isQuotable)) return undefined;
+  // The list under a final introduction was omitted.
+  if (isIntroduction(last) && LIST_ANNOUNCEMENT_PATTERN.test(last.text)) return undefined;
+  const text = joinExcerpts(excerpts);
+  return text.length <= maxLength && text.includes(' ') ? text : undefined;
+}
+
+/** Like `quoteExcerpts`, and undefined for a list that lacks the last statements of its notice. */
 export function quoteStatements(
   { statements, isComplete }: StatementList,
   maxLength: number,
 ): string | undefined {
-  if (!isComplete || statements.some(({ isQuotable }) => !isQuotable)) return undefined;
-  const last = statements[statements.length - 1];
-  // The list under a final introduction was omitted.
-  if (last && isIntroduction(last) && /(?:follows?|ollowing(?: \w+){0,2})$/.test(last.text)) return undefined;
-  const text = joinStatements(statements);
-  return text.length <= maxLength && text.includes(' ') ? text : undefined;
+  return isComplete ? quoteExcerpts(statements, maxLength) : undefined;
+}
+
+/** Quotes as many of `excerpts` as fit, up to one that passes `canStopAfter`, and says that the text has more. */
+export function quoteOpening(
+  excerpts: readonly Excerpt[],
+  canStopAfter: (excerpt: Excerpt, index: number) => boolean,
+): string | undefined {
+  let opening: string | undefined;
+  for (let index = 0, excerpt = excerpts[0]; excerpt?.isQuotable; excerpt = excerpts[++index]) {
+    if (!canStopAfter(excerpt, index)) continue;
+    const text = joinExcerpts(excerpts.slice(0, index + 1));
+    const isInformative =
+      opening !== undefined && opening.length > MIN_INFORMATIVE_LENGTH + MORE_SUFFIX.length;
+    if (text.length > (isInformative ? PREFERRED_OPENING_LENGTH : MAX_OPENING_LENGTH)) break;
+    const next = excerpts[index + 1];
+    opening = text + (next && hasClass(next.first, WordClass.Exception) ? ' (with exceptions)' : MORE_SUFFIX);
+  }
+  return opening;
 }
 
 /**

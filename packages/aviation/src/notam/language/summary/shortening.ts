@@ -90,7 +90,7 @@ function findCutIndex(words: readonly Word[], maxLength: number): number {
       isOneOf(token.previous, ', FLW FOLLOWS FOLLOWING');
     if (depth === 0 && !awaitsVerb && index >= minIndex && !isAfterOpenWord && startsPhrase(token))
       cutIndex = index;
-    if (isOneOf(token, 'THAT WHETHER IF WHEN AND'))
+    if (isOneOf(token, 'THAT WHERE WHETHER IF WHEN AND'))
       awaitsVerb = token.raw !== 'AND' || isDenial(token.previous);
     else if (hasClass(token, WordClass.Auxiliary)) awaitsVerb = false;
     length += text.length;

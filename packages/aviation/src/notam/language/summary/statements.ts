@@ -1,19 +1,15 @@
 import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { uncapitalize } from './excerpt';
-import { refersToList, startsSchedule } from './lists';
+import type { Excerpt } from './excerpt';
+import { OPEN_WORDS } from './joining';
+import { startsSchedule } from './lists';
 import { isBoundaryWord, isPosition } from './positions';
-import { hasVerb, isDenial, isPredicate } from './predicates';
+import { hasVerb, isPredicate } from './predicates';
 import { findStatementStart } from './statementStart';
 import { joinWords, listWords, type Word } from './words';
 
 const MAX_STATEMENT_COUNT = 10;
-/** A longer line that ends with a full stop is a sentence of its own, even without a verb. */
-const MAX_TITLE_LENGTH = 55;
-/** Words that cannot end a statement, so that the next line continues it. */
-const OPEN_WORDS =
-  'AND OR WI WITHIN OF TO BTN BETWEEN THROUGH THRU WITH FOR THE BY FROM FM VIA CTC CONTACT ARE IS BE';
 const DISTANCE_LABELS = 'TORA TODA ASDA LDA';
 /** A stray mark, or the label of omitted coordinates. */
 const NO_CONTENT_PATTERN = /^(?:coordinates|position)?\W*$/i;
@@ -22,17 +18,8 @@ const PARAGRAPH_NUMBER_PATTERN = /^\d(?:\.\d+)*$/;
 const VAGUE_PATTERN =
   /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|caution|advised|attention|airmen|notice|note|new|add(?: in)?|modify|in|additional|should be|correction|(?:page|item) \S+(?!\S))[ :-]*)+$/i;
 
-/** A sentence, a heading or a list item as a summary shows it. */
-export interface Statement {
-  text: string;
+export interface Statement extends Excerpt {
   words: readonly Word[];
-  first: Token;
-  end: Token;
-  hasPredicate: boolean;
-  /** Whether a list marker precedes it. */
-  isItem: boolean;
-  /** False for a table row and for another language. */
-  isQuotable: boolean;
 }
 
 export interface StatementList {
@@ -48,10 +35,13 @@ function continuesIn(next: Clause): boolean {
   const start = skipListMarker(next);
   if (isPosition(start) || start.role === 'link') return last.raw !== '.' || isBoundaryWord(last.previous);
   if (start !== first || hasClass(first, WordClass.Reference)) return false;
+  if (first.raw === 'TO' && first.next.raw === ':') return last.raw === 'CHANGED';
   if (last.raw === ',') return first.next.raw !== ':';
   if (isOneOf(last, '. : ;')) return false;
   const isVerbPhrase = hasClass(first, WordClass.Auxiliary) && !hasDigits(first.next);
-  return isVerbPhrase || isOneOf(first, 'AND OR (') || isOneOf(last, OPEN_WORDS);
+  return (
+    isVerbPhrase || isOneOf(first, 'AND OR (') || isOneOf(last, OPEN_WORDS) || isOneOf(last, 'CTC CONTACT')
+  );
 }
 
 /** `TORA TODA` or `RWY TORA`. */
@@ -118,46 +108,4 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
     });
   }
   return { statements, isComplete: true };
-}
-
-/** Whether `statement` points to the lines under it. */
-export function isIntroduction({ text, first, end }: Statement): boolean {
-  if (end === BOUNDARY) return false;
-  const last = end.previous;
-  return (
-    last.raw === ':' ||
-    refersToList(text) ||
-    / as follows?$/.test(text) ||
-    (last.raw !== '.' && startsSchedule(end) && !startsSchedule(first) && !/\d:\d\d/.test(text))
-  );
-}
-
-export function isHeading({ text, end, hasPredicate }: Statement): boolean {
-  return (
-    !hasPredicate && !text.includes(':') && (end.previous.raw !== '.' || text.length <= MAX_TITLE_LENGTH)
-  );
-}
-
-function getSeparator(statement: Statement, next: Statement, isFirst: boolean): string {
-  const last = statement.end.previous;
-  if (!statement.hasPredicate && isDenial(next.first) && last.raw !== ':') return ' ';
-  if (last.raw === ':' || (last.raw !== '.' && isIntroduction(statement) && !statement.text.includes(': ')))
-    return ': ';
-  if (last.raw === ',' || next.first.raw === 'DUE' || hasClass(next.first, WordClass.Exception)) return ', ';
-  if (statement.first.raw === 'DUE' && isFirst && !hasVerb(statement.first, statement.end)) return ', ';
-  return isFirst && isHeading(statement) && (next.hasPredicate || next.isItem || /hours/.test(statement.text))
-    ? ': '
-    : '; ';
-}
-
-/** Joins `statements` into one line. */
-export function joinStatements(statements: readonly Statement[]): string {
-  let text = '';
-  statements.forEach((statement, index) => {
-    const previous = statements[index - 1];
-    text += previous
-      ? getSeparator(previous, statement, index === 1) + uncapitalize(statement.text, statement.first)
-      : statement.text;
-  });
-  return text;
 }

@@ -57,6 +57,18 @@ function closeBoundary(words: Word[], last: Token): boolean {
 }
 
 function replacePositions(words: Word[], { last, isList }: PositionRun): void {
+  // A point of a route, as in `BAKOL - 5012N 00812E - DENUX`.
+  const dash = getLastToken(words);
+  if (
+    !isList &&
+    dash.raw === '-' &&
+    dash.previous.role === 'identifier' &&
+    last.next.raw === '-' &&
+    last.next.next.shape === 'word'
+  ) {
+    words.push({ token: last, text: ' a given position' });
+    return;
+  }
   removeTrailing(words, (token) => isSeparator(token) || isOneOf(token, POSITION_ADJECTIVES));
   if (isList && closeBoundary(words, last)) return;
   if (

@@ -54,6 +54,18 @@ describe('procedure summary', () => {
       'RNP approach runway 09: published data amended',
     ],
     [
+      'only the kind of procedure when a line names another',
+      'QPOCH',
+      'OCA RAISED AS FLW:\nLOC RWY 09: CAT A 500(400), CAT B 510(410), CAT C 520(420), CAT D 530(430)\nLNAV RWY 09: CAT A 600(500), CAT B 610(510), CAT C 620(520), CAT D 630(530)',
+      'Approach procedures for runway 09: minima raised',
+    ],
+    [
+      'a suffix when the parts do not cover the notice',
+      'QPOCH',
+      'VOR RWY 09 OCA RAISED:\nCAT A 500(400), CAT B 510(410), CAT C 520(420), CAT D 530(430).\nDME REQUIRED FOR THE WHOLE PROCEDURE, AND RADAR FOR THE ENTRY.',
+      'VOR approach runway 09: minima raised (more in the text)',
+    ],
+    [
       'no height of the crane that causes a change',
       'QPOCH',
       'RNP RWY 09 OCA RAISED TO 500FT.\nDUE TO CRANE, ELEV 300FT',
@@ -78,6 +90,10 @@ describe('FAA procedure summary', () => {
     [
       'BAKOL TWO DEPARTURE...\nRED HILL TRANSITION NA EXCEPT FOR ACFT EQUIPPED WITH SUITABLE RNAV SYSTEM WITH GPS, ABC VOR OUT OF SERVICE.',
       'BAKOL TWO departure: RED HILL transition not authorised except with suitable RNAV and GPS',
+    ],
+    [
+      'BAKOL TWO DEPARTURE...\nRWY 7, STANDARD WITH A CLIMB OF 300FT PER NM, CRANE 900FT FROM DER.',
+      'BAKOL TWO departure: obstacle notes and takeoff minimums changed',
     ],
     [
       'BAKOL TWO DEPARTURE...\nJET AIRCRAFT FILED OVER DENUX...\nPROCEDURE NA.',

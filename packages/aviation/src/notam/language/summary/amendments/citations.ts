@@ -6,7 +6,7 @@ import { removeDuplicates } from './wording';
 export const CITATION_PATTERN =
   /^\(?(?:(?:REF|REFER|REFERENCE|SEE|BKNZ|PAGES?)\b|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;
 /** A citation or the date of a chart within a sentence, in the source or in the plain text. */
-export const INLINE_CITATION_PATTERN =
+const INLINE_CITATION_PATTERN =
   / ?\((?:(?:ref|reference|see|AIP)\b|(?:AD|aerodrome|ENR|IAC)[ -]?\d)[^()]*\)|\(change to read\)| dated \d+ \w+ \d+|\b(?:AD|aerodrome) ?2\.[A-Z]{4}-[\d-]+ /gi;
 
 const CITATION_WORDS = `REF REFER REFERENCE SEE HAND AMEND AMD MODIFY MODIFICATION PUBLICATION PUBLICATIONS AIP EAIP AIPS
@@ -56,6 +56,13 @@ export function skipCitation(first: Token, end: Token): Token {
   const start = findToken(first, end, (token) => !isCitationPart(token)) ?? end;
   const isListIntroduction = start !== end && start.raw === 'AS' && /^(?:FLW|FOLLOW)/.test(start.next.raw);
   return isListIntroduction ? start.next.next : start;
+}
+
+/** Most sentences have no citation, and the substring searches cost less than the pattern. */
+export function removeInlineCitations(text: string): string {
+  const mayCite =
+    text.includes('(') || text.includes('2.') || text.includes(' DATED ') || text.includes(' dated ');
+  return mayCite ? text.replace(INLINE_CITATION_PATTERN, '') : text;
 }
 
 /** Lists the titles of the AIP sections that `source` cites by number. */

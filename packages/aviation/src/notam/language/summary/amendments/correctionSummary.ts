@@ -2,9 +2,10 @@ import { type Clause, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
+import { MORE_SUFFIX } from '../quotation';
 import type { SummarySource } from '../types';
 import { listCitedSections } from './citations';
-import { joinStatements, MORE_TEXT, quoteOpening, quoteStatements } from './quotations';
+import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import {
   FILING_PATTERN,
   hasForeignText,
@@ -67,12 +68,12 @@ export function describeCorrectedItem(statements: readonly Statement[]): string 
       if (value || hasPredicate(statement.source)) return undefined;
       continue;
     }
-    const item = joinStatements(names, MAX_ITEM_LENGTH)?.replace(/\b(?:read|amend) /i, '');
+    const item = quoteHeading(names, MAX_ITEM_LENGTH)?.replace(/\b(?:read|amend) /i, '');
     if (!item?.includes(' ') || INCOMPLETE_ITEM_PATTERN.test(item)) return undefined;
     if (hasPredicate(joinSources(names).replace(/\b(?:READ|AMEND) /, ''))) return undefined;
     const rest = joinSources(statements.slice(index + 1));
     const hasMoreItems = /\w TO READ|^AMEND /m.test(rest) || OUTAGE_PATTERN.test(rest);
-    return `${item} amended${hasMoreItems ? MORE_TEXT : ''}`;
+    return `${item} amended${hasMoreItems ? MORE_SUFFIX : ''}`;
   }
   return undefined;
 }
@@ -107,7 +108,8 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
     return `Part of AIP supplement ${supplement} no longer in force`;
   // The text of a supplement that is cited as a heading, such as a closure, may not apply now.
   if (supplement && opening.includes('(CHANGE TO READ)')) return `Correction to AIP supplement ${supplement}`;
-  const quote = quoteStatements(statements) ?? quoteOpening(statements) ?? describeCorrectedItem(statements);
+  const quote =
+    quoteAmendment(statements) ?? quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
   const [statement] = statements;
   const isInSupplement = supplement && statement && !statement.source.includes(supplement);
   if (quote && isInSupplement)

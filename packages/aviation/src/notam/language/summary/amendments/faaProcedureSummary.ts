@@ -30,7 +30,7 @@ const SCOPE_PATTERN = /^[^:]*\b(?:ACFT|AIRCRAFT)\b[^:]*\.\.$/;
 const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT A+UTH\w*|UNUSABLE|OTS|U\/S|NOT AVBL)\b/;
 /** The cause of a change, or a remark on the paperwork. */
 const REMARK_PATTERN =
-  /^\(|, (?:AMDT \d|ORIG)|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
+  /^\(|[,)] (?:AMDT \d|ORIG)|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
 const NUMERAL_PATTERN = new RegExp(`^${NUMERAL}$`);
 const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?(?:PLANVIEW |PROFILE )?NOTE ?:/;
 const INSTRUCTION_PATTERN = /^(?:DISREGARD|DELETE|CHANGE|ADD|CHART)\b/;
@@ -196,6 +196,8 @@ function describeEffects(allSentences: readonly Sentence[]): string {
     if (restriction) restrictions.push(restriction);
     else if (part || restriction === undefined || INSTRUCTION_PATTERN.test(change))
       parts.push(part ?? OTHER_PART);
+    // New minimums can share a sentence with the obstacles that cause them.
+    if (part === 'obstacle notes' && change.includes('STANDARD WITH')) parts.push('takeoff minimums');
   }
   const sources = allSentences.map(({ source }) => source);
   const exceptions = describeExceptions(sources.filter((source) => source.startsWith('EXC')).join(' '));

@@ -1,6 +1,6 @@
 import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, type Token } from '../../tokens';
-import { quoteStatements } from './quotations';
+import { quoteAmendment } from './quotations';
 import { toStatement } from './statements';
 import { describeExceptions, joinList, joinSource, listMatches } from './wording';
 
@@ -51,7 +51,7 @@ function quoteChange(first: Token): string | undefined {
   const end = findToken(start, BOUNDARY, ({ raw }) => raw === '.') ?? BOUNDARY;
   const statement = removeReason(joinSource(end)) === '' && toStatement(start, end);
   return statement
-    ? quoteStatements([statement])
+    ? quoteAmendment([statement])
         ?.replace(STATE_PATTERN, '')
         .replace(/ except for aircraft equipped with suitable RNAV systems? with GPS/, RNAV_EXCEPTION)
     : undefined;

@@ -7,7 +7,7 @@ export const NUMERAL = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
 const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
 const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|[LW-Z])\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
-const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: OR? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
+const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: O[RU]? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
 const RUNWAY = '\\d\\d?[LRC]?(?:(?: ?/ ?| AND | ET |, ?)\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
 const APPROACH_PATTERN = new RegExp(
   `(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES})`,
@@ -15,7 +15,7 @@ const APPROACH_PATTERN = new RegExp(
 );
 /** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
 const LEFTOVER_PATTERN = new RegExp(
-  `\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET|/) ?\\n)|\\n ?(?:/|OR|AND) (?:${AID}|CAT)\\b|\\b(?:L|ASR|ARA) RWY|\\b${AID} \\d\\d[LRC]?(?:\\n|$)`,
+  `\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET|/) ?\\n)|\\n ?(?:/|OR|AND) (?:${AID}|CAT)\\b|\\b(?:L|ASR|ARA|[LV]NAV|LPV) RWY|\\b${AID} \\d\\d[LRC]?(?:\\n|$)`,
 );
 const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTES?) ${RUNWAY}`, 'g');
 /** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
@@ -60,7 +60,7 @@ function nameApproaches(source: string): string | undefined {
   const typesByRunway = new Map<string, string[]>();
   for (const match of source.matchAll(APPROACH_PATTERN)) {
     const runway = (match[2] ?? match[3] ?? '').replace(/ (?:AND|ET) /g, ' and ');
-    const type = (match[1] ?? match[4] ?? '').replace(/ OR? /g, ' or ').replace(/ AND /g, ' and ');
+    const type = (match[1] ?? match[4] ?? '').replace(/ O[RU]? /g, ' or ').replace(/ AND /g, ' and ');
     typesByRunway.set(runway, removeDuplicates([...(typesByRunway.get(runway) ?? []), type]));
   }
   const runwaysByName = new Map<string, string[]>();

@@ -1,9 +1,10 @@
 import { uncapitalize } from '../excerpt';
+import { MORE_SUFFIX } from '../quotation';
 import type { SummarySource } from '../types';
 import { describeCorrectedItem, labelCorrection } from './correctionSummary';
 import { describeRunways, findProcedureSubject, type ProcedureSubject } from './procedureNames';
-import { joinStatements, quoteOpening, quoteStatements } from './quotations';
-import { hasForeignText, joinSources, listStatements, type Statement } from './statements';
+import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
+import { hasForeignText, hasPredicate, joinSources, listStatements, type Statement } from './statements';
 import {
   CHANGE_PATTERN,
   describeExceptions,
@@ -25,7 +26,7 @@ const PARTS: readonly LabelRule[] = [
     'minima',
     /\b(?:MINIMAS?|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H)\b(?!.*(?:PERCENT|PCT))|\bCAT [A-D]\S* \d{3,4} ?\(\d+\)/,
   ],
-  ['missed approach', /^(?:\w+ ){0,2}MISSED AP(?!.*GRAD)/],
+  ['missed approach', /(?:^(?:\w+ ){0,2}|CHANGES? TO )MISSED AP(?!.*GRAD)/],
   ['climb gradient', /\b(?:PDG|CLIMB GRAD\w*)\b/],
   ['minimum altitudes', /\b(?:MOCA|MSA|TAA|(?:MINIMUM|MNM) (?:\w+ ){0,2}ALT\w*)\b/],
 ];
@@ -40,6 +41,9 @@ const VISUAL_SEGMENT_PATTERN = /^(?![^]*\b(?:NOT|NO|MINIMA)\b)(?=[^]*PENETRAT)[^
 const INSTRUMENT_PROCEDURE_PATTERN = /^QP[ADHIMOU]/;
 /** `GP U/S` names a line of minima. */
 const MINIMA_LINE_PATTERN = /\bGP U\/S/g;
+const MANOEUVRE_PATTERN = /\b(?:CLIMB (?:ON|TO|STRAIGHT)|TURN|PROCEED|CROSS)\b/;
+const NO_FACT_PATTERN =
+  /\b(?:FLW|FOLLOW\w*|UNCHANGED|NO CHANGE|CRANES?|OBST\w*|CAT)\b|(?:READ|AMD|INSTEAD OF)$/;
 
 /** The chart that a notice cites names the procedure when its statements do not. */
 function findSubject(source: string, { first, qCode = '' }: SummarySource): ProcedureSubject | undefined {
@@ -61,6 +65,11 @@ function changesValue(line: string): boolean {
   return CHANGE_PATTERN.test(line) && /\d{3}|\d\.\d/.test(line) && !/\b(?:CAT|NOTE|RMK)\b/.test(line);
 }
 
+/** Whether `line` gives an instruction or a fact, as opposed to a row of values or a heading. */
+function statesFact(line: string): boolean {
+  return MANOEUVRE_PATTERN.test(line) || (hasPredicate(line) && !NO_FACT_PATTERN.test(line));
+}
+
 /** Names the parts that change; undefined when the notice also takes something out of use. */
 function describeChangedParts(source: string): string | undefined {
   if (OUTAGE_PATTERN.test(source.replace(MINIMA_LINE_PATTERN, '')) || TAKEOFF_PATTERN.test(source))
@@ -72,7 +81,17 @@ function describeChangedParts(source: string): string | undefined {
   const hasOtherChange = lines.some((line, index) => !partsByLine[index]?.length && changesValue(line));
   const isRaised =
     !hasOtherChange && parts.length === 1 && /INCR|RAISED/.test(source) && !/DECR|REDUCED/.test(source);
-  return `${joinList(hasOtherChange ? [...parts, 'other data'] : parts)} ${isRaised ? 'raised' : 'changed'}`;
+  const text = `${joinList(hasOtherChange ? [...parts, 'other data'] : parts)} ${isRaised ? 'raised' : 'changed'}`;
+  // The first line is the heading, and a missed approach takes several lines.
+  const omitsFact =
+    !hasOtherChange &&
+    !parts.includes('missed approach') &&
+    lines.some((line, index) => index > 0 && !partsByLine[index]?.length && statesFact(line));
+  // `VM(C)` is the British term for circling.
+  return (
+    (source.includes('VM(C)') ? text.replace('minima', 'circling minima') : text) +
+    (omitsFact ? MORE_SUFFIX : '')
+  );
 }
 
 function composeChange(statements: readonly Statement[], summarySource: SummarySource): string | undefined {
@@ -81,7 +100,9 @@ function composeChange(statements: readonly Statement[], summarySource: SummaryS
     ? 'obstacles penetrate the visual segment surface'
     : describeChangedParts(source);
   const subject = change && findSubject(source, summarySource);
-  return subject ? `${subject.text}: ${change}` : undefined;
+  if (!subject) return undefined;
+  // The note on the language already says that the line is incomplete.
+  return `${subject.text}: ${hasForeignText(statements.slice(0, 1)) ? change.replace(MORE_SUFFIX, '') : change}`;
 }
 
 function isListHeading(source: string): boolean {
@@ -93,7 +114,7 @@ function isListHeading(source: string): boolean {
 function quoteListHeading(statements: readonly Statement[]): string | undefined {
   const index = statements.findIndex(({ source }) => isListHeading(source));
   const statement = index < MAX_HEADING_STATEMENT_COUNT ? statements[index] : undefined;
-  const heading = statement && joinStatements([statement]);
+  const heading = statement && quoteHeading([statement]);
   if (!heading || heading.includes(':')) return undefined;
   const list = joinSources(statements.slice(index + 1));
   const runways = statement.source.includes('RWY')
@@ -143,14 +164,14 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
     INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') ||
     findSubject(joinSources(statements), source) !== undefined;
   if (!isInstrumentProcedure) return undefined;
-  const wholeQuote = quoteStatements(statements);
+  const wholeQuote = quoteAmendment(statements);
   const isShort = wholeQuote !== undefined && wholeQuote.length <= MAX_PREFERRED_QUOTE_LENGTH;
   const change = isShort ? undefined : composeChange(statements, source);
   if (change) return change;
   const quote =
     wholeQuote ??
     quoteListHeading(statements) ??
-    quoteOpening(statements) ??
+    quoteAmendmentOpening(statements) ??
     describeCorrectedItem(statements);
   return quote ? completeQuote(quote, statements, source) : describeAmendment(statements, source);
 }

@@ -1,5 +1,5 @@
 import type { SummarySource } from '../types';
-import { quoteOpening, quoteStatements } from './quotations';
+import { quoteAmendment, quoteAmendmentOpening } from './quotations';
 import { joinSources, listStatements, type Statement } from './statements';
 import { CHANGE_PATTERN, describeExceptions, joinList, listMatches } from './wording';
 
@@ -72,7 +72,9 @@ function describeChange(statements: readonly Statement[]): string | undefined {
 /** Summarises a notice about an ATS route in ICAO wording. */
 export function summarizeRoute({ clauses }: SummarySource): string | undefined {
   const statements = listStatements(clauses);
-  const quote = quoteStatements(statements);
+  const quote = quoteAmendment(statements);
   if (quote && quote.length <= MAX_PREFERRED_QUOTE_LENGTH) return quote;
-  return composeSummary(statements) ?? quote ?? quoteOpening(statements) ?? describeChange(statements);
+  return (
+    composeSummary(statements) ?? quote ?? quoteAmendmentOpening(statements) ?? describeChange(statements)
+  );
 }

@@ -1,8 +1,8 @@
 import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
-import { isCanadianAerodromeLine } from '../../names/headings';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
-import { CITATION_PATTERN, INLINE_CITATION_PATTERN, skipCitation } from './citations';
+import { isCanadianAerodromeLine } from '../../names/headings';
+import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { CITATION_PATTERN, removeInlineCitations, skipCitation } from './citations';
 import { CHANGE_PATTERN, joinSource, OUTAGE_PATTERN } from './wording';
 
 /** What a clause says, without its list marker, its citation and its reason. */
@@ -61,7 +61,7 @@ function findClosing(first: Token, end: Token): Token {
   const closing = findToken(
     first.next,
     end,
-    (token) => isOneOf(token, 'DUE REF') || (token.raw === 'MODIFIES' && isOneOf(token.next, 'SUP AIP')),
+    ({ raw, next }) => raw === 'DUE' || raw === 'REF' || (raw === 'MODIFIES' && isOneOf(next, 'SUP AIP')),
   );
   if (!closing) return end;
   const head = joinSource(first, closing);
@@ -88,7 +88,7 @@ export function toStatement(first: Token, end: Token, isListItem = false): State
   const start = findToken(first, end, (token) => token.shape !== 'symbol' || isOneOf(token, `( ' "`));
   if (!start) return undefined;
   const trimmedEnd = trimEnd(start, end);
-  const source = joinSource(start, trimmedEnd).replace(INLINE_CITATION_PATTERN, '');
+  const source = removeInlineCitations(joinSource(start, trimmedEnd));
   return source ? { first: start, end: trimmedEnd, source, isListItem } : undefined;
 }
 
@@ -128,9 +128,10 @@ export function joinSources(statements: readonly Statement[]): string {
 
 /** Also true for a stray foreign word in text that was too short to be marked as foreign. */
 function isForeign(token: Token): boolean {
-  if (token.raw === 'EN' && /^(?:-|ROUTE)$/.test(token.next.raw)) return false;
-  const isUnresolved = token.role === 'text' || token.role === 'unknown';
-  return token.role === 'foreign' || (isUnresolved && hasClass(token, WordClass.Foreign));
+  const { raw, role, classes, next } = token;
+  if (!(classes & WordClass.Foreign)) return role === 'foreign';
+  if (raw === 'EN' && (next.raw === '-' || next.raw === 'ROUTE')) return false;
+  return role === 'text' || role === 'unknown';
 }
 
 export function hasForeignText(statements: readonly Statement[]): boolean {

@@ -2,10 +2,11 @@ import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { uncapitalize } from '../excerpt';
+import { MORE_SUFFIX } from '../quotation';
 import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
 import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';
-import { joinStatements, MORE_TEXT, quoteOpening, quoteStatements } from './quotations';
+import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import { hasForeignText, type Statement, toStatement } from './statements';
 import { findLabel, joinList, joinSource, joinText, type LabelRule } from './wording';
 
@@ -106,15 +107,15 @@ function describeSections(sections: readonly string[]): string | undefined {
 /** Quotes a line such as `NIL`, or the heading of a list of pages. */
 function quoteFirstLine([statement, next]: readonly Statement[]): string | undefined {
   if (!statement) return undefined;
-  if (!next) return joinStatements([statement]);
-  const heading = hasSubject(statement.source) ? joinStatements([statement]) : undefined;
-  return heading && heading + MORE_TEXT;
+  if (!next) return quoteHeading([statement]);
+  const heading = hasSubject(statement.source) ? quoteHeading([statement]) : undefined;
+  return heading && heading + MORE_SUFFIX;
 }
 
 function quoteSubject(statements: readonly Statement[]): string | undefined {
   const [statement] = statements;
   const quote =
-    quoteStatements(statements) ?? quoteOpening(statements, hasSubject) ?? quoteFirstLine(statements);
+    quoteAmendment(statements) ?? quoteAmendmentOpening(statements, hasSubject) ?? quoteFirstLine(statements);
   const text = quote?.replace(ASIDE_PATTERN, '').replace(LOCATION_HEADING_PATTERN, '$1:');
   return statement && text && uncapitalize(text, statement.first);
 }
