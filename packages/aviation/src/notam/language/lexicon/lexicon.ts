@@ -1,5 +1,9 @@
 import { type AbbreviationCategory, findAbbreviation } from '../../../abbreviations';
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../../time/format';
+import type { SentenceStartRule } from '../clauses/sentenceStarts';
+import type { WordRules } from '../render';
+import { findCorrectSpelling } from './misspellings';
+import { listStems } from './stems';
 import {
   ACRONYMS,
   AMBIGUOUS_TERMS,
@@ -12,10 +16,6 @@ import {
   SHORT_WORDS,
   WORDINGS,
 } from './terms';
-import { findCorrectSpelling } from './misspellings';
-import type { WordRules } from '../render';
-import type { SentenceStartRule } from '../clauses/sentenceStarts';
-import { listStems } from './stems';
 import { isListedWord, isProperName } from './vocabulary';
 import { WordClass, WORDS_BY_CLASS } from './wordClasses';
 
@@ -40,7 +40,7 @@ export interface Lexeme {
   sentenceStartRule: SentenceStartRule | false | undefined;
 }
 
-const CALENDAR_NAMES: readonly string[] = [...MONTH_NAMES, ...WEEKDAY_NAMES];
+const CALENDAR_NAMES: ReadonlySet<string> = new Set([...MONTH_NAMES, ...WEEKDAY_NAMES]);
 const MAX_CACHE_SIZE = 20_000;
 const MIN_UNLISTED_CONTRACTION_LENGTH = 4;
 /** Flight-deck, system and roster terms do not occur in NOTAMs, so a match with one is a coincidence. */
@@ -54,8 +54,11 @@ interface Tables {
 let tables: Tables | undefined;
 const cache = new Map<string | number, Lexeme>();
 
+/** Splits `list` at its single spaces and indented line breaks. On Hermes, a pattern costs three times as much. */
 export function splitWords(list: string): string[] {
-  return list.split(/\s+/);
+  if (!list.includes('\n')) return list.split(' ');
+  const lines = list.split('\n').map((line) => line.trim());
+  return lines.join(' ').split(' ');
 }
 
 function buildTables(): Tables {
@@ -85,8 +88,8 @@ export function toTitleCase(word: string): string {
 
 /** Lower-cases the initial of a glossary meaning, except in a calendar name or a leading acronym. */
 function toRunningText(meaning: string): string {
-  const isCalendarName = CALENDAR_NAMES.includes(meaning);
-  if (isCalendarName || /^.[A-Z]/.test(meaning)) return meaning;
+  const secondLetter = meaning.charAt(1);
+  if ((secondLetter >= 'A' && secondLetter <= 'Z') || CALENDAR_NAMES.has(meaning)) return meaning;
   return meaning.charAt(0).toLowerCase() + meaning.slice(1);
 }
 
@@ -112,10 +115,11 @@ function readListedTerm(word: string, form: 'contraction' | 'acronym'): Reading 
 /** Reads `RWYS` or `NOTAMS` as the plural of a trusted term. */
 function readPlural(word: string, forms: Tables['forms']): Reading | undefined {
   if (word.length < 4 || !word.endsWith('S')) return undefined;
-  const { form, text, abbreviation } = readSpelling(word.slice(0, -1), forms);
+  const singular = word.slice(0, -1);
+  if (!forms.has(singular) && !findAbbreviation(singular)) return undefined;
+  const { form, text, abbreviation } = readSpelling(singular, forms);
   if (form === 'acronym') return { form, text: `${text}s`, abbreviation };
-  const isCountable =
-    word.length > MIN_UNLISTED_CONTRACTION_LENGTH || splitWords(COUNTABLE_TERMS).includes(word.slice(0, -1));
+  const isCountable = word.length > MIN_UNLISTED_CONTRACTION_LENGTH || COUNTABLE_TERMS.includes(singular);
   if (form !== 'contraction' || !isCountable) return undefined;
   if (/(?:s|ed|craft|equipment|information|traffic)$/.test(text)) {
     return { form, text, abbreviation };

@@ -16,11 +16,25 @@ const CORRECTABLE_WORDS = `ACCOMMODATE ACTIVATED ACTIVITIES AERODROME AIRCRAFT A
 
 const MIN_MISSPELLING_LENGTH = 6;
 
-let correctableWords: string[] | undefined;
+/** The correctable words by their first and last letter, which a misspelling must share. */
+let wordsByOuterLetters: Map<string, string[]> | undefined;
+
+function getOuterLetters(word: string): string {
+  return word.charAt(0) + word.charAt(word.length - 1);
+}
+
+function indexWords(): Map<string, string[]> {
+  const index = new Map<string, string[]>();
+  for (const word of CORRECTABLE_WORDS.split(/\s+/)) {
+    const key = getOuterLetters(word);
+    index.set(key, (index.get(key) ?? []).concat(word));
+  }
+  return index;
+}
 
 /** Whether `word` is `expected` with one letter added, dropped, replaced or swapped. */
 function isOneEditApart(word: string, expected: string): boolean {
-  if (word[0] !== expected[0] || Math.abs(word.length - expected.length) > 1) return false;
+  if (Math.abs(word.length - expected.length) > 1) return false;
   let index = 1;
   while (index < word.length && word[index] === expected[index]) index++;
   const rest = word.slice(index);
@@ -39,7 +53,6 @@ function isOneEditApart(word: string, expected: string): boolean {
  */
 export function findCorrectSpelling(word: string): string | undefined {
   if (word.length < MIN_MISSPELLING_LENGTH || word.endsWith('CION')) return undefined;
-  correctableWords ??= CORRECTABLE_WORDS.split(/\s+/);
-  const lastLetter = word.charAt(word.length - 1);
-  return correctableWords.find((expected) => expected.endsWith(lastLetter) && isOneEditApart(word, expected));
+  wordsByOuterLetters ??= indexWords();
+  return wordsByOuterLetters.get(getOuterLetters(word))?.find((expected) => isOneEditApart(word, expected));
 }

@@ -9,12 +9,10 @@ function containsEntry(packedLists: readonly string[], word: string): boolean {
   let high = packed.length / length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    const entry = packed.slice(middle * length, (middle + 1) * length);
-    if (entry === word) return true;
-    if (entry < word) low = middle + 1;
+    if (packed.slice(middle * length, (middle + 1) * length) < word) low = middle + 1;
     else high = middle;
   }
-  return false;
+  return packed.startsWith(word, low * length);
 }
 
 /** Regular derivatives are not listed; see `listStems`. */

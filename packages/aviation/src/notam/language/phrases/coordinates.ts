@@ -10,17 +10,29 @@ const PAIR_PATTERNS = [
   /^([0-8]\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?)([NS])([01]?\d\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?)([EW])$/,
   /^([0-8]\d)([0-5]\d(?:\.\d+)?)()([NS])([01]\d\d)([0-5]\d(?:\.\d+)?)()([EW])$/,
 ];
+const LATITUDE_PIECE_PATTERN = /^[NS]\d|\d[NS](?:\d|$)/;
+const SHORT_LONGITUDE_PATTERN = /^\d{5}[EW]$/;
+const UNPADDED_LONGITUDE_PATTERN = /^\d{6}(?:[.,]\d+)?[EW]$/;
 const MIN_COORDINATE_LENGTH = 5;
 /** Degrees, minutes, seconds and the hemisphere. */
 const MAX_ANGLE_TOKEN_COUNT = 4;
 const MAX_PAIR_TOKEN_COUNT = 2 * MAX_ANGLE_TOKEN_COUNT + 3;
 
-function formatAngle(degrees = '', minutes = '', seconds = '', hemisphere = ''): string {
-  return degrees && degrees + '°' + minutes + '′' + (seconds && seconds.replace(',', '.') + '″') + hemisphere;
+/** Formats the angle whose degrees, minutes and seconds are in `parts` from `start`. */
+function formatAngle(parts: RegExpExecArray, start: number, hemisphere: string | undefined): string {
+  const degrees = parts[start];
+  if (!degrees) return '';
+  const seconds = parts[start + 2];
+  const secondsText = seconds ? (seconds.length > 2 ? seconds.replace(',', '.') : seconds) + '″' : '';
+  return degrees + '°' + parts[start + 1] + '′' + secondsText + hemisphere;
 }
 
 function joinAngles(latitude: string, longitude: string): string {
-  return latitude && longitude ? `${latitude} ${longitude}` : latitude || longitude;
+  return latitude && longitude ? latitude + ' ' + longitude : latitude || longitude;
+}
+
+function formatSuffixedAngles(parts: RegExpExecArray): string {
+  return joinAngles(formatAngle(parts, 1, parts[4]), formatAngle(parts, 5, parts[8]));
 }
 
 function isLatitudeLetter(letter: string | undefined): boolean {
@@ -32,12 +44,12 @@ function isLongitudeLetter(letter: string | undefined): boolean {
 }
 
 function isHemisphere(letter: string | undefined): boolean {
-  return isLatitudeLetter(letter) || isLongitudeLetter(letter);
+  return letter === 'N' || letter === 'E' || letter === 'S' || letter === 'W';
 }
 
 /** `N48`, `22N` or `2N0113344E`. */
 function isLatitudePiece(code: string): boolean {
-  return (code.includes('N') || code.includes('S')) && /^[NS]\d|\d[NS](?:\d|$)/.test(code);
+  return (code.includes('N') || code.includes('S')) && LATITUDE_PIECE_PATTERN.test(code);
 }
 
 /** Formats a latitude, a longitude or both that fill one token. */
@@ -49,30 +61,21 @@ function formatWholeCoordinate({ raw, next }: Token): string | undefined {
     if (listedPair) return `${raw[0]}. ${listedPair}`;
     const parts = SUFFIXED_PATTERN.exec(raw);
     // Four digits and N or S are a latitude only beside a longitude.
-    if (!parts || (raw.length === MIN_COORDINATE_LENGTH && !/^\d{5}[EW]$/.test(next.raw))) return undefined;
-    return joinAngles(
-      formatAngle(parts[1], parts[2], parts[3], parts[4]),
-      formatAngle(parts[5], parts[6], parts[7], parts[8]),
-    );
+    if (!parts || (raw.length === MIN_COORDINATE_LENGTH && !SHORT_LONGITUDE_PATTERN.test(next.raw)))
+      return undefined;
+    return formatSuffixedAngles(parts);
   }
   const parts = isHemisphere(raw[0]) && PREFIXED_PATTERN.exec(raw);
-  if (!parts) return undefined;
-  return joinAngles(
-    formatAngle(parts[2], parts[3], parts[4], parts[1]),
-    formatAngle(parts[6], parts[7], parts[8], parts[5]),
-  );
+  return parts ? joinAngles(formatAngle(parts, 2, parts[1]), formatAngle(parts, 6, parts[5])) : undefined;
 }
 
 /** Formats `481122N0113344E` or `N481122E0113344`. */
 function formatPair(pair: string): string | undefined {
-  const suffixed = pair.replace(/^([NS])([\d.,]+)([EW])([\d.,]+)$/, '$2$1$4$3');
+  const isPrefixed = isLatitudeLetter(pair[0]);
+  const suffixed = isPrefixed ? pair.replace(/^([NS])([\d.,]+)([EW])([\d.,]+)$/, '$2$1$4$3') : pair;
   for (const pattern of PAIR_PATTERNS) {
     const parts = pattern.exec(suffixed);
-    if (!parts) continue;
-    return joinAngles(
-      formatAngle(parts[1], parts[2], parts[3], parts[4]),
-      formatAngle(parts[5], parts[6], parts[7], parts[8]),
-    );
+    if (parts) return formatSuffixedAngles(parts);
   }
   return undefined;
 }
@@ -143,7 +146,8 @@ function spaceSeparator(token: Token): void {
   const { previous } = token;
   const followsLongitude =
     previous.role === 'coordinate' && isLongitudeLetter(previous.text[previous.text.length - 1]);
-  if (followsLongitude && token.gap === ' ' && /[NS]/.test(token.text)) token.gap = ', ';
+  if (followsLongitude && token.gap === ' ' && (token.text.includes('N') || token.text.includes('S')))
+    token.gap = ', ';
   if (previous.raw === '-' && previous.previous.role === 'coordinate') previous.gap = token.gap = ' ';
 }
 
@@ -161,7 +165,7 @@ export function renderNumberAsCoordinate(token: Token): boolean {
 function precedesIrregularLongitude({ raw, next }: Token): boolean {
   if (!isLatitudeLetter(raw[raw.length - 1])) return false;
   const longitude = next.shape === 'symbol' ? next.next : next;
-  return longitude.shape === 'number' || /^\d{6}(?:[.,]\d+)?[EW]$/.test(longitude.raw);
+  return longitude.shape === 'number' || UNPADDED_LONGITUDE_PATTERN.test(longitude.raw);
 }
 
 /** Renders the coordinate that starts with the code `token`. */

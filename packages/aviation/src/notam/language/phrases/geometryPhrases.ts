@@ -3,6 +3,7 @@ import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
 const HEIGHT_PATTERN = /^(?:[\d.]+(?:FT|M)|FL\d+|UNL)$/;
+const LOWER_LIMIT_PATTERN = /^(?:\d+FT|FL\d+)$/;
 const DISTANCE_PATTERN = /^[\d.]+(?:NM|KM|M|FT)$/;
 const DISTANCE_UNITS = 'NM KM M FT';
 const LANDMARKS = 'EXTENDED EXTD RCL APCH DEP DER ARP HLP HELIPAD HELIPORT BEGINNING';
@@ -33,9 +34,12 @@ function needsFrom({ raw, gap, previous }: Token): boolean {
 export const rewordHeightRange: PhraseRule = (dash) => {
   const { previous, next } = dash;
   if (next.shape === 'symbol' || previous.role === 'coordinate' || previous.role === 'time') return;
+  const followsLowerLimit =
+    previous.shape === 'code'
+      ? LOWER_LIMIT_PATTERN.test(previous.raw)
+      : isOneOf(previous, 'SFC GND AMSL AGL MSL');
+  if (!followsLowerLimit || dash.gap === '\n') return;
   if (!HEIGHT_PATTERN.test(next.raw) && !isOneOf(next.next, 'FT M')) return;
-  if (!isOneOf(previous, 'SFC GND AMSL AGL MSL') && !/^(?:\d+FT|FL\d+)$/.test(previous.raw)) return;
-  if (dash.gap === '\n') return;
   dash.gap = next.gap = ' ';
   dash.text = isOneOf(previous.previous, 'BTN BETWEEN') ? 'and' : 'to';
   if (needsFrom(previous)) previous.gap = ' from ';
@@ -47,7 +51,8 @@ export function rewordBearing(token: Token): void {
   if (next.gap !== ' ' || next.shape !== 'word' || !endsDistance(previous)) return;
   if (raw.endsWith('ERN')) return;
   // After a short distance, the compass point may qualify a noun: `500FT W END`, `20M S SHOULDER`.
-  const isLongDistance = /[NK]M$/.test(previous.raw) && !isOneOf(token, 'LEFT RIGHT');
+  const isLongDistance =
+    (previous.raw.endsWith('NM') || previous.raw.endsWith('KM')) && !isOneOf(token, 'LEFT RIGHT');
   const namesOrigin = isLongDistance
     ? !hasClass(next, WordClass.Function | WordClass.Direction | WordClass.Closed) &&
       !isOneOf(next, 'SIDE END')

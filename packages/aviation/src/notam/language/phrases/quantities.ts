@@ -1,20 +1,23 @@
-import { MONTH_NAMES } from '../../../time/format';
-import { renderCodeAsCoordinate, renderNumberAsCoordinate } from './coordinates';
 import { getLexeme, toTitleCase } from '../lexicon/lexicon';
-import { isBearingOrigin } from '../names/names';
 import { UNITS } from '../lexicon/terms';
-import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock } from './times';
+import { isBearingOrigin } from '../names/names';
 import { isOneOf, type Token } from '../tokens';
+import { renderCodeAsCoordinate, renderNumberAsCoordinate } from './coordinates';
+import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock } from './times';
 
 const SNOWBANK_SIDES: Readonly<Record<string, string>> = { L: 'left', R: 'right', LR: 'left and right' };
 
-let units: Map<string, string> | undefined;
+const SUFFIXED_NUMBER_PATTERN = /^[\d.]+(?=[A-Z]+$)/;
+const DATE_PATTERN = /^(\d\d?)(JAN|FEB|MAR|APR|MAY|JU[NL]|AUG|SEP|OCT|NOV|DEC)(\d\d|\d{4})$/;
+const SIZE_PATTERN = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/;
+const RADIAL_FIX_PATTERN = /^([A-Z]{3})([0-2]\d\d|3[0-5]\d|360)0{0,2}(\d{1,3}(?:\.\d)?)$/;
+const ORDINAL_SUFFIXES = ['ST', 'ND', 'RD', 'TH'];
+const HEIGHT_SUFFIX_PATTERN = /^(FT|M)(AGL|AMSL|MSL)$/;
 
 /** Returns the unit that `unit` stands for after `value`, with its leading space. */
 export function formatUnit(unit: string, value: string): string | undefined {
-  units ??= new Map(Object.entries(UNITS));
-  const symbol = units.get(unit);
-  if (symbol) return symbol === '°' || symbol === '%' ? symbol : ` ${symbol}`;
+  const symbol = UNITS[unit];
+  if (symbol) return symbol === '°' || symbol === '%' ? symbol : ' ' + symbol;
   const plural = value === '1' || value === '01' ? '' : 's';
   if (unit === 'MIN' || unit === 'MINS') return ` minute${plural}`;
   if (unit === 'HR' || unit === 'HRS') return ` hour${plural}`;
@@ -35,12 +38,12 @@ function isNoticePeriod({ previous, next }: Token): boolean {
 
 /** Formats the FAA's navaid, radial and distance: `ABC230024.5`. */
 function formatRadialFix({ raw, previous }: Token): string | undefined {
-  const parts = /^([A-Z]{3})([0-2]\d\d|3[0-5]\d|360)0{0,2}(\d{1,3}(?:\.\d)?)$/.exec(raw);
-  const hasFixLength = raw.length === 9 || raw[9] === '.';
+  const parts = (raw.length === 9 || raw[9] === '.') && RADIAL_FIX_PATTERN.exec(raw);
+  if (!parts) return undefined;
   const isPlace =
     isOneOf(previous, 'OF AS TO FM RADIUS') ||
     (previous.raw === '(' && previous.previous.role === 'coordinate');
-  return parts && hasFixLength && isPlace ? `${parts[1]} radial ${parts[2]}/${parts[3]} NM` : undefined;
+  return isPlace ? `${parts[1]} radial ${parts[2]}/${parts[3]} NM` : undefined;
 }
 
 function formatPrefixedCode(token: Token): string | undefined {
@@ -51,7 +54,7 @@ function formatPrefixedCode(token: Token): string | undefined {
   if (side && previous.raw.endsWith('BANK')) return `${side[2]} m ${SNOWBANK_SIDES[side[1] ?? '']}`;
   if (raw.length === 5 && raw.startsWith('TR') && token.next.raw === '/') return `track ${raw.slice(2)}`;
   if (raw.length < 6) return undefined;
-  const radial = /^R(\d{3})DEG$/.exec(raw);
+  const radial = raw[0] === 'R' && /^R(\d{3})DEG$/.exec(raw);
   if (radial) return `${isOneOf(previous, 'RDL RADIAL -') ? '' : 'radial '}${radial[1]}°`;
   const sunOffset = isOneOf(previous, 'SR SS') && /^(PLUS|MINUS)(\d+)$/.exec(raw);
   if (sunOffset) return `${sunOffset[1]?.toLowerCase()} ${sunOffset[2]} minutes`;
@@ -64,14 +67,15 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   if (unit) return isProcedureName ? undefined : value + unit;
   if (suffix === 'GR') return `${value} g`;
   if (suffix === 'IN') return `${value} inch`;
-  if (/^(?:ST|ND|RD|TH)$/.test(suffix)) return value + suffix.toLowerCase();
+  if (ORDINAL_SUFFIXES.includes(suffix)) return value + suffix.toLowerCase();
   if (suffix === 'H' && isNoticePeriod(token)) return value + formatUnit('HR', value);
   if (suffix === 'DEGE' || suffix === 'DEGW') return `${value}°${suffix.slice(-1)}`;
-  const compound = /^(FT|M)(AGL|AMSL|MSL)$/.exec(suffix);
+  if (suffix.length < 3) return undefined;
+  const compound = HEIGHT_SUFFIX_PATTERN.exec(suffix);
   if (compound) return `${value} ${compound[1]?.toLowerCase()} ${getLexeme(compound[2] ?? '').text}`;
   const { form, text } = getLexeme(suffix);
   const isWord = form === 'contraction' || form === 'acronym' || (form === 'word' && suffix.length > 3);
-  return isWord && suffix.length > 2 && suffix !== 'EST' && suffix !== 'AFT' ? `${value} ${text}` : undefined;
+  return isWord && suffix !== 'EST' && suffix !== 'AFT' ? `${value} ${text}` : undefined;
 }
 
 /** Adds the zero of `.5`, and separates the list number that the tokenizer joins to a decimal: `1.172.13`. */
@@ -84,29 +88,24 @@ function formatValue(value: string, { previous }: Token): string {
 function formatCode(token: Token): string | undefined {
   const { raw } = token;
   if (raw.charCodeAt(0) > 57) return formatPrefixedCode(token);
-  const suffixed = /^([\d.]+)([A-Z]+)$/.exec(raw);
-  if (suffixed) {
-    const [, value = '', suffix = ''] = suffixed;
-    return formatSuffixedNumber(token, formatValue(value, token), suffix);
-  }
-  const date = /^(\d\d?)([A-Z]{3})(\d\d|\d{4})$/.exec(raw);
-  if (date && MONTH_NAMES.some((name) => name.slice(0, 3).toUpperCase() === date[2])) {
-    return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
-  }
-  const size = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/.exec(raw);
+  const value = SUFFIXED_NUMBER_PATTERN.exec(raw)?.[0];
+  if (value) return formatSuffixedNumber(token, formatValue(value, token), raw.slice(value.length));
+  const date = DATE_PATTERN.exec(raw);
+  if (date) return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
+  const size = SIZE_PATTERN.exec(raw);
   return size
     ? `${size[1]}${size[2] ? formatUnit(size[2], '') : ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`
     : undefined;
 }
 
 /** Adds the zero that `(.5NM` leaves out; the tokenizer takes that point for punctuation. */
-function addLeadingZero({ previous, isAttached }: Token): void {
-  if (previous.raw === '.' && isAttached && previous.previous.raw === '(') previous.text = '0.';
+function addLeadingZero({ previous }: Token): void {
+  if (previous.raw === '.' && previous.previous.raw === '(') previous.text = '0.';
 }
 
 /** Writes the decimal comma of `5,9NM` or `109,950MHZ` as a point. Three decimals may otherwise be thousands. */
-function replaceDecimalComma({ raw, previous, isAttached }: Token): void {
-  if (previous.raw !== ',' || !isAttached || !previous.isAttached) return;
+function replaceDecimalComma({ raw, previous }: Token): void {
+  if (previous.raw !== ',' || !previous.isAttached) return;
   const whole = previous.previous;
   const isWholePart = whole.shape === 'number' && whole.role === 'text' && whole.previous.raw !== ',';
   if (isWholePart && !whole.raw.includes('.') && /^\d\d?(?:NM|KM|M|FT|DEG)$|^\d+MHZ$/.test(raw))
@@ -115,8 +114,7 @@ function replaceDecimalComma({ raw, previous, isAttached }: Token): void {
 
 /** `240DEG 900M`. */
 function separateBearing({ raw, next }: Token): void {
-  if (next.shape === 'code' && next.gap === ' ' && raw.endsWith('DEG') && next.raw.endsWith('M'))
-    next.gap = ', ';
+  if (next.gap === ' ' && raw.endsWith('DEG') && next.raw.endsWith('M')) next.gap = ', ';
 }
 
 export function renderCode(token: Token): void {
@@ -126,9 +124,11 @@ export function renderCode(token: Token): void {
   if (time) token.role = 'time';
   else token.role = token.text === token.raw ? 'identifier' : 'text';
   if (isBearingOrigin(token)) token.gap = ' of ';
-  addLeadingZero(token);
-  replaceDecimalComma(token);
-  separateBearing(token);
+  if (token.isAttached) {
+    addLeadingZero(token);
+    replaceDecimalComma(token);
+  }
+  if (token.next.shape === 'code') separateBearing(token);
 }
 
 export function renderNumber(token: Token): void {

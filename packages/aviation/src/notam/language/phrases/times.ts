@@ -8,6 +8,7 @@ const CLOCK_PATTERN = /^(?:(?:[01]\d|2[0-3])[0-5]\d|2400)$/;
 /** Minutes that schedules use, and that heights and serial numbers seldom have. */
 const SCHEDULE_MINUTES_PATTERN = /(?:[0-5][05]|[25]9|01)$/;
 const ROUND_PATTERN = /[05]0$/;
+const DAY_PATTERN = /^(?:0?[1-9]|[12]\d|3[01])$/;
 const YEAR_PATTERN = /^20[1-3]\d$/;
 const ZONED_CLOCK_PATTERN = /^(\d{4})(UTC|Z|L|LT|LMT|HRS?)$/;
 const ZONE_INITIALS = 'UZLH';
@@ -20,7 +21,7 @@ const NUMBER_LABELS =
 const LENGTH_UNITS = 'FT M KM NM KG KHZ MHZ AGL AMSL MSL FEET METERS METRES';
 
 function formatClock(digits: string): string {
-  return `${digits.slice(0, 2)}:${digits.slice(2)}`;
+  return digits.slice(0, 2) + ':' + digits.slice(2);
 }
 
 function isCalendarWord(token: Token): boolean {
@@ -51,7 +52,7 @@ export function formatDateTimeGroup(token: Token): string | undefined {
 /** Formats `0600Z`, `0600L`, `0600HR` or `06H00`. */
 export function formatZonedClock({ raw, previous, next }: Token): string | undefined {
   if (raw[2] === 'H' && CLOCK_PATTERN.test(raw.replace('H', ''))) return raw.replace('H', ':');
-  if (!ZONE_INITIALS.includes(raw[4] ?? ' ')) return undefined;
+  if (raw.length < 5 || !ZONE_INITIALS.includes(raw.charAt(4))) return undefined;
   const [, digits = '', zone] = ZONED_CLOCK_PATTERN.exec(raw) ?? [];
   if (!CLOCK_PATTERN.test(digits)) return undefined;
   const clock = formatClock(digits);
@@ -68,7 +69,7 @@ export function formatZonedClock({ raw, previous, next }: Token): string | undef
 
 /** A day in a list of dates, as opposed to a group of a telephone number. */
 function isDayOfMonth({ raw, role, previous }: Token): boolean {
-  if (role !== 'text' || !/^(?:0?[1-9]|[12]\d|3[01])$/.test(raw)) return false;
+  if (role !== 'text' || !DAY_PATTERN.test(raw)) return false;
   if (hasClass(previous, WordClass.Month) || isOneOf(previous, 'EXC EXCEPT')) return true;
   const isInList =
     previous.shape === 'number'
@@ -133,7 +134,7 @@ function findRangeEnd({ next }: Token): Token | undefined {
 
 function endsPeriod({ raw, previous }: Token): boolean {
   const start = previous.previous;
-  if (isOneOf(start, 'SR SS')) return isOneOf(previous, '- / TO');
+  if (start.raw === 'SR' || start.raw === 'SS') return isOneOf(previous, '- / TO');
   if (start.role !== 'time' || !isOneOf(previous, RANGE_SEPARATORS)) return false;
   return previous.shape === 'symbol' || SCHEDULE_MINUTES_PATTERN.test(raw);
 }
