@@ -1,23 +1,34 @@
 import { containsWord, findToken } from '../../clauses/clauses';
-import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { BOUNDARY, isOneOf } from '../../tokens';
 import { isPosition } from '../positions';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { describeAerodromeEffect, describeChange, describeLimitChange, describeRouteEffect } from './effects';
-import { type Fact, findFact, hasLabel, isBanOrOutage, listLabels, precedes } from './facts';
+import {
+  type Fact,
+  findCue,
+  findFact,
+  findLabel,
+  findPosition,
+  hasBanOrOutage,
+  hasLabel,
+  listLabels,
+  precedes,
+} from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
-import { type AirspaceNotice, joinList } from './notice';
+import { type AirspaceNotice, findWord, joinList } from './notice';
 
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
-const GENERIC_Q_SUBJECTS = ['', 'FA', 'XX'];
+const RULE_WORDS = 'NOT SHALL MUST SHOULD U/S UNREL PILOTS';
 const FIRING_PATTERN = /fir(?:e|ing)|shoot|gun/i;
+const GENERIC_Q_SUBJECTS = ['', 'FA', 'XX'];
 /** An event can take place, but a balloon cannot. */
 const EVENT_PATTERN =
   /(?:ing|activit(?:y|ies)|exercises?|flights?|display|show|survey|launch|operations|check|work|emission)(?: \([^)]*\))?$/i;
 
-function startsGeometry(token: Token): boolean {
-  return isPosition(token) || isOneOf(token, 'DEFINED BOUNDED');
+function hasGeometry(notice: AirspaceNotice): boolean {
+  return notice.positions.length > 0 || findCue(notice, 'boundary') !== undefined;
 }
 
 /** Returns the author's own name for the activity. */
@@ -35,8 +46,9 @@ function readSubject({ start: opening, facts }: AirspaceNotice): string | undefi
 }
 
 /** Lists the activities that the opening statement names before its area, or else the first one after those words. */
-function listActivities({ start, facts, end: statementEnd }: AirspaceNotice): string[] {
-  const subjectEnd = findToken(start, statementEnd, isPosition) ?? statementEnd;
+function listActivities(notice: AirspaceNotice): string[] {
+  const { start, facts } = notice;
+  const subjectEnd = findPosition(notice, notice.end) ?? notice.end;
   const activities = facts.filter(
     ({ type, first, end }) =>
       type === 'activity' && end.raw !== 'STN' && first.offset < start.offset + MAX_ACTIVITY_OFFSET,
@@ -50,22 +62,15 @@ function hasUnlistedActivity({ facts, end }: AirspaceNotice): boolean {
   return findFact(facts, 'activity', end)?.first.previous.raw === 'AND';
 }
 
-function describeUnmannedActivity({ start }: AirspaceNotice): string {
-  const isBeyondSight = ({ raw, next }: Token): boolean =>
-    raw === 'BVLOS' || (raw === 'BEYOND' && next.raw === 'VISUAL');
-  const keyword = findToken(
-    start,
-    BOUNDARY,
-    (token) => isBeyondSight(token) || isOneOf(token, 'NOT NO EXC SHALL'),
-  );
-  return keyword && isBeyondSight(keyword)
+function describeUnmannedActivity(notice: AirspaceNotice): string {
+  const keyword = findCue(notice, 'beyondSight');
+  return keyword && !findWord(notice.start, 'NOT NO EXC SHALL', keyword)
     ? `${UNMANNED_ACTIVITY} beyond visual line of sight`
     : UNMANNED_ACTIVITY;
 }
 
-/** Names all activities of the subject. Offices code an activity loosely, so the Q code names it only without English text. */
-function describeActivities(notice: AirspaceNotice): string | undefined {
-  const labels = listActivities(notice);
+/** Names the activities `labels`. Offices code an activity loosely, so the Q code names it only without English text. */
+function describeActivities(labels: readonly string[], notice: AirspaceNotice): string | undefined {
   if (labels.length === 1 && labels[0] === UNMANNED_ACTIVITY) return describeUnmannedActivity(notice);
   if (labels.length > 0) return joinList(labels);
   const isCodeUsable = notice.isForeign || isPosition(notice.start);
@@ -80,13 +85,12 @@ function findChange({ facts, end }: AirspaceNotice): Fact | undefined {
 }
 
 /** Whether the opening statement bans the activity or gives an instruction, so that naming the activity would mislead. */
-function isRule({ start, end, facts }: AirspaceNotice): boolean {
-  const subjectEnd = findToken(start, end, (token) => startsTakePlace(token) || token.raw === ':') ?? end;
-  if (facts.some((fact) => isBanOrOutage(fact) && precedes(fact.first, subjectEnd))) return true;
-  return (
-    findToken(start, subjectEnd, (token) => isOneOf(token, 'NOT SHALL MUST SHOULD U/S UNREL PILOTS')) !==
-    undefined
-  );
+function isRule(notice: AirspaceNotice): boolean {
+  const { start, end, facts } = notice;
+  const verb = findCue(notice, 'announcement', end) ?? end;
+  let subjectEnd = start;
+  while (subjectEnd !== verb && subjectEnd !== end && subjectEnd.raw !== ':') subjectEnd = subjectEnd.next;
+  return hasBanOrOutage(facts, subjectEnd) || findWord(start, RULE_WORDS, subjectEnd) !== undefined;
 }
 
 /** Brazilian offices end the text with the status of the area. */
@@ -95,20 +99,21 @@ function endsRestricted(facts: readonly Fact[]): boolean {
 }
 
 /** Whether the Q code, the FAA keyword, the verb or a position announces an activity. */
-function announcesActivity({ start, end, facts, qSubject, qCondition, codedKind }: AirspaceNotice): boolean {
-  if (qSubject.startsWith('W') || findToken(start, end, startsTakePlace)) return true;
+function announcesActivity(notice: AirspaceNotice): boolean {
+  const { start, end, facts, qSubject, qCondition, codedKind } = notice;
+  if (qSubject[0] === 'W' || findCue(notice, 'announcement', end)) return true;
   if (start.raw === 'AIRSPACE') return qSubject === '' || codedKind !== undefined;
   if (!findFact(facts, 'activity', end)) return false;
   if (codedKind) return qCondition === 'CA' || qCondition === 'LW';
-  return GENERIC_Q_SUBJECTS.includes(qSubject) && findToken(start, end, isPosition) !== undefined;
+  return GENERIC_Q_SUBJECTS.includes(qSubject) && findPosition(notice, end) !== undefined;
 }
 
 /** Unmanned aircraft have many names and asides, which one wording replaces unless other aircraft take part. */
 function isAboutUnmannedAircraft(notice: AirspaceNotice): boolean {
   const { start, end, facts, qSubject } = notice;
-  const subjectEnd = qSubject === 'WU' ? end : (findToken(start, end, startsTakePlace) ?? end);
-  const fact = facts.find(({ label, first }) => label === UNMANNED_ACTIVITY && precedes(first, subjectEnd));
-  if (!fact || !listActivities(notice).includes(UNMANNED_ACTIVITY)) return false;
+  const subjectEnd = qSubject === 'WU' ? end : (findCue(notice, 'announcement', end) ?? end);
+  const fact = findLabel(facts, UNMANNED_ACTIVITY);
+  if (!fact || !precedes(fact.first, subjectEnd)) return false;
   return (
     qSubject === 'WU' || !containsWord(start, 'AND WITH BY', readActivityPhrase(start)?.end ?? fact.first)
   );
@@ -121,13 +126,12 @@ function describeActivityChange(activity: string, { label }: Fact, notice: Airsp
 
 /** Without a place or a radius, the line still says that the activity does not fill the region. */
 function describeLocation(notice: AirspaceNotice): string {
-  const { start, isForeign } = notice;
-  const location = describePlace(notice) || describeRadius(start);
-  if (location || isForeign) return location;
-  return findToken(start, BOUNDARY, startsGeometry) ? describeExtent(notice) : '';
+  const location = describePlace(notice) || describeRadius(notice);
+  return location || notice.isForeign || !hasGeometry(notice) ? location : describeExtent(notice);
 }
 
 function describeEffect(notice: AirspaceNotice): string {
+  if (!findFact(notice.facts, 'condition')) return describeLimitChange(notice);
   const isRestricted = hasLabel(notice.facts, 'ban') || endsRestricted(notice.facts);
   return (
     describeAerodromeEffect(notice) ||
@@ -137,10 +141,8 @@ function describeEffect(notice: AirspaceNotice): string {
 }
 
 /** Keeps the hazard of `TEST FLIGHT WILL TAKE PLACE (FIRING)`, which the subject does not name. */
-function addFiring(subject: string, { facts, end }: AirspaceNotice): string {
-  const isHidden =
-    findFact(facts, 'activity', end)?.label === FIRING_ACTIVITY && !FIRING_PATTERN.test(subject);
-  return isHidden ? `${subject} with firing` : subject;
+function addFiring(subject: string, labels: readonly string[]): string {
+  return labels[0] === FIRING_ACTIVITY && !FIRING_PATTERN.test(subject) ? `${subject} with firing` : subject;
 }
 
 /** Adds the area that only the Q code names. */
@@ -152,16 +154,16 @@ function addCodedArea(activity: string, { start, codedKind, qSubject, qCondition
 
 /** Names the activity of a navigation warning and its place. */
 export function summarizeActivity(notice: AirspaceNotice): string | undefined {
-  const { start, isForeign } = notice;
+  const { isForeign } = notice;
   if (!announcesActivity(notice) || (!isForeign && isRule(notice))) return undefined;
-  const activity = describeActivities(notice);
+  const labels = listActivities(notice);
+  const activity = describeActivities(labels, notice);
   const change = findChange(notice);
   if (change && activity) return describeActivityChange(activity, change, notice);
-  const isQuotable = !isForeign && !isAboutUnmannedAircraft(notice);
+  const isQuotable = !isForeign && !(labels.includes(UNMANNED_ACTIVITY) && isAboutUnmannedAircraft(notice));
   const quoted = isQuotable ? readSubject(notice) : undefined;
   // Without geometry, the statement itself says more than the name of its activity.
-  const hasGeometry = findToken(start, BOUNDARY, startsGeometry) !== undefined;
-  if (!isForeign && !quoted && (!hasGeometry || hasUnlistedActivity(notice))) return undefined;
-  const subject = quoted ? addFiring(quoted, notice) : activity && addCodedArea(activity, notice);
+  if (!isForeign && !quoted && (!hasGeometry(notice) || hasUnlistedActivity(notice))) return undefined;
+  const subject = quoted ? addFiring(quoted, labels) : activity && addCodedArea(activity, notice);
   return subject && subject + describeLocation(notice) + describeEffect(notice);
 }

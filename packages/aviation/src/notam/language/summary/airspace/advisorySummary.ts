@@ -2,8 +2,8 @@ import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isPosition } from '../positions';
-import { EXEMPTION_SUFFIX, precedes } from './facts';
-import { type AirspaceNotice, findNearby, joinStatement } from './notice';
+import { EXEMPTION_SUFFIX, findCue } from './facts';
+import { type AirspaceNotice, findClause, findNearby, findWord, joinStatement } from './notice';
 import { readNationality, summarizeCountermeasure, summarizeSanction } from './sanctionSummary';
 
 const MAX_QUALIFIER_COUNT = 4;
@@ -76,15 +76,14 @@ function startsPositionPair(token: Token): boolean {
 }
 
 /** Quotes the advice, with its level limits, or returns undefined when that names no region or is too long. */
-function quoteAdvice(noun: Token, verb: Token, { clauses }: AirspaceNotice): string | undefined {
-  const index = clauses.findIndex(({ end }) => precedes(verb, end));
-  let sentenceEnd = clauses[index]?.end ?? BOUNDARY;
+function quoteAdvice(noun: Token, verb: Token, notice: AirspaceNotice): string | undefined {
+  let sentenceEnd = findClause(notice, verb)?.end ?? BOUNDARY;
   // The regions or the advice can be the items of a list.
   if (sentenceEnd.previous.raw === ':')
     sentenceEnd =
       findToken(sentenceEnd, BOUNDARY, ({ raw, previous }) => raw === '.' && previous.shape !== 'number') ??
       BOUNDARY;
-  const region = findToken(verb, sentenceEnd, (token) => isOneOf(token, REGION_WORDS));
+  const region = findWord(verb, REGION_WORDS, sentenceEnd);
   const earlierRegion = region ? '' : describeEarlierRegion(noun, verb);
   const end = findToken(region ?? verb, sentenceEnd, endsAdvice) ?? sentenceEnd;
   if (earlierRegion === undefined || findToken(verb, end, startsPositionPair)) return undefined;
@@ -147,6 +146,7 @@ function findTopic({ clauses }: AirspaceNotice): string | undefined {
 /** Summarises the long legal texts on sanctions and conflict zones, whose first statement never fits one line. */
 export function summarizeAdvisory(notice: AirspaceNotice): string | undefined {
   const { start, qSubject } = notice;
+  if (!findCue(notice, 'advisory')) return undefined;
   const isFaaNotice = start.raw === 'AIRSPACE' && qSubject === '' && start.next.raw !== 'SECURITY';
   if (isFaaNotice) return undefined;
   if (start.raw !== 'SECURITY' && !ADVISORY_Q_SUBJECTS.includes(qSubject)) return undefined;

@@ -50,7 +50,8 @@ export function summarizeAirspace(source: SummarySource): string {
   const summary = composeSummary(notice);
   if (!summary) return summarizeByStatement(source, notice);
   if (notice.isForeign) return summary.replace(EXEMPTION_SUFFIX, '');
+  if (notice.start.raw !== 'AIRSPACE') return summary;
   // The FAA gives heights in the text, where other offices use items F and G.
-  const range = notice.start.raw === 'AIRSPACE' ? describeVerticalRange(notice.start) : '';
+  const range = describeVerticalRange(notice.start);
   return summary.includes(range.slice(2)) ? summary : summary + range;
 }

@@ -11,7 +11,11 @@ const DESIGNATOR_PATTERN =
 const OTHER_LABELS = 'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED';
 /** Consonants only, or a Roman numeral. */
 const UNPRONOUNCEABLE_PATTERN = /^(?:[^AEIOU]+|[IVX]+)$/;
+const PUNCTUATION_PATTERN = /[(',/-]/;
+const PART_PATTERN = /^[A-L]\d?$/;
 const MAX_DESIGNATOR_TOKEN_COUNT = 7;
+/** The number of `OP/R-126` is the fourth token after the first. */
+const MAX_NUMBER_DISTANCE = 4;
 const MAX_DESIGNATOR_PREFIX_LENGTH = 5;
 const MAX_PART_COUNT = 12;
 const MAX_LISTED_COUNT = 4;
@@ -41,17 +45,21 @@ export interface Designator {
 }
 
 function canStartDesignator(token: Token): boolean {
+  if (token.shape !== 'word' && token.shape !== 'code') return false;
   if (token.isAttached && !isOneOf(token.previous, "( ' , - :")) return false;
   if (token.shape === 'code') return token.role !== 'coordinate';
-  if (token.shape !== 'word' || token.raw.length > MAX_DESIGNATOR_PREFIX_LENGTH) return false;
-  return !hasClass(token, WordClass.Function) && !isOneOf(token, OTHER_LABELS);
+  if (token.raw.length > MAX_DESIGNATOR_PREFIX_LENGTH) return false;
+  const hasNumber = findNearby(token.next, MAX_NUMBER_DISTANCE, hasDigits) !== undefined;
+  return hasNumber && !hasClass(token, WordClass.Function) && !isOneOf(token, OTHER_LABELS);
 }
 
 /** Returns the next letter of `R68 A, B AND C`, which names the parts of an area. */
 function findPart(token: Token): Token | undefined {
   const part = isOneOf(token, ', / AND ET') ? token.next : token;
   const isElision = part.next.raw === "'" && part.next.isAttached;
-  return /^[A-L]\d?$/.test(part.raw) && part.lineBreakCount === 0 && !isElision ? part : undefined;
+  return part.raw.length <= 2 && PART_PATTERN.test(part.raw) && part.lineBreakCount === 0 && !isElision
+    ? part
+    : undefined;
 }
 
 /** Reads the area designator that starts at `first`. */
@@ -62,8 +70,9 @@ export function readDesignator(first: Token): Designator | undefined {
   for (let count = 1; count < MAX_DESIGNATOR_TOKEN_COUNT; count++, token = token.next) {
     source += (token.isAttached ? '' : ' ') + token.raw;
   }
-  const [text, letters = ''] = DESIGNATOR_PATTERN.exec(source) ?? [];
-  if (!text) return undefined;
+  const match = DESIGNATOR_PATTERN.exec(source);
+  if (!match) return undefined;
+  const text = match[0];
   let end = first;
   for (let remaining = text.replaceAll(' ', '').length; remaining > 0; end = end.next)
     remaining -= end.raw.length;
@@ -74,7 +83,7 @@ export function readDesignator(first: Token): Designator | undefined {
   }
   return {
     text: parts.length > 0 ? `${text} ${parts.join('/')}` : text,
-    kind: KINDS_BY_LETTERS[letters],
+    kind: KINDS_BY_LETTERS[match[1] ?? ''],
     end,
   };
 }
@@ -134,6 +143,7 @@ export function readAreaName(first: Token, end: Token, kinds: readonly Fact[]): 
     }
     token = (designator ?? kind)?.end ?? token.next;
   }
+  if (!PUNCTUATION_PATTERN.test(name)) return name.trim();
   return name
     .replace(/\((?:TRA|'?\s*'?)\)|''/g, '')
     .replace(/^[\s,/-]+|[\s,/-]+$/g, '')

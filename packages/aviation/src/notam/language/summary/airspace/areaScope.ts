@@ -3,9 +3,9 @@ import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { uncapitalize } from '../excerpt';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
-import { type Fact, findFact, hasLabel, listLabels, precedes } from './facts';
+import { type Fact, findCue, findFact, hasLabel, listLabels, precedes } from './facts';
 import { FALLING_DEBRIS, LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
-import { type AirspaceNotice, findNearby, joinList } from './notice';
+import { type AirspaceNotice, findClause, findNearby, findWord, joinList } from './notice';
 
 const MAX_PURPOSE_TOKEN_COUNT = 4;
 const MAX_ANNOUNCEMENT_TOKEN_COUNT = 5;
@@ -32,10 +32,11 @@ function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): s
 }
 
 /** Whether the only ban of the text is said of unmanned aircraft alone: `UAS FLT PROHIBITED`, `PROHIBITED TO ANY UAS`. */
-export function bansOnlyUnmannedAircraft({ clauses, facts }: AirspaceNotice): boolean {
+export function bansOnlyUnmannedAircraft(notice: AirspaceNotice): boolean {
+  const { facts } = notice;
   if (!hasLabel(facts, UNMANNED_ACTIVITY)) return false;
   const [ban, secondBan] = facts.filter(({ label }) => label === 'ban' || label === 'suspended');
-  const clause = ban && !secondBan ? clauses.find(({ end }) => precedes(ban.first, end)) : undefined;
+  const clause = ban && !secondBan ? findClause(notice, ban.first) : undefined;
   if (!ban || !clause) return false;
   const object = isOneOf(ban.end.next, 'ANY ALL') ? ban.end.next.next : ban.end.next;
   const hasObject = ban.end.raw === 'TO';
@@ -43,15 +44,13 @@ export function bansOnlyUnmannedAircraft({ clauses, facts }: AirspaceNotice): bo
     hasObject ? first === object : first.offset >= clause.first.offset,
   );
   if (traffic?.label !== UNMANNED_ACTIVITY) return false;
-  const end = hasObject
-    ? (findToken(object, clause.end, (token) => hasClass(token, WordClass.Exception)) ?? clause.end)
-    : ban.first;
+  const end = hasObject ? (findWord(ban.end, 'EXC EXCEPT', clause.end) ?? clause.end) : ban.first;
   return !containsWord(clause.first, 'MANNED INCLUDING INCL INCLUDED AND OR ANTI OTHER NON', end);
 }
 
 /** Quotes the purpose after `FOR` or `DUE TO`, unless that names only unmanned aircraft, which have one wording. */
 function quotePurpose({ start, end, facts, isForeign }: AirspaceNotice, limit: Token): string | undefined {
-  const link = isForeign ? undefined : findToken(start, end, (token) => isOneOf(token, 'FOR DUE'));
+  const link = isForeign ? undefined : findWord(start, 'FOR DUE', end);
   if (!link || !precedes(link, limit)) return undefined;
   const first = link.next.raw === 'TO' ? link.next.next : link.next;
   const phrase = isOneOf(first, 'INFO INFORMATION FURTHER MORE DETAILS')
@@ -66,9 +65,9 @@ function quotePurpose({ start, end, facts, isForeign }: AirspaceNotice, limit: T
 }
 
 /** Quotes `GLD AND SPORT FLT` from a later statement that says what will take place. */
-function quoteAnnouncedActivity({ clauses, start, isForeign }: AirspaceNotice): string | undefined {
-  const first = isForeign ? undefined : clauses.find((clause) => clause.first.offset > start.offset)?.first;
-  const phrase = first && readActivityPhrase(first);
+function quoteAnnouncedActivity(notice: AirspaceNotice): string | undefined {
+  const first = notice.end;
+  const phrase = !notice.isForeign && findCue(notice, 'announcement') && readActivityPhrase(first);
   const isAnnounced =
     phrase &&
     startsTakePlace(phrase.end) &&
@@ -80,7 +79,9 @@ function quoteAnnouncedActivity({ clauses, start, isForeign }: AirspaceNotice): 
 /** Whether `token` is the `VFR` of `PROHIBITED AREA FOR VFR FLT`. */
 function namesAffectedRules(token: Token): boolean {
   return (
-    isOneOf(token, 'VFR IFR') && isOneOf(token.previous, 'FOR TO') && hasClass(token.next, WordClass.Traffic)
+    (token.raw === 'VFR' || token.raw === 'IFR') &&
+    isOneOf(token.previous, 'FOR TO') &&
+    hasClass(token.next, WordClass.Traffic)
   );
 }
 
@@ -98,7 +99,7 @@ export function describeScope(notice: AirspaceNotice): string {
   const quoted = quotePurpose(notice, limit) ?? quoteAnnouncedActivity(notice);
   if (quoted || !activity || !precedes(activity.first, limit)) return quoted ?? '';
   const link = findPurposeLink(activity, notice);
-  const statementEnd = notice.clauses.find((clause) => precedes(activity.first, clause.end))?.end ?? BOUNDARY;
+  const statementEnd = findClause(notice, activity.first)?.end ?? BOUNDARY;
   const activities = facts.filter(
     ({ type, first }) => type === 'activity' && precedes(first, statementEnd) && precedes(first, limit),
   );

@@ -1,6 +1,4 @@
-import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
-import { isPosition } from '../positions';
 import {
   type Designator,
   findQuotedName,
@@ -9,12 +7,13 @@ import {
   readAreaName,
   readDesignator,
 } from './areaName';
-import { type Fact, findFact, precedes } from './facts';
+import { type Fact, findFact, findPosition, precedes } from './facts';
 import { LIGHTS_OUT_TRAINING } from './keywords';
-import { type AirspaceNotice, findNearby } from './notice';
+import { type AirspaceNotice, findNearby, findWord } from './notice';
 
 const MAX_LIST_INTRODUCTION_TOKEN_COUNT = 6;
 const MAX_KIND_PHRASE_COUNT = 3;
+const SUBJECT_END_WORDS = 'WI WITHIN FOR DUE BOUNDED WILL EXC EXCEPT';
 
 /** Lists the areas of `DANGER AREAS ACT: EGD1A, EGD1B`, which are named after their state. */
 function listLaterDesignators(state: Fact | undefined): Designator[] {
@@ -29,12 +28,12 @@ function listLaterDesignators(state: Fact | undefined): Designator[] {
 }
 
 /** Returns the token at which the subject of the opening statement ends at the latest. */
-function findSubjectEnd({ start, end, isForeign }: AirspaceNotice, state: Fact | undefined): Token {
-  const endsSubject = (token: Token): boolean =>
-    token === state?.first ||
-    isPosition(token) ||
-    (!isForeign && isOneOf(token, 'WI WITHIN FOR DUE BOUNDED WILL EXC EXCEPT'));
-  return findToken(start.next, end, endsSubject) ?? end;
+function findSubjectEnd(notice: AirspaceNotice, state: Fact | undefined): Token {
+  const { start, isForeign } = notice;
+  const stateStart = state && state.first !== start ? state.first : notice.end;
+  const position = findPosition(notice, stateStart);
+  const end = position && position.offset > start.offset ? position : stateStart;
+  return isForeign ? end : (findWord(start.next, SUBJECT_END_WORDS, end) ?? end);
 }
 
 /** Skips the words before a kind that a designator follows, and the FAA's phrase for night training. */
@@ -68,7 +67,7 @@ export function describeAreaSubject(
   const subjectEnd = findSubjectEnd(notice, state);
   const earlier = listDesignators(notice.start, subjectEnd);
   const later = earlier.length > 0 ? [] : listLaterDesignators(state);
-  const designators = [...earlier, ...later];
+  const designators = earlier.length > 0 ? earlier : later;
   if (!area && designators.length === 0) return notice.isForeign ? notice.codedKind : undefined;
   const kind = area?.label ?? findCommonKind(designators) ?? notice.codedKind ?? 'area';
   const isPlural = designators.length > 0 ? designators.length > 1 : area?.end.previous.raw === 'AREAS';

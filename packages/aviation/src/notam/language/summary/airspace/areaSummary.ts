@@ -1,16 +1,23 @@
-import { containsWord, findToken } from '../../clauses/clauses';
-import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { containsWord } from '../../clauses/clauses';
+import { BOUNDARY } from '../../tokens';
 import { quoteNotice } from '../quotation';
-import { isPosition } from '../positions';
 import { readActivityPhrase } from './activityPhrase';
 import { joinDesignators, listDesignators, readDesignator } from './areaName';
 import { bansOnlyUnmannedAircraft, describeScope } from './areaScope';
 import { describeAreaSubject } from './areaSubject';
 import { describeChange, describeLimitChange, describeRouteEffect, quoteEntryBan } from './effects';
-import { describeExemption, type Fact, findFact, hasLabel, isBanOrOutage, precedes } from './facts';
+import {
+  describeExemption,
+  type Fact,
+  findFact,
+  findPosition,
+  hasBanOrOutage,
+  hasLabel,
+  precedes,
+} from './facts';
 import { ENDED_STATES, MILITARY_OPERATIONS_AREA, NO_FLY_ZONE } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
-import { type AirspaceNotice } from './notice';
+import { type AirspaceNotice, findWord } from './notice';
 
 const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
   CA: 'activated',
@@ -26,17 +33,13 @@ const MODAL_WORDS = 'NOT NO SHALL MUST SHOULD MAY CAN IF WHEN AFFECTED AVBL';
 const DEFINING_Q_CONDITIONS = ['CA', 'CS', 'LP', 'LW'];
 
 /** Whether the opening statement makes a rule or reports something else than the state of the area. */
-function hasOtherPredicate(
-  { start, end, facts, isForeign }: AirspaceNotice,
-  state: Fact | undefined,
-): boolean {
+function hasOtherPredicate(notice: AirspaceNotice, state: Fact | undefined): boolean {
+  const { start, end, facts, isForeign } = notice;
   if (isForeign) return state !== undefined && containsWord(start, 'PAS NIE NO NON', state.first);
-  const statementEnd = state?.first ?? findToken(start, end, isPosition) ?? end;
-  const isModal = (token: Token): boolean => isOneOf(token, MODAL_WORDS) && token.next.raw !== 'FLY';
-  return (
-    facts.some((fact) => isBanOrOutage(fact) && precedes(fact.first, statementEnd)) ||
-    findToken(start, statementEnd, isModal) !== undefined
-  );
+  const statementEnd = state?.first ?? findPosition(notice, end) ?? end;
+  let modal = findWord(start, MODAL_WORDS, statementEnd);
+  while (modal?.next.raw === 'FLY') modal = findWord(modal.next, MODAL_WORDS, statementEnd);
+  return modal !== undefined || hasBanOrOutage(facts, statementEnd);
 }
 
 /** Whether the first state of the text ends or changes the area, so that the Q code `CA` is no evidence of activation. */
@@ -66,23 +69,19 @@ function getStateLabel(
 /** Whether the opening statement is about an area, and not about an activity in one or another subject. */
 function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact | undefined): boolean {
   const { start, end, facts, qSubject, qCondition, isForeign } = notice;
-  const isCodedAsArea = qSubject.startsWith('R');
-  const activity = findFact(facts, 'activity', area?.first ?? end);
-  const isNamedAfterActivity =
-    area?.label === MILITARY_OPERATIONS_AREA || readDesignator(start) !== undefined;
-  if ((activity && !isCodedAsArea && !isNamedAfterActivity) || hasOtherPredicate(notice, state)) return false;
+  const isCodedAsArea = qSubject[0] === 'R';
+  if (!area && !state && !(isForeign && isCodedAsArea)) return false;
+  const isAboutActivity =
+    !isCodedAsArea &&
+    findFact(facts, 'activity', area?.first ?? end) &&
+    area?.label !== MILITARY_OPERATIONS_AREA &&
+    !readDesignator(start);
+  if (isAboutActivity || hasOtherPredicate(notice, state)) return false;
   if (state) return true;
   if (isForeign) return isCodedAsArea;
   const isDefinition =
-    start.raw === 'AIRSPACE' ||
-    DEFINING_Q_CONDITIONS.includes(qCondition) ||
-    findToken(start, BOUNDARY, isPosition) !== undefined;
-  const isOtherSubject = qSubject !== '' && !isCodedAsArea && !qSubject.startsWith('W');
-  return area !== undefined && isDefinition && !isOtherSubject;
-}
-
-function startsGeometry(token: Token): boolean {
-  return isPosition(token) || token.raw === 'WI';
+    start.raw === 'AIRSPACE' || DEFINING_Q_CONDITIONS.includes(qCondition) || notice.positions.length > 0;
+  return isDefinition && (qSubject === '' || isCodedAsArea || qSubject[0] === 'W');
 }
 
 function describeAreaEffect(notice: AirspaceNotice): string {
@@ -109,16 +108,16 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
   // `PROHIBITED AREA FOR DRONE FLT` bans the activity in some states and protects it in others.
   if (!state && area?.label.endsWith('prohibited area') && area.end.raw === 'FOR') {
     const traffic = readActivityPhrase(area.end.next);
-    if (traffic) return `${area.label} for ${traffic.text}${describeRadius(start)}`;
+    if (traffic) return `${area.label} for ${traffic.text}${describeRadius(notice)}`;
   }
   const line = stateLabel ? `${subject} ${stateLabel}` : subject;
   const isEnded = ENDED_STATES.includes(stateLabel ?? '');
   const isIncomplete = stateLabel
     ? isEnded && subject === area?.label
-    : !findToken(start, BOUNDARY, startsGeometry);
+    : notice.positions.length === 0 && !containsWord(start, 'WI');
   const quotation = isIncomplete ? quoteNotice(notice.clauses) : undefined;
   if (quotation !== undefined || isEnded) return quotation ?? line;
-  const place = subject === area?.label ? describePlace(notice) || describeRadius(start) : '';
+  const place = subject === area?.label ? describePlace(notice) || describeRadius(notice) : '';
   const extent = subject.endsWith('reservation') && !stateLabel && !place ? describeExtent(notice) : '';
   return line + describeScope(notice) + place + extent + describeAreaEffect(notice);
 }
@@ -141,11 +140,7 @@ export function summarizeCodedArea(notice: AirspaceNotice): string | undefined {
     containsWord(start, 'ACTIVATED ACTIVATION') &&
     !hasLabel(facts, 'changed');
   if (isList) return describeAreaList(notice);
-  if (
-    findFact(facts, 'state', end) ||
-    contradictsActivation(facts) ||
-    !findToken(start, BOUNDARY, isPosition)
-  )
+  if (findFact(facts, 'state', end) || contradictsActivation(facts) || !findPosition(notice))
     return undefined;
   const area = findFact(facts, 'area');
   return `${area?.label ?? codedKind} activated${describeScope(notice)}${describeExemption(facts)}`;

@@ -1,11 +1,10 @@
-import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isPosition } from '../positions';
 import { describeRouteEffect } from './effects';
-import { describeExemption, EXEMPTION_SUFFIX, type Fact, hasLabel, precedes } from './facts';
+import { describeExemption, EXEMPTION_SUFFIX, type Fact, findPosition, hasLabel, precedes } from './facts';
 import { describeExtent } from './location';
-import { type AirspaceNotice, findNearby, joinText } from './notice';
+import { type AirspaceNotice, findNearby, findWord, joinText } from './notice';
 
 const MAX_TRAFFIC_TOKEN_COUNT = 8;
 
@@ -45,32 +44,22 @@ export function summarizeClosedAirspace(notice: AirspaceNotice): string | undefi
 export function summarizeOverflight(notice: AirspaceNotice): string | undefined {
   const { start, facts } = notice;
   const isAdvice = start.raw === 'AVOID';
-  if (!isOneOf(isAdvice ? start.next : start, 'OVERFLIGHT OVERFLIGHTS OVERFLYING')) return undefined;
-  if (!findToken(start, BOUNDARY, isPosition)) return undefined;
+  if (!(isAdvice ? start.next : start).raw.startsWith('OVERFL') || !findPosition(notice)) return undefined;
   if (isAdvice) return `avoid overflight${describeExtent(notice)}`;
   const ban = facts.find(({ first }) => isOneOf(first, 'PROHIBITED FORBIDDEN'));
-  if (
-    !ban ||
-    containsWord(start, 'BY WITHOUT ACFT AIRCRAFT', findToken(start, ban.first, isAreaStart) ?? ban.first)
-  )
-    return undefined;
+  if (!ban) return undefined;
+  const subjectEnd = findPosition(notice, ban.first) ?? ban.first;
+  const qualifier = findWord(start, 'BY WITHOUT ACFT AIRCRAFT WI WITHIN', subjectEnd);
+  if (qualifier && !isOneOf(qualifier, 'WI WITHIN')) return undefined;
   return `overflight prohibited${describeTraffic(ban.end)}${describeExtent(notice)}${describeExemption(facts)}`;
-}
-
-function isAreaStart(token: Token): boolean {
-  return isOneOf(token, 'WI WITHIN') || isPosition(token);
 }
 
 /** Summarises the Canadian `PURSUANT TO ... THE AIRSPACE ... IS RESTRICTED. NO PERSON SHALL OPR ...`. */
 export function summarizeStatutoryRestriction(notice: AirspaceNotice): string | undefined {
   const { start, end, facts } = notice;
-  if (start.raw !== 'PURSUANT' || !containsWord(start, 'AIRSPACE', end)) return undefined;
-  const exemption = hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : '';
-  const rule = findToken(start, BOUNDARY, ({ raw, next }) => raw === 'NO' && next.raw === 'PERSON');
-  if (!rule || !containsWord(start, 'RESTRICTED', rule)) return undefined;
-  const aircraft = findNearby(rule, MAX_TRAFFIC_TOKEN_COUNT, (token) =>
-    isOneOf(token, 'ACFT AIRCRAFT REMOTELY'),
-  );
-  const traffic = aircraft?.raw === 'REMOTELY' ? ' for unmanned aircraft' : '';
-  return `airspace restricted${traffic}${describeExtent(notice)}${exemption}`;
+  const rule = start.raw === 'PURSUANT' && findWord(start, 'AIRSPACE', end) && findWord(start, 'PERSON');
+  if (!rule || rule.previous.raw !== 'NO' || !findWord(start, 'RESTRICTED', rule)) return undefined;
+  const traffic =
+    findWord(rule, 'ACFT AIRCRAFT REMOTELY')?.raw === 'REMOTELY' ? ' for unmanned aircraft' : '';
+  return `airspace restricted${traffic}${describeExtent(notice)}${hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : ''}`;
 }

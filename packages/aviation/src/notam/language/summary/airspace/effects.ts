@@ -1,9 +1,9 @@
-import { containsWord, findToken } from '../../clauses/clauses';
+import { containsWord } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { quoteNotice } from '../quotation';
-import { describeExemption, type Fact, hasLabel, precedes } from './facts';
-import { type AirspaceNotice, joinList, joinStatement } from './notice';
+import { describeExemption, type Fact, findFact, findLabel, hasLabel } from './facts';
+import { type AirspaceNotice, findClause, joinList, joinStatement } from './notice';
 
 /** The name of the changed aspect reads better than a long list of hours or limits. */
 const MAX_ASPECT_QUOTATION_LENGTH = 120;
@@ -26,27 +26,29 @@ export function describeChange(subject: string, { start, end, clauses }: Airspac
 }
 
 /** Returns the suffix for a text that closes ATS routes, which is what an airline crew needs from it. */
-export function describeRouteEffect({ clauses, facts }: AirspaceNotice): string {
+export function describeRouteEffect(notice: AirspaceNotice): string {
+  const { facts } = notice;
+  if (!findFact(facts, 'condition')) return '';
   const isAboutRoutes = ({ first }: Fact): boolean => {
-    const clause = clauses.find(({ end }) => precedes(first, end));
+    const clause = findClause(notice, first);
     return clause !== undefined && containsWord(clause.first, 'RTE RTES ROUTE ROUTES AWY AWYS', first);
   };
   const outages = facts
     .filter(({ label, first }) => label === 'outage' || first.raw === 'CLSD')
     .slice(0, MAX_OUTAGE_COUNT);
   if (outages.some(isAboutRoutes)) return '; some route segments not available';
-  const affected = facts.find(({ label }) => label === 'effect');
+  const affected = findLabel(facts, 'effect');
   return affected && isAboutRoutes(affected) ? '; ATS routes affected' : '';
 }
 
 /** Quotes `RWY 05 AFFECTED`, or says that the activity stops take-offs and landings. */
-export function describeAerodromeEffect({ start, clauses, facts }: AirspaceNotice): string {
-  const ban = facts.find(({ label }) => label === 'ban');
-  const clause = ban && clauses.find(({ end }) => precedes(ban.first, end));
-  if (clause && isOneOf(clause.first, 'LANDING LANDINGS LDG TAKE TKOF'))
-    return `; ${uncapitalize(joinStatement(clause.first, ban.end), clause.first)}${describeExemption(facts)}`;
-  const runway = findToken(start, BOUNDARY, ({ raw, next }) => raw === 'RWY' && next.next.raw === 'AFFECTED');
-  return runway ? `; runway ${runway.next.text} affected` : '';
+export function describeAerodromeEffect(notice: AirspaceNotice): string {
+  const ban = findLabel(notice.facts, 'ban');
+  const first = ban && findClause(notice, ban.first)?.first;
+  if (first && isOneOf(first, 'LANDING LANDINGS LDG TAKE TKOF'))
+    return `; ${uncapitalize(joinStatement(first, ban.end), first)}${describeExemption(notice.facts)}`;
+  const runway = findLabel(notice.facts, 'effect')?.first.previous;
+  return runway?.previous.raw === 'RWY' ? `; runway ${runway.text} affected` : '';
 }
 
 /** Quotes a short last sentence such as `ENTRY FORBIDDEN FOR ALL TFC`, which no later one can qualify. */
@@ -60,7 +62,7 @@ export function quoteEntryBan({ start, clauses, facts }: AirspaceNotice): string
 
 /** Reports `UPPER LIMIT MODIFIED` after the statement that activates an area. */
 export function describeLimitChange({ facts }: AirspaceNotice): string {
-  if (hasLabel(facts, 'established')) return '';
+  if (!hasLabel(facts, 'changed') || hasLabel(facts, 'established')) return '';
   const isChanged = facts.some(
     ({ label, first }) =>
       label === 'changed' &&

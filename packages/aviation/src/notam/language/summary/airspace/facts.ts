@@ -1,14 +1,16 @@
 import { BOUNDARY, type Token } from '../../tokens';
+import { isPosition } from '../positions';
 import {
   ACTIVITIES,
   AREA_KINDS,
   CONDITIONS,
   COVERING_ACTIVITIES,
+  CUES,
   type PhraseTable,
   STATES,
 } from './keywords';
 
-export type FactType = 'area' | 'activity' | 'state' | 'condition';
+export type FactType = 'area' | 'activity' | 'state' | 'condition' | 'cue';
 
 /** A phrase of the keyword tables, from `first` up to but excluding `end`. */
 export interface Fact {
@@ -24,78 +26,120 @@ interface Phrase {
   words: readonly string[];
 }
 
+/** What one pass over the text finds, each list in the order of the text. */
+export interface TextScan {
+  facts: readonly Fact[];
+  cues: readonly Fact[];
+  /** The tokens of all latitudes and longitudes. */
+  positions: readonly Token[];
+}
+
 export const EXEMPTION_SUFFIX = ' (with exceptions)';
+/** The length of `IHA0`, which spares a look-up of every longer code. */
+const MAX_CODE_KEYWORD_LENGTH = 4;
 
 let phrasesByFirstWord: Map<string, Phrase[]> | undefined;
 
-function listPhrases(type: FactType, table: PhraseTable): Phrase[] {
-  return Object.entries(table).flatMap(([label, phrases]) =>
-    phrases.split(',').map((phrase) => ({ type, label, words: phrase.trim().split(' ') })),
-  );
-}
-
-/** Indexes the keyword tables, with the longest phrase of each first word first. */
 function indexPhrases(): Map<string, Phrase[]> {
-  const phrases = [
-    ...listPhrases('area', AREA_KINDS),
-    ...listPhrases('activity', ACTIVITIES),
-    ...listPhrases('state', STATES),
-    ...listPhrases('condition', CONDITIONS),
-  ].sort((left, right) => right.words.length - left.words.length);
   const index = new Map<string, Phrase[]>();
-  for (const phrase of phrases) {
-    const [firstWord = ''] = phrase.words;
-    index.set(firstWord, [...(index.get(firstWord) ?? []), phrase]);
-  }
+  const addTable = (type: FactType, table: PhraseTable): void => {
+    for (const [label, texts] of Object.entries(table)) {
+      for (const text of texts.split(',')) {
+        const words = text.trim().split(' ');
+        const firstWord = words[0] ?? '';
+        const phrases = index.get(firstWord);
+        if (phrases) phrases.push({ type, label, words });
+        else index.set(firstWord, [{ type, label, words }]);
+      }
+    }
+  };
+  addTable('area', AREA_KINDS);
+  addTable('activity', ACTIVITIES);
+  addTable('state', STATES);
+  addTable('condition', CONDITIONS);
+  addTable('cue', CUES);
   return index;
 }
 
+/** Returns the longest of `phrases`, which all start with the word `first`, that the text continues with. */
 function matchPhrase(first: Token, phrases: readonly Phrase[]): Fact | undefined {
+  let fact: Fact | undefined;
+  let longestCount = 0;
   for (const { type, label, words } of phrases) {
-    let end = first;
-    let matchCount = 0;
-    while (end.raw === words[matchCount] || (end.raw === 'AREAS' && words[matchCount] === 'AREA')) {
+    let end = first.next;
+    let count = 1;
+    while (count < words.length && (end.raw === 'AREAS' ? 'AREA' : end.raw) === words[count]) {
       end = end.next;
-      matchCount++;
+      count++;
     }
-    if (matchCount === words.length) return { type, label, first, end };
+    if (count < words.length || count <= longestCount) continue;
+    fact = { type, label, first, end };
+    longestCount = count;
+  }
+  return fact;
+}
+
+/** Finds the phrases of the keyword tables and the positions from `first` on. */
+export function scanText(first: Token): TextScan {
+  const index = (phrasesByFirstWord ??= indexPhrases());
+  const facts: Fact[] = [];
+  const cues: Fact[] = [];
+  const positions: Token[] = [];
+  for (let token = first, shape = token.shape; shape !== 'boundary'; shape = token.shape) {
+    const { raw } = token;
+    const mayBeKeyword = shape === 'word' || (shape === 'code' && raw.length <= MAX_CODE_KEYWORD_LENGTH);
+    const phrases = mayBeKeyword ? index.get(raw) : undefined;
+    const fact = phrases && matchPhrase(token, phrases);
+    if (fact) (fact.type === 'cue' ? cues : facts).push(fact);
+    else if (token.role === 'coordinate' || (shape === 'code' && isPosition(token))) positions.push(token);
+    token = fact ? fact.end : token.next;
+  }
+  return { facts, cues, positions };
+}
+
+/** Returns the first fact of `type`, if it starts before the token `end`. */
+export function findFact(facts: readonly Fact[], type: FactType, end = BOUNDARY): Fact | undefined {
+  for (const fact of facts) {
+    if (fact.type === type) return precedes(fact.first, end) ? fact : undefined;
   }
   return undefined;
 }
 
-/** Lists the phrases of the keyword tables in the order of the text. */
-export function findFacts(first: Token): Fact[] {
-  phrasesByFirstWord ??= indexPhrases();
-  const facts: Fact[] = [];
-  for (let token = first; token !== BOUNDARY;) {
-    const phrases = token.shape === 'symbol' ? undefined : phrasesByFirstWord.get(token.raw);
-    const fact = phrases && matchPhrase(token, phrases);
-    if (fact) facts.push(fact);
-    token = fact ? fact.end : token.next;
+export function findLabel(facts: readonly Fact[], label: string): Fact | undefined {
+  for (const fact of facts) {
+    if (fact.label === label) return fact;
   }
-  return facts;
-}
-
-/** Returns the first fact of `type` that starts before the token `end`. */
-export function findFact(facts: readonly Fact[], type: FactType, end = BOUNDARY): Fact | undefined {
-  const fact = facts.find((candidate) => candidate.type === type);
-  return fact && precedes(fact.first, end) ? fact : undefined;
+  return undefined;
 }
 
 export function hasLabel(facts: readonly Fact[], label: string): boolean {
-  return facts.some((fact) => fact.label === label);
+  return findLabel(facts, label) !== undefined;
+}
+
+/** Returns the first token of the first `cue`, if it starts before the token `end`. */
+export function findCue({ cues }: TextScan, cue: keyof typeof CUES, end = BOUNDARY): Token | undefined {
+  const first = findLabel(cues, cue)?.first;
+  return first && precedes(first, end) ? first : undefined;
+}
+
+/** Returns the first position, if it comes before the token `end`. */
+export function findPosition({ positions }: TextScan, end = BOUNDARY): Token | undefined {
+  const position = positions[0];
+  return position && precedes(position, end) ? position : undefined;
 }
 
 /** Lists the distinct labels of `facts`, without those that a more specific one covers. */
 export function listLabels(facts: readonly Fact[]): string[] {
-  const labels = [...new Set(facts.map(({ label }) => label))];
-  return labels.filter(
+  const labels = facts.map(({ label }) => label);
+  if (labels.length < 2) return labels;
+  return [...new Set(labels)].filter(
     (label) => !labels.some((other) => other !== label && COVERING_ACTIVITIES[label]?.test(other)),
   );
 }
 
-export function isBanOrOutage({ label }: Fact): boolean {
-  return label === 'ban' || label === 'outage';
+/** Whether a ban or an outage starts before the token `end`. */
+export function hasBanOrOutage(facts: readonly Fact[], end: Token): boolean {
+  return facts.some(({ label, first }) => (label === 'ban' || label === 'outage') && precedes(first, end));
 }
 
 /** Whether `token` comes before `end`, where `BOUNDARY` is the end of the text. */
@@ -105,6 +149,6 @@ export function precedes(token: Token, end: Token): boolean {
 
 /** Returns ` (with exceptions)` when an exemption follows a ban. */
 export function describeExemption(facts: readonly Fact[]): string {
-  const banIndex = facts.findIndex(({ label }) => label === 'ban');
-  return banIndex >= 0 && hasLabel(facts.slice(banIndex), 'exemption') ? EXEMPTION_SUFFIX : '';
+  const ban = findLabel(facts, 'ban');
+  return ban && hasLabel(facts.slice(facts.indexOf(ban)), 'exemption') ? EXEMPTION_SUFFIX : '';
 }

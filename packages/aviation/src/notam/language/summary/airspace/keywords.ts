@@ -140,6 +140,17 @@ export const CONDITIONS: PhraseTable = {
     NOT APPLICABLE, NOT CONCERN, SAUF`,
 };
 
+/** Words that no summary quotes. Finding them with the other phrases saves each rule a pass over the text. */
+export const CUES = {
+  advisory: `OPERATORS, CARRIERS, AIR OPR, RUSSIA, RUSSIAN, BELARUS, BELARUSIAN, BELARUSSIAN, GREEK, HELLENIC, GREECE,
+    ATHINAI, TOS`,
+  announcement: 'WILL TAKE, TAKING PLACE',
+  beyondSight: 'BVLOS, BEYOND VISUAL',
+  boundary: 'DEFINED, BOUNDED',
+  partialCircle: 'ARC, SECTOR, SEMICIRCLE, SIDE, AZM',
+  radius: 'RADIUS',
+} as const;
+
 /** Keyed by the subject letters of a Q code. */
 export const KINDS_BY_Q_SUBJECT: Readonly<Record<string, string>> = {
   RA: 'airspace reservation',

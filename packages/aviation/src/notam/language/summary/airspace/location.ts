@@ -1,10 +1,11 @@
-import { containsWord, findToken } from '../../clauses/clauses';
+import { findToken } from '../../clauses/clauses';
 import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isPosition } from '../positions';
 import { findQuotedName } from './areaName';
-import { type AirspaceNotice, findNearby, joinText } from './notice';
+import { findCue, findPosition } from './facts';
+import { type AirspaceNotice, findNearby, findWord, joinText } from './notice';
 
 const MAX_PLACE_TOKEN_COUNT = 10;
 const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;
@@ -65,9 +66,9 @@ function readLabel(first: Token): string | undefined {
 }
 
 /** Returns the name that labels the positions of the text, unless a further position follows it. */
-function findPositionLabel(start: Token): string | undefined {
-  const first = findToken(start, BOUNDARY, (token) => isPosition(token.previous) && startsLabel(token));
-  return first && !findToken(first, BOUNDARY, isPosition) ? readLabel(first) : undefined;
+function findPositionLabel({ positions }: AirspaceNotice): string | undefined {
+  const last = positions.find(({ next }) => startsLabel(next));
+  return last && last === positions[positions.length - 1] ? readLabel(last.next) : undefined;
 }
 
 function startsLabel(token: Token): boolean {
@@ -75,7 +76,8 @@ function startsLabel(token: Token): boolean {
 }
 
 /** Returns the name of `SALEM QUARRY (401122N 0801122W): ...`. */
-function findLeadingName(start: Token): string | undefined {
+function findLeadingName({ start, positions }: AirspaceNotice): string | undefined {
+  if (positions[0]?.previous.raw !== '(') return undefined;
   return readPlaceName(start, ({ raw, next }) => raw === '(' && isPosition(next));
 }
 
@@ -100,12 +102,12 @@ function readPlacePhrase(preposition: Token): string | undefined {
 }
 
 /** Returns the place of the activity with its leading space, or nothing when the text names none or several. */
-export function describePlace({ start, end, isForeign }: AirspaceNotice): string {
-  if (isForeign) return '';
-  const preposition = findToken(start, end, (token) => isOneOf(token, 'AT OVER WI WITHIN'));
+export function describePlace(notice: AirspaceNotice): string {
+  if (notice.isForeign) return '';
+  const preposition = findWord(notice.start, 'AT OVER WI WITHIN', notice.end);
   const phrase = preposition && readPlacePhrase(preposition);
   if (phrase) return phrase;
-  const name = findPositionLabel(start) ?? findLeadingName(start);
+  const name = findPositionLabel(notice) ?? findLeadingName(notice);
   return name ? ` (${name})` : '';
 }
 
@@ -116,18 +118,17 @@ function readLength(token: Token): string | undefined {
   return isWhole && LENGTH_PATTERN.test(text) ? text.replace(/^0+(?=\d)/, '') : undefined;
 }
 
+/** Whether the position `token` is the first of its point, and not the longitude. */
+function startsPoint({ previous }: Token): boolean {
+  return previous.raw !== '/' && !isPosition(previous);
+}
+
 /** Returns the radius of the area when the text defines nothing but one circle. */
-function findRadius(start: Token): string | undefined {
-  let keyword: Token | undefined;
-  let positionCount = 0;
-  for (let token = start; token !== BOUNDARY; token = token.next) {
-    if (isPosition(token) && !isPosition(token.previous) && token.previous.raw !== '/') positionCount++;
-    if (positionCount > 1 || isOneOf(token, 'ARC SECTOR SEMICIRCLE SIDE AZM')) return undefined;
-    if (token.raw !== 'RADIUS') continue;
-    if (keyword) return undefined;
-    keyword = token;
-  }
-  if (!keyword) return undefined;
+function findRadius(notice: AirspaceNotice): string | undefined {
+  const keyword = findCue(notice, 'radius');
+  if (!keyword || findCue(notice, 'partialCircle')) return undefined;
+  const hasSecondRadius = notice.cues.some(({ label, first }) => label === 'radius' && first !== keyword);
+  if (hasSecondRadius || notice.positions.filter(startsPoint).length > 1) return undefined;
   const { previous, next } = keyword;
   const before = previous.shape === 'word' ? previous.previous : previous;
   return readLength(before) ?? readLength(next.raw === 'OF' ? next.next : next);
@@ -148,22 +149,23 @@ function namesFirstArea({ raw, previous, next }: Token): boolean {
 }
 
 /** Whether the text numbers its areas or speaks of areas before its first position. */
-function hasSeveralAreas(start: Token): boolean {
+function hasSeveralAreas(notice: AirspaceNotice): boolean {
+  const { start } = notice;
   const firstArea = findToken(start, BOUNDARY, namesFirstArea);
   if (firstArea && findToken(firstArea, BOUNDARY, namesSecondArea)) return true;
-  return containsWord(start, 'AREAS PLACES LOCATIONS', findToken(start, BOUNDARY, isPosition) ?? start);
+  return findWord(start, 'AREAS PLACES LOCATIONS', findPosition(notice) ?? start) !== undefined;
 }
 
 /** Says whether the text defines one circle, one other area or several areas, with a leading space. */
-export function describeExtent({ start }: AirspaceNotice): string {
-  if (hasSeveralAreas(start)) return ' in several defined areas';
-  const radius = findRadius(start);
+export function describeExtent(notice: AirspaceNotice): string {
+  if (hasSeveralAreas(notice)) return ' in several defined areas';
+  const radius = findRadius(notice);
   return radius ? ` in an area of ${radius} radius` : ' in a defined area';
 }
 
 /** Returns `, radius 2 NM`, or nothing for any other shape. */
-export function describeRadius(start: Token): string {
-  const radius = findRadius(start);
+export function describeRadius(notice: AirspaceNotice): string {
+  const radius = findRadius(notice);
   return radius ? `, radius ${radius}` : '';
 }
 

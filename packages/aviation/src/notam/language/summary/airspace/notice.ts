@@ -1,20 +1,19 @@
-import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
+import { type Clause, skipListMarker } from '../../clauses/clauses';
 import { findListMarkerEnd } from '../../clauses/listMarkers';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import type { SummarySource } from '../types';
-import { type Fact, findFacts } from './facts';
+import { type Fact, precedes, scanText, type TextScan } from './facts';
 import { KINDS_BY_Q_SUBJECT } from './keywords';
 
 /** The parts of an airspace notice from which its summary is composed. */
-export interface AirspaceNotice {
+export interface AirspaceNotice extends TextScan {
   /** The first token of the opening statement, after any citation and heading. */
   start: Token;
   /** The token after the opening statement. */
   end: Token;
   clauses: readonly Clause[];
-  facts: readonly Fact[];
   /** The kind of area that the Q code names, if any. */
   codedKind: string | undefined;
   /** The subject and the condition letters of the Q code, or empty strings. */
@@ -30,24 +29,31 @@ const HEADING_WORDS = 'NAVIGATION NAWIGATION NAVIGATIONAL NAV WARNING WRNG TO AL
 /** The FAA opens with the centre or the state: `ZMA AIRSPACE`, `AK AIRSPACE`, `ZMA W168`. */
 const FAA_CENTRE_PATTERN = /^Z[A-Z]{2}$/;
 
+function isSchedulePart(token: Token): boolean {
+  const { raw, shape } = token;
+  if (shape !== 'word') return shape === 'number' || raw === ',' || raw === '-';
+  return raw === 'SR' || raw === 'SS' || hasClass(token, WordClass.Month | WordClass.Weekday);
+}
+
 /** Skips the days and times that some offices put before the text, as in `MAY 11 1200-2359`. */
 function skipSchedule(first: Token): Token {
-  const isSchedulePart = (token: Token): boolean =>
-    token.shape === 'number' ||
-    isOneOf(token, ', - SR SS') ||
-    hasClass(token, WordClass.Month | WordClass.Weekday);
-  const end = findToken(first, BOUNDARY, (token) => !isSchedulePart(token));
-  return end?.previous.raw.length === TIME_LENGTH && end.previous.previous.raw === '-' ? end : first;
+  let end = first;
+  while (isSchedulePart(end)) end = end.next;
+  return end.previous.raw.length === TIME_LENGTH && end.previous.previous.raw === '-' ? end : first;
 }
 
 function skipHeading(first: Token): Token {
-  let token = first;
-  if (isOneOf(first, 'NAVIGATION NAWIGATION NAVIGATIONAL NAV') && isOneOf(first.next, 'WARNING WRNG')) {
+  const { raw, next } = first;
+  if (
+    (next.raw === 'WARNING' || next.raw === 'WRNG') &&
+    isOneOf(first, 'NAVIGATION NAWIGATION NAVIGATIONAL NAV')
+  ) {
+    let token = first;
     while (token.shape === 'symbol' || isOneOf(token, HEADING_WORDS)) token = token.next;
     return token;
   }
-  const hasState = hasClass(first, WordClass.UsState) && first.next.raw === 'AIRSPACE';
-  return hasState || FAA_CENTRE_PATTERN.test(first.raw) ? first.next : first;
+  const hasState = next.raw === 'AIRSPACE' && hasClass(first, WordClass.UsState);
+  return hasState || (raw[0] === 'Z' && FAA_CENTRE_PATTERN.test(raw)) ? next : first;
 }
 
 function isCitation({ first, end }: Clause, facts: readonly Fact[]): boolean {
@@ -59,14 +65,15 @@ function isCitation({ first, end }: Clause, facts: readonly Fact[]): boolean {
 function isForeignStatement(start: Token, end: Token): boolean {
   let foreignCount = 0;
   for (let token = start; token !== end; token = token.next) {
-    if (isOneOf(token, 'ACTIVATED WILL')) return false;
+    if (token.raw === 'ACTIVATED' || token.raw === 'WILL') return false;
     if (token.role === 'foreign' && token.shape === 'word') foreignCount++;
   }
   return foreignCount >= MIN_FOREIGN_WORD_COUNT;
 }
 
 export function readAirspaceNotice({ first, clauses, qCode = '' }: SummarySource): AirspaceNotice {
-  const facts = findFacts(first);
+  const { facts, cues, positions } = scanText(first);
+  const qSubject = qCode.slice(1, 3);
   const opening = clauses.find(
     (clause, index) => index === MAX_PREAMBLE_CLAUSE_COUNT || !isCitation(clause, facts),
   );
@@ -78,11 +85,27 @@ export function readAirspaceNotice({ first, clauses, qCode = '' }: SummarySource
     end,
     clauses,
     facts,
-    codedKind: KINDS_BY_Q_SUBJECT[qCode.slice(1, 3)],
-    qSubject: qCode.slice(1, 3),
+    cues,
+    positions,
+    codedKind: KINDS_BY_Q_SUBJECT[qSubject],
+    qSubject,
     qCondition: qCode.slice(3),
     isForeign: isForeignStatement(start, end),
   };
+}
+
+/** Returns the clause that holds `token`. */
+export function findClause({ clauses }: AirspaceNotice, token: Token): Clause | undefined {
+  return clauses.find(({ end }) => precedes(token, end));
+}
+
+/** Returns the first of the space-separated `words` from `first` up to but excluding `end`. */
+export function findWord(first: Token, words: string, end = BOUNDARY): Token | undefined {
+  const wordSet = getWordSet(words);
+  for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
+    if (token.shape === 'word' && wordSet.has(token.raw)) return token;
+  }
+  return undefined;
 }
 
 /** Joins the rendered text of the tokens from `first` up to but excluding `end` on one line. */

@@ -1,9 +1,9 @@
-import { type Clause, containsWord, findToken } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { type Clause, containsWord } from '../../clauses/clauses';
+import { hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
 import { describeExemption, EXEMPTION_SUFFIX, type Fact, hasLabel, precedes } from './facts';
 import { joinPlaceName } from './location';
-import { type AirspaceNotice, findNearby, joinList } from './notice';
+import { type AirspaceNotice, findClause, findNearby, findWord, joinList } from './notice';
 
 const MAX_STATE_TOKEN_COUNT = 6;
 const MAX_OPENING_TOKEN_COUNT = 18;
@@ -50,26 +50,25 @@ export function summarizeCountermeasure({ start, facts }: AirspaceNotice): strin
 
 /** Whether `words` name the state of the aircraft that `ban` applies to, and not of the airspace or of an exemption. */
 function bansState({ first, end }: Clause, ban: Fact, words: string): boolean {
-  const link = findToken(first, end, (token) => isOneOf(token, 'OWNED OPERATED REGISTERED HOLDING'));
+  const link = findWord(first, 'OWNED OPERATED REGISTERED HOLDING', end);
   if (!link) return false;
   // `NO ACFT WHICH IS OWNED ...` and `DENIED TO ANY ACFT OPERATED ...` name the aircraft after the ban.
-  const state = findToken(link, precedes(link, ban.first) ? ban.first : end, (token) =>
-    isOneOf(token, words),
-  );
+  const state = findWord(link, words, precedes(link, ban.first) ? ban.first : end);
   if (!state || containsWord(first, 'EXC EXCEPT EXCEPTION NON OTHER', link)) return false;
   return !containsWord(link, 'AIRSPACE TERRITORY WI WITHIN', state);
 }
 
 /** Summarises the bans on the aircraft of sanctioned states, of which one notice can have several. */
-export function summarizeSanction({ start, clauses, facts }: AirspaceNotice): string | undefined {
+export function summarizeSanction(notice: AirspaceNotice): string | undefined {
+  const { start, facts } = notice;
   const bans = facts.filter(({ label }) => label === 'ban').slice(0, MAX_BAN_COUNT);
   const isBanned = (words: string): boolean =>
     bans.some((ban) => {
-      const clause = clauses.find(({ end }) => precedes(ban.first, end));
+      const clause = findClause(notice, ban.first);
       return clause !== undefined && bansState(clause, ban, words);
     });
   const states = Object.keys(SANCTIONED_STATES).filter((state) => isBanned(SANCTIONED_STATES[state] ?? ''));
   if (states.length === 0) return undefined;
-  const coversAirspace = findToken(start, BOUNDARY, (token) => isOneOf(token, 'AIRSPACE OVERFLY FIR'));
+  const coversAirspace = containsWord(start, 'AIRSPACE OVERFLY FIR');
   return `${coversAirspace ? 'Airspace' : 'Airport'} ban on ${joinList(states)} aircraft and operators${describeExemption(facts)}`;
 }

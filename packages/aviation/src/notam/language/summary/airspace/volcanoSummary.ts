@@ -3,7 +3,7 @@ import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { findFact } from './facts';
 import { VOLCANIC_ACTIVITY } from './keywords';
-import type { AirspaceNotice } from './notice';
+import { type AirspaceNotice, findWord } from './notice';
 
 function isName(token: Token): boolean {
   return (
@@ -15,7 +15,7 @@ function isName(token: Token): boolean {
 
 /** Returns the name on either side of `VOLCANO`, when it is one word. */
 function findVolcanoName(start: Token, end: Token): string | undefined {
-  const label = findToken(start, end, (token) => isOneOf(token, 'VOLCANO VOLCAN'));
+  const label = findWord(start, 'VOLCANO VOLCAN', end);
   if (!label) return undefined;
   const { previous, next } = label;
   if (isName(previous)) return isName(previous.previous) ? undefined : toTitleCase(previous.raw);
@@ -25,7 +25,7 @@ function findVolcanoName(start: Token, end: Token): string | undefined {
 /** Returns the aviation colour code, unless the text names several, as in a change from one to another. */
 function findColourCode(start: Token): string | undefined {
   const isColour = (token: Token): boolean => isOneOf(token, 'GREEN YELLOW ORANGE RED');
-  const label = findToken(start, BOUNDARY, (token) => isOneOf(token, 'COLOUR COLOR'));
+  const label = findWord(start, 'COLOUR COLOR');
   const colour = label && findToken(label, BOUNDARY, isColour);
   const hasOther =
     colour && findToken(start, BOUNDARY, (token) => isColour(token) && token.raw !== colour.raw);
