@@ -1,16 +1,16 @@
 import { getCategory } from './classification/category';
 import { getSeverity } from './classification/severity';
 import { splitClauses } from './clauses/clauses';
+import { findWrapColumn } from './clauses/lineBreaks';
 import { type AnalyzedClause, findClosures, type StatedClosure } from './closures/closures';
-import { rewordFaaOpening } from './phrases/faaKeywords';
 import { findForeignClosures } from './closures/foreignClosures';
+import { findMentions, listAffected } from './closures/mentions';
+import { findRunwayLimits } from './closures/runwayLimits';
+import { WordClass } from './lexicon/wordClasses';
 import { markForeignText } from './names/foreignText';
 import { markAirspaceHeading, markCanadianAerodromeName, markProcedureHeading } from './names/headings';
-import { findWrapColumn } from './clauses/lineBreaks';
-import { findMentions } from './closures/mentions';
-
+import { rewordFaaOpening } from './phrases/faaKeywords';
 import { renderClause } from './render';
-import { findRunwayLimits } from './closures/runwayLimits';
 import { buildText } from './segments';
 import { buildSummary } from './summary';
 import { tokenize } from './tokens';
@@ -20,31 +20,8 @@ export type * from './types';
 
 /** Each short word is compared with the locations, so their number is bounded. */
 const MAX_MATCHED_LOCATIONS = 8;
-
-function listAffected(
-  clauses: readonly AnalyzedClause[],
-  closures: readonly Closure[],
-  facility: Closure['facility'],
-): string[] {
-  let affected: Set<string> | undefined;
-  for (const { mentions } of clauses) {
-    if (mentions.length === 0) continue;
-    for (const mention of mentions) {
-      if (mention.facility !== facility || mention.isLandmark) continue;
-      for (const designator of mention.designators) (affected ??= new Set()).add(designator);
-    }
-  }
-  for (const closure of closures) {
-    if (closure.facility === facility && closure.designator) (affected ??= new Set()).add(closure.designator);
-  }
-  if (!affected) return [];
-  if (affected.size === 1 || facility !== 'runway') return Array.from(affected);
-  // `RSC 05/23` and `CRFI 05` name one runway.
-  const pairedEnds = new Set(
-    [...affected].flatMap((designator) => (designator.includes('/') ? designator.split('/') : [])),
-  );
-  return [...affected].filter((designator) => !pairedEnds.has(designator));
-}
+/** Procedures and routes. */
+const ROUTE_CODE_PATTERN = /^Q(?:P|A[NPRX])/;
 
 function toClosure({ facility, designator, extent }: StatedClosure): Closure {
   return designator ? { facility, designator, extent } : { facility, extent };
@@ -63,13 +40,14 @@ export function interpretNotamBody({
   markAirspaceHeading(first);
   markCanadianAerodromeName(plainClauses[0]);
   markForeignText(plainClauses);
-  const clauses = plainClauses.map((clause) => ({
-    first: clause.first,
-    end: clause.end,
-    classes: clause.classes,
-    mentions: findMentions(clause),
-  }));
-  const isRouteText = procedureStart !== undefined || /^Q(?:P|A[NPRX])/.test(qCode ?? '');
+  const clauses: AnalyzedClause[] = [];
+  let classes = 0;
+  for (const clause of plainClauses) {
+    const clauseMentions = findMentions(clause);
+    clauses.push({ first: clause.first, end: clause.end, classes: clause.classes, mentions: clauseMentions });
+    classes |= clause.classes;
+  }
+  const isRouteText = procedureStart !== undefined || (qCode !== undefined && ROUTE_CODE_PATTERN.test(qCode));
   const context = { locations: locations.slice(0, MAX_MATCHED_LOCATIONS), isRouteText };
   for (const clause of clauses) renderClause(clause, context);
   rewordFaaOpening(first);
@@ -79,8 +57,8 @@ export function interpretNotamBody({
   const { segments, plainText, unknownTerms, wordCount, unknownWordCount, foreignWordCount } =
     buildText(first);
   const category = getCategory(first, qCode, closures);
-  const runwayLimits = findRunwayLimits(clauses);
-  const runways = listAffected(clauses, closures, 'runway');
+  const runwayLimits = classes & WordClass.RunwayLabel ? findRunwayLimits(clauses) : [];
+  const { runways, taxiways } = listAffected(clauses, closures);
 
   return {
     segments,
@@ -94,9 +72,10 @@ export function interpretNotamBody({
         ? ''
         : buildSummary({ first, category, clauses, closures, qCode, procedureStart, runways }),
     category,
-    severity: runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode, category, closures),
+    severity:
+      runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode ?? '', category, closures, classes),
     runways,
-    taxiways: listAffected(clauses, closures, 'taxiway'),
-    closures: closures.map(toClosure).concat(runwayLimits),
+    taxiways,
+    closures: closures.length > 0 ? closures.map(toClosure).concat(runwayLimits) : runwayLimits,
   };
 }

@@ -1,7 +1,7 @@
-import { containsWord, findToken } from '../clauses/clauses';
+import { containsWord } from '../clauses/clauses';
 import type { StatedClosure } from '../closures/closures';
 import { splitWords } from '../lexicon/lexicon';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -41,7 +41,7 @@ const KEYWORDS: Partial<Record<NotamCategory, string>> = {
   administrative: 'CHECKLIST TRIGGER',
   aerodrome: 'AD AP AERODROME AIRPORT BIRD BIRDS WILDLIFE',
   airspace: `AIRSPACE UAS UAV UA RPAS UNMANNED DRONE PJE FRNG FIRING DANGER TFR MOA FIREWORKS AEROBATIC AEROBATICS
-    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING PARAGLIDER EXERCISE LASER SEARCHLIGHT OVERFLY OVERFLYING OVERFLIGHT TERRITORY`,
+    PARACHUTE AWY VOLCANIC VOLCANO EXERCISES ROUTE RTE GLIDER BALLOON BALLOONS RESTRICTED PROHIBITED SEGREGATED RESERVED PARAGLIDING PARAGLIDER EXERCISE LASER SEARCHLIGHT OVERFLY OVERFLYING OVERFLIGHT TERRITORY`,
   apron: 'APN APRON RAMP STAND STANDS PRKG GATE',
   communication: 'COM FREQ CPDLC RCO',
   lighting: 'LGT LGTS LIGHT LIGHTS LIGHTING PAPI VASI ALS REIL REDL RCLL MALSR ALSF ABN',
@@ -58,11 +58,19 @@ const LOCATION_CATEGORIES: readonly NotamCategory[] = ['aerodrome', 'runway', 't
 const EQUIPMENT_CATEGORIES: readonly NotamCategory[] = ['lighting', 'navigation', 'procedure', 'obstacle'];
 /** The keywords that open most notices without a Q code, and that state their subject. */
 const FAA_KEYWORDS = 'OBST RWY TWY APRON NAV AD COM SVC';
-const DIRECTIVE_WORDS = new Set(['CARRIERS', 'RUSSIAN', 'BELARUSIAN']);
+const MIN_DIRECTIVE_KEYWORD_LENGTH = 5;
 const FIRST_KEYWORD_WINDOW = 300;
 const KEYWORD_WINDOW = 60;
 
 let keywordCategories: Map<string, NotamCategory> | undefined;
+
+function indexKeywords(): Map<string, NotamCategory> {
+  const index = new Map<string, NotamCategory>();
+  for (const category of Object.keys(KEYWORDS) as NotamCategory[]) {
+    for (const word of splitWords(KEYWORDS[category] ?? '')) index.set(word, category);
+  }
+  return index;
+}
 
 /** `STAND 4 RESTRICTED` and `TAXI ROUTE` are not about airspace, and a late `OBSTACLE` is no subject. */
 function isOtherSense(token: Token): boolean {
@@ -74,24 +82,28 @@ function isOtherSense(token: Token): boolean {
 
 function getKeywordCategory(token: Token): NotamCategory | undefined {
   const { raw, role, text, previous } = token;
-  keywordCategories ??= new Map(
-    Object.entries(KEYWORDS).flatMap(([category, words]) =>
-      splitWords(words).map((word) => [word, category as NotamCategory] as const),
-    ),
-  );
+  keywordCategories ??= indexKeywords();
   const category = role === 'term' || role === 'text' ? keywordCategories.get(raw) : undefined;
   if (!category) return undefined;
   // In `SIGN FOR ILS RWY 09`, the ILS is not the subject.
   const isReference =
-    (raw === 'AD' && text === raw) || previous.previous.raw === 'SIGN' || isOtherSense(token);
+    (raw === 'AD' && text === raw) ||
+    previous.previous.raw === 'SIGN' ||
+    ((category === 'airspace' || category === 'obstacle') && isOtherSense(token));
   return isReference ? undefined : category;
+}
+
+function endsSubject({ raw, classes }: Token): boolean {
+  return (
+    raw === '.' || raw === 'DUE' || raw === 'FICON' || raw === 'WIP' || (classes & WordClass.Closed) !== 0
+  );
 }
 
 function findTextCategory(first: Token): NotamCategory | undefined {
   let location: NotamCategory | undefined;
   let windowEnd = FIRST_KEYWORD_WINDOW;
   for (let token = first; token !== BOUNDARY && token.offset < windowEnd; token = token.next) {
-    if (location && (isOneOf(token, '. DUE FICON WIP') || hasClass(token, WordClass.Closed))) break;
+    if (location && endsSubject(token)) break;
     const category = token.shape === 'word' ? getKeywordCategory(token) : undefined;
     if (!category) continue;
     if (!LOCATION_CATEGORIES.includes(category)) {
@@ -104,17 +116,20 @@ function findTextCategory(first: Token): NotamCategory | undefined {
   return location;
 }
 
-/** Advice to a state's carriers, a sanction or a security instruction, which names its airspace only late. */
+function isDirectiveKeyword({ raw, previous, next }: Token): boolean {
+  if (raw === 'SECURITY') return previous.raw === 'SPECIAL';
+  if (raw === 'TURKISH' || raw === 'GREEK') return next.raw.startsWith('NOTAM');
+  return raw === 'CARRIERS' || raw === 'RUSSIAN' || raw === 'BELARUSIAN';
+}
+
+/** Advice to a state's carriers, a sanction, a dispute or a security instruction, which names its airspace only late. */
 function isAirspaceDirective(first: Token): boolean {
-  const keyword = findToken(
-    first,
-    BOUNDARY,
-    ({ raw, offset, previous }) =>
-      offset > FIRST_KEYWORD_WINDOW ||
-      DIRECTIVE_WORDS.has(raw) ||
-      (raw === 'SECURITY' && previous.raw === 'SPECIAL'),
-  );
-  if (!keyword || keyword.offset > FIRST_KEYWORD_WINDOW) return false;
+  let keyword = first;
+  while (keyword.raw.length < MIN_DIRECTIVE_KEYWORD_LENGTH || !isDirectiveKeyword(keyword)) {
+    keyword = keyword.next;
+    if (keyword === BOUNDARY || keyword.offset > FIRST_KEYWORD_WINDOW) return false;
+  }
+  if (keyword.next.raw.startsWith('NOTAM')) return true;
   if (keyword.raw === 'SECURITY' || containsWord(first, 'PROHIBIT PROHIBITED PROHIBITION')) return true;
   return containsWord(first, 'CARRIERS') && containsWord(first, 'FIR AIRSPACE OVERFLY');
 }
@@ -125,15 +140,15 @@ export function getCategory(
   qCode: string | undefined,
   closures: StatedClosure[],
 ): NotamCategory {
-  for (const facility of ['aerodrome', 'runway'] as const) {
-    if (closures.some((closure) => closure.facility === facility)) return facility;
+  if (closures.length > 0) {
+    if (closures.some(({ facility }) => facility === 'aerodrome')) return 'aerodrome';
+    if (closures.some(({ facility }) => facility === 'runway')) return 'runway';
   }
-  const subject = qCode?.slice(1, 3) ?? '';
-  if (/^(?:|XX|O[AE])$/.test(subject) && !isOneOf(first, FAA_KEYWORDS) && isAirspaceDirective(first))
-    return 'airspace';
+  const subject = qCode ? qCode.slice(1, 3) : 'XX';
+  const mayBeDirective = subject === 'XX' || subject === 'OA' || subject === 'OE';
+  if (mayBeDirective && !isOneOf(first, FAA_KEYWORDS) && isAirspaceDirective(first)) return 'airspace';
   const coded = Q_SUBJECT_CATEGORIES[subject] ?? Q_SUBJECT_CATEGORIES[subject.charAt(0)];
-  const isGeneric =
-    !coded || qCode === 'QFAXX' || subject === 'MA' || (subject[0] === 'M' && qCode?.endsWith('XX'));
+  const isGeneric = qCode === 'QFAXX' || subject === 'MA' || (subject[0] === 'M' && qCode?.endsWith('XX'));
   if (coded && !isGeneric) return coded;
   return closures.length > 0 ? 'taxiway' : (findTextCategory(first) ?? coded ?? 'other');
 }

@@ -8,12 +8,12 @@ import { WordClass } from '../lexicon/wordClasses';
 const LANDING_AID_CODE_PATTERN = /^QI[CGLSTU](?:A[SUW]|CT)$/;
 /** The DME, a marker or a locator of an ILS. */
 const ILS_ACCESSORY_CODE_PATTERN = /^QI[DIMOXY]/;
+const DISTANCE_CODE_PATTERN = /^QMD(?:CH|XX|LT|TT)$/;
 /** An ILS stays usable when only its monitor, its identification or the edge of its coverage is affected. */
 const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD LIMITATION';
 
 /** Openings of a notice that closes no runway for aeroplanes. */
 const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT';
-const DISTANCE_WORDS = 'TORA TODA ASDA LDA';
 
 /** `U/S`, `ON TEST`, `DO NOT USE` or `NOT TO BE USED`. */
 function isUnusable(token: Token): boolean {
@@ -47,28 +47,31 @@ function isLandingAidOutage(first: Token, qCode: string): boolean {
 }
 
 /** False for the adjective of `PAST THE DISPLACED THR` and `THR DISPLACED MARKINGS FADED`. */
-function statesDisplacement({ raw, previous, next }: Token): boolean {
-  if (raw !== 'DISPLACED' || isOneOf(previous, 'THE OF FM FROM AT')) return false;
+function statesDisplacement({ previous, next }: Token): boolean {
+  if (isOneOf(previous, 'THE OF FM FROM AT')) return false;
   return ![next, next.next].some((token) => isOneOf(token, 'MARKING MARKINGS LGT LGTS LIGHTS'));
 }
 
 /** `LDA 2000M`, `TODA: 2500`, or the column heading `TORA TODA`. */
-function statesDistance(token: Token): boolean {
-  if (token.role === 'foreign' || !isOneOf(token, DISTANCE_WORDS)) return false;
-  const { next } = token;
-  return isOneOf(next, DISTANCE_WORDS) || hasDigits(next) || hasDigits(next.next) || next.raw === '(';
+function statesDistance({ role, next }: Token): boolean {
+  if (role === 'foreign') return false;
+  return isOneOf(next, 'TORA TODA ASDA LDA') || hasDigits(next) || hasDigits(next.next) || next.raw === '(';
 }
 
 function changesRunwayLength(first: Token, qCode: string): boolean {
   if (qCode === 'QMTCM') return true;
   if (
-    /^QMD(?:CH|XX|LT|TT)$/.test(qCode) &&
+    DISTANCE_CODE_PATTERN.test(qCode) &&
     (containsWord(first, 'DECLARED TORA TODA ASDA LDA REDUCED') || isForeign(first))
   )
     return true;
-  const isChange = (token: Token): boolean =>
-    token.shape === 'word' && (statesDisplacement(token) || statesDistance(token));
-  return findToken(first, BOUNDARY, isChange) !== undefined;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    const { raw } = token;
+    if (raw === 'DISPLACED' && statesDisplacement(token)) return true;
+    if ((raw === 'TORA' || raw === 'TODA' || raw === 'ASDA' || raw === 'LDA') && statesDistance(token))
+      return true;
+  }
+  return false;
 }
 
 /** `RWY 09/27 DOWNGRADED TO TWY`. */

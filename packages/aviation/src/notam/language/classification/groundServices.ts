@@ -27,8 +27,8 @@ function withdrawsFireService(token: Token): boolean {
 
 export function isFireServiceDowngrade(first: Token, qCode: string): boolean {
   if (!qCode.startsWith('QFF') && !containsWord(first, FIRE_SERVICE_WORDS)) return false;
-  if (containsWord(first, 'UNCHANGED') && !containsWord(first, 'DOWNGRADED')) return false;
   if (containsWord(first, 'DOWNGRADED DOWNGRADE')) return true;
+  if (containsWord(first, 'UNCHANGED')) return false;
   if (containsWord(first, 'REDUCED DECREASED') && containsWord(first, 'CAT CATEGORY INDEX LEVEL LVL'))
     return true;
   if (findToken(first, BOUNDARY, (token) => lowersCategory(token) || withdrawsFireService(token)))
@@ -43,7 +43,7 @@ function isUnlimited(token: Token): boolean {
 
 /** `FUEL NOT AVBL` and `NO JET FUEL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
 function statesFuelOutage(token: Token): boolean {
-  if (!isOneOf(token, 'FUEL REFUELLING REFUELING')) return false;
+  if (token.raw !== 'FUEL' && token.raw !== 'REFUELLING' && token.raw !== 'REFUELING') return false;
   const { previous } = token;
   const lead = previous.raw === 'JET' ? previous.previous : previous;
   if (lead.raw === 'NO') {

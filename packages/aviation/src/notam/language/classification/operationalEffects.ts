@@ -1,23 +1,24 @@
-import { containsWord, findToken } from '../clauses/clauses';
+import { containsWord } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../tokens';
 
 const PROHIBITION_CLASSES = WordClass.Restriction | WordClass.Negation | WordClass.Outage;
+const EFFECT_CLASSES = PROHIBITION_CLASSES | WordClass.Closed;
 const TAKEOFF_WORDS = 'TKOF TAKEOFF TAKEOFFS OFF OFFS';
 const LANDING_WORDS = 'LDG LANDING LANDINGS';
 /** Words that may stand in `TAKE-OFF AND LDG OF FIXED WING ACFT ARE PROHIBITED` without narrowing it. */
 const BAN_FILLERS = 'TAKE - / AND OR OF ALL FIXED WING WINGS ACFT IS ARE';
 const PROCEDURE_WORDS = 'OCA OCH MDA MINIMA MINIMUMS ALTITUDES PROC PROCEDURE PROCEDURES';
-const OPERATION_WORDS = 'CIRCLING APCH APPROACH DEP DEPARTURES RNP ILS TKOF LDG LANDING LANDINGS FLT OPS TAX';
+const OPERATION_WORDS = `${PROCEDURE_WORDS} CIRCLING APCH APPROACH DEP DEPARTURES RNP ILS TKOF LDG LANDING LANDINGS FLT OPS TAX`;
 const CHANGE_WORDS = getWordSet('RAISED RAISES INCREASED VARIATION IMPACTED IMPACTEES AFFECTED');
+const MIN_CHANGE_WORD_LENGTH = 6;
 const MAX_PHRASE_LENGTH = 12;
 const MAX_CHANGE_DISTANCE = 3;
 
 /** Whether `token` starts `PROHIBITED`, `SUSPENDED` or `NOT ALLOWED`. */
 function isProhibition(token: Token): boolean {
-  if (!(token.classes & PROHIBITION_CLASSES)) return false;
   if (token.raw === 'NOT') return isOneOf(token.next, 'ALLOWED PERMITTED AUTHORIZED AUTHORISED');
-  return isOneOf(token, 'PROHIBITED FORBIDDEN SUSPENDED');
+  return token.raw === 'PROHIBITED' || token.raw === 'FORBIDDEN' || token.raw === 'SUSPENDED';
 }
 
 /** Whether `predicate` bans both take-off and landing, and not only of some kind or in some weather. */
@@ -47,45 +48,40 @@ function changesProcedure(token: Token): boolean {
   return false;
 }
 
-/** `CIRCLING NOT AUTHORIZED`, as opposed to a ban on working the crane. */
-function forbidsProcedure(predicate: Token): boolean {
-  if (!isProhibition(predicate)) return false;
-  let token = predicate.previous;
-  for (let count = 0; count < MAX_PHRASE_LENGTH && token.raw !== '.'; count++, token = token.previous) {
-    if (isOneOf(token, PROCEDURE_WORDS) || isOneOf(token, OPERATION_WORDS)) return true;
+/** Whether one of `words` stands shortly before `token` in its sentence. */
+function followsWord(token: Token, words: string): boolean {
+  let word = token.previous;
+  for (let count = 0; count < MAX_PHRASE_LENGTH && word.raw !== '.'; count++, word = word.previous) {
+    if (isOneOf(word, words)) return true;
   }
   return false;
 }
 
-/** `FATO CLSD`, as opposed to `WHEN RWY 09 IS CLSD`, which says when a crane works. */
-function statesClosure(predicate: Token): boolean {
-  if (!(predicate.classes & WordClass.Closed)) return false;
-  let token = predicate.previous;
-  for (let count = 0; count < MAX_PHRASE_LENGTH && token.raw !== '.'; count++, token = token.previous) {
-    if (isOneOf(token, 'WHEN WHILE WHILST IF DRG DURING UNLESS')) return false;
-  }
-  return true;
-}
-
 /** Whether the text bans take-off and landing, other than under VFR. */
 export function statesMovementBan(first: Token): boolean {
-  const ban = findToken(first, BOUNDARY, bansMovements);
-  return ban !== undefined && !containsWord(first, 'VFR', ban);
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.classes & PROHIBITION_CLASSES && bansMovements(token))
+      return !containsWord(first, 'VFR', token);
+  }
+  return false;
+}
+
+/** A ban on working the crane is no effect, and `WHEN RWY 09 IS CLSD` only says when it works. */
+function describePredicate(token: Token): string | undefined {
+  if (hasClass(token, WordClass.Closed))
+    return followsWord(token, 'WHEN WHILE WHILST IF DRG DURING UNLESS') ? undefined : 'closure in the text';
+  if (!isProhibition(token) || !followsWord(token, OPERATION_WORDS)) return undefined;
+  return bansMovements(token) ? 'take-off and landing restricted' : 'flight operations restricted';
 }
 
 /** Returns what an obstacle does to flights, as a phrase for its summary. */
 export function describeObstacleEffect(first: Token): string | undefined {
-  const effect = findToken(
-    first,
-    BOUNDARY,
-    (token) =>
-      token.shape === 'word' && (changesProcedure(token) || forbidsProcedure(token) || statesClosure(token)),
-  );
-  if (!effect) {
-    const isRunwayWork = hasClass(first, WordClass.RunwayLabel) && containsWord(first, 'WIP INSAAT TRAVAUX');
-    return isRunwayWork ? 'work in progress near the runway' : undefined;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    const effect = token.classes & EFFECT_CLASSES && describePredicate(token);
+    if (effect) return effect;
+    if (token.shape === 'word' && token.raw.length >= MIN_CHANGE_WORD_LENGTH && changesProcedure(token))
+      return 'minima or procedures affected';
   }
-  if (hasClass(effect, WordClass.Closed)) return 'closure in the text';
-  if (bansMovements(effect)) return 'take-off and landing restricted';
-  return isProhibition(effect) ? 'flight operations restricted' : 'minima or procedures affected';
+  const isRunwayWork = hasClass(first, WordClass.RunwayLabel) && containsWord(first, 'WIP INSAAT TRAVAUX');
+  return isRunwayWork ? 'work in progress near the runway' : undefined;
 }

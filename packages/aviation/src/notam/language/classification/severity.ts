@@ -30,28 +30,32 @@ function getObstacleSeverity(first: Token, qCode: string): NotamSeverity {
   return subject && isOutage(subject) ? 'caution' : 'information';
 }
 
-/** A notice is a caution unless it is known to be critical or informational. */
+/** A notice is a caution unless it is known to be critical or informational. `classes` is the union for its tokens. */
 export function getSeverity(
   first: Token,
-  qCode: string | undefined,
+  qCode: string,
   category: NotamCategory,
   closures: readonly StatedClosure[],
+  classes: number,
 ): NotamSeverity {
-  if (closures.some(({ facility, affectsMostTraffic }) => facility !== 'taxiway' && affectsMostTraffic)) {
-    return 'critical';
+  if (closures.length > 0) {
+    const isMajor = closures.some(
+      ({ facility, affectsMostTraffic }) => facility !== 'taxiway' && affectsMostTraffic,
+    );
+    // A closure of a taxiway, or for minor traffic, may come with a displaced threshold.
+    return isMajor || isCriticalNotice(first, '', category, true) ? 'critical' : 'caution';
   }
-  // A closure of a taxiway, or for minor traffic, may come with a displaced threshold.
-  if (closures.length > 0) return isCriticalNotice(first, '', category, true) ? 'critical' : 'caution';
-  const code = qCode ?? '';
-  if (code.endsWith('KK') || first.raw === 'CHECKLIST' || isCancellation(first)) return 'information';
-  if (first.raw === 'TEST' && first.next.raw === 'NOTAM') return 'information';
-  if (category === 'obstacle') return getObstacleSeverity(first, code);
-  let hasRestriction = false;
-  for (let token = first; token !== BOUNDARY && !hasRestriction; token = token.next) {
+  const isTest = first.raw === 'TEST' && first.next.raw === 'NOTAM';
+  if (qCode === 'QKKKK' || first.raw === 'CHECKLIST' || isTest || isCancellation(first)) return 'information';
+  if (category === 'obstacle') return getObstacleSeverity(first, qCode);
+  let token = classes & (RESTRICTION_CLASSES | WordClass.SurfaceReport) ? first : BOUNDARY;
+  for (; token !== BOUNDARY; token = token.next) {
+    if (token.classes === 0) continue;
     if (token.classes & WordClass.SurfaceReport) return getSurfaceSeverity(token, category);
-    if (token.classes & RESTRICTION_CLASSES) hasRestriction = isRestriction(token);
+    if (token.classes & RESTRICTION_CLASSES && isRestriction(token)) break;
   }
-  if (isCriticalNotice(first, code, category, hasRestriction)) return 'critical';
-  if (hasRestriction && statesMovementBan(first)) return 'critical';
-  return !hasRestriction && isInformational(first, code, category) ? 'information' : 'caution';
+  const hasRestriction = token !== BOUNDARY;
+  if (isCriticalNotice(first, qCode, category, hasRestriction)) return 'critical';
+  if (hasRestriction) return statesMovementBan(first) ? 'critical' : 'caution';
+  return isInformational(first, qCode, category) ? 'information' : 'caution';
 }

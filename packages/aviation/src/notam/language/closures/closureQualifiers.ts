@@ -37,11 +37,15 @@ function isTime(token: Token): boolean {
   return hasClass(token.next, WordClass.Month) || (token.raw.length >= 4 && !isOneOf(token.next, 'FT M'));
 }
 
+export function isSectionWord({ classes, raw }: Token): boolean {
+  return (classes & WordClass.Section) !== 0 || raw === 'SECN';
+}
+
 /** Whether `token` starts a phrase that limits a facility to a part of it, as `BTN` or `FIRST`. */
 export function isSectionMarker(token: Token): boolean {
-  if (hasClass(token, WordClass.Section) || token.raw === 'SECN')
-    return !isOneOf(token.previous, 'AFT AFTER AS');
-  if (isOneOf(token, 'WI WITHIN')) return isOneOf(token.next, 'FLW FOLLOWING COORD COORDINATES AREA');
+  if (isSectionWord(token)) return !isOneOf(token.previous, 'AFT AFTER AS');
+  if (token.raw === 'WI' || token.raw === 'WITHIN')
+    return isOneOf(token.next, 'FLW FOLLOWING COORD COORDINATES AREA');
   if (token.raw === 'AT') {
     return (
       hasClass(token.next, WordClass.RunwayLabel | WordClass.TaxiwayLabel) ||
@@ -67,7 +71,7 @@ function namesSomeTraffic({ next }: Token): boolean {
 
 /** The `AVBL` of `CLSD, AVBL FOR TAXI`, which states an exception. */
 export function isAvailability(token: Token): boolean {
-  if (!isOneOf(token, 'AVBL AVAILABLE')) return false;
+  if (token.raw !== 'AVBL' && token.raw !== 'AVAILABLE') return false;
   return hasClass(token.previous, WordClass.Closed) || isOneOf(token.previous, ', - BUT ONLY WIP MAINT');
 }
 
@@ -91,9 +95,10 @@ function admitsTraffic(first: Token, end: Token): boolean {
   let isLimited = first.raw === 'ONLY';
   let token = first;
   for (let count = 0; token !== end && count < MAX_LOOKAROUND; token = token.next, count++) {
-    if (isOneOf(token, 'NOT NO')) return isOneOf(token.next, 'AFFECTED APPLY');
+    if (token.shape !== 'word') continue;
+    if (token.raw === 'NOT' || token.raw === 'NO') return isOneOf(token.next, 'AFFECTED APPLY');
     if (isOneOf(token, 'EXEMPT EXEMPTED')) return true;
-    isPermitted ||= isOneOf(token, PERMISSION_WORDS) || isOneOf(token, 'PPR PN');
+    isPermitted ||= isOneOf(token, PERMISSION_WORDS) || token.raw === 'PPR' || token.raw === 'PN';
     isLimited ||= isOneOf(token, CONCESSION_WORDS) || token.raw === 'ACCEPTED';
   }
   return isPermitted && isLimited;
@@ -108,7 +113,10 @@ export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: bo
   let isInReason = false;
   let token = predicate.next;
   for (let count = 0; token !== end && count < MAX_LOOKAROUND; token = token.next, count++) {
-    if (hasClass(token, WordClass.Exception)) return { condition: token, ...qualifiers };
+    if (hasClass(token, WordClass.Exception)) {
+      qualifiers.condition ??= token;
+      break;
+    }
     if (hasClass(token, WordClass.Closed | WordClass.Reference) || isOneOf(token, ': VALIDITY')) break;
     if (token.raw === ',' && isInReason) qualifiers.hasException ||= admitsTraffic(token.next, end);
     if (qualifiers.condition) continue;

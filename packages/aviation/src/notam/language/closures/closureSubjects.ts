@@ -1,5 +1,5 @@
 import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
-import { isSectionMarker, MAX_LOOKAROUND, REASON_WORDS } from './closureQualifiers';
+import { isSectionMarker, isSectionWord, MAX_LOOKAROUND, REASON_WORDS } from './closureQualifiers';
 import type { Mention } from './mentions';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
@@ -23,6 +23,7 @@ const AID_WORDS = 'ILS LOC LLZ GP DME PAPI VASI ALS RVR REDL RCLL RTIL REIL CABL
 /** Surfaces that take the name of their runway. */
 const ANNEX_WORDS = 'PAD TURNPAD BAY STOPWAY SWY';
 const MAX_EQUIPMENT_DISTANCE = 300;
+const LENGTH_PATTERN = /^\d*(?:FT|M)$/;
 const CONJUNCTIONS = 'AND , & ORAZ';
 
 /** Unlike `CLSD`, `NOT AVBL` and `U/S` usually describe equipment or a procedure. */
@@ -31,7 +32,7 @@ export function isOutagePredicate(token: Token): boolean {
 }
 
 function isLength({ raw, role }: Token): boolean {
-  return role !== 'identifier' && /^\d*(?:FT|M)$/.test(raw);
+  return role !== 'identifier' && LENGTH_PATTERN.test(raw);
 }
 
 /** `EAST 900FT` or `NORTH END`, but not the `E` of the arresting gear `E-28`. */
@@ -42,8 +43,8 @@ function namesPart(token: Token): boolean {
 }
 
 /** The second end of `RWY 09L/27RR`, which is no valid designator. */
-function isMistypedEnd({ previous, isAttached, raw }: Token, { last }: Mention): boolean {
-  return isAttached && previous === last.next && previous.raw === '/' && /^\d\d/.test(raw);
+function isMistypedEnd({ previous, raw }: Token): boolean {
+  return previous.raw === '/' && raw < 'A';
 }
 
 function isFiller(token: Token): boolean {
@@ -86,10 +87,9 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
       if (!isStrict) return { isPartial, hasOtherSubject: hasContentWord(token.next, limit) };
     } else if (
       token.shape === 'word' ||
-      (token.shape === 'code' && mention.facility === 'runway' && !isMistypedEnd(token, mention))
+      (token.shape === 'code' && mention.facility === 'runway' && !isMistypedEnd(token))
     ) {
       // An identifier may continue a list of taxiways, but `RWY 09 A4 CLSD` closes no runway.
-
       const continuesList = token.role === 'identifier' && !isStrict && mention.facility !== 'runway';
       if (!continuesList && !isFiller(token)) return undefined;
     }
@@ -100,9 +100,8 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
 /** Whether `mention` follows `PORTION OF` or `FIRST 300M OF`. */
 export function followsSectionWord(mention: Mention): boolean {
   const { previous } = mention.first;
-  const owner = previous.raw === 'OF' ? previous.previous : previous;
-  if (hasClass(owner, WordClass.Section) || owner.raw === 'SECN') return true;
-  return previous.raw === 'OF' && isLength(owner);
+  if (isSectionWord(previous.raw === 'OF' ? previous.previous : previous)) return true;
+  return previous.raw === 'OF' && isLength(previous.previous);
 }
 
 function isEnglishWord({ lexeme: { form } }: Token): boolean {
@@ -140,7 +139,7 @@ export function readSubjectHead(
     return undefined;
   if (clause.first.raw === 'IN' && isOneOf(clause.first.next, 'CASE EVENT')) return undefined;
   const owner = previous.raw === 'OF' ? previous.previous : previous;
-  if (hasClass(owner, WordClass.Section) || owner.raw === 'SECN' || isLength(owner)) {
+  if (isSectionWord(owner) || isLength(owner)) {
     const sectionLead = owner.previous;
     return { isPartial: true, hasOtherSubject: owner !== clause.first && sectionLead.raw === 'AND' };
   }

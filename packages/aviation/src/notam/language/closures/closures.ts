@@ -11,7 +11,7 @@ import {
 } from './closureSubjects';
 import type { Mention } from './mentions';
 import { hasClass, isOneOf, type Token } from '../tokens';
-import type { Closure, ClosureExtent } from '../types';
+import type { Closure } from '../types';
 import { WordClass } from '../lexicon/wordClasses';
 
 export interface AnalyzedClause extends Clause {
@@ -64,23 +64,20 @@ function isCancelled(predicateEnd: Token, end: Token): boolean {
   return false;
 }
 
-function getExtent(isPartial: boolean, isConditional: boolean): ClosureExtent {
-  if (isPartial) return 'partial';
-  return isConditional ? 'conditional' : 'full';
-}
-
 function createClosures(
   mention: Mention,
   clause: Clause,
-  { isPartial, condition, predicate, hasException = false }: Qualifiers,
+  { condition, predicate, hasException = false }: Qualifiers,
+  isPartial: boolean,
   hasOtherSubject: boolean,
 ): StatedClosure[] {
+  const wholeExtent = condition || hasException ? 'conditional' : 'full';
   const affectsMostTraffic = !condition || !excludesMinorTraffic(condition);
   const designators = mention.designators.length > 0 ? mention.designators : [undefined];
   return designators.map((designator) => ({
     facility: mention.facility,
     designator,
-    extent: getExtent(isPartial, condition !== undefined || hasException),
+    extent: isPartial ? 'partial' : wholeExtent,
     clause,
     predicate,
     isAll: mention.first.previous.raw === 'ALL' || mention.last.next.raw === 'ALL',
@@ -104,7 +101,7 @@ function readSubjects(
   if (!head || named.some((subject, index) => locatesTaxiway(subject, named[index - 1]))) return [];
   const closures: StatedClosure[] = [];
   let hasUnreadSubject = false;
-  for (const [index, subject] of named.entries()) {
+  for (let index = 0, subject = named[0]; subject; subject = named[++index]) {
     const next = named[index + 1];
     const tail = readSubjectTail(subject, next?.first ?? limit);
     if (!tail) {
@@ -122,7 +119,7 @@ function readSubjects(
       tail.isPartial ||
       (qualifiers.isPartial && sharesLocation);
     const hasOtherSubject = hasUnreadSubject || head.hasOtherSubject || tail.hasOtherSubject;
-    for (const closure of createClosures(subject, clause, { ...qualifiers, isPartial }, hasOtherSubject))
+    for (const closure of createClosures(subject, clause, qualifiers, isPartial, hasOtherSubject))
       closures.push(closure);
   }
   return closures;
@@ -150,20 +147,25 @@ function readListItems(
   qualifiers: Qualifiers,
   isInline: boolean,
 ): StatedClosure[] {
-  const [firstItem] = items;
+  const firstItem = items[0];
   if (!firstItem || firstItem.designators.length === 0) return [];
   const start = skipListMarker(clause);
   const opensClause =
     firstItem.first.offset <= (followsSectionWord(firstItem) ? start.next : start).next.offset;
   if (!isInline && !opensClause) return [];
-  return readSubjects(items, clause.end, { ...clause, first: firstItem.first }, qualifiers);
+  return readSubjects(
+    items,
+    clause.end,
+    { first: firstItem.first, end: clause.end, classes: clause.classes },
+    qualifiers,
+  );
 }
 
 /** Whether `clause` opens with a facility that none of `closures` closes, as in `RWY 09 CLSD. TWY A AVBL PPR`. */
 function hasOwnSubject(clause: AnalyzedClause, closures: readonly StatedClosure[]): boolean {
-  const [mention] = clause.mentions;
+  const mention = clause.mentions[0];
   if (mention?.first !== skipListMarker(clause)) return false;
-  const [designator] = mention.designators;
+  const designator = mention.designators[0];
   return !closures
     .slice(-MAX_COMPARED_CLOSURES)
     .some(
@@ -178,7 +180,7 @@ function isEquipmentHeading(clause: Clause | undefined): boolean {
   return clause.end.previous.raw !== '.' && namesEquipment(clause, clause.end);
 }
 
-function addException(closures: readonly StatedClosure[]): void {
+export function addException(closures: readonly StatedClosure[]): void {
   for (const closure of closures) {
     closure.hasLaterException = true;
     if (closure.extent === 'full') closure.extent = 'conditional';
@@ -201,13 +203,13 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
     }
     isUnderHeading ||= clause.first.previous.raw === ':';
     if (!listQualifiers && !(clause.classes & PREDICATE_CLASSES)) continue;
-    if (clause.mentions.length === 0 && !isOneOf(clause.first, 'FLW THE')) continue;
+    if (clause.mentions.length === 0 && clause.first.raw !== 'FLW' && clause.first.raw !== 'THE') continue;
     const candidates = clause.mentions.filter(({ isLandmark }) => !isLandmark);
     let candidateIndex = 0;
     let hasPredicate = false;
     let hasIntroduction = false;
     for (let token = clause.first; token !== clause.end; token = token.next) {
-      const predicateEnd = hasClass(token, PREDICATE_CLASSES) && findPredicateEnd(token);
+      const predicateEnd = token.classes & PREDICATE_CLASSES && findPredicateEnd(token);
       if (!predicateEnd || predicateEnd === clause.end) continue;
       const firstIndex = candidateIndex;
       while ((candidates[candidateIndex]?.first.offset ?? Infinity) < token.offset) candidateIndex++;
@@ -225,8 +227,8 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
       if (isRunwayOutage && (isUnderHeading || (clause === clauses[1] && isEquipmentHeading(clauses[0]))))
         continue;
       if (isCancelled(predicateEnd, clause.end)) continue;
-      for (const closure of readSubjects(subjects, token, clause, { ...qualifiers, predicate: token }))
-        closures.push(closure);
+      qualifiers.predicate = token;
+      for (const closure of readSubjects(subjects, token, clause, qualifiers)) closures.push(closure);
     }
     if (!listQualifiers || hasPredicate) continue;
     const items = candidates.slice(candidateIndex);

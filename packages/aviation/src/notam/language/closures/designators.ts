@@ -9,15 +9,28 @@ export interface DesignatorList {
 
 const RUNWAY_END_PATTERN = /^(?:0?[1-9]|[12]\d|3[0-6])[LRCTGW]?$/;
 const TAXIWAY_CODE_PATTERN = /^(?:[A-Z]{1,3}\d{1,3}[A-Z]{0,2}|\d{1,2}[A-LN-Z]?)$/;
+const OTHER_CODE_PATTERN = /^(?:\d{1,3}[A-Z]|[A-Z]{1,2}\d{1,3}[A-Z]?)$/;
 /** Bounds the look-ahead from each letter of a list, which keeps the time linear. */
 const MAX_LETTER_LIST_LENGTH = 60;
 const MEASUREMENT_WORDS = 'FT M KM NM PCT PERCENT PER MIN HR DEG';
 const LIST_SEPARATORS = ', AND & OR /';
 /** Includes "and" in other languages; after a taxiway, these may be designators. */
 const RUNWAY_SEPARATORS = `${LIST_SEPARATORS} ET Y UND`;
+const MAX_SKIPPED_WORD_COUNT = 8;
+
+/** Returns the first token from `first` that is not one of `words`; see `isOneOf`. */
+export function skipWords(first: Token, words: string): Token {
+  let token = first;
+  for (let count = 0; count < MAX_SKIPPED_WORD_COUNT && isOneOf(token, words); count++) token = token.next;
+  return token;
+}
 
 function isRunwayEnd(token: Token): boolean {
   return token.shape !== 'word' && RUNWAY_END_PATTERN.test(token.raw);
+}
+
+function isSide({ raw }: Token): boolean {
+  return raw === 'L' || raw === 'R' || raw === 'C';
 }
 
 function isQuantity(token: Token): boolean {
@@ -32,14 +45,14 @@ function readRunway(first: Token): DesignatorList {
   let designator = first.raw;
   let last = first;
   markVerbatim(first, 'identifier');
-  if (first.shape === 'number' && isOneOf(first.next, 'L R C') && first.next.next.raw !== '-') {
+  if (first.shape === 'number' && isSide(first.next) && first.next.next.raw !== '-') {
     last = first.next;
     designator += last.raw;
     markVerbatim(last, 'identifier');
   }
-  if (!isOneOf(last.next, '/ -')) return { designators: [designator], last };
+  if (last.next.raw !== '/' && last.next.raw !== '-') return { designators: [designator], last };
   const other = hasClass(last.next.next, WordClass.RunwayLabel) ? last.next.next.next : last.next.next;
-  if (isOneOf(other, 'L R C')) {
+  if (isSide(other)) {
     markVerbatim(other, 'identifier');
     return { designators: [designator, designator.replace(/\D$/, '') + other.raw], last: other };
   }
@@ -53,10 +66,10 @@ function readRunway(first: Token): DesignatorList {
 /** Reads the runway designators after `label`. */
 export function readRunways(label: Token): DesignatorList {
   const list: DesignatorList = { designators: [], last: label };
-  let candidate = isOneOf(label.next, ': (') ? label.next.next : label.next;
+  let candidate = label.next.raw === ':' || label.next.raw === '(' ? label.next.next : label.next;
   while (isRunwayEnd(candidate) && (candidate.previous === label || !isQuantity(candidate))) {
     const { designators, last } = readRunway(candidate);
-    list.designators.push(...designators);
+    for (const designator of designators) list.designators.push(designator);
     list.last = last;
     if (!isOneOf(last.next, RUNWAY_SEPARATORS)) break;
     candidate = last.next.next.raw === 'AND' ? last.next.next.next : last.next.next;
@@ -105,7 +118,7 @@ function isRangeSeparator({ raw, isAttached }: Token): boolean {
 
 /** Whether `token` belongs to a list without separators, as in `A9 B5 K Z CLSD`. */
 function continuesList(token: Token): boolean {
-  if (token.shape === 'code') return /^[A-Z]/.test(token.raw);
+  if (token.shape === 'code') return token.raw >= 'A';
   let last = token;
   while (
     last.shape === 'word' &&
@@ -163,27 +176,28 @@ export function readTaxiways(first: Token): DesignatorList {
 
 function isOtherDesignator(token: Token, isFirst: boolean): boolean {
   if (token.role !== 'pending') return false;
-  if (token.shape === 'code') return /^(?:\d{1,3}[A-Z]|[A-Z]{1,2}\d{1,3}[A-Z]?)$/.test(token.raw);
+  if (token.shape === 'code') return OTHER_CODE_PATTERN.test(token.raw);
   if (token.shape !== 'word') return token.shape === 'number' && token.raw.length <= 3 && !isQuantity(token);
   if (token.raw === 'A/C' || token.raw === 'A/D') return true;
+  if (token.raw.length > 2) return false;
   // `APN SW 150FT` and `APN N OF` name a part of the apron.
   if (hasClass(token, WordClass.Direction) && /^(?:OF|\d+(?:FT|M))$/.test(token.next.raw)) return false;
   const { form } = token.lexeme;
   const isTerm = form === 'contraction' || form === 'acronym';
-  if (token.raw.length > 2 || (isTerm && !hasClass(token, WordClass.Direction))) return false;
+  if (isTerm && !hasClass(token, WordClass.Direction)) return false;
   return !hasClass(token, WordClass.Function) && isLetterDesignator(token, isFirst);
 }
 
 /** Marks the designators after a label such as `STAND` or `CAT`, so that `5M` and `A/C` stay as written. */
 export function markOtherDesignators(label: Token): void {
-  const allowsMetres = isOneOf(label, 'PSN POSITION POINT AREA ZONE SECTION PART');
-  const isStand = isOneOf(label, 'STAND STANDS') || label.previous.raw === 'STAND';
-  const first = isStand && label.next.raw === '.' && label.raw === 'NR' ? label.next.next : label.next;
+  const followsStand = label.previous.raw === 'STAND';
+  const isStand = followsStand || label.raw === 'STAND' || label.raw === 'STANDS';
+  const first = followsStand && label.raw === 'NR' && label.next.raw === '.' ? label.next.next : label.next;
   let candidate = first;
   while (isOtherDesignator(candidate, candidate === first)) {
-    if (candidate.shape === 'code' && /^\d+M$/.test(candidate.raw) && (allowsMetres || candidate !== first)) {
+    const mayBeMetres = candidate.shape === 'code' && /^\d+M$/.test(candidate.raw);
+    if (mayBeMetres && (candidate !== first || isOneOf(label, 'PSN POSITION POINT AREA ZONE SECTION PART')))
       return;
-    }
     markVerbatim(candidate, 'identifier');
     if (candidate.previous.raw === ',' && isStand) candidate.gap ||= ' ';
     if (!isOneOf(candidate.next, ', AND & OR / - TO THRU')) return;

@@ -1,7 +1,7 @@
-import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
-import type { StatedClosure } from './closures';
-import { type DesignatorList, readRunways } from './designators';
-import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
+import { addException, type StatedClosure } from './closures';
+import { type DesignatorList, readRunways, skipWords } from './designators';
+import { isOneOf, type Token } from '../tokens';
 import type { Closure, ClosureExtent } from '../types';
 import { FOREIGN_CLOSED_WORDS, WordClass } from '../lexicon/wordClasses';
 
@@ -16,14 +16,8 @@ const RUNWAY_LABELS = 'RWY RWYS PISTE PISTES PISTA PISTAS PIST VPS PSS USS';
 const TAXIWAY_LABELS = 'TWY TWYS TXL TAXIWAY TAXIWAYS BRETELLE BRETELLES';
 /** Turkish puts these after the designators. */
 const TRAILING_TAXIWAY_LABELS = 'TAKSI TAKSIYOLU TAKSIYOLUNUN TAKSIYOLLARI HIZLI';
-const FACILITY_LABELS: readonly [Facility, string][] = [
-  ['runway', RUNWAY_LABELS],
-  ['taxiway', TAXIWAY_LABELS],
-  [
-    'aerodrome',
-    'AD AERODROME AERODROMO AERÓDROMO AEROPORT AÉROPORT AEROPUERTO AEROPORTO FLUGPLATZ MEYDAN LOTNISKO',
-  ],
-];
+const AERODROME_LABELS =
+  'AD AERODROME AERODROMO AERÓDROMO AEROPORT AÉROPORT AEROPUERTO AEROPORTO FLUGPLATZ MEYDAN LOTNISKO';
 const Q_CODE_FACILITIES: Readonly<Record<string, Facility>> = {
   QMRLC: 'runway',
   QMXLC: 'taxiway',
@@ -48,22 +42,17 @@ const REASON_WORDS = `CAUSE CAUSA RAISON POR DEBIDO DEVIDO WEGEN ZARADI ZBOG POW
   TRABAJOS MANTENIMIENTO MANUTENCAO LAVORI PRACE KUNNOSSAPITOTOIDEN REF`;
 const CONJUNCTIONS = ', / ET Y E I VE UND ORAZ';
 const TAXIWAY_PATTERN = /^(?!(?:DE|DU|DA|DO|LA|LE|NA|ZA|OD|JE|VE|ET)$)[A-Z]{1,2}(?:\d{1,2}[A-Z]?)?$/;
-const MAX_SKIPPED_WORD_COUNT = 5;
-
-function skipWords(first: Token, words: string): Token {
-  let token = first;
-  for (let count = 0; count < MAX_SKIPPED_WORD_COUNT && isOneOf(token, words); count++) token = token.next;
-  return token;
-}
 
 function isClosedWord(token: Token): boolean {
-  return isOneOf(token, CLOSED_WORDS) || (token.raw === 'CLSD' && token.role === 'foreign');
+  return token.raw === 'CLSD'
+    ? token.role === 'foreign'
+    : token.raw.length > 4 && isOneOf(token, CLOSED_WORDS);
 }
 
 /** Reads `A, B1 ET TWY C` at `first`. */
 function readTaxiways(first: Token): DesignatorList {
   const list: DesignatorList = { designators: [], last: first.previous };
-  let token = skipWords(first, "'");
+  let token = first.raw === "'" ? first.next : first;
   while (TAXIWAY_PATTERN.test(token.raw) && token.next.raw !== '-') {
     list.designators.push(token.raw);
     list.last = token;
@@ -95,11 +84,11 @@ function readSubject(start: Token, label: Token): Subject | undefined {
   if (leading.designators.length > 0 && isOneOf(leading.last.next, TRAILING_TAXIWAY_LABELS)) {
     return { facility: 'taxiway', designators: leading.designators, last: leading.last.next };
   }
-  const facility = FACILITY_LABELS.find(([, labels]) => isOneOf(label, labels))?.[0];
-  if (!facility) return undefined;
-  if (facility === 'aerodrome') return { facility, designators: [], last: label };
-  const subject =
-    facility === 'runway' ? readRunwaySubject(label) : { facility, ...readTaxiways(label.next) };
+  if (isOneOf(label, AERODROME_LABELS)) return { facility: 'aerodrome', designators: [], last: label };
+  let subject: Subject;
+  if (isOneOf(label, RUNWAY_LABELS)) subject = readRunwaySubject(label);
+  else if (isOneOf(label, TAXIWAY_LABELS)) subject = { facility: 'taxiway', ...readTaxiways(label.next) };
+  else return undefined;
   return subject.designators.length > 0 || isClosedWord(label.next) ? subject : undefined;
 }
 
@@ -126,13 +115,6 @@ function marksSection(token: Token): boolean {
   return isOneOf(token, SECTION_WORDS) || (isLabel && token.next.raw !== ')');
 }
 
-/** Turkish `INIS VE KALKIS` is all traffic of a runway, while each word alone limits the closure. */
-function isInLandingAndTakeoff(token: Token): boolean {
-  return [token.previous, token, token.next].some(
-    ({ previous, raw, next }) => previous.raw === 'INIS' && raw === 'VE' && next.raw === 'KALKIS',
-  );
-}
-
 /** A closure is full only when every word before the reason is known not to limit it. */
 function getExtent({ first, end }: Clause, subject: Subject): ClosureExtent {
   const reason = findToken(subject.last.next, end, (token) => isOneOf(token, REASON_WORDS)) ?? end;
@@ -142,8 +124,7 @@ function getExtent({ first, end }: Clause, subject: Subject): ClosureExtent {
     token.shape !== 'symbol' &&
     !isClosedWord(token) &&
     !isOneOf(token, LINKING_WORDS) &&
-    !isOneOf(token, UNLIMITING_WORDS) &&
-    !isInLandingAndTakeoff(token);
+    !isOneOf(token, UNLIMITING_WORDS);
   const exception = findToken(subject.last.next, reason, (token) => isOneOf(token, EXCEPTION_WORDS));
   return findToken(subject.last.next, exception ?? reason, isUnknown) ? 'conditional' : 'full';
 }
@@ -157,11 +138,7 @@ function closesTurkishSection({ end }: Clause, { facility, last }: Subject): boo
 }
 
 /** The facility must open the clause, since `ILS PISTE 09 FERME` closes no runway. */
-function readClosures(
-  clause: Clause,
-  codedFacility: Facility | undefined,
-  hasException: boolean,
-): StatedClosure[] {
+function readClosures(clause: Clause, codedFacility: Facility | undefined): StatedClosure[] {
   const opening = skipListMarker(clause);
   const start = skipWords(opening, LEADING_WORDS);
   const hasClosureNoun = isOneOf(start, CLOSURE_NOUNS);
@@ -180,13 +157,13 @@ function readClosures(
     (designators.length > 0 ? designators : [undefined]).map((designator) => ({
       facility,
       designator,
-      extent: extent === 'full' && hasException ? 'conditional' : extent,
+      extent,
       clause,
       predicate: undefined,
       isAll: false,
       isUnpaved,
       condition: undefined,
-      hasLaterException: hasException,
+      hasLaterException: false,
       hasOtherSubject: false,
       affectsMostTraffic: true,
     })),
@@ -199,18 +176,17 @@ function readClosures(
  */
 export function findForeignClosures(clauses: readonly Clause[], qCode: string | undefined): StatedClosure[] {
   const closures: StatedClosure[] = [];
-  const codedFacility = Q_CODE_FACILITIES[qCode ?? ''];
-  let hasException: boolean | undefined;
+  const codedFacility = qCode ? Q_CODE_FACILITIES[qCode] : undefined;
+
   for (const clause of clauses) {
     const isForeign = clause.first.role === 'foreign';
     // The French text of a Canadian NOTAM only repeats the English.
     if (isForeign && clause.first.raw === 'FR') break;
     if (!isForeign && !codedFacility && !(clause.classes & WordClass.Foreign)) continue;
-    hasException ??=
-      findToken(clause.first, BOUNDARY, (token) => isOneOf(token, EXCEPTION_WORDS)) !== undefined;
+
     const isCoded = clause === clauses[0] && (isForeign || findToken(clause.first, clause.end, isClosedWord));
-    for (const closure of readClosures(clause, isCoded ? codedFacility : undefined, hasException))
-      closures.push(closure);
+    for (const closure of readClosures(clause, isCoded ? codedFacility : undefined)) closures.push(closure);
   }
+  if (closures[0] && containsWord(closures[0].clause.first, EXCEPTION_WORDS)) addException(closures);
   return closures;
 }

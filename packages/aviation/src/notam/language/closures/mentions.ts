@@ -19,24 +19,22 @@ export interface Mention extends DesignatorList {
 }
 
 const FACILITY_LABELS = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel;
+/** The words that may start a mention, a designator or a location. */
+const OPENING_CLASSES =
+  FACILITY_LABELS | WordClass.DesignatorLabel | WordClass.Locator | WordClass.Direction | WordClass.Function;
 
 /** Whether `token` starts a phrase that locates something: `BTN`, `VIA`, or the `OF` of `NORTH OF`. */
-export function isLocator(token: Token): boolean {
-  if (hasClass(token, WordClass.Locator) || token.raw === 'BTW') return true;
-  // `TWY P NORTH TWY D` omits the `OF`.
-  if (hasClass(token, WordClass.Direction)) {
-    return (
-      token.raw.length > 2 &&
-      (token.previous.role === 'identifier' || hasClass(token.previous, WordClass.Closed)) &&
-      (hasClass(token.next, WordClass.TaxiwayLabel | WordClass.RunwayLabel) ||
-        isOneOf(token.next, 'INT INTXN'))
-    );
-  }
-  if (token.raw === 'OF' || token.raw === 'WITH') {
-    const { previous } = token;
+export function isLocator({ raw, classes, previous, next }: Token): boolean {
+  if (classes & WordClass.Locator || raw === 'BTW') return true;
+  if (raw === 'OF' || raw === 'WITH')
     return hasClass(previous, WordClass.Direction) || isOneOf(previous, 'INT INTERSECTION JUNCTION SIDE');
-  }
-  return false;
+  // `TWY P NORTH TWY D` omits the `OF`.
+  return (
+    (classes & WordClass.Direction) !== 0 &&
+    raw.length > 2 &&
+    (previous.role === 'identifier' || hasClass(previous, WordClass.Closed)) &&
+    (hasClass(next, WordClass.TaxiwayLabel | WordClass.RunwayLabel) || isOneOf(next, 'INT INTXN'))
+  );
 }
 
 /** `ECHO` in `ECHO TWY CLSD`. */
@@ -73,17 +71,21 @@ function readMention(label: Token, isLandmark: boolean): Mention {
 function readContinuation(parenthesis: Token): Mention | undefined {
   const first = isOneOf(parenthesis.next, ', AND') ? parenthesis.next.next : parenthesis.next;
   if (first.shape === 'number' || first.gap === '\n' || !isTaxiwayDesignator(first, false)) return undefined;
-  return { facility: 'taxiway', first, ...readTaxiways(first), isLandmark: false };
+  const { designators, last } = readTaxiways(first);
+  return { facility: 'taxiway', first, last, designators, isLandmark: false };
 }
 
 /** In `TWY A1,A2(BTN B AND C)`, the parenthesis belongs to the last designator alone. */
-function splitLocatedDesignator(mention: Mention): Mention[] {
+function addMention(mentions: Mention[], mention: Mention): void {
   const { designators, last } = mention;
-  if (designators.length < 2 || last.next.raw !== '(' || !last.next.isAttached) return [mention];
-  return [
+  if (designators.length < 2 || last.next.raw !== '(' || !last.next.isAttached) {
+    mentions.push(mention);
+    return;
+  }
+  mentions.push(
     { ...mention, designators: designators.slice(0, -1), last: last.previous },
     { ...mention, designators: designators.slice(-1), first: last },
-  ];
+  );
 }
 
 /** Marks the taxiways that follow a locator without a label, as in `BTN N AND E`. */
@@ -105,26 +107,44 @@ function continuesLocation(
   );
 }
 
+function markLabelledDesignators(first: Token, end: Token): void {
+  const labelClass = WordClass.DesignatorLabel;
+  for (let token = first; token !== end; token = token.next) {
+    if (token.classes & labelClass) markOtherDesignators(token);
+  }
+}
+
 /** Finds the mentions of `clause` and marks all its designators. */
 export function findMentions({ first, end, classes }: Clause): Mention[] {
   const mentions: Mention[] = [];
-  if (!(classes & (FACILITY_LABELS | WordClass.DesignatorLabel))) return mentions;
+  if (!(classes & FACILITY_LABELS)) {
+    if (classes & WordClass.DesignatorLabel) markLabelledDesignators(first, end);
+    return mentions;
+  }
   let subject: Mention | undefined;
   let expectsLandmark = false;
   let expectsSecondLandmark = false;
   let isInAside = false;
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
+    const isInLocation = expectsLandmark || expectsSecondLandmark;
+    if (
+      !isInLocation &&
+      !(token.classes & OPENING_CLASSES) &&
+      token.shape !== 'symbol' &&
+      token.raw !== 'BTW'
+    )
+      continue;
     // A word that is not understood between two mentions may be the AND of `BTN ... AND ...`.
     if (expectsSecondLandmark && token.role === 'pending' && token.lexeme.form === 'unlisted')
       expectsLandmark = true;
     if (token.classes === 0 && token.shape !== 'symbol' && token.raw !== 'BTW') continue;
     let mention: Mention | undefined;
-    if (hasClass(token, FACILITY_LABELS)) {
+    if (token.classes & FACILITY_LABELS) {
       mention = readMention(token, expectsLandmark || continuesLocation(token, mentions, subject));
       // In `THR RWY 30`, the second label names the same landmark.
       expectsLandmark &&= mention.designators.length === 0 && hasClass(token.next, WordClass.RunwayLabel);
       if (mention.designators.length > 1) expectsSecondLandmark = false;
-    } else if (hasClass(token, WordClass.DesignatorLabel)) {
+    } else if (token.classes & WordClass.DesignatorLabel) {
       markOtherDesignators(token);
     } else if (isLocator(token) || (token.raw === 'AT' && subject)) {
       expectsLandmark = true;
@@ -136,7 +156,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
       // `JUNCTION OF TWY A/TWY B` names one landmark.
       expectsLandmark ||=
         mentions[mentions.length - 1]?.isLandmark === true && hasClass(token.next, FACILITY_LABELS);
-    } else if (!expectsLandmark && !expectsSecondLandmark && token.raw !== ')') {
+    } else if (!isInLocation && token.raw !== ')') {
       continue;
     } else if (token.raw === '(' || (token.raw === ')' && isInAside)) {
       // The parenthesis of `BTN TWY A (EXCLUDED) AND RWY 09` does not end the limits.
@@ -160,9 +180,40 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
       preceding.designators.length > 0
     )
       token.gap = '; ';
-    mentions.push(...splitLocatedDesignator(mention));
+    addMention(mentions, mention);
     if (!mention.isLandmark) subject = mention;
     while (token !== mention.last && token.next !== end) token = token.next;
   }
   return mentions;
+}
+
+function listDistinct(designators: string[]): string[] {
+  return designators.length > 1 ? Array.from(new Set(designators)) : designators;
+}
+
+/** `RSC 05/23` and `CRFI 05` name one runway. */
+function omitPairedEnds(runways: string[]): string[] {
+  if (runways.length < 2) return runways;
+  const pairedEnds = new Set(runways.flatMap((runway) => (runway.includes('/') ? runway.split('/') : [])));
+  return runways.filter((runway) => !pairedEnds.has(runway));
+}
+
+/** Lists the runways and taxiways that the text is about, without those that only locate the subject. */
+export function listAffected(
+  clauses: readonly { mentions: readonly Mention[] }[],
+  closures: readonly Closure[],
+): { runways: string[]; taxiways: string[] } {
+  const runways: string[] = [];
+  const taxiways: string[] = [];
+  for (const { mentions } of clauses) {
+    if (mentions.length === 0) continue;
+    for (const { facility, designators, isLandmark } of mentions) {
+      if (isLandmark) continue;
+      for (const designator of designators) (facility === 'runway' ? runways : taxiways).push(designator);
+    }
+  }
+  for (const { facility, designator } of closures) {
+    if (designator) (facility === 'runway' ? runways : taxiways).push(designator);
+  }
+  return { runways: omitPairedEnds(listDistinct(runways)), taxiways: listDistinct(taxiways) };
 }

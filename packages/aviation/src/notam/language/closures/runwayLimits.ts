@@ -1,35 +1,25 @@
 import type { AnalyzedClause } from './closures';
+import { skipWords } from './designators';
 import type { Mention } from './mentions';
 import { isOneOf, type Token } from '../tokens';
 import type { Closure } from '../types';
 
 const MOVEMENT_WORDS = 'TKOF LDG DEP ARR TAKEOFF TAKE LANDING LANDINGS DEPARTURE DEPARTURES ARRIVAL ARRIVALS';
-/** What joins the movements of `TAKE-OFF AND LDG ON`. */
-const JOINING_WORDS = '- / OFF AND ON';
 const PROHIBITION_WORDS = 'PROHIBITED FORBIDDEN';
-const MAX_SKIPPED_WORD_COUNT = 8;
-
-function skipWords(first: Token, isSkipped: (token: Token) => boolean): Token {
-  let token = first;
-  for (let count = 0; count < MAX_SKIPPED_WORD_COUNT && isSkipped(token); count++) token = token.next;
-  return token;
-}
-
-function skipMovements(first: Token): Token {
-  return skipWords(first, (token) => isOneOf(token, MOVEMENT_WORDS) || isOneOf(token, JOINING_WORDS));
-}
+const MOVEMENT_PHRASE_WORDS = `${MOVEMENT_WORDS} - / OFF AND ON`;
 
 function skipCopula(first: Token): Token {
-  return isOneOf(first, 'IS ARE') ? first.next : first;
+  return first.raw === 'IS' || first.raw === 'ARE' ? first.next : first;
 }
 
 /** `AVBL FOR TKOF ONLY`, `DEP ONLY`, `LDG PROHIBITED` and `FORBIDDEN FOR LDG` after the runway. */
 function isFollowedByLimit({ last }: Mention): boolean {
   const predicate = skipCopula(last.next);
+  if (predicate.shape !== 'word') return false;
   if (isOneOf(predicate, PROHIBITION_WORDS)) {
     return isOneOf(predicate.next, 'TO FOR') && isOneOf(predicate.next.next, MOVEMENT_WORDS);
   }
-  const movement = skipWords(predicate, (token) => isOneOf(token, 'AVBL AVAILABLE USABLE OPEN FOR'));
+  const movement = skipWords(predicate, 'AVBL AVAILABLE USABLE OPEN FOR');
   // A runway that is open for flight checks is closed to other traffic.
   if (movement.raw === 'FLTCK') return movement.previous.previous.raw === 'OPEN';
   return isOneOf(movement, MOVEMENT_WORDS) && isOneOf(movement.next, 'ONLY PROHIBITED FORBIDDEN');
@@ -37,7 +27,7 @@ function isFollowedByLimit({ last }: Mention): boolean {
 
 /** `LDG RWY 27L PROHIBITED` and `TKOF AND LDG ON RWY 27L UNAVAILABLE`. */
 function isObjectOfProhibition({ first, last }: Mention, start: Token): boolean {
-  if (!isOneOf(start, MOVEMENT_WORDS) || skipMovements(start) !== first) return false;
+  if (!isOneOf(start, MOVEMENT_WORDS) || skipWords(start, MOVEMENT_PHRASE_WORDS) !== first) return false;
   const predicate = skipCopula(last.next);
   return (
     isOneOf(predicate, PROHIBITION_WORDS) || (first.previous.raw === 'ON' && predicate.raw === 'UNAVAILABLE')
@@ -48,7 +38,7 @@ function isObjectOfProhibition({ first, last }: Mention, start: Token): boolean 
 export function findRunwayLimits(clauses: readonly AnalyzedClause[]): Closure[] {
   const closures: Closure[] = [];
   for (const clause of clauses) {
-    const [mention] = clause.mentions;
+    const mention = clause.mentions[0];
     if (mention?.facility !== 'runway') continue;
     const isLimited =
       mention.first === clause.first

@@ -24,7 +24,7 @@ const CONDITION_LENGTHS = [MAX_LENGTH, 60, 0];
 const EXCEPTION_SUFFIX = ' (with exceptions)';
 
 function isRange(designator: string): boolean {
-  return /\d-[A-Z]*\d/.test(designator);
+  return designator.includes('-') && /\d-[A-Z]*\d/.test(designator);
 }
 
 function listDesignators(designators: readonly string[]): string {
@@ -49,12 +49,12 @@ function groupClosures(closures: readonly StatedClosure[]): ClosureGroup[] {
       groups.set(key, group);
     }
   }
-  return [...groups.values()];
+  return Array.from(groups.values());
 }
 
 function describeSubject({ closure: { facility, isAll, isUnpaved }, designators }: ClosureGroup): string {
   if (designators.size === 0) return isAll ? `all ${facility}s` : facility;
-  const names = [...designators];
+  const names = Array.from(designators);
   return `${isUnpaved ? 'unpaved ' : ''}${facility}${names.length > 1 || names.some(isRange) ? 's' : ''} ${listDesignators(names)}`;
 }
 
@@ -120,7 +120,7 @@ function needsOwnWords({ facility, designator, isAll, hasOtherSubject }: StatedC
 
 /** Returns the words of the one clause that states all `closures`, when they can stand alone. */
 function quoteClosures(closures: readonly StatedClosure[]): string | undefined {
-  const [closure] = closures;
+  const closure = closures[0];
   if (!closure?.predicate || closures.some(({ clause }) => clause !== closure.clause)) return undefined;
   const lead = quoteNotice([closure.clause]);
   if (!lead || lead.length > MAX_LENGTH || !/closed|not available/.test(lead)) return undefined;
@@ -135,7 +135,7 @@ function announcesDistances({ first, end }: Clause): boolean {
 }
 
 /** Whether much text that is no schedule, citation or runway report precedes the first closure. */
-function isLateClosure([closure]: readonly StatedClosure[], [opening]: readonly Clause[]): boolean {
+function isLateClosure(closure: StatedClosure | undefined, opening: Clause | undefined): boolean {
   if (!closure || !opening || hasClass(opening.first, PREAMBLE_CLASSES) || hasDigits(opening.first))
     return false;
   return closure.clause.first.offset - opening.first.offset > MAX_PREAMBLE_LENGTH;
@@ -150,7 +150,7 @@ function describeRest(
   const suffix = describeOtherStatements(closures, clauses, hidesClosure);
   const hasDistances = !suffix.includes('threshold') && clauses.some(announcesDistances);
   if (hasDistances) return `; declared distances changed${suffix}`;
-  return suffix || (isLateClosure(closures, clauses) ? ' (more in the text)' : '');
+  return suffix || (isLateClosure(closures[0], clauses[0]) ? ' (more in the text)' : '');
 }
 
 export function summarizeClosures(closures: readonly StatedClosure[], clauses: readonly Clause[]): string {

@@ -29,6 +29,7 @@ const LABEL_FILLERS =
   ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CABLE CRANE OBST FM VRHA OVIRE NAD';
 const BASE_WORDS = 'GND GROUND TERRAIN BASE SITE';
 const LENGTH_PATTERN = /^(\d+(?:\.\d+)?)(FT|FEET|M)?$/;
+const METRE_PATTERN = /^MET(?:ER|RE)S?$/;
 const FEET_PER_METRE = 3.28;
 
 function isDatum(reference: Reference | undefined): boolean {
@@ -37,20 +38,26 @@ function isDatum(reference: Reference | undefined): boolean {
 
 function readUnit(word: string): Length['unit'] | undefined {
   if (word === 'FT' || word === 'FEET') return 'ft';
-  return /^(?:M|MET(?:ER|RE)S?)$/.test(word) ? 'm' : undefined;
+  return word === 'M' || METRE_PATTERN.test(word) ? 'm' : undefined;
 }
 
 /** Reads `150FT`, `150 FT`, `1,500FT` or `13,5M` at `first`. `labelUnit` is the unit of `HGT (FT): 150`. */
 function readLength(first: Token, labelUnit?: Length['unit']): Length | undefined {
   const hasComma = first.shape === 'number' && first.next.raw === ',' && first.next.next.isAttached;
   const digits = hasComma ? first.next.next : first;
-  const [, number, attachedUnit] = LENGTH_PATTERN.exec(digits.raw) ?? [];
+  const match = LENGTH_PATTERN.exec(digits.raw);
+  const number = match?.[1];
+  const attachedUnit = match?.[2];
   const ownUnit = number ? readUnit(attachedUnit ?? digits.next.raw) : undefined;
   const unit = ownUnit ?? labelUnit;
   // The point of `3.425FT` may separate thousands.
-  if (!number || !unit || (!hasComma && /^\d\.\d{3}$/.test(number))) return undefined;
+  if (!number || !unit || (!hasComma && number.length === 5 && number[1] === '.')) return undefined;
   return {
-    value: hasComma ? `${first.raw},${number}` : number.replace(/^0(?=\d)/, ''),
+    value: hasComma
+      ? `${first.raw},${number}`
+      : number[0] === '0' && number[1] !== '.'
+        ? number.slice(1) || number
+        : number,
     unit,
     last: attachedUnit || !ownUnit ? digits : digits.next,
   };
@@ -66,14 +73,21 @@ function readConvertedLength(first: Token, labelUnit?: Length['unit']): Length |
     const isRange = isOneOf(length.last.next, '- TO') && toFeet(conversion) > toFeet(length);
     return isRange ? { ...conversion, isUpperBound: true } : length;
   }
-  const [feet, metres] = length.unit === 'ft' ? [length, conversion] : [conversion, length];
+  const feet = length.unit === 'ft' ? length : conversion;
+  const metres = feet === length ? conversion : length;
   // `ELEV 120M/90FT AGL` gives two measurements.
   if (Math.abs(toFeet(metres) / toFeet(feet) - 1) > 0.1) return length;
-  return { ...feet, last: conversion.last.next.raw === ')' ? conversion.last.next : conversion.last };
+  return {
+    value: feet.value,
+    unit: 'ft',
+    last: conversion.last.next.raw === ')' ? conversion.last.next : conversion.last,
+  };
 }
 
 function toFeet({ value, unit }: Length): number {
-  const number = Number(value.replace(/,(?=\d{3})|\.(?=\d{3},)/, '').replace(',', '.'));
+  const number = Number(
+    value.includes(',') ? value.replace(/,(?=\d{3})|\.(?=\d{3},)/, '').replace(',', '.') : value,
+  );
   return unit === 'm' ? number * FEET_PER_METRE : number;
 }
 
@@ -131,7 +145,7 @@ export function readMeasurements(first: Token, end: Token): Measurement[] {
   let labelUnit: Length['unit'] | undefined;
   for (let token = first; token !== BOUNDARY && token.offset < endOffset; token = token.next) {
     if (token.shape === 'word' || token.shape === 'symbol') {
-      const label = REFERENCES.get(token.raw);
+      const label = token.shape === 'word' && REFERENCES.get(token.raw);
       if (label) pending = addLabel(pending, label, token);
       else if (pending.length === 0) continue;
       else if (!isOneOf(token, LABEL_FILLERS)) pending = [];
@@ -139,7 +153,8 @@ export function readMeasurements(first: Token, end: Token): Measurement[] {
       if (labelUnit) token = token.next.next.next.next;
       continue;
     }
-    const label = pending.shift();
+    const label = pending.length > 0 ? pending.shift() : undefined;
+    if (token.role === 'coordinate') continue;
     const length = readConvertedLength(token, label && labelUnit);
     if (!length) continue;
     const suffix = findSuffix(length.last, label);
@@ -147,30 +162,25 @@ export function readMeasurements(first: Token, end: Token): Measurement[] {
     const reference = suffix && label !== 'base' ? REFERENCES.get(suffix.raw) : label;
     // `HGT 20M ABV THR` has a datum of its own.
     if (reference && (suffix || !isOneOf(token.next, 'ABV ABOVE')))
-      measurements.push({ ...length, reference });
+      measurements.push(Object.assign(length, { reference }));
   }
   return measurements;
 }
 
-function findHighest(measurements: readonly Measurement[]): Measurement {
-  return measurements.reduce((left, right) => (toFeet(right) > toFeet(left) ? right : left));
-}
-
 /** Returns the heights above the ground if the text gives any, and otherwise the elevations. */
 export function selectHeights(measurements: readonly Measurement[]): Measurement[] {
-  const select = (...references: Reference[]): Measurement[] =>
-    measurements.filter(({ reference }) => references.includes(reference));
+  const select = (selected: Reference): Measurement[] =>
+    measurements.filter(({ reference }) => reference === selected);
   const groundHeights = select('ground');
   const heights = groundHeights.length > 0 ? groundHeights : select('height');
-  if (heights.length > 0) return heights;
   // Of two equal tops, the first is described, and one with a datum says more.
-  return [...select('seaLevel'), ...select('elevation')];
+  return heights.length > 0 ? heights : select('seaLevel').concat(select('elevation'));
 }
 
 /** Describes the greatest of `heights` as `up to 150 ft above ground level`. */
 export function describeHeight(heights: readonly Measurement[]): string | undefined {
   if (heights.length === 0) return undefined;
-  const highest = findHighest(heights);
+  const highest = heights.reduce((left, right) => (toFeet(right) > toFeet(left) ? right : left));
   const hasLower =
     highest.isUpperBound ||
     heights.some(

@@ -1,5 +1,6 @@
 import { isLocator } from '../../closures/mentions';
 import { isOneOf, type Token } from '../../tokens';
+import { splitWords } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
 
 export interface ObstacleKind {
@@ -68,16 +69,15 @@ const SITE_NOUNS =
 const MAX_MODIFIER_COUNT = 3;
 const COUNT_WORDS = 'TWO THREE FOUR FIVE SIX MULTIPLE SEVERAL';
 
-const splitList = (words: string): string[] => words.split(/\s+/);
 const NAMES: ReadonlyMap<string, string> = new Map([
-  ...[...splitList(NOUNS), ...COMPOUND_HEADS.keys()].map((noun) => [noun, noun.toLowerCase()] as const),
+  ...[...splitWords(NOUNS), ...COMPOUND_HEADS.keys()].map((noun) => [noun, noun.toLowerCase()] as const),
   ...Object.entries(TRANSLATIONS).flatMap(([name, words]) =>
-    splitList(words).map((word) => [word, name] as const),
+    splitWords(words).map((word) => [word, name] as const),
   ),
 ]);
 
 function isObstacleNoun(token: Token): boolean {
-  if (token.shape !== 'word' || !NAMES.has(token.raw)) return false;
+  if (!NAMES.has(token.raw)) return false;
   const leadingWords = COMPOUND_HEADS.get(token.raw);
   if (leadingWords) return isOneOf(token.previous, leadingWords);
   // `TOWER HILL` and `NEW BRIDGE ROAD` are places.
@@ -117,10 +117,12 @@ function readKind(first: Token): ObstacleKind {
 export function findObstacleKinds(first: Token, end: Token): ObstacleKind[] {
   const kinds: ObstacleKind[] = [];
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
-    if (token.offset <= (kinds[kinds.length - 1]?.noun.offset ?? -1) || !isObstacleNoun(token)) continue;
-    if (!isOneOf(token, SITE_NOUNS) || !isLandmark(token)) kinds.push(readKind(token));
+    if (token.shape !== 'word' || !isObstacleNoun(token) || (isOneOf(token, SITE_NOUNS) && isLandmark(token)))
+      continue;
+    const kind = readKind(token);
+    kinds.push(kind);
+    while (token !== kind.noun && token.next !== end) token = token.next;
   }
-  const [subject, second] = kinds;
-  const isSite = subject && isOneOf(subject.noun, SITE_NOUNS) && /cranes?$/.test(second?.name ?? '');
+  const isSite = kinds[0] && kinds[1]?.name.includes('crane') && isOneOf(kinds[0].noun, SITE_NOUNS);
   return isSite ? kinds.slice(1) : kinds;
 }

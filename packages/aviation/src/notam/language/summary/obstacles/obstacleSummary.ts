@@ -77,16 +77,17 @@ function findSupplementState(first: Token, end: Token): ObstacleState | undefine
 
 /** The first word that gives a state decides; without one, the Q code does. */
 function findState(first: Token, end: Token, qCode: string | undefined): ObstacleState {
-  let hasLight = qCode?.startsWith('QOL') ?? false;
+  const isLightCode = qCode?.startsWith('QOL') ?? false;
   for (let token = first; token !== end && token.raw !== 'RMK'; token = token.next) {
     if (token.shape !== 'word') continue;
-    hasLight ||= isOneOf(token, LIGHT_WORDS);
+
     const state = STATES.get(token.raw);
     if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
     if (token.raw === 'MISSING' && token.next.next.raw.startsWith('MARKING')) return 'markingMissing';
-    if (qCode?.startsWith('QOL') && statesUnlit(token)) return 'lightOut';
-    if (!state && isEquipmentOutage(token))
-      return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
+    if (isLightCode && statesUnlit(token)) return 'lightOut';
+    if (state || (token.classes === 0 && token.raw !== 'HORS') || !isEquipmentOutage(token)) continue;
+    const hasLight = isLightCode || containsWord(first, LIGHT_WORDS, token);
+    return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
   }
   if (qCode === 'QOLAS') return 'lightOut';
   if (qCode === 'QOBCH') return 'changed';
@@ -109,6 +110,7 @@ function continuesList(noun: Token, previousKind: ObstacleKind | undefined): boo
 
 /** Keeps the subjects and each later kind that has a height of its own, since the others only locate it. */
 function selectKinds(kinds: readonly ObstacleKind[], heights: readonly Measurement[]): string[] {
+  if (kinds.length < 2) return kinds.map(({ name }) => name);
   const firstOffset = heights[0]?.last.offset ?? Infinity;
   const lastOffset = heights[heights.length - 1]?.last.offset ?? 0;
   const names = kinds
@@ -135,8 +137,9 @@ function describeState(state: Exclude<ObstacleState, 'other'>, first: Token, end
 }
 
 /** Without a height or a position, one short English sentence says more than its state and kind do. */
-function isShortProse([clause, ...others]: readonly Clause[]): boolean {
-  if (!clause || others.length > 0) return false;
+function isShortProse(clauses: readonly Clause[]): boolean {
+  const clause = clauses[0];
+  if (!clause || clauses.length > 1) return false;
   const isDetail = ({ role, offset }: Token): boolean =>
     role === 'coordinate' || role === 'foreign' || offset > MAX_PROSE_LENGTH;
   return !findToken(clause.first, clause.end, isDetail);
