@@ -32,15 +32,16 @@ function joinSegments(first: Token): JoinedText {
   let foreignWordCount = 0;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const { role, text } = token;
+    const gap = token.isRaggedCell ? token.gap.replace('| ', '') : token.gap;
     if (token.shape === 'word' && role !== 'link') {
       if (role === 'foreign') foreignWordCount++;
       else wordCount++;
     }
     if (role !== 'term' && role !== 'unknown') {
-      pendingText += token.gap + text;
+      pendingText += gap + text;
       continue;
     }
-    pendingText += token.gap;
+    pendingText += gap;
     if (pendingText) segments.push({ kind: 'text', text: pendingText });
     plainText += pendingText + text;
     pendingText = '';

@@ -1,4 +1,14 @@
-import { getLexemeAt, isCompoundTerm, type Lexeme, splitWords } from './lexicon/lexicon';
+import { getLexemeAt, type Lexeme, splitWords } from './lexicon/lexicon';
+import {
+  findWordEnd,
+  hasFusedListNumber,
+  isAttachedLabel,
+  isDigit,
+  isLetter,
+  skipCode,
+  skipLetters,
+  skipNumber,
+} from './tokenEnds';
 
 /** `code` mixes letters and digits, as in `A3`, `300FT` or `5129N`. */
 export type TokenShape = 'word' | 'number' | 'code' | 'symbol' | 'boundary';
@@ -32,6 +42,8 @@ export interface Token {
   gap: string;
   text: string;
   role: TokenRole;
+  /** Whether the token opens a cell of a table whose rows differ in cell count; its gap is printed as a space. */
+  isRaggedCell: boolean;
   previous: Token;
   next: Token;
 }
@@ -45,9 +57,9 @@ const NO_LEXEME: Lexeme = {
   rules: undefined,
   sentenceStartRule: false,
 };
-/** Labels that are often written without a space before their number, as in `RWY09`. */
-const ATTACHED_LABEL_PATTERN = /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL|WEF)$/;
-const MIN_COORDINATE_DIGITS = 6;
+/** A longer token is split, so that a pattern that backtracks on one token takes bounded time. */
+const MAX_TOKEN_LENGTH = 200;
+const OVERLONG_RUN_PATTERN = new RegExp(`\\S{${MAX_TOKEN_LENGTH}}`, 'g');
 
 /** Up to six letters from A to Z fit one small integer, which is a faster cache key than a string. */
 const MAX_PACKED_LENGTH = 6;
@@ -64,70 +76,32 @@ const EQUALS_SIGN = 61;
 const LETTER_C = 67;
 const NO_BREAK_SPACE = 160;
 
-function isDigit(code: number): boolean {
-  return code >= 48 && code <= 57;
-}
+type TokenDraft = { -readonly [Field in keyof Token]: Token[Field] };
 
-/** A to Z, and the accented Latin, Greek and Cyrillic letters. */
-function isLetter(code: number): boolean {
-  return (code >= 65 && code <= 90) || (code >= 0xc0 && code <= 0x52f && code !== 0xd7);
-}
-
-function skipLetters(text: string, start: number): number {
-  let end = start;
-  while (isLetter(text.charCodeAt(end))) end++;
-  return end;
-}
-
-/** Returns the end of the word, or of the compound term such as `U/S`, whose first letters end at `end`. */
-function findWordEnd(text: string, start: number, end: number): number {
-  if (end - start > 3) return end;
-  const compoundEnd = skipLetters(text, end + 1);
-  if (compoundEnd === end + 1) return end;
-  const isListMember = text[start - 1] === '/' || isDigit(text.charCodeAt(compoundEnd));
-  return !isListMember && isCompoundTerm(text.slice(start, compoundEnd)) ? compoundEnd : end;
-}
-
-/** Returns the end of a run of digits with decimal points; a decimal comma counts only in a coordinate. */
-function skipNumber(text: string, start: number): number {
-  let end = start;
-  for (;;) {
-    const code = text.charCodeAt(end);
-    if (code >= 48 && code <= 57) end++;
-    else if (code !== FULL_STOP && (code !== COMMA || end - start < MIN_COORDINATE_DIGITS)) return end;
-    else if (isDigit(text.charCodeAt(end + 1))) end++;
-    else return end;
-  }
-}
-
-function skipCode(text: string, start: number): number {
-  let end = start;
-  for (;;) {
-    const code = text.charCodeAt(end);
-    if (isLetter(code)) end++;
-    else if (isDigit(code)) end = skipNumber(text, end);
-    else return end;
-  }
-}
-
-function createBoundary(): Token {
-  const boundary = {
+/** Returns an unlinked word token without a `lexeme`, for the caller to complete. */
+function createDraft(): TokenDraft {
+  // Hermes copies a literal of constants at once, but adds computed fields one by one.
+  return {
     raw: '',
-    shape: 'boundary',
-    lexeme: NO_LEXEME,
+    shape: 'word',
+    lexeme: null,
     classes: 0,
     offset: 0,
     lineBreakCount: 0,
     isAttached: false,
-    gap: '',
+    gap: ' ',
     text: '',
-    role: 'text',
-    previous: undefined as Token | undefined,
-    next: undefined as Token | undefined,
-  } as Token;
-  boundary.previous = boundary;
-  boundary.next = boundary;
-  return boundary;
+    role: 'pending',
+    isRaggedCell: false,
+    previous: null,
+    next: null,
+  } as unknown as TokenDraft;
+}
+
+function createBoundary(): Token {
+  const boundary = createDraft();
+  const fields = { shape: 'boundary', lexeme: NO_LEXEME, gap: '', role: 'text' } as const;
+  return Object.assign(boundary, fields, { previous: boundary, next: boundary });
 }
 
 /** Stands before the first and after the last token, so that looking around needs no bounds check. */
@@ -137,24 +111,28 @@ export const BOUNDARY = createBoundary();
 export function tokenize(body: string): Token {
   // The spaces end every look-ahead within the text: a read past the end puts V8 on a slow path.
   const text = `${body}  `;
+  const { length } = body;
   let first = BOUNDARY;
   let previous = BOUNDARY;
-  let previousEnd = -1;
-  let lineBreakCount = 0;
-  for (let start = 0; start < text.length;) {
-    const code = text.charCodeAt(start);
-    if (code <= SPACE || code === NO_BREAK_SPACE) {
+  let end = 0;
+  // The character at `end`. Hermes pays for a native call at each read, so it is carried over.
+  let following = text.charCodeAt(0);
+  for (;;) {
+    let start = end;
+    let code = following;
+    let lineBreakCount = 0;
+    while (code <= SPACE || code === NO_BREAK_SPACE) {
       if (code === LINE_FEED) lineBreakCount++;
-      start++;
-      continue;
+      if (++start >= length) return first;
+      code = text.charCodeAt(start);
     }
-    const isAttached = start === previousEnd;
+    const isAttached = start === end && start > 0;
     let shape: TokenShape = 'symbol';
-    let end = start + 1;
     let packedLetters: number | undefined;
-    if (isLetter(code)) {
+    end = start + 1;
+    following = text.charCodeAt(end);
+    if (code >= 65 && (code <= 90 || isLetter(code))) {
       // An inline loop, because this is the hottest one and Hermes inlines no call.
-      let following = text.charCodeAt(end);
       let letters = code & LETTER_MASK;
       while (following >= 65 && following <= 90) {
         letters = (letters << BITS_PER_LETTER) | (following & LETTER_MASK);
@@ -165,74 +143,71 @@ export function tokenize(body: string): Token {
         end = skipLetters(text, end);
         following = text.charCodeAt(end);
       }
-      // A closure must not be missed because the space after it was lost.
-      if (code === LETTER_C && end - start > 4 && text.startsWith('CLSD', start)) {
-        end = start + 4;
-        following = text.charCodeAt(end);
-      }
-
+      const lettersEnd = end;
       shape = 'word';
-      if (following === SLASH || following === HYPHEN) {
+      // A closure must not be missed because the space after it was lost.
+      if (code === LETTER_C && end - start > 4 && previous.raw !== 'CLSD' && text.startsWith('CLSD', start)) {
+        end = start + 4;
+      } else if (following === SLASH || following === HYPHEN) {
         end = findWordEnd(text, start, end);
-      } else if (
-        following > SPACE &&
-        isDigit(following) &&
-        !ATTACHED_LABEL_PATTERN.test(text.slice(start, end))
-      ) {
+      } else if (following >= 48 && following <= 57 && !isAttachedLabel(text.slice(start, end))) {
         shape = 'code';
         end = skipCode(text, end);
       }
-      if (end === packedEnd) packedLetters = letters;
-    } else if (isDigit(code) || (code === FULL_STOP && !isAttached && isDigit(text.charCodeAt(end)))) {
-      end = skipNumber(text, start);
-      shape = isLetter(text.charCodeAt(end)) ? 'code' : 'number';
-      if (shape === 'code') end = skipCode(text, end);
+      if (end !== lettersEnd) following = text.charCodeAt(end);
+      else if (end === packedEnd) packedLetters = letters;
+    } else if ((code >= 48 && code <= 57) || (code === FULL_STOP && !isAttached && isDigit(following))) {
+      while (following >= 48 && following <= 57) following = text.charCodeAt(++end);
+      if (following === FULL_STOP || following === COMMA) {
+        end = skipNumber(text, start, end);
+        following = text.charCodeAt(end);
+      }
+      shape = 'number';
+      if (following >= 65 && isLetter(following)) {
+        end = skipCode(text, end + 1);
+        if (lineBreakCount > 0 && hasFusedListNumber(text.slice(start, end))) end = start + 1;
+        else shape = 'code';
+        following = text.charCodeAt(end);
+      }
     } else if (code === FULL_STOP || code === HYPHEN || code === EQUALS_SIGN) {
-      while (text.charCodeAt(end) === code) end++;
+      while (following === code) following = text.charCodeAt(++end);
     }
-    const lexeme = shape === 'word' ? getLexemeAt(text, start, end, packedLetters) : NO_LEXEME;
-    const raw = shape === 'word' ? lexeme.raw : text.slice(start, end);
-    const token: Token = {
-      raw,
-      shape,
-      lexeme,
-      classes: lexeme.classes,
-      offset: start,
-      lineBreakCount,
-      isAttached,
-      gap: isAttached && (shape === 'symbol' || previous.shape === 'symbol') ? '' : ' ',
-      text: raw,
-      role: shape === 'symbol' ? 'text' : 'pending',
-      previous,
-      next: BOUNDARY,
-    };
+    if (end - start > MAX_TOKEN_LENGTH) return tokenize(body.replace(OVERLONG_RUN_PATTERN, '$& '));
+
+    const token = createDraft();
+    if (shape === 'word') {
+      const lexeme = getLexemeAt(text, start, end, packedLetters);
+      token.lexeme = lexeme;
+      token.raw = token.text = lexeme.raw;
+      token.classes = lexeme.classes;
+    } else {
+      token.lexeme = NO_LEXEME;
+      token.raw = token.text = end === start + 1 ? (text[start] as string) : text.slice(start, end);
+      token.shape = shape;
+      if (shape === 'symbol') token.role = 'text';
+    }
+    if (isAttached && (shape === 'symbol' || previous.shape === 'symbol')) token.gap = '';
+    token.offset = start;
+    token.lineBreakCount = lineBreakCount;
+    token.isAttached = isAttached;
+    token.previous = previous;
+    token.next = BOUNDARY;
     if (previous === BOUNDARY) first = token;
     else previous.next = token;
     previous = token;
-    previousEnd = start = end;
-    lineBreakCount = 0;
   }
-  return first;
 }
 
 /** Adds the symbols `text` after the final token `last`. */
 export function appendSymbol(last: Token, text: string): void {
-  const raw = text.charAt(0);
-  // A spread of `BOUNDARY` would have another hidden class, which slows every access to a token.
-  last.next = {
-    raw,
-    shape: 'symbol',
-    lexeme: NO_LEXEME,
-    classes: 0,
+  const symbol = tokenize(text.charAt(0));
+  last.next = Object.assign(symbol, {
     offset: last.offset + 1,
-    lineBreakCount: 0,
     isAttached: true,
     gap: '',
     text,
-    role: 'text',
     previous: last,
-    next: BOUNDARY,
-  };
+  });
 }
 
 /** Whether `token` has any of the `WordClass` flags in `classes`. */
@@ -245,20 +220,25 @@ export function hasDigits(token: Token): boolean {
   return token.shape === 'number' || token.shape === 'code';
 }
 
-const wordSets = new Map<string, Set<string>>();
+/** Not a `Map`, in which Hermes hashes the long key at each look-up. */
+const wordSets: Partial<Record<string, Set<string>>> = {};
 
 /** Returns the set of the space-separated `words`, which must be a constant. */
 export function getWordSet(words: string): ReadonlySet<string> {
-  let wordSet = wordSets.get(words);
-  if (!wordSet) wordSets.set(words, (wordSet = new Set(splitWords(words))));
-  return wordSet;
+  return (wordSets[words] ??= new Set(splitWords(words)));
 }
 
-/** Whether the spelling of `token` is one of the space-separated `words`, which must be a constant without digits. */
+/** Whether the spelling of `token` is one of the space-separated `words`, which must have no digits. */
 export function isOneOf(token: Token, words: string): boolean {
-  if (token.shape !== 'word' && token.shape !== 'symbol') return false;
-  // The substring search rejects most tokens, and costs less than hashing `words`.
-  return words.includes(token.raw) && getWordSet(words).has(token.raw);
+  const { shape, raw } = token;
+  if (shape !== 'word' && shape !== 'symbol') return false;
+  // On Hermes, building a set costs as much as 30 searches, and most lists are searched less often.
+  for (let index = words.indexOf(raw); index >= 0; index = words.indexOf(raw, index + 1)) {
+    const end = index + raw.length;
+    const startsWord = index === 0 || words.charCodeAt(index - 1) <= SPACE;
+    if (startsWord && (end === words.length || words.charCodeAt(end) <= SPACE)) return true;
+  }
+  return false;
 }
 
 /** Keeps `token` as written, and stops other passes from reading it as a word. */

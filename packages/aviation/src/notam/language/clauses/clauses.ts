@@ -7,7 +7,7 @@ import { isLinkMarker, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
 import { startsNextField, startsSentence, startsSentenceOnLine } from './sentenceStarts';
 import { tidyGapAfterSymbol, tidySymbol, trackParenthesis } from './spacing';
-import { appendSymbol, BOUNDARY, getWordSet, hasDigits, type Token } from '../tokens';
+import { appendSymbol, BOUNDARY, getWordSet, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
@@ -218,7 +218,7 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     hasFieldOrList = state.hasFieldOrList;
   }
   clause.classes = clauseClasses;
-  if (state.paddedLines.length > 0) state.paddedLines.forEach(separateColumns);
+  if (state.paddedLines.length > 0) separateColumns(state.paddedLines);
   first.gap = '';
   if (state.parenthesisDepth > 0) closeParentheses(clause.first, state.parenthesisDepth);
   return clauses;
@@ -241,5 +241,8 @@ export function findToken(first: Token, end: Token, predicate: (token: Token) =>
 /** Whether a token from `first` up to but excluding `end` is one of `words`; see `isOneOf`. */
 export function containsWord(first: Token, words: string, end = BOUNDARY): boolean {
   const wordSet = getWordSet(words);
-  return findToken(first, end, (token) => !hasDigits(token) && wordSet.has(token.raw)) !== undefined;
+  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
+    if (token.shape !== 'number' && token.shape !== 'code' && wordSet.has(token.raw)) return true;
+  }
+  return false;
 }

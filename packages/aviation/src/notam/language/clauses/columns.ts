@@ -67,23 +67,40 @@ function keepLineBreak(token: Token): void {
   if (token !== BOUNDARY && token.text) token.gap = '\n';
 }
 
-/** Separates the cells of the row at `rowFirst`, keeps its line breaks and returns the first token of the next line. */
-function separateCells(rowFirst: Token): Token {
-  let token = rowFirst.next;
-  for (; continuesLine(token); token = token.next) {
-    if (followsColumnGap(token) || startsNarrowCell(token)) token.gap = COLUMN_SEPARATOR;
-  }
-  keepLineBreak(rowFirst);
-  keepLineBreak(token);
-  return token;
+function isRow(lineFirst: Token, tokens: readonly Token[]): boolean {
+  // The days of a schedule differ in their number of periods, which are no columns.
+  if (hasClass(lineFirst, WordClass.Weekday)) return false;
+  return tokens.length <= MAX_ROW_TOKENS && hasColumnGaps(tokens) && !isSerialNumberList(tokens);
 }
 
-/** Separates the columns of the line at `lineFirst` if it is a table row, and of the filled rows under it. */
-export function separateColumns(lineFirst: Token): void {
-  // The days of a schedule differ in their number of periods, which are no columns.
-  if (hasClass(lineFirst, WordClass.Weekday)) return;
-  const tokens = listFollowingTokens(lineFirst);
-  if (tokens.length > MAX_ROW_TOKENS || !hasColumnGaps(tokens) || isSerialNumberList(tokens)) return;
-  let rowFirst = separateCells(lineFirst);
-  while (isFilledRow(listFollowingTokens(rowFirst))) rowFirst = separateCells(rowFirst);
+/** Separates the cells of the table whose first row is at `first`, and returns the first token after the table. */
+function separateTable(first: Token): Token {
+  const rows: Token[][] = [];
+  let rowFirst = first;
+  let tokens = listFollowingTokens(rowFirst);
+  while (isRow(rowFirst, tokens) || (rows.length > 0 && isFilledRow(tokens))) {
+    rows.push(tokens.filter((token) => followsColumnGap(token) || startsNarrowCell(token)));
+    keepLineBreak(rowFirst);
+    rowFirst = (tokens[tokens.length - 1] ?? rowFirst).next;
+    keepLineBreak(rowFirst);
+    tokens = listFollowingTokens(rowFirst);
+  }
+  // With an empty or a spanning cell, separators would pair values with the wrong heading.
+  const isRagged = rows.some((cells) => cells.length !== rows[0]?.length);
+  for (const cell of rows.flat()) {
+    cell.gap = COLUMN_SEPARATOR;
+    cell.isRaggedCell = isRagged;
+  }
+  return rowFirst;
+}
+
+/** Separates the columns of the tables that start at any of `paddedLines`, the first tokens of lines. */
+export function separateColumns(paddedLines: readonly Token[]): void {
+  let tableEndOffset = 0;
+  for (const lineFirst of paddedLines) {
+    if (lineFirst.offset < tableEndOffset) continue;
+    const tableEnd = separateTable(lineFirst);
+    if (tableEnd === BOUNDARY) return;
+    tableEndOffset = tableEnd.offset;
+  }
 }

@@ -34,6 +34,7 @@ export function isAbbreviationPoint(token: Token): boolean {
   if (!hasClass(previous, WordClass.Abbreviated)) {
     if (previous.raw === 'INTL' && hasClass(next, WordClass.AerodromeLabel)) return true;
     const isShortened = previous.lexeme.form === 'contraction' || previous.raw === 'FT';
+    if (previous.raw === 'FT' && next.raw === 'TO' && hasDigits(next.next)) return true;
     return isInitialPoint(token) || (isShortened && isOneOf(next, 'OF IS ARE WILL AGL AMSL MSL'));
   }
   if (hasClass(previous, WordClass.UsState) && previous.previous.raw === ',') return false;

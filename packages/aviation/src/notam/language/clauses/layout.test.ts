@@ -25,6 +25,7 @@ describe('uncertain line breaks', () => {
     ['the condition of a closure', 'TWY B CLSD TO ACFT WITH AN UNUSUALLY WIDE MAIN\nGEAR TRACK'],
     ['a date', 'THE WORKS ON THE NORTHERN APRON ARE EXTENDED AND WILL END ON 20\nJAN 2030'],
     ['two heights', 'THE RADIO MAST BESIDE THE NORTHERN ACCESS ROAD IS NOW 300FT AGL\n900FT AMSL'],
+    ['the new value of a change', 'SPAN LIMIT CHANGED\nTO:30M'],
     ['a notice period', 'FUEL AVBL 2HR\nPPR'],
   ])('joins %s', (_, text) => {
     expect(getLines(text)).toHaveLength(1);
@@ -64,6 +65,7 @@ describe('tables', () => {
 
   it.each([
     ['prose', 'STAND 4 IS  NOT TO BE  USED AT NIGHT'],
+    ['rows with more cells than the header', 'RWY   TORA   LDA\n09   2400   900   2300'],
     ['padded colons', 'HGT   :   20M'],
     ['a checklist', 'YEAR=2030  0101  0102  0103  0104  0105  0106  0107'],
   ])('finds no columns in %s', (_, text) => {

@@ -196,7 +196,8 @@ export function getStartWeight(token: Token): number {
   if (completesPhrase(token)) return EdgeWeight.Never;
   const weight = (firstWordWeights ??= indexWeights(FIRST_WORD_WEIGHTS)).get(token.raw);
   if (weight !== undefined) return weight;
-  if (hasClass(token, WordClass.Function) && token.next.raw !== ':') return EdgeWeight.Never;
+  if (hasClass(token, WordClass.Function) && (token.next.raw !== ':' || token.previous.raw === 'CHANGED'))
+    return EdgeWeight.Never;
   if (isSentenceTail(token)) return EdgeWeight.Rare;
   return isSubjectAfterValue(token) ? EdgeWeight.Possible : EdgeWeight.Neutral;
 }

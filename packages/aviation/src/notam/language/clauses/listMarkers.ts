@@ -10,6 +10,7 @@ const MAX_LABEL_LENGTH = 4;
 const CODE_BEFORE_LETTER_A = 64;
 
 function isBullet({ raw, lineBreakCount, previous, next }: Token): boolean {
+  if (raw === '*' && next.raw === '*' && next.isAttached) return false;
   // The dash of `TWY A -CLSD` joins the state to its subject.
   if (raw !== '.')
     return BULLETS.includes(raw) && !(next.isAttached && hasClass(next, WordClass.Closed | WordClass.Outage));

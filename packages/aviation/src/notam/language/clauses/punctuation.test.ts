@@ -11,8 +11,17 @@ describe('sentences without a full stop', () => {
       'TORA TODA ASDA LDA OF THE SHORTENED RUNWAY ARE: LDA\n09 2400 2500',
       'TORA TODA ASDA LDA of the shortened runway are: LDA\n09 2400 2500',
     ],
+    ['MON 0800-1600\nIF WET, EXP DLA', 'Monday 08:00-16:00\nIf wet, expect delay'],
+    ['RDH 15M\nBELOW ANGLE 2DEG U/S', 'RDH 15 m\nBelow angle 2° unserviceable'],
     ['NOTE 1 DELETED AMD ENR SUP', 'Note 1 deleted\nAmend en-route supplement'],
   ])('breaks the line in %s', (text, expected) => {
+    expect(getPlainText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['the point of a unit inside a range', 'TREES 40 FT. TO 60 FT', 'Trees 40 ft to 60 ft'],
+    ['a double asterisk, which is no bullet', '**RNP 0.30', '**RNP 0.30'],
+  ])('starts no clause at %s', (_, text, expected) => {
     expect(getPlainText(text)).toBe(expected);
   });
 

@@ -1,3 +1,4 @@
+import { continuesLine } from './lineShapes';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
 
@@ -71,6 +72,15 @@ const startsContact: SentenceStartRule = (token) =>
 const startsCancellation: SentenceStartRule = ({ previous, next }) =>
   next === BOUNDARY && hasClass(previous, WordClass.Closed | WordClass.Outage);
 
+/** After the hours `0700-1500`, a condition that a comma ends belongs to the main clause after that comma. */
+const opensConditionalSentence: SentenceStartRule = (token) => {
+  const { previous } = token;
+  if (previous.shape !== 'number' || previous.raw.length !== 4 || previous.previous.raw !== '-') return false;
+  let last = token;
+  while (last.raw !== ',' && continuesLine(last.next)) last = last.next;
+  return last.raw === ',';
+};
+
 const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   AMD: startsAmendment,
   AMEND: startsAmendment,
@@ -120,9 +130,12 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
 /** These words are frequent, and open a sentence only at the start of a line. */
 const LINE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   ALL: (token) => startsLine(token) && !hasClass(token.next, WordClass.DesignatorLabel),
+  BELOW: ({ previous, next }) => hasDigits(previous) && isOneOf(next, 'ANGLE ANGEL'),
   DECLARED: startsLine,
+  IF: opensConditionalSentence,
   IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),
   OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
+  OUTSIDE: opensConditionalSentence,
   RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
   THE: (token) =>
     (startsLine(token) && token.next.next.raw !== 'DAY') || isOneOf(token.next.next, 'WILL INCLUDES'),
