@@ -1,16 +1,16 @@
 import { type Clause, skipListMarker } from './clauses/clauses';
+import type { Lexeme } from './lexicon/lexicon';
+import { WordClass } from './lexicon/wordClasses';
 import { markEnclosedName } from './names/enclosedNames';
 import { findNameRule, type NameRule } from './names/englishNames';
 import { findIdentifierRule, type IdentifierRule, recordIdentifier } from './names/identifiers';
 import { markNameRun } from './names/nameRuns';
 import { isBearingOrigin, isListedName, markName, type NameContext } from './names/names';
+import { resolveUnlistedWord } from './names/unlistedWords';
 import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases/phrases';
 import { formatUnit, renderCode, renderNumber } from './phrases/quantities';
 import { SENSE_RULES, type SenseRule } from './senses/senseRules';
 import { markVerbatim, type Token, type TokenRole } from './tokens';
-import { resolveUnlistedWord } from './names/unlistedWords';
-import type { Lexeme } from './lexicon/lexicon';
-import { WordClass } from './lexicon/wordClasses';
 
 /** What the renderer needs of a spelling, decided once so that an ordinary word takes few comparisons. */
 export interface WordRules {

@@ -1,5 +1,7 @@
 import type { Clause } from '../clauses/clauses';
 import type { LexemeForm } from '../lexicon/lexicon';
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   isAcronymOfPrecedingWords,
   isBracketed,
@@ -8,8 +10,6 @@ import {
   WAYPOINT_LENGTH,
 } from './names';
 import { classifyNameWord, isDivisionSuffix, isInnerParticle, isPlaceNoun, markNameWords } from './nameWords';
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 const MAX_ENCLOSED_TOKEN_COUNT = 90;
 /** This many words after a position say where it is, even if all are English. */
@@ -57,12 +57,13 @@ function isOrdinaryWord(word: Token, context: NameContext): boolean {
 }
 
 function isPlaceName(opening: Token, words: readonly Token[], context: NameContext): boolean {
-  const englishCount = words.filter((word) => isOrdinaryWord(word, context)).length;
   const followsPosition = opening.previous.role === 'coordinate';
   if (followsPosition && words.length <= MAX_ENGLISH_NAME_WORD_COUNT)
     return words.every(({ lexeme }) => !TERM_FORMS.includes(lexeme.form));
+  if (!words.some((word) => provesName(word, context))) return false;
+  const englishCount = words.filter((word) => isOrdinaryWord(word, context)).length;
   const maxEnglishCount = (followsPosition ? 3 : 1) * (words.length - englishCount);
-  return englishCount <= maxEnglishCount && words.some((word) => provesName(word, context));
+  return englishCount <= maxEnglishCount;
 }
 
 /** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */

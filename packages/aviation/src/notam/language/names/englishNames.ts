@@ -1,8 +1,8 @@
-import { isListedName, isProcedureNumber, isUnlisted, markName, type NameContext } from './names';
-import { isAirportWord, isNameCandidate, isPlacePrefix } from './nameWords';
-import { hasClass, isOneOf, type Token } from '../tokens';
 import { splitWords } from '../lexicon/lexicon';
 import { WordClass, WORDS_BY_CLASS } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { isListedName, isProcedureNumber, isUnlisted, markName, type NameContext } from './names';
+import { isAirportWord, isNameCandidate, isPlacePrefix } from './nameWords';
 
 /** Marks the name of English words that the rendered word `token` shows, such as `COLD` before `LAKE`. */
 export type NameRule = (token: Token, context: NameContext) => void;

@@ -1,4 +1,6 @@
 import type { Clause } from '../clauses/clauses';
+import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
 import {
   FOREIGN_ENDING_PATTERN,
   FOREIGN_PAIRS,
@@ -7,8 +9,6 @@ import {
   LINKING_PARTICLES,
   SHARED_WORDS,
 } from './foreignWords';
-import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 interface LanguageEvidence {
   /** The number of words that only another language has. */

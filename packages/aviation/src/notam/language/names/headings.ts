@@ -1,11 +1,11 @@
 import { type Clause, findToken } from '../clauses/clauses';
-import { PROCEDURE_LABELS } from '../phrases/faaKeywords';
 import { toTitleCase } from '../lexicon/lexicon';
-import { isUnlisted, markName } from './names';
-import { isAbbreviationInName } from './nameWords';
+import { WordClass } from '../lexicon/wordClasses';
+import { PROCEDURE_LABELS } from '../phrases/faaKeywords';
 import { isBearing } from '../senses/context';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
+import { isUnlisted, markName } from './names';
+import { isAbbreviationInName } from './nameWords';
 
 const MAX_HEADING_LENGTH = 120;
 const MAX_CANADIAN_HEADING_LENGTH = 80;
@@ -99,7 +99,7 @@ export function isCanadianAerodromeLine({ first, end }: Pick<Clause, 'first' | '
 }
 
 export function markCanadianAerodromeName(clause: Clause | undefined): void {
-  if (!clause || !CANADIAN_CODE_PATTERN.test(clause.first.raw)) return;
+  if (clause?.first.shape !== 'code' || !CANADIAN_CODE_PATTERN.test(clause.first.raw)) return;
   const end = findToken(clause.first.next, BOUNDARY, (token) => token.lineBreakCount > 0);
   if (!end || end.previous.raw === '.' || end.offset > MAX_CANADIAN_HEADING_LENGTH) return;
   for (let token = clause.first.next; token !== end; token = token.next) {

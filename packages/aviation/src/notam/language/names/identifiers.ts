@@ -1,4 +1,7 @@
 import { findAirport, isIcaoAirport } from '../../../airports';
+import type { Lexeme } from '../lexicon/lexicon';
+import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   isAcronymOfPrecedingWords,
   isBearingOrigin,
@@ -11,11 +14,8 @@ import {
   type NameContext,
   WAYPOINT_LENGTH,
 } from './names';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { isLocalizerIdentifier, isNavaidIdentifier } from './navaids';
 import { isWordLikeWaypoint } from './waypoints';
-import type { Lexeme } from '../lexicon/lexicon';
-import { WordClass } from '../lexicon/wordClasses';
 
 /** Whether the context proves `token` an identifier, even if it is spelled like a word or a contraction. */
 export type IdentifierRule = (token: Token, context: NameContext) => boolean;
@@ -69,8 +69,7 @@ function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
   if (!locations.some((code) => code.endsWith(raw))) {
     if (!opensNotice) return false;
     if (form === 'unlisted') return !NON_FAA_LOCATION_PATTERN.test(locations[0] ?? '');
-    if (form === 'glossary') return !isOneOf(token, 'SRA ASR VAC') && findAirport(raw) !== undefined;
-    return locations.some((code) => isIcaoAirport(code) && findAirport(code)?.iata === raw);
+    return form === 'glossary' && !isOneOf(token, 'SRA ASR VAC') && findAirport(raw) !== undefined;
   }
   if (form === 'contraction') return opensNotice || next.raw === 'AIRPORT';
   if (form === 'name') return !isNameLike(next);
@@ -129,10 +128,9 @@ function isInAirportList(token: Token): boolean {
   return first.previous.raw === 'INCLUDE' && first.previous.previous.previous.raw === 'AFFECTED';
 }
 
-/** The chart `DEP-03`, the mission `CRS-34` or the place `SEPT-ILES`. */
+/** The chart `DEP-03` or the mission `CRS-34`. */
 function opensHyphenatedName(token: Token): boolean {
   const part = token.next.next;
-  if (hasClass(token, WordClass.Month)) return part.lexeme.form === 'unlisted';
   return part.isAttached && part.shape === 'number' && isOneOf(token, 'ARR CRS DEP');
 }
 
@@ -151,8 +149,7 @@ function isShownByPunctuation(token: Token): boolean {
 function isShortIdentifier(token: Token, context: NameContext): boolean {
   const { raw, previous, next, lexeme } = token;
   if (context.provenIdentifiers?.has(raw)) return true;
-  const isBesideSymbol = previous.shape === 'symbol' || next.shape === 'symbol';
-  if (isBesideSymbol && isShownByPunctuation(token)) return true;
+  if ((previous.shape === 'symbol' || next.shape === 'symbol') && isShownByPunctuation(token)) return true;
   if (token.classes & WordClass.Function) return raw === 'DRG' && isNavaidIdentifier(token);
   const { form } = lexeme;
   if (form === 'acronym') return false;
@@ -163,10 +160,7 @@ function isShortIdentifier(token: Token, context: NameContext): boolean {
     )
       return true;
   } else {
-    const hasNavaidContext =
-      (previous.classes | next.classes) & WordClass.Navaid ||
-      (isBesideSymbol && (previous.raw === '-' || next.raw === '-')) ||
-      next.raw === 'R';
+    const hasNavaidContext = (previous.classes | next.classes) & WordClass.Navaid || next.raw === 'R';
     if (hasNavaidContext && isNavaidIdentifier(token)) return true;
     if (raw.length === 2) return false;
   }

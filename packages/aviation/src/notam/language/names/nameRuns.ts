@@ -1,3 +1,5 @@
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
 import { findIdentifierRule } from './identifiers';
 import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
 import {
@@ -10,9 +12,7 @@ import {
   isPlacePrefix,
   markNameWords,
 } from './nameWords';
-import { hasClass, isOneOf, type Token } from '../tokens';
 import { isUnlistedWaypoint } from './waypoints';
-import { WordClass } from '../lexicon/wordClasses';
 
 /** Bounds the look-ahead; a longer list of names continues as another run. */
 const MAX_RUN_WORD_COUNT = 12;
@@ -138,7 +138,7 @@ function isKnownNamePart(word: Token, context: NameContext): boolean {
 
 /** Whether anything shows `words` to be a name rather than misspelt or foreign words. */
 function isProvenName(words: readonly Token[], context: NameContext): boolean {
-  const [first] = words;
+  const first = words[0];
   const last = words[words.length - 1];
   if (!first || !last) return false;
   if (words.every((word) => classifyNameWord(word, context) === 'particle')) return false;

@@ -1,9 +1,9 @@
 import { findAirport, isIcaoAirport } from '../../../airports';
-import { isLocationCode } from './identifiers';
 import { toTitleCase } from '../lexicon/lexicon';
-import { isListedName, isUnlisted, markName, type NameContext } from './names';
-import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { isLocationCode } from './identifiers';
+import { isListedName, isUnlisted, markName, type NameContext } from './names';
 
 /**
  * What the spelling of a word says about it within a name. A `doubtful` word may equally be an acronym or an
@@ -129,7 +129,7 @@ export function classifyNameWord(token: Token, context: NameContext): NameWordKi
   if (isDivisionSuffix(token)) return 'name';
   if (form !== 'word' && raw.length <= MAX_PARTICLE_LENGTH && isOneOf(token, NAME_PARTICLES))
     return 'particle';
-  if (form === 'contraction' || token.shape !== 'word') return 'english';
+  if (form === 'contraction') return 'english';
   const isLong = raw.length > MAX_SHORT_WORD_LENGTH;
   if (isListedName(token) || (form === 'unlisted' && isLong && isPronounceable(raw))) return 'name';
   if (form !== 'glossary' && isAirportWord(token, context)) return 'name';

@@ -1,6 +1,6 @@
 import { toTitleCase } from '../lexicon/lexicon';
-import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
 
 export interface NameContext {
   locations: readonly string[];

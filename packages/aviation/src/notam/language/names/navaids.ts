@@ -1,6 +1,5 @@
-import { isJoinedToWaypoint } from './waypoints';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 
 /** Short words that keep their meaning before a navaid type, as in `NEW VOR`. */
 const WORDS_BEFORE_NAVAID = 'NEW OLD USE ADD SEE ONE TWO NOR NON SET AID BAY';
@@ -38,12 +37,11 @@ export function isNavaidIdentifier(token: Token): boolean {
   if (form === 'contraction') return isContractionLikeNavaid(token);
   if (form !== 'word' && form !== 'name') return false;
   if (hasClass(previous, WordClass.Navaid)) return !isOneOf(token, WORDS_AFTER_NAVAID);
-  if (hasClass(next, WordClass.Navaid) || precedesRadial(token)) return !isOneOf(token, WORDS_BEFORE_NAVAID);
-  return isJoinedToWaypoint(token) && !isOneOf(token, 'NON PRE SUB MID NEW') && form === 'word';
+  return (hasClass(next, WordClass.Navaid) || precedesRadial(token)) && !isOneOf(token, WORDS_BEFORE_NAVAID);
 }
 
 /** `IVAN` in `ILS IVAN` or `IVAN LOC`. */
-export function isLocalizerIdentifier({ raw, lexeme, previous, next }: Token): boolean {
-  if (raw[0] !== 'I' || raw === 'ITEM' || lexeme.form === 'contraction') return false;
+export function isLocalizerIdentifier({ raw, previous, next }: Token): boolean {
+  if (raw[0] !== 'I' || raw === 'ITEM') return false;
   return isOneOf(previous, LOCALIZER_LABELS) || isOneOf(next, LOCALIZER_LABELS);
 }

@@ -1,3 +1,5 @@
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, markVerbatim, type Token } from '../tokens';
 import { isLocationCode } from './identifiers';
 import {
   isAcronymOfPrecedingWords,
@@ -9,12 +11,12 @@ import {
   WAYPOINT_LENGTH,
 } from './names';
 import { isPronounceable } from './nameWords';
-import { hasClass, hasDigits, isOneOf, markVerbatim, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 const NAME_INTRODUCERS =
   'READ IDENTIFIER AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND DIRECT';
 const NAME_CLASSES = WordClass.NameLabel | WordClass.Navaid | WordClass.PlaceNoun;
+const QUANTITY_PATTERN = /^\d+(?:FT|M|MIN|HR)$/;
+const RADIAL_PATTERN = /^R\d{3}$/;
 
 /** Returns the nearest token in `direction` that is not a separator within a name or a list of names. */
 function findNeighbor(token: Token, direction: 'previous' | 'next'): Token {
@@ -35,7 +37,7 @@ function followsNameContext(token: Token): boolean {
 
 function precedesNameContext(token: Token): boolean {
   const after = findNeighbor(token, 'next');
-  if (after.shape === 'code') return !/^\d+(?:FT|M|MIN|HR)$/.test(after.raw);
+  if (after.shape === 'code') return !QUANTITY_PATTERN.test(after.raw);
   const label = hasClass(after, WordClass.Numeral | WordClass.Direction) ? after.next : after;
   return (
     hasClass(label, NAME_CLASSES) || (isNameLike(after) && after.raw.length > 3 && isPronounceable(after.raw))
@@ -56,11 +58,14 @@ function isShortIdentifier(token: Token): boolean {
     (next.isAttached && next.next.isAttached && isOneOf(next, '- /'));
   if (isJoined && (hasDigits(before) || hasDigits(after) || before.role === 'identifier')) return true;
   if (raw.startsWith('I') && isOneOf(before, 'ILS LOC LLZ GP')) return true;
-  if (/^R\d{3}$/.test(previous.raw) || isLocationCode(token)) return true;
-  if (token.lexeme.form === 'glossary')
-    return isOneOf(previous, 'DCT IDENT ILS LOC') || isOneOf(next, 'DCT R');
-  // The FAA's control centres, as `ZNY`.
-  return /^Z[A-Z]{2}$/.test(raw) || isJoined || isBesideName(token);
+  if (previous.shape === 'code' && RADIAL_PATTERN.test(previous.raw)) return true;
+  const isFaaControlCenter = raw.length === 3 && raw[0] === 'Z';
+  const isShownByContext =
+    token.lexeme.form === 'glossary'
+      ? isOneOf(previous, 'DCT IDENT ILS LOC') || isOneOf(next, 'DCT R')
+      : isFaaControlCenter || isJoined || isBesideName(token);
+  // The airport lookup is the slowest test.
+  return isShownByContext || isLocationCode(token);
 }
 
 /** Decides whether an unlisted word outside a name is an identifier, a glossary term or unknown. It keeps its capitals. */

@@ -1,6 +1,6 @@
-import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
-import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
 
 /** Five-letter words that keep their meaning beside a route or a fix. */
 const ROUTE_VOCABULARY = `ABOUT ABEAM ADDED AFTER ALONG AMEND ANGLE BASED CHART CLIMB CROSS DAILY DELAY ENTER ENTRY EVERY FILED FINAL FIRST
@@ -27,7 +27,7 @@ export function isUnlistedWaypoint({ raw, lexeme }: Token): boolean {
 }
 
 /** Whether a hyphen without spaces joins `token` to a waypoint, as in `LAKAD-TOWER`. */
-export function isJoinedToWaypoint({ previous, next }: Token): boolean {
+function isJoinedToWaypoint({ previous, next }: Token): boolean {
   if (previous.raw === '-' && previous.isAttached) return isUnlistedWaypoint(previous.previous);
   return next.raw === '-' && next.isAttached && isUnlistedWaypoint(next.next);
 }
@@ -75,7 +75,7 @@ export function isWordLikeWaypoint(token: Token, context: NameContext): boolean 
   if (provenIdentifiers?.has(token.raw)) return true;
   if ((previous.raw === '-' || next.raw === '-') && isJoinedToWaypoint(token))
     return isRouteText || token.lexeme.form === 'word';
-  if (classes & ~WordClass.PlaceNoun) return next.raw === 'INT' && hasClass(token, WordClass.Phonetic);
+  if (classes & ~WordClass.PlaceNoun) return false;
   const isInFixPosition =
     previous.raw === 'DCT' ||
     isOneOf(next, FIX_LABELS) ||

@@ -1,8 +1,8 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
-import type { Clause } from '../../clauses/clauses';
 import type { SummarySource } from '../types';
+import { type ForeignNotice, readForeignNotice } from './foreignNotice';
+import { summarizeKnownKind, summarizeProcedureOutage } from './knownKinds';
 import { findPhrase, type PhraseMatch } from './phraseTable';
-import { summarizeProcedureOutage } from './procedureSummary';
 import {
   CHANGED,
   HOURS,
@@ -12,50 +12,30 @@ import {
   RESTRICTED,
   STATES,
   TOPICS,
-  TRIGGER_TOPICS,
   WORKS,
 } from './statePhrases';
 import {
   describeCodedSubject,
   describeFrequency,
   describeLocation,
-  describeRunways,
   findNamedSubject,
   findSurfaceSubject,
   listServiceUnits,
 } from './subject';
 
-interface ForeignNotice {
-  /** The first statement, without its reason. */
-  statement: string;
-  text: string;
-  /** Empty when the notice has none. */
-  qCode: string;
-}
-
-/** The length of the text that is searched, which bounds the time. */
-const MAX_TEXT_LENGTH = 600;
 /** A facility that is named this many characters after the state is not its subject. */
 const MAX_SUBJECT_DISTANCE = 120;
-/** A clause that only cites a document or labels the language. */
-const CITATION_PATTERN = /^(?:(?:REF|BKNZ)\b(?!.*(?: - |LIRE|DICE|AJOUTER|SUPPRIMER))|TESTO ITALIANO:$|\W*$)/;
-const REASON_PATTERN =
-  /(?!^)\(?\b(?:CAUSE|CAUSA|CAR|EN RAISON|DEBIDO|Z POWODU|ZARADI|ZBOG|REF|GLEJ)\b[^:)]*\)?| -[^-]*NEDENIYLE.*/g;
 const EXCEPTION_PATTERN =
   /\b(?:SAUF|EXC|EXCEPT[EO]|L'EXCEPTION|EXCETO|ECCETTO|(?<!SAATLERI )HARIC(?:INDE|TIR)?|WYJATKIEM|RAZEN|OSIM)\b/;
 const POSSIBILITY_PATTERN = /\b(?:SUS?CEPTIBLE|POTENTIELLEMENT|POURRAIT|PEUT ETRE|MOZE|POSS)\b/;
 const UNASSERTED_PATTERN =
   /\b(?:SI|LORSQUE|QUAND|EN CAS|CUANDO|EN CASO)\b[^:,]*$|\b(?:PAS|PLUS|NON|NO|NIE) $/;
-const TREE_PATTERN = /\b(?:ARBRE|ARBOL|ALBER|DREVES|DRZEW|AGAC)/;
 /** The start of `JET A1 DISPONIBLE, 100LL INDISPONIBLE`, which names another subject. */
 const AVAILABLE_PART_PATTERN = /^.*\b(?:DISPONIBLES?|AVBL),/;
 const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL/;
 const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
-const NEW_FREQUENCY_PATTERN = /\b(?:LIRE|NUEVA FREQ)\b\D{0,30}(1\d\d\.\d+)/;
-const TEMPORARY_AREA_PATTERN = /\bZONES? (?:REGLEMENTEES?|RESERVEES?|INTERDITES?|DANGEREUSES?) TEMPORAIRE/;
 /** Without its name, one area must not read as all of them. */
 const UNNAMED_AREA_PATTERN = /^(?:apron|aircraft stands|Parking area|Movement area)$/;
-const SUPPLEMENT_PATTERN = /\bSUP [A-Z -]{0,24}(\d+\/\d+)/;
 
 /** A code that confirms an outage of its own subject. `FA` is also the code of anything at an aerodrome. */
 const OUTAGE_CODE_PATTERN = /^Q(?!FA|XX)..(?:A[SUW]|CD|LC)$/;
@@ -68,26 +48,6 @@ const CODED_STATES: Readonly<Record<string, string>> = {
   LT: RESTRICTED,
   XX: '',
 };
-
-/** Returns the source text of each clause within `MAX_TEXT_LENGTH`. */
-function readClauseTexts(clauses: readonly Clause[]): string[] {
-  const texts: string[] = [];
-  for (const { first, end } of clauses) {
-    if (first.offset > MAX_TEXT_LENGTH) break;
-    let text = first.raw;
-    for (let token = first.next; token !== end && token.offset <= MAX_TEXT_LENGTH; token = token.next)
-      text += token.isAttached ? token.raw : ` ${token.raw}`;
-    texts.push(text.slice(0, MAX_TEXT_LENGTH));
-  }
-  return texts;
-}
-
-/** Returns the first statement without its reason. A heading is joined to the clause under it. */
-function readStatement(clauseTexts: readonly string[]): string {
-  const [first = '', second = ''] = clauseTexts.filter((text) => !CITATION_PATTERN.test(text));
-  const isHeading = !/\D\.$/.test(first) && !findPhrase(first, STATES);
-  return (isHeading ? `${first} ${second}` : first).replace(REASON_PATTERN, '').replace(/^\W+|[\s.]+$/g, '');
-}
 
 function describeCodedState(qCode: string): string | undefined {
   return (CODED_STATES[qCode.slice(3)] ?? describeQCode(qCode)?.condition?.toLowerCase()) || undefined;
@@ -142,40 +102,6 @@ function summarizeTopic({ wording }: PhraseMatch, { statement, qCode }: ForeignN
   const isBeside = qCode.startsWith('QMW') || qCode === 'QFAHW';
   if (!location) return topic;
   return isBeside ? `${topic} near ${location}` : `${location}: ${topic}`;
-}
-
-function describeTriggerSubject(text: string, qCode: string): string {
-  const subject =
-    describeCodedSubject('', qCode)?.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()) ?? 'the AIP';
-  return findPhrase(text, TRIGGER_TOPICS)?.wording ?? `changes to ${subject}`;
-}
-
-/** Summarises the kinds of notice that one phrase or the Q code identifies, whatever the rest says. */
-function summarizeKnownKind({ statement, text, qCode }: ForeignNotice): string | undefined {
-  const supplement = SUPPLEMENT_PATTERN.exec(text)?.[1];
-  const hasTemporaryArea = TEMPORARY_AREA_PATTERN.test(text);
-  if (qCode.endsWith('TT')) {
-    const subject = hasTemporaryArea
-      ? 'temporary airspace restrictions'
-      : describeTriggerSubject(text, qCode);
-    return `Trigger NOTAM${supplement ? ` - AIP supplement ${supplement}` : ''}: ${subject}`;
-  }
-  if (supplement && hasTemporaryArea)
-    return `Temporary airspace restrictions in AIP supplement ${supplement}`;
-  if (qCode.endsWith('CF') || text.startsWith('MODIFICATION FREQ')) {
-    const [, frequency, ...rest] = text.split(NEW_FREQUENCY_PATTERN);
-    const isSingle = frequency && rest.length === 1 && !text.includes('FREQUENCES');
-    return isSingle ? `Radio frequency changed to ${frequency} MHz` : 'Radio frequencies changed';
-  }
-  if (qCode === 'QOBCE') {
-    const location = describeLocation(statement);
-    return `Obstacle${TREE_PATTERN.test(text) ? ': trees' : ''}${location ? ` near ${location}` : ''}`;
-  }
-  if (qCode !== 'QMDCH' && qCode !== 'QPMCH') return undefined;
-  const minima =
-    /TKOF|DECOLLAGE/.test(statement) && !statement.includes('ATTERRISSAGE') ? 'Take-off' : 'Operating';
-  const runways = describeRunways(text);
-  return `${qCode === 'QMDCH' ? 'Declared distances' : `${minima} minima`}${runways ? ` of ${runways}` : ''} changed`;
 }
 
 function summarizeHours({ statement, qCode }: ForeignNotice): string {
@@ -249,10 +175,8 @@ function findTopic(
 
 /** Composes subject and state from the phrases of a text in another language, and else from its Q code. */
 export function summarizeForeignText({ clauses, qCode = '' }: SummarySource): string {
-  const clauseTexts = readClauseTexts(clauses);
-  const notice = { statement: readStatement(clauseTexts), text: clauseTexts.join(' '), qCode };
-  const knownKind =
-    summarizeKnownKind(notice) ?? summarizeProcedureOutage(notice.statement, notice.text, qCode);
+  const notice = readForeignNotice(clauses, qCode);
+  const knownKind = summarizeKnownKind(notice) ?? summarizeProcedureOutage(notice);
   if (knownKind) return knownKind;
   const state = findAssertedState(notice.statement);
   const isSchedule = qCode.endsWith('AH') && (!state || /\d/.test(notice.text));

@@ -25,8 +25,8 @@ function isTranslation(first: Token): boolean {
   );
 }
 
-export function opensInForeignLanguage({ clauses: [clause] }: SummarySource): boolean {
-  return clause !== undefined && isForeignClause(clause);
+export function opensInForeignLanguage({ clauses }: SummarySource): boolean {
+  return clauses[0]?.first.role === 'foreign';
 }
 
 /** Returns `source` reduced to the English translation that ends it, if it has one. */
