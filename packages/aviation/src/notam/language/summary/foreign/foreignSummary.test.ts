@@ -24,6 +24,8 @@ describe('summary of a text in another language', () => {
     ['AVITAILLEMENT JET A1 INDISPONIBLE JUSQU A NOUVEL AVIS.', 'QFUAU', 'Jet A1 fuel not available'],
     ['ZAKAZ LETOV BALONOV V CTR.', 'QACLP', 'Control zone: some operations prohibited'],
     ['MODIFICATION FREQ SOL : LIRE 121.705MHZ', 'QCACS', 'Radio frequency changed to 121.705 MHz'],
+    ['AVGAS EN POSTE FIXE INDISPONIBLE.', 'QFULT', 'AVGAS fuel not available at the pump'],
+    ['DEBE LLAMAR CON ANTELACION MINIMA DE 2 HORAS.', 'QFAXX', 'Aerodrome: mandatory instructions'],
     ['SSLIA DECLASSE AU NIVEAU 3.', 'QFFCG', 'Fire and rescue service downgraded to category 3'],
     [
       'HORAIRES TWR ET CTR : 0700-1500, DIMANCHE NON ASSURE.',

@@ -23,8 +23,6 @@ import {
   listServiceUnits,
 } from './subject';
 
-/** A facility that is named this many characters after the state is not its subject. */
-const MAX_SUBJECT_DISTANCE = 120;
 const EXCEPTION_PATTERN =
   /\b(?:SAUF|EXC|EXCEPT[EO]|L'EXCEPTION|EXCETO|ECCETTO|(?<!SAATLERI )HARIC(?:INDE|TIR)?|WYJATKIEM|RAZEN|OSIM)\b/;
 const POSSIBILITY_PATTERN = /\b(?:SUS?CEPTIBLE|POTENTIELLEMENT|POURRAIT|PEUT ETRE|MOZE|POSS)\b/;
@@ -133,7 +131,7 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   // The subject comes before a verb, and after a noun such as `MODIFICATION`.
   const opensStatement = state.start === 0 || state.wording === CHANGED || state.wording === INSTRUCTED;
   const subjectText = opensStatement
-    ? statement.slice(0, state.end + MAX_SUBJECT_DISTANCE)
+    ? statement
     : statement.slice(0, state.end).replace(AVAILABLE_PART_PATTERN, '');
   const description = describeState(state, notice);
   const named = findNamedSubject(subjectText, qCode) ?? describeFrequency(subjectText);

@@ -76,6 +76,7 @@ export const LIMITS: readonly PhraseRow[] = [
     'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR (?:LUN|MAR|MERCRE|JEU|VENDRE|SAME)DIS? DIMANCHES? SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS',
   ],
   ['at night', 'DE_NUIT GECE'],
+  ['at the pump', 'EN_POSTE_FIXE EN_LIBRE.SERVICE'],
   ['in low visibility', 'PAR_RVR'],
   ['for landing', "INISE PARA_LDG A_L'ATTERRISSAGE"],
   ['for take-off', 'KALKISA PARA_TKOF AU_DECOLLAGE'],
