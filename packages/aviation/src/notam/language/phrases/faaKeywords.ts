@@ -1,7 +1,7 @@
+import { WordClass } from '../lexicon/wordClasses';
 import { isFaaKeyword } from '../names/names';
 import { capitalize } from '../render';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 export const PROCEDURE_LABELS = 'IAP SID STAR ODP VFP SPECIAL CHART';
 const MAX_RAMP_NAME_LENGTH = 5;

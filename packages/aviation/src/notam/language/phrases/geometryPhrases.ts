@@ -1,6 +1,6 @@
-import type { PhraseRule } from './phrases';
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import type { PhraseRule } from './phrases';
 
 const HEIGHT_PATTERN = /^(?:[\d.]+(?:FT|M)|FL\d+|UNL)$/;
 const LOWER_LIMIT_PATTERN = /^(?:\d+FT|FL\d+)$/;

@@ -1,7 +1,7 @@
-import { GEOMETRY_RULES } from './geometryPhrases';
+import { WordClass } from '../lexicon/wordClasses';
 import { isDuration, isExceptionNotice, isModifier } from '../senses/context';
 import { hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
+import { GEOMETRY_RULES } from './geometryPhrases';
 
 export { rewordBearing, rewordHeightRange } from './geometryPhrases';
 
@@ -176,11 +176,7 @@ function introduceNoticePeriod({ previous }: Token): void {
 export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   ...GEOMETRY_RULES,
   PAL: keepInBrackets,
-  PALS: keepInBrackets,
   RTIL: keepInBrackets,
-  SALS: keepInBrackets,
-  VDP: keepInBrackets,
-  WBAR: keepInBrackets,
   PN: introduceNoticePeriod,
   CLSD: removeHyphen,
   'U/S': (token) => {

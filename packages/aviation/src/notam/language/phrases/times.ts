@@ -1,7 +1,7 @@
 import { formatUtcDateTime } from '../../../time/format';
+import { WordClass } from '../lexicon/wordClasses';
 import { endsPhrase } from '../senses/context';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 const DATE_TIME_PATTERN = /^(?:20)?([1-4]\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])([01]\d|2[0-3])([0-5]\d)$/;
 const CLOCK_PATTERN = /^(?:(?:[01]\d|2[0-3])[0-5]\d|2400)$/;

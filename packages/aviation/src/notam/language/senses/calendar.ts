@@ -1,5 +1,5 @@
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { endsPhrase } from './context';
 import type { ReadingTable } from './readings';
 
@@ -31,20 +31,13 @@ function isMonthOfMay({ previous, next }: Token): boolean {
 
 /** The days, months and units of time whose spelling has another use. */
 export const CALENDAR_READINGS: ReadingTable = {
-  DT: [
-    { text: 'dated', when: ({ next }) => next.shape === 'number' && hasClass(next.next, WordClass.Month) },
-  ],
   EST: [
     { text: 'estimated', after: 'UTC WIND INFO' },
     { text: 'estimated', before: 'ASCENT DURATION TIME HGT ALT' },
     { text: 'EST', when: ({ previous }) => !hasDigits(previous) },
   ],
-  JAN: [{ text: 'Jan', when: (token) => token.next.lexeme.form === 'unlisted' && isOutsideDate(token) }],
   // MAR is also the Spanish for "sea" and the French for "Tuesday".
-  MAR: [
-    { text: 'Mar', after: 'DEL AL' },
-    { text: 'MAR', when: isOutsideDate },
-  ],
+  MAR: [{ text: 'MAR', when: isOutsideDate }],
   MAY: [{ text: 'May', when: isMonthOfMay }],
   // After a number, MIN is read as a unit before these readings apply.
   MIN: [
@@ -54,11 +47,5 @@ export const CALENDAR_READINGS: ReadingTable = {
     { text: 'minimum' },
   ],
   SAT: [{ text: 'SAT', when: isOutsideDate }],
-  SEP: [{ text: 'separation', after: 'RADAR WAKE LATERAL VERTICAL LONGITUDINAL' }],
-  SEPT: [{ text: 'Sept', before: '-', when: isOutsideDate }],
-  SUM: [{ text: 'sum', before: 'OF' }],
-  SUN: [
-    { text: 'sun', after: 'THE', when: (token) => endsPhrase(token) || isOutsideDate(token) },
-    { text: 'sun', before: 'GLARE RISE SET LIGHT' },
-  ],
+  SUN: [{ text: 'sun', after: 'THE', when: (token) => endsPhrase(token) || isOutsideDate(token) }],
 };

@@ -1,5 +1,5 @@
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 
 const ADVERBS = `NOT ONLY ALSO STILL NOW THEN ALWAYS HEREBY TEMPO TEMPORARILY PERMANENTLY STRICTLY IMMEDIATELY
   POSITIVELY PREVIOUSLY CURRENTLY`;

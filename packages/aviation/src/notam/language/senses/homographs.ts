@@ -1,5 +1,5 @@
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { endsPhrase, isBearing, isDistance, isModifier, precedesDigits, startsPhrase } from './context';
 import type { Reading, ReadingTable } from './readings';
 
@@ -22,20 +22,6 @@ function isMissingValue({ previous, next }: Token): boolean {
   return followsRunway || previous.raw === '/' || next.raw === '/';
 }
 
-/** `NDB NW 290KHZ` or `KM NDB`, but not `2NM NW NDB`. */
-function namesNavaid({ previous, next }: Token): boolean {
-  if (hasClass(previous, WordClass.Navaid)) return isOneOf(next, 'FREQ FRQ U/S') || /^\d{3}/.test(next.raw);
-  return hasClass(next, WordClass.Navaid) && hasClass(previous, WordClass.Function);
-}
-
-/** Lists the readings of a short contraction that can be the identifier of a navaid or a waypoint. */
-function keepIdentifier(text: string): Reading[] {
-  return [
-    { text, when: namesNavaid },
-    { text, after: 'WAYPOINT WPT', when: precedesDigits },
-  ];
-}
-
 function isCoordinate({ raw }: Token): boolean {
   return /^[NS]?\d{6}/.test(raw);
 }
@@ -46,7 +32,7 @@ function isBoeing737({ raw }: Token): boolean {
 
 /** `B737 MAX` or `B737-8 MAX`. */
 function followsBoeing737({ previous }: Token): boolean {
-  return [previous, previous.previous, previous.previous.previous].some(isBoeing737);
+  return isBoeing737(previous) || isBoeing737(previous.previous) || isBoeing737(previous.previous.previous);
 }
 
 function precedesUnlistedWord({ next }: Token): boolean {
@@ -64,11 +50,9 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   'A/C': [{ text: 'A/C', after: 'TWY TWYS' }],
   AD: [
     readPrefix('ad', 'HOC'),
-    { text: '', before: 'ARP' },
     { text: '', after: 'AERODROME', when: ({ next }) => next.shape === 'word' },
     { text: 'the aerodrome', when: ({ previous }) => isBearing(previous) },
     { text: 'AD', when: isAipSection },
-    { text: '', before: 'AERODROME AD', when: ({ next }) => !hasDigits(next.next) },
   ],
   ALTN: [{ text: 'alternating', before: 'WHITE GREEN RED FLG' }],
   AN: [
@@ -118,7 +102,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'concentration', after: 'BIRD BIRDS HIGH' },
     { text: 'concentration', before: 'OF' },
   ],
-  CRS: [{ text: 'CRS', before: '-', when: ({ next }) => next.isAttached }],
   DE: [readPrefix('de', 'ICE ICED ICING ICER')],
   DEL: [
     { text: 'delete', after: ',', when: ({ next }) => next.lexeme.form === 'word' },
@@ -126,7 +109,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   ],
   DEPT: [{ text: 'departure', before: 'END' }],
   DER: [{ text: 'der', after: 'AUF AN IN VON VAN' }],
-  DES: [{ text: 'descent', before: 'TO GRADIENT' }],
   DISP: [
     { text: 'DISP', when: ({ next }) => !hasClass(next, WordClass.RunwayLabel) && !isOneOf(next, 'BY TO') },
   ],
@@ -139,15 +121,8 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'en-route', after: 'SERVICE SER SVC' },
     { text: 'en-route', when: ({ next }) => next.lexeme.form === 'word' || next.raw === 'SUP' },
   ],
-  EXT: [
-    { text: 'extension', before: 'OF' },
-    { text: 'extension', when: ({ next }) => hasDigits(next) || hasDigits(next.next) },
-  ],
-  FM: [
-    { text: 'FM', before: 'BROADCAST IMMUNITY' },
-    { text: 'FM', when: ({ previous }) => previous.previous.raw === 'TV' },
-  ],
-  FT: [{ text: 'FT', when: ({ next }) => hasClass(next, WordClass.Navaid) }],
+  EXT: [{ text: 'extension', when: ({ next }) => hasDigits(next) || hasDigits(next.next) }],
+  FM: [{ text: 'FM', when: ({ previous }) => previous.previous.raw === 'TV' }],
   GEN: [{ text: 'general', before: 'AVIATION' }],
   HAS: [{ text: 'HAS', after: '/', when: precedesDigits }],
   HELI: [{ text: 'heliport', after: '(', before: ')' }],
@@ -157,11 +132,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'IM', when: precedesUnlistedWord },
     { text: 'IM', before: '.', when: ({ previous }) => previous.role === 'name' },
   ],
-  INSTR: [
-    { text: 'instructions', after: 'ATC TWR ATS FLW', when: ({ next }) => !isOneOf(next, 'APCH DEP PROC') },
-  ],
   INT: [{ text: 'international', before: 'AIRPORT AP FLT FLTS FLIGHTS' }],
-  KM: keepIdentifier('KM'),
   LCA: [
     { text: 'LCA', when: ({ next }) => next.next.raw === 'DME' },
     { text: 'location', after: 'AT AROUND THE' },
@@ -193,12 +164,11 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'middle marker', after: 'ILS' },
     { text: 'middle marker', when: ({ next }) => hasClass(next, WordClass.Outage | WordClass.RunwayLabel) },
   ],
-  MOD: [{ text: 'moderate', before: 'TURB TURBULENCE ICE ICING BIRD' }],
   NA: [{ text: 'NA', when: precedesUnlistedWord }],
-  NAV: [{ text: 'NAV', before: 'CANADA' }],
-  NE: keepIdentifier('NE'),
-  NW: keepIdentifier('NW'),
-  NO: [{ text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) }],
+  NO: [
+    { text: 'not', before: 'AVBL' },
+    { text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) },
+  ],
   NR: [
     { text: 'not reported', when: isMissingValue },
     { text: 'NR', after: 'TWY', when: ({ next }) => hasClass(next, WordClass.Closed | WordClass.Function) },
@@ -213,7 +183,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   ],
   ON: [{ text: 'ON', after: ',', when: (token) => endsPhrase(token) || token.next.raw === '(' }],
   PARA: [
-    readPrefix('parachute', 'DROP DROPS DROPPING JUMP JUMPS JUMPING'),
     { text: 'paragraph', before: '. ( AD' },
     { text: 'paragraph', when: precedesDigits },
     { text: 'PARA' },
@@ -231,24 +200,18 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'receiver', after: '/', when: ({ previous }) => previous.previous.raw === 'TRANS' },
   ],
   RUN: [{ text: 'RUN', before: 'AIP' }],
-  SE: [
-    ...keepIdentifier('SE'),
-    { text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) },
-  ],
+  SE: [{ text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) }],
+  SOLO: [{ text: 'only for', after: 'AVBL' }],
   STD: [
     { text: 'stand', after: 'ABEAM ABM ACFT PRKG PARKING', when: precedesDigits },
     { text: 'STD', when: ({ next }) => next.shape === 'number' && next.raw.length <= 3 && next.gap === ' ' },
   ],
-  SW: keepIdentifier('SW'),
   TEL: [{ text: 'Tel', before: 'AVIV' }],
   VIS: [{ text: 'visual', before: 'APCH APPROACH AID AIDS CTC REF' }],
   VOL: [
     { text: 'VOL', after: 'DE EN' },
     { text: 'VOL', before: 'LIBRE' },
   ],
-  WO: keepIdentifier('WO'),
-  WS: [
-    { text: 'wind shear', before: 'DETECTION WARNING WRNG ALERT' },
-    { text: 'wind shear', when: ({ previous }) => previous.previous.raw === 'MBST' },
-  ],
+  WO: [{ text: 'WO', when: ({ previous }) => hasClass(previous, WordClass.Navaid) }],
+  WS: [{ text: 'wind shear', before: 'DETECTION WARNING WRNG ALERT' }],
 };

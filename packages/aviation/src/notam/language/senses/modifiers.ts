@@ -1,5 +1,5 @@
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   endsPhrase,
   followsBe,
@@ -48,7 +48,6 @@ const TEMPORARILY: Reading = { text: 'temporarily', when: modifiesStatement };
 export const MODIFIER_READINGS: ReadingTable = {
   ADDN: [
     { text: 'addition', after: 'IN' },
-    { text: 'addition', before: 'OF' },
     { text: 'additionally', before: 'ACT ACTIVE AVBL OPN' },
     {
       text: 'additionally',
@@ -73,24 +72,15 @@ export const MODIFIER_READINGS: ReadingTable = {
   CHEM: [{ text: 'chemically', when: modifiesPredicate }],
   CLSD: [
     { text: 'closure', before: 'WILL', when: ({ previous }) => hasClass(previous, WordClass.RunwayLabel) },
-    { text: 'closure', after: 'THE TO DUE DRG DURING', before: 'OF' },
   ],
   CONS: [{ text: 'continuous', when: isModifier }, { text: 'continuously' }],
-  CONT: [{ text: 'continuous', before: 'OPS OPR WATCH' }],
   DUE: [{ text: 'due to', when: introducesReason }],
   EFF: [
     { text: 'effect from', after: 'WITH', when: ({ next }) => hasDigits(next) },
     { text: 'effect', after: 'WITH IN INTO IMMEDIATE' },
   ],
   IVO: [{ text: 'in the vicinity', before: 'OF' }],
-  PERM: [
-    { text: 'permanently', after: 'CTC' },
-    { text: 'permanently', when: modifiesPredicate },
-  ],
-  POSS: [
-    { text: 'possibility', before: 'OF' },
-    { text: 'possibility', after: 'WITH THE', before: 'TO' },
-  ],
+  PERM: [{ text: 'permanently', when: modifiesPredicate }],
   SUBJ: [{ text: 'subject', before: 'TO :' }],
   TEMP: [
     {

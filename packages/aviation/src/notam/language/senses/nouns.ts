@@ -1,5 +1,5 @@
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   isDistance,
   isDuration,
@@ -51,14 +51,6 @@ function isPlural(token: Token): boolean {
   return (
     isOneOf(lead, PLURAL_QUANTIFIERS) || (next.raw === 'PER' && lead.shape === 'number' && lead.raw !== '1')
   );
-}
-
-/** `3 LIT OBST`, but not `STAND 3 OBST`. */
-function isCounted(token: Token): boolean {
-  if (isModifier(token) || hasDigits(token.next)) return false;
-  const count = findPhraseLead(token);
-  const opensPhrase = count.previous.shape === 'boundary' || isOneOf(count.previous, ', OF BY TO');
-  return opensPhrase && /^(?:[2-9]|[1-9]\d)$/.test(count.raw) && count.role !== 'identifier';
 }
 
 /** Whether `token` names a class of traffic, as in `EXC MIL FLT` or `FOR HEL ONLY`. */
@@ -137,11 +129,7 @@ export const NOUN_READINGS: ReadingTable = {
   ATTN: [{ text: 'attended', before: 'HR HRS HOURS' }],
   AWY: pluralize('airways'),
   BLDG: pluralize('buildings'),
-  COND: [
-    { text: 'condition', before: 'REPORT REPORTS REPORTING CODE CODES IS' },
-    { text: 'condition', after: 'A THIS ON' },
-    { text: 'conditions' },
-  ],
+  COND: [{ text: 'condition', before: 'REPORT REPORTS REPORTING CODE CODES IS' }, { text: 'conditions' }],
   DIST: [
     { text: 'distances', after: 'DECLARED', when: (token) => !precedesDigits(token) },
     ...pluralize('distances'),
@@ -154,12 +142,9 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'helicopters', after: 'OF', when: (token) => !isModifier(token) },
     ...pluralizeTraffic('helicopters'),
   ],
-  HOL: [{ text: 'holiday', before: 'EVE' }, { text: 'holidays' }],
+  HOL: [{ text: 'holidays' }],
   HR: [{ text: 'hour', after: 'PER ONE AN HALF EVERY EACH' }, { text: 'hours' }],
-  IDENT: [
-    { text: 'identification', before: 'LGT LGTS LIGHT LIGHTS BCN CODE CODES' },
-    { text: 'identification', after: 'FOR' },
-  ],
+  IDENT: [{ text: 'identification', before: 'LGT LGTS LIGHT LIGHTS BCN CODE CODES' }],
   LEN: [{ text: 'long', when: describesMeasure }],
   LGT: [
     { text: 'light', before: 'EQPT', when: ({ previous }) => isOneOf(previous.previous, 'HVY HEAVY MEN') },
@@ -169,7 +154,6 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'lighted', after: 'NOT IS ARE BE' },
     { text: 'lighted', before: 'AT', when: ({ next }) => isOneOf(next.next, 'NGT NIGHT') },
     { text: 'lighted', after: 'AND', when: ({ previous }) => isOneOf(previous.previous, 'MARKED MKD') },
-    { text: 'lighted', after: 'CRANE CRANES ANTENNA MAST', before: 'GEO COORD' },
     { text: 'lighting', after: 'AND / WO WITHOUT NO', when: (token) => !isModifier(token) },
     { text: 'lights', before: 'OUT', when: ({ next }) => next.next.raw !== 'OF' },
     { text: 'light', before: 'INTST INTENSITY WORK WORKS FAILURE' },
@@ -177,7 +161,7 @@ export const NOUN_READINGS: ReadingTable = {
     ...pluralize('lights'),
   ],
   LVP: [{ text: 'low-visibility', before: 'PROC PROCEDURE PROCEDURES OPS OPERATIONS COND CONDITIONS' }],
-  OBST: [{ text: 'obstacles', when: isCounted }, ...pluralize('obstacles')],
+  OBST: pluralize('obstacles'),
   PPR: [
     { text: 'PPR', after: 'EXC EXCEPT OR', when: isModifier },
     { text: 'with prior permission', after: 'EXC EXCEPT' },

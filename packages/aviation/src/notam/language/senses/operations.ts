@@ -1,7 +1,7 @@
 import { findToken } from '../clauses/clauses';
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
-import { endsPhrase, isModifier, isPredicatePosition, startsPhrase } from './context';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { endsPhrase, isModifier, startsPhrase } from './context';
 import { inflect, type Reading, type ReadingTable } from './readings';
 
 /** The nouns that `ACT` follows as "activity"; after an airspace or its name it is "active". */
@@ -58,13 +58,11 @@ const OPERATE: Reading[] = inflect(
     { text: 'operational', after: 'YET FULLY NON REMAIN REMAINS' },
     {
       text: 'operations',
-      after: 'FLT FLIGHT IFR VFR NGT NIGHT DAY DAYLIGHT',
+      after: 'FLT FLIGHT IFR VFR NGT NIGHT DAY DAYLIGHT MIL CIV',
       when: (token) => !isModifier(token),
     },
-    { text: 'operations', after: 'FLT', when: ({ previous }) => isOneOf(previous.previous, 'DRG DURING') },
     { text: 'operation', before: 'WILL', when: ({ next }) => next.next.raw === 'TAKE' },
     { text: 'operators', after: 'ALL PRIVATE SKED AIRLINE BASED', when: (token) => !isModifier(token) },
-    { text: 'operators', after: 'ACFT', before: 'AND' },
     { text: 'operator', before: 'CTC CONTACT TEL MUST SHALL SHOULD WILL' },
     { text: 'operator', before: ':', when: startsPhrase },
     { text: 'operator', before: 'OF', when: isSubjectOfObligation },
@@ -73,12 +71,8 @@ const OPERATE: Reading[] = inflect(
     { text: 'operator', after: 'THE BY', when: (token) => !isModifier(token) && token.next.raw !== 'OF' },
     { text: 'operator', when: followsAerodromeAgent },
     { text: 'operated', before: 'BY' },
-    { text: 'operates', after: 'AD', before: 'ONLY' },
-    { text: 'operation', after: 'NML NORMAL', when: (token) => !isModifier(token) },
-    { text: 'operation', after: 'FM FROM', when: ({ previous }) => previous.previous.raw === 'WITHDRAWN' },
     { text: 'operation', after: 'INTO IN' },
     { text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) },
-    { text: 'operations', after: 'MIL CIV', when: isPredicatePosition },
     { text: 'operational', when: (token) => token.previous.role === 'identifier' && endsPhrase(token) },
   ],
 );
@@ -111,7 +105,6 @@ export const OPERATION_READINGS: ReadingTable = {
       before: 'INCREASED INCREASES ANNOUNCED TAKING KNOWN INPR INFO INFORMATION PERIOD TIMINGS HR',
     },
     { text: 'activity', before: 'SUBJ SUBJECT', when: ({ previous }) => !hasDigits(previous) },
-    { text: 'activity', before: 'IN', when: ({ next }) => next.next.raw === 'PROGRESS' },
     { text: 'activity', when: followsGerund },
     { text: 'activity', when: ({ previous }) => isOneOf(previous.previous, 'DRG DURING') },
     { text: 'activity', when: (token) => startsPhrase(token) && token.next.raw === 'COORDINATED' },

@@ -39,7 +39,6 @@ describe('number', () => {
     ['ALL ASSOCIATED PROC SUSPENDED', 'All associated procedures suspended'],
     ['CLSD EXC MIL FLT', 'Closed except military flights'],
     ['CLSD AFTER THE LAST MIL FLT', 'Closed after the last military flight'],
-    ['PRESENCE OF 3 LIT OBST', 'Presence of 3 lit obstacles'],
     ['TWY K LGT U/S', 'Taxiway K lights unserviceable'],
     ['OBST LGT U/S', 'Obstacle light unserviceable'],
   ]);
@@ -69,6 +68,7 @@ describe('homographs', () => {
     ['DVOR DRG MOVED', 'DVOR DRG moved'],
     ['FIRING RDO 3NM', 'Firing radius 3 NM'],
     ['NEW PAX TERMINAL', 'New passenger terminal'],
+    ['TOWER NO AVBL', 'Tower not available'],
     ['SMR LIMITED', 'Surface movement radar limited'],
     ['BIRD CONC NEAR THE LAKE', 'Bird concentration near the lake'],
   ]);

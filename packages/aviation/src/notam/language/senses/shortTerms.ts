@@ -1,5 +1,5 @@
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { endsPhrase, getValue, isDistance, isDuration, precedesDigits } from './context';
 import type { ReadingTable } from './readings';
 
@@ -28,14 +28,8 @@ function isApproachFix({ previous, next }: Token): boolean {
   return isOneOf(next, ') / , . -') || isOneOf(previous, 'THE AT TO FM FROM OF BTN');
 }
 
-/** `SUP 12/26 REG RWY 09`. */
-function followsCitedNumber({ previous, next }: Token): boolean {
-  return previous.previous.raw === '/' && previous.shape === 'number' && next.shape === 'word';
-}
-
 /** Short terms that are also identifiers or English words, with the neighbours that show which they are. */
 export const SHORT_TERM_READINGS: ReadingTable = {
-  ADC: [{ text: 'aerodrome control', before: 'TRG TRAINING FREQ SER SERVICE' }],
   AID: [{ text: 'aid', after: 'DIRECTIONAL' }],
   AIPS: [{ text: 'AIP supplement', when: precedesNumber }],
   AS: [{ text: 'AS', after: '-', when: (token) => token.isAttached && hasDigits(token.previous.previous) }],
@@ -46,16 +40,12 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   BND: [{ text: 'bound', after: 'IN OUT NORTH SOUTH EAST WEST' }],
   CAR: [{ text: 'CAR', when: ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM' }],
   CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
-  DIS: [
-    { text: 'distance', before: 'FM FRM FROM' },
-    { text: 'distance', when: precedesDigits },
-  ],
+  DIS: [{ text: 'distance', when: precedesDigits }],
   DIV: [
     { text: 'diversion', before: 'POSSIBLE POSS AD ONLY FLT DUE' },
     { text: 'diversion', after: 'OR' },
   ],
   DOC: [{ text: 'Doc', when: precedesNumber }],
-  DP: [{ text: 'dew point', when: ({ previous }) => previous.previous.raw === 'TEMP' }],
   EV: [{ text: 'every', when: (token) => precedesNumber(token) || hasClass(token.next, WordClass.Weekday) }],
   FAR: [{ text: 'FAR', when: (token) => precedesNumber(token) || token.next.raw === 'PART' }],
   FNA: [{ text: 'final approach', before: 'RWY COURSE' }],
@@ -74,12 +64,10 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   HO: [{ text: 'as needed for operations', when: statesHours }],
   HS: [{ text: 'during scheduled operations', when: statesHours }],
   HX: [{ text: 'no specific hours', when: (token) => statesHours(token) || token.next.raw === ')' }],
-  ICF: [{ text: 'initial contact frequency', when: ({ previous }) => !isOneOf(previous, 'ILS LOC LLZ DME') }],
   IF: [{ text: 'IF', when: isApproachFix }],
   INS: [{ text: 'inch', when: followsFraction }],
   INST: [{ text: 'instrument', before: 'APCH APPROACH DEP PROC FLT' }],
   LT: [
-    { text: 'local time', when: ({ previous }) => previous.role === 'time' },
     { text: 'left turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
     { text: 'left turn', after: ',', before: ', ON TO DCT' },
   ],
@@ -89,10 +77,6 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'MAP', when: ({ previous }) => hasDigits(previous) },
   ],
   ME: [{ text: 'ME', when: ({ previous }) => !isOneOf(previous, '- FOLLOW FLW') }],
-  MED: [
-    { text: 'medium', before: 'INTST INTENSITY' },
-    { text: 'medical', before: 'FLT FLIGHT FLIGHTS EVAC' },
-  ],
   MSL: [{ text: 'above mean sea level', when: ({ previous }) => previous.raw.endsWith('FT') }],
   MX: [{ text: 'maintenance', when: ({ previous }) => previous.shape === 'word' }],
   NC: [{ text: 'unchanged', after: 'REST' }],
@@ -103,18 +87,12 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   RAC: [{ text: 'the rules of the air', after: 'WITH' }],
   RAD: [{ text: 'radius', when: (token) => isDistance(token.previous) || isDistance(getValue(token)) }],
   RAI: [{ text: 'runway alignment indicator', before: 'LGT LGTS LIGHTS U/S' }],
-  REG: [
-    { text: 'registration', after: 'WITH ACFT' },
-    { text: 'regarding', when: followsCitedNumber },
-  ],
+  REG: [{ text: 'registration', after: 'WITH ACFT' }],
   RT: [
     { text: 'right turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
     { text: 'right turn', after: ',', before: ', ON TO DCT' },
   ],
-  SAN: [
-    { text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS' },
-    { text: 'air ambulance', before: ', AND', when: ({ next }) => isOneOf(next.next, 'HUM SAR STATE HOSP') },
-  ],
+  SAN: [{ text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS' }],
   SDF: [
     { text: 'step-down fix', when: ({ previous }) => previous.shape === 'word' && previous.raw !== 'OF' },
     { text: 'step-down fix', when: ({ next }) => /^D?\d+\.\d/.test(next.raw) || next.raw === 'IS' },
@@ -132,10 +110,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   ],
   TRANS: [{ text: 'transmitter', before: '/', when: ({ next }) => next.next.raw === 'REC' }],
   TRK: [{ text: 'track', when: ({ next }) => next.raw.length === 1 || hasDigits(next) }],
-  UNA: [
-    { text: 'unable', after: 'IF' },
-    { text: 'unable', before: 'TO' },
-  ],
+  UNA: [{ text: 'unable', after: 'IF' }],
   US: [
     { text: 'us', after: 'CONTACT CTC INFORM' },
     { text: 'unserviceable', when: (token) => token.previous.role === 'identifier' && endsPhrase(token) },

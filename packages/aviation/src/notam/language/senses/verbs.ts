@@ -1,11 +1,10 @@
-import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
 import {
   endsPhrase,
   getValue,
   isDuration,
   isModifier,
-  isPredicate,
   isPredicatePosition,
   precedesDigits,
   startsPhrase,
@@ -62,7 +61,6 @@ const COORDINATE: Reading[] = inflect({ verb: 'coordinate', participle: 'coordin
     after: 'SUBJ PRIOR PREVIOUS /',
     when: precedesUnitName,
   },
-  { text: 'coordinate with', before: ATS_UNITS, when: startsPhrase },
   { text: 'coordination', after: 'PRIOR PREVIOUS PREV SUBJ AFTER UNDER' },
   { text: 'coordination', before: 'WITH BTN BTW BETWEEN TEL PHONE REQUIRED' },
   { text: 'coordinates', after: 'FLW FOLLOWING PSN THR DTHR GEO WI AT CENTER CENTRE' },
@@ -78,11 +76,6 @@ const REQUEST: Reading[] = inflect({ verb: 'request' }, [
   { text: 'required', after: 'NOT IF AS' },
   { text: 'requested', after: 'IS ARE BE BEEN' },
   { text: 'requested', after: 'PILOTS CREWS OPERATORS ACFT', before: 'TO' },
-  {
-    text: 'require',
-    when: ({ previous, next }) =>
-      isDuration(next) && !hasClass(previous, WordClass.Function) && previous.shape !== 'symbol',
-  },
 ]);
 
 /** The contractions that stand for a verb and its derivatives. */
@@ -127,10 +120,7 @@ export const VERB_READINGS: ReadingTable = {
   ]),
   CHG: inflect(
     { verb: 'change', participle: 'changed', plural: 'changes', noun: 'change', predicate: 'changed' },
-    [
-      { text: 'changes', after: 'FLW FOLLOWING WO WITHOUT NO' },
-      { text: 'changed', before: 'NOW' },
-    ],
+    [{ text: 'changes', after: 'FLW FOLLOWING WO WITHOUT NO' }],
   ),
   CK: inflect({ participle: 'checked' }),
   CLR: inflect({ verb: 'clear' }, [
@@ -138,9 +128,7 @@ export const VERB_READINGS: ReadingTable = {
     { text: 'clear', after: 'REMAIN KEEP STAY' },
     { text: 'cleared', after: 'IS ARE BE BEEN NOT UNLESS IF WHEN' },
   ]),
-  CMPL: inflect({ verb: 'complete', noun: 'completion' }, [
-    { text: 'completely', when: ({ next }) => isPredicate(next) },
-  ]),
+  CMPL: inflect({ verb: 'complete', noun: 'completion' }, [{ text: 'completely', before: 'WITHDRAWN CLSD' }]),
   CNL: inflect({ verb: 'cancel', noun: 'cancellation', predicate: 'cancelled', opening: 'cancel' }),
   COOR: COORDINATE,
   COORD: COORDINATE,
@@ -152,10 +140,7 @@ export const VERB_READINGS: ReadingTable = {
     ...pluralize('departures'),
   ]),
   DLA: inflect({ verb: 'delay', participle: 'delayed' }, pluralize('delays')),
-  EQPT: [{ text: 'equipped', after: 'ACFT AIRCRAFT BE NOT', before: 'WITH' }],
-  EQUIP: inflect({ verb: 'equip', participle: 'equipped' }, [
-    { text: 'equipped', after: 'ACFT AIRCRAFT', before: 'WITH' },
-  ]),
+  EQUIP: inflect({ verb: 'equip', participle: 'equipped' }),
   EXP: inflect({ verb: 'expect', participle: 'expected', other: 'expect' }, [
     { text: 'expected', before: 'FLT TIME DURATION FLOATING AREA ALT HGT DATE' },
     { text: 'expected', before: 'TO', when: (token) => startsPhrase(token) && token.next.next.raw === 'BE' },
@@ -165,9 +150,7 @@ export const VERB_READINGS: ReadingTable = {
       when: (token) => isPredicatePosition(token) && !isOneOf(token.previous, 'AND OR BUT'),
     },
   ]),
-  EXTD: inflect({ verb: 'extend', participle: 'extended', noun: 'extension' }, [
-    { text: 'extension', before: 'REQ' },
-  ]),
+  EXTD: inflect({ verb: 'extend', participle: 'extended', noun: 'extension' }),
   FLW: inflect({ verb: 'follow' }, [
     { text: 'follows', after: 'AS' },
     { text: 'following', after: 'THE' },
@@ -177,8 +160,6 @@ export const VERB_READINGS: ReadingTable = {
       before: ATS_UNITS,
       when: ({ next }) => next.raw === 'ATC' || isOneOf(next.next, INSTRUCTIONS),
     },
-    { text: 'follow', before: '-', when: ({ next }) => next.next.raw === 'ME' },
-    { text: 'follow', after: 'TO', when: (token) => endsPhrase(token) && token.next.raw !== ':' },
     { text: 'followed', before: 'BY' },
   ]),
   FLY: [
@@ -197,26 +178,19 @@ export const VERB_READINGS: ReadingTable = {
       noun: 'monitoring',
       predicate: 'monitored',
     },
-    [
-      { text: 'monitoring', after: 'ARFF' },
-      { text: 'monitoring', before: 'EQPT SYSTEM' },
-    ],
+    [{ text: 'monitoring', after: 'ARFF' }],
   ),
   MNTN: inflect({ participle: 'maintained' }),
   MOV: inflect({ verb: 'move', participle: 'moved', gerund: 'moving', other: 'movement' }, [
     { text: 'movements', after: 'ALL', when: (token) => !isModifier(token) },
     { text: 'moving', before: 'OBST OBSTACLE LASER TOWARDS' },
     { text: 'moving', when: ({ next }) => hasClass(next, WordClass.Direction) },
-    { text: 'moved', when: (token) => token.previous.role === 'identifier' && precedesDigits(token) },
     { text: 'moved', after: 'TWR THR', before: 'TO' },
     ...pluralize('movements'),
   ]),
   OPN: inflect({ noun: 'opening' }, [{ text: 'opening', before: 'HR HRS HOURS' }]),
   PUB: inflect({ verb: 'publish' }, [{ text: 'public', before: 'HOL HOLS HOLIDAY HOLIDAYS' }]),
-  REF: [
-    { text: 'refer', before: 'TO', when: ({ previous }) => !isOneOf(previous, 'WITH IN') },
-    { text: 'refer to', after: 'PLEASE PLS' },
-  ],
+  REF: [{ text: 'refer', before: 'TO', when: ({ previous }) => !isOneOf(previous, 'WITH IN') }],
   REP: inflect({ verb: 'report', participle: 'reported' }, [
     { text: 'reporting point', when: precedesDigits },
     { text: 'report', after: 'PILOT PSN' },
@@ -231,7 +205,6 @@ export const VERB_READINGS: ReadingTable = {
   RQ: REQUEST,
   SKED: inflect({ verb: 'schedule', participle: 'scheduled', other: 'schedule' }, [
     { text: 'schedule of', before: 'SER' },
-    { text: 'schedule', before: 'AMDT CHG INFO' },
     { text: 'schedule', after: 'ATS AFIS ATC RFFS THESE' },
     { text: 'scheduled', after: 'NON' },
     { text: 'scheduled', after: '-', when: ({ previous }) => previous.previous.raw === 'NON' },
@@ -239,7 +212,6 @@ export const VERB_READINGS: ReadingTable = {
     { text: 'scheduled', when: isModifier },
   ]),
   TAX: inflect({ verb: 'taxi', gerund: 'taxiing' }, [
-    { text: 'tax', after: 'PAY SALES FUEL' },
     { text: 'taxi', before: 'RTE ROUTE ROUTES OUT IN PWR CLR' },
     { text: 'taxi', before: 'WITH VIA', when: startsPhrase },
   ]),
