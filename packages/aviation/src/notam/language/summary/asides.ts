@@ -1,6 +1,6 @@
 import { findToken } from '../clauses/clauses';
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { isPosition } from './positions';
 import { isDenial } from './predicates';
 

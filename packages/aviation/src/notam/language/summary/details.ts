@@ -26,7 +26,10 @@ export function isContactDetail(token: Token): boolean {
   if (token.shape === 'number')
     return raw.length === 3 && next.raw === '-' && next.next.raw.length === 3 && next.next.next.raw === '-';
   if (raw === '+') return !token.isAttached && next.shape === 'number' && next.next.shape === 'number';
-  return token.role === 'link' || (next.shape !== 'word' && isOneOf(token, TELEPHONE_LABELS));
+  return (
+    token.role === 'link' ||
+    (token.shape === 'word' && next.shape !== 'word' && isOneOf(token, TELEPHONE_LABELS))
+  );
 }
 
 /** Whether `token` starts an exception or a condition. */

@@ -1,10 +1,9 @@
 import { containsWord, findToken } from '../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { isPosition } from './positions';
 import { hasVerb, isDenial } from './predicates';
 
-const SECTOR_WORDS = 'RDL RADIAL RADIALS BEYOND BYD SECTOR SECTORS AZM AZIMUTH BRG BEARING';
 const AS_FOLLOWS_PATTERN = /,? (?:(?:details? |is |are )?as (?:follows?|following|below|under)|details?)$/;
 /** Nouns that say no more than "as follows" does. */
 const EMPTY_REFERENCE_PATTERN =
@@ -34,7 +33,6 @@ function describeScope(text: string, first: Token, body: Token): string {
     return hasVerb(first, body) && !/hours|schedule/.test(text) ? ' at certain times' : '';
   const isDenied = findToken(first, body, isDenial) !== undefined;
   if (!isDenied && !OPEN_STATE_PATTERN.test(text)) return '';
-  if (containsWord(body, SECTOR_WORDS)) return ' in certain sectors';
   if (findToken(body, BOUNDARY, isPosition))
     return isDenied && containsWord(first, 'AREA', body) ? ' in a defined area' : '';
   return isDenied ? ' (details in the text)' : ' under certain conditions';

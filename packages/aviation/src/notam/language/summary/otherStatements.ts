@@ -1,8 +1,8 @@
-import { isOutage } from '../outages';
 import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
 import type { StatedClosure } from '../closures/closures';
-import { hasClass, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { isOutage } from '../outages';
+import { hasClass, isOneOf, type Token } from '../tokens';
 
 const SURFACE_WORDS = `STAND STANDS SPOT SPOTS BAY BAYS GATE GATES APN APRON APRONS RAMP PRKG PARKING PSN TWY TWYS TAXIWAY TAXIWAYS
   TXL TAXILANE RWY RUNWAY EXIT LINK INT INTERSECTION JUNCTION HELIPAD FATO PAD RTE`;

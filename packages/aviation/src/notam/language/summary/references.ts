@@ -32,6 +32,7 @@ function isCitationLabel(token: Token): boolean {
 
 function startsCitation(token: Token): boolean {
   if (token.shape === 'code') return SECTION_PATTERN.test(token.raw);
+  if (token.shape !== 'word') return false;
   if (token.text === 'AD') return token.next.shape === 'number';
   const isNationalPublication = token.text === token.raw && isOneOf(token.next, PUBLICATIONS);
   return isNationalPublication || isOneOf(token, PUBLICATIONS) || startsReference(token);

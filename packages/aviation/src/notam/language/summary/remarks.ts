@@ -1,5 +1,5 @@
 import { findToken } from '../clauses/clauses';
-import { isOneOf, type Token } from '../tokens';
+import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import { isCondition, isContactDetail } from './details';
 import { hasVerb, isDenial } from './predicates';
 import { isBareCitation } from './references';
@@ -23,11 +23,12 @@ const MAX_OPENING_TOKEN_COUNT = 9;
 
 function readOpening(start: Token, end: Token): string {
   let text = '';
-  let count = 0;
-  findToken(start, end, (token) => {
-    text += (token.isAttached || !text ? '' : ' ') + token.raw;
-    return ++count >= MAX_OPENING_TOKEN_COUNT;
-  });
+  for (
+    let token = start, count = 0;
+    token !== end && token !== BOUNDARY && count < MAX_OPENING_TOKEN_COUNT;
+    token = token.next, count++
+  )
+    text += token.isAttached || count === 0 ? token.raw : ` ${token.raw}`;
   return text;
 }
 

@@ -94,9 +94,17 @@ describe('long sentence', () => {
 
   it.each([
     ['QMRXX', `RWY 07/25 ${LONG_TAIL}GATE IS SLIPPERY`, 'Runway 07/25: slippery surface'],
-    ['QNVAS', `VOR KLO ${LONG_TAIL}GATE U/S`, 'VOR KLO: restrictions (details in the text)'],
+    ['QNVAS', `VOR KLO ${LONG_TAIL}GATE U/S`, 'VOR: restrictions (details in the text)'],
     ['QMXXX', `TWY ${'A1, '.repeat(60)}B FICON ICE`, 'Several taxiways, field condition: ice'],
   ])('gives way to the subject and the topic for %s', (qCode, text, expected) => {
     expect(summarize(text, qCode)).toBe(expected);
+  });
+});
+
+describe('route with coordinates', () => {
+  it('keeps a point between two fixes', () => {
+    expect(summarize('ACFT SHALL FLY BAKOL - 501234N 0081234E - DENUX', 'QFAXX')).toBe(
+      'Aircraft shall fly BAKOL - a given position - DENUX',
+    );
   });
 });

@@ -12,7 +12,6 @@ import { findCitedSupplement } from './references';
 import { findStatementStart } from './statementStart';
 import { readStatements, type Statement, type StatementList } from './statements';
 import { nameSubject } from './subject';
-import { describeTopic } from './topic';
 import type { SummarySource } from './types';
 import { joinKeptWords, joinWords } from './words';
 
@@ -25,7 +24,7 @@ const GENERIC_OPENING_PATTERN =
   /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?|works?(?= completed| finished)) /i;
 /** An opening that relies on the Q code or on an omitted citation for its subject. */
 const SUBJECTLESS_PATTERN =
-  /^(?:(?:completely |temporarily |permanently |not )?(?:withdrawn|cancelled|suspended|unserviceable|available|closed|changed|extended|completed)(?:$|[;,]| (?:to|until|for|on|due)\b)|(?:[A-Z][a-z]+day|Daily)[^;]*\d$)/i;
+  /^(?:(?:completely |temporarily |permanently |not )?(?:withdrawn|cancelled|suspended|unserviceable|available|closed|changed|extended|completed)(?:$|[;,]| (?:to|until|for|on|due)\b)|(?:[a-z]+days?|daily)\b[^;]*\d$)/i;
 const DISTANCE_HEADING_PATTERN = /^(.{0,30}declared distances?)/i;
 
 /** Summarises a field condition report whose list of taxiways or aprons is too long for one line. */
@@ -82,8 +81,6 @@ function summarizeOpening(list: StatementList, source: SummarySource): string | 
 /** Composes a line for a notice whose text has no statement that can stand alone. */
 function composeSummary(source: SummarySource): string {
   const { first, qCode } = source;
-  const topic = describeTopic(qCode);
-  if (topic) return topic;
   const subject = nameSubject(source);
   const description = describeChange(first, qCode) ?? 'see the text';
   return subject ? `${subject}: ${description}` : description;

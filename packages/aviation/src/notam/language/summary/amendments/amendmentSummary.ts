@@ -1,12 +1,12 @@
 import type { Token } from '../../tokens';
+import type { SummarySource } from '../types';
 import { summarizeChartCorrection, summarizeCorrection } from './correctionSummary';
 import { summarizeFaaProcedure } from './faaProcedureSummary';
-import { findLooseHeadingEnd } from './faaTitles';
 import { summarizeFaaRoute } from './faaRouteSummary';
+import { findLooseHeadingEnd } from './faaTitles';
 import { summarizeProcedure } from './procedureSummary';
 import { summarizeRoute } from './routeSummary';
 import { summarizeTrigger } from './triggerSummary';
-import type { SummarySource } from '../types';
 
 function isTrigger({ raw, next }: Token): boolean {
   return raw === 'TRIGGER' || (raw === 'NOTAM' && next.raw === 'TRIGGER');

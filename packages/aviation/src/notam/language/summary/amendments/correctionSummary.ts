@@ -24,6 +24,7 @@ const CORRECTION_PATTERN =
   /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW|BE) READ|READ .{1,60} AS|AMEND AS|READ\b[^]{0,300}\bINSTEAD|INSTEAD OF PUBLISHED|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\b(?:READ|SHOULD BE) ?:|\bAMD$/m;
 const SUPPLEMENT_PATTERN = /\bSUP(?:PLEMENT)? (?:NR\.? ?)?([A-Z]?\d+\/\d+)/;
 const CORRECTION_VERB_PATTERN = /\b(?:READS?|AMEND|AMENDED|AMD|CHANGED|MODIFIED|IT SAYS|SHOULD BE)\b/;
+const BARE_INSTRUCTION_PATTERN = /^(?:read|to read|add|delete|where|change to)\b/i;
 const INCOMPLETE_ITEM_PATTERN = /^(?:And|In|On|For|By|Point|Item)\b|following|AIRAC|^(?!AIC)[^a-z]*$/;
 /** The words around the name of an item that only say to correct it. */
 const INSTRUCTION_WORDS = `READ READS TO SHOULD SHALL MUST BE NOW AMEND AMD AMENDED HAND CHANGE CHANGED MODIFIED AS FLW FOLLOWS
@@ -78,11 +79,13 @@ export function describeCorrectedItem(statements: readonly Statement[]): string 
   return undefined;
 }
 
-/** Says that `quote` is a correction, unless its words do. */
-export function labelCorrection(quote: string, [statement]: readonly Statement[]): string {
-  const isBareInstruction = /^(?:read|to read|add|delete|where|change to)\b/i.test(quote);
-  const isLabelled = !isBareInstruction && CHANGE_PATTERN.test(quote.toUpperCase());
-  return !statement || isLabelled ? quote : `Correction: ${uncapitalize(quote, statement.first)}`;
+function labelCorrection(quote: string, [statement]: readonly Statement[]): string {
+  return statement ? `Correction: ${uncapitalize(quote, statement.first)}` : quote;
+}
+
+/** Says that `quote` is a correction when it opens with a bare instruction. */
+export function labelInstruction(quote: string, statements: readonly Statement[]): string {
+  return BARE_INSTRUCTION_PATTERN.test(quote) ? labelCorrection(quote, statements) : quote;
 }
 
 /** Summarises the FAA's `CHART CORRECT U.S. GOVERNMENT IFR ENROUTE LOW ALTITUDE CHART L-1`. */
@@ -114,7 +117,10 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
   const isInSupplement = supplement && statement && !statement.source.includes(supplement);
   if (quote && isInSupplement)
     return `AIP supplement ${supplement} corrected: ${uncapitalize(quote, statement.first)}`;
-  if (quote) return labelCorrection(quote, statements);
+  if (quote)
+    return CHANGE_PATTERN.test(quote.toUpperCase())
+      ? labelInstruction(quote, statements)
+      : labelCorrection(quote, statements);
   const sections = listCitedSections(joinSource(source.first));
   if (sections.length > 0 && sections.length <= MAX_SECTION_COUNT)
     return `AIP section amended: ${joinList(sections)}`;

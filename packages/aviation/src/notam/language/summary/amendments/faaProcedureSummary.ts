@@ -1,6 +1,6 @@
 import { findToken } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
 import { describeTitles } from './faaTitles';
@@ -67,13 +67,13 @@ interface Sentence {
   source: string;
 }
 
-function endsSentence({ raw, shape, previous, next }: Token): boolean {
+function endsSentence({ raw, previous, next }: Token): boolean {
   if (previous.raw === 'TRANSITION' && isOneOf(next, 'NA NOT')) return false;
   // An ellipsis character can arrive as `&`.
   if (raw === '&') return next.lineBreakCount > 0;
   // The dot of a computer code, as in `(BAKOL.BAKOL2)`.
   if (next.isAttached && next.next.raw === ')') return false;
-  return shape === 'symbol' && raw[0] === '.' && (raw.length > 1 || !next.isAttached || next.raw.length > 1);
+  return raw[0] === '.' && (raw.length > 1 || !next.isAttached || next.raw.length > 1);
 }
 
 /** The title `BAKOL TWO ARRIVAL` can run on into the change without its three dots. */
@@ -90,11 +90,10 @@ function endsAmendmentNumber({ previous, next }: Token): boolean {
 function listSentences(start: Token): Sentence[] {
   const sentences: Sentence[] = [];
   for (let first = start; first !== BOUNDARY;) {
-    const last = findToken(
-      first,
-      BOUNDARY,
-      (token) =>
-        endsSentence(token) || (first === start && (endsRouteTitle(token) || endsAmendmentNumber(token))),
+    const last = findToken(first, BOUNDARY, (token) =>
+      token.shape === 'symbol'
+        ? endsSentence(token)
+        : first === start && (endsRouteTitle(token) || endsAmendmentNumber(token)),
     );
     const end = last?.next ?? BOUNDARY;
     if (last !== first) sentences.push({ first, end, source: joinSource(first, end) });
@@ -141,10 +140,10 @@ function describeRestriction(first: Token, end: Token): string | undefined {
 
 /** Whether the sentence bars or requires something, as opposed to rewording a note or a minimum that does. */
 function isRestriction(source: string, part: string | undefined): boolean {
-  if (/^(?:DISREGARD|DELETE|CHANGE|VDP)|\d ?\/HA[TA]|HELICOPTER VIS/.test(source)) return false;
+  if (!OUTAGE_PATTERN.test(source) && (part || !source.includes('REQUIRED'))) return false;
   if (part === 'alternate minimums' && source.includes('STANDARD')) return false;
   if (part === 'notes' && !NEW_NOTE_PATTERN.test(source)) return false;
-  return OUTAGE_PATTERN.test(source) || (!part && /\bREQUIRED\b/.test(source));
+  return !/^(?:DISREGARD|DELETE|CHANGE|VDP)|\d ?\/HA[TA]|HELICOPTER VIS/.test(source);
 }
 
 function describeParts(parts: readonly string[]): string {

@@ -10,7 +10,7 @@ const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|[LW-Z])\\)|[/ ]DME| GNSS| A
 const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: O[RU]? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
 const RUNWAY = '\\d\\d?[LRC]?(?:(?: ?/ ?| AND | ET |, ?)\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
 const APPROACH_PATTERN = new RegExp(
-  `(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES})`,
+  `(?=[DGILNPRSTV])(?:(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES}))`,
   'g',
 );
 /** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
@@ -26,8 +26,8 @@ const ROUTE_NAME_PATTERN = new RegExp(
 
 const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
-  ['SID', new RegExp(`\\bSIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|${NUMERAL}) DEP`)],
-  ['STAR', new RegExp(`\\bSTARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR`)],
+  ['SID', new RegExp(`\\b(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|${NUMERAL}) DEP)`)],
+  ['STAR', new RegExp(`\\b(?:STARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR)`)],
   [
     APPROACH,
     /\b(?:(?<!TO )IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*)\b/,
@@ -57,6 +57,7 @@ export function describeRunways(source: string): string {
 
 /** Names the approaches runway by runway; undefined when `source` has a runway that none of them accounts for. */
 function nameApproaches(source: string): string | undefined {
+  if (!source.includes('RWY') && !source.includes('RUNWAY')) return undefined;
   const typesByRunway = new Map<string, string[]>();
   for (const match of source.matchAll(APPROACH_PATTERN)) {
     const runway = (match[2] ?? match[3] ?? '').replace(/ (?:AND|ET) /g, ' and ');
@@ -70,20 +71,20 @@ function nameApproaches(source: string): string | undefined {
   }
   const text = joinList(Array.from(runwaysByName, ([name, runways]) => `${name} ${nameRunways(runways)}`));
   const isComplete =
+    text !== '' &&
     listRunways(source).every((runway) => text.includes(runway)) &&
     !LEFTOVER_PATTERN.test(source.replace(APPROACH_PATTERN, '\n'));
-  return text && isComplete ? text : undefined;
+  return isComplete ? text : undefined;
 }
 
 /** Names the SIDs or STARs; undefined when some are abridged, as in `KLO 1A, 1B`, or stand outside `source`. */
 function nameRoutes(kind: string, source: string, wholeSource: string): string | undefined {
   const names = listMatches(source, ROUTE_NAME_PATTERN);
   const isComplete =
+    names.length > 0 &&
     names.length === listMatches(wholeSource, ROUTE_NAME_PATTERN).length &&
     !/\b\d[A-Z]\b/.test(source.replace(ROUTE_NAME_PATTERN, ''));
-  return names.length > 0 && isComplete
-    ? `${kind}${names.length > 1 ? 's' : ''} ${joinList(names)}`
-    : undefined;
+  return isComplete ? `${kind}${names.length > 1 ? 's' : ''} ${joinList(names)}` : undefined;
 }
 
 function pluralizeKind(kind: string): string {
@@ -93,7 +94,7 @@ function pluralizeKind(kind: string): string {
 /** Names the procedures of `source`, or their kind and runways when the names are many or not recognised. */
 export function findProcedureSubject(source: string, wholeSource: string): ProcedureSubject | undefined {
   const statedKinds = listLabels(source, KINDS);
-  const approaches = nameApproaches(source);
+  const approaches = (statedKinds[0] ?? APPROACH) === APPROACH ? nameApproaches(source) : undefined;
   const kind = statedKinds[0] ?? (approaches && APPROACH);
   if (!kind) return undefined;
   const names = kind === APPROACH ? approaches : nameRoutes(kind, source, wholeSource);

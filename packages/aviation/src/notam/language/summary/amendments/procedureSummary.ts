@@ -1,7 +1,7 @@
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../quotation';
 import type { SummarySource } from '../types';
-import { describeCorrectedItem, labelCorrection } from './correctionSummary';
+import { describeCorrectedItem, labelInstruction } from './correctionSummary';
 import { describeRunways, findProcedureSubject, type ProcedureSubject } from './procedureNames';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import { hasForeignText, hasPredicate, joinSources, listStatements, type Statement } from './statements';
@@ -36,7 +36,6 @@ const VALUE_PATTERN = /\d{3}|\d ?(?:PCT|PER ?CENT|%)/;
 /** Contingency, flow control, flight planning, noise and radio failure procedures only mention a SID or an approach. */
 const OTHER_PROCEDURE_PATTERN = /^QP[CFLNR]/;
 const TAKEOFF_PATTERN = /\b(?:TKOF|TAKE.?OFF)\b/;
-const VISUAL_SEGMENT_PATTERN = /^(?![^]*\b(?:NOT|NO|MINIMA)\b)(?=[^]*PENETRAT)[^]*\b(?:VSS|VISUAL SEGMENT)/;
 /** The Q codes of approaches, SIDs, STARs and their minima. */
 const INSTRUMENT_PROCEDURE_PATTERN = /^QP[ADHIMOU]/;
 /** `GP U/S` names a line of minima. */
@@ -46,8 +45,7 @@ const NO_FACT_PATTERN =
   /\b(?:FLW|FOLLOW\w*|UNCHANGED|NO CHANGE|CRANES?|OBST\w*|CAT)\b|(?:READ|AMD|INSTEAD OF)$/;
 
 /** The chart that a notice cites names the procedure when its statements do not. */
-function findSubject(source: string, { first, qCode = '' }: SummarySource): ProcedureSubject | undefined {
-  if (OTHER_PROCEDURE_PATTERN.test(qCode)) return undefined;
+function findSubject(source: string, { first }: SummarySource): ProcedureSubject | undefined {
   const wholeSource = joinSource(first);
   const stated = findProcedureSubject(source, wholeSource);
   if (stated?.isNamed || (stated && describeRunways(source))) return stated;
@@ -56,7 +54,7 @@ function findSubject(source: string, { first, qCode = '' }: SummarySource): Proc
 
 /** Lists the parts that `line` gives a change or a value for. The values of a table header are in `nextLine`. */
 function listChangedParts(line: string, nextLine = ''): string[] {
-  const isChange = CHANGE_PATTERN.test(line) || VALUE_PATTERN.test(`${line} ${nextLine}`);
+  const isChange = VALUE_PATTERN.test(line) || VALUE_PATTERN.test(nextLine) || CHANGE_PATTERN.test(line);
   return isChange && !MENTION_PATTERN.test(line) ? listLabels(line, PARTS) : [];
 }
 
@@ -96,9 +94,7 @@ function describeChangedParts(source: string): string | undefined {
 
 function composeChange(statements: readonly Statement[], summarySource: SummarySource): string | undefined {
   const source = joinSources(statements);
-  const change = VISUAL_SEGMENT_PATTERN.test(source)
-    ? 'obstacles penetrate the visual segment surface'
-    : describeChangedParts(source);
+  const change = describeChangedParts(source);
   const subject = change && findSubject(source, summarySource);
   if (!subject) return undefined;
   // The note on the language already says that the line is incomplete.
@@ -106,14 +102,18 @@ function composeChange(statements: readonly Statement[], summarySource: SummaryS
 }
 
 function isListHeading(source: string): boolean {
-  const isLimit = OUTAGE_PATTERN.test(source) || /\bAUTH|AFFECTED/.test(source);
-  return isLimit && /\b(?<!AS )(?:FLW|FOLLOWING)\b/.test(source);
+  return (
+    /\b(?<!AS )(?:FLW|FOLLOWING)\b/.test(source) &&
+    (OUTAGE_PATTERN.test(source) || /\bAUTH|AFFECTED/.test(source))
+  );
 }
 
 /** Quotes the line above a long list, such as `FLW SID SUSPENDED AT NGT:`, which carries any condition. */
 function quoteListHeading(statements: readonly Statement[]): string | undefined {
-  const index = statements.findIndex(({ source }) => isListHeading(source));
-  const statement = index < MAX_HEADING_STATEMENT_COUNT ? statements[index] : undefined;
+  const index = statements
+    .slice(0, MAX_HEADING_STATEMENT_COUNT)
+    .findIndex(({ source }) => isListHeading(source));
+  const statement = statements[index];
   const heading = statement && quoteHeading([statement]);
   if (!heading || heading.includes(':')) return undefined;
   const list = joinSources(statements.slice(index + 1));
@@ -125,12 +125,13 @@ function quoteListHeading(statements: readonly Statement[]): string | undefined 
 }
 
 /** Names what the cited chart adds to `source`: the procedure, or only its runway when `source` has its type. */
-function nameCitedProcedure(source: string, summarySource: SummarySource): string | undefined {
+function nameCitedProcedure(source: string, { first }: SummarySource): string | undefined {
   if (/\b(?:RWY|RUNWAY|SID|STAR|ALL)/.test(source) || findProcedureSubject(source, source)?.isNamed)
     return undefined;
-  const subject = findSubject(source, summarySource);
+  const wholeSource = joinSource(first);
+  const subject = findProcedureSubject(wholeSource, wholeSource);
   if (subject?.isNamed && !/\b(?:ILS|RNP|RNAV)\b/.test(source)) return subject.text;
-  return subject && describeRunways(joinSource(summarySource.first)).replace(' for ', '');
+  return subject && describeRunways(wholeSource).replace(' for ', '');
 }
 
 function completeQuote(
@@ -141,7 +142,7 @@ function completeQuote(
   const [statement] = statements;
   const subject = nameCitedProcedure(joinSources(statements), summarySource);
   if (statement && subject) return `${subject}: ${uncapitalize(quote, statement.first)}`;
-  return CHANGE_PATTERN.test(quote.toUpperCase()) ? labelCorrection(quote, statements) : quote;
+  return labelInstruction(quote, statements);
 }
 
 /** Says no more than that the data of a procedure changes, which an English text must state itself. */
@@ -159,6 +160,7 @@ function describeAmendment(
 
 /** Summarises a notice about an approach, a SID or a STAR in ICAO wording. */
 export function summarizeProcedure(source: SummarySource): string | undefined {
+  if (OTHER_PROCEDURE_PATTERN.test(source.qCode ?? '')) return undefined;
   const statements = listStatements(source.clauses);
   const isInstrumentProcedure =
     INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') ||

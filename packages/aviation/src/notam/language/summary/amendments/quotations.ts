@@ -11,9 +11,14 @@ const MAX_QUOTE_LENGTH = 210;
 /** Two words such as "SID changed" name neither the procedure nor the change. */
 const MIN_OPENING_WORD_COUNT = 3;
 
-/** Coordinates, rows of numbers and page numbers, which do not read as part of a sentence. */
-const UNQUOTABLE_PATTERN =
-  /\d{4}[\d.]*[NS](?:\b|\d)|\b[NS] ?\d{4}|\d{6}|\d \d+ \d+ \d|\b(?:CAT [DM]\w*\(H\)|(?:PAGES?|PARA) (?:NR |[A-Z]+[ -]?)?\d)|\b(?:COLUMN|COL|LINE|ROW) \d|,,|\b(?:DATED|ACCORDINGLY|WWW|HTTPS?)\b|\b(?:AD|ENR|GEN)[ -]?\d|\.\.|\?|\/ \/|--/;
+/** Coordinates, rows of numbers, page numbers and stray marks. Few top-level alternatives keep the search fast. */
+const UNQUOTABLE_PATTERN = new RegExp(
+  [
+    String.raw`\d(?:\d{3}[\d.]*[NS](?:\b|\d)|\d{5}| \d+ \d+ \d)`,
+    String.raw`\b(?=[A-Z])(?:[NS] ?\d{4}|CAT [DM]\w*\(H\)|(?:PAGES?|PARA) (?:NR |[A-Z]+[ -]?)?\d|(?:COLUMN|COL|LINE|ROW) \d|(?:DATED|ACCORDINGLY|WWW|HTTPS?)\b|(?:AD|ENR|GEN)[ -]?\d)`,
+    String.raw`(?=[,.?/-])(?:,,|\.\.|\?|/ /|--)`,
+  ].join('|'),
+);
 /** A quotation that opens in mid-instruction. */
 const FRAGMENT_PATTERN = /^(?:INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|SHOULD|AND|OF|BY|IS|ARE)\b|^\d* ?\(/;
 /** Superseded text without the text that replaces it. */
@@ -21,8 +26,12 @@ const OLD_TEXT_PATTERN =
   /IT SAYS(?![^]*\b(?:SAY|READ|(?:SHOULD|MUST) BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
 const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
 
+function countMatches(text: string, mark: string): number {
+  return text.includes(mark) ? text.split(mark).length - 1 : 0;
+}
+
 function isBalanced(text: string): boolean {
-  return text.split('(').length === text.split(')').length && text.split("''").length % 2 === 1;
+  return countMatches(text, '(') === countMatches(text, ')') && countMatches(text, "''") % 2 === 0;
 }
 
 function isQuotable(statement: Statement): boolean {
@@ -30,23 +39,24 @@ function isQuotable(statement: Statement): boolean {
   return !isTableRow && !hasForeignText([statement]) && !UNQUOTABLE_PATTERN.test(statement.source);
 }
 
-function toExcerpt(statement: Statement): Excerpt {
-  const { first, end, source, isListItem } = statement;
+function toExcerpt({ first, end, source, isListItem }: Statement): Excerpt {
   return {
     text: removeInlineCitations(joinText(first, end)).replace(/^[ ,]+/, ''),
     first,
     end: isOneOf(end, '. : ,') ? end.next : end,
     hasPredicate: hasPredicate(source),
     isItem: isListItem,
-    isQuotable: isQuotable(statement),
+    isQuotable: true,
   };
 }
 
-/** Counts the first statements whose source text fits `maxLength`, since their plain text is seldom shorter. */
-function countFitting(statements: readonly Statement[], maxLength: number): number {
+/** Converts the first statements while they are quotable and their source fits `maxLength`, as plain text is longer. */
+function listExcerpts(statements: readonly Statement[], maxLength: number): Excerpt[] {
   let length = 0;
-  const index = statements.findIndex(({ source }) => (length += source.length) > maxLength);
-  return index < 0 ? statements.length : index;
+  const count = statements.findIndex(
+    (statement) => (length += statement.source.length) > maxLength || !isQuotable(statement),
+  );
+  return (count < 0 ? statements : statements.slice(0, count)).map(toExcerpt);
 }
 
 /** Removes the words that announce a list which is in `quote`; undefined when it has an open bracket or quotation mark. */
@@ -72,9 +82,10 @@ export function quoteHeading(
 
 /** Returns the whole of a short amendment in its author's words. Nothing is cut, so no condition can be lost. */
 export function quoteAmendment(statements: readonly Statement[]): string | undefined {
-  if (countFitting(statements, MAX_QUOTE_LENGTH) < statements.length) return undefined;
-  const excerpts = statements.map(toExcerpt);
-  const last = excerpts[excerpts.length - 1];
+  if (statements.reduce((length, { source }) => length + source.length, 0) > MAX_QUOTE_LENGTH)
+    return undefined;
+  const excerpts = listExcerpts(statements, MAX_QUOTE_LENGTH);
+  const last = excerpts[statements.length - 1];
   if (!last || isUnfinished(last) || FRAGMENT_PATTERN.test(statements[0]?.source ?? '')) return undefined;
   return tidyQuote(quoteExcerpts(excerpts, MAX_QUOTE_LENGTH));
 }
@@ -99,8 +110,7 @@ export function quoteAmendmentOpening(
   isEnough = endsInFact,
 ): string | undefined {
   if (FRAGMENT_PATTERN.test(statements[0]?.source ?? '')) return undefined;
-  const count = Math.min(countFitting(statements, MAX_OPENING_LENGTH), statements.length - 1);
-  const excerpts = statements.slice(0, count).map(toExcerpt);
+  const excerpts = listExcerpts(statements.slice(0, -1), MAX_OPENING_LENGTH);
   const opening = quoteOpening(excerpts, (excerpt, index) => {
     const next = statements[index + 1];
     if (!next || !startsNewStatement(next, excerpt)) return false;

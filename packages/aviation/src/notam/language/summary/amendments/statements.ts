@@ -71,15 +71,15 @@ function findClosing(first: Token, end: Token): Token {
   return continues || !hasPredicate(head) ? end : closing;
 }
 
-/** The dash in `READ 220 INSTEAD OF -` is a value. */
-function isEmptyCell({ raw, previous }: Token): boolean {
-  return raw === '-' && previous.raw === 'OF';
+function isClosingSymbol(token: Token): boolean {
+  // The dash in `READ 220 INSTEAD OF -` is a value.
+  return `)'"%`.includes(token.raw) || (token.raw === '-' && token.previous.raw === 'OF');
 }
 
 function trimEnd(first: Token, end: Token): Token {
   let last = first;
   for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
-    if (token.shape !== 'symbol' || isOneOf(token, `) ' " %`) || isEmptyCell(token)) last = token;
+    if (token.shape !== 'symbol' || isClosingSymbol(token)) last = token;
   }
   return last.next;
 }

@@ -1,9 +1,9 @@
+import { describeQCode } from '../../../../abbreviations/qCodes';
 import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../quotation';
-import { describeSubject } from '../topic';
 import type { SummarySource } from '../types';
 import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
@@ -104,6 +104,12 @@ function describeSections(sections: readonly string[]): string | undefined {
   return `changes to ${joinList([...sections.slice(0, MAX_SECTION_COUNT), 'other data'])}`;
 }
 
+/** Returns the subject of the Q code, unless it tells no more than the location of the notice does. */
+function describeSubject(qCode = ''): string | undefined {
+  const subject = /^Q(?:XX|FA|AF|OA)/.test(qCode) ? undefined : describeQCode(qCode)?.subject;
+  return subject && uncapitalize(subject, BOUNDARY);
+}
+
 /** Quotes a line such as `NIL`, or the heading of a list of pages. */
 function quoteFirstLine([statement, next]: readonly Statement[]): string | undefined {
   if (!statement) return undefined;
@@ -129,7 +135,7 @@ export function summarizeTrigger({ first, clauses, qCode }: SummarySource): stri
   // The titles of several sections say more than the first lines of a list of pages.
   const isPageList = sections.length > (statements[0]?.first.raw === 'INFORMATION' ? 0 : 2);
   const quote = isPageList ? undefined : quoteSubject(statements);
-  const subject = quote ?? describeSections(sections) ?? describeSubject(qCode, []);
+  const subject = quote ?? describeSections(sections) ?? describeSubject(qCode);
   if (subject) return `${title}: ${subject}`;
   return hasForeignText(statements) ? title : joinText(first, start).replace(/\W+$/, '');
 }

@@ -31,7 +31,7 @@ export function joinList(items: readonly string[]): string {
 }
 
 export function removeDuplicates(items: readonly string[]): string[] {
-  return Array.from(new Set(items));
+  return items.length < 2 ? items.slice() : Array.from(new Set(items));
 }
 
 /** Lists the distinct matches of the global `pattern`. */
@@ -53,5 +53,6 @@ export const OUTAGE_PATTERN =
   /\b(?:NOT? (?:AVBL|AVAILABLE|AUTH\w*|USABLE|USE|TO BE USED)|U\/S|(?<!-)NA|SUSPEND\w+|WITHDRAWN|UNUSABLE|UNAVAILABLE|UNSERVICEABLE|PROHIBITED|CLSD|CLOSED)\b/;
 
 export function describeExceptions(text: string): string {
-  return /\b(?:EXC|EXCEPT|UNLESS)\b/.test(text) ? ' (with exceptions)' : '';
+  const mayExcept = text.includes('EXC') || text.includes('UNLESS');
+  return mayExcept && /\b(?:EXC|EXCEPT|UNLESS)\b/.test(text) ? ' (with exceptions)' : '';
 }
