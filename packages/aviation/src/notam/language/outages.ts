@@ -1,5 +1,5 @@
-import { isOneOf, type Token } from './tokens';
 import { WordClass } from './lexicon/wordClasses';
+import { isOneOf, type Token } from './tokens';
 
 export const OUTAGE_CLASSES = WordClass.Outage | WordClass.Closed;
 

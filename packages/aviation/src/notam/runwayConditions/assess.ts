@@ -1,6 +1,6 @@
 import { interpretNotamBody, type NotamInterpretation, type NotamSeverity } from '../language';
 import { SEVERITY_RANKS } from '../severity';
-import { describeBraking, formatConditionCodes, rateSurface, UNDECODED_SURFACE } from './describe';
+import { describeBraking, formatConditionCodes, rateSurface } from './describe';
 import type { Contaminant, RunwayCondition, RunwayThird } from './types';
 
 const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
@@ -89,10 +89,6 @@ function rankCondition({ thirds }: RunwayCondition): number {
   );
 }
 
-function isUndecoded({ thirds }: RunwayCondition): boolean {
-  return thirds.every(({ contaminants }) => contaminants.includes(UNDECODED_SURFACE));
-}
-
 /** Names together the runways that share a description. */
 function summarizeConditions(conditions: RunwayCondition[]): string {
   const runwaysBySurface = new Map<string, Set<string>>();
@@ -125,8 +121,7 @@ export function assessRunwayConditions(
   const sentences = [summarizeConditions(conditions)];
   if (interpretation.closures.length > 0) {
     severities.add(interpretation.severity);
-    // "See text" adds nothing to a closure.
-    if (conditions.every(isUndecoded)) sentences.pop();
+
     sentences.unshift(interpretation.summary);
   } else if (SNOW_CLOSURE.test(text)) {
     severities.add('critical');
@@ -147,8 +142,7 @@ export function assessRunwayConditions(
   }
   return {
     summary: [...new Set(sentences)].join('. '),
-    severity:
-      [...severities].sort((left, right) => SEVERITY_RANKS[left] - SEVERITY_RANKS[right])[0] ?? 'caution',
+    severity: severities.has('critical') ? 'critical' : severities.has('caution') ? 'caution' : 'information',
     category: 'runway',
     runways: [...new Set([...conditions.map(({ runway }) => runway), ...interpretation.runways])],
   };

@@ -2,26 +2,12 @@ import { describeRunwayCondition, UNDECODED_SURFACE } from './describe';
 import { parseLegacySnowtam } from './legacySnowtam';
 import type { RunwayCondition, RunwayThird, SnowtamReport } from './types';
 
+/** Longer descriptions precede those that they start with. */
 const SURFACES = [
-  'DRY SNOW ON TOP OF COMPACTED SNOW',
-  'WET SNOW ON TOP OF COMPACTED SNOW',
-  'WATER ON TOP OF COMPACTED SNOW',
-  'DRY SNOW ON TOP OF ICE',
-  'WET SNOW ON TOP OF ICE',
-  'SLUSH ON TOP OF ICE',
-  'SPECIALLY PREPARED WINTER RUNWAY',
-  'COMPACTED SNOW',
-  'STANDING WATER',
-  'SLIPPERY WET',
-  'DRY SNOW',
-  'WET SNOW',
-  'WET ICE',
-  'SLUSH',
-  'FROST',
-  'DRY',
-  'WET',
-  'ICE',
-  'NR',
+  '(?:(?:DRY|WET) SNOW|WATER) ON TOP OF COMPACTED SNOW',
+  '(?:(?:DRY|WET) SNOW|SLUSH) ON TOP OF ICE',
+  'SPECIALLY PREPARED WINTER RUNWAY|STANDING WATER|SLIPPERY WET|WET ICE',
+  '(?:COMPACTED|DRY|WET) SNOW|SLUSH|FROST|DRY|WET|ICE|NR',
 ];
 
 function repeatForThirds(pattern: string): string {

@@ -1,41 +1,25 @@
 import { containsWord } from '../clauses/clauses';
 import type { StatedClosure } from '../closures/closures';
-import { splitWords } from '../lexicon/lexicon';
+import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
-import { WordClass } from '../lexicon/wordClasses';
+import { indexWords } from './wordIndex';
 
 /** Keyed by the two subject letters of a Q code, or by the first of them. */
-const Q_SUBJECT_CATEGORIES: Readonly<Record<string, NotamCategory>> = {
-  A: 'airspace',
-  C: 'communication',
-  F: 'service',
-  FA: 'aerodrome',
-  FH: 'aerodrome',
-  FP: 'aerodrome',
-  G: 'navigation',
-  I: 'navigation',
-  K: 'administrative',
-  L: 'lighting',
-  M: 'runway',
-  MA: 'aerodrome',
-  MB: 'aerodrome',
-  MG: 'taxiway',
-  MK: 'apron',
-  MN: 'apron',
-  MO: 'lighting',
-  MP: 'apron',
-  MX: 'taxiway',
-  MY: 'taxiway',
-  N: 'navigation',
-  O: 'administrative',
-  OB: 'obstacle',
-  OL: 'obstacle',
-  P: 'procedure',
-  R: 'airspace',
-  S: 'service',
-  W: 'airspace',
-};
+const Q_SUBJECT_CATEGORIES = indexWords<NotamCategory>({
+  administrative: 'K O',
+  aerodrome: 'FA FH FP MA MB',
+  airspace: 'A R W',
+  apron: 'MK MN MP',
+  communication: 'C',
+  lighting: 'L MO',
+  navigation: 'G I N',
+  obstacle: 'OB OL',
+  procedure: 'P',
+  runway: 'M',
+  service: 'F S',
+  taxiway: 'MG MX MY',
+});
 
 const KEYWORDS: Partial<Record<NotamCategory, string>> = {
   administrative: 'CHECKLIST TRIGGER',
@@ -64,14 +48,6 @@ const KEYWORD_WINDOW = 60;
 
 let keywordCategories: Map<string, NotamCategory> | undefined;
 
-function indexKeywords(): Map<string, NotamCategory> {
-  const index = new Map<string, NotamCategory>();
-  for (const category of Object.keys(KEYWORDS) as NotamCategory[]) {
-    for (const word of splitWords(KEYWORDS[category] ?? '')) index.set(word, category);
-  }
-  return index;
-}
-
 /** `STAND 4 RESTRICTED` and `TAXI ROUTE` are not about airspace, and a late `OBSTACLE` is no subject. */
 function isOtherSense(token: Token): boolean {
   if (isOneOf(token, 'RESTRICTED PROHIBITED RESERVED DANGER'))
@@ -82,7 +58,7 @@ function isOtherSense(token: Token): boolean {
 
 function getKeywordCategory(token: Token): NotamCategory | undefined {
   const { raw, role, text, previous } = token;
-  keywordCategories ??= indexKeywords();
+  keywordCategories ??= indexWords(KEYWORDS);
   const category = role === 'term' || role === 'text' ? keywordCategories.get(raw) : undefined;
   if (!category) return undefined;
   // In `SIGN FOR ILS RWY 09`, the ILS is not the subject.
@@ -140,14 +116,12 @@ export function getCategory(
   qCode: string | undefined,
   closures: StatedClosure[],
 ): NotamCategory {
-  if (closures.length > 0) {
-    if (closures.some(({ facility }) => facility === 'aerodrome')) return 'aerodrome';
-    if (closures.some(({ facility }) => facility === 'runway')) return 'runway';
-  }
+  if (closures.some(({ facility }) => facility === 'aerodrome')) return 'aerodrome';
+  if (closures.some(({ facility }) => facility === 'runway')) return 'runway';
   const subject = qCode ? qCode.slice(1, 3) : 'XX';
   const mayBeDirective = subject === 'XX' || subject === 'OA' || subject === 'OE';
   if (mayBeDirective && !isOneOf(first, FAA_KEYWORDS) && isAirspaceDirective(first)) return 'airspace';
-  const coded = Q_SUBJECT_CATEGORIES[subject] ?? Q_SUBJECT_CATEGORIES[subject.charAt(0)];
+  const coded = Q_SUBJECT_CATEGORIES.get(subject) ?? Q_SUBJECT_CATEGORIES.get(subject.charAt(0));
   const isGeneric = qCode === 'QFAXX' || subject === 'MA' || (subject[0] === 'M' && qCode?.endsWith('XX'));
   if (coded && !isGeneric) return coded;
   return closures.length > 0 ? 'taxiway' : (findTextCategory(first) ?? coded ?? 'other');

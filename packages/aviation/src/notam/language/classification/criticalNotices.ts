@@ -1,16 +1,16 @@
 import { containsWord, findToken } from '../clauses/clauses';
-import { isFireServiceDowngrade, isJetFuelOutage } from './groundServices';
+import { WordClass } from '../lexicon/wordClasses';
 import { isOutage } from '../outages';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
-import { WordClass } from '../lexicon/wordClasses';
+import { isFireServiceDowngrade, isJetFuelOutage } from './groundServices';
 
 const LANDING_AID_CODE_PATTERN = /^QI[CGLSTU](?:A[SUW]|CT)$/;
 /** The DME, a marker or a locator of an ILS. */
 const ILS_ACCESSORY_CODE_PATTERN = /^QI[DIMOXY]/;
 const DISTANCE_CODE_PATTERN = /^QMD(?:CH|XX|LT|TT)$/;
 /** An ILS stays usable when only its monitor, its identification or the edge of its coverage is affected. */
-const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD LIMITATION';
+const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD';
 
 /** Openings of a notice that closes no runway for aeroplanes. */
 const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT';
@@ -34,6 +34,8 @@ function statesLandingAidOutage(first: Token, qCode: string): boolean {
     ? 'LOC LLZ GP'
     : 'ILS LOC LLZ GP LOCALIZER LOCALISER GLIDE GLIDESLOPE';
   for (let token = outage; token !== BOUNDARY && token.raw !== '.'; token = token.previous) {
+    // `GP LIMITATION: BLW 2DEG U/S` leaves the aid in service.
+    if (token.raw === 'LIMITATION') return false;
     if (isOneOf(token, aids)) return true;
     const isOtherAid = isOneOf(token, 'IM MM OM MARKER') || hasClass(token, WordClass.Navaid);
     if (isOtherAid && !isOneOf(token.previous, '/ AND ,')) return false;
@@ -60,26 +62,18 @@ function statesDistance({ role, next }: Token): boolean {
 
 function changesRunwayLength(first: Token, qCode: string): boolean {
   if (qCode === 'QMTCM') return true;
-  if (
-    DISTANCE_CODE_PATTERN.test(qCode) &&
-    (containsWord(first, 'DECLARED TORA TODA ASDA LDA REDUCED') || isForeign(first))
-  )
+  const isCoded = DISTANCE_CODE_PATTERN.test(qCode);
+  if (isCoded && (containsWord(first, 'DECLARED TORA TODA ASDA LDA REDUCED') || isForeign(first)))
     return true;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const { raw } = token;
     if (raw === 'DISPLACED' && statesDisplacement(token)) return true;
+    // `RWY 09/27 DOWNGRADED TO TWY` leaves no length at all.
+    if (raw === 'DOWNGRADED' && hasClass(token.next.next, WordClass.TaxiwayLabel)) return true;
     if ((raw === 'TORA' || raw === 'TODA' || raw === 'ASDA' || raw === 'LDA') && statesDistance(token))
       return true;
   }
   return false;
-}
-
-/** `RWY 09/27 DOWNGRADED TO TWY`. */
-function becomesTaxiway(first: Token): boolean {
-  const downgrade = findToken(first, BOUNDARY, ({ raw }) => raw === 'DOWNGRADED');
-  if (!downgrade) return false;
-  const object = downgrade.next.next;
-  return hasClass(object.raw === 'A' ? object.next : object, WordClass.TaxiwayLabel);
 }
 
 /** Offices also give a closure code to notices that only mention a runway, so the text must agree. */
@@ -99,8 +93,7 @@ export function isCriticalNotice(
   hasRestriction: boolean,
 ): boolean {
   if (isCodedClosure(first, qCode, hasRestriction)) return true;
-  if (category === 'runway')
-    return changesRunwayLength(first, qCode) || (hasRestriction && becomesTaxiway(first));
+  if (category === 'runway') return changesRunwayLength(first, qCode);
   if (category === 'navigation') return isLandingAidOutage(first, qCode);
   if (category === 'aerodrome' && !/^QF[HP]|TT$/.test(qCode) && changesRunwayLength(first, qCode))
     return true;

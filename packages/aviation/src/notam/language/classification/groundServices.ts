@@ -18,11 +18,8 @@ function lowersCategory({ raw, previous, next }: Token): boolean {
 /** `RFFS NOT AVBL` and `FIRE FIGHTING SERVICE U/S`. */
 function withdrawsFireService(token: Token): boolean {
   if (!isOutage(token)) return false;
-  const { previous } = token;
-  return isOneOf(
-    isOneOf(previous, 'SER SVC SERVICE SERVICES') ? previous.previous : previous,
-    FIRE_SERVICE_ENDINGS,
-  );
+  const name = isOneOf(token.previous, 'SER SVC SERVICE SERVICES') ? token.previous.previous : token.previous;
+  return isOneOf(name, FIRE_SERVICE_ENDINGS);
 }
 
 export function isFireServiceDowngrade(first: Token, qCode: string): boolean {

@@ -1,13 +1,13 @@
 import { findToken } from '../clauses/clauses';
 import type { StatedClosure } from '../closures/closures';
-import { isCriticalNotice } from './criticalNotices';
-import { describeObstacleEffect, statesMovementBan } from './operationalEffects';
 import { isCancellation, isInformational } from '../informationalNotices';
+import { WordClass } from '../lexicon/wordClasses';
 import { isOutage, OUTAGE_CLASSES } from '../outages';
-import { getSurfaceSeverity } from './surfaceSeverity';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import type { NotamCategory, NotamSeverity } from '../types';
-import { WordClass } from '../lexicon/wordClasses';
+import { isCriticalNotice } from './criticalNotices';
+import { describeObstacleEffect, statesMovementBan } from './operationalEffects';
+import { getSurfaceSeverity } from './surfaceSeverity';
 
 const RESTRICTION_CLASSES = WordClass.Restriction | OUTAGE_CLASSES | WordClass.Negation;
 /** Words after `NOT` that forbid or withdraw something. */

@@ -1,7 +1,7 @@
 import type { Clause } from '../clauses/clauses';
-import { isLocator } from './mentions';
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { isLocator } from './mentions';
 
 /** What limits a closure. */
 export interface Qualifiers {

@@ -1,8 +1,8 @@
 import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
 import { isSectionMarker, isSectionWord, MAX_LOOKAROUND, REASON_WORDS } from './closureQualifiers';
 import type { Mention } from './mentions';
-import { hasClass, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 /** What the words around the mention of a closed facility add. */
 export interface SubjectReading {

@@ -1,4 +1,7 @@
 import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import type { Closure } from '../types';
 import { excludesMinorTraffic, type Qualifiers, readQualifiers, statesException } from './closureQualifiers';
 import {
   followsSectionWord,
@@ -10,9 +13,6 @@ import {
   readSubjectTail,
 } from './closureSubjects';
 import type { Mention } from './mentions';
-import { hasClass, isOneOf, type Token } from '../tokens';
-import type { Closure } from '../types';
-import { WordClass } from '../lexicon/wordClasses';
 
 export interface AnalyzedClause extends Clause {
   mentions: Mention[];
@@ -112,12 +112,8 @@ function readSubjects(
     }
     const isUnnamed = subject.designators.length === 0 && subject.facility !== 'aerodrome';
     if (isStrict && isUnnamed && subject.first !== clause.first) return [];
-    const sharesLocation = subject.facility === named[named.length - 1]?.facility;
-    const isPartial =
-      head.isPartial ||
-      followsSectionWord(subject) ||
-      tail.isPartial ||
-      (qualifiers.isPartial && sharesLocation);
+    const sharesSection = qualifiers.isPartial && subject.facility === named[named.length - 1]?.facility;
+    const isPartial = head.isPartial || tail.isPartial || followsSectionWord(subject) || sharesSection;
     const hasOtherSubject = hasUnreadSubject || head.hasOtherSubject || tail.hasOtherSubject;
     for (const closure of createClosures(subject, clause, qualifiers, isPartial, hasOtherSubject))
       closures.push(closure);
@@ -132,12 +128,8 @@ function introducesList(predicate: Token, subjects: Mention[], clause: Clause): 
   }
   const lead = subjects[0]?.first.previous ?? predicate.previous;
   if (isOneOf(lead, 'FLW FOLLOWING') || predicate === clause.first || predicate.next.raw === ':') return true;
-  const opensClause = predicate.offset - clause.first.offset < MAX_HEADING_LENGTH;
-  return (
-    opensClause &&
-    subjects[0]?.facility === 'taxiway' &&
-    containsWord(predicate, 'FLW FOLLOWS BELOW', clause.end)
-  );
+  if (predicate.offset - clause.first.offset >= MAX_HEADING_LENGTH) return false;
+  return subjects[0]?.facility === 'taxiway' && containsWord(predicate, 'FLW FOLLOWS BELOW', clause.end);
 }
 
 /** Reads the items of a list that `introducesList` found. `isInline` says that they share its clause. */
@@ -166,12 +158,9 @@ function hasOwnSubject(clause: AnalyzedClause, closures: readonly StatedClosure[
   const mention = clause.mentions[0];
   if (mention?.first !== skipListMarker(clause)) return false;
   const designator = mention.designators[0];
-  return !closures
-    .slice(-MAX_COMPARED_CLOSURES)
-    .some(
-      (closure) =>
-        closure.facility === mention.facility && (!designator || closure.designator === designator),
-    );
+  const isSubject = (closure: Closure): boolean =>
+    closure.facility === mention.facility && (!designator || closure.designator === designator);
+  return !closures.slice(-MAX_COMPARED_CLOSURES).some(isSubject);
 }
 
 /** Whether `clause` is the heading `THR IDENT LGT` of the line `RWY 09 U/S`. */

@@ -1,6 +1,6 @@
 import { toTitleCase } from '../lexicon/lexicon';
-import { hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
 
 export interface DesignatorList {
   designators: string[];

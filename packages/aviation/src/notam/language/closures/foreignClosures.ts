@@ -1,9 +1,9 @@
 import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
-import { addException, type StatedClosure } from './closures';
-import { type DesignatorList, readRunways, skipWords } from './designators';
+import { FOREIGN_CLOSED_WORDS, WordClass } from '../lexicon/wordClasses';
 import { isOneOf, type Token } from '../tokens';
 import type { Closure, ClosureExtent } from '../types';
-import { FOREIGN_CLOSED_WORDS, WordClass } from '../lexicon/wordClasses';
+import { addException, type StatedClosure } from './closures';
+import { type DesignatorList, readRunways, skipWords } from './designators';
 
 type Facility = Closure['facility'];
 

@@ -1,4 +1,7 @@
 import type { Clause } from '../clauses/clauses';
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, type Token } from '../tokens';
+import type { Closure } from '../types';
 import {
   type DesignatorList,
   isTaxiwayDesignator,
@@ -6,9 +9,6 @@ import {
   readRunways,
   readTaxiways,
 } from './designators';
-import { hasClass, isOneOf, type Token } from '../tokens';
-import type { Closure } from '../types';
-import { WordClass } from '../lexicon/wordClasses';
 
 /** A runway, taxiway or aerodrome that the text names. */
 export interface Mention extends DesignatorList {
@@ -19,9 +19,6 @@ export interface Mention extends DesignatorList {
 }
 
 const FACILITY_LABELS = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel;
-/** The words that may start a mention, a designator or a location. */
-const OPENING_CLASSES =
-  FACILITY_LABELS | WordClass.DesignatorLabel | WordClass.Locator | WordClass.Direction | WordClass.Function;
 
 /** Whether `token` starts a phrase that locates something: `BTN`, `VIA`, or the `OF` of `NORTH OF`. */
 export function isLocator({ raw, classes, previous, next }: Token): boolean {
@@ -47,22 +44,14 @@ function readMention(label: Token, isLandmark: boolean): Mention {
     return { facility: 'aerodrome', first: label, last: label, designators: [], isLandmark };
   }
   const isRunway = hasClass(label, WordClass.RunwayLabel);
-  const isNumberLabel =
-    label.next.raw === 'NR' && !hasClass(label.next.next, WordClass.Locator | WordClass.Closed);
-  const start =
-    (isNumberLabel || label.next.raw === ':') && label.next.next.lineBreakCount === 0
-      ? label.next.next
-      : label.next;
+  const { next } = label;
+  const isNumberLabel = next.raw === 'NR' && !hasClass(next.next, WordClass.Locator | WordClass.Closed);
+  const start = (isNumberLabel || next.raw === ':') && next.next.lineBreakCount === 0 ? next.next : next;
   const { designators, last } = isRunway ? readRunways(label) : readTaxiways(start);
   const facility = isRunway ? 'runway' : 'taxiway';
   if (!isRunway && designators.length === 0 && isLeadingDesignator(label.previous)) {
-    return {
-      facility,
-      first: label.previous,
-      last: label,
-      designators: readTaxiways(label.previous).designators,
-      isLandmark,
-    };
+    const leading = readTaxiways(label.previous);
+    return { facility, first: label.previous, last: label, designators: leading.designators, isLandmark };
   }
   return { facility, first: label, last: designators.length > 0 ? last : label, designators, isLandmark };
 }
@@ -107,33 +96,23 @@ function continuesLocation(
   );
 }
 
-function markLabelledDesignators(first: Token, end: Token): void {
-  const labelClass = WordClass.DesignatorLabel;
-  for (let token = first; token !== end; token = token.next) {
-    if (token.classes & labelClass) markOtherDesignators(token);
-  }
+/** Some offices list `TWY A BTN TWY B AND TWY C TWY D` without a separator before the `label` of `mention`. */
+function lacksSeparator(label: Token, mention: Mention, preceding: Mention | undefined): boolean {
+  if (!preceding?.isLandmark || preceding.last !== label.previous || mention.isLandmark) return false;
+  return mention.facility === 'taxiway' && mention.designators.length > 0 && preceding.designators.length > 0;
 }
 
 /** Finds the mentions of `clause` and marks all its designators. */
 export function findMentions({ first, end, classes }: Clause): Mention[] {
   const mentions: Mention[] = [];
-  if (!(classes & FACILITY_LABELS)) {
-    if (classes & WordClass.DesignatorLabel) markLabelledDesignators(first, end);
-    return mentions;
-  }
+  if (!(classes & (FACILITY_LABELS | WordClass.DesignatorLabel))) return mentions;
   let subject: Mention | undefined;
   let expectsLandmark = false;
   let expectsSecondLandmark = false;
   let isInAside = false;
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
-    const isInLocation = expectsLandmark || expectsSecondLandmark;
-    if (
-      !isInLocation &&
-      !(token.classes & OPENING_CLASSES) &&
-      token.shape !== 'symbol' &&
-      token.raw !== 'BTW'
-    )
-      continue;
+    // Without a facility, no locator matters.
+    if (!(classes & FACILITY_LABELS) && !(token.classes & WordClass.DesignatorLabel)) continue;
     // A word that is not understood between two mentions may be the AND of `BTN ... AND ...`.
     if (expectsSecondLandmark && token.role === 'pending' && token.lexeme.form === 'unlisted')
       expectsLandmark = true;
@@ -156,7 +135,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
       // `JUNCTION OF TWY A/TWY B` names one landmark.
       expectsLandmark ||=
         mentions[mentions.length - 1]?.isLandmark === true && hasClass(token.next, FACILITY_LABELS);
-    } else if (!isInLocation && token.raw !== ')') {
+    } else if (!expectsLandmark && !expectsSecondLandmark && token.raw !== ')') {
       continue;
     } else if (token.raw === '(' || (token.raw === ')' && isInAside)) {
       // The parenthesis of `BTN TWY A (EXCLUDED) AND RWY 09` does not end the limits.
@@ -169,17 +148,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
       if (token.raw === ')' && subject?.facility === 'taxiway') mention = readContinuation(token);
     }
     if (!mention) continue;
-    const preceding = mentions[mentions.length - 1];
-    // Some offices list `TWY A BTN TWY B AND TWY C TWY D ...` without a separator.
-    if (
-      preceding?.isLandmark &&
-      !mention.isLandmark &&
-      mention.facility === 'taxiway' &&
-      mention.designators.length > 0 &&
-      preceding.last === token.previous &&
-      preceding.designators.length > 0
-    )
-      token.gap = '; ';
+    if (lacksSeparator(token, mention, mentions[mentions.length - 1])) token.gap = '; ';
     addMention(mentions, mention);
     if (!mention.isLandmark) subject = mention;
     while (token !== mention.last && token.next !== end) token = token.next;

@@ -1,8 +1,8 @@
+import { isOneOf, type Token } from '../tokens';
+import type { Closure } from '../types';
 import type { AnalyzedClause } from './closures';
 import { skipWords } from './designators';
 import type { Mention } from './mentions';
-import { isOneOf, type Token } from '../tokens';
-import type { Closure } from '../types';
 
 const MOVEMENT_WORDS = 'TKOF LDG DEP ARR TAKEOFF TAKE LANDING LANDINGS DEPARTURE DEPARTURES ARRIVAL ARRIVALS';
 const PROHIBITION_WORDS = 'PROHIBITED FORBIDDEN';

@@ -1,7 +1,7 @@
 import { isAvailability } from '../../closures/closureQualifiers';
+import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
-import { WordClass } from '../../lexicon/wordClasses';
 
 export interface ConditionText {
   /** The phrase that follows "closed"; empty when the condition is only an exception that is not shown. */

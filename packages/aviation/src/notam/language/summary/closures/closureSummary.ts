@@ -1,10 +1,11 @@
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import type { StatedClosure } from '../../closures/closures';
-import { describeCondition } from './closureCondition';
 import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { quoteNotice } from '../quotation';
+import { joinList } from '../amendments/wording';
 import { describeOtherStatements } from '../otherStatements';
+import { quoteNotice } from '../quotation';
+import { describeCondition } from './closureCondition';
 
 /** Closures that one phrase of the summary describes. */
 interface ClosureGroup {
@@ -29,13 +30,10 @@ function isRange(designator: string): boolean {
 
 function listDesignators(designators: readonly string[]): string {
   // "And 1 more" would be longer than the designator that it hides.
-  if (designators.length > MAX_LISTED_DESIGNATORS + 1) {
-    const hidden = designators.slice(MAX_LISTED_DESIGNATORS);
-    const rest = hidden.some(isRange) ? 'others' : `${hidden.length} more`;
-    return `${designators.slice(0, MAX_LISTED_DESIGNATORS).join(', ')} and ${rest}`;
-  }
-  const last = designators[designators.length - 1] ?? '';
-  return designators.length > 1 ? `${designators.slice(0, -1).join(', ')} and ${last}` : last;
+  if (designators.length <= MAX_LISTED_DESIGNATORS + 1) return joinList(designators);
+  const hidden = designators.slice(MAX_LISTED_DESIGNATORS);
+  const rest = hidden.some(isRange) ? 'others' : `${hidden.length} more`;
+  return joinList([...designators.slice(0, MAX_LISTED_DESIGNATORS), rest]);
 }
 
 function groupClosures(closures: readonly StatedClosure[]): ClosureGroup[] {

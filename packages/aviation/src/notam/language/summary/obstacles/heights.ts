@@ -1,3 +1,4 @@
+import { indexWords } from '../../classification/wordIndex';
 import { BOUNDARY, hasDigits, isOneOf, type Token } from '../../tokens';
 
 /** What a measurement refers to. `height` and `elevation` state no datum, and `base` is the foot of the obstacle. */
@@ -15,15 +16,12 @@ export interface Measurement extends Length {
   reference: Reference;
 }
 
-const REFERENCE_WORDS: readonly [Reference, string][] = [
-  ['ground', 'AGL GND GROUND TERENOM'],
-  ['height', 'HGT HT HEIGHT HIGHT HAUTEUR HAUT ALTURA ALTEZZA VISINA YUKSEKLIGI'],
-  ['seaLevel', 'AMSL MSL ASL'],
-  ['elevation', 'ELEV ELEVATION ALT ALTITUDE NADMORSKA'],
-];
-const REFERENCES: ReadonlyMap<string, Reference> = new Map(
-  REFERENCE_WORDS.flatMap(([reference, words]) => words.split(' ').map((word) => [word, reference] as const)),
-);
+const REFERENCES = indexWords<Reference>({
+  ground: 'AGL GND GROUND TERENOM',
+  height: 'HGT HT HEIGHT HIGHT HAUTEUR HAUT ALTURA ALTEZZA VISINA YUKSEKLIGI',
+  seaLevel: 'AMSL MSL ASL',
+  elevation: 'ELEV ELEVATION ALT ALTITUDE NADMORSKA',
+});
 /** Words that may stand between a label and its value, as in `ELEV AT TOP: 900FT`. */
 const LABEL_FILLERS =
   ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CABLE CRANE OBST FM VRHA OVIRE NAD';
@@ -113,21 +111,16 @@ function startsValue(token: Token): boolean {
 
 /** Returns the word after a value that gives its reference: `AGL`, the `MSL` of `ABOVE MSL`, or `HGT`. */
 function findSuffix({ next }: Token, label: Reference | undefined): Token | undefined {
-  const word =
-    isOneOf(next, 'ABV ABOVE') || (next.raw === 'HGT' && next.next.raw === 'AGL' && !label)
-      ? next.next
-      : next;
+  const isPrefix = isOneOf(next, 'ABV ABOVE') || (next.raw === 'HGT' && next.next.raw === 'AGL' && !label);
+  const word = isPrefix ? next.next : next;
   const reference = REFERENCES.get(word.raw);
   if (isOneOf(word, 'GND GROUND') && (REFERENCES.has(word.next.raw) || word.next.raw === 'VIS'))
     return undefined;
   // In `ELEV AGL 20FT AMSL 500FT`, each datum precedes its value.
-  if (isDatum(reference))
-    return isDatum(label) &&
-      label !== reference &&
-      (hasDigits(word.next) || word.next.raw === ':') &&
-      word.next.lineBreakCount === 0
-      ? undefined
-      : word;
+  if (isDatum(reference)) {
+    const precedesValue = (hasDigits(word.next) || word.next.raw === ':') && word.next.lineBreakCount === 0;
+    return isDatum(label) && label !== reference && precedesValue ? undefined : word;
+  }
   const isHeight = reference === 'height' && !label && word.lineBreakCount === 0;
   return isHeight && !startsValue(word.next) ? word : undefined;
 }

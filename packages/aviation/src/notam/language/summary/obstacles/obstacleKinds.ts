@@ -1,7 +1,8 @@
+import { indexWords } from '../../classification/wordIndex';
 import { isLocator } from '../../closures/mentions';
-import { isOneOf, type Token } from '../../tokens';
 import { splitWords } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
+import { isOneOf, type Token } from '../../tokens';
 
 export interface ObstacleKind {
   /** In English and in lower case, such as "mobile crane". */
@@ -53,28 +54,24 @@ const COMPOUND_HEADS: ReadonlyMap<string, string> = new Map([
   ['PROPELLER', 'AEOLIC'],
   ['PROPELLERS', 'AEOLIC'],
   ['PUMP', 'CONCRETE'],
-  ['ROD', 'LIGHTNING'],
-  ['WHEEL', 'FERRIS'],
+
   ['CROSSING', 'CABLE'],
   ['CAR', 'CABLE'],
   ['PLANT', 'ASPHALT BATCH BATCHING CONCRETE'],
-  ['RIDE', 'FUNFAIR FAIRGROUND'],
 ]);
 const MODIFIERS = `MOBILE TOWER CRAWLER FIXED TELESCOPIC WIND TURBINE ANEMOMETRIC MEASURING MEASUREMENT METEOROLOGICAL RADIO LINK
   SMOKE POWER TRANSMISSION LINE PILING DRILLING OIL MOORED TETHERED CAPTIVE LATTICE WATER ANTENNA CONTROL LIGHTING CONCRETE
-  LIGHTNING FERRIS CABLE ASPHALT BATCH BATCHING FUNFAIR FAIRGROUND LIFTING DRILL TRANSMITTER`;
+  CABLE ASPHALT BATCH BATCHING LIFTING DRILL TRANSMITTER`;
 /** These often only say where a crane works. */
 const SITE_NOUNS =
   'BUILDING BUILDINGS BLDG BRIDGE HANGAR EQUIPMENT EQPT MACHINERY TOWER FARM PLATFORM MOUNTAIN STRUCTURE MACHINE PLANT POLE';
 const MAX_MODIFIER_COUNT = 3;
 const COUNT_WORDS = 'TWO THREE FOUR FIVE SIX MULTIPLE SEVERAL';
 
-const NAMES: ReadonlyMap<string, string> = new Map([
-  ...[...splitWords(NOUNS), ...COMPOUND_HEADS.keys()].map((noun) => [noun, noun.toLowerCase()] as const),
-  ...Object.entries(TRANSLATIONS).flatMap(([name, words]) =>
-    splitWords(words).map((word) => [word, name] as const),
-  ),
-]);
+const NAMES = indexWords(TRANSLATIONS);
+for (const noun of [...splitWords(NOUNS), ...COMPOUND_HEADS.keys()]) {
+  if (!NAMES.has(noun)) NAMES.set(noun, noun.toLowerCase());
+}
 
 function isObstacleNoun(token: Token): boolean {
   if (!NAMES.has(token.raw)) return false;

@@ -1,26 +1,15 @@
 import { describeObstacleEffect } from '../../classification/operationalEffects';
-import { isOutage } from '../../outages';
+import { indexWords } from '../../classification/wordIndex';
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
-import { describeHeight, type Measurement, readMeasurements, selectHeights } from './heights';
-import { findObstacleKinds, type ObstacleKind } from './obstacleKinds';
+import { isOutage } from '../../outages';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { summarizeStatement } from '../statementSummary';
 import type { SummarySource } from '../types';
+import { describeHeight, type Measurement, readMeasurements, selectHeights } from './heights';
+import { findObstacleKinds, type ObstacleKind } from './obstacleKinds';
 
-/** `other` is an outage of something else, such as a procedure, which the text must tell in its own words. */
-type ObstacleState =
-  | 'present'
-  | 'lightOut'
-  | 'markingErased'
-  | 'markingMissing'
-  | 'removed'
-  | 'changed'
-  | 'extended'
-  | 'cancelled'
-  | 'other';
-
-const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'lightOut' | 'other'>, string>> = {
+const HEADINGS = {
   present: '',
   markingErased: ' day marking erased',
   markingMissing: ' marking missing',
@@ -29,18 +18,17 @@ const HEADINGS: Readonly<Record<Exclude<ObstacleState, 'lightOut' | 'other'>, st
   extended: ' with a new end date',
   cancelled: ' notice cancelled',
 };
-const STATE_WORDS: readonly [ObstacleState, string][] = [
-  ['present', 'ERECTED ERIGE ERIGEE ERIGEES EXIST ADD ADDED'],
-  ['markingErased', 'ERASED'],
-  [
-    'removed',
+
+/** `other` is an outage of something else, such as a procedure, which the text must tell in its own words. */
+type ObstacleState = keyof typeof HEADINGS | 'lightOut' | 'other';
+
+const STATES = indexWords<ObstacleState>({
+  present: 'ERECTED ERIGE ERIGEE ERIGEES EXIST ADD ADDED',
+  markingErased: 'ERASED',
+  removed:
     'REMOVE REMOVED DISMANTLED WITHDRAWN DEMOLISHED ELIMINATED DELETE DELETED DEMONTE DEMONTEE SUPPRIME',
-  ],
-  ['changed', 'CHANGED CHG READ MODIFY MODIFICATION UPDATED AMENDED CORRECTED UPDATE LIRE'],
-];
-const STATES: ReadonlyMap<string, ObstacleState> = new Map(
-  STATE_WORDS.flatMap(([state, words]) => words.split(' ').map((word) => [word, state] as const)),
-);
+  changed: 'CHANGED CHG READ MODIFY MODIFICATION UPDATED AMENDED CORRECTED UPDATE LIRE',
+});
 const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE';
 const MAX_LISTED_KINDS = 3;
 const MAX_LIST_ITEM_LENGTH = 25;
