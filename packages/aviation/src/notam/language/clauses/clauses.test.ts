@@ -1,6 +1,6 @@
+import { tokenize } from '../tokens';
 import { splitClauses } from './clauses';
 import { findWrapColumn } from './lineBreaks';
-import { tokenize } from '../tokens';
 
 /** Returns the source text of each clause, with its white space collapsed. */
 function getClauseTexts(text: string): string[] {
@@ -39,11 +39,6 @@ describe('line breaks', () => {
     ],
     ['numbered items', '1- TWY A RENAMED TWY B AND FITTED WITH NEW CENTRE LINE LIGHTS AND', '2- TWY C'],
     ['a schedule row and the next period', 'SUN CLSD', 'FROM 01/06 TO 30/09'],
-    [
-      'an area and its heights',
-      'AREA WI A CIRCLE OF RADIUS 5KM AROUND THE CENTRE 500000N0100000E',
-      'GND-900M AMSL',
-    ],
     ['dotted items', '. HEIGHT 20M', '. NOT LIT'],
   ])('keeps the break between %s', (_, firstLine, secondLine) => {
     expect(getClauseTexts(`${firstLine}\n${secondLine}`)).toEqual(

@@ -1,3 +1,5 @@
+import { WordClass } from '../lexicon/wordClasses';
+import { appendSymbol, BOUNDARY, getWordSet, type Token } from '../tokens';
 import { separateColumns } from './columns';
 import { joinCutWord } from './cutWords';
 import { endsSentence } from './fullStops';
@@ -7,8 +9,6 @@ import { isLinkMarker, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
 import { startsNextField, startsSentence, startsSentenceOnLine } from './sentenceStarts';
 import { tidyGapAfterSymbol, tidySymbol, trackParenthesis } from './spacing';
-import { appendSymbol, BOUNDARY, getWordSet, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
 export interface Clause {
@@ -180,11 +180,9 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     const isMark: boolean =
       token.shape === 'symbol' &&
       (isAfterMark || (raw !== '/' && raw !== '-') || !token.isAttached || token === state.markerEnd);
-    let startsClause: boolean;
-    if (isMark || isAfterMark) {
-      startsClause = separateToken(token, clauseClasses, state);
-    } else if (lineBreakCount > 0) {
-      if (repairCutLine(token, state)) {
+    let startsClause = false;
+    if (isMark || isAfterMark || lineBreakCount > 0) {
+      if (!isMark && !isAfterMark && repairCutLine(token, state)) {
         clauseClasses |= token.previous.classes;
         continue;
       }
@@ -197,8 +195,6 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     } else if ((classes & linkClass) === 0) {
       clauseClasses |= classes;
       continue;
-    } else {
-      startsClause = false;
     }
     if (startsClause) {
       clause.end = token;

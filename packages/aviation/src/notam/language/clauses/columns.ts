@@ -1,6 +1,6 @@
-import { continuesLine, getEndOffset } from './lineShapes';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { continuesLine, getEndOffset } from './lineShapes';
 
 /** The plain text is set in a proportional font, in which spaces cannot align columns. */
 const COLUMN_SEPARATOR = ' | ';
@@ -9,7 +9,6 @@ const MIN_CERTAIN_GAP = 3;
 const MIN_GAP_COUNT = 2;
 /** A longer line has lost its line breaks, and separators would merge its rows. */
 const MAX_ROW_TOKENS = 40;
-const MAX_NUMBER_COLUMNS = 6;
 const COLUMN_HEADINGS = 'TORA TODA ASDA LDA RVR OCH VIS';
 const CELL_VALUE_PATTERN = /^[1-9]\d{2,3}M?$/;
 
@@ -51,26 +50,19 @@ function hasColumnGaps(tokens: readonly Token[]): boolean {
   return cells.filter((cell) => getGapWidth(cell) >= MIN_CERTAIN_GAP).length >= functionWordCount;
 }
 
-/** The numbers of a checklist are no columns, however they are spaced. */
-function isSerialNumberList(tokens: readonly Token[]): boolean {
-  return (
-    tokens.filter(({ shape, raw }) => shape === 'number' && raw.length === 4).length > MAX_NUMBER_COLUMNS
-  );
-}
-
 /** Under a row, `C 1200(880) 2400` is a row too, although its values fill their columns. */
 function isFilledRow(tokens: readonly Token[]): boolean {
   return tokens.every(({ shape }) => shape !== 'word') && tokens.some(startsNarrowCell);
 }
 
 function keepLineBreak(token: Token): void {
-  if (token !== BOUNDARY && token.text) token.gap = '\n';
+  if (token.text) token.gap = '\n';
 }
 
 function isRow(lineFirst: Token, tokens: readonly Token[]): boolean {
-  // The days of a schedule differ in their number of periods, which are no columns.
-  if (hasClass(lineFirst, WordClass.Weekday)) return false;
-  return tokens.length <= MAX_ROW_TOKENS && hasColumnGaps(tokens) && !isSerialNumberList(tokens);
+  // The periods of a schedule and the numbers of a checklist are no columns.
+  if (hasClass(lineFirst, WordClass.Weekday) || lineFirst.raw === 'YEAR') return false;
+  return tokens.length <= MAX_ROW_TOKENS && hasColumnGaps(tokens);
 }
 
 /** Separates the cells of the table whose first row is at `first`, and returns the first token after the table. */

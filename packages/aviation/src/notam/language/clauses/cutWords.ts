@@ -1,5 +1,5 @@
-import { BOUNDARY, hasClass, isOneOf, type Token, tokenize } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token, tokenize } from '../tokens';
 
 const COORDINATE_PATTERN = /^(?:\d{6}(?:\.\d+)?[NS]|[01]\d{6}(?:\.\d+)?[EW]|\d{6}[NS][01]\d{6}[EW])$/;
 const MIN_WORD_LENGTH = 3;

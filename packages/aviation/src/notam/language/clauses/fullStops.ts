@@ -1,6 +1,6 @@
-import { findListMarkerEnd } from './listMarkers';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { findListMarkerEnd } from './listMarkers';
 
 /** A longer word is not a part of an address, a page name or a route. */
 const MAX_IDENTIFIER_LENGTH = 6;

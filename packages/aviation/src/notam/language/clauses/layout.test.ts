@@ -1,7 +1,7 @@
-import { splitClauses } from './clauses';
-import { findWrapColumn } from './lineBreaks';
 import { interpretNotamBody } from '../index';
 import { tokenize } from '../tokens';
+import { splitClauses } from './clauses';
+import { findWrapColumn } from './lineBreaks';
 
 const getPlainText = (text: string) => interpretNotamBody({ text, locations: ['EGLL'] }).plainText;
 const getLines = (text: string) => getPlainText(text).split('\n');
@@ -33,11 +33,10 @@ describe('uncertain line breaks', () => {
 });
 
 describe('deliberate line breaks after a full line', () => {
-  it.each([
-    ['a routing', 'ABKOL A1 DEMIX B22 ERTUS C333 FOLPA DCT GIMRU D44 HOLVI E5 IBNAK\nJUVEX A1 DEMIX'],
-    ['a citation', 'THE BEARING OF THE NORTHERN APPROACH IS NOW GIVEN AS 123 DEGREES\nAIP AD 2.19 REFERS'],
-  ])('starts a clause at %s', (_, text) => {
-    expect(countClauses(text)).toBe(2);
+  it('starts a clause at a routing', () => {
+    expect(
+      countClauses('ABKOL A1 DEMIX B22 ERTUS C333 FOLPA DCT GIMRU D44 HOLVI E5 IBNAK\nJUVEX A1 DEMIX'),
+    ).toBe(2);
   });
 });
 

@@ -1,7 +1,9 @@
+import { BOUNDARY, hasDigits, isOneOf, type Token } from '../tokens';
 import { isAbbreviationPoint, isWrappedDecimalPoint } from './fullStops';
 import { EdgeWeight, getEndWeight, getStartWeight, isStatementOpener } from './lineEdges';
 import {
   continuesLine,
+  getEndOffset,
   getShapeWeight,
   isFieldRow,
   isInsteadOfHeading,
@@ -17,7 +19,6 @@ import {
   isOrderedMarker,
   type ListOrdinals,
 } from './listMarkers';
-import { BOUNDARY, hasDigits, isOneOf, type Token } from '../tokens';
 
 /** What the text before a line break shows about the layout of the notice. */
 export interface Layout {
@@ -70,9 +71,8 @@ function getJoinedWidth(token: Token, { lineFirst }: Layout): number {
   let wordEnd = token;
   while (wordEnd.next.isAttached) wordEnd = wordEnd.next;
   const indent = lineFirst.previous === BOUNDARY ? ITEM_MARKER_WIDTH : 0;
-  const { previous } = token;
-  const lineWidth = indent + previous.offset + previous.raw.length - lineFirst.offset;
-  return lineWidth + 1 + wordEnd.offset + wordEnd.raw.length - token.offset;
+  const lineWidth = indent + getEndOffset(token.previous) - lineFirst.offset;
+  return lineWidth + 1 + getEndOffset(wordEnd) - token.offset;
 }
 
 /** A single word on a line is what a second wrapping left of the line before. */

@@ -1,6 +1,6 @@
 import { splitWords } from '../lexicon/lexicon';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 
 /** How strongly a token at the edge of a line speaks for a statement boundary (positive) or against one. */
 export const EdgeWeight = {
@@ -82,13 +82,12 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
 /** These continue a sentence, but also open one, as in `AFTER HOURS PPR`. */
 const STATEMENT_OPENERS = 'AFTER AFT BEFORE BFR DURING DRG WHEN FOR FROM FM IN ON AT INSTEAD SHOULD UP';
 
-const HEIGHT_DATUMS = 'AGL AMSL ASL MSL';
 const DAY_PATTERN = /^\d\d?(?:TH)?$/;
 
 function indexWeights(table: WeightTable): Map<string, number> {
-  return new Map(
-    table.flatMap(([weight, words]) => splitWords(words).map((word) => [word, weight] as const)),
-  );
+  const weights = new Map<string, number>();
+  for (const [weight, words] of table) splitWords(words).forEach((word) => weights.set(word, weight));
+  return weights;
 }
 
 let lastWordWeights: Map<string, number> | undefined;
@@ -166,16 +165,6 @@ function completesPhrase({ raw, previous }: Token): boolean {
   return (raw === 'PPR' || raw === 'PN') && /(?:HRS?|MIN)$/.test(previous.raw);
 }
 
-/** Whether `token` opens the `900FT AMSL` of `300FT AGL 900FT AMSL`. */
-function isSecondHeight({ previous, next }: Token): boolean {
-  return (
-    previous.raw !== next.raw &&
-    isOneOf(previous, HEIGHT_DATUMS) &&
-    isOneOf(next, HEIGHT_DATUMS) &&
-    next.next.raw !== '-'
-  );
-}
-
 /** Whether the function word `token` can be the first of a statement. */
 export function isStatementOpener(token: Token): boolean {
   return isOneOf(token, STATEMENT_OPENERS) || (token.raw === 'TO' && token.next.raw === 'READ');
@@ -184,8 +173,7 @@ export function isStatementOpener(token: Token): boolean {
 /** Returns the `EdgeWeight` of `token` as the first of a statement. */
 export function getStartWeight(token: Token): number {
   if (token.shape === 'symbol') return ',.:;()/'.includes(token.raw) ? EdgeWeight.Never : EdgeWeight.Rare;
-  if (token.shape !== 'word')
-    return token.previous.shape === 'word' && isSecondHeight(token) ? EdgeWeight.Rare : EdgeWeight.Neutral;
+  if (token.shape !== 'word') return EdgeWeight.Neutral;
   if (token.classes & (WordClass.Month | WordClass.Weekday)) {
     if (continuesDate(token)) return EdgeWeight.Rare;
     if (startsSchedule(token)) return EdgeWeight.Possible;

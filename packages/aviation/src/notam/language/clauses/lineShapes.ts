@@ -1,16 +1,12 @@
-import { EdgeWeight } from './lineEdges';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { EdgeWeight } from './lineEdges';
 
 const MAX_LABEL_TOKENS = 7;
 const MAX_ROW_TOKENS = 12;
 const MIN_COLUMN_GAP = 3;
 const MIN_RUN_WIDTH = 16;
 const WAYPOINT_LENGTH = 5;
-/** A longer value is neither a runway nor a paragraph number. */
-const MAX_ROW_KEY_LENGTH = 6;
-/** A latitude and a longitude in one code, such as `500000N0100000E`. */
-const MIN_POSITION_LENGTH = 15;
 
 export function getEndOffset(token: Token): number {
   return token.offset + token.raw.length;
@@ -26,7 +22,7 @@ function findLabelColon(first: Token): Token | undefined {
   let token = first.next;
   for (let count = 1; count < MAX_LABEL_TOKENS && continuesLine(token); count++, token = token.next) {
     const { raw } = token;
-    if (raw === ':') return hasDigits(token.previous) && isClockMinute(token.next) ? undefined : token;
+    if (raw === ':') return token;
     // `ALTIMETER SETTING:` ends the sentence of an FAA note.
     if (raw === '.' || raw === ',' || raw === 'SETTING') return undefined;
     if (token.classes & WordClass.Function && raw !== 'OF' && raw !== 'AND') return undefined;
@@ -45,10 +41,6 @@ export function isScheduleRow(first: Token): boolean {
 /** Whether the line at `first` holds only the `INSTEAD OF` between the new and the old text. */
 export function isInsteadOfHeading(first: Token): boolean {
   return first.raw === 'INSTEAD' && first.next.next.lineBreakCount > 0;
-}
-
-function isClockMinute(token: Token): boolean {
-  return token.isAttached && token.shape === 'number' && token.raw.length === 2;
 }
 
 /** Whether the line that starts at `first` has aligned columns. */
@@ -110,21 +102,9 @@ export function repeatsRow(token: Token, rowFirst: Token): boolean {
   return next.shape !== 'word' || token.shape !== 'word' || next.raw === rowFirst.next.raw;
 }
 
-/** Whether `token` opens a row of a table of declared distances, such as `14 2444 2589`. */
-function startsDistanceRow(token: Token): boolean {
-  const { previous, next } = token;
-  if (!/^(?:0[1-9]|[12]\d|3[0-6])[LRC]?$/.test(token.raw)) return false;
-  const isAfterRow = previous.raw === 'LDA' || previous.raw === ')' || /^\d{3,5}M?$/.test(previous.raw);
-  if (!isAfterRow) return false;
-  const value = next.raw === '(' ? next.next.next.next : next;
-  return (
-    /^\d{3,5}M?$/.test(value.raw) && !value.isAttached && (hasDigits(value.next) || value.next.raw === '(')
-  );
-}
-
 /** `3.1 TEXT`, but not the `2.24` of a wrapped `AD 2.24 CHARTS` or the `0.5` of `0.5 NM`. */
 function isParagraphNumber({ shape, raw, previous, next }: Token): boolean {
-  if (shape !== 'number' || !/^[1-9](?:\.\d\d?){1,3}$/.test(raw)) return false;
+  if (shape !== 'number' || !/^[1-9](?:\.\d\d?){1,2}$/.test(raw)) return false;
   const word = next.raw === '.' ? next.next : next;
   const isText = word.shape === 'word' && word.raw.length > 2 && !isOneOf(word, 'DEG PCT PERCENT AND');
   return isText && continuesLine(word) && !isOneOf(previous, 'AD ENR GEN');
@@ -135,13 +115,6 @@ export function startsNextPeriod(token: Token, rowFirst: Token): boolean {
   const { next } = token;
   const isDate = next.shape === 'number' && (next.next.raw === '/' || hasClass(next.next, WordClass.Month));
   return isDate && isOneOf(token, 'FROM FM') && hasClass(rowFirst, WordClass.Weekday);
-}
-
-/** Whether `token` opens the limits `GND-800M AMSL` or `300M AMSL-800M AMSL` under the coordinates of an area. */
-function startsVerticalLimits(token: Token): boolean {
-  const { previous, next } = token;
-  if (previous.shape !== 'code' || previous.raw.length < MIN_POSITION_LENGTH) return false;
-  return isOneOf(token, 'GND SFC') ? next.raw === '-' : isOneOf(next, 'AMSL AGL') && next.next.raw === '-';
 }
 
 function isWaypoint({ raw, lexeme }: Token): boolean {
@@ -156,16 +129,6 @@ function startsNextRouting(token: Token): boolean {
   return isLeg && (previous.lexeme.form === 'unlisted' || isWaypoint(previous)) && previous.shape === 'word';
 }
 
-/** Whether the line at `first` is a citation such as `AIP AD 2.19 REFERS`. */
-function isCitationLine(first: Token): boolean {
-  if (first.raw !== 'AIP' && first.next.raw !== 'AIP') return false;
-  let token = first.next;
-  for (let count = 1; count < MAX_ROW_TOKENS && continuesLine(token); count++, token = token.next) {
-    if (token.raw === 'REFERS') return true;
-  }
-  return false;
-}
-
 /** A Canadian notice opens with a line such as `CAB2 SMALLTOWN REGIONAL`. */
 function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
   return previous === BOUNDARY && shape === 'code' && /^C[A-Z][A-Z\d]\d$/.test(raw);
@@ -174,13 +137,9 @@ function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
 /** Returns the weight of the shape of the line that starts at `token`: a labelled field, a row or plain text. */
 export function getShapeWeight(token: Token, lineFirst: Token, rowFirst: Token): number {
   if (repeatsRow(token, rowFirst)) return EdgeWeight.Certain;
-  const isCertain =
-    token.shape === 'word'
-      ? startsNextRouting(token) || isCitationLine(token)
-      : token.raw.length <= MAX_ROW_KEY_LENGTH && (startsDistanceRow(token) || isParagraphNumber(token));
-  if (isCertain) return EdgeWeight.Certain;
+  if (token.shape === 'word' ? startsNextRouting(token) : isParagraphNumber(token)) return EdgeWeight.Certain;
   if (isAerodromeHeading(lineFirst)) return EdgeWeight.Likely;
-  if (endsValueRun(token, lineFirst) || startsVerticalLimits(token)) return EdgeWeight.Strong;
+  if (endsValueRun(token, lineFirst)) return EdgeWeight.Strong;
   const colon = findLabelColon(token);
   if (colon) {
     if (isFieldRow(rowFirst)) return EdgeWeight.Certain;

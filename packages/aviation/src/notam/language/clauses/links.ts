@@ -1,5 +1,5 @@
-import { hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
 
 /** Whether `token` shows that it is part of a web or mail address. */
 export function isLinkMarker(token: Token): boolean {

@@ -1,5 +1,5 @@
-import { BOUNDARY, hasClass, hasDigits, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, type Token } from '../tokens';
 
 /** The ordinal of the latest item of each style of list in a notice; see `getListStyle`. */
 export type ListOrdinals = Partial<Record<string, number>>;

@@ -1,6 +1,6 @@
-import { continuesLine } from './lineShapes';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { continuesLine } from './lineShapes';
 
 /** Tells whether its word opens a sentence although no full stop precedes it. */
 export type SentenceStartRule = (token: Token) => boolean;
@@ -20,7 +20,7 @@ function canEndSentence(token: Token): boolean {
 }
 
 /** Whether `token` is a value, a name or a state, which no following noun can belong to. */
-export function isFinalWord(token: Token): boolean {
+function isFinalWord(token: Token): boolean {
   const { form } = token.lexeme;
   return (form !== 'word' && form !== 'contraction') || isOneOf(token, STATE_WORDS);
 }
@@ -39,10 +39,8 @@ export function startsNextField({ raw, previous, next }: Token): boolean {
   return next.raw === ':' && raw.length > 2 && next.next.lineBreakCount === 0 && endsValue(previous);
 }
 
-const startsField: SentenceStartRule = ({ previous, next }) => next.raw === ':' && endsValue(previous);
-
 const followsState: SentenceStartRule = ({ previous }) =>
-  isOneOf(previous, 'U/S UNSERVICEABLE CLSD WIP MAINT SUSPENDED WITHDRAWN') ||
+  isOneOf(previous, 'U/S UNSERVICEABLE CLSD CLOSED WIP MAINT SUSPENDED WITHDRAWN') ||
   (previous.raw === 'AVBL' && previous.previous.raw === 'NOT');
 
 const startsAmendment: SentenceStartRule = ({ next, lineBreakCount }) =>
@@ -62,13 +60,6 @@ const startsAdvice: SentenceStartRule = ({ previous, next }) =>
 
 const startsLine: SentenceStartRule = (token) => token.lineBreakCount > 0 && isFinalWord(token.previous);
 
-const followsEndedLine: SentenceStartRule = ({ previous }) => isOneOf(previous, 'WIP MAINT U/S');
-
-const startsContact: SentenceStartRule = (token) =>
-  isOneOf(token.previous, STATE_WORDS) ||
-  (token.lineBreakCount > 0 && token.next.raw === 'ATC' && !isOneOf(token.previous, CREW_WORDS)) ||
-  (isOneOf(token.previous, 'AVBL') && token.next.raw !== 'WITH');
-
 const startsCancellation: SentenceStartRule = ({ previous, next }) =>
   next === BOUNDARY && hasClass(previous, WordClass.Closed | WordClass.Outage);
 
@@ -84,16 +75,13 @@ const opensConditionalSentence: SentenceStartRule = (token) => {
 const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   AMD: startsAmendment,
   AMEND: startsAmendment,
-  ASECNA: ({ previous, next }) => isOneOf(next, 'AIP EAIP') && previous.raw !== 'MODIFY',
   CANCELED: startsCancellation,
   CAUTION: startsAdvice,
-  CONTACT: startsContact,
-  CTC: startsContact,
+  CONTACT: followsState,
+  CTC: followsState,
   CTN: startsAdvice,
   DO: ({ next }) => next.raw === 'NOT' && next.next.raw === 'USE',
   DOES: ({ previous, next }) => next.raw === 'NOT' && next.next.raw === 'APPLY' && endsValue(previous),
-  ELEV: startsField,
-  ELEVATION: startsField,
   ENGLISH: ({ next }) => isOneOf(next, 'TEXT VERSION') && next.next.raw === ':',
   EXER: startsWarning,
   EXERCISE: startsWarning,
@@ -105,15 +93,11 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
     token.next.next.raw !== '.' &&
     (startsLine(token) || hasDigits(token.previous)),
   FLW: ({ previous, next }) => isOneOf(previous, 'ADZ ADVISED') && isOneOf(next, 'ATC TWR'),
-  HEIGHT: startsField,
-  HGT: startsField,
   IT: ({ next }) => isOneOf(next, 'MUST SHOULD') && isOneOf(next.next, 'SAY READ'),
   LATEST: ({ next }) => next.raw === 'PUBLICATIONS',
-  LIGHTING: startsField,
   MODIFY: ({ previous, next }) => isOneOf(next, 'AIP ASECNA') && previous.raw !== 'AIP',
   OPS: ({ next }) => next.raw === 'COOR' && next.next.raw === 'TWR',
   PILOTS: startsInstruction,
-  PSN: startsField,
   REF: ({ next }) => isOneOf(next, 'AIP MILAIP SUP AIRAC AIC DATASET AD ENR GEN') || next.next.raw === 'AIP',
   REFER: ({ previous, next }) =>
     isFinalWord(previous) && previous.lexeme.form !== 'name' && next.shape === 'word',
@@ -122,24 +106,19 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   THERE: ({ previous, next }) =>
     isOneOf(next, 'IS ARE') && !isOneOf(previous, 'WHERE WHENEVER SINCE BECAUSE SEGMENT AREA'),
   THIS: (token) => startsLine(token) || (isOneOf(token.next, 'NOTAM AIP') && isFinalWord(token.previous)),
-  UK: ({ next }) => next.raw === 'AIP' || next.next.raw === 'AIP',
+  UK: ({ next }) => next.raw === 'AIP',
   USE: (token) => followsState(token) && token.next.raw !== 'OF',
   YEAR: ({ next }) => next.raw === '=',
 };
 
 /** These words are frequent, and open a sentence only at the start of a line. */
 const LINE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
-  ALL: (token) => startsLine(token) && !hasClass(token.next, WordClass.DesignatorLabel),
   BELOW: ({ previous, next }) => hasDigits(previous) && isOneOf(next, 'ANGLE ANGEL'),
-  DECLARED: startsLine,
   IF: opensConditionalSentence,
-  IN: ({ previous, next }) => next.next.raw === 'INTEREST' && hasDigits(previous),
   OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
   OUTSIDE: opensConditionalSentence,
-  RWY: (token) => followsEndedLine(token) || (hasDigits(token.previous) && token.next.next.raw === 'TORA'),
   THE: (token) =>
     (startsLine(token) && token.next.next.raw !== 'DAY') || isOneOf(token.next.next, 'WILL INCLUDES'),
-  TWY: followsEndedLine,
 };
 
 /** Whether the word `token`, which is the first of its line, opens a sentence by a rule for that position. */

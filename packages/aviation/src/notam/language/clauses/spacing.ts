@@ -1,7 +1,7 @@
+import { WordClass } from '../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { endsInitialism, isAbbreviationPoint, isLetterDelimiter, isWrappedDecimalPoint } from './fullStops';
 import { findListMarkerEnd } from './listMarkers';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { WordClass } from '../lexicon/wordClasses';
 
 /** After a longer word, a hyphen at the end of a line is more often a dash. */
 const MAX_STEM_LENGTH = 5;
@@ -51,7 +51,6 @@ export function tidySymbol(token: Token): void {
     case ';':
       token.gap = '';
       if (previous.raw === raw) omit(token);
-
       break;
     case ')':
       token.gap = '';
