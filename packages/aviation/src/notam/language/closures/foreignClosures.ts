@@ -1,3 +1,4 @@
+import { indexWords } from '../classification/wordIndex';
 import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
 import { FOREIGN_CLOSED_WORDS, WordClass } from '../lexicon/wordClasses';
 import { isOneOf, type Token } from '../tokens';
@@ -18,12 +19,11 @@ const TAXIWAY_LABELS = 'TWY TWYS TXL TAXIWAY TAXIWAYS BRETELLE BRETELLES';
 const TRAILING_TAXIWAY_LABELS = 'TAKSI TAKSIYOLU TAKSIYOLUNUN TAKSIYOLLARI HIZLI';
 const AERODROME_LABELS =
   'AD AERODROME AERODROMO AERÓDROMO AEROPORT AÉROPORT AEROPUERTO AEROPORTO FLUGPLATZ MEYDAN LOTNISKO';
-const Q_CODE_FACILITIES: Readonly<Record<string, Facility>> = {
-  QMRLC: 'runway',
-  QMXLC: 'taxiway',
-  QMYLC: 'taxiway',
-  QFALC: 'aerodrome',
-};
+const Q_CODE_FACILITIES = indexWords<Facility>({
+  runway: 'QMRLC',
+  taxiway: 'QMXLC QMYLC',
+  aerodrome: 'QFALC',
+});
 const CLOSED_WORDS = `${FOREIGN_CLOSED_WORDS} ZAMKNIETA ZAMKNIETE ZAMKNIETY UZAVRETA UZAVRETE UZAVRENA ZATVORENE ZATVORENO ZAPRT
   ENCERRADO ENCERRADA SULJETTU`;
 const LEADING_WORDS = "LA LE LES L ' LAS EL A O DIE DER DE DU DEL DA";
@@ -176,7 +176,7 @@ function readClosures(clause: Clause, codedFacility: Facility | undefined): Stat
  */
 export function findForeignClosures(clauses: readonly Clause[], qCode: string | undefined): StatedClosure[] {
   const closures: StatedClosure[] = [];
-  const codedFacility = qCode ? Q_CODE_FACILITIES[qCode] : undefined;
+  const codedFacility = Q_CODE_FACILITIES.get(qCode ?? '');
 
   for (const clause of clauses) {
     const isForeign = clause.first.role === 'foreign';
