@@ -53,12 +53,6 @@ function renderUnit(token: Token): boolean {
   return true;
 }
 
-function renderIdentifier(token: Token, context: NameContext): void {
-  if (isBearingOrigin(token)) token.gap = ' of ';
-  recordIdentifier(token, context);
-  markVerbatim(token, 'identifier');
-}
-
 /** Renders a word whose reading depends on its neighbours. */
 function renderAmbiguousWord(token: Token, senseRule: SenseRule | undefined, context: NameContext): void {
   const { form, text, abbreviation } = token.lexeme;
@@ -81,10 +75,14 @@ function renderAmbiguousWord(token: Token, senseRule: SenseRule | undefined, con
 
 function renderWord(token: Token, { identifier, sense, fixedRole }: WordRules, context: NameContext): void {
   if (token.previous.shape === 'number' && renderUnit(token)) return;
-  if (identifier && identifier(token, context)) return renderIdentifier(token, context);
-  if (!fixedRole) return renderAmbiguousWord(token, sense, context);
-  token.text = token.lexeme.text;
-  token.role = fixedRole;
+  if (identifier?.(token, context)) {
+    if (isBearingOrigin(token)) token.gap = ' of ';
+    recordIdentifier(token, context);
+    markVerbatim(token, 'identifier');
+  } else if (fixedRole) {
+    token.text = token.lexeme.text;
+    token.role = fixedRole;
+  } else renderAmbiguousWord(token, sense, context);
 }
 
 /** Sets the text and the role of every token of `clause`. */

@@ -49,10 +49,9 @@ function markNameAtNoun(noun: Token): void {
   else if (next.raw === 'OF' && isListedName(next.next)) markWord(noun);
 }
 
-/** `FORT DRUM` or `O'HARE`. */
+/** `FORT DRUM`. */
 function markNameAfterPrefix(prefix: Token): void {
-  const { raw, next } = prefix;
-  if (raw === 'O' && next.raw === "'" && next.next.isAttached) markWord(next.next);
+  const { next } = prefix;
   if (isPlacePrefix(prefix) && next.gap === ' ' && isNameCandidate(next)) [prefix, next].forEach(markWord);
 }
 
@@ -117,7 +116,7 @@ function markExerciseName({ previous, next }: Token): void {
 const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
   [ONE_WORD_NAMES, markWord],
   [`${GEOGRAPHIC_NOUNS} AIRLINES`, markNameAtNoun],
-  ['LAKE FORT CAPE MOUNT SAINT O', markNameAfterPrefix],
+  ['LAKE FORT CAPE MOUNT SAINT', markNameAfterPrefix],
   ['AT AD AERODROME AIRPORT CTA CTR TMA ATZ MATZ TWR TOWER APP APPROACH RADAR RADIO', markAirportName],
   [WORDS_BY_CLASS.Navaid, markAirportName],
   [WORDS_BY_CLASS.Navaid, markNavaidName],
@@ -130,18 +129,14 @@ const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
 
 let rulesByWord: ReadonlyMap<string, NameRule> | undefined;
 
-function chainRules(first: NameRule, second: NameRule): NameRule {
-  return (token, context) => {
-    first(token, context);
-    second(token, context);
-  };
-}
-
 function indexRules(): ReadonlyMap<string, NameRule> {
   const rules = new Map<string, NameRule>();
   const addRule = (word: string, rule: NameRule) => {
     const earlierRule = rules.get(word);
-    rules.set(word, earlierRule ? chainRules(earlierRule, rule) : rule);
+    rules.set(word, (token, context) => {
+      earlierRule?.(token, context);
+      rule(token, context);
+    });
   };
   for (const name of FIXED_NAMES.split(',')) {
     const spellings = name.trim().split(' ');

@@ -3,7 +3,7 @@ import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
 import {
   FOREIGN_ENDING_PATTERN,
-  FOREIGN_PAIRS,
+  FOREIGN_PAIR_PATTERN,
   FOREIGN_PARTICLES,
   isForeignWord,
   LINKING_PARTICLES,
@@ -45,7 +45,7 @@ function isLinkingParticle(token: Token): boolean {
 }
 
 function endsForeignPair({ previous, raw }: Token): boolean {
-  return FOREIGN_PAIRS.has(`${previous.raw} ${raw}`);
+  return FOREIGN_PAIR_PATTERN.test(`${previous.raw} ${raw}`);
 }
 
 function isForeignMarker(token: Token): boolean {
@@ -55,9 +55,8 @@ function isForeignMarker(token: Token): boolean {
   // `LIRE` is also the location code of an Italian airfield.
   if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
     return false;
-  // Before another word, these start a place name such as `NUEVO LEON`.
-  if (token.raw === 'NUEVA' || token.raw === 'NUEVO')
-    return isOneOf(token.next, 'SKED PCR PCN RWY TWY HLP FREQ');
+  // Before another word, this starts a place name such as `NUEVO LEON`.
+  if (token.raw === 'NUEVO') return isOneOf(token.next, 'SKED PCR PCN RWY TWY HLP FREQ');
   if (token.raw === 'ASSURE') return token.previous.raw === 'NON';
   // The English verb has an object, and the French participle has none.
   if (token.raw === 'MODIFIES') return isOneOf(token.next, ': ( . - POUR CAUSE COMME');
@@ -118,12 +117,8 @@ function isForeign({ markerCount, foreignScore, englishScore }: LanguageEvidence
   return markerCount > 0 && foreignScore > englishScore;
 }
 
-function isEnglish({
-  markerCount,
-  englishGrammarCount,
-  foreignScore,
-  englishScore,
-}: LanguageEvidence): boolean {
+function isEnglish(evidence: LanguageEvidence): boolean {
+  const { markerCount, englishGrammarCount, foreignScore, englishScore } = evidence;
   return markerCount === 0 && englishGrammarCount > 0 && englishScore > 2 * foreignScore;
 }
 

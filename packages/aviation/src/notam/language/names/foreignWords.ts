@@ -55,19 +55,14 @@ const OTHER_SLAVIC = `AKTIVAN AKTIVIRAN AKTIVIRANA AKTIVNA AKTIVNO AKTIVNOSTI BE
   SREDISCE STEZA STRANI SVETLA UPORABLJA UPORABLJAJ UPOTREBE UPOTREBI UZAVRETA VAZDUHOPLOVA VISINA VOLJO VREME ZACASNO
   ZAKAZ ZAPRT ZARADI ZATVORENE ZATVORENO ZBOG ZERJAV`;
 
-const WORD_LISTS = [
-  FRENCH,
-  SPANISH_AND_PORTUGUESE,
-  ITALIAN,
-  TURKISH,
-  POLISH,
-  OTHER_SLAVIC,
-  FOREIGN_CLOSED_WORDS,
-];
 let foreignWords: ReadonlySet<string> | undefined;
 
 export function isForeignWord(word: string): boolean {
-  foreignWords ??= new Set(splitWords(WORD_LISTS.join(' ')));
+  foreignWords ??= new Set(
+    splitWords(
+      `${FRENCH} ${SPANISH_AND_PORTUGUESE} ${ITALIAN} ${TURKISH} ${POLISH} ${OTHER_SLAVIC} ${FOREIGN_CLOSED_WORDS}`,
+    ),
+  );
   return foreignWords.has(word);
 }
 
@@ -82,14 +77,7 @@ export const FOREIGN_PARTICLES = `AL AU AUX BIR BYC CE CON DA DAS DE DEL DELLA D
 export const LINKING_PARTICLES = 'AU DE DEL DES DU EN ET LES POR';
 
 /** Pairs of words that only French or Spanish has, although English has each word or a name can. */
-export const FOREIGN_PAIRS: ReadonlySet<string> = new Set([
-  'ENTRE LES',
-  'MOV DE',
-  'MODIFICATION DE',
-  'MODIFICATION DES',
-  'MODIFICATION DU',
-  'RESERVE AUX',
-]);
+export const FOREIGN_PAIR_PATTERN = /^(?:ENTRE LES|MOV DE|MODIFICATION (?:DE|DES|DU)|RESERVE AUX)$/;
 
 /** English words that other languages spell alike. */
 export const SHARED_WORDS = `ABSENCE ALL ALTITUDE GLIDE PATH PERIL SERVICE AN AS CAUSE DISTANCES DO DUE IN MAY MINIMA MINIMAS MINIMUM MODIFICATION MODIFIES NO NON NOT ON OR

@@ -40,8 +40,7 @@ function isUsState(token: Token): boolean {
     return false;
   if (next.raw.startsWith('.') || next.raw === ',') return true;
   // `LA` opens the next name of a list in `MUCHACHOS, LA PALMA`.
-  const precedesName = next.lexeme.form === 'unlisted' || next.lexeme.form === 'name';
-  if (precedesName && isOneOf(token, 'LA DE AL') && !isProcedureNumber(next.next)) return false;
+  if (isNameLike(next) && isOneOf(token, 'LA DE AL') && !isProcedureNumber(next.next)) return false;
   const followsFix = hasClass(previous.previous, WordClass.Navaid) || isNameLike(previous.previous);
   if (hasClass(token, WordClass.Function)) return followsFix && isOneOf(next, 'TO R MEA MOCA NA');
   return followsFix || previous.previous.raw === 'INT';
@@ -82,7 +81,6 @@ function isEnclosedIdentifier(token: Token): boolean {
   const { form, text } = token.lexeme;
   if (form === 'acronym' || !isBracketed(token)) return false;
   return (
-    raw === 'IF' ||
     hasClass(previous.previous, WordClass.Navaid) ||
     hasClass(next.next, WordClass.Navaid) ||
     isAcronymOfPrecedingWords(previous) ||
@@ -99,13 +97,10 @@ function isEnclosedIdentifier(token: Token): boolean {
 function isHyphenatedIdentifier(token: Token): boolean {
   const { raw, next, isAttached } = token;
   const before = token.previous.previous;
-  if (isAttached && raw.length === LOCATION_CODE_LENGTH) {
-    if (before.shape === 'code' && next.raw === '-') return true;
-    if (before.role === 'identifier' && isLocationCode(token)) return true;
-  }
-  const followsSerialPart =
-    before.shape === 'number' || (isAttached && isUnlisted(before) && next.next.shape === 'number');
-  const isInSerialNumber = followsSerialPart && next.raw === '-' && hasDigits(next.next);
+  if (isAttached && before.role === 'identifier' && isLocationCode(token)) return true;
+  const followsCode = isAttached && isUnlisted(before) && next.next.shape === 'number';
+  const isInSerialNumber =
+    (before.shape === 'number' || followsCode) && next.raw === '-' && hasDigits(next.next);
   const isPrefix =
     before.raw === 'I' || (before.raw.length === 2 && isUnlisted(before) && !isOneOf(before, 'DE TK'));
   const isPrefixed = isPrefix && (isAttached || before.raw === 'I') && raw.length === 3 && raw !== 'DCT';
@@ -138,8 +133,6 @@ function isShownByPunctuation(token: Token): boolean {
   const { previous, next } = token;
   if ((next.raw === ',' || next.raw === '.') && isInAirportList(token)) return true;
   if (next.raw === '-' && next.isAttached && opensHyphenatedName(token)) return true;
-  // The equipment designator `AN/FPN-63`.
-  if (next.raw === '/' && token.raw === 'AN' && !token.isAttached) return true;
   if (previous.raw === '-') return isHyphenatedIdentifier(token);
   if (previous.shape === 'symbol') return isUsState(token) || isEnclosedIdentifier(token);
   return next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token));
@@ -150,9 +143,8 @@ function isShortIdentifier(token: Token, context: NameContext): boolean {
   const { raw, previous, next, lexeme } = token;
   if (context.provenIdentifiers?.has(raw)) return true;
   if ((previous.shape === 'symbol' || next.shape === 'symbol') && isShownByPunctuation(token)) return true;
-  if (token.classes & WordClass.Function) return raw === 'DRG' && isNavaidIdentifier(token);
   const { form } = lexeme;
-  if (form === 'acronym') return false;
+  if (token.classes & WordClass.Function || form === 'acronym') return false;
   if (raw.length === LOCATION_CODE_LENGTH) {
     if (
       form !== 'contraction' &&
@@ -182,6 +174,5 @@ export function recordIdentifier(token: Token, context: NameContext): void {
   // An FAA procedure note uses `ALS` for both the navaid and the approach lights.
   if (isUnlisted(token) || token.classes !== 0 || raw === 'ALS') return;
   const isBesideNavaid = (previous.classes | next.classes) & WordClass.Navaid;
-  if (raw.length === WAYPOINT_LENGTH || isBesideNavaid || isLocalizerIdentifier(token))
-    (context.provenIdentifiers ??= new Set()).add(raw);
+  if (raw.length === WAYPOINT_LENGTH || isBesideNavaid) (context.provenIdentifiers ??= new Set()).add(raw);
 }

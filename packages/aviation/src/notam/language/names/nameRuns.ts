@@ -59,7 +59,7 @@ function isEnglishNamePart(word: Token, context: NameContext): boolean {
 }
 
 function continuesName(token: Token, context: NameContext): boolean {
-  if (isEmbeddedWord(token, context) || opensNameWithParticle(token, context)) return true;
+  if (isEmbeddedWord(token, context)) return true;
   if (isProcedureNumber(token.next) && token.previous.shape === 'word') return token.classes === 0;
   const kind = classifyNameWord(token, context);
   if (kind === 'english') return isEnglishNamePart(token, context);

@@ -15,7 +15,7 @@ function precedesRadial({ next }: Token): boolean {
 
 /** Whether `token` is what follows the identifier of a navaid: its frequency, its channel, its name or its state. */
 function describesNavaid(token: Token): boolean {
-  if (hasDigits(token)) return /^\d{3}(?:\.\d|[MK]HZ)/.test(token.raw) || isOneOf(token.next, 'MHZ KHZ');
+  if (hasDigits(token)) return /^\d{3}(?:\.\d|[MK]HZ)/.test(token.raw);
   return isOneOf(token, ') / FREQ FRQ CH TACAN IS') || hasClass(token, WordClass.Outage);
 }
 
@@ -26,8 +26,7 @@ function isContractionLikeNavaid(token: Token): boolean {
   if (hasClass(previous, WordClass.Navaid)) return describesNavaid(next);
   if (!hasClass(next, WordClass.Navaid)) return precedesRadial(token);
   const opensPhrase = previous === BOUNDARY || isOneOf(previous, '. FM FROM OF TO AT OVER VIA NAV');
-  const isInEquipmentNote = previous.raw === ',' && previous.previous.raw === 'GPS';
-  return opensPhrase || isInEquipmentNote || previous.role === 'name' || next.raw === 'VORTAC';
+  return opensPhrase || previous.role === 'name' || next.raw === 'VORTAC';
 }
 
 /** Whether the word of two or three letters is a navaid: `BOX VOR`, `BOX R-090` or `DVOR/DME BOX 113.1MHZ`. */

@@ -1,22 +1,13 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, markVerbatim, type Token } from '../tokens';
 import { isLocationCode } from './identifiers';
-import {
-  isAcronymOfPrecedingWords,
-  isBracketed,
-  isNameLike,
-  isQuoted,
-  markName,
-  type NameContext,
-  WAYPOINT_LENGTH,
-} from './names';
+import { isBracketed, isNameLike, isQuoted, markName, type NameContext, WAYPOINT_LENGTH } from './names';
 import { isPronounceable } from './nameWords';
 
 const NAME_INTRODUCERS =
   'READ IDENTIFIER AT IN OF NEAR OVER FROM FM TO VIA BTN BETWEEN WI WITHIN ABM ABEAM AROUND DIRECT';
 const NAME_CLASSES = WordClass.NameLabel | WordClass.Navaid | WordClass.PlaceNoun;
 const QUANTITY_PATTERN = /^\d+(?:FT|M|MIN|HR)$/;
-const RADIAL_PATTERN = /^R\d{3}$/;
 
 /** Returns the nearest token in `direction` that is not a separator within a name or a list of names. */
 function findNeighbor(token: Token, direction: 'previous' | 'next'): Token {
@@ -58,7 +49,6 @@ function isShortIdentifier(token: Token): boolean {
     (next.isAttached && next.next.isAttached && isOneOf(next, '- /'));
   if (isJoined && (hasDigits(before) || hasDigits(after) || before.role === 'identifier')) return true;
   if (raw.startsWith('I') && isOneOf(before, 'ILS LOC LLZ GP')) return true;
-  if (previous.shape === 'code' && RADIAL_PATTERN.test(previous.raw)) return true;
   const isFaaControlCenter = raw.length === 3 && raw[0] === 'Z';
   const isShownByContext =
     token.lexeme.form === 'glossary'
@@ -72,12 +62,11 @@ function isShortIdentifier(token: Token): boolean {
 export function resolveUnlistedWord(token: Token, { isRouteText }: NameContext): void {
   const { raw, previous } = token;
   const isInGlossary = token.lexeme.form === 'glossary';
-  const isDefined = !isInGlossary && previous.raw === '(' && isAcronymOfPrecedingWords(previous);
   const isIdentifier =
     raw.length < WAYPOINT_LENGTH
       ? isShortIdentifier(token)
       : !isInGlossary && raw.length === WAYPOINT_LENGTH && isRouteText;
-  if (isDefined || isIdentifier) markVerbatim(token, 'identifier');
+  if (isIdentifier) markVerbatim(token, 'identifier');
   else if (isInGlossary) token.role = 'term';
   else if (raw.length < WAYPOINT_LENGTH || !(isBesideName(token) || isOneOf(previous, NAME_INTRODUCERS)))
     token.role = 'unknown';

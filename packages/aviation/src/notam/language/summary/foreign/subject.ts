@@ -1,4 +1,5 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
+import { joinList } from '../amendments/wording';
 import { findPhrase, type PhraseMatch } from './phraseTable';
 import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subjectPhrases';
 
@@ -22,11 +23,6 @@ const ILS_CATEGORY_PATTERN = /^ (CAT (?:I{1,3}|[1-3])(?:\/I{2,3})?)\b/;
 const CONJUNCTION_PATTERN = / (?:ET|VE|Y|ORAZ) (.*)/;
 const FREQUENCY_PATTERN = /\b(\d{3}[.,]\d{1,3}) ?MHZ/g;
 const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?98|UL ?91|100-130)\b/g;
-
-function joinList(items: readonly string[]): string {
-  const last = items[items.length - 1] ?? '';
-  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${last}` : last;
-}
 
 /** Returns "runway 09" or "runways 09 and 27", and undefined when `statement` names none or more. */
 export function describeRunways(statement: string): string | undefined {
