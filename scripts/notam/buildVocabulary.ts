@@ -6,10 +6,12 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { listStems } from '../../packages/aviation/src/notam/language/lexicon/stems';
+import { getBucketIndex } from '../../packages/aviation/src/notam/language/lexicon/vocabulary';
 
 const OUTPUT_PATH = 'packages/aviation/data/notam/vocabulary.json';
 const WORD_FILE_PATTERN = /^(?:english|american|british|variant_1)-words\.(\d+)$/;
 const NAME_FILE_PATTERN = /^(?:english|american|british)-(?:upper|proper-names)\.(\d+)$/;
+const ENTRIES_PER_BUCKET = 24;
 const MAX_NAME_LEVEL = 50;
 /** A spelling that is both a name and a word is a word up to this SCOWL level. */
 const MAX_COMMON_WORD_LEVEL = 35;
@@ -35,12 +37,19 @@ function readLevels(directory: string, filePattern: RegExp, entryPattern: RegExp
   return levels;
 }
 
-/** Element n is the sorted concatenation of all entries of length n. */
-function packByLength(entries: string[]): string[] {
+/** Distributes `entries` over hash buckets, each the concatenation of its entries. */
+function packBuckets(entries: string[]): string[] {
+  const buckets = new Array<string>(Math.ceil(entries.length / ENTRIES_PER_BUCKET)).fill('');
+  for (const entry of entries) buckets[getBucketIndex(entry, buckets.length)] += entry;
+  return buckets;
+}
+
+/** Element n holds the buckets of all entries of length n. */
+function packByLength(entries: string[]): string[][] {
   const maxLength = entries.reduce((length, entry) => Math.max(length, entry.length), 0);
   const sorted = [...entries].sort();
   return Array.from({ length: maxLength + 1 }, (_, length) =>
-    sorted.filter((entry) => entry.length === length).join(''),
+    packBuckets(sorted.filter((entry) => entry.length === length)),
   );
 }
 

@@ -1,18 +1,24 @@
 import vocabulary from '../../../../data/notam/vocabulary.json';
 
-/** Element n of `packedLists` is the sorted concatenation of all entries of length n, so it needs no index. */
-function containsEntry(packedLists: readonly string[], word: string): boolean {
+const HASH_BASE = 211;
+
+/** Hashes four letters of `word`, which spreads the entries well enough and is faster than hashing all. */
+export function getBucketIndex(word: string, bucketCount: number): number {
   const { length } = word;
-  const packed = packedLists[length];
-  if (!packed) return false;
-  let low = 0;
-  let high = packed.length / length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (packed.slice(middle * length, (middle + 1) * length) < word) low = middle + 1;
-    else high = middle;
+  const start = word.charCodeAt(0) * HASH_BASE + word.charCodeAt(1);
+  const middle = start * HASH_BASE + word.charCodeAt(length >> 1);
+  return (middle * HASH_BASE + word.charCodeAt(length - 1)) % bucketCount;
+}
+
+/** Element n of `bucketsByLength` is a hash table of the entries of length n, concatenated in each bucket. */
+function containsEntry(bucketsByLength: readonly (readonly string[])[], word: string): boolean {
+  const buckets = bucketsByLength[word.length];
+  if (!buckets?.length) return false;
+  const bucket = buckets[getBucketIndex(word, buckets.length)] ?? '';
+  for (let offset = bucket.indexOf(word); offset >= 0; offset = bucket.indexOf(word, offset + 1)) {
+    if (offset % word.length === 0) return true;
   }
-  return packed.startsWith(word, low * length);
+  return false;
 }
 
 /** Regular derivatives are not listed; see `listStems`. */
