@@ -1,8 +1,9 @@
 import { findToken } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { joinText } from '../amendments/wording';
 import { isPosition } from '../positions';
-import { findNearby, joinText } from './notice';
+import { findNearby } from './notice';
 
 const MAX_PHRASE_TOKEN_COUNT = 18;
 const MAX_ASIDE_TOKEN_COUNT = 6;
@@ -10,7 +11,7 @@ const MAX_ASIDE_TOKEN_COUNT = 6;
 const INITIALISM_PATTERN = / ?\([A-Z]+\)/g;
 
 /** The author's own words for an activity, which stop before the token `end`. */
-export interface ActivityPhrase {
+interface ActivityPhrase {
   text: string;
   end: Token;
 }
@@ -47,9 +48,8 @@ export function readActivityPhrase(start: Token): ActivityPhrase | undefined {
     (token) => endsPhrase(token) || !isPhrasePart(token),
   );
   if (!end || !endsPhrase(end)) return undefined;
-  const last = end.previous;
   const opening = findToken(start, end, ({ raw }) => raw === '(');
   const isOpen = opening !== undefined && !findToken(opening, end, ({ raw }) => raw === ')');
-  if (isOpen || isOneOf(last, '/ , -') || hasClass(last, WordClass.Function)) return undefined;
+  if (isOpen || hasClass(end.previous, WordClass.Function)) return undefined;
   return { text: joinText(start, end).replace(INITIALISM_PATTERN, ''), end };
 }

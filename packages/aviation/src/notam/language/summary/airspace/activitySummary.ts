@@ -1,6 +1,6 @@
-import { containsWord, findToken } from '../../clauses/clauses';
+import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
-import { isPosition } from '../positions';
+import { joinList } from '../amendments/wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { describeAerodromeEffect, describeChange, describeLimitChange, describeRouteEffect } from './effects';
 import {
@@ -16,7 +16,7 @@ import {
 } from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
 import { describeExtent, describePlace, describeRadius } from './location';
-import { type AirspaceNotice, findWord, joinList } from './notice';
+import { type AirspaceNotice, findWord } from './notice';
 
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
@@ -73,8 +73,7 @@ function describeUnmannedActivity(notice: AirspaceNotice): string {
 function describeActivities(labels: readonly string[], notice: AirspaceNotice): string | undefined {
   if (labels.length === 1 && labels[0] === UNMANNED_ACTIVITY) return describeUnmannedActivity(notice);
   if (labels.length > 0) return joinList(labels);
-  const isCodeUsable = notice.isForeign || isPosition(notice.start);
-  return isCodeUsable ? ACTIVITIES_BY_Q_SUBJECT[notice.qSubject] : undefined;
+  return notice.isForeign ? ACTIVITIES_BY_Q_SUBJECT[notice.qSubject] : undefined;
 }
 
 /** Returns the first state of the opening statement that changes or ends the activity. */
@@ -87,9 +86,8 @@ function findChange({ facts, end }: AirspaceNotice): Fact | undefined {
 /** Whether the opening statement bans the activity or gives an instruction, so that naming the activity would mislead. */
 function isRule(notice: AirspaceNotice): boolean {
   const { start, end, facts } = notice;
-  const verb = findCue(notice, 'announcement', end) ?? end;
-  let subjectEnd = start;
-  while (subjectEnd !== verb && subjectEnd !== end && subjectEnd.raw !== ':') subjectEnd = subjectEnd.next;
+  const verb = findCue(notice, 'announcement', end);
+  const subjectEnd = findToken(start, end, (token) => token === verb || token.raw === ':') ?? end;
   return hasBanOrOutage(facts, subjectEnd) || findWord(start, RULE_WORDS, subjectEnd) !== undefined;
 }
 
@@ -109,14 +107,10 @@ function announcesActivity(notice: AirspaceNotice): boolean {
 }
 
 /** Unmanned aircraft have many names and asides, which one wording replaces unless other aircraft take part. */
-function isAboutUnmannedAircraft(notice: AirspaceNotice): boolean {
-  const { start, end, facts, qSubject } = notice;
-  const subjectEnd = qSubject === 'WU' ? end : (findCue(notice, 'announcement', end) ?? end);
+function isAboutUnmannedAircraft({ start, end, facts, qSubject }: AirspaceNotice): boolean {
   const fact = findLabel(facts, UNMANNED_ACTIVITY);
-  if (!fact || !precedes(fact.first, subjectEnd)) return false;
-  return (
-    qSubject === 'WU' || !containsWord(start, 'AND WITH BY', readActivityPhrase(start)?.end ?? fact.first)
-  );
+  if (!fact || !precedes(fact.first, end)) return false;
+  return qSubject === 'WU' || !findWord(start, 'AND WITH BY', readActivityPhrase(start)?.end ?? fact.first);
 }
 
 function describeActivityChange(activity: string, { label }: Fact, notice: AirspaceNotice): string {

@@ -1,14 +1,13 @@
-import { containsWord, findToken } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
-import { isPosition } from '../positions';
-import { EXEMPTION_SUFFIX, findCue } from './facts';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { joinList } from '../amendments/wording';
+import { describeExemption, EXEMPTION_SUFFIX, type Fact, findCue, hasLabel, precedes } from './facts';
+import { joinPlaceName } from './location';
 import { type AirspaceNotice, findClause, findNearby, findWord, joinStatement } from './notice';
-import { readNationality, summarizeCountermeasure, summarizeSanction } from './sanctionSummary';
 
 const MAX_QUALIFIER_COUNT = 4;
 const MAX_ACTION_TOKEN_COUNT = 10;
-const MAX_REGION_TOKEN_COUNT = 6;
 const MAX_ADVICE_LENGTH = 210;
 const OPERATOR_QUALIFIERS = 'AIR CIVIL REGISTERED AIRLINE AIRCRAFT ACFT CERTIFIED';
 const ADVICE_VERBS = 'SHALL MUST SHOULD ADVISED RECOMMENDED REQUESTED PROHIBITED ALLOWED';
@@ -18,13 +17,73 @@ const REGION_WORDS = 'FIR FIRS UIR AIRSPACE REGION REGIONS';
 const EXEMPTION_WORDS = 'EXC EXCEPT UNLESS';
 const ADVISORY_Q_SUBJECTS = ['', 'AF', 'OA', 'OE', 'RA', 'RO', 'XX'];
 const MAX_TOPIC_OFFSET = 600;
-const RUSSIAN_NOTICE_WORDS = ['PUBLICATION', 'RUSSIAN', 'UKRAINE', 'ICAO', 'COMPLY'];
-/** A statement in the dispute has one word of each list. */
-const DISPUTE_WORD_LISTS = [
-  ['GREEK', 'HELLENIC', 'GREECE', 'ATHINAI'],
-  ['NAVIGATIONAL', 'TURKISH', 'TURKIYE', 'TURKEY'],
-  ['NOTAM', 'NOTAMS', 'STATE'],
-];
+const MAX_STATE_TOKEN_COUNT = 6;
+const MAX_OPENING_TOKEN_COUNT = 18;
+const MAX_BAN_COUNT = 6;
+const SANCTIONED_STATES: Readonly<Record<string, string>> = {
+  Russian: 'RUSSIA RUSSIAN',
+  Belarusian: 'BELARUS BELARUSIAN BELARUSSIAN',
+};
+
+/** Returns `Swedish` when `token` is such an adjective. */
+function readNationality(token: Token): string | undefined {
+  return token.role === 'name' && /(?:AN|ISH|CH|ESE|EEK|ISS)$/.test(token.raw) ? token.text : undefined;
+}
+
+function readStateName(first: Token): string | undefined {
+  const start = first.raw === 'THE' ? first.next : first;
+  const endsName = (token: Token): boolean =>
+    token.shape !== 'word' ||
+    token.raw.endsWith('ING') ||
+    (token.raw !== 'OF' && hasClass(token, WordClass.Function));
+  const end = findNearby(start, MAX_STATE_TOKEN_COUNT, endsName);
+  if (!end || end === start) return undefined;
+  return joinPlaceName(start, end).replace(/^.*Republic of /, '');
+}
+
+/** Names the operators of the state in `SWEDISH AVIATION AUTHORITIES` or `AUTHORITIES OF SPAIN`. */
+function describeTargetOperators(start: Token): string {
+  const noun = findNearby(start, MAX_OPENING_TOKEN_COUNT, (token) => isOneOf(token, 'AUTHORITIES TRANSPORT'));
+  const state = noun?.next.raw === 'OF' && readStateName(noun.next.next);
+  if (state) return `operators from ${state.replace(/^(?=United|Netherlands)/, 'the ')}`;
+  const nationality =
+    noun && readNationality(noun.previous.raw === 'AVIATION' ? noun.previous.previous : noun.previous);
+  return nationality ? `${nationality} operators` : 'operators from a state that bans Russian aircraft';
+}
+
+/** Summarises a ban with which Russia answers the sanctions of another state, whose text first quotes those. */
+function summarizeCountermeasure({ start, facts }: AirspaceNotice): string | undefined {
+  const adjective = start.next.raw === 'A' ? start.next.next : start.next;
+  if (start.raw !== 'AS' || !isOneOf(adjective, 'RESPONSE RETALIATORY')) return undefined;
+  if (!containsWord(start, 'RUSSIA RUSSIAN')) return undefined;
+  const exemption = hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : '';
+  return `Russian airspace closed to ${describeTargetOperators(start)}${exemption}`;
+}
+
+/** Whether `words` name the state of the aircraft that `ban` applies to, and not of the airspace or of an exemption. */
+function bansState({ first, end }: Clause, ban: Fact, words: string): boolean {
+  const link = findWord(first, 'OWNED OPERATED REGISTERED HOLDING', end);
+  if (!link) return false;
+  // `NO ACFT WHICH IS OWNED ...` and `DENIED TO ANY ACFT OPERATED ...` name the aircraft after the ban.
+  const state = findWord(link, words, precedes(link, ban.first) ? ban.first : end);
+  if (!state || containsWord(first, 'EXC EXCEPT EXCEPTION NON OTHER', link)) return false;
+  return !containsWord(link, 'AIRSPACE TERRITORY WI WITHIN', state);
+}
+
+/** Summarises the bans on the aircraft of sanctioned states, of which one notice can have several. */
+function summarizeSanction(notice: AirspaceNotice): string | undefined {
+  const { start, facts } = notice;
+  const bans = facts.filter(({ label }) => label === 'ban').slice(0, MAX_BAN_COUNT);
+  const isBanned = (words: string): boolean =>
+    bans.some((ban) => {
+      const clause = findClause(notice, ban.first);
+      return clause !== undefined && bansState(clause, ban, words);
+    });
+  const states = Object.keys(SANCTIONED_STATES).filter((state) => isBanned(SANCTIONED_STATES[state] ?? ''));
+  if (states.length === 0) return undefined;
+  const coversAirspace = containsWord(start, 'AIRSPACE OVERFLY FIR');
+  return `${coversAirspace ? 'Airspace' : 'Airport'} ban on ${joinList(states)} aircraft and operators${describeExemption(facts)}`;
+}
 
 /** Returns `UK` for the last token of `UK REGISTERED AIR OPERATORS`. */
 function findNationality(noun: Token): string | undefined {
@@ -59,20 +118,11 @@ function endsAdvice(token: Token): boolean {
 
 /** Returns ` within Salem FIR` when the subject names the region, as in `WHEN PLANNING FLIGHTS WITHIN SALEM FIR`. */
 function describeEarlierRegion(noun: Token, verb: Token): string | undefined {
-  const preposition = findToken(
-    noun,
-    verb,
-    (token) => isOneOf(token, 'WI WITHIN') || token.previous.raw === 'FLY',
-  );
-  const label = preposition && findNearby(preposition, MAX_REGION_TOKEN_COUNT, ({ raw }) => raw === 'FIR');
-  return label && isOneOf(label.next, '( ARE INCLUDING')
-    ? ` ${joinStatement(preposition, label.next)}`
-    : undefined;
-}
-
-/** A meridian can bound the advice, but a polygon is too long to quote. */
-function startsPositionPair(token: Token): boolean {
-  return isPosition(token) && !isOneOf(token.previous.previous, 'NORTH SOUTH EAST WEST');
+  const label = findWord(noun, 'FIR', verb);
+  const preposition = label?.previous.previous;
+  if (!label || !preposition || !isOneOf(preposition, 'IN WI WITHIN') || isOneOf(label.next, 'AND OR , /'))
+    return undefined;
+  return ` ${joinStatement(preposition, label.next)}`;
 }
 
 /** Quotes the advice, with its level limits, or returns undefined when that names no region or is too long. */
@@ -85,36 +135,31 @@ function quoteAdvice(noun: Token, verb: Token, notice: AirspaceNotice): string |
       BOUNDARY;
   const region = findWord(verb, REGION_WORDS, sentenceEnd);
   const earlierRegion = region ? '' : describeEarlierRegion(noun, verb);
+  if (earlierRegion === undefined) return undefined;
   const end = findToken(region ?? verb, sentenceEnd, endsAdvice) ?? sentenceEnd;
-  if (earlierRegion === undefined || findToken(verb, end, startsPositionPair)) return undefined;
   const advice =
     joinStatement(findPredicateStart(verb), end).replace(/ to(?=: not to)|:/g, '') + earlierRegion;
   if (advice.length > MAX_ADVICE_LENGTH) return undefined;
   return containsWord(end, EXEMPTION_WORDS, sentenceEnd) ? advice + EXEMPTION_SUFFIX : advice;
 }
 
+function namesOperators({ raw, previous }: Token): boolean {
+  if (raw === 'OPR') return previous.raw === 'AIR';
+  return (raw === 'OPERATORS' || raw === 'CARRIERS') && !hasClass(previous, WordClass.Function);
+}
+
 /** Whether `token` starts `FOREIGN AIR CARRIERS INBOUND EU ARE RECOMMENDED TO AVOID ...`. */
 function startsForeignAdvice({ raw, next }: Token): boolean {
-  if (raw !== 'FOREIGN') return false;
-  const noun = next.raw === 'AIR' ? next.next : next;
-  return (
-    isOneOf(noun, 'OPERATORS CARRIERS') &&
-    findNearby(noun, MAX_ACTION_TOKEN_COUNT, isAdviceVerb) !== undefined
-  );
+  return raw === 'FOREIGN' && findNearby(next, MAX_ACTION_TOKEN_COUNT, isAdviceVerb) !== undefined;
 }
 
 /** Summarises the advice of a state to its operators, without the legal definition of those that precedes the verb. */
 function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
-  const isOperators = (token: Token): boolean =>
-    token.raw === 'OPR'
-      ? token.previous.raw === 'AIR'
-      : isOneOf(token, 'OPERATORS CARRIERS') && !hasClass(token.previous, WordClass.Function);
-  const noun = findToken(notice.start, BOUNDARY, isOperators);
+  const noun = findToken(notice.start, BOUNDARY, namesOperators);
   const verb = noun && findToken(noun, BOUNDARY, isAdviceVerb);
   if (!verb) return undefined;
   const nationality = findNationality(noun);
-  const isWarning = nationality !== undefined || containsWord(notice.start, 'CRISIS SITUATION', verb);
-  if (!isWarning) return undefined;
+  if (!nationality && !containsWord(notice.start, 'CRISIS SITUATION', verb)) return undefined;
   const subject = nationality ? `${nationality} operators` : 'operators';
   const advice = quoteAdvice(noun, verb, notice);
   const addition = findToken(verb, BOUNDARY, startsForeignAdvice) ? '; advice for foreign carriers too' : '';
@@ -128,27 +173,27 @@ function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
 /** Names the subject of a recurring text by the words before `MAX_TOPIC_OFFSET`. */
 function findTopic({ clauses }: AirspaceNotice): string | undefined {
   const first = clauses[0]?.first ?? BOUNDARY;
-  const words = new Set<string>();
-  for (let token = first; token !== BOUNDARY && token.offset <= MAX_TOPIC_OFFSET; token = token.next) {
-    if (token.shape === 'word') words.add(token.raw);
-  }
-  const hasWord = (word: string): boolean => words.has(word);
-  if (RUSSIAN_NOTICE_WORDS.every(hasWord))
+  const end = findToken(first, BOUNDARY, ({ offset }) => offset > MAX_TOPIC_OFFSET);
+  const hasWordOfEach = (...lists: string[]): boolean => lists.every((words) => findWord(first, words, end));
+  if (hasWordOfEach('PUBLICATION', 'RUSSIAN', 'UKRAINE', 'ICAO', 'COMPLY'))
     return 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only';
-  if (DISPUTE_WORD_LISTS.every((list) => list.some(hasWord))) {
-    const verdict = containsWord(first, 'VOID') ? ": the other state's NOTAM is declared null and void" : '';
+  if (
+    hasWordOfEach(
+      'GREEK HELLENIC GREECE ATHINAI',
+      'NAVIGATIONAL TURKISH TURKIYE TURKEY',
+      'NOTAM NOTAMS STATE',
+    )
+  ) {
+    const verdict = findWord(first, 'VOID') ? ": the other state's NOTAM is declared null and void" : '';
     return `Statement in the Greek-Turkish airspace dispute${verdict}`;
   }
-  const isScheme = hasWord('TOS') && (hasWord('FLW') || hasWord('FOLLOWING'));
-  return isScheme ? 'Traffic orientation scheme: routes to be filed' : undefined;
+  return hasWordOfEach('TOS', 'FLW FOLLOWING') ? 'Traffic orientation scheme: routes to be filed' : undefined;
 }
 
 /** Summarises the long legal texts on sanctions and conflict zones, whose first statement never fits one line. */
 export function summarizeAdvisory(notice: AirspaceNotice): string | undefined {
   const { start, qSubject } = notice;
   if (!findCue(notice, 'advisory')) return undefined;
-  const isFaaNotice = start.raw === 'AIRSPACE' && qSubject === '' && start.next.raw !== 'SECURITY';
-  if (isFaaNotice) return undefined;
   if (start.raw !== 'SECURITY' && !ADVISORY_Q_SUBJECTS.includes(qSubject)) return undefined;
   return (
     findTopic(notice) ??

@@ -1,32 +1,17 @@
+import { summarizeStatement } from '../statementSummary';
+import type { SummarySource } from '../types';
 import { summarizeActivity } from './activitySummary';
 import { summarizeAdvisory } from './advisorySummary';
 import { summarizeArea, summarizeCodedArea } from './areaSummary';
-import {
-  summarizeClosedAirspace,
-  summarizeOverflight,
-  summarizeStatutoryRestriction,
-} from './closedAirspace';
+import { summarizeAreaBan } from './closedAirspace';
+import { summarizeAreaOutage, summarizeFlightRestriction } from './faaAirspace';
 import { describeExemption, EXEMPTION_SUFFIX, findFact } from './facts';
-import { summarizeAreaOutage, summarizeFlightRestriction, summarizeSecurityNotice } from './faaAirspace';
 import { describeVerticalRange } from './location';
 import { type AirspaceNotice, readAirspaceNotice } from './notice';
 import { summarizeVolcano } from './volcanoSummary';
-import { summarizeStatement } from '../statementSummary';
-import type { SummarySource } from '../types';
 
 /** A line that already names an exemption or ends with a remark. */
 const QUALIFIED_PATTERN = /except|unless|not affected|\)$/;
-
-function composeSummary(notice: AirspaceNotice): string | undefined {
-  return (
-    summarizeSecurityNotice(notice) ??
-    summarizeArea(notice) ??
-    summarizeVolcano(notice) ??
-    summarizeActivity(notice) ??
-    summarizeAreaOutage(notice) ??
-    summarizeCodedArea(notice)
-  );
-}
 
 /** Returns the first statement, with the exemptions from a ban that later statements make. */
 function summarizeByStatement(source: SummarySource, { facts, end }: AirspaceNotice): string {
@@ -41,13 +26,14 @@ export function summarizeAirspace(source: SummarySource): string {
   const restriction = summarizeFlightRestriction(source.first);
   if (restriction) return restriction;
   const notice = readAirspaceNotice(source);
-  const ban =
-    summarizeAdvisory(notice) ??
-    summarizeClosedAirspace(notice) ??
-    summarizeOverflight(notice) ??
-    summarizeStatutoryRestriction(notice);
+  const ban = summarizeAdvisory(notice) ?? summarizeAreaBan(notice);
   if (ban) return ban;
-  const summary = composeSummary(notice);
+  const summary =
+    summarizeArea(notice) ??
+    summarizeVolcano(notice) ??
+    summarizeActivity(notice) ??
+    summarizeAreaOutage(notice) ??
+    summarizeCodedArea(notice);
   if (!summary) return summarizeByStatement(source, notice);
   if (notice.isForeign) return summary.replace(EXEMPTION_SUFFIX, '');
   if (notice.start.raw !== 'AIRSPACE') return summary;

@@ -1,8 +1,10 @@
 import { toTitleCase } from '../../lexicon/lexicon';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
-import { type Fact, precedes } from './facts';
-import { findNearby, joinList } from './notice';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
+import { joinList } from '../amendments/wording';
+import { type Fact, findFact, findPosition, precedes } from './facts';
+import { LIGHTS_OUT_TRAINING } from './keywords';
+import { type AirspaceNotice, findNearby, findWord } from './notice';
 
 /** `EGD009B`, `LF-R68`, `SBR 245`, `EN D354`, `OP/R-126`, `W110` or `TRA 38Z`: the first group is the kind. */
 const DESIGNATOR_PATTERN =
@@ -22,6 +24,9 @@ const MAX_LISTED_COUNT = 4;
 const MAX_QUOTE_DISTANCE = 4;
 const MAX_QUOTED_TOKEN_COUNT = 10;
 const MAX_NAME_LENGTH = 60;
+const MAX_LIST_INTRODUCTION_TOKEN_COUNT = 6;
+const MAX_KIND_PHRASE_COUNT = 3;
+const SUBJECT_END_WORDS = 'WI WITHIN FOR DUE BOUNDED WILL EXC EXCEPT';
 
 const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
   R: 'restricted area',
@@ -38,7 +43,7 @@ const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
 /** Words around the name of an area that the composed line says in its own way. */
 const FILLER_WORDS = 'AIRSPACE AREA AREAS ZONE ZONES THE FOLLOWING FLW IS ARE NEW TEMPO TEMPORARY COMPLETELY';
 
-export interface Designator {
+interface Designator {
   text: string;
   kind: string | undefined;
   end: Token;
@@ -131,7 +136,7 @@ function formatNamePart(token: Token): string {
  * Returns the designators and names from `first` up to but excluding `end`, without the phrases `kinds`.
  * Returns undefined when the tokens hold more than a name.
  */
-export function readAreaName(first: Token, end: Token, kinds: readonly Fact[]): string | undefined {
+function readAreaName(first: Token, end: Token, kinds: readonly Fact[]): string | undefined {
   let name = '';
   for (let token = first; token !== BOUNDARY && precedes(token, end);) {
     const kind = kinds.find((fact) => fact.first === token);
@@ -164,4 +169,66 @@ export function findQuotedName(first: Token): string | undefined {
     name += (token.isAttached ? '' : ' ') + formatNamePart(token);
   }
   return `'${name.trim()}'`;
+}
+
+/** Lists the areas of `DANGER AREAS ACT: EGD1A, EGD1B`, which are named after their state. */
+function listLaterDesignators(state: Fact | undefined): Designator[] {
+  const isIntroduction = (token: Token): boolean =>
+    token.shape === 'symbol' || isOneOf(token, 'AS FLW FOLLOWS AREA AREAS ZONE');
+  const first =
+    state && findNearby(state.end, MAX_LIST_INTRODUCTION_TOKEN_COUNT, (token) => !isIntroduction(token));
+  const designator = first && readDesignator(first);
+  if (!designator) return [];
+  const prefix = designator.text.slice(0, designator.text.search(/\d/));
+  return listDesignators(first, BOUNDARY).filter(({ text }) => text.startsWith(prefix));
+}
+
+/** Returns the token at which the subject of the opening statement ends at the latest. */
+function findSubjectEnd(notice: AirspaceNotice, state: Fact | undefined): Token {
+  const { start, isForeign } = notice;
+  const stateStart = state && state.first !== start ? state.first : notice.end;
+  const position = findPosition(notice, stateStart);
+  const end = position && position.offset > start.offset ? position : stateStart;
+  return isForeign ? end : (findWord(start.next, SUBJECT_END_WORDS, end) ?? end);
+}
+
+/** Skips the words before a kind that a designator follows, and the FAA's phrase for night training. */
+function findNameStart({ start, facts }: AirspaceNotice): Token {
+  const fact = facts[0];
+  if (fact?.label === LIGHTS_OUT_TRAINING) return fact.end;
+  return fact?.type === 'area' && readDesignator(fact.end) ? fact.first : start;
+}
+
+/** Returns the name that the author gives the area, when nothing else stands before the state. */
+function readStatedName(notice: AirspaceNotice, state: Fact, hasDesignator: boolean): string | undefined {
+  const { facts, isForeign } = notice;
+  const isDescribed = state.label === 'changed' || findFact(facts, 'activity', state.first) !== undefined;
+  if (isForeign || (hasDesignator && isDescribed)) return undefined;
+  const kinds = facts.filter(({ type }) => type === 'area').slice(0, MAX_KIND_PHRASE_COUNT);
+  return readAreaName(findNameStart(notice), state.first, kinds);
+}
+
+function findCommonKind(designators: readonly Designator[]): string | undefined {
+  const kind = designators[0]?.kind;
+  return designators.every((designator) => designator.kind === kind) ? kind : undefined;
+}
+
+/** Returns the kind and the name of the area, as in `danger area EGD1 Salem`. */
+export function describeAreaSubject(
+  notice: AirspaceNotice,
+  area: Fact | undefined,
+  state: Fact | undefined,
+): string | undefined {
+  const subjectEnd = findSubjectEnd(notice, state);
+  const earlier = listDesignators(notice.start, subjectEnd);
+  const later = earlier.length > 0 ? [] : listLaterDesignators(state);
+  const designators = earlier.length > 0 ? earlier : later;
+  if (!area && designators.length === 0) return notice.isForeign ? notice.codedKind : undefined;
+  const kind = area?.label ?? findCommonKind(designators) ?? notice.codedKind ?? 'area';
+  const isPlural = designators.length > 0 ? designators.length > 1 : area?.end.previous.raw === 'AREAS';
+  const isNamedBeforeState = subjectEnd === state?.first && later.length === 0;
+  const statedName = isNamedBeforeState ? readStatedName(notice, state, earlier.length > 0) : undefined;
+  const quotedName = area && designators.length === 0 ? findQuotedName(area.end) : undefined;
+  const name = statedName ?? quotedName ?? joinDesignators(designators);
+  return `${kind}${isPlural ? 's' : ''} ${name}`.trimEnd();
 }

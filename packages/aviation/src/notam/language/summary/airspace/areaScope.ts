@@ -1,11 +1,12 @@
 import { containsWord, findToken } from '../../clauses/clauses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { joinList } from '../amendments/wording';
 import { uncapitalize } from '../excerpt';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { type Fact, findCue, findFact, hasLabel, listLabels, precedes } from './facts';
-import { FALLING_DEBRIS, LIGHTS_OUT_TRAINING, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
-import { type AirspaceNotice, findClause, findNearby, findWord, joinList } from './notice';
+import { FALLING_DEBRIS, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
+import { type AirspaceNotice, findClause, findNearby, findWord } from './notice';
 
 const MAX_PURPOSE_TOKEN_COUNT = 4;
 const MAX_ANNOUNCEMENT_TOKEN_COUNT = 5;
@@ -35,8 +36,9 @@ function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): s
 export function bansOnlyUnmannedAircraft(notice: AirspaceNotice): boolean {
   const { facts } = notice;
   if (!hasLabel(facts, UNMANNED_ACTIVITY)) return false;
-  const [ban, secondBan] = facts.filter(({ label }) => label === 'ban' || label === 'suspended');
-  const clause = ban && !secondBan ? findClause(notice, ban.first) : undefined;
+  const bans = facts.filter(({ label }) => label === 'ban' || label === 'suspended');
+  const ban = bans.length === 1 ? bans[0] : undefined;
+  const clause = ban && findClause(notice, ban.first);
   if (!ban || !clause) return false;
   const object = isOneOf(ban.end.next, 'ANY ALL') ? ban.end.next.next : ban.end.next;
   const hasObject = ban.end.raw === 'TO';
@@ -69,10 +71,7 @@ function quoteAnnouncedActivity(notice: AirspaceNotice): string | undefined {
   const first = notice.end;
   const phrase = !notice.isForeign && findCue(notice, 'announcement') && readActivityPhrase(first);
   const isAnnounced =
-    phrase &&
-    startsTakePlace(phrase.end) &&
-    phrase.end !== first.next &&
-    !isOneOf(first, 'THIS REAL ACTIVATION');
+    phrase && startsTakePlace(phrase.end) && phrase.end !== first.next && first.raw !== 'THIS';
   return isAnnounced ? ` for ${uncapitalize(phrase.text, first)}` : undefined;
 }
 
@@ -91,7 +90,6 @@ export function describeScope(notice: AirspaceNotice): string {
   const rules = findToken(start, end, namesAffectedRules);
   if (rules) return ` for ${rules.raw} flights`;
   const activity = findFact(facts, 'activity');
-  if (activity?.label === LIGHTS_OUT_TRAINING) return ` for ${LIGHTS_OUT_TRAINING}`;
   if (activity?.label === UNMANNED_ACTIVITY && activity.end.raw === 'ONLY')
     return ' for unmanned aircraft only';
   // An activity that is named after a ban is what the ban covers or exempts.

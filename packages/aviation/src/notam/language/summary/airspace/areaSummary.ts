@@ -2,14 +2,14 @@ import { containsWord } from '../../clauses/clauses';
 import { BOUNDARY } from '../../tokens';
 import { quoteNotice } from '../quotation';
 import { readActivityPhrase } from './activityPhrase';
-import { joinDesignators, listDesignators, readDesignator } from './areaName';
+import { describeAreaSubject, joinDesignators, listDesignators, readDesignator } from './areaName';
 import { bansOnlyUnmannedAircraft, describeScope } from './areaScope';
-import { describeAreaSubject } from './areaSubject';
-import { describeChange, describeLimitChange, describeRouteEffect, quoteEntryBan } from './effects';
+import { describeChange, describeLimitChange, describeRouteEffect } from './effects';
 import {
   describeExemption,
   type Fact,
   findFact,
+  findLabel,
   findPosition,
   hasBanOrOutage,
   hasLabel,
@@ -87,19 +87,14 @@ function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact
 function describeAreaEffect(notice: AirspaceNotice): string {
   const exemption = describeExemption(notice.facts);
   if (bansOnlyUnmannedAircraft(notice)) return `, unmanned flights restricted${exemption}`;
-  return (
-    (describeRouteEffect(notice) || (exemption ? '' : quoteEntryBan(notice)) || describeLimitChange(notice)) +
-    exemption
-  );
+  return (describeRouteEffect(notice) || describeLimitChange(notice)) + exemption;
 }
 
 /** Composes the kind, the name and the state of a restricted, danger or reserved area. */
 export function summarizeArea(notice: AirspaceNotice): string | undefined {
   const { start, end, facts } = notice;
-  const noFlyZone = facts.find(
-    ({ label, first }) => label === NO_FLY_ZONE && first.previous.raw === '(' && precedes(first, end),
-  );
-  const area = noFlyZone ?? findFact(facts, 'area', end);
+  const noFlyZone = findLabel(facts, NO_FLY_ZONE);
+  const area = noFlyZone?.first.previous.raw === '(' ? noFlyZone : findFact(facts, 'area', end);
   const state = findFact(facts, 'state', end);
   const subject = isAboutArea(notice, area, state) && describeAreaSubject(notice, area, state);
   if (!subject) return undefined;
@@ -129,19 +124,13 @@ function describeAreaList({ start, clauses }: AirspaceNotice): string {
   return `several areas activated${purpose}${examples.length > 0 ? `, including ${joinDesignators(examples)}` : ''}`;
 }
 
-/** Summarises by the Q code a text that defines or changes an area and says nothing that could contradict the code. */
+/** Summarises by the Q code a text that defines an area and says nothing that could contradict the code. */
 export function summarizeCodedArea(notice: AirspaceNotice): string | undefined {
   const { start, end, facts, codedKind, qCondition } = notice;
-  if (codedKind && qCondition === 'CH' && findFact(facts, 'state', end)?.label === 'changed')
-    return describeChange(codedKind, notice);
   if (!codedKind || qCondition !== 'CA' || findFact(facts, 'condition', end)) return undefined;
-  const isList =
-    containsWord(start, 'AREAS') &&
-    containsWord(start, 'ACTIVATED ACTIVATION') &&
-    !hasLabel(facts, 'changed');
-  if (isList) return describeAreaList(notice);
-  if (findFact(facts, 'state', end) || contradictsActivation(facts) || !findPosition(notice))
-    return undefined;
+  if (contradictsActivation(facts)) return undefined;
+  if (findWord(start, 'AREAS') && findWord(start, 'ACTIVATED ACTIVATION')) return describeAreaList(notice);
+  if (findFact(facts, 'state', end) || !findPosition(notice)) return undefined;
   const area = findFact(facts, 'area');
   return `${area?.label ?? codedKind} activated${describeScope(notice)}${describeExemption(facts)}`;
 }

@@ -1,10 +1,11 @@
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { joinText } from '../amendments/wording';
 import { isPosition } from '../positions';
 import { describeRouteEffect } from './effects';
 import { describeExemption, EXEMPTION_SUFFIX, type Fact, findPosition, hasLabel, precedes } from './facts';
 import { describeExtent } from './location';
-import { type AirspaceNotice, findNearby, findWord, joinText } from './notice';
+import { type AirspaceNotice, findNearby, findWord } from './notice';
 
 const MAX_TRAFFIC_TOKEN_COUNT = 8;
 
@@ -25,14 +26,13 @@ function isClosure({ label, first }: Fact): boolean {
 }
 
 /** Summarises `AIRSPACE CLSD WI ...` and `AN AREA ... CLSD`, which close a part of a region and not all of it. */
-export function summarizeClosedAirspace(notice: AirspaceNotice): string | undefined {
+function summarizeClosedAirspace(notice: AirspaceNotice): string | undefined {
   const { start, end, facts } = notice;
   const isBareClosure = start.raw === 'AIRSPACE' && hasClass(start.next, WordClass.Closed);
   const isAreaClosure =
     (start.raw === 'AN' && start.next.raw === 'AREA') ||
     (start.raw === 'AIRSPACE' && isOneOf(start.next, 'OF WI WITHIN BOUNDED'));
-  if (!isBareClosure && !isAreaClosure) return undefined;
-  if (isBareClosure && !isOneOf(start.next.next, 'WI WITHIN AS :')) return undefined;
+  if (isBareClosure ? !isOneOf(start.next.next, 'WI WITHIN AS :') : !isAreaClosure) return undefined;
   if (start.next.raw === 'OF' && start.next.next.raw !== 'RADIUS') return undefined;
   const closure = facts.find(isClosure);
   if (!closure || !(precedes(closure.first, end) || isPosition(closure.first.previous))) return undefined;
@@ -41,7 +41,7 @@ export function summarizeClosedAirspace(notice: AirspaceNotice): string | undefi
 }
 
 /** Summarises `OVERFLYING PROHIBITED WI ...` and `AVOID OVERFLYING ...` of an area that positions define. */
-export function summarizeOverflight(notice: AirspaceNotice): string | undefined {
+function summarizeOverflight(notice: AirspaceNotice): string | undefined {
   const { start, facts } = notice;
   const isAdvice = start.raw === 'AVOID';
   if (!(isAdvice ? start.next : start).raw.startsWith('OVERFL') || !findPosition(notice)) return undefined;
@@ -55,11 +55,17 @@ export function summarizeOverflight(notice: AirspaceNotice): string | undefined 
 }
 
 /** Summarises the Canadian `PURSUANT TO ... THE AIRSPACE ... IS RESTRICTED. NO PERSON SHALL OPR ...`. */
-export function summarizeStatutoryRestriction(notice: AirspaceNotice): string | undefined {
+function summarizeStatutoryRestriction(notice: AirspaceNotice): string | undefined {
   const { start, end, facts } = notice;
   const rule = start.raw === 'PURSUANT' && findWord(start, 'AIRSPACE', end) && findWord(start, 'PERSON');
   if (!rule || rule.previous.raw !== 'NO' || !findWord(start, 'RESTRICTED', rule)) return undefined;
   const traffic =
     findWord(rule, 'ACFT AIRCRAFT REMOTELY')?.raw === 'REMOTELY' ? ' for unmanned aircraft' : '';
   return `airspace restricted${traffic}${describeExtent(notice)}${hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : ''}`;
+}
+
+export function summarizeAreaBan(notice: AirspaceNotice): string | undefined {
+  return (
+    summarizeClosedAirspace(notice) ?? summarizeOverflight(notice) ?? summarizeStatutoryRestriction(notice)
+  );
 }

@@ -1,13 +1,13 @@
 import { containsWord } from '../../clauses/clauses';
-import { BOUNDARY, isOneOf } from '../../tokens';
+import { isOneOf } from '../../tokens';
+import { joinList } from '../amendments/wording';
 import { uncapitalize } from '../excerpt';
 import { quoteNotice } from '../quotation';
 import { describeExemption, type Fact, findFact, findLabel, hasLabel } from './facts';
-import { type AirspaceNotice, findClause, joinList, joinStatement } from './notice';
+import { type AirspaceNotice, findClause, joinStatement } from './notice';
 
 /** The name of the changed aspect reads better than a long list of hours or limits. */
 const MAX_ASPECT_QUOTATION_LENGTH = 120;
-const MAX_BAN_LENGTH = 70;
 const MAX_OUTAGE_COUNT = 3;
 
 /** The aspects of an area that a change can concern, with the words that name each. */
@@ -43,31 +43,18 @@ export function describeRouteEffect(notice: AirspaceNotice): string {
 
 /** Quotes `RWY 05 AFFECTED`, or says that the activity stops take-offs and landings. */
 export function describeAerodromeEffect(notice: AirspaceNotice): string {
-  const ban = findLabel(notice.facts, 'ban');
+  const { facts } = notice;
+  const ban = findLabel(facts, 'ban');
   const first = ban && findClause(notice, ban.first)?.first;
   if (first && isOneOf(first, 'LANDING LANDINGS LDG TAKE TKOF'))
-    return `; ${uncapitalize(joinStatement(first, ban.end), first)}${describeExemption(notice.facts)}`;
-  const runway = findLabel(notice.facts, 'effect')?.first.previous;
+    return `; ${uncapitalize(joinStatement(first, ban.end), first)}${describeExemption(facts)}`;
+  const runway = findLabel(facts, 'effect')?.first.previous;
   return runway?.previous.raw === 'RWY' ? `; runway ${runway.text} affected` : '';
-}
-
-/** Quotes a short last sentence such as `ENTRY FORBIDDEN FOR ALL TFC`, which no later one can qualify. */
-export function quoteEntryBan({ start, clauses, facts }: AirspaceNotice): string {
-  const first = clauses[clauses.length - 1]?.first ?? BOUNDARY;
-  const hasBan = facts.some((fact) => fact.label === 'ban' && fact.first.offset > first.offset);
-  if (!hasBan || first.offset <= start.offset || !isOneOf(first, 'ENTRY NON PENETRATION')) return '';
-  const ban = joinStatement(first, BOUNDARY);
-  return ban.length <= MAX_BAN_LENGTH ? `; ${uncapitalize(ban, first)}` : '';
 }
 
 /** Reports `UPPER LIMIT MODIFIED` after the statement that activates an area. */
 export function describeLimitChange({ facts }: AirspaceNotice): string {
-  if (!hasLabel(facts, 'changed') || hasLabel(facts, 'established')) return '';
-  const isChanged = facts.some(
-    ({ label, first }) =>
-      label === 'changed' &&
-      isOneOf(first.previous, 'LIMIT LIMITS') &&
-      isOneOf(first.previous.previous, 'UPPER LOWER VERTICAL'),
-  );
+  const change = findLabel(facts, 'changed')?.first;
+  const isChanged = change && isOneOf(change.previous, 'LIMIT LIMITS') && !hasLabel(facts, 'established');
   return isChanged ? '; limits changed' : '';
 }

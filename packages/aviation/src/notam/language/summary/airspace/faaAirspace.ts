@@ -1,12 +1,12 @@
-import { containsWord, findToken } from '../../clauses/clauses';
+import { findToken } from '../../clauses/clauses';
+import { WordClass } from '../../lexicon/wordClasses';
 import { findAirspaceHeading } from '../../names/headings';
 import { BOUNDARY, hasClass, type Token } from '../../tokens';
-import { WordClass } from '../../lexicon/wordClasses';
-import { describeVerticalRange, joinPlaceName } from './location';
-import { type AirspaceNotice, findNearby, joinList, joinText } from './notice';
+import { joinList, joinText } from '../amendments/wording';
+import { describeVerticalRange } from './location';
+import { type AirspaceNotice } from './notice';
 
 const BROADCAST_SERVICE_PATTERN = /\b(?:ADS-[BR]|[TF]IS-B)\b/g;
-const MAX_PLACE_TOKEN_COUNT = 12;
 const MAX_STATEMENT_LENGTH = 90;
 
 /** Summarises `NV..AIRSPACE RENO, NV..TEMPORARY FLIGHT RESTRICTIONS` by its place and its top. */
@@ -29,17 +29,4 @@ export function summarizeAreaOutage({ start, end }: AirspaceNotice): string | un
     hasClass(token, WordClass.Outage | WordClass.Negation),
   );
   return isOutage && statement.length <= MAX_STATEMENT_LENGTH ? `${statement} in a defined area` : undefined;
-}
-
-/** Adds the place from the second sentence to the bare heading `SPECIAL SECURITY NOTICE.` */
-export function summarizeSecurityNotice({ start, clauses }: AirspaceNotice): string | undefined {
-  if (start.raw !== 'SPECIAL' || start.next.raw !== 'SECURITY' || start.next.next.next.raw !== '.')
-    return undefined;
-  const first = clauses[1]?.first ?? BOUNDARY;
-  const end = findNearby(first, MAX_PLACE_TOKEN_COUNT, ({ raw }) => raw === '.');
-  if (!end || end.previous.previous.raw !== ',') return undefined;
-  const subject = containsWord(end, 'RESTRICTIONS PROHIBITED')
-    ? 'Security flight restriction'
-    : 'Special security notice';
-  return `${subject} (${joinPlaceName(first, end)})`;
 }

@@ -1,16 +1,6 @@
 import { BOUNDARY, type Token } from '../../tokens';
 import { isPosition } from '../positions';
-import {
-  ACTIVITIES,
-  AREA_KINDS,
-  CONDITIONS,
-  COVERING_ACTIVITIES,
-  CUES,
-  type PhraseTable,
-  STATES,
-} from './keywords';
-
-export type FactType = 'area' | 'activity' | 'state' | 'condition' | 'cue';
+import { COVERING_ACTIVITIES, type Cue, type FactType, PHRASE_TABLES } from './keywords';
 
 /** A phrase of the keyword tables, from `first` up to but excluding `end`. */
 export interface Fact {
@@ -20,9 +10,7 @@ export interface Fact {
   end: Token;
 }
 
-interface Phrase {
-  type: FactType;
-  label: string;
+interface Phrase extends Pick<Fact, 'type' | 'label'> {
   words: readonly string[];
 }
 
@@ -42,22 +30,17 @@ let phrasesByFirstWord: Map<string, Phrase[]> | undefined;
 
 function indexPhrases(): Map<string, Phrase[]> {
   const index = new Map<string, Phrase[]>();
-  const addTable = (type: FactType, table: PhraseTable): void => {
-    for (const [label, texts] of Object.entries(table)) {
-      for (const text of texts.split(',')) {
+  for (const { type, table } of PHRASE_TABLES) {
+    for (const label of Object.keys(table)) {
+      table[label]?.split(',').forEach((text) => {
         const words = text.trim().split(' ');
         const firstWord = words[0] ?? '';
         const phrases = index.get(firstWord);
         if (phrases) phrases.push({ type, label, words });
         else index.set(firstWord, [{ type, label, words }]);
-      }
+      });
     }
-  };
-  addTable('area', AREA_KINDS);
-  addTable('activity', ACTIVITIES);
-  addTable('state', STATES);
-  addTable('condition', CONDITIONS);
-  addTable('cue', CUES);
+  }
   return index;
 }
 
@@ -65,7 +48,9 @@ function indexPhrases(): Map<string, Phrase[]> {
 function matchPhrase(first: Token, phrases: readonly Phrase[]): Fact | undefined {
   let fact: Fact | undefined;
   let longestCount = 0;
-  for (const { type, label, words } of phrases) {
+  // Hermes runs `for...of` through an iterator object, which costs more than the match.
+  for (let index = 0, phrase = phrases[0]; phrase; phrase = phrases[++index]) {
+    const { type, label, words } = phrase;
     let end = first.next;
     let count = 1;
     while (count < words.length && (end.raw === 'AREAS' ? 'AREA' : end.raw) === words[count]) {
@@ -85,8 +70,8 @@ export function scanText(first: Token): TextScan {
   const facts: Fact[] = [];
   const cues: Fact[] = [];
   const positions: Token[] = [];
-  for (let token = first, shape = token.shape; shape !== 'boundary'; shape = token.shape) {
-    const { raw } = token;
+  for (let token = first; token.shape !== 'boundary';) {
+    const { raw, shape } = token;
     const mayBeKeyword = shape === 'word' || (shape === 'code' && raw.length <= MAX_CODE_KEYWORD_LENGTH);
     const phrases = mayBeKeyword ? index.get(raw) : undefined;
     const fact = phrases && matchPhrase(token, phrases);
@@ -99,25 +84,20 @@ export function scanText(first: Token): TextScan {
 
 /** Returns the first fact of `type`, if it starts before the token `end`. */
 export function findFact(facts: readonly Fact[], type: FactType, end = BOUNDARY): Fact | undefined {
-  for (const fact of facts) {
-    if (fact.type === type) return precedes(fact.first, end) ? fact : undefined;
-  }
-  return undefined;
+  const fact = facts.find((candidate) => candidate.type === type);
+  return fact && precedes(fact.first, end) ? fact : undefined;
 }
 
 export function findLabel(facts: readonly Fact[], label: string): Fact | undefined {
-  for (const fact of facts) {
-    if (fact.label === label) return fact;
-  }
-  return undefined;
+  return facts.find((fact) => fact.label === label);
 }
 
 export function hasLabel(facts: readonly Fact[], label: string): boolean {
-  return findLabel(facts, label) !== undefined;
+  return facts.some((fact) => fact.label === label);
 }
 
 /** Returns the first token of the first `cue`, if it starts before the token `end`. */
-export function findCue({ cues }: TextScan, cue: keyof typeof CUES, end = BOUNDARY): Token | undefined {
+export function findCue({ cues }: TextScan, cue: Cue, end = BOUNDARY): Token | undefined {
   const first = findLabel(cues, cue)?.first;
   return first && precedes(first, end) ? first : undefined;
 }

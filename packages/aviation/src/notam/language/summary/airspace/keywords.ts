@@ -1,10 +1,12 @@
 /** In each table a key is the wording of the summary, and its value lists the phrases that mean it. */
-export type PhraseTable = Readonly<Record<string, string>>;
+type PhraseTable = Readonly<Record<string, string>>;
+export type FactType = 'area' | 'activity' | 'state' | 'condition' | 'cue';
+export type Cue = keyof typeof CUES;
 
 export const MILITARY_OPERATIONS_AREA = 'military operations area';
 export const NO_FLY_ZONE = 'no-fly zone';
 
-export const AREA_KINDS: PhraseTable = {
+const AREA_KINDS: PhraseTable = {
   'temporary restricted area': `TEMPO RESTRICTED AREA, TEMPORARY RESTRICTED AREA, RESTRICTED AREA ( TEMPORARY ),
     ZONE REGLEMENTEE TEMPORAIRE, ZONES REGLEMENTEES TEMPORAIRES, ZRT`,
   'temporary danger area': `TEMPO DANGER AREA, TEMPORARY DANGER AREA, TEMPO DNG AREA, TEMPORARY DANGEROUS AREA,
@@ -45,7 +47,7 @@ export const FIRING_ACTIVITY = 'firing activity';
 export const FALLING_DEBRIS = 'falling debris';
 export const VOLCANIC_ACTIVITY = 'volcanic activity';
 
-export const ACTIVITIES: PhraseTable = {
+const ACTIVITIES: PhraseTable = {
   [UNMANNED_ACTIVITY]: `UA, UAS, UAV, UAVS, RPA, RPAS, DRONE, DRONES, UNMANNED, REMOTELY PILOTED, IHA, IHA0, IHA1,
     IHA2, IHA3, BESPILOTNOG, BEZZALOGOWYCH, BREZPILOTNIMI, BREZPILOTNIH, NO TRIPULADA, NO TRIPULADAS`,
   'drone display': `DRONE SHOW, DRONES SHOW, DRONE DISPLAY, DRONE LIGHT SHOW, UAS SHOW, UAS DISPLAY,
@@ -113,7 +115,7 @@ export const COVERING_ACTIVITIES: Readonly<Record<string, RegExp>> = {
   'training flights': /./,
 };
 
-export const STATES: PhraseTable = {
+const STATES: PhraseTable = {
   activated:
     'ACT, ACTIVE, ACTIVATED, ACTIVEE, ACTIVEES, ACTIVES, ACTIVADA, AKTIVAN, AKTIVNA, AKTIVIRANO, AKTYWNA',
   'partly activated': 'PARTIAL ACT, PARTIALLY ACT, PARTIALLY ACTIVATED',
@@ -130,7 +132,7 @@ export const STATES: PhraseTable = {
 export const ENDED_STATES = ['deactivated', 'withdrawn', 'cancelled', 'suspended'];
 
 /** Phrases that limit other traffic, or that lift such a limit for some of it. */
-export const CONDITIONS: PhraseTable = {
+const CONDITIONS: PhraseTable = {
   ban: `PROHIBITED, FORBIDDEN, BANNED, DENIED, CLSD, CLOSED, NOT ALLOWED, NOT PERMITTED, NOT AUTH, NOT AUTHORIZED,
     NOT AUTHORISED, NO ACFT, NO AIRCRAFT, NO FLT IS, NO FLIGHT IS, NO FLIGHTS, NO FLYING, NO TRAFFIC, INTERDIT, INTERDITE`,
   restriction: 'RESTRICTED',
@@ -141,7 +143,7 @@ export const CONDITIONS: PhraseTable = {
 };
 
 /** Words that no summary quotes. Finding them with the other phrases saves each rule a pass over the text. */
-export const CUES = {
+const CUES = {
   advisory: `OPERATORS, CARRIERS, AIR OPR, RUSSIA, RUSSIAN, BELARUS, BELARUSIAN, BELARUSSIAN, GREEK, HELLENIC, GREECE,
     ATHINAI, TOS`,
   announcement: 'WILL TAKE, TAKING PLACE',
@@ -150,6 +152,14 @@ export const CUES = {
   partialCircle: 'ARC, SECTOR, SEMICIRCLE, SIDE, AZM',
   radius: 'RADIUS',
 } as const;
+
+export const PHRASE_TABLES: readonly { type: FactType; table: PhraseTable }[] = [
+  { type: 'area', table: AREA_KINDS },
+  { type: 'activity', table: ACTIVITIES },
+  { type: 'state', table: STATES },
+  { type: 'condition', table: CONDITIONS },
+  { type: 'cue', table: CUES },
+];
 
 /** Keyed by the subject letters of a Q code. */
 export const KINDS_BY_Q_SUBJECT: Readonly<Record<string, string>> = {

@@ -1,11 +1,12 @@
 import { findToken } from '../../clauses/clauses';
 import { toTitleCase } from '../../lexicon/lexicon';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
+import { joinText } from '../amendments/wording';
 import { isPosition } from '../positions';
 import { findQuotedName } from './areaName';
 import { findCue, findPosition } from './facts';
-import { type AirspaceNotice, findNearby, findWord, joinText } from './notice';
+import { type AirspaceNotice, findNearby, findWord } from './notice';
 
 const MAX_PLACE_TOKEN_COUNT = 10;
 const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;
@@ -43,7 +44,6 @@ export function joinPlaceName(first: Token, end: Token): string {
 function readPlaceName(first: Token, isEnd: (token: Token) => boolean): string | undefined {
   const end = findNearby(first, MAX_PLACE_TOKEN_COUNT, (token) => isEnd(token) || !isPlacePart(token));
   if (!end || !isEnd(end) || first.shape !== 'word' || hasClass(first, WordClass.Function)) return undefined;
-  if (end.previous.shape !== 'word' && end !== BOUNDARY) return undefined;
   const isProper =
     findToken(first, end, ({ role }) => role === 'name') && !hasClass(end.previous, WordClass.Function);
   const isIdentifier =
@@ -82,8 +82,9 @@ function findLeadingName({ start, positions }: AirspaceNotice): string | undefin
 }
 
 function endsPlaceName(token: Token): boolean {
-  if (token === BOUNDARY || isPosition(token)) return true;
-  return isOneOf(token, ', . : WI WITHIN ZONE SECT') || hasClass(token, WordClass.Geometry);
+  return (
+    token === BOUNDARY || isOneOf(token, ', . : WI WITHIN ZONE SECT') || hasClass(token, WordClass.Geometry)
+  );
 }
 
 /** Returns ` within Salem TMA` or ` at Salem` when `preposition` starts such a phrase. */

@@ -26,7 +26,7 @@ const MAX_PREAMBLE_CLAUSE_COUNT = 2;
 const TIME_LENGTH = 4;
 const MIN_FOREIGN_WORD_COUNT = 2;
 const HEADING_WORDS = 'NAVIGATION NAWIGATION NAVIGATIONAL NAV WARNING WRNG TO ALL CONCERNED CONCERNS';
-/** The FAA opens with the centre or the state: `ZMA AIRSPACE`, `AK AIRSPACE`, `ZMA W168`. */
+/** The FAA opens with the centre: `ZMA AIRSPACE`, `ZMA W168`. */
 const FAA_CENTRE_PATTERN = /^Z[A-Z]{2}$/;
 
 function isSchedulePart(token: Token): boolean {
@@ -52,8 +52,7 @@ function skipHeading(first: Token): Token {
     while (token.shape === 'symbol' || isOneOf(token, HEADING_WORDS)) token = token.next;
     return token;
   }
-  const hasState = next.raw === 'AIRSPACE' && hasClass(first, WordClass.UsState);
-  return hasState || (raw[0] === 'Z' && FAA_CENTRE_PATTERN.test(raw)) ? next : first;
+  return raw[0] === 'Z' && FAA_CENTRE_PATTERN.test(raw) ? next : first;
 }
 
 function isCitation({ first, end }: Clause, facts: readonly Fact[]): boolean {
@@ -61,11 +60,9 @@ function isCitation({ first, end }: Clause, facts: readonly Fact[]): boolean {
   return !facts.some((fact) => fact.first.offset > first.offset && fact.first.offset < end.offset);
 }
 
-/** A foreign name between English words, as in `R203 'LA COURTINE' ACTIVATED`, is no foreign text. */
 function isForeignStatement(start: Token, end: Token): boolean {
   let foreignCount = 0;
   for (let token = start; token !== end; token = token.next) {
-    if (token.raw === 'ACTIVATED' || token.raw === 'WILL') return false;
     if (token.role === 'foreign' && token.shape === 'word') foreignCount++;
   }
   return foreignCount >= MIN_FOREIGN_WORD_COUNT;
@@ -108,16 +105,7 @@ export function findWord(first: Token, words: string, end = BOUNDARY): Token | u
   return undefined;
 }
 
-/** Joins the rendered text of the tokens from `first` up to but excluding `end` on one line. */
-export function joinText(first: Token, end: Token): string {
-  let text = '';
-  for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
-    text += (text && (token.gap === '\n' ? ' ' : token.gap)) + token.text;
-  }
-  return text;
-}
-
-/** Joins like `joinText`, without parentheses, list markers and the final punctuation. */
+/** Joins the plain text of the tokens on one line, without parentheses, list markers and the final punctuation. */
 export function joinStatement(first: Token, end: Token): string {
   let text = '';
   let depth = 0;
@@ -149,10 +137,4 @@ export function findNearby(
     if (predicate(token)) return token;
   }
   return undefined;
-}
-
-export function joinList(items: readonly string[]): string {
-  return items.length > 1
-    ? `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`
-    : items.join('');
 }
