@@ -10,7 +10,7 @@ const LABEL_CLASSES = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass
 const LIMITING_CLASSES = WordClass.Exception | WordClass.Negation | WordClass.Locator | WordClass.Section;
 
 /** A parenthesis that a summary can leave out. */
-export interface Aside {
+interface Aside {
   closing: Token;
   /** Whether it repeats or cites, and so is left out even when there is room for it. */
   isRedundant: boolean;
@@ -34,14 +34,9 @@ function findClosing(opening: Token, end: Token): Token | undefined {
 }
 
 function isCitationOrPosition(token: Token): boolean {
-  return (
-    isPosition(token) ||
-    token.role === 'link' ||
-    hasClass(token, WordClass.Reference) ||
-    (token.raw === 'READ' && token.next.raw === ')') ||
-    isOneOf(token, 'AIP ASR ASN WGS PZ') ||
-    token.raw === 'WGS84'
-  );
+  const { raw, role, next } = token;
+  if (isPosition(token) || role === 'link' || hasClass(token, WordClass.Reference)) return true;
+  return (raw === 'READ' && next.raw === ')') || raw === 'WGS84' || isOneOf(token, 'AIP ASR ASN WGS PZ');
 }
 
 function isLimiting(token: Token): boolean {

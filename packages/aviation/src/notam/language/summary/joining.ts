@@ -65,7 +65,7 @@ function getSeparator(excerpt: Excerpt, next: Excerpt, isFirst: boolean): string
   const { first, end, text } = excerpt;
   const last = end.previous;
   const isSentence = last.raw === '.';
-  if (last.raw === ':' || (last.raw === 'OF' && last.previous.raw === 'INSTEAD')) return ': ';
+  if (last.raw === ':') return ': ';
   if (!excerpt.hasPredicate && isDenial(next.first) && !(isSentence && text.includes(','))) return ' ';
   if (announcesText(excerpt) || (!isSentence && isIntroduction(excerpt) && !text.includes(': '))) return ': ';
   if (first.raw === 'RWY' && next.first.raw !== 'RWY' && RUNWAY_HEADING_PATTERN.test(text)) return ': ';

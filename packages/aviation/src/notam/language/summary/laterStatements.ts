@@ -40,10 +40,6 @@ function isRestrictive(statement: Statement): boolean {
   return findDenial(statement) !== undefined || statesException(statement) || statesLimit(statement);
 }
 
-function hasMainVerb(statement: Statement | undefined): boolean {
-  return statement?.words.some(isMainVerb) ?? false;
-}
-
 /** Returns the suffix that tells of the `omitted` statements. */
 function describeOmitted(omitted: readonly Statement[], text: string): string {
   if (text.includes('(with ')) return '';
@@ -59,7 +55,8 @@ export function appendLaterStatements(lead: Lead, statements: readonly Statement
   let { text } = lead;
   let index = lead.statementCount;
   for (let next = statements[index]; next?.isQuotable && isSentence(next); next = statements[++index]) {
-    const isIncomplete = text.length < MIN_INFORMATIVE_LENGTH || (index === 1 && !hasMainVerb(statements[0]));
+    const isIncomplete =
+      text.length < MIN_INFORMATIVE_LENGTH || (index === 1 && !statements[0]?.words.some(isMainVerb));
     const maxLength = isIncomplete ? MAX_OPENING_LENGTH : MAX_QUOTATION_LENGTH;
     if (!(isIncomplete || isRestrictive(next)) || text.length + next.text.length > maxLength) break;
     text += `; ${uncapitalize(next.text, next.first)}`;

@@ -1,5 +1,6 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf } from '../tokens';
+import type { Excerpt } from './excerpt';
 import { isHeading, isIntroduction, joinExcerpts } from './joining';
 import { closeIntroduction, startsSchedule } from './lists';
 import { MAX_OPENING_LENGTH, quoteOpening } from './quotation';
@@ -49,16 +50,15 @@ function quoteSentence(statements: readonly Statement[], index: number): Lead | 
   const text =
     shortenStatement(sentence, MAX_OPENING_LENGTH - headingLength) ??
     shortenStatement(sentence, MAX_UNCUT_LENGTH - headingLength);
-  if (!text) return undefined;
-  return { text: joinExcerpts([...headings, { ...sentence, text }]), statementCount: index + 1 };
+  return text
+    ? { text: joinExcerpts([...headings, { ...sentence, text }]), statementCount: index + 1 }
+    : undefined;
 }
 
 /** Quotes at least `minCount` statements of a list that is too long to quote whole. */
 function quoteFirstItems(statements: readonly Statement[], minCount: number): Lead | undefined {
-  const text = quoteOpening(
-    statements,
-    (excerpt, index) => index + 1 >= minCount && !isIntroduction(excerpt) && excerpt.text.includes(' '),
-  );
+  const isWhole = (excerpt: Excerpt): boolean => !isIntroduction(excerpt) && excerpt.text.includes(' ');
+  const text = quoteOpening(statements, (excerpt, index) => index + 1 >= minCount && isWhole(excerpt));
   return text ? { text } : undefined;
 }
 
@@ -102,14 +102,8 @@ function quoteLead(statements: readonly Statement[]): Lead | undefined {
       (statement.hasPredicate ? closeLead(statements, index) : undefined) ??
       quoteFirstItems(statements, index + 2)
     );
-  if (
-    body?.isQuotable &&
-    isSentence(body) &&
-    !body.isItem &&
-    !statement.hasPredicate &&
-    body.end.previous.raw === '.'
-  )
-    return quoteSentence(statements, index + 1);
+  const isProse = body?.isQuotable && isSentence(body) && !body.isItem && body.end.previous.raw === '.';
+  if (isProse && !statement.hasPredicate) return quoteSentence(statements, index + 1);
   return quoteFirstItems(statements, index + 2) ?? closeLead(statements, index);
 }
 

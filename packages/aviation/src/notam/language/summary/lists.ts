@@ -1,7 +1,6 @@
-import { containsWord, findToken } from '../clauses/clauses';
+import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
-import { isPosition } from './positions';
+import { hasClass, isOneOf, type Token } from '../tokens';
 import { hasVerb, isDenial } from './predicates';
 
 const AS_FOLLOWS_PATTERN = /,? (?:(?:details? |is |are )?as (?:follows?|following|below|under)|details?)$/;
@@ -10,7 +9,6 @@ const EMPTY_REFERENCE_PATTERN =
   /,? (?:(?:with|in|at|on|to|by|as|of) (?:the )?following(?: (?:particulars|details|data|characteristics|parameters|information|specifications?|coordinates|way|manner))?|(?:the )?following)$/;
 const FOLLOWING_PATTERN = /\b(?:the )?followings? ((?:[\w/-]+ ){0,3}?[\w/-]*[^\Wsui]s\b)?/i;
 const OPEN_STATE_PATTERN = /(?:available|usable|allowed|permitted|only|limited to use)$/;
-const READ_PATTERN = /(?::| to| shall| should| to be)? read$/;
 
 /** Whether `token` opens a day or a time of a schedule. */
 export function startsSchedule(token: Token): boolean {
@@ -31,11 +29,8 @@ function describeScope(text: string, first: Token, body: Token): string {
   const item = body.raw === '-' ? body.next : body;
   if (startsSchedule(item))
     return hasVerb(first, body) && !/hours|schedule/.test(text) ? ' at certain times' : '';
-  const isDenied = findToken(first, body, isDenial) !== undefined;
-  if (!isDenied && !OPEN_STATE_PATTERN.test(text)) return '';
-  if (findToken(body, BOUNDARY, isPosition))
-    return isDenied && containsWord(first, 'AREA', body) ? ' in a defined area' : '';
-  return isDenied ? ' (details in the text)' : ' under certain conditions';
+  const isState = findToken(first, body, isDenial) !== undefined || OPEN_STATE_PATTERN.test(text);
+  return isState ? ' (details in the text)' : '';
 }
 
 /** Rewords "the following stands" as "certain stands", and "the following area" as "a defined area". */
@@ -51,10 +46,7 @@ function replaceFollowing(text: string): string {
 /** Rewords the line from `first` that introduces the list at `body`, so that it stands without the list. */
 export function closeIntroduction(introduction: string, first: Token, body: Token): string {
   const line = introduction.replace(AS_FOLLOWS_PATTERN, '');
-  if (/ (?:to|with) the following$/.test(line) && !/changed|amended/.test(line)) return line;
-  if (line.endsWith(' read')) return line.replace(READ_PATTERN, /amend|chang/i.test(line) ? '' : ' changed');
   const text = refersToList(line) ? replaceFollowing(line) : line.replace(/(changed|amended) to$/, '$1');
   if (/certain|defined|some /.test(text)) return text;
-  if (text.endsWith(' in sectors')) return text.replace(/sectors$/, 'certain sectors');
   return text + describeScope(text, first, body);
 }

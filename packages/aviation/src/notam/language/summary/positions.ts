@@ -86,7 +86,6 @@ export function isBoundaryWord(token: Token): boolean {
 export function describePosition(introducer: Token, isList: boolean): string {
   if (isOneOf(introducer, 'WI WITHIN IN INSIDE')) return 'a defined area';
   if (introducer.text.endsWith(' on')) return 'a given position';
-  if (isOneOf(introducer, 'CENTRED CENTERED')) return 'on a given position';
   if (isOneOf(introducer, 'LOCATED CENTRE CENTER')) return 'at a given position';
   if (introducer.raw === 'WITH') return 'given coordinates';
   if (isOneOf(introducer, 'IS ARE')) return 'as given';

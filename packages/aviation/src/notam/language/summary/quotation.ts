@@ -1,9 +1,7 @@
 import type { Clause } from '../clauses/clauses';
-import { WordClass } from '../lexicon/wordClasses';
-import { hasClass } from '../tokens';
 import type { Excerpt } from './excerpt';
 import { isIntroduction, joinExcerpts } from './joining';
-import { readStatements, type StatementList } from './statements';
+import { readStatements } from './statements';
 
 export const MAX_QUOTATION_LENGTH = 200;
 export const MAX_OPENING_LENGTH = 240;
@@ -24,14 +22,6 @@ export function quoteExcerpts(excerpts: readonly Excerpt[], maxLength: number): 
   return text.length <= maxLength && text.includes(' ') ? text : undefined;
 }
 
-/** Like `quoteExcerpts`, and undefined for a list that lacks the last statements of its notice. */
-export function quoteStatements(
-  { statements, isComplete }: StatementList,
-  maxLength: number,
-): string | undefined {
-  return isComplete ? quoteExcerpts(statements, maxLength) : undefined;
-}
-
 /** Quotes as many of `excerpts` as fit, up to one that passes `canStopAfter`, and says that the text has more. */
 export function quoteOpening(
   excerpts: readonly Excerpt[],
@@ -44,8 +34,7 @@ export function quoteOpening(
     const isInformative =
       opening !== undefined && opening.length > MIN_INFORMATIVE_LENGTH + MORE_SUFFIX.length;
     if (text.length > (isInformative ? PREFERRED_OPENING_LENGTH : MAX_OPENING_LENGTH)) break;
-    const next = excerpts[index + 1];
-    opening = text + (next && hasClass(next.first, WordClass.Exception) ? ' (with exceptions)' : MORE_SUFFIX);
+    opening = text + MORE_SUFFIX;
   }
   return opening;
 }
@@ -59,5 +48,6 @@ export function quoteNotice(
   clauses: readonly Clause[],
   maxLength = MAX_QUOTATION_LENGTH,
 ): string | undefined {
-  return quoteStatements(readStatements(clauses), maxLength);
+  const { statements, isComplete } = readStatements(clauses);
+  return isComplete ? quoteExcerpts(statements, maxLength) : undefined;
 }

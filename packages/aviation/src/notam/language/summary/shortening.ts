@@ -63,10 +63,8 @@ export function isMainVerb({ token }: Word): boolean {
 function findMinimumCutIndex(words: readonly Word[]): number {
   const first = words[0]?.token ?? BOUNDARY;
   // The first verb of `IF ..., ...` is not the main one.
-  const isConditional = isOneOf(first, 'IF WHEN WHILE WHENEVER') || first.next.raw === 'CASE';
-  const startIndex = isConditional ? words.findIndex(({ token }) => token.raw === ',') : 0;
-  if (startIndex < 0) return -1;
-  const verbIndex = words.findIndex((word, index) => index >= startIndex && isMainVerb(word));
+  if (isOneOf(first, 'IF WHEN WHILE WHENEVER') || first.next.raw === 'CASE') return -1;
+  const verbIndex = words.findIndex(isMainVerb);
   const verb = words[verbIndex]?.token;
   if (!verb) return -1;
   const isComplete = isDenial(verb) || verb.next.next.raw === ':';

@@ -12,9 +12,8 @@ const Q_CODE_PATTERN = /^Q[A-Z]{2}XX$/;
 /** `NJ..`, `ROUTE ZDC ZNY.`, `CNS4 ALEXANDRIA` and `ENGLISH TEXT` only say how a notice is filed. */
 function isFilingLine(clause: Clause): boolean {
   const { first, end } = clause;
-  const { raw, previous, next } = first;
+  const { raw, next } = first;
   if (isCanadianAerodromeLine(clause) || end.previous.raw === '..') return true;
-  if (previous.raw === '..' && (raw === 'ROUTE' || raw === 'AIRSPACE')) return true;
   if (raw === 'DUPLICATE' || raw === 'QUOTE') return true;
   if (next.raw === 'TEXT') return raw === 'ENGLISH' || raw === 'NOTAM';
   const keyword = first.role === 'identifier' ? next : first;

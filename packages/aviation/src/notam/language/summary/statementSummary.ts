@@ -1,17 +1,16 @@
 import { containsWord, findToken } from '../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
-import { describeChange } from './effects';
 import { uncapitalize } from './excerpt';
 import { summarizeForeignText } from './foreign/foreignSummary';
 import { opensInForeignLanguage } from './foreign/languageParts';
 import { summarizeHours } from './hoursSummary';
 import { appendLaterStatements } from './laterStatements';
 import { readLead } from './lead';
-import { MAX_QUOTATION_LENGTH, quoteStatements } from './quotation';
+import { MAX_QUOTATION_LENGTH, quoteExcerpts } from './quotation';
 import { findCitedSupplement } from './references';
 import { findStatementStart } from './statementStart';
 import { readStatements, type Statement, type StatementList } from './statements';
-import { nameSubject } from './subject';
+import { composeSummary, nameSubject } from './subject';
 import type { SummarySource } from './types';
 import { joinKeptWords, joinWords } from './words';
 
@@ -47,9 +46,7 @@ function summarizeDistances({ text }: Statement, { first, runways }: SummarySour
   const heading = DISTANCE_HEADING_PATTERN.exec(text)?.[1];
   if (!heading || /displaced/i.test(heading)) return undefined;
   if (containsWord(first, 'DISPLACED')) return 'Declared distances changed; threshold displaced';
-  return /\d/.test(heading) || runways.length !== 1
-    ? 'Declared distances changed'
-    : `Runway ${runways[0]} declared distances changed`;
+  return `${runways.length === 1 ? `runway ${runways[0]} ` : ''}declared distances changed`;
 }
 
 /** The closure in `REF SUP 12/26 ITEM 2 (TWY F CLSD) HEREBY CNL` ends, so it must not be the summary. */
@@ -76,14 +73,6 @@ function summarizeOpening(list: StatementList, source: SummarySource): string | 
   if (standardForm) return standardForm;
   const lead = readLead(list);
   return lead && appendLaterStatements(lead, list.statements);
-}
-
-/** Composes a line for a notice whose text has no statement that can stand alone. */
-function composeSummary(source: SummarySource): string {
-  const { first, qCode } = source;
-  const subject = nameSubject(source);
-  const description = describeChange(first, qCode) ?? 'see the text';
-  return subject ? `${subject}: ${description}` : description;
 }
 
 /** Removes the keyword of an FAA notice, and names the subject of a generic opening. */
@@ -115,7 +104,8 @@ export function summarizeStatement(source: SummarySource): string {
   const singleClause = quoteSingleClause(source);
   if (singleClause) return singleClause;
   const list = readStatements(source.clauses);
-  const quotation = quoteStatements(list, MAX_QUOTATION_LENGTH) ?? summarizeOpening(list, source);
+  const whole = list.isComplete ? quoteExcerpts(list.statements, MAX_QUOTATION_LENGTH) : undefined;
+  const quotation = whole ?? summarizeOpening(list, source);
   const first = list.statements[0]?.first;
   if (quotation && first) return rewordOpening(quotation, first, source);
   return composeSummary(source);

@@ -91,10 +91,7 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
       end = next.end;
     const words = listWords(first, end);
     const text = joinWords(words);
-    const isPreamble =
-      statements.length === 0 &&
-      end !== BOUNDARY &&
-      ((first.raw === 'AND' && !hasVerb(first, end)) || VAGUE_PATTERN.test(text));
+    const isPreamble = statements.length === 0 && end !== BOUNDARY && VAGUE_PATTERN.test(text);
     const isParagraphNumber = end.previous.raw === '.' && PARAGRAPH_NUMBER_PATTERN.test(text);
     if (isPreamble || isParagraphNumber || NO_CONTENT_PATTERN.test(text)) continue;
     statements.push({

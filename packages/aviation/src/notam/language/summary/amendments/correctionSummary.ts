@@ -8,7 +8,6 @@ import { listCitedSections } from './citations';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import {
   FILING_PATTERN,
-  hasForeignText,
   hasPredicate,
   joinSources,
   listStatements,
@@ -105,7 +104,6 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
     .join('\n');
   if (!CORRECTION_PATTERN.test(opening)) return undefined;
   const statements = listStatements(clauses);
-  if (hasForeignText(statements.slice(0, 1))) return undefined;
   const supplement = SUPPLEMENT_PATTERN.exec(opening)?.[1];
   if (supplement && opening.includes('NO LONGER IN FORCE'))
     return `Part of AIP supplement ${supplement} no longer in force`;

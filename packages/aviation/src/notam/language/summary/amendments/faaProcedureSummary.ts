@@ -103,11 +103,9 @@ function listSentences(start: Token): Sentence[] {
 }
 
 function startsReason({ raw, next }: Token): boolean {
-  return (
-    raw === 'DUE' ||
-    (raw === ',' && next.raw === 'I' && next.next.raw === '-') ||
-    (raw === ',' && /^(?:VOR|TACAN|NDB|DME|LO[CM]|ILS)/.test(next.next.raw) && next.raw.length <= 3)
-  );
+  if (raw !== ',') return raw === 'DUE';
+  if (next.raw === 'I' && next.next.raw === '-') return true;
+  return next.raw.length <= 3 && /^(?:VOR|TACAN|NDB|DME|LO[CM]|ILS)/.test(next.next.raw);
 }
 
 function quoteWords(first: Token, end: Token): string {

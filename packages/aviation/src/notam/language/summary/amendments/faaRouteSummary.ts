@@ -4,7 +4,6 @@ import { quoteAmendment } from './quotations';
 import { toStatement } from './statements';
 import { describeExceptions, joinList, joinSource, listMatches } from './wording';
 
-const MAX_AIRWAY_COUNT = 5;
 const AIRWAY = '[A-Z]{1,2}\\d{1,4}R?';
 const HEADING_PATTERN = /^(?:\w{3} )?(?:[A-Z]{2} ?\.\. ?)*ROUTE(?: Z[A-Z]{2})+ ?\. ?/;
 const AIRWAYS_PATTERN = new RegExp(`^${AIRWAY}(?:, ?${AIRWAY})* `);
@@ -64,10 +63,8 @@ export function summarizeFaaRoute(first: Token): string | undefined {
   if (body === source || !AIRWAYS_PATTERN.test(body)) return undefined;
   const changes = body.split(SENTENCE_START_PATTERN).map(removeReason);
   const airways = listMatches(changes.map((change) => AIRWAYS_PATTERN.exec(change)?.[0]).join(' '), /\w+/g);
-  const subject =
-    airways.length > MAX_AIRWAY_COUNT
-      ? 'several airways'
-      : `airway${airways.length > 1 ? 's' : ''} ${joinList(airways)}`;
+  const label = airways.length > 1 ? 'airways' : 'airway';
+  const subject = `${label} ${joinList(airways)}`;
   const text = changes.join('. ');
   const segment = changes.length === 1 ? SEGMENT_PATTERN.exec(text.replace(AIRWAYS_PATTERN, '')) : null;
   const change = segment?.[5] ?? '';
@@ -77,6 +74,6 @@ export function summarizeFaaRoute(first: Token): string | undefined {
       return `${subject} from ${segment[1] ?? segment[2]} to ${segment[3] ?? segment[4]}: ${effect}`;
   }
   const quote = changes.length === 1 && quoteChange(first);
-  if (quote) return `${airways.length > 1 ? 'airways' : 'airway'} ${quote}`;
+  if (quote) return `${label} ${quote}`;
   return `${subject}: ${describeEffect(text)?.replace(/^(?:not authorised|unusable)/, 'partly $&') ?? 'published data amended'}`;
 }

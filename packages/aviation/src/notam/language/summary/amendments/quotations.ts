@@ -8,8 +8,6 @@ import { hasForeignText, hasPredicate, joinSources, type Statement } from './sta
 import { joinText } from './wording';
 
 const MAX_QUOTE_LENGTH = 210;
-/** Two words such as "SID changed" name neither the procedure nor the change. */
-const MIN_OPENING_WORD_COUNT = 3;
 
 /** Coordinates, rows of numbers, page numbers and stray marks. Few top-level alternatives keep the search fast. */
 const UNQUOTABLE_PATTERN = new RegExp(
@@ -26,12 +24,8 @@ const OLD_TEXT_PATTERN =
   /IT SAYS(?![^]*\b(?:SAY|READ|(?:SHOULD|MUST) BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
 const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
 
-function countMatches(text: string, mark: string): number {
-  return text.includes(mark) ? text.split(mark).length - 1 : 0;
-}
-
 function isBalanced(text: string): boolean {
-  return countMatches(text, '(') === countMatches(text, ')') && countMatches(text, "''") % 2 === 0;
+  return text.split('(').length === text.split(')').length && text.split("''").length % 2 === 1;
 }
 
 function isQuotable(statement: Statement): boolean {
@@ -115,7 +109,8 @@ export function quoteAmendmentOpening(
     const next = statements[index + 1];
     if (!next || !startsNewStatement(next, excerpt)) return false;
     const source = joinSources(statements.slice(0, index + 1));
-    const hasEnoughWords = index > 0 || excerpt.text.split(' ').length >= MIN_OPENING_WORD_COUNT;
+    // Two words such as "SID changed" name neither the procedure nor the change.
+    const hasEnoughWords = index > 0 || excerpt.text.split(' ').length > 2;
     return hasEnoughWords && isEnough(source) && !OLD_TEXT_PATTERN.test(source) && isBalanced(source);
   });
   return tidyQuote(opening);

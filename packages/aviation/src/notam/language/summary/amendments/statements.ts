@@ -21,8 +21,6 @@ export const FILING_PATTERN =
 /** An introduction that names no subject. */
 const INTRODUCTION_PATTERN =
   /^(?:(?:CHANGE|AMEND|AMD) (?:THE )?FLW(?: DETAILS)?|(?:FLW|FOLLOWING) AMENDMENTS? (?:IS|ARE) MADE(?: 1)?|AND RELATED CHARTS.*)\W*$/;
-/** The end of a citation after an abbreviation, as in `SALEM INTL. AP`. */
-const STRAY_WORD_PATTERN = /^(?:AP|AIRPORT)$/;
 const STATE_PATTERN =
   /\b(?:IS|ARE|WILL|SHALL|MUST|AVBL|AVAILABLE|AUTH\w*|ESTABLISHED|LTD|LIMITED|RESTRICTED|ALLOWED|PERMITTED|REQUIRED|NECESSARY|MANDATORY|REDUCED|UPGRADED|DOWNGRADED|INTRODUCED|DELETED|CANCELL?ED|CNL)\b/;
 
@@ -114,7 +112,7 @@ export function listStatements(clauses: readonly Clause[]): Statement[] {
     if (!statement || (first.raw === 'DUE' && statements.length > 0)) {
       isInRemark =
         statements.length > 0 && (isOneOf(start, 'DUE REF MODIFY NOTAM') || start.next.raw === 'AIP');
-    } else if (!(isInRemark && continuesRemark(statement)) && !STRAY_WORD_PATTERN.test(statement.source)) {
+    } else if (!(isInRemark && continuesRemark(statement))) {
       statements.push(statement);
       isInRemark = false;
     }

@@ -52,10 +52,7 @@ function findSubjectStart(first: Token): Token {
   const start = findToken(first, BOUNDARY, (token) => !isHeaderPart(token)) ?? BOUNDARY;
   const isInterrupted =
     number && number.offset > start.offset && number.offset < start.offset + MAX_INTERRUPTION_LENGTH;
-  const end = isInterrupted
-    ? (findToken(number, BOUNDARY, (token) => !isHeaderPart(token)) ?? BOUNDARY)
-    : start;
-  return end.previous.raw === '(' ? end.previous : end;
+  return isInterrupted ? (findToken(number, BOUNDARY, (token) => !isHeaderPart(token)) ?? BOUNDARY) : start;
 }
 
 /** `THIS AIP SUP IS AVBL`, `AIRAC IS POSTED` or `AVBL FM OUR WEBSITE`. */
