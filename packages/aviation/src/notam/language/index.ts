@@ -12,7 +12,7 @@ import { markAirspaceHeading, markCanadianAerodromeName, markProcedureHeading } 
 import { rewordFaaOpening } from './phrases/faaKeywords';
 import { renderClause } from './render';
 import { buildText } from './segments';
-import { buildSummary } from './summary';
+import { buildBoundedSummary } from './summary/truncation';
 import { tokenize } from './tokens';
 import type { Closure, NotamBody, NotamInterpretation } from './types';
 
@@ -59,6 +59,9 @@ export function interpretNotamBody({
   const category = getCategory(first, qCode, closures);
   const runwayLimits = classes & WordClass.RunwayLabel ? findRunwayLimits(clauses) : [];
   const { runways, taxiways } = listAffected(clauses, closures);
+  const severity =
+    runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode ?? '', category, closures, classes);
+  const source = { first, category, clauses, closures, qCode, procedureStart, runways };
 
   return {
     segments,
@@ -67,13 +70,9 @@ export function interpretNotamBody({
     wordCount,
     unknownWordCount,
     foreignWordCount,
-    summary:
-      hasOwnSummary && closures.length === 0
-        ? ''
-        : buildSummary({ first, category, clauses, closures, qCode, procedureStart, runways }),
+    summary: hasOwnSummary && closures.length === 0 ? '' : buildBoundedSummary(source, text.length),
     category,
-    severity:
-      runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode ?? '', category, closures, classes),
+    severity,
     runways,
     taxiways,
     closures: closures.length > 0 ? closures.map(toClosure).concat(runwayLimits) : runwayLimits,

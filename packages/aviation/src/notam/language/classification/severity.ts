@@ -1,11 +1,11 @@
 import { findToken } from '../clauses/clauses';
 import type { StatedClosure } from '../closures/closures';
-import { isCancellation, isInformational } from '../informationalNotices';
 import { WordClass } from '../lexicon/wordClasses';
 import { isOutage, OUTAGE_CLASSES } from '../outages';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import type { NotamCategory, NotamSeverity } from '../types';
 import { isCriticalNotice } from './criticalNotices';
+import { isCancellation, isInformational } from './informationalNotices';
 import { describeObstacleEffect, statesMovementBan } from './operationalEffects';
 import { getSurfaceSeverity } from './surfaceSeverity';
 

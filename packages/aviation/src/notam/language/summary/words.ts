@@ -90,10 +90,11 @@ function continuesAfterContact(token: Token): boolean {
 /** Whether the rest of a statement is a citation or a contact, and the words before it are complete without it. */
 function startsPointer(token: Token, end: Token, words: readonly Word[]): boolean {
   const { previous } = token;
+  if (previous.raw === '(' || (token.isAttached && previous.raw === '.')) return false;
   const isPointer = hasClass(token, WordClass.Reference)
     ? startsReference(token) && isBareCitation(token, end)
     : isContactDetail(token) && !findToken(token, end, continuesAfterContact);
-  if (!isPointer || previous.raw === '(' || (token.isAttached && previous.raw === '.')) return false;
+  if (!isPointer) return false;
   return isOneOf(previous, ', -') || words.some((word) => isPredicate(word.token));
 }
 

@@ -1,8 +1,8 @@
 import { findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { joinText } from '../amendments/wording';
 import { isPosition } from '../positions';
+import { joinText } from '../wording';
 import { findNearby } from './notice';
 
 const MAX_PHRASE_TOKEN_COUNT = 18;

@@ -1,6 +1,6 @@
 import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
-import { joinList } from '../amendments/wording';
+import { joinList } from '../wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { describeAerodromeEffect, describeChange, describeLimitChange, describeRouteEffect } from './effects';
 import {

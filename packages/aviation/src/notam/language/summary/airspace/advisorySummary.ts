@@ -1,7 +1,7 @@
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { joinList } from '../amendments/wording';
+import { joinList } from '../wording';
 import { describeExemption, EXEMPTION_SUFFIX, type Fact, findCue, hasLabel, precedes } from './facts';
 import { joinPlaceName } from './location';
 import { type AirspaceNotice, findClause, findNearby, findWord, joinStatement } from './notice';

@@ -1,7 +1,7 @@
 import { toTitleCase } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { joinList } from '../amendments/wording';
+import { joinList } from '../wording';
 import { type Fact, findFact, findPosition, precedes } from './facts';
 import { LIGHTS_OUT_TRAINING } from './keywords';
 import { type AirspaceNotice, findNearby, findWord } from './notice';

@@ -1,8 +1,8 @@
 import { containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { joinList } from '../amendments/wording';
 import { uncapitalize } from '../excerpt';
+import { joinList } from '../wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { type Fact, findCue, findFact, hasLabel, listLabels, precedes } from './facts';
 import { FALLING_DEBRIS, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';

@@ -1,7 +1,7 @@
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { joinText } from '../amendments/wording';
 import { isPosition } from '../positions';
+import { joinText } from '../wording';
 import { describeRouteEffect } from './effects';
 import { describeExemption, EXEMPTION_SUFFIX, type Fact, findPosition, hasLabel, precedes } from './facts';
 import { describeExtent } from './location';

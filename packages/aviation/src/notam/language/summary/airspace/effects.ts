@@ -1,8 +1,8 @@
 import { containsWord } from '../../clauses/clauses';
 import { isOneOf } from '../../tokens';
-import { joinList } from '../amendments/wording';
 import { uncapitalize } from '../excerpt';
 import { quoteNotice } from '../quotation';
+import { joinList } from '../wording';
 import { describeExemption, type Fact, findFact, findLabel, hasLabel } from './facts';
 import { type AirspaceNotice, findClause, joinStatement } from './notice';
 

@@ -2,7 +2,7 @@ import { findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { findAirspaceHeading } from '../../names/headings';
 import { BOUNDARY, hasClass, type Token } from '../../tokens';
-import { joinList, joinText } from '../amendments/wording';
+import { joinList, joinText } from '../wording';
 import { describeVerticalRange } from './location';
 import { type AirspaceNotice } from './notice';
 

@@ -1,7 +1,7 @@
 import { findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { removeDuplicates } from './wording';
+import { removeDuplicates } from '../wording';
 
 export const CITATION_PATTERN =
   /^\(?(?:(?:REF|REFER|REFERENCE|SEE|BKNZ|PAGES?)\b|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;

@@ -4,6 +4,7 @@ import { isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../quotation';
 import type { SummarySource } from '../types';
+import { CHANGE_PATTERN, joinList, joinSource, OUTAGE_PATTERN } from '../wording';
 import { listCitedSections } from './citations';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import {
@@ -14,7 +15,6 @@ import {
   type Statement,
   toStatement,
 } from './statements';
-import { CHANGE_PATTERN, joinList, joinSource, OUTAGE_PATTERN } from './wording';
 
 const MAX_ITEM_LENGTH = 130;
 const MAX_SECTION_COUNT = 3;

@@ -2,10 +2,6 @@ import { findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
-import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
-import { describeTitles } from './faaTitles';
-import { NUMERAL } from './procedureNames';
-import { toStatement } from './statements';
 import {
   describeExceptions,
   findLabel,
@@ -14,7 +10,11 @@ import {
   joinText,
   type LabelRule,
   removeDuplicates,
-} from './wording';
+} from '../wording';
+import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
+import { describeTitles } from './faaTitles';
+import { NUMERAL } from './procedureNames';
+import { toStatement } from './statements';
 
 const MAX_RESTRICTIONS_LENGTH = 130;
 const MAX_EXCEPTION_LENGTH = 90;

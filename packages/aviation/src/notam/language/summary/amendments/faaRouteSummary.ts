@@ -1,8 +1,8 @@
 import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, type Token } from '../../tokens';
+import { describeExceptions, joinList, joinSource, listMatches } from '../wording';
 import { quoteAmendment } from './quotations';
 import { toStatement } from './statements';
-import { describeExceptions, joinList, joinSource, listMatches } from './wording';
 
 const AIRWAY = '[A-Z]{1,2}\\d{1,4}R?';
 const HEADING_PATTERN = /^(?:\w{3} )?(?:[A-Z]{2} ?\.\. ?)*ROUTE(?: Z[A-Z]{2})+ ?\. ?/;

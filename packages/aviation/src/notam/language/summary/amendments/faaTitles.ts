@@ -2,8 +2,8 @@ import { containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { PROCEDURE_LABELS } from '../../phrases/faaKeywords';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { joinList, removeDuplicates } from '../wording';
 import { nameRunways } from './procedureNames';
-import { joinList, removeDuplicates } from './wording';
 
 const MAX_HEADING_LENGTH = 120;
 const MAX_TITLES_LENGTH = 100;

@@ -1,4 +1,4 @@
-import { joinList, type LabelRule, listLabels, listMatches, removeDuplicates } from './wording';
+import { joinList, type LabelRule, listLabels, listMatches, removeDuplicates } from '../wording';
 
 const MAX_NAMES_LENGTH = 85;
 const MAX_RUNWAY_COUNT = 3;

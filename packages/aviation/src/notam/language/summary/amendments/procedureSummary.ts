@@ -1,10 +1,6 @@
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../quotation';
 import type { SummarySource } from '../types';
-import { describeCorrectedItem, labelInstruction } from './correctionSummary';
-import { describeRunways, findProcedureSubject, type ProcedureSubject } from './procedureNames';
-import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
-import { hasForeignText, hasPredicate, joinSources, listStatements, type Statement } from './statements';
 import {
   CHANGE_PATTERN,
   describeExceptions,
@@ -14,7 +10,11 @@ import {
   listLabels,
   OUTAGE_PATTERN,
   removeDuplicates,
-} from './wording';
+} from '../wording';
+import { describeCorrectedItem, labelInstruction } from './correctionSummary';
+import { describeRunways, findProcedureSubject, type ProcedureSubject } from './procedureNames';
+import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
+import { hasForeignText, hasPredicate, joinSources, listStatements, type Statement } from './statements';
 
 /** A longer quotation gives way to a composed line, where one can be proved. */
 const MAX_PREFERRED_QUOTE_LENGTH = 130;

@@ -3,9 +3,9 @@ import { isOneOf } from '../../tokens';
 import type { Excerpt } from '../excerpt';
 import { announcesText, CONTINUATION_WORDS, joinExcerpts, OPEN_WORDS } from '../joining';
 import { MAX_OPENING_LENGTH, quoteExcerpts, quoteOpening } from '../quotation';
+import { joinText } from '../wording';
 import { removeInlineCitations } from './citations';
 import { hasForeignText, hasPredicate, joinSources, type Statement } from './statements';
-import { joinText } from './wording';
 
 const MAX_QUOTE_LENGTH = 210;
 

@@ -1,7 +1,7 @@
 import type { SummarySource } from '../types';
+import { CHANGE_PATTERN, describeExceptions, joinList, listMatches } from '../wording';
 import { quoteAmendment, quoteAmendmentOpening } from './quotations';
 import { joinSources, listStatements, type Statement } from './statements';
-import { CHANGE_PATTERN, describeExceptions, joinList, listMatches } from './wording';
 
 const MAX_ROUTE_COUNT = 5;
 /** A longer quotation gives way to the list of closed routes. */

@@ -2,8 +2,8 @@ import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isCanadianAerodromeLine } from '../../names/headings';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
+import { CHANGE_PATTERN, joinSource, OUTAGE_PATTERN } from '../wording';
 import { CITATION_PATTERN, removeInlineCitations, skipCitation } from './citations';
-import { CHANGE_PATTERN, joinSource, OUTAGE_PATTERN } from './wording';
 
 /** What a clause says, without its list marker, its citation and its reason. */
 export interface Statement {

@@ -5,10 +5,10 @@ import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../quotation';
 import type { SummarySource } from '../types';
+import { findLabel, joinList, joinSource, joinText, type LabelRule } from '../wording';
 import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import { hasForeignText, type Statement, toStatement } from './statements';
-import { findLabel, joinList, joinSource, joinText, type LabelRule } from './wording';
 
 const MAX_SECTION_COUNT = 4;
 const MAX_STATEMENT_COUNT = 20;

@@ -2,9 +2,9 @@ import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import type { StatedClosure } from '../../closures/closures';
 import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { joinList } from '../amendments/wording';
 import { describeOtherStatements } from '../otherStatements';
 import { quoteNotice } from '../quotation';
+import { joinList } from '../wording';
 import { describeCondition } from './closureCondition';
 
 /** Closures that one phrase of the summary describes. */

@@ -1,5 +1,5 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
-import { joinList } from '../amendments/wording';
+import { joinList } from '../wording';
 import { findPhrase, type PhraseMatch } from './phraseTable';
 import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subjectPhrases';
 

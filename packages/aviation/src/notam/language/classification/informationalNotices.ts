@@ -1,7 +1,7 @@
-import { findToken } from './clauses/clauses';
-import { splitWords } from './lexicon/lexicon';
-import { BOUNDARY, isOneOf, type Token } from './tokens';
-import type { NotamCategory } from './types';
+import { findToken } from '../clauses/clauses';
+import { splitWords } from '../lexicon/lexicon';
+import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import type { NotamCategory } from '../types';
 
 /** Procedures; reserved airspace; GNSS; warnings; declared distances; the fire service; and limiting conditions. */
 const CAUTION_CODE_PATTERN = /^Q(?:[PRGW]|MD|FF|..(?:A[CHPRSUW]|C[DFGMPT]|H|L))/;

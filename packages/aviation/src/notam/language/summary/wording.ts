@@ -1,5 +1,5 @@
-import { BOUNDARY, type Token } from '../../tokens';
-import { getRunningText } from '../words';
+import { BOUNDARY, type Token } from '../tokens';
+import { getRunningText } from './words';
 
 /** A label that applies when its pattern matches the source text. */
 export type LabelRule = readonly [label: string, pattern: RegExp];
