@@ -8,6 +8,7 @@ const AS_FOLLOWS_PATTERN = /,? (?:(?:details? |is |are )?as (?:follows?|followin
 const EMPTY_REFERENCE_PATTERN =
   /,? (?:(?:with|in|at|on|to|by|as|of) (?:the )?following(?: (?:particulars|details|data|characteristics|parameters|information|specifications?|coordinates|way|manner))?|(?:the )?following)$/;
 const FOLLOWING_PATTERN = /\b(?:the )?followings? ((?:[\w/-]+ ){0,3}?[\w/-]*[^\Wsui]s\b)?/i;
+const BOUNDARY_REFERENCE_PATTERN = / (?:bounded by|(?:with)?in coordinates)$/;
 const OPEN_STATE_PATTERN = /(?:available|usable|allowed|permitted|only|limited to use)$/;
 
 /** Whether `token` opens a day or a time of a schedule. */
@@ -49,4 +50,11 @@ export function closeIntroduction(introduction: string, first: Token, body: Toke
   const text = refersToList(line) ? replaceFollowing(line) : line.replace(/(changed|amended) to$/, '$1');
   if (/certain|defined|some /.test(text)) return text;
   return text + describeScope(text, first, body);
+}
+
+/** Rewords the line above an omitted boundary, so that it still limits its statement to an area. */
+export function closeAreaIntroduction(introduction: string): string {
+  const line = introduction.replace(AS_FOLLOWS_PATTERN, '').replace(BOUNDARY_REFERENCE_PATTERN, '');
+  const text = refersToList(line) ? replaceFollowing(line) : line;
+  return /defined|\bareas\b/.test(text) ? text : `${text}, in a defined area`;
 }

@@ -34,12 +34,23 @@ function summarizeFieldCondition({ words }: Statement, { category }: SummarySour
 }
 
 /** Summarises the FAA notice of an outage of ADS-B services, whose subject alone fills a line. */
-function summarizeBroadcastOutage({ text, first, end }: Statement): string | undefined {
-  if (!text.includes('rebroadcast') || !text.includes('may not be available')) return undefined;
+function summarizeBroadcastOutage([statement, next]: readonly Statement[]): string | undefined {
+  if (!statement?.text.includes('rebroadcast')) return undefined;
+  // A line break can separate the list of services from its verb.
+  const outage = statement.hasPredicate ? statement : next;
+  if (!outage?.text.includes('may not be available')) return undefined;
   const services = ['TIS', 'FIS'].filter((service) =>
-    findToken(first, end, ({ raw }) => raw.startsWith(service)),
+    findToken(statement.first, outage.end, ({ raw }) => raw.startsWith(service)),
   );
   return `ADS-B, ADS-R${services.map((service) => `, ${service}-B`).join('')} may not be available in a defined area`;
+}
+
+/** Summarises the FAA notice of 5G interference at an airport, whose list of barred operations is too long to quote. */
+function summarizeAltimeterInterference([outage, ban]: readonly Statement[]): string | undefined {
+  if (ban?.first.raw !== 'AUTOLAND' || !ban.text.includes('not authorized')) return undefined;
+  if (outage?.text !== 'Aerodrome radio altimeter unreliable') return undefined;
+  const exceptions = containsWord(ban.first, 'EXC EXCEPT', ban.end) ? ' (with exceptions)' : '';
+  return `Radio altimeters unreliable at this airport; autoland and some other operations not authorised${exceptions}`;
 }
 
 function summarizeDistances({ text }: Statement, { first, runways }: SummarySource): string | undefined {
@@ -66,7 +77,7 @@ function summarizeOpening(list: StatementList, source: SummarySource): string | 
   if (!statement) return undefined;
   const standardForm =
     summarizeHours(statement) ??
-    summarizeBroadcastOutage(statement) ??
+    summarizeAltimeterInterference(list.statements) ??
     summarizeDistances(statement, source) ??
     summarizeFieldCondition(statement, source) ??
     summarizeCancellation(source.first);
@@ -105,7 +116,7 @@ export function summarizeStatement(source: SummarySource): string {
   if (singleClause) return singleClause;
   const list = readStatements(source.clauses);
   const whole = list.isComplete ? quoteExcerpts(list.statements, MAX_QUOTATION_LENGTH) : undefined;
-  const quotation = whole ?? summarizeOpening(list, source);
+  const quotation = summarizeBroadcastOutage(list.statements) ?? whole ?? summarizeOpening(list, source);
   const first = list.statements[0]?.first;
   if (quotation && first) return rewordOpening(quotation, first, source);
   return composeSummary(source);

@@ -3,7 +3,7 @@ import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { Excerpt } from './excerpt';
 import { OPEN_WORDS } from './joining';
-import { startsSchedule } from './lists';
+import { closeAreaIntroduction, startsSchedule } from './lists';
 import { isBoundaryWord, isPosition } from './positions';
 import { hasVerb, isPredicate } from './predicates';
 import { findStatementStart } from './statementStart';
@@ -11,8 +11,10 @@ import { joinWords, listWords, type Word } from './words';
 
 const MAX_STATEMENT_COUNT = 10;
 const DISTANCE_LABELS = 'TORA TODA ASDA LDA';
-/** A stray mark, or the label of omitted coordinates. */
-const NO_CONTENT_PATTERN = /^(?:coordinates|position)?\W*$/i;
+/** A stray mark, or the label of an omitted position or address. */
+const NO_CONTENT_PATTERN =
+  /^(?:(?:coordinates|position|location|latitude|longitude|geographic situation|please refer to)\W*)*\W*$/i;
+const AREA_LABEL_PATTERN = /^(?:area|zone|sector|polygon)(?: \w{1,2})?$/i;
 const PARAGRAPH_NUMBER_PATTERN = /^\d(?:\.\d+)*$/;
 /** A line made only of words that any notice could start with. */
 const VAGUE_PATTERN =
@@ -73,6 +75,11 @@ function startsTranslation({ raw, next }: Token): boolean {
   return (raw === 'FR' && next.raw === ':') || raw === 'TESTO';
 }
 
+/** The full stop of `AD 2. EDDX-4` is part of a page number. */
+function endsSentence({ raw, previous }: Token): boolean {
+  return raw === '.' && !(previous.raw === '2' && previous.previous.raw === 'AD');
+}
+
 /** Reads the statements of the English text in `clauses`, without citations, contacts and boilerplate. */
 export function readStatements(clauses: readonly Clause[]): StatementList {
   const statements: Statement[] = [];
@@ -82,7 +89,7 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
     if (!clause || (statements.length > 0 && startsTranslation(clause.first))) break;
     const first = findStatementStart(clause, statements.length === 0);
     // A line without a predicate under an omitted one is the rest of that citation or contact.
-    const isRest: boolean = isAfterOmission && statements.length > 0 && clause.first.previous.raw !== '.';
+    const isRest: boolean = isAfterOmission && statements.length > 0 && !endsSentence(clause.first.previous);
     isAfterOmission = !first || (isRest && !findToken(first, clause.end, isPredicate));
     if (!first || isAfterOmission) continue;
     if (statements.length === MAX_STATEMENT_COUNT) return { statements, isComplete: false };
@@ -94,6 +101,13 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
     const isPreamble = statements.length === 0 && end !== BOUNDARY && VAGUE_PATTERN.test(text);
     const isParagraphNumber = end.previous.raw === '.' && PARAGRAPH_NUMBER_PATTERN.test(text);
     if (isPreamble || isParagraphNumber || NO_CONTENT_PATTERN.test(text)) continue;
+    const previous = AREA_LABEL_PATTERN.test(text) ? statements[statements.length - 1] : undefined;
+    if (previous && findToken(first, end, isPosition)) {
+      // `AREA 1` says nothing without its coordinates, so the statement before it stands for both.
+      previous.text = closeAreaIntroduction(previous.text);
+      previous.end = end;
+      continue;
+    }
     statements.push({
       text,
       words,

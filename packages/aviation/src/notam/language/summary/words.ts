@@ -15,6 +15,7 @@ const MAX_TOPIC_WORD_COUNT = 5;
 /** The words of `FOR FURTHER DETAILS PLEASE CTC` before a citation or a contact. */
 const POINTER_WORDS = `FOR FURTHER MORE DETAILS PLEASE PLS CTC CONTACT CALL AT ON TO VIA BY FROM FM IN OR AND THE FLW
   FOLLOWING TEL PHONE E MAIL EMAIL NR NUMBER ADDRESS LINK IS ( +`;
+const ADDRESS_INTRODUCERS = 'AT ON TO VIA FROM FM CTC CONTACT';
 const DETAIL_WORDS = new Set(splitWords(`DUE OBS COOR ${TELEPHONE_LABELS}`));
 const DETAIL_CLASSES = WordClass.Reference | WordClass.Geometry;
 
@@ -82,9 +83,19 @@ function replacePositions(words: Word[], { last, isList }: PositionRun): void {
   if (phrase) words.push({ token: last, text: ` ${phrase}` });
 }
 
+/** Omits the web or mail address at `first`, names its kind if `words` need an object, and returns its last token. */
+function replaceAddress(words: Word[], first: Token): Token {
+  const last = findToken(first, BOUNDARY, ({ next }) => next.role !== 'link') ?? first;
+  const isMail = findToken(first, last, (token) => isOneOf(token, '@ (')) !== undefined;
+  removeTrailing(words, isSeparator);
+  if (isOneOf(getLastToken(words), ADDRESS_INTRODUCERS))
+    words.push({ token: last, text: isMail ? ' an email address' : ' a website' });
+  return last;
+}
+
 /** The `PPR` of `WWW.EXAMPLE.COM/PPR` belongs to the address, even after a wrapped line. */
 function continuesAfterContact(token: Token): boolean {
-  return token.previous.raw !== '/' && (isPredicate(token) || isCondition(token));
+  return token.previous.raw !== '/' && (isPredicate(token) || isCondition(token) || token.raw === 'BEFORE');
 }
 
 /** Whether the rest of a statement is a citation or a contact, and the words before it are complete without it. */
@@ -173,10 +184,13 @@ export function listWords(first: Token, end: Token): Word[] {
       removeTrailing(words, introducesPointer);
       break;
     }
-    const aside = token.raw === '(' ? findAside(token, end) : undefined;
+    const aside = token.raw === '(' && token.role !== 'link' ? findAside(token, end) : undefined;
     const run = readPositionRun(token);
     if (aside?.isRedundant) {
       token = aside.closing;
+    } else if (token.role === 'link') {
+      token = replaceAddress(words, token);
+      if (!findToken(token.next, end, continuesAfterContact)) break;
     } else if (run) {
       if (isPositionTopic(token, run, words)) words.push({ token, text: ` ${token.text}` });
       else replacePositions(words, run);

@@ -119,6 +119,8 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
     return CHANGE_PATTERN.test(quote.toUpperCase())
       ? labelInstruction(quote, statements)
       : labelCorrection(quote, statements);
+  // `ATS PROVIDED ON 118.5 INSTEAD OF PUBLISHED` changes a service, not only the page that it cites.
+  if (opening.includes('INSTEAD OF PUBLISHED') && !CORRECTION_VERB_PATTERN.test(opening)) return undefined;
   const sections = listCitedSections(joinSource(source.first));
   if (sections.length > 0 && sections.length <= MAX_SECTION_COUNT)
     return `AIP section amended: ${joinList(sections)}`;

@@ -9,12 +9,12 @@ import { hasForeignText, hasPredicate, joinSources, type Statement } from './sta
 
 const MAX_QUOTE_LENGTH = 210;
 
-/** Coordinates, rows of numbers, page numbers and stray marks. Few top-level alternatives keep the search fast. */
+/** Coordinates, rows of numbers, page numbers, addresses and stray marks. Few top-level alternatives keep the search fast. */
 const UNQUOTABLE_PATTERN = new RegExp(
   [
     String.raw`\d(?:\d{3}[\d.]*[NS](?:\b|\d)|\d{5}| \d+ \d+ \d)`,
     String.raw`\b(?=[A-Z])(?:[NS] ?\d{4}|CAT [DM]\w*\(H\)|(?:PAGES?|PARA) (?:NR |[A-Z]+[ -]?)?\d|(?:COLUMN|COL|LINE|ROW) \d|(?:DATED|ACCORDINGLY|WWW|HTTPS?)\b|(?:AD|ENR|GEN)[ -]?\d)`,
-    String.raw`(?=[,.?/-])(?:,,|\.\.|\?|/ /|--)`,
+    String.raw`(?=[,.?/@(-])(?:,,|\.\.|[?@]|\(AT\)\w|/ /|--)`,
   ].join('|'),
 );
 /** A quotation that opens in mid-instruction. */

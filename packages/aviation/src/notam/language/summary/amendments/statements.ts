@@ -54,7 +54,7 @@ function skipOpening(first: Token, end: Token, isFirstStatement: boolean): Token
   return isTitle || hasPredicate(rest) ? start : end;
 }
 
-/** Returns where a closing reason or citation starts. What follows a colon or an exception is no part of it. */
+/** Returns where a closing reason or citation starts. A main clause, an exception or text after a colon is no part of it. */
 function findClosing(first: Token, end: Token): Token {
   const closing = findToken(
     first.next,
@@ -65,7 +65,8 @@ function findClosing(first: Token, end: Token): Token {
   const head = joinSource(first, closing);
   const tail = joinSource(closing, end);
   const continues =
-    /\b(?:EXC|EXCEPT|UNLESS)\b|^DUE.*: ?./.test(tail) || (closing.raw === 'DUE' && CHANGE_PATTERN.test(tail));
+    /\b(?:EXC|EXCEPT|UNLESS)\b|^DUE.*(?:: ?.|, .*\b(?:WILL|SHALL|MUST)\b)/.test(tail) ||
+    (closing.raw === 'DUE' && CHANGE_PATTERN.test(tail));
   return continues || !hasPredicate(head) ? end : closing;
 }
 

@@ -1,0 +1,73 @@
+import { interpretNotamBody } from '../index';
+
+function summarize(text: string, qCode?: string): string {
+  return interpretNotamBody({ text, qCode, locations: ['EDDX'] }).summary;
+}
+
+const BOUNDARY_POINTS = '401122N0801122W - 401222N0801122W - 401222N0801222W';
+
+describe('omitted coordinates, addresses and citations', () => {
+  it.each([
+    [
+      'the label of one area',
+      `GRASS CUTTING WILL TAKE PLACE.\nAREA: ${BOUNDARY_POINTS}`,
+      'Grass cutting will take place, in a defined area',
+    ],
+    [
+      'the labels of several areas',
+      `GRASS CUTTING WI 2 AREAS BOUNDED BY:\nAREA 1: ${BOUNDARY_POINTS}.\nAREA 2: ${BOUNDARY_POINTS}.`,
+      'Grass cutting within 2 areas',
+    ],
+    ['the label of a position', 'STAND 4 INSTALLED.\nLOCATION: 401122N 0801122W', 'Stand 4 installed'],
+    [
+      'a web address',
+      'REQUESTS VIA WWW.EXAMPLE.COM/SLOT-FORM ARE MANDATORY',
+      'Requests via a website are mandatory',
+    ],
+    [
+      'a mail address before a deadline',
+      'CREWS SHALL SEND THE FORM TO OPS(AT)EXAMPLE.COM 2 DAYS BEFORE ARR',
+      'Crews shall send the form to an email address 2 days before arrival',
+    ],
+    ['a page number with a full stop', 'PAR U/S.\nREF AIP AD 2. EDDX-4, EDDX AD 2.19.', 'PAR unserviceable'],
+  ])('omits %s', (_, text, expected) => {
+    expect(summarize(text)).toBe(expected);
+  });
+});
+
+describe('long statements', () => {
+  it.each([
+    [
+      'the ban on autoland',
+      undefined,
+      `AD AP RDO ALTIMETER UNREL. AUTOLAND, ${'HOVER AUTOPILOT MODES, '.repeat(10)}HUD NOT AUTHORIZED EXC FOR APPROVED ACFT`,
+      'Radio altimeters unreliable at this airport; autoland and some other operations not authorised (with exceptions)',
+    ],
+    [
+      'an ADS-B outage that is short enough to quote',
+      'QCBLS',
+      'ADS-B, SURVEILLANCE REBROADCAST (ADS-R)\nSERVICES MAY NOT BE AVBL WI 9NM RADIUS OF 401122N0801122W.',
+      'ADS-B, ADS-R may not be available in a defined area',
+    ],
+    [
+      'the main clause after a reason',
+      'QPMXX',
+      'MINIMA CHANGED DUE TO ILS RWY 09 WORKS, TKOF WILL NOT BE POSSIBLE BLW RVR 300M',
+      'take-off will not be possible',
+    ],
+    [
+      'the routing and climb gradient of a departure',
+      undefined,
+      `SID SALEM INTL, SALEM, OR.\nBAKOL TWO DEPARTURE...\nTAKEOFF ALL RWYS: CLIMB ON HEADING 090${', THEN ON TRACK 100'.repeat(9)}.\nRWY 09: 400 FT/NM TO 3000.`,
+      'route description and climb gradient changed',
+    ],
+    [
+      'a service that replaces the published one',
+      'QCACF',
+      'ATS AT BAKOL (401122N 0801122W) PROVIDED ON 118.500 MHZ INSTEAD OF PUBLISHED.\nREF AIP ENR 3.3',
+      'provided on 118.500 MHz',
+    ],
+  ])('keeps %s', (_, qCode, text, expected) => {
+    expect(summarize(text, qCode)).toContain(expected);
+  });
+});
