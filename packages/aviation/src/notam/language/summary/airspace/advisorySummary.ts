@@ -2,8 +2,17 @@ import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { joinList } from '../wording';
-import { describeExemption, EXEMPTION_SUFFIX, type Fact, findCue, hasLabel, precedes } from './facts';
-import { joinPlaceName } from './location';
+import {
+  describeExemption,
+  EXEMPTION_SUFFIX,
+  type Fact,
+  findCue,
+  hasLabel,
+  listLabels,
+  precedes,
+} from './facts';
+import { FIRING_ACTIVITY } from './keywords';
+import { describeExtent, joinPlaceName } from './location';
 import { type AirspaceNotice, findClause, findNearby, findWord, joinStatement } from './notice';
 
 const MAX_QUALIFIER_COUNT = 4;
@@ -14,6 +23,7 @@ const ADVICE_VERBS = 'SHALL MUST SHOULD ADVISED RECOMMENDED REQUESTED PROHIBITED
 const ADVICE_ACTIONS =
   'ENTER ENTERING PENETRATE AVOID OPERATE OPERATING CONDUCT FLY OVERFLY MAINTAIN CAUTION RISK RISKS CONSIDERATION';
 const REGION_WORDS = 'FIR FIRS UIR AIRSPACE REGION REGIONS';
+const AREA_LIMIT_WORDS = 'LATERAL VERTICAL SFC';
 const EXEMPTION_WORDS = 'EXC EXCEPT UNLESS';
 const ADVISORY_Q_SUBJECTS = ['', 'AF', 'OA', 'OE', 'RA', 'RO', 'XX'];
 const MAX_TOPIC_OFFSET = 600;
@@ -170,9 +180,21 @@ function summarizeOperatorAdvice(notice: AirspaceNotice): string | undefined {
     : undefined;
 }
 
+/** A state also announces its exercise areas inside a protest, and the hazard then matters more than the protest. */
+function summarizeDispute(notice: AirspaceNotice): string {
+  const { start, facts, positions } = notice;
+  const hasFiring = hasLabel(facts, FIRING_ACTIVITY);
+  const verdict = findWord(start, 'VOID') ? ": the other state's NOTAM is declared null and void" : '';
+  const dispute = `statement in the Greek-Turkish airspace dispute${verdict}`;
+  const definesArea = positions.length > 0 && (hasFiring || findWord(start, AREA_LIMIT_WORDS) !== undefined);
+  if (!definesArea) return hasFiring ? `notice about ${FIRING_ACTIVITY}; ${dispute}` : dispute;
+  const activities = joinList(listLabels(facts.filter(({ type }) => type === 'activity')));
+  return `${activities || 'navigation warning'}${describeExtent(notice)}${verdict && `; ${dispute}`}`;
+}
+
 /** Names the subject of a recurring text by the words before `MAX_TOPIC_OFFSET`. */
-function findTopic({ clauses }: AirspaceNotice): string | undefined {
-  const first = clauses[0]?.first ?? BOUNDARY;
+function findTopic(notice: AirspaceNotice): string | undefined {
+  const first = notice.clauses[0]?.first ?? BOUNDARY;
   const end = findToken(first, BOUNDARY, ({ offset }) => offset > MAX_TOPIC_OFFSET);
   const hasWordOfEach = (...lists: string[]): boolean => lists.every((words) => findWord(first, words, end));
   if (hasWordOfEach('PUBLICATION', 'RUSSIAN', 'UKRAINE', 'ICAO', 'COMPLY'))
@@ -183,10 +205,8 @@ function findTopic({ clauses }: AirspaceNotice): string | undefined {
       'NAVIGATIONAL TURKISH TURKIYE TURKEY',
       'NOTAM NOTAMS STATE',
     )
-  ) {
-    const verdict = findWord(first, 'VOID') ? ": the other state's NOTAM is declared null and void" : '';
-    return `Statement in the Greek-Turkish airspace dispute${verdict}`;
-  }
+  )
+    return summarizeDispute(notice);
   return hasWordOfEach('TOS', 'FLW FOLLOWING') ? 'Traffic orientation scheme: routes to be filed' : undefined;
 }
 

@@ -191,6 +191,18 @@ describe('advisory summary', () => {
       "Statement in the Greek-Turkish airspace dispute: the other state's NOTAM is declared null and void",
     ],
     [
+      'TURKIYE ASKED THE GREEK AIS FOR A NOTAM. FIRING AREA: 381100N0251100E 382200N0252200E 383300N0251100E.',
+      'Firing activity in a defined area',
+    ],
+    [
+      'TURKIYE ASKED THE GREEK AIS FOR A NOTAM. LATERAL LIMITS: 381100N0251100E 382200N0252200E 383300N0251100E.',
+      'Navigation warning in a defined area',
+    ],
+    [
+      'TURKISH NOTAM A9999/26 ON FIRING IN ATHINAI FIR REMAINS VALID.',
+      'Notice about firing activity; statement in the Greek-Turkish airspace dispute',
+    ],
+    [
       'DANISH OPERATORS ARE PROHIBITED TO ENTER SALEM FIR EXC IN EMERG. THEY ARE ADVISED TO ASSESS THE RISK.',
       'Danish operators are prohibited to enter Salem FIR (with exceptions)',
     ],

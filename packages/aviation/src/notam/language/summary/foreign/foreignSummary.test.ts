@@ -54,6 +54,31 @@ describe('summary of a text in another language', () => {
     ['PISTE EN HERBE 17/35 FERMEE', 'QMRLC', 'Unpaved runway 17/35 closed'],
     ['SID ABC 1X PISTE 17 SUPPRIMEE.', 'QPDAW', 'Some SIDs for runway 17 withdrawn'],
     ['K TAKSIYOLUNUN K1-K2 ARASINDAKI KISMI KAPALIDIR.', undefined, 'Taxiway K partly closed'],
+    ['ILS/DME PISTE 17 PARTIE GP HORS SERVICE.', 'QIGAS', 'ILS glide path runway 17 unserviceable'],
+    [
+      'PAPI PISTE 17 HORS SERVICE ENTRE 0800 ET 1000.',
+      'QLPAS',
+      'Runway 17 PAPI unserviceable at certain times',
+    ],
+    [
+      'STAR ABC 1X RWY 17L 17R 18L INDISPONIBLES.',
+      'QPAAU',
+      'Some STARs for runways 17L, 17R and 18L not available',
+    ],
+    ['PAPI PISTE 17, 30 M DU SEUIL, HORS SERVICE.', 'QLPAS', 'Runway 17 PAPI unserviceable'],
+    ['LES PILOTES SONT PRIES DE CONTACTER LE BUREAU AVANT LE VOL.', 'QFALT', 'Aerodrome notice'],
+    ['POSTES DE LA ZONE NORD INDISPONIBLES.', 'QMPLC', 'Some aircraft stands not available'],
+    ['PARKING 7 INDISPONIBLE SELON METEO.', 'QMKLT', 'Apron 7 not available, with conditions'],
+    [
+      'UYARI CIHAZI ARIZA NEDENIYLE HATALI VE GUVENILMEZDIR.',
+      'QCPCT',
+      'Precision approach radar: a facility or service is unreliable',
+    ],
+    [
+      'NOTAM TRIGGER - SUP AIP 302/26. FERMETURE DE LA VOIE NORD.',
+      'QMNTT',
+      'Trigger NOTAM - AIP supplement 302/26: a closure',
+    ],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);

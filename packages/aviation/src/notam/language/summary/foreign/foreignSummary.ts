@@ -33,7 +33,7 @@ const AVAILABLE_PART_PATTERN = /^.*\b(?:DISPONIBLES?|AVBL),/;
 const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL/;
 const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
 /** Without its name, one area must not read as all of them. */
-const UNNAMED_AREA_PATTERN = /^(?:apron|aircraft stands|Parking area|Movement area)$/;
+const UNNAMED_AREA_PATTERN = /^(?:apron|Parking area|Movement area)$/;
 
 /** A code that confirms an outage of its own subject. `FA` is also the code of anything at an aerodrome. */
 const OUTAGE_CODE_PATTERN = /^Q(?!FA|XX)..(?:A[SUW]|CD|LC)$/;
@@ -87,8 +87,15 @@ function joinState(subject: string, state: string): string {
 function joinSurfaceState(surface: string, state: PhraseMatch, notice: ForeignNotice): string {
   const description = describeState(state, notice).replace('prohibited', 'closed');
   const isUnlimited = isOutage(state) && !findPhrase(notice.statement, LIMITS);
+  if (isOutage(state) && surface === 'aircraft stands' && state.wording !== 'prohibited')
+    return `some ${surface} ${description}`;
   // The code of a limitation shows that an outage has a limit in words that are not listed.
-  if (isUnlimited && notice.qCode.endsWith('LT')) return joinState(surface, RESTRICTED);
+  if (isUnlimited && notice.qCode.endsWith('LT')) {
+    // A ban is often on one operation, as in `PARKING 7 : MISE EN ROUTE INTERDITE`.
+    return state.wording === 'prohibited'
+      ? joinState(surface, RESTRICTED)
+      : `${surface} ${description.replace(', with exceptions', '')}, with conditions`;
+  }
   const isPart = isUnlimited && UNNAMED_AREA_PATTERN.test(surface);
   return joinState(surface, isPart ? `partly ${description}` : description);
 }
@@ -120,7 +127,9 @@ function summarizeCodedSubject(state: PhraseMatch, notice: ForeignNotice): strin
   if ([CHANGED, INSTRUCTED, RESTRICTED].includes(state.wording)) return joinState(subject, description);
   if (codedState && isOutage(state) && OUTAGE_CODE_PATTERN.test(qCode))
     return joinSurfaceState(subject, state, notice);
-  if (codedState) return `${subject}: ${codedState}`;
+  // The state of the text outranks a code that takes the subject out of use.
+  const contradictsCode = !isOutage(state) && (OUTAGE_CODE_PATTERN.test(qCode) || qCode.endsWith('CT'));
+  if (codedState && !contradictsCode) return `${subject}: ${codedState}`;
   return qCode.startsWith('QA')
     ? `${subject}: restrictions`
     : `${subject}: a facility or service is ${description}`;
@@ -142,8 +151,10 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   return joinSurfaceState(surface, state, notice);
 }
 
-function summarizeWithoutState({ statement, qCode }: ForeignNotice): string {
-  const codedState = describeCodedState(qCode);
+function summarizeWithoutState({ statement, text, qCode }: ForeignNotice): string {
+  // Offices give the code of a limitation to any local rule, so the text must confirm it.
+  const isUnconfirmed = qCode.endsWith('LT') && !findPhrase(text, STATES);
+  const codedState = isUnconfirmed ? undefined : describeCodedState(qCode);
   const subject =
     (codedState && !/^Q[FX]/.test(qCode) ? undefined : findNamedSubject(statement, qCode)) ??
     findSurfaceSubject(statement, qCode) ??

@@ -15,7 +15,7 @@ const CONDITION_PATTERN = /\b(?:LORSQUE|QUAND|PENDANT|POUR LES|LIMITES?)\b/;
 function describeTriggerSubject(text: string, qCode: string): string {
   const subject =
     describeCodedSubject('', qCode)?.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()) ?? 'the AIP';
-  return findPhrase(text, TRIGGER_TOPICS)?.wording ?? `changes to ${subject}`;
+  return findPhrase(text, TRIGGER_TOPICS)?.wording ?? `concerns ${subject}`;
 }
 
 /** Summarises the kinds of notice that one phrase or the Q code identifies, whatever the rest says. */

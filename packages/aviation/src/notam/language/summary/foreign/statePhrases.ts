@@ -14,7 +14,7 @@ export const OUTAGES: readonly PhraseRow[] = [
   ],
   [
     'not available',
-    `INDISPONIBLES? NON?_DISPONIB\\w+ NOT?_AVBL NON_(?:ASSURE|RENDU|FOURNI|SECOURU)\\w* NIEDOSTEPN[AEY] NI_NA_VOLJO
+    `INDISPONIBLES? NON?_DISPONIB\\w+ NOT?_AVBL NON_(?:ASSURE|RENDU|FOURNI|SECOURU)\\w* NIEDOSTEPN[AEY] NI_NA_(?:VOLJO|RAZPOLAGO)
     NIE_DO_UZYTKU (?:VERIL|YAPIL|BULUN|KULLANIL)[AE]?M[AE](?:M[AE]KT[AE]D|Y[AE]C[AE]KT)IR YOKTUR AUCUN_SERVICE_ATS PAS_D(?=.AVITAILLEMENT|E_DEROUTEMENT)E?`,
   ],
   ['unusable', 'INUTILISABLES? KULLANIM_DISIDIR'],
@@ -54,7 +54,7 @@ export const STATES: readonly PhraseRow[] = [
   [
     RESTRICTED,
     `LIMITEE?S?_AUX? LIMITEE?S?(?=_A_|_?:|$) LIMITATIONS? RESTRICTIONS? RESTREINTE?S? LTD OMEJEN\\w? OGRANICEN\\w? KISITLI
-    TAHDITLI UNIQUEMENT SADECE TYLKO WYLACZNIE SOLO`,
+    TAHDITLI SUSPENSION SOUMISE?S?_A UNIQUEMENT SADECE YALNIZCA TYLKO WYLACZNIE SOLO`,
   ],
   ['now in service', '(?:RE)?MISE?_EN_SERVICE INSTALLEE?S? INSTL HABILITAD[OA] VZPOSTAVLJEN\\w?'],
   [
@@ -73,21 +73,24 @@ export const STATES: readonly PhraseRow[] = [
 export const LIMITS: readonly PhraseRow[] = [
   [
     'at certain times',
-    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR (?:LUN|MAR|MERCRE|JEU|VENDRE|SAME)DIS? DIMANCHES? SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS',
+    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR (?:LUN|MAR|MERCRE|JEU|VENDRE|SAME)DIS? DIMANCHES? SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS (?:ENTRE|BTN)_\\d\\d[H:]?\\d\\d_(?:ET|Y|AND)',
   ],
   ['at night', 'DE_NUIT GECE'],
   ['at the pump', 'EN_POSTE_FIXE EN_LIBRE.SERVICE'],
   ['in low visibility', 'PAR_RVR'],
+  ['above a given level', 'AU.DESSUS_D[EU]_(?:FL_?)?\\d+\\w*'],
+  ['for fixed-wing aircraft', 'SABIT_KANAT\\w+'],
+  ['for take-off and landing', 'INIS[_/](?:VE_)?KALKIS\\w*'],
   ['for landing', "INISE PARA_LDG A_L'ATTERRISSAGE"],
   ['for take-off', 'KALKISA PARA_TKOF AU_DECOLLAGE'],
   [
     'for some traffic',
     `POUR(?!_TOUS_LES_AERONEFS$|_TRAVAUX|_MAINT) AUX(?!_INSTRUMENTS) PARA DLA (?<!TUM_TRAFIKLER_)ICIN (?:JET|SIVIL|VFR)_TRAFI\\w+ UCAKLAR\\w*A
-    UCUSLARINA`,
+    UCUSLARINA ZA_CIVILN\\w+`,
   ],
   [
     'in part',
-    `^\\d+_FEUX PARTIE(?!_VOR|_DME) PARTIELLEMENT ENTRE BTN MED IZMEDJU ARASI\\w* KISMI KRIZISCU BOLUMU\\w* BAZILARI ADETI METRESI TARAF DESNI LEVI
+    `^\\d+_FEUX PARTIE(?!_(?:VOR|DME|GP|GLIDE|LOC|LLZ|TACAN)) PARTIELLEMENT ENTRE BTN MED IZMEDJU ARASI\\w* KISMI KRIZISCU BOLUMU\\w* BAZILARI ADETI METRESI TARAF DESNI LEVI
     LADO COTE CZESCIOWO ALTINDA AU_DESSUS`,
   ],
 ];
@@ -131,12 +134,17 @@ export const TOPICS: readonly PhraseRow[] = [
   ['new heliport', '^NUEVO_HLP'],
   ['hot spot#', 'HOT_?SPOT'],
   ['obstacle data', 'ALT_AU_SOMMET'],
+  ['rules for engine tests', 'MOTOR_TEST\\w* ESSAIS?_MOTEURS?'],
+  ['new significant point', 'CREATION_(?:DU_)?POINT_SIGNIFICATIF'],
   ['paragliding activity', 'PARAPENTES?'],
 ];
 
 export const TRIGGER_TOPICS: readonly PhraseRow[] = [
   ['displaced threshold', 'SEUIL_DECALE DEPLACEMENT_DU_SEUIL'],
   ['temporary transponder mandatory zones', 'TMZ'],
+  ['holding point closure', "FERMETURE_D\\w+_POINTS?_D'ATTENTE"],
+  ['a closure', 'FERMETURES? ZAMKNIECIE'],
+  ['procedure suspended', '(?:SUSPENSION|ZAWIESZENIE)_(?:\\w+_){0,2}PROCEDUR\\w+'],
   ['cranes', 'GRUES?'],
   ['work in progress', '(?<!DATES_DES_)TRAVAUX'],
 ];

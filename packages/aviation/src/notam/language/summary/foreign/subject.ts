@@ -4,8 +4,13 @@ import { findPhrase, type PhraseMatch } from './phraseTable';
 import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subjectPhrases';
 
 const RUNWAY = '[0-3]\\d[LRC]?(?:/[0-3]\\d[LRC]?)?(?![\\dA-Z]|[.,]\\d)';
+/** After a space alone, a number without a side letter is more often a count or a length. */
+const RUNWAY_SEPARATOR =
+  '(?: (?:ET|VE|Y|ORAZ) (?:RWY |PISTE )?|-|, ?(?!\\d\\d (?:M|FT|KT|NM)\\b)| (?=\\d\\d[LRC]))';
+const LISTED_RUNWAY_PATTERN = new RegExp(RUNWAY, 'g');
+const MAX_RUNWAY_COUNT = 4;
 const RUNWAY_PATTERN = new RegExp(
-  `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON |EN HERBE )?(?:REVETUE )?(${RUNWAY})(?: (?:ET|VE|Y|ORAZ) (?:RWY |PISTE )?(${RUNWAY}))?`,
+  `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON |EN HERBE )?(?:REVETUE )?(${RUNWAY}(?:${RUNWAY_SEPARATOR}${RUNWAY})*)`,
   'g',
 );
 /** Two letters are left out, since they are as often a word such as `DE`. */
@@ -24,13 +29,13 @@ const CONJUNCTION_PATTERN = / (?:ET|VE|Y|ORAZ) (.*)/;
 const FREQUENCY_PATTERN = /\b(\d{3}[.,]\d{1,3}) ?MHZ/g;
 const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?98|UL ?91|100-130)\b/g;
 
-/** Returns "runway 09" or "runways 09 and 27", and undefined when `statement` names none or more. */
+/** Returns "runway 09" or "runways 09 and 27", and undefined when `statement` names none or more than `MAX_RUNWAY_COUNT`. */
 export function describeRunways(statement: string): string | undefined {
   const matches = Array.from(statement.matchAll(RUNWAY_PATTERN));
-  const named = new Set(matches.flatMap(([, , first, second]) => (second ? [first, second] : [first])));
-  const pairedEnds = [...named].flatMap((runway) => (runway?.includes('/') ? runway.split('/') : []));
-  const runways = [...named].filter((runway): runway is string => !!runway && !pairedEnds.includes(runway));
-  if (runways.length === 0 || runways.length > 2) return undefined;
+  const named = new Set(matches.flatMap(([, , list = '']) => list.match(LISTED_RUNWAY_PATTERN) ?? []));
+  const pairedEnds = [...named].flatMap((runway) => (runway.includes('/') ? runway.split('/') : []));
+  const runways = [...named].filter((runway) => !pairedEnds.includes(runway));
+  if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT) return undefined;
   return `${matches[0]?.[1] ? 'unpaved ' : ''}runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
 }
 
@@ -57,7 +62,10 @@ export function describeLocation(statement: string): string | undefined {
 
 function describeNavaid(statement: string, { wording, start, end }: PhraseMatch): string {
   const runways = describeRunways(statement);
-  const rest = statement.slice(end).replace(CONJUNCTION_PATTERN, '');
+  const rest = statement
+    .slice(end)
+    .replace(CONJUNCTION_PATTERN, '')
+    .replace(/.*PARTIE /, '');
   const component =
     wording === 'ILS' ? findPhrase(rest, NAVAIDS)?.wording.replace(/^DME/, 'ILS DME') : undefined;
   if (wording.startsWith('ILS')) {

@@ -2,7 +2,7 @@ import type { PhraseRow } from './phraseTable';
 
 /** Radio aids, which have an identifier beside their name. */
 export const NAVAIDS: readonly PhraseRow[] = [
-  ['ILS DME', 'ILS[_/]DME LLZ/DME DME_ATT\\w*'],
+  ['ILS DME', 'ILS[_/]DME(?!.*PARTIE_(?:GP|GLIDE|LOC|LLZ)) LLZ/DME DME_ATT\\w*'],
   ['ILS localiser', '(?:ILS[_/])?LOC(?:ALIZER)? LLZ'],
   ['ILS glide path', '(?:ILS[_/])?(?:GLIDE|GP)'],
   ['ILS', 'ILS'],
@@ -38,6 +38,7 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['markings', 'MARQUAGES? MARQUES BALISAGE_DIURNE ISARETLEME\\w* OZNAKOWANIE SEGNALETICA'],
   ['lighting', 'BALISAGE ECLAIRAGE FEUX ISIKLAR\\w* ISIGI LUCES LUCI SWIATLA SWIETLNE SVETLA RAZSVETLJAV\\w'],
   ['arresting gear', "BRINS?_D'ARRET BARRIERES?_D'ARRET BARIYER\\w*"],
+  ['water rescue equipment', 'MOYENS?_NAUTIQUES?'],
   ['rescue vehicle', 'KURTARMA_ARACI'],
   ['aircraft recovery service', 'KIRIM.KURTARMA'],
   ['fire and rescue service', 'RFFS SSLIA SSEI YANGIN_KATEGORI\\w* PRZECIWPOZAROWEJ ANTINCENDIO'],
@@ -91,6 +92,7 @@ export const OPERATIONS: readonly PhraseRow[] = [
   ['A-CDM procedure', 'A-?CDM'],
   ['180-degree turns', 'DEMI-TOURS?'],
   ['RNP approach', 'RNP_YAKLASMASI'],
+  ['IFR procedures', '^PROCEDURES?_IFR(?=_INTERDIT)'],
   ['VFR flights', 'VFR(?=_(?:DE_NUIT_)?INTERDIT)'],
 ];
 
