@@ -59,7 +59,7 @@ function renderAmbiguousWord(token: Token, senseRule: SenseRule | undefined, con
   const sense = senseRule?.(token);
   if (sense === undefined && (form === 'unlisted' || form === 'glossary')) {
     if (!markNameRun(token, context)) resolveUnlistedWord(token, context);
-  } else if (form === 'name') {
+  } else if (sense === undefined && form === 'name') {
     if (!isListedName(token) || !markNameRun(token, context))
       markName(token, token.raw.length > 3 ? undefined : token.raw);
   } else {

@@ -82,6 +82,15 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
 /** These continue a sentence, but also open one, as in `AFTER HOURS PPR`. */
 const STATEMENT_OPENERS = 'AFTER AFT BEFORE BFR DURING DRG WHEN FOR FROM FM IN ON AT INSTEAD SHOULD UP';
 
+/** The last word of a set phrase, and the words that can precede it there. */
+const PHRASE_LEADS: Readonly<Record<string, string>> = {
+  APPROACH: 'INITIAL FINAL',
+  CAUTION: 'EXERCISE EXER EXTREME USE',
+  END: 'APCH APPROACH DEP DEPARTURE',
+  MINIMUMS: 'TAKEOFF FIX',
+  POINTS: 'HLDG HOLDING',
+};
+
 const DAY_PATTERN = /^\d\d?(?:TH)?$/;
 
 function indexWeights(table: WeightTable): Map<string, number> {
@@ -161,7 +170,11 @@ function isSubjectAfterValue({ previous, next }: Token): boolean {
 
 /** Whether `token` ends a set phrase that the line before began, such as `EXERCISE CAUTION` or `4HR PPR`. */
 function completesPhrase({ raw, previous }: Token): boolean {
-  if (raw === 'CAUTION') return previous.raw === 'EXERCISE';
+  const leads = PHRASE_LEADS[raw];
+  if (leads !== undefined) return isOneOf(previous, leads);
+  // The FAA's `BCST (TIS-B) SER MAY NOT BE AVBL`.
+  if (raw === 'SER' || raw === 'SERVICES')
+    return previous.raw === ')' && previous.previous.raw.endsWith('S-B');
   return (raw === 'PPR' || raw === 'PN') && /(?:HRS?|MIN)$/.test(previous.raw);
 }
 

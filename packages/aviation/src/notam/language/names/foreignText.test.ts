@@ -9,6 +9,7 @@ describe('text in another language', () => {
     ['a particle between designators', 'MINIMA RWY 07 ET 25: RVR 650M'],
     ['only cognates and contractions', 'PROC APCH RWY 17 MINIMA OPS MODIFIES: RVR 900M'],
     ['a French pair of English words', 'AD RESERVE AUX ACFT BASES.'],
+    ['a French participle spelled like an English verb', 'ATC ET RFFS NON ASSURES.'],
     ['a Spanish pair of English words', 'TWY K MOV DE VEHICLES'],
     ['clauses that show no language', 'GRUE MOBILE.\nPSN: 451122N 0021344E.\nREF AIP ENR 5.4'],
   ])('is kept as written when it has %s', (_, text) => {

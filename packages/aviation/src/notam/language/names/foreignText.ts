@@ -57,7 +57,7 @@ function isForeignMarker(token: Token): boolean {
     return false;
   // Before another word, this starts a place name such as `NUEVO LEON`.
   if (token.raw === 'NUEVO') return isOneOf(token.next, 'SKED PCR PCN RWY TWY HLP FREQ');
-  if (token.raw === 'ASSURE') return token.previous.raw === 'NON';
+  if (token.raw === 'ASSURE' || token.raw === 'ASSURES') return token.previous.raw === 'NON';
   // The English verb has an object, and the French participle has none.
   if (token.raw === 'MODIFIES') return isOneOf(token.next, ': ( . - POUR CAUSE COMME');
   return (
@@ -73,8 +73,7 @@ function hasForeignWords(first: Token): boolean {
   let unlistedCount = 0;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const isUnlisted = token.lexeme.form === 'unlisted';
-    const mayBeMarker =
-      isUnlisted || token.classes & WordClass.Foreign || token.raw === 'MODIFIES' || token.raw === 'ASSURE';
+    const mayBeMarker = isUnlisted || token.classes & WordClass.Foreign || token.raw === 'MODIFIES';
     if (mayBeMarker && isForeignMarker(token)) return true;
     unlistedCount = isUnlisted && token.raw.length > MIN_UNLISTED_LENGTH ? unlistedCount + 1 : 0;
     if (unlistedCount === MIN_UNLISTED_RUN_LENGTH) return true;

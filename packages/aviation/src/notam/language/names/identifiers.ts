@@ -66,9 +66,9 @@ function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
   const opensNotice = previous === BOUNDARY && isFaaKeyword(next);
   // An FAA text names `KJFK` as `JFK`.
   if (!locations.some((code) => code.endsWith(raw))) {
-    if (!opensNotice) return false;
-    if (form === 'unlisted') return !NON_FAA_LOCATION_PATTERN.test(locations[0] ?? '');
-    return form === 'glossary' && !isOneOf(token, 'SRA ASR VAC') && findAirport(raw) !== undefined;
+    if (!opensNotice || NON_FAA_LOCATION_PATTERN.test(locations[0] ?? '')) return false;
+    if (form === 'unlisted') return true;
+    return form === 'glossary' && !isOneOf(token, 'SRA ASR VAC SFL TAR') && findAirport(raw) !== undefined;
   }
   if (form === 'contraction') return opensNotice || next.raw === 'AIRPORT';
   if (form === 'name') return !isNameLike(next);

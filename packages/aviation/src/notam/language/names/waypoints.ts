@@ -60,6 +60,12 @@ function isInTrack({ previous, next }: Token): boolean {
   return isTrackPoint(previous) && (isTrackPoint(previous.previous) || isAirway(previous.previous));
 }
 
+/** `(IAF) EAGLE`, or `EAGLE/ABC 12 DME` with the distance that defines the fix. */
+function isApproachFix({ previous, next }: Token): boolean {
+  if (previous.raw === ')') return isOneOf(previous.previous, 'IAF IF FAF');
+  return next.raw === '/' && next.next.next.shape === 'number' && next.next.next.next.raw === 'DME';
+}
+
 function isInRoutePosition(token: Token): boolean {
   const { previous, next } = token;
   // A known name without a label, unlike `CAIRO FIR` or `AIP INDIA`, has no other reason to be in a route.
@@ -83,6 +89,6 @@ export function isWordLikeWaypoint(token: Token, context: NameContext): boolean 
     isInTrack(token) ||
     isProcedureNumber(next) ||
     (previous.previous.raw === 'INSTEAD' && previous.previous.previous.role === 'identifier') ||
-    (isRouteText && isInRoutePosition(token));
+    (isRouteText && (isInRoutePosition(token) || isApproachFix(token)));
   return isInFixPosition && !isOneOf(token, ROUTE_VOCABULARY);
 }

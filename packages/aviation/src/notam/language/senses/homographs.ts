@@ -92,7 +92,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'categories', when: ({ next }) => next.role === 'identifier' },
   ],
   CH: [
-    { text: 'channel', after: 'VIA SRY PRI SINGLE DUAL ALTN' },
+    { text: 'channel', after: 'VIA SRY PRI SINGLE DUAL ALTN STBY STANDBY MAIN KHZ' },
     {
       text: 'CH',
       when: ({ next }) => next.shape !== 'number' && !/^\d+[XY]$/.test(next.raw) && !isOneOf(next, ': /'),
@@ -160,6 +160,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   ],
   MAX: [{ text: 'MAX', when: followsBoeing737 }],
   MET: [{ text: 'met', after: 'BE IS ARE NOT BEEN', when: (token) => !isModifier(token) }],
+  MIL: [{ text: 'MIL', before: '-', when: ({ previous }) => hasClass(previous, WordClass.TaxiwayLabel) }],
   MM: [
     { text: 'middle marker', after: 'ILS' },
     { text: 'middle marker', when: ({ next }) => hasClass(next, WordClass.Outage | WordClass.RunwayLabel) },
@@ -178,7 +179,11 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'obstacle', before: 'LGT LGTS LIGHT LIGHTS LIGHTING CRANE ERECTED' },
     { text: 'obstacle', after: 'PERM TEMP TEMPO EXISTING NEW' },
     { text: 'observation', after: 'NEXT WX MET WEATHER LAST THE OF NO BY AUTO WIND RADAR DATA' },
-    { text: 'observation', before: ':', when: startsPhrase },
+    { text: 'observation', before: ':', when: ({ next }) => isOneOf(next.next, 'HALF HOURLY') },
+    // French and Spanish offices head a remark with "observations".
+    { text: 'remark', before: ':', when: startsPhrase },
+    // `MAST AT 1002 OBS` may state an obstacle or the time of an observation.
+    { text: 'OBS', when: (token) => token.previous.shape === 'number' && endsPhrase(token) },
     { text: 'observation', before: 'OF' },
   ],
   ON: [{ text: 'ON', after: ',', when: (token) => endsPhrase(token) || token.next.raw === '(' }],

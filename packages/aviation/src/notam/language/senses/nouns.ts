@@ -157,6 +157,7 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'lighting', after: 'AND / WO WITHOUT NO', when: (token) => !isModifier(token) },
     { text: 'lights', before: 'OUT', when: ({ next }) => next.next.raw !== 'OF' },
     { text: 'light', before: 'INTST INTENSITY WORK WORKS FAILURE' },
+    { text: 'light', when: ({ next }) => (next.raw === '-' ? next.next : next).raw === 'BCN' },
     { text: 'lights', when: isLightRow },
     ...pluralize('lights'),
   ],

@@ -4,6 +4,9 @@ import { endsPhrase, getValue, isDistance, isDuration, precedesDigits } from './
 import type { ReadingTable } from './readings';
 
 const APPROACH_FIXES = 'IAF FAF FAP MAPT';
+const STATION_KINDS = 'ATIS CONTROL INFORMATION RADAR RADIO TOWER';
+const SEVERE_WEATHER = 'TS WS DS SS WINDS GUSTS STORMS THUNDERSTORMS DOWNDRAFTS CONDITIONS DELAYS';
+const EQUIPMENT_STATES = 'U/S UNSERVICEABLE OTS OUT NOT';
 
 function precedesWaypoint({ next }: Token): boolean {
   return next.shape === 'word' && next.raw.length === 5 && next.lexeme.form === 'unlisted';
@@ -28,18 +31,35 @@ function isApproachFix({ previous, next }: Token): boolean {
   return isOneOf(next, ') / , . -') || isOneOf(previous, 'THE AT TO FM FROM OF BTN');
 }
 
+/** `CS: KOTA TOWER` or `CS KOTA-ATIS`, but not the taxiway of `TWY CS: 23M`. */
+function labelsCallSign({ previous, next }: Token): boolean {
+  if (hasClass(previous, WordClass.TaxiwayLabel)) return false;
+  const station = next.next.raw === '-' ? next.next.next : next.next;
+  return isOneOf(next, ': CHANGED BECOMES') || (next.shape === 'word' && isOneOf(station, STATION_KINDS));
+}
+
 /** Short terms that are also identifiers or English words, with the neighbours that show which they are. */
 export const SHORT_TERM_READINGS: ReadingTable = {
   AID: [{ text: 'aid', after: 'DIRECTIONAL' }],
   AIPS: [{ text: 'AIP supplement', when: precedesNumber }],
-  AS: [{ text: 'AS', after: '-', when: (token) => token.isAttached && hasDigits(token.previous.previous) }],
+  AS: [
+    { text: 'AS', after: '-', when: (token) => token.isAttached && hasDigits(token.previous.previous) },
+    { text: 'AS', after: ':', when: endsPhrase },
+  ],
+  ASC: [{ text: 'ascent', after: 'IN DRG DURING' }],
   AUTO: [
     { text: 'automatic', before: 'DEPENDENT' },
     { text: 'AUTO', after: 'METAR' },
   ],
   BND: [{ text: 'bound', after: 'IN OUT NORTH SOUTH EAST WEST' }],
   CAR: [{ text: 'CAR', when: ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM' }],
+  CGL: [{ text: 'circling guidance lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
   CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
+  CS: [
+    { text: 'call sign', after: 'ACFT UNIT' },
+    { text: 'call sign', when: labelsCallSign },
+  ],
+  DES: [{ text: 'descent', after: 'IN DRG DURING', when: endsPhrase }],
   DIS: [{ text: 'distance', when: precedesDigits }],
   DIV: [
     { text: 'diversion', before: 'POSSIBLE POSS AD ONLY FLT DUE' },
@@ -77,6 +97,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'MAP', when: ({ previous }) => hasDigits(previous) },
   ],
   ME: [{ text: 'ME', when: ({ previous }) => !isOneOf(previous, '- FOLLOW FLW') }],
+  MEHT: [{ text: 'minimum eye height over threshold', when: ({ next }) => next.raw !== ')' }],
   MSL: [{ text: 'above mean sea level', when: ({ previous }) => previous.raw.endsWith('FT') }],
   MX: [{ text: 'maintenance', when: ({ previous }) => previous.shape === 'word' }],
   NC: [{ text: 'unchanged', after: 'REST' }],
@@ -92,17 +113,22 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'right turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
     { text: 'right turn', after: ',', before: ', ON TO DCT' },
   ],
-  SAN: [{ text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS' }],
+  SAN: [
+    { text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS HEL ACFT AVIATION' },
+    { text: 'air ambulance', before: 'AND ,', when: ({ next }) => isOneOf(next.next, 'HUM SAR STATE') },
+  ],
   SDF: [
     { text: 'step-down fix', when: ({ previous }) => previous.shape === 'word' && previous.raw !== 'OF' },
     { text: 'step-down fix', when: ({ next }) => /^D?\d+\.\d/.test(next.raw) || next.raw === 'IS' },
   ],
   SEC: [{ text: 'second', after: '/ BY PER', when: ({ previous }) => isDistance(previous.previous) }],
+  SEV: [{ text: 'several', when: ({ next }) => next.raw.endsWith('S') && !isOneOf(next, SEVERE_WEATHER) }],
+  SFL: [{ text: 'sequenced flashing lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
   SIG: [{ text: 'significant', before: 'POINT POINTS OBST WX' }],
   SMR: [{ text: 'surface movement radar', when: ({ previous }) => previous.raw !== '-' }],
   TAR: [
-    { text: 'terminal area radar', after: 'SVC' },
-    { text: 'terminal area radar', before: 'U/S' },
+    { text: 'terminal area radar', after: 'SVC BY' },
+    { text: 'terminal area radar', before: `REQUIRED ${EQUIPMENT_STATES}` },
   ],
   TR: [
     { text: 'track', after: 'MAG TAX THE ON' },
@@ -114,6 +140,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   US: [
     { text: 'us', after: 'CONTACT CTC INFORM' },
     { text: 'unserviceable', when: (token) => token.previous.role === 'identifier' && endsPhrase(token) },
+    { text: 'unserviceable', after: 'LGT LGTS LIGHT LIGHTS PAPI', when: endsPhrase },
     { text: 'US' },
   ],
   VAR: [
