@@ -67,6 +67,12 @@ describe('long statements', () => {
       'ATS AT BAKOL (401122N 0801122W) PROVIDED ON 118.500 MHZ INSTEAD OF PUBLISHED.\nREF AIP ENR 3.3',
       'provided on 118.500 MHz',
     ],
+    [
+      'all runways of a hyphenated list',
+      'QPDCH',
+      `SID RWY04-09-13 MINIMUM CLIMB GRADIENT CHANGED TO 5 PCT${' UP TO 3000FT AND'.repeat(8)} BEYOND`,
+      'runways 04, 09 and 13',
+    ],
   ])('keeps %s', (_, qCode, text, expected) => {
     expect(summarize(text, qCode)).toContain(expected);
   });

@@ -8,7 +8,8 @@ const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
 const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|[LW-Z])\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
 const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: O[RU]? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
-const RUNWAY = '\\d\\d?[LRC]?(?:(?: ?/ ?| AND | ET |, ?)\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
+const RUNWAY =
+  '\\d\\d?[LRC]?(?:(?: ?/ ?| AND | ET |, ?|-| (?=\\d\\d[LRC]))\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
 const APPROACH_PATTERN = new RegExp(
   `(?=[DGILNPRSTV])(?:(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES}))`,
   'g',
