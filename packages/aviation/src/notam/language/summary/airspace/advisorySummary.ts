@@ -186,8 +186,9 @@ function summarizeDispute(notice: AirspaceNotice): string {
   const hasFiring = hasLabel(facts, FIRING_ACTIVITY);
   const verdict = findWord(start, 'VOID') ? ": the other state's NOTAM is declared null and void" : '';
   const dispute = `statement in the Greek-Turkish airspace dispute${verdict}`;
-  const definesArea = positions.length > 0 && (hasFiring || findWord(start, AREA_LIMIT_WORDS) !== undefined);
-  if (!definesArea) return hasFiring ? `notice about ${FIRING_ACTIVITY}; ${dispute}` : dispute;
+  const isWarning = hasFiring || (findCue(notice, 'announcement') ?? findWord(start, AREA_LIMIT_WORDS));
+  if (!isWarning || positions.length === 0)
+    return hasFiring ? `notice about ${FIRING_ACTIVITY}; ${dispute}` : dispute;
   const activities = joinList(listLabels(facts.filter(({ type }) => type === 'activity')));
   return `${activities || 'navigation warning'}${describeExtent(notice)}${verdict && `; ${dispute}`}`;
 }

@@ -203,6 +203,10 @@ describe('advisory summary', () => {
       'Notice about firing activity; statement in the Greek-Turkish airspace dispute',
     ],
     [
+      'GREEK UAS FLIGHTS OF TURKISH NOTAM A9999/26 WILL TAKE PLACE AT 381100N0251100E.',
+      'Unmanned aircraft activity in a defined area',
+    ],
+    [
       'DANISH OPERATORS ARE PROHIBITED TO ENTER SALEM FIR EXC IN EMERG. THEY ARE ADVISED TO ASSESS THE RISK.',
       'Danish operators are prohibited to enter Salem FIR (with exceptions)',
     ],

@@ -79,6 +79,7 @@ describe('summary of a text in another language', () => {
       'QMNTT',
       'Trigger NOTAM - AIP supplement 302/26: a closure',
     ],
+    ['VOR ABC 0800-1000 ARASINDA CALISMAMAKTADIR.', 'QNVAS', 'VOR ABC unserviceable at certain times'],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);
