@@ -61,10 +61,11 @@ function getKeywordCategory(token: Token): NotamCategory | undefined {
   keywordCategories ??= indexWords(KEYWORDS);
   const category = role === 'term' || role === 'text' ? keywordCategories.get(raw) : undefined;
   if (!category) return undefined;
-  // In `SIGN FOR ILS RWY 09`, the ILS is not the subject.
+  // In `SIGN FOR ILS RWY 09` and `ILS HLDG PSN`, the ILS is not the subject.
   const isReference =
     (raw === 'AD' && text === raw) ||
     previous.previous.raw === 'SIGN' ||
+    (raw === 'ILS' && (previous.previous.raw === 'MARKINGS' || token.next.next.raw === 'PSN')) ||
     ((category === 'airspace' || category === 'obstacle') && isOtherSense(token));
   return isReference ? undefined : category;
 }

@@ -1,4 +1,6 @@
 import { containsWord, findToken } from '../clauses/clauses';
+import { excludesMinorTraffic } from '../closures/closureQualifiers';
+import { readRunways, skipWords } from '../closures/designators';
 import { WordClass } from '../lexicon/wordClasses';
 import { isOutage } from '../outages';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
@@ -12,8 +14,10 @@ const DISTANCE_CODE_PATTERN = /^QMD(?:CH|XX|LT|TT)$/;
 /** An ILS stays usable when only its monitor, its identification or the edge of its coverage is affected. */
 const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD';
 
-/** Openings of a notice that closes no runway for aeroplanes. */
-const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT';
+/** Surfaces that are no runway for aeroplanes. */
+const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT FATO PAD APN APRON RAMP TXWY TXWYS';
+const SUBJECT_END_CLASSES = WordClass.RunwayLabel | WordClass.Closed | WordClass.Negation;
+const RUNWAY_NAME_WORDS = 'NORTH SOUTH EAST WEST PARALLEL SECONDARY GRASS UNPAVED';
 
 /** `U/S`, `ON TEST`, `DO NOT USE` or `NOT TO BE USED`. */
 function isUnusable(token: Token): boolean {
@@ -34,8 +38,8 @@ function statesLandingAidOutage(first: Token, qCode: string): boolean {
     ? 'LOC LLZ GP'
     : 'ILS LOC LLZ GP LOCALIZER LOCALISER GLIDE GLIDESLOPE';
   for (let token = outage; token !== BOUNDARY && token.raw !== '.'; token = token.previous) {
-    // `GP LIMITATION: BLW 2DEG U/S` leaves the aid in service.
-    if (token.raw === 'LIMITATION') return false;
+    // `GP LIMITATION: BLW 2DEG U/S` and `ILS HLDG PSN SIGN U/S` leave the aid in service.
+    if (token.raw === 'LIMITATION' || (token.raw === 'SIGN' && token.previous.raw !== 'CALL')) return false;
     if (isOneOf(token, aids)) return true;
     const isOtherAid = isOneOf(token, 'IM MM OM MARKER') || hasClass(token, WordClass.Navaid);
     if (isOtherAid && !isOneOf(token.previous, '/ AND ,')) return false;
@@ -76,10 +80,28 @@ function changesRunwayLength(first: Token, qCode: string): boolean {
   return false;
 }
 
+/** `SOUTH PARALLEL RWY CLSD` is not listed as a closure, since no designator tells it from the other runways. */
+function closesNamedRunway(first: Token): boolean {
+  const label = skipWords(first, RUNWAY_NAME_WORDS);
+  if (label === first || !isOneOf(label, 'RWY RUNWAY')) return false;
+  const { next } = readRunways(label).last;
+  if (!isOneOf(next, 'CLSD CLOSED , AND')) return false;
+  const predicate = findToken(next, BOUNDARY, (token) => isOneOf(token, 'CLSD CLOSED .'));
+  return predicate !== undefined && predicate.raw !== '.' && !excludesMinorTraffic(predicate.next);
+}
+
+/** A runway that opens a closed list or is closed to take-off or landing, unless for training or VFR flights. */
+function closesRunwayInTurkish(first: Token): boolean {
+  const verb = findToken(first, BOUNDARY, (token) => isOneOf(token, 'KAPALIDIR KAPATILMISTIR'));
+  if (!verb || containsWord(first, 'EGITIM VFR', verb)) return false;
+  return containsWord(first, 'INIS INISE KALKIS KALKISA', verb) || readRunways(first).last.next.raw === ',';
+}
+
 /** Offices also give a closure code to notices that only mention a runway, so the text must agree. */
 function isCodedClosure(first: Token, qCode: string, hasRestriction: boolean): boolean {
   if (qCode !== 'QMRLC' && qCode !== 'QFALC') return false;
-  if (isOneOf(first, MINOR_SURFACE_WORDS) || isOneOf(first.next, MINOR_SURFACE_WORDS)) return false;
+  const subjectEnd = findToken(first, BOUNDARY, (token) => hasClass(token, SUBJECT_END_CLASSES));
+  if (containsWord(first, MINOR_SURFACE_WORDS, subjectEnd ?? first.next.next)) return false;
   // `CLSD RWY REMAINS VISIBLE` only describes a former runway.
   if (hasClass(first, WordClass.Closed) && hasClass(first.next.next, WordClass.Auxiliary)) return false;
   return hasRestriction || containsWord(first, 'CLOSURE') || isForeign(first);
@@ -93,7 +115,8 @@ export function isCriticalNotice(
   hasRestriction: boolean,
 ): boolean {
   if (isCodedClosure(first, qCode, hasRestriction)) return true;
-  if (category === 'runway') return changesRunwayLength(first, qCode);
+  if (/^QM[AR]L/.test(qCode) && first.raw === 'RWY' && closesRunwayInTurkish(first)) return true;
+  if (category === 'runway') return changesRunwayLength(first, qCode) || closesNamedRunway(first);
   if (category === 'navigation') return isLandingAidOutage(first, qCode);
   if (category === 'aerodrome' && !/^QF[HP]|TT$/.test(qCode) && changesRunwayLength(first, qCode))
     return true;

@@ -51,6 +51,22 @@ describe('severity', () => {
     ['RWY 07 LDA 2000M', 'QMDCH', 'critical'],
     ['RWY 07/25 SWEPT ON REQUEST', 'QMRLC', 'caution'],
     ['TWY K CLSD. THR RWY 07 DISPLACED 200M', 'QMTCM', 'critical'],
+    ['AD NORTH HOVER PAD CLSD', 'QMRLC', 'caution'],
+    ['RWY 07/25 (ASPH) AND HELIPAD CLSD', 'QMRLC', 'critical'],
+    ['EAST PARALLEL RWY AND APRON 2 CLSD', 'QMALT', 'critical'],
+    ['GRASS RWY 07/25 CLSD TO GLIDERS', 'QMRLT', 'caution'],
+    ['RWY 07/25, K VE L TAKSI YOLLARI KAPALIDIR', 'QMALC', 'critical'],
+    ['GRASS RWY 07/25 MARKERS MISSING', 'QMRXX', 'caution'],
+    ['RWY 07/25 GECE KALKISA KAPATILMISTIR', 'QMRLT', 'critical'],
+    ['RWY 07/25 EGITIM AMACLI INISE KAPALIDIR', 'QMRLT', 'caution'],
+    ['TWY K ILS HLDG PSN SIGN U/S', undefined, 'caution'],
+    ['ILS CRITICAL AREA SIGN U/S', undefined, 'caution'],
+    ['MAST 12 LGT U/S', undefined, 'information'],
+    ['BRISTOL AIRPORT NOT AVBL', 'QFAXX', 'critical'],
+    ['CUSTOMS AT BRISTOL AIRPORT NOT AVBL', 'QFAXX', 'caution'],
+    ['RWY 07/25 CLSD TO MIL AND CIV TFC', 'QMRLT', 'critical'],
+    ['RWY 07/25 CLSD FOR TAX, TKOF AND LDG', 'QMRLT', 'critical'],
+    ['RWY 07/25 CLSD TO VTOL ACFT', 'QMRLT', 'caution'],
   ])('rates %s', (text, qCode, expected) => {
     expect(interpretNotamBody({ text, qCode, locations: ['EDDX'] }).severity).toBe(expected);
   });

@@ -25,7 +25,7 @@ function isRestriction(token: Token): boolean {
 /** An obstacle matters to an airline only when the notice also restricts a procedure or reports another outage. */
 function getObstacleSeverity(first: Token, qCode: string): NotamSeverity {
   if (describeObstacleEffect(first)) return statesMovementBan(first) ? 'critical' : 'caution';
-  if (qCode.startsWith('QO')) return 'information';
+  if (qCode.startsWith('QO') || isOneOf(first, 'MAST WINDTURBINE WINDTURBINES')) return 'information';
   const subject = findToken(first, BOUNDARY, (token) => token.raw.startsWith('OBS') || isOutage(token));
   return subject && isOutage(subject) ? 'caution' : 'information';
 }

@@ -22,7 +22,8 @@ export const REASON_WORDS = `MAINT MAINTENANCE WIP WORK WORKS CONST CONSTRUCTION
 const DIGRESSION_WORDS = 'DUE NOT SHALL SHOULD MUST';
 const CONDITION_WORDS = 'LDG TKOF ARR DEP VIA WHEN WHILE IF DRG DURING AFT AFTER OUTSIDE EVERY';
 const MINOR_TRAFFIC_WORDS = `WINGSPAN VFR TRG TRAINING VISITING HEL HELICOPTER HELICOPTERS MIL MILITARY GA GLIDERS ULM TAX TAXIING
-  DIVERSION DIVERSIONS ALTN RALT TGL TOUCH PRACTICE`;
+  DIVERSION DIVERSIONS ALTN RALT TGL TOUCH PRACTICE SPAN VTOL COMBAT`;
+const MAJOR_TRAFFIC_WORDS = 'IFR CIV CIVIL CIVILIAN COMMERCIAL FIXED LDG LANDING TKOF TAKE';
 const MAX_TRAFFIC_PHRASE_LENGTH = 6;
 const CONCESSION_WORDS = 'PPR PN O/R EMERG EMERGENCY NOTICE MIN COOR HEL';
 const PERMISSION_WORDS =
@@ -62,7 +63,7 @@ function namesSomeTraffic({ next }: Token): boolean {
   if (isTime(next) || (next.raw === 'THE' && hasClass(next.next, WordClass.Section))) return false;
   const noun = isOneOf(next, 'ALL ANY') ? next.next : next;
   if (!hasClass(noun, WordClass.Traffic)) return true;
-  const after = noun.next.raw === 'OPS' ? noun.next.next : noun.next;
+  const after = isOneOf(noun.next, 'OPS OPR OPERATIONS') ? noun.next.next : noun.next;
   if (after.shape === 'symbol' || after.shape === 'boundary' || after.gap === '\n') return false;
   return (
     !isOneOf(after, 'DUE REF RMK FM FROM') && !hasClass(after, WordClass.Exception) && !isSectionMarker(after)
@@ -140,6 +141,12 @@ export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: bo
   return qualifiers;
 }
 
+/** The `VFR` of `IFR/VFR` and the `TAX` of `TAX AND LDG`. */
+function isListedWithMajorTraffic({ previous, next }: Token): boolean {
+  if (isOneOf(previous, '/ OR') && isOneOf(previous.previous, MAJOR_TRAFFIC_WORDS)) return true;
+  return isOneOf(next, '/ , AND OR') && isOneOf(next.next, MAJOR_TRAFFIC_WORDS);
+}
+
 /** Whether `condition` excludes only traffic that an airline does not operate, as `TO VFR`. */
 export function excludesMinorTraffic(condition: Token): boolean {
   if (isAlternateUse(condition)) return true;
@@ -152,8 +159,7 @@ export function excludesMinorTraffic(condition: Token): boolean {
       token.gap === '\n'
     )
       return false;
-    const includesIfr = token.previous.previous.raw === 'IFR' || token.next.next.raw === 'IFR';
-    if (isOneOf(token, MINOR_TRAFFIC_WORDS) && !(token.raw === 'VFR' && includesIfr)) return true;
+    if (isOneOf(token, MINOR_TRAFFIC_WORDS) && !isListedWithMajorTraffic(token)) return true;
   }
   return false;
 }

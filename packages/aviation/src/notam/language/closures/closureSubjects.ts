@@ -1,4 +1,4 @@
-import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
+import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { isSectionMarker, isSectionWord, MAX_LOOKAROUND, REASON_WORDS } from './closureQualifiers';
@@ -145,6 +145,8 @@ export function readSubjectHead(
   }
   if (previous.role === 'identifier' && previous === clause.first) return whole;
   if (hasClass(previous, WordClass.Closed) || previous.previous.raw === 'NOT') return whole;
+  const isOutsideName = ({ role, raw }: Token): boolean => role !== 'name' && raw !== 'INTL';
+  if (mention.facility === 'aerodrome' && !findToken(clause.first, token, isOutsideName)) return whole;
   if (isStrict) return isOneOf(previous, ', : -') && !namesEquipment(clause, previous) ? whole : undefined;
   if (previous.raw === 'AND')
     return { isPartial: false, hasOtherSubject: !hasClass(previous.previous, WordClass.Closed) };

@@ -200,8 +200,10 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
     for (let token = clause.first; token !== clause.end; token = token.next) {
       const predicateEnd = token.classes & PREDICATE_CLASSES && findPredicateEnd(token);
       if (!predicateEnd || predicateEnd === clause.end) continue;
-      const firstIndex = candidateIndex;
+      let firstIndex = candidateIndex;
       while ((candidates[candidateIndex]?.first.offset ?? Infinity) < token.offset) candidateIndex++;
+      // In `TWY A US, RWY 09 U/S`, the taxiway has a predicate of its own.
+      if (candidates[firstIndex + 1]?.first.previous.previous.raw === 'US') firstIndex++;
       const subjects = candidates.slice(firstIndex, candidateIndex);
       const qualifiers = readQualifiers(predicateEnd, clause.end, hasScheduleItem);
       if (!hasIntroduction && introducesList(token, subjects, clause)) {

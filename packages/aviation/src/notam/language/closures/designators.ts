@@ -29,6 +29,10 @@ function isRunwayEnd(token: Token): boolean {
   return token.shape !== 'word' && RUNWAY_END_PATTERN.test(token.raw);
 }
 
+function isReciprocal(designator: string, other: Token): boolean {
+  return isRunwayEnd(other) && Math.abs(parseInt(other.raw, 10) - parseInt(designator, 10)) === 18;
+}
+
 function isSide({ raw }: Token): boolean {
   return raw === 'L' || raw === 'R' || raw === 'C';
 }
@@ -41,7 +45,7 @@ function isQuantity(token: Token): boolean {
 }
 
 /** Reads `09L/27R`, `09-27`, `4L/R` or `09 L` at `first`; `4L/R` gives two designators. */
-function readRunway(first: Token): DesignatorList {
+export function readRunway(first: Token): DesignatorList {
   let designator = first.raw;
   let last = first;
   markVerbatim(first, 'identifier');
@@ -56,9 +60,7 @@ function readRunway(first: Token): DesignatorList {
     markVerbatim(other, 'identifier');
     return { designators: [designator, designator.replace(/\D$/, '') + other.raw], last: other };
   }
-  const isReciprocal =
-    isRunwayEnd(other) && Math.abs(parseInt(other.raw, 10) - parseInt(designator, 10)) === 18;
-  if (!isReciprocal) return { designators: [designator], last };
+  if (!isReciprocal(designator, other)) return { designators: [designator], last };
   markVerbatim(other, 'identifier');
   return { designators: [`${designator}/${other.raw}`], last: other };
 }
@@ -75,6 +77,14 @@ export function readRunways(label: Token): DesignatorList {
     candidate = last.next.next.raw === 'AND' ? last.next.next.next : last.next.next;
   }
   return list;
+}
+
+/** Returns the first token of `09/27` in `09/27 RWY CLSD`, unless the pair belongs to an earlier word. */
+export function findLeadingRunway({ previous, lineBreakCount }: Token): Token | undefined {
+  const first = previous.previous.previous;
+  if (previous.previous.raw !== '/' || lineBreakCount > 0 || first.previous.shape === 'word')
+    return undefined;
+  return isRunwayEnd(first) && isReciprocal(first.raw, previous) ? first : undefined;
 }
 
 /** Whether a word that also has a meaning, such as `AS` or `CL`, stands where only a designator can. */

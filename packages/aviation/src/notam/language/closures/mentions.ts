@@ -4,8 +4,10 @@ import { hasClass, isOneOf, type Token } from '../tokens';
 import type { Closure } from '../types';
 import {
   type DesignatorList,
+  findLeadingRunway,
   isTaxiwayDesignator,
   markOtherDesignators,
+  readRunway,
   readRunways,
   readTaxiways,
 } from './designators';
@@ -53,6 +55,8 @@ function readMention(label: Token, isLandmark: boolean): Mention {
     const leading = readTaxiways(label.previous);
     return { facility, first: label.previous, last: label, designators: leading.designators, isLandmark };
   }
+  const first = isRunway && designators.length === 0 && findLeadingRunway(label);
+  if (first) return { facility, first, last: label, designators: readRunway(first).designators, isLandmark };
   return { facility, first: label, last: designators.length > 0 ? last : label, designators, isLandmark };
 }
 

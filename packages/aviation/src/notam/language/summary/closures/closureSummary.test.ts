@@ -16,6 +16,7 @@ describe('closure summary', () => {
     ['RWY 07 CLSD LDG, RWY 25 CLSD TKOF', 'Runway 07 closed for landing; runway 25 closed for take-off'],
     ['ZORVALE AD RWY 07/25 CLSD', 'Zorvale: runway 07/25 closed'],
     ['TWY K CLSD.\nDECLARED DIST RWY 07: LDA 900M', 'Taxiway K closed; declared distances changed'],
+    ['JUN 03 09 0100-0300 RWY 07/25 CLSD', 'At certain times, runway 07/25 closed'],
     ['TWY K AND APRON 2 CLSD', 'Taxiway K and apron 2 closed'],
     ['TWY K CLSD.\nSTAND 4 CLSD.', 'Taxiway K closed; other closures'],
     ['TWY K CLSD.\nILS RWY 07 U/S.', 'Taxiway K closed; other restrictions'],

@@ -139,6 +139,13 @@ function isLateClosure(closure: StatedClosure | undefined, opening: Clause | und
   return closure.clause.first.offset - opening.first.offset > MAX_PREAMBLE_LENGTH;
 }
 
+/** Whether the text opens with the periods of `closure`, as in `MAY 04 2100-2300 RWY 09 CLSD`. */
+function opensWithSchedule({ predicate }: StatedClosure, first: Token): boolean {
+  if (first.shape !== 'number' && !hasClass(first, WordClass.Month | WordClass.Weekday)) return false;
+  const isPeriod = ({ raw, next }: Token): boolean => /^\d{4}-\d{4}$/.test(raw + next.raw + next.next.raw);
+  return findToken(first, predicate ?? first, isPeriod) !== undefined;
+}
+
 /** Returns the suffix that tells of what the notice states beside `closures`. */
 function describeRest(
   closures: readonly StatedClosure[],
@@ -164,5 +171,7 @@ export function summarizeClosures(closures: readonly StatedClosure[], clauses: r
     text = describeGroups(shownGroups, maxConditionLength) + suffix;
     if (text.length <= MAX_LENGTH) break;
   }
-  return closures[0] && clauses[0] ? describeAerodrome(closures[0], clauses[0].first) + text : text;
+  if (!closures[0] || !clauses[0]) return text;
+  const schedule = opensWithSchedule(closures[0], clauses[0].first) ? 'at certain times, ' : '';
+  return schedule + describeAerodrome(closures[0], clauses[0].first) + text;
 }

@@ -33,7 +33,7 @@ const TRANSLATIONS: Readonly<Record<string, string>> = {
   cranes: 'GRUES GRUAS DZWIGI DZWIGOW ZURAWIE VINCLER',
   equipment: 'EQPT',
   mast: 'MAT MASZT RADIOMAST',
-  'power line': 'POWERLINE',
+  'power line': 'POWERLINE POWERSPAN',
   pylon: 'PYLONE',
   pylons: 'PYLONES',
   tree: 'ARBRE',

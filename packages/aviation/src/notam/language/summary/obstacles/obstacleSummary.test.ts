@@ -34,6 +34,8 @@ describe('obstacle kind and state', () => {
     ['OBST DAY MARKING ERASED\nTYPE: CHIMNEY', 'QOBAW', 'Obstacle day marking erased: chimney'],
     ['OBST ID 4, WIND TURBINE, COMPLETELY WITHDRAWN', undefined, 'Obstacle removed: wind turbine'],
     ['CRANE 90FT AGL. JIB WILL BE REMOVED AT NIGHT', 'QOBCE', 'Obstacle: crane, 90 ft above ground level'],
+    ['MAST HGT 50M NOT LGTD', 'QOLAS', 'Obstacle not lighted: mast, height 50 m'],
+    ['MAST HGT 50M MARKERS MISSING', 'QOBCH', 'Obstacle marking missing: mast, height 50 m'],
     ['MAST HGT READ 50M INSTEAD OF 40M', 'QOBCH', 'Obstacle data changed: mast'],
     ['TWO TOWER CRANES HGT 60M, NOT LGTD', 'QOBCE', 'Obstacles: tower cranes, height 60 m, not lighted'],
     ['CRANE HGT 60M\nMAST HGT 20M', 'QOBCE', 'Obstacles: crane, mast, height up to 60 m'],

@@ -11,6 +11,7 @@ import { findObstacleKinds, type ObstacleKind } from './obstacleKinds';
 
 const HEADINGS = {
   present: '',
+  unlit: ' not lighted',
   markingErased: ' day marking erased',
   markingMissing: ' marking missing',
   removed: ' removed',
@@ -71,8 +72,9 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
 
     const state = STATES.get(token.raw);
     if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
+    if (token.raw === 'MISSING' && token.previous.raw.startsWith('MARK')) return 'markingMissing';
     if (token.raw === 'MISSING' && token.next.next.raw.startsWith('MARKING')) return 'markingMissing';
-    if (isLightCode && statesUnlit(token)) return 'lightOut';
+    if (isLightCode && statesUnlit(token)) return 'unlit';
     if (state || (token.classes === 0 && token.raw !== 'HORS') || !isEquipmentOutage(token)) continue;
     const hasLight = isLightCode || containsWord(first, LIGHT_WORDS, token);
     return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
@@ -139,7 +141,7 @@ function describeObstacle({ first, clauses, qCode }: SummarySource): string | un
   const citesSupplement = first.raw === 'REF' || qCode?.endsWith('XX');
   const state = (citesSupplement && findSupplementState(first, end)) || findState(first, end, qCode);
   if (state === 'other') return undefined;
-  const isStanding = state === 'present' || state === 'lightOut' || state === 'markingErased';
+  const isStanding = !['removed', 'changed', 'extended', 'cancelled'].includes(state);
   const heights = isStanding ? selectHeights(readMeasurements(first, end)) : [];
   if (isStanding && heights.length === 0 && isShortProse(clauses)) return undefined;
   const kinds = findObstacleKinds(first, end);
