@@ -10,7 +10,9 @@ const INLINE_HEADER =
 /** A line of a NOTAM has at most 69 characters, and two notices need more than that. */
 function canHoldSeveralNotices(line: string): boolean {
   if (line.length <= 69) return false;
-  return (line.includes('!') || line.includes('Q)') || line.includes('q)')) && line.search(INLINE_HEADER) >= 0;
+  return (
+    (line.includes('!') || line.includes('Q)') || line.includes('q)')) && line.search(INLINE_HEADER) >= 0
+  );
 }
 
 function replaceSpecialCharacters(text: string): string {
@@ -25,8 +27,7 @@ function replaceSpecialCharacters(text: string): string {
 /** Undoes what editors, web pages and mail programs do to a briefing, and returns its lines. */
 export function splitInputLines(input: string): string[] {
   let text = input.includes('\r') ? input.replace(/\r{1,2}\n/g, '\n') : input;
-  if (!PLAIN_TEXT.test(text))
-    text = text.normalize().replace(NON_PLAIN_CHARACTERS, replaceSpecialCharacters);
+  if (!PLAIN_TEXT.test(text)) text = text.normalize().replace(NON_PLAIN_CHARACTERS, replaceSpecialCharacters);
   if (text.includes('&'))
     text = text.replace(ENTITY, (entity, name: string) => HTML_ENTITIES[name.toLowerCase()] ?? entity);
   const lines = text.split('\n');

@@ -24,7 +24,11 @@ function parseLocations(itemA = ''): string[] {
 
 /** Returns the offset of the marker of item E, or the length of `notice` when it has none. */
 function findBodyOffset(notice: string): number {
-  for (let offset = notice.indexOf(BODY_MARKER); offset >= 0; offset = notice.indexOf(BODY_MARKER, offset + 1)) {
+  for (
+    let offset = notice.indexOf(BODY_MARKER);
+    offset >= 0;
+    offset = notice.indexOf(BODY_MARKER, offset + 1)
+  ) {
     const previousCharacter = notice.charAt(offset - 1);
     if (previousCharacter < 'A' || previousCharacter > 'Z') return offset;
   }
@@ -42,7 +46,10 @@ function splitItems(head: string): { preamble: string; items: Items } {
     values[itemIndex] = head.slice(offset + 1, end).trim();
     end = Math.max(0, offset - 2);
   }
-  return { preamble: head.slice(0, end), items: { Q: values[0], A: values[1], B: values[2], C: values[3], D: values[4] } };
+  return {
+    preamble: head.slice(0, end),
+    items: { Q: values[0], A: values[1], B: values[2], C: values[3], D: values[4] },
+  };
 }
 
 /** Parses the ICAO layout and its SOFIA and autorouter variants, which differ in number line and dates. */

@@ -53,7 +53,9 @@ export function findScheduleInText(
 
   const match = ENDS_WITH_PERIOD.test(tail.slice(-MAX_PERIOD_LENGTH)) ? WEEKLY_TAIL.exec(tail) : null;
   const precedingText = text.slice(0, match ? -match[0].length : undefined);
-  const embeddedPeriod = precedingText.includes('DLY') ? EMBEDDED_DAILY_PERIOD.exec(precedingText)?.[0] : undefined;
+  const embeddedPeriod = precedingText.includes('DLY')
+    ? EMBEDDED_DAILY_PERIOD.exec(precedingText)?.[0]
+    : undefined;
   if (embeddedPeriod !== undefined) return { rawText: embeddedPeriod, isParsed: false, rules: [] };
   if (!match?.[1] || TIMES_AS_SUBJECT.test(tail.slice(0, match.index))) return undefined;
   // A final sentence of its own qualifies only the sentence before it.
