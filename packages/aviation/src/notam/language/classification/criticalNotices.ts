@@ -40,7 +40,7 @@ function statesLandingAidOutage(first: Token, qCode: string): boolean {
   for (let token = outage; token !== BOUNDARY && token.raw !== '.'; token = token.previous) {
     // `GP LIMITATION: BLW 2DEG U/S` and `ILS HLDG PSN SIGN U/S` leave the aid in service.
     if (token.raw === 'LIMITATION' || (token.raw === 'SIGN' && token.previous.raw !== 'CALL')) return false;
-    if (isOneOf(token, aids)) return true;
+    if (isOneOf(token, aids) || (token.raw === 'ILS' && token.next.raw === 'AND')) return true;
     const isOtherAid = isOneOf(token, 'IM MM OM MARKER') || hasClass(token, WordClass.Navaid);
     if (isOtherAid && !isOneOf(token.previous, '/ AND ,')) return false;
   }

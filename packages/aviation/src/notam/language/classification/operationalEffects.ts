@@ -79,6 +79,7 @@ export function describeObstacleEffect(first: Token): string | undefined {
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const effect = token.classes & EFFECT_CLASSES && describePredicate(token);
     if (effect) return effect;
+    if (token.raw === 'BLASTING') return 'blasting';
     if (token.shape === 'word' && token.raw.length >= MIN_CHANGE_WORD_LENGTH && changesProcedure(token))
       return 'minima or procedures affected';
   }

@@ -29,6 +29,11 @@ const CONCESSION_WORDS = 'PPR PN O/R EMERG EMERGENCY NOTICE MIN COOR HEL';
 const PERMISSION_WORDS =
   'AVBL AVAILABLE ACCOMMODATED ALLOWED PERMITTED OPENED REOPENED REACTIVATION ACCEPTED';
 
+/** The `VFR` of `CLSD VFR OPS`, which lacks its `TO`. */
+export function isBareFlightRules({ raw, previous }: Token): boolean {
+  return (raw === 'VFR' || raw === 'IFR') && hasClass(previous, WordClass.Closed);
+}
+
 function isTime(token: Token): boolean {
   if (token.raw === 'MAY') return hasDigits(token.next) || hasDigits(token.previous);
   if (hasClass(token, WordClass.Month | WordClass.Weekday) || isOneOf(token, 'SR SS HJ HN NGT NIGHT'))
@@ -130,7 +135,12 @@ export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: bo
       qualifiers.isPartial = true;
     } else if (token.raw === 'FOR' || (token.raw === 'TO' && !qualifiers.isPartial)) {
       if (namesSomeTraffic(token) && !hasDigits(token.previous)) qualifiers.condition = token;
-    } else if (isAlternateUse(token) || isOneOf(token, CONDITION_WORDS) || startsOccasion(token)) {
+    } else if (
+      isAlternateUse(token) ||
+      isBareFlightRules(token) ||
+      isOneOf(token, CONDITION_WORDS) ||
+      startsOccasion(token)
+    ) {
       qualifiers.condition = token;
     } else if (hasScheduleItem && isTime(token) && !qualifiers.isPartial) {
       const hasPreposition =
@@ -150,6 +160,7 @@ function isListedWithMajorTraffic({ previous, next }: Token): boolean {
 /** Whether `condition` excludes only traffic that an airline does not operate, as `TO VFR`. */
 export function excludesMinorTraffic(condition: Token): boolean {
   if (isAlternateUse(condition)) return true;
+  if (isBareFlightRules(condition)) return condition.raw === 'VFR' && !isListedWithMajorTraffic(condition);
   if (!isOneOf(condition, 'TO FOR VIA')) return false;
   let token = condition.next;
   for (let count = 0; count < MAX_TRAFFIC_PHRASE_LENGTH; count++, token = token.next) {

@@ -169,6 +169,12 @@ function isEquipmentHeading(clause: Clause | undefined): boolean {
   return clause.end.previous.raw !== '.' && namesEquipment(clause, clause.end);
 }
 
+/** Whether `clause` is a row of the opening hours that `heading` announces: `SAT, SUN - AD CLSD`. */
+function isOpeningHoursRow(clause: Clause, heading: Clause | undefined): boolean {
+  if (!heading || heading === clause || !hasClass(clause.first, WordClass.Weekday)) return false;
+  return heading.end.offset < MAX_HEADING_LENGTH && containsWord(heading.first, 'HR HRS HOURS', heading.end);
+}
+
 export function addException(closures: readonly StatedClosure[]): void {
   for (const closure of closures) {
     closure.hasLaterException = true;
@@ -218,6 +224,7 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
       if (isRunwayOutage && (isUnderHeading || (clause === clauses[1] && isEquipmentHeading(clauses[0]))))
         continue;
       if (isCancelled(predicateEnd, clause.end)) continue;
+      if (subjects[0]?.facility === 'aerodrome' && isOpeningHoursRow(clause, clauses[0])) continue;
       qualifiers.predicate = token;
       for (const closure of readSubjects(subjects, token, clause, qualifiers)) closures.push(closure);
     }

@@ -8,6 +8,7 @@ describe('codes that are spelled like English words', () => {
   it.each([
     ['FRICTION 40/40/40 TAP', 'Friction 40/40/40 TAP'],
     ['NEW LED SIGNS', 'New LED signs'],
+    ['LOM 588 SN', 'LOM 588 SN'],
     ['MAST INFRINGES PANS-OPS SFC', 'Mast infringes PANS-OPS surface'],
     ['LNAV MAP MOVED', 'LNAV MAP moved'],
     ['SEE THE MAP', 'See the map'],

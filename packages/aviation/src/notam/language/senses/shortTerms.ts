@@ -126,6 +126,8 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   SFL: [{ text: 'sequenced flashing lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
   SIG: [{ text: 'significant', before: 'POINT POINTS OBST WX' }],
   SMR: [{ text: 'surface movement radar', when: ({ previous }) => previous.raw !== '-' }],
+  // A beacon's identifier follows its frequency.
+  SN: [{ text: 'SN', when: ({ previous }) => previous.shape === 'number' && previous.raw.length === 3 }],
   TAR: [
     { text: 'terminal area radar', after: 'SVC BY' },
     { text: 'terminal area radar', before: `REQUIRED ${EQUIPMENT_STATES}` },

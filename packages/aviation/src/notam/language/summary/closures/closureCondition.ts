@@ -1,4 +1,4 @@
-import { isAvailability } from '../../closures/closureQualifiers';
+import { isAvailability, isBareFlightRules } from '../../closures/closureQualifiers';
 import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
@@ -84,7 +84,7 @@ function joinWords(tokens: readonly Token[]): string | undefined {
 /** Describes the condition that starts at `first`, in its own words where they fit in `maxLength`. */
 export function describeCondition(first: Token, maxLength: number): ConditionText {
   const { limit, exception } = readCondition(first);
-  const preposition = isOneOf(first, 'LDG TKOF ARR DEP') ? 'for ' : '';
+  const preposition = isOneOf(first, 'LDG TKOF ARR DEP') || isBareFlightRules(first) ? 'for ' : '';
   const limitWords = joinWords(limit);
   const genericLimit = isOneOf(first, 'TO FOR') ? 'to some traffic' : 'under some conditions';
   const fitsLimit = limitWords !== undefined && limitWords.length <= maxLength;
