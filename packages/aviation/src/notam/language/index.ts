@@ -12,7 +12,7 @@ import { markAirspaceHeading, markCanadianAerodromeName, markProcedureHeading } 
 import { rewordFaaOpening } from './phrases/faaKeywords';
 import { renderClause } from './render';
 import { buildText } from './segments';
-import { buildBoundedSummary } from './summary/truncation';
+import { buildSummary } from './summary';
 import { tokenize } from './tokens';
 import type { Closure, NotamBody, NotamInterpretation } from './types';
 
@@ -70,7 +70,7 @@ export function interpretNotamBody({
     wordCount,
     unknownWordCount,
     foreignWordCount,
-    summary: hasOwnSummary && closures.length === 0 ? '' : buildBoundedSummary(source, text.length),
+    summary: hasOwnSummary && closures.length === 0 ? '' : buildSummary(source, text.length),
     category,
     severity,
     runways,

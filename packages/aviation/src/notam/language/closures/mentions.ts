@@ -1,5 +1,5 @@
 import type { Clause } from '../clauses/clauses';
-import { WordClass } from '../lexicon/wordClasses';
+import { FACILITY_LABELS, WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import type { Closure } from '../types';
 import {
@@ -19,8 +19,6 @@ export interface Mention extends DesignatorList {
   /** True when the mention only says where something else is, as `RWY 09` in `TWY A BTN RWY 09 AND TWY B`. */
   isLandmark: boolean;
 }
-
-const FACILITY_LABELS = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel;
 
 /** Whether `token` starts a phrase that locates something: `BTN`, `VIA`, or the `OF` of `NORTH OF`. */
 export function isLocator({ raw, classes, previous, next }: Token): boolean {
@@ -165,7 +163,7 @@ function listDistinct(designators: string[]): string[] {
 }
 
 /** `RSC 05/23` and `CRFI 05` name one runway. */
-function omitPairedEnds(runways: string[]): string[] {
+export function omitPairedEnds(runways: string[]): string[] {
   if (runways.length < 2) return runways;
   const pairedEnds = new Set(runways.flatMap((runway) => (runway.includes('/') ? runway.split('/') : [])));
   return runways.filter((runway) => !pairedEnds.has(runway));

@@ -33,6 +33,8 @@ export const WordClass = {
   Correction: 1 << 30,
 } as const;
 
+export const FACILITY_LABELS = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel;
+
 /** "Closed" in the languages of national NOTAM series. */
 export const FOREIGN_CLOSED_WORDS = `FERME FERMEE FERMES FERMEES FERMÉ FERMÉE FERMÉS FERMÉES CERRADA CERRADO CERRADAS
   CERRADOS CLAUSURADA FECHADA FECHADO FECHADAS INTERDITADA INTERDITADO CHIUSA CHIUSO CHIUSE GESPERRT GESCHLOSSEN

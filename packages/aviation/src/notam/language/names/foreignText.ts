@@ -125,9 +125,14 @@ function markClause({ first, end }: Clause): void {
   for (let token = first; token !== end; token = token.next) markVerbatim(token, 'foreign');
 }
 
-/** Canadian NOTAMs repeat their text in French after `FR:`, and Italian ones give their Italian text first. */
-function startsTranslation({ first }: Clause): boolean {
-  return first.raw === 'TESTO' || (first.raw === 'FR' && first.next.raw === ':');
+/** Canadian NOTAMs repeat their text in French after `FR:`. */
+export function startsFrenchTranslation({ first }: Clause): boolean {
+  return first.raw === 'FR' && first.next.raw === ':';
+}
+
+/** Also true for the label of the Italian text of a bilingual NOTAM. */
+export function startsTranslation(clause: Clause): boolean {
+  return clause.first.raw === 'TESTO' || startsFrenchTranslation(clause);
 }
 
 /** Marks the clauses that a label assigns to another language, and returns whether there are any. */

@@ -1,4 +1,4 @@
-import { WordClass } from '../lexicon/wordClasses';
+import { FACILITY_LABELS, WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   endsPhrase,
@@ -13,7 +13,6 @@ import type { Reading, ReadingTable } from './readings';
 
 /** The nouns of fixed phrases such as `RESTRICTED AREA`, whose participle is no predicate. */
 const QUALIFIED_NOUNS = 'AREA AREAS AIRSPACE ZONE ZONES DIST DISTANCE DISTANCES THR THRESHOLD';
-const PLACE_CLASSES = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel;
 const PLACES = 'APN APRON RAMP GATE STAND STANDS ACFT';
 
 /** `TEMPO CLSD`, but not `TEMPO RESTRICTED AREA` or `A TEMPO COMBINED PAD`. */
@@ -29,7 +28,7 @@ function modifiesStatement(token: Token): boolean {
 }
 
 function precedesPlace({ next }: Token): boolean {
-  return next.gap === ' ' && (hasClass(next, PLACE_CLASSES) || isOneOf(next, PLACES));
+  return next.gap === ' ' && (hasClass(next, FACILITY_LABELS) || isOneOf(next, PLACES));
 }
 
 /** `DUE WIP`, but not `DUE TO`, `DUE NORTH` or `WITH DUE CARE`. */

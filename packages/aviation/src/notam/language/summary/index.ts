@@ -6,9 +6,10 @@ import { summarizeForeignText } from './foreign/foreignSummary';
 import { findEnglishPart, opensInForeignLanguage } from './foreign/languageParts';
 import { summarizeObstacle } from './obstacles/obstacleSummary';
 import { summarizeStatement } from './statementSummary';
+import { EXCEPTION_SUFFIX, LANGUAGE_SUFFIX, MORE_SUFFIX } from './suffixes';
+import { MAX_SUMMARIZED_LENGTH, truncateSource } from './truncation';
 import type { SummarySource } from './types';
 
-const LANGUAGE_NOTE = ' (text not in English)';
 /** Restricted areas and navigation warnings, which the airspace module reads in any language. */
 const AREA_CODE_PATTERN = /^Q[RW]/;
 /** Instrument procedures, whose designators the amendment module reads in any language. */
@@ -36,14 +37,21 @@ function summarizeForeignNotice(source: SummarySource): string {
 
 function appendLanguageNote(summary: string): string {
   return (
-    summary.replace(LANGUAGE_NOTE, '').replace(' (with exceptions)', ', with exceptions') + LANGUAGE_NOTE
+    summary.replace(LANGUAGE_SUFFIX, '').replace(EXCEPTION_SUFFIX, ', with exceptions') + LANGUAGE_SUFFIX
   );
 }
 
-export function buildSummary(source: SummarySource): string {
-  if (source.qCode === 'QKKKK' || source.first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
+function summarizeNotice(source: SummarySource): string {
   const englishSource = opensInForeignLanguage(source) ? findEnglishPart(source) : source;
   return capitalize(
     englishSource ? summarizeText(englishSource) : appendLanguageNote(summarizeForeignNotice(source)),
   );
+}
+
+/** Summarises a text of `textLength` characters. A closure counts wherever it stands, so its text is read whole. */
+export function buildSummary(source: SummarySource, textLength: number): string {
+  if (source.qCode === 'QKKKK' || source.first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
+  if (textLength <= MAX_SUMMARIZED_LENGTH || source.closures.length > 0) return summarizeNotice(source);
+  const summary = summarizeNotice(truncateSource(source));
+  return summary.endsWith(')') ? summary : summary + MORE_SUFFIX;
 }

@@ -4,9 +4,10 @@ import { hasClass, isOneOf, type Token } from '../tokens';
 import { uncapitalize } from './excerpt';
 import { isSentence, type Lead } from './lead';
 import { isDenial } from './predicates';
-import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH, MORE_SUFFIX } from './quotation';
+import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH } from './quotation';
 import { isMainVerb } from './shortening';
 import type { Statement } from './statements';
+import { EXCEPTION_SUFFIX, MORE_SUFFIX } from './suffixes';
 
 const LIMIT_WORDS =
   'LTD LIMITED RESTRICTED ALLOWED PERMITTED ONLY WINGSPAN PPR PN O/R DISPLACED REDUCED DOWNGRADED';
@@ -43,7 +44,7 @@ function isRestrictive(statement: Statement): boolean {
 /** Returns the suffix that tells of the `omitted` statements. */
 function describeOmitted(omitted: readonly Statement[], text: string): string {
   if (text.includes('(with ')) return '';
-  if (omitted[0] && statesException(omitted[0])) return ' (with exceptions)';
+  if (omitted[0] && statesException(omitted[0])) return EXCEPTION_SUFFIX;
   if (omitted.some((statement) => statement.isQuotable && findDenial(statement)))
     return '; other restrictions';
   return omitted[0]?.isItem || omitted.some(isRestrictive) ? MORE_SUFFIX : '';

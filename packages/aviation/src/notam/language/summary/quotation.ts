@@ -2,6 +2,7 @@ import type { Clause } from '../clauses/clauses';
 import type { Excerpt } from './excerpt';
 import { isIntroduction, joinExcerpts } from './joining';
 import { readStatements } from './statements';
+import { MORE_SUFFIX } from './suffixes';
 
 export const MAX_QUOTATION_LENGTH = 200;
 export const MAX_OPENING_LENGTH = 240;
@@ -9,7 +10,6 @@ export const MAX_OPENING_LENGTH = 240;
 export const MIN_INFORMATIVE_LENGTH = 50;
 /** An informative opening takes a further statement only while it stays within this length. */
 const PREFERRED_OPENING_LENGTH = 150;
-export const MORE_SUFFIX = ' (more in the text)';
 const LIST_ANNOUNCEMENT_PATTERN = /(?:follows?|ollowing(?: \w+){0,2})$/;
 
 /** Joins all of `excerpts`; undefined when they exceed `maxLength` or one is not quotable. */

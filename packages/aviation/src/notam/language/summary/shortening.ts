@@ -6,6 +6,7 @@ import { isCondition } from './details';
 import { closeIntroduction, refersToList } from './lists';
 import { isDenial, isVerb } from './predicates';
 import type { Statement } from './statements';
+import { EXCEPTION_SUFFIX } from './suffixes';
 import { joinWords, type Word } from './words';
 
 const MAIN_VERBS =
@@ -108,6 +109,6 @@ export function shortenStatement(statement: Statement, maxLength: number): strin
   const omitted = words.slice(cutIndex);
   const cut = omitted[0]?.token;
   if (cut?.raw === ':' && refersToList(text)) return closeIntroduction(text, statement.first, cut.next);
-  if (omitted.some(({ token }) => hasClass(token, WordClass.Exception))) return `${text} (with exceptions)`;
+  if (omitted.some(({ token }) => hasClass(token, WordClass.Exception))) return text + EXCEPTION_SUFFIX;
   return omitted.some(({ token }) => isCondition(token)) ? `${text} (with conditions)` : text;
 }

@@ -11,6 +11,7 @@ import { findCitedSupplement } from './references';
 import { readStatements, type Statement, type StatementList } from './statements';
 import { findStatementStart } from './statementStart';
 import { composeSummary, nameSubject } from './subject';
+import { EXCEPTION_SUFFIX } from './suffixes';
 import type { SummarySource } from './types';
 import { joinKeptWords, joinWords } from './words';
 
@@ -49,7 +50,7 @@ function summarizeBroadcastOutage([statement, next]: readonly Statement[]): stri
 function summarizeAltimeterInterference([outage, ban]: readonly Statement[]): string | undefined {
   if (ban?.first.raw !== 'AUTOLAND' || !ban.text.includes('not authorized')) return undefined;
   if (outage?.text !== 'Aerodrome radio altimeter unreliable') return undefined;
-  const exceptions = containsWord(ban.first, 'EXC EXCEPT', ban.end) ? ' (with exceptions)' : '';
+  const exceptions = containsWord(ban.first, 'EXC EXCEPT', ban.end) ? EXCEPTION_SUFFIX : '';
   return `Radio altimeters unreliable at this airport; autoland and some other operations not authorised${exceptions}`;
 }
 

@@ -1,5 +1,6 @@
 import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
+import { startsTranslation } from '../names/foreignText';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { Excerpt } from './excerpt';
 import { OPEN_WORDS } from './joining';
@@ -70,11 +71,6 @@ function findEnglishIndex(clauses: readonly Clause[]): number {
   return Math.max(0, index);
 }
 
-/** A Canadian notice repeats its text in French, and an Italian one in Italian. */
-function startsTranslation({ raw, next }: Token): boolean {
-  return (raw === 'FR' && next.raw === ':') || raw === 'TESTO';
-}
-
 /** The full stop of `AD 2. EDDX-4` is part of a page number. */
 function endsSentence({ raw, previous }: Token): boolean {
   return raw === '.' && !(previous.raw === '2' && previous.previous.raw === 'AD');
@@ -86,7 +82,7 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
   let isAfterOmission = false;
   for (let index = findEnglishIndex(clauses); index < clauses.length; index++) {
     const clause = clauses[index];
-    if (!clause || (statements.length > 0 && startsTranslation(clause.first))) break;
+    if (!clause || (statements.length > 0 && startsTranslation(clause))) break;
     const first = findStatementStart(clause, statements.length === 0);
     // A line without a predicate under an omitted one is the rest of that citation or contact.
     const isRest: boolean = isAfterOmission && statements.length > 0 && !endsSentence(clause.first.previous);

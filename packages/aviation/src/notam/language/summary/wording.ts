@@ -1,4 +1,5 @@
 import { BOUNDARY, type Token } from '../tokens';
+import { EXCEPTION_SUFFIX } from './suffixes';
 import { getRunningText } from './words';
 
 /** A label that applies when its pattern matches the source text. */
@@ -30,6 +31,10 @@ export function joinList(items: readonly string[]): string {
     : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
+export function hasBalancedParentheses(text: string): boolean {
+  return text.split('(').length === text.split(')').length;
+}
+
 export function removeDuplicates(items: readonly string[]): string[] {
   return items.length < 2 ? items.slice() : Array.from(new Set(items));
 }
@@ -54,5 +59,5 @@ export const OUTAGE_PATTERN =
 
 export function describeExceptions(text: string): string {
   const mayExcept = text.includes('EXC') || text.includes('UNLESS');
-  return mayExcept && /\b(?:EXC|EXCEPT|UNLESS)\b/.test(text) ? ' (with exceptions)' : '';
+  return mayExcept && /\b(?:EXC|EXCEPT|UNLESS)\b/.test(text) ? EXCEPTION_SUFFIX : '';
 }

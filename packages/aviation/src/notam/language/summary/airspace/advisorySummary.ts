@@ -1,16 +1,9 @@
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { EXCEPTION_SUFFIX } from '../suffixes';
 import { joinList } from '../wording';
-import {
-  describeExemption,
-  EXEMPTION_SUFFIX,
-  type Fact,
-  findCue,
-  hasLabel,
-  listLabels,
-  precedes,
-} from './facts';
+import { describeExemption, type Fact, findCue, hasLabel, listLabels, precedes } from './facts';
 import { FIRING_ACTIVITY } from './keywords';
 import { describeExtent, joinPlaceName } from './location';
 import { type AirspaceNotice, findClause, findNearby, findWord, joinStatement } from './notice';
@@ -66,7 +59,7 @@ function summarizeCountermeasure({ start, facts }: AirspaceNotice): string | und
   const adjective = start.next.raw === 'A' ? start.next.next : start.next;
   if (start.raw !== 'AS' || !isOneOf(adjective, 'RESPONSE RETALIATORY')) return undefined;
   if (!containsWord(start, 'RUSSIA RUSSIAN')) return undefined;
-  const exemption = hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : '';
+  const exemption = hasLabel(facts, 'exemption') ? EXCEPTION_SUFFIX : '';
   return `Russian airspace closed to ${describeTargetOperators(start)}${exemption}`;
 }
 
@@ -150,7 +143,7 @@ function quoteAdvice(noun: Token, verb: Token, notice: AirspaceNotice): string |
   const advice =
     joinStatement(findPredicateStart(verb), end).replace(/ to(?=: not to)|:/g, '') + earlierRegion;
   if (advice.length > MAX_ADVICE_LENGTH) return undefined;
-  return containsWord(end, EXEMPTION_WORDS, sentenceEnd) ? advice + EXEMPTION_SUFFIX : advice;
+  return containsWord(end, EXEMPTION_WORDS, sentenceEnd) ? advice + EXCEPTION_SUFFIX : advice;
 }
 
 function namesOperators({ raw, previous }: Token): boolean {

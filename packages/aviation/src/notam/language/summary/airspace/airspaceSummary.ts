@@ -1,11 +1,12 @@
 import { summarizeStatement } from '../statementSummary';
+import { EXCEPTION_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import { summarizeActivity } from './activitySummary';
 import { summarizeAdvisory } from './advisorySummary';
 import { summarizeArea, summarizeCodedArea } from './areaSummary';
 import { summarizeAreaBan } from './closedAirspace';
 import { summarizeAreaOutage, summarizeFlightRestriction } from './faaAirspace';
-import { describeExemption, EXEMPTION_SUFFIX, findFact } from './facts';
+import { describeExemption, findFact } from './facts';
 import { describeVerticalRange } from './location';
 import { type AirspaceNotice, readAirspaceNotice } from './notice';
 import { summarizeVolcano } from './volcanoSummary';
@@ -35,7 +36,7 @@ export function summarizeAirspace(source: SummarySource): string {
     summarizeAreaOutage(notice) ??
     summarizeCodedArea(notice);
   if (!summary) return summarizeByStatement(source, notice);
-  if (notice.isForeign) return summary.replace(EXEMPTION_SUFFIX, '');
+  if (notice.isForeign) return summary.replace(EXCEPTION_SUFFIX, '');
   if (notice.start.raw !== 'AIRSPACE') return summary;
   // The FAA gives heights in the text, where other offices use items F and G.
   const range = describeVerticalRange(notice.start);

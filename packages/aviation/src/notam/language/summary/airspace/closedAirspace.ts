@@ -1,9 +1,10 @@
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
+import { EXCEPTION_SUFFIX } from '../suffixes';
 import { joinText } from '../wording';
 import { describeRouteEffect } from './effects';
-import { describeExemption, EXEMPTION_SUFFIX, type Fact, findPosition, hasLabel, precedes } from './facts';
+import { describeExemption, type Fact, findPosition, hasLabel, precedes } from './facts';
 import { describeExtent } from './location';
 import { type AirspaceNotice, findNearby, findWord } from './notice';
 
@@ -61,7 +62,7 @@ function summarizeStatutoryRestriction(notice: AirspaceNotice): string | undefin
   if (!rule || rule.previous.raw !== 'NO' || !findWord(start, 'RESTRICTED', rule)) return undefined;
   const traffic =
     findWord(rule, 'ACFT AIRCRAFT REMOTELY')?.raw === 'REMOTELY' ? ' for unmanned aircraft' : '';
-  return `airspace restricted${traffic}${describeExtent(notice)}${hasLabel(facts, 'exemption') ? EXEMPTION_SUFFIX : ''}`;
+  return `airspace restricted${traffic}${describeExtent(notice)}${hasLabel(facts, 'exemption') ? EXCEPTION_SUFFIX : ''}`;
 }
 
 export function summarizeAreaBan(notice: AirspaceNotice): string | undefined {

@@ -1,5 +1,6 @@
 import { BOUNDARY, type Token } from '../../tokens';
 import { isPosition } from '../positions';
+import { EXCEPTION_SUFFIX } from '../suffixes';
 import { COVERING_ACTIVITIES, type Cue, type FactType, PHRASE_TABLES } from './keywords';
 
 /** A phrase of the keyword tables, from `first` up to but excluding `end`. */
@@ -22,7 +23,6 @@ export interface TextScan {
   positions: readonly Token[];
 }
 
-export const EXEMPTION_SUFFIX = ' (with exceptions)';
 /** The length of `IHA0`, which spares a look-up of every longer code. */
 const MAX_CODE_KEYWORD_LENGTH = 4;
 
@@ -130,5 +130,5 @@ export function precedes(token: Token, end: Token): boolean {
 /** Returns ` (with exceptions)` when an exemption follows a ban. */
 export function describeExemption(facts: readonly Fact[]): string {
   const ban = findLabel(facts, 'ban');
-  return ban && hasLabel(facts.slice(facts.indexOf(ban)), 'exemption') ? EXEMPTION_SUFFIX : '';
+  return ban && hasLabel(facts.slice(facts.indexOf(ban)), 'exemption') ? EXCEPTION_SUFFIX : '';
 }

@@ -2,7 +2,7 @@ import { type Clause, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
-import { MORE_SUFFIX } from '../quotation';
+import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import { CHANGE_PATTERN, joinList, joinSource, OUTAGE_PATTERN } from '../wording';
 import { listCitedSections } from './citations';

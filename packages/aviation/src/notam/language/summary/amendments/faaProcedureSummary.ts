@@ -2,6 +2,7 @@ import { findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
+import { EXCEPTION_SUFFIX } from '../suffixes';
 import {
   describeExceptions,
   findLabel,
@@ -116,7 +117,7 @@ function quoteWords(first: Token, end: Token): string {
 function describeException(exception: Token, end: Token): string {
   if (RNAV_EXCEPTION_PATTERN.test(joinSource(exception, end))) return RNAV_EXCEPTION;
   const text = quoteWords(exception, findToken(exception, end, startsReason) ?? end);
-  return text.length <= MAX_EXCEPTION_LENGTH ? ` ${text}` : ' (with exceptions)';
+  return text.length <= MAX_EXCEPTION_LENGTH ? ` ${text}` : EXCEPTION_SUFFIX;
 }
 
 /** Words a sentence that bars or requires something, with its exception. */

@@ -1,5 +1,5 @@
 import { uncapitalize } from '../excerpt';
-import { MORE_SUFFIX } from '../quotation';
+import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import {
   CHANGE_PATTERN,

@@ -3,7 +3,7 @@ import { isOneOf } from '../../tokens';
 import type { Excerpt } from '../excerpt';
 import { announcesText, CONTINUATION_WORDS, joinExcerpts, OPEN_WORDS } from '../joining';
 import { MAX_OPENING_LENGTH, quoteExcerpts, quoteOpening } from '../quotation';
-import { joinText } from '../wording';
+import { hasBalancedParentheses, joinText } from '../wording';
 import { removeInlineCitations } from './citations';
 import { hasForeignText, hasPredicate, joinSources, type Statement } from './statements';
 
@@ -25,7 +25,7 @@ const OLD_TEXT_PATTERN =
 const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
 
 function isBalanced(text: string): boolean {
-  return text.split('(').length === text.split(')').length && text.split("''").length % 2 === 1;
+  return hasBalancedParentheses(text) && text.split("''").length % 2 === 1;
 }
 
 function isQuotable(statement: Statement): boolean {

@@ -1,5 +1,6 @@
 import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
+import { startsFrenchTranslation } from '../../names/foreignText';
 import { isCanadianAerodromeLine } from '../../names/headings';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { CHANGE_PATTERN, joinSource, OUTAGE_PATTERN } from '../wording';
@@ -102,7 +103,7 @@ export function listStatements(clauses: readonly Clause[]): Statement[] {
   const statements: Statement[] = [];
   let isInRemark = false;
   for (const clause of clauses.slice(0, MAX_CLAUSE_COUNT)) {
-    if (clause.first.raw === 'FR' && clause.first.next.raw === ':') break;
+    if (startsFrenchTranslation(clause)) break;
     if (isCanadianAerodromeLine(clause)) continue;
     const start = skipListMarker(clause);
     const first = skipOpening(start, clause.end, statements.length === 0);

@@ -3,7 +3,7 @@ import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
-import { MORE_SUFFIX } from '../quotation';
+import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import { findLabel, joinList, joinSource, joinText, type LabelRule } from '../wording';
 import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';

@@ -2,6 +2,7 @@ import { isAvailability, isBareFlightRules } from '../../closures/closureQualifi
 import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
+import { hasBalancedParentheses } from '../wording';
 
 export interface ConditionText {
   /** The phrase that follows "closed"; empty when the condition is only an exception that is not shown. */
@@ -76,9 +77,8 @@ function joinWords(tokens: readonly Token[]): string | undefined {
     .map((token) => (token.gap === '\n' ? ` ${uncapitalize(token.text, token)}` : token.gap + token.text))
     .join('')
     .trim();
-  const isBalanced = text.split('(').length === text.split(')').length;
   const isBareKeyword = length === 1 && hasClass(words[0] as Token, WordClass.Function);
-  return length === 0 || isBareKeyword || !isBalanced ? undefined : text;
+  return length === 0 || isBareKeyword || !hasBalancedParentheses(text) ? undefined : text;
 }
 
 /** Describes the condition that starts at `first`, in its own words where they fit in `maxLength`. */

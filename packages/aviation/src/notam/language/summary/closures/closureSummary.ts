@@ -4,6 +4,7 @@ import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { describeOtherStatements } from '../otherStatements';
 import { quoteNotice } from '../quotation';
+import { EXCEPTION_SUFFIX, LANGUAGE_SUFFIX, MORE_SUFFIX } from '../suffixes';
 import { joinList } from '../wording';
 import { describeCondition } from './closureCondition';
 
@@ -22,7 +23,6 @@ const PREAMBLE_CLASSES = WordClass.Month | WordClass.Weekday | WordClass.Referen
 const MAX_LENGTH = 190;
 /** The lengths that a condition may take, tried in this order until the summary fits. */
 const CONDITION_LENGTHS = [MAX_LENGTH, 60, 0];
-const EXCEPTION_SUFFIX = ' (with exceptions)';
 
 function isRange(designator: string): boolean {
   return designator.includes('-') && /\d-[A-Z]*\d/.test(designator);
@@ -61,7 +61,7 @@ function describeState({ extent, predicate, condition, hasLaterException }: Stat
   const state = predicate?.raw === 'NOT' ? 'not available' : 'closed';
   // Text in another language may limit the closure in words that are not understood.
   return extent === 'conditional' && !condition && !hasLaterException
-    ? `${state}, possibly with limits (text not in English)`
+    ? `${state}, possibly with limits${LANGUAGE_SUFFIX}`
     : state;
 }
 
@@ -155,7 +155,7 @@ function describeRest(
   const suffix = describeOtherStatements(closures, clauses, hidesClosure);
   const hasDistances = !suffix.includes('threshold') && clauses.some(announcesDistances);
   if (hasDistances) return `; declared distances changed${suffix}`;
-  return suffix || (isLateClosure(closures[0], clauses[0]) ? ' (more in the text)' : '');
+  return suffix || (isLateClosure(closures[0], clauses[0]) ? MORE_SUFFIX : '');
 }
 
 export function summarizeClosures(closures: readonly StatedClosure[], clauses: readonly Clause[]): string {

@@ -1,4 +1,5 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
+import { omitPairedEnds } from '../../closures/mentions';
 import { joinList } from '../wording';
 import { findPhrase, type PhraseMatch } from './phraseTable';
 import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subjectPhrases';
@@ -33,8 +34,7 @@ const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?9
 export function describeRunways(statement: string): string | undefined {
   const matches = Array.from(statement.matchAll(RUNWAY_PATTERN));
   const named = new Set(matches.flatMap(([, , list = '']) => list.match(LISTED_RUNWAY_PATTERN) ?? []));
-  const pairedEnds = [...named].flatMap((runway) => (runway.includes('/') ? runway.split('/') : []));
-  const runways = [...named].filter((runway) => !pairedEnds.includes(runway));
+  const runways = omitPairedEnds([...named]);
   if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT) return undefined;
   return `${matches[0]?.[1] ? 'unpaved ' : ''}runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
 }

@@ -2,6 +2,7 @@ import { describeObstacleEffect } from '../../classification/operationalEffects'
 import { indexWords } from '../../classification/wordIndex';
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
+import { startsFrenchTranslation } from '../../names/foreignText';
 import { isOutage } from '../../outages';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { summarizeStatement } from '../statementSummary';
@@ -37,7 +38,7 @@ const MAX_PROSE_LENGTH = 110;
 
 /** Returns the start of the French text of a Canadian NOTAM, which only repeats the English. */
 function findTranslationStart(clauses: readonly Clause[]): Token {
-  return clauses.find(({ first }) => first.raw === 'FR' && first.next.raw === ':')?.first ?? BOUNDARY;
+  return clauses.find(startsFrenchTranslation)?.first ?? BOUNDARY;
 }
 
 /** False for `WILL NOT OPR` and `WHEN RWY 09 IS CLSD`, which say when a crane works, and for `NOT AUTH OBST`. */

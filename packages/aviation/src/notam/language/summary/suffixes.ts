@@ -1,0 +1,3 @@
+export const EXCEPTION_SUFFIX = ' (with exceptions)';
+export const LANGUAGE_SUFFIX = ' (text not in English)';
+export const MORE_SUFFIX = ' (more in the text)';
