@@ -74,6 +74,27 @@ describe('splitting a paste', () => {
     expect(decodeBodies(`${createIcaoNotam({ e: body })}\n\n${FAA_NOTAM}`)).toEqual([body, 'TWY Q CLSD']);
   });
 
+  test.each([
+    ['cites a NOTAM', 'VOIR NOTAM:B1990/27'],
+    ['is a sentence with a title word', 'INFORMATION MOVED INTO AIRAC 02/2027'],
+  ])('keeps a final paragraph that %s in the body', (_, paragraph) => {
+    const body = `TWY L CLSD\n\n${paragraph}`;
+
+    expect(decodeBodies(`${createIcaoNotam({ e: body })}\n\n${FAA_NOTAM}`)).toEqual([body, 'TWY Q CLSD']);
+  });
+
+  test('keeps the limits under a final paragraph that resembles a heading', () => {
+    const notice = createIcaoNotam({ e: 'PJE\n\nNOTAM DESK 0100 200\nF) SFC G) FL100' });
+
+    expect(decodeNotams(`${notice}\n\n${FAA_NOTAM}`)[0].upperLimit).toBe('FL100');
+  });
+
+  test('keeps the datum of item G when it wraps to the next line', () => {
+    const notams = decodeNotams(createIcaoNotam({ e: 'PJE. F) SFC G) 4500FT\n AGL' }));
+
+    expect(notams.map((notam) => notam.upperLimit)).toEqual(['4500FT AGL']);
+  });
+
   test('keeps bare text between notices as a notice', () => {
     expect(decodeBodies(`${FAA_NOTAM}\n\nBIRDS IN VCY\n\n${createIcaoNotam()}`)).toEqual([
       'TWY Q CLSD',

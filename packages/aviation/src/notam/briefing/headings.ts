@@ -8,9 +8,9 @@ const TITLE_WORD =
   /\b(?:NOTAMS?|BULLETIN|BRIEFING|PIB|OFP|FLIGHT [A-Z]{2,3}\d+|SECTION \d+|PAGE|GENERATED|PRINTED|DETAILED INFO|EXTENDED AREA|INFORMATION|FIR|UIR)\b/;
 const SECTION_TITLE =
   /^(?:(?:DEPARTURE|DESTINATION|ARRIVAL|ALTERNATES?|EN-?\s?ROUTE|AERODROMES?|AIRPORTS?|RUNWAYS?|NAV|WARNINGS?|OTHER|GENERAL|NIL|END)(?:\(S\))?[\s:]*){1,4}$/;
-/** Words that state a condition, so that a line that contains one is never a heading. */
-const CONDITION_WORD =
-  /\b(?:CLSD|CLOSED|U\/S|UNSERVICEABLE|AVBL|AVAILABLE|WIP|PPR|RWY|TWY|OBST|CTN|ACT|ACTIVATED|PROHIBITED|TRIGGER|REF|SEE|CHANGED|WITHDRAWN|CANCELL?ED|FICON|RSC|FREQ|DUE|NOT|WILL|SHALL|AIP|THE|IS|ARE|BE|CTC|CONTACT|TEL|RMK|WI|WITHIN)\b/;
+/** Words of a condition or a sentence, a cited NOTAM and item F: a line that contains one is never a heading. */
+const BODY_EVIDENCE =
+  /\b(?:CLSD|CLOSED|U\/S|UNSERVICEABLE|AVBL|AVAILABLE|WIP|PPR|RWY|TWY|OBST|CTN|ACT|ACTIVATED|PROHIBITED|TRIGGER|REF|SEE|CHANGED|WITHDRAWN|CANCELL?ED|FICON|RSC|FREQ|DUE|NOT|WILL|SHALL|AIP|THE|IS|ARE|BE|CTC|CONTACT|TEL|RMK|WI|WITHIN|OR|INTO|WEF|MUST|SHOULD|EXC)\b|NOTAM\W{1,2}[A-Z]\d{4}\/\d\d|^F\)/;
 const MAX_HEADING_LENGTH = 100;
 
 export type LocationPredicate = (code: string) => boolean;
@@ -21,7 +21,7 @@ export function isPageMarker(line: string): boolean {
   if (line.length > MAX_HEADING_LENGTH || (line[line.length - 1] ?? 'A') >= 'A') return false;
   return (
     PAGE_MARKER.test(line) ||
-    (line.includes('PAGE') && RUNNING_HEADER_END.test(line) && !CONDITION_WORD.test(line))
+    (line.includes('PAGE') && RUNNING_HEADER_END.test(line) && !BODY_EVIDENCE.test(line))
   );
 }
 
@@ -34,24 +34,24 @@ export function findHeadingLocation(line: string, isAirport: LocationPredicate):
 /** Whether `line` is a heading by its form alone, even directly under the text of a notice. */
 export function isDecoration(line: string): boolean {
   if (line.length > MAX_HEADING_LENGTH) return false;
-  return RULE.test(line) || (DECORATED_TITLE.test(line) && !CONDITION_WORD.test(line));
+  return RULE.test(line) || (DECORATED_TITLE.test(line) && !BODY_EVIDENCE.test(line));
 }
 
 /** Whether `line`, in a paragraph of its own, reads as a page, section or airport heading. */
 function isHeading(line: string, isAirport: LocationPredicate): boolean {
   if (isDecoration(line)) return true;
-  if (line.length > MAX_HEADING_LENGTH || CONDITION_WORD.test(line) || line.endsWith('.')) return false;
+  if (line.length > MAX_HEADING_LENGTH || BODY_EVIDENCE.test(line) || line.endsWith('.')) return false;
   return (
     TITLE_WORD.test(line) || SECTION_TITLE.test(line) || findHeadingLocation(line, isAirport) !== undefined
   );
 }
 
-/** Whether the lines of one paragraph are a heading: the first is, and none states a condition. */
+/** Whether the lines of one paragraph are a heading: the first is, and none reads as a body. */
 export function isHeadingParagraph(lines: string[], isAirport: LocationPredicate): boolean {
   return (
     isHeading(lines[0] ?? '', isAirport) &&
     lines.every(
-      (line) => line.length <= MAX_HEADING_LENGTH && !CONDITION_WORD.test(line) && !line.endsWith('.'),
+      (line) => line.length <= MAX_HEADING_LENGTH && !BODY_EVIDENCE.test(line) && !line.endsWith('.'),
     )
   );
 }

@@ -41,7 +41,7 @@ const NATS_VALIDITY = /^FROM: ?\d\d .* TO:/;
 const FAA_END = /\d{10} ?- ?(?:\d{10}(?: ?EST)?|PERM)$/;
 const MAX_FAA_END_LENGTH = 27;
 const LIMITS_END = /(?:^|\s)G\) ?(?:UNL|FL ?\d+|\d+ ?(?:FT|M) ?(?:AGL|AMSL)?)\)?$/;
-const TRAILER = /^(?:CREATED:|SOURCE:|SCHEDULE:|(?:\/\/ )?END PART|\)$|CANCELL?ED$)/;
+const TRAILER = /^(?:CREATED:|SOURCE:|SCHEDULE:|(?:\/\/ )?END PART|\)$|(?:AGL|A?MSL)\)?$|CANCELL?ED$)/;
 const RUNWAY_REPORT_START = /^RSC \d\d|^(?:[A-Z0-9]{3} )?(?:RWY|TWY|APRON) .{0,200}\bFICON\b/;
 const RSC_CONTINUATION = /^(?:ADDN NON-GRF|CRFI |RMK:)/;
 

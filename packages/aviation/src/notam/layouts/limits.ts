@@ -7,10 +7,18 @@ const LIMIT_ITEMS = new RegExp(
 );
 const MAX_LIMITS_LENGTH = 80;
 
+function unwrapLevel(level: string | undefined): string | undefined {
+  return level?.includes('\n') ? level.replace(/\s+/g, ' ') : level;
+}
+
 /** Separates items F and G (in the NATS layout, LOWER and UPPER) from the end of `body`. */
 export function extractLimits(body: string): LayoutFields {
   const tail = body.slice(-MAX_LIMITS_LENGTH);
   const match = (tail.includes('F)') || tail.includes('LOWER:')) && LIMIT_ITEMS.exec(tail);
   if (!match) return { text: body };
-  return { text: body.slice(0, -match[0].length).trim(), lowerLimit: match[1], upperLimit: match[2] };
+  return {
+    text: body.slice(0, -match[0].length).trim(),
+    lowerLimit: unwrapLevel(match[1]),
+    upperLimit: unwrapLevel(match[2]),
+  };
 }
