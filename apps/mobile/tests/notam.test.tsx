@@ -99,6 +99,11 @@ describe('results', () => {
     expect(screen.getByText('Runway: closed (QMRLC)')).toBeOnTheScreen();
   });
 
+  it('shows a text that equals its summary once', async () => {
+    await decodeText(RUNWAY_CLOSURE);
+    expect(screen.getAllByText('Runway 18 closed')).toHaveLength(1);
+  });
+
   it('opens the glossary for a term', async () => {
     await decodeText(createIcaoNotam({ e: 'APN 3 PPR' }));
     await act(() =>

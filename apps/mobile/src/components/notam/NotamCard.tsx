@@ -14,7 +14,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge, Button, Card, Column, Icon, IconButton, type IconName, Notice, Row, Text } from '../ui';
 import { NotamOriginal, NotamRawText } from './NotamOriginal';
-import { NotamText } from './NotamText';
+import { NotamText, renderSegment } from './NotamText';
 import { RunwayThirds } from './RunwayThirds';
 import { copyText, shareText } from './sharing';
 import { WeekStrip } from './WeekStrip';
@@ -40,7 +40,14 @@ const STATUS_ICONS: Record<NotamStatus, IconName> = {
   unknown: 'help-circle-outline',
 };
 
-function NotamHeading({ notam, heading }: { notam: DecodedNotam; heading: NotamHeadingModel }): ReactElement {
+interface NotamHeadingProps {
+  notam: DecodedNotam;
+  heading: NotamHeadingModel;
+  /** The title is the plain text, with its glossary links. */
+  isPlainTextTitle: boolean;
+}
+
+function NotamHeading({ notam, heading, isPlainTextTitle }: NotamHeadingProps): ReactElement {
   const color = colors[heading.statusColor];
   return (
     <Column gap="xs">
@@ -60,7 +67,7 @@ function NotamHeading({ notam, heading }: { notam: DecodedNotam; heading: NotamH
         color={colors[heading.summaryColor]}
         style={heading.isSuperseded && styles.superseded}
       >
-        {notam.summary}
+        {isPlainTextTitle ? notam.segments.map(renderSegment) : notam.summary}
       </Text>
       <Row gap="xs">
         <Icon name={STATUS_ICONS[heading.status]} size={14} color={color} />
@@ -72,7 +79,11 @@ function NotamHeading({ notam, heading }: { notam: DecodedNotam; heading: NotamH
   );
 }
 
-function NotamDecoding({ notam, at }: NotamCardProps): ReactElement {
+function NotamDecoding({
+  notam,
+  at,
+  hasPlainText,
+}: NotamCardProps & { hasPlainText: boolean }): ReactElement {
   const weekStrip = useMemo(() => createWeekStrip(notam, at), [notam, at]);
   const limits = describeVerticalLimits(notam);
   return (
@@ -80,7 +91,7 @@ function NotamDecoding({ notam, at }: NotamCardProps): ReactElement {
       {notam.runwayConditions.map((condition, index) => (
         <RunwayThirds key={index} condition={condition} />
       ))}
-      {notam.plainText !== '' && <NotamText segments={notam.segments} />}
+      {hasPlainText && <NotamText segments={notam.segments} />}
       {limits !== undefined && <Text color={colors.textSoft}>{limits}</Text>}
       {notam.unknownTerms.length > 0 && (
         <Text variant="caption" color={colors.gold} numberOfLines={2}>
@@ -105,13 +116,19 @@ export const NotamCard = memo(function NotamCard({
   const [isDecoded, setIsDecoded] = useRecyclingState(!startsUndecoded, [notam]);
   const [isOriginalVisible, setIsOriginalVisible] = useRecyclingState(false, [notam]);
   const heading = createNotamHeading(notam, at);
+  // The Decode button must reveal something, so a card that starts undecoded keeps the repetition.
+  const isPlainTextTitle = !startsUndecoded && notam.plainText.replace(/\.$/, '') === notam.summary;
   return (
     <Card color={heading.isHighlighted ? colors.danger : undefined} style={styles.card}>
-      <NotamHeading notam={notam} heading={heading} />
+      <NotamHeading notam={notam} heading={heading} isPlainTextTitle={isPlainTextTitle} />
       {notam.warnings.map((warning) => (
         <Notice key={warning} tone="warning" title={warning} />
       ))}
-      {isDecoded ? <NotamDecoding notam={notam} at={at} /> : <NotamRawText text={notam.rawText} />}
+      {isDecoded ? (
+        <NotamDecoding notam={notam} at={at} hasPlainText={notam.plainText !== '' && !isPlainTextTitle} />
+      ) : (
+        <NotamRawText text={notam.rawText} />
+      )}
       {isOriginalVisible && <NotamOriginal notam={notam} />}
       <Row gap="xxs" style={styles.actions}>
         {isDecoded ? (

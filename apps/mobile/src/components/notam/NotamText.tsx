@@ -7,7 +7,7 @@ import { StyleSheet, Text as InlineText } from 'react-native';
 import { GlossaryLink } from '../abbreviations/GlossaryLink';
 import { Button, Column, Text } from '../ui';
 
-function renderSegment(segment: TextSegment, index: number): ReactElement | string {
+export function renderSegment(segment: TextSegment, index: number): ReactElement | string {
   if (segment.kind === 'text') return segment.text;
   if (segment.kind === 'unknown') {
     return (
