@@ -7,13 +7,14 @@ import { joinWords } from './words';
 
 const HOURS_HEADING_PATTERN =
   /^(?:(?:temporary )?(?:amend(?:ed)?|changes? (?:\w+ ){0,2}(?:in|of|to)|new|revised|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours)(?: of [^:\d]{3,50}$)?)(?! a day)/i;
+const REDUNDANT_WORD_PATTERN = /^the | (?:amended|revised)/i;
 const MAX_HEADING_LENGTH = 110;
 
 /** Whether `token` makes a sentence about hours say more than that they are new. */
 function isQualification(token: Token): boolean {
   return (
     isDenial(token) ||
-    isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED EXCEPTION ADD')
+    isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED EXCEPTION ADD QUIET')
   );
 }
 
@@ -24,5 +25,6 @@ export function summarizeHours({ words, first, end }: Statement): string | undef
   if (line.length > MAX_HEADING_LENGTH || (scheduleIndex < 0 && end.previous.raw === '.')) return undefined;
   if (findToken(first, words[scheduleIndex]?.token ?? end, isQualification)) return undefined;
   const heading = HOURS_HEADING_PATTERN.exec(line.replace(/ (?:is|are)(?: now)?$/, ''))?.[1];
-  return heading && !/ (?:is|are|will|shall) /.test(heading) ? `${heading} changed` : undefined;
+  if (!heading || / (?:is|are|will|shall) /.test(heading)) return undefined;
+  return `${heading.replace(REDUNDANT_WORD_PATTERN, '').replace('service hours of service', 'service hours')} changed`;
 }

@@ -53,5 +53,5 @@ export function buildSummary(source: SummarySource, textLength: number): string 
   if (source.qCode === 'QKKKK' || source.first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
   if (textLength <= MAX_SUMMARIZED_LENGTH || source.closures.length > 0) return summarizeNotice(source);
   const summary = summarizeNotice(truncateSource(source));
-  return summary.endsWith(')') ? summary : summary + MORE_SUFFIX;
+  return summary.endsWith(')') || summary.endsWith(' the text') ? summary : summary + MORE_SUFFIX;
 }

@@ -1,3 +1,4 @@
+import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { type Excerpt, uncapitalize } from './excerpt';
@@ -52,9 +53,11 @@ function isTitleOf(title: Excerpt, next: Excerpt): boolean {
 }
 
 /** An exception, a reason or a band of levels qualifies the statement before it, even after a full stop. */
-function isQualifier({ first, text }: Excerpt): boolean {
+function isQualifier({ first, end, text }: Excerpt): boolean {
   if (first.raw === 'FROM') return LEVEL_BAND_PATTERN.test(text);
-  return first.raw === 'DUE' || hasClass(first, WordClass.Exception);
+  if (first.raw === 'DUE')
+    return !findToken(first, end, (token) => hasClass(token, WordClass.Auxiliary) || isDenial(token));
+  return hasClass(first, WordClass.Exception);
 }
 
 function continuesLine({ first }: Excerpt): boolean {

@@ -7,7 +7,7 @@ import { isDenial } from './predicates';
 import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH } from './quotation';
 import { isMainVerb } from './shortening';
 import type { Statement } from './statements';
-import { EXCEPTION_SUFFIX, MORE_SUFFIX } from './suffixes';
+import { DETAILS_SUFFIX, EXCEPTION_SUFFIX, MORE_SUFFIX } from './suffixes';
 
 const LIMIT_WORDS =
   'LTD LIMITED RESTRICTED ALLOWED PERMITTED ONLY WINGSPAN PPR PN O/R DISPLACED REDUCED DOWNGRADED';
@@ -43,25 +43,27 @@ function isRestrictive(statement: Statement): boolean {
 
 /** Returns the suffix that tells of the `omitted` statements. */
 function describeOmitted(omitted: readonly Statement[], text: string): string {
-  if (text.includes('(with ')) return '';
+  if (text.includes('(with ') || text.endsWith(DETAILS_SUFFIX)) return '';
   if (omitted[0] && statesException(omitted[0])) return EXCEPTION_SUFFIX;
   if (omitted.some((statement) => statement.isQuotable && findDenial(statement)))
     return '; other restrictions';
-  return omitted[0]?.isItem || omitted.some(isRestrictive) ? MORE_SUFFIX : '';
+  if (!/distances|TORA|LDA/.test(text) && omitted.some(({ first, end }) => containsWord(first, 'TORA', end)))
+    return '; declared distances in the text';
+  return omitted.length > 0 ? MORE_SUFFIX : '';
 }
 
 /** Adds the sentences after `lead` while they fit and either restrict or complete a short line, and then a suffix. */
 export function appendLaterStatements(lead: Lead, statements: readonly Statement[]): string {
   if (lead.statementCount === undefined) return lead.text;
-  let { text } = lead;
+  const isCut = lead.text.endsWith(MORE_SUFFIX);
+  let text = lead.text.replace(MORE_SUFFIX, '');
   let index = lead.statementCount;
   for (let next = statements[index]; next?.isQuotable && isSentence(next); next = statements[++index]) {
     const isIncomplete =
       text.length < MIN_INFORMATIVE_LENGTH || (index === 1 && !statements[0]?.words.some(isMainVerb));
     const maxLength = isIncomplete ? MAX_OPENING_LENGTH : MAX_QUOTATION_LENGTH;
-    if (!(isIncomplete || isRestrictive(next)) || text.length + next.text.length > maxLength) break;
+    if (isCut || !(isIncomplete || isRestrictive(next)) || text.length + next.text.length > maxLength) break;
     text += `; ${uncapitalize(next.text, next.first)}`;
   }
-  const isBare = text.length < MIN_INFORMATIVE_LENGTH && index < statements.length;
-  return text + (describeOmitted(statements.slice(index), text) || (isBare ? MORE_SUFFIX : ''));
+  return text + (describeOmitted(statements.slice(index), text) || (isCut ? MORE_SUFFIX : ''));
 }

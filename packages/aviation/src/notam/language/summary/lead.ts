@@ -2,10 +2,12 @@ import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf } from '../tokens';
 import type { Excerpt } from './excerpt';
 import { isHeading, isIntroduction, joinExcerpts } from './joining';
-import { closeIntroduction, startsSchedule } from './lists';
-import { MAX_OPENING_LENGTH, quoteOpening } from './quotation';
-import { shortenStatement } from './shortening';
+import { appendDetailsSuffix, closeIntroduction, startsSchedule } from './lists';
+import { isDenial } from './predicates';
+import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH, quoteOpening } from './quotation';
+import { isMainVerb, shortenStatement } from './shortening';
 import type { Statement, StatementList } from './statements';
+import { DETAILS_SUFFIX } from './suffixes';
 
 /** A sentence that cannot be shortened is still better than a composed line up to this length. */
 const MAX_UNCUT_LENGTH = 330;
@@ -14,7 +16,10 @@ const MIN_DESCRIPTION_LENGTH = 70;
 /** Two common words name a topic; a heading with fewer is only the name of a place. */
 const TOPIC_PATTERN = / [a-z]{3,} [a-z]{2,}|^\w+ (?!aerodrome|airport|runway \d)[a-z]{3,}/;
 const OPEN_ENDING_PATTERN =
-  / (?:with|to|for|of|by|from|between|than|except|are|is|be|says?|contact|including|now)(?: at certain times)?$/;
+  / (?:with|to|for|of|by|from|between|than|except|are|is|be|says?|contact|including|now|adhere|comply|under|waypoints)(?: at certain times)?$/;
+
+/** An instruction to edit a publication, which says nothing without the new text. */
+const EDIT_PATTERN = /\b(?:add|insert|amend|read|item|paragraph)\b/i;
 
 /** The opening statements of a notice as one line that stands alone. */
 export interface Lead {
@@ -71,11 +76,23 @@ function closeLead(statements: readonly Statement[], index: number): Lead | unde
   const text = closeIntroduction(line, introduction.first, introduction.end);
   if (text.length > MAX_OPENING_LENGTH || !text.includes(' ') || OPEN_ENDING_PATTERN.test(text))
     return undefined;
-  const isClosed =
-    introduction.hasPredicate &&
-    !text.endsWith('following') &&
-    (text.length > MIN_DESCRIPTION_LENGTH || /certain|defined|\(details/i.test(text));
-  return { text: isClosed ? text : `${text} (details in the text)` };
+  return { text: appendDetailsSuffix(text) };
+}
+
+/** Whether the introduction at `index` states the fact of a notice, so that the first items of its list add little. */
+function isSelfContained(statements: readonly Statement[], index: number, items: Lead): boolean {
+  const introduction = statements[index];
+  if (!introduction?.hasPredicate || introduction.end.previous.raw !== ':') return false;
+  const { words, text } = introduction;
+  if (words.some(({ token }) => isDenial(token)) || EDIT_PATTERN.test(text)) return false;
+  if (introduction.first.raw === 'DUE' && !text.includes(',')) return false;
+  const quotesSentence = statements
+    .slice(index + 1)
+    .some(
+      (item) =>
+        item.words.some(isMainVerb) && !isIntroduction(item) && items.text.includes(item.text.slice(1)),
+    );
+  return !quotesSentence || items.text.length > MAX_QUOTATION_LENGTH;
 }
 
 function quoteLead(statements: readonly Statement[]): Lead | undefined {
@@ -104,7 +121,12 @@ function quoteLead(statements: readonly Statement[]): Lead | undefined {
     );
   const isProse = body?.isQuotable && isSentence(body) && !body.isItem && body.end.previous.raw === '.';
   if (isProse && !statement.hasPredicate) return quoteSentence(statements, index + 1);
-  return quoteFirstItems(statements, index + 2) ?? closeLead(statements, index);
+  const items = quoteFirstItems(statements, index + 2);
+  const closed = closeLead(statements, index);
+  if (!items || !closed) return items ?? closed;
+  // The first items can pass for the whole list.
+  const isInformative = closed.text.length >= MIN_INFORMATIVE_LENGTH + DETAILS_SUFFIX.length;
+  return isInformative && isSelfContained(statements, index, items) ? closed : items;
 }
 
 /** Reads the opening of a notice that is too long to quote whole; undefined when no opening can stand alone. */

@@ -2,13 +2,17 @@ import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { hasVerb, isDenial } from './predicates';
+import { DETAILS_SUFFIX } from './suffixes';
 
-const AS_FOLLOWS_PATTERN = /,? (?:(?:details? |is |are )?as (?:follows?|following|below|under)|details?)$/;
+const AS_FOLLOWS_PATTERN =
+  /,? (?:(?:details? |(?:the )?information )?(?:is |are )?as (?:follows?|following|FLWS|(?:per )?(?:details? |detailed |given |mentioned |set out )?below|under)|details?)$/;
 /** Nouns that say no more than "as follows" does. */
 const EMPTY_REFERENCE_PATTERN =
-  /,? (?:(?:with|in|at|on|to|by|as|of) (?:the )?following(?: (?:particulars|details|data|characteristics|parameters|information|specifications?|coordinates|way|manner))?|(?:the )?following)$/;
+  /,? (?:(?:with|in|at|on|to|by|as|of) (?:the )?(?:following|below(?= ))(?: (?:particulars|details|data|characteristics|properties|parameters|information|specifications?|coordinates|way|manner))?|(?:the )?following)$/;
 const FOLLOWING_PATTERN = /\b(?:the )?followings? ((?:[\w/-]+ ){0,3}?[\w/-]*[^\Wsui]s\b)?/i;
 const BOUNDARY_REFERENCE_PATTERN = / (?:bounded by|(?:with)?in coordinates)$/;
+const BARE_VERB_PATTERN =
+  / (?:must|shall|should|can|may|to) (?:be )?(?:flight )?(?:route|routed|plan|file|use|managed|presented)$/;
 const OPEN_STATE_PATTERN = /(?:available|usable|allowed|permitted|only|limited to use)$/;
 
 /** Whether `token` opens a day or a time of a schedule. */
@@ -31,7 +35,7 @@ function describeScope(text: string, first: Token, body: Token): string {
   if (startsSchedule(item))
     return hasVerb(first, body) && !/hours|schedule/.test(text) ? ' at certain times' : '';
   const isState = findToken(first, body, isDenial) !== undefined || OPEN_STATE_PATTERN.test(text);
-  return isState ? ' (details in the text)' : '';
+  return isState ? DETAILS_SUFFIX : '';
 }
 
 /** Rewords "the following stands" as "certain stands", and "the following area" as "a defined area". */
@@ -39,17 +43,29 @@ function replaceFollowing(text: string): string {
   const singularDeterminer = /lighting|equipment/.test(text) ? 'some ' : '';
   return text
     .replace(EMPTY_REFERENCE_PATTERN, '')
-    .replace(/ (?:the )?following (area|zone|sector|route|position|period)\b/, ' a defined $1')
-    .replace(/ (?:the )?following airspace/, ' certain airspace')
+    .replace(
+      / (?:the )?following (area|zone|sector|route|position|period)\b(?! segment| clearance)/,
+      ' a defined $1',
+    )
+    .replace(/\b(?:the )?following (airspace|aircraft|traffic)/i, 'certain $1')
     .replace(FOLLOWING_PATTERN, (_, plural?: string) => (plural ? `certain ${plural}` : singularDeterminer));
 }
 
 /** Rewords the line from `first` that introduces the list at `body`, so that it stands without the list. */
 export function closeIntroduction(introduction: string, first: Token, body: Token): string {
   const line = introduction.replace(AS_FOLLOWS_PATTERN, '');
-  const text = refersToList(line) ? replaceFollowing(line) : line.replace(/(changed|amended) to$/, '$1');
+  const text = refersToList(line)
+    ? replaceFollowing(line)
+    : line.replace(/(changed|amended|limited) to$/, '$1');
   if (/certain|defined|some /.test(text)) return text;
   return text + describeScope(text, first, body);
+}
+
+/** Points to the omitted list after the closed introduction `text`, unless it already does. */
+export function appendDetailsSuffix(text: string): string {
+  if (text.endsWith(DETAILS_SUFFIX) || text.endsWith(' certain times')) return text;
+  if (text.endsWith('ed below')) return text.replace(/below$/, 'in the text');
+  return text + (BARE_VERB_PATTERN.test(text) ? ' as given in the text' : DETAILS_SUFFIX);
 }
 
 /** Rewords the line above an omitted boundary, so that it still limits its statement to an area. */

@@ -29,6 +29,14 @@ describe('omitted coordinates, addresses and citations', () => {
       'CREWS SHALL SEND THE FORM TO OPS(AT)EXAMPLE.COM 2 DAYS BEFORE ARR',
       'Crews shall send the form to an email address 2 days before arrival',
     ],
+    [
+      'the labels of a list of positions',
+      'STANDS MOVED:\n- STAND 4 PSN 401122N0801122W\n- STAND 7 PSN 401123N0801124W',
+      'Stands moved: stand 4, 7',
+    ],
+    ['the position of a subject', 'NDB KLO LOCATED AT 401122N0801122W U/S', 'NDB KLO unserviceable'],
+    ['a replaced NOTAM', 'THIS NOTAM REPLACES B0042/26\nPAR U/S', 'PAR unserviceable'],
+    ['a promise to publish', 'PAR WITHDRAWN. AIP WILL BE AMENDED.', 'PAR withdrawn'],
     ['a page number with a full stop', 'PAR U/S.\nREF AIP AD 2. EDDX-4, EDDX AD 2.19.', 'PAR unserviceable'],
   ])('omits %s', (_, text, expected) => {
     expect(summarize(text)).toBe(expected);
@@ -48,6 +56,12 @@ describe('long statements', () => {
       'QCBLS',
       'ADS-B, SURVEILLANCE REBROADCAST (ADS-R)\nSERVICES MAY NOT BE AVBL WI 9NM RADIUS OF 401122N0801122W.',
       'ADS-B, ADS-R may not be available in a defined area',
+    ],
+    [
+      'the dependence of a GPS test on altitude',
+      'QGWAU',
+      'NAV GPS (INCLUDING WAAS, GBAS, AND ADS-B) MAY NOT BE AVBL WI A 120NM RADIUS CENTERED AT 401122N0801122W FL400-UNL, 90NM RADIUS AT FL250, 70NM RADIUS AT 10000FT, 50NM RADIUS AT 4000FT AGL, 20NM RADIUS AT 50FT AGL',
+      'within up to 120 NM of a given position, depending on altitude',
     ],
     [
       'the main clause after a reason',

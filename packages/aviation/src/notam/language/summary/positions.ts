@@ -88,6 +88,7 @@ export function describePosition(introducer: Token, isList: boolean): string {
   if (introducer.text.endsWith(' on')) return 'a given position';
   if (isOneOf(introducer, 'LOCATED CENTRE CENTER')) return 'at a given position';
   if (introducer.raw === 'WITH') return 'given coordinates';
+  if (introducer.raw === 'BOUNDING') return 'given points';
   if (isOneOf(introducer, 'IS ARE')) return 'as given';
   const needsObject =
     hasClass(introducer, WordClass.Function | WordClass.Locator | WordClass.Correction) ||

@@ -82,6 +82,14 @@ export function skipLeadingCitation(reference: Token, end: Token): Token {
   if (isOneOf(text.previous, ', :')) return text;
   if (text.previous.raw === 'ITEM' && text.next.raw === ':') return skipItemNumbers(text.next);
   if (isOneOf(text.previous.previous, ', :') && text.previous.shape === 'word') return text.previous;
+  // The unknown word of `REF SUP 4/26, FASE 6 COMPLETED` is not part of the citation.
+  const label = text.previous.previous;
+  if (
+    (label.role === 'unknown' || label.role === 'name') &&
+    label.previous.raw === ',' &&
+    text.previous.shape === 'number'
+  )
+    return label;
   const colon = findToken(text, end, (token) => token.raw === ':' || isPredicate(token));
   if (colon?.raw === ':' && colon.next !== end) return colon.next;
   if (text.text === text.raw && text.next.raw === ',') return text.next.next;

@@ -1,8 +1,9 @@
-import { findToken } from '../clauses/clauses';
+import { type Clause, findToken } from '../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import { isCondition, isContactDetail } from './details';
-import { hasVerb, isDenial } from './predicates';
+import { hasVerb, isDenial, isPredicate } from './predicates';
 import { isBareCitation } from './references';
+import { joinSource } from './wording';
 
 /** Matches the first words of a statement, as written. */
 const BOILERPLATE_PATTERN = new RegExp(
@@ -12,13 +13,16 @@ const BOILERPLATE_PATTERN = new RegExp(
     // A pointer to more information.
     String.raw`(?:FOR )?(?:FURTHER|MORE|ADDITIONAL|ADDN) (?:INFO|DETAIL)|FOR (?:INFO|DETAIL|LATEST)|LATEST PUBLICATIONS|\w+ AIP(?:,| INSERT| MODIF| AMEND)`,
     // How the notice is filed.
-    String.raw`THIS NOTAM (?:REPLACES|CANCELS|SUPERSEDES|IS ISSUED|WILL)|THE \w+ VERSION OF THIS|(?:MIL )?NOTAM ISSUED|END PART|[A-Z]{2,4}-[\d/-]{3,}\w*\.?$`,
-    String.raw`.* NOTAM OFFICE DISCLAIMS|THIS (?:AERONAUTICAL )?INFO\w* WILL BE|THE EXACT TIME OF NEXT`,
+    String.raw`THIS NOTAM (?:REPLACES|CANCELS|SUPERSEDES|IS ISSUED|WILL)|THE \w+ (?:VERSION )?OF THIS|(?:MIL )?NOTAM ISSUED|END PART|(?:[A-Z]{2,4}|\d{4}-\d+)-[\d/-]{3,}\w*\.?$`,
+    String.raw`.* (?:NOTAM OFFICE|NOF) DISCLAIMS|THIS (?:AERONAUTICAL )?INFO\w* WILL BE|THE EXACT TIME OF NEXT`,
+    // Where the content is or will be published.
+    String.raw`THIS (?:AIP )?SUP\w*(?: AIP)? IS AV|(?:THE )?AIP WILL BE|(?:\w+ ){1,3}WILL BE INC\w+ IN(?:TO)? (?:\w+ ){0,2}AI[PR]|INF\w* INCORP`,
   ].join('|')})`,
 );
 /** A call for caution that names no hazard. */
 const CAUTION_PATTERN =
   /^(?:(?:ALL )?(?:PILOTS?|ACFT|CREWS?) (?:ARE |SHALL |SHOULD )?(?:ADZ |ADVISED |REQ )?(?:TO )?)?(?:EXER(?:CISE)? |USE |TAKE )?(?:CTN|CAUTION)(?: IS)?(?: ADZ| ADVISED| RECOMMENDED)?(?:\W*$| (?:DRG|DURING|WHILE|WHEN|ON|FOR) (?:LDG|LANDING|TKOF|TAKE))/;
+const REPLACEMENT_PATTERN = /^THIS NOTAM REPLACES (?:\w+ ){0,3}\w+\/\d+\.?$/;
 const MAX_OPENING_TOKEN_COUNT = 9;
 
 function readOpening(start: Token, end: Token): string {
@@ -32,8 +36,17 @@ function readOpening(start: Token, end: Token): string {
   return text;
 }
 
+/** Whether `clause` starts the closing disclaimer of an office that publishes a notice for another. */
+export function startsDisclaimer({ first, end }: Clause): boolean {
+  return first.raw === 'THIS' && readOpening(first, end).startsWith('THIS NOTAM IS BEING DISSEMINATED');
+}
+
 function isLimit(token: Token): boolean {
   return isDenial(token) || isCondition(token) || isOneOf(token, 'SHALL MUST');
+}
+
+function isStatementMark(token: Token): boolean {
+  return isPredicate(token) || isLimit(token) || token.raw === ':';
 }
 
 function isContactLine(start: Token, end: Token): boolean {
@@ -43,13 +56,20 @@ function isContactLine(start: Token, end: Token): boolean {
   );
 }
 
+/** `THIS NOTAM REPLACES A0001/26`, with nothing after the number. */
+function isReplacementLine(start: Token, end: Token): boolean {
+  return REPLACEMENT_PATTERN.test(joinSource(start, end));
+}
+
 /**
  * Whether a summary can omit the tokens from `start` up to `end`: a bare citation, or after the first statement a
  * contact, boilerplate or a call for caution.
  */
 export function isOmissible(start: Token, end: Token, isFirst: boolean): boolean {
   if (isBareCitation(start, end)) return true;
-  if (isFirst) return false;
+  if (isFirst) return start.raw === 'THIS' && isReplacementLine(start, end);
+  // The title in a closing citation can have any length.
+  if (start.raw === 'REF' && end === BOUNDARY && !findToken(start, end, isStatementMark)) return true;
   const opening = readOpening(start, end);
   if (CAUTION_PATTERN.test(opening)) return !findToken(start, end, isDenial);
   return (BOILERPLATE_PATTERN.test(opening) || isContactLine(start, end)) && !findToken(start, end, isLimit);

@@ -3,10 +3,10 @@ import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { findAside } from './asides';
 import { isCondition } from './details';
-import { closeIntroduction, refersToList } from './lists';
+import { appendDetailsSuffix, closeIntroduction, refersToList } from './lists';
 import { isDenial, isVerb } from './predicates';
 import type { Statement } from './statements';
-import { EXCEPTION_SUFFIX } from './suffixes';
+import { EXCEPTION_SUFFIX, MORE_SUFFIX } from './suffixes';
 import { joinWords, type Word } from './words';
 
 const MAIN_VERBS =
@@ -18,7 +18,7 @@ const MIN_OBJECT_WORD_COUNT = 4;
 /** Whether a sentence that stops before `token` is still complete. */
 function startsPhrase(token: Token): boolean {
   const { raw, next } = token;
-  if (raw === '-') return token.gap !== '' && next.gap !== '' && !hasDigits(next);
+  if (raw === '-') return token.text === '-' && token.gap !== '' && next.gap !== '' && !hasDigits(next);
   if (raw === ',') return next.gap !== '' && startsSubclause(next);
   if (raw === 'AND') return next.raw === 'TO' || hasClass(next, WordClass.Auxiliary);
   if (raw === 'IN') return isOneOf(next, 'ORDER ACCORDANCE');
@@ -108,7 +108,8 @@ export function shortenStatement(statement: Statement, maxLength: number): strin
   const text = joinWords(words.slice(0, cutIndex));
   const omitted = words.slice(cutIndex);
   const cut = omitted[0]?.token;
-  if (cut?.raw === ':' && refersToList(text)) return closeIntroduction(text, statement.first, cut.next);
+  if (cut?.raw === ':' && refersToList(text))
+    return appendDetailsSuffix(closeIntroduction(text, statement.first, cut.next));
   if (omitted.some(({ token }) => hasClass(token, WordClass.Exception))) return text + EXCEPTION_SUFFIX;
-  return omitted.some(({ token }) => isCondition(token)) ? `${text} (with conditions)` : text;
+  return omitted.some(({ token }) => isCondition(token)) ? `${text} (with conditions)` : text + MORE_SUFFIX;
 }

@@ -13,7 +13,7 @@ const LONG_TAIL = 'NEAR THE OLD FENCE AND '.repeat(14);
 describe('first statement', () => {
   it.each([
     ['NAV VOR KLO U/S', 'VOR KLO unserviceable'],
-    ['DLY 0600-1000\nATIS AVBL', 'Daily 06:00-10:00; ATIS available'],
+    ['DLY 0600-1000\nATIS AVBL', 'ATIS available (daily 06:00-10:00)'],
     ['/KLO/ NAV VOR U/S', 'KLO VOR unserviceable'],
     ['STAND 4 COORD 401122N 0801122W', 'Stand 4 coordinates'],
     ['STAND 4 NEW COORD 401122N 0801122W', 'Stand 4 new coordinates'],
@@ -24,6 +24,7 @@ describe('first statement', () => {
       'GPS NOT AVBL WI 20NM RADIUS OF 401122N0801122W',
       'GPS not available within 20 NM radius of a given position',
     ],
+    ['REF SUP 12/26, FASE 2 WORKS COMPLETED', 'AIP supplement 12/26: FASE 2 works completed'],
     ['REF AIP SUP 12/26: PHASE 3 IS COMPLETED', 'AIP supplement 12/26: phase 3 is completed'],
   ])('summarizes %s', (text, expected) => {
     expect(summarize(text)).toBe(expected);
@@ -37,6 +38,20 @@ describe('first statement', () => {
     expect(summarize('TESTO ITALIANO:\nLA GRUE EST EN PANNE.\nENGLISH TEXT:\nATIS NOT AVBL')).toBe(
       'ATIS not available',
     );
+  });
+});
+
+describe('leading schedule', () => {
+  it.each([
+    ['TUE-SAT 0715-1845\nAFIS HR OF SER', 'AFIS hours of service: Tuesday-Saturday 07:15-18:45'],
+    ['0715-1845\nPAR U/S. EXPECT DELAYS.', 'PAR unserviceable (07:15-18:45); expect delays'],
+    [`${LONG_SCHEDULE.trim()}\nAFIS HR OF SER`, 'AFIS hours of service (times in the text)'],
+  ])('follows the subject in %s', (text, expected) => {
+    expect(summarize(text)).toBe(expected);
+  });
+
+  it('stays in front when a later statement has another schedule', () => {
+    expect(summarize('MON 0600-0900\nSTAND 4 U/S\nTUE 0700-0800\nSTAND 5 U/S')).toMatch(/^Monday/);
   });
 });
 
@@ -63,6 +78,16 @@ describe('lists', () => {
       `RFFS DOWNGRADED TO CAT 4:${LONG_SCHEDULE}`,
       'RFFS downgraded to category 4 at certain times',
     ],
+    [
+      'the items under a complete introduction',
+      `TRANSIT FLIGHTS LEAVING THE CONTROL ZONE VIA BAKOL OR DENUX MUST ROUTE:${'\n- DCT ROKIL DCT BAKOL DCT DENUX'.repeat(6)}`,
+      'Transit flights leaving the control zone via BAKOL or DENUX must route as given in the text',
+    ],
+    [
+      'a table of one distance',
+      'DECLARED DISTANCE CHANGES\nRWY TODA\n07 2100(1.5)',
+      'Declared distances changed',
+    ],
     ['hours of service', `TWR HR OF SER:${LONG_SCHEDULE}`, 'Tower hours of service changed'],
     [
       'a table',
@@ -78,6 +103,16 @@ describe('later statements', () => {
   it.each([
     ['ATIS U/S.\nRMK: EXC ON 123.450', 'ATIS unserviceable, except on 123.450'],
     [`PAR U/S. USE IS ALLOWED ${LONG_TAIL}GATE.`, 'PAR unserviceable (more in the text)'],
+    [
+      `PAR U/S ON ALL APPROACHES FROM THE NORTH AND THE SOUTH. MASTS STAND ${LONG_TAIL}GATE.`,
+      'PAR unserviceable on all approaches from the north and the south (more in the text)',
+    ],
+    ['PAR ON TEST. DUE TO STAFFING PILOTS MAY HOLD.', 'PAR on test; due to staffing pilots may hold'],
+    [
+      'THR 07 MOVED 200M.\nRWY TORA TODA\n07 900 900',
+      'Threshold 07 moved 200 m; declared distances in the text',
+    ],
+    ['REF SUP 7/26.\nSTAND 4 FOR HEL ONLY. SUP CNL', 'AIP supplement 7/26 cancelled'],
     ['PAR U/S. PILOTS TO EXER CTN.', 'PAR unserviceable'],
     [`PAR U/S. EXC ${LONG_TAIL}GATE.`, 'PAR unserviceable (with exceptions)'],
     [`PAR U/S. SIGNS ${LONG_TAIL}GATE U/S.`, 'PAR unserviceable; other restrictions'],

@@ -6,6 +6,7 @@ import { opensInForeignLanguage } from './foreign/languageParts';
 import { summarizeHours } from './hoursSummary';
 import { appendLaterStatements } from './laterStatements';
 import { readLead } from './lead';
+import { splitLeadingSchedule } from './leadingSchedule';
 import { MAX_QUOTATION_LENGTH, quoteExcerpts } from './quotation';
 import { findCitedSupplement } from './references';
 import { readStatements, type Statement, type StatementList } from './statements';
@@ -21,10 +22,11 @@ const CATEGORY_PREFIX_PATTERN =
 const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
 /** An opening whose subject could belong to any facility. */
 const GENERIC_OPENING_PATTERN =
-  /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|active phase|stages?|works?(?= completed| finished)) /i;
+  /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|fase|task|active phase|stages?|works?(?= completed| finished)) /i;
 /** An opening that relies on the Q code or on an omitted citation for its subject. */
 const SUBJECTLESS_PATTERN =
-  /^(?:(?:completely |temporarily |permanently |not )?(?:withdrawn|cancelled|suspended|unserviceable|available|closed|changed|extended|completed)(?:$|[;,]| (?:to|until|for|on|due)\b)|(?:[a-z]+days?|daily)\b[^;]*\d$)/i;
+  /^(?:(?:completely |temporarily |permanently |not )?(?:withdrawn|cancelled|suspended|unserviceable|available|closed|changed|extended|completed)(?:$|[;,]| (?:to|until|for|on|due)\b)|(?:cancel|delete) (?:item|paragraph) [\d.]+$|change to frequency|(?:[a-z]+days?|daily)\b[^;]*\d$)/i;
+const GPS_TEST_PATTERN = /may not be available within an? (\d+ NM) radius .* NM radius at /i;
 const DISTANCE_HEADING_PATTERN = /^(.{0,30}declared distances?)/i;
 
 /** Summarises a field condition report whose list of taxiways or aprons is too long for one line. */
@@ -44,6 +46,14 @@ function summarizeBroadcastOutage([statement, next]: readonly Statement[]): stri
     findToken(statement.first, outage.end, ({ raw }) => raw.startsWith(service)),
   );
   return `ADS-B, ADS-R${services.map((service) => `, ${service}-B`).join('')} may not be available in a defined area`;
+}
+
+/** Summarises the FAA notice of a GPS test, whose first and largest radius applies only at the highest levels. */
+function summarizeGpsTest({ text, first, end }: Statement): string | undefined {
+  const radius = GPS_TEST_PATTERN.exec(text)?.[1];
+  return radius && containsWord(first, 'WAAS', end)
+    ? `GPS may not be available within up to ${radius} of a given position, depending on altitude`
+    : undefined;
 }
 
 /** Summarises the FAA notice of 5G interference at an airport, whose list of barred operations is too long to quote. */
@@ -72,6 +82,14 @@ function summarizeCancellation(first: Token): string | undefined {
   return supplement && `Cancellation in ${supplement}`;
 }
 
+/** A closing `SUP CNL` ends what the statements before it describe, so they must not open the summary. */
+function summarizeClosingCancellation(statements: readonly Statement[], first: Token): string | undefined {
+  const last = statements[statements.length - 1];
+  const supplement =
+    last?.text === 'Supplement cancelled' ? findCitedSupplement(first, last.first) : undefined;
+  return supplement && `${supplement} cancelled`;
+}
+
 /** Summarises a notice that is too long to quote whole by a standard form or by its opening. */
 function summarizeOpening(list: StatementList, source: SummarySource): string | undefined {
   const [statement] = list.statements;
@@ -79,6 +97,7 @@ function summarizeOpening(list: StatementList, source: SummarySource): string | 
   const standardForm =
     summarizeHours(statement) ??
     summarizeAltimeterInterference(list.statements) ??
+    summarizeGpsTest(statement) ??
     summarizeDistances(statement, source) ??
     summarizeFieldCondition(statement, source) ??
     summarizeCancellation(source.first);
@@ -102,7 +121,8 @@ function rewordOpening(quotation: string, first: Token, source: SummarySource): 
 
 /** The early exit for the most common notice: one short clause with nothing to omit. */
 function quoteSingleClause(source: SummarySource): string | undefined {
-  const clause = source.clauses.length === 1 ? source.clauses[0] : undefined;
+  const { clauses } = source;
+  const clause = clauses.length === 1 && !splitLeadingSchedule(clauses) ? clauses[0] : undefined;
   const first = clause && findStatementStart(clause, true);
   const text = first && joinKeptWords(first);
   const isQuotable = first && text && text.length <= MAX_QUOTATION_LENGTH && text.includes(' ');
@@ -117,7 +137,11 @@ export function summarizeStatement(source: SummarySource): string {
   if (singleClause) return singleClause;
   const list = readStatements(source.clauses);
   const whole = list.isComplete ? quoteExcerpts(list.statements, MAX_QUOTATION_LENGTH) : undefined;
-  const quotation = summarizeBroadcastOutage(list.statements) ?? whole ?? summarizeOpening(list, source);
+  const quotation =
+    summarizeBroadcastOutage(list.statements) ??
+    summarizeClosingCancellation(list.statements, source.first) ??
+    whole ??
+    summarizeOpening(list, source);
   const first = list.statements[0]?.first;
   if (quotation && first) return rewordOpening(quotation, first, source);
   return composeSummary(source);

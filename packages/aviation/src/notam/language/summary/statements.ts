@@ -4,9 +4,12 @@ import { startsTranslation } from '../names/foreignText';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { Excerpt } from './excerpt';
 import { OPEN_WORDS } from './joining';
+import { appendSchedule, splitLeadingSchedule } from './leadingSchedule';
 import { closeAreaIntroduction, startsSchedule } from './lists';
+import { absorbPositionRow } from './positionRows';
 import { isBoundaryWord, isPosition } from './positions';
 import { hasVerb, isPredicate } from './predicates';
+import { startsDisclaimer } from './remarks';
 import { findStatementStart } from './statementStart';
 import { joinWords, listWords, type Word } from './words';
 
@@ -14,7 +17,7 @@ const MAX_STATEMENT_COUNT = 10;
 const DISTANCE_LABELS = 'TORA TODA ASDA LDA';
 /** A stray mark, or the label of an omitted position or address. */
 const NO_CONTENT_PATTERN =
-  /^(?:(?:coordinates|position|location|latitude|longitude|geographic situation|please refer to)\W*)*\W*$/i;
+  /^(?:(?:coordinates|position|location|latitude|longitude|geographic situation|please refer to|dupe)\W*)*\W*$/i;
 const AREA_LABEL_PATTERN = /^(?:area|zone|sector|polygon)(?: \w{1,2})?$/i;
 const PARAGRAPH_NUMBER_PATTERN = /^\d(?:\.\d+)*$/;
 /** A line made only of words that any notice could start with. */
@@ -23,6 +26,8 @@ const VAGUE_PATTERN =
 
 export interface Statement extends Excerpt {
   words: readonly Word[];
+  /** Whether the text lists the names of omitted coordinates. */
+  isPositionRow?: boolean;
 }
 
 export interface StatementList {
@@ -51,7 +56,10 @@ function continuesIn(next: Clause): boolean {
 function startsDistanceHeader(token: Token): boolean {
   const { raw, previous, next } = token;
   if (raw !== 'TORA' && raw !== 'TODA' && raw !== 'ASDA' && raw !== 'LDA') return false;
-  return isOneOf(next, DISTANCE_LABELS) || (previous.raw === 'RWY' && !hasDigits(next));
+  return (
+    isOneOf(next, DISTANCE_LABELS) ||
+    (previous.raw === 'RWY' && (!hasDigits(next) || next.lineBreakCount > 0))
+  );
 }
 
 function isQuotable(first: Token, end: Token): boolean {
@@ -76,13 +84,12 @@ function endsSentence({ raw, previous }: Token): boolean {
   return raw === '.' && !(previous.raw === '2' && previous.previous.raw === 'AD');
 }
 
-/** Reads the statements of the English text in `clauses`, without citations, contacts and boilerplate. */
-export function readStatements(clauses: readonly Clause[]): StatementList {
+function listStatements(clauses: readonly Clause[]): StatementList {
   const statements: Statement[] = [];
   let isAfterOmission = false;
   for (let index = findEnglishIndex(clauses); index < clauses.length; index++) {
     const clause = clauses[index];
-    if (!clause || (statements.length > 0 && startsTranslation(clause))) break;
+    if (!clause || (statements.length > 0 && (startsTranslation(clause) || startsDisclaimer(clause)))) break;
     const first = findStatementStart(clause, statements.length === 0);
     // A line without a predicate under an omitted one is the rest of that citation or contact.
     const isRest: boolean = isAfterOmission && statements.length > 0 && !endsSentence(clause.first.previous);
@@ -104,7 +111,7 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
       previous.end = end;
       continue;
     }
-    statements.push({
+    const statement: Statement = {
       text,
       words,
       first: words[0]?.token ?? first,
@@ -112,7 +119,17 @@ export function readStatements(clauses: readonly Clause[]): StatementList {
       hasPredicate: words.some(({ token }) => isPredicate(token)),
       isItem: skipListMarker(clause) !== clause.first,
       isQuotable: isQuotable(first, end),
-    });
+    };
+    if (!absorbPositionRow(statements, statement)) statements.push(statement);
   }
   return { statements, isComplete: true };
+}
+
+/** Reads the statements of the English text in `clauses`, without citations, contacts and boilerplate. */
+export function readStatements(clauses: readonly Clause[]): StatementList {
+  const schedule = splitLeadingSchedule(clauses);
+  const list = listStatements(schedule?.clauses ?? clauses);
+  const [first] = list.statements;
+  if (schedule && first) list.statements[0] = appendSchedule(first, schedule.text);
+  return list;
 }

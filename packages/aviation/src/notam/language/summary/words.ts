@@ -57,6 +57,17 @@ function closeBoundary(words: Word[], last: Token): boolean {
   return true;
 }
 
+/** Removes the `LOCATED AT` or `WITH` before a position that only identifies a subject, and returns whether it did. */
+function removeLocationPhrase(words: Word[], position: Token): boolean {
+  const introducer = getLastToken(words);
+  const isLocated = isOneOf(introducer, 'AT ON') && introducer.previous.raw === 'LOCATED';
+  const hasVerbAfter = isVerb(position.next.raw === ',' ? position.next.next : position.next);
+  if (introducer.raw !== 'WITH' && !(isLocated && hasVerbAfter)) return false;
+  words.length -= isLocated ? 2 : 1;
+  removeTrailing(words, isSeparator);
+  return true;
+}
+
 function replacePositions(words: Word[], { last, isList }: PositionRun): void {
   // A point of a route, as in `BAKOL - 5012N 00812E - DENUX`.
   const dash = getLastToken(words);
@@ -79,6 +90,7 @@ function replacePositions(words: Word[], { last, isList }: PositionRun): void {
     words.pop();
     removeTrailing(words, (token) => isOneOf(token, 'THE FLW FOLLOWING'));
   }
+  if (!isList && removeLocationPhrase(words, last)) return;
   const phrase = describePosition(getLastToken(words), isList);
   if (phrase) words.push({ token: last, text: ` ${phrase}` });
 }
