@@ -35,6 +35,16 @@ describe('omitted coordinates, addresses and citations', () => {
       'Stands moved: stand 4, 7',
     ],
     ['the position of a subject', 'NDB KLO LOCATED AT 401122N0801122W U/S', 'NDB KLO unserviceable'],
+    [
+      'the end of a boundary',
+      `WIP WI ${BOUNDARY_POINTS} TO POINT OF ORIGIN`,
+      'Work in progress in a defined area',
+    ],
+    [
+      'the slash before the name of a position',
+      'WIP AT 401122N0801122W/OLD HANGAR',
+      'Work in progress at a given position, old hangar',
+    ],
     ['a replaced NOTAM', 'THIS NOTAM REPLACES B0042/26\nPAR U/S', 'PAR unserviceable'],
     ['a promise to publish', 'PAR WITHDRAWN. AIP WILL BE AMENDED.', 'PAR withdrawn'],
     ['a page number with a full stop', 'PAR U/S.\nREF AIP AD 2. EDDX-4, EDDX AD 2.19.', 'PAR unserviceable'],

@@ -62,6 +62,13 @@ function findNextPoint(position: Token): Token | undefined {
   return last && isPosition(last) ? last : undefined;
 }
 
+/** Returns the last token of a `TO POINT OF ORIGIN` after `position`, or else `position`. */
+function skipOrigin(position: Token): Token {
+  const { next } = position;
+  const point = next.next.raw === 'THE' ? next.next.next : next.next;
+  return next.raw === 'TO' && point.next.next.raw === 'ORIGIN' ? point.next.next : position;
+}
+
 /** Reads the coordinates that start at `first` or follow the label `first`. */
 export function readPositionRun(first: Token): PositionRun | undefined {
   const isLabelled =
@@ -74,7 +81,7 @@ export function readPositionRun(first: Token): PositionRun | undefined {
     last = next;
     if (last.raw.includes('N') || last.raw.includes('S')) latitudeCount++;
   }
-  return { last, isList: latitudeCount > 1 };
+  return { last: skipOrigin(last), isList: latitudeCount > 1 };
 }
 
 /** Whether `token` only introduces the points of a boundary. */

@@ -151,6 +151,11 @@ function isPositionTopic(label: Token, { last }: PositionRun, words: readonly Wo
   return words.length <= MAX_TOPIC_WORD_COUNT && !words.some(({ token }) => isVerb(token));
 }
 
+/** The slash of `<position>/BAKOL`. */
+function introducesPlaceName({ raw, gap, next }: Token): boolean {
+  return raw === '/' && gap === '' && next.gap === '' && next.shape === 'word';
+}
+
 /** A quick test for a token that starts no reason, citation, contact, position or parenthesis. */
 function isAlwaysKept(token: Token): boolean {
   const { raw, role, shape } = token;
@@ -207,6 +212,10 @@ export function listWords(first: Token, end: Token): Word[] {
       if (isPositionTopic(token, run, words)) words.push({ token, text: ` ${token.text}` });
       else replacePositions(words, run);
       token = run.last;
+      if (words.length > 0 && introducesPlaceName(token.next)) {
+        token = token.next;
+        words.push({ token, text: ', ' });
+      }
     } else if (words.length === 0) {
       if (!isSeparator(token) && token.raw !== '*') words.push({ token, text: token.text });
     } else if (token.raw !== '*') {
