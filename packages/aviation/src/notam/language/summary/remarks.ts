@@ -22,6 +22,7 @@ const BOILERPLATE_PATTERN = new RegExp(
 /** A call for caution that names no hazard. */
 const CAUTION_PATTERN =
   /^(?:(?:ALL )?(?:PILOTS?|ACFT|CREWS?) (?:ARE |SHALL |SHOULD )?(?:ADZ |ADVISED |REQ )?(?:TO )?)?(?:EXER(?:CISE)? |USE |TAKE )?(?:CTN|CAUTION)(?: IS)?(?: ADZ| ADVISED| RECOMMENDED)?(?:\W*$| (?:DRG|DURING|WHILE|WHEN|ON|FOR) (?:LDG|LANDING|TKOF|TAKE))/;
+/** `THIS NOTAM REPLACES A0001/26`, with nothing after the number. */
 const REPLACEMENT_PATTERN = /^THIS NOTAM REPLACES (?:\w+ ){0,3}\w+\/\d+\.?$/;
 const MAX_OPENING_TOKEN_COUNT = 9;
 
@@ -56,18 +57,13 @@ function isContactLine(start: Token, end: Token): boolean {
   );
 }
 
-/** `THIS NOTAM REPLACES A0001/26`, with nothing after the number. */
-function isReplacementLine(start: Token, end: Token): boolean {
-  return REPLACEMENT_PATTERN.test(joinSource(start, end));
-}
-
 /**
  * Whether a summary can omit the tokens from `start` up to `end`: a bare citation, or after the first statement a
  * contact, boilerplate or a call for caution.
  */
 export function isOmissible(start: Token, end: Token, isFirst: boolean): boolean {
   if (isBareCitation(start, end)) return true;
-  if (isFirst) return start.raw === 'THIS' && isReplacementLine(start, end);
+  if (isFirst) return start.raw === 'THIS' && REPLACEMENT_PATTERN.test(joinSource(start, end));
   // The title in a closing citation can have any length.
   if (start.raw === 'REF' && end === BOUNDARY && !findToken(start, end, isStatementMark)) return true;
   const opening = readOpening(start, end);
