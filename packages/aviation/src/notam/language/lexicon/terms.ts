@@ -35,7 +35,7 @@ export const AMBIGUOUS_TERMS = `AERO AFCT ALTA APPL APPR COLL COMP CONF CONN CON
 
 /** Capitals that are not abbreviations of the glossary: Roman numerals, states and datums. */
 export const LITERALS =
-  'I II III IV VI VII VIII IX XI XII XIII XIV XV IIIA IIIB IIIC UK USA UAE EU NATO COVID CS RNAS USC AFRU HALO BAK ECAO';
+  'I II III IV VI VII VIII IX XI XII XIII XIV XV IIIA IIIB IIIC UK USA UAE EU NATO COVID CS RNAS USC AFRU HALO BAK ECAO SPINS';
 
 /**
  * The wording of a term in running NOTAM text, where it differs from the first glossary sense: another sense,
@@ -118,7 +118,7 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   SB: 'southbound',
   DTLS: 'details',
   FLWNG: 'following',
-  NXT: 'next',
+  NXT: 'following',
   FRQ: 'frequency',
   'G/A': 'ground-to-air',
   ENG: 'engine',
@@ -159,6 +159,22 @@ export const WORDINGS: Readonly<Record<string, string>> = {
   TXWY: 'taxiway',
   DTHR: 'displaced threshold',
   EAIP: 'eAIP',
+  AZMAG: 'magnetic bearing',
+  BLOS: 'beyond line of sight',
+  BPOC: 'before proceeding on course',
+  FLWS: 'follows',
+  PARAJUMPS: 'parachute jumping',
+  RQMTS: 'requirements',
+  VCOA: 'visual climb over airport',
+  VFP: 'visual flight procedure',
+  BEFOR: 'before',
+  HDS: 'hours of daylight saving',
+  MEDIVAC: 'MEDEVAC',
+  OCLS: 'occasional',
+  PRKNG: 'parking',
+  TECH: 'technical',
+  MAXIMUN: 'maximum',
+  MINIMUN: 'minimum',
   HIGHT: 'height',
   LENGHT: 'length',
   RADUIS: 'radius',
@@ -200,7 +216,7 @@ export const SHORT_WORDS = `AN AS AT BE BY DO GO HE IF IN IS IT ME NO OF ON OR R
   WHY YES YET YOU`;
 
 /** Rare English words that are names, identifiers or words of another language in a NOTAM. */
-export const EXCLUDED_WORDS = `ALTO AMIR ARES BALE BARD BUNG DOVE DUPE ERAS GABS GENT GLEN GONG GORE HALE HART LIME MANS MARE MARS MITT
+export const EXCLUDED_WORDS = `ACTIVES ALTO AMIR ARES BALE BARD BUNG DOVE DUPE ERAS GABS GENT GLEN GONG GORE HALE HART LIME MANS MARE MARS MITT
   NOSY PIKE RANG SALE SARI SLOP SUED TAME TART VEST WICK`;
 
 /** Ordinary words that the general vocabulary lacks. */
@@ -221,7 +237,8 @@ export const EXTRA_WORDS = `AERODROME AIRSIDE LANDSIDE AIRWORTHINESS AIRFRAME AI
   MULTILATERATION OVERWING PARADROP PASSERINE PLANNABLE RADIOCOMMUNICATION RADIOTELEPHONY RECERTIFICATION REDESIGNATE
   REDESIGNATION RETROREFLECTIVE RUNUP SONDE SPALLING SUBITEM TAILHOOK TAXILINE TIEDOWN UNDERRUN UNDERSLUNG UNGROOVED
   UPGRADATION UPLINK WIDEBODY WINGBAR WINGLET WINGSUIT WINGWALKER NORTHEASTBOUND NORTHWESTBOUND SOUTHEASTBOUND
-  SOUTHWESTBOUND`;
+  SOUTHWESTBOUND WATERLOGGING HELIBORNE AEROCLUB VISIBILIMETER RADIOELECTRIC SOUTHSIDE NORTHSIDE
+  DEARM EGRET HOOKCABLE PHONELINE UNSYNCHRONISED UNSYNCHRONIZED`;
 
 /** Ordinary words and names with fixed capitals. */
 export const PROPER_NAMES = `FRENCH BELARUSIAN IRAN TURKIYE CHINA TURKEY JAPAN GUINEA JORDAN CHILE CHAD MOROCCO PANAMA POLISH AMERICAN EUROPEAN AIRBUS

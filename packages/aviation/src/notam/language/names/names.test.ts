@@ -11,8 +11,8 @@ describe('place names', () => {
     ['MAST (OKA-SHI, TONE-GUN IN NAGANO)', 'Mast (Oka-Shi, Tone-Gun in Nagano)'],
     ['KITE (NORTH WEXCOMBE HOSPITAL)', 'Kite (North Wexcombe Hospital)'],
     ['CRANE AT OBERWALD IM TANNENTAL', 'Crane at Oberwald im Tannental'],
-    ['FLT OVER THE GULF OF FINLAND', 'Flight over the Gulf of Finland'],
-    ['FLT OVER SOUTH SUDAN', 'Flight over South Sudan'],
+    ['FLT OVER THE GULF OF FINLAND', 'Flights over the Gulf of Finland'],
+    ['FLT OVER SOUTH SUDAN', 'Flights over South Sudan'],
   ])('gives all words of the name initial capitals in %s', (text, expected) => {
     expect(toPlainText(text)).toBe(expected);
   });

@@ -46,6 +46,10 @@ export const CALENDAR_READINGS: ReadingTable = {
     { text: 'minutes', after: ')', when: ({ previous }) => previous.previous.shape === 'number' },
     { text: 'minimum' },
   ],
-  SAT: [{ text: 'SAT', when: isOutsideDate }],
+  // `(SAT CAT I)` is a misspelling of SA.
+  SAT: [
+    { text: 'SAT', after: '(', before: 'CAT' },
+    { text: 'SAT', when: isOutsideDate },
+  ],
   SUN: [{ text: 'sun', after: 'THE', when: (token) => endsPhrase(token) || isOutsideDate(token) }],
 };

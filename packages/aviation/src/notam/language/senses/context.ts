@@ -112,6 +112,10 @@ export function precedesDigits(token: Token): boolean {
   return hasDigits(getValue(token));
 }
 
+export function precedesWaypoint({ next }: Token): boolean {
+  return next.shape === 'word' && next.raw.length === 5 && next.lexeme.form === 'unlisted';
+}
+
 export function isDistance({ raw }: Token): boolean {
   return DISTANCE_PATTERN.test(raw);
 }

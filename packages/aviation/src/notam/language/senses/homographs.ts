@@ -1,6 +1,15 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { endsPhrase, isBearing, isDistance, isModifier, precedesDigits, startsPhrase } from './context';
+import {
+  endsPhrase,
+  getValue,
+  isBearing,
+  isDistance,
+  isModifier,
+  precedesDigits,
+  startsPhrase,
+} from './context';
+import { pluralize } from './nouns';
 import type { Reading, ReadingTable } from './readings';
 
 /** `AD 2.8` and `AIP AD` name a part of the AIP. */
@@ -10,7 +19,9 @@ function isAipSection({ previous, next }: Token): boolean {
     (/^[0-4](?:$|\.|[A-Z]{4})/.test(raw) && (raw.length < 3 || raw[1] === '.')) ||
     isOneOf(previous, 'AIP PAGE PAGES MILAIP PART') ||
     (previous.raw === '-' && previous.isAttached) ||
-    (previous.raw === 'REF' && next.raw === '-')
+    (previous.raw === 'REF' && next.raw === '-') ||
+    // The page `AD LIRS 1-18`.
+    (next.raw.length === 4 && next.next.raw.length === 1 && next.next.next.raw === '-')
   );
 }
 
@@ -22,8 +33,16 @@ function isMissingValue({ previous, next }: Token): boolean {
   return followsRunway || previous.raw === '/' || next.raw === '/';
 }
 
-function isCoordinate({ raw }: Token): boolean {
-  return /^[NS]?\d{6}/.test(raw);
+function isLocalizer({ previous, next }: Token): boolean {
+  if (isOneOf(next, 'AT IN WI FLW FOLLOWING') || isDistance(next)) return false;
+  const following = next.lexeme.form === 'unlisted' ? next.next : next;
+  return (
+    previous.role === 'identifier' ||
+    isOneOf(previous, 'ILS NAV THE OF FOR IN') ||
+    hasClass(following, WordClass.RunwayLabel | WordClass.Outage | WordClass.Negation) ||
+    isOneOf(next, "' BC ONLY FREQ IDENT ANTENNA APCH APPROACH COURSE") ||
+    /^(?:\d\d[LRC]?$|1[01]\d\.)/.test(following.raw)
+  );
 }
 
 function isBoeing737({ raw }: Token): boolean {
@@ -54,7 +73,10 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'the aerodrome', when: ({ previous }) => isBearing(previous) },
     { text: 'AD', when: isAipSection },
   ],
-  ALTN: [{ text: 'alternating', before: 'WHITE GREEN RED FLG' }],
+  ALTN: [
+    { text: 'ALTN', when: (token) => isDistance(getValue(token)) },
+    { text: 'alternating', before: 'WHITE GREEN RED FLG' },
+  ],
   AN: [
     { text: 'An', before: '-', when: ({ next }) => next.isAttached && hasDigits(next.next) },
     { text: 'AN', before: '/', when: ({ previous }) => previous.raw !== "'" },
@@ -65,9 +87,12 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
       when: ({ previous, next }) => isOneOf(previous.previous, 'FD HUD') || isOneOf(next.next, 'FD HUD'),
     },
     { text: '', after: 'AD' },
+    { text: 'AP', before: 'ILS NDB VOR RNAV RNP', when: startsPhrase },
+    ...pluralize('airports'),
   ],
   APN: [{ text: '', before: 'APRON' }],
   APP: [{ text: 'APP', when: ({ next }) => next.shape === 'number' && next.raw.length < 3 }],
+  APT: [{ text: 'APT', after: 'ID IDENT' }],
   AR: [{ text: 'AR', after: 'RNP' }],
   ASR: [
     {
@@ -132,7 +157,10 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'IM', when: precedesUnlistedWord },
     { text: 'IM', before: '.', when: ({ previous }) => previous.role === 'name' },
   ],
-  INT: [{ text: 'international', before: 'AIRPORT AP FLT FLTS FLIGHTS' }],
+  INT: [
+    { text: 'intercept', before: 'ARC RDL RADIAL', when: startsPhrase },
+    { text: 'international', before: 'AIRPORT AP FLT FLTS FLIGHTS' },
+  ],
   LCA: [
     { text: 'LCA', when: ({ next }) => next.next.raw === 'DME' },
     { text: 'location', after: 'AT AROUND THE' },
@@ -141,23 +169,19 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'local', before: 'TFC TIME EXER FLT FLTS ACFT AUTH REGULATIONS' },
     { text: 'location' },
   ],
-  // `ILS OR LOC Z` names a procedure.
+  // `ILS OR LOC Z` names a procedure, and some offices write LOC for "located" or "location".
   LOC: [
-    { text: 'LOC', after: 'OR - /' },
-    { text: 'LOC', before: '- / V W X Y Z' },
-    // Some offices write LOC for "located".
+    { text: 'LOC', after: 'OR O - /' },
+    { text: 'LOC', before: '- / U V W X Y Z' },
     { text: 'located', after: '. , OBST CRANE', before: 'AT IN' },
     { text: 'located at', after: 'LGTD ELIMINATED', before: 'FLW FOLLOWING' },
-    { text: 'located', after: 'LGT CTN', before: 'AT IN WI' },
-    {
-      text: 'LOC',
-      when: ({ next }) => isOneOf(next, 'AT IN WI FLW FOLLOWING') || isDistance(next) || isCoordinate(next),
-    },
-    { text: 'localiser' },
+    { text: 'located', after: 'LGT CTN', before: 'A AT IN ON WI' },
+    { text: 'localiser', when: isLocalizer },
   ],
   LONG: [
     { text: 'longitude', when: ({ previous }) => previous.raw === 'LAT' || previous.previous.raw === 'LAT' },
   ],
+  MAG: [{ text: 'MAG', after: ', AND', when: ({ next }) => hasClass(next, WordClass.Navaid) }],
   MAX: [{ text: 'MAX', when: followsBoeing737 }],
   MET: [{ text: 'met', after: 'BE IS ARE NOT BEEN', when: (token) => !isModifier(token) }],
   MIL: [{ text: 'MIL', before: '-', when: ({ previous }) => hasClass(previous, WordClass.TaxiwayLabel) }],
@@ -174,11 +198,11 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'not reported', when: isMissingValue },
     { text: 'NR', after: 'TWY', when: ({ next }) => hasClass(next, WordClass.Closed | WordClass.Function) },
   ],
-  NXT: [{ text: 'following', before: 'GEO COORD COORDS COORDINATES CHARACTERISTICS AREAS POINTS :' }],
+  NXT: [{ text: 'next', before: 'DAY WEEK MONTH OBS UPDATE AVBL TO' }],
   OBS: [
     { text: 'obstacle', before: 'LGT LGTS LIGHT LIGHTS LIGHTING CRANE ERECTED' },
     { text: 'obstacle', after: 'PERM TEMP TEMPO EXISTING NEW' },
-    { text: 'observation', after: 'NEXT WX MET WEATHER LAST THE OF NO BY AUTO WIND RADAR DATA' },
+    { text: 'observation', after: 'NEXT WX MET WEATHER LAST THE OF NO BY CONTROLLERS AUTO WIND RADAR DATA' },
     { text: 'observation', before: ':', when: ({ next }) => isOneOf(next.next, 'HALF HOURLY') },
     // French and Spanish offices head a remark with "observations".
     { text: 'remark', before: ':', when: startsPhrase },
@@ -190,16 +214,19 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   PARA: [
     { text: 'paragraph', before: '. ( AD' },
     { text: 'paragraph', when: precedesDigits },
+    readPrefix('para', 'GLD GLIDER GLIDERS GLIDING'),
     { text: 'PARA' },
   ],
   PAX: [{ text: 'passenger', when: isModifier }],
   PCT: [{ text: 'PCT', after: '-' }],
+  PN: [{ text: 'PN', after: 'GATE STAND APN APRON' }],
   RDO: [
     {
       text: 'radius',
       when: ({ next }) => isDistance(next) || next.next.raw === 'NM' || /^\d\d?NM$/.test(next.next.next.raw),
     },
   ],
+  RDR: [{ text: 'runway distance remaining', before: 'SIGN SIGNS MARKER MARKERS' }],
   REC: [
     { text: 'receiver', before: 'CHECKPOINT' },
     { text: 'receiver', after: '/', when: ({ previous }) => previous.previous.raw === 'TRANS' },
@@ -212,7 +239,10 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'STD', when: ({ next }) => next.shape === 'number' && next.raw.length <= 3 && next.gap === ' ' },
   ],
   TEL: [{ text: 'Tel', before: 'AVIV' }],
-  VIS: [{ text: 'visual', before: 'APCH APPROACH AID AIDS CTC REF' }],
+  VIS: [
+    { text: 'visual', before: 'APCH APPROACH AID AIDS CTC REF SFC SFCS SEGMENT' },
+    { text: 'VIS', after: 'NOTICE ALERT', when: precedesDigits },
+  ],
   VOL: [
     { text: 'VOL', after: 'DE EN' },
     { text: 'VOL', before: 'LIBRE' },

@@ -1,15 +1,17 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { isDistance } from './context';
+import { isDistance, isModifier, precedesWaypoint } from './context';
 import type { Reading, ReadingTable } from './readings';
 
 const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES
   FILE OPERATE PLAN SUBMIT USE INCLUDE INCLUDES CONTAIN CONTAINS OBTAIN MAKE EXPECT PROVIDE PROVIDES POSE POSES MAINTAIN
   SEND CARRY REQUEST CAUSE PERFORM THROUGH ALONG AROUND SUCH OPR AGAINST REFLECT BOOK CONSTITUTE CONSTITUTES SET KEEP
-  ISSUE INDICATE FOLLOW CONDUCT EXECUTE ENSURE PRESENT BECOME REMAINS DISPLAY PREVENT COMMENCE MEANS ONTO UPTO BEHIND UPON INSIDE OUTSIDE`;
+  ISSUE PROMULGATE ABEAM INDICATE FOLLOW CONDUCT EXECUTE ENSURE PRESENT BECOME REMAINS DISPLAY PREVENT COMMENCE MEANS ONTO UPTO BEHIND UPON INSIDE OUTSIDE`;
 /** The words that follow an article and hardly ever a designator. */
 const ARTICLE_FOLLOWERS = `NEW FEW MINIMUM MAXIMUM VALID CIRCLE RADIUS STRAIGHT POLYGON DAY WEEK MONTH YEAR SEPARATE SPECIAL
   TEMPORARY RESULT PORTION DISTANCE HEIGHT`;
+/** The words that follow an article if a function word or punctuation precedes it. */
+const WEAK_ARTICLE_FOLLOWERS = 'CRANE FOLLOW HYDRANT LINE SECTOR STANDARD STAR THIRD';
 const MEASURES = 'HGT HEIGHT ELEV ELEVATION ALT DIST DISTANCE DIMENSIONS LEN WID TORA TODA ASDA LDA';
 const SIDE_NOUNS = 'OF SIDE END EDGE PART PORTION HALF SHOULDER CORNER APN APRON RAMP';
 
@@ -23,8 +25,11 @@ function precedesNoun({ next }: Token): boolean {
 
 function isArticle(token: Token): boolean {
   const { previous, next } = token;
+  if (previous.raw === 'ON' && next.raw === 'CLSD') return isModifier(next);
   if (!precedesNoun(token)) return false;
   if (previous.shape === 'boundary' || previous.raw === '.' || isOneOf(next, ARTICLE_FOLLOWERS)) return true;
+  if (isOneOf(next, 'APN APRON RAMP')) return false;
+  if (isOneOf(next, WEAK_ARTICLE_FOLLOWERS) && isOneOf(previous, ', : VIA')) return true;
   // `BTN B AND A TWY` lists designators.
   if (isOneOf(previous, 'AND OR TO') && previous.previous.role === 'identifier') return next.raw === 'POINT';
   if (previous.raw === ',') return previous.previous.lexeme.form === 'word' && next.lexeme.form === 'word';
@@ -38,6 +43,9 @@ function isArticle(token: Token): boolean {
 function isCompassPoint({ previous, next }: Token): boolean {
   if (next.isAttached && next.shape === 'symbol' && next.raw !== ')') return false;
   if (isDistance(previous) || isOneOf(next, SIDE_NOUNS)) return true;
+  // `S AND W OF`
+  const hasSecondPoint = isOneOf(next, 'AND OR') && hasClass(next.next, WordClass.Direction);
+  if (hasSecondPoint) return isOneOf(next.next.next, SIDE_NOUNS);
   if (hasClass(previous, WordClass.Closed)) return hasDigits(next);
   if (!isDistance(next) || previous.raw === 'AND') return false;
   return hasClass(next.next, WordClass.Closed) || next.next.raw === 'WIP';
@@ -47,6 +55,16 @@ function isCompassPoint({ previous, next }: Token): boolean {
 function precedesTown({ next }: Token): boolean {
   const isName = next.lexeme.form === 'name' || next.lexeme.form === 'unlisted';
   return isName && next.raw.length > 3 && isOneOf(next.next, '/ )');
+}
+
+/** `L ABC 325KHZ` or `L ABC FREQ 325 KHZ`. */
+function isLocator({ next }: Token): boolean {
+  const frequency = next.next.raw === 'FREQ' ? next.next.next : next.next;
+  return (
+    next.shape === 'word' &&
+    next.raw.length <= 3 &&
+    (frequency.raw.endsWith('KHZ') || frequency.next.raw === 'KHZ')
+  );
 }
 
 /** `HGT (M)` or `(565)M`. */
@@ -70,6 +88,7 @@ function listCompassReadings(text: string): Reading[] {
 /** The single letters that can be words. Otherwise they are designators. */
 export const LETTER_READINGS: ReadingTable = {
   A: [{ text: 'a', when: isArticle }],
+  L: [{ text: 'locator', when: isLocator }],
   M: [{ text: 'm', when: isMetreSymbol }],
   N: listCompassReadings('north'),
   S: [
@@ -77,6 +96,9 @@ export const LETTER_READINGS: ReadingTable = {
     ...listCompassReadings('south'),
   ],
   E: listCompassReadings('east'),
-  W: listCompassReadings('west'),
-  X: [{ text: '×', when: ({ previous, next }) => hasDigits(previous) && /^[\d.]+(?:M|FT)?$/.test(next.raw) }],
+  W: [{ text: 'white', after: 'FLG' }, ...listCompassReadings('west')],
+  X: [
+    { text: 'cross', after: 'TO', when: precedesWaypoint },
+    { text: '×', when: ({ previous, next }) => hasDigits(previous) && /^[\d.]+(?:M|FT)?$/.test(next.raw) },
+  ],
 };

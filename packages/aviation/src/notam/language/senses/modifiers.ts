@@ -24,6 +24,7 @@ function modifiesPredicate({ previous, next }: Token): boolean {
 
 function modifiesStatement(token: Token): boolean {
   if (modifiesPredicate(token) || followsBe(token)) return true;
+  if (isOneOf(token.previous, 'SUSPENDED WITHDRAWN') && token.gap === ' ') return true;
   return !startsPhrase(token) && (endsPhrase(token) || isOneOf(token.next, 'DUE BY TO AS'));
 }
 
@@ -41,6 +42,10 @@ function introducesReason({ previous, next }: Token): boolean {
   );
 }
 
+const APPROXIMATE: Reading = {
+  text: 'approximate',
+  before: 'BRG COORD COORDS PSN POSITION HGT HEIGHT ELEV DIST DISTANCE LOCATION AREA ALT TIME DURATION SIZE',
+};
 const TEMPORARILY: Reading = { text: 'temporarily', when: modifiesStatement };
 
 /** The adjectives that can be adverbs or nouns, and the terms that imply a preposition. */
@@ -58,21 +63,19 @@ export const MODIFIER_READINGS: ReadingTable = {
       text: 'adjacent to',
       when: (token) =>
         !hasClass(token.previous, WordClass.Function) &&
+        token.previous.raw !== 'X' &&
         (precedesPlace(token) || hasClass(token.next, WordClass.Direction)),
     },
   ],
-  APRX: [
-    {
-      text: 'approximate',
-      before: 'COORD COORDS PSN POSITION HGT ELEV DIST LOCATION AREA ALT TIME DURATION SIZE',
-    },
-  ],
+  APPROX: [APPROXIMATE],
+  APRX: [APPROXIMATE],
   AVBL: [{ text: 'availability', after: 'SUBJ TO FOR DUE THE NON', when: isNounPosition }],
   CHEM: [{ text: 'chemically', when: modifiesPredicate }],
   CLSD: [
     { text: 'closure', before: 'WILL', when: ({ previous }) => hasClass(previous, WordClass.RunwayLabel) },
   ],
   CONS: [{ text: 'continuous', when: isModifier }, { text: 'continuously' }],
+  CONST: [{ text: 'constructed', after: 'NEWLY BEEN BEING' }],
   DUE: [{ text: 'due to', when: introducesReason }],
   EFF: [
     { text: 'effect from', after: 'WITH', when: ({ next }) => hasDigits(next) },
@@ -80,6 +83,7 @@ export const MODIFIER_READINGS: ReadingTable = {
   ],
   IVO: [{ text: 'in the vicinity', before: 'OF' }],
   PERM: [{ text: 'permanently', when: modifiesPredicate }],
+  REST: [{ text: 'remaining', before: 'HR HRS HOURS', when: ({ previous }) => previous.raw !== 'CREW' }],
   SUBJ: [{ text: 'subject', before: 'TO :' }],
   TEMP: [
     {
@@ -92,7 +96,11 @@ export const MODIFIER_READINGS: ReadingTable = {
     TEMPORARILY,
   ],
   TEMPO: [TEMPORARILY],
-  TIL: [{ text: 'up to', when: ({ next }) => isDistance(next) || isOneOf(next, 'TWY THR INT CAT') }],
+  TIL: [
+    { text: 'TIL', before: '-', when: ({ next }) => next.isAttached },
+    { text: 'TIL', after: '-', when: ({ previous }) => previous.previous.text === 'TIL' },
+    { text: 'up to', when: ({ next }) => isDistance(next) || isOneOf(next, 'TWY THR INT CAT') },
+  ],
   VCY: [
     {
       text: 'in the vicinity',

@@ -15,17 +15,20 @@ const PLURAL_QUANTIFIERS = 'ALL BOTH THESE THOSE SEVERAL MULTIPLE VARIOUS NUMERO
 const SINGULAR_DETERMINERS = 'A AN THE EACH EVERY THIS ANY ONE PER LAST FIRST NEXT INTENDED PRIOR';
 const TRAFFIC_KINDS = `MIL CIV IFR VFR SAR HOSP HUM EMERG MEDEVAC HEMS STATE POLICE TRG TRAINING SKED COMMERCIAL DOM INTL
   INTERNATIONAL PRIVATE CARGO CHARTER AMBULANCE MEDICAL RESCUE SAN GA BASED`;
-/** The words before `LGT` that name a row of lights. */
-const LIGHT_ROWS = `CL RCL C/L CENTERLINE CENTRELINE EDGE THR APCH APPROACH TDZ GUARD ID IDENT END RWY TWY APN APRON BAR
-  STOPBAR RAI FLG OFF ON GUIDANCE PAPI PAD SWY ALL FLW`;
+const FLIGHT_SINGULAR_LEADS = 'IN ON DRG DURING BFR BEFORE AFT AFTER DUE TO OVER ITS THEIR ( ) /';
+const FLIGHT_SINGULAR_FOLLOWERS =
+  'IS HAS WAS - / : ACT OPS PLAN LVL LEVEL AREA INFO PLANNED TESTED CHECKED INSPECTED';
 const EQUIPMENT = 'CRANE CRANES VEHICLE EQUIPMENT SENSOR ANEMOMETER CEILOMETER TRANSMISSOMETER WINDSOCK';
 const SURFACE_TREATMENTS = 'PLOWED SWEPT SANDED LIQUID SOLID';
+const MOVEMENTS_PATTERN = /^(?:arrival|departure|take-off|landing)s$/;
 const MAX_MODIFIER_COUNT = 3;
 
 /** Returns the function word, symbol or number that opens the noun phrase of `noun`, or its earliest word in reach. */
 function findPhraseLead(noun: Token): Token {
   let lead = noun.previous;
   for (let count = 0; count < MAX_MODIFIER_COUNT; count++, lead = lead.previous) {
+    // `U.S.` is one modifier.
+    if (lead.raw === '.' && lead.previous.previous.raw === '.') lead = lead.previous.previous.previous;
     const isLead =
       lead.shape !== 'word' ||
       lead.next.gap === '\n' ||
@@ -37,20 +40,31 @@ function findPhraseLead(noun: Token): Token {
   return lead;
 }
 
+/** Whether `lead` ends `BTN THE` or `ONE OF THE`. */
+function impliesSeveral(lead: Token): boolean {
+  const { raw, previous } = lead.raw === 'THE' ? lead.previous : lead;
+  return raw === 'BTN' || raw === 'BETWEEN' || (raw === 'OF' && isOneOf(previous, 'ONE ANY EACH'));
+}
+
 /** `ALL IFR DEP`, `PROC ARE` or `2 DEP PER HR`. */
-function isPlural(token: Token): boolean {
+export function isPlural(token: Token): boolean {
   const { next } = token;
   if (hasDigits(next)) return false;
   if (precedesPluralVerb(token)) return true;
-  if (isModifier(token) || (next.isAttached && isOneOf(next, '- / ('))) return false;
+  const isRate = (isOneOf(next, 'IFR VFR') ? next.next : next).raw === 'PER';
+  const isHead = isRate || !isModifier(token) || (next.raw === 'RWY' && hasDigits(next.next));
+  if (!isHead || (next.isAttached && isOneOf(next, '- / ('))) return false;
+  const { previous } = token;
+  if (previous.raw === 'OF' && isOneOf(previous.previous, 'NR NUMBER')) return true;
+  // `ALL ARR AND DEP`
+  if (isOneOf(previous, 'AND OR /') && MOVEMENTS_PATTERN.test(previous.previous.text)) return true;
   const lead = findPhraseLead(token);
   // `ALPHA TWO DEP` names one procedure.
   const isProcedureName =
     hasClass(lead, WordClass.Numeral) && lead.next === token && isOneOf(token, 'ARR DEP');
   if (isProcedureName || lead.next.gap === '\n') return false;
-  return (
-    isOneOf(lead, PLURAL_QUANTIFIERS) || (next.raw === 'PER' && lead.shape === 'number' && lead.raw !== '1')
-  );
+  if (isOneOf(previous, 'FLW FOLLOWING') && impliesSeveral(lead)) return true;
+  return isOneOf(lead, PLURAL_QUANTIFIERS) || (isRate && lead.shape === 'number' && lead.raw !== '1');
 }
 
 /** Whether `token` names a class of traffic, as in `EXC MIL FLT` or `FOR HEL ONLY`. */
@@ -71,15 +85,16 @@ function isTrafficClass(token: Token): boolean {
   );
 }
 
-/** `RWY 09 LGT`, `TWY-CL-LGT` or `CENTRE LINE LGT`. */
-function isLightRow({ previous, next }: Token): boolean {
-  if (next.raw === 'IS') return false;
-  const kind = previous.raw === '-' && previous.isAttached ? previous.previous : previous;
-  if (kind.raw === 'LINE') return isOneOf(kind.previous, 'CENTRE CENTER');
-  if (kind.role !== 'identifier') return isOneOf(kind, LIGHT_ROWS);
-  const label = isOneOf(kind.previous, '/ , AND') ? kind.previous.previous.previous : kind.previous;
-  // In `SIGN FOR RWY 09 LGT`, the light is that of the sign.
-  return hasClass(label, WordClass.RunwayLabel | WordClass.TaxiwayLabel) && label.previous.raw !== 'FOR';
+/** `FLT` without a determiner is generic, except in `BFR FLT` or `TIME OF FLT`. */
+function isGenericFlight(token: Token): boolean {
+  const { previous, next } = token;
+  if (isModifier(token) || hasDigits(next) || isOneOf(next, FLIGHT_SINGULAR_FOLLOWERS)) return false;
+  const lead = findPhraseLead(token);
+  if (lead.raw === 'OF') return lead !== previous;
+  if (lead.raw === '-') return lead.gap === '\n';
+  return (
+    lead.shape !== 'number' && !isOneOf(lead, SINGULAR_DETERMINERS) && !isOneOf(lead, FLIGHT_SINGULAR_LEADS)
+  );
 }
 
 /** Whether `PPR` is the permission itself, as in `WITH 24HR PPR` or `PPR MUST BE`. */
@@ -101,7 +116,7 @@ function describesMeasure(token: Token): boolean {
 function isHeightDatum({ previous, next, lineBreakCount }: Token): boolean {
   return (
     lineBreakCount === 0 &&
-    /^[\d.]*(?:FT|M)$/.test(previous.raw) &&
+    /^[\d.]*(?:FT|M)$/.test(previous.raw === ')' ? previous.previous.raw : previous.raw) &&
     !isOneOf(next, '- TO UP') &&
     previous.previous.raw !== 'RADIUS' &&
     previous.previous.previous.raw !== 'RADIUS'
@@ -126,7 +141,10 @@ export const NOUN_READINGS: ReadingTable = {
     ...pluralize('altitudes'),
   ],
   APCH: pluralize('approaches'),
-  ATTN: [{ text: 'attended', before: 'HR HRS HOURS' }],
+  ATTN: [
+    { text: 'attended', before: 'HR HRS HOURS' },
+    { text: 'attendance', after: 'HR ATS AFIS AIS MET AVSEC' },
+  ],
   AWY: pluralize('airways'),
   BLDG: pluralize('buildings'),
   COND: [{ text: 'condition', before: 'REPORT REPORTS REPORTING CODE CODES IS' }, { text: 'conditions' }],
@@ -135,38 +153,33 @@ export const NOUN_READINGS: ReadingTable = {
     ...pluralize('distances'),
   ],
   FAC: pluralize('facilities'),
-  FLT: pluralizeTraffic('flights'),
+  FLT: [
+    { text: 'flights', when: isGenericFlight },
+    { text: 'flights', before: 'OPR', when: ({ next }) => isOneOf(next.next, 'IFR VFR UNDER') },
+    ...pluralizeTraffic('flights'),
+  ],
   FREQ: pluralize('frequencies'),
   GND: [{ text: 'above ground', when: isHeightDatum }],
   HEL: [
     { text: 'helicopters', after: 'OF', when: (token) => !isModifier(token) },
     ...pluralizeTraffic('helicopters'),
   ],
-  HOL: [{ text: 'holidays' }],
+  HOL: [{ text: 'holiday', before: 'EVE' }, { text: 'holidays' }],
   HR: [{ text: 'hour', after: 'PER ONE AN HALF EVERY EACH' }, { text: 'hours' }],
   IDENT: [{ text: 'identification', before: 'LGT LGTS LIGHT LIGHTS BCN CODE CODES' }],
+  LDG: pluralize('landings'),
   LEN: [{ text: 'long', when: describesMeasure }],
-  LGT: [
-    { text: 'light', before: 'EQPT', when: ({ previous }) => isOneOf(previous.previous, 'HVY HEAVY MEN') },
-    { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC = DAY NIL' },
-    { text: 'lighting', after: 'OTHER AD' },
-    { text: 'lighting', before: ':', when: ({ previous }) => previous.raw !== 'OBST' },
-    { text: 'lighted', after: 'NOT IS ARE BE' },
-    { text: 'lighted', before: 'AT', when: ({ next }) => isOneOf(next.next, 'NGT NIGHT') },
-    { text: 'lighted', after: 'AND', when: ({ previous }) => isOneOf(previous.previous, 'MARKED MKD') },
-    { text: 'lighting', after: 'AND / WO WITHOUT NO', when: (token) => !isModifier(token) },
-    { text: 'lights', before: 'OUT', when: ({ next }) => next.next.raw !== 'OF' },
-    { text: 'light', before: 'INTST INTENSITY WORK WORKS FAILURE' },
-    { text: 'light', when: ({ next }) => (next.raw === '-' ? next.next : next).raw === 'BCN' },
-    { text: 'lights', when: isLightRow },
-    ...pluralize('lights'),
+  // `(LVP ONLY)` in a chart title is a misspelling of LPV.
+  LVP: [
+    { text: 'LVP', after: '(', before: 'ONLY' },
+    { text: 'low-visibility', before: 'PROC PROCEDURE PROCEDURES OPS OPERATIONS COND CONDITIONS' },
   ],
-  LVP: [{ text: 'low-visibility', before: 'PROC PROCEDURE PROCEDURES OPS OPERATIONS COND CONDITIONS' }],
   OBST: pluralize('obstacles'),
   PPR: [
     { text: 'PPR', after: 'EXC EXCEPT OR', when: isModifier },
     { text: 'with prior permission', after: 'EXC EXCEPT' },
     { text: 'prior permission', when: isPermission },
+    { text: 'prior permission', after: 'FOR' },
     {
       text: 'prior permission',
       before:
@@ -180,6 +193,7 @@ export const NOUN_READINGS: ReadingTable = {
   SECT: pluralize('sectors'),
   SER: [{ text: 'of service', after: 'HR HRS' }, ...pluralize('services')],
   SVC: pluralize('services'),
+  THR: [{ text: 'thresholds', after: 'BOTH ALL', when: (token) => !isModifier(token) }],
   WID: [
     { text: 'wide', before: 'AREA' },
     { text: 'wide', when: describesMeasure },

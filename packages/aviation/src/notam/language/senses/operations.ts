@@ -2,6 +2,7 @@ import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { endsPhrase, isModifier, startsPhrase } from './context';
+import { isPlural } from './nouns';
 import { inflect, type Reading, type ReadingTable } from './readings';
 
 /** The nouns that `ACT` follows as "activity"; after an airspace or its name it is "active". */
@@ -10,7 +11,8 @@ const ACTIVITY_KINDS = `BIRD BIRDS WILDLIFE WATERFOWL ANIMAL MIL MILITARY UA UAS
   PARAMOTOR MICROLIGHT ULTRALIGHT AEROMODEL MODEL KITE HEL HELICOPTER BALLOON BALLOONS ROCKET LAUNCH LASER FIREWORK
   FIREWORKS PYROTECHNIC FRNG BURN FLY FLT FLIGHT AIR AERIAL AEROBATIC AEROBATICS ACROBATIC SPORT SPORTS SURVEY TRG
   TRANSPORTATION CONST CONSTRUCTION MAINT CRANE DEFENCE RESPONSE REAL ACTUAL TIME SPECIAL INTENSE INCREASED OTHER ABV
-  BAT BATS DRG DURING CHECK`;
+  BAT BATS VIP PLANNED SPRAY DRG DURING CHECK`;
+const OPERATION_STATES = 'UNREL UNRELIABLE PROHIBITED SUSPENDED PERMITTED ALLOWED AUTH';
 const HOURS = 'HR HRS HOURS HOUR TIME TIMES';
 
 function precedesYear({ next }: Token): boolean {
@@ -53,7 +55,8 @@ const OPERATE: Reading[] = inflect(
     { text: 'operating', before: HOURS },
     {
       text: 'operational',
-      before: 'REASON REASONS RQMNTS REQUIREMENT REQUIREMENTS RESTRICTIONS CONSTRAINTS NEEDS STATUS BUT',
+      before:
+        'REASON REASONS RQMNTS RQMTS LIMITATIONS REQUIREMENT REQUIREMENTS RESTRICTIONS CONSTRAINTS NEEDS STATUS BUT',
     },
     { text: 'operational', after: 'YET FULLY NON REMAIN REMAINS' },
     {
@@ -70,8 +73,12 @@ const OPERATE: Reading[] = inflect(
     { text: 'operator', after: 'OR', when: ({ previous }) => previous.previous.raw === 'OWNER' },
     { text: 'operator', after: 'THE BY', when: (token) => !isModifier(token) && token.next.raw !== 'OF' },
     { text: 'operator', when: followsAerodromeAgent },
+    { text: 'operation', after: 'CRANE', when: ({ previous }) => previous.previous.raw === 'NO' },
     { text: 'operated', before: 'BY' },
     { text: 'operation', after: 'INTO IN' },
+    { text: 'operation', after: 'FM FROM', when: ({ previous }) => previous.previous.raw === 'WITHDRAWN' },
+    { text: 'operation', when: ({ next }) => next.gap === ' ' && isOneOf(next, OPERATION_STATES) },
+    { text: 'operations', after: 'FLT', when: ({ previous }) => isOneOf(previous.previous, 'DRG DURING') },
     { text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) },
     { text: 'operational', when: (token) => token.previous.role === 'identifier' && endsPhrase(token) },
   ],
@@ -99,6 +106,7 @@ export const OPERATION_READINGS: ReadingTable = {
       when: (token) => startsPhrase(token) || isOneOf(token.next.next, 'AREA AREAS AIRSPACE'),
     },
     { text: 'activities', before: 'ARE' },
+    { text: 'activities', after: ACTIVITY_KINDS, when: isPlural },
     { text: 'activity', after: ACTIVITY_KINDS },
     {
       text: 'activity',
@@ -125,6 +133,10 @@ export const OPERATION_READINGS: ReadingTable = {
     { text: 'operation', after: 'OF', when: ({ previous }) => isOneOf(previous.previous, HOURS) },
   ],
   // `UA/A 451` names an upper and a lower airway.
-  UA: [{ text: 'UA', before: '/', when: ({ next }) => next.next.raw === 'A' }, UNMANNED_ACTIVITY],
+  UA: [
+    { text: 'UA', before: '/', when: ({ next }) => next.next.raw === 'A' },
+    { text: 'unmanned aerial', before: 'VEHICLE VEHICLES' },
+    UNMANNED_ACTIVITY,
+  ],
   UAS: [UNMANNED_ACTIVITY],
 };

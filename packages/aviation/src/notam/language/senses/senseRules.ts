@@ -2,6 +2,7 @@ import type { Token } from '../tokens';
 import { CALENDAR_READINGS } from './calendar';
 import { HOMOGRAPH_READINGS } from './homographs';
 import { LETTER_READINGS } from './letters';
+import { LIGHTING_READINGS } from './lighting';
 import { MODIFIER_READINGS } from './modifiers';
 import { NOUN_READINGS } from './nouns';
 import { OPERATION_READINGS } from './operations';
@@ -16,6 +17,7 @@ export const READING_TABLES: readonly ReadingTable[] = [
   CALENDAR_READINGS,
   HOMOGRAPH_READINGS,
   LETTER_READINGS,
+  LIGHTING_READINGS,
   MODIFIER_READINGS,
   NOUN_READINGS,
   OPERATION_READINGS,

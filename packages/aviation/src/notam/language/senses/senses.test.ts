@@ -73,3 +73,53 @@ describe('homographs', () => {
     ['BIRD CONC NEAR THE LAKE', 'Bird concentration near the lake'],
   ]);
 });
+
+describe('plural and singular readings', () => {
+  testReadings([
+    ['SURVEY FLT WILL BE HELD', 'Survey flights will be held'],
+    ['CALL BFR FLT', 'Call before flight'],
+    ['ROUTE NOT TO BE FLT PLANNED', 'Route not to be flight planned'],
+    ['ALL VFR DEP RWY 09 DELAYED', 'All VFR departures runway 09 delayed'],
+    ['ALL TKOF AND LDG MUST BE LOGGED', 'All take-offs and landings must be logged'],
+    ['USE ONE OF THE FLW AP', 'Use one of the following airports'],
+    ['CRACKS NEAR BOTH THR', 'Cracks near both thresholds'],
+    ['VARIOUS MIL ACT OVER THE SEA', 'Various military activities over the sea'],
+  ]);
+});
+
+describe('verb forms', () => {
+  testReadings([
+    ['RADAR OPR UNREL', 'Radar operation unreliable'],
+    ['SNOW PLOUGH WITHDRAWN FM OPR', 'Snow plough withdrawn from operation'],
+    ['CTN WHILE LDG OR TKOF', 'Caution while landing or taking off'],
+    ['GLIDERS RQ APPROVAL', 'Gliders require approval'],
+    ['DETAILED NOTAM TO FLW', 'Detailed NOTAM to follow'],
+    ['PARA 4 REF.', 'Paragraph 4 refers.'],
+    ['CLIMB, INT RDL 120', 'Climb, intercept radial 120'],
+  ]);
+});
+
+describe('lighting terms', () => {
+  testReadings([
+    ['MAST WITH NGT SGL', 'Mast with night lighting'],
+    ['BEACON LIH FLG W', 'Beacon high intensity flashing white'],
+    ['REPAIR OF AGL CABLES', 'Repair of AGL cables'],
+    ['MAST 90FT AGL', 'Mast 90 ft above ground level'],
+    ['RDR SIGN MISSING', 'Runway distance remaining sign missing'],
+  ]);
+});
+
+describe('terms that need a context', () => {
+  testReadings([
+    ['MAST NO LGT LOC ON THE HILL', 'Mast no light located on the hill'],
+    ['LOC: 100M FM THE FENCE', 'LOC: 100 m from the fence'],
+    ['LOC IXQ RWY 12 U/S', 'Localiser IXQ runway 12 unserviceable'],
+    ['L QX 401KHZ U/S', 'Locator QX 401 kHz unserviceable'],
+    ['UA VEHICLE TRIALS', 'Unmanned aerial vehicle trials'],
+    ['SEE AD EDDX 2-4', 'See AD EDDX 2-4'],
+    ['ROUTE AROUND THE ADZ', 'Route around the ADZ'],
+    ['NIGHT TGL PROHIBITED', 'Night touch-and-go landings prohibited'],
+    ['LDI (LANDING DIRECTION INDICATOR) U/S', 'LDI (landing direction indicator) unserviceable'],
+    ['HOLE AT THE EDGE OF A RAMP', 'Hole at the edge of A ramp'],
+  ]);
+});

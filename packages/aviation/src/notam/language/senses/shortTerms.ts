@@ -1,16 +1,12 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { endsPhrase, getValue, isDistance, isDuration, precedesDigits } from './context';
-import type { ReadingTable } from './readings';
+import { endsPhrase, getValue, isDistance, isDuration, precedesDigits, precedesWaypoint } from './context';
+import type { Reading, ReadingTable } from './readings';
 
 const APPROACH_FIXES = 'IAF FAF FAP MAPT';
 const STATION_KINDS = 'ATIS CONTROL INFORMATION RADAR RADIO TOWER';
 const SEVERE_WEATHER = 'TS WS DS SS WINDS GUSTS STORMS THUNDERSTORMS DOWNDRAFTS CONDITIONS DELAYS';
 const EQUIPMENT_STATES = 'U/S UNSERVICEABLE OTS OUT NOT';
-
-function precedesWaypoint({ next }: Token): boolean {
-  return next.shape === 'word' && next.raw.length === 5 && next.lexeme.form === 'unlisted';
-}
 
 function followsFraction({ previous }: Token): boolean {
   return previous.shape === 'number' && (previous.raw.includes('.') || previous.previous.raw === '/');
@@ -35,11 +31,24 @@ function isApproachFix({ previous, next }: Token): boolean {
 function labelsCallSign({ previous, next }: Token): boolean {
   if (hasClass(previous, WordClass.TaxiwayLabel)) return false;
   const station = next.next.raw === '-' ? next.next.next : next.next;
-  return isOneOf(next, ': CHANGED BECOMES') || (next.shape === 'word' && isOneOf(station, STATION_KINDS));
+  return isOneOf(next, ": ' CHANGED BECOMES") || (next.shape === 'word' && isOneOf(station, STATION_KINDS));
+}
+
+/** Whether `token` is in running text, and not in a code, a route or its own definition in brackets. */
+function isInRunningText({ previous, next, isAttached }: Token): boolean {
+  if (isAttached && previous.raw !== ':') return false;
+  if (next.isAttached && isOneOf(next, '- /')) return false;
+  return !isOneOf(next, '( ) DCT R') && !isOneOf(previous, '( DCT VIA SID STAR');
+}
+
+function expand(text: string): Reading[] {
+  return [{ text, when: isInRunningText }];
 }
 
 /** Short terms that are also identifiers or English words, with the neighbours that show which they are. */
 export const SHORT_TERM_READINGS: ReadingTable = {
+  AFIL: expand('filed in the air'),
+  AGN: expand('aircraft group number'),
   AID: [{ text: 'aid', after: 'DIRECTIONAL' }],
   AIPS: [{ text: 'AIP supplement', when: precedesNumber }],
   AS: [
@@ -81,18 +90,21 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'gradient', after: 'CLIMB DESCENT TODA' },
     { text: 'gradient', when: precedesDigits },
   ],
+  HEAD: [{ text: 'head-of-state', after: ',', before: ', AND' }],
   HO: [{ text: 'as needed for operations', when: statesHours }],
   HS: [{ text: 'during scheduled operations', when: statesHours }],
   HX: [{ text: 'no specific hours', when: (token) => statesHours(token) || token.next.raw === ')' }],
   IF: [{ text: 'IF', when: isApproachFix }],
   INS: [{ text: 'inch', when: followsFraction }],
   INST: [{ text: 'instrument', before: 'APCH APPROACH DEP PROC FLT' }],
+  LDI: expand('landing direction indicator'),
   LT: [
     { text: 'left turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
     { text: 'left turn', after: ',', before: ', ON TO DCT' },
   ],
   MA: [{ text: 'missed approach', before: 'CLIMB GRADIENT PROC PROCEDURE' }],
   MAP: [
+    { text: 'missed approach point', after: 'TO', when: precedesDigits },
     { text: 'MAP', after: 'LOC LNAV VOR NDB PERCENT AT FAF' },
     { text: 'MAP', when: ({ previous }) => hasDigits(previous) },
   ],
@@ -103,16 +115,26 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   NC: [{ text: 'unchanged', after: 'REST' }],
   NUM: [{ text: 'number', when: precedesNumber }],
   OTP: [{ text: 'of the top', after: 'ALT HGT' }],
+  PAG: [{ text: 'page', before: 'AD GEN ENR' }],
+  PDG: expand('procedure design gradient'),
+  PLN: [{ text: 'flight plan', after: 'ACCEPT FILE FILED' }],
   POS: [{ text: 'position', when: ({ next }) => next.raw === ':' || /^\d{6}/.test(next.raw) }],
   PS: [{ text: 'plus', when: ({ next }) => isDuration(next) }],
   RAC: [{ text: 'the rules of the air', after: 'WITH' }],
   RAD: [{ text: 'radius', when: (token) => isDistance(token.previous) || isDistance(getValue(token)) }],
+  RAG: expand('runway arresting gear'),
   RAI: [{ text: 'runway alignment indicator', before: 'LGT LGTS LIGHTS U/S' }],
+  RCF: expand('radio communication failure'),
+  RCR: expand('runway condition report'),
   REG: [{ text: 'registration', after: 'WITH ACFT' }],
+  RET: expand('rapid exit taxiway'),
+  RETIL: expand('rapid exit taxiway indicator lights'),
+  ROC: [{ text: 'rate of climb', when: precedesDigits }],
   RT: [
     { text: 'right turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
-    { text: 'right turn', after: ',', before: ', ON TO DCT' },
+    { text: 'right turn', after: ',', before: ', ( ON TO DCT' },
   ],
+  RTS: [{ text: 'routes', after: 'ABV ABOVE ATS FLW THESE' }],
   SAN: [
     { text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS HEL ACFT AVIATION' },
     { text: 'air ambulance', before: 'AND ,', when: ({ next }) => isOneOf(next.next, 'HUM SAR STATE') },
@@ -125,6 +147,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   SEV: [{ text: 'several', when: ({ next }) => next.raw.endsWith('S') && !isOneOf(next, SEVERE_WEATHER) }],
   SFL: [{ text: 'sequenced flashing lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
   SIG: [{ text: 'significant', before: 'POINT POINTS OBST WX' }],
+  SMC: expand('surface movement control'),
   SMR: [{ text: 'surface movement radar', when: ({ previous }) => previous.raw !== '-' }],
   // A beacon's identifier follows its frequency.
   SN: [{ text: 'SN', when: ({ previous }) => previous.shape === 'number' && previous.raw.length === 3 }],
@@ -132,12 +155,15 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'terminal area radar', after: 'SVC BY' },
     { text: 'terminal area radar', before: `REQUIRED ${EQUIPMENT_STATES}` },
   ],
+  TGL: expand('touch-and-go landings'),
+  TOS: expand('traffic orientation scheme'),
   TR: [
     { text: 'track', after: 'MAG TAX THE ON' },
     { text: 'track', when: ({ next }) => /^\d{3}(?:DEG)?$/.test(next.raw) },
   ],
   TRANS: [{ text: 'transmitter', before: '/', when: ({ next }) => next.next.raw === 'REC' }],
   TRK: [{ text: 'track', when: ({ next }) => next.raw.length === 1 || hasDigits(next) }],
+  ULM: expand('microlight'),
   UNA: [{ text: 'unable', after: 'IF' }],
   US: [
     { text: 'us', after: 'CONTACT CTC INFORM' },

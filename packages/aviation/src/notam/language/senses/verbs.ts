@@ -1,9 +1,10 @@
 import { WordClass } from '../lexicon/wordClasses';
-import { hasClass, isOneOf, type Token } from '../tokens';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   endsPhrase,
   getValue,
   isDuration,
+  isGerundPosition,
   isModifier,
   isPredicatePosition,
   precedesDigits,
@@ -54,34 +55,34 @@ function describesTraffic({ previous, next }: Token): boolean {
   );
 }
 
+/** `AIP PART 3, PARA 2.1 REF.` at the end of a notice. */
+function closesCitation({ previous, next, lineBreakCount }: Token): boolean {
+  const isLast = (next.raw === '.' ? next.next : next).shape === 'boundary';
+  return isLast && lineBreakCount === 0 && (hasDigits(previous) || previous.raw === '.');
+}
+
 const COORDINATE: Reading[] = inflect({ verb: 'coordinate', participle: 'coordinated' }, [
   { text: 'coordinate', before: 'SYSTEM' },
   {
     text: 'coordination with',
-    after: 'SUBJ PRIOR PREVIOUS /',
+    after: 'SUBJ PRIOR PREVIOUS / HR',
     when: precedesUnitName,
   },
+  { text: 'coordinated with', after: 'OPS', when: precedesUnitName },
   { text: 'coordination', after: 'PRIOR PREVIOUS PREV SUBJ AFTER UNDER' },
   { text: 'coordination', before: 'WITH BTN BTW BETWEEN TEL PHONE REQUIRED' },
   { text: 'coordinates', after: 'FLW FOLLOWING PSN THR DTHR GEO WI AT CENTER CENTRE' },
   { text: 'coordinates', when: precedesPosition },
 ]);
 
-const REQUEST: Reading[] = inflect({ verb: 'request' }, [
-  {
-    text: 'required',
-    after: PREREQUISITES,
-    when: (token) => isPredicatePosition(token) && token.next.next.raw !== 'BE',
-  },
-  { text: 'required', after: 'NOT IF AS' },
-  { text: 'requested', after: 'IS ARE BE BEEN' },
-  { text: 'requested', after: 'PILOTS CREWS OPERATORS ACFT', before: 'TO' },
-]);
-
 /** The contractions that stand for a verb and its derivatives. */
 export const VERB_READINGS: ReadingTable = {
   ACPT: inflect({ verb: 'accept', noun: 'acceptance', opening: 'accept', other: 'accepted' }),
-  ADZ: inflect({ verb: 'advise' }, [{ text: 'advise', before: ATS_UNITS, when: startsPhrase }]),
+  ADZ: inflect({ verb: 'advise' }, [
+    // ADZ is also an air defence zone.
+    { text: 'ADZ', after: 'THE AROUND WI WITHIN INSIDE OUTSIDE OF INTO ENTER ENTERING' },
+    { text: 'advise', before: ATS_UNITS, when: startsPhrase },
+  ]),
   AFCT: inflect({ verb: 'affect', other: 'affected' }),
   AMD: inflect(
     {
@@ -114,7 +115,7 @@ export const VERB_READINGS: ReadingTable = {
       after: 'AD AP AIRPORT AVIATION CONTROLLING',
       when: ({ next }) => !isOneOf(next, 'FOR TO ONLY'),
     },
-    { text: 'authorisation by', after: 'SUBJ', when: precedesUnitName },
+    { text: 'authorisation by', after: 'SUBJ WITH /', when: precedesUnitName },
     { text: 'authorisation', after: 'PRIOR PREVIOUS SPECIAL WITH WITHOUT WO SUBJ ATC UNIT OBTAIN /' },
     { text: 'authorisation', before: 'REQUIRED REQ FM FROM', when: startsPhrase },
   ]),
@@ -133,7 +134,10 @@ export const VERB_READINGS: ReadingTable = {
   COOR: COORDINATE,
   COORD: COORDINATE,
   CTC: inflect({ verb: 'contact', participle: 'contacted' }),
-  CTL: inflect({ participle: 'controlled' }, [{ text: 'controlled', before: 'AIRSPACE' }]),
+  CTL: inflect({ participle: 'controlled' }, [
+    { text: 'controlled', before: 'AIRSPACE' },
+    { text: 'controlled', after: 'PILOT' },
+  ]),
   DCMSN: inflect({ verb: 'decommission', noun: 'decommissioning', other: 'decommissioned' }),
   DEP: inflect({ verb: 'depart', gerund: 'departing' }, [
     { text: 'departing', when: describesTraffic },
@@ -161,6 +165,7 @@ export const VERB_READINGS: ReadingTable = {
       when: ({ next }) => next.raw === 'ATC' || isOneOf(next.next, INSTRUCTIONS),
     },
     { text: 'followed', before: 'BY' },
+    { text: 'follow', after: 'TO', when: ({ previous }) => previous.previous.raw === 'NOTAM' },
   ]),
   FLY: [
     { text: 'flying', after: 'AVOID WHEN WHILE' },
@@ -178,7 +183,10 @@ export const VERB_READINGS: ReadingTable = {
       noun: 'monitoring',
       predicate: 'monitored',
     },
-    [{ text: 'monitoring', after: 'ARFF' }],
+    [
+      { text: 'monitoring', after: 'ARFF' },
+      { text: 'monitoring', before: 'EQPT EQUIPMENT SYSTEM' },
+    ],
   ),
   MNTN: inflect({ participle: 'maintained' }),
   MOV: inflect({ verb: 'move', participle: 'moved', gerund: 'moving', other: 'movement' }, [
@@ -190,19 +198,35 @@ export const VERB_READINGS: ReadingTable = {
   ]),
   OPN: inflect({ noun: 'opening' }, [{ text: 'opening', before: 'HR HRS HOURS' }]),
   PUB: inflect({ verb: 'publish' }, [{ text: 'public', before: 'HOL HOLS HOLIDAY HOLIDAYS' }]),
-  REF: [{ text: 'refer', before: 'TO', when: ({ previous }) => !isOneOf(previous, 'WITH IN') }],
+  REF: [
+    { text: 'refer', before: 'TO', when: ({ previous }) => !isOneOf(previous, 'WITH IN') },
+    { text: 'refers', when: closesCitation },
+  ],
   REP: inflect({ verb: 'report', participle: 'reported' }, [
     { text: 'reporting point', when: precedesDigits },
     { text: 'report', after: 'PILOT PSN' },
     { text: 'report', before: 'TO' },
     { text: 'reporting point', after: 'VISUAL VFR COMPULSORY' },
   ]),
-  REQ: REQUEST,
+  REQ: inflect({ verb: 'request' }, [
+    {
+      text: 'required',
+      after: PREREQUISITES,
+      when: (token) => isPredicatePosition(token) && token.next.next.raw !== 'BE',
+    },
+    { text: 'required', after: 'NOT IF AS' },
+    { text: 'requested', after: 'IS ARE BE BEEN' },
+    { text: 'requested', after: 'PILOTS CREWS OPERATORS ACFT', before: 'TO' },
+  ]),
   RPLC: inflect({ verb: 'replace', noun: 'replacement', opening: 'replace', other: 'replaced' }, [
     { text: 'replaced', before: 'BY' },
     { text: 'replace', after: 'AIP REF' },
   ]),
-  RQ: REQUEST,
+  // Australian offices write RQ for "require".
+  RQ: inflect({ verb: 'require', participle: 'required', predicate: 'required', other: 'require' }, [
+    { text: 'RQ', before: '-' },
+    { text: 'request', after: 'ON UPON BY AT PRIOR' },
+  ]),
   SKED: inflect({ verb: 'schedule', participle: 'scheduled', other: 'schedule' }, [
     { text: 'schedule of', before: 'SER' },
     { text: 'schedule', after: 'ATS AFIS ATC RFFS THESE' },
@@ -215,4 +239,9 @@ export const VERB_READINGS: ReadingTable = {
     { text: 'taxi', before: 'RTE ROUTE ROUTES OUT IN PWR CLR' },
     { text: 'taxi', before: 'WITH VIA', when: startsPhrase },
   ]),
+  TKOF: [
+    { text: 'taking off', after: 'WHEN WHILE', when: (token) => !isModifier(token) },
+    { text: 'taking off', after: 'AND OR /', when: ({ previous }) => isGerundPosition(previous.previous) },
+    ...pluralize('take-offs'),
+  ],
 };
