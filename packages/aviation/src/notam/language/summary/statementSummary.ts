@@ -18,7 +18,7 @@ import { joinKeptWords, joinWords } from './words';
 
 /** The FAA keywords that only repeat the category of the card, after the identifier of an aid if there is one. */
 const CATEGORY_PREFIX_PATTERN =
-  /^(?:(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|Airspace (?=due )|Aerodrome (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there|to)\b(?! rescue| fire)))/;
+  /^(?:(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|Airspace:? (?=due )|Aerodrome:? (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there|to)\b(?! rescue| fire)))/;
 const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
 /** An opening whose subject could belong to any facility. */
 const GENERIC_OPENING_PATTERN =
@@ -59,7 +59,7 @@ function summarizeGpsTest({ text, first, end }: Statement): string | undefined {
 /** Summarises the FAA notice of 5G interference at an airport, whose list of barred operations is too long to quote. */
 function summarizeAltimeterInterference([outage, ban]: readonly Statement[]): string | undefined {
   if (ban?.first.raw !== 'AUTOLAND' || !ban.text.includes('not authorized')) return undefined;
-  if (outage?.text !== 'Aerodrome radio altimeter unreliable') return undefined;
+  if (!outage?.text.endsWith(' radio altimeter unreliable')) return undefined;
   const exceptions = containsWord(ban.first, 'EXC EXCEPT', ban.end) ? EXCEPTION_SUFFIX : '';
   return `Radio altimeters unreliable at this airport; autoland and some other operations not authorised${exceptions}`;
 }
