@@ -1,18 +1,16 @@
 import { interpretNotamBody, type NotamInterpretation, type NotamSeverity } from '../language';
 import { SEVERITY_RANKS } from '../severity';
 import { describeBraking, formatConditionCodes, rateSurface } from './describe';
+import { describeHazards, hasHazard } from './hazards';
 import type { Contaminant, RunwayCondition, RunwayThird } from './types';
 
 const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
 /** Up to this coverage, the Global Reporting Format does not count a third as contaminated. */
 const MAX_UNCONTAMINATED_PERCENT = 25;
 const MAX_CONDITIONS_LENGTH = 130;
-const MAX_HAZARD_LENGTH = 100;
 const SNOW_CLOSURE = /\bSNOCLO|\bSNOW\s?(?:CLSD|CLOSED)\b/;
 const UNCLEARED_EDGES = /\b(?:REMAINDER|REMAINING\s+WIDTH)\s+(?!(?:DRY|WET)(?:\.|\s+OBS))/;
 const LOW_FRICTION_INDEX = /\bCRFI \S+ -?\d+C (\.[012]\d)\b/;
-const HAZARD_REMARK =
-  /\b(?:ICE|SLIPPERY|POOR|REDUCED|WINDROWS?|BERMS?|(?:SNOW\s?)?(?:BANKS?|DRIFTS?)|DRIFTING|WORKING|SOFT|OBSCURED?|CLSD|CLOSED)\b/;
 const OUTAGE_REMARK = /\b(?:U\/S|UNSERVICEABLE|UNAVAILABLE|NOT\s+(?:AVBL|AVAILABLE)|NO\s+(?:JET\s+)?FUEL)\b/;
 const MAX_OUTAGE_REMARKS = 2;
 
@@ -72,16 +70,6 @@ function interpretOutages(text: string): NotamInterpretation[] {
     .filter(({ closures }) => closures.length === 0);
 }
 
-/** Returns the one sentence of `plainText` that reports a hazard, or else a pointer to the remarks. */
-function quoteHazard(plainText: string): string {
-  const [hazard, ...others] = plainText
-    .split(/\.?\n|\. |\.$/)
-    .filter((sentence) => HAZARD_REMARK.test(sentence.toUpperCase()));
-  const isQuotable =
-    hazard && others.length === 0 && hazard.length <= MAX_HAZARD_LENGTH && !/\d:\d/.test(hazard);
-  return isQuotable ? hazard : 'Hazards in the remarks';
-}
-
 /** Orders reports from the worst: by severity, then by the lowest condition code, which is 4 where none is given. */
 function rankCondition({ thirds }: RunwayCondition): number {
   return Math.min(
@@ -134,10 +122,10 @@ export function assessRunwayConditions(
   const remarks = summarizeRemarks(text);
   if (remarks.length > 0) severities.add('caution');
   sentences.push(...remarks);
-  if (HAZARD_REMARK.test(text)) {
+  if (hasHazard(text)) {
     // "Dry" alone would hide the reason for the severity.
     if (sentences.length === 1 && severities.size === 1 && severities.has('information'))
-      sentences.push(quoteHazard(interpretation.plainText));
+      sentences.push(describeHazards(text, interpretation.plainText));
     severities.add('caution');
   }
   return {

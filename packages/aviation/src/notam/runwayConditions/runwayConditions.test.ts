@@ -156,7 +156,27 @@ describe('FICON and RSC', () => {
       'caution',
     ],
     ['RSC 09/27 DRY. LOOSE ICE ON TWY A.', 'Runway 09/27: dry. Loose ice on taxiway A', 'caution'],
-    ['RSC 09/27 DRY. ICE ON TWY A. TWY B POOR.', 'Runway 09/27: dry. Hazards in the remarks', 'caution'],
+    [
+      'RSC 09/27 DRY. ICE ON TWY A. TWY B POOR.',
+      'Runway 09/27: dry. Also reported: ice, poor surface conditions',
+      'caution',
+    ],
+    [
+      'RSC 09/27 DRY. TWY C, 202701010100, WET SNOW, 3IN.',
+      'Runway 09/27: dry. Taxiways or aprons: snow',
+      'caution',
+    ],
+    ['RSC 09/27 WET. ANTI ICE APPLIED.', 'Runway 09/27: wet', 'information'],
+    [
+      'RSC 09/27 WET. RMK: STANDING WATER AT MIDPOINT.',
+      'Runway 09/27: wet. Standing water at midpoint',
+      'caution',
+    ],
+    [
+      'RWY 09 FICON 5/5/5 100 PCT WET 2FT BERMS OBS AT 2701010100.',
+      'Runway 09: wet (5/5/5). Also reported: 2 ft berms',
+      'caution',
+    ],
     ['RSC 09/27 DRY. 80FT WIDTH. REMAINING WIDTH DRY.', 'Runway 09/27: dry', 'information'],
     ['RSC 09/27 WET. CRFI 09/27 -2C .24 OBS', 'Runway 09/27: wet. Low friction index (0.24)', 'caution'],
     ['RSC 09 6/6/6 10 PCT FROST.', 'Runway 09: 10% frost (6/6/6)', 'caution'],
