@@ -25,6 +25,8 @@ const MINOR_TRAFFIC_WORDS = `WINGSPAN VFR TRG TRAINING VISITING HEL HELICOPTER H
   DIVERSION DIVERSIONS ALTN RALT TGL TOUCH PRACTICE SPAN VTOL COMBAT`;
 const MAJOR_TRAFFIC_WORDS = 'IFR CIV CIVIL CIVILIAN COMMERCIAL FIXED LDG LANDING TKOF TAKE';
 const MAX_TRAFFIC_PHRASE_LENGTH = 6;
+/** A wingspan or training narrows all the words before it, so it counts from further away. */
+const MAX_NARROWED_PHRASE_LENGTH = 14;
 const CONCESSION_WORDS = 'PPR PN O/R EMERG EMERGENCY NOTICE MIN COOR HEL';
 const PERMISSION_WORDS =
   'AVBL AVAILABLE ACCOMMODATED ALLOWED PERMITTED OPENED REOPENED REACTIVATION ACCEPTED';
@@ -63,6 +65,7 @@ export function isSectionMarker(token: Token): boolean {
 
 /** Whether the words after `TO` or `FOR` name some traffic, not all traffic, a reason or a length. */
 function namesSomeTraffic({ next }: Token): boolean {
+  if (next.raw === '|' || next.shape === 'boundary') return false;
   if (isOneOf(next, REASON_WORDS) || isOneOf(next.next, REASON_WORDS)) return false;
   if (isOneOf(next, 'NGT NIGHT')) return true;
   if (isTime(next) || (next.raw === 'THE' && hasClass(next.next, WordClass.Section))) return false;
@@ -91,7 +94,7 @@ function isAlternateUse({ raw, next }: Token): boolean {
 
 /** `IN LVP`, `IN CASE OF RAIN` or `ON SUNDAYS`. */
 function startsOccasion({ raw, next }: Token): boolean {
-  if (raw === 'IN') return isOneOf(next, 'LVP LVO IMC CASE LOW');
+  if (raw === 'IN') return isOneOf(next, 'LVP LVO IMC CASE LOW ADVERSE BAD POOR WET');
   return raw === 'ON' && /(?:DAY|WEEKEND)S?$/.test(next.raw);
 }
 
@@ -163,14 +166,16 @@ export function excludesMinorTraffic(condition: Token): boolean {
   if (isBareFlightRules(condition)) return condition.raw === 'VFR' && !isListedWithMajorTraffic(condition);
   if (!isOneOf(condition, 'TO FOR VIA')) return false;
   let token = condition.next;
-  for (let count = 0; count < MAX_TRAFFIC_PHRASE_LENGTH; count++, token = token.next) {
+  for (let count = 0; count < MAX_NARROWED_PHRASE_LENGTH; count++, token = token.next) {
     if (
       hasClass(token, WordClass.Exception) ||
-      isOneOf(token, 'AND DUE , . ( LDG TKOF') ||
+      isOneOf(token, 'AND DUE , . ( LDG TKOF INCL INCLUDING') ||
       token.gap === '\n'
     )
       return false;
-    if (isOneOf(token, MINOR_TRAFFIC_WORDS) && !isListedWithMajorTraffic(token)) return true;
+    if (token.raw === 'CODE' && isOneOf(token.next, 'E F')) return true;
+    const words = count < MAX_TRAFFIC_PHRASE_LENGTH ? MINOR_TRAFFIC_WORDS : 'WINGSPAN TRG TRAINING';
+    if (isOneOf(token, words) && !isListedWithMajorTraffic(token)) return true;
   }
   return false;
 }

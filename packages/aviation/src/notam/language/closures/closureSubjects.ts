@@ -13,6 +13,8 @@ export interface SubjectReading {
 
 const FILLER_WORDS =
   'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE WI';
+/** Words after the designator that describe a paved runway, as in `RWY 09/27 (ASPH) CLSD`. */
+const RUNWAY_TYPE_WORDS = 'ASPH ASPHALT CONC CONCRETE PAVED';
 /** Words that may open the next subject of a list, as in `TWY A, ACFT STAND TXL B`. */
 const NEXT_SUBJECT_WORDS = 'AND ACFT STAND RAPID EXIT';
 /** Words before the label that do not make something else the subject. A grass runway may share its designator. */
@@ -72,6 +74,7 @@ function hasContentWord(first: Token, limit: Token): boolean {
 export function readSubjectTail(mention: Mention, limit: Token): SubjectReading | undefined {
   const isStrict = isOutagePredicate(limit);
   let isPartial = false;
+  let hasOtherSubject = false;
   let isInLocation = false;
   let token = mention.last.next;
   for (let count = 0; token !== limit && count < MAX_LOOKAROUND; token = token.next, count++) {
@@ -85,23 +88,25 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
     } else if (isOneOf(token, CONJUNCTIONS)) {
       // Another subject follows. Only a closure is sure to apply to both.
       if (!isStrict) return { isPartial, hasOtherSubject: hasContentWord(token.next, limit) };
-    } else if (
-      token.shape === 'word' ||
-      (token.shape === 'code' && mention.facility === 'runway' && !isMistypedEnd(token))
-    ) {
+    } else if (token.shape === 'code' && mention.facility === 'runway' && isMistypedEnd(token)) {
+      hasOtherSubject = true;
+    } else if (token.shape === 'word' || (token.shape === 'code' && mention.facility === 'runway')) {
       // An identifier may continue a list of taxiways, but `RWY 09 A4 CLSD` closes no runway.
       const continuesList = token.role === 'identifier' && !isStrict && mention.facility !== 'runway';
-      if (!continuesList && !isFiller(token)) return undefined;
+      const isRunwayType = token.previous.raw === '(' && isOneOf(token, RUNWAY_TYPE_WORDS);
+      if (!continuesList && !isRunwayType && !isFiller(token)) return undefined;
     }
   }
-  return { isPartial, hasOtherSubject: false };
+  return { isPartial, hasOtherSubject };
 }
 
-/** Whether `mention` follows `PORTION OF` or `FIRST 300M OF`. */
+/** Whether `mention` follows `PORTION OF`, `300M OF` or `FIRST 300 M`. */
 export function followsSectionWord(mention: Mention): boolean {
   const { previous } = mention.first;
   if (isSectionWord(previous.raw === 'OF' ? previous.previous : previous)) return true;
-  return previous.raw === 'OF' && isLength(previous.previous);
+  if (previous.raw === 'OF') return isLength(previous.previous);
+  const quantity = previous.shape === 'word' ? previous.previous : previous;
+  return isLength(previous) && isSectionWord(quantity.previous);
 }
 
 function isEnglishWord({ lexeme: { form } }: Token): boolean {

@@ -32,6 +32,9 @@ export interface StatedClosure extends Closure {
   hasOtherSubject: boolean;
   /** Tells the runway from a paved one that has the same designator. */
   isUnpaved?: boolean;
+  isTaxilane?: boolean;
+  /** Whether only the Q code says "closed", and the text says "limited" or "reserved". */
+  isRestriction?: boolean;
   /** False when only some traffic is excluded, as in `CLSD TO VFR`. */
   affectsMostTraffic: boolean;
 }
@@ -81,6 +84,7 @@ function createClosures(
     clause,
     predicate,
     isAll: mention.first.previous.raw === 'ALL' || mention.last.next.raw === 'ALL',
+    isTaxilane: isOneOf(mention.first, 'TXL TAXILANE TAXILANES'),
     condition,
     hasLaterException: hasException,
     hasOtherSubject,
@@ -126,6 +130,8 @@ function introducesList(predicate: Token, subjects: Mention[], clause: Clause): 
   if (!hasClass(predicate, WordClass.Closed) || subjects.some(({ designators }) => designators.length > 0)) {
     return false;
   }
+  // `CLSD PORTION AVBL FOR TAX` refers to an earlier closure.
+  if (isOneOf(predicate.next, 'PORTION AREA SECTION') && predicate.next.next.raw !== 'OF') return false;
   const lead = subjects[0]?.first.previous ?? predicate.previous;
   if (isOneOf(lead, 'FLW FOLLOWING') || predicate === clause.first || predicate.next.raw === ':') return true;
   if (predicate.offset - clause.first.offset >= MAX_HEADING_LENGTH) return false;

@@ -16,6 +16,8 @@ const MEASUREMENT_WORDS = 'FT M KM NM PCT PERCENT PER MIN HR DEG';
 const LIST_SEPARATORS = ', AND & OR /';
 /** Includes "and" in other languages; after a taxiway, these may be designators. */
 const RUNWAY_SEPARATORS = `${LIST_SEPARATORS} ET Y UND`;
+/** After a compass point, as in `W 500FT` or `N OF`. */
+const PART_PATTERN = /^(?:OF|SIDE|END|\d+(?:FT|M))$/;
 const MAX_SKIPPED_WORD_COUNT = 8;
 
 /** Returns the first token from `first` that is not one of `words`; see `isOneOf`. */
@@ -68,7 +70,9 @@ export function readRunway(first: Token): DesignatorList {
 /** Reads the runway designators after `label`. */
 export function readRunways(label: Token): DesignatorList {
   const list: DesignatorList = { designators: [], last: label };
-  let candidate = label.next.raw === ':' || label.next.raw === '(' ? label.next.next : label.next;
+  let candidate = isOneOf(label.next, label.next.next.isAttached ? ': ( -' : ': (')
+    ? label.next.next
+    : label.next;
   while (isRunwayEnd(candidate) && (candidate.previous === label || !isQuantity(candidate))) {
     const { designators, last } = readRunway(candidate);
     for (const designator of designators) list.designators.push(designator);
@@ -99,7 +103,7 @@ function isLetterDesignator(token: Token, isFirst: boolean): boolean {
   if (token.raw === 'LINK') return isTaxiwayDesignator(token.next, true);
   const { form } = token.lexeme;
   if (token.raw.length > 3 || token.raw.includes('/')) return false;
-  if (!isFirst && hasClass(token, WordClass.Direction) && isOneOf(token.next, 'OF SIDE END')) return false;
+  if (!isFirst && hasClass(token, WordClass.Direction) && PART_PATTERN.test(token.next.raw)) return false;
   if (token.raw.length === 3) return form === 'unlisted' || form === 'glossary';
   if (hasClass(token, WordClass.Function) || isOneOf(token, 'CL NR ID')) {
     return isFirst && token.raw !== 'IS' && isInDesignatorPosition(token);

@@ -32,7 +32,7 @@ const LINKING_WORDS = `EST SONT SERA ESTA ESTÁ ESTAN ESTARA IST JE TEMPO TEMPOR
   PARTIELLEMENT PARCIALMENTE PARZIALMENTE TEILWEISE KULLANIMINA TRAFIKLERIN YOLU YOLLARI CIKIS TAKSI TUM TRAFIGE TRAFIGINE TRAFIKLERE : - '`;
 const SECTION_WORDS = `BTN ENTRE TRA FRA ZWISCHEN ARASI ARASINDA ARASINDAKI IZMEDJU MED MEDZI MEZI POMIEDZY MIEDZY PARTIELLE
   PARTIELLEMENT PARCIAL PARCIALMENTE PARZIALMENTE TEILWEISE KISMEN KISMI BOLUMU PREMIERS DERNIERS PRIMEROS ULTIMOS
-  PRIMEIROS TRAMO FST THR SEUIL`;
+  PRIMEIROS TRAMO PARTE FST THR SEUIL`;
 const EXCEPTION_WORDS =
   'EXC SAUF EXCEPTE EXCEPTO EXCETO SALVO ECCETTO AUSSER AUSGENOMMEN HARIC HARICTIR RAZEN OSIM OKREM WYJATKIEM';
 /** Words after "closed" that do not limit the closure, as in `A TOUT TRAFIC`. */
@@ -40,6 +40,8 @@ const UNLIMITING_WORDS = `A AU AUX AL POUR PARA PER ZA DE EN Z IL LE EL TOUT TOU
   SAV SVE TRAFIC TRAFICO TRAFFICO TFC PROMET SAOBRACAJ CIRCULATION LA`;
 const REASON_WORDS = `CAUSE CAUSA RAISON POR DEBIDO DEVIDO WEGEN ZARADI ZBOG POWODU DUE TRAVAUX ENTRETIEN MAINT MAINTENANCE WIP OBRAS
   TRABAJOS MANTENIMIENTO MANUTENCAO LAVORI PRACE KUNNOSSAPITOTOIDEN REF`;
+/** Offices give a closure code to a facility that these words only limit. */
+const LIMIT_WORDS = 'LIMITE LIMITEE LIMITES LIMITEES LIMITADA LIMITADO RESERVE RESERVEE RESERVES RESERVEES';
 const CONJUNCTIONS = ', / ET Y E I VE UND ORAZ';
 const TAXIWAY_PATTERN = /^(?!(?:DE|DU|DA|DO|LA|LE|NA|ZA|OD|JE|VE|ET)$)[A-Z]{1,2}(?:\d{1,2}[A-Z]?)?$/;
 
@@ -152,6 +154,7 @@ function readClosures(clause: Clause, codedFacility: Facility | undefined): Stat
     closesTurkishSection(clause, lastSubject) ||
     isClosedWord(skipWords(lastSubject.last.next, LINKING_WORDS));
   if (!isStated && firstSubject.facility !== codedFacility) return [];
+  const isRestriction = !isStated && containsWord(label, LIMIT_WORDS, clause.end);
   const extent = getExtent(clause, lastSubject);
   return subjects.flatMap(({ facility, designators, isUnpaved }) =>
     (designators.length > 0 ? designators : [undefined]).map((designator) => ({
@@ -162,6 +165,7 @@ function readClosures(clause: Clause, codedFacility: Facility | undefined): Stat
       predicate: undefined,
       isAll: false,
       isUnpaved,
+      isRestriction,
       condition: undefined,
       hasLaterException: false,
       hasOtherSubject: false,

@@ -24,7 +24,9 @@ export interface Mention extends DesignatorList {
 export function isLocator({ raw, classes, previous, next }: Token): boolean {
   if (classes & WordClass.Locator || raw === 'BTW') return true;
   if (raw === 'OF' || raw === 'WITH')
-    return hasClass(previous, WordClass.Direction) || isOneOf(previous, 'INT INTERSECTION JUNCTION SIDE');
+    return (
+      hasClass(previous, WordClass.Direction) || isOneOf(previous, 'INT INTERSECTION JUNCTION JUNCTIONS SIDE')
+    );
   // `TWY P NORTH TWY D` omits the `OF`.
   return (
     (classes & WordClass.Direction) !== 0 &&
@@ -131,7 +133,7 @@ export function findMentions({ first, end, classes }: Clause): Mention[] {
       expectsLandmark = true;
       expectsSecondLandmark ||=
         isOneOf(token, 'BTN BTWN BETWEEN FM FROM VIA') ||
-        isOneOf(token.previous, 'INT INTERSECTION JUNCTION');
+        isOneOf(token.previous, 'INT INTERSECTION JUNCTION JUNCTIONS');
       if (subject?.facility === 'taxiway') markBareTaxiways(token.next);
     } else if (token.raw === '/') {
       // `JUNCTION OF TWY A/TWY B` names one landmark.

@@ -12,12 +12,16 @@ function skipCopula(first: Token): Token {
   return first.raw === 'IS' || first.raw === 'ARE' ? first.next : first;
 }
 
-/** `AVBL FOR TKOF ONLY`, `DEP ONLY`, `LDG PROHIBITED` and `FORBIDDEN FOR LDG` after the runway. */
+/** `AVBL FOR TKOF ONLY`, `DEP ONLY`, `LTD TO LDG ONLY`, `LDG PROHIBITED` and `FORBIDDEN FOR LDG` after the runway. */
 function isFollowedByLimit({ last }: Mention): boolean {
   const predicate = skipCopula(last.next);
   if (predicate.shape !== 'word') return false;
   if (isOneOf(predicate, PROHIBITION_WORDS)) {
     return isOneOf(predicate.next, 'TO FOR') && isOneOf(predicate.next.next, MOVEMENT_WORDS);
+  }
+  if (isOneOf(predicate, 'LTD LIMITED') && predicate.next.raw === 'TO') {
+    const use = predicate.next.next;
+    return isOneOf(use, 'TKOF LDG DEP ARR') && isOneOf(use.next, 'RWY ONLY');
   }
   const movement = skipWords(predicate, 'AVBL AVAILABLE USABLE OPEN FOR');
   // A runway that is open for flight checks is closed to other traffic.

@@ -24,6 +24,13 @@ describe('closure summary', () => {
     ['K, L VE M TAKSIYOLLARI KAPALIDIR', 'Taxiways K, L and M closed (text not in English)'],
     ['PISTE NON REVETUE 07/25 FERMEE', 'Unpaved runway 07/25 closed (text not in English)'],
     ['PISTE 07/25 FERMEE AUX PLANEURS', 'Runway 07/25 closed, possibly with limits (text not in English)'],
+    ['TXL K2 AND TWY L CLSD', 'Taxilane K2 closed; taxiway L closed'],
+    ['TWY K LIMITE AUX AERONEFS DE CODE B', 'Taxiway K restricted (text not in English)'],
+    ['RWY 07/25 LAST 300 M RWY 25 CLSD', 'Runway 07/25 partly closed'],
+    ['RWY 07/25 (CONC) CLSD', 'Runway 07/25 closed'],
+    ['RWY-07/25 CLSD', 'Runway 07/25 closed'],
+    ['TWY K CLSD IN BAD WEATHER', 'Taxiway K closed in bad weather'],
+    ['TWY K CLSD. CLSD AREA MARKED UP TO TWY L', 'Taxiway K closed'],
   ])('summarizes %s', (text, expected) => {
     expect(summarize(text)).toBe(expected);
   });

@@ -1,5 +1,6 @@
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import type { StatedClosure } from '../../closures/closures';
+import { omitPairedEnds } from '../../closures/mentions';
 import { WordClass } from '../../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { describeOtherStatements } from '../otherStatements';
@@ -41,7 +42,7 @@ function groupClosures(closures: readonly StatedClosure[]): ClosureGroup[] {
   for (const facility of FACILITY_ORDER) {
     for (const closure of closures) {
       if (closure.facility !== facility) continue;
-      const key = `${facility} ${closure.extent} ${closure.condition?.offset} ${closure.isUnpaved}`;
+      const key = `${facility} ${closure.extent} ${closure.condition?.offset} ${closure.isUnpaved} ${closure.isTaxilane}`;
       const group = groups.get(key) ?? { closure, designators: new Set() };
       if (closure.designator) group.designators.add(closure.designator);
       groups.set(key, group);
@@ -50,15 +51,30 @@ function groupClosures(closures: readonly StatedClosure[]): ClosureGroup[] {
   return Array.from(groups.values());
 }
 
-function describeSubject({ closure: { facility, isAll, isUnpaved }, designators }: ClosureGroup): string {
-  if (designators.size === 0) return isAll ? `all ${facility}s` : facility;
-  const names = Array.from(designators);
-  return `${isUnpaved ? 'unpaved ' : ''}${facility}${names.length > 1 || names.some(isRange) ? 's' : ''} ${listDesignators(names)}`;
+function describeSubject({
+  closure: { facility, isAll, isUnpaved, isTaxilane },
+  designators,
+}: ClosureGroup): string {
+  const noun = isTaxilane ? 'taxilane' : facility;
+  if (designators.size === 0) return isAll ? `all ${noun}s` : noun;
+  const names = facility === 'runway' ? omitPairedEnds(Array.from(designators)) : Array.from(designators);
+  return `${isUnpaved ? 'unpaved ' : ''}${noun}${names.length > 1 || names.some(isRange) ? 's' : ''} ${listDesignators(names)}`;
 }
 
-function describeState({ extent, predicate, condition, hasLaterException }: StatedClosure): string {
+function describePredicate(predicate: Token | undefined): string {
+  return predicate?.raw === 'NOT' || predicate?.raw === 'UNAVAILABLE' ? 'not available' : 'closed';
+}
+
+function describeState({
+  extent,
+  predicate,
+  condition,
+  hasLaterException,
+  isRestriction,
+}: StatedClosure): string {
+  if (isRestriction) return 'restricted';
   if (extent === 'partial') return 'partly closed';
-  const state = predicate?.raw === 'NOT' ? 'not available' : 'closed';
+  const state = describePredicate(predicate);
   // Text in another language may limit the closure in words that are not understood.
   return extent === 'conditional' && !condition && !hasLaterException
     ? `${state}, possibly with limits${LANGUAGE_SUFFIX}`
@@ -71,8 +87,7 @@ function describeJointClosure(groups: readonly ClosureGroup[]): string {
     const part = group.designators.size > 1 ? 'parts of ' : 'part of ';
     return (group.closure.extent === 'partial' ? part : '') + describeSubject(group);
   });
-  const state = groups[0]?.closure.predicate?.raw === 'NOT' ? 'not available' : 'closed';
-  return `${[...new Set(subjects)].join(' and ')} ${state}`;
+  return `${[...new Set(subjects)].join(' and ')} ${describePredicate(groups[0]?.closure.predicate)}`;
 }
 
 /**
