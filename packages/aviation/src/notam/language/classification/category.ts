@@ -30,7 +30,7 @@ const KEYWORDS: Partial<Record<NotamCategory, string>> = {
   communication: 'COM FREQ CPDLC RCO',
   lighting: 'LGT LGTS LIGHT LIGHTS LIGHTING PAPI VASI ALS REIL REDL RCLL MALSR ALSF ABN',
   navigation: 'NAV ILS LOC LLZ GP VOR DVOR DME NDB TACAN VORTAC GPS GNSS GBAS',
-  obstacle: 'OBST OBSTACLE OBSTACLES CRANE CRANES MAST WINDTURBINE WINDTURBINES',
+  obstacle: 'OBST OBSTACLE OBSTACLES CRANE CRANES MAST TURBINE TURBINES WINDTURBINE WINDTURBINES',
   procedure: 'IAP SID STAR ODP IAC PROC PROCEDURE PROCEDURES MINIMA MINIMUMS RNP RNAV OCA MDA',
   runway: 'RWY RWYS RUNWAY THR RSC TORA LDA',
   service: 'SVC FUEL AVGAS RFFS ARFF RFF ATIS TWR ATC AFIS CUSTOMS METAR TAF RVR RADAR',
@@ -94,7 +94,7 @@ function findTextCategory(first: Token): NotamCategory | undefined {
 }
 
 function isDirectiveKeyword({ raw, previous, next }: Token): boolean {
-  if (raw === 'SECURITY') return previous.raw === 'SPECIAL';
+  if (raw === 'SECURITY') return previous.raw === 'SPECIAL' || previous.raw === 'AIRSPACE';
   if (raw === 'TURKISH' || raw === 'GREEK') return next.raw.startsWith('NOTAM');
   return raw === 'CARRIERS' || raw === 'RUSSIAN' || raw === 'BELARUSIAN';
 }

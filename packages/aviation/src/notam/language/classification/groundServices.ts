@@ -40,6 +40,8 @@ function isUnlimited(token: Token): boolean {
 
 /** `FUEL NOT AVBL` and `NO JET FUEL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
 function statesFuelOutage(token: Token): boolean {
+  if (token.raw === 'YAKIT')
+    return token.previous === BOUNDARY && containsWord(token, 'YAPILAMAMAKTADIR VERILEMEMEKTEDIR');
   if (token.raw !== 'FUEL' && token.raw !== 'REFUELLING' && token.raw !== 'REFUELING') return false;
   const { previous } = token;
   const lead = previous.raw === 'JET' ? previous.previous : previous;

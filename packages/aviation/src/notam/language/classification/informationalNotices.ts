@@ -1,23 +1,37 @@
-import { findToken } from '../clauses/clauses';
+import { containsWord, findToken } from '../clauses/clauses';
 import { splitWords } from '../lexicon/lexicon';
+import { isOutage } from '../outages';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
+import { followsWord } from './operationalEffects';
 
 /** Procedures; reserved airspace; GNSS; warnings; declared distances; the fire service; and limiting conditions. */
 const CAUTION_CODE_PATTERN = /^Q(?:[PRGW]|MD|FF|..(?:A[CHPRSUW]|C[DFGMPT]|H|L))/;
 /** Publications; bearing strength; and a facility that is restored, completed, installed or renamed. */
 const INFORMATION_CODE_PATTERN = /^Q(?:OA|MB|..(?:A[KO]|C[CINS]))/;
+/** The hours of an aerodrome or a service, the fire service, and a facility that is installed. */
+const SERVICE_CODE_PATTERN = /^Q(?:[FSOCN].AH|FF|A[CETZ](?:AH|CA)|[CILNS].CS)/;
 
 /** Words of a new or restored facility, of an editorial correction, and of administrative details. */
 const INFORMATION_WORDS = new Set(
   splitWords(`INSTALLED INSTL COMMISSIONED RESUMED RESTORED COMPLETED CMPL RENAMED READ INSTEAD LIRE PCN PCR VARIATION
-    CHARGES FEES CERTIFICATE CERTIFIED TELEPHONE PHONE FAX EMAIL`),
+    CHARGE CHARGES FEES LED FINISHED CERTIFICATE CERTIFIED TELEPHONE PHONE FAX EMAIL`),
 );
 /** Words of a limit, a duty or a defect, which outweigh the words above. */
 const LIMIT_WORDS = new Set(
   splitWords(`ONLY SHALL MUST REQUIRED MANDATORY PPR PN MAX MAXIMUM WINGSPAN MINIMA MEA MOCA MCA MSA OCA MDA CLOSURE DLA DELAYS MISSING
     OBSC OBSCURED UNLIT DAMAGED DEGRADED FAILURE TEST RFFS ARFF PROHIBIT SECURITY DISPL INCORRECT ERASED HR HOURS EXERCISE`),
 );
+/** The words of `LIMIT_WORDS` that only name the subject when hours are extended or the fire service is upgraded. */
+const SERVICE_WORDS = 'HR HOURS RFFS ARFF';
+/** Limits in English and French that are too rare to look for before a notice has other evidence. */
+const LIMIT_PATTERN =
+  /^(?:LIMITE|LIMITATION|RESTRICTION|OBLIGATOIRE|INTERDI|PROHIBI|FERMETURE|CLOSURES|INUTILIS|INDISPO|REGLEMENTE|DANGEREUSE|SUBJ$|MNM$|MINIMUM|LSALT|IRREGULAR|STD$)/;
+const WORKS_WORDS = 'WORK WORKS CONSTRUCTION RECONSTRUCTION REHABILITATION TRAVAUX';
+const COMPLETION_WORDS = 'COMPLETED CMPL FINISHED COMPLETION CNL';
+/** Data that a crew sets or reads back, so that its correction is not editorial. */
+const OPERATIONAL_DATA_WORDS = 'FREQ FREQUENCY WAYPOINT WAYPOINTS CAT';
+const MAX_LIGHT_DISTANCE = 12;
 
 /** A later word is no longer about the subject of the notice. */
 const MAX_EVIDENCE_OFFSET = 200;
@@ -33,9 +47,62 @@ export function isCancellation(first: Token): boolean {
   return ending !== undefined && ending.next.next === BOUNDARY;
 }
 
-/** `PAPI RWY 09 AVBL` and `TWY A PUT INTO OPR`, as opposed to `AVBL FOR CODE C`. */
-function statesAvailability(token: Token): boolean {
+/** Whether a danger or restricted area is deactivated. A deactivated control zone is a caution: its service ends too. */
+export function isDeactivation(first: Token, qCode: string): boolean {
+  if (qCode ? !/^QR.CD/.test(qCode) : !isOneOf(first, 'DANGER RESTRICTED')) return false;
+  const verb = findToken(first, BOUNDARY, ({ raw }) => raw === 'DEACTIVATED');
+  if (!verb || containsWord(first, 'ACT ACTIVE ACTIVATED EXC EXCEPT')) return false;
+  return verb.next === BOUNDARY || isOneOf(verb.next, '. REF');
+}
+
+/** Whether `predicate` is an outage or `UNLIT`, and follows `OBSTRUCTION LIGHT` in its sentence. */
+export function isObstacleLightOutage(predicate: Token): boolean {
+  if (predicate.raw !== 'UNLIT' && (!isOutage(predicate) || isOneOf(predicate, 'CLSD CLOSED'))) return false;
+  let token = predicate.previous;
+  for (let count = 0; count < MAX_LIGHT_DISTANCE && token.raw !== '.'; count++, token = token.previous) {
+    if (token.previous.raw.startsWith('OBST') && isOneOf(token, 'LGT LGTS LIGHT LIGHTS'))
+      return !isOneOf(token.previous.previous, 'AND ,') && token.next.raw !== 'AND';
+  }
+  return false;
+}
+
+/** `OPR HR EXTENDED`, `ADDN HR OF SER`, a final `H24` and `RFFS UPGRADED`. */
+function improvesService({ raw, previous, next }: Token): boolean {
+  if (raw === 'EXTENDED' || raw === 'EXTD')
+    return isOneOf(previous, 'HR HRS HOURS OPERATION SER SERVICE') || next.raw === 'HR';
+  if (raw === 'ADDN') return next.raw === 'HR' || next.next.raw === 'HR';
+  if (raw === 'H24') return next === BOUNDARY || isOneOf(next, '. , REF INSTL');
+  return raw === 'UPGRADED' && previous.raw !== 'BE';
+}
+
+/** Whether the text only adds hours or raises the fire category. */
+function isServiceImprovement(first: Token): boolean {
+  const evidence = findToken(first, BOUNDARY, improvesService);
+  if (!evidence || evidence.offset > MAX_EVIDENCE_OFFSET) return false;
+  // `H24` may be one period of several, or the hours of a lower fire category.
+  const narrowsHours = ({ raw, offset, next }: Token): boolean =>
+    (raw.length === 4 && next.raw === '-') || (raw.startsWith('CAT') && offset < evidence.offset);
+  const isLimit = (token: Token): boolean =>
+    (LIMIT_WORDS.has(token.raw) && !isOneOf(token, SERVICE_WORDS)) ||
+    isOneOf(token, 'EXC EXCEPT NO O/R REQ') ||
+    (evidence.raw === 'H24' && narrowsHours(token));
+  return !findToken(first, BOUNDARY, isLimit);
+}
+
+/** Whether the text has a limit, unfinished works or corrected operational data, which outweigh any evidence. */
+function hasCounterevidence(first: Token): boolean {
+  if (findToken(first, BOUNDARY, ({ raw }) => LIMIT_PATTERN.test(raw))) return true;
+  if (containsWord(first, WORKS_WORDS) && !containsWord(first, COMPLETION_WORDS)) return true;
+  return containsWord(first, 'READ LIRE') && containsWord(first, OPERATIONAL_DATA_WORDS);
+}
+
+/** `PAPI RWY 09 AVBL`, `TWY A PUT INTO OPR` and `SUP 4/26 CNL`, as opposed to `AVBL FOR CODE C`. */
+function statesNeutralFact(token: Token): boolean {
   if (token.raw === 'PUT') return token.next.raw === 'INTO';
+  if (token.raw === 'CPDLC') return token.next.raw === 'AVBL';
+  if (token.raw === 'CNL' || token.raw === 'CANCELLED') return followsWord(token, 'SUP');
+  if (token.raw === 'AVBL' && token.previous.raw === 'NOW')
+    return followsWord(token.previous.previous, 'AMDT AIRAC');
   return token.next.next === BOUNDARY && isOneOf(token, 'AVBL AVAILABLE OPR OPERATIONAL OPN SERVICEABLE');
 }
 
@@ -44,15 +111,16 @@ function statesAvailability(token: Token): boolean {
  * ways to list, so a notice that shows no such evidence is not informational.
  */
 export function isInformational(first: Token, qCode: string, category: NotamCategory): boolean {
+  if (SERVICE_CODE_PATTERN.test(qCode) && isServiceImprovement(first)) return true;
   if (category === 'procedure' || CAUTION_CODE_PATTERN.test(qCode)) return false;
   const isTrigger = first.raw === 'TRIGGER' || qCode.endsWith('TT');
   if (category === 'airspace' && !isTrigger) return false;
   let hasEvidence = isTrigger || INFORMATION_CODE_PATTERN.test(qCode);
   for (let token = first; token !== BOUNDARY; token = token.next) {
     if (token.shape !== 'word') continue;
-    if (LIMIT_WORDS.has(token.raw)) return false;
+    if (LIMIT_WORDS.has(token.raw)) return isObstacleLightOutage(token);
     hasEvidence ||=
-      token.offset < MAX_EVIDENCE_OFFSET && (INFORMATION_WORDS.has(token.raw) || statesAvailability(token));
+      token.offset < MAX_EVIDENCE_OFFSET && (INFORMATION_WORDS.has(token.raw) || statesNeutralFact(token));
   }
-  return hasEvidence;
+  return hasEvidence && !hasCounterevidence(first);
 }

@@ -1,4 +1,5 @@
 import { containsWord } from '../clauses/clauses';
+import { skipWords } from '../closures/designators';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../tokens';
 
@@ -11,7 +12,10 @@ const BAN_FILLERS = 'TAKE - / AND OR OF ALL FIXED WING WINGS ACFT IS ARE';
 const PROCEDURE_WORDS = 'OCA OCH MDA MINIMA MINIMUMS ALTITUDES PROC PROCEDURE PROCEDURES';
 const OPERATION_WORDS = `${PROCEDURE_WORDS} CIRCLING APCH APPROACH DEP DEPARTURES RNP ILS TKOF LDG LANDING LANDINGS FLT OPS TAX`;
 const CHANGE_WORDS = getWordSet('RAISED RAISES INCREASED VARIATION IMPACTED IMPACTEES AFFECTED');
-const MIN_CHANGE_WORD_LENGTH = 6;
+const FLIGHT_PATH_WORDS = 'TKOF TAKE TAKEOFF TOFPA APCH APPROACH DEP DEPARTURE LDG LANDING';
+const PENETRATION_WORDS = getWordSet('PENETRATE PENETRATES PENETRATING INFRINGE INFRINGES INFRINGING');
+const FUNNEL_WORDS = getWordSet('FUNNEL FUNNELS TROUEE TROUEES');
+const MIN_KEYWORD_LENGTH = 5;
 const MAX_PHRASE_LENGTH = 12;
 const MAX_CHANGE_DISTANCE = 3;
 
@@ -49,7 +53,7 @@ function changesProcedure(token: Token): boolean {
 }
 
 /** Whether one of `words` stands shortly before `token` in its sentence. */
-function followsWord(token: Token, words: string): boolean {
+export function followsWord(token: Token, words: string): boolean {
   let word = token.previous;
   for (let count = 0; count < MAX_PHRASE_LENGTH && word.raw !== '.'; count++, word = word.previous) {
     if (isOneOf(word, words)) return true;
@@ -74,15 +78,51 @@ function describePredicate(token: Token): string | undefined {
   return bansMovements(token) ? 'take-off and landing restricted' : 'flight operations restricted';
 }
 
-/** Returns what an obstacle does to flights, as a phrase for its summary. */
-export function describeObstacleEffect(first: Token): string | undefined {
-  for (let token = first; token !== BOUNDARY; token = token.next) {
-    const effect = token.classes & EFFECT_CLASSES && describePredicate(token);
-    if (effect) return effect;
-    if (token.raw === 'BLASTING') return 'blasting';
-    if (token.shape === 'word' && token.raw.length >= MIN_CHANGE_WORD_LENGTH && changesProcedure(token))
-      return 'minima or procedures affected';
+/** Whether the phrase after `token`, as `PENETRATING` or `CTN`, names a take-off or approach path. */
+function precedesFlightPath(token: Token): boolean {
+  if (isOneOf(token.previous, 'NOT NON NO')) return false;
+  let word = token.next;
+  for (let count = 0; count < MAX_PHRASE_LENGTH && word.raw !== '.'; count++, word = word.next) {
+    if (isOneOf(word, FLIGHT_PATH_WORDS)) return word.next.raw !== 'END';
   }
+  return false;
+}
+
+function describeKeyword(token: Token): string | undefined {
+  const { raw } = token;
+  if (raw === 'BLASTING') return 'blasting';
+  if (raw === 'CLOSE') return skipWords(token.next, '-').raw === 'IN' ? 'close-in for departures' : undefined;
+  if (raw === 'STRIP' && (token.next.raw === 'RWY' || followsWord(token, 'RWY RUNWAY')))
+    return followsWord(token, 'OUTSIDE OUT BEYOND') ? undefined : 'in the runway strip';
+  return changesProcedure(token) ? 'minima or procedures affected' : undefined;
+}
+
+/**
+ * Returns what an obstacle does to flights: `effect` is a phrase for its summary, and `isHazard` is also true in a
+ * take-off or approach path and for works beside a runway or taxiway.
+ */
+export function assessObstacle(first: Token): { effect?: string; isHazard: boolean } {
+  let isHazard = false;
+  let hasWorks = false;
+  for (let token = first; token !== BOUNDARY; token = token.next) {
+    if (token.shape !== 'word') continue;
+    const { raw } = token;
+    let effect: string | undefined;
+    if (token.classes & EFFECT_CLASSES) {
+      effect = describePredicate(token);
+      hasWorks ||= raw === 'WIP';
+      isHazard ||= isOneOf(token, 'CTN CAUTION PENETRATE') && precedesFlightPath(token);
+    } else if (raw.length >= MIN_KEYWORD_LENGTH) {
+      effect = describeKeyword(token);
+      isHazard ||= FUNNEL_WORDS.has(raw) || (PENETRATION_WORDS.has(raw) && precedesFlightPath(token));
+    }
+    if (effect) return { effect, isHazard: true };
+  }
+  isHazard ||= hasWorks && containsWord(first, 'TWY TAXIWAY RWY RUNWAY RCL');
   const isRunwayWork = hasClass(first, WordClass.RunwayLabel) && containsWord(first, 'WIP INSAAT TRAVAUX');
-  return isRunwayWork ? 'work in progress near the runway' : undefined;
+  return isRunwayWork ? { effect: 'work in progress near the runway', isHazard: true } : { isHazard };
+}
+
+export function describeObstacleEffect(first: Token): string | undefined {
+  return assessObstacle(first).effect;
 }

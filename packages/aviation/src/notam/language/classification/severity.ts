@@ -5,8 +5,13 @@ import { isOutage, OUTAGE_CLASSES } from '../outages';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import type { NotamCategory, NotamSeverity } from '../types';
 import { isCriticalNotice } from './criticalNotices';
-import { isCancellation, isInformational } from './informationalNotices';
-import { describeObstacleEffect, statesMovementBan } from './operationalEffects';
+import {
+  isCancellation,
+  isDeactivation,
+  isInformational,
+  isObstacleLightOutage,
+} from './informationalNotices';
+import { assessObstacle, statesMovementBan } from './operationalEffects';
 import { getSurfaceSeverity } from './surfaceSeverity';
 
 const RESTRICTION_CLASSES = WordClass.Restriction | OUTAGE_CLASSES | WordClass.Negation;
@@ -24,8 +29,8 @@ function isRestriction(token: Token): boolean {
 
 /** An obstacle matters to an airline only when the notice also restricts a procedure or reports another outage. */
 function getObstacleSeverity(first: Token, qCode: string): NotamSeverity {
-  if (describeObstacleEffect(first)) return statesMovementBan(first) ? 'critical' : 'caution';
-  if (qCode.startsWith('QO') || isOneOf(first, 'MAST WINDTURBINE WINDTURBINES')) return 'information';
+  if (assessObstacle(first).isHazard) return statesMovementBan(first) ? 'critical' : 'caution';
+  if (qCode.startsWith('QO') || isOneOf(first, 'MAST WIND WINDTURBINE WINDTURBINES')) return 'information';
   const subject = findToken(first, BOUNDARY, (token) => token.raw.startsWith('OBS') || isOutage(token));
   return subject && isOutage(subject) ? 'caution' : 'information';
 }
@@ -47,6 +52,7 @@ export function getSeverity(
   }
   const isTest = first.raw === 'TEST' && first.next.raw === 'NOTAM';
   if (qCode === 'QKKKK' || first.raw === 'CHECKLIST' || isTest || isCancellation(first)) return 'information';
+  if (category === 'airspace' && isDeactivation(first, qCode)) return 'information';
   if (category === 'obstacle') return getObstacleSeverity(first, qCode);
   let token = classes & (RESTRICTION_CLASSES | WordClass.SurfaceReport) ? first : BOUNDARY;
   for (; token !== BOUNDARY; token = token.next) {
@@ -56,6 +62,12 @@ export function getSeverity(
   }
   const hasRestriction = token !== BOUNDARY;
   if (isCriticalNotice(first, qCode, category, hasRestriction)) return 'critical';
-  if (hasRestriction) return statesMovementBan(first) ? 'critical' : 'caution';
-  return isInformational(first, qCode, category) ? 'information' : 'caution';
+  if (!hasRestriction) return isInformational(first, qCode, category) ? 'information' : 'caution';
+  if (
+    category !== 'procedure' &&
+    isObstacleLightOutage(token) &&
+    !findToken(token.next, BOUNDARY, isRestriction)
+  )
+    return 'information';
+  return statesMovementBan(first) ? 'critical' : 'caution';
 }
