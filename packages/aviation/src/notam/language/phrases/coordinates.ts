@@ -1,4 +1,5 @@
 import { isOneOf, type Token } from '../tokens';
+import { encloseSite } from './bearings';
 
 const SUFFIXED_PATTERN =
   /^(?:(\d\d)([0-5]\d(?:\.\d+(?=[NS]))?)([0-5]\d(?:[.,]\d+)?|60(?:\.0+)?)?([NS]))?(?:([01]\d\d)([0-5]\d(?:\.\d+(?=[EW]))?)([0-5]\d(?:[.,]\d+)?|60(?:\.0+)?)?([EW]))?$/;
@@ -13,6 +14,10 @@ const PAIR_PATTERNS = [
 const LATITUDE_PIECE_PATTERN = /^[NS]\d|\d[NS](?:\d|$)/;
 const SHORT_LONGITUDE_PATTERN = /^\d{5}[EW]$/;
 const UNPADDED_LONGITUDE_PATTERN = /^\d{6}(?:[.,]\d+)?[EW]$/;
+/** Six digits or more with a hemisphere: the form of an angle or a pair, whether valid or not. */
+const ANGLE_FORM_PATTERN = /^\d{6,}[.,\d]*[NS](?:\d{6,}[.,\d]*[EW]?)?$|^\d{6,}[.,\d]*[EW]$/;
+const LONE_ANGLE_PATTERN = /^\d{6,}[.,\d]*[NSEW]$/;
+const MIN_ANGLE_FORM_LENGTH = 7;
 const MIN_COORDINATE_LENGTH = 5;
 /** Degrees, minutes, seconds and the hemisphere. */
 const MAX_ANGLE_TOKEN_COUNT = 4;
@@ -57,8 +62,10 @@ function formatWholeCoordinate({ raw, next }: Token): string | undefined {
   if (raw.length < MIN_COORDINATE_LENGTH) return undefined;
   if (isHemisphere(raw[raw.length - 1])) {
     // The tokenizer takes the full stop of a list number for a decimal point: `1.481122N0113344E`.
-    const listedPair = raw[1] === '.' && raw[8] === 'N' && formatPair(raw.slice(2));
-    if (listedPair) return `${raw[0]}. ${listedPair}`;
+    const pairStart = raw.indexOf('.') + 1;
+    const listedPair =
+      (pairStart === 2 || pairStart === 3) && raw[pairStart + 6] === 'N' && formatPair(raw.slice(pairStart));
+    if (listedPair) return `${raw.slice(0, pairStart)} ${listedPair}`;
     const parts = SUFFIXED_PATTERN.exec(raw);
     // Four digits and N or S are a latitude only beside a longitude.
     if (!parts || (raw.length === MIN_COORDINATE_LENGTH && !SHORT_LONGITUDE_PATTERN.test(next.raw)))
@@ -127,6 +134,7 @@ function renderSplitPair(first: Token): boolean {
     if (token !== first) token.gap = token.text = '';
   }
   first.text = text;
+  encloseSite(last);
   return true;
 }
 
@@ -148,6 +156,7 @@ function spaceSeparator(token: Token): void {
     previous.role === 'coordinate' && isLongitudeLetter(previous.text[previous.text.length - 1]);
   if (followsLongitude && token.gap === ' ' && (token.text.includes('N') || token.text.includes('S')))
     token.gap = ', ';
+  if (previous.raw === ':' && token.gap === '') token.gap = ' ';
   if (previous.raw === '-' && previous.previous.role === 'coordinate') previous.gap = token.gap = ' ';
 }
 
@@ -168,14 +177,29 @@ function precedesIrregularLongitude({ raw, next }: Token): boolean {
   return longitude.shape === 'number' || UNPADDED_LONGITUDE_PATTERN.test(longitude.raw);
 }
 
+/** Keeps a malformed angle as written, and the other angle of its pair too: the digits may be misaligned in both. */
+function renderMalformedAngle(token: Token): boolean {
+  if (token.raw.length < MIN_ANGLE_FORM_LENGTH || !ANGLE_FORM_PATTERN.test(token.raw)) return false;
+  const isLatitude = isLatitudeLetter(token.raw[token.raw.length - 1]);
+  const neighbour = isLatitude ? token.next : token.previous;
+  const otherAngle = neighbour.raw !== '/' ? neighbour : isLatitude ? neighbour.next : neighbour.previous;
+  const isPair = LONE_ANGLE_PATTERN.test(token.raw) && LONE_ANGLE_PATTERN.test(otherAngle.raw);
+  for (const angle of isPair ? [token, otherAngle] : [token]) {
+    angle.role = 'coordinate';
+    angle.text = angle.raw;
+  }
+  return true;
+}
+
 /** Renders the coordinate that starts with the code `token`. */
 export function renderCodeAsCoordinate(token: Token): boolean {
   const text = formatWholeCoordinate(token);
   const mayStartPair = text ? precedesIrregularLongitude(token) : isLatitudePiece(token.raw);
   if (!mayStartPair || !renderSplitPair(token)) {
-    if (!text) return false;
+    if (!text) return renderMalformedAngle(token);
     token.role = 'coordinate';
     token.text = text;
+    encloseSite(token);
   }
   spaceSeparator(token);
   return true;

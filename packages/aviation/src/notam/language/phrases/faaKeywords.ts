@@ -1,9 +1,24 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { isFaaKeyword } from '../names/names';
 import { capitalize } from '../render';
+import { isPredicate } from '../senses/context';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { omit } from './phraseRule';
 
 export const PROCEDURE_LABELS = 'IAP SID STAR ODP VFP SPECIAL CHART';
+export const OBSTACLE_KINDS = `TOWER CRANE CRANES WIND STACK SMOKE POLE RIG BLDG BUILDING POWER SILO MOORED MOBILE ANTENNA
+  MAST TREE TREES WATER`;
+/** The words that form one term with the keyword before them, as in `AERODROME BEACON` or `NAV WARNING`. */
+const COMPOUND_WORDS: Readonly<Record<string, string>> = {
+  AERODROME: `AD ABN BEACON ROTATING HR HRS HOURS OPR OPS OPERATING OPERATION OPERATIONS OPERATIONAL OPENING OPEN OPN SER SERVICE
+    ADMINISTRATION ADMIN CAT CATEGORY CTL CONTROL CHART CHARTS ELEV ELEVATION FLT FLIGHT FIRE GEOGRAPHICAL LICENCE LGT
+    LIGHTING LIGHTS OBST OBSTACLE OBSTACLES OPERATOR REF REFERENCE TFC TRAFFIC FORECAST WARNING RDO DATA CERTIFICATE`,
+  AIRSPACE:
+    'RESERVATION RESTRICTION RESTRICTIONS CLOSURE CLASS CLASSIFICATION SECURITY STRUCTURE USE MANAGEMENT',
+  NAV: 'AID AIDS WARNING WRNG CANADA FAILURE',
+  COM: 'FAILURE',
+  SVC: 'HR',
+};
 const MAX_RAMP_NAME_LENGTH = 5;
 
 /** `APRON GA RAMP` and `APRON TERMINAL 7 RAMP`. */
@@ -24,60 +39,82 @@ function skipBrackets(token: Token): Token {
   return last.next;
 }
 
-/** Punctuates `CRANE (ASN 1) 401122N0751122W (1NM N ABC) 420FT (150FT AGL) LGTD NOT FLAGGED`. */
-function punctuateObstacle(keyword: Token): void {
+/** Punctuates `CRANE (ASN 1) 401122N0751122W (1NM N ABC) 420FT (150FT AGL) LGTD`, if the text has that form. */
+function punctuateObstacle(keyword: Token): boolean {
   let position = keyword;
   while (position !== BOUNDARY && position.role !== 'coordinate') position = position.next;
   let positionEnd = position;
   while (positionEnd.role === 'coordinate') positionEnd = positionEnd.next;
   const elevation = skipBrackets(positionEnd);
   const height = isOneOf(elevation.next, 'MSL AMSL') ? elevation.next.next : elevation.next;
-  if (height.raw !== '(' || (elevation.raw !== 'UNKNOWN' && !elevation.raw.endsWith('FT'))) return;
+  if (height.raw !== '(' || (elevation.raw !== 'UNKNOWN' && !elevation.raw.endsWith('FT'))) return false;
   if (position.previous.raw === ')') position.gap = ' at ';
   elevation.gap = ', elevation ';
   elevation.text = elevation.text.toLowerCase();
   const status = skipBrackets(height);
-  if (status.shape !== 'word' || status.gap !== ' ') return;
-  status.gap = ', ';
-  if (status.next.raw === 'NOT') status.next.gap = ', ';
+  for (let word = status; word.shape === 'word' && word.gap === ' '; word = word.next) {
+    if (word === status || (word.raw === 'NOT' && word.previous === status)) word.gap = ', ';
+    else if (hasClass(word, WordClass.Weekday)) word.gap = '; ';
+  }
+  return true;
 }
 
-/** Rewords `AD AP ALL SFC` and `AD AP RVR ALL`. */
-function rewordAerodromeSubject(subject: Token): void {
+/** Rewords `AD AP ALL SFC` and `AD AP RVR ALL`, and returns whether `subject` starts one of them. */
+function rewordAerodromeSubject(subject: Token): boolean {
   const { previous, next } = subject;
   if (subject.raw === 'ALL' && next.raw === 'SFC') {
-    previous.gap = '';
     subject.gap = ', ';
     next.text = 'surfaces';
   } else if (subject.raw === 'RVR' && next.raw === 'ALL') {
-    previous.gap = '';
     subject.gap = ': all ';
-    next.gap = next.text = '';
-  }
+    omit(next);
+  } else return false;
+  omit(previous);
+  return true;
 }
 
-/** Rewords the keyword that opens an FAA notice: `TWY ALL` and the headings `OBST`, `NAV`, `COM` and `SVC`. */
-function rewordKeyword(keyword: Token): void {
-  const { next } = keyword;
-  if (keyword.raw === 'SECURITY' && next.raw === 'SPECIAL') keyword.text += ':';
-  if (keyword.raw === 'RAMP' && namesRamp(next)) keyword.text += ':';
-  if (!isFaaKeyword(keyword)) return;
-  if (keyword.raw === 'OBST') punctuateObstacle(keyword);
-  if (keyword.raw === 'AD' && next.raw === 'AP') rewordAerodromeSubject(next.next);
-  if (next.raw === 'ALL' && isOneOf(keyword, 'RWY TWY APRON')) {
-    keyword.text = `all ${keyword.text.toLowerCase()}s`;
-    next.gap = next.text = '';
-  } else if (
-    (keyword.raw === 'OBST' && isOneOf(next, 'TOWER CRANE WIND STACK POLE RIG BLDG POWER SILO MOORED')) ||
-    (keyword.raw === 'APRON' && next.shape === 'word' && namesRamp(next)) ||
-    (keyword.raw === 'AD' && next.raw === 'RDO' && next.next.raw === 'ALTIMETER') ||
-    (keyword.raw === 'AIRSPACE' &&
-      isOneOf(next, 'SEE ADS-B AIRDROP LGT UAS PJE RDO AEROBATIC GLD UNMANNED CONTROLLED HOT PYROTECHNIC')) ||
-    (isOneOf(keyword, 'NAV COM SVC') &&
-      next.shape === 'word' &&
-      !isOneOf(next, 'AID AIDS WARNING WRNG CANADA OF HR FAILURE'))
-  ) {
-    keyword.text += ':';
+/** Whether `first` starts a statement with a subject of its own, so that the `keyword` before it is a heading. */
+function startsStatement(first: Token, keyword: string): boolean {
+  if (first.shape !== 'word' || first.gap === '\n' || isOneOf(first, COMPOUND_WORDS[keyword] ?? ''))
+    return false;
+  if (keyword.length === 3) return first.raw !== 'OF';
+  if (isOneOf(first, 'ALL THE INCREASED UNMANNED CONTROLLED MOORED')) return true;
+  const isVerb = first.role === 'text' && /(?:MENT|VIDE|AIN|IRE)S$|^CANNOT$/.test(first.raw);
+  const isWord = first.role === 'text' || first.role === 'term';
+  return (
+    isWord && !isVerb && !isPredicate(first) && !hasClass(first, WordClass.Function | WordClass.Auxiliary)
+  );
+}
+
+/** Whether the `keyword` that opens a notice only classifies it, and is no part of its first statement. */
+function isHeading(keyword: Token): boolean {
+  const { raw, next } = keyword;
+  switch (raw) {
+    case 'SECURITY':
+      return next.raw === 'SPECIAL';
+    case 'RAMP':
+    case 'APRON':
+      return namesRamp(next);
+    case 'TWY':
+      return isOneOf(next, 'TEMPO PARALLEL') && next.next.raw === 'TWY';
+    case 'OBST':
+    case 'OBSTACLE':
+      return (
+        (punctuateObstacle(keyword) && next.raw !== 'LGT') ||
+        isOneOf(next, OBSTACLE_KINDS) ||
+        isOneOf(next, 'OBST OBSTACLE OBSTRUCTION CAUTION')
+      );
+    case 'AD':
+      if (next.raw !== 'AP') return isOneOf(next, 'RDO ACFT');
+      return !rewordAerodromeSubject(next.next) && startsStatement(next.next, 'AERODROME');
+    case 'AERODROME':
+    case 'AIRSPACE':
+    case 'NAV':
+    case 'COM':
+    case 'SVC':
+      return startsStatement(next, raw);
+    default:
+      return false;
   }
 }
 
@@ -101,6 +138,12 @@ function skipLocation(first: Token): Token {
     first.text = next.next.text = '';
     return next.next.next;
   }
+  // Some sources put the keyword before the location as well: `COM ZAB COM`.
+  if (isOneOf(first, 'COM NAV SVC') && next.role === 'identifier' && next.next.raw === first.raw) {
+    omit(first);
+    next.gap = '';
+    return next.next;
+  }
   const isKeyword = isFaaKeyword(next) || isOneOf(next, PROCEDURE_LABELS) || next.raw === 'ROUTE';
   const isLocation =
     first.role === 'identifier' && first.raw.length === 3 && (isKeyword || next.next.raw === '..');
@@ -115,6 +158,6 @@ export function rewordFaaOpening(first: Token): void {
   if (start === BOUNDARY) return;
   if (start !== first) start.gap = ' – ';
   rewordStates(start);
-  rewordKeyword(start);
+  if (start.role !== 'foreign' && isHeading(start)) start.text += ':';
   start.text = capitalize(start.text);
 }

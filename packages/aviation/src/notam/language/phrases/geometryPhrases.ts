@@ -1,14 +1,13 @@
-import { WordClass } from '../lexicon/wordClasses';
-import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import type { PhraseRule } from './phrases';
+import { hasDigits, isOneOf, type Token } from '../tokens';
+import { type PhraseRule, replaceSpace } from './phraseRule';
 
 const HEIGHT_PATTERN = /^(?:[\d.]+(?:FT|M)|FL\d+|UNL)$/;
 const LOWER_LIMIT_PATTERN = /^(?:\d+FT|FL\d+)$/;
+const DATUMS = 'AGL AMSL MSL';
 const DISTANCE_PATTERN = /^[\d.]+(?:NM|KM|M|FT)$/;
 const DISTANCE_UNITS = 'NM KM M FT';
-const LANDMARKS = 'EXTENDED EXTD RCL APCH DEP DER ARP HLP HELIPAD HELIPORT BEGINNING';
 
-function endsDistance(token: Token): boolean {
+export function endsDistance(token: Token): boolean {
   if (token.shape === 'code') return DISTANCE_PATTERN.test(token.raw);
   return token.previous.shape === 'number' && isOneOf(token, DISTANCE_UNITS);
 }
@@ -24,43 +23,44 @@ function startsPosition(token: Token): boolean {
 }
 
 /** Whether a range of heights that starts at `lowerLimit` continues a statement, as in `ACT SFC-900FT`. */
-function needsFrom({ raw, gap, previous }: Token): boolean {
-  if (gap !== ' ' || (raw !== 'SFC' && raw !== 'GND')) return false;
-  const followsPlace = previous.role === 'coordinate' || previous.raw === ')' || hasDigits(previous);
-  return followsPlace || isOneOf(previous, 'ACT ACTIVE ACTIVATED CLSD ORIGIN');
+function needsFrom({ previous }: Token): boolean {
+  const followsLocation = previous.role === 'coordinate' || previous.raw === ')' || hasDigits(previous);
+  return followsLocation || endsDistance(previous) || isOneOf(previous, 'ACT ACTIVE ACTIVATED CLSD ORIGIN');
 }
 
-/** `SFC-400FT` and `3000FT AMSL-FL100`. */
+/** Whether `token` starts a height. After the surface, a number of three digits or more needs no unit. */
+function startsHeight(token: Token, followsSurface: boolean): boolean {
+  const last = token.next.raw === ',' && token.next.next.isAttached ? token.next.next : token;
+  if (HEIGHT_PATTERN.test(last.raw) || isOneOf(last.next, 'FT M')) return true;
+  return followsSurface && /^\d+00$/.test(last.raw);
+}
+
+function writeRangeSeparator(separator: Token): void {
+  const { previous, next } = separator;
+  const lowerLimit =
+    previous.previous.raw === ',' && previous.isAttached ? previous.previous.previous : previous;
+  separator.gap = next.gap = ' ';
+  separator.text = isOneOf(lowerLimit.previous, 'BTN BETWEEN') ? 'and' : 'to';
+}
+
+/** `3000FT AMSL-FL100`. */
 export const rewordHeightRange: PhraseRule = (dash) => {
   const { previous, next } = dash;
   if (next.shape === 'symbol' || previous.role === 'coordinate' || previous.role === 'time') return;
   const followsLowerLimit =
-    previous.shape === 'code'
-      ? LOWER_LIMIT_PATTERN.test(previous.raw)
-      : isOneOf(previous, 'SFC GND AMSL AGL MSL');
-  if (!followsLowerLimit || dash.gap === '\n') return;
-  if (!HEIGHT_PATTERN.test(next.raw) && !isOneOf(next.next, 'FT M')) return;
-  dash.gap = next.gap = ' ';
-  dash.text = isOneOf(previous.previous, 'BTN BETWEEN') ? 'and' : 'to';
-  if (needsFrom(previous)) previous.gap = ' from ';
+    previous.shape === 'code' ? LOWER_LIMIT_PATTERN.test(previous.raw) : isOneOf(previous, DATUMS);
+  if (followsLowerLimit && dash.gap !== '\n' && startsHeight(next, false)) writeRangeSeparator(dash);
 };
 
-/** Adds the "of" that `3NM NW ALPHA AD` leaves out after the compass point `token`. */
-export function rewordBearing(token: Token): void {
-  const { raw, previous, next } = token;
-  if (next.gap !== ' ' || next.shape !== 'word' || !endsDistance(previous)) return;
-  if (raw.endsWith('ERN')) return;
-  // After a short distance, the compass point may qualify a noun: `500FT W END`, `20M S SHOULDER`.
-  const isLongDistance =
-    (previous.raw.endsWith('NM') || previous.raw.endsWith('KM')) && !isOneOf(token, 'LEFT RIGHT');
-  const namesOrigin = isLongDistance
-    ? !hasClass(next, WordClass.Function | WordClass.Direction | WordClass.Closed) &&
-      !isOneOf(next, 'SIDE END')
-    : isOneOf(next, LANDMARKS) ||
-      (next.raw.length > 3 && next.lexeme.form === 'unlisted') ||
-      hasClass(next, WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.AerodromeLabel);
-  if (namesOrigin) next.gap = ' of ';
-}
+/** `SFC-400FT`, `GND/FL050` and `SFC UP TO FL180`, but not the datum of `150FT GND/900FT AMSL`. */
+const rewordSurfaceLimit: PhraseRule = (surface) => {
+  const { previous, next } = surface;
+  const isDatum = isOneOf(previous, 'ABV ABOVE') || (endsDistance(previous) && !/[NK]M$/.test(previous.raw));
+  const isSeparator = next.gap !== '\n' && (next.raw === '-' || (next.raw === '/' && !isDatum));
+  if (isSeparator && startsHeight(next.next, true)) writeRangeSeparator(next);
+  else if (next.raw !== 'UP' || isDatum) return;
+  if (needsFrom(surface)) replaceSpace(surface, ' from ');
+};
 
 /** `WI CIRCLE RADIUS 3KM`. */
 const rewordCircle: PhraseRule = (circle) => {
@@ -75,7 +75,10 @@ const rewordRadius: PhraseRule = (radius) => {
   const { previous, next } = radius;
   if (next.gap !== ' ') return;
   if (endsDistance(previous) && (isOneOf(next, 'PSN COORD') || startsPosition(next))) next.gap = ' of ';
+  if (endsDistance(previous) && isOneOf(previous.previous, 'OPS OPR OPERATION OPERATIONS'))
+    replaceSpace(previous, ' within ');
   if (radius.gap !== ' ' || !skipDistance(next)) return;
+  if (previous.role === 'coordinate') radius.gap = ', ';
   if (isOneOf(previous, 'WI WITHIN')) radius.gap = ' a ';
   else if (previous.raw === 'PLACE') radius.gap = ' within a ';
   else return;
@@ -113,21 +116,39 @@ const rewordTrueBearing: PhraseRule = ({ next }) => {
   bearing.gap = ' ';
 };
 
-/** `300FT AGL 1300FT AMSL` or `300FT AMSL BRG 090`. */
-const separateHeights: PhraseRule = ({ raw, previous, next }) => {
+/** `300FT AGL 1300FT AMSL` or `300FT AMSL BRG 090`. Without a unit, `135 AGL/1062 MSL` stays as written. */
+const separateHeights: PhraseRule = (token) => {
+  const { raw, previous, next } = token;
+  if (previous.shape === 'number' && next.raw === '/' && next.next.next.raw === 'MSL') token.text = raw;
   if (next.gap !== ' ' || !endsDistance(previous)) return;
   const datum = skipDistance(next);
-  const precedesHeight = datum && datum.raw !== raw && isOneOf(datum, 'AGL AMSL MSL');
+  const precedesHeight = datum && datum.raw !== raw && isOneOf(datum, DATUMS);
   if (precedesHeight || isOneOf(next, 'BRG PSN DAY ELEV HGT')) next.gap = ', ';
+};
+
+/** Separates `HGT 90FT` or `MAX ELEV AMSL 900FT` from the position, the name or the other height before it. */
+const separateHeightLabel: PhraseRule = (label) => {
+  const first = isOneOf(label.previous, 'MAX MAXIMUM') ? label.previous : label;
+  const { previous } = first;
+  const hasDatum = isOneOf(label.next, DATUMS);
+  if (!skipDistance(hasDatum ? label.next.next : label.next)) return;
+  const followsLocation = previous.role === 'coordinate' || previous.role === 'name' || previous.text === ')';
+  if (followsLocation || (hasDatum && endsDistance(previous))) replaceSpace(first, ', ');
+};
+
+/** `2NM ARP` and `067DEG GEO ARP`. */
+const introduceReferencePoint: PhraseRule = (point) => {
+  const { previous } = point;
+  const distance = previous.role === 'identifier' ? previous.previous : previous;
+  if (distance.raw.endsWith('NM')) replaceSpace(distance.next, ' from ');
+  else if (isOneOf(previous, 'GEO MAG TRUE') && previous.previous.raw.endsWith('DEG'))
+    replaceSpace(point, ' from ');
 };
 
 export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
   AGL: separateHeights,
   AMSL: separateHeights,
-  ARP: (token) => {
-    const distance = token.previous.role === 'identifier' ? token.previous.previous : token.previous;
-    if (distance.raw.endsWith('NM') && distance.next.gap === ' ') distance.next.gap = ' from ';
-  },
+  ARP: introduceReferencePoint,
   CENTER: rewordCentre,
   CENTERED: rewordCentre,
   CENTRE: rewordCentre,
@@ -139,6 +160,10 @@ export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
     if (isOneOf(previous, 'APCH DEP APPROACH DEPARTURE') && next.raw === 'RWY' && next.gap === ' ')
       next.gap = ' of ';
   },
+  ELEV: separateHeightLabel,
+  GND: rewordSurfaceLimit,
+  HEIGHT: separateHeightLabel,
+  HGT: separateHeightLabel,
   MAG: rewordMagneticBearing,
   PLACE: introduceLocation,
   PSN: (token) => {
@@ -147,4 +172,5 @@ export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
   },
   QTE: rewordTrueBearing,
   RADIUS: rewordRadius,
+  SFC: rewordSurfaceLimit,
 };

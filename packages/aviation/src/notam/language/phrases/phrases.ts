@@ -1,23 +1,19 @@
 import { WordClass } from '../lexicon/wordClasses';
-import { isDuration, isExceptionNotice, isModifier } from '../senses/context';
+import { isDuration, isExceptionNotice, startsPhrase } from '../senses/context';
 import { hasClass, isOneOf, type Token } from '../tokens';
+import { encloseSite } from './bearings';
+import { OBSTACLE_KINDS } from './faaKeywords';
 import { GEOMETRY_RULES } from './geometryPhrases';
+import { omit, type PhraseRule, replaceSpace } from './phraseRule';
+import { SURFACE_RULES } from './surfacePhrases';
 
-export { rewordBearing, rewordHeightRange } from './geometryPhrases';
+export { rewordBearing } from './bearings';
+export { rewordHeightRange } from './geometryPhrases';
+export type { PhraseRule } from './phraseRule';
 
-/** Adds the small words and punctuation that the telegraphic style leaves out around `token`. */
-export type PhraseRule = (token: Token) => void;
-
-const SNOW_OBSTRUCTIONS = 'SNOWBANKS SNOWDRIFTS SNOWPILES BERMS DRIFTS WINDROWS';
-const WORK_KINDS = `CONST SN SNOW GRASS MOWING OPN SFC HVY RESURFACING SURVEYING PAINTING STEEL RUBBER LINE CRACK
-  TRENCHING EXCAVATION ELECTRICAL SWEEPING PAVEMENT MAINT MEN`;
+const LIGHTED_FIXTURES = 'SIGN SIGNS WINDCONE CONE WINDSOCK SOCK WDI INDICATOR';
+const MAX_FIXTURE_LOCATION_LENGTH = 20;
 const HYPHENATED_LIGHT_WORDS = 'TWY RWY CL EDGE THR END TDZ APCH GUARD STOP BAR ENTRANCE TKOF HOLD HLDG PSN';
-const SURFACE_REMARKS = 'DEICED PLOWED SWEPT SANDED SCARIFIED BA REMAINDER OBS';
-
-function omit(token: Token): void {
-  token.gap = token.text = '';
-  token.role = 'text';
-}
 
 /** Returns the label of the designator that ends at `token`, as `RWY` of `RWY 09/27`. */
 function findLabel(token: Token): Token | undefined {
@@ -38,25 +34,31 @@ const shortenRunwayTerm: PhraseRule = (term) => {
     term.text = term.text.replace(/^runway /, '');
 };
 
-/** Separates the parts of a surface report: `5/5/5 100 PCT WET DEICED SOLID 2FT BERMS BA GOOD`. */
-const punctuateSurfaceReport: PhraseRule = (keyword) => {
-  for (let token = keyword.next.next; token.gap !== '\n' && token.shape !== 'boundary'; token = token.next) {
-    const { previous, next } = token;
-    if (token.raw === '.' || hasClass(token, WordClass.SurfaceReport)) return;
-    if (token.gap !== ' ' || previous.shape === 'symbol' || previous.raw === 'AND') continue;
-    const followsCodes = previous.raw.length === 1 && previous.previous.previous.previous.raw === '/';
-    const isObstruction =
-      token.shape === 'code' && (isOneOf(next, SNOW_OBSTRUCTIONS) || next.next.raw === 'PILES');
-    if (followsCodes || isObstruction || isOneOf(token, SURFACE_REMARKS)) token.gap = ', ';
+/** `TWY ALL` and `APN ALL APN` as the subject of a statement. */
+function rewordAllSurfaces(label: Token): void {
+  const { previous, next } = label;
+  // A location may precede the FAA keyword.
+  if (next.raw !== 'ALL' || next.gap !== ' ' || !(startsPhrase(label) || previous.offset === 0)) return;
+  label.text = `all ${label.text}s`;
+  omit(next);
+  if (next.next.raw.startsWith(label.raw)) omit(next.next);
+}
+
+/** Adds the spaces of `14,16L,17`. The comma of `2,300FT` separates thousands. */
+function spaceDesignators(first: Token): void {
+  for (let item = first; item.role === 'identifier' && item.next.raw === ','; item = item.next.next) {
+    const following = item.next.next;
+    if (following.gap === '' && !/^\d{3}/.test(following.raw)) following.gap = ' ';
   }
-};
+}
 
 /** `TWY B7, B8` and `FLW TWY` name several. */
 const pluralizeLabel: PhraseRule = (label) => {
   const { previous } = label;
-  if (isRepeatedLabel(label)) return omit(label);
+  if (!label.text || isRepeatedLabel(label)) return omit(label);
   const first = label.next.raw === 'NR' ? label.next.next : label.next;
   const last = first.next.raw === '/' && first.next.next.role === 'identifier' ? first.next.next : first;
+  spaceDesignators(last);
   const isList =
     first.role === 'identifier' && isOneOf(last.next, ', AND &') && last.next.next.role === 'identifier';
   const isRange =
@@ -66,42 +68,24 @@ const pluralizeLabel: PhraseRule = (label) => {
     first.next.next.shape === 'code' &&
     first.raw[0] === first.next.next.raw[0];
   const isCollective =
-    isOneOf(previous, 'FLW FOLLOWING ALL') &&
+    isOneOf(previous, 'FLW FOLLOWING ALL BOTH') &&
     first.role !== 'identifier' &&
     !(first.raw === '-' && first.isAttached) &&
     (first.shape !== 'word' || hasClass(first, WordClass.Closed | WordClass.Function));
   if (isList || isRange || isCollective) label.text += 's';
+  else rewordAllSurfaces(label);
 };
 
-/** `TWY A WIP GRASS CUTTING` has a subject, and then the kind of work. */
-const punctuateWork: PhraseRule = (work) => {
-  const { previous, next } = work;
-  introduceReason(work);
-  if (next.gap !== ' ' || !isOneOf(next, WORK_KINDS)) return;
-  const hasSubject =
-    previous.shape !== 'symbol' && previous.shape !== 'boundary' && !hasClass(previous, WordClass.Function);
-  if (hasSubject && work.gap === ' ') work.gap = ': ';
-  next.gap = ', ';
-};
-
-/** `WIP CONST EAST SHOULDER`. */
-const rewordConstructionWork: PhraseRule = (construction) => {
-  const { previous, next } = construction;
-  introduceReason(construction);
-  if (previous.raw !== 'WIP' || next.raw === 'OF') return;
-  previous.text = `construction ${previous.text}`;
-  omit(construction);
-  if (next.gap === ' ' && next.shape === 'word' && !hasClass(next, WordClass.Function)) next.gap = ', ';
-};
-
-/** `CLSD LGTD AND BARRICADED`. */
-const separateMarkingStatus: PhraseRule = (barricaded) => {
-  const { previous } = barricaded;
-  const first = previous.raw === 'AND' && previous.previous.raw === 'LGTD' ? previous.previous : barricaded;
-  const lead = first.previous;
-  if (first.gap !== ' ' || lead.shape === 'symbol' || hasClass(lead, WordClass.Function)) return;
-  if (first !== barricaded || hasClass(lead, WordClass.Closed) || lead.raw === 'ADJ') first.gap = ', ';
-};
+/** Whether a fixture and its location precede `light`, as in `SIGN BTN TWY A AND TWY B LGT`. */
+function followsLocatedFixture(light: Token): boolean {
+  let token = light;
+  for (let count = 0; count < MAX_FIXTURE_LOCATION_LENGTH; count++, token = token.previous) {
+    if (isOneOf(token.previous, LIGHTED_FIXTURES))
+      return isOneOf(token, 'FOR AT ON RWY APCH') || hasClass(token, WordClass.Locator | WordClass.Direction);
+    if (isOneOf(token.previous, '. , : LGT U/S')) return false;
+  }
+  return false;
+}
 
 const rewordLight: PhraseRule = (light) => {
   const { previous, next } = light;
@@ -112,9 +96,11 @@ const rewordLight: PhraseRule = (light) => {
     word = word.previous.previous
   )
     removeHyphen(word);
-  // In `SIGN FOR RWY 09 LGT U/S`, the light is the sign's.
-  const label = findLabel(previous);
-  if (next.raw === 'U/S' && light.gap === ' ' && label?.previous.raw === 'FOR') light.gap = ': ';
+  const endsLocation = previous.role === 'identifier' || isOneOf(previous, 'SIDE END RAMP APN APRON');
+  if (endsLocation && hasClass(next, WordClass.Outage) && followsLocatedFixture(light)) {
+    replaceSpace(light, ': ');
+    light.text = 'light';
+  }
   if (next.raw !== "'" || next.next.raw !== 'D') return;
   light.text = 'lighted';
   omit(next);
@@ -128,13 +114,8 @@ const separateWeekdays: PhraseRule = (day) => {
   if (followsDay && day.gap === ' ') day.gap = ', ';
 };
 
-/** `CLSD WIP` and `U/S MAINT` give a reason. */
-function introduceReason(reason: Token): void {
-  if (reason.gap === ' ' && isOneOf(reason.previous, 'CLSD U/S WITHDRAWN')) reason.gap = ' for ';
-}
-
 const removeHyphen: PhraseRule = (word) => {
-  if (!word.isAttached || word.previous.raw !== '-') return;
+  if (!word.isAttached || word.previous.raw !== '-' || word.previous.gap === '\n') return;
   omit(word.previous);
   word.gap = ' ';
 };
@@ -154,42 +135,78 @@ const separateHoursLabel: PhraseRule = (label) => {
   label.text = 'hours';
 };
 
-/** `NR/NR/NR` reports none of the three runway thirds. */
-const mergeMissingValues: PhraseRule = (last) => {
-  const first = last.previous.previous.previous.previous;
-  if (first.raw !== 'NR' || last.previous.previous.raw !== 'NR' || last.previous.raw !== '/') return;
-  for (let token = last; token !== first; token = token.previous) omit(token);
-};
-
 /** `THR IDENT LGT (RTIL)` defines the term. */
 const keepInBrackets: PhraseRule = (token) => {
   if (token.previous.raw === '(' && token.next.raw === ')') token.text = token.raw;
 };
 
-/** `AVBL 10MIN PN` states a condition. */
-function introduceNoticePeriod({ previous }: Token): void {
-  const period = previous.previous.shape === 'number' ? previous.previous : previous;
-  if (isDuration(previous) && period.gap === ' ' && isOneOf(period.previous, 'AVBL AVAILABLE EXC'))
-    period.gap = ' with ';
+/** `AVBL 10MIN PN` and `EXC TAX 1 HR PPR` state a condition. */
+const introduceNoticePeriod: PhraseRule = (notice) => {
+  const { previous, next } = notice;
+  const period =
+    previous.previous.shape === 'number' && previous.shape === 'word' ? previous.previous : previous;
+  const isCondition =
+    isOneOf(period.previous, 'AVBL AVAILABLE EXC') || (notice.raw === 'PPR' && isExceptionNotice(previous));
+  if (!isDuration(previous) || !isCondition) return;
+  replaceSpace(period, ' with ');
+  notice.text = notice.text.replace(' required', '');
+  if (next.shape === 'number') replaceSpace(next, ' on ');
+};
+
+/** `AVBL PPR 30MIN`, whose duration is not that of the availability. */
+function completeNoticePeriod({ previous, next }: Token): void {
+  const unit = next.shape === 'number' ? next.next : next;
+  const isComplete = isOneOf(unit.next, 'IN BEFORE BFR PRIOR PN NOTICE ADVANCE');
+  if (previous.raw === 'AVBL' && isDuration(unit) && !isComplete) replaceSpace(next, ', lead time ');
 }
+
+/** `RMK/`. */
+const rewordRemarkLabel: PhraseRule = ({ next }) => {
+  if (next.raw !== '/' || next.next.shape === 'boundary') return;
+  next.gap = '';
+  next.text = ':';
+  if (next.next.gap === '') next.next.gap = ' ';
+};
 
 export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   ...GEOMETRY_RULES,
+  ...SURFACE_RULES,
   PAL: keepInBrackets,
   RTIL: keepInBrackets,
+  RTILS: keepInBrackets,
   PN: introduceNoticePeriod,
+  PPR: (token) => {
+    if (token.previous.isAttached) keepInBrackets(token);
+    introduceNoticePeriod(token);
+    completeNoticePeriod(token);
+    if (token.next.raw === 'REQUIRED') token.text = token.text.replace(' required', '');
+  },
+  RMK: rewordRemarkLabel,
+  REMARK: rewordRemarkLabel,
   CLSD: removeHyphen,
+  PARTLY: removeHyphen,
+  WI: (token) => {
+    if (!token.isAttached || token.previous.raw !== '-' || token.previous.previous.shape !== 'word') return;
+    omit(token.previous);
+    token.gap = ', ';
+  },
+  // `RW18 1360` is a waypoint and its altitude.
+  RW: ({ next }) => {
+    if (next.isAttached && next.next.shape === 'number') replaceSpace(next.next, ', ');
+  },
   'U/S': (token) => {
     removeHyphen(token);
     const { previous, next } = token;
-    const namesObstacle =
-      next.gap === ' ' && next.shape === 'word' && isOneOf(next, 'TOWER SMOKE CRANE WIND');
-    if (previous.previous.raw === 'OBST' && namesObstacle) next.gap = ' on ';
+    const namesObstacle = previous.previous.raw === 'OBST' && isOneOf(next, OBSTACLE_KINDS);
+    if (namesObstacle) replaceSpace(next, ' on ');
   },
-  APN: omitRepetition,
+  APN: (token) => {
+    omitRepetition(token);
+    rewordAllSurfaces(token);
+  },
+  APRON: rewordAllSurfaces,
   COORD: omitRepetition,
   HR: separateHoursLabel,
-  NR: mergeMissingValues,
   DAY: ({ next }) => {
     if (next.gap === ' ' && isOneOf(next, 'NGT NIGHT')) next.gap = ' and ';
   },
@@ -210,23 +227,11 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     omit(next);
     omit(next.next);
   },
-  FICON: punctuateSurfaceReport,
-  RSC: (keyword) => {
-    const { next } = keyword;
-    const lastRunway = next.next.raw === '/' ? next.next.next : next;
-    if (lastRunway.role === 'identifier' && lastRunway.next.gap === ' ') lastRunway.next.gap = ': ';
-    punctuateSurfaceReport(keyword);
-  },
   RCLL: shortenRunwayTerm,
   REDL: shortenRunwayTerm,
   RENL: shortenRunwayTerm,
   RTHL: shortenRunwayTerm,
   RTZL: shortenRunwayTerm,
-  CONST: rewordConstructionWork,
-  WIP: punctuateWork,
-  MAINT: (token) => {
-    if (!isModifier(token)) introduceReason(token);
-  },
   ABN: (token) => {
     if (token.previous.raw === 'AP') token.text = 'beacon';
   },
@@ -237,20 +242,12 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   FRI: separateWeekdays,
   SAT: separateWeekdays,
   SUN: separateWeekdays,
-  BARRICADED: separateMarkingStatus,
   LGT: rewordLight,
-  PPR: ({ previous, next }) => {
-    if (!isExceptionNotice(previous)) return;
-    previous.gap = ' with ';
-    if (next.shape === 'number' && next.gap === ' ') next.gap = ' on ';
-  },
-  RMK: ({ next }) => {
-    if (next.raw !== '/' || next.next.shape === 'boundary' || next.next.gap === '\n') return;
-    next.gap = '';
-    next.text = ':';
-    next.next.gap = ' ';
-  },
   RWY: pluralizeLabel,
+  AREA: (token) => {
+    if (!token.next.isAttached) encloseSite(token);
+  },
+  SITE: encloseSite,
   STAND: pluralizeLabel,
   TWY: pluralizeLabel,
   WINGSPAN: (token) => {

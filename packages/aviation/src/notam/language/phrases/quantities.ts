@@ -1,16 +1,22 @@
 import { getLexeme, toTitleCase } from '../lexicon/lexicon';
 import { UNITS } from '../lexicon/terms';
+import { WordClass } from '../lexicon/wordClasses';
 import { isBearingOrigin } from '../names/names';
-import { isOneOf, type Token } from '../tokens';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { renderCodeAsCoordinate, renderNumberAsCoordinate } from './coordinates';
+import { endsDistance } from './geometryPhrases';
+import { replaceSpace } from './phraseRule';
 import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock } from './times';
 
 const SNOWBANK_SIDES: Readonly<Record<string, string>> = { L: 'left', R: 'right', LR: 'left and right' };
 
 const SUFFIXED_NUMBER_PATTERN = /^[\d.]+(?=[A-Z]+$)/;
 const DATE_PATTERN = /^(\d\d?)(JAN|FEB|MAR|APR|MAY|JU[NL]|AUG|SEP|OCT|NOV|DEC)(\d\d|\d{4})$/;
+const DURATION_PATTERN = /^(\d\d?)HR?(\d\d)MIN$/;
 const SIZE_PATTERN = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/;
 const RADIAL_FIX_PATTERN = /^([A-Z]{3})([0-2]\d\d|3[0-5]\d|360)0{0,2}(\d{1,3}(?:\.\d)?)$/;
+const DECIMALS_PATTERN = /^\d\d?(?:NM|KM|M|FT|DEG)$|^\d+MHZ$/;
+const DATE_TIME_LENGTH = 10;
 const ORDINAL_SUFFIXES = ['ST', 'ND', 'RD', 'TH'];
 const HEIGHT_SUFFIX_PATTERN = /^(FT|M)(AGL|AMSL|MSL)$/;
 
@@ -65,6 +71,8 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   const unit = formatUnit(suffix, value);
   const isProcedureName = value.length === 1 && suffix === 'M' && isBesideProcedureName(token);
   if (unit) return isProcedureName ? undefined : value + unit;
+  if (suffix === 'MAY' || suffix === 'JUNE' || suffix === 'JULY') return `${value} ${toTitleCase(suffix)}`;
+  if (suffix === 'MAX' && value === '737') return `${value} ${suffix}`;
   if (suffix === 'GR') return `${value} g`;
   if (suffix === 'IN') return `${value} inch`;
   if (ORDINAL_SUFFIXES.includes(suffix)) return value + suffix.toLowerCase();
@@ -90,6 +98,8 @@ function formatCode(token: Token): string | undefined {
   if (raw.charCodeAt(0) > 57) return formatPrefixedCode(token);
   const value = SUFFIXED_NUMBER_PATTERN.exec(raw)?.[0];
   if (value) return formatSuffixedNumber(token, formatValue(value, token), raw.slice(value.length));
+  const duration = DURATION_PATTERN.exec(raw);
+  if (duration) return `${duration[1]}${formatUnit('HR', duration[1] ?? '')} ${duration[2]} minutes`;
   const date = DATE_PATTERN.exec(raw);
   if (date) return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
   const size = SIZE_PATTERN.exec(raw);
@@ -103,13 +113,18 @@ function addLeadingZero({ previous }: Token): void {
   if (previous.raw === '.' && previous.previous.raw === '(') previous.text = '0.';
 }
 
-/** Writes the decimal comma of `5,9NM` or `109,950MHZ` as a point. Three decimals may otherwise be thousands. */
-function replaceDecimalComma({ raw, previous }: Token): void {
+/**
+ * Writes the decimal comma of `5,9NM` or `109,950MHZ` as a point; three decimals may otherwise be thousands.
+ * A comma after a time gets its space.
+ */
+function rewordComma(token: Token): void {
+  const { raw, shape, previous, next } = token;
   if (previous.raw !== ',' || !previous.isAttached) return;
   const whole = previous.previous;
+  if (whole.role === 'time') token.gap = ' ';
   const isWholePart = whole.shape === 'number' && whole.role === 'text' && whole.previous.raw !== ',';
-  if (isWholePart && !whole.raw.includes('.') && /^\d\d?(?:NM|KM|M|FT|DEG)$|^\d+MHZ$/.test(raw))
-    previous.text = '.';
+  const decimals = shape === 'number' ? raw + next.raw : raw;
+  if (isWholePart && !whole.raw.includes('.') && DECIMALS_PATTERN.test(decimals)) previous.text = '.';
 }
 
 /** `240DEG 900M`. */
@@ -117,17 +132,27 @@ function separateBearing({ raw, next }: Token): void {
   if (next.gap === ' ' && raw.endsWith('DEG') && next.raw.endsWith('M')) next.gap = ', ';
 }
 
+/** Keeps the length of `THR 18 25FT` or `NR 2 642FT` from reading as one number with the designator. */
+function separateLength(token: Token): void {
+  const label = token.previous.previous;
+  const followsDesignator = hasClass(label, WordClass.RunwayLabel) || label.raw === 'NR';
+  if (followsDesignator && endsDistance(token) && !hasDigits(token.next)) replaceSpace(token, ', ');
+}
+
 export function renderCode(token: Token): void {
   if (renderCodeAsCoordinate(token)) return;
-  const time = formatZonedClock(token);
-  token.text = time ?? formatCode(token) ?? token.raw;
+  const time = token.raw.length > DATE_TIME_LENGTH ? formatDateTimeGroup(token) : formatZonedClock(token);
+  // An airport identifier may be spelled like a quantity: `(8NM NE 3CM)`.
+  const isOrigin = isBearingOrigin(token);
+  token.text = time ?? (isOrigin ? undefined : formatCode(token)) ?? token.raw;
   if (time) token.role = 'time';
   else token.role = token.text === token.raw ? 'identifier' : 'text';
-  if (isBearingOrigin(token)) token.gap = ' of ';
+  if (isOrigin) token.gap = ' of ';
   if (token.isAttached) {
     addLeadingZero(token);
-    replaceDecimalComma(token);
+    rewordComma(token);
   }
+  if (token.previous.shape === 'number') separateLength(token);
   if (token.next.shape === 'code') separateBearing(token);
 }
 
@@ -136,7 +161,10 @@ export function renderNumber(token: Token): void {
   const { raw } = token;
   let time: string | undefined;
   if (raw.length === 4) time = formatTimeOfDay(token);
-  else if (raw.length === 10 || raw.length === 12) time = formatDateTimeGroup(token);
+  else if (raw.length === DATE_TIME_LENGTH || raw.length === DATE_TIME_LENGTH + 2)
+    time = formatDateTimeGroup(token);
   token.role = time ? 'time' : 'text';
-  token.text = time ?? (raw[0] === '.' ? `0${raw}` : raw);
+  // Four digits after a point are the year of a date with stray spaces.
+  token.text = time ?? (raw[0] === '.' && raw.length < 5 ? `0${raw}` : raw);
+  if (token.isAttached) rewordComma(token);
 }

@@ -2,8 +2,10 @@ import { formatUtcDateTime } from '../../../time/format';
 import { WordClass } from '../lexicon/wordClasses';
 import { endsPhrase } from '../senses/context';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { replaceSpace } from './phraseRule';
 
-const DATE_TIME_PATTERN = /^(?:20)?([1-4]\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])([01]\d|2[0-3])([0-5]\d)$/;
+const DATE_TIME_PATTERN =
+  /^(?:20)?([1-4]\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])([01]\d|2[0-3])([0-5]\d)(EST)?$/;
 const CLOCK_PATTERN = /^(?:(?:[01]\d|2[0-3])[0-5]\d|2400)$/;
 /** Minutes that schedules use, and that heights and serial numbers seldom have. */
 const SCHEDULE_MINUTES_PATTERN = /(?:[0-5][05]|[25]9|01)$/;
@@ -15,7 +17,7 @@ const ZONE_INITIALS = 'UZLH';
 const TIME_ZONES = 'UTC Z LT LMT LOCAL LCL';
 const RANGE_SEPARATORS = '- / TO UNTIL TIL TILL AND';
 const TIME_LABELS = `HR HRS HOURS TIME TIMES AVBL OPS OPERATION SER SERVICE DURING DRG EXC EXCEPT ACT ACTIVE HOLIDAY
-  HOLIDAYS PH SUMMER WINTER SLOT PERIOD WEEKDAYS WEEKENDS`;
+  HOLIDAYS PH AT SUMMER WINTER SLOT PERIOD WEEKDAYS WEEKENDS`;
 const NUMBER_LABELS =
   'TEL PHONE FAX NR NUMBER RVR VIS SQUAWK SQUAWKS CODE CODES ALT ALTITUDE HGT HEIGHT ELEV';
 const LENGTH_UNITS = 'FT M KM NM KG KHZ MHZ AGL AMSL MSL FEET METERS METRES';
@@ -26,6 +28,12 @@ function formatClock(digits: string): string {
 
 function isCalendarWord(token: Token): boolean {
   return hasClass(token, WordClass.Weekday | WordClass.Month);
+}
+
+/** Whether `last` ends a date: `MAY 12` or `12 MAY`. */
+function endsDate(last: Token): boolean {
+  const [month, day] = last.shape === 'number' ? [last.previous, last] : [last, last.previous];
+  return hasClass(month, WordClass.Month) && DAY_PATTERN.test(day.raw);
 }
 
 export function formatDateTimeGroup(token: Token): string | undefined {
@@ -46,6 +54,10 @@ export function formatDateTimeGroup(token: Token): string | undefined {
   const time = new Date(Date.UTC(2000 + year, month - 1, day, hour, minute));
   if (time.getUTCDate() !== day) return undefined;
   const text = formatUtcDateTime(time);
+  if (previous.raw === '-' && previous.previous.role === 'time') previous.gap = token.gap = ' ';
+  if (previous.role === 'time' && previous.raw.length === parts[0].replace('EST', '').length)
+    replaceSpace(token, ' - ');
+  if (parts[6]) return `${text} (estimated)`;
   return isOneOf(next, TIME_ZONES) ? text.slice(0, -1) : text;
 }
 
@@ -60,10 +72,11 @@ export function formatZonedClock({ raw, previous, next }: Token): string | undef
   if (zone === 'UTC' || zone === 'LMT') return `${clock} ${zone}`;
   if (zone === 'LT') return `${clock} local time`;
   // `1500L` may be litres, and `1500HR` a duration.
-  const isInRange =
-    previous.previous.role === 'time' ||
-    (isOneOf(next, RANGE_SEPARATORS) && ZONED_CLOCK_PATTERN.test(next.next.raw));
-  if (!isInRange && digits[0] !== '0') return undefined;
+  const startsRange = isOneOf(next, RANGE_SEPARATORS) && ZONED_CLOCK_PATTERN.test(next.next.raw);
+  const isTime = startsRange || previous.previous.role === 'time' || digits[0] === '0' || endsDate(previous);
+  if (!isTime) return undefined;
+  // The zone of a range is stated once, at its end.
+  if (startsRange && next.next.raw.slice(4) === zone) return clock;
   return zone === 'L' ? `${clock} local time` : `${clock} hours`;
 }
 
@@ -157,11 +170,31 @@ function isSeasonalTime(token: Token): boolean {
   return token.raw[0] === '0' || startsRange || earlier.previous.role === 'time';
 }
 
+/** Whether `start` is the first time of `14 2350-15 1130`. */
+function startsDatedPeriod(start: Token): boolean {
+  const endDay = start.next.next;
+  if (start.next.raw !== '-' || !DAY_PATTERN.test(endDay.raw) || !CLOCK_PATTERN.test(start.raw)) return false;
+  return (
+    CLOCK_PATTERN.test(endDay.next.raw) &&
+    DAY_PATTERN.test(start.previous.raw) &&
+    !YEAR_PATTERN.test(start.raw)
+  );
+}
+
+/** Spaces the dash of `MAY 14 2350-15 1130`, and repeats the month before the last day. */
+function separateDatedPeriod({ previous: startDay, next: dash }: Token): void {
+  const month = startDay.previous;
+  const isSameMonth = hasClass(month, WordClass.Month) && Number(startDay.raw) < Number(dash.next.raw);
+  dash.gap = ' ';
+  dash.next.gap = isSameMonth ? ` ${month.text} ` : ' ';
+}
+
 /** Four digits are a time only with evidence: they may be a year, a height or a serial number. */
 function isClock(token: Token): boolean {
   const { raw, previous, next } = token;
   if (!CLOCK_PATTERN.test(raw) || isOneOf(next, LENGTH_UNITS)) return false;
-  if (endsPeriod(token) || isSeasonalTime(token)) return true;
+  if (endsPeriod(token) || isSeasonalTime(token) || startsDatedPeriod(token)) return true;
+  if (startsDatedPeriod(previous.previous.previous)) return true;
   const isYear = YEAR_PATTERN.test(raw);
   const followsCalendarDate =
     hasClass(previous, WordClass.Month) ||
@@ -172,16 +205,34 @@ function isClock(token: Token): boolean {
   if (hasClass(previous, WordClass.Weekday)) return true;
   if (hasClass(next, WordClass.Weekday) && !isYear && !hasClass(previous, WordClass.Month)) return true;
   if (rangeEnd) return isPeriod(token, rangeEnd);
+  const isBracketed = next.raw === '(' && next.next.next.raw === ')';
+  if (isBracketed && (next.next.raw === 'Z' || ZONED_CLOCK_PATTERN.test(next.next.raw))) return true;
   if (isOneOf(next, TIME_ZONES) || (next.raw === 'TO' && !isYear && hasClass(next.next, WordClass.Weekday)))
     return true;
-  if (raw[0] === '0' && previous.raw === 'AT') return true;
+  if (raw[0] === '0' && isOneOf(previous, 'AT TO FM FROM TIME TIMES')) return true;
+  if (previous.raw === 'OF' && previous.previous.raw === 'TIME') return true;
   if (isOneOf(previous, 'BEFORE BFR AFTER UNTIL TIL TILL'))
     return raw[0] === '0' || (!isYear && /[03]0$/.test(raw) && endsPhrase(token));
-  const followsDate = previous.raw.length === 2 && hasClass(previous.previous, WordClass.Month);
-  return followsDate && (!isYear || isInReportPeriod(previous.previous));
+  if (!endsDate(previous)) return false;
+  // After `12 MAY`, 1950 is more likely a year.
+  if (previous.shape === 'word') return !/^(?:19|20)/.test(raw);
+  return !isYear || isInReportPeriod(previous.previous);
 }
 
 /** Formats the four digits of `token` if they are a time of day. */
 export function formatTimeOfDay(token: Token): string | undefined {
-  return isClock(token) ? formatClock(token.raw) : undefined;
+  if (!isClock(token)) return undefined;
+  const { previous } = token;
+  const start = previous.previous;
+  // `0900/1700` is a period, unless it is part of a longer list.
+  if (
+    previous.raw === '/' &&
+    start.role === 'time' &&
+    start.previous.raw !== '/' &&
+    token.next.raw !== '/' &&
+    !isOneOf(start.previous, '- AT')
+  )
+    previous.text = '-';
+  if (startsDatedPeriod(token)) separateDatedPeriod(token);
+  return formatClock(token.raw);
 }

@@ -60,7 +60,7 @@ describe('homographs', () => {
   testReadings([
     ['THE LIMIT CANNOT BE MET', 'The limit cannot be met'],
     ['OPEN 12 HOURS A DAY', 'Open 12 hours a day'],
-    ['MAST (TOWER - N LONDON)', 'Mast (Tower - north of London)'],
+    ['MAST (TOWER - N LONDON)', 'Mast (Tower, north of London)'],
     ['CLSD TO ALL FLT INCLUDING SAR', 'Closed to all flights including search and rescue'],
     ['CLSD EXC PPR', 'Closed except with prior permission'],
     ['TWY A/C/F WET', 'Taxiway A/C/F wet'],

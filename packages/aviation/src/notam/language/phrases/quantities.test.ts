@@ -1,0 +1,62 @@
+import { interpretNotamBody } from '../index';
+
+const toPlainText = (text: string) => interpretNotamBody({ text, locations: ['EDDX'] }).plainText;
+
+describe('quantities', () => {
+  it.each([
+    ['PSN 481122N 0113344E', 'Position 48°11′22″N 011°33′44″E'],
+    ['PSN 481122,5S0113344,1W', 'Position 48°11′22.5″S 011°33′44.1″W'],
+    ['PSN N481122 E0113344', 'Position 48°11′22″N 011°33′44″E'],
+    ['PSN 4811N01133E', 'Position 48°11′N 011°33′E'],
+    ['FREQ 118.705MHZ', 'Frequency 118.705 MHz'],
+    ['SFC-1500FT AMSL, FL095', 'Surface to 1500 ft above mean sea level, FL095'],
+    ['RADIUS .5NM, BRG 090 DEG', 'Radius 0.5 NM, bearing 090°'],
+    ['WEF 04SEP2027', 'With effect from 04 Sep 2027'],
+    ['FROM JUNE 5, 2027 LOCAL', 'From June 5, 2027 local'],
+    ['OBS AT MAY 12 2030', 'Observed at May 12 20:30'],
+    ['TEL 2701100615', 'Telephone 2701100615'],
+    ['YEAR=2026 0101 0102', 'Year=2026 0101 0102'],
+    ['AT 2702310615', 'At 2702310615'],
+  ])('reads %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+});
+
+describe('coordinates', () => {
+  it.each([
+    ['PSN 4711227N 1130211E', 'Position 4711227N 1130211E'],
+    ['PSN 471122N 01133144E', 'Position 471122N 01133144E'],
+    ['PSN471122,10N0113344,20E', 'Position 47°11′22.10″N 011°33′44.20″E'],
+    ['AREA:\n12.471122N0113344E', 'Area:\n12. 47°11′22″N 011°33′44″E'],
+  ])('reads %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+});
+
+describe('units and identifiers', () => {
+  it.each([
+    ['MAST 4,5 KM FM THE TOWN', 'Mast 4.5 km from the town'],
+    ['RWY 12,30L CLSD', 'Runways 12, 30L closed'],
+    ['MAST (2.1NM NE 7CM) LGTD', 'Mast (2.1 NM north-east of 7CM) lighted'],
+    ['DURATION 1HR20MIN', 'Duration 1 hour 20 minutes'],
+    ['NO 737MAX', 'No 737 MAX'],
+    ['CRANE 90 AGL/410 MSL', 'Crane 90 AGL/410 MSL'],
+  ])('reads %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+});
+
+describe('times', () => {
+  it.each([
+    ['OPEN JUL 03 2200-04 0430', 'Open July 03 22:00 - July 04 04:30'],
+    ['OPEN JUL 31 2200-01 0430', 'Open July 31 22:00 - 01 04:30'],
+    ['OPEN MON 0900/1700', 'Open Monday 09:00-17:00'],
+    ['OPEN 0900L-1700L', 'Open 09:00-17:00 local time'],
+    ['OPEN UNTIL 09 AUG 1145', 'Open until 09 August 11:45'],
+    ['SIGNED 09 AUG 1955', 'Signed 09 August 1955'],
+    ['HANGAR 1015 (0800L-0900L)', 'Hangar 1015 (08:00-09:00 local time)'],
+    ['2703011000-2704021100EST', '1 Mar 2027 10:00Z - 2 Apr 2027 11:00Z (estimated)'],
+  ])('reads %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+});
