@@ -27,7 +27,10 @@ describe('summary', () => {
     ['CRANE 401122N0801122W 900FT (200FT AGL) LGTD', 'Obstacle: crane, 200 ft above ground level'],
     ['ZONE 4 OBST: RADIO MAST ID 77 HGT AGL 200FT', 'Obstacle: radio mast, 200 ft above ground level'],
     ['CRANE 1 90FT AGL, CRANE 2 120FT AGL', 'Obstacle: crane, up to 120 ft above ground level'],
-    ['CRANE ID 4 LGT RED. CRANE WILL NOT OPR IN LVP', 'Obstacle: crane'],
+    [
+      'CRANE ID 4 LGT RED. CRANE WILL NOT OPR IN LVP',
+      'Crane ID 4 light red: crane will not operate in low-visibility procedures',
+    ],
     ['OBST ID 4, WIND TURBINE, COMPLETELY WITHDRAWN', 'Obstacle removed: wind turbine'],
     [
       'NV..AIRSPACE COLD CREEK, NV..TEMPORARY FLIGHT RESTRICTIONS WI 5NM OF ABC SFC-9000FT',
@@ -73,7 +76,10 @@ describe('summary', () => {
     ['EXER CTN DUE TO BIRDS', 'Exercise caution due to birds'],
     ['USE TWY C TO APRON 1.', 'Use taxiway C to apron 1'],
     ['AD NOT AVBL AS ALTN FOR CODE E', 'Aerodrome not available as alternate for code E'],
-    ['CRANE ID 4 LGT RED. OPR WHEN 09L/27R IS CLSD', 'Obstacle: crane'],
+    [
+      'CRANE ID 4 LGT RED. OPR WHEN 09L/27R IS CLSD',
+      'Crane ID 4 light red: operating when 09L/27R is closed',
+    ],
     ['SRA RWY 07 MINIMA RAISED', 'SRA runway 07 minima raised'],
     ['CHECKLIST YEAR=2026 0101', 'Checklist of valid NOTAMs'],
   ])('summarizes %s', (text, expected) => {

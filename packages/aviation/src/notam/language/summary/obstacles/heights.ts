@@ -18,16 +18,19 @@ export interface Measurement extends Length {
 
 const REFERENCES = indexWords<Reference>({
   ground: 'AGL GND GROUND TERENOM',
-  height: 'HGT HT HEIGHT HIGHT HAUTEUR HAUT ALTURA ALTEZZA VISINA YUKSEKLIGI',
+  height: 'HGT HT HEIGHT HIGHT HIGH TALL HAUTEUR HAUT ALTURA ALTEZZA VISINA YUKSEKLIGI',
   seaLevel: 'AMSL MSL ASL',
   elevation: 'ELEV ELEVATION ALT ALTITUDE NADMORSKA',
 });
 /** Words that may stand between a label and its value, as in `ELEV AT TOP: 900FT`. */
 const LABEL_FILLERS =
-  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS UP TO ABOVE ABV APRX AU SOMMET CABLE CRANE OBST FM VRHA OVIRE NAD';
+  ': = . , - / MAX MAXIMUM MAXIMALE AT ON OF THE TOP PEAK IS WILL BE EQPT UP TO ABOVE ABV APRX AU SOMMET CABLE CRANE OBST FM VRHA OVIRE NAD';
 const BASE_WORDS = 'GND GROUND TERRAIN BASE SITE';
 const LENGTH_PATTERN = /^(\d+(?:\.\d+)?)(FT|FEET|M)?$/;
 const METRE_PATTERN = /^MET(?:ER|RE)S?$/;
+/** `13,5` and `1.127,40`, but not `1,500`. */
+const DECIMAL_COMMA_PATTERN = /^(\d+?)\.?(\d*),(?=\d{1,2}$)/;
+const MAX_ELEVATIONS_PER_HEIGHT = 3;
 const FEET_PER_METRE = 3.28;
 
 function isDatum(reference: Reference | undefined): boolean {
@@ -95,6 +98,7 @@ function addLabel(pending: Reference[], reference: Reference, token: Token): Ref
   // `FROM GND TO 900FT` and `GND CONTROL` state no datum, and that of `(99FT) AGL` belongs to the value before it.
   const isQualifier = isOneOf(previous, 'ABV ABOVE') || pending[0] === 'height';
   if (isOneOf(token, 'GND GROUND') && !isQualifier) return [];
+  if (isOneOf(token, 'HIGH TALL')) return [];
   if (isDatum(reference)) return previous.raw === ')' && hasDigits(previous.previous) ? [] : [reference];
   if (reference === 'elevation' && isOneOf(previous, BASE_WORDS) && token.lineBreakCount === 0)
     return ['base'];
@@ -160,14 +164,15 @@ export function readMeasurements(first: Token, end: Token): Measurement[] {
   return measurements;
 }
 
-/** Returns the heights above the ground if the text gives any, and otherwise the elevations. */
+/** Returns the heights above the ground unless most obstacles have only an elevation. */
 export function selectHeights(measurements: readonly Measurement[]): Measurement[] {
   const select = (selected: Reference): Measurement[] =>
     measurements.filter(({ reference }) => reference === selected);
   const groundHeights = select('ground');
   const heights = groundHeights.length > 0 ? groundHeights : select('height');
   // Of two equal tops, the first is described, and one with a datum says more.
-  return heights.length > 0 ? heights : select('seaLevel').concat(select('elevation'));
+  const elevations = select('seaLevel').concat(select('elevation'));
+  return heights.length * MAX_ELEVATIONS_PER_HEIGHT >= elevations.length ? heights : elevations;
 }
 
 /** Describes the greatest of `heights` as `up to 150 ft above ground level`. */
@@ -180,7 +185,7 @@ export function describeHeight(heights: readonly Measurement[]): string | undefi
       ({ unit, value, reference }) =>
         unit === highest.unit && reference === highest.reference && value !== highest.value,
     );
-  const length = `${hasLower ? 'up to ' : ''}${highest.value} ${highest.unit}`;
+  const length = `${hasLower ? 'up to ' : ''}${highest.value.replace(DECIMAL_COMMA_PATTERN, '$1$2.')} ${highest.unit}`;
   if (highest.reference === 'ground') return `${length} above ground level`;
   return highest.reference === 'seaLevel'
     ? `${length} above mean sea level`

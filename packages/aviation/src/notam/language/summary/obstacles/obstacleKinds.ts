@@ -18,7 +18,7 @@ const NOUNS = `CRANE CRANES MAST MASTS POLE POLES TOWER TOWERS TURBINE TURBINES 
   BALLOON BALLOONS BRIDGE HANGAR FENCE VEGETATION MOUNTAIN CONTAINER CONTAINERS MACHINERY EQUIPMENT EXCAVATOR EXCAVATORS
   SHIP SHIPS VESSEL VESSELS ZIPLINE SLACKLINE HIGHLINE KITE TANK TANKS TRAILER CATENARY TERRAIN FLOODLIGHT FLOODLIGHTS
   DIGGER DIGGERS BARGE CARAVAN VEHICLE VEHICLES PLANTS WALL MONUMENT FLAGPOLE MAYPOLE QUARRY STRUCTURE ANEMOMETER ANEMOMETERS MACHINE MACHINES
-  BACKHOE BACKHOES TRANSMITTER STOCKPILE MOUND FENCES`;
+  BACKHOE BACKHOES TRANSMITTER STOCKPILE MOUND MOUNDS FENCES GANTRY BARRICADE BARRICADES`;
 /** Contractions, compounds and the nouns of other languages. */
 const TRANSLATIONS: Readonly<Record<string, string>> = {
   antenna: 'ANT ANTENNE ANTENA ANTEN',
@@ -28,11 +28,11 @@ const TRANSLATIONS: Readonly<Record<string, string>> = {
   'aerial platform': 'NACELLE',
   building: 'BLDG',
   buildings: 'BLDGS',
-  chimney: 'CHEMINEE KOMIN',
+  chimney: 'CHEMINEE KOMIN KOMINIE KOMINA',
   crane: 'GRUE GRUA GRU VINC VINCI DZWIG ZURAW ZERJAV DVIGALO DIZALICA GUINDASTE KRAN',
   cranes: 'GRUES GRUAS DZWIGI DZWIGOW ZURAWIE VINCLER',
   equipment: 'EQPT',
-  mast: 'MAT MASZT RADIOMAST',
+  mast: 'MAT MASZT MASZCIE MASZTU RADIOMAST',
   'power line': 'POWERLINE POWERSPAN',
   pylon: 'PYLONE',
   pylons: 'PYLONES',
@@ -47,25 +47,27 @@ const TRANSLATIONS: Readonly<Record<string, string>> = {
 const COMPOUND_HEADS: ReadonlyMap<string, string> = new Map([
   ['FARM', 'WIND TURBINE'],
   ['PARK', 'WIND'],
-  ['LINE', 'POWER TRANSMISSION VOLTAGE'],
+  ['LINE', 'POWER TRANSMISSION TRASMISSION VOLTAGE'],
   ['LINES', 'POWER TRANSMISSION VOLTAGE'],
   ['STATION', 'MEASUREMENT MEASURING POWER'],
   ['STATIONS', 'MEASUREMENT MEASURING POWER'],
   ['PROPELLER', 'AEOLIC'],
   ['PROPELLERS', 'AEOLIC'],
   ['PUMP', 'CONCRETE'],
-
+  ['ROD', 'LIGHTNING LIGHTING'],
+  ['LIFT', 'SCISSOR BOOM'],
   ['CROSSING', 'CABLE'],
   ['CAR', 'CABLE'],
   ['PLANT', 'ASPHALT BATCH BATCHING CONCRETE'],
 ]);
 const MODIFIERS = `MOBILE TOWER CRAWLER FIXED TELESCOPIC WIND TURBINE ANEMOMETRIC MEASURING MEASUREMENT METEOROLOGICAL RADIO LINK
   SMOKE POWER TRANSMISSION LINE PILING DRILLING OIL MOORED TETHERED CAPTIVE LATTICE WATER ANTENNA CONTROL LIGHTING CONCRETE
-  CABLE ASPHALT BATCH BATCHING LIFTING DRILL TRANSMITTER`;
+  CABLE ASPHALT BATCH BATCHING LIFTING DRILL TRANSMITTER LIGHTNING SCISSOR BOOM`;
 /** These often only say where a crane works. */
 const SITE_NOUNS =
   'BUILDING BUILDINGS BLDG BRIDGE HANGAR EQUIPMENT EQPT MACHINERY TOWER FARM PLATFORM MOUNTAIN STRUCTURE MACHINE PLANT POLE';
 const MAX_MODIFIER_COUNT = 3;
+const PLURAL_OR_COLLECTIVE_PATTERN = /(?:s|equipment|machinery|vegetation|terrain|farm|park)$/;
 const COUNT_WORDS = 'TWO THREE FOUR FIVE SIX MULTIPLE SEVERAL';
 
 const NAMES = indexWords(TRANSLATIONS);
@@ -98,6 +100,7 @@ function readKind(first: Token): ObstacleKind {
   let name = NAMES.get(noun.raw) ?? '';
   const isPlural = name.endsWith('s');
   if (noun.previous.raw === 'VOLTAGE' && name.startsWith('line')) name = `power ${name}`;
+  if (noun.previous.raw === 'TRASMISSION') name = `transmission ${name}`;
   if (noun.next.raw === 'MOBILE' && noun.raw === 'GRUE') name = `mobile ${name}`;
   let modifier = noun.previous;
   for (let count = 0; count < MAX_MODIFIER_COUNT && isOneOf(modifier, MODIFIERS); count++) {
@@ -122,4 +125,8 @@ export function findObstacleKinds(first: Token, end: Token): ObstacleKind[] {
   }
   const isSite = kinds[0] && kinds[1]?.name.includes('crane') && isOneOf(kinds[0].noun, SITE_NOUNS);
   return isSite ? kinds.slice(1) : kinds;
+}
+
+export function pluralizeKind(name: string): string {
+  return PLURAL_OR_COLLECTIVE_PATTERN.test(name) ? name : `${name.replace(/ry$/, 'rie')}s`;
 }

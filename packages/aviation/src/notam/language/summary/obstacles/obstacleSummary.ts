@@ -5,10 +5,13 @@ import { WordClass } from '../../lexicon/wordClasses';
 import { startsFrenchTranslation } from '../../names/foreignText';
 import { isOutage } from '../../outages';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { isPosition } from '../positions';
+import { quoteNotice } from '../quotation';
 import { summarizeStatement } from '../statementSummary';
 import type { SummarySource } from '../types';
 import { describeHeight, type Measurement, readMeasurements, selectHeights } from './heights';
-import { findObstacleKinds, type ObstacleKind } from './obstacleKinds';
+import { findObstacleKinds, type ObstacleKind, pluralizeKind } from './obstacleKinds';
+import { LIGHT_WORDS, listRemarks, statesUnlit } from './obstacleRemarks';
 
 const HEADINGS = {
   present: '',
@@ -31,10 +34,10 @@ const STATES = indexWords<ObstacleState>({
     'REMOVE REMOVED DISMANTLED WITHDRAWN DEMOLISHED ELIMINATED DELETE DELETED DEMONTE DEMONTEE SUPPRIME',
   changed: 'CHANGED CHG READ MODIFY MODIFICATION UPDATED AMENDED CORRECTED UPDATE LIRE',
 });
-const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE';
 const MAX_LISTED_KINDS = 3;
 const MAX_LIST_ITEM_LENGTH = 25;
-const MAX_PROSE_LENGTH = 110;
+const SPAN_PATTERN = /line$|cable|fence|bridge|catenary/;
+const MIN_DECIMAL_POSITION_LENGTH = 9;
 
 /** Returns the start of the French text of a Canadian NOTAM, which only repeats the English. */
 function findTranslationStart(clauses: readonly Clause[]): Token {
@@ -85,14 +88,6 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
   return qCode === undefined || /^Q(?:OBCE|..XX)/.test(qCode) ? 'present' : 'other';
 }
 
-function statesUnlit(token: Token): boolean {
-  const { raw, next } = token;
-  if (raw === 'NOT') return isOneOf(next, 'LGTD LIGHTED LIT');
-  if (raw === 'NIL' || raw === 'NONE')
-    return isOneOf(token.previous.raw === ':' ? token.previous.previous : token.previous, LIGHT_WORDS);
-  return raw === 'UNLIT' || raw === 'UNLIGHTED' || raw === 'UNLGTD';
-}
-
 /** `CRANE` in `EXCAVATOR, CRANE`. */
 function continuesList(noun: Token, previousKind: ObstacleKind | undefined): boolean {
   const distance = noun.offset - (previousKind?.noun.offset ?? 0);
@@ -121,45 +116,87 @@ function listKinds(names: readonly string[]): string {
   return names.length > MAX_LISTED_KINDS ? `${names[0]} and others` : names.join(', ');
 }
 
-function describeState(state: Exclude<ObstacleState, 'other'>, first: Token, end: Token): string {
-  if (state !== 'lightOut') return HEADINGS[state];
-  const lights = containsWord(first, 'LGTS LIGHTS', end) ? 'lights' : 'light';
-  return ` ${lights} ${containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT', end) ? 'partly ' : ''}unserviceable`;
+function describeLightOutage(first: Token, end: Token, isPlural: boolean): string {
+  const lights = isPlural || containsWord(first, 'LGTS LIGHTS', end) ? 'lights' : 'light';
+  return `Obstacle ${lights} ${containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT', end) ? 'partly ' : ''}unserviceable`;
 }
 
-/** Without a height or a position, one short English sentence says more than its state and kind do. */
-function isShortProse(clauses: readonly Clause[]): boolean {
-  const clause = clauses[0];
-  if (!clause || clauses.length > 1) return false;
-  const isDetail = ({ role, offset }: Token): boolean =>
-    role === 'coordinate' || role === 'foreign' || offset > MAX_PROSE_LENGTH;
-  return !findToken(clause.first, clause.end, isDetail);
+/** Without a position, a short English text says more than a summary that lacks the kind or the height. */
+function isShortProse(first: Token, clauses: readonly Clause[]): boolean {
+  // A quotation would omit the obstacle with the citation that names it.
+  if (clauses.length > 1 && isOneOf(first, 'REF AIP')) return false;
+  const isDetail = (token: Token): boolean =>
+    isPosition(token) ||
+    token.role === 'foreign' ||
+    token.raw === 'TYPE' ||
+    (token.shape === 'number' && token.raw.length >= MIN_DECIMAL_POSITION_LENGTH);
+  return !findToken(first, BOUNDARY, isDetail) && quoteNotice(clauses) !== undefined;
+}
+
+/** Whether two of `heights` each have a position of their own, before or after them. */
+function hasSeveralSites(first: Token, end: Token, heights: readonly Measurement[]): boolean {
+  const [height, next] = heights;
+  if (!height || next?.reference !== height.reference || !findToken(height.last, next.last, isPosition))
+    return false;
+  return (findToken(first, height.last, isPosition) ?? findToken(next.last, end, isPosition)) !== undefined;
+}
+
+/** Whether the first of `kinds` is a plural, or opens a further row of a table of obstacles. */
+function namesSeveral(first: Token, [kind, ...others]: readonly ObstacleKind[]): boolean {
+  const isRepeated = others.some(({ name, noun }) => name === kind?.name && noun.lineBreakCount > 0);
+  return kind?.isPlural || (isRepeated && containsWord(first, 'OBSTACLES', kind?.noun));
+}
+
+/** Japanese offices add the tower at the other end of a power line, which the notice is not about. */
+function startsOtherTower({ raw, next }: Token): boolean {
+  return raw === 'OTHER' && next.raw === 'SIDE' && next.next.raw === 'TOWER';
+}
+
+/** Returns the start of the new data of `... TO READ: ...`, unless the old data follow them. */
+function findAmendedData(first: Token, end: Token): Token | undefined {
+  const verb = findToken(first, end, ({ raw, next }) => raw === 'READ' && next.raw === ':');
+  return verb?.previous.raw === 'TO' && !containsWord(verb, 'INSTEAD', end) ? verb : undefined;
 }
 
 /** Composes the state, the kind and the height, as "Obstacle light unserviceable: mast, height 90 m". */
 function describeObstacle({ first, clauses, qCode }: SummarySource): string | undefined {
-  const end = findTranslationStart(clauses);
+  const translationStart = findTranslationStart(clauses);
+  const end = (clauses[1] && findToken(first, translationStart, startsOtherTower)) ?? translationStart;
   const citesSupplement = first.raw === 'REF' || qCode?.endsWith('XX');
   const state = (citesSupplement && findSupplementState(first, end)) || findState(first, end, qCode);
   if (state === 'other') return undefined;
   const isStanding = !['removed', 'changed', 'extended', 'cancelled'].includes(state);
-  const heights = isStanding ? selectHeights(readMeasurements(first, end)) : [];
-  if (isStanding && heights.length === 0 && isShortProse(clauses)) return undefined;
+  const dataStart = isStanding ? first : state === 'changed' && findAmendedData(first, end);
+  const heights = dataStart ? selectHeights(readMeasurements(dataStart, end)) : [];
   const kinds = findObstacleKinds(first, end);
+  const isIncomplete = heights.length === 0 || (kinds.length === 0 && state === 'present');
+  if (isStanding && isIncomplete && isShortProse(first, clauses)) return undefined;
   const isCoded = qCode?.startsWith('QO') ?? false;
   const opensWithKind = kinds[0]?.noun === (first.raw === 'OBST' ? first.next : first);
   const isDescribed = heights.length > 0 || (kinds.length > 0 && (isCoded || opensWithKind));
   if (!isDescribed && (state === 'present' || (!isCoded && state === 'changed'))) return undefined;
   const names = selectKinds(kinds, heights);
-  const isUnlit = state === 'present' && heights.length <= 1 && findToken(first, end, statesUnlit);
-  const details = [listKinds(names), describeHeight(heights), isUnlit && 'not lighted'].filter(Boolean);
-  const isPlural = (state === 'present' || state === 'removed') && (names.length > 1 || kinds[0]?.isPlural);
-  const heading = `Obstacle${isPlural ? 's' : ''}${describeState(state, first, end)}`;
+  // A cable has a height at each end.
+  const isSpan = kinds.length === 1 && SPAN_PATTERN.test(names[0] ?? '');
+  const isPlural =
+    names.length > 1 || (!isSpan && hasSeveralSites(first, end, heights)) || namesSeveral(first, kinds);
+  const hasRemarks = dataStart && (state === 'present' || state === 'changed');
+  const remarks = hasRemarks ? listRemarks(dataStart, end, heights.length) : [];
+  const kind = listKinds(isPlural && names.length === 1 ? names.map(pluralizeKind) : names);
+  const details = [kind, describeHeight(heights), ...remarks].filter(Boolean);
+  const noun = isPlural && ['present', 'removed', 'unlit'].includes(state) ? 'Obstacles' : 'Obstacle';
+  const heading = state === 'lightOut' ? describeLightOutage(first, end, isPlural) : noun + HEADINGS[state];
   const effect = describeObstacleEffect(first);
   return (details.length > 0 ? `${heading}: ${details.join(', ')}` : heading) + (effect ? `; ${effect}` : '');
 }
 
+/** In a notice about works, the obstacles are only a detail. */
+function announcesWorks({ raw, next }: Token): boolean {
+  return raw === 'WIP' || (raw.startsWith('CONST') && isOneOf(next, 'IN ON AT SITE WORK WORKS'));
+}
+
 export function summarizeObstacle(source: SummarySource): string {
-  const isTrigger = source.first.raw === 'TRIGGER' || source.qCode?.endsWith('TT');
-  return (isTrigger ? undefined : describeObstacle(source)) ?? summarizeStatement(source);
+  const { first, qCode } = source;
+  const hasOtherSubject = first.raw === 'TRIGGER' || qCode?.endsWith('TT') || announcesWorks(first);
+  return (hasOtherSubject ? undefined : describeObstacle(source)) ?? summarizeStatement(source);
 }
