@@ -23,7 +23,7 @@ export function startsTakePlace({ raw, next }: Token): boolean {
 function endsPhrase(token: Token): boolean {
   if (token === BOUNDARY || token.gap === '\n' || startsTakePlace(token) || isPosition(token)) return true;
   return (
-    isOneOf(token, 'WI WITHIN AT OVER INPR SUBJ ACTIVATED ESTABLISHED LATERAL UPPER VERTICAL : .') ||
+    isOneOf(token, 'WI WITHIN AT OVER INPR SUBJ ACTIVATED ESTABLISHED RADIUS LATERAL UPPER VERTICAL : .') ||
     (token.shape === 'code' && token.next.raw === 'RADIUS')
   );
 }

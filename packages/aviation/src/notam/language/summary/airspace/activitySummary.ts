@@ -15,8 +15,9 @@ import {
   precedes,
 } from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
-import { describeExtent, describePlace, describeRadius } from './location';
+import { describeExtent, describeRadius } from './location';
 import { type AirspaceNotice, findWord } from './notice';
+import { describePlace } from './places';
 
 /** An activity that is named later than this is a remark and not the subject. */
 const MAX_ACTIVITY_OFFSET = 250;
@@ -100,7 +101,7 @@ function endsRestricted(facts: readonly Fact[]): boolean {
 function announcesActivity(notice: AirspaceNotice): boolean {
   const { start, end, facts, qSubject, qCondition, codedKind } = notice;
   if (qSubject[0] === 'W' || findCue(notice, 'announcement', end)) return true;
-  if (start.raw === 'AIRSPACE') return qSubject === '' || codedKind !== undefined;
+  if (start.raw === 'AIRSPACE') return GENERIC_Q_SUBJECTS.includes(qSubject) || codedKind !== undefined;
   if (!findFact(facts, 'activity', end)) return false;
   if (codedKind) return qCondition === 'CA' || qCondition === 'LW';
   return GENERIC_Q_SUBJECTS.includes(qSubject) && findPosition(notice, end) !== undefined;
@@ -120,7 +121,7 @@ function describeActivityChange(activity: string, { label }: Fact, notice: Airsp
 
 /** Without a place or a radius, the line still says that the activity does not fill the region. */
 function describeLocation(notice: AirspaceNotice): string {
-  const location = describePlace(notice) || describeRadius(notice);
+  const location = describePlace(notice) + describeRadius(notice);
   return location || notice.isForeign || !hasGeometry(notice) ? location : describeExtent(notice);
 }
 

@@ -1,12 +1,14 @@
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { EXCEPTION_SUFFIX } from '../suffixes';
-import { joinList } from '../wording';
+import { isPosition } from '../positions';
+import { EXCEPTION_SUFFIX, MORE_SUFFIX } from '../suffixes';
+import { joinList, joinText } from '../wording';
 import { describeExemption, type Fact, findCue, hasLabel, listLabels, precedes } from './facts';
 import { FIRING_ACTIVITY } from './keywords';
-import { describeExtent, joinPlaceName } from './location';
+import { describeExtent } from './location';
 import { type AirspaceNotice, findClause, findNearby, findWord, joinStatement } from './notice';
+import { joinPlaceName } from './places';
 
 const MAX_QUALIFIER_COUNT = 4;
 const MAX_ACTION_TOKEN_COUNT = 10;
@@ -22,6 +24,7 @@ const ADVISORY_Q_SUBJECTS = ['', 'AF', 'OA', 'OE', 'RA', 'RO', 'XX'];
 const MAX_TOPIC_OFFSET = 600;
 const MAX_STATE_TOKEN_COUNT = 6;
 const MAX_OPENING_TOKEN_COUNT = 18;
+const MAX_ENCLOSED_LENGTH = 130;
 const MAX_BAN_COUNT = 6;
 const SANCTIONED_STATES: Readonly<Record<string, string>> = {
   Russian: 'RUSSIA RUSSIAN',
@@ -186,13 +189,22 @@ function summarizeDispute(notice: AirspaceNotice): string {
   return `${activities || 'navigation warning'}${describeExtent(notice)}${verdict && `; ${dispute}`}`;
 }
 
+/** Quotes the notice between `... ONLY: XXXX` and `UNQUOTE`, when that is short. */
+function quoteEnclosedNotice({ start }: AirspaceNotice): string {
+  const label = findToken(start, BOUNDARY, ({ raw, previous }) => raw === ':' && previous.raw === 'ONLY');
+  const end = label && findWord(label, 'UNQUOTE');
+  if (!end || findWord(label, 'QUOTE', end) || findToken(label, end, isPosition)) return '';
+  const text = joinText(label.next, end).replace(/\.$/, '');
+  return text.length <= MAX_ENCLOSED_LENGTH ? `: ${text}` : MORE_SUFFIX;
+}
+
 /** Names the subject of a recurring text by the words before `MAX_TOPIC_OFFSET`. */
 function findTopic(notice: AirspaceNotice): string | undefined {
   const first = notice.clauses[0]?.first ?? BOUNDARY;
   const end = findToken(first, BOUNDARY, ({ offset }) => offset > MAX_TOPIC_OFFSET);
   const hasWordOfEach = (...lists: string[]): boolean => lists.every((words) => findWord(first, words, end));
-  if (hasWordOfEach('PUBLICATION', 'RUSSIAN', 'UKRAINE', 'ICAO', 'COMPLY'))
-    return 'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only';
+  if (hasWordOfEach('PUBLICATION', 'RUSSIAN', 'UKRAINE SIMFEROPOL', 'ICAO', 'COMPLY'))
+    return `Russian notice about Ukrainian airspace or aerodromes, quoted for safety only${quoteEnclosedNotice(notice)}`;
   if (
     hasWordOfEach(
       'GREEK HELLENIC GREECE ATHINAI',

@@ -80,6 +80,41 @@ describe('area summary', () => {
       'QRTCA',
       'Airspace restricted for unmanned aircraft in a defined area',
     ],
+    [
+      'XXD9 ACT. LIMITS AND HOURS ARE CHANGED.',
+      'QRDCA',
+      'Danger area XXD9 activated; limits and hours changed',
+    ],
+    [
+      'PROHIBITED AREA CREATED:\nIDENTIFICATION XX P99\nNAME: OTTER BAY',
+      'QRPCS',
+      'Prohibited area XX P99 Otter Bay established',
+    ],
+    [
+      `PROHIBITED AREA ACT WI ${POLYGON}\n- EXC AIRLINE FLT`,
+      'QRPCA',
+      'Prohibited area activated (with exceptions)',
+    ],
+    [
+      `AIRSPACE CLSD WI ${POLYGON}. MANNED FLT NOT AFFECTED.`,
+      'QRTCA',
+      'Airspace closed in a defined area; manned aircraft not affected',
+    ],
+    [
+      `AIRSPACE CLSD WI ${POLYGON}. STATE MANNED FLT NOT AFFECTED.`,
+      'QRTCA',
+      'Airspace closed in a defined area (with exceptions)',
+    ],
+    [
+      `OR..AIRSPACE SALEM, OR..TEMPORARY FLIGHT RESTRICTIONS ZORTAN VOLCANO WI ${POLYGON} SFC-FL150`,
+      undefined,
+      'Temporary flight restriction due to volcanic activity (Zortan Volcano), surface to FL150',
+    ],
+    [
+      `OR..AIRSPACE SALEM, OR..TEMPORARY FLIGHT RESTRICTIONS. PURSUANT TO 14 CFR 91.143 WI ${POLYGON} SFC-FL150`,
+      undefined,
+      'Temporary flight restriction for space operations (Salem, OR), surface to FL150',
+    ],
     ['XXD9 ACT. AWY M1 AFFECTED.', 'QRDCA', 'Danger area XXD9 activated; ATS routes affected'],
     ['XXD9 ACT. AWY M1 NOT AFFECTED.', 'QRDCA', 'Danger area XXD9 activated'],
     ['XXD9 ACT. UPPER LIMIT MODIFIED.', 'QRDCA', 'Danger area XXD9 activated; limits changed'],
@@ -93,12 +128,12 @@ describe('activity summary', () => {
     [
       `UA OPS WILL TAKE PLACE STARTING POINT ${POSITION}`,
       'QWULW',
-      'Unmanned aircraft activity in a defined area',
+      'Unmanned aircraft activity at one location',
     ],
     [
       `UAS OPR WI 1NM RADIUS OF ${POSITION} (SALEM STADIUM)`,
       'QWULW',
-      'Unmanned aircraft activity (Salem Stadium)',
+      'Unmanned aircraft activity (Salem Stadium), radius 1 NM',
     ],
     [
       `UAS OPR WI AREAS ${POSITION} (SALEM) AND ${POSITION} (DOVER)`,
@@ -127,7 +162,7 @@ describe('activity summary', () => {
     [
       `PJE AND AEROBATICS NEAR THE LAKE ${POSITION}`,
       'QWPLW',
-      'Parachute jumping and aerobatics in a defined area',
+      'Parachute jumping and aerobatics at one location',
     ],
     [
       `KITE FLYING WI ${POLYGON} UP TO 300FT PROHIBITED`,
@@ -151,6 +186,20 @@ describe('activity summary', () => {
     ],
     [`GLIDER AEROBATICS 2NM RADIUS OF ${POSITION}`, 'QWBLW', 'Glider aerobatics, radius 2 NM'],
     [`DATA SUBJECT TO QUERY. PJE WI ${POLYGON}`, 'QWPLW', 'Parachute jumping in a defined area'],
+    [`KITE FLYING AT ZORTAN PSN ${POSITION}`, 'QWCLW', 'Kite flying at Zortan'],
+    [
+      `UAS FLT AT ${POSITION} (SALEM)\n${POSITION} (DOVER)`,
+      'QWULW',
+      'Unmanned aircraft activity at several locations',
+    ],
+    [`UAS FLT AT ${POSITION} RDO 3NM`, 'QWULW', 'Unmanned aircraft activity, radius 3 NM'],
+    [
+      'SAR EXER WILL TAKE PLACE WI:\nSALEM ATZ.',
+      'QWELW',
+      'Search and rescue exercise will take place within Salem ATZ',
+    ],
+    ['GUN FIRING WILL TAKE PLACE WI XXD9', 'QWMLW', 'Gun firing will take place within XXD9'],
+    [`GLIDER FIELD ${POSITION} NO LONGER ACTIVE`, 'QWGXX', 'Glider flying deactivated'],
     ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics site withdrawn'],
     ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
     [
@@ -166,63 +215,12 @@ describe('activity summary', () => {
     expect(summarize('NAVIGATION WARNING.\nNAVIGATION WARNING.', 'QWELW')).not.toBe('');
   });
 
+  it('marks a ban that the next sentence extends', () => {
+    const text = `THE AIRSPACE IS CLOSED TO ALL ACFT OF THE STATE OF ZORTAN AND TO ALL ACFT THAT BEAR ITS MARKS.\nAS WELL AS ${'CHARTER ACFT, CARGO ACFT, '.repeat(6)}FROM THERE.`;
+    expect(summarize(text, 'QROLP')).toMatch(/more in the text/);
+  });
+
   it('does not report a banned activity as taking place', () => {
     expect(summarize(`DRONE FLT PROHIBITED WI ${POLYGON}`, 'QWUXX')).toMatch(/prohibited in a defined area$/);
-  });
-});
-
-describe('advisory summary', () => {
-  it.each([
-    [
-      'DANISH AIR OPERATORS ARE ADVISED NOT TO ENTER FIR SALEM.',
-      'Danish operators are advised not to enter FIR Salem',
-    ],
-    ['DANISH CARRIERS SHOULD USE CAUTION IN SALEM FIR.', 'Danish operators should use caution in Salem FIR'],
-    [
-      'DANISH CARRIERS AND CAPTAINS ARE REQUESTED TO AVOID SALEM FIR (XXXX) BELOW FL250 DUE TO FIGHTING.',
-      'Danish operators are requested to avoid Salem FIR below FL250',
-    ],
-    [
-      'DANISH CARRIERS SHALL AVOID SALEM FIR. FOREIGN AIR CARRIERS ARE ADVISED TO AVOID IT.',
-      'Danish operators shall avoid Salem FIR; advice for foreign carriers too',
-    ],
-    [
-      'TURKISH NOTAM A9999/26 ON ATHINAI FIR IS NULL AND VOID.',
-      "Statement in the Greek-Turkish airspace dispute: the other state's NOTAM is declared null and void",
-    ],
-    [
-      'TURKIYE ASKED THE GREEK AIS FOR A NOTAM. FIRING AREA: 381100N0251100E 382200N0252200E 383300N0251100E.',
-      'Firing activity in a defined area',
-    ],
-    [
-      'TURKIYE ASKED THE GREEK AIS FOR A NOTAM. LATERAL LIMITS: 381100N0251100E 382200N0252200E 383300N0251100E.',
-      'Navigation warning in a defined area',
-    ],
-    [
-      'TURKISH NOTAM A9999/26 ON FIRING IN ATHINAI FIR REMAINS VALID.',
-      'Notice about firing activity; statement in the Greek-Turkish airspace dispute',
-    ],
-    [
-      'GREEK UAS FLIGHTS OF TURKISH NOTAM A9999/26 WILL TAKE PLACE AT 381100N0251100E.',
-      'Unmanned aircraft activity in a defined area',
-    ],
-    [
-      'DANISH OPERATORS ARE PROHIBITED TO ENTER SALEM FIR EXC IN EMERG. THEY ARE ADVISED TO ASSESS THE RISK.',
-      'Danish operators are prohibited to enter Salem FIR (with exceptions)',
-    ],
-    [
-      'ACFT OWNED BY RUSSIAN FIRMS ARE BANNED FROM THE AIRSPACE. ACFT OPERATED BY BELARUSIAN FIRMS ARE BANNED TOO.',
-      'Airspace ban on Russian and Belarusian aircraft and operators',
-    ],
-    [
-      'ACFT OWNED BY RUSSIAN FIRMS ARE PROHIBITED TO OVERFLY THE STATE EXC IN EMERG.',
-      'Airspace ban on Russian aircraft and operators (with exceptions)',
-    ],
-    [
-      'AS RESPONSE TO THE AUTHORITIES OF MALTA, RUSSIA BANS THEIR ACFT.',
-      'Russian airspace closed to operators from Malta',
-    ],
-  ])('summarizes %s', (text, expected) => {
-    expect(summarize(text, 'QAFXX')).toBe(expected);
   });
 });

@@ -1,5 +1,6 @@
+import { isOneOf } from '../../tokens';
 import { summarizeStatement } from '../statementSummary';
-import { EXCEPTION_SUFFIX } from '../suffixes';
+import { EXCEPTION_SUFFIX, MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import { summarizeActivity } from './activitySummary';
 import { summarizeAdvisory } from './advisorySummary';
@@ -14,20 +15,19 @@ import { summarizeVolcano } from './volcanoSummary';
 /** A line that already names an exemption or ends with a remark. */
 const QUALIFIED_PATTERN = /except|unless|not affected|\)$/;
 
-/** Returns the first statement, with the exemptions from a ban that later statements make. */
+/** Returns the first statement, and says when later statements extend its ban or make exemptions. */
 function summarizeByStatement(source: SummarySource, { facts, end }: AirspaceNotice): string {
   const summary = summarizeStatement(source);
-  const hidesExemption =
-    findFact(facts, 'condition', end)?.label === 'ban' && !QUALIFIED_PATTERN.test(summary);
-  return hidesExemption ? summary + describeExemption(facts) : summary;
+  if (findFact(facts, 'condition', end)?.label !== 'ban' || QUALIFIED_PATTERN.test(summary)) return summary;
+  const extendsBan = isOneOf(end, 'AND ALSO') || (end.raw === 'AS' && end.next.raw === 'WELL');
+  return summary + (extendsBan && !summary.includes(';') ? MORE_SUFFIX : describeExemption(facts));
 }
 
 /** Composes the summary from the parts that the text names, and falls back to its first statement. */
 export function summarizeAirspace(source: SummarySource): string {
-  const restriction = summarizeFlightRestriction(source.first);
-  if (restriction) return restriction;
   const notice = readAirspaceNotice(source);
-  const ban = summarizeAdvisory(notice) ?? summarizeAreaBan(notice);
+  const ban =
+    summarizeFlightRestriction(source.first, notice) ?? summarizeAdvisory(notice) ?? summarizeAreaBan(notice);
   if (ban) return ban;
   const summary =
     summarizeArea(notice) ??

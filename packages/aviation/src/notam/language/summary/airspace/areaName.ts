@@ -10,7 +10,7 @@ import { type AirspaceNotice, findNearby, findWord } from './notice';
 const DESIGNATOR_PATTERN =
   /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|AR(?=\d{3})|[RDP]|[WM](?! ))[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:[/-][A-Z]\d?\b)?(?![A-Z\d.]\w)/;
 /** Contractions that look like a country prefix and a kind, as in `SUP 12`. */
-const OTHER_LABELS = 'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED';
+const OTHER_LABELS = 'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED RAD';
 /** Consonants only, or a Roman numeral. */
 const UNPRONOUNCEABLE_PATTERN = /^(?:[^AEIOU]+|[IVX]+)$/;
 const PUNCTUATION_PATTERN = /[(',/-]/;
@@ -26,6 +26,7 @@ const MAX_QUOTED_TOKEN_COUNT = 10;
 const MAX_NAME_LENGTH = 60;
 const MAX_LIST_INTRODUCTION_TOKEN_COUNT = 6;
 const MAX_KIND_PHRASE_COUNT = 3;
+const MAX_NAME_LABEL_COUNT = 2;
 const SUBJECT_END_WORDS = 'WI WITHIN FOR DUE BOUNDED WILL EXC EXCEPT';
 
 const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
@@ -208,6 +209,24 @@ function readStatedName(notice: AirspaceNotice, state: Fact, hasDesignator: bool
   return readAreaName(findNameStart(notice), state.first, kinds);
 }
 
+/** Joins the values of the lines `IDENTIFICATION XX P1` and `NAME: SALEM`, unless the text names several areas. */
+function readLabelledName({ cues }: AirspaceNotice): string {
+  const labels = cues.filter(
+    ({ label, end }) => label === 'areaName' && (end.raw === ':' || readDesignator(end)),
+  );
+  if (labels.length > MAX_NAME_LABEL_COUNT || labels[0]?.first.raw === labels[1]?.first.raw) return '';
+  const names = labels.map(({ end }) => {
+    const first = end.raw === ':' ? end.next : end;
+    const lineEnd = findNearby(
+      first.next,
+      MAX_QUOTED_TOKEN_COUNT,
+      (token) => token === BOUNDARY || token.lineBreakCount > 0,
+    );
+    return lineEnd && readAreaName(first, lineEnd, []);
+  });
+  return names.filter(Boolean).join(' ');
+}
+
 function findCommonKind(designators: readonly Designator[]): string | undefined {
   const kind = designators[0]?.kind;
   return designators.every((designator) => designator.kind === kind) ? kind : undefined;
@@ -229,6 +248,7 @@ export function describeAreaSubject(
   const isNamedBeforeState = subjectEnd === state?.first && later.length === 0;
   const statedName = isNamedBeforeState ? readStatedName(notice, state, earlier.length > 0) : undefined;
   const quotedName = area && designators.length === 0 ? findQuotedName(area.end) : undefined;
-  const name = statedName ?? quotedName ?? joinDesignators(designators);
+  const name =
+    (statedName ?? quotedName ?? joinDesignators(designators)) || (isPlural ? '' : readLabelledName(notice));
   return `${kind}${isPlural ? 's' : ''} ${name}`.trimEnd();
 }

@@ -1,6 +1,5 @@
-import { containsWord, findToken } from '../../clauses/clauses';
-import { WordClass } from '../../lexicon/wordClasses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { containsWord } from '../../clauses/clauses';
+import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { joinList } from '../wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
@@ -75,20 +74,9 @@ function quoteAnnouncedActivity(notice: AirspaceNotice): string | undefined {
   return isAnnounced ? ` for ${uncapitalize(phrase.text, first)}` : undefined;
 }
 
-/** Whether `token` is the `VFR` of `PROHIBITED AREA FOR VFR FLT`. */
-function namesAffectedRules(token: Token): boolean {
-  return (
-    (token.raw === 'VFR' || token.raw === 'IFR') &&
-    isOneOf(token.previous, 'FOR TO') &&
-    hasClass(token.next, WordClass.Traffic)
-  );
-}
-
 /** Says whom the area applies to, or else what it is for. */
 export function describeScope(notice: AirspaceNotice): string {
-  const { start, end, facts } = notice;
-  const rules = findToken(start, end, namesAffectedRules);
-  if (rules) return ` for ${rules.raw} flights`;
+  const { facts } = notice;
   const activity = findFact(facts, 'activity');
   if (activity?.label === UNMANNED_ACTIVITY && activity.end.raw === 'ONLY')
     return ' for unmanned aircraft only';

@@ -16,8 +16,9 @@ import {
   precedes,
 } from './facts';
 import { ENDED_STATES, MILITARY_OPERATIONS_AREA, NO_FLY_ZONE } from './keywords';
-import { describeExtent, describePlace, describeRadius } from './location';
+import { describeExtent, describeRadius } from './location';
 import { type AirspaceNotice, findWord } from './notice';
+import { describePlace } from './places';
 
 const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
   CA: 'activated',
@@ -27,6 +28,7 @@ const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
   AW: 'withdrawn',
 };
 
+const BANNING_KIND_PATTERN = /prohibited|restricted/;
 const MAX_EXAMPLE_COUNT = 3;
 const MODAL_WORDS = 'NOT NO SHALL MUST SHOULD MAY CAN IF WHEN AFFECTED AVBL';
 /** The Q code conditions with which an office defines an area. */
@@ -84,8 +86,8 @@ function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact
   return isDefinition && (qSubject === '' || isCodedAsArea || qSubject[0] === 'W');
 }
 
-function describeAreaEffect(notice: AirspaceNotice): string {
-  const exemption = describeExemption(notice.facts);
+function describeAreaEffect(notice: AirspaceNotice, subject: string): string {
+  const exemption = describeExemption(notice.facts, BANNING_KIND_PATTERN.test(subject));
   if (bansOnlyUnmannedAircraft(notice)) return `, unmanned flights restricted${exemption}`;
   return (describeRouteEffect(notice) || describeLimitChange(notice)) + exemption;
 }
@@ -101,9 +103,10 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
   const stateLabel = getStateLabel(notice, state);
   if (stateLabel === 'changed') return describeChange(subject, notice);
   // `PROHIBITED AREA FOR DRONE FLT` bans the activity in some states and protects it in others.
-  if (!state && area?.label.endsWith('prohibited area') && area.end.raw === 'FOR') {
-    const traffic = readActivityPhrase(area.end.next);
-    if (traffic) return `${area.label} for ${traffic.text}${describeRadius(notice)}`;
+  if (!state && area?.label.endsWith('prohibited area')) {
+    const link = findWord(area.end, 'FOR', findPosition(notice, end) ?? end);
+    const traffic = link && readActivityPhrase(link.next);
+    if (traffic) return `${subject} for ${traffic.text}${describeRadius(notice)}`;
   }
   const line = stateLabel ? `${subject} ${stateLabel}` : subject;
   const isEnded = ENDED_STATES.includes(stateLabel ?? '');
@@ -112,9 +115,9 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
     : notice.positions.length === 0 && !containsWord(start, 'WI');
   const quotation = isIncomplete ? quoteNotice(notice.clauses) : undefined;
   if (quotation !== undefined || isEnded) return quotation ?? line;
-  const place = subject === area?.label ? describePlace(notice) || describeRadius(notice) : '';
+  const place = subject === area?.label ? describePlace(notice) + describeRadius(notice) : '';
   const extent = subject.endsWith('reservation') && !stateLabel && !place ? describeExtent(notice) : '';
-  return line + describeScope(notice) + place + extent + describeAreaEffect(notice);
+  return line + describeScope(notice) + place + extent + describeAreaEffect(notice, subject);
 }
 
 /** Such a list also has areas without a designator, so the line does not claim to be complete. */

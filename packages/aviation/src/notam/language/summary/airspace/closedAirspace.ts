@@ -16,7 +16,10 @@ function describeTraffic(first: Token): string {
   const end = findNearby(
     first,
     MAX_TRAFFIC_TOKEN_COUNT,
-    (token) => token === BOUNDARY || isOneOf(token, '. , : WI WITHIN FM DUE UNDER EXC EXCEPT INCLUDING'),
+    (token) =>
+      token === BOUNDARY ||
+      (token.next.raw === 'RADIUS' && token.shape === 'code') ||
+      isOneOf(token, '. , : WI WITHIN FM DUE UNDER EXC EXCEPT INCLUDING'),
   );
   const isListCut = end?.raw === ',' && !isOneOf(end.next, 'FM EXC EXCEPT INCLUDING');
   return end && !isListCut ? ` ${joinText(first, end)}` : ' to some traffic';

@@ -1,5 +1,5 @@
 import { containsWord } from '../../clauses/clauses';
-import { isOneOf } from '../../tokens';
+import { isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { quoteNotice } from '../quotation';
 import { joinList } from '../wording';
@@ -17,9 +17,13 @@ const ASPECTS: Readonly<Record<string, string>> = {
   'contact details': 'CONTACT CONTACTS',
 };
 
+function listAspects(first: Token, end: Token): string[] {
+  return Object.keys(ASPECTS).filter((aspect) => containsWord(first, ASPECTS[aspect] ?? '', end));
+}
+
 /** Quotes a short notice of change, or says in which aspects `subject` changed. */
 export function describeChange(subject: string, { start, end, clauses }: AirspaceNotice): string {
-  const aspects = Object.keys(ASPECTS).filter((aspect) => containsWord(start, ASPECTS[aspect] ?? '', end));
+  const aspects = listAspects(start, end);
   const quotation = quoteNotice(clauses, aspects.length > 0 ? MAX_ASPECT_QUOTATION_LENGTH : undefined);
   if (quotation) return quotation;
   return aspects.length > 0 ? `${subject}: ${joinList(aspects)} changed` : `${subject}: details changed`;
@@ -49,12 +53,16 @@ export function describeAerodromeEffect(notice: AirspaceNotice): string {
   if (first && isOneOf(first, 'LANDING LANDINGS LDG TAKE TKOF'))
     return `; ${uncapitalize(joinStatement(first, ban.end), first)}${describeExemption(facts)}`;
   const runway = findLabel(facts, 'effect')?.first.previous;
+  if (runway?.raw === 'AD' && runway.previous.role === 'identifier')
+    return `; ${runway.previous.text} aerodrome affected`;
   return runway?.previous.raw === 'RWY' ? `; runway ${runway.text} affected` : '';
 }
 
 /** Reports `UPPER LIMIT MODIFIED` after the statement that activates an area. */
 export function describeLimitChange({ facts }: AirspaceNotice): string {
   const change = findLabel(facts, 'changed')?.first;
-  const isChanged = change && isOneOf(change.previous, 'LIMIT LIMITS') && !hasLabel(facts, 'established');
-  return isChanged ? '; limits changed' : '';
+  if (!change || hasLabel(facts, 'established')) return '';
+  const noun = isOneOf(change.previous, 'IS ARE') ? change.previous.previous : change.previous;
+  const aspects = listAspects(noun.previous.raw === 'AND' ? noun.previous.previous : noun, change);
+  return aspects.length > 0 ? `; ${joinList(aspects)} changed` : '';
 }

@@ -1,4 +1,5 @@
-import { BOUNDARY, type Token } from '../../tokens';
+import { WordClass } from '../../lexicon/wordClasses';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
 import { EXCEPTION_SUFFIX } from '../suffixes';
 import { COVERING_ACTIVITIES, type Cue, type FactType, PHRASE_TABLES } from './keywords';
@@ -25,6 +26,11 @@ export interface TextScan {
 
 /** The length of `IHA0`, which spares a look-up of every longer code. */
 const MAX_CODE_KEYWORD_LENGTH = 4;
+
+const UNAFFECTED_TRAFFIC: Readonly<Record<string, string>> = {
+  MANNED: 'manned aircraft',
+  IFR: 'IFR traffic',
+};
 
 let phrasesByFirstWord: Map<string, Phrase[]> | undefined;
 
@@ -127,8 +133,28 @@ export function precedes(token: Token, end: Token): boolean {
   return end === BOUNDARY || token.offset < end.offset;
 }
 
-/** Returns ` (with exceptions)` when an exemption follows a ban. */
-export function describeExemption(facts: readonly Fact[]): string {
+/** Names the traffic of `MANNED ACFT NOT AFFECTED` or `NOT AFFECT IFR TFC`, when that includes every airline flight. */
+function describeUnaffectedTraffic({ label, first, end }: Fact): string | undefined {
+  if (label !== 'exemption' || !end.previous.raw.startsWith('AFFECT')) return undefined;
+  const isActive = end.previous.raw === 'AFFECT';
+  const subject = isOneOf(first.previous, 'IS ARE WILL') ? first.previous.previous : first.previous;
+  const noun = isActive ? end.next : subject;
+  const edge = isActive ? noun.next : noun.previous.previous;
+  const isWhole = edge === BOUNDARY || edge.raw === '.' || (!isActive && edge.raw === ':');
+  return isWhole && hasClass(noun, WordClass.Traffic) ? UNAFFECTED_TRAFFIC[noun.previous.raw] : undefined;
+}
+
+/** Returns the suffix for an exemption from a ban, which the kind of an area can imply (`isBanImplied`). */
+export function describeExemption(facts: readonly Fact[], isBanImplied = false): string {
   const ban = findLabel(facts, 'ban');
-  return ban && hasLabel(facts.slice(facts.indexOf(ban)), 'exemption') ? EXCEPTION_SUFFIX : '';
+  if (!ban && !isBanImplied) return '';
+  const later = ban ? facts.slice(facts.indexOf(ban)) : facts;
+  const traffic = later.map(describeUnaffectedTraffic).find(Boolean);
+  if (traffic) return `; ${traffic} not affected`;
+  // Without a stated ban, only `EXC` at the start of a line or an item is sure to concern the whole area.
+  const isGeneral = (token: Token): boolean =>
+    isOneOf(token, 'EXC EXCEPT') && (token.lineBreakCount > 0 || token.previous.raw === '-');
+  return later.some(({ label, first }) => label === 'exemption' && (ban ?? isGeneral(first)))
+    ? EXCEPTION_SUFFIX
+    : '';
 }

@@ -1,116 +1,13 @@
 import { findToken } from '../../clauses/clauses';
-import { toTitleCase } from '../../lexicon/lexicon';
-import { WordClass } from '../../lexicon/wordClasses';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
+import { BOUNDARY, hasDigits, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
 import { joinText } from '../wording';
-import { findQuotedName } from './areaName';
 import { findCue, findPosition } from './facts';
-import { type AirspaceNotice, findNearby, findWord } from './notice';
+import { type AirspaceNotice, findWord } from './notice';
+import { readLabel } from './places';
 
-const MAX_PLACE_TOKEN_COUNT = 10;
-const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;
-const MAX_IDENTIFIER_LENGTH = 4;
-const AREA_START_WORDS = 'AREA WI CIRCLE RADIUS SECTOR';
+const AREA_START_WORDS = 'AREA WI CIRCLE RADIUS SECTOR BOUNDED';
 const LENGTH_PATTERN = /^[\d.]+\s(?:NM|km|m|ft)$/;
-
-function isPlacePart(token: Token): boolean {
-  if (token.shape !== 'word') return isOneOf(token, ", - / '");
-  if (token.role === 'name') return true;
-  if (hasClass(token, WordClass.Function)) return isOneOf(token, 'IN OF AND');
-  return token.role === 'text' && token.lexeme.form === 'word' && !hasClass(token, WordClass.Geometry);
-}
-
-/** Capitalises a word of a place name. Identifiers and words of two letters keep their capitals. */
-function formatPlacePart(token: Token): string {
-  const { raw, role, shape, text } = token;
-  if (shape !== 'word' || role === 'term' || hasClass(token, WordClass.Function)) return text;
-  const isIdentifier = text === raw && role !== 'name' && raw.length <= MAX_IDENTIFIER_LENGTH;
-  if (text === raw) return isIdentifier || raw.length <= 2 ? raw : toTitleCase(raw);
-  return role === 'name' ? text : toTitleCase(raw);
-}
-
-/** Joins the tokens of a place name, in which ordinary words such as `STADIUM` are capitalised too. */
-export function joinPlaceName(first: Token, end: Token): string {
-  let name = '';
-  for (let token = first; token !== end; token = token.next) {
-    const isJoined = isOneOf(token.previous, '- /') ? token.previous.isAttached : token.gap === '';
-    name += (name === '' || isJoined ? '' : ' ') + formatPlacePart(token);
-  }
-  return name;
-}
-
-/** Returns the place name from `first` on, when it has a proper name and `isEnd` holds for the token after it. */
-function readPlaceName(first: Token, isEnd: (token: Token) => boolean): string | undefined {
-  const end = findNearby(first, MAX_PLACE_TOKEN_COUNT, (token) => isEnd(token) || !isPlacePart(token));
-  if (!end || !isEnd(end) || first.shape !== 'word' || hasClass(first, WordClass.Function)) return undefined;
-  const isProper =
-    findToken(first, end, ({ role }) => role === 'name') && !hasClass(end.previous, WordClass.Function);
-  const isIdentifier =
-    first.next === end && first.raw.length <= MAX_IDENTIFIER_LENGTH && first.lexeme.form !== 'name';
-  return isProper && !isIdentifier ? joinPlaceName(first, end) : undefined;
-}
-
-function endsTrailingName(token: Token): boolean {
-  return token === BOUNDARY || token.gap === '\n' || isOneOf(token, '. ( RMK');
-}
-
-/** Reads `(SALEM)`, `/SALEM/` or `SALEM` at `first`. */
-function readLabel(first: Token): string | undefined {
-  if (first.raw === '(')
-    return readPlaceName(first.next, ({ raw, next }) => raw === ')' || (raw === '.' && next.raw === ')'));
-  if (first.raw === '/') return readPlaceName(first.next, ({ raw }) => raw === '/');
-  const end = findNearby(first, MAX_PLACE_TOKEN_COUNT, endsTrailingName);
-  const isProper = end && !findToken(first, end, ({ role, shape }) => role !== 'name' && shape !== 'symbol');
-  return isProper ? readPlaceName(first, endsTrailingName) : undefined;
-}
-
-/** Returns the name that labels the positions of the text, unless a further position follows it. */
-function findPositionLabel({ positions }: AirspaceNotice): string | undefined {
-  const last = positions.find(({ next }) => startsLabel(next));
-  return last && last === positions[positions.length - 1] ? readLabel(last.next) : undefined;
-}
-
-function startsLabel(token: Token): boolean {
-  return token.raw === '(' || token.role === 'name' || (token.raw === '/' && !isPosition(token.next));
-}
-
-/** Returns the name of `SALEM QUARRY (401122N 0801122W): ...`. */
-function findLeadingName({ start, positions }: AirspaceNotice): string | undefined {
-  if (positions[0]?.previous.raw !== '(') return undefined;
-  return readPlaceName(start, ({ raw, next }) => raw === '(' && isPosition(next));
-}
-
-function endsPlaceName(token: Token): boolean {
-  return (
-    token === BOUNDARY || isOneOf(token, ', . : WI WITHIN ZONE SECT') || hasClass(token, WordClass.Geometry)
-  );
-}
-
-/** Returns ` within Salem TMA` or ` at Salem` when `preposition` starts such a phrase. */
-function readPlacePhrase(preposition: Token): string | undefined {
-  const { raw, next } = preposition;
-  if (raw === 'AT' || raw === 'OVER') {
-    const name = next.raw === "'" ? findQuotedName(next)?.slice(1, -1) : readPlaceName(next, endsPlaceName);
-    return name && ` ${raw.toLowerCase()} ${name}`;
-  }
-  if (next.role !== 'name' && next.role !== 'identifier') return undefined;
-  const label = findNearby(next, MAX_AIRSPACE_NAME_TOKEN_COUNT, (token) =>
-    isOneOf(token, 'TMA MTMA CTR ATZ FIR'),
-  );
-  const isSingle = label && !isOneOf(label.next, 'AND / ,') && !findToken(next, label, hasDigits);
-  return isSingle ? ` within ${joinPlaceName(next, label.next)}` : undefined;
-}
-
-/** Returns the place of the activity with its leading space, or nothing when the text names none or several. */
-export function describePlace(notice: AirspaceNotice): string {
-  if (notice.isForeign) return '';
-  const preposition = findWord(notice.start, 'AT OVER WI WITHIN', notice.end);
-  const phrase = preposition && readPlacePhrase(preposition);
-  if (phrase) return phrase;
-  const name = findPositionLabel(notice) ?? findLeadingName(notice);
-  return name ? ` (${name})` : '';
-}
 
 /** Returns the length that `token` and its unit give, such as `2 NM`. */
 function readLength(token: Token): string | undefined {
@@ -119,20 +16,48 @@ function readLength(token: Token): string | undefined {
   return isWhole && LENGTH_PATTERN.test(text) ? text.replace(/^0+(?=\d)/, '') : undefined;
 }
 
-/** Whether the position `token` is the first of its point, and not the longitude. */
-function startsPoint({ previous }: Token): boolean {
-  return previous.raw !== '/' && !isPosition(previous);
+function countPoints({ positions }: AirspaceNotice): number {
+  return positions.filter(({ raw }) => raw.includes('N') || raw.includes('S')).length;
+}
+
+/** Returns the length before or after the word `RADIUS`. */
+function readRadius({ raw, previous, next }: Token): string | undefined {
+  const after = readLength(isOneOf(next, 'OF :') ? next.next : next);
+  // `RDO` and `RAD` also mean radio and radial.
+  if (raw !== 'RADIUS') return after;
+  return readLength(previous.shape === 'word' ? previous.previous : previous) ?? after;
+}
+
+/** Whether the text gives one position and no area around it. */
+function isSinglePoint(notice: AirspaceNotice): boolean {
+  return (
+    countPoints(notice) === 1 &&
+    !findWord(notice.start, 'WI WITHIN AREA AREAS RADIUS RDO RANGE ZONE AROUND BOUNDED')
+  );
+}
+
+/** Whether the text lists positions that each have a place name, and that are no corners of an area. */
+function hasSeveralSites(notice: AirspaceNotice): boolean {
+  const labels = notice.positions.map(
+    ({ next }) => next.raw === '(' && next.next.shape === 'word' && readLabel(next),
+  );
+  const isOutline = findWord(
+    notice.start,
+    'AREA BOUNDED LINE LINES JOINING ALONG ROUTE RTE BTN',
+    findPosition(notice),
+  );
+  return !isOutline && new Set(labels.filter(Boolean)).size > 1;
 }
 
 /** Returns the radius of the area when the text defines nothing but one circle. */
 function findRadius(notice: AirspaceNotice): string | undefined {
-  const keyword = findCue(notice, 'radius');
-  if (!keyword || findCue(notice, 'partialCircle')) return undefined;
-  const hasSecondRadius = notice.cues.some(({ label, first }) => label === 'radius' && first !== keyword);
-  if (hasSecondRadius || notice.positions.filter(startsPoint).length > 1) return undefined;
-  const { previous, next } = keyword;
-  const before = previous.shape === 'word' ? previous.previous : previous;
-  return readLength(before) ?? readLength(next.raw === 'OF' ? next.next : next);
+  const radii = notice.cues
+    .filter(({ label }) => label === 'radius')
+    .map(({ first }) => readRadius(first))
+    .filter(Boolean);
+  const isOneCircle =
+    new Set(radii).size === 1 && countPoints(notice) <= 1 && (radii.length === 1 || !hasSeveralAreas(notice));
+  return isOneCircle && !findCue(notice, 'partialCircle') ? radii[0] : undefined;
 }
 
 /** Whether `token` is the marker of `2. AREA: 401122N...` or the number of `AREA 2`. */
@@ -154,14 +79,18 @@ function hasSeveralAreas(notice: AirspaceNotice): boolean {
   const { start } = notice;
   const firstArea = findToken(start, BOUNDARY, namesFirstArea);
   if (firstArea && findToken(firstArea, BOUNDARY, namesSecondArea)) return true;
-  return findWord(start, 'AREAS PLACES LOCATIONS', findPosition(notice) ?? start) !== undefined;
+  return (
+    findWord(start, 'AREAS PLACES LOCATIONS CORRIDORS CENTRES', findPosition(notice) ?? start) !== undefined
+  );
 }
 
 /** Says whether the text defines one circle, one other area or several areas, with a leading space. */
 export function describeExtent(notice: AirspaceNotice): string {
   if (hasSeveralAreas(notice)) return ' in several defined areas';
+  if (hasSeveralSites(notice)) return ' at several locations';
   const radius = findRadius(notice);
-  return radius ? ` in an area of ${radius} radius` : ' in a defined area';
+  if (radius) return ` in an area of ${radius} radius`;
+  return isSinglePoint(notice) ? ' at one location' : ' in a defined area';
 }
 
 /** Returns `, radius 2 NM`, or nothing for any other shape. */
