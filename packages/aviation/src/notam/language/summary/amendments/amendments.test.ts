@@ -51,7 +51,37 @@ describe('procedure summary', () => {
       'no part that is only mentioned',
       'QPICH',
       'RNP RWY 09 CHG: BAKOL 501234N 0081234E. MINIMA UNCHANGED AT 500FT',
-      'RNP approach runway 09: published data amended',
+      'RNP approach runway 09: coordinates changed',
+    ],
+    [
+      'every procedure of a bare outage',
+      'QPDAU',
+      'SID BAKOL1A\nSID DENUX2A NOT AVBL',
+      'SIDs BAKOL1A and DENUX2A not available',
+    ],
+    [
+      'the procedures within citations',
+      'QPICH',
+      'REF AIP EDDX\nEDDX AD 2-4 VOR/DME Y RWY 09\nEDDX AD 2-5 VOR RWY 09\nEDDX AD 2-6 RNP RWY 09\nVIS TO READ 3 KM',
+      'VOR/DME Y, VOR and RNP approaches runway 09: visibility to read 3 km',
+    ],
+    [
+      'no gradient that labels a row of minima',
+      'QPOCH',
+      'LOC RWY 09\nOCA(H) CHANGED:\nCLIMB GRADIENT 2.5 PCT 1400(900)\nCLIMB GRADIENT 3.0 PCT 1300(800)\nCLIMB GRADIENT 4.0 PCT 1200(700)\nCLIMB GRADIENT 5.0 PCT 1100(600)',
+      'LOC approach runway 09: minima changed',
+    ],
+    [
+      'circling minima as such',
+      'QPOCH',
+      'VOR RWY 09 CIRCLING OCA RAISED:\nCAT A 500(400) VIS 1500M, CAT B 510(410) VIS 1600M, CAT C 620(520) VIS 2400M, CAT D 730(630) VIS 3600M',
+      'VOR approach runway 09: circling minima raised',
+    ],
+    [
+      'old and new text',
+      'QPICH',
+      'VOR RWY 09 WHERE IT SAYS: R-110 IT MUST SAY: R-112',
+      'VOR runway 09: "R-110" changed to R-112',
     ],
     [
       'only the kind of procedure when a line names another',
@@ -98,6 +128,16 @@ describe('FAA procedure summary', () => {
     [
       'BAKOL TWO DEPARTURE...\nJET AIRCRAFT FILED OVER DENUX...\nPROCEDURE NA.',
       'BAKOL TWO departure, jet aircraft filed over DENUX: not authorised',
+    ],
+    ['VOR RWY 7, AMDT 2...\nVOR RWY 25, ORIG...\nPROCEDURE NA.', 'VOR runways 7 and 25: not authorised'],
+    [
+      'RNAV (GPS) RWY 7, ORIG...\nLPV DA NA; LNAV MDA 900/HAT 400.',
+      'RNAV (GPS) runway 7: LPV not authorised; minima changed',
+    ],
+    ['BAKOL TWO DEPARTURE...\nRWY 7, 400-2 OR NA.', 'BAKOL TWO departure: takeoff minimums changed'],
+    [
+      'ILS RWY 7 (SA CAT I), AMDT 2...\nILS RWY 25 (SA CAT I - II), AMDT 2...\nILS RWY 16 (CAT II), AMDT 1...\nILS RWY 34 (CAT II - III), AMDT 1...\nPROCEDURE NA.',
+      '4 special authorisation and CAT II/III ILS approaches to runways 7, 25, 16 and 34: not authorised',
     ],
   ])('summarizes %s', (text, expected) => {
     expect(getSummary(`IAP GREEN FLD, SALEM, OR.\n${text}`)).toBe(expected);
@@ -152,6 +192,10 @@ describe('correction summary', () => {
     [
       'REF AIP SUP 7/26 ITEM 3 (CHANGE TO READ)\nNO LONGER IN FORCE',
       'Part of AIP supplement 7/26 no longer in force',
+    ],
+    [
+      'REF AIP SUP 7/26 ITEM TWY:2 (CHANGE TO READ)\nSTOP BAR K1 U/S\nEND OF VALIDITY\nCHANGE TO READ\nJUN 2026',
+      'Dates changed in AIP supplement 7/26 for "stop bar K1 unserviceable"',
     ],
     ['AMEND PUBLICATIONS: RWY 09 TODA TO READ: 3000', 'Runway 09 TODA to read: 3000'],
     [

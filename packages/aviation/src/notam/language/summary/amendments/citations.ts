@@ -4,14 +4,14 @@ import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { removeDuplicates } from '../wording';
 
 export const CITATION_PATTERN =
-  /^\(?(?:(?:REF|REFER|REFERENCE|SEE|BKNZ|PAGES?)\b|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;
+  /^\(?(?:(?:REF|REFERS?|REFERENCE|SEE|BKNZ|PAGES?)\b|HAND AM\w+\W+(?:REF|[A-Z]{4} AD ?\d)|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|INSERT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;
 /** A citation or the date of a chart within a sentence, in the source or in the plain text. */
 const INLINE_CITATION_PATTERN =
   / ?\((?:(?:ref|reference|see|AIP)\b|(?:AD|aerodrome|ENR|IAC)[ -]?\d)[^()]*\)|\(change to read\)| dated \d+ \w+ \d+|\b(?:AD|aerodrome) ?2\.[A-Z]{4}-[\d-]+ /gi;
 
-const CITATION_WORDS = `REF REFER REFERENCE SEE HAND AMEND AMD MODIFY MODIFICATION PUBLICATION PUBLICATIONS AIP EAIP AIPS
+const CITATION_WORDS = `REF REFER REFERS REFERENCE SEE HAND AMEND AMD MODIFY MODIFICATION PUBLICATION PUBLICATIONS AIP EAIP AIPS
   AIRAC AMDT SUP SUPPLEMENT PAGE PAGES PART PARA ITEM SUBITEM SECTION SECN VOL BOOK NR DATED DT WEF EFF ENR GEN
-  NOTAM CORRECT MODIFIES TABLE COLUMN PARAGRAPH REGARDING EFFECTIVE`;
+  NOTAM CORRECT MODIFIES TABLE COLUMN PARAGRAPH REGARDING EFFECTIVE AMENDMENT ROW DOD FLIP`;
 const LINKING_WORDS = 'OF TO IN AND THE UNDER ADDITION AD MIL VFR IFR E CHART';
 const MAX_LINKING_WORD_COUNT = 3;
 
@@ -30,7 +30,7 @@ const EN_ROUTE_SECTIONS = [
   'en-route charts',
 ];
 /** In `AD 2.19 EDDX-7`, the number belongs to a page. */
-const SECTION_PATTERN = /\bAD ?2\.(\d\d?)\b(?! [A-Z]{4}-)|\bENR ?(\d)\b/g;
+const SECTION_PATTERN = /\bAD ?2\.(\d\d?)\b(?! [A-Z]{4} ?- ?\d)|\bENR ?(\d)\b/g;
 
 /** The name of a country or an aerodrome, as in `UAE AIP`, `AIP CHILE` or `AD 2 EDDX`. */
 function isPublisher({ raw, role, previous, next }: Token): boolean {
@@ -41,7 +41,12 @@ function isPublisher({ raw, role, previous, next }: Token): boolean {
 
 function isCitationPart(token: Token, linkCount = 0): boolean {
   if (isOneOf(token, CITATION_WORDS) || /^(?:AD|ENR|GEN)\d/.test(token.raw)) return true;
-  if (token.previous.raw === ':') return false;
+  // The label and the number of an item, as in `ITEM TWY:3`.
+  if (token.previous.raw === 'ITEM' && token.next.raw === ':') return true;
+  if (token.previous.raw === ':') return token.previous.previous.previous.raw === 'ITEM' && hasDigits(token);
+  // The volume of the French AIP, as in `PAC-N` or `PAC P`.
+  if (token.raw === 'PAC' || (token.previous.raw === 'PAC' && token.raw.length === 1)) return true;
+  if (token.raw === 'LINE') return token.next.shape === 'number';
   if (token.shape === 'symbol') return !isOneOf(token, `( ' "`) || token.next.raw === 'WEF';
   if (hasDigits(token) || hasClass(token, WordClass.Month) || isPublisher(token)) return true;
   const { previous, next } = token;

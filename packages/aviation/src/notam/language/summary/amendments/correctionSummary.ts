@@ -1,3 +1,4 @@
+import { describeQCode } from '../../../../abbreviations/qCodes';
 import { type Clause, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isOneOf, type Token } from '../../tokens';
@@ -6,6 +7,7 @@ import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import { CHANGE_PATTERN, joinList, joinSource, OUTAGE_PATTERN } from '../wording';
 import { listCitedSections } from './citations';
+import { describeRunways } from './procedureNames';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import {
   FILING_PATTERN,
@@ -20,10 +22,13 @@ const MAX_ITEM_LENGTH = 130;
 const MAX_SECTION_COUNT = 3;
 const MAX_OPENING_CLAUSE_COUNT = 5;
 const CORRECTION_PATTERN =
-  /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW|BE) READ|READ .{1,60} AS|AMEND AS|READ\b[^]{0,300}\bINSTEAD|INSTEAD OF PUBLISHED|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\b(?:READ|SHOULD BE) ?:|\bAMD$/m;
+  /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW|BE) READ|READ .{1,60} AS|AMEND AS|READ\b[^]{0,300}\bINSTEAD|INSTEAD OF PUBLISHED|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\b(?:READ|SHOULD BE|CZYTAJ) ?:|\bAMD$/m;
 const SUPPLEMENT_PATTERN = /\bSUP(?:PLEMENT)? (?:NR\.? ?)?([A-Z]?\d+\/\d+)/;
+const SUPPLEMENT_CITATION_PATTERN = /^REF (?:AIRAC )?AIP SUP/;
 const CORRECTION_VERB_PATTERN = /\b(?:READS?|AMEND|AMENDED|AMD|CHANGED|MODIFIED|IT SAYS|SHOULD BE)\b/;
 const BARE_INSTRUCTION_PATTERN = /^(?:read|to read|add|delete|where|change to)\b/i;
+/** Q codes whose subject is narrower than the AIP section that describes it. */
+const SPECIFIC_CODE_PATTERN = /^Q(?:[CILN]|M[^AR]|R[DPR])[A-Z]{2,3}$/;
 const INCOMPLETE_ITEM_PATTERN = /^(?:And|In|On|For|By|Point|Item)\b|following|AIRAC|^(?!AIC)[^a-z]*$/;
 /** The words around the name of an item that only say to correct it. */
 const INSTRUCTION_WORDS = `READ READS TO SHOULD SHALL MUST BE NOW AMEND AMD AMENDED HAND CHANGE CHANGED MODIFIED AS FLW FOLLOWS
@@ -32,7 +37,12 @@ const INSTRUCTION_WORDS = `READ READS TO SHOULD SHALL MUST BE NOW AMEND AMD AMEN
 function mayBeCorrection({ first, end, classes }: Clause, index: number): boolean {
   const { raw, next } = first;
   const isInstruction =
-    raw === 'AMEND' || raw === 'AMD' || raw === 'HAND' || raw === 'WHERE' || raw === 'SHOULD';
+    raw === 'AMEND' ||
+    raw === 'AMD' ||
+    raw === 'HAND' ||
+    raw === 'WHERE' ||
+    raw === 'SHOULD' ||
+    raw === 'CZYTAJ';
   const hasKeyword =
     (classes & WordClass.Correction) !== 0 || next.raw === 'WHERE' || end.previous.raw === 'AMD';
   return index < MAX_OPENING_CLAUSE_COUNT && (isInstruction || hasKeyword);
@@ -93,6 +103,32 @@ export function summarizeChartCorrection(first: Token): string {
   return `Correction to a US government ${kind ? `${kind} ` : ''}chart`;
 }
 
+/** Names the item of a supplement in quotation marks, since its text, such as a closure, may not apply now. */
+function describeSupplementItem(supplement: string, statements: readonly Statement[]): string {
+  const [item] = statements;
+  const isDateChange = statements.some(({ source }) =>
+    /^(?:(?:START|END) OF VALIDITY|PERIOD)\b/.test(source),
+  );
+  const heading =
+    item &&
+    !/\b(?:READ|VALIDITY|FACILITY|PERIOD)\b/.test(item.source) &&
+    quoteHeading([item], MAX_ITEM_LENGTH);
+  const subject = heading ? ` for "${uncapitalize(heading, item.first)}"` : '';
+  return `${isDateChange ? 'Dates changed in' : 'Correction to'} AIP supplement ${supplement}${subject}`;
+}
+
+/** Names what a correction that cannot be quoted is about: the subject of its Q code, or the cited sections. */
+function describeCorrectedSubject({ first, qCode = '' }: SummarySource): string | undefined {
+  const text = joinSource(first);
+  const sections = listCitedSections(text);
+  const runways = /^Q[ILM]/.test(qCode) ? describeRunways(text) : '';
+  const subject = SPECIFIC_CODE_PATTERN.test(qCode) && describeQCode(qCode)?.subject;
+  if (subject && (sections.length > 0 || first.raw === 'HAND'))
+    return `${subject}${runways}: published data amended`;
+  if (sections.length === 0 || sections.length > MAX_SECTION_COUNT) return undefined;
+  return `AIP section amended: ${joinList(sections)}${runways}`;
+}
+
 /** Summarises a correction to the AIP or to a chart; undefined for any other notice. */
 export function summarizeCorrection(source: SummarySource): string | undefined {
   const { clauses } = source;
@@ -107,8 +143,8 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
   const supplement = SUPPLEMENT_PATTERN.exec(opening)?.[1];
   if (supplement && opening.includes('NO LONGER IN FORCE'))
     return `Part of AIP supplement ${supplement} no longer in force`;
-  // The text of a supplement that is cited as a heading, such as a closure, may not apply now.
-  if (supplement && opening.includes('(CHANGE TO READ)')) return `Correction to AIP supplement ${supplement}`;
+  if (supplement && opening.includes('(CHANGE TO READ)'))
+    return describeSupplementItem(supplement, statements);
   const quote =
     quoteAmendment(statements) ?? quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
   const [statement] = statements;
@@ -121,8 +157,7 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
       : labelCorrection(quote, statements);
   // `ATS PROVIDED ON 118.5 INSTEAD OF PUBLISHED` changes a service, not only the page that it cites.
   if (opening.includes('INSTEAD OF PUBLISHED') && !CORRECTION_VERB_PATTERN.test(opening)) return undefined;
-  const sections = listCitedSections(joinSource(source.first));
-  if (sections.length > 0 && sections.length <= MAX_SECTION_COUNT)
-    return `AIP section amended: ${joinList(sections)}`;
-  return supplement && `Correction to AIP supplement ${supplement}`;
+  if (supplement && SUPPLEMENT_CITATION_PATTERN.test(opening))
+    return `Correction to AIP supplement ${supplement}`;
+  return describeCorrectedSubject(source) ?? (supplement && `Correction to AIP supplement ${supplement}`);
 }

@@ -35,13 +35,19 @@ const REMARK_PATTERN =
 const NUMERAL_PATTERN = new RegExp(`^${NUMERAL}$`);
 const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?(?:PLANVIEW |PROFILE )?NOTE ?:/;
 const INSTRUCTION_PATTERN = /^(?:DISREGARD|DELETE|CHANGE|ADD|CHART)\b/;
+/** An instruction, new minima, a standing note, or the alternative to a requirement. */
+const NO_RESTRICTION_PATTERN =
+  /^(?:DISREGARD|DELETE|CHANGE|VDP|IF UNABLE)|\d ?\/HA[TA]|HELICOPTER VIS|UNCOMPENSATED BARO|\d OR (?:DEPARTURE )?NA\b/;
+/** A line of minima that is withdrawn in the sentence that raises another. */
+const WITHDRAWN_MINIMA_PATTERN = /^(LPV|LNAV\/VNAV|LP|RNP 0\.\d+)(?: M?DA)? NA(?: ALL CATS)?[,;?]/;
 const REASON_PATTERN = /,? DUE TO .*|, [\w-]+ (?:VOR|TACAN|NDB|DME|LOC|LOM|ILS).*/;
 
 /** The part of a procedure that a sentence rewrites. The first that matches is taken. */
 const PARTS: readonly LabelRule[] = [
   ['obstacle notes', /OBSTACLE NOTES?|(?:FT|FEET|NM) FROM (?:DER|DEPARTURE END)/],
+  ['minima with a remote altimeter setting', /^(?:[A-Z ]*NOTE ?: )?WHEN LOCAL ALTIMETER.*INCREASE/],
   ['notes', /^[^:]*\bNOTES?\b|^FOR INOP|^ATTENTION|HELICOPTER VIS|NOT COINCIDENT/],
-  ['takeoff minimums', /TAKE.?OFF MINIMUMS|STANDARD WITH/],
+  ['takeoff minimums', /TAKE.?OFF MINIMUMS|STANDARD WITH|\d00-\d[\d /]* OR (?:DEPARTURE )?NA\b/],
   ['alternate minimums', /^ALTERNATE MIN/],
   ['missed approach', /^(?:\w+ )?MISSED APPROACH/],
   ['circling minima', /^(?:\w+ FIX MINIMUMS\W+)?CIRCLING\b.*\b(?:MDA|HAA|VIS)/],
@@ -58,6 +64,7 @@ const PARTS: readonly LabelRule[] = [
 /** Parts that are named only when the part that includes them does not change too. */
 const INCLUDING_PARTS: Readonly<Record<string, string>> = {
   'circling minima': 'minima',
+  'minima with a remote altimeter setting': 'minima',
   'visual descent point': 'minima',
   'climb gradient': 'takeoff minimums',
 };
@@ -84,8 +91,8 @@ function endsRouteTitle({ raw, previous, next }: Token): boolean {
 }
 
 /** The title `VOR RWY 7, AMDT 2` can lack its three dots too. */
-function endsAmendmentNumber({ previous, next }: Token): boolean {
-  return previous.raw === 'AMDT' && next.shape === 'word' && next.lineBreakCount > 0;
+function endsAmendmentNumber({ raw, previous, next }: Token): boolean {
+  return next.shape === 'word' && (raw === 'ORIG' || (previous.raw === 'AMDT' && next.lineBreakCount > 0));
 }
 
 function listSentences(start: Token): Sentence[] {
@@ -142,7 +149,7 @@ function isRestriction(source: string, part: string | undefined): boolean {
   if (!OUTAGE_PATTERN.test(source) && (part || !source.includes('REQUIRED'))) return false;
   if (part === 'alternate minimums' && source.includes('STANDARD')) return false;
   if (part === 'notes' && !NEW_NOTE_PATTERN.test(source)) return false;
-  return !/^(?:DISREGARD|DELETE|CHANGE|VDP)|\d ?\/HA[TA]|HELICOPTER VIS/.test(source);
+  return !NO_RESTRICTION_PATTERN.test(source);
 }
 
 function describeParts(parts: readonly string[]): string {
@@ -196,6 +203,8 @@ function describeEffects(allSentences: readonly Sentence[]): string {
       parts.push(part ?? OTHER_PART);
     // New minimums can share a sentence with the obstacles that cause them.
     if (part === 'obstacle notes' && change.includes('STANDARD WITH')) parts.push('takeoff minimums');
+    const withdrawn = restriction ? undefined : WITHDRAWN_MINIMA_PATTERN.exec(change)?.[1];
+    if (withdrawn) restrictions.push(`${withdrawn} not authorised`);
   }
   const sources = allSentences.map(({ source }) => source);
   const exceptions = describeExceptions(sources.filter((source) => source.startsWith('EXC')).join(' '));
@@ -216,7 +225,7 @@ export function summarizeFaaProcedure(start: Token): string | undefined {
       source.length > MAX_TITLE_LENGTH ||
       !TITLE_PATTERN.test(source) ||
       OUTAGE_PATTERN.test(source) ||
-      /\b(?:CHANGE|DISREGARD|READ|THENCE|HA[TA]|NOTE|REQUIRED|ALL OTHER)\b|: ?\w/.test(source),
+      /\b(?:CHANGE|DISREGARD|READ|THENCE|COINCIDENT|HA[TA]|NOTE|REQUIRED|ALL OTHER)\b|: ?\w/.test(source),
   );
   if (titleCount <= 0) return undefined;
   const titles = sentences.slice(0, titleCount).map(({ source }) => source);

@@ -5,7 +5,7 @@ import { quoteAmendment } from './quotations';
 import { toStatement } from './statements';
 
 const AIRWAY = '[A-Z]{1,2}\\d{1,4}R?';
-const HEADING_PATTERN = /^(?:\w{3} )?(?:[A-Z]{2} ?\.\. ?)*ROUTE(?: Z[A-Z]{2})+ ?\. ?/;
+const HEADING_PATTERN = /^(?:\w{3} )?(?:[A-Z]{2} ?\.\. ?)*(?:ROUTE|SPECIAL)(?: Z[A-Z]{2})+ ?\. ?/;
 const AIRWAYS_PATTERN = new RegExp(`^${AIRWAY}(?:, ?${AIRWAY})* `);
 const SENTENCE_START_PATTERN = new RegExp(`\\. (?=${AIRWAY}[, ])`);
 /** `SALEM (SLM) VORTAC, OR R-090` or `BAKOL INT, OR`. */

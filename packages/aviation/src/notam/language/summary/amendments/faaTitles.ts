@@ -7,7 +7,11 @@ import { nameRunways } from './procedureNames';
 
 const MAX_HEADING_LENGTH = 120;
 const MAX_TITLES_LENGTH = 100;
-const TITLE_END_PATTERN = /,? (?:AMDT|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
+const MAX_TYPE_COUNT = 2;
+const MAX_RUNWAY_COUNT = 4;
+const TITLE_RUNWAY_PATTERN = / runway (\d+[LRC]?(?:\/\w+)*)/;
+const TYPE_PATTERN = /^(?:HI ?- ?|copter )?[A-Z]+(?: \(\w+\)| PRM)?/;
+const TITLE_END_PATTERN = / ?,? (?:AMDT|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
 const ROUTE_TITLE_PATTERN = /\b(?:DEPARTURE|ARRIVAL)\b(?! PROC)/;
 
 function endsHeading({ raw, lexeme, previous, next }: Token): boolean {
@@ -31,6 +35,7 @@ export function findLooseHeadingEnd(first: Token): Token | undefined {
 function formatTitle(source: string): string {
   return source
     .replace(TITLE_END_PATTERN, '')
+    .replace(/^, /, '')
     .replace(/^(?:TAKE.?OFF MINIMUMS AND.*)/, 'departures (ODP)')
     .replace(/\bRWY\b/g, 'runway')
     .replace(
@@ -39,14 +44,42 @@ function formatTitle(source: string): string {
     );
 }
 
+/** Joins the titles that differ only in their runway: `ILS (CAT II) runways 9 and 27`. */
+function groupTitles(titles: readonly string[]): string {
+  const runwaysByName = new Map<string, string[]>();
+  for (const title of titles) {
+    const runway = TITLE_RUNWAY_PATTERN.exec(title)?.[1];
+    const name = title.replace(TITLE_RUNWAY_PATTERN, '');
+    if (!runway) return joinList(titles);
+    runwaysByName.set(name, [...(runwaysByName.get(name) ?? []), runway]);
+  }
+  if (runwaysByName.size === titles.length) return joinList(titles);
+  return Array.from(runwaysByName, ([name, runways]) => `${name} ${nameRunways(runways)}`).join(', ');
+}
+
+/** Returns the types of `titles`, such as `ILS and RNAV `, or nothing when they are many. */
+function describeApproachTypes(titles: readonly string[]): string {
+  // Without their category, these would read as the ordinary ILS approaches.
+  if (titles.every((title) => /\b(?:SA CAT|CAT II)/.test(title))) {
+    const text = titles.join(' ');
+    const categories = [
+      /SA CAT/.test(text) && 'special authorisation',
+      /\(CAT II/.test(text) && 'CAT II/III',
+    ];
+    return `${categories.filter(Boolean).join(' and ')} ILS `;
+  }
+  const types = removeDuplicates(titles.map((title) => TYPE_PATTERN.exec(title)?.[0] ?? title));
+  return types.length <= MAX_TYPE_COUNT ? `${joinList(types)} ` : '';
+}
+
 /** Names the procedures of an FAA notice from their titles, or counts them when the names are too long. */
 export function describeTitles(sources: readonly string[]): string {
   const titles = removeDuplicates(sources.map(formatTitle));
-  const text = joinList(titles);
+  const text = titles.length === 1 ? joinList(titles) : groupTitles(titles);
   if (titles.length === 1 || text.length <= MAX_TITLES_LENGTH) return text;
   if (ROUTE_TITLE_PATTERN.test(sources[0] ?? ''))
     return `${titles.length} ${text.includes('arrival') ? 'arrivals' : 'departures'}`;
-  const runways = removeDuplicates(titles.map((title) => /runway (\d+[LRC]?)/.exec(title)?.[1] ?? ''));
-  const isListable = runways.length <= 3 && !runways.includes('');
-  return `${titles.length} approaches${isListable ? ` to ${nameRunways(runways)}` : ''}`;
+  const runways = removeDuplicates(titles.map((title) => TITLE_RUNWAY_PATTERN.exec(title)?.[1] ?? ''));
+  const isListable = runways.length <= MAX_RUNWAY_COUNT && !runways.includes('');
+  return `${titles.length} ${describeApproachTypes(titles)}approaches${isListable ? ` to ${nameRunways(runways)}` : ''}`;
 }

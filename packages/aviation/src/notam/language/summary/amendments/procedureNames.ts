@@ -4,7 +4,7 @@ const MAX_NAMES_LENGTH = 85;
 const MAX_RUNWAY_COUNT = 3;
 
 export const NUMERAL = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
-const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR)';
+const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR|ASR)';
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
 const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|[LW-Z])\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
 const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: O[RU]? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
@@ -16,22 +16,26 @@ const APPROACH_PATTERN = new RegExp(
 );
 /** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
 const LEFTOVER_PATTERN = new RegExp(
-  `\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET|/) ?\\n)|\\n ?(?:/|OR|AND) (?:${AID}|CAT)\\b|\\b(?:L|ASR|ARA|[LV]NAV|LPV) RWY|\\b${AID} \\d\\d[LRC]?(?:\\n|$)`,
+  `\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET|/) ?\\n)|\\n ?(?:/|OR|AND) (?:${AID}|CAT)\\b|\\b(?:[LW-Z]|ARA|[LV]NAV|LPV) RWY|\\b${AID} \\d\\d[LRC]?(?:\\n|$)`,
 );
 const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTES?) ${RUNWAY}`, 'g');
 /** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
 const ROUTE_NAME_PATTERN = new RegExp(
-  `\\b(?!(?:RWYS?|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)\\b)[A-Z]{3,5} ?\\d[A-Z](?:/\\d?[A-Z])*\\b|\\b[A-Z]+ ${NUMERAL}(?= (?:ARR|DEP))`,
+  `\\b(?!(?:RWYS?|AND|SID|STAR|IAC|CAT|FOR|PAGE|AMDT|TABLE|CHART|RNAV|ITEM)\\b)[A-Z]{3,5} ?\\d[A-Z](?:/\\d?[A-Z])*\\b(?: \\([A-Z]+\\d[A-Z]\\))?|\\b[A-Z]+ ${NUMERAL}(?= (?:ARR|DEP))`,
   'g',
 );
 
+/** The labels and chart numbers that stand around the names in a list of procedures. */
+const LIST_WORD_PATTERN =
+  /\b(?:(?:IAC|SID|STAR)[ -]?\d+(?: ?[A-Z]\b)?|AD ?2[ .-][A-Z]{4}[ -]*\d+|SIDS?|STARS?|IA[CP]S?|INSTR(?:UMENT)?|APCH|APPROACH(?:ES)?|PROC(?:EDURES?)?|CHARTS?|THE|FLW|FOLLOWING|AND|FOR|IS|ARE)\b/g;
+
 const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
-  ['SID', new RegExp(`\\b(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|${NUMERAL}) DEP)`)],
+  ['SID', new RegExp(`\\b(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|INSTR|${NUMERAL}) DEP)`)],
   ['STAR', new RegExp(`\\b(?:STARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR)`)],
   [
     APPROACH,
-    /\b(?:(?<!TO )IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*)\b/,
+    /\b(?:(?<!TO )IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*|RWY \w+ APCH)\b/,
   ],
 ];
 
@@ -86,6 +90,17 @@ function nameRoutes(kind: string, source: string, wholeSource: string): string |
     names.length === listMatches(wholeSource, ROUTE_NAME_PATTERN).length &&
     !/\b\d[A-Z]\b/.test(source.replace(ROUTE_NAME_PATTERN, ''));
   return isComplete ? `${kind}${names.length > 1 ? 's' : ''} ${joinList(names)}` : undefined;
+}
+
+export function countProcedures(source: string): number {
+  return listMatches(source, APPROACH_PATTERN).length + listMatches(source, ROUTE_NAME_PATTERN).length;
+}
+
+/** Returns the words of `source` other than the names, the labels and the runways of procedures. */
+export function removeProcedureNames(source: string): string {
+  return [APPROACH_PATTERN, ROUTE_NAME_PATTERN, RUNWAY_PATTERN, LIST_WORD_PATTERN, /\W+/g]
+    .reduce((text, pattern) => text.replace(pattern, ' '), source)
+    .trim();
 }
 
 function pluralizeKind(kind: string): string {

@@ -1,48 +1,30 @@
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
-import {
-  CHANGE_PATTERN,
-  describeExceptions,
-  joinList,
-  joinSource,
-  type LabelRule,
-  listLabels,
-  OUTAGE_PATTERN,
-  removeDuplicates,
-} from '../wording';
+import { CHANGE_PATTERN, describeExceptions, joinSource, OUTAGE_PATTERN } from '../wording';
+import { describeChangedParts, statesOutage } from './changedParts';
 import { describeCorrectedItem, labelInstruction } from './correctionSummary';
-import { describeRunways, findProcedureSubject, type ProcedureSubject } from './procedureNames';
+import {
+  countProcedures,
+  describeRunways,
+  findProcedureSubject,
+  type ProcedureSubject,
+  removeProcedureNames,
+} from './procedureNames';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
-import { hasForeignText, hasPredicate, joinSources, listStatements, type Statement } from './statements';
+import { hasForeignText, joinSources, listStatements, type Statement } from './statements';
 
 /** A longer quotation gives way to a composed line, where one can be proved. */
 const MAX_PREFERRED_QUOTE_LENGTH = 130;
 const MAX_HEADING_STATEMENT_COUNT = 3;
 
-/** The parts of a procedure whose new values are too many to quote. */
-const PARTS: readonly LabelRule[] = [
-  [
-    'minima',
-    /\b(?:MINIMAS?|MINIMUMS|OC[AH]|MD[AH]|DA ?[(/]D?H)\b(?!.*(?:PERCENT|PCT))|\bCAT [A-D]\S* \d{3,4} ?\(\d+\)/,
-  ],
-  ['missed approach', /(?:^(?:\w+ ){0,2}|CHANGES? TO )MISSED AP(?!.*GRAD)/],
-  ['climb gradient', /\b(?:PDG|CLIMB GRAD\w*)\b/],
-  ['minimum altitudes', /\b(?:MOCA|MSA|TAA|(?:MINIMUM|MNM) (?:\w+ ){0,2}ALT\w*)\b/],
-];
-/** In a note or a denial, the name of a part does not mean that the part changes. */
-const MENTION_PATTERN = /\b(?:UNCHANGED|NOT? (?:CHANGE|AFFECT)\w*|NOTES?|REMARKS?|RMK)\b/;
-const VALUE_PATTERN = /\d{3}|\d ?(?:PCT|PER ?CENT|%)/;
 /** Contingency, flow control, flight planning, noise and radio failure procedures only mention a SID or an approach. */
 const OTHER_PROCEDURE_PATTERN = /^QP[CFLNR]/;
-const TAKEOFF_PATTERN = /\b(?:TKOF|TAKE.?OFF)\b/;
 /** The Q codes of approaches, SIDs, STARs and their minima. */
 const INSTRUMENT_PROCEDURE_PATTERN = /^QP[ADHIMOU]/;
-/** `GP U/S` names a line of minima. */
-const MINIMA_LINE_PATTERN = /\bGP U\/S/g;
-const MANOEUVRE_PATTERN = /\b(?:CLIMB (?:ON|TO|STRAIGHT)|TURN|PROCEED|CROSS)\b/;
-const NO_FACT_PATTERN =
-  /\b(?:FLW|FOLLOW\w*|UNCHANGED|NO CHANGE|CRANES?|OBST\w*|CAT)\b|(?:READ|AMD|INSTEAD OF)$/;
+const BARE_OUTAGE_PATTERN = /^(?:NOT? AVBL|NOT AVAILABLE|UNAVAILABLE|(SUSPENDED|WITHDRAWN))$/;
+/** Two instructions whose subjects were in the citations before them. */
+const DETACHED_INSTRUCTIONS_PATTERN = /^TO (?:READ|DELETE|ADD)\b[^]*^TO (?:READ|DELETE|ADD)\b/m;
 
 /** The chart that a notice cites names the procedure when its statements do not. */
 function findSubject(source: string, { first }: SummarySource): ProcedureSubject | undefined {
@@ -52,53 +34,41 @@ function findSubject(source: string, { first }: SummarySource): ProcedureSubject
   return findProcedureSubject(wholeSource, wholeSource);
 }
 
-/** Lists the parts that `line` gives a change or a value for. The values of a table header are in `nextLine`. */
-function listChangedParts(line: string, nextLine = ''): string[] {
-  const isChange = VALUE_PATTERN.test(line) || VALUE_PATTERN.test(nextLine) || CHANGE_PATTERN.test(line);
-  return isChange && !MENTION_PATTERN.test(line) ? listLabels(line, PARTS) : [];
-}
-
-/** Whether `line` gives a new value, other than a row of minima. */
-function changesValue(line: string): boolean {
-  return CHANGE_PATTERN.test(line) && /\d{3}|\d\.\d/.test(line) && !/\b(?:CAT|NOTE|RMK)\b/.test(line);
-}
-
-/** Whether `line` gives an instruction or a fact, as opposed to a row of values or a heading. */
-function statesFact(line: string): boolean {
-  return MANOEUVRE_PATTERN.test(line) || (hasPredicate(line) && !NO_FACT_PATTERN.test(line));
-}
-
-/** Names the parts that change; undefined when the notice also takes something out of use. */
-function describeChangedParts(source: string): string | undefined {
-  if (OUTAGE_PATTERN.test(source.replace(MINIMA_LINE_PATTERN, '')) || TAKEOFF_PATTERN.test(source))
-    return undefined;
-  const lines = source.split('\n');
-  const partsByLine = lines.map((line, index) => listChangedParts(line, lines[index + 1]));
-  const parts = removeDuplicates(partsByLine.flat());
-  if (parts.length === 0) return undefined;
-  const hasOtherChange = lines.some((line, index) => !partsByLine[index]?.length && changesValue(line));
-  const isRaised =
-    !hasOtherChange && parts.length === 1 && /INCR|RAISED/.test(source) && !/DECR|REDUCED/.test(source);
-  const text = `${joinList(hasOtherChange ? [...parts, 'other data'] : parts)} ${isRaised ? 'raised' : 'changed'}`;
-  // The first line is the heading, and a missed approach takes several lines.
-  const omitsFact =
-    !hasOtherChange &&
-    !parts.includes('missed approach') &&
-    lines.some((line, index) => index > 0 && !partsByLine[index]?.length && statesFact(line));
-  // `VM(C)` is the British term for circling.
-  return (
-    (source.includes('VM(C)') ? text.replace('minima', 'circling minima') : text) +
-    (omitsFact ? MORE_SUFFIX : '')
-  );
-}
-
-function composeChange(statements: readonly Statement[], summarySource: SummarySource): string | undefined {
+function composeChange(
+  statements: readonly Statement[],
+  summarySource: SummarySource,
+  acceptsDetails: boolean,
+): string | undefined {
   const source = joinSources(statements);
-  const change = describeChangedParts(source);
+  const change = describeChangedParts(source, acceptsDetails);
   const subject = change && findSubject(source, summarySource);
   if (!subject) return undefined;
   // The note on the language already says that the line is incomplete.
   return `${subject.text}: ${hasForeignText(statements.slice(0, 1)) ? change.replace(MORE_SUFFIX, '') : change}`;
+}
+
+/** Summarises a notice that has no words but the names of procedures and one outage. */
+function composeOutage(source: string, isQuotable: boolean): string | undefined {
+  const outage = statesOutage(source) && BARE_OUTAGE_PATTERN.exec(removeProcedureNames(source));
+  const subject = outage && findProcedureSubject(source, source);
+  if (!subject || (!subject.isNamed && isQuotable)) return undefined;
+  const state = outage[1]?.toLowerCase() ?? 'not available';
+  if (!subject.isNamed) return `certain ${subject.text} ${state}`;
+  return `${subject.text}${subject.text.includes('runway') ? '' : describeRunways(source)} ${state}`;
+}
+
+/** Puts one subject in place of an opening list of procedures, some of which can be within citations. */
+function quoteUnderList(statements: readonly Statement[], { first }: SummarySource): string | undefined {
+  const index = statements.findIndex(({ source }) => removeProcedureNames(source) !== '');
+  const statement = statements[index];
+  const list = statement && index > 0 ? joinSource(first, statement.first) : '';
+  if (!statement || countProcedures(list) < 2 || countProcedures(statement.source) > 0) return undefined;
+  const subject = findProcedureSubject(list, list);
+  const rest = statements.slice(index);
+  const quote = subject && (quoteAmendment(rest) ?? quoteAmendmentOpening(rest));
+  return (
+    quote && `${subject.isNamed ? '' : 'certain '}${subject.text}: ${uncapitalize(quote, statement.first)}`
+  );
 }
 
 function isListHeading(source: string): boolean {
@@ -152,28 +122,37 @@ function describeAmendment(
 ): string | undefined {
   const source = joinSources(statements);
   const isCoded = hasForeignText(statements) && summarySource.qCode?.endsWith('CH');
-  const isAmendment =
-    (isCoded || CHANGE_PATTERN.test(source)) && !OUTAGE_PATTERN.test(source.replace(MINIMA_LINE_PATTERN, ''));
+  const isAmendment = (isCoded || CHANGE_PATTERN.test(source)) && !statesOutage(source);
   const subject = isAmendment ? findSubject(source, summarySource) : undefined;
   return subject && `${subject.text}: published data amended`;
+}
+
+function isShortQuote(quote: string | undefined): boolean {
+  return quote !== undefined && quote.length <= MAX_PREFERRED_QUOTE_LENGTH;
 }
 
 /** Summarises a notice about an approach, a SID or a STAR in ICAO wording. */
 export function summarizeProcedure(source: SummarySource): string | undefined {
   if (OTHER_PROCEDURE_PATTERN.test(source.qCode ?? '')) return undefined;
   const statements = listStatements(source.clauses);
+  const text = joinSources(statements);
   const isInstrumentProcedure =
-    INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') ||
-    findSubject(joinSources(statements), source) !== undefined;
+    INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') || findSubject(text, source) !== undefined;
   if (!isInstrumentProcedure) return undefined;
+  if (DETACHED_INSTRUCTIONS_PATTERN.test(text)) return describeAmendment(statements, source);
   const wholeQuote = quoteAmendment(statements);
-  const isShort = wholeQuote !== undefined && wholeQuote.length <= MAX_PREFERRED_QUOTE_LENGTH;
-  const change = isShort ? undefined : composeChange(statements, source);
-  if (change) return change;
-  const quote =
-    wholeQuote ??
-    quoteListHeading(statements) ??
-    quoteAmendmentOpening(statements) ??
-    describeCorrectedItem(statements);
-  return quote ? completeQuote(quote, statements, source) : describeAmendment(statements, source);
+  if (wholeQuote === undefined || statements.length > 1) {
+    const outage = composeOutage(text, wholeQuote !== undefined);
+    if (outage) return outage;
+  }
+  const composed =
+    (isShortQuote(wholeQuote) ? undefined : composeChange(statements, source, false)) ??
+    quoteUnderList(statements, source);
+  if (composed) return composed;
+  const fullQuote = wholeQuote ?? quoteListHeading(statements);
+  const quote = fullQuote ?? quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
+  const details = fullQuote || isShortQuote(quote) ? undefined : composeChange(statements, source, true);
+  return (
+    details ?? (quote ? completeQuote(quote, statements, source) : describeAmendment(statements, source))
+  );
 }

@@ -12,7 +12,7 @@ const MAX_QUOTE_LENGTH = 210;
 /** Coordinates, rows of numbers, page numbers, addresses and stray marks. Few top-level alternatives keep the search fast. */
 const UNQUOTABLE_PATTERN = new RegExp(
   [
-    String.raw`\d(?:\d{3}[\d.]*[NS](?:\b|\d)|\d{5}| \d+ \d+ \d)`,
+    String.raw`\d(?:\d{3}[\d.]*[NS](?:\b|\d)|\d{5}| \d+ \d+ \d|DEG\d+')`,
     String.raw`\b(?=[A-Z])(?:[NS] ?\d{4}|CAT [DM]\w*\(H\)|(?:PAGES?|PARA) (?:NR |[A-Z]+[ -]?)?\d|(?:COLUMN|COL|LINE|ROW) \d|(?:DATED|ACCORDINGLY|WWW|HTTPS?)\b|(?:AD|ENR|GEN)[ -]?\d)`,
     String.raw`(?=[,.?/@(-])(?:,,|\.\.|[?@]|\(AT\)\w|/ /|--)`,
   ].join('|'),
@@ -22,7 +22,13 @@ const FRAGMENT_PATTERN = /^(?:INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|SHOULD|
 /** Superseded text without the text that replaces it. */
 const OLD_TEXT_PATTERN =
   /IT SAYS(?![^]*\b(?:SAY|READ|(?:SHOULD|MUST) BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
-const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
+const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b|^[^\d:]* AMD$/;
+const REPLACEMENT_PATTERN =
+  /(^|[:;] |,? )where it says:? ([^;]{1,80}?)[,;:]? (?:it )?(?:must|should|shall) (?:say|read|be):? /gi;
+
+function rewordReplacement(_: string, separator: string, oldText: string): string {
+  return `${/^,? $/.test(separator) ? ': ' : separator}${oldText.startsWith("'") ? oldText : `"${oldText}"`} changed to `;
+}
 
 function isBalanced(text: string): boolean {
   return hasBalancedParentheses(text) && text.split("''").length % 2 === 1;
@@ -57,7 +63,8 @@ function listExcerpts(statements: readonly Statement[], maxLength: number): Exce
 function tidyQuote(quote: string | undefined): string | undefined {
   if (!quote || !isBalanced(quote)) return undefined;
   const text = quote.includes(':') ? quote.replace(/,? as follows?:/g, ':').replace(/: - ?/g, ': ') : quote;
-  return text.replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '');
+  const reworded = text.includes('it says') ? text.replace(REPLACEMENT_PATTERN, rewordReplacement) : text;
+  return reworded.replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '');
 }
 
 function isUnfinished(excerpt: Excerpt): boolean {

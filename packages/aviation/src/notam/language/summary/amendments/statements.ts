@@ -34,7 +34,10 @@ export function hasPredicate(source: string): boolean {
 function skipOpening(first: Token, end: Token, isFirstStatement: boolean): Token {
   if (first.raw === 'DUE') {
     const separator = findToken(first, end, (token) => isOneOf(token, ', :'));
-    if (!separator || /\b(?:CHANGES?|FLW|FOLLOWING|AFFECTED)\b/.test(joinSource(first, separator)))
+    if (
+      !separator ||
+      /\b(?:CHANGES?|FLW|FOLLOWING|AFFECTED|ALL INSTR\w*)\b/.test(joinSource(first, separator))
+    )
       return first;
     // After a statement, the comma may only continue the reason, as in `DUE TO CRANE, ELEV 300FT`.
     return isFirstStatement || hasPredicate(joinSource(separator, end)) ? separator.next : first;

@@ -5,7 +5,7 @@ import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
-import { findLabel, joinList, joinSource, joinText, type LabelRule } from '../wording';
+import { findLabel, joinList, joinSource, joinText, type LabelRule, OUTAGE_PATTERN } from '../wording';
 import { CITATION_PATTERN, listCitedSections, skipCitation } from './citations';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
 import { hasForeignText, type Statement, toStatement } from './statements';
@@ -21,7 +21,7 @@ const HEADER_WORDS = `TRIGGER NOTAM PERM PERMANENT AIRAC AIP MILAIP AIC AMDT AME
   JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER ABOUT REGARDING EXPECTED`;
 const PUBLICATIONS: readonly LabelRule[] = [
   ['AIP supplement', /\bSUP/],
-  ['AIP amendment', /\bAM(?:DT|END)/],
+  ['AIP amendment', /\bAM(?:DT|END)|\bPERM AIP AIRAC/],
   ['AIC', /\bAIC\b/],
 ];
 /** Where the publication can be found, and how it will be activated. */
@@ -37,8 +37,9 @@ function isHeaderPart(token: Token): boolean {
   if (token.shape === 'symbol') return !isOneOf(token, `' "`);
   if (hasDigits(token)) return /^[A-Z]?\d/.test(raw) || /\d{4}$/.test(raw);
   if (raw === 'IN' || raw === 'WITH' || raw === 'EFFECT') return isOneOf(next, 'FORCE EFFECT FROM FM');
+  if (raw === 'MIL') return isOneOf(next, 'SUP AIP AD');
   // The part of the AIP, as in `(VFR AD 4 EDDX)`.
-  if (isOneOf(token, 'ENR AD E VFR IFR')) return isOneOf(token.previous, '( VFR IFR');
+  if (isOneOf(token, 'ENR AD E VFR IFR')) return isOneOf(token.previous, '( VFR IFR MIL');
   if (next.raw === ')' && token.previous.shape === 'number') return true;
   if (isOneOf(token, 'WILL BE THE FOLLOWING') && isOneOf(next, 'BE EFFECTIVE FOLLOWING :')) return true;
   if (isOneOf(token, 'AT ON AND')) return next.shape === 'number' || next.next.raw === 'SUP';
@@ -93,7 +94,10 @@ function describePublication(header: string): string {
 
 /** A heading such as `MODIFICATION:` or the name of the aerodrome is no subject. */
 function hasSubject(source: string): boolean {
-  return !/\b(?:FLW|FOLLOWING)\b.*$/.test(source) && (source.includes('\n') || source.split(' ').length > 4);
+  return (
+    !/\b(?:FLW|FOLLOWING)\b.*$/.test(source) &&
+    (source.includes('\n') || OUTAGE_PATTERN.test(source) || source.split(' ').length > 4)
+  );
 }
 
 function describeSections(sections: readonly string[]): string | undefined {
@@ -134,5 +138,6 @@ export function summarizeTrigger({ first, clauses, qCode }: SummarySource): stri
   const quote = isPageList ? undefined : quoteSubject(statements);
   const subject = quote ?? describeSections(sections) ?? describeSubject(qCode);
   if (subject) return `${title}: ${subject}`;
-  return hasForeignText(statements) ? title : joinText(first, start).replace(/\W+$/, '');
+  if (statements.length === 0) return joinText(first, start).replace(/\W+$/, '');
+  return hasForeignText(statements) ? title : title + MORE_SUFFIX;
 }

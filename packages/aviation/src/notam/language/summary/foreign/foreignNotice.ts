@@ -1,4 +1,5 @@
 import type { Clause } from '../../clauses/clauses';
+import { BOUNDARY, type Token } from '../../tokens';
 import { findPhrase } from './phraseTable';
 import { STATES } from './statePhrases';
 
@@ -6,6 +7,8 @@ export interface ForeignNotice {
   /** The first statement, without its reason. */
   statement: string;
   text: string;
+  /** The first token, for a subject that lies beyond `text`. */
+  first: Token;
   /** Empty when the notice has none. */
   qCode: string;
 }
@@ -13,7 +16,8 @@ export interface ForeignNotice {
 /** The length of the text that is searched, which bounds the time. */
 const MAX_TEXT_LENGTH = 600;
 /** A clause that only cites a document or labels the language. */
-const CITATION_PATTERN = /^(?:(?:REF|BKNZ)\b(?!.*(?: - |LIRE|DICE|AJOUTER|SUPPRIMER))|TESTO ITALIANO:$|\W*$)/;
+const CITATION_PATTERN =
+  /^(?:(?:REF|EN REFERENCE|BKNZ)\b(?!.*(?: - |LIRE|DICE|AJOUTER|SUPPRIMER))|TESTO ITALIANO:$|\W*$)/;
 const REASON_PATTERN =
   /(?!^)\(?\b(?:CAUSE|CAUSA|CAR|EN RAISON|DEBIDO|Z POWODU|ZARADI|ZBOG|REF|GLEJ)\b[^:)]*\)?| -[^-]*NEDENIYLE.*/g;
 
@@ -25,7 +29,7 @@ function readClauseTexts(clauses: readonly Clause[]): string[] {
     let text = first.raw;
     for (let token = first.next; token !== end && token.offset <= MAX_TEXT_LENGTH; token = token.next)
       text += token.isAttached ? token.raw : ` ${token.raw}`;
-    texts.push(text.slice(0, MAX_TEXT_LENGTH));
+    texts.push(text.slice(0, MAX_TEXT_LENGTH).replace(/\bRWY(?=\d)/g, 'RWY '));
   }
   return texts;
 }
@@ -39,5 +43,10 @@ function readStatement(clauseTexts: readonly string[]): string {
 
 export function readForeignNotice(clauses: readonly Clause[], qCode: string): ForeignNotice {
   const clauseTexts = readClauseTexts(clauses);
-  return { statement: readStatement(clauseTexts), text: clauseTexts.join(' '), qCode };
+  return {
+    statement: readStatement(clauseTexts),
+    text: clauseTexts.join(' '),
+    first: clauses[0]?.first ?? BOUNDARY,
+    qCode,
+  };
 }

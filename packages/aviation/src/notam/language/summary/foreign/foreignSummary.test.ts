@@ -23,7 +23,7 @@ describe('summary of a text in another language', () => {
     ['41 VE 42 NOLU PARK POZISYONLARI KAPALIDIR.', 'QMPLC', 'Stands 41 and 42 closed'],
     ['AVITAILLEMENT JET A1 INDISPONIBLE JUSQU A NOUVEL AVIS.', 'QFUAU', 'Jet A1 fuel not available'],
     ['ZAKAZ LETOV BALONOV V CTR.', 'QACLP', 'Control zone: some operations prohibited'],
-    ['MODIFICATION FREQ SOL : LIRE 121.705MHZ', 'QCACS', 'Radio frequency changed to 121.705 MHz'],
+    ['MODIFICATION FREQ SOL : LIRE 121.705MHZ', 'QCACS', 'Ground frequency changed to 121.705 MHz'],
     ['AVGAS EN POSTE FIXE INDISPONIBLE.', 'QFULT', 'AVGAS fuel not available at the pump'],
     ['DEBE LLAMAR CON ANTELACION MINIMA DE 2 HORAS.', 'QFAXX', 'Aerodrome: mandatory instructions'],
     ['SSLIA DECLASSE AU NIVEAU 3.', 'QFFCG', 'Fire and rescue service downgraded to category 3'],
@@ -35,7 +35,7 @@ describe('summary of a text in another language', () => {
     [
       'FREQUENCE SOL : LIRE 121.655MHZ AU LIEU DE 121.650MHZ',
       'QCACF',
-      'Radio frequency changed to 121.655 MHz',
+      'Ground frequency changed to 121.655 MHz',
     ],
     ['MINIMA DECOLLAGE PISTE 17 MODIFIES : RVR 600M', 'QPMCH', 'Take-off minima of runway 17 changed'],
     ['SANGLIERS A PROXIMITE DE LA PISTE 17/35.', 'QMRXX', 'Runway 17/35: animal hazard'],
@@ -52,7 +52,7 @@ describe('summary of a text in another language', () => {
     ['JET A1 DISPONIBLE, 100LL INDISPONIBLE.', 'QFUAU', '100LL fuel not available'],
     ['AFIS NON ASSURE', 'QSFAU', 'AFIS not available'],
     ['PISTE EN HERBE 17/35 FERMEE', 'QMRLC', 'Unpaved runway 17/35 closed'],
-    ['SID ABC 1X PISTE 17 SUPPRIMEE.', 'QPDAW', 'Some SIDs for runway 17 withdrawn'],
+    ['SID ABC 1X PISTE 17 SUPPRIMEE.', 'QPDAW', 'SID ABC 1X for runway 17 withdrawn'],
     ['K TAKSIYOLUNUN K1-K2 ARASINDAKI KISMI KAPALIDIR.', undefined, 'Taxiway K partly closed'],
     ['ILS/DME PISTE 17 PARTIE GP HORS SERVICE.', 'QIGAS', 'ILS glide path runway 17 unserviceable'],
     [
@@ -63,7 +63,7 @@ describe('summary of a text in another language', () => {
     [
       'STAR ABC 1X RWY 17L 17R 18L INDISPONIBLES.',
       'QPAAU',
-      'Some STARs for runways 17L, 17R and 18L not available',
+      'STAR ABC 1X for runways 17L, 17R and 18L not available',
     ],
     ['PAPI PISTE 17, 30 M DU SEUIL, HORS SERVICE.', 'QLPAS', 'Runway 17 PAPI unserviceable'],
     ['LES PILOTES SONT PRIES DE CONTACTER LE BUREAU AVANT LE VOL.', 'QFALT', 'Aerodrome notice'],
@@ -80,6 +80,17 @@ describe('summary of a text in another language', () => {
       'Trigger NOTAM - AIP supplement 302/26: a closure',
     ],
     ['VOR ABC 0800-1000 ARASINDA CALISMAMAKTADIR.', 'QNVAS', 'VOR ABC unserviceable at certain times'],
+    ['STAR ABC 1X INDISPONIBLE SUR R120.', 'QPAAU', 'Some STARs not available'],
+    ['AIRE DE STATIONNEMENT K7 NORD FERMEE', 'QMKLC', 'Apron K7 partly closed'],
+    ['ASSISTANCE AUX AERONEFS INDISPONIBLE LE 3 MAI', 'QFAXX', 'Ground handling not available'],
+    ['TRAVNATA VPS 17/35 ZAPRTA.', 'QMRLC', 'Unpaved runway 17/35 closed'],
+    [
+      'NUEVO PCN: RWY17/35 PCN 40, TWY K PCN 35',
+      'QMBCH',
+      'Runway 17/35 and taxiway K: pavement strength changed',
+    ],
+    ['CATADIOPTRES DU TWY K4 INDISPONIBLES.', 'QMXLT', 'Taxiway K4: use restricted'],
+    ["TWY K4 LIMITE AUX AVIONS D'ENVERGURE MAX 28M", 'QMXLT', 'Taxiway K4 restricted by wingspan (28 m)'],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);

@@ -2,7 +2,7 @@ import { describeQCode } from '../../../../abbreviations/qCodes';
 import type { SummarySource } from '../types';
 import { type ForeignNotice, readForeignNotice } from './foreignNotice';
 import { summarizeKnownKind, summarizeProcedureOutage } from './knownKinds';
-import { findPhrase, type PhraseMatch } from './phraseTable';
+import { findPhrase, listPhrases, type PhraseMatch } from './phraseTable';
 import {
   CHANGED,
   HOURS,
@@ -18,8 +18,10 @@ import {
   describeCodedSubject,
   describeFrequency,
   describeLocation,
+  describeSurfaces,
   findNamedSubject,
   findSurfaceSubject,
+  opensWithSurface,
   listServiceUnits,
 } from './subject';
 
@@ -30,7 +32,12 @@ const UNASSERTED_PATTERN =
   /\b(?:SI|LORSQUE|QUAND|EN CAS|CUANDO|EN CASO)\b[^:,]*$|\b(?:PAS|PLUS|NON|NO|NIE) $/;
 /** The start of `JET A1 DISPONIBLE, 100LL INDISPONIBLE`, which names another subject. */
 const AVAILABLE_PART_PATTERN = /^.*\b(?:DISPONIBLES?|AVBL),/;
-const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL/;
+const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL|ROZPIETOSCI/;
+/** `24M`, `27.05 M` or `13M50`. */
+const LENGTH_PATTERN = /\b(\d\d(?:[.,]\d+)?) ?M(\d\d)?(?:ETRES)?\b/g;
+const PRIOR_NOTICE_PATTERN = /\bPPR (\d\d?) ?H|\b(\d\d?) SAAT ONCE/;
+/** A point of the compass after a name marks a part, as in `PARKING A4 SUD`. */
+const SECTOR_PATTERN = /\d (?:NORD|SUD|OUEST|EST(?! [A-Z]+EE?\b))\b/;
 const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
 /** Without its name, one area must not read as all of them. */
 const UNNAMED_AREA_PATTERN = /^(?:apron|Parking area|Movement area)$/;
@@ -56,8 +63,12 @@ function isOutage({ wording }: PhraseMatch): boolean {
 }
 
 /** Adds the limits and exceptions of an outage, since it must not read as more complete than it is. */
-function describeOutage({ wording, end }: PhraseMatch, { statement, text }: ForeignNotice): string {
-  const phrase = statement.slice(0, end) + statement.slice(end).replace(/(?:[:,]| - ).*/, '');
+function describeOutage({ wording, start, end }: PhraseMatch, { statement, text }: ForeignNotice): string {
+  // Before the state, `AUX` belongs to the subject, as in `ASSISTANCE AUX AERONEFS`.
+  const phrase =
+    statement.slice(0, start).replace(/ AUX /g, ' ') +
+    statement.slice(start, end) +
+    statement.slice(end).replace(/(?:[:,]| - ).*/, '');
   const limit = findPhrase(phrase, LIMITS)?.wording;
   const state = POSSIBILITY_PATTERN.test(phrase) ? `possibly ${wording}` : wording;
   const exception = EXCEPTION_PATTERN.test(text) ? ', with exceptions' : '';
@@ -65,16 +76,28 @@ function describeOutage({ wording, end }: PhraseMatch, { statement, text }: Fore
   return (limit === 'in part' ? `partly ${state}` : `${state} ${limit}`) + exception;
 }
 
+function describeWingspanLimit(statement: string): string {
+  const [length, other] = Array.from(
+    statement.slice(statement.search(WINGSPAN_PATTERN)).matchAll(LENGTH_PATTERN),
+  );
+  if (!length || other) return 'restricted by wingspan';
+  return `restricted by wingspan (${length[1]?.replace(',', '.')}${length[2] ? `.${length[2]}` : ''} m)`;
+}
+
 function describeState(state: PhraseMatch, notice: ForeignNotice): string {
   const { wording, end } = state;
   if (isOutage(state)) return describeOutage(state, notice);
-  if (wording === RESTRICTED && WINGSPAN_PATTERN.test(notice.statement)) return 'restricted by wingspan';
+  const isRestriction = wording === RESTRICTED || wording.startsWith('reserved');
+  if (isRestriction && WINGSPAN_PATTERN.test(notice.statement))
+    return `${notice.statement.startsWith('PARTIE ') ? 'partly ' : ''}${describeWingspanLimit(notice.statement)}`;
   const category = wording.endsWith('graded') && CATEGORY_PATTERN.exec(notice.statement.slice(end))?.[1];
   if (category) return `${wording} to category ${category}`;
   const limit =
     /^(?:on prior|open to|unreliable)/.test(wording) && findPhrase(notice.statement, LIMITS)?.wording;
   if (limit === 'in part' && wording !== 'on prior request') return `partly ${wording}`;
-  return limit === 'at certain times' ? `${wording} at certain times` : wording;
+  const hours = wording === 'on prior request' && PRIOR_NOTICE_PATTERN.exec(notice.statement);
+  const text = hours ? `${wording} (${hours[1] ?? hours[2]} h ahead)` : wording;
+  return limit === 'at certain times' ? `${text} at certain times` : text;
 }
 
 /** A state that is a phrase of its own follows a colon. */
@@ -87,23 +110,31 @@ function joinState(subject: string, state: string): string {
 function joinSurfaceState(surface: string, state: PhraseMatch, notice: ForeignNotice): string {
   const description = describeState(state, notice).replace('prohibited', 'closed');
   const isUnlimited = isOutage(state) && !findPhrase(notice.statement, LIMITS);
-  if (isOutage(state) && surface === 'aircraft stands' && state.wording !== 'prohibited')
+  if (
+    isOutage(state) &&
+    surface.endsWith(' stands') &&
+    !surface.startsWith('several') &&
+    state.wording !== 'prohibited'
+  )
     return `some ${surface} ${description}`;
   // The code of a limitation shows that an outage has a limit in words that are not listed.
   if (isUnlimited && notice.qCode.endsWith('LT')) {
     // A ban is often on one operation, as in `PARKING 7 : MISE EN ROUTE INTERDITE`.
-    return state.wording === 'prohibited'
+    // Words before the surface can name a facility on it, which is then what is not available.
+    const hasUnknownSubject = state.wording !== 'closed' && !opensWithSurface(notice.statement);
+    return state.wording === 'prohibited' || hasUnknownSubject
       ? joinState(surface, RESTRICTED)
       : `${surface} ${description.replace(', with exceptions', '')}, with conditions`;
   }
-  const isPart = isUnlimited && UNNAMED_AREA_PATTERN.test(surface);
+  const isPart = isUnlimited && (UNNAMED_AREA_PATTERN.test(surface) || SECTOR_PATTERN.test(notice.statement));
   return joinState(surface, isPart ? `partly ${description}` : description);
 }
 
-function summarizeTopic({ wording }: PhraseMatch, { statement, qCode }: ForeignNotice): string {
+function summarizeTopic({ wording }: PhraseMatch, { statement, text, qCode }: ForeignNotice): string {
   const topic = wording.replace('#', '');
   if (topic === wording) return topic;
-  const location = describeLocation(statement) ?? (qCode.startsWith('QMR') ? 'runway' : undefined);
+  const surfaces = topic.startsWith('pavement') ? describeSurfaces(text) : describeLocation(statement, qCode);
+  const location = surfaces ?? (qCode.startsWith('QMR') ? 'runway' : undefined);
   const isBeside = qCode.startsWith('QMW') || qCode === 'QFAHW';
   if (!location) return topic;
   return isBeside ? `${topic} near ${location}` : `${location}: ${topic}`;
@@ -130,7 +161,7 @@ function summarizeCodedSubject(state: PhraseMatch, notice: ForeignNotice): strin
   // The state of the text outranks a code that takes the subject out of use.
   const contradictsCode = !isOutage(state) && (OUTAGE_CODE_PATTERN.test(qCode) || qCode.endsWith('CT'));
   if (codedState && !contradictsCode) return `${subject}: ${codedState}`;
-  return qCode.startsWith('QA')
+  return /^Q[AP]/.test(qCode)
     ? `${subject}: restrictions`
     : `${subject}: a facility or service is ${description}`;
 }
@@ -148,7 +179,9 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   const surface = findSurfaceSubject(subjectText, qCode);
   const isLocation = qCode === 'QFAXX' && !/^(?:AD|AERODROME) /.test(statement);
   if (!surface || isLocation) return summarizeCodedSubject(state, notice);
-  return joinSurfaceState(surface, state, notice);
+  const closureCount = listPhrases(notice.text, OUTAGES).filter(({ wording }) => wording === 'closed').length;
+  const hasOtherClosure = state.wording === 'closed' && closureCount > 1;
+  return joinSurfaceState(surface, state, notice) + (hasOtherClosure ? '; other closures' : '');
 }
 
 function summarizeWithoutState({ statement, text, qCode }: ForeignNotice): string {
@@ -188,7 +221,7 @@ export function summarizeForeignText({ clauses, qCode = '' }: SummarySource): st
   const knownKind = summarizeKnownKind(notice) ?? summarizeProcedureOutage(notice);
   if (knownKind) return knownKind;
   const state = findAssertedState(notice.statement);
-  const isSchedule = qCode.endsWith('AH') && (!state || /\d/.test(notice.text));
+  const isSchedule = qCode.endsWith('AH') && (!state || /\d\d[:H]?\d\d/.test(notice.text));
   if (state?.wording === HOURS || isSchedule) return summarizeHours(notice);
   const topic = findTopic(state, notice);
   if (topic) return summarizeTopic(topic, notice);

@@ -20,6 +20,17 @@ function getTablePattern(table: readonly PhraseRow[]): RegExp {
   return pattern;
 }
 
+/** Lists the phrases of `text` that `table` lists, in their order. */
+export function listPhrases(text: string, table: readonly PhraseRow[]): PhraseMatch[] {
+  const phrases: PhraseMatch[] = [];
+  let offset = 0;
+  for (let match = findPhrase(text, table); match; match = findPhrase(text.slice(offset), table)) {
+    phrases.push({ wording: match.wording, start: offset + match.start, end: offset + match.end });
+    offset += match.end;
+  }
+  return phrases;
+}
+
 /** Returns the first phrase of `text` that `table` lists. Of two phrases at one offset, the earlier row is taken. */
 export function findPhrase(text: string, table: readonly PhraseRow[]): PhraseMatch | undefined {
   const match = getTablePattern(table).exec(text);

@@ -15,9 +15,9 @@ export const OUTAGES: readonly PhraseRow[] = [
   [
     'not available',
     `INDISPONIBLES? NON?_DISPONIB\\w+ NOT?_AVBL NON_(?:ASSURE|RENDU|FOURNI|SECOURU)\\w* NIEDOSTEPN[AEY] NI_NA_(?:VOLJO|RAZPOLAGO)
-    NIE_DO_UZYTKU (?:VERIL|YAPIL|BULUN|KULLANIL)[AE]?M[AE](?:M[AE]KT[AE]D|Y[AE]C[AE]KT)IR YOKTUR AUCUN_SERVICE_ATS PAS_D(?=.AVITAILLEMENT|E_DEROUTEMENT)E?`,
+    NIE_DO_UZYTKU NIE_BYC_ZAPEWNION\\w NE_PAS_ETRE_ASSURE\\w* (?:ALIN|SAGLAN|VERIL|YAPIL|BULUN|KULLANIL)[AE]?M[AE](?:M[AE]KT[AE]D|Y[AE]C[AE]KT)IR YOKTUR AUCUN_SERVICE_ATS PAS_D(?=.AVITAILLEMENT|E_DEROUTEMENT)E?`,
   ],
-  ['unusable', 'INUTILISABLES? KULLANIM_DISIDIR'],
+  ['unusable', 'INUTILISABLES? KULLANIM_DISIDIR NAJ_SE_NE_UPORABLJA NE_SME_UPORABLJATI'],
   ['permanently closed', 'DEFINITIVEMENT_FERMEE? (?:FERMEE?|CLSD)_DEFINITI\\w+ FERMETURE_DEFINITIVE'],
   [
     'closed',
@@ -41,6 +41,9 @@ export const STATES: readonly PhraseRow[] = [
   ['on test', 'W_TESCIE EN_ESSAIS? EN_PRUEBAS? TEST_OLARAK'],
   ['of limited reliability', 'TAHDITLI_GUVENILIR\\w*'],
   ['unreliable', 'GUVENILMEZ\\w*'],
+  ['not possible by card', 'IMPOSSIBLE_PAR_(?:CB|CARTE)'],
+  ['not calibrated', 'SINIFSIZDIR'],
+  ['not suitable for some traffic', 'ICIN_UYGUN_DEGILDIR'],
   ['non-standard', 'STANDART_DEGILDIR'],
   ['downgraded', 'DECLASSEE?S? DEGRADEE?S? DEGRADAD[OA] SE_REDUCE REDUIT(?=_NIVEAU)'],
   ['upgraded', 'YUKSELTILMISTIR PODWYZSZONA PODNIESIONA'],
@@ -54,13 +57,13 @@ export const STATES: readonly PhraseRow[] = [
   [
     RESTRICTED,
     `LIMITEE?S?_AUX? LIMITEE?S?(?=_A_|_?:|$) LIMITATIONS? RESTRICTIONS? RESTREINTE?S? LTD OMEJEN\\w? OGRANICEN\\w? KISITLI
-    TAHDITLI SUSPENSION SOUMISE?S?_A UNIQUEMENT SADECE YALNIZCA TYLKO WYLACZNIE SOLO`,
+    TAHDITLI SUSPENSION SOUMISE?S?_A UNIQUEMENT SADECE YALNIZCA TYLKO WYLACZNIE SOLO DOSTEPN\\w_DLA`,
   ],
   ['now in service', '(?:RE)?MISE?_EN_SERVICE INSTALLEE?S? INSTL HABILITAD[OA] VZPOSTAVLJEN\\w?'],
   [
     CHANGED,
     `LIRE AJOUT(?:ER)? SUPPRIMER SUPPRESSION REMPLACE[RE]*S? MODIFI(?:CATIONS?|EE?S?|CA) CHANGEMENTS? CORRECTION NOUVELLES?
-    REHAUSSEE?S? DONDE_DICE INCORPORA CAMBIA\\w* NUEV[OA]S? POWINNO_BYC ZMIANA UAKTUALNIENIE DUZELT\\w+ DEGISTIRILMISTIR
+    REHAUSSEE?S? DONDE_DICE INCORPORA CAMBIA\\w* NUEV[OA]S? POWINNO_BYC ZMIANA UAKTUALNIENIE DUZELT\\w+ DEGIS(?:TIRIL)?MISTIR EKLEYINIZ IHDAS_EDIL\\w+ CZYTAJ USUN_TEKST ELIMINESE SE_ELIMINA
     DUZENLENMISTIR NAJ_SE_BERE NAMESTO REORIENTATION REORGANISATION ZMIANY`,
   ],
   [
@@ -108,13 +111,15 @@ export const TOPICS: readonly PhraseRow[] = [
   ['may be slippery when wet#', 'ISLAK\\w*_(?:OLDUGUNDA_)?KAYGAN'],
   ['slippery surface#', 'GLISSANTE KAYGAN RESBALADIZA'],
   ['surface damage#', 'BACHES? HUNDIMIENTO DESPRENDIMIENTOS COKME REVETEMENT_DEGRADE'],
-  ['threshold displaced#', '^SEUIL(?=.*DECALE_DE)'],
+  ['threshold displaced#', '^SEUIL(?=.*DECALE_DE) ^THR(?=.*PRZESUNIETY)'],
   ['crosswind limits#', 'VENT_(?:DE_)?TRAVERS\\w*'],
   ['runway designators changed', 'NUMEROS_DES_PISTES NUMERACION DESIGNADORES DESIG_MAG'],
   [
     'dimensions changed#',
     'LENX?(?:/|_X_)WID NOUVELLES_DIMENSIONS ^DIMENSIONS (?:LONGUEUR|LARGEUR)_REDUITE ^LARGEUR(?=.*MODIFIEE)',
   ],
+  ['towing mandatory for some aircraft#', '^TRACTAGE_OBLIGATOIRE(?=.*(?:ENVERGURE|CODE|MASSE))'],
+  ['gliding competition', 'ZAWOD\\w+_SZYBOWCOW\\w+'],
   ['width data#', 'LARGEUR_(?:TWY|RWY|PISTE)'],
   ['risk of runway confusion', 'CONFUSION_DES_PISTES'],
   ['risk of runway incursion', 'INCURSION'],
@@ -123,8 +128,7 @@ export const TOPICS: readonly PhraseRow[] = [
   ['delays possible', 'REGULATIONS_POSSIBLES POSS_DLA OPOZNIENIA'],
   ['route segments closed or restricted', 'YOL_VE_SEGMENTLER\\w*'],
   ['route segments added', 'AJOUTER_SEGMENTS'],
-  ['warning to French operators about foreign airspace', 'TRANSPORTEURS_AERIENS_FRANCAIS'],
-  ['flight planning restrictions', 'RESTRYKCJE_W_PLANOWANIU'],
+  ['flight planning restrictions', '(?:RESTRYKCJE|OGRANICZENIA)_W_PLANOWANIU'],
   ['new end date of a supplement', 'NOVA_DATA_DE_FIM OBOWIAZYWANIA_PRZEDLUZONA'],
   ['work of a supplement completed', '(?:PRACE|ZADANIE_\\d+)_ZAKONCZONE'],
   ['unmanned flights prohibited', 'ZAKAZ_(?:CIVILNYCH_)?LETOV_BEZPILOTNYCH'],
@@ -140,6 +144,7 @@ export const TOPICS: readonly PhraseRow[] = [
 ];
 
 export const TRIGGER_TOPICS: readonly PhraseRow[] = [
+  ['flight plan buffer zones', 'ZONES?_TAMPONS?'],
   ['displaced threshold', 'SEUIL_DECALE DEPLACEMENT_DU_SEUIL'],
   ['temporary transponder mandatory zones', 'TMZ'],
   ['holding point closure', "FERMETURE_D\\w+_POINTS?_D'ATTENTE"],

@@ -1,7 +1,7 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
 import { omitPairedEnds } from '../../closures/mentions';
 import { joinList } from '../wording';
-import { findPhrase, type PhraseMatch } from './phraseTable';
+import { findPhrase, listPhrases, type PhraseMatch } from './phraseTable';
 import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subjectPhrases';
 
 const RUNWAY = '[0-3]\\d[LRC]?(?:/[0-3]\\d[LRC]?)?(?![\\dA-Z]|[.,]\\d)';
@@ -14,6 +14,7 @@ const RUNWAY_PATTERN = new RegExp(
   `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON |EN HERBE )?(?:REVETUE )?(${RUNWAY}(?:${RUNWAY_SEPARATOR}${RUNWAY})*)`,
   'g',
 );
+const UNPAVED_PATTERN = /\b(?:TRAVNAT\w+|TRAWIAST\w+|TOPRAK PIST\w*|IN ERBA|DE PASTO)\b/;
 /** Two letters are left out, since they are as often a word such as `DE`. */
 const DESIGNATOR = "(?:[A-Z]{1,2}-?\\d{1,2}[A-Z]?|\\d{1,3}[A-Z]?|(?!A \\d)[A-Z](?!'\\w))";
 const DESIGNATOR_LIST = `${DESIGNATOR}(?:(?:, ?| | ET | VE | IN | ORAZ )(?:TWY )?${DESIGNATOR})*`;
@@ -24,9 +25,11 @@ const TRAILING_DESIGNATORS_PATTERN = new RegExp(
 const MAX_DESIGNATOR_COUNT = 6;
 const IDENTIFIER_AFTER_PATTERN =
   /^ '?(?!RWY|DME|VOR|CAT|ATT|NON?\b|NE\b|DE\b|ET\b|EN\b|VE\b)([A-Z]{2,3})\b(?!\/)/;
-const IDENTIFIER_BEFORE_PATTERN = /^(?!L[AE] |DU |EL )([A-Z]{2,4}) (?:FREQ [\d.]+ ?[KM]HZ |\d+[XY] )?$/;
+const IDENTIFIER_BEFORE_PATTERN =
+  /(?:^|, )(?!L[AE] |DU |EL )([A-Z]{2,4}) (?:FREQ [\d.]+ ?[KM]HZ |\d+[XY] )?$/;
 const ILS_CATEGORY_PATTERN = /^ (CAT (?:I{1,3}|[1-3])(?:\/I{2,3})?)\b/;
 const CONJUNCTION_PATTERN = / (?:ET|VE|Y|ORAZ) (.*)/;
+const SPECIFIC_LIGHTS_CODE_PATTERN = /^QL[ACFIJKSTZ]/;
 const FREQUENCY_PATTERN = /\b(\d{3}[.,]\d{1,3}) ?MHZ/g;
 const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?98|UL ?91|100-130)\b/g;
 
@@ -36,7 +39,8 @@ export function describeRunways(statement: string): string | undefined {
   const named = new Set(matches.flatMap(([, , list = '']) => list.match(LISTED_RUNWAY_PATTERN) ?? []));
   const runways = omitPairedEnds([...named]);
   if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT) return undefined;
-  return `${matches[0]?.[1] ? 'unpaved ' : ''}runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
+  const isUnpaved = matches[0]?.[1] !== undefined || UNPAVED_PATTERN.test(statement);
+  return `${isUnpaved ? 'unpaved ' : ''}runway${runways.length > 1 ? 's' : ''} ${joinList(runways)}`;
 }
 
 /** Adds the designators to the label `surface`. Turkish puts them before it. */
@@ -49,12 +53,27 @@ function describeSurface(statement: string, { wording, start, end }: PhraseMatch
   if (designators.length > MAX_DESIGNATOR_COUNT) return `several ${wording}s`;
   if (designators.length > 0)
     return `${wording}${designators.length > 1 ? 's' : ''} ${joinList(designators)}`;
+  if (wording === 'helicopter stand') return 'helicopter stands';
   return wording === 'stand' ? 'aircraft stands' : wording;
 }
 
-/** Returns the runway, taxiway or apron at which the subject of `statement` is. */
-export function describeLocation(statement: string): string | undefined {
-  const surface = findPhrase(statement, SURFACES);
+/** Names the first surface of each kind in `statement`. */
+export function describeSurfaces(statement: string): string | undefined {
+  const surfaces = listPhrases(statement, SURFACES).filter(
+    ({ wording }, index, all) =>
+      !wording.endsWith('aerodrome') && all.findIndex((other) => other.wording === wording) === index,
+  );
+  return (
+    joinList(surfaces.map((surface) => describeSurface(statement, surface))) || describeRunways(statement)
+  );
+}
+
+/** Returns the runway, taxiway or apron at which the subject of `statement` is: that of `qCode`, or else the first. */
+export function describeLocation(statement: string, qCode = ''): string | undefined {
+  const surfaces = listPhrases(statement, SURFACES);
+  const surface =
+    surfaces.find(({ wording }) => qCode.startsWith('QM') && SURFACE_CODES[wording]?.test(qCode)) ??
+    surfaces[0];
   return surface && !surface.wording.endsWith('aerodrome')
     ? describeSurface(statement, surface)
     : describeRunways(statement);
@@ -75,7 +94,8 @@ function describeNavaid(statement: string, { wording, start, end }: PhraseMatch)
   const identifier =
     IDENTIFIER_BEFORE_PATTERN.exec(statement.slice(0, start)) ??
     IDENTIFIER_AFTER_PATTERN.exec(statement.slice(end));
-  return identifier ? `${wording} ${identifier[1]}` : wording;
+  const name = identifier ? `${wording} ${identifier[1]}` : wording;
+  return wording === 'DME' && runways && /\bILS\b/.test(rest) ? `ILS ${name} ${runways}` : name;
 }
 
 function describeFacility(statement: string, { wording }: PhraseMatch): string {
@@ -99,6 +119,9 @@ export function findNamedSubject(statement: string, qCode: string): string | und
   const facility = findPhrase(statement, FACILITIES) ?? findPhrase(statement, OPERATIONS);
   if (navaid && (!facility || navaid.start < facility.start))
     return describeNavaid(statement, navaid) + describeSecondSubject(statement, navaid);
+  // The text names the kind of lights in words that are not listed.
+  if (facility?.wording === 'lighting' && SPECIFIC_LIGHTS_CODE_PATTERN.test(qCode))
+    return describeCodedSubject(statement, qCode);
   return facility && describeFacility(statement, facility) + describeSecondSubject(statement, facility);
 }
 
@@ -112,6 +135,7 @@ export function describeFrequency(statement: string): string | undefined {
 const SURFACE_CODES: Readonly<Record<string, RegExp>> = {
   'holding point': /^QM/,
   stand: /^QM[PKN]/,
+  'helicopter stand': /^Q(?:M[PKN]|F[HP])/,
   apron: /^QM[KNP]/,
   taxiway: /^QM[XY]/,
   runway: /^QMR/,
@@ -126,6 +150,11 @@ export function findSurfaceSubject(statement: string, qCode: string): string | u
   const surface = findPhrase(statement, SURFACES);
   const isSubject = surface && (qCode === '' || SURFACE_CODES[surface.wording]?.test(qCode));
   return isSubject ? describeSurface(statement, surface) : undefined;
+}
+
+/** Whether no word of more than three letters stands before the first surface of `statement`. */
+export function opensWithSurface(statement: string): boolean {
+  return !/[A-Z]{4}/.test(statement.slice(0, findPhrase(statement, SURFACES)?.start));
 }
 
 /** Returns the units that `statement` names before its first time. */
