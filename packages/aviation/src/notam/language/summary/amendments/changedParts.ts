@@ -20,11 +20,9 @@ const PARTS: readonly LabelRule[] = [
     /\b(?:MINIMAS?|MINIMUMS|MNM OPERATIONNELS|OC[AH]|MD[AH]|DA ?[(/]D?H)\b(?! \(MSA| MINIMUM \d)|\bCAT [A-D]\S* \d{3,4} ?\(\d+\)|\bVIS\b.*\d,?\d00 M/,
   ],
   [MISSED_APPROACH, /(?:^(?:\w+ ){0,2}|CHANGES? TO )MISSED AP(?!.*GRAD)|MISSED AP\w+ (?:INSTR|PROC)/],
-  // Beside minima, a gradient labels a row. A gradient in degrees is a descent.
-  [
-    'climb gradient',
-    /^(?!.*(?:\b(?:OC[AH]|MINIMA|NOT CONSIDERED)\b|\d{3} ?\(\d+\)|\d\.\d+ DEG)).*\b(?:PDG|CLIMB GRAD\w*)\b/,
-  ],
+  // Beside minima, a gradient labels a row. On an approach chart, the design gradient can be a descent.
+  ['climb gradient', /^(?!.*(?:\b(?:OC[AH]|MINIMA|NOT CONSIDERED)\b|\d{3} ?\(\d+\))).*\bCLIMB GRAD/],
+  ['design gradient', /\bPDG\b(?!.*CLIMB GRAD)/],
   ['close-in obstacles', /\bCLOSE-IN OBST/],
   ['minimum sector altitudes', /\b(?:MSA|(?:MINIMUM|MNM) SECTOR ALT\w*)\b/],
   ['minimum altitudes', /\b(?:MOCA|TAA|MHA|(?:MINIMUM|MNM|MIN SEGMENT) (?!SECTOR)(?:\w+ ){0,2}ALT\w*)\b/],

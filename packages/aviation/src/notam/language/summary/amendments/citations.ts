@@ -4,7 +4,7 @@ import { hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { removeDuplicates } from '../wording';
 
 export const CITATION_PATTERN =
-  /^\(?(?:(?:REF|REFERS?|REFERENCE|SEE|BKNZ|PAGES?)\b|HAND AM\w+\W+(?:REF|[A-Z]{4} AD ?\d)|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|INSERT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;
+  /^\(?(?:(?:REF|REFERS?|REFERENCE(?! (?:TEMP|POINT|CODE))|SEE|BKNZ|PAGES?)\b|HAND AM\w+\W+(?:REF|[A-Z]{4} AD ?\d)|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|INSERT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;
 /** A citation or the date of a chart within a sentence, in the source or in the plain text. */
 const INLINE_CITATION_PATTERN =
   / ?\((?:(?:ref|reference|see|AIP)\b|(?:AD|aerodrome|ENR|IAC)[ -]?\d)[^()]*\)|\(change to read\)| dated \d+ \w+ \d+|\b(?:AD|aerodrome) ?2\.[A-Z]{4}-[\d-]+ /gi;

@@ -26,6 +26,7 @@ const CORRECTION_PATTERN =
 const SUPPLEMENT_PATTERN = /\bSUP(?:PLEMENT)? (?:NR\.? ?)?([A-Z]?\d+\/\d+)/;
 const SUPPLEMENT_CITATION_PATTERN = /^REF (?:AIRAC )?AIP SUP/;
 const CORRECTION_VERB_PATTERN = /\b(?:READS?|AMEND|AMENDED|AMD|CHANGED|MODIFIED|IT SAYS|SHOULD BE)\b/;
+const NEXT_ITEM_PATTERN = /(?:\w TO|[\w)] (?:SHOULD|SHALL)) READ|^AMEND /m;
 const BARE_INSTRUCTION_PATTERN = /^(?:read|to read|add|delete|where|change to)\b/i;
 /** Q codes whose subject is narrower than the AIP section that describes it. */
 const SPECIFIC_CODE_PATTERN = /^Q(?:[CILN]|M[^AR]|R[DPR])[A-Z]{2,3}$/;
@@ -81,8 +82,8 @@ export function describeCorrectedItem(statements: readonly Statement[]): string 
     const item = quoteHeading(names, MAX_ITEM_LENGTH)?.replace(/\b(?:read|amend) /i, '');
     if (!item?.includes(' ') || INCOMPLETE_ITEM_PATTERN.test(item)) return undefined;
     if (hasPredicate(joinSources(names).replace(/\b(?:READ|AMEND) /, ''))) return undefined;
-    const rest = joinSources(statements.slice(index + 1));
-    const hasMoreItems = /\w TO READ|^AMEND /m.test(rest) || OUTAGE_PATTERN.test(rest);
+    const rest = joinSources(statements.slice(index)).replace(/^.*?(?:\bREAD\b|\n|$)/, '');
+    const hasMoreItems = NEXT_ITEM_PATTERN.test(rest) || OUTAGE_PATTERN.test(rest);
     return `${item} amended${hasMoreItems ? MORE_SUFFIX : ''}`;
   }
   return undefined;

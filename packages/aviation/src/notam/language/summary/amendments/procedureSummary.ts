@@ -16,6 +16,8 @@ import { hasForeignText, joinSources, listStatements, type Statement } from './s
 
 /** A longer quotation gives way to a composed line, where one can be proved. */
 const MAX_PREFERRED_QUOTE_LENGTH = 130;
+/** The opening of a longer list of changes is a poor sample of it. */
+const MAX_QUOTED_STATEMENT_COUNT = 6;
 const MAX_HEADING_STATEMENT_COUNT = 3;
 
 /** Contingency, flow control, flight planning, noise and radio failure procedures only mention a SID or an approach. */
@@ -151,7 +153,10 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
   if (composed) return composed;
   const fullQuote = wholeQuote ?? quoteListHeading(statements);
   const quote = fullQuote ?? quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
-  const details = fullQuote || isShortQuote(quote) ? undefined : composeChange(statements, source, true);
+  const details =
+    fullQuote || (isShortQuote(quote) && statements.length <= MAX_QUOTED_STATEMENT_COUNT)
+      ? undefined
+      : composeChange(statements, source, true);
   return (
     details ?? (quote ? completeQuote(quote, statements, source) : describeAmendment(statements, source))
   );

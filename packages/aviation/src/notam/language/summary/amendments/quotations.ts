@@ -22,7 +22,7 @@ const FRAGMENT_PATTERN = /^(?:INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|SHOULD|
 /** Superseded text without the text that replaces it. */
 const OLD_TEXT_PATTERN =
   /IT SAYS(?![^]*\b(?:SAY|READ|(?:SHOULD|MUST) BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
-const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b|^[^\d:]* AMD$/;
+const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
 const REPLACEMENT_PATTERN =
   /(^|[:;] |,? )where it says:? ([^;]{1,80}?)[,;:]? (?:it )?(?:must|should|shall) (?:say|read|be):? /gi;
 
