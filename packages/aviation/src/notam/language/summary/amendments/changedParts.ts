@@ -22,7 +22,7 @@ const PARTS: readonly LabelRule[] = [
   [MISSED_APPROACH, /(?:^(?:\w+ ){0,2}|CHANGES? TO )MISSED AP(?!.*GRAD)|MISSED AP\w+ (?:INSTR|PROC)/],
   // Beside minima, a gradient labels a row. On an approach chart, the design gradient can be a descent.
   ['climb gradient', /^(?!.*(?:\b(?:OC[AH]|MINIMA|NOT CONSIDERED)\b|\d{3} ?\(\d+\))).*\bCLIMB GRAD/],
-  ['design gradient', /\bPDG\b(?!.*CLIMB GRAD)/],
+  ['procedure design gradient', /\bPDG\b(?!.*CLIMB GRAD)/],
   ['close-in obstacles', /\bCLOSE-IN OBST/],
   ['minimum sector altitudes', /\b(?:MSA|(?:MINIMUM|MNM) SECTOR ALT\w*)\b/],
   ['minimum altitudes', /\b(?:MOCA|TAA|MHA|(?:MINIMUM|MNM|MIN SEGMENT) (?!SECTOR)(?:\w+ ){0,2}ALT\w*)\b/],
@@ -84,15 +84,11 @@ function changesCirclingOnly(source: string): boolean {
 /** An increase for inoperative lights is a note, and says nothing about the new minima. */
 function describeDirection(source: string): string {
   if (/\bDELETED\b/.test(source) && !/\d{3} ?\(|\n/.test(source)) return 'deleted';
-  return /INCR|RAISED/.test(source.replace(/INOP.*/g, '')) && !/DECR|REDUCED/.test(source)
-    ? 'raised'
-    : 'changed';
+  const isRaised = /INCR|RAISED/.test(source.replace(/INOP.*/g, '')) && !/DECR|REDUCED/.test(source);
+  return isRaised ? 'raised' : 'changed';
 }
 
-/**
- * Names the parts that change; undefined when the notice also takes something out of use. Courses, frequencies and
- * the like count on their own only if `acceptsDetails`.
- */
+/** Names the parts that change, unless one is taken out of use. `DETAILS` count alone only if `acceptsDetails`. */
 export function describeChangedParts(source: string, acceptsDetails: boolean): string | undefined {
   if (statesOutage(source) || TAKEOFF_PATTERN.test(source)) return undefined;
   const lines = source.split('\n');

@@ -24,8 +24,8 @@ const MAX_OPENING_CLAUSE_COUNT = 5;
 const CORRECTION_PATTERN =
   /\b(?:(?:TO|SHOULD|SHALL|MUST|NOW|BE) READ|READ .{1,60} AS|AMEND AS|READ\b[^]{0,300}\bINSTEAD|INSTEAD OF PUBLISHED|IT SAYS|AMEND PUBLICATIONS?|HAND AMEND)\b|^(?:AMEND|AMD)\b|\b(?:READ|SHOULD BE|CZYTAJ) ?:|\bAMD$/m;
 const SUPPLEMENT_PATTERN = /\bSUP(?:PLEMENT)? (?:NR\.? ?)?([A-Z]?\d+\/\d+)/;
-const SUPPLEMENT_CITATION_PATTERN = /^REF (?:AIRAC )?AIP SUP/;
 const CORRECTION_VERB_PATTERN = /\b(?:READS?|AMEND|AMENDED|AMD|CHANGED|MODIFIED|IT SAYS|SHOULD BE)\b/;
+const OPENING_WORDS = new Set(['AMEND', 'AMD', 'HAND', 'WHERE', 'SHOULD', 'CZYTAJ']);
 const NEXT_ITEM_PATTERN = /(?:\w TO|[\w)] (?:SHOULD|SHALL)) READ|^AMEND /m;
 const BARE_INSTRUCTION_PATTERN = /^(?:read|to read|add|delete|where|change to)\b/i;
 /** Q codes whose subject is narrower than the AIP section that describes it. */
@@ -36,17 +36,9 @@ const INSTRUCTION_WORDS = `READ READS TO SHOULD SHALL MUST BE NOW AMEND AMD AMEN
   FOLLOWING THE INSTEAD OF PUBLISHED WHERE IT SAYS PLEASE PLS IS ARE`;
 
 function mayBeCorrection({ first, end, classes }: Clause, index: number): boolean {
-  const { raw, next } = first;
-  const isInstruction =
-    raw === 'AMEND' ||
-    raw === 'AMD' ||
-    raw === 'HAND' ||
-    raw === 'WHERE' ||
-    raw === 'SHOULD' ||
-    raw === 'CZYTAJ';
   const hasKeyword =
-    (classes & WordClass.Correction) !== 0 || next.raw === 'WHERE' || end.previous.raw === 'AMD';
-  return index < MAX_OPENING_CLAUSE_COUNT && (isInstruction || hasKeyword);
+    (classes & WordClass.Correction) !== 0 || first.next.raw === 'WHERE' || end.previous.raw === 'AMD';
+  return index < MAX_OPENING_CLAUSE_COUNT && (hasKeyword || OPENING_WORDS.has(first.raw));
 }
 
 /** Whether the old or the new text of a correction starts at `token`. */
@@ -158,7 +150,5 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
       : labelCorrection(quote, statements);
   // `ATS PROVIDED ON 118.5 INSTEAD OF PUBLISHED` changes a service, not only the page that it cites.
   if (opening.includes('INSTEAD OF PUBLISHED') && !CORRECTION_VERB_PATTERN.test(opening)) return undefined;
-  if (supplement && SUPPLEMENT_CITATION_PATTERN.test(opening))
-    return `Correction to AIP supplement ${supplement}`;
-  return describeCorrectedSubject(source) ?? (supplement && `Correction to AIP supplement ${supplement}`);
+  return supplement ? `Correction to AIP supplement ${supplement}` : describeCorrectedSubject(source);
 }

@@ -2,15 +2,17 @@ import { containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { PROCEDURE_LABELS } from '../../phrases/faaKeywords';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
-import { joinList, removeDuplicates } from '../wording';
+import { joinList, type LabelRule, listLabels, removeDuplicates } from '../wording';
 import { nameRunways } from './procedureNames';
 
 const MAX_HEADING_LENGTH = 120;
 const MAX_TITLES_LENGTH = 100;
-const MAX_TYPE_COUNT = 2;
 const MAX_RUNWAY_COUNT = 4;
 const TITLE_RUNWAY_PATTERN = / runway (\d+[LRC]?(?:\/\w+)*)/;
-const TYPE_PATTERN = /^(?:HI ?- ?|copter )?[A-Z]+(?: \(\w+\)| PRM)?/;
+const CATEGORIES: readonly LabelRule[] = [
+  ['special authorisation', /SA CAT/],
+  ['CAT II/III', /\(CAT II/],
+];
 const TITLE_END_PATTERN = / ?,? (?:AMDT|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
 const ROUTE_TITLE_PATTERN = /\b(?:DEPARTURE|ARRIVAL)\b(?! PROC)/;
 
@@ -57,29 +59,20 @@ function groupTitles(titles: readonly string[]): string {
   return Array.from(runwaysByName, ([name, runways]) => `${name} ${nameRunways(runways)}`).join(', ');
 }
 
-/** Returns the types of `titles`, such as `ILS and RNAV `, or nothing when they are many. */
-function describeApproachTypes(titles: readonly string[]): string {
-  // Without their category, these would read as the ordinary ILS approaches.
-  if (titles.every((title) => /\b(?:SA CAT|CAT II)/.test(title))) {
-    const text = titles.join(' ');
-    const categories = [
-      /SA CAT/.test(text) && 'special authorisation',
-      /\(CAT II/.test(text) && 'CAT II/III',
-    ];
-    return `${categories.filter(Boolean).join(' and ')} ILS `;
-  }
-  const types = removeDuplicates(titles.map((title) => TYPE_PATTERN.exec(title)?.[0] ?? title));
-  return types.length <= MAX_TYPE_COUNT ? `${joinList(types)} ` : '';
+/** Without their category, low-visibility approaches would read as the ordinary ILS approaches. */
+function describeCategories(titles: readonly string[]): string {
+  const isLowVisibility = titles.every((title) => /\b(?:SA CAT|CAT II)/.test(title));
+  return isLowVisibility ? `${joinList(listLabels(titles.join(' '), CATEGORIES))} ILS ` : '';
 }
 
 /** Names the procedures of an FAA notice from their titles, or counts them when the names are too long. */
 export function describeTitles(sources: readonly string[]): string {
   const titles = removeDuplicates(sources.map(formatTitle));
-  const text = titles.length === 1 ? joinList(titles) : groupTitles(titles);
+  const text = groupTitles(titles);
   if (titles.length === 1 || text.length <= MAX_TITLES_LENGTH) return text;
   if (ROUTE_TITLE_PATTERN.test(sources[0] ?? ''))
     return `${titles.length} ${text.includes('arrival') ? 'arrivals' : 'departures'}`;
   const runways = removeDuplicates(titles.map((title) => TITLE_RUNWAY_PATTERN.exec(title)?.[1] ?? ''));
   const isListable = runways.length <= MAX_RUNWAY_COUNT && !runways.includes('');
-  return `${titles.length} ${describeApproachTypes(titles)}approaches${isListable ? ` to ${nameRunways(runways)}` : ''}`;
+  return `${titles.length} ${describeCategories(titles)}approaches${isListable ? ` to ${nameRunways(runways)}` : ''}`;
 }

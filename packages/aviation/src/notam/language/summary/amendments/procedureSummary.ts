@@ -67,10 +67,9 @@ function quoteUnderList(statements: readonly Statement[], { first }: SummarySour
   if (!statement || countProcedures(list) < 2 || countProcedures(statement.source) > 0) return undefined;
   const subject = findProcedureSubject(list, list);
   const rest = statements.slice(index);
-  const quote = subject && (quoteAmendment(rest) ?? quoteAmendmentOpening(rest));
-  return (
-    quote && `${subject.isNamed ? '' : 'certain '}${subject.text}: ${uncapitalize(quote, statement.first)}`
-  );
+  const quote = quoteAmendment(rest) ?? quoteAmendmentOpening(rest);
+  if (!subject || !quote) return undefined;
+  return `${subject.isNamed ? '' : 'certain '}${subject.text}: ${uncapitalize(quote, statement.first)}`;
 }
 
 function isListHeading(source: string): boolean {
@@ -143,10 +142,8 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
   if (!isInstrumentProcedure) return undefined;
   if (DETACHED_INSTRUCTIONS_PATTERN.test(text)) return describeAmendment(statements, source);
   const wholeQuote = quoteAmendment(statements);
-  if (wholeQuote === undefined || statements.length > 1) {
-    const outage = composeOutage(text, wholeQuote !== undefined);
-    if (outage) return outage;
-  }
+  const outage = (!wholeQuote || statements.length > 1) && composeOutage(text, wholeQuote !== undefined);
+  if (outage) return outage;
   const composed =
     (isShortQuote(wholeQuote) ? undefined : composeChange(statements, source, false)) ??
     quoteUnderList(statements, source);

@@ -1,5 +1,4 @@
 import type { Clause } from '../../clauses/clauses';
-import { BOUNDARY, type Token } from '../../tokens';
 import { findPhrase } from './phraseTable';
 import { STATES } from './statePhrases';
 
@@ -7,8 +6,6 @@ export interface ForeignNotice {
   /** The first statement, without its reason. */
   statement: string;
   text: string;
-  /** The first token, for a subject that lies beyond `text`. */
-  first: Token;
   /** Empty when the notice has none. */
   qCode: string;
 }
@@ -43,10 +40,5 @@ function readStatement(clauseTexts: readonly string[]): string {
 
 export function readForeignNotice(clauses: readonly Clause[], qCode: string): ForeignNotice {
   const clauseTexts = readClauseTexts(clauses);
-  return {
-    statement: readStatement(clauseTexts),
-    text: clauseTexts.join(' '),
-    first: clauses[0]?.first ?? BOUNDARY,
-    qCode,
-  };
+  return { statement: readStatement(clauseTexts), text: clauseTexts.join(' '), qCode };
 }

@@ -23,7 +23,7 @@ describe('summary of a text in another language', () => {
     ['41 VE 42 NOLU PARK POZISYONLARI KAPALIDIR.', 'QMPLC', 'Stands 41 and 42 closed'],
     ['AVITAILLEMENT JET A1 INDISPONIBLE JUSQU A NOUVEL AVIS.', 'QFUAU', 'Jet A1 fuel not available'],
     ['ZAKAZ LETOV BALONOV V CTR.', 'QACLP', 'Control zone: some operations prohibited'],
-    ['MODIFICATION FREQ SOL : LIRE 121.705MHZ', 'QCACS', 'Ground frequency changed to 121.705 MHz'],
+    ['MODIFICATION FREQ SOL : LIRE 121.705MHZ', 'QCACS', 'Radio frequency changed to 121.705 MHz'],
     ['AVGAS EN POSTE FIXE INDISPONIBLE.', 'QFULT', 'AVGAS fuel not available at the pump'],
     ['DEBE LLAMAR CON ANTELACION MINIMA DE 2 HORAS.', 'QFAXX', 'Aerodrome: mandatory instructions'],
     ['SSLIA DECLASSE AU NIVEAU 3.', 'QFFCG', 'Fire and rescue service downgraded to category 3'],
@@ -35,7 +35,7 @@ describe('summary of a text in another language', () => {
     [
       'FREQUENCE SOL : LIRE 121.655MHZ AU LIEU DE 121.650MHZ',
       'QCACF',
-      'Ground frequency changed to 121.655 MHz',
+      'Radio frequency changed to 121.655 MHz',
     ],
     ['MINIMA DECOLLAGE PISTE 17 MODIFIES : RVR 600M', 'QPMCH', 'Take-off minima of runway 17 changed'],
     ['SANGLIERS A PROXIMITE DE LA PISTE 17/35.', 'QMRXX', 'Runway 17/35: animal hazard'],
@@ -68,7 +68,7 @@ describe('summary of a text in another language', () => {
     ['PAPI PISTE 17, 30 M DU SEUIL, HORS SERVICE.', 'QLPAS', 'Runway 17 PAPI unserviceable'],
     ['LES PILOTES SONT PRIES DE CONTACTER LE BUREAU AVANT LE VOL.', 'QFALT', 'Aerodrome notice'],
     ['POSTES DE LA ZONE NORD INDISPONIBLES.', 'QMPLC', 'Some aircraft stands not available'],
-    ['PARKING 7 INDISPONIBLE SELON METEO.', 'QMKLT', 'Apron 7 not available, with conditions'],
+    ['PARKING 7 INDISPONIBLE SELON METEO.', 'QMKLT', 'Apron 7: use restricted'],
     [
       'UYARI CIHAZI ARIZA NEDENIYLE HATALI VE GUVENILMEZDIR.',
       'QCPCT',
@@ -84,13 +84,9 @@ describe('summary of a text in another language', () => {
     ['AIRE DE STATIONNEMENT K7 NORD FERMEE', 'QMKLC', 'Apron K7 partly closed'],
     ['ASSISTANCE AUX AERONEFS INDISPONIBLE LE 3 MAI', 'QFAXX', 'Ground handling not available'],
     ['TRAVNATA VPS 17/35 ZAPRTA.', 'QMRLC', 'Unpaved runway 17/35 closed'],
-    [
-      'NUEVO PCN: RWY17/35 PCN 40, TWY K PCN 35',
-      'QMBCH',
-      'Runway 17/35 and taxiway K: pavement strength changed',
-    ],
+    ['NUEVO PCN: RWY17/35 PCN 40, TWY K PCN 35', 'QMBCH', 'Pavement strength changed'],
     ['CATADIOPTRES DU TWY K4 INDISPONIBLES.', 'QMXLT', 'Taxiway K4: use restricted'],
-    ["TWY K4 LIMITE AUX AVIONS D'ENVERGURE MAX 28M", 'QMXLT', 'Taxiway K4 restricted by wingspan (28 m)'],
+    ["TWY K4 LIMITE AUX AVIONS D'ENVERGURE MAX 28M", 'QMXLT', 'Taxiway K4 restricted by wingspan'],
     ['BALISE RADIO MUETTE DEPUIS LUNDI.', 'QNBAS', 'NDB: unserviceable'],
   ])('summarises %s', (text, qCode, expected) => {
     expect(summarize(text, qCode)).toBe(`${expected} (text not in English)`);

@@ -18,12 +18,11 @@ import {
   describeCodedSubject,
   describeFrequency,
   describeLocation,
-  describeSurfaces,
   findNamedSubject,
   findSurfaceSubject,
-  opensWithSurface,
   listServiceUnits,
 } from './subject';
+import { SURFACES } from './subjectPhrases';
 
 const EXCEPTION_PATTERN =
   /\b(?:SAUF|EXC|EXCEPT[EO]|L'EXCEPTION|EXCETO|ECCETTO|(?<!SAATLERI )HARIC(?:INDE|TIR)?|WYJATKIEM|RAZEN|OSIM)\b/;
@@ -33,9 +32,6 @@ const UNASSERTED_PATTERN =
 /** The start of `JET A1 DISPONIBLE, 100LL INDISPONIBLE`, which names another subject. */
 const AVAILABLE_PART_PATTERN = /^.*\b(?:DISPONIBLES?|AVBL),/;
 const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL|ROZPIETOSCI/;
-/** `24M`, `27.05 M` or `13M50`. */
-const LENGTH_PATTERN = /\b(\d\d(?:[.,]\d+)?) ?M(\d\d)?(?:ETRES)?\b/g;
-const PRIOR_NOTICE_PATTERN = /\bPPR (\d\d?) ?H|\b(\d\d?) SAAT ONCE/;
 /** A point of the compass after a name marks a part, as in `PARKING A4 SUD`. */
 const SECTOR_PATTERN = /\d (?:NORD|SUD|OUEST|EST(?! [A-Z]+EE?\b))\b/;
 const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
@@ -76,28 +72,18 @@ function describeOutage({ wording, start, end }: PhraseMatch, { statement, text 
   return (limit === 'in part' ? `partly ${state}` : `${state} ${limit}`) + exception;
 }
 
-function describeWingspanLimit(statement: string): string {
-  const [length, other] = Array.from(
-    statement.slice(statement.search(WINGSPAN_PATTERN)).matchAll(LENGTH_PATTERN),
-  );
-  if (!length || other) return 'restricted by wingspan';
-  return `restricted by wingspan (${length[1]?.replace(',', '.')}${length[2] ? `.${length[2]}` : ''} m)`;
-}
-
 function describeState(state: PhraseMatch, notice: ForeignNotice): string {
   const { wording, end } = state;
   if (isOutage(state)) return describeOutage(state, notice);
   const isRestriction = wording === RESTRICTED || wording.startsWith('reserved');
   if (isRestriction && WINGSPAN_PATTERN.test(notice.statement))
-    return `${notice.statement.startsWith('PARTIE ') ? 'partly ' : ''}${describeWingspanLimit(notice.statement)}`;
+    return `${notice.statement.startsWith('PARTIE ') ? 'partly ' : ''}restricted by wingspan`;
   const category = wording.endsWith('graded') && CATEGORY_PATTERN.exec(notice.statement.slice(end))?.[1];
   if (category) return `${wording} to category ${category}`;
   const limit =
     /^(?:on prior|open to|unreliable)/.test(wording) && findPhrase(notice.statement, LIMITS)?.wording;
   if (limit === 'in part' && wording !== 'on prior request') return `partly ${wording}`;
-  const hours = wording === 'on prior request' && PRIOR_NOTICE_PATTERN.exec(notice.statement);
-  const text = hours ? `${wording} (${hours[1] ?? hours[2]} h ahead)` : wording;
-  return limit === 'at certain times' ? `${text} at certain times` : text;
+  return limit === 'at certain times' ? `${wording} at certain times` : wording;
 }
 
 /** A state that is a phrase of its own follows a colon. */
@@ -119,10 +105,8 @@ function joinSurfaceState(surface: string, state: PhraseMatch, notice: ForeignNo
     return `some ${surface} ${description}`;
   // The code of a limitation shows that an outage has a limit in words that are not listed.
   if (isUnlimited && notice.qCode.endsWith('LT')) {
-    // A ban is often on one operation, as in `PARKING 7 : MISE EN ROUTE INTERDITE`.
-    // Words before the surface can name a facility on it, which is then what is not available.
-    const hasUnknownSubject = state.wording !== 'closed' && !opensWithSurface(notice.statement);
-    return state.wording === 'prohibited' || hasUnknownSubject
+    // A ban is often on one operation, and an outage on a facility whose name is not listed.
+    return state.wording !== 'closed'
       ? joinState(surface, RESTRICTED)
       : `${surface} ${description.replace(', with exceptions', '')}, with conditions`;
   }
@@ -133,8 +117,10 @@ function joinSurfaceState(surface: string, state: PhraseMatch, notice: ForeignNo
 function summarizeTopic({ wording }: PhraseMatch, { statement, text, qCode }: ForeignNotice): string {
   const topic = wording.replace('#', '');
   if (topic === wording) return topic;
-  const surfaces = topic.startsWith('pavement') ? describeSurfaces(text) : describeLocation(statement, qCode);
-  const location = surfaces ?? (qCode.startsWith('QMR') ? 'runway' : undefined);
+  const surfaceKinds = new Set(listPhrases(text, SURFACES).map((surface) => surface.wording));
+  // A table of strengths can cover several surfaces, of which the first would read as the only one.
+  if (topic.startsWith('pavement') && surfaceKinds.size > 1) return topic;
+  const location = describeLocation(statement, qCode) ?? (qCode.startsWith('QMR') ? 'runway' : undefined);
   const isBeside = qCode.startsWith('QMW') || qCode === 'QFAHW';
   if (!location) return topic;
   return isBeside ? `${topic} near ${location}` : `${location}: ${topic}`;

@@ -1,36 +1,17 @@
 import { findProcedureSubject, removeProcedureNames } from '../amendments/procedureNames';
-import { joinList, joinSource, listMatches, removeDuplicates } from '../wording';
 import type { ForeignNotice } from './foreignNotice';
-import { findPhrase, listPhrases } from './phraseTable';
+import { findPhrase } from './phraseTable';
 import { TRIGGER_TOPICS } from './statePhrases';
-import { RADIO_STATIONS } from './subjectPhrases';
 import { describeCodedSubject, describeLocation, describeRunways } from './subject';
 
 const TREE_PATTERN = /\b(?:ARBRE|ARBOL|ALBER|DREVES|DRZEW|AGAC)/;
 const NEW_FREQUENCY_PATTERN = /\b(?:LIRE|NUEVA FREQ)\b\D{0,30}(1\d\d\.\d+)/;
 const TEMPORARY_AREA_PATTERN = /\bZONES? (?:REGLEMENTEES?|RESERVEES?|INTERDITES?|DANGEREUSES?) TEMPORAIRE/;
-/** `FIR BAGHDAD (ORBB)`. */
-const REGION_PATTERN = /\bFIR [A-Z' -]{0,24}\([A-Z]{4}\)/g;
 const SUPPLEMENT_PATTERN = /\bSUP [A-Z -]{0,24}(\d+\/\d+)/;
 /** An outage of SIDs, STARs or approach procedures. */
 const OUTAGE_CODE_PATTERN = /^QP([ADI])A([UW])$/;
 const PROCEDURE_KINDS: Readonly<Record<string, string>> = { A: 'STARs', D: 'SIDs', I: 'approach procedures' };
 const CONDITION_PATTERN = /\b(?:LORSQUE|QUAND|PENDANT|POUR LES|LIMITES?)\b/;
-
-/** Names the flight information regions of a warning about a conflict zone. */
-function summarizeFrenchWarning(source: string): string {
-  const regions = listMatches(source, REGION_PATTERN).map((region) => region.slice(-5, -1));
-  const airspace =
-    regions.length > 0 ? `airspace in FIR ${joinList(removeDuplicates(regions))}` : 'foreign airspace';
-  return `Warning to French operators about ${airspace}`;
-}
-
-function describeNewFrequency(text: string, frequency: string): string {
-  const stations = removeDuplicates(
-    listPhrases(text.replace(/\bREF\b.*/, ''), RADIO_STATIONS).map(({ wording }) => wording),
-  );
-  return `${stations.length === 1 ? stations[0] : 'Radio'} frequency changed to ${frequency} MHz`;
-}
 
 function describeTriggerSubject(text: string, qCode: string): string {
   const subject =
@@ -39,8 +20,7 @@ function describeTriggerSubject(text: string, qCode: string): string {
 }
 
 /** Summarises the kinds of notice that one phrase or the Q code identifies, whatever the rest says. */
-export function summarizeKnownKind({ statement, text, first, qCode }: ForeignNotice): string | undefined {
-  if (text.includes('TRANSPORTEURS AERIENS FRANCAIS')) return summarizeFrenchWarning(joinSource(first));
+export function summarizeKnownKind({ statement, text, qCode }: ForeignNotice): string | undefined {
   const supplement = SUPPLEMENT_PATTERN.exec(text)?.[1];
   const hasTemporaryArea = TEMPORARY_AREA_PATTERN.test(text);
   if (qCode.endsWith('TT')) {
@@ -55,7 +35,8 @@ export function summarizeKnownKind({ statement, text, first, qCode }: ForeignNot
   if (qCode.endsWith('CF') || text.startsWith('MODIFICATION FREQ')) {
     const [, frequency, ...rest] = text.split(NEW_FREQUENCY_PATTERN);
     const isSingle = frequency && rest.length === 1 && !text.includes('FREQUENCES');
-    return isSingle ? describeNewFrequency(text, frequency) : 'Radio frequencies changed';
+    const station = /\bTWR\b.*\bLIRE\b/.test(statement) ? 'Tower' : 'Radio';
+    return isSingle ? `${station} frequency changed to ${frequency} MHz` : 'Radio frequencies changed';
   }
   if (qCode === 'QOBCE') {
     const location = describeLocation(statement);

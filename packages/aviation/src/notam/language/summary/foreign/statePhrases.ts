@@ -128,6 +128,7 @@ export const TOPICS: readonly PhraseRow[] = [
   ['delays possible', 'REGULATIONS_POSSIBLES POSS_DLA OPOZNIENIA'],
   ['route segments closed or restricted', 'YOL_VE_SEGMENTLER\\w*'],
   ['route segments added', 'AJOUTER_SEGMENTS'],
+  ['warning to French operators about foreign airspace', 'TRANSPORTEURS_AERIENS_FRANCAIS'],
   ['flight planning restrictions', '(?:RESTRYKCJE|OGRANICZENIA)_W_PLANOWANIU'],
   ['new end date of a supplement', 'NOVA_DATA_DE_FIM OBOWIAZYWANIA_PRZEDLUZONA'],
   ['work of a supplement completed', '(?:PRACE|ZADANIE_\\d+)_ZAKONCZONE'],

@@ -29,7 +29,6 @@ const IDENTIFIER_BEFORE_PATTERN =
   /(?:^|, )(?!L[AE] |DU |EL )([A-Z]{2,4}) (?:FREQ [\d.]+ ?[KM]HZ |\d+[XY] )?$/;
 const ILS_CATEGORY_PATTERN = /^ (CAT (?:I{1,3}|[1-3])(?:\/I{2,3})?)\b/;
 const CONJUNCTION_PATTERN = / (?:ET|VE|Y|ORAZ) (.*)/;
-const SPECIFIC_LIGHTS_CODE_PATTERN = /^QL[ACFIJKSTZ]/;
 const FREQUENCY_PATTERN = /\b(\d{3}[.,]\d{1,3}) ?MHZ/g;
 const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?98|UL ?91|100-130)\b/g;
 
@@ -53,19 +52,7 @@ function describeSurface(statement: string, { wording, start, end }: PhraseMatch
   if (designators.length > MAX_DESIGNATOR_COUNT) return `several ${wording}s`;
   if (designators.length > 0)
     return `${wording}${designators.length > 1 ? 's' : ''} ${joinList(designators)}`;
-  if (wording === 'helicopter stand') return 'helicopter stands';
-  return wording === 'stand' ? 'aircraft stands' : wording;
-}
-
-/** Names the first surface of each kind in `statement`. */
-export function describeSurfaces(statement: string): string | undefined {
-  const surfaces = listPhrases(statement, SURFACES).filter(
-    ({ wording }, index, all) =>
-      !wording.endsWith('aerodrome') && all.findIndex((other) => other.wording === wording) === index,
-  );
-  return (
-    joinList(surfaces.map((surface) => describeSurface(statement, surface))) || describeRunways(statement)
-  );
+  return wording === 'stand' ? 'aircraft stands' : wording.replace(/ stand$/, ' stands');
 }
 
 /** Returns the runway, taxiway or apron at which the subject of `statement` is: that of `qCode`, or else the first. */
@@ -119,9 +106,6 @@ export function findNamedSubject(statement: string, qCode: string): string | und
   const facility = findPhrase(statement, FACILITIES) ?? findPhrase(statement, OPERATIONS);
   if (navaid && (!facility || navaid.start < facility.start))
     return describeNavaid(statement, navaid) + describeSecondSubject(statement, navaid);
-  // The text names the kind of lights in words that are not listed.
-  if (facility?.wording === 'lighting' && SPECIFIC_LIGHTS_CODE_PATTERN.test(qCode))
-    return describeCodedSubject(statement, qCode);
   return facility && describeFacility(statement, facility) + describeSecondSubject(statement, facility);
 }
 
@@ -150,11 +134,6 @@ export function findSurfaceSubject(statement: string, qCode: string): string | u
   const surface = findPhrase(statement, SURFACES);
   const isSubject = surface && (qCode === '' || SURFACE_CODES[surface.wording]?.test(qCode));
   return isSubject ? describeSurface(statement, surface) : undefined;
-}
-
-/** Whether no word of more than three letters stands before the first surface of `statement`. */
-export function opensWithSurface(statement: string): boolean {
-  return !/[A-Z]{4}/.test(statement.slice(0, findPhrase(statement, SURFACES)?.start));
 }
 
 /** Returns the units that `statement` names before its first time. */

@@ -132,14 +132,3 @@ export const SERVICE_UNITS: readonly PhraseRow[] = [
   ['fire and rescue service', 'RFFS'],
   ['runway condition reporting', 'GRF'],
 ];
-
-/** Stations whose frequency a notice can change. */
-export const RADIO_STATIONS: readonly PhraseRow[] = [
-  ['Tower', 'TWR TOUR'],
-  ['Approach', 'APP APPROCHE'],
-  ['Ground', 'SOL GND'],
-  ['ATIS', 'ATIS'],
-  ['AFIS', 'AFIS'],
-  ['Air-to-air', 'A/A'],
-  ['Information', 'INFO SIV FIS'],
-];
