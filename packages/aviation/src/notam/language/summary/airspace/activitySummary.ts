@@ -94,7 +94,9 @@ function isRule(notice: AirspaceNotice): boolean {
 
 /** Brazilian offices end the text with the status of the area. */
 function endsRestricted(facts: readonly Fact[]): boolean {
-  return facts.some(({ label, end }) => label === 'restriction' && (end === BOUNDARY || isOneOf(end, '. (')));
+  return facts.some(
+    ({ label, end }) => label === 'restriction' && (end === BOUNDARY || isOneOf(end, '. ( )')),
+  );
 }
 
 /** Whether the Q code, the FAA keyword, the verb or a position announces an activity. */
