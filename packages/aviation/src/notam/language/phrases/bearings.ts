@@ -1,6 +1,6 @@
 import { FACILITY_LABELS, WordClass } from '../lexicon/wordClasses';
 import { isNameLike } from '../names/names';
-import { hasClass, isOneOf, type Token } from '../tokens';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { endsDistance } from './geometryPhrases';
 import { omit, type PhraseRule, replaceSpace } from './phraseRule';
 
@@ -30,46 +30,31 @@ function locatesByFacility({ previous, next }: Token): boolean {
 /** Whether `first` starts the name of a town that ends a site, as in `- NE ALPHA/`. */
 function isClosingTown(first: Token): boolean {
   let last = first;
-  for (
-    let count = 1;
-    count < MAX_TOWN_WORD_COUNT && last.next.shape === 'word' && last.next.gap === ' ';
-    count++
-  )
-    last = last.next;
+  for (let count = 1; count < MAX_TOWN_WORD_COUNT; count++) {
+    if (last.next.shape === 'word' && last.next.gap === ' ') last = last.next;
+  }
   const endsSite = isOneOf(last.next, '/ )') || last.next.gap === '\n';
-  return (
-    endsSite &&
-    last.shape === 'word' &&
-    last.raw.length > 3 &&
-    isNameLike(last) &&
-    !hasClass(first, WordClass.Function)
-  );
+  const isTown = last.shape === 'word' && last.raw.length > 3 && isNameLike(last);
+  return endsSite && isTown && !hasClass(first, WordClass.Function);
 }
 
 /** Rewords `/ALPHA-NE BRAVO/` as "Alpha, north-east of Bravo". */
 function rewordSiteDirection(direction: Token): void {
   const { previous, next } = direction;
-  if (direction.role === 'identifier' || !COMPASS_POINT_PATTERN.test(direction.raw) || !isClosingTown(next))
-    return;
-  if (hasClass(previous.previous, WordClass.Direction)) return;
+  if (direction.role === 'identifier' || !COMPASS_POINT_PATTERN.test(direction.raw)) return;
+  if (hasClass(previous.previous, WordClass.Direction) || !isClosingTown(next)) return;
   if (!direction.text.endsWith(' of')) replaceSpace(next, ' of ');
   if (previous.raw !== '-' || previous.gap === '\n') return;
   omit(previous);
   direction.gap = ', ';
 }
 
-/** Writes the slashes around the site after `lead` as parentheses: `SITE /ALPHA/` or `4811N01133E /ALPHA/`. */
+/** Writes the slashes around the site after a token as parentheses: `SITE /ALPHA/` or `4811N01133E /ALPHA/`. */
 export function encloseSite({ next: opening }: Token): void {
-  if (
-    opening.raw !== '/' ||
-    opening.text !== '/' ||
-    opening.next.shape !== 'word' ||
-    opening.next.raw.length === 1
-  )
-    return;
   let closing = opening.next;
+  if (opening.text !== '/' || closing.shape !== 'word' || closing.raw.length === 1) return;
   for (let count = 0; closing.raw !== '/'; count++, closing = closing.next) {
-    if (count > MAX_SITE_TOKEN_COUNT || closing.shape === 'code' || closing.shape === 'number') return;
+    if (count > MAX_SITE_TOKEN_COUNT || hasDigits(closing)) return;
   }
   opening.text = '(';
   closing.text = ')';

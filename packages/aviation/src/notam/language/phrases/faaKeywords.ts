@@ -13,8 +13,7 @@ const COMPOUND_WORDS: Readonly<Record<string, string>> = {
   AERODROME: `AD ABN BEACON ROTATING HR HRS HOURS OPR OPS OPERATING OPERATION OPERATIONS OPERATIONAL OPENING OPEN OPN SER SERVICE
     ADMINISTRATION ADMIN CAT CATEGORY CTL CONTROL CHART CHARTS ELEV ELEVATION FLT FLIGHT FIRE GEOGRAPHICAL LICENCE LGT
     LIGHTING LIGHTS OBST OBSTACLE OBSTACLES OPERATOR REF REFERENCE TFC TRAFFIC FORECAST WARNING DATA CERTIFICATE`,
-  AIRSPACE:
-    'RESERVATION RESTRICTION RESTRICTIONS CLOSURE CLASS CLASSIFICATION SECURITY STRUCTURE USE MANAGEMENT',
+  AIRSPACE: 'RESERVATION RESTRICTION RESTRICTIONS CLOSURE CLASS CLASSIFICATION SECURITY STRUCTURE USE',
   NAV: 'AID AIDS WARNING WRNG CANADA FAILURE',
   COM: 'FAILURE',
   SVC: 'HR',
@@ -79,43 +78,24 @@ function startsStatement(first: Token, keyword: string): boolean {
     return false;
   if (keyword.length === 3) return first.raw !== 'OF';
   if (isOneOf(first, 'ALL THE INCREASED UNMANNED CONTROLLED MOORED')) return true;
-  const isVerb = first.role === 'text' && /(?:MENT|VIDE|AIN|IRE)S$|^CANNOT$/.test(first.raw);
+  const isVerb = isPredicate(first) || /(?:MENT|VIDE|AIN|IRE)S$|^CANNOT$/.test(first.raw);
   const isWord = first.role === 'text' || first.role === 'term';
-  return (
-    isWord && !isVerb && !isPredicate(first) && !hasClass(first, WordClass.Function | WordClass.Auxiliary)
-  );
+  return isWord && !isVerb && !hasClass(first, WordClass.Function | WordClass.Auxiliary);
 }
 
 /** Whether the `keyword` that opens a notice only classifies it, and is no part of its first statement. */
 function isHeading(keyword: Token): boolean {
   const { raw, next } = keyword;
-  switch (raw) {
-    case 'SECURITY':
-      return next.raw === 'SPECIAL';
-    case 'RAMP':
-    case 'APRON':
-      return namesRamp(next);
-    case 'TWY':
-      return isOneOf(next, 'TEMPO PARALLEL') && next.next.raw === 'TWY';
-    case 'OBST':
-    case 'OBSTACLE':
-      return (
-        (punctuateObstacle(keyword) && next.raw !== 'LGT') ||
-        isOneOf(next, OBSTACLE_KINDS) ||
-        isOneOf(next, 'OBST OBSTACLE OBSTRUCTION CAUTION')
-      );
-    case 'AD':
-      if (next.raw !== 'AP') return isOneOf(next, 'RDO ACFT');
-      return !rewordAerodromeSubject(next.next) && startsStatement(next.next, 'AERODROME');
-    case 'AERODROME':
-    case 'AIRSPACE':
-    case 'NAV':
-    case 'COM':
-    case 'SVC':
-      return startsStatement(next, raw);
-    default:
-      return false;
+  if (raw === 'SECURITY') return next.raw === 'SPECIAL';
+  if (raw === 'RAMP' || raw === 'APRON') return namesRamp(next);
+  if (raw === 'TWY') return isOneOf(next, 'TEMPO PARALLEL') && next.next.raw === 'TWY';
+  if (raw === 'OBST' || raw === 'OBSTACLE') {
+    const isFaaForm = punctuateObstacle(keyword) && next.raw !== 'LGT';
+    return isFaaForm || isOneOf(next, OBSTACLE_KINDS) || isOneOf(next, 'OBST OBSTACLE OBSTRUCTION CAUTION');
   }
+  if (raw !== 'AD') return raw in COMPOUND_WORDS && startsStatement(next, raw);
+  if (next.raw !== 'AP') return isOneOf(next, 'RDO ACFT');
+  return !rewordAerodromeSubject(next.next) && startsStatement(next.next, 'AERODROME');
 }
 
 /** Rewords `NY..NJ..ROUTE ZNY ZDC` as "NY, NJ: route notice for ZNY ZDC". */
@@ -137,12 +117,6 @@ function skipLocation(first: Token): Token {
   if (first.raw === '/' && next.raw.length === 3 && next.next.raw === '/' && isFaaKeyword(next.next.next)) {
     first.text = next.next.text = '';
     return next.next.next;
-  }
-  // Some sources put the keyword before the location as well: `COM ZAB COM`.
-  if (isOneOf(first, 'COM NAV SVC') && next.role === 'identifier' && next.next.raw === first.raw) {
-    omit(first);
-    next.gap = '';
-    return next.next;
   }
   const isKeyword = isFaaKeyword(next) || isOneOf(next, PROCEDURE_LABELS) || next.raw === 'ROUTE';
   const isLocation =

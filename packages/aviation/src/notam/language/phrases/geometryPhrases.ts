@@ -1,5 +1,5 @@
 import { hasDigits, isOneOf, type Token } from '../tokens';
-import { type PhraseRule, replaceSpace } from './phraseRule';
+import { mapKeywords, type PhraseRule, replaceSpace } from './phraseRule';
 
 const HEIGHT_PATTERN = /^(?:[\d.]+(?:FT|M)|FL\d+|UNL)$/;
 const LOWER_LIMIT_PATTERN = /^(?:\d+FT|FL\d+)$/;
@@ -37,10 +37,8 @@ function startsHeight(token: Token, followsSurface: boolean): boolean {
 
 function writeRangeSeparator(separator: Token): void {
   const { previous, next } = separator;
-  const lowerLimit =
-    previous.previous.raw === ',' && previous.isAttached ? previous.previous.previous : previous;
   separator.gap = next.gap = ' ';
-  separator.text = isOneOf(lowerLimit.previous, 'BTN BETWEEN') ? 'and' : 'to';
+  separator.text = isOneOf(previous.previous, 'BTN BETWEEN') ? 'and' : 'to';
 }
 
 /** `3000FT AMSL-FL100`. */
@@ -58,7 +56,7 @@ const rewordSurfaceLimit: PhraseRule = (surface) => {
   const isDatum = isOneOf(previous, 'ABV ABOVE') || (endsDistance(previous) && !/[NK]M$/.test(previous.raw));
   const isSeparator = next.gap !== '\n' && (next.raw === '-' || (next.raw === '/' && !isDatum));
   if (isSeparator && startsHeight(next.next, true)) writeRangeSeparator(next);
-  else if (next.raw !== 'UP' || isDatum) return;
+  else if (next.raw !== 'UP' || isDatum || previous.role === 'identifier') return;
   if (needsFrom(surface)) replaceSpace(surface, ' from ');
 };
 
@@ -66,8 +64,8 @@ const rewordSurfaceLimit: PhraseRule = (surface) => {
 const rewordCircle: PhraseRule = (circle) => {
   const { previous, next } = circle;
   if (next.raw !== 'RADIUS' || !skipDistance(next.next)) return;
-  if (circle.gap === ' ' && isOneOf(previous, 'WI WITHIN IN')) circle.gap = ' a ';
-  if (next.gap === ' ') next.gap = ' of ';
+  if (isOneOf(previous, 'WI WITHIN IN')) replaceSpace(circle, ' a ');
+  replaceSpace(next, ' of ');
 };
 
 /** `WI RADIUS 3KM` and `2NM RADIUS 4811N01133E`. */
@@ -146,24 +144,18 @@ const introduceReferencePoint: PhraseRule = (point) => {
 };
 
 export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
-  AGL: separateHeights,
-  AMSL: separateHeights,
+  ...mapKeywords('AGL AMSL', separateHeights),
   ARP: introduceReferencePoint,
-  CENTER: rewordCentre,
-  CENTERED: rewordCentre,
-  CENTRE: rewordCentre,
+  ...mapKeywords('CENTER CENTERED CENTRE', rewordCentre),
   CIRCLE: rewordCircle,
   DISTANCE: ({ next }) => {
     if (next.raw === 'VDP' && next.gap === ' ') next.gap = ' from ';
   },
   END: ({ previous, next }) => {
-    if (isOneOf(previous, 'APCH DEP APPROACH DEPARTURE') && next.raw === 'RWY' && next.gap === ' ')
-      next.gap = ' of ';
+    if (isOneOf(previous, 'APCH DEP APPROACH DEPARTURE') && next.raw === 'RWY') replaceSpace(next, ' of ');
   },
-  ELEV: separateHeightLabel,
-  GND: rewordSurfaceLimit,
-  HEIGHT: separateHeightLabel,
-  HGT: separateHeightLabel,
+  ...mapKeywords('ELEV HEIGHT HGT', separateHeightLabel),
+  ...mapKeywords('GND SFC', rewordSurfaceLimit),
   MAG: rewordMagneticBearing,
   PLACE: introduceLocation,
   PSN: (token) => {
@@ -172,5 +164,4 @@ export const GEOMETRY_RULES: Readonly<Record<string, PhraseRule>> = {
   },
   QTE: rewordTrueBearing,
   RADIUS: rewordRadius,
-  SFC: rewordSurfaceLimit,
 };

@@ -12,3 +12,8 @@ export function omit(token: Token): void {
 export function replaceSpace(token: Token, gap: string): void {
   if (token.gap === ' ') token.gap = gap;
 }
+
+/** Returns the table entries that give `rule` to each of the space-separated `keywords`. */
+export function mapKeywords(keywords: string, rule: PhraseRule): Record<string, PhraseRule> {
+  return Object.fromEntries(keywords.split(' ').map((keyword) => [keyword, rule]));
+}

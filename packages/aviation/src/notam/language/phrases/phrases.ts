@@ -4,7 +4,7 @@ import { hasClass, isOneOf, type Token } from '../tokens';
 import { encloseSite } from './bearings';
 import { OBSTACLE_KINDS } from './faaKeywords';
 import { GEOMETRY_RULES } from './geometryPhrases';
-import { omit, type PhraseRule, replaceSpace } from './phraseRule';
+import { mapKeywords, omit, type PhraseRule, replaceSpace } from './phraseRule';
 import { SURFACE_RULES } from './surfacePhrases';
 
 export { rewordBearing } from './bearings';
@@ -13,7 +13,7 @@ export type { PhraseRule } from './phraseRule';
 
 const LIGHTED_FIXTURES = 'SIGN SIGNS WINDCONE CONE WINDSOCK SOCK WDI INDICATOR';
 const MAX_FIXTURE_LOCATION_LENGTH = 20;
-const HYPHENATED_LIGHT_WORDS = 'TWY RWY CL EDGE THR END TDZ APCH GUARD STOP BAR ENTRANCE TKOF HOLD HLDG PSN';
+const LIGHT_WORDS = 'TWY RWY CL EDGE THR END TDZ APCH GUARD STOP BAR ENTRANCE TKOF HOLD HLDG PSN';
 
 /** Returns the label of the designator that ends at `token`, as `RWY` of `RWY 09/27`. */
 function findLabel(token: Token): Token | undefined {
@@ -44,29 +44,19 @@ function rewordAllSurfaces(label: Token): void {
   if (next.next.raw.startsWith(label.raw)) omit(next.next);
 }
 
-/** Adds the spaces of `14,16L,17`. The comma of `2,300FT` separates thousands. */
-function spaceDesignators(first: Token): void {
-  for (let item = first; item.role === 'identifier' && item.next.raw === ','; item = item.next.next) {
-    const following = item.next.next;
-    if (following.gap === '' && !/^\d{3}/.test(following.raw)) following.gap = ' ';
-  }
-}
-
 /** `TWY B7, B8` and `FLW TWY` name several. */
 const pluralizeLabel: PhraseRule = (label) => {
   const { previous } = label;
   if (!label.text || isRepeatedLabel(label)) return omit(label);
   const first = label.next.raw === 'NR' ? label.next.next : label.next;
   const last = first.next.raw === '/' && first.next.next.role === 'identifier' ? first.next.next : first;
-  spaceDesignators(last);
-  const isList =
-    first.role === 'identifier' && isOneOf(last.next, ', AND &') && last.next.next.role === 'identifier';
+  const second = last.next.next;
+  // The comma of `14,16L` lacks its space; that of `2,300FT` separates thousands.
+  const lacksSpace = last.role === 'identifier' && last.next.raw === ',' && second.gap === '';
+  if (lacksSpace && !/^\d{3}/.test(second.raw)) second.gap = ' ';
+  const isList = first.role === 'identifier' && isOneOf(last.next, ', AND &') && second.role === 'identifier';
   const isRange =
-    first.role === 'identifier' &&
-    label.raw === 'TWY' &&
-    first.next.raw === '-' &&
-    first.next.next.shape === 'code' &&
-    first.raw[0] === first.next.next.raw[0];
+    label.raw === 'TWY' && last.next.raw === '-' && second.shape === 'code' && first.raw[0] === second.raw[0];
   const isCollective =
     isOneOf(previous, 'FLW FOLLOWING ALL BOTH') &&
     first.role !== 'identifier' &&
@@ -90,11 +80,8 @@ function followsLocatedFixture(light: Token): boolean {
 const rewordLight: PhraseRule = (light) => {
   const { previous, next } = light;
   // `TWY-CL-LGT` is one noun phrase.
-  for (
-    let word = light;
-    word.isAttached && isOneOf(word.previous.previous, HYPHENATED_LIGHT_WORDS);
-    word = word.previous.previous
-  )
+  let word = light;
+  for (; word.isAttached && isOneOf(word.previous.previous, LIGHT_WORDS); word = word.previous.previous)
     removeHyphen(word);
   const endsLocation = previous.role === 'identifier' || isOneOf(previous, 'SIDE END RAMP APN APRON');
   if (endsLocation && hasClass(next, WordClass.Outage) && followsLocatedFixture(light)) {
@@ -110,18 +97,13 @@ const rewordLight: PhraseRule = (light) => {
 /** `MON WED FRI`. */
 const separateWeekdays: PhraseRule = (day) => {
   const { previous } = day;
-  const followsDay = hasClass(previous, WordClass.Weekday) && !isOneOf(previous, 'DLY DAILY');
-  if (followsDay && day.gap === ' ') day.gap = ', ';
+  if (hasClass(previous, WordClass.Weekday) && !isOneOf(previous, 'DLY DAILY')) replaceSpace(day, ', ');
 };
 
 const removeHyphen: PhraseRule = (word) => {
   if (!word.isAttached || word.previous.raw !== '-' || word.previous.gap === '\n') return;
   omit(word.previous);
   word.gap = ' ';
-};
-
-const omitRepetition: PhraseRule = (token) => {
-  if (token.previous.raw === token.raw && token.gap === ' ') omit(token);
 };
 
 /** In `MAY 03 HR 1200-1400`, the day is not a number of hours. */
@@ -171,9 +153,7 @@ const rewordRemarkLabel: PhraseRule = ({ next }) => {
 export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   ...GEOMETRY_RULES,
   ...SURFACE_RULES,
-  PAL: keepInBrackets,
-  RTIL: keepInBrackets,
-  RTILS: keepInBrackets,
+  ...mapKeywords('PAL RTIL RTILS', keepInBrackets),
   PN: introduceNoticePeriod,
   PPR: (token) => {
     if (token.previous.isAttached) keepInBrackets(token);
@@ -181,10 +161,8 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     completeNoticePeriod(token);
     if (token.next.raw === 'REQUIRED') token.text = token.text.replace(' required', '');
   },
-  RMK: rewordRemarkLabel,
-  REMARK: rewordRemarkLabel,
-  CLSD: removeHyphen,
-  PARTLY: removeHyphen,
+  ...mapKeywords('RMK REMARK', rewordRemarkLabel),
+  ...mapKeywords('CLSD PARTLY', removeHyphen),
   WI: (token) => {
     if (!token.isAttached || token.previous.raw !== '-' || token.previous.previous.shape !== 'word') return;
     omit(token.previous);
@@ -197,15 +175,9 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   'U/S': (token) => {
     removeHyphen(token);
     const { previous, next } = token;
-    const namesObstacle = previous.previous.raw === 'OBST' && isOneOf(next, OBSTACLE_KINDS);
-    if (namesObstacle) replaceSpace(next, ' on ');
+    if (previous.previous.raw === 'OBST' && isOneOf(next, OBSTACLE_KINDS)) replaceSpace(next, ' on ');
   },
-  APN: (token) => {
-    omitRepetition(token);
-    rewordAllSurfaces(token);
-  },
-  APRON: rewordAllSurfaces,
-  COORD: omitRepetition,
+  ...mapKeywords('APN APRON', rewordAllSurfaces),
   HR: separateHoursLabel,
   DAY: ({ next }) => {
     if (next.gap === ' ' && isOneOf(next, 'NGT NIGHT')) next.gap = ' and ';
@@ -215,7 +187,7 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
       next.gap = next.next.gap = ' ';
   },
   FLT: (token) => {
-    if (token.previous.raw === 'FLT' && token.lineBreakCount > 0) token.gap = '; ';
+    if (token.previous.raw === 'FLT' && token.lineBreakCount > 0) replaceSpace(token, '; ');
   },
   DER: (token) => {
     if (token.next.raw === 'RWY') token.text = 'departure end of';
@@ -227,29 +199,17 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     omit(next);
     omit(next.next);
   },
-  RCLL: shortenRunwayTerm,
-  REDL: shortenRunwayTerm,
-  RENL: shortenRunwayTerm,
-  RTHL: shortenRunwayTerm,
-  RTZL: shortenRunwayTerm,
+  ...mapKeywords('RCLL REDL RENL RTHL RTZL', shortenRunwayTerm),
   ABN: (token) => {
     if (token.previous.raw === 'AP') token.text = 'beacon';
   },
-  MON: separateWeekdays,
-  TUE: separateWeekdays,
-  WED: separateWeekdays,
-  THU: separateWeekdays,
-  FRI: separateWeekdays,
-  SAT: separateWeekdays,
-  SUN: separateWeekdays,
+  ...mapKeywords('MON TUE WED THU FRI SAT SUN', separateWeekdays),
   LGT: rewordLight,
-  RWY: pluralizeLabel,
+  ...mapKeywords('RWY TWY STAND', pluralizeLabel),
   AREA: (token) => {
     if (!token.next.isAttached) encloseSite(token);
   },
   SITE: encloseSite,
-  STAND: pluralizeLabel,
-  TWY: pluralizeLabel,
   WINGSPAN: (token) => {
     if (token.previous.raw !== 'ACFT' || !isOneOf(token.next, 'MORE LESS GREATER')) return;
     token.gap = ' with a ';

@@ -9,7 +9,6 @@ import { replaceSpace } from './phraseRule';
 import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock } from './times';
 
 const SNOWBANK_SIDES: Readonly<Record<string, string>> = { L: 'left', R: 'right', LR: 'left and right' };
-
 const SUFFIXED_NUMBER_PATTERN = /^[\d.]+(?=[A-Z]+$)/;
 const DATE_PATTERN = /^(\d\d?)(JAN|FEB|MAR|APR|MAY|JU[NL]|AUG|SEP|OCT|NOV|DEC)(\d\d|\d{4})$/;
 const DURATION_PATTERN = /^(\d\d?)HR?(\d\d)MIN$/;
@@ -18,7 +17,6 @@ const RADIAL_FIX_PATTERN = /^([A-Z]{3})([0-2]\d\d|3[0-5]\d|360)0{0,2}(\d{1,3}(?:
 const DECIMALS_PATTERN = /^\d\d?(?:NM|KM|M|FT|DEG)$|^\d+MHZ$/;
 const DATE_TIME_LENGTH = 10;
 const ORDINAL_SUFFIXES = ['ST', 'ND', 'RD', 'TH'];
-const HEIGHT_SUFFIX_PATTERN = /^(FT|M)(AGL|AMSL|MSL)$/;
 
 /** Returns the unit that `unit` stands for after `value`, with its leading space. */
 export function formatUnit(unit: string, value: string): string | undefined {
@@ -79,46 +77,31 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   if (suffix === 'H' && isNoticePeriod(token)) return value + formatUnit('HR', value);
   if (suffix === 'DEGE' || suffix === 'DEGW') return `${value}°${suffix.slice(-1)}`;
   if (suffix.length < 3) return undefined;
-  const compound = HEIGHT_SUFFIX_PATTERN.exec(suffix);
-  if (compound) return `${value} ${compound[1]?.toLowerCase()} ${getLexeme(compound[2] ?? '').text}`;
   const { form, text } = getLexeme(suffix);
   const isWord = form === 'contraction' || form === 'acronym' || (form === 'word' && suffix.length > 3);
   return isWord && suffix !== 'EST' && suffix !== 'AFT' ? `${value} ${text}` : undefined;
-}
-
-/** Adds the zero of `.5`, and separates the list number that the tokenizer joins to a decimal: `1.172.13`. */
-function formatValue(value: string, { previous }: Token): string {
-  if (value[0] === '.') return `0${value}`;
-  const startsWithListNumber = previous.raw !== '/' && value[1] === '.' && value.includes('.', 2);
-  return startsWithListNumber ? `${value[0]}. ${value.slice(2)}` : value;
 }
 
 function formatCode(token: Token): string | undefined {
   const { raw } = token;
   if (raw.charCodeAt(0) > 57) return formatPrefixedCode(token);
   const value = SUFFIXED_NUMBER_PATTERN.exec(raw)?.[0];
-  if (value) return formatSuffixedNumber(token, formatValue(value, token), raw.slice(value.length));
+  if (value)
+    return formatSuffixedNumber(token, value[0] === '.' ? `0${value}` : value, raw.slice(value.length));
   const duration = DURATION_PATTERN.exec(raw);
   if (duration) return `${duration[1]}${formatUnit('HR', duration[1] ?? '')} ${duration[2]} minutes`;
   const date = DATE_PATTERN.exec(raw);
   if (date) return `${date[1]} ${toTitleCase(date[2] ?? '')} ${date[3]}`;
   const size = SIZE_PATTERN.exec(raw);
-  return size
-    ? `${size[1]}${size[2] ? formatUnit(size[2], '') : ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`
-    : undefined;
+  if (!size) return undefined;
+  return `${size[1]}${formatUnit(size[2] ?? '', '') ?? ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`;
 }
 
-/** Adds the zero that `(.5NM` leaves out; the tokenizer takes that point for punctuation. */
-function addLeadingZero({ previous }: Token): void {
-  if (previous.raw === '.' && previous.previous.raw === '(') previous.text = '0.';
-}
-
-/**
- * Writes the decimal comma of `5,9NM` or `109,950MHZ` as a point; three decimals may otherwise be thousands.
- * A comma after a time gets its space.
- */
-function rewordComma(token: Token): void {
+/** Writes the decimal comma of `5,9NM` or `109,950MHZ` as a point; three decimals may otherwise be thousands. */
+function rewordSeparator(token: Token): void {
   const { raw, shape, previous, next } = token;
+  // The tokenizer takes the point of `(.5NM` for punctuation.
+  if (shape === 'code' && previous.raw === '.' && previous.previous.raw === '(') previous.text = '0.';
   if (previous.raw !== ',' || !previous.isAttached) return;
   const whole = previous.previous;
   if (whole.role === 'time') token.gap = ' ';
@@ -148,10 +131,7 @@ export function renderCode(token: Token): void {
   if (time) token.role = 'time';
   else token.role = token.text === token.raw ? 'identifier' : 'text';
   if (isOrigin) token.gap = ' of ';
-  if (token.isAttached) {
-    addLeadingZero(token);
-    rewordComma(token);
-  }
+  if (token.isAttached) rewordSeparator(token);
   if (token.previous.shape === 'number') separateLength(token);
   if (token.next.shape === 'code') separateBearing(token);
 }
@@ -166,5 +146,5 @@ export function renderNumber(token: Token): void {
   token.role = time ? 'time' : 'text';
   // Four digits after a point are the year of a date with stray spaces.
   token.text = time ?? (raw[0] === '.' && raw.length < 5 ? `0${raw}` : raw);
-  if (token.isAttached) rewordComma(token);
+  if (token.isAttached) rewordSeparator(token);
 }

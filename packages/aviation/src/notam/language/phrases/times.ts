@@ -55,8 +55,7 @@ export function formatDateTimeGroup(token: Token): string | undefined {
   if (time.getUTCDate() !== day) return undefined;
   const text = formatUtcDateTime(time);
   if (previous.raw === '-' && previous.previous.role === 'time') previous.gap = token.gap = ' ';
-  if (previous.role === 'time' && previous.raw.length === parts[0].replace('EST', '').length)
-    replaceSpace(token, ' - ');
+  if (previous.role === 'time' && DATE_TIME_PATTERN.test(previous.raw)) replaceSpace(token, ' - ');
   if (parts[6]) return `${text} (estimated)`;
   return isOneOf(next, TIME_ZONES) ? text.slice(0, -1) : text;
 }
@@ -122,12 +121,9 @@ function isPeriod(start: Token, end: Token): boolean {
   if (isCalendarWord(lead) || hasClass(lead, WordClass.Closed) || isOneOf(lead, TIME_LABELS)) return true;
   if (next.shape === 'symbol' && (isDayOfMonth(lead) || isOneOf(lead, 'BTN BETWEEN'))) return true;
   if (next.raw === '-' && start.raw[0] === '0' && !hasDigits(previous)) return true;
-  if (
-    next.raw === '/' ||
-    !SCHEDULE_MINUTES_PATTERN.test(start.raw) ||
-    !SCHEDULE_MINUTES_PATTERN.test(end.raw)
-  )
-    return false;
+  const hasScheduleMinutes =
+    SCHEDULE_MINUTES_PATTERN.test(start.raw) && SCHEDULE_MINUTES_PATTERN.test(end.raw);
+  if (next.raw === '/' || !hasScheduleMinutes) return false;
   // Heights and distances ascend in round figures, without a leading zero.
   const isRoundAscent = start.raw < end.raw && ROUND_PATTERN.test(start.raw) && ROUND_PATTERN.test(end.raw);
   const followsAreaName =
@@ -171,14 +167,9 @@ function isSeasonalTime(token: Token): boolean {
 }
 
 /** Whether `start` is the first time of `14 2350-15 1130`. */
-function startsDatedPeriod(start: Token): boolean {
-  const endDay = start.next.next;
-  if (start.next.raw !== '-' || !DAY_PATTERN.test(endDay.raw) || !CLOCK_PATTERN.test(start.raw)) return false;
-  return (
-    CLOCK_PATTERN.test(endDay.next.raw) &&
-    DAY_PATTERN.test(start.previous.raw) &&
-    !YEAR_PATTERN.test(start.raw)
-  );
+function startsDatedPeriod({ raw, previous, next }: Token): boolean {
+  if (next.raw !== '-' || !DAY_PATTERN.test(next.next.raw) || !DAY_PATTERN.test(previous.raw)) return false;
+  return CLOCK_PATTERN.test(raw) && CLOCK_PATTERN.test(next.next.next.raw) && !YEAR_PATTERN.test(raw);
 }
 
 /** Spaces the dash of `MAY 14 2350-15 1130`, and repeats the month before the last day. */
@@ -222,17 +213,10 @@ function isClock(token: Token): boolean {
 /** Formats the four digits of `token` if they are a time of day. */
 export function formatTimeOfDay(token: Token): string | undefined {
   if (!isClock(token)) return undefined;
-  const { previous } = token;
-  const start = previous.previous;
+  const { previous, next } = token;
   // `0900/1700` is a period, unless it is part of a longer list.
-  if (
-    previous.raw === '/' &&
-    start.role === 'time' &&
-    start.previous.raw !== '/' &&
-    token.next.raw !== '/' &&
-    !isOneOf(start.previous, '- AT')
-  )
-    previous.text = '-';
+  const followsStart = previous.raw === '/' && previous.previous.role === 'time' && next.raw !== '/';
+  if (followsStart && !isOneOf(previous.previous.previous, '/ - AT')) previous.text = '-';
   if (startsDatedPeriod(token)) separateDatedPeriod(token);
   return formatClock(token.raw);
 }
