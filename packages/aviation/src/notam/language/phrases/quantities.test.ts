@@ -39,6 +39,7 @@ describe('units and identifiers', () => {
     ['RWY 12,30L CLSD', 'Runways 12, 30L closed'],
     ['MAST (2.1NM NE 7CM) LGTD', 'Mast (2.1 NM north-east of 7CM) lighted'],
     ['DURATION 1HR20MIN', 'Duration 1 hour 20 minutes'],
+    ['FREQ 119 .250 MHZ', 'Frequency 119 .250 MHz'],
     ['NO 737MAX', 'No 737 MAX'],
     ['CRANE 90 AGL/410 MSL', 'Crane 90 AGL/410 MSL'],
   ])('reads %s', (text, expected) => {
@@ -51,6 +52,7 @@ describe('times', () => {
     ['OPEN JUL 03 2200-04 0430', 'Open July 03 22:00 - July 04 04:30'],
     ['OPEN JUL 31 2200-01 0430', 'Open July 31 22:00 - 01 04:30'],
     ['OPEN MON 0900/1700', 'Open Monday 09:00-17:00'],
+    ['OPEN AFTER 1900L (0100Z)', 'Open after 19:00 local time (01:00Z)'],
     ['OPEN 0900L-1700L', 'Open 09:00-17:00 local time'],
     ['OPEN UNTIL 09 AUG 1145', 'Open until 09 August 11:45'],
     ['SIGNED 09 AUG 1955', 'Signed 09 August 1955'],

@@ -82,12 +82,16 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   return isWord && suffix !== 'EST' && suffix !== 'AFT' ? `${value} ${text}` : undefined;
 }
 
+/** Adds the zero of `.5`. After a number, the point belongs to it: `118 .350` or `12 .2027`. */
+function addLeadingZero(value: string, { previous }: Token): string {
+  return value[0] === '.' && (previous.shape !== 'number' || value.length < 4) ? `0${value}` : value;
+}
+
 function formatCode(token: Token): string | undefined {
   const { raw } = token;
   if (raw.charCodeAt(0) > 57) return formatPrefixedCode(token);
   const value = SUFFIXED_NUMBER_PATTERN.exec(raw)?.[0];
-  if (value)
-    return formatSuffixedNumber(token, value[0] === '.' ? `0${value}` : value, raw.slice(value.length));
+  if (value) return formatSuffixedNumber(token, addLeadingZero(value, token), raw.slice(value.length));
   const duration = DURATION_PATTERN.exec(raw);
   if (duration) return `${duration[1]}${formatUnit('HR', duration[1] ?? '')} ${duration[2]} minutes`;
   const date = DATE_PATTERN.exec(raw);
@@ -144,7 +148,6 @@ export function renderNumber(token: Token): void {
   else if (raw.length === DATE_TIME_LENGTH || raw.length === DATE_TIME_LENGTH + 2)
     time = formatDateTimeGroup(token);
   token.role = time ? 'time' : 'text';
-  // Four digits after a point are the year of a date with stray spaces.
-  token.text = time ?? (raw[0] === '.' && raw.length < 5 ? `0${raw}` : raw);
+  token.text = time ?? addLeadingZero(raw, token);
   if (token.isAttached) rewordSeparator(token);
 }

@@ -73,7 +73,8 @@ export function formatZonedClock({ raw, previous, next }: Token): string | undef
   // `1500L` may be litres, and `1500HR` a duration.
   const startsRange = isOneOf(next, RANGE_SEPARATORS) && ZONED_CLOCK_PATTERN.test(next.next.raw);
   const isTime = startsRange || previous.previous.role === 'time' || digits[0] === '0' || endsDate(previous);
-  if (!isTime) return undefined;
+  const precedesUtc = next.raw === '(' && /^\d{4}Z$/.test(next.next.raw);
+  if (!isTime && !precedesUtc) return undefined;
   // The zone of a range is stated once, at its end.
   if (startsRange && next.next.raw.slice(4) === zone) return clock;
   return zone === 'L' ? `${clock} local time` : `${clock} hours`;
