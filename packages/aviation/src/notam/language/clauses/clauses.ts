@@ -3,12 +3,13 @@ import { appendSymbol, BOUNDARY, getWordSet, type Token } from '../tokens';
 import { separateColumns } from './columns';
 import { joinCutWord } from './cutWords';
 import { endsSentence } from './fullStops';
-import { classifyLineBreak, type Layout, startsInlineItem } from './lineBreaks';
-import { getEndOffset, isScheduleRow } from './lineShapes';
+import { startsInlineItem } from './inlineItems';
+import { classifyLineBreak, type Layout } from './lineBreaks';
+import { continuesLine, getEndOffset, isParagraphNumber, isScheduleRow } from './lineShapes';
 import { isLinkMarker, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
 import { startsNextField, startsSentence, startsSentenceOnLine } from './sentenceStarts';
-import { tidyGapAfterSymbol, tidySymbol, trackParenthesis } from './spacing';
+import { omitEnclosingDashes, tidyGapAfterSymbol, tidySymbol, trackParenthesis } from './spacing';
 
 /** A sentence, a list item or a deliberately broken line: the tokens from `first` up to but excluding `end`. */
 export interface Clause {
@@ -39,8 +40,9 @@ function openClause(first: Token, state: SplitState): Clause {
     recordMarker(first, state.listOrdinals);
     state.hasFieldOrList = true;
   } else if (state.markerEnd) {
-    state.hasBullets = true;
+    state.lastBullet = first;
     first.text = '-';
+    omitEnclosingDashes(first);
   }
   return { first, end: BOUNDARY, classes: 0 };
 }
@@ -83,7 +85,7 @@ function separateToken(token: Token, clauseClasses: number, state: SplitState): 
   if (token.text === '' || previous === state.markerEnd) {
     if (token.lineBreakCount > 0) state.lineFirst = token;
     if (token.text === '') return false;
-    token.gap = ' ';
+    token.gap = previous === state.lastBullet && !previous.text ? '' : ' ';
   } else if (token.lineBreakCount > 0) {
     isNewLine = readLineBreak(token, clauseClasses, state);
     state.lineFirst = token;
@@ -92,6 +94,7 @@ function separateToken(token: Token, clauseClasses: number, state: SplitState): 
       shape === 'symbol' ? raw === '-' || raw === '(' : raw.length <= 2 && token.next.shape === 'symbol';
     isNewLine =
       (mayBeMarker && startsInlineItem(token, isSentenceEnded, state)) ||
+      (isSentenceEnded && isParagraphNumber(token)) ||
       (shape === 'word' && !isSentenceEnded && startsUnpunctuatedClause(token, state));
   }
   if (isNewLine) token.gap = '\n';
@@ -106,6 +109,7 @@ function readSymbol(token: Token, state: SplitState): void {
   if (raw[0] === '.' && !isInMarker && endsSentence(token)) {
     state.isSentenceEnded = true;
     if (raw.length > 1 || token.next.lineBreakCount === 0) state.isProse = true;
+    if (continuesLine(token.next) && !token.next.isAttached) state.flowedLine = state.lineFirst;
     if (token.text) token.text = token.previous.raw === 'READ' ? ':' : '.';
     return;
   }
@@ -118,8 +122,9 @@ function recordPaddedLine({ paddedLines, lineFirst }: SplitState): void {
   if (paddedLines[paddedLines.length - 1] !== lineFirst) paddedLines.push(lineFirst);
 }
 
-/** Closes the `depth` parentheses that are open at the end of the notice, whose last clause starts at `first`. */
+/** Closes the `depth` parentheses that are open at the end of the notice, if its last clause at `first` has any. */
 function closeParentheses(first: Token, depth: number): void {
+  if (!containsWord(first, '(')) return;
   let last = first;
   while (last.next !== BOUNDARY) last = last.next;
   appendSymbol(last, depth > 1 ? '))' : ')');
@@ -132,10 +137,11 @@ function createState(first: Token, wrapColumn: number): SplitState {
     wrapColumn,
     parenthesisDepth: 0,
     listOrdinals: {},
-    hasBullets: false,
+    lastBullet: undefined,
     paddedLines: [],
     hasUnpunctuatedBreak: false,
     isProse: false,
+    flowedLine: undefined,
     hasFieldOrList: false,
     markerEnd: undefined,
     isSentenceEnded: false,
@@ -222,7 +228,8 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
 
 /** Returns the first token of `clause` after its list marker. */
 export function skipListMarker({ first, end }: Clause): Token {
-  const markerEnd = findListMarkerEnd(first);
+  const markerEnd =
+    findListMarkerEnd(first) ?? (isParagraphNumber(first) && first.next.raw !== '.' ? first : undefined);
   return markerEnd && markerEnd !== end && first.next !== end ? markerEnd.next : first;
 }
 

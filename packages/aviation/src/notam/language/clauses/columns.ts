@@ -1,6 +1,6 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { continuesLine, getEndOffset } from './lineShapes';
+import { continuesLine, findRowLatitude, getEndOffset } from './lineShapes';
 
 /** The plain text is set in a proportional font, in which spaces cannot align columns. */
 const COLUMN_SEPARATOR = ' | ';
@@ -59,10 +59,42 @@ function keepLineBreak(token: Token): void {
   if (token.text) token.gap = '\n';
 }
 
+/** Moves a longitude that is alone under the row from `first` to `last` behind the latitude in that row. */
+function joinWrappedLongitude(first: Token, last: Token): void {
+  const longitude = last.next;
+  const latitude = findRowLatitude(longitude, first);
+  if (!latitude || latitude === last) return;
+  last.next = longitude.next;
+  if (last.next !== BOUNDARY) last.next.previous = last;
+  Object.assign(longitude, { previous: latitude, next: latitude.next, gap: ' ', lineBreakCount: 0 });
+  latitude.next.previous = longitude;
+  latitude.next = longitude;
+}
+
 function isRow(lineFirst: Token, tokens: readonly Token[]): boolean {
   // The periods of a schedule and the numbers of a checklist are no columns.
   if (hasClass(lineFirst, WordClass.Weekday) || lineFirst.raw === 'YEAR') return false;
   return tokens.length <= MAX_ROW_TOKENS && hasColumnGaps(tokens);
+}
+
+/** Sets the separators of `rows`, each given by the first tokens of its cells after the first. */
+function markCells(rows: readonly Token[][]): void {
+  const dataRows = rows.filter((cells) => cells.some(hasDigits));
+  // A wrapped header does not decide for the rows under it.
+  const modelRows = dataRows.length > 1 ? dataRows : rows;
+  const [model = []] = modelRows;
+  const isWide = model.length > MIN_GAP_COUNT && model.every((cell) => getGapWidth(cell) >= MIN_CERTAIN_GAP);
+  // With an empty or a spanning cell, separators would pair values with the wrong heading.
+  const isRagged =
+    rows.length === 1
+      ? !isWide || dataRows.length === 0
+      : modelRows.some((cells) => cells.length !== model.length);
+  for (const cells of rows) {
+    for (const cell of cells) {
+      cell.gap = COLUMN_SEPARATOR;
+      cell.isRaggedCell = isRagged || cells.length !== model.length;
+    }
+  }
 }
 
 /** Separates the cells of the table whose first row is at `first`, and returns the first token after the table. */
@@ -73,16 +105,13 @@ function separateTable(first: Token): Token {
   while (isRow(rowFirst, tokens) || (rows.length > 0 && isFilledRow(tokens))) {
     rows.push(tokens.filter((token) => followsColumnGap(token) || startsNarrowCell(token)));
     keepLineBreak(rowFirst);
-    rowFirst = (tokens[tokens.length - 1] ?? rowFirst).next;
+    const last = tokens[tokens.length - 1] ?? rowFirst;
+    joinWrappedLongitude(rowFirst, last);
+    rowFirst = last.next;
     keepLineBreak(rowFirst);
     tokens = listFollowingTokens(rowFirst);
   }
-  // With an empty or a spanning cell, separators would pair values with the wrong heading.
-  const isRagged = rows.some((cells) => cells.length !== rows[0]?.length);
-  for (const cell of rows.flat()) {
-    cell.gap = COLUMN_SEPARATOR;
-    cell.isRaggedCell = isRagged;
-  }
+  markCells(rows);
   return rowFirst;
 }
 

@@ -29,7 +29,8 @@ function findWhole(head: Token, tail: Token): Token | undefined {
   const { form } = whole.lexeme;
   const isKnown =
     form === 'word' || form === 'contraction' || (form === 'acronym' && head.lexeme.form !== 'acronym');
-  return isKnown && whole.next === BOUNDARY && whole.raw.length >= MIN_WORD_LENGTH ? whole : undefined;
+  const isCertain = whole.raw.length >= MIN_WORD_LENGTH || isOneOf(whole, 'OR OF TO');
+  return isKnown && isCertain && whole.next === BOUNDARY ? whole : undefined;
 }
 
 /**

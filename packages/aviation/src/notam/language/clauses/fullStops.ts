@@ -5,11 +5,13 @@ import { findListMarkerEnd } from './listMarkers';
 /** A longer word is not a part of an address, a page name or a route. */
 const MAX_IDENTIFIER_LENGTH = 6;
 
-/** A line break can fall after the decimal point of a coordinate. */
-export function isWrappedDecimalPoint({ raw, previous, next }: Token): boolean {
-  return (
-    raw === '.' && previous.shape === 'number' && previous.raw.length >= 6 && /^\d{1,3}[NSEW]$/.test(next.raw)
-  );
+/** Whether the point `token` is inside a coordinate, a distance or a date that white space has split. */
+export function isSplitNumberPoint({ raw, isAttached, previous, next }: Token): boolean {
+  if (raw !== '.' || !hasDigits(previous) || !hasDigits(next)) return false;
+  if (next.shape === 'code')
+    return previous.shape === 'number' && previous.raw.length >= 6 && /^\d{1,3}[NSEW]$/.test(next.raw);
+  if (next.lineBreakCount === 0) return !isAttached && previous.raw.length === 2 && next.next.raw[0] === '.';
+  return next.raw.length === 1 && /\d$/.test(previous.raw) && isOneOf(next.next, 'FM FROM');
 }
 
 function isName({ shape, raw, lexeme }: Token): boolean {
@@ -27,6 +29,15 @@ function isInitialPoint({ previous, next }: Token): boolean {
   return isName(before) || before.raw === '(' || (before.raw === '/' && isName(before.previous));
 }
 
+/** Whether `token` goes on from a distance, as in `40 FT. TO 60 FT` or `90 FT. EAST OF RWY 09`. */
+function continuesDistance(token: Token): boolean {
+  const { raw, next } = token;
+  if (raw === '(') return isOneOf(next, 'AGL AMSL MSL');
+  if (raw === 'TO') return hasDigits(next);
+  if (raw === 'FROM' || raw === 'FM') return !hasDigits(next) && !isOneOf(next, 'SFC GND');
+  return hasClass(token, WordClass.Direction) && next.raw === 'OF';
+}
+
 /** Whether `token` is the point of an abbreviation inside a sentence, as in `REF. AIP` or `NR. 5`. */
 export function isAbbreviationPoint(token: Token): boolean {
   const { raw, previous, next } = token;
@@ -34,7 +45,7 @@ export function isAbbreviationPoint(token: Token): boolean {
   if (!hasClass(previous, WordClass.Abbreviated)) {
     if (previous.raw === 'INTL' && hasClass(next, WordClass.AerodromeLabel)) return true;
     const isShortened = previous.lexeme.form === 'contraction' || previous.raw === 'FT';
-    if (previous.raw === 'FT' && next.raw === 'TO' && hasDigits(next.next)) return true;
+    if (previous.raw === 'FT' && continuesDistance(next)) return true;
     return isInitialPoint(token) || (isShortened && isOneOf(next, 'OF IS ARE WILL AGL AMSL MSL'));
   }
   if (hasClass(previous, WordClass.UsState) && previous.previous.raw === ',') return false;
@@ -84,11 +95,11 @@ function endsUnspacedSentence({ previous, next }: Token): boolean {
 export function endsSentence(token: Token): boolean {
   const { next } = token;
   if (next === BOUNDARY && token.previous.raw.length > 1) return true;
-  if (token.raw.length > 1) return !isLetterDelimiter(token);
+  if (token.raw.length > 1) return !isLetterDelimiter(token) && next.raw !== ',';
   const isInsideWord =
     token.previous.shape === 'word'
       ? isAbbreviationPoint(token) || endsInitialism(token)
-      : isWrappedDecimalPoint(token);
+      : isSplitNumberPoint(token);
   if (isInsideWord) return false;
   if (next.raw === '-' && !next.next.isAttached) return true;
   if (next.shape === 'symbol') return !next.isAttached && next.raw !== ',' && next.raw !== ':';

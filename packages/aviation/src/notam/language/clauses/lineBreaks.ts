@@ -1,15 +1,18 @@
-import { BOUNDARY, hasDigits, isOneOf, type Token } from '../tokens';
-import { isAbbreviationPoint, isWrappedDecimalPoint } from './fullStops';
-import { EdgeWeight, getEndWeight, getStartWeight, isStatementOpener } from './lineEdges';
+import { BOUNDARY, hasDigits, type Token } from '../tokens';
+import { isAbbreviationPoint, isSplitNumberPoint } from './fullStops';
+import { EdgeWeight, getEndWeight, getStartWeight } from './lineEdges';
 import {
+  closesParenthesis,
   continuesLine,
+  findOnLine,
+  findRowLatitude,
   getEndOffset,
   getShapeWeight,
   isFieldRow,
-  isInsteadOfHeading,
-  isScheduleRow,
+  isLatitude,
+  isLongitude,
   isTableRow,
-  repeatsRow,
+  SHORT_LINE_WIDTH,
   startsNextPeriod,
 } from './lineShapes';
 import {
@@ -19,6 +22,7 @@ import {
   isOrderedMarker,
   type ListOrdinals,
 } from './listMarkers';
+import { classifyCommaBreak, classifyTiedBreak } from './tiedBreaks';
 
 /** What the text before a line break shows about the layout of the notice. */
 export interface Layout {
@@ -30,13 +34,15 @@ export interface Layout {
   wrapColumn: number;
   parenthesisDepth: number;
   listOrdinals: ListOrdinals;
-  hasBullets: boolean;
+  lastBullet: Token | undefined;
   /** The first token of each line that has a run of spaces, and so may be a table row. */
   paddedLines: Token[];
   /** Whether a statement or a row has ended without a full stop, a colon or a list marker after it. */
   hasUnpunctuatedBreak: boolean;
   /** Whether a full line has ended in the middle of a phrase, or a sentence in the middle of a line. */
   isProse: boolean;
+  /** The first token of the latest line in the middle of which a sentence ended. */
+  flowedLine: Token | undefined;
 }
 
 /**
@@ -45,8 +51,7 @@ export interface Layout {
  */
 export type LineBreak = 'wrap' | 'uncertain' | 'deliberate';
 
-/** Offices wrap text at 55 to 69 columns, and authors who wrap by hand seldom do so below 48. */
-const SHORT_LINE_WIDTH = 48;
+/** Offices wrap text at 55 to 69 columns. */
 const MIN_WRAP_COLUMN = 58;
 const MAX_WRAP_COLUMN = 64;
 const MAX_LINE_WIDTH = 69;
@@ -87,22 +92,27 @@ function getWidthWeight(token: Token, width: number, layout: Layout): number {
   return width <= MAX_WRAP_COLUMN ? EdgeWeight.Neutral : EdgeWeight.Rare;
 }
 
-/** Whether the apparent list marker from `token` to `markerEnd` ends a parenthesis, as in `(SEE ITEM 2)`. */
-function isParenthesisEnd(token: Token, markerEnd: Token, { parenthesisDepth }: Layout): boolean {
-  if (parenthesisDepth === 0 || markerEnd.raw !== ')') return false;
-  return token.raw !== '(' || markerEnd.next.raw === ')';
+function isDash({ raw, isAttached }: Token): boolean {
+  return raw === '-' && !isAttached;
 }
 
 /** Whether the list marker from `token` to `markerEnd` opens an item and is not the end of a wrapped sentence. */
 function startsListItem(token: Token, markerEnd: Token, width: number, layout: Layout): boolean {
   const { previous } = token;
   if (!isOrderedMarker(token)) {
-    if (token.raw === layout.rowFirst.raw) return true;
-    if (hasDigits(token.next) && hasDigits(previous)) return false;
-    const isWrappedHyphen = width > MAX_WRAP_COLUMN && token.next.isAttached && previous.shape !== 'symbol';
-    return !isWrappedHyphen || layout.hasBullets;
+    if (token.raw === layout.rowFirst.raw && (!token.next.isAttached || hasDigits(layout.rowFirst.next)))
+      return true;
+    if (hasDigits(token.next) && hasDigits(previous)) {
+      if (layout.lastBullet && width < SHORT_LINE_WIDTH) return true;
+      // The hyphen of `FL080-510` or `ENR 3.2-14`.
+      if (token.next.isAttached) token.gap = '';
+      return false;
+    }
+    if (layout.lastBullet || width <= MAX_WRAP_COLUMN || previous.shape === 'symbol') return true;
+    // A full line that has a dash of its own can be wrapped before another.
+    return !token.next.isAttached && (isFieldRow(token.next) || !findOnLine(layout.lineFirst, isDash));
   }
-  if (isParenthesisEnd(token, markerEnd, layout)) return false;
+  if (layout.parenthesisDepth > 0 && markerEnd.next.raw === ')') return false;
   if (isNextMarker(token, layout.listOrdinals)) return true;
   if (!continuesLine(markerEnd.next)) return isFirstMarker(token) && width < SHORT_LINE_WIDTH;
   const endWeight = previous.raw === ',' ? EdgeWeight.Possible : getEndWeight(previous);
@@ -124,30 +134,13 @@ function mayEndFullLine(
     : width <= MAX_WRAP_COLUMN && edgeWeight > EdgeWeight.Neutral;
 }
 
-/** Whether the function word `token` may open a statement, as in `AFTER HOURS PPR`, after a line that had room. */
-function mayOpenStatement(token: Token, width: number, endWeight: number, layout: Layout): boolean {
-  if (endWeight < EdgeWeight.Neutral || width >= layout.wrapColumn) return false;
-  if (isScheduleRow(layout.rowFirst) && (isOneOf(token, 'EXC EXCEPT') || isStatementOpener(token)))
-    return true;
-  // After a state such as `CLSD`, the word opens its condition.
-  if (endWeight >= EdgeWeight.Likely || !isStatementOpener(token)) return false;
-  return width < SHORT_LINE_WIDTH || (endWeight > EdgeWeight.Neutral && !layout.isProse);
-}
-
-/** Classifies a break at which a function word or a mark ties the two lines together. */
-function classifyTiedBreak(token: Token, width: number, endWeight: number, layout: Layout): LineBreak {
+/** Whether the break before `token` is the margin of running text, whose author ends sentences with a full stop. */
+function isFlowedWrap(token: Token, width: number, { flowedLine, lineFirst, wrapColumn }: Layout): boolean {
+  if (flowedLine === undefined || width < wrapColumn || getStartWeight(token) >= EdgeWeight.Likely)
+    return false;
   const { previous } = token;
-  const isUncertain =
-    endWeight === EdgeWeight.Never
-      ? isInsteadOfHeading(layout.lineFirst)
-      : mayOpenStatement(token, width, endWeight, layout);
-  if (isUncertain || isInsteadOfHeading(token)) return 'uncertain';
-  if (width >= SHORT_LINE_WIDTH && previous.shape === 'word') {
-    // An author who wraps one sentence early wraps the others there too.
-    if (width < layout.wrapColumn) layout.wrapColumn = width;
-    layout.isProse = true;
-  }
-  return 'wrap';
+  if (flowedLine === lineFirst) return !hasDigits(previous) || !isFieldRow(token);
+  return width > MAX_WRAP_COLUMN && previous.shape === 'word' && getEndWeight(previous) <= EdgeWeight.Neutral;
 }
 
 function classifyByWeight(token: Token, width: number, layout: Layout): LineBreak {
@@ -155,6 +148,7 @@ function classifyByWeight(token: Token, width: number, layout: Layout): LineBrea
   const edgeWeight = endWeight === EdgeWeight.Never ? endWeight : endWeight + getStartWeight(token);
   if (edgeWeight <= EdgeWeight.Never + EdgeWeight.Certain)
     return classifyTiedBreak(token, width, endWeight, layout);
+  if (isFlowedWrap(token, width, layout)) return 'wrap';
   const weight = edgeWeight + getWidthWeight(token, width, layout);
   // No shape weighs less than `Rare`, so a clear break needs no look at the lines.
   if (weight + EdgeWeight.Rare >= BREAK_THRESHOLD) return 'deliberate';
@@ -176,14 +170,19 @@ function classifyByWeight(token: Token, width: number, layout: Layout): LineBrea
 /** Tells why the line was broken before `token`, and records in `layout` what that shows. */
 export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
   const { previous } = token;
+  if (layout.parenthesisDepth > 0 && closesParenthesis(token, layout.lineFirst)) return 'wrap';
   if (previous.shape === 'symbol') {
     if (previous.raw === ':') return token.raw === '/' ? 'wrap' : 'deliberate';
     if (previous.raw === '-' && previous.previous.raw === ':') return 'deliberate';
     if (previous === layout.lineFirst && previous.raw.startsWith('---')) return 'deliberate';
-    if (previous.raw === '.' && (isWrappedDecimalPoint(previous) || isAbbreviationPoint(previous)))
+    if (previous.raw === '.' && (isSplitNumberPoint(previous) || isAbbreviationPoint(previous)))
       return 'wrap';
   }
   if (token.lineBreakCount > 1) return 'deliberate';
+  if (token.shape === 'code' && isLongitude(token)) {
+    if (isLatitude(previous)) return 'wrap';
+    if (findRowLatitude(token, layout.lineFirst)) return 'uncertain';
+  }
   const width = getJoinedWidth(token, layout);
   const markerEnd = findListMarkerEnd(token);
   if (markerEnd) {
@@ -191,38 +190,10 @@ export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
     const mayBeItem = isOrderedMarker(token) && markerEnd.raw !== '.' && layout.parenthesisDepth === 0;
     return mayBeItem && getEndWeight(previous) >= EdgeWeight.Neutral ? 'uncertain' : 'wrap';
   }
-  if (previous.raw === ',') {
-    if (isFieldRow(token) && isFieldRow(layout.rowFirst)) return 'deliberate';
-    return width < layout.wrapColumn && repeatsRow(token, layout.rowFirst) ? 'uncertain' : 'wrap';
-  }
+  if (previous.raw === ',') return classifyCommaBreak(token, width, layout);
   if (width < SHORT_LINE_WIDTH && token.shape === 'word' && startsNextPeriod(token, layout.rowFirst))
     return 'deliberate';
   const lineBreak = classifyByWeight(token, width, layout);
   if (lineBreak === 'deliberate') layout.hasUnpunctuatedBreak = true;
   return lineBreak;
-}
-
-/** Whether the dash `token` opens an item in `CRANE: -HEIGHT: 90FT -LIGHTING: NIL`, a list that lost its line breaks. */
-function isInlineBullet({ isAttached, previous, next }: Token, layout: Layout): boolean {
-  if (isAttached || next.shape !== 'word' || !continuesLine(next)) return false;
-  const opensField = next.isAttached && next.next.raw === ':' && continuesLine(next.next.next);
-  if (previous.raw === ':' || opensField) return true;
-  return layout.hasBullets && layout.rowFirst.raw !== '-' && (next.isAttached || isFieldRow(next));
-}
-
-/** Whether a list item starts at `token` in the middle of a line, as the `2.` of `1. TWY A CLSD 2. TWY B CLSD` does. */
-export function startsInlineItem(token: Token, isAfterSentence: boolean, layout: Layout): boolean {
-  const { previous } = token;
-  if (token.shape === 'symbol' && token.raw !== '(')
-    return token.raw === '-' && (isAfterSentence || isInlineBullet(token, layout));
-  const markerEnd = findListMarkerEnd(token);
-  if (!markerEnd || markerEnd.next.lineBreakCount > 0 || previous.raw === '(') return false;
-  if (isParenthesisEnd(token, markerEnd, layout)) return false;
-  if (isAfterSentence) return true;
-  if (markerEnd.raw === '-' || markerEnd.raw === '/') return false;
-  const isAfterLabel = previous.raw === ':' || (previous.raw === '/' && previous.previous.raw === 'RMK');
-  if (isAfterLabel) return isFirstMarker(token) && (token.shape !== 'word' || !token.isAttached);
-  if (token.isAttached || markerEnd.next.shape === 'symbol' || !isNextMarker(token, layout.listOrdinals))
-    return false;
-  return previous.raw === ',' || getEndWeight(previous) >= EdgeWeight.Neutral;
 }

@@ -37,7 +37,9 @@ const LAST_WORD_WEIGHTS: WeightTable = [
     LAST NEXT FULL ONE TWO THREE LOCATED BOUNDED DEFINED JOINING BEGINNING ENTERING DEPARTING ARRIVING OVERFLYING
     OPERATING PENETRATING INCLUDE INCREASE EXPECT EXP AVOID MAINTAIN ENTER FOLLOW CTC CONTACT EXER OUTSIDE SAN FORT
     ENHANCED ALTIMETER ALTERNATE CATS DISREGARD SURVEILLANCE VIS
-    UP OUT`,
+    UP OUT STNR PBN TRAINING IRREGULAR CIRCLING MDA VISIBILITY EQUIPPED DIRECT DCT REGISTERED CRUISING
+    COMPACTED RUSSIAN RESERVED SUBJ ADJ GEO MOCA DELETE ADD AMEND CARGO WING EXIT POWER PROFILE
+    CURRENT`,
   ],
   [EdgeWeight.Neutral, 'OFF IT BELOW BLW ABOVE ABV'],
   [EdgeWeight.Possible, 'ONLY'],
@@ -64,7 +66,8 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
     `IF WEF THEN ACCORDING CLOSED NA AVBL AVAILABLE UNAVAILABLE UNUSABLE UNREL REQUIRED PROVIDED PUBLISHED AUTHORIZED
     PERMITTED ALLOWED PROHIBITED ESTABLISHED ACTIVATED INSTALLED ERECTED LOCATED CHANGED AMENDED ADJUSTED SUSPENDED
     WITHDRAWN LIMITED DOWNGRADED ADVISED ADZ DEFINED BOUNDED DELIMITED CENTRED CENTERED PENETRATING CLOCKWISE RADIUS CENTRE CENTER SIDE SYSTEM FACILITY PLACE ARP FIR NEXT COMPLETELY PARTLY PARTIALLY TEMPORARILY
-    SETTING OUTSIDE MORE LESS`,
+    SETTING OUTSIDE MORE LESS UPON RESERVATION OPS AREAS FLYING VIEW COUNTY FIELD SM FEET BASIS
+    TOWARD O/R`,
   ],
   [EdgeWeight.Neutral, 'ANY AN ONLY'],
   [
@@ -88,6 +91,10 @@ const PHRASE_LEADS: Readonly<Record<string, string>> = {
   CAUTION: 'EXERCISE EXER EXTREME USE',
   END: 'APCH APPROACH DEP DEPARTURE',
   MINIMUMS: 'TAKEOFF FIX',
+  NOTE: 'CHART REQUIREMENTS OBSTACLE PLANVIEW PROFILE VIEW',
+  NOTES: 'OBSTACLE',
+  TURN: 'LEFT RIGHT CLIMBING',
+  VEHICLE: 'AIRCRAFT AERIAL',
   POINTS: 'HLDG HOLDING',
 };
 
@@ -109,9 +116,10 @@ function getLastSymbolWeight({ raw, next }: Token): number {
 }
 
 /** Whether `token` completes a phrase that ends a statement, such as `NOT AVBL` or `AS FLW`. */
-function endsClosingPhrase({ raw, previous }: Token): boolean {
+function endsClosingPhrase({ raw, previous, next }: Token): boolean {
   if (previous.raw === 'NOT') return raw === 'AVBL' || raw === 'AVAILABLE' || raw === 'USE';
   if (previous.raw === 'AS') return raw === 'FLW' || raw === 'FOLLOWS';
+  if (previous.raw === 'AND') return raw === 'NIGHT' && next.shape === 'word' && hasDigits(next.next);
   if (previous.raw === ':') return raw === 'NO' || raw === 'YES';
   return raw === 'SERVICE' && previous.raw === 'OF' && previous.previous.raw === 'OUT';
 }
@@ -125,6 +133,7 @@ export function getEndWeight(token: Token): number {
     return EdgeWeight.Never;
   // After `WILL BE CLOSED`, the sentence goes on to say when.
   if (token.previous.raw === 'BE') return EdgeWeight.Rare;
+  if (token.raw === 'INOP' && isOneOf(token.previous, 'FOR CHANGE DELETE')) return EdgeWeight.Never;
   if (token.raw === 'RADIUS' && token.previous.shape === 'code') return EdgeWeight.Possible;
   if (
     token.previous.raw === ',' &&

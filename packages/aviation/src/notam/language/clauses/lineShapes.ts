@@ -2,11 +2,17 @@ import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { EdgeWeight } from './lineEdges';
 
+/** Authors who wrap by hand seldom do so below this column. */
+export const SHORT_LINE_WIDTH = 48;
 const MAX_LABEL_TOKENS = 7;
 const MAX_ROW_TOKENS = 12;
+/** Bounds the search in a text that has lost its line breaks. */
+const MAX_LINE_TOKENS = 60;
+const VALUE_FOLLOWERS = `AND DEG DEGREES PCT PERCENT HOUR HOURS HRS MIN MINUTES MILE MILES FEET METERS METRES KILOMETERS
+  KILOMETRES NAUTICAL TON TONS TONNES MHZ KHZ GHZ DME`;
 const MIN_COLUMN_GAP = 3;
 const MIN_RUN_WIDTH = 16;
-const WAYPOINT_LENGTH = 5;
+const MAX_SHORT_VALUE_LENGTH = 6;
 
 export function getEndOffset(token: Token): number {
   return token.offset + token.raw.length;
@@ -14,6 +20,43 @@ export function getEndOffset(token: Token): number {
 
 export function continuesLine(token: Token): boolean {
   return token.lineBreakCount === 0 && token !== BOUNDARY;
+}
+
+/** Returns the first token from `first` to the end of its line that satisfies `predicate`. */
+export function findOnLine(first: Token, predicate: (token: Token) => boolean): Token | undefined {
+  for (let token = first, count = 0; count < MAX_LINE_TOKENS; count++, token = token.next) {
+    if (predicate(token)) return token;
+    if (!continuesLine(token.next)) break;
+  }
+  return undefined;
+}
+
+function isParenthesis({ raw }: Token): boolean {
+  return raw === '(' || raw === ')';
+}
+
+/** Whether the line at `token` closes a parenthesis that the line at `lineFirst` opened. */
+export function closesParenthesis(token: Token, lineFirst: Token): boolean {
+  const end = findOnLine(token, isParenthesis);
+  if (end?.raw !== ')' || token.lineBreakCount > 1) return false;
+  return findOnLine(lineFirst, isParenthesis) !== undefined;
+}
+
+export function isLatitude({ raw }: Token): boolean {
+  return /^\d{4,6}(?:[.,]\d+)?[NS]$/.test(raw);
+}
+
+export function isLongitude({ raw }: Token): boolean {
+  return /^\d{5,7}(?:[.,]\d+)?[EW]$/.test(raw);
+}
+
+/** Returns the latitude in the row at `first` whose longitude `token` has overflowed into a line of its own. */
+export function findRowLatitude(token: Token, first: Token): Token | undefined {
+  const isAlone =
+    token.lineBreakCount === 1 && !continuesLine(token.next) && token.previous.shape !== 'symbol';
+  return isAlone && isLongitude(token) && !findOnLine(first, isLongitude)
+    ? findOnLine(first, isLatitude)
+    : undefined;
 }
 
 /** Returns the colon of the label, such as `LOWER LIMIT:`, that starts at `first`. */
@@ -68,7 +111,7 @@ function startsValueRun(first: Token): boolean {
   if (!hasDigits(first)) return false;
   const { next } = first;
   if (next.shape === 'symbol') return first.raw < 'A' || next.raw === '/' || next.raw === ',';
-  return isSameKind(first, next) || (first.raw < 'A' && first.raw.length > 6);
+  return isSameKind(first, next) || (first.raw < 'A' && first.raw.length > MAX_SHORT_VALUE_LENGTH);
 }
 
 /** Whether `token` resembles the value before it, as a latitude resembles a longitude. */
@@ -94,6 +137,20 @@ function endsValueRun(token: Token, lineFirst: Token): boolean {
   );
 }
 
+/** Whether two words can be location indicators of one country. */
+function isSameRegion(one: Token, other: Token): boolean {
+  const isIndicator = ({ raw, lexeme }: Token): boolean => raw.length === 4 && lexeme.form === 'unlisted';
+  return isIndicator(one) && isIndicator(other) && one.raw.startsWith(other.raw.slice(0, 2));
+}
+
+/** Whether the line at `token` starts with a position or a location like the line at `lineFirst`, which ended in other words. */
+function repeatsValueRow(token: Token, lineFirst: Token): boolean {
+  const { previous } = token;
+  if (previous.shape !== 'word' || hasClass(previous, WordClass.Geometry)) return false;
+  if (token.shape === 'word') return isSameRegion(token, lineFirst) && !isSameRegion(token, previous);
+  return token.raw.length > MAX_SHORT_VALUE_LENGTH && isSameKind(token, lineFirst);
+}
+
 /** Whether the line at `token` starts like the row at `rowFirst`. */
 export function repeatsRow(token: Token, rowFirst: Token): boolean {
   if (token.shape === 'symbol' || !isSameKind(token, rowFirst) || startsValueRun(token)) return false;
@@ -103,10 +160,10 @@ export function repeatsRow(token: Token, rowFirst: Token): boolean {
 }
 
 /** `3.1 TEXT`, but not the `2.24` of a wrapped `AD 2.24 CHARTS` or the `0.5` of `0.5 NM`. */
-function isParagraphNumber({ shape, raw, previous, next }: Token): boolean {
+export function isParagraphNumber({ shape, raw, previous, next }: Token): boolean {
   if (shape !== 'number' || !/^[1-9](?:\.\d\d?){1,2}$/.test(raw)) return false;
   const word = next.raw === '.' ? next.next : next;
-  const isText = word.shape === 'word' && word.raw.length > 2 && !isOneOf(word, 'DEG PCT PERCENT AND');
+  const isText = word.shape === 'word' && word.raw.length > 2 && !isOneOf(word, VALUE_FOLLOWERS);
   return isText && continuesLine(word) && !isOneOf(previous, 'AD ENR GEN');
 }
 
@@ -117,18 +174,6 @@ export function startsNextPeriod(token: Token, rowFirst: Token): boolean {
   return isDate && isOneOf(token, 'FROM FM') && hasClass(rowFirst, WordClass.Weekday);
 }
 
-function isWaypoint({ raw, lexeme }: Token): boolean {
-  return raw.length === WAYPOINT_LENGTH && (lexeme.form === 'unlisted' || lexeme.form === 'name');
-}
-
-/** Whether a routing starts at `token` after the end of another: within one, an airway or `DCT` joins the waypoints. */
-function startsNextRouting(token: Token): boolean {
-  if (!isWaypoint(token)) return false;
-  const { previous, next } = token;
-  const isLeg = next.raw === 'DCT' || (next.shape === 'code' && /^[A-Z]{1,2}\d{1,3}$/.test(next.raw));
-  return isLeg && (previous.lexeme.form === 'unlisted' || isWaypoint(previous)) && previous.shape === 'word';
-}
-
 /** A Canadian notice opens with a line such as `CAB2 SMALLTOWN REGIONAL`. */
 function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
   return previous === BOUNDARY && shape === 'code' && /^C[A-Z][A-Z\d]\d$/.test(raw);
@@ -137,9 +182,9 @@ function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
 /** Returns the weight of the shape of the line that starts at `token`: a labelled field, a row or plain text. */
 export function getShapeWeight(token: Token, lineFirst: Token, rowFirst: Token): number {
   if (repeatsRow(token, rowFirst)) return EdgeWeight.Certain;
-  if (token.shape === 'word' ? startsNextRouting(token) : isParagraphNumber(token)) return EdgeWeight.Certain;
+  if (isParagraphNumber(token)) return EdgeWeight.Certain;
   if (isAerodromeHeading(lineFirst)) return EdgeWeight.Likely;
-  if (endsValueRun(token, lineFirst)) return EdgeWeight.Strong;
+  if (endsValueRun(token, lineFirst) || repeatsValueRow(token, lineFirst)) return EdgeWeight.Strong;
   const colon = findLabelColon(token);
   if (colon) {
     if (isFieldRow(rowFirst)) return EdgeWeight.Certain;

@@ -6,11 +6,13 @@ export type ListOrdinals = Partial<Record<string, number>>;
 
 const BULLETS = '-*.•';
 const ROMAN_NUMERALS = ['II', 'III', 'IV', 'VI', 'VII', 'VIII', 'IX'];
+const DECIMAL_DEGREES_PATTERN = /^\d{1,3}\.\d{3,}$/;
 const MAX_LABEL_LENGTH = 4;
 const CODE_BEFORE_LETTER_A = 64;
 
 function isBullet({ raw, lineBreakCount, previous, next }: Token): boolean {
   if (raw === '*' && next.raw === '*' && next.isAttached) return false;
+  if (next.isAttached && DECIMAL_DEGREES_PATTERN.test(next.raw)) return false;
   // The dash of `TWY A -CLSD` joins the state to its subject.
   if (raw !== '.')
     return BULLETS.includes(raw) && !(next.isAttached && hasClass(next, WordClass.Closed | WordClass.Outage));

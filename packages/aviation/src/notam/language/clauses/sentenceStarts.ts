@@ -1,11 +1,13 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { continuesLine } from './lineShapes';
+import { findOnLine, isParagraphNumber } from './lineShapes';
 
 /** Tells whether its word opens a sentence although no full stop precedes it. */
 export type SentenceStartRule = (token: Token) => boolean;
 
 const STATE_WORDS = 'WIP MAINT U/S CLSD AMD AMENDED UPDATED CHANGED ADDED ACTIVATED INSTALLED AGL AMSL ARP';
+const REFERRAL_NOUNS = 'INFO INFORMATION DETAILS';
+const PUBLICATIONS = 'AIP MILAIP SUP AIRAC AIC DATASET AD ENR GEN';
 const CREW_WORDS = 'PILOT PILOTS CREW CREWS ACFT AIRCRAFT TFC OPERATORS AIRMEN PLEASE PLS ADZ ADVISED';
 
 /** Whether a sentence can end with `token`. */
@@ -15,6 +17,7 @@ function canEndSentence(token: Token): boolean {
   return (
     token !== BOUNDARY &&
     !isOneOf(token, 'ADD DELETE INSERT REMOVE') &&
+    !(token.gap === '\n' && isParagraphNumber(token)) &&
     !hasClass(token, WordClass.Function | WordClass.Determiner | WordClass.Auxiliary | WordClass.Reference)
   );
 }
@@ -63,14 +66,21 @@ const startsLine: SentenceStartRule = (token) => token.lineBreakCount > 0 && isF
 const startsCancellation: SentenceStartRule = ({ previous, next }) =>
   next === BOUNDARY && hasClass(previous, WordClass.Closed | WordClass.Outage);
 
-/** After the hours `0700-1500`, a condition that a comma ends belongs to the main clause after that comma. */
-const opensConditionalSentence: SentenceStartRule = (token) => {
-  const { previous } = token;
-  if (previous.shape !== 'number' || previous.raw.length !== 4 || previous.previous.raw !== '-') return false;
-  let last = token;
-  while (last.raw !== ',' && continuesLine(last.next)) last = last.next;
-  return last.raw === ',';
+/** `FOR INFO CTC ...` or `FOR RTE DETAILS SEE ...`. */
+const startsReferral: SentenceStartRule = (token) => {
+  const { previous, next, lineBreakCount } = token;
+  const noun = isOneOf(next, REFERRAL_NOUNS) ? next : next.next;
+  if (lineBreakCount > 0 && isOneOf(noun, REFERRAL_NOUNS) && isOneOf(noun.next, 'REF REFER SEE CTC CONTACT'))
+    return true;
+  if (!isOneOf(next, 'INFO INFORMATION FURTHER') || next.next.raw === '.') return false;
+  return startsLine(token) || hasDigits(previous);
 };
+
+/** After the hours `0700-1500`, a condition that a comma ends belongs to the main clause after that comma. */
+const opensConditionalSentence: SentenceStartRule = (token) =>
+  /^\d{4}$/.test(token.previous.raw) &&
+  token.previous.previous.raw === '-' &&
+  findOnLine(token, ({ raw }) => raw === ',') !== undefined;
 
 const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   AMD: startsAmendment,
@@ -87,18 +97,15 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   EXERCISE: startsWarning,
   EXPECT: followsState,
   FALSE: ({ previous }) => previous.raw === 'USE',
-  FOLLOW: followsState,
-  FOR: (token) =>
-    isOneOf(token.next, 'INFO INFORMATION FURTHER') &&
-    token.next.next.raw !== '.' &&
-    (startsLine(token) || hasDigits(token.previous)),
+  FOR: startsReferral,
   FLW: ({ previous, next }) => isOneOf(previous, 'ADZ ADVISED') && isOneOf(next, 'ATC TWR'),
-  IT: ({ next }) => isOneOf(next, 'MUST SHOULD') && isOneOf(next.next, 'SAY READ'),
+  IT: ({ next: { next: verb } }) => verb.raw === 'READ' || (verb.raw === 'SAY' && verb.next.raw === ':'),
   LATEST: ({ next }) => next.raw === 'PUBLICATIONS',
   MODIFY: ({ previous, next }) => isOneOf(next, 'AIP ASECNA') && previous.raw !== 'AIP',
   OPS: ({ next }) => next.raw === 'COOR' && next.next.raw === 'TWR',
   PILOTS: startsInstruction,
-  REF: ({ next }) => isOneOf(next, 'AIP MILAIP SUP AIRAC AIC DATASET AD ENR GEN') || next.next.raw === 'AIP',
+  REF: ({ previous, next }) =>
+    (isOneOf(next, PUBLICATIONS) || next.next.raw === 'AIP') && !isOneOf(previous, 'DETAILS INFO UNIT'),
   REFER: ({ previous, next }) =>
     isFinalWord(previous) && previous.lexeme.form !== 'name' && next.shape === 'word',
   RMK: ({ next }) => next.raw === ':' || next.raw === '/',
@@ -106,7 +113,7 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   THERE: ({ previous, next }) =>
     isOneOf(next, 'IS ARE') && !isOneOf(previous, 'WHERE WHENEVER SINCE BECAUSE SEGMENT AREA'),
   THIS: (token) => startsLine(token) || (isOneOf(token.next, 'NOTAM AIP') && isFinalWord(token.previous)),
-  UK: ({ next }) => next.raw === 'AIP',
+  UK: ({ previous, next }) => next.raw === 'AIP' && isFinalWord(previous),
   USE: (token) => followsState(token) && token.next.raw !== 'OF',
   YEAR: ({ next }) => next.raw === '=',
 };

@@ -1,6 +1,7 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { endsInitialism, isAbbreviationPoint, isLetterDelimiter, isWrappedDecimalPoint } from './fullStops';
+import { endsInitialism, isAbbreviationPoint, isLetterDelimiter, isSplitNumberPoint } from './fullStops';
+import { continuesLine, findOnLine } from './lineShapes';
 import { findListMarkerEnd } from './listMarkers';
 
 /** After a longer word, a hyphen at the end of a line is more often a dash. */
@@ -57,8 +58,9 @@ export function tidySymbol(token: Token): void {
       break;
     case '.':
       token.gap = '';
-      if (raw.length > 1 && isLetterDelimiter(token)) omit(token);
-      else if (previous.shape === 'symbol' && isOneOf(previous, '. : ,') && !findListMarkerEnd(token))
+      if (raw.length > 1 ? isLetterDelimiter(token) : token.next.raw === '(' && isAbbreviationPoint(token))
+        omit(token);
+      else if (previous.shape === 'symbol' && isOneOf(previous, '. .. ... : ,') && !findListMarkerEnd(token))
         omit(token);
       break;
     case '(':
@@ -79,6 +81,16 @@ export function tidySymbol(token: Token): void {
   }
 }
 
+/** Whether the slash before `token` joins it to the token before, and does not close a name such as `/OLD TOWN/`. */
+function followsJoiningSlash(token: Token): boolean {
+  const slash = token.previous;
+  if (!slash.isAttached || slash.previous.raw === '/') return false;
+  if (token.lineBreakCount !== 1) return isOneOf(token, 'HAT HAA');
+  let opener = slash.previous;
+  while (opener.raw !== '/' && continuesLine(opener)) opener = opener.previous;
+  return opener.raw !== '/' || opener.isAttached;
+}
+
 /** Whether a line was wrapped after the hyphen of a compound such as `2021-23-12` or `FIXED-WING`. */
 function isWrappedCompound(token: Token): boolean {
   const { previous } = token;
@@ -93,6 +105,9 @@ export function tidyGapAfterSymbol(token: Token): void {
   switch (previous.raw[0]) {
     case '-':
       if (isWrappedCompound(token)) token.gap = '';
+      break;
+    case '/':
+      if (!token.isAttached && followsJoiningSlash(token)) token.gap = '';
       break;
     case '(':
       token.gap = '';
@@ -117,8 +132,10 @@ export function tidyGapAfterSymbol(token: Token): void {
 
 function tidyGapAfterPoint(token: Token): void {
   const point = token.previous;
-  if (isWrappedDecimalPoint(point)) {
+  if (isSplitNumberPoint(point)) {
     token.gap = '';
+    // The year of `31 . 12 .2030` is no fraction.
+    if (/^\.\d{4}$/.test(token.next.raw)) Object.assign(token.next, { gap: '', role: 'text' });
   } else if (isAbbreviationPoint(point)) {
     token.gap = ' ';
     if (point.previous.lexeme.form === 'contraction') point.text = '';
@@ -133,4 +150,13 @@ export function trackParenthesis(token: Token, depth: number, markerEnd: Token |
   if (depth > 0) return depth - 1;
   if (token !== markerEnd && (token.next === BOUNDARY || token.lineBreakCount > 0)) omit(token);
   return 0;
+}
+
+/** Omits the dashes around a remark such as `-DUE TO WORKS-`, if `bullet` is the first of them. */
+export function omitEnclosingDashes(bullet: Token): void {
+  if (!bullet.next.isAttached) return;
+  const dash = findOnLine(bullet.next, ({ raw, next }) => raw === '-' || !continuesLine(next));
+  if (dash?.raw !== '-' || !dash.isAttached || (dash.next !== BOUNDARY && dash.next.raw !== '-')) return;
+  bullet.text = '';
+  omit(dash);
 }
