@@ -9,7 +9,15 @@ import {
   type NameContext,
   WAYPOINT_LENGTH,
 } from './names';
-import { classifyNameWord, isDivisionSuffix, isInnerParticle, isPlaceNoun, markNameWords } from './nameWords';
+import {
+  classifyNameWord,
+  isAbbreviationInName,
+  isDivisionSuffix,
+  isInnerParticle,
+  isPlaceNoun,
+  isVillagePrefix,
+  markNameWords,
+} from './nameWords';
 
 const MAX_ENCLOSED_TOKEN_COUNT = 90;
 /** This many words after a position say where it is, even if all are English. */
@@ -18,14 +26,16 @@ const MAX_ENGLISH_NAME_WORD_COUNT = 2;
 const ADDRESS_CONTRACTIONS = 'KG ST MT';
 const TERM_FORMS: readonly LexemeForm[] = ['contraction', 'acronym', 'literal'];
 
-/** Lists the words after `opening` up to its closing mark, unless they include a figure or a verb. */
+/** Lists the words after `opening` up to its closing mark, unless they include a verb, or a figure that does not end an address. */
 function listEnclosedWords(opening: Token, { end }: Clause): Token[] | undefined {
   const closing = opening.raw === '(' ? ')' : opening.raw;
   const words: Token[] = [];
   let token = opening.next;
   for (let count = 0; token.raw !== closing || (closing !== ')' && isApostrophe(token)); count++) {
     if (token === end || count > MAX_ENCLOSED_TOKEN_COUNT) return undefined;
-    if (hasDigits(token) || hasClass(token, WordClass.Auxiliary)) return undefined;
+    const endsAddress = opening.previous.role === 'coordinate' && words.length > 2 && token.next.raw === ')';
+    if (hasDigits(token) && !(endsAddress && token.raw.length <= 2)) return undefined;
+    if (hasClass(token, WordClass.Auxiliary)) return undefined;
     if (token.shape === 'word' && token.role === 'pending') words.push(token);
     token = token.next;
   }
@@ -56,11 +66,16 @@ function isOrdinaryWord(word: Token, context: NameContext): boolean {
   return !isNamePart && classifyNameWord(word, context) === 'english';
 }
 
+function isAddressLabel(word: Token): boolean {
+  return isDivisionSuffix(word) || isVillagePrefix(word) || isOneOf(word, 'DISTRICT PROVINCE');
+}
+
 function isPlaceName(opening: Token, words: readonly Token[], context: NameContext): boolean {
   const followsPosition = opening.previous.role === 'coordinate';
-  if (followsPosition && words.length <= MAX_ENGLISH_NAME_WORD_COUNT)
+  if (followsPosition && words.length <= MAX_ENGLISH_NAME_WORD_COUNT && opening.next.raw !== 'KG')
     return words.every(({ lexeme }) => !TERM_FORMS.includes(lexeme.form));
-  if (!words.some((word) => provesName(word, context))) return false;
+  if (!words.some((word) => provesName(word, context) || (followsPosition && isAddressLabel(word))))
+    return false;
   const englishCount = words.filter((word) => isOrdinaryWord(word, context)).length;
   const maxEnglishCount = (followsPosition ? 3 : 1) * (words.length - englishCount);
   return englishCount <= maxEnglishCount;
@@ -78,7 +93,10 @@ export function markEnclosedName(opening: Token, clause: Clause, context: NameCo
   if (opening.raw !== '(' && (opening.isAttached || opening.next.next.raw === opening.raw)) return;
   const words = listEnclosedWords(opening, clause);
   if (!words || !isPlaceName(opening, words, context) || isAcronymOfPrecedingWords(opening)) return;
-  const members = words.filter((word) => isNameMember(word, context));
-  const isAddress = members.some(isDivisionSuffix);
+  const isAddress = words.some(isAddressLabel);
+  // In an address, a syllable such as `RAI` is no glossary term.
+  const members = words.filter(
+    (word) => isNameMember(word, context) || (isAddress && isUnlisted(word) && !isAbbreviationInName(word)),
+  );
   markNameWords(members, isAddress || !members.some((word) => isDoubtful(word, context)));
 }

@@ -1,23 +1,39 @@
 import { splitWords } from '../lexicon/lexicon';
 import { WordClass, WORDS_BY_CLASS } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
-import { isListedName, isProcedureNumber, isUnlisted, markName, type NameContext } from './names';
-import { isAirportWord, isNameCandidate, isPlacePrefix } from './nameWords';
+import { isListedName, isProcedureNumber, markName, type NameContext, WAYPOINT_LENGTH } from './names';
+import {
+  classifyNameWord,
+  isAbbreviationInName,
+  isAirportWord,
+  isNameCandidate,
+  isPlacePrefix,
+  isTightHyphen,
+  markNameWords,
+} from './nameWords';
+import { isRareWord } from './rareWords';
 
 /** Marks the name of English words that the rendered word `token` shows, such as `COLD` before `LAKE`. */
 export type NameRule = (token: Token, context: NameContext) => void;
 
 const MAX_NAME_TOKEN_COUNT = 5;
-const ONE_WORD_NAMES = 'ANCHORAGE CAIRNS EMIRATES GANDER JERSEY PHOENIX WELLINGTON';
+const MAX_AERODROME_TOKEN_COUNT = 16;
+const MAX_PROCEDURE_WORD_COUNT = 3;
+const AREA_DESIGNATOR_PATTERN = /^[A-Z]{2}(?:[DPR]|T[RS]A?)\d/;
+const ONE_WORD_NAMES = 'ANCHORAGE CAIRNS EMIRATES GANDER JERSEY PHOENIX SIGNATURE WELLINGTON';
 const FIXED_NAMES = `UNITED STATES, UNITED KINGDOM, UNITED NATIONS, UNITED ARAB, NORTH SEA, BLACK SEA, RED SEA, DEAD SEA,
   YELLOW SEA, CAPE TOWN, WESTERN CAPE, EASTERN CAPE, NORTHERN CAPE, MIDDLE EAST, EAST MIDLANDS, EAST SALE, THUNDER BAY,
-  GOOSE BAY, RED ARROWS, TRANSPORT CANADA, FEDERAL AVIATION ADMINISTRATION, NEW JERSEY`;
+  GOOSE BAY, RED ARROWS, TRANSPORT CANADA, FEDERAL AVIATION ADMINISTRATION, NEW JERSEY, NEW SOUTH WALES,
+  NORTHERN TERRITORY, TEL AVIV, JAN MAYEN, JET AVIATION, MILLION AIR, LANE AVIATION`;
 const GEOGRAPHIC_NOUNS =
   'ISLAND ISLANDS CITY COUNTY BAY LAKE RIVER GULF VALLEY BEACH COAST HILL HILLS CREEK SPRINGS HARBOUR HARBOR STRAIT REPUBLIC';
 
-/** Gives `token` an initial capital, unless it is no plain English word or is already decided. */
+/** Gives `token` an initial capital, unless it is already decided or may be a code or a fix. */
 function markWord(token: Token): void {
-  if (token.lexeme.form === 'word' && (token.role === 'text' || token.role === 'pending')) markName(token);
+  const { raw, role, lexeme } = token;
+  const isPlainWord = lexeme.form === 'word' && (role === 'text' || role === 'pending');
+  const isLongName = lexeme.form === 'unlisted' && raw.length > WAYPOINT_LENGTH && role !== 'foreign';
+  if (isPlainWord || isLongName) markName(token);
 }
 
 /** Marks the words from `first` on that satisfy `isMember`, without crossing a line break. */
@@ -34,9 +50,9 @@ function isContentWord(token: Token): boolean {
 }
 
 function markFixedName(first: Token, spellings: readonly string[]): void {
-  if (first.next.raw !== spellings[1]) return;
+  if (first.next.raw !== spellings[1] || first.role === 'foreign') return;
   const words = [first, first.next, first.next.next].slice(0, spellings.length);
-  if (words.every(({ raw }, index) => raw === spellings[index])) words.forEach(markWord);
+  if (words.every(({ raw }, index) => raw === spellings[index])) for (const word of words) markName(word);
 }
 
 /** `COLD LAKE`, `GULF OF FINLAND` or `MARATHON AIRLINES`. */
@@ -55,25 +71,35 @@ function markNameAfterPrefix(prefix: Token): void {
   if (isPlacePrefix(prefix) && next.gap === ' ' && isNameCandidate(next)) [prefix, next].forEach(markWord);
 }
 
-/** `CORK TWR` or `AT SWIFT CURRENT` in a notice of that airport. */
-function markAirportName(label: Token, context: NameContext): void {
+/** `PHANTOM RAMP`, or `CORK TWR` and `AT SWIFT CURRENT` in a notice of that airport. */
+function markFacilityName(label: Token, context: NameContext): void {
   const side = label.raw === 'AT' ? 'next' : 'previous';
   if (label[side].lexeme.form !== 'word') return;
-  markWords(label[side], side, (word) => word.lexeme.form === 'word' && isAirportWord(word, context));
+  const allowsRareWord = label.gap === ' ' && !isOneOf(label, 'AT TOWER APPROACH RADAR RADIO DME TACAN');
+  const isMember = (word: Token) => (allowsRareWord && isRareWord(word)) || isAirportWord(word, context);
+  markWords(label[side], side, (word) => word.lexeme.form === 'word' && isMember(word));
 }
 
 /** `WHITE CLOUD (HIC) VOR`, `TACAN FQF/FALCON` or `TUNG LUNG DVOR`. */
 function markNavaidName({ previous, next }: Token): void {
   const opening = previous.previous.previous;
   if (opening.raw === '(' && previous.raw === ')') markWords(opening.previous, 'previous', isContentWord);
-  if (isUnlisted(next) && next.next.raw === '/') markWords(next.next.next, 'next', isNameCandidate);
+  if (next.raw.length <= 3 && next.next.raw === '/' && !hasClass(next, WordClass.Navaid))
+    markWords(next.next.next, 'next', isNameCandidate);
   if (previous.previous.role === 'unknown' && isNameCandidate(previous)) markName(previous, previous.raw);
 }
 
 /** Canada's `13NM S BROOKS (WATER) AD`. */
 function markNameAfterBearing({ previous, next }: Token, { locations }: NameContext): void {
-  if (!locations[0]?.startsWith('C') || !previous.raw.endsWith('NM')) return;
-  if (next.raw !== 'EXTENDED' && next.next.raw !== ')') markWords(next, 'next', isContentWord);
+  if (!locations[0]?.startsWith('C') || !previous.raw.endsWith('NM') || next.role !== 'pending') return;
+  const words: Token[] = [];
+  for (let token = next, count = 0; !isOneOf(token, 'AD AERODROME'); token = token.next, count++) {
+    const isProse = token.shape === 'code' || isOneOf(token, 'EXTENDED FM RWY THR ,');
+    if (isProse || count === MAX_AERODROME_TOKEN_COUNT) return;
+    const isTerm = token.lexeme.form === 'contraction' ? !isOneOf(token, 'ST MT MET') : token.raw === 'AND';
+    if (token.shape === 'word' && !isTerm && !isAbbreviationInName(token)) words.push(token);
+  }
+  markNameWords(words, true);
 }
 
 /** The FAA's `POWDER RIVER 2 HIGH MOA`. */
@@ -83,32 +109,65 @@ function markMoaName({ previous }: Token): void {
   markWords(previous, 'previous', (token) => isMember(token) && !isOneOf(token, 'AIRSPACE TRAINING'));
 }
 
-/** The FAA's `LONG ISLAND SEVEN DEPARTURE` or `RED TABLE TRANSITION NA`, whose name opens a phrase. */
-function markProcedureName(label: Token, { isRouteText }: NameContext): void {
-  if (!isRouteText) return;
-  const isLabel = label.raw.startsWith('TRANSITION')
-    ? isOneOf(label.next, 'NA NOT AND : ,')
-    : isProcedureNumber(label);
-  const { previous } = label;
-  const opensPhrase = (word: Token) => word.previous.shape === 'symbol' || word.previous.raw === 'AND';
-  if (isLabel && (opensPhrase(previous) || opensPhrase(previous.previous)))
-    markWords(previous, 'previous', isContentWord);
+/** Lists the words of the procedure name that ends at `last`. Common words belong to it only if it opens a phrase. */
+function listProcedureWords(last: Token): Token[] {
+  const words: Token[] = [];
+  let word = last;
+  while (isContentWord(word) && word.role !== 'term' && !isOneOf(word, 'EXPECT FILE USE')) {
+    if (words.push(word) > MAX_PROCEDURE_WORD_COUNT) return last.role === 'text' ? [] : [last];
+    if (word.gap === '\n') return words;
+    word = isTightHyphen(word.previous) ? word.previous.previous : word.previous;
+  }
+  const opensPhrase = word.shape === 'symbol' || word.shape === 'boundary' || word.raw === 'AND';
+  return words.filter((part) => opensPhrase || part.role !== 'text' || isRareWord(part));
 }
 
-/** The number of `CHAMP ONE ARRIVAL` is written like the name before it. */
-function markProcedureNumber(number: Token): void {
-  const { previous, next } = number;
-  const isNamed = previous.shape === 'word' && (previous.role === 'name' || previous.role === 'identifier');
-  if (!isNamed || !(isProcedureNumber(number) || next.raw === '(')) return;
-  markName(number, previous.text === previous.raw ? number.raw : undefined);
+/** `LONG ISLAND SEVEN DEPARTURE` or `RED TABLE TRANSITION NA` keeps its capitals, as on the chart. */
+function markProcedureName(label: Token, { isRouteText }: NameContext): void {
+  const { previous, next } = label;
+  const isNumber = hasClass(label, WordClass.Numeral);
+  const isNamed = previous.role === 'name' || previous.role === 'identifier';
+  const isLabel = isNumber
+    ? isProcedureNumber(label) || (isNamed && next.raw === '(')
+    : isRouteText && (isNamed || isOneOf(next, 'NA NOT AND : ,'));
+  const words = isLabel && (isRouteText || isNamed) ? listProcedureWords(previous) : [];
+  for (const word of words) if (word.role !== 'identifier') markName(word, word.raw);
+  if (!isNumber || words.length === 0) return;
+  markName(label, label.raw);
   // The noun after it stays singular only after a numeral.
-  number.classes = WordClass.Numeral;
+  label.classes = WordClass.Numeral;
+}
+
+/** Marks the words between one of `introducers` and `label`. */
+function markNameBetween(introducers: string, label: Token): void {
+  const words: Token[] = [];
+  for (let word = label.previous; !isOneOf(word, introducers); word = word.previous) {
+    if (!isContentWord(word) || isOneOf(word, 'LOCAL REMOTE BACKUP') || words.length === MAX_NAME_TOKEN_COUNT)
+      return;
+    words.push(word);
+  }
+  words.forEach(markWord);
+}
+
+/** `AREA EVR12 SILVER STRIKE ACT` or `AREA EHR4 (DE PEEL) ACTIVATED`. */
+function markAreaName({ next: designator }: Token, context: NameContext): void {
+  if (designator.shape !== 'code' || !AREA_DESIGNATOR_PATTERN.test(designator.raw)) return;
+  const words: Token[] = [];
+  let token = designator.next;
+  for (let count = 0; !isOneOf(token, 'ACT ACTIVE ACTIVATED IS . ,'); count++, token = token.next) {
+    const isProse =
+      token.lexeme.form === 'contraction' || (token.lexeme.form === 'word' && token.raw.endsWith('ED'));
+    if (count > MAX_NAME_TOKEN_COUNT || isProse || hasClass(token, WordClass.Function)) return;
+    if (token.shape === 'word' && token.role === 'pending' && token.raw.length > 1) words.push(token);
+  }
+  const names = words.filter((word) => classifyNameWord(word, context) !== 'code');
+  markNameWords(names, names.length === words.length);
 }
 
 /** `EXERCISE 'IRON SPEAR'`, `MIL EXERCISE IRON SPEAR 2026` or `AIR EXERCISE SNOWFALL WILL`, but not `EXERCISE CAUTION`. */
 function markExerciseName({ previous, next }: Token): void {
   const third = next.next.next;
-  const isShort = next.next.raw === 'WILL' || isOneOf(third, 'WILL . (') || third.shape === 'number';
+  const isShort = next.next.raw === 'WILL' || isOneOf(third, 'WILL . , (') || third.shape === 'number';
   if (isOneOf(next, `' "`) && !next.isAttached) markWords(next.next, 'next', isContentWord);
   else if (isShort && isOneOf(previous, 'MIL MILITARY AIR NATO')) markWords(next, 'next', isNameCandidate);
 }
@@ -117,13 +176,17 @@ const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
   [ONE_WORD_NAMES, markWord],
   [`${GEOGRAPHIC_NOUNS} AIRLINES`, markNameAtNoun],
   ['LAKE FORT CAPE MOUNT SAINT', markNameAfterPrefix],
-  ['AT AD AERODROME AIRPORT CTA CTR TMA ATZ MATZ TWR TOWER APP APPROACH RADAR RADIO', markAirportName],
-  [WORDS_BY_CLASS.Navaid, markAirportName],
+  ['AT AD AERODROME AIRPORT CTA CTR TMA ATZ MATZ TWR TOWER APP APPROACH RADAR RADIO', markFacilityName],
+  ['RAMP APN APRON FIR AVIATION INTL', markFacilityName],
+  [WORDS_BY_CLASS.Navaid, markFacilityName],
   [WORDS_BY_CLASS.Navaid, markNavaidName],
   [WORDS_BY_CLASS.Direction, markNameAfterBearing],
   ['MOA', markMoaName],
   [`${WORDS_BY_CLASS.Numeral} TRANSITION TRANSITIONS`, markProcedureName],
-  [WORDS_BY_CLASS.Numeral, markProcedureNumber],
+  // The FAA's `USE TWIN FALLS ALTIMETER SETTING`, `COM MOBILE REMOTE COM A/G` and `SVC MERIDIAN APP`.
+  ['ALTIMETER', (label, { isRouteText }) => isRouteText && markNameBetween('USE USING', label)],
+  ['REMOTE APP', (label) => markNameBetween('COM SVC', label)],
+  ['AREA', markAreaName],
   ['EXER EXERCISE', markExerciseName],
 ];
 

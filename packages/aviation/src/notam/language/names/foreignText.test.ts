@@ -11,6 +11,8 @@ describe('text in another language', () => {
     ['a French pair of English words', 'AD RESERVE AUX ACFT BASES.'],
     ['a French participle spelled like an English verb', 'ATC ET RFFS NON ASSURES.'],
     ['a Spanish pair of English words', 'TWY K MOV DE VEHICLES'],
+    ['a Spanish reflexive verb', 'TWY K SE LIMITA A CAT B'],
+    ['a Polish ending', 'THR 09 PRZESUNIETY 80M W LEWO'],
     ['clauses that show no language', 'GRUE MOBILE.\nPSN: 451122N 0021344E.\nREF AIP ENR 5.4'],
   ])('is kept as written when it has %s', (_, text) => {
     expect(interpret(text).plainText).toBe(text);

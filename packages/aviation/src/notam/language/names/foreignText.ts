@@ -8,7 +8,9 @@ import {
   isForeignWord,
   LINKING_PARTICLES,
   SHARED_WORDS,
+  SPANISH_REFLEXIVE_VERBS,
 } from './foreignWords';
+import { isRareWord } from './rareWords';
 
 interface LanguageEvidence {
   /** The number of words that only another language has. */
@@ -44,14 +46,16 @@ function isLinkingParticle(token: Token): boolean {
   return precedesCommonTerm && isOneOf(token, LINKING_PARTICLES);
 }
 
-function endsForeignPair({ previous, raw }: Token): boolean {
+function isInForeignPair({ previous, raw, next }: Token): boolean {
+  // The Spanish reflexive pronoun is spelled like the compass point.
+  if (raw === 'SE') return isOneOf(next, SPANISH_REFLEXIVE_VERBS);
   return FOREIGN_PAIR_PATTERN.test(`${previous.raw} ${raw}`);
 }
 
 function isForeignMarker(token: Token): boolean {
   if (token.role !== 'pending') return false;
   if (token.raw.length <= MAX_PARTICLE_LENGTH)
-    return hasClass(token, WordClass.Foreign) && (isLinkingParticle(token) || endsForeignPair(token));
+    return hasClass(token, WordClass.Foreign) && (isLinkingParticle(token) || isInForeignPair(token));
   // `LIRE` is also the location code of an Italian airfield.
   if (token.raw === 'LIRE' && (token.previous.shape === 'number' || token.previous.raw === 'AD'))
     return false;
@@ -63,7 +67,7 @@ function isForeignMarker(token: Token): boolean {
   return (
     isForeignWord(token.raw) ||
     (token.raw.length >= MIN_INFLECTED_LENGTH &&
-      token.raw.endsWith('R') &&
+      token.lexeme.form === 'unlisted' &&
       FOREIGN_ENDING_PATTERN.test(token.raw))
   );
 }
@@ -103,7 +107,7 @@ function collectEvidence(first: Token, end: Token): LanguageEvidence {
     } else if (isEnglishParticiple(token)) {
       evidence.englishGrammarCount++;
       evidence.englishScore++;
-    } else if (form === 'word' && !isOneOf(token, SHARED_WORDS)) {
+    } else if (form === 'word' && !isOneOf(token, SHARED_WORDS) && !isRareWord(token)) {
       const isFunctionWord = hasClass(token, WordClass.Function);
       if (isFunctionWord) evidence.englishGrammarCount++;
       evidence.englishScore += isFunctionWord ? FUNCTION_WORD_WEIGHT : 1;

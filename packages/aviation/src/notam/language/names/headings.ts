@@ -14,6 +14,7 @@ const MAX_INITIALS_LENGTH = 3;
 const HEADING_ACRONYMS = 'AFB DOD';
 
 function markHeadingWord(token: Token): void {
+  if (isOneOf(token, 'OF AND AT')) return;
   if (token.raw === 'S' && token.previous.raw === "'") return markName(token, 's');
   const isAbbreviation =
     isOneOf(token, HEADING_ACRONYMS) ||
@@ -27,7 +28,8 @@ function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined 
   for (let token = start; token !== BOUNDARY && token.offset < MAX_HEADING_LENGTH; token = token.next) {
     if (hasDigits(token) || hasClass(token, WordClass.RunwayLabel | WordClass.Navaid)) return undefined;
     if (token.raw === ',') commaCount++;
-    if (token.previous.raw === ',' && token.next.raw.startsWith('.') && hasClass(token, WordClass.UsState)) {
+    const isState = hasClass(token, WordClass.UsState) || token.raw === 'MP';
+    if (token.previous.raw === ',' && token.next.raw.startsWith('.') && isState) {
       return commaCount >= minCommaCount ? token : undefined;
     }
   }
@@ -59,7 +61,7 @@ export function markProcedureHeading(first: Token): Token | undefined {
   else if (label !== first) start.gap = ' – ';
   for (let token = start; token !== state; token = token.next) {
     if (token.gap === '\n') token.gap = ' ';
-    if (token.shape !== 'word' || isOneOf(token, 'OF AND AT')) continue;
+    if (token.shape !== 'word') continue;
     const isExpanded =
       isOneOf(token, 'INTL NTL RGNL MUNI FLD EXEC MEML ARPT AFLD TRML INTCNTL') &&
       token.lexeme.form === 'contraction';

@@ -14,7 +14,8 @@ import {
   type NameContext,
   WAYPOINT_LENGTH,
 } from './names';
-import { isLocalizerIdentifier, isNavaidIdentifier } from './navaids';
+import { isFunctionWordNavaid, isLocalizerIdentifier, isNavaidIdentifier } from './navaids';
+import { isRareWord } from './rareWords';
 import { isWordLikeWaypoint } from './waypoints';
 
 /** Whether the context proves `token` an identifier, even if it is spelled like a word or a contraction. */
@@ -25,7 +26,7 @@ const LOCATION_CODE_LENGTH = 4;
 const MAX_AIRPORT_LIST_LENGTH = 40;
 /** Outside the FAA's area, a word such as `STP` before `RWY` is no location. */
 const NON_FAA_LOCATION_PATTERN = /^[^KPT][A-Z]{3}$/;
-const COMMON_WORDS_AMONG_LOCATIONS = 'EDGE FACT FALL FOOT HEAR HEAT KIND LIFT LINE LOAD PAST SAME UNIT WAKE';
+const COMMON_WORDS_AMONG_LOCATIONS = 'EDGE FACT FALL FOOT HEAT KIND LIFT LINE LOAD PAST SAME UNIT WAKE';
 
 export function isLocationCode({ raw }: Token): boolean {
   return raw.length === LOCATION_CODE_LENGTH && isIcaoAirport(raw);
@@ -38,7 +39,8 @@ function isUsState(token: Token): boolean {
   if (next.raw === '..') return true;
   if (previous.raw !== ',' || (previous.previous.shape !== 'word' && previous.previous.raw !== ')'))
     return false;
-  if (next.raw.startsWith('.') || next.raw === ',') return true;
+  if (next.raw === ',') return !hasClass(previous.previous, WordClass.Function);
+  if (next.raw.startsWith('.')) return true;
   // `LA` opens the next name of a list in `MUCHACHOS, LA PALMA`.
   if (isNameLike(next) && isOneOf(token, 'LA DE AL') && !isProcedureNumber(next.next)) return false;
   const followsFix = hasClass(previous.previous, WordClass.Navaid) || isNameLike(previous.previous);
@@ -53,7 +55,11 @@ function isWordLikeLocation(token: Token, locations: readonly string[]): boolean
   if (followsSection || (previous.raw === 'DCT' && previous.previous.role === 'identifier'))
     return isLocationCode(token);
   const isBesideLabel =
-    next.raw === 'ARP' || next.raw === 'AD' || next.raw === 'FIR' || previous.raw === 'ARP';
+    next.raw === 'ARP' ||
+    next.raw === 'AD' ||
+    next.raw === 'FIR' ||
+    next.raw === 'CTR' ||
+    previous.raw === 'ARP';
   const isOwnLocation = locations.includes(raw);
   if (!isOwnLocation && !(isBesideLabel && isLocationCode(token))) return false;
   return (isOwnLocation && isBesideLabel) || !isOneOf(token, COMMON_WORDS_AMONG_LOCATIONS);
@@ -123,16 +129,21 @@ function isInAirportList(token: Token): boolean {
   return first.previous.raw === 'INCLUDE' && first.previous.previous.previous.raw === 'AFFECTED';
 }
 
-/** The chart `DEP-03` or the mission `CRS-34`. */
+/** The chart `DEP-03`, the taxiway `OUT-5` or the type `AS-350`. */
 function opensHyphenatedName(token: Token): boolean {
   const part = token.next.next;
-  return part.isAttached && part.shape === 'number' && isOneOf(token, 'ARR CRS DEP');
+  const isSerial = part.isAttached && /^\d{1,3}[A-L]?$/.test(part.raw);
+  return isSerial && (isOneOf(token, 'AD ARR AS CRS DEP DO OUT RQ') || isRareWord(token));
 }
 
 function isShownByPunctuation(token: Token): boolean {
   const { previous, next } = token;
   if ((next.raw === ',' || next.raw === '.') && isInAirportList(token)) return true;
   if (next.raw === '-' && next.isAttached && opensHyphenatedName(token)) return true;
+  // `TWY INN-6 AND INT.` names no intersection.
+  if (token.raw === 'INT' && next.raw === '.' && previous.raw === 'AND') return hasDigits(previous.previous);
+  // The suffix of a refuelling track, as in `AR216(SW)`.
+  if (previous.raw === '(' && previous.isAttached && /^AR\d/.test(previous.previous.raw)) return true;
   if (previous.raw === '-') return isHyphenatedIdentifier(token);
   if (previous.shape === 'symbol') return isUsState(token) || isEnclosedIdentifier(token);
   return next.shape === 'symbol' && (isBearingOrigin(token) || isUsState(token));
@@ -144,7 +155,10 @@ function isShortIdentifier(token: Token, context: NameContext): boolean {
   if (context.provenIdentifiers?.has(raw)) return true;
   if ((previous.shape === 'symbol' || next.shape === 'symbol') && isShownByPunctuation(token)) return true;
   const { form } = lexeme;
-  if (token.classes & WordClass.Function || form === 'acronym') return false;
+  if (form === 'acronym')
+    return previous === BOUNDARY && isFaaKeyword(next) && context.locations[0] === `K${raw}`;
+  if (token.classes & WordClass.Function)
+    return ((previous.classes | next.classes) & WordClass.Navaid) !== 0 && isFunctionWordNavaid(token);
   if (raw.length === LOCATION_CODE_LENGTH) {
     if (
       form !== 'contraction' &&
@@ -172,7 +186,7 @@ export function findIdentifierRule({ raw, form }: Lexeme): IdentifierRule | unde
 export function recordIdentifier(token: Token, context: NameContext): void {
   const { raw, previous, next } = token;
   // An FAA procedure note uses `ALS` for both the navaid and the approach lights.
-  if (isUnlisted(token) || token.classes !== 0 || raw === 'ALS') return;
+  if (isUnlisted(token) || token.classes !== 0 || raw === 'ALS' || raw === 'NOW') return;
   const isBesideNavaid = (previous.classes | next.classes) & WordClass.Navaid;
   if (raw.length === WAYPOINT_LENGTH || isBesideNavaid) (context.provenIdentifiers ??= new Set()).add(raw);
 }

@@ -1,7 +1,7 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { findIdentifierRule } from './identifiers';
-import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
+import { isListedName, type NameContext, WAYPOINT_LENGTH } from './names';
 import {
   classifyNameWord,
   isAirportWord,
@@ -10,8 +10,11 @@ import {
   isNameCandidate,
   isPlaceNoun,
   isPlacePrefix,
+  isTightHyphen,
+  isVillagePrefix,
   markNameWords,
 } from './nameWords';
+import { isRareWord } from './rareWords';
 import { isUnlistedWaypoint } from './waypoints';
 
 /** Bounds the look-ahead; a longer list of names continues as another run. */
@@ -38,15 +41,10 @@ function isPendingWord(token: Token): boolean {
 /** `NA` in `ROSTOV-NA-DONU`,  `MAR` in `COSTA DEL MAR` or `D` in `BOURG D'OISANS`. */
 function isEmbeddedWord(token: Token, context: NameContext): boolean {
   const { raw, previous, next } = token;
-  if (raw === 'MAR') return isOneOf(previous, 'DE DEL');
+  if (raw === 'MAR') return isOneOf(previous, 'DE DEL AL');
   const isElided = next.raw === "'" && isOneOf(token, 'D L O');
   const following = next.shape === 'symbol' ? next.next : next;
   return (isElided || isInnerParticle(token)) && isNameWord(following, context);
-}
-
-/** `MARINA` in `MARINA DI PISA`. */
-function opensNameWithParticle(word: Token, context: NameContext): boolean {
-  return isOneOf(word.next, 'DE DI DEL DU') && isNameCandidate(word) && isNameWord(word.next.next, context);
 }
 
 /** `GLORIOUS` in `MT GLORIOUS`, `MINES` in `SION LES MINES`, or `MAILLY` in `CHAUMONT, MAILLY, SUIPPES`. */
@@ -60,7 +58,6 @@ function isEnglishNamePart(word: Token, context: NameContext): boolean {
 
 function continuesName(token: Token, context: NameContext): boolean {
   if (isEmbeddedWord(token, context)) return true;
-  if (isProcedureNumber(token.next) && token.previous.shape === 'word') return token.classes === 0;
   const kind = classifyNameWord(token, context);
   if (kind === 'english') return isEnglishNamePart(token, context);
   if (kind === 'code' || findIdentifierRule(token.lexeme)?.(token, context)) return false;
@@ -79,12 +76,17 @@ function findNextWord(last: Token, context: NameContext): Token | undefined {
 }
 
 function opensName(word: Token, context: NameContext): boolean {
+  if (isVillagePrefix(word)) return true;
   if (word.lexeme.form !== 'word' || word.role !== 'text' || word.next.gap === '\n') return false;
   if (hasClass(word, WordClass.Direction) || word.raw === 'CENTRAL')
     return isOneOf(word.next, NAMES_AFTER_DIRECTION);
   if (word.raw === 'NEW') return isListedName(word.next);
   if (hasClass(word, WordClass.PlaceNoun) || isOneOf(word, NAME_OPENERS)) return true;
-  return opensNameWithParticle(word, context) || isAirportWord(word, context);
+  // `MARINA` in `MARINA DI PISA`.
+  return (
+    (isOneOf(word.next, 'DE DI DEL DU') && isNameCandidate(word) && isNameWord(word.next.next, context)) ||
+    isAirportWord(word, context)
+  );
 }
 
 /** Lists the words of the name, or of the list of names, of which `token` is the first that is not English. */
@@ -121,9 +123,20 @@ function isAlone({ previous, next }: Token, words: readonly Token[]): boolean {
   return words.length === 1 || !(words.includes(previous) || words.includes(next));
 }
 
+/** `MONT` in `LYON MONT VERDUN`, but not `OIIX` in `IRAN OIIX FIR` or a navaid identifier beside its name. */
+function isShortNamePart(word: Token, words: readonly Token[]): boolean {
+  const { raw, previous, next } = word;
+  if (next.raw === 'FIR' || raw.endsWith('AIP')) return false;
+  const isInner = word !== words[0] && word !== words[words.length - 1];
+  const isJoined = !isAlone(word, words) || isTightHyphen(previous) || isTightHyphen(next);
+  const hasFullName = words.some((other) => other.raw.length > WAYPOINT_LENGTH || isListedName(other));
+  return (raw.length > 3 || isInner) && isJoined && hasFullName;
+}
+
 /** Whether `word` may be an acronym or a waypoint, which must keep its capitals. */
 function isDoubtful(word: Token, words: readonly Token[], context: NameContext): boolean {
-  if (classifyNameWord(word, context) === 'doubtful') return true;
+  if (classifyNameWord(word, context) === 'doubtful')
+    return context.isRouteText || !isShortNamePart(word, words);
   if (word.raw.length <= 3) return words.length === 1 && !isAirportWord(word, context);
   if (!isUnlistedWaypoint(word)) return false;
   const isLabeled = isOneOf(word.next, PLACE_LABELS) || isOneOf(word.next, STATION_LABELS);
@@ -133,7 +146,8 @@ function isDoubtful(word: Token, words: readonly Token[], context: NameContext):
 }
 
 function isKnownNamePart(word: Token, context: NameContext): boolean {
-  return word.lexeme.form === 'name' || word.lexeme.form === 'word' || isAirportWord(word, context);
+  const { form } = word.lexeme;
+  return form === 'name' || form === 'word' || word.raw === 'KG' || isAirportWord(word, context);
 }
 
 /** Whether anything shows `words` to be a name rather than misspelt or foreign words. */
@@ -154,6 +168,21 @@ function isIdentifierList(words: readonly Token[]): boolean {
   return words.every(({ raw, lexeme }) => raw.length <= WAYPOINT_LENGTH && lexeme.form === 'unlisted');
 }
 
+/** Returns the rare English word that adjoins the name word `edge`, as `GARDENS` in `HYDE GARDENS`. */
+function findRareNeighbor(
+  edge: Token,
+  direction: 'previous' | 'next',
+  isCapitalized: boolean,
+): Token | undefined {
+  const neighbor = edge[direction];
+  const isJoined = isTightHyphen(neighbor) || (isCapitalized && neighbor.raw === '/');
+  const word = isJoined ? neighbor[direction] : neighbor;
+
+  const isSameLine = (direction === 'next' ? word : edge).gap !== '\n';
+  const isUndecided = word.role === 'pending' || word.role === 'text';
+  return (isJoined || isCapitalized) && isSameLine && isUndecided && isRareWord(word) ? word : undefined;
+}
+
 /**
  * Marks the name that starts at `token`: with initial capitals where that is certainly right, and otherwise as
  * written. Returns false, and marks nothing, when `token` may as well be an identifier or a misspelt word.
@@ -164,6 +193,11 @@ export function markNameRun(token: Token, context: NameContext): boolean {
   const isCapitalized =
     words.some(isDivisionSuffix) ||
     (isProvenName(words, context) && !words.some((word) => isDoubtful(word, words, context)));
+  const prefix = findRareNeighbor(words[0] ?? token, 'previous', isCapitalized);
+  const last = words[words.length - 1] ?? token;
+  const suffix = last.raw === 'S' ? undefined : findRareNeighbor(last, 'next', isCapitalized);
+  if (prefix) words.unshift(prefix);
+  if (suffix) words.push(suffix);
   if (!isCapitalized && (words.length === 1 || isIdentifierList(words))) return false;
   markNameWords(words, isCapitalized);
   return true;

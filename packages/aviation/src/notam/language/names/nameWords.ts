@@ -57,7 +57,7 @@ export function isDivisionSuffix(token: Token): boolean {
   return token.previous.raw === '-' && isOneOf(token, DIVISION_SUFFIXES);
 }
 
-function isTightHyphen({ raw, isAttached, next }: Token): boolean {
+export function isTightHyphen({ raw, isAttached, next }: Token): boolean {
   return raw === '-' && isAttached && next.isAttached;
 }
 
@@ -88,6 +88,11 @@ export function isNameCandidate(token: Token): boolean {
 export function isPlacePrefix(token: Token): boolean {
   if (token.raw === 'MT') return !/^\d+$/.test(token.previous.raw);
   return isOneOf(token, 'LAKE FORT CAPE MOUNT SAINT ST SANTA') && token.previous.role !== 'name';
+}
+
+/** `KG` without a quantity is the Malay for village. */
+export function isVillagePrefix({ raw, previous }: Token): boolean {
+  return raw === 'KG' && (previous.raw === '(' || previous.raw === ',' || previous.role === 'coordinate');
 }
 
 const NON_ASCII_PATTERN = /[^ -~]/;
@@ -127,6 +132,8 @@ export function classifyNameWord(token: Token, context: NameContext): NameWordKi
   const { form } = token.lexeme;
   if (token.role === 'identifier' || form === 'literal' || form === 'acronym') return 'code';
   if (isDivisionSuffix(token)) return 'name';
+  // A sector such as `EPWWNL` is named after its FIR.
+  if (form === 'unlisted' && raw.slice(0, MAX_SHORT_WORD_LENGTH) === context.locations[0]) return 'code';
   if (form !== 'word' && raw.length <= MAX_PARTICLE_LENGTH && isOneOf(token, NAME_PARTICLES))
     return 'particle';
   if (form === 'contraction') return 'english';

@@ -93,6 +93,7 @@ describe('names of English words', () => {
     ['MAST AT VERNEUIL LES FORGES', 'Mast at Verneuil Les Forges'],
     ['MAST ON MT PLEASANT', 'Mast on Mt Pleasant'],
     ['FIREWORKS AT FORT HAMMER', 'Fireworks at Fort Hammer'],
+    ['SVC LONG POINT APP CLSD', 'Service: Long Point approach closed'],
     ['AIRSPACE COPPER 2 LOW MOA ACT', 'Airspace Copper 2 Low MOA active'],
     ["MIL EXER 'IRON SPEAR' CNL", "Military exercise 'Iron Spear' cancelled"],
   ])('capitalises the name in %s', (text, expected) => {
@@ -103,7 +104,62 @@ describe('names of English words', () => {
     expect(toPlainText('MAST 4NM S PINE DOCK AD', ['CZWG'])).toBe('Mast 4 NM south of Pine Dock aerodrome');
   });
 
+  it('capitalises every word of a Canadian aerodrome name', () => {
+    expect(toPlainText("MAST 4NM S WEXCOMBE/MILLER'S LANDING AD", ['CZWG'])).toBe(
+      "Mast 4 NM south of Wexcombe/Miller's Landing aerodrome",
+    );
+  });
+
   it('does not take a parking bay for a place', () => {
     expect(toPlainText('COMPASS BAY CLSD')).toBe('Compass bay closed');
+  });
+});
+
+describe('rare English words', () => {
+  it.each([
+    ['MAST AT KELSWORTH ABBEY NEAR BRISTOL', 'Mast at Kelsworth Abbey near Bristol'],
+    ['MAST NEAR BISHOP-WEXCOMBE', 'Mast near BISHOP-WEXCOMBE'],
+    ['TWY K BTN TWY L AND PELICAN RAMP CLSD', 'Taxiway K between taxiway L and Pelican ramp closed'],
+    ['TWY K BTN TWY L AND CARGO RAMP CLSD', 'Taxiway K between taxiway L and cargo ramp closed'],
+    ['MISSION WOLF-07 CNL', 'Mission WOLF-07 cancelled'],
+  ])('takes only a rare word for a name in %s', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['R-120 TO OTTER NA', 'R-120 to OTTER not authorised'],
+    ['TURN TO STAGE/XQZ VORTAC 9 DME', 'Turn to STAGE/XQZ VORTAC 9 DME'],
+    ['BADGER CREEK TWO DEPARTURE', 'BADGER CREEK TWO departure'],
+    ['BRISTOL TRANSITION NA', 'BRISTOL transition not authorised'],
+    ['USE WHITE FIELD ALTIMETER SETTING', 'Use White Field altimeter setting'],
+    ['USE LOCAL ALTIMETER SETTING', 'Use local altimeter setting'],
+  ])('keeps the fix or the name in the procedure text %s', (text, expected) => {
+    expect(toPlainText(text, [], 'QPDXX')).toBe(expected);
+  });
+});
+
+describe('names with short words', () => {
+  it.each([
+    ['DANGER AREA EVD91 WEXCOMBE HIGH ACTIVATED', 'Danger area EVD91 Wexcombe High activated'],
+    [
+      'COM LONG POINT REMOTE COM OUTLET U/S',
+      'Communications: Long Point remote communications outlet unserviceable',
+    ],
+    ['MAST NEAR KALA WEXCOMBE', 'Mast near Kala Wexcombe'],
+    ['MAST (KG TELUKAN BARU)', 'Mast (Kg Telukan Baru)'],
+    ['MAST (BAN KHOK DISTRICT, MAE WEXCOMBE)', 'Mast (Ban Khok District, Mae Wexcombe)'],
+  ])('gives the name in %s one style', (text, expected) => {
+    expect(toPlainText(text)).toBe(expected);
+  });
+
+  it.each([
+    ['NDB IT/KELSWORTH U/S', 'NDB IT/'],
+    ['NDB BE 377KHZ U/S', 'NDB BE 377'],
+    ['TWY OUT-9 CLSD', 'OUT-9'],
+
+    ['AIRSPACE AR987(NE) ACT', 'AR987(NE)'],
+    ['WIP ABM TWY K2 AND INT.', 'K2 and INT.'],
+  ])('keeps the identifier in %s', (text, expected) => {
+    expect(toPlainText(text)).toContain(expected);
   });
 });

@@ -1,5 +1,6 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { isUnlisted } from './names';
 
 /** Short words that keep their meaning before a navaid type, as in `NEW VOR`. */
 const WORDS_BEFORE_NAVAID = 'NEW OLD USE ADD SEE ONE TWO NOR NON SET AID BAY';
@@ -29,13 +30,25 @@ function isContractionLikeNavaid(token: Token): boolean {
   return opensPhrase || previous.role === 'name' || next.raw === 'VORTAC';
 }
 
+/** `NDB NO/SAWANI`, `NDB UP 399KHZ`, or `AS VOR R-233` at the start of a line. */
+export function isFunctionWordNavaid(token: Token): boolean {
+  const { raw, next } = token;
+  if (raw.length > 3) return false;
+  if (hasClass(next, WordClass.Navaid))
+    return raw === 'AS' && token.lineBreakCount > 0 && precedesRadial(next);
+  if (next.raw === '/') return isUnlisted(next.next) || next.next.lexeme.form === 'name';
+  return isOneOf(token, 'AN AS BE DO IT NO PER UP') && hasDigits(next) && describesNavaid(next);
+}
+
 /** Whether the word of two or three letters is a navaid: `BOX VOR`, `BOX R-090` or `DVOR/DME BOX 113.1MHZ`. */
 export function isNavaidIdentifier(token: Token): boolean {
   const { previous, next } = token;
   const { form } = token.lexeme;
   if (form === 'contraction') return isContractionLikeNavaid(token);
   if (form !== 'word' && form !== 'name') return false;
-  if (hasClass(previous, WordClass.Navaid)) return !isOneOf(token, WORDS_AFTER_NAVAID);
+  // `NOW` before a frequency may be either, and its capitals suit both readings.
+  if (hasClass(previous, WordClass.Navaid))
+    return !isOneOf(token, WORDS_AFTER_NAVAID) || (hasDigits(next) && describesNavaid(next));
   return (hasClass(next, WordClass.Navaid) || precedesRadial(token)) && !isOneOf(token, WORDS_BEFORE_NAVAID);
 }
 

@@ -1,16 +1,18 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
-import { isListedName, isProcedureNumber, type NameContext, WAYPOINT_LENGTH } from './names';
+import { isListedName, isProcedureNumber, isUnlisted, type NameContext, WAYPOINT_LENGTH } from './names';
+import { isRareWord } from './rareWords';
 
 /** Five-letter words that keep their meaning beside a route or a fix. */
 const ROUTE_VOCABULARY = `ABOUT ABEAM ADDED AFTER ALONG AMEND ANGLE BASED CHART CLIMB CROSS DAILY DELAY ENTER ENTRY EVERY FILED FINAL FIRST
   FIXES INDEX INNER LEAST LEAVE LEVEL LIMIT LOCAL LOWER MILES MOVED NAMED NIGHT NOTES OCCUR OTHER OUTER PAGES PRIOR RADAR RADIO REACH
   READS REFER ROUTE SHORT SINCE SPEED START STILL TABLE THEIR THERE TIMES TITLE TRACK TRIAL TURNS UNLIT UPPER USAGE USING VALID VALUE WHERE
   WIDTH WRONG`;
-const LIST_SEPARATORS = ', / - AND OR TO';
+
 const FIX_INTRODUCERS = 'DCT DIRECT WPT WAYPOINT IAF FAF';
 const FIX_LABELS = 'INT DCT FIX WP WPT LOM';
 const PROCEDURE_NOUNS = 'DEPARTURE DEPARTURES ARRIVAL ARRIVALS DEP ARR TRANSITION';
+
 const PROCEDURE_SUFFIX_PATTERN = /^\d[A-Z]$/;
 const AIRWAY_PATTERN = /^U?[ABGJL-NPQRTVWYZ]\d{1,3}[A-Z]?$/;
 
@@ -30,12 +32,6 @@ export function isUnlistedWaypoint({ raw, lexeme }: Token): boolean {
 function isJoinedToWaypoint({ previous, next }: Token): boolean {
   if (previous.raw === '-' && previous.isAttached) return isUnlistedWaypoint(previous.previous);
   return next.raw === '-' && next.isAttached && isUnlistedWaypoint(next.next);
-}
-
-/** `EAGLE` in `ABKAR, EAGLE AND OSVUP`. A word that goes on as a phrase, as in `ABKAR, EAGLE NEST`, is no item. */
-function isListedWithWaypoint({ previous, next }: Token): boolean {
-  if (isOneOf(next, LIST_SEPARATORS) && isUnlistedWaypoint(next.next)) return true;
-  return isOneOf(previous, LIST_SEPARATORS) && isUnlistedWaypoint(previous.previous) && next.shape !== 'word';
 }
 
 /** `TULIP 1A`, or the FAA's `WHITE DEPARTURES` at the start of a phrase. */
@@ -60,10 +56,29 @@ function isInTrack({ previous, next }: Token): boolean {
   return isTrackPoint(previous) && (isTrackPoint(previous.previous) || isAirway(previous.previous));
 }
 
-/** `(IAF) EAGLE`, or `EAGLE/ABC 12 DME` with the distance that defines the fix. */
-function isApproachFix({ previous, next }: Token): boolean {
-  if (previous.raw === ')') return isOneOf(previous.previous, 'IAF IF FAF');
-  return next.raw === '/' && next.next.next.shape === 'number' && next.next.next.next.raw === 'DME';
+/** `EAGLE/ABC 12 DME`, `EAGLE/ABC VORTAC 12 DME` or `EAGLE (ABC 12.5)`. */
+function precedesFixDefinition({ next }: Token): boolean {
+  if ((next.raw !== '/' && next.raw !== '(') || next.next.raw.length !== 3) return false;
+  const afterStation = next.next.next;
+  if (hasClass(afterStation, WordClass.Navaid)) return next.raw === '/';
+  if (afterStation.shape !== 'number') return false;
+  return afterStation.next.raw === 'DME' || (afterStation.next.raw === ')' && isUnlisted(next.next));
+}
+
+/** A rare word that is no part of a noun phrase, as in `R-175 TO ALGAE NA`. */
+function isRareWordFix(token: Token, { isRouteText }: NameContext): boolean {
+  const { previous, next } = token;
+  if (previous.shape === 'word' && !isOneOf(previous, 'TO FROM FM AT OVER VIA BTN BETWEEN AND OR'))
+    return false;
+  // `DRYER (DJB) VOR` is the name of a navaid.
+  if (token.classes !== 0 || (next.raw === '(' && next.next.raw.length === 3)) return false;
+  const endsPhrase = next.shape !== 'word' || hasClass(next, WordClass.Function | WordClass.Outage);
+  if (!(endsPhrase || next.raw === 'ROUTE' || isUnlisted(next)) || !isRareWord(token)) return false;
+  return (
+    isRouteText ||
+    hasClass(previous.previous, WordClass.Navaid) ||
+    (previous.raw === 'FROM' && isAirway(next.next))
+  );
 }
 
 function isInRoutePosition(token: Token): boolean {
@@ -71,7 +86,12 @@ function isInRoutePosition(token: Token): boolean {
   // A known name without a label, unlike `CAIRO FIR` or `AIP INDIA`, has no other reason to be in a route.
   if (isListedName(token) && isOneOf(previous, 'TO AT FROM FM VIA OVER'))
     return next.shape !== 'word' || hasClass(next, WordClass.Function);
-  return isOneOf(previous, FIX_INTRODUCERS) || namesProcedure(token) || isListedWithWaypoint(token);
+  if (previous.raw === ')' && isOneOf(previous.previous, 'IAF IF FAF')) return true;
+  return (
+    isOneOf(previous, FIX_INTRODUCERS) ||
+    namesProcedure(token) ||
+    (isOneOf(next, ', / AND OR TO') && isUnlistedWaypoint(next.next))
+  );
 }
 
 /** Whether the five-letter word or name `token` is a waypoint, as in `WIDER INT`, `CHAMP ONE ARRIVAL` or `SID TULIP 1A`. */
@@ -79,8 +99,8 @@ export function isWordLikeWaypoint(token: Token, context: NameContext): boolean 
   const { previous, next, classes } = token;
   const { isRouteText, provenIdentifiers } = context;
   if (provenIdentifiers?.has(token.raw)) return true;
-  if ((previous.raw === '-' || next.raw === '-') && isJoinedToWaypoint(token))
-    return isRouteText || token.lexeme.form === 'word';
+  if (isJoinedToWaypoint(token)) return isRouteText || token.lexeme.form === 'word';
+  if (isRouteText && precedesFixDefinition(token)) return !isOneOf(token, ROUTE_VOCABULARY);
   if (classes & ~WordClass.PlaceNoun) return false;
   const isInFixPosition =
     previous.raw === 'DCT' ||
@@ -89,6 +109,7 @@ export function isWordLikeWaypoint(token: Token, context: NameContext): boolean 
     isInTrack(token) ||
     isProcedureNumber(next) ||
     (previous.previous.raw === 'INSTEAD' && previous.previous.previous.role === 'identifier') ||
-    (isRouteText && (isInRoutePosition(token) || isApproachFix(token)));
+    (isRouteText && isInRoutePosition(token)) ||
+    isRareWordFix(token, context);
   return isInFixPosition && !isOneOf(token, ROUTE_VOCABULARY);
 }
