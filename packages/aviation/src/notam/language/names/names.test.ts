@@ -80,6 +80,7 @@ describe('other identifiers', () => {
     ['a chart name', 'SEE CHART DEP-04', 'See chart DEP-04'],
     ['a code in a list of codes', 'AVBL AT XQZ, FST, XQY', 'Available at XQZ, FST, XQY'],
     ['the end of a track', 'FILE OSVAK BIRKO LEMON MAPLE', 'File OSVAK BIRKO LEMON MAPLE'],
+    ['a fix with its offshore area', 'R-120 TO WATER, OG', 'R-120 to WATER, OG'],
     ['a waypoint between airways', 'FILE UN12 LEMON UL34', 'File UN12 LEMON UL34'],
   ])('keeps %s as written', (_, text, expected) => {
     expect(toPlainText(text, [], 'QARXX')).toBe(expected);

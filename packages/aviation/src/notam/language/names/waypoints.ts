@@ -40,12 +40,12 @@ function namesProcedure({ previous, next }: Token): boolean {
   return previous.shape === 'symbol' && isOneOf(next, PROCEDURE_NOUNS);
 }
 
-/** `TO ALGAE, LA`, where the FAA adds the state to a fix. */
+/** `TO ALGAE, LA`, where the FAA adds the state, or the offshore area, to a fix. */
 function isFixWithState({ previous, next }: Token): boolean {
   return (
     (previous.raw === 'TO' || isAirway(previous)) &&
     next.raw === ',' &&
-    hasClass(next.next, WordClass.UsState)
+    (hasClass(next.next, WordClass.UsState) || isOneOf(next.next, 'OA OG OP'))
   );
 }
 
