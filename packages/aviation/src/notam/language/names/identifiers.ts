@@ -153,6 +153,7 @@ function isShownByPunctuation(token: Token): boolean {
 function isShortIdentifier(token: Token, context: NameContext): boolean {
   const { raw, previous, next, lexeme } = token;
   if (context.provenIdentifiers?.has(raw)) return true;
+  if (previous.raw === 'POINT' && /^[NS][EW]$/.test(raw)) return isOneOf(previous.previous, 'ENTRY EXIT VFR');
   if ((previous.shape === 'symbol' || next.shape === 'symbol') && isShownByPunctuation(token)) return true;
   const { form } = lexeme;
   if (form === 'acronym')

@@ -159,6 +159,7 @@ describe('names with short words', () => {
     ['TWY OUT-9 CLSD', 'OUT-9'],
 
     ['AIRSPACE AR987(NE) ACT', 'AR987(NE)'],
+    ['EXIT POINT SW CLSD', 'point SW'],
     ['WIP ABM TWY K2 AND INT.', 'K2 and INT.'],
   ])('keeps the identifier in %s', (text, expected) => {
     expect(toPlainText(text)).toContain(expected);
