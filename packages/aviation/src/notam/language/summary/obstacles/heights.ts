@@ -54,11 +54,7 @@ function readLength(first: Token, labelUnit?: Length['unit']): Length | undefine
   // The point of `3.425FT` may separate thousands.
   if (!number || !unit || (!hasComma && number.length === 5 && number[1] === '.')) return undefined;
   return {
-    value: hasComma
-      ? `${first.raw},${number}`
-      : number[0] === '0' && number[1] !== '.'
-        ? number.slice(1) || number
-        : number,
+    value: hasComma ? `${first.raw},${number}` : number.replace(/^0+(?=\d)/, ''),
     unit,
     last: attachedUnit || !ownUnit ? digits : digits.next,
   };

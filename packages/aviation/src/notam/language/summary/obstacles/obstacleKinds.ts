@@ -1,8 +1,10 @@
 import { indexWords } from '../../classification/wordIndex';
+import { findToken } from '../../clauses/clauses';
 import { isLocator } from '../../closures/mentions';
 import { splitWords } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
 import { isOneOf, type Token } from '../../tokens';
+import { isPosition } from '../positions';
 
 export interface ObstacleKind {
   /** In English and in lower case, such as "mobile crane". */
@@ -26,12 +28,13 @@ const TRANSLATIONS: Readonly<Record<string, string>> = {
   'drilling rig': 'FOREUSE',
   fence: 'CLOTURE',
   'aerial platform': 'NACELLE',
-  building: 'BLDG',
+  building: 'BLDG BUDYNEK',
   buildings: 'BLDGS',
   chimney: 'CHEMINEE KOMIN KOMINIE KOMINA',
   crane: 'GRUE GRUA GRU VINC VINCI DZWIG ZURAW ZERJAV DVIGALO DIZALICA GUINDASTE KRAN',
   cranes: 'GRUES GRUAS DZWIGI DZWIGOW ZURAWIE VINCLER',
   equipment: 'EQPT',
+  'parked aircraft': 'ACFT',
   mast: 'MAT MASZT MASZCIE MASZTU RADIOMAST',
   'power line': 'POWERLINE POWERSPAN',
   pylon: 'PYLONE',
@@ -39,13 +42,17 @@ const TRANSLATIONS: Readonly<Record<string, string>> = {
   tree: 'ARBRE',
   trees: 'ARBRES ARBOLES DRZEW DRZEWA DREVESA',
   tower: 'CELLTOWER TORRE',
+  vegetation: 'VEGETAL VEGETAUX',
   'wind farm': 'WINDFARM WINDPARK VINDPARK EOLIEN',
   'wind turbine': 'WINDTURBINE EOLIENNE PROPELLER TURBINA WIATROWEJ',
   'wind turbines': 'WINDTURBINES EOLIENNES PROPELLERS WIATROWYCH',
 };
 /** Nouns that are obstacles only after one of the given words. */
 const COMPOUND_HEADS: ReadonlyMap<string, string> = new Map([
-  ['FARM', 'WIND TURBINE'],
+  ['FARM', 'WIND TURBINE WINDMILL'],
+  ['FARMS', 'WIND TURBINE WINDMILL'],
+  ['ACFT', 'PARKED'],
+  ['SIGN', 'OBST'],
   ['PARK', 'WIND'],
   ['LINE', 'POWER TRANSMISSION TRASMISSION VOLTAGE'],
   ['LINES', 'POWER TRANSMISSION VOLTAGE'],
@@ -60,14 +67,14 @@ const COMPOUND_HEADS: ReadonlyMap<string, string> = new Map([
   ['CAR', 'CABLE'],
   ['PLANT', 'ASPHALT BATCH BATCHING CONCRETE'],
 ]);
-const MODIFIERS = `MOBILE TOWER CRAWLER FIXED TELESCOPIC WIND TURBINE ANEMOMETRIC MEASURING MEASUREMENT METEOROLOGICAL RADIO LINK
+const MODIFIERS = `MOBILE TOWER CRAWLER FIXED TELESCOPIC WIND WINDMILL TURBINE ANEMOMETRIC MEASURING MEASUREMENT METEOROLOGICAL RADIO LINK
   SMOKE POWER TRANSMISSION LINE PILING DRILLING OIL MOORED TETHERED CAPTIVE LATTICE WATER ANTENNA CONTROL LIGHTING CONCRETE
   CABLE ASPHALT BATCH BATCHING LIFTING DRILL TRANSMITTER LIGHTNING SCISSOR BOOM`;
 /** These often only say where a crane works. */
 const SITE_NOUNS =
   'BUILDING BUILDINGS BLDG BRIDGE HANGAR EQUIPMENT EQPT MACHINERY TOWER FARM PLATFORM MOUNTAIN STRUCTURE MACHINE PLANT POLE';
 const MAX_MODIFIER_COUNT = 3;
-const PLURAL_OR_COLLECTIVE_PATTERN = /(?:s|equipment|machinery|vegetation|terrain|farm|park)$/;
+const PLURAL_OR_COLLECTIVE_PATTERN = /(?:s|equipment|machinery|vegetation|terrain|farm|park|aircraft)$/;
 const COUNT_WORDS = 'TWO THREE FOUR FIVE SIX MULTIPLE SEVERAL';
 
 const NAMES = indexWords(TRANSLATIONS);
@@ -79,7 +86,8 @@ function isObstacleNoun(token: Token): boolean {
   if (!NAMES.has(token.raw)) return false;
   const leadingWords = COMPOUND_HEADS.get(token.raw);
   if (leadingWords) return isOneOf(token.previous, leadingWords);
-  // `TOWER HILL` and `NEW BRIDGE ROAD` are places.
+  // `(BRIDGE OF EARN)`, `TOWER HILL` and `NEW BRIDGE ROAD` are places.
+  if (token.previous.raw === '(' && token.next.raw === 'OF' && token.next.next.shape === 'word') return false;
   return !(token.next.lexeme.classes & WordClass.PlaceNoun) && !isOneOf(token.next, 'ROAD STREET LANE');
 }
 
@@ -117,13 +125,19 @@ function readKind(first: Token): ObstacleKind {
 export function findObstacleKinds(first: Token, end: Token): ObstacleKind[] {
   const kinds: ObstacleKind[] = [];
   for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
+    if (token.raw === 'RMK') break;
     if (token.shape !== 'word' || !isObstacleNoun(token) || (isOneOf(token, SITE_NOUNS) && isLandmark(token)))
       continue;
     const kind = readKind(token);
     kinds.push(kind);
     while (token !== kind.noun && token.next !== end) token = token.next;
   }
-  const isSite = kinds[0] && kinds[1]?.name.includes('crane') && isOneOf(kinds[0].noun, SITE_NOUNS);
+  const [site, crane] = kinds;
+  const isSite =
+    site &&
+    crane?.name.includes('crane') &&
+    isOneOf(site.noun, SITE_NOUNS) &&
+    !findToken(site.noun, crane.noun, isPosition);
   return isSite ? kinds.slice(1) : kinds;
 }
 

@@ -11,7 +11,7 @@ import { summarizeStatement } from '../statementSummary';
 import type { SummarySource } from '../types';
 import { describeHeight, type Measurement, readMeasurements, selectHeights } from './heights';
 import { findObstacleKinds, type ObstacleKind, pluralizeKind } from './obstacleKinds';
-import { LIGHT_WORDS, listRemarks, statesUnlit } from './obstacleRemarks';
+import { LIGHT_WORDS, listRemarks, SIGNAL_WORDS, statesUnlit } from './obstacleRemarks';
 
 const HEADINGS = {
   present: '',
@@ -24,7 +24,7 @@ const HEADINGS = {
   cancelled: ' notice cancelled',
 };
 
-/** `other` is an outage of something else, such as a procedure, which the text must tell in its own words. */
+/** `other` is any other event, such as the outage of a procedure, which the text must tell in its own words. */
 type ObstacleState = keyof typeof HEADINGS | 'lightOut' | 'other';
 
 const STATES = indexWords<ObstacleState>({
@@ -33,6 +33,7 @@ const STATES = indexWords<ObstacleState>({
   removed:
     'REMOVE REMOVED DISMANTLED WITHDRAWN DEMOLISHED ELIMINATED DELETE DELETED DEMONTE DEMONTEE SUPPRIME',
   changed: 'CHANGED CHG READ MODIFY MODIFICATION UPDATED AMENDED CORRECTED UPDATE LIRE',
+  other: 'REMOVING DECOMMISSIONING DECOMMISSIONED DISMANTLING RELOCATED BLASTING',
 });
 const MAX_LISTED_KINDS = 3;
 const MAX_LIST_ITEM_LENGTH = 25;
@@ -65,7 +66,14 @@ function isHypothetical({ previous }: Token): boolean {
 function findSupplementState(first: Token, end: Token): ObstacleState | undefined {
   if (findToken(first, end, ({ raw, previous }) => raw === 'CNL' && previous.raw === 'SUP'))
     return 'cancelled';
-  return containsWord(first, 'VALIDITY', end) ? 'extended' : undefined;
+  const namesEndDate = ({ raw, next }: Token): boolean =>
+    raw === 'VALIDITY' || (raw === 'END' && next.raw === 'DATE');
+  return findToken(first, end, namesEndDate) ? 'extended' : undefined;
+}
+
+/** A word of another language may be the one for a light. */
+function mayNameLight(token: Token): boolean {
+  return token.role === 'foreign' || isOneOf(token, SIGNAL_WORDS) || isOneOf(token, 'LGTD LIT BEACON BCN');
 }
 
 /** The first word that gives a state decides; without one, the Q code does. */
@@ -78,14 +86,14 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
     if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
     if (token.raw === 'MISSING' && token.previous.raw.startsWith('MARK')) return 'markingMissing';
     if (token.raw === 'MISSING' && token.next.next.raw.startsWith('MARKING')) return 'markingMissing';
-    if (isLightCode && statesUnlit(token)) return 'unlit';
+    if (isLightCode && statesUnlit(token)) return containsWord(first, 'ONLY', token) ? 'other' : 'unlit';
     if (state || (token.classes === 0 && token.raw !== 'HORS') || !isEquipmentOutage(token)) continue;
     const hasLight = isLightCode || containsWord(first, LIGHT_WORDS, token);
     return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
   }
-  if (qCode === 'QOLAS') return 'lightOut';
+  if (qCode === 'QOLAS') return findToken(first, end, mayNameLight) ? 'lightOut' : 'present';
   if (qCode === 'QOBCH') return 'changed';
-  return qCode === undefined || /^Q(?:OBCE|..XX)/.test(qCode) ? 'present' : 'other';
+  return qCode === undefined || (!isLightCode && /^Q(?:OBCE|..XX)/.test(qCode)) ? 'present' : 'other';
 }
 
 /** `CRANE` in `EXCAVATOR, CRANE`. */
@@ -184,7 +192,8 @@ function describeObstacle({ first, clauses, qCode }: SummarySource): string | un
   const remarks = hasRemarks ? listRemarks(dataStart, end, heights.length) : [];
   const kind = listKinds(isPlural && names.length === 1 ? names.map(pluralizeKind) : names);
   const details = [kind, describeHeight(heights), ...remarks].filter(Boolean);
-  const noun = isPlural && ['present', 'removed', 'unlit'].includes(state) ? 'Obstacles' : 'Obstacle';
+  const noun =
+    isPlural && ['present', 'removed', 'unlit', 'extended'].includes(state) ? 'Obstacles' : 'Obstacle';
   const heading = state === 'lightOut' ? describeLightOutage(first, end, isPlural) : noun + HEADINGS[state];
   const effect = describeObstacleEffect(first);
   return (details.length > 0 ? `${heading}: ${details.join(', ')}` : heading) + (effect ? `; ${effect}` : '');
