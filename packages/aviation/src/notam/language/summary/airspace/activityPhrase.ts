@@ -23,7 +23,10 @@ export function startsTakePlace({ raw, next }: Token): boolean {
 function endsPhrase(token: Token): boolean {
   if (token === BOUNDARY || token.gap === '\n' || startsTakePlace(token) || isPosition(token)) return true;
   return (
-    isOneOf(token, 'WI WITHIN AT OVER INPR SUBJ ACTIVATED ESTABLISHED RADIUS LATERAL UPPER VERTICAL : .') ||
+    isOneOf(
+      token,
+      'WI WITHIN AT OVER INPR SUBJ ACTIVATED ESTABLISHED RADIUS LATERAL UPPER VERTICAL CTN : .',
+    ) ||
     (token.shape === 'code' && token.next.raw === 'RADIUS')
   );
 }

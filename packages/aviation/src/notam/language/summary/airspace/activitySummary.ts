@@ -15,7 +15,7 @@ import {
   precedes,
 } from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
-import { describeExtent, describeRadius } from './location';
+import { describeExtent, describeRadius, hasBarePosition } from './location';
 import { type AirspaceNotice, findWord } from './notice';
 import { describePlace } from './places';
 
@@ -46,7 +46,7 @@ function readSubject({ start: opening, facts }: AirspaceNotice): string | undefi
   return hasName || end === start.next ? undefined : text;
 }
 
-/** Lists the activities that the opening statement names before its area, or else the first one after those words. */
+/** Lists the activities that the opening statement names before its area, or else the first phrase after those words. */
 function listActivities(notice: AirspaceNotice): string[] {
   const { start, facts } = notice;
   const subjectEnd = findPosition(notice, notice.end) ?? notice.end;
@@ -55,7 +55,8 @@ function listActivities(notice: AirspaceNotice): string[] {
       type === 'activity' && end.raw !== 'STN' && first.offset < start.offset + MAX_ACTIVITY_OFFSET,
   );
   const stated = activities.filter(({ first }) => precedes(first, subjectEnd));
-  return listLabels(stated.length > 0 ? stated : activities.slice(0, 1));
+  const firstPhrase = activities.filter(({ first }, index) => index === 0 || first === activities[0]?.end);
+  return listLabels(stated.length > 0 ? stated : firstPhrase);
 }
 
 /** Whether the first known activity is the second of a pair, as in `JET AND UAS FLYING`. */
@@ -121,10 +122,11 @@ function describeActivityChange(activity: string, { label }: Fact, notice: Airsp
   return label === 'withdrawn' ? `${activity} site withdrawn` : `${activity} ${label}`;
 }
 
-/** Without a place or a radius, the line still says that the activity does not fill the region. */
+/** Without a place or a radius, the line still says when the text defines an area. */
 function describeLocation(notice: AirspaceNotice): string {
   const location = describePlace(notice) + describeRadius(notice);
-  return location || notice.isForeign || !hasGeometry(notice) ? location : describeExtent(notice);
+  if (location || notice.isForeign) return location;
+  return hasGeometry(notice) && !hasBarePosition(notice) ? describeExtent(notice) : '';
 }
 
 function describeEffect(notice: AirspaceNotice): string {

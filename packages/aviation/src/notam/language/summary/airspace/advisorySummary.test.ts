@@ -33,7 +33,7 @@ describe('advisory summary', () => {
     ],
     [
       'GREEK UAS FLIGHTS OF TURKISH NOTAM A9999/26 WILL TAKE PLACE AT 381100N0251100E.',
-      'Unmanned aircraft activity at one location',
+      'Unmanned aircraft activity in a defined area',
     ],
     [
       'DANISH OPERATORS ARE PROHIBITED TO ENTER SALEM FIR EXC IN EMERG. THEY ARE ADVISED TO ASSESS THE RISK.',
@@ -48,8 +48,16 @@ describe('advisory summary', () => {
       'Airspace ban on Russian aircraft and operators (with exceptions)',
     ],
     [
-      'PUBLICATION BY THE RUSSIAN STATE ON UKRAINE FAILS TO COMPLY WITH ICAO RULES.\nFOR SAFETY ONLY: XXXX\nSTAND 4 CLSD.\nUNQUOTE',
-      'Russian notice about Ukrainian airspace or aerodromes, quoted for safety only: XXXX stand 4 closed',
+      'PUBLICATION BY THE RUSSIAN STATE ON UKRAINE FAILS TO COMPLY WITH ICAO RULES.\nQUOTE\nFOR SAFETY ONLY: UXXX\nSTAND 4 CLSD.\nUNQUOTE',
+      'Russian notice for UXXX, quoted for safety only: stand 4 closed',
+    ],
+    [
+      'RUSSIAN TEXT ON UKRAINE.\nQUOTE\nFOR SAFETY ONLY: UXXX\nDANGER AREA ACT: 381100N0251100E-382200N0252200E\nUNQUOTE',
+      'Russian notice for UXXX, quoted for safety only: danger area activated',
+    ],
+    [
+      'AS RESPONSE TO THE MINISTRY OF TRANSPORT OF DENMARK, RUSSIA HEREBY BANS ACFT OF GREENLAND.',
+      'Russian airspace closed to operators from a state or territory that bans Russian aircraft',
     ],
     [
       'AS RESPONSE TO THE AUTHORITIES OF MALTA, RUSSIA BANS THEIR ACFT.',

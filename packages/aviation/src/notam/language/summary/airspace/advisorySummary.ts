@@ -1,9 +1,8 @@
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
-import { isPosition } from '../positions';
-import { EXCEPTION_SUFFIX, MORE_SUFFIX } from '../suffixes';
-import { joinList, joinText } from '../wording';
+import { EXCEPTION_SUFFIX } from '../suffixes';
+import { joinList, joinSource } from '../wording';
 import { describeExemption, type Fact, findCue, hasLabel, listLabels, precedes } from './facts';
 import { FIRING_ACTIVITY } from './keywords';
 import { describeExtent } from './location';
@@ -24,7 +23,6 @@ const ADVISORY_Q_SUBJECTS = ['', 'AF', 'OA', 'OE', 'RA', 'RO', 'XX'];
 const MAX_TOPIC_OFFSET = 600;
 const MAX_STATE_TOKEN_COUNT = 6;
 const MAX_OPENING_TOKEN_COUNT = 18;
-const MAX_ENCLOSED_LENGTH = 130;
 const MAX_BAN_COUNT = 6;
 const SANCTIONED_STATES: Readonly<Record<string, string>> = {
   Russian: 'RUSSIA RUSSIAN',
@@ -51,10 +49,16 @@ function readStateName(first: Token): string | undefined {
 function describeTargetOperators(start: Token): string {
   const noun = findNearby(start, MAX_OPENING_TOKEN_COUNT, (token) => isOneOf(token, 'AUTHORITIES TRANSPORT'));
   const state = noun?.next.raw === 'OF' && readStateName(noun.next.next);
-  if (state) return `operators from ${state.replace(/^(?=United|Netherlands)/, 'the ')}`;
+  // A ministry also acts for overseas territories, to which alone the answer then applies.
+  const answer = findWord(start, 'HEREBY');
+  const isTarget =
+    state && (noun.raw !== 'TRANSPORT' || (answer && joinSource(answer).includes(state.toUpperCase())));
+  if (isTarget) return `operators from ${state.replace(/^(?=United|Netherlands)/, 'the ')}`;
   const nationality =
     noun && readNationality(noun.previous.raw === 'AVIATION' ? noun.previous.previous : noun.previous);
-  return nationality ? `${nationality} operators` : 'operators from a state that bans Russian aircraft';
+  return nationality
+    ? `${nationality} operators`
+    : 'operators from a state or territory that bans Russian aircraft';
 }
 
 /** Summarises a ban with which Russia answers the sanctions of another state, whose text first quotes those. */
@@ -189,22 +193,11 @@ function summarizeDispute(notice: AirspaceNotice): string {
   return `${activities || 'navigation warning'}${describeExtent(notice)}${verdict && `; ${dispute}`}`;
 }
 
-/** Quotes the notice between `... ONLY: XXXX` and `UNQUOTE`, when that is short. */
-function quoteEnclosedNotice({ start }: AirspaceNotice): string {
-  const label = findToken(start, BOUNDARY, ({ raw, previous }) => raw === ':' && previous.raw === 'ONLY');
-  const end = label && findWord(label, 'UNQUOTE');
-  if (!end || findWord(label, 'QUOTE', end) || findToken(label, end, isPosition)) return '';
-  const text = joinText(label.next, end).replace(/\.$/, '');
-  return text.length <= MAX_ENCLOSED_LENGTH ? `: ${text}` : MORE_SUFFIX;
-}
-
 /** Names the subject of a recurring text by the words before `MAX_TOPIC_OFFSET`. */
 function findTopic(notice: AirspaceNotice): string | undefined {
   const first = notice.clauses[0]?.first ?? BOUNDARY;
   const end = findToken(first, BOUNDARY, ({ offset }) => offset > MAX_TOPIC_OFFSET);
   const hasWordOfEach = (...lists: string[]): boolean => lists.every((words) => findWord(first, words, end));
-  if (hasWordOfEach('PUBLICATION', 'RUSSIAN', 'UKRAINE SIMFEROPOL', 'ICAO', 'COMPLY'))
-    return `Russian notice about Ukrainian airspace or aerodromes, quoted for safety only${quoteEnclosedNotice(notice)}`;
   if (
     hasWordOfEach(
       'GREEK HELLENIC GREECE ATHINAI',

@@ -115,6 +115,22 @@ describe('area summary', () => {
       undefined,
       'Temporary flight restriction for space operations (Salem, OR), surface to FL150',
     ],
+    ['ATS RTE W9 ESTABLISHED', undefined, 'ATS route W9 established'],
+    ['Q9 ESTABLISHED AS CDR 2', 'QARCS', expect.not.stringMatching(/area/)],
+    ['AS PER NOTAM D9999/26 SALEM ZONES ARE ACTIVATED', 'QRACA', expect.not.stringMatching(/area D9999/)],
+    ['DANGER AREA XXD9 / OTTER / ACT', 'QRDCA', 'Danger area XXD9 (Otter) activated'],
+    ['DANGER AREA XXD9 /OTTER - N SALEM/ ACT', 'QRDCA', 'Danger area XXD9 (Otter, north of Salem) activated'],
+    [
+      'TEMPORARY ZONE...P... OTTER ESTABLISHED TO THE FLT OF RPAS',
+      'QRPCA',
+      'Temporary prohibited area Otter established for unmanned aircraft',
+    ],
+    [`OTTER 2. TOWING TRIALS WI ${POLYGON}`, 'QRACA', expect.stringMatching(/towing trials/)],
+    [
+      `AIRSPACE RESERVATION 4NM EACH SIDE OF ${POSITION} - ZORTA`,
+      'QRALW',
+      'Airspace reservation in a defined area',
+    ],
     ['XXD9 ACT. AWY M1 AFFECTED.', 'QRDCA', 'Danger area XXD9 activated; ATS routes affected'],
     ['XXD9 ACT. AWY M1 NOT AFFECTED.', 'QRDCA', 'Danger area XXD9 activated'],
     ['XXD9 ACT. UPPER LIMIT MODIFIED.', 'QRDCA', 'Danger area XXD9 activated; limits changed'],
@@ -125,11 +141,7 @@ describe('area summary', () => {
 
 describe('activity summary', () => {
   it.each([
-    [
-      `UA OPS WILL TAKE PLACE STARTING POINT ${POSITION}`,
-      'QWULW',
-      'Unmanned aircraft activity at one location',
-    ],
+    [`UA OPS WILL TAKE PLACE STARTING POINT ${POSITION}`, 'QWULW', 'Unmanned aircraft activity'],
     [
       `UAS OPR WI 1NM RADIUS OF ${POSITION} (SALEM STADIUM)`,
       'QWULW',
@@ -159,11 +171,7 @@ describe('activity summary', () => {
     ['TEST FLIGHT WILL TAKE PLACE (FIRING)', 'QWMLW', 'Test flight will take place with firing'],
     ['SHIPS WILL DO FRNG PRACTICE NEAR THE BAY', 'QWMLW', 'Ships will do firing practice near the bay'],
     [`UNMANNED HELIUM BALLOON 2NM AROUND ${POSITION}`, 'QWCLW', 'Balloon activity in a defined area'],
-    [
-      `PJE AND AEROBATICS NEAR THE LAKE ${POSITION}`,
-      'QWPLW',
-      'Parachute jumping and aerobatics at one location',
-    ],
+    [`PJE AND AEROBATICS NEAR THE LAKE ${POSITION}`, 'QWPLW', 'Parachute jumping and aerobatics'],
     [
       `KITE FLYING WI ${POLYGON} UP TO 300FT PROHIBITED`,
       'QWCLW',
@@ -198,6 +206,8 @@ describe('activity summary', () => {
       'QWELW',
       'Search and rescue exercise will take place within Salem ATZ',
     ],
+    [`MIL EXER FM ${POSITION} BTN RDL 010 AND 090 TO 30NM`, 'QWELW', 'Military exercise'],
+    [`SALEM (${POSITION}): UNMANNED WX BALLOONS TAKING PLACE`, 'QWLLW', 'Weather balloon release (Salem)'],
     ['GUN FIRING WILL TAKE PLACE WI XXD9', 'QWMLW', 'Gun firing will take place within XXD9'],
     [`GLIDER FIELD ${POSITION} NO LONGER ACTIVE`, 'QWGXX', 'Glider flying deactivated'],
     ['VOJASKE AKTIVNOSTI NA OBMOCJU JEZERA', 'QWELW', 'Military activity (text not in English)'],

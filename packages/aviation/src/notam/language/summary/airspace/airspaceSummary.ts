@@ -1,4 +1,5 @@
 import { isOneOf } from '../../tokens';
+import { uncapitalize } from '../excerpt';
 import { summarizeStatement } from '../statementSummary';
 import { EXCEPTION_SUFFIX, MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
@@ -6,6 +7,7 @@ import { summarizeActivity } from './activitySummary';
 import { summarizeAdvisory } from './advisorySummary';
 import { summarizeArea, summarizeCodedArea } from './areaSummary';
 import { summarizeAreaBan } from './closedAirspace';
+import { readEnclosedNotice } from './enclosedNotice';
 import { summarizeAreaOutage, summarizeFlightRestriction } from './faaAirspace';
 import { describeExemption, findFact } from './facts';
 import { describeVerticalRange } from './location';
@@ -24,8 +26,7 @@ function summarizeByStatement(source: SummarySource, { facts, end }: AirspaceNot
 }
 
 /** Composes the summary from the parts that the text names, and falls back to its first statement. */
-export function summarizeAirspace(source: SummarySource): string {
-  const notice = readAirspaceNotice(source);
+function summarizeNotice(source: SummarySource, notice: AirspaceNotice): string {
   const ban =
     summarizeFlightRestriction(source.first, notice) ?? summarizeAdvisory(notice) ?? summarizeAreaBan(notice);
   if (ban) return ban;
@@ -41,4 +42,12 @@ export function summarizeAirspace(source: SummarySource): string {
   // The FAA gives heights in the text, where other offices use items F and G.
   const range = describeVerticalRange(notice.start);
   return summary.includes(range.slice(2)) ? summary : summary + range;
+}
+
+export function summarizeAirspace(source: SummarySource): string {
+  const notice = readAirspaceNotice(source);
+  const enclosed = readEnclosedNotice(source, notice);
+  if (!enclosed) return summarizeNotice(source, notice);
+  const summary = summarizeNotice(enclosed.source, readAirspaceNotice(enclosed.source));
+  return `Russian notice for ${enclosed.location}, quoted for safety only: ${uncapitalize(summary, enclosed.source.first)}`;
 }

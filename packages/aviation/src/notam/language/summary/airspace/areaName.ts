@@ -1,26 +1,14 @@
 import { toTitleCase } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
-import { joinList } from '../wording';
+import { type Designator, joinDesignators, listDesignators, readDesignator } from './designators';
 import { type Fact, findFact, findPosition, precedes } from './facts';
 import { LIGHTS_OUT_TRAINING } from './keywords';
 import { type AirspaceNotice, findNearby, findWord } from './notice';
 
-/** `EGD009B`, `LF-R68`, `SBR 245`, `EN D354`, `OP/R-126`, `W110` or `TRA 38Z`: the first group is the kind. */
-const DESIGNATOR_PATTERN =
-  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|AR(?=\d{3})|[RDP]|[WM](?! ))[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:[/-][A-Z]\d?\b)?(?![A-Z\d.]\w)/;
-/** Contractions that look like a country prefix and a kind, as in `SUP 12`. */
-const OTHER_LABELS = 'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED RAD';
 /** Consonants only, or a Roman numeral. */
 const UNPRONOUNCEABLE_PATTERN = /^(?:[^AEIOU]+|[IVX]+)$/;
 const PUNCTUATION_PATTERN = /[(',/-]/;
-const PART_PATTERN = /^[A-L]\d?$/;
-const MAX_DESIGNATOR_TOKEN_COUNT = 7;
-/** The number of `OP/R-126` is the fourth token after the first. */
-const MAX_NUMBER_DISTANCE = 4;
-const MAX_DESIGNATOR_PREFIX_LENGTH = 5;
-const MAX_PART_COUNT = 12;
-const MAX_LISTED_COUNT = 4;
 const MAX_QUOTE_DISTANCE = 4;
 const MAX_QUOTED_TOKEN_COUNT = 10;
 const MAX_NAME_LENGTH = 60;
@@ -29,88 +17,9 @@ const MAX_KIND_PHRASE_COUNT = 3;
 const MAX_NAME_LABEL_COUNT = 2;
 const SUBJECT_END_WORDS = 'WI WITHIN FOR DUE BOUNDED WILL EXC EXCEPT';
 
-const KINDS_BY_LETTERS: Readonly<Record<string, string>> = {
-  R: 'restricted area',
-  D: 'danger area',
-  P: 'prohibited area',
-  AR: 'air refuelling track',
-  W: 'warning area',
-  TR: 'temporary reserved area',
-  TRA: 'temporary reserved area',
-  TS: 'temporary segregated area',
-  TSA: 'temporary segregated area',
-};
-
 /** Words around the name of an area that the composed line says in its own way. */
-const FILLER_WORDS = 'AIRSPACE AREA AREAS ZONE ZONES THE FOLLOWING FLW IS ARE NEW TEMPO TEMPORARY COMPLETELY';
-
-interface Designator {
-  text: string;
-  kind: string | undefined;
-  end: Token;
-}
-
-function canStartDesignator(token: Token): boolean {
-  if (token.shape !== 'word' && token.shape !== 'code') return false;
-  if (token.isAttached && !isOneOf(token.previous, "( ' , - :")) return false;
-  if (token.shape === 'code') return token.role !== 'coordinate';
-  if (token.raw.length > MAX_DESIGNATOR_PREFIX_LENGTH) return false;
-  const hasNumber = findNearby(token.next, MAX_NUMBER_DISTANCE, hasDigits) !== undefined;
-  return hasNumber && !hasClass(token, WordClass.Function) && !isOneOf(token, OTHER_LABELS);
-}
-
-/** Returns the next letter of `R68 A, B AND C`, which names the parts of an area. */
-function findPart(token: Token): Token | undefined {
-  const part = isOneOf(token, ', / AND ET') ? token.next : token;
-  const isElision = part.next.raw === "'" && part.next.isAttached;
-  return part.raw.length <= 2 && PART_PATTERN.test(part.raw) && part.lineBreakCount === 0 && !isElision
-    ? part
-    : undefined;
-}
-
-/** Reads the area designator that starts at `first`. */
-export function readDesignator(first: Token): Designator | undefined {
-  if (!canStartDesignator(first)) return undefined;
-  let source = first.raw;
-  let token = first.next;
-  for (let count = 1; count < MAX_DESIGNATOR_TOKEN_COUNT; count++, token = token.next) {
-    source += (token.isAttached ? '' : ' ') + token.raw;
-  }
-  const match = DESIGNATOR_PATTERN.exec(source);
-  if (!match) return undefined;
-  const text = match[0];
-  let end = first;
-  for (let remaining = text.replaceAll(' ', '').length; remaining > 0; end = end.next)
-    remaining -= end.raw.length;
-  const parts: string[] = [];
-  for (let part = findPart(end); part && parts.length < MAX_PART_COUNT; part = findPart(end)) {
-    parts.push(part.raw);
-    end = part.next;
-  }
-  return {
-    text: parts.length > 0 ? `${text} ${parts.join('/')}` : text,
-    kind: KINDS_BY_LETTERS[match[1] ?? ''],
-    end,
-  };
-}
-
-/** Lists the distinct designators from `first` up to but excluding `end`. */
-export function listDesignators(first: Token, end: Token): Designator[] {
-  const designators = new Map<string, Designator>();
-  for (let token = first; token !== BOUNDARY && precedes(token, end);) {
-    const designator = readDesignator(token);
-    if (designator) designators.set(designator.text, designator);
-    token = designator ? designator.end : token.next;
-  }
-  return [...designators.values()];
-}
-
-export function joinDesignators(designators: readonly Designator[]): string {
-  const texts = designators.map(({ text }) => text);
-  return joinList(
-    texts.length > MAX_LISTED_COUNT ? [...texts.slice(0, MAX_LISTED_COUNT - 1), 'others'] : texts,
-  );
-}
+const FILLER_WORDS =
+  'AIRSPACE AREA AREAS ZONE ZONES THE FOLLOWING FLW IS ARE NEW TEMPO TEMPORARY COMPLETELY NOTAM';
 
 function isNamePart(token: Token): boolean {
   if (token.role === 'coordinate' || token.role === 'time' || isOneOf(token, '. : ; AIP')) return false;
@@ -126,6 +35,8 @@ function isNamePart(token: Token): boolean {
 function formatNamePart(token: Token): string {
   const { raw, role, text } = token;
   if (raw === 'AND') return 'and';
+  const precedesTown = text.endsWith(' of') || (token.previous.raw === '-' && token.next.role === 'name');
+  if (precedesTown && hasClass(token, WordClass.Direction)) return `${text.replace(' of', '')} of`;
   if (raw.length <= 2 && !isOneOf(token, 'DE DU DI DA LA LE EL EN')) return raw;
   if (role === 'name' && text !== raw) return text;
   const isEnclosed = token.previous.raw === '(' && token.next.raw === ')';
@@ -152,6 +63,8 @@ function readAreaName(first: Token, end: Token, kinds: readonly Fact[]): string 
   if (!PUNCTUATION_PATTERN.test(name)) return name.trim();
   return name
     .replace(/\((?:TRA|'?\s*'?)\)|''/g, '')
+    .replace(/ ?- ?(?=(?:north|south|east|west)\S* of)/, ', ')
+    .replace(/(\w) \/ ?([^/]*[^/ ]) ?\/$/, '$1 ($2)')
     .replace(/^[\s,/-]+|[\s,/-]+$/g, '')
     .replace(/\s+/g, ' ')
     .replace('( ', '(');

@@ -4,15 +4,17 @@ import { uncapitalize } from '../excerpt';
 import { joinList } from '../wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { type Fact, findCue, findFact, hasLabel, listLabels, precedes } from './facts';
-import { FALLING_DEBRIS, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
+import { FALLING_DEBRIS, SPACE_LAUNCH, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
 import { type AirspaceNotice, findClause, findNearby, findWord } from './notice';
 
+/** These are the reason for an area wherever the text names them. */
+const HAZARDS = [FALLING_DEBRIS, SPACE_LAUNCH, VOLCANIC_ACTIVITY];
 const MAX_PURPOSE_TOKEN_COUNT = 4;
 const MAX_ANNOUNCEMENT_TOKEN_COUNT = 5;
 
 /** Returns the words that link the area to `activity`, when the text gives that as its purpose or its reason. */
 function findPurposeLink({ label, first, end }: Fact, notice: AirspaceNotice): string | undefined {
-  if (label === FALLING_DEBRIS || label === VOLCANIC_ACTIVITY) return 'due to';
+  if (HAZARDS.includes(label)) return 'due to';
   let token = first.previous;
   for (let count = 0; count < MAX_PURPOSE_TOKEN_COUNT && token.shape === 'word'; count++) {
     if (token.raw === 'DUE') return 'due to';

@@ -1,9 +1,10 @@
 import { containsWord } from '../../clauses/clauses';
-import { BOUNDARY } from '../../tokens';
+import { BOUNDARY, isOneOf } from '../../tokens';
 import { quoteNotice } from '../quotation';
 import { readActivityPhrase } from './activityPhrase';
-import { describeAreaSubject, joinDesignators, listDesignators, readDesignator } from './areaName';
+import { describeAreaSubject } from './areaName';
 import { bansOnlyUnmannedAircraft, describeScope } from './areaScope';
+import { joinDesignators, listDesignators, readDesignator } from './designators';
 import { describeChange, describeLimitChange, describeRouteEffect } from './effects';
 import {
   describeExemption,
@@ -15,7 +16,13 @@ import {
   hasLabel,
   precedes,
 } from './facts';
-import { ENDED_STATES, MILITARY_OPERATIONS_AREA, NO_FLY_ZONE } from './keywords';
+import {
+  ENDED_STATES,
+  MILITARY_OPERATIONS_AREA,
+  NO_FLY_ZONE,
+  ROUTE_WORDS,
+  UNMANNED_ACTIVITY,
+} from './keywords';
 import { describeExtent, describeRadius } from './location';
 import { type AirspaceNotice, findWord } from './notice';
 import { describePlace } from './places';
@@ -31,6 +38,9 @@ const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
 const BANNING_KIND_PATTERN = /prohibited|restricted/;
 const MAX_EXAMPLE_COUNT = 3;
 const MODAL_WORDS = 'NOT NO SHALL MUST SHOULD MAY CAN IF WHEN AFFECTED AVBL';
+/** Routes and pages can be numbered like areas. */
+const NON_AREA_WORDS = `${ROUTE_WORDS} PAGES`;
+const ROUTE_Q_SUBJECTS = ['AN', 'AR'];
 /** The Q code conditions with which an office defines an area. */
 const DEFINING_Q_CONDITIONS = ['CA', 'CS', 'LP', 'LW'];
 
@@ -73,6 +83,8 @@ function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact
   const { start, end, facts, qSubject, qCondition, isForeign } = notice;
   const isCodedAsArea = qSubject[0] === 'R';
   if (!area && !state && !(isForeign && isCodedAsArea)) return false;
+  if (!area && (ROUTE_Q_SUBJECTS.includes(qSubject) || findWord(start, NON_AREA_WORDS, state?.first ?? end)))
+    return false;
   const isAboutActivity =
     !isCodedAsArea &&
     findFact(facts, 'activity', area?.first ?? end) &&
@@ -117,7 +129,11 @@ export function summarizeArea(notice: AirspaceNotice): string | undefined {
   if (quotation !== undefined || isEnded) return quotation ?? line;
   const place = subject === area?.label ? describePlace(notice) + describeRadius(notice) : '';
   const extent = subject.endsWith('reservation') && !stateLabel && !place ? describeExtent(notice) : '';
-  return line + describeScope(notice) + place + extent + describeAreaEffect(notice, subject);
+  // A prohibited area bans unmanned aircraft in some states and protects them in others.
+  const scope = subject.includes('prohibited area')
+    ? describeScope(notice).replace(`for ${UNMANNED_ACTIVITY}`, 'for unmanned aircraft')
+    : describeScope(notice);
+  return line + scope + place + extent + describeAreaEffect(notice, subject);
 }
 
 /** Such a list also has areas without a designator, so the line does not claim to be complete. */
@@ -132,8 +148,11 @@ export function summarizeCodedArea(notice: AirspaceNotice): string | undefined {
   const { start, end, facts, codedKind, qCondition } = notice;
   if (!codedKind || qCondition !== 'CA' || findFact(facts, 'condition', end)) return undefined;
   if (contradictsActivation(facts)) return undefined;
-  if (findWord(start, 'AREAS') && findWord(start, 'ACTIVATED ACTIVATION')) return describeAreaList(notice);
+  if (findWord(start, 'AREAS ZONES') && findWord(start, 'ACTIVATED ACTIVATION'))
+    return describeAreaList(notice);
   if (findFact(facts, 'state', end) || !findPosition(notice)) return undefined;
   const area = findFact(facts, 'area');
+  // Without an area in the text, the Q code alone must not replace a text that says more.
+  if (!area && !findPosition(notice, end) && !isOneOf(start, 'GND SFC')) return undefined;
   return `${area?.label ?? codedKind} activated${describeScope(notice)}${describeExemption(facts)}`;
 }

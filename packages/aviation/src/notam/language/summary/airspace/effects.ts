@@ -4,6 +4,7 @@ import { uncapitalize } from '../excerpt';
 import { quoteNotice } from '../quotation';
 import { joinList } from '../wording';
 import { describeExemption, type Fact, findFact, findLabel, hasLabel } from './facts';
+import { ROUTE_WORDS } from './keywords';
 import { type AirspaceNotice, findClause, joinStatement } from './notice';
 
 /** The name of the changed aspect reads better than a long list of hours or limits. */
@@ -35,7 +36,7 @@ export function describeRouteEffect(notice: AirspaceNotice): string {
   if (!findFact(facts, 'condition')) return '';
   const isAboutRoutes = ({ first }: Fact): boolean => {
     const clause = findClause(notice, first);
-    return clause !== undefined && containsWord(clause.first, 'RTE RTES ROUTE ROUTES AWY AWYS', first);
+    return clause !== undefined && containsWord(clause.first, ROUTE_WORDS, first);
   };
   const outages = facts
     .filter(({ label, first }) => label === 'outage' || first.raw === 'CLSD')

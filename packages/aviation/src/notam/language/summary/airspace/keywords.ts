@@ -3,6 +3,7 @@ type PhraseTable = Readonly<Record<string, string>>;
 export type FactType = 'area' | 'activity' | 'state' | 'condition' | 'cue';
 export type Cue = keyof typeof CUES;
 
+export const ROUTE_WORDS = 'RTE RTES ROUTE ROUTES AWY AWYS';
 export const MILITARY_OPERATIONS_AREA = 'military operations area';
 export const NO_FLY_ZONE = 'no-fly zone';
 
@@ -13,7 +14,7 @@ const AREA_KINDS: PhraseTable = {
   'temporary danger area': `TEMPO DANGER AREA, TEMPORARY DANGER AREA, TEMPO DNG AREA, TEMPORARY DANGEROUS AREA,
     TEMPO DANGEROUS AREA, TEMPO D - AREA, TDA, ZONE DANGEREUSE TEMPORAIRE, ZDT`,
   'temporary prohibited area':
-    'TEMPO PROHIBITED AREA, TEMPORARY PROHIBITED AREA, ZONE INTERDITE TEMPORAIRE, ZIT',
+    'TEMPO PROHIBITED AREA, TEMPORARY PROHIBITED AREA, TEMPORARY ZONE ... P ..., ZONE INTERDITE TEMPORAIRE, ZIT',
   'temporary reserved area': `TEMPO RESERVED AREA, TEMPORARY RESERVED AREA, TEMPO RESERVED AIRSPACE,
     TEMPORARY RESERVED AIRSPACE, TEMPORARY RESERVED, STREFA CZASOWO REZERWOWANA, STREFA CZASOWO ZAREZERWOWANA, PRIVREMENO REZERVISAN,
     PRIVREMENO REZERVISANOM`,
@@ -46,6 +47,7 @@ export const UNMANNED_ACTIVITY = 'unmanned aircraft activity';
 export const LIGHTS_OUT_TRAINING = 'lights-out night vision training';
 export const FIRING_ACTIVITY = 'firing activity';
 export const FALLING_DEBRIS = 'falling debris';
+export const SPACE_LAUNCH = 'space launch';
 export const VOLCANIC_ACTIVITY = 'volcanic activity';
 
 const ACTIVITIES: PhraseTable = {
@@ -87,6 +89,8 @@ const ACTIVITIES: PhraseTable = {
   blasting: "BLASTING, TIR D ' EXPLOSIF, TIRS D ' EXPLOSIF, TIRS DE MINE",
   'exercise without firing': 'WITHOUT FIRING, WO FRNG, NO FIRING, NO FRNG, NON - FIRING, NON FIRING',
   'weather modification': 'WEATHER MODIFICATION, CLOUD SEEDING',
+  'gas flaring': 'FLARING, GAS FLARE',
+  [SPACE_LAUNCH]: 'SPACE LAUNCH',
   'gas release': 'GAS RELEASE, GAS VENTING',
   [FALLING_DEBRIS]: 'DEBRIS, FALLOUT',
   'calibration flights': 'CALIBRATION, KALIBRASYON',
@@ -111,6 +115,7 @@ const ACTIVITIES: PhraseTable = {
 export const COVERING_ACTIVITIES: Readonly<Record<string, RegExp>> = {
   [UNMANNED_ACTIVITY]: /balloon|rocket|drone|model|kite/,
   'balloon activity': /balloon/,
+  flares: /flaring/,
   'free balloon ascent': /weather/,
   'glider flying': /gliding|winch/,
   'military activity': /military/,
@@ -157,6 +162,7 @@ const CUES = {
   areaName: 'IDENTIFICATION, NAME',
   boundary: 'DEFINED, BOUNDED',
   partialCircle: 'ARC, ARCH, SECTOR, SEMICIRCLE, SIDE, AZM',
+  quotation: 'QUOTE',
   radius: 'RADIUS, RDO, RAD',
 } as const;
 

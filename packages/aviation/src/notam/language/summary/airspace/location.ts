@@ -28,8 +28,8 @@ function readRadius({ raw, previous, next }: Token): string | undefined {
   return readLength(previous.shape === 'word' ? previous.previous : previous) ?? after;
 }
 
-/** Whether the text gives one position and no area around it. */
-function isSinglePoint(notice: AirspaceNotice): boolean {
+/** Whether the text gives one position and names no area. That position can still be the origin of a sector or a line. */
+export function hasBarePosition(notice: AirspaceNotice): boolean {
   return (
     countPoints(notice) === 1 &&
     !findWord(notice.start, 'WI WITHIN AREA AREAS RADIUS RDO RANGE ZONE AROUND BOUNDED')
@@ -89,8 +89,7 @@ export function describeExtent(notice: AirspaceNotice): string {
   if (hasSeveralAreas(notice)) return ' in several defined areas';
   if (hasSeveralSites(notice)) return ' at several locations';
   const radius = findRadius(notice);
-  if (radius) return ` in an area of ${radius} radius`;
-  return isSinglePoint(notice) ? ' at one location' : ' in a defined area';
+  return radius ? ` in an area of ${radius} radius` : ' in a defined area';
 }
 
 /** Returns `, radius 2 NM`, or nothing for any other shape. */

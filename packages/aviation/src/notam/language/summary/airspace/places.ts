@@ -3,7 +3,8 @@ import { toTitleCase } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
-import { findQuotedName, readDesignator } from './areaName';
+import { findQuotedName } from './areaName';
+import { readDesignator } from './designators';
 import { type AirspaceNotice, findNearby, findWord } from './notice';
 
 const MAX_PLACE_TOKEN_COUNT = 10;
@@ -98,7 +99,7 @@ function endsPlaceName(token: Token): boolean {
   if (token.raw === '-') return token.next.raw === 'RDL';
   return (
     token === BOUNDARY ||
-    isOneOf(token, ', . : ( AD RDL AT WI WITHIN ZONE SECT') ||
+    isOneOf(token, ', . : ( AD RDL AT WI WITHIN ZONE SECT COORDINATE') ||
     hasClass(token, WordClass.Geometry)
   );
 }
