@@ -11,10 +11,10 @@ export interface ForeignNotice {
 }
 
 /** The length of the text that is searched, which bounds the time. */
-const MAX_TEXT_LENGTH = 600;
+const MAX_TEXT_LENGTH = 700;
 /** A clause that only cites a document or labels the language. */
 const CITATION_PATTERN =
-  /^(?:(?:REF|EN REFERENCE|BKNZ)\b(?!.*(?: - |LIRE|DICE|AJOUTER|SUPPRIMER))|TESTO ITALIANO:$|\W*$)/;
+  /^(?:(?:REF|EN REFERENCE|BKNZ)\b(?!.*(?: - |LIRE|DICE|AJOUTER|SUPPRIMER))|(?:TESTO ITALIANO|MODIFICATION AIP [A-Z-]+) ?:$|\W*$)/;
 const REASON_PATTERN =
   /(?!^)\(?\b(?:CAUSE|CAUSA|CAR|EN RAISON|DEBIDO|Z POWODU|ZARADI|ZBOG|REF|GLEJ)\b[^:)]*\)?| -[^-]*NEDENIYLE.*/g;
 

@@ -3,11 +3,12 @@ import type { SummarySource } from '../types';
 import { type ForeignNotice, readForeignNotice } from './foreignNotice';
 import { summarizeKnownKind, summarizeProcedureOutage } from './knownKinds';
 import { findPhrase, listPhrases, type PhraseMatch } from './phraseTable';
+import { CATEGORY_PATTERN, describeState, isOutage, joinState, joinSurfaceState } from './state';
 import {
   CHANGED,
   HOURS,
   INSTRUCTED,
-  LIMITS,
+  NOTICE_REQUIRED,
   OUTAGES,
   RESTRICTED,
   STATES,
@@ -21,23 +22,14 @@ import {
   findNamedSubject,
   findSurfaceSubject,
   listServiceUnits,
+  namesPartOfClass,
 } from './subject';
 import { SURFACES } from './subjectPhrases';
 
-const EXCEPTION_PATTERN =
-  /\b(?:SAUF|EXC|EXCEPT[EO]|L'EXCEPTION|EXCETO|ECCETTO|(?<!SAATLERI )HARIC(?:INDE|TIR)?|WYJATKIEM|RAZEN|OSIM)\b/;
-const POSSIBILITY_PATTERN = /\b(?:SUS?CEPTIBLE|POTENTIELLEMENT|POURRAIT|PEUT ETRE|MOZE|POSS)\b/;
 const UNASSERTED_PATTERN =
-  /\b(?:SI|LORSQUE|QUAND|EN CAS|CUANDO|EN CASO)\b[^:,]*$|\b(?:PAS|PLUS|NON|NO|NIE) $/;
+  /\b(?:SI|LORSQUE|QUAND|EN CAS|CUANDO|EN CASO)\b[^:,]*$|\b(?:PAS|(?:EST|SONT|SERA) PLUS|NON|NO|NIE) $/;
 /** The start of `JET A1 DISPONIBLE, 100LL INDISPONIBLE`, which names another subject. */
 const AVAILABLE_PART_PATTERN = /^.*\b(?:DISPONIBLES?|AVBL),/;
-const WINGSPAN_PATTERN = /ENVERGURE|ENVERGADURA|RA[SZ]PONOM KRIL|ROZPIETOSCI/;
-/** A point of the compass after a name marks a part, as in `PARKING A4 SUD`. */
-const SECTOR_PATTERN = /\d (?:NORD|SUD|OUEST|EST(?! [A-Z]+EE?\b))\b/;
-const CATEGORY_PATTERN = /\b(?:NIVEAU|CAT|KATEGORI) (\d{1,2})\b/;
-/** Without its name, one area must not read as all of them. */
-const UNNAMED_AREA_PATTERN = /^(?:apron|Parking area|Movement area)$/;
-
 /** A code that confirms an outage of its own subject. `FA` is also the code of anything at an aerodrome. */
 const OUTAGE_CODE_PATTERN = /^Q(?!FA|XX)..(?:A[SUW]|CD|LC)$/;
 
@@ -50,68 +42,20 @@ const CODED_STATES: Readonly<Record<string, string>> = {
   XX: '',
 };
 
-function describeCodedState(qCode: string): string | undefined {
-  return (CODED_STATES[qCode.slice(3)] ?? describeQCode(qCode)?.condition?.toLowerCase()) || undefined;
-}
+/** Offices take the nearest code for equipment that has none, so only the group of its subject is certain. */
+const EQUIPMENT_GROUPS: Readonly<Record<string, string>> = {
+  C: 'communication or surveillance equipment',
+  L: 'some lighting',
+};
 
-function isOutage({ wording }: PhraseMatch): boolean {
-  return OUTAGES.some(([outage]) => outage === wording);
-}
-
-/** Adds the limits and exceptions of an outage, since it must not read as more complete than it is. */
-function describeOutage({ wording, start, end }: PhraseMatch, { statement, text }: ForeignNotice): string {
-  // Before the state, `AUX` belongs to the subject, as in `ASSISTANCE AUX AERONEFS`.
-  const phrase =
-    statement.slice(0, start).replace(/ AUX /g, ' ') +
-    statement.slice(start, end) +
-    statement.slice(end).replace(/(?:[:,]| - ).*/, '');
-  const limit = findPhrase(phrase, LIMITS)?.wording;
-  const state = POSSIBILITY_PATTERN.test(phrase) ? `possibly ${wording}` : wording;
-  const exception = EXCEPTION_PATTERN.test(text) ? ', with exceptions' : '';
-  if (!limit) return state + exception;
-  return (limit === 'in part' ? `partly ${state}` : `${state} ${limit}`) + exception;
-}
-
-function describeState(state: PhraseMatch, notice: ForeignNotice): string {
-  const { wording, end } = state;
-  if (isOutage(state)) return describeOutage(state, notice);
-  const isRestriction = wording === RESTRICTED || wording.startsWith('reserved');
-  if (isRestriction && WINGSPAN_PATTERN.test(notice.statement))
-    return `${notice.statement.startsWith('PARTIE ') ? 'partly ' : ''}restricted by wingspan`;
-  const category = wording.endsWith('graded') && CATEGORY_PATTERN.exec(notice.statement.slice(end))?.[1];
-  if (category) return `${wording} to category ${category}`;
-  const limit =
-    /^(?:on prior|open to|unreliable)/.test(wording) && findPhrase(notice.statement, LIMITS)?.wording;
-  if (limit === 'in part' && wording !== 'on prior request') return `partly ${wording}`;
-  return limit === 'at certain times' ? `${wording} at certain times` : wording;
-}
-
-/** A state that is a phrase of its own follows a colon. */
-function joinState(subject: string, state: string): string {
-  return /^(?:hours|published|use|mandatory|new) /.test(state)
-    ? `${subject}: ${state}`
-    : `${subject} ${state}`;
-}
-
-function joinSurfaceState(surface: string, state: PhraseMatch, notice: ForeignNotice): string {
-  const description = describeState(state, notice).replace('prohibited', 'closed');
-  const isUnlimited = isOutage(state) && !findPhrase(notice.statement, LIMITS);
-  if (
-    isOutage(state) &&
-    surface.endsWith(' stands') &&
-    !surface.startsWith('several') &&
-    state.wording !== 'prohibited'
-  )
-    return `some ${surface} ${description}`;
-  // The code of a limitation shows that an outage has a limit in words that are not listed.
-  if (isUnlimited && notice.qCode.endsWith('LT')) {
-    // A ban is often on one operation, and an outage on a facility whose name is not listed.
-    return state.wording !== 'closed'
-      ? joinState(surface, RESTRICTED)
-      : `${surface} ${description.replace(', with exceptions', '')}, with conditions`;
-  }
-  const isPart = isUnlimited && (UNNAMED_AREA_PATTERN.test(surface) || SECTOR_PATTERN.test(notice.statement));
-  return joinState(surface, isPart ? `partly ${description}` : description);
+/** Names the code as the source of the condition, unless `text` has a state of the same kind. */
+function describeCodedState({ text, qCode }: ForeignNotice): string | undefined {
+  const state = CODED_STATES[qCode.slice(3)] ?? describeQCode(qCode)?.condition?.toLowerCase();
+  if (!state) return undefined;
+  const isConfirmed = qCode.endsWith('LT')
+    ? findPhrase(text, STATES)
+    : OUTAGE_CODE_PATTERN.test(qCode) && findPhrase(text, OUTAGES);
+  return isConfirmed ? state : `${state}, according to the Q code`;
 }
 
 function summarizeTopic({ wording }: PhraseMatch, { statement, text, qCode }: ForeignNotice): string {
@@ -121,7 +65,7 @@ function summarizeTopic({ wording }: PhraseMatch, { statement, text, qCode }: Fo
   // A table of strengths can cover several surfaces, of which the first would read as the only one.
   if (topic.startsWith('pavement') && surfaceKinds.size > 1) return topic;
   const location = describeLocation(statement, qCode) ?? (qCode.startsWith('QMR') ? 'runway' : undefined);
-  const isBeside = qCode.startsWith('QMW') || qCode === 'QFAHW';
+  const isBeside = qCode.startsWith('QMW') || qCode === 'QFAHW' || statement.startsWith('STP ');
   if (!location) return topic;
   return isBeside ? `${topic} near ${location}` : `${location}: ${topic}`;
 }
@@ -140,8 +84,13 @@ function summarizeCodedSubject(state: PhraseMatch, notice: ForeignNotice): strin
   if (state.wording === CHANGED && /^(?:$|Q(?:AF|XX))/.test(qCode))
     return 'Correction to an aeronautical publication';
   const description = describeState(state, notice);
-  const codedState = describeCodedState(qCode);
+  const group = EQUIPMENT_GROUPS[qCode.charAt(1)];
+  if (group && (isOutage(state) || state.wording === 'unreliable')) return `${group} ${description}`;
+  if (qCode.startsWith('QFU') && isOutage(state)) return `some fuel ${description}`;
+  const codedState = describeCodedState(notice);
   if ([CHANGED, INSTRUCTED, RESTRICTED].includes(state.wording)) return joinState(subject, description);
+  // A procedure or a point has no facility that could be the subject instead.
+  if (isOutage(state) && /^Q(?:P|AP)/.test(qCode)) return `${subject} ${description}`;
   if (codedState && isOutage(state) && OUTAGE_CODE_PATTERN.test(qCode))
     return joinSurfaceState(subject, state, notice);
   // The state of the text outranks a code that takes the subject out of use.
@@ -155,13 +104,16 @@ function summarizeCodedSubject(state: PhraseMatch, notice: ForeignNotice): strin
 function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   const { statement, qCode } = notice;
   // The subject comes before a verb, and after a noun such as `MODIFICATION`.
-  const opensStatement = state.start === 0 || state.wording === CHANGED || state.wording === INSTRUCTED;
+  const opensStatement = state.start === 0 || [CHANGED, INSTRUCTED, NOTICE_REQUIRED].includes(state.wording);
   const subjectText = opensStatement
     ? statement
     : statement.slice(0, state.end).replace(AVAILABLE_PART_PATTERN, '');
   const description = describeState(state, notice);
   const named = findNamedSubject(subjectText, qCode) ?? describeFrequency(subjectText);
-  if (named) return joinState(named, description.replace(/^closed/, 'not available'));
+  const isPart =
+    isOutage(state) && !description.startsWith('partly') && namesPartOfClass(statement.slice(0, state.start));
+  if (named)
+    return joinState(isPart ? `some ${named}` : named, description.replace(/^closed/, 'not available'));
   const surface = findSurfaceSubject(subjectText, qCode);
   const isLocation = qCode === 'QFAXX' && !/^(?:AD|AERODROME) /.test(statement);
   if (!surface || isLocation) return summarizeCodedSubject(state, notice);
@@ -170,10 +122,11 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   return joinSurfaceState(surface, state, notice) + (hasOtherClosure ? '; other closures' : '');
 }
 
-function summarizeWithoutState({ statement, text, qCode }: ForeignNotice): string {
+function summarizeWithoutState(notice: ForeignNotice): string {
+  const { statement, text, qCode } = notice;
   // Offices give the code of a limitation to any local rule, so the text must confirm it.
   const isUnconfirmed = qCode.endsWith('LT') && !findPhrase(text, STATES);
-  const codedState = isUnconfirmed ? undefined : describeCodedState(qCode);
+  const codedState = isUnconfirmed ? undefined : describeCodedState(notice);
   const subject =
     (codedState && !/^Q[FX]/.test(qCode) ? undefined : findNamedSubject(statement, qCode)) ??
     findSurfaceSubject(statement, qCode) ??
@@ -190,13 +143,20 @@ function findAssertedState(statement: string): PhraseMatch | undefined {
   return state && UNASSERTED_PATTERN.test(statement.slice(0, state.start)) ? undefined : state;
 }
 
+/** Parentheses hold a reason or a citation, never the subject of the notice. */
+function removeParentheses(text: string): string {
+  return text.replace(/\([^()]*\)/g, '');
+}
+
 /** A topic is taken where no state comes before it, or where that state is vague. */
 function findTopic(
   state: PhraseMatch | undefined,
   { statement, text, qCode }: ForeignNotice,
 ): PhraseMatch | undefined {
+  // A notice about lighting or a radio aid mentions a distance or a surface only in passing.
+  if (/^Q[ILN]/.test(qCode)) return undefined;
   const topic = findPhrase(state && state.wording !== CHANGED ? statement : text, TOPICS);
-  if (!state) return topic ?? findPhrase(qCode.endsWith('HW') ? text : statement, WORKS);
+  if (!state) return topic ?? findPhrase(qCode.endsWith('HW') ? text : removeParentheses(statement), WORKS);
   const isVague = [CHANGED, INSTRUCTED, RESTRICTED].includes(state.wording);
   return topic && (isVague || topic.start <= state.start) ? topic : undefined;
 }
@@ -212,6 +172,6 @@ export function summarizeForeignText({ clauses, qCode = '' }: SummarySource): st
   const topic = findTopic(state, notice);
   if (topic) return summarizeTopic(topic, notice);
   if (state) return summarizeState(state, notice);
-  const laterState = findPhrase(notice.text, STATES);
+  const laterState = findPhrase(removeParentheses(notice.text), STATES);
   return laterState?.wording === CHANGED ? summarizeState(laterState, notice) : summarizeWithoutState(notice);
 }

@@ -1,22 +1,33 @@
 import { findProcedureSubject, removeProcedureNames } from '../amendments/procedureNames';
 import type { ForeignNotice } from './foreignNotice';
 import { findPhrase } from './phraseTable';
-import { TRIGGER_TOPICS } from './statePhrases';
+import { OPERATOR_REQUESTS, TRIGGER_TOPICS } from './statePhrases';
 import { describeCodedSubject, describeLocation, describeRunways } from './subject';
 
 const TREE_PATTERN = /\b(?:ARBRE|ARBOL|ALBER|DREVES|DRZEW|AGAC)/;
 const NEW_FREQUENCY_PATTERN = /\b(?:LIRE|NUEVA FREQ)\b\D{0,30}(1\d\d\.\d+)/;
 const TEMPORARY_AREA_PATTERN = /\bZONES? (?:REGLEMENTEES?|RESERVEES?|INTERDITES?|DANGEREUSES?) TEMPORAIRE/;
+const NO_ALTERNATE_PATTERN = /\bNE PEUT (?:PAS )?ETRE (?:PRIS|CHOISI|RETENU)\b[^.:]{0,30}DEGAGEMENT/;
 const SUPPLEMENT_PATTERN = /\bSUP [A-Z -]{0,24}(\d+\/\d+)/;
 /** An outage of SIDs, STARs or approach procedures. */
 const OUTAGE_CODE_PATTERN = /^QP([ADI])A([UW])$/;
 const PROCEDURE_KINDS: Readonly<Record<string, string>> = { A: 'STARs', D: 'SIDs', I: 'approach procedures' };
+const REGION_PATTERN = /\bFIR [A-Z -]+\(([A-Z]{4})\)/;
 const CONDITION_PATTERN = /\b(?:LORSQUE|QUAND|PENDANT|POUR LES|LIMITES?)\b/;
 
 function describeTriggerSubject(text: string, qCode: string): string {
   const subject =
     describeCodedSubject('', qCode)?.replace(/^[A-Z][a-z]/, (start) => start.toLowerCase()) ?? 'the AIP';
   return findPhrase(text, TRIGGER_TOPICS)?.wording ?? `concerns ${subject}`;
+}
+
+/** Summarises a French warning about foreign airspace by its first request. */
+function summarizeOperatorRequest(text: string): string {
+  const request = findPhrase(text, OPERATOR_REQUESTS);
+  const region = request && REGION_PATTERN.exec(text.slice(request.end))?.[1];
+  return region
+    ? `French operators asked ${request.wording} FIR ${region}`
+    : 'Warning to French operators about foreign airspace';
 }
 
 /** Summarises the kinds of notice that one phrase or the Q code identifies, whatever the rest says. */
@@ -30,6 +41,9 @@ export function summarizeKnownKind({ statement, text, qCode }: ForeignNotice): s
         : describeTriggerSubject(text, qCode);
     return `Trigger NOTAM${supplement ? ` - AIP supplement ${supplement}` : ''}: ${subject}`;
   }
+  if (text.includes('DEMANDE AUX TRANSPORTEURS AERIENS FRANCAIS')) return summarizeOperatorRequest(text);
+  if (NO_ALTERNATE_PATTERN.test(text) && qCode.startsWith('QFA'))
+    return `Aerodrome not available as an alternate${text.includes('SAUF') ? ', with exceptions' : ''}`;
   if (supplement && hasTemporaryArea)
     return `Temporary airspace restrictions in AIP supplement ${supplement}`;
   if (qCode.endsWith('CF') || text.startsWith('MODIFICATION FREQ')) {

@@ -37,3 +37,10 @@ export function findPhrase(text: string, table: readonly PhraseRow[]): PhraseMat
   const row = match && table.find((_, index) => match[index + 1] !== undefined);
   return row ? { wording: row[0], start: match.index, end: match.index + match[0].length } : undefined;
 }
+
+export function removePhrases(text: string, table: readonly PhraseRow[]): string {
+  return listPhrases(text, table).reduceRight(
+    (rest, { start, end }) => rest.slice(0, start) + rest.slice(end),
+    text,
+  );
+}

@@ -3,6 +3,7 @@ import type { PhraseRow } from './phraseTable';
 export const HOURS = 'hours of service changed';
 export const CHANGED = 'published data changed';
 export const INSTRUCTED = 'mandatory instructions';
+export const NOTICE_REQUIRED = 'prior notice required';
 export const RESTRICTED = 'use restricted';
 
 /** States that take the subject out of use. */
@@ -29,6 +30,7 @@ export const OUTAGES: readonly PhraseRow[] = [
   ['deactivated', 'DESACTIVEE?S?'],
   ['missing', '^ABSENCE_DE EFFACEE?S?'],
   ['withdrawn', 'SUPPRIMEE?S? KALDIRILMISTIR'],
+  ['discontinued', '^ARRET_(?:DEFINITIF|COMPLET|DE_LA)'],
 ];
 
 export const STATES: readonly PhraseRow[] = [
@@ -45,20 +47,24 @@ export const STATES: readonly PhraseRow[] = [
   ['not calibrated', 'SINIFSIZDIR'],
   ['not suitable for some traffic', 'ICIN_UYGUN_DEGILDIR'],
   ['non-standard', 'STANDART_DEGILDIR'],
-  ['downgraded', 'DECLASSEE?S? DEGRADEE?S? DEGRADAD[OA] SE_REDUCE REDUIT(?=_NIVEAU)'],
+  ['downgraded to a taxiway', 'DECLASSEE_EN_(?:VOIE_DE_CIRCULATION|TAXIWAY|TWY)'],
+  ['downgraded', 'DECLASSEE?S? DEGRADEE?S? DEGRADAD[OA] SE_REDUCE REDUIT(?=_NIVEAU|_A_\\d)'],
   ['upgraded', 'YUKSELTILMISTIR PODWYZSZONA PODNIESIONA'],
   ['narrowed', 'ZWEZONA'],
-  ['reserved for certain users', 'RESERVEE?S?_AUX?'],
+  ['reserved for certain users', 'RESERVEE?S?_(?:DE_NUIT_)?AUX?'],
+  [NOTICE_REQUIRED, 'PREAVIS(?=_(?:\\w+_)?(?:EXIGE|OBLIGATOIRE))'],
   ['open to towing only', 'SADECE_TOWING'],
   [
     'on prior request',
-    'SUR_PPR PPR(?=_\\d|_LA_VEILLE|_OBLIGATOIRE) IKAZLA IKAZ_ILE ONCEDEN ONCESINDEN DEMANDE_OBLIGATOIRE',
+    'SUR_PPR PPR(?=_\\d|_LA_VEILLE|_OBLIGATOIRE) IKAZLA IKAZ_ILE ONCEDEN ONCESINDEN DEMANDE_OBLIGATOIRE PO_WCZESNIEJSZYM_ZGLOSZENIU',
   ],
   [
     RESTRICTED,
     `LIMITEE?S?_AUX? LIMITEE?S?(?=_A_|_?:|$) LIMITATIONS? RESTRICTIONS? RESTREINTE?S? LTD OMEJEN\\w? OGRANICEN\\w? KISITLI
     TAHDITLI SUSPENSION SOUMISE?S?_A UNIQUEMENT SADECE YALNIZCA TYLKO WYLACZNIE SOLO DOSTEPN\\w_DLA`,
   ],
+  ['available', 'AVBL$ DISPONIBLES?$'],
+  ['open', '(?:TAKSI_?YOLU|PISTI|POZISYONU)_(?:TRAFIGE_)?ACIKTIR$'],
   ['now in service', '(?:RE)?MISE?_EN_SERVICE INSTALLEE?S? INSTL HABILITAD[OA] VZPOSTAVLJEN\\w?'],
   [
     CHANGED,
@@ -81,14 +87,16 @@ export const LIMITS: readonly PhraseRow[] = [
   ['at night', 'DE_NUIT GECE'],
   ['at the pump', 'EN_POSTE_FIXE EN_LIBRE.SERVICE'],
   ['in low visibility', 'PAR_RVR'],
+  ['at or below a given level', '(?:FL\\d+|\\d+FT)_VE_ALTI\\w*'],
   ['above a given level', 'AU.DESSUS_D[EU]_(?:FL_?)?\\d+\\w*'],
+  ['for jet aircraft', 'JET_(?:UCAK_)?TRAFI\\w+ AUX_REACTEURS'],
   ['for fixed-wing aircraft', 'SABIT_KANAT\\w+'],
   ['for take-off and landing', 'INIS[_/](?:VE_)?KALKIS\\w*'],
   ['for landing', "INISE PARA_LDG A_L'ATTERRISSAGE"],
   ['for take-off', 'KALKISA PARA_TKOF AU_DECOLLAGE'],
   [
     'for some traffic',
-    `POUR(?!_TOUS_LES_AERONEFS$|_TRAVAUX|_MAINT) AUX(?!_INSTRUMENTS) PARA DLA (?<!TUM_TRAFIKLER_)ICIN (?:JET|SIVIL|VFR)_TRAFI\\w+ UCAKLAR\\w*A
+    `POUR(?!_TOUS_LES_AERONEFS$|_TRAVAUX|_MAINT) AUX(?!_INSTRUMENTS) PARA DLA (?<!TUM_TRAFIKLER_)ICIN (?:SIVIL|VFR)_TRAFI\\w+ UCAKLAR\\w*A
     UCUSLARINA ZA_CIVILN\\w+`,
   ],
   [
@@ -113,7 +121,7 @@ export const TOPICS: readonly PhraseRow[] = [
   ['surface damage#', 'BACHES? HUNDIMIENTO DESPRENDIMIENTOS COKME REVETEMENT_DEGRADE'],
   ['threshold displaced#', '^SEUIL(?=.*DECALE_DE) ^THR(?=.*PRZESUNIETY)'],
   ['crosswind limits#', 'VENT_(?:DE_)?TRAVERS\\w*'],
-  ['runway designators changed', 'NUMEROS_DES_PISTES NUMERACION DESIGNADORES DESIG_MAG'],
+  ['runway designators changed', 'CHANGEMENT_NUMEROS_DES_PISTES NUEVOS_DESIGNADORES DESIG_MAG_CAMBIA'],
   [
     'dimensions changed#',
     'LENX?(?:/|_X_)WID NOUVELLES_DIMENSIONS ^DIMENSIONS (?:LONGUEUR|LARGEUR)_REDUITE ^LARGEUR(?=.*MODIFIEE)',
@@ -128,20 +136,26 @@ export const TOPICS: readonly PhraseRow[] = [
   ['delays possible', 'REGULATIONS_POSSIBLES POSS_DLA OPOZNIENIA'],
   ['route segments closed or restricted', 'YOL_VE_SEGMENTLER\\w*'],
   ['route segments added', 'AJOUTER_SEGMENTS'],
-  ['warning to French operators about foreign airspace', 'TRANSPORTEURS_AERIENS_FRANCAIS'],
+  ['entry ban for some aircraft', 'ZAKAZ_WLOTU IL_EST_INTERDIT_A_TOUT_AERONEF_EXPLOITE'],
   ['flight planning restrictions', '(?:RESTRYKCJE|OGRANICZENIA)_W_PLANOWANIU'],
   ['new end date of a supplement', 'NOVA_DATA_DE_FIM OBOWIAZYWANIA_PRZEDLUZONA'],
-  ['work of a supplement completed', '(?:PRACE|ZADANIE_\\d+)_ZAKONCZONE'],
+  ['work completed', 'PRACE_ZAKONCZONE'],
+  ['one stage of work completed', 'ZADANIE_\\d+_ZAKONCZONE'],
   ['unmanned flights prohibited', 'ZAKAZ_(?:CIVILNYCH_)?LETOV_BEZPILOTNYCH'],
   ['microlight activity', 'ACTIVITE_ULM PISTE_(?:\\w+_)?ULM'],
   ['flooding possible#', 'INONDABLE'],
   ['new runway', '^NUEVA_RWY'],
   ['new heliport', '^NUEVO_HLP'],
   ['hot spot#', 'HOT_?SPOT'],
-  ['obstacle data', 'ALT_AU_SOMMET'],
   ['rules for engine tests', 'MOTOR_TEST\\w* ESSAIS?_MOTEURS?'],
   ['new significant point', 'CREATION_(?:DU_)?POINT_SIGNIFICATIF'],
   ['paragliding activity', 'PARAPENTES?'],
+];
+
+export const OPERATOR_REQUESTS: readonly PhraseRow[] = [
+  ['not to enter part of', 'NE_PAS_PENETRER_DANS_LA_PARTIE'],
+  ['not to enter', 'NE_PAS_PENETRER_DANS_LA_TOTALITE'],
+  ['to take extra care in', 'VIGILANCE_ACCRUE'],
 ];
 
 export const TRIGGER_TOPICS: readonly PhraseRow[] = [
@@ -151,13 +165,14 @@ export const TRIGGER_TOPICS: readonly PhraseRow[] = [
   ['holding point closure', "FERMETURE_D\\w+_POINTS?_D'ATTENTE"],
   ['a closure', 'FERMETURES? ZAMKNIECIE'],
   ['procedure suspended', '(?:SUSPENSION|ZAWIESZENIE)_(?:\\w+_){0,2}PROCEDUR\\w+'],
+  ['changes due to cranes', 'MODIFIE\\w+_CAUSE_GRUES?'],
   ['cranes', 'GRUES?'],
-  ['work in progress', '(?<!DATES_DES_)TRAVAUX'],
+  ['work in progress', 'TRAVAUX(?!_SER(?:A|ONT))'],
 ];
 
 /** Topics that are more often the reason for a notice than its subject. */
 export const WORKS: readonly PhraseRow[] = [
-  ['obstacles#', 'OBST OBSTACLES?'],
+  ['obstacles#', 'OBST OBSTACLES? ALT_AU_SOMMET'],
   ['people moving#', 'MOV_DE_PERSONAS'],
   ['glider activity#', 'PLANEURS?'],
   ['grass cutting#', 'FAUCHAGE SFALCIO CORTE_DE_(?:MALEZA|PASTO) OTLA_MUCADELE KOSZENIE'],

@@ -1,8 +1,17 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
 import { omitPairedEnds } from '../../closures/mentions';
 import { joinList } from '../wording';
-import { findPhrase, listPhrases, type PhraseMatch } from './phraseTable';
-import { FACILITIES, NAVAIDS, OPERATIONS, SERVICE_UNITS, SURFACES } from './subjectPhrases';
+import { findPhrase, listPhrases, type PhraseMatch, removePhrases } from './phraseTable';
+import { LIMITS } from './statePhrases';
+import {
+  COLLECTIVE_SUBJECTS,
+  FACILITIES,
+  NAVAIDS,
+  NEUTRAL_WORDS,
+  OPERATIONS,
+  SERVICE_UNITS,
+  SURFACES,
+} from './subjectPhrases';
 
 const RUNWAY = '[0-3]\\d[LRC]?(?:/[0-3]\\d[LRC]?)?(?![\\dA-Z]|[.,]\\d)';
 /** After a space alone, a number without a side letter is more often a count or a length. */
@@ -14,6 +23,8 @@ const RUNWAY_PATTERN = new RegExp(
   `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON |EN HERBE )?(?:REVETUE )?(${RUNWAY}(?:${RUNWAY_SEPARATOR}${RUNWAY})*)`,
   'g',
 );
+/** Turkish puts the designator first. */
+const LEADING_RUNWAY_PATTERN = new RegExp(`^(${RUNWAY}) PIST`);
 const UNPAVED_PATTERN = /\b(?:TRAVNAT\w+|TRAWIAST\w+|TOPRAK PIST\w*|IN ERBA|DE PASTO)\b/;
 /** Two letters are left out, since they are as often a word such as `DE`. */
 const DESIGNATOR = "(?:[A-Z]{1,2}-?\\d{1,2}[A-Z]?|\\d{1,3}[A-Z]?|(?!A \\d)[A-Z](?!'\\w))";
@@ -34,7 +45,9 @@ const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?9
 
 /** Returns "runway 09" or "runways 09 and 27", and undefined when `statement` names none or more than `MAX_RUNWAY_COUNT`. */
 export function describeRunways(statement: string): string | undefined {
-  const matches = Array.from(statement.matchAll(RUNWAY_PATTERN));
+  const matches = Array.from(
+    statement.replace(LEADING_RUNWAY_PATTERN, 'RWY $1 PIST').matchAll(RUNWAY_PATTERN),
+  );
   const named = new Set(matches.flatMap(([, , list = '']) => list.match(LISTED_RUNWAY_PATTERN) ?? []));
   const runways = omitPairedEnds([...named]);
   if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT) return undefined;
@@ -46,10 +59,13 @@ export function describeRunways(statement: string): string | undefined {
 function describeSurface(statement: string, { wording, start, end }: PhraseMatch): string {
   if (wording === 'runway') return describeRunways(statement) ?? wording;
   if (wording.endsWith('aerodrome') || wording === 'heliport') return wording;
-  const list = (LEADING_DESIGNATORS_PATTERN.exec(statement.slice(0, start)) ??
-    TRAILING_DESIGNATORS_PATTERN.exec(statement.slice(end)))?.[1];
+  const trailing = TRAILING_DESIGNATORS_PATTERN.exec(statement.slice(end));
+  const list = (LEADING_DESIGNATORS_PATTERN.exec(statement.slice(0, start)) ?? trailing)?.[1];
+  // A conjunction after the list adds a member that was not read.
+  const isIncomplete = trailing && /^ (?:ET|VE|Y|ORAZ) /.test(statement.slice(end + trailing[0].length));
   const designators = list?.split(/[, ]+/).filter((word) => !/^(?:ET|VE|IN|ORAZ|TWY)$/.test(word)) ?? [];
-  if (designators.length > MAX_DESIGNATOR_COUNT) return `several ${wording}s`;
+  if (designators.length > MAX_DESIGNATOR_COUNT || (isIncomplete && designators.length > 1))
+    return `several ${wording}s`;
   if (designators.length > 0)
     return `${wording}${designators.length > 1 ? 's' : ''} ${joinList(designators)}`;
   return wording === 'stand' ? 'aircraft stands' : wording.replace(/ stand$/, ' stands');
@@ -85,12 +101,15 @@ function describeNavaid(statement: string, { wording, start, end }: PhraseMatch)
   return wording === 'DME' && runways && /\bILS\b/.test(rest) ? `ILS ${name} ${runways}` : name;
 }
 
-function describeFacility(statement: string, { wording }: PhraseMatch): string {
+function describeFacility(statement: string, { wording, end }: PhraseMatch): string {
   const grades = wording === 'fuel' && statement.match(FUEL_GRADE_PATTERN);
   if (grades) return `${joinList([...new Set(grades)]).replace('JET', 'Jet')} fuel`;
-  const location = describeLocation(statement);
-  if (!location || wording.startsWith(location) || wording === 'circuits') return wording;
-  return location.includes(' and ') ? `${wording} of ${location}` : `${location} ${wording}`;
+  // The name of a facility may contain that of a surface, as in `FEUX DE PROTECTION DE PISTE`.
+  const location = describeLocation(wording.startsWith('runway guard') ? statement.slice(end) : statement);
+  if (!location || wording.startsWith(location) || wording === 'circuits' || wording === 'fuel')
+    return wording;
+  if (location.includes(' and ') || wording.endsWith('departures')) return `${wording} of ${location}`;
+  return `${location} ${location.startsWith('runway') ? wording.replace(/^runway /, '') : wording}`;
 }
 
 /** Returns " and DME" for the `ET DME` that follows the subject `first`. */
@@ -107,6 +126,14 @@ export function findNamedSubject(statement: string, qCode: string): string | und
   if (navaid && (!facility || navaid.start < facility.start))
     return describeNavaid(statement, navaid) + describeSecondSubject(statement, navaid);
   return facility && describeFacility(statement, facility) + describeSecondSubject(statement, facility);
+}
+
+/** Whether `subjectText` names a class, such as lighting, and has an unlisted word that may select a part of it. */
+export function namesPartOfClass(subjectText: string): boolean {
+  const facility = findPhrase(subjectText, FACILITIES)?.wording ?? '';
+  if (!COLLECTIVE_SUBJECTS.includes(facility) || subjectText.match(FUEL_GRADE_PATTERN)) return false;
+  const rest = [FACILITIES, SURFACES, NEUTRAL_WORDS, LIMITS].reduce(removePhrases, subjectText);
+  return /[A-Z]{3}/.test(rest);
 }
 
 /** Returns "frequency 118.100 MHz" when `statement` has one frequency. */
@@ -138,10 +165,7 @@ export function findSurfaceSubject(statement: string, qCode: string): string | u
 
 /** Returns the units that `statement` names before its first time. */
 export function listServiceUnits(statement: string): string | undefined {
-  const units = statement
-    .replace(/\d.*/, '')
-    .split(/\W+/)
-    .flatMap((word) => findPhrase(word, SERVICE_UNITS)?.wording ?? []);
+  const units = listPhrases(statement.replace(/\d.*/, ''), SERVICE_UNITS).map(({ wording }) => wording);
   return joinList([...new Set(units)]) || undefined;
 }
 

@@ -16,6 +16,7 @@ export const NAVAIDS: readonly PhraseRow[] = [
 /** Equipment and services. A runway or taxiway in the same statement only locates them. */
 export const FACILITIES: readonly PhraseRow[] = [
   ['PAPI angle', 'PAPI_ACISI PENTE_PAPI'],
+  ['VASI', 'VASIS?'],
   ['PAPI', '(?:LUCES_|FEUX_(?:DU_)?)?A?PAPI KAZALNIK_NATANCNE'],
   [
     'approach lights',
@@ -25,9 +26,9 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['threshold identification lights', 'RTIL ESIK_TANITMA'],
   ['threshold lights', 'ESIK_ISIK\\w+ SVETLA_PRAGA FEUX_DE_SEUIL LUCES_DE_UMBRAL'],
   ['centre line lights', 'MERKEZ_HATTI_ISIK\\w+ BALISAGE_AXIAL FEUX_AXIAUX FEUX_D.AXE LUCES_DE_EJE'],
-  ['edge lights', 'KENAR_ISIK\\w+ BALISAGE_LATERAL FEUX_LATERAUX LUCES_DE_BORDE'],
+  ['edge lights', 'KENAR_ISIK\\w+ IVICNA_SVETLA BALISAGE_LATERAL FEUX_LATERAUX LUCES_DE_BORDE'],
   ['touchdown zone lights', 'FEUX_(?:\\w+_)?DE_ZONE_DE_TOUCHER TEMAS_ISIK\\w+'],
-  ['runway guard lights', 'WIG_WAG'],
+  ['runway guard lights', 'WIG_WAG FEUX_DE_PROTECTION_DE_PISTE'],
   ['runway status lights', 'RWSL DURUM_ISIK\\w+'],
   ['stop bar lights', "BARRES?_D'ARRET STOP_?BAR\\w* SWIATLA_POPRZECZKI"],
   ['pilot-controlled lighting', 'TELECOMMANDE PCL'],
@@ -36,6 +37,7 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['VOR checkpoint sign', 'VOR_KONTROL_NOKTASI_LEVHA\\w*'],
   ['edge markers', 'OZNACZNIKI_KRAWEDZI BALISES_DE_BORD'],
   ['signs', '(?:BALISAGE_)?PANNEAUX? LEVHA\\w* TABELA\\w* LETREROS?'],
+  ['lighted landing T', 'ISIKLI_T'],
   ['signal lamp', 'ALDIS PISTOLA_DE_SENALES'],
   ['markings', 'MARQUAGES? MARQUES BALISAGE_DIURNE ISARETLEME\\w* OZNAKOWANIE SEGNALETICA'],
   ['lighting', 'BALISAGE ECLAIRAGE FEUX ISIKLAR\\w* ISIGI LUCES LUCI SWIATLA SWIETLNE SVETLA RAZSVETLJAV\\w'],
@@ -63,6 +65,7 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['ATIS', 'ATIS'],
   ['automatic weather broadcast', 'STAP'],
   ['automatic METAR', 'METAR.(?:EN_OBS_)?AUTO'],
+  ['TAF', 'TAF'],
   ['AWOS', 'AWOS'],
   ['ceilometer', 'SILYOMETRE TELEMETRE'],
   ['RVR measurement', 'RVR(?=_PISTE) TRANSMISSOMETRE DE_RVR'],
@@ -71,7 +74,8 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['take-off minima', '(?:MINIM\\w+|MNM|RVR)_(?:AU_|DE_)?(?:TKOF|DECOLLAGE) DECOLLAGE(?=_INTERDIT_SI_RVR)'],
   ['operating minima', 'MINIMAS?(?!_DE_(?:\\d|SEGURIDAD)) MNM_AD'],
   ['low-visibility procedures', 'LVP LVO'],
-  ['precision approach radar', 'PAR(?=_?\\(|_HIZMET|_INUTILISABLE|_HORS)'],
+  ['precision approach radar', 'PAR(?=_?\\(|_HIZMET|_VE_|_INUTILISABLE|_HORS)'],
+  ['minimum safe altitude warning', 'MSAW'],
   ['radar', '(?<!GUIDAGE_)RADAR ASR GCA PSR SSR'],
   ['air traffic control', 'HAVA_TRAFIK_KONTROL SERVICES?_(?:ATC|D[EU]_CONTROLE)'],
   ['air traffic service', '(?<!HORS_)SERVICES?_ATS'],
@@ -96,26 +100,39 @@ export const OPERATIONS: readonly PhraseRow[] = [
   ['VFR routes', 'CORREDORES_VISUALES ROTAS?_(?:VFR|VISUAIS) (?:ITINERAIRES|CHEMINEMENTS)_VFR'],
   ['A-CDM procedure', 'A-?CDM'],
   ['180-degree turns', 'DEMI-TOURS?'],
+  ['omnidirectional departures', 'DEP(?:ARTS?)?_OMNIDIRECTIONNELS?'],
   ['RNP approach', 'RNP_YAKLASMASI'],
   ['IFR procedures', '^PROCEDURES?_IFR(?=_INTERDIT)'],
   ['VFR flights', 'VFR(?=_(?:DE_NUIT_)?INTERDIT)'],
 ];
 
+/** Subjects that stand for a class, of which an unlisted word beside them may select a part. */
+export const COLLECTIVE_SUBJECTS: readonly string[] = ['lighting', 'fuel', 'signs', 'markings'];
+
+/** Words that select no part of a subject. */
+export const NEUTRAL_WORDS: readonly PhraseRow[] = [
+  [
+    '',
+    `LES? DES? DU SUR EST SONT TOUS TOUT TUM NON REVETUE HERBE LUMINEUX NOCTURNE NUIT STATION SERVICE SER ABASTECIMIENTO
+    HIZMETI IKMALI YAG SISTEM\\w* TANKOWANIE PAS AIRE MOUVEMENT YONLENDIRME`,
+  ],
+];
+
 export const SURFACES: readonly PhraseRow[] = [
   ['holding point', "POINTS?_D'ATTENTE"],
   ['helicopter stand', '(?:POSTE|PLOT|STAND)S?_HELICO\\w*'],
-  ['stand', 'POSTES? PLOTS? STANDS? PARK_POZISYON\\w+ PUESTOS? STANOWISK\\w+ PARKIRN\\w+ PRKG'],
+  ['stand', 'POSTES? PLOTS? (?:HARD)?STANDS? PARK_POZISYON\\w+ PUESTOS? STANOWISK\\w+ PARKIRN\\w+ PRKG'],
   [
     'apron',
     'PARKING STATIONNEMENT PLYCIE AIRE_DE_(?:TRAF+IC|FRET) APN APRON PARK_SAHA\\w+ PLYT\\w PLOSCAD PLATFORMA',
   ],
   [
     'taxiway',
-    'TWYS? TAX[IY]WAYS? VOIES?_DE_CIRCULATION TAKSI_?YOL\\w+ VOZN\\w_(?:STEZ\\w|PAS) CALLE_DE_RODAJE',
+    'TWYS? TAX[IY]WAYS? VOIES?_DE_CIRCULATION TAKSI_?YOL\\w+ VOZN\\w_(?:STEZ\\w|PAS) (?:CALLES?_DE_)?RODAJES?',
   ],
   ['runway', 'RWY PISTES? PISTAS? PISTI? VPS'],
   ['helicopter landing area', 'FATO'],
-  ['heliport', 'HELISTATION HELIPORTO? HELIPUERTO HLP'],
+  ['heliport', 'HELISTATION HELIPORT[OU]? HELIPUERTO HLP'],
   ['private aerodrome', 'AERODROME_PRIVE AD_PRIVADO'],
   ['aerodrome', 'AERODROM[EO] AD(?![_.-]*\\d) MEYDAN HAVALIMANI HAVAALANI LOTNISK\\w'],
 ];
@@ -124,6 +141,8 @@ export const SURFACES: readonly PhraseRow[] = [
 export const SERVICE_UNITS: readonly PhraseRow[] = [
   ['tower', 'TWR'],
   ['ATC', 'ATC'],
+  ['approach control', 'APP'],
+  ['ATS reporting office', 'ARO ATS_PRIJAVNOG'],
   ['ATS', 'ATS'],
   ['AFIS', 'AFIS'],
   ['CTR', 'M?CTR'],
