@@ -2,7 +2,7 @@ import { isCompoundTerm } from './lexicon/lexicon';
 
 /** Labels that are often written without a space before their number, as in `RWY09`. */
 const ATTACHED_LABEL_PATTERN =
-  /^(?:RWY|RW|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL|WEF|PSN|APN|DTHR|RCL|AGL|AMSL|HGT|HDG|RDO|FREQ|RVR)$/;
+  /^(?:RWY|RW|RUNWAY|ILS|THR|NR|RDL|AMDT|CAT|SUP|BRG|STAND|SPOT|MAX|CH|VOL|TEL|WEF|PSN|APN|DTHR|RCL|AGL|AMSL|HGT|HDG|RDO|FREQ|RVR)$/;
 /** A list number without a space before its length or runway, as in `1.72.5M` or `2.13R`. */
 const FUSED_LIST_NUMBER_PATTERN = /^[1-9]\.(?:\d+\.\d+M|(?:0[1-9]|[12]\d|3[0-6])[LR])$/;
 const MIN_COORDINATE_DIGITS = 6;

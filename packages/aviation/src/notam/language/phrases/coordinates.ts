@@ -11,6 +11,8 @@ const PAIR_PATTERNS = [
   /^([0-8]\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?)([NS])([01]?\d\d)([0-5]\d)([0-5]\d(?:[.,]\d+)?)([EW])$/,
   /^([0-8]\d)([0-5]\d(?:\.\d+)?)()([NS])([01]\d\d)([0-5]\d(?:\.\d+)?)()([EW])$/,
 ];
+/** Both angles have hundredths of a second without the decimal point. */
+const HUNDREDTHS_PATTERN = /^(\d{6})(\d\d[NS]\d{7})(\d\d[EW])$/;
 const LATITUDE_PIECE_PATTERN = /^[NS]\d|\d[NS](?:\d|$)/;
 const SHORT_LONGITUDE_PATTERN = /^\d{5}[EW]$/;
 const UNPADDED_LONGITUDE_PATTERN = /^\d{6}(?:[.,]\d+)?[EW]$/;
@@ -79,7 +81,9 @@ function formatWholeCoordinate({ raw, next }: Token): string | undefined {
 /** Formats `481122N0113344E` or `N481122E0113344`. */
 function formatPair(pair: string): string | undefined {
   const isPrefixed = isLatitudeLetter(pair[0]);
-  const suffixed = isPrefixed ? pair.replace(/^([NS])([\d.,]+)([EW])([\d.,]+)$/, '$2$1$4$3') : pair;
+  const suffixed = isPrefixed
+    ? pair.replace(/^([NS])([\d.,]+)([EW])([\d.,]+)$/, '$2$1$4$3')
+    : pair.replace(HUNDREDTHS_PATTERN, '$1.$2.$3');
   for (const pattern of PAIR_PATTERNS) {
     const parts = pattern.exec(suffixed);
     if (parts) return formatSuffixedAngles(parts);

@@ -57,7 +57,8 @@ const rewordSurfaceLimit: PhraseRule = (surface) => {
   const isSeparator = next.gap !== '\n' && (next.raw === '-' || (next.raw === '/' && !isDatum));
   if (isSeparator && startsHeight(next.next, true)) writeRangeSeparator(next);
   else if (next.raw !== 'UP' || isDatum || previous.role === 'identifier') return;
-  if (needsFrom(surface)) replaceSpace(surface, ' from ');
+  if (needsFrom(surface))
+    replaceSpace(surface, isOneOf(previous.previous, 'FM FROM') && endsDistance(previous) ? '; ' : ' from ');
 };
 
 /** `WI CIRCLE RADIUS 3KM`. */
@@ -114,12 +115,19 @@ const rewordTrueBearing: PhraseRule = ({ next }) => {
   bearing.gap = ' ';
 };
 
+/** Whether the datum of `height` comes before it, as in `ELEV AGL 9M` and `ELEV AGL 9M/30FT`. */
+function followsLeadingDatum(height: Token): boolean {
+  const datum = (height.previous.raw === '/' ? height.previous.previous : height).previous;
+  return isOneOf(datum, DATUMS) && isOneOf(datum.previous, 'ELEV ELEVATION HGT HEIGHT');
+}
+
 /** `300FT AGL 1300FT AMSL` or `300FT AMSL BRG 090`. Without a unit, `135 AGL/1062 MSL` stays as written. */
 const separateHeights: PhraseRule = (token) => {
   const { raw, previous, next } = token;
   if (previous.shape === 'number' && next.raw === '/' && next.next.next.raw === 'MSL') token.text = raw;
   if (next.gap !== ' ' || !endsDistance(previous)) return;
   const datum = skipDistance(next);
+  if (datum && followsLeadingDatum(previous)) return replaceSpace(token, ', ');
   const precedesHeight = datum && datum.raw !== raw && isOneOf(datum, DATUMS);
   if (precedesHeight || isOneOf(next, 'BRG PSN DAY ELEV HGT')) next.gap = ', ';
 };
@@ -131,7 +139,11 @@ const separateHeightLabel: PhraseRule = (label) => {
   const hasDatum = isOneOf(label.next, DATUMS);
   if (!skipDistance(hasDatum ? label.next.next : label.next)) return;
   const followsLocation = previous.role === 'coordinate' || previous.role === 'name' || previous.text === ')';
-  if (followsLocation || (hasDatum && endsDistance(previous))) replaceSpace(first, ', ');
+  const followsHeight = hasDatum
+    ? endsDistance(previous)
+    : previous.raw === 'GND' || isOneOf(previous, DATUMS);
+  const followsOrigin = previous.raw === 'ARP' && isOneOf(previous.previous, 'OF FM FROM');
+  if (followsLocation || followsHeight || followsOrigin) replaceSpace(first, ', ');
 };
 
 /** `2NM ARP` and `067DEG GEO ARP`. */

@@ -26,6 +26,12 @@ describe('bearings and sites', () => {
 
 describe('heights', () => {
   it.each([
+    [
+      'ELEV AGL 9M/30FT AMSL 90M/295FT',
+      'Elevation above ground level 9 m/30 ft, above mean sea level 90 m/295 ft',
+    ],
+    ['MAST 2KM FM ARP HGT 90FT', 'Mast 2 km from aerodrome reference point, height 90 ft'],
+    ['DEBRIS FM 9000FT SFC-UNL', 'Debris from 9000 ft; surface to unlimited'],
     ['LIMITS GND/2500FT AMSL', 'Limits ground to 2500 ft above mean sea level'],
     ['VOR UNUSABLE BEYOND 20 NM SFC-5000', 'VOR unusable beyond 20 NM from surface to 5000'],
     ['AVBL BTN GND/FL200', 'Available between ground and FL200'],
@@ -70,6 +76,10 @@ describe('fixed phrases', () => {
     ['LGT FOR K4-PARTLY U/S', 'Light for K4 partly unserviceable'],
     ['AVBL 20MIN PPR', 'Available with 20 minutes prior permission'],
     ['AVBL PPR 20MIN', 'Available with prior permission, lead time 20 minutes'],
+    ['TWY K IRREGULAR SFC EAST SIDE', 'Taxiway K: irregular surface, east side'],
+    ['SFC-700FT AVOIDANCE ADZ DLY', 'Surface to 700 ft; avoidance advised; daily'],
+    ['ATIS U/S ALTN FREQ 121.1', 'ATIS unserviceable; alternate frequency 121.1'],
+    ['SIGN FOR RWY 12-INSTL', 'Sign for runway 12 installed'],
     ['REMARK/ WET', 'Remark: wet'],
   ])('reads %s', (text, expected) => {
     expect(toPlainText(text)).toBe(expected);

@@ -142,6 +142,14 @@ function completeNoticePeriod({ previous, next }: Token): void {
   if (previous.raw === 'AVBL' && isDuration(unit) && !isComplete) replaceSpace(next, ', lead time ');
 }
 
+/** `SFC-900FT AVOIDANCE ADZ DLY SR-SS` has limits, an advice and a schedule. */
+const separateAdvice: PhraseRule = (advice) => {
+  const { previous, next } = advice;
+  if (!isOneOf(next, 'ADZ ADZD')) return;
+  if (previous.shape !== 'symbol') replaceSpace(advice, '; ');
+  if (next.next.raw === 'SFC' || hasClass(next.next, WordClass.Weekday)) replaceSpace(next.next, '; ');
+};
+
 /** `RMK/`. */
 const rewordRemarkLabel: PhraseRule = ({ next }) => {
   if (next.raw !== '/' || next.next.shape === 'boundary') return;
@@ -154,6 +162,7 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
   ...GEOMETRY_RULES,
   ...SURFACE_RULES,
   ...mapKeywords('PAL RTIL RTILS', keepInBrackets),
+  AVOIDANCE: separateAdvice,
   PN: introduceNoticePeriod,
   PPR: (token) => {
     if (token.previous.isAttached) keepInBrackets(token);
@@ -162,7 +171,7 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     if (token.next.raw === 'REQUIRED') token.text = token.text.replace(' required', '');
   },
   ...mapKeywords('RMK REMARK', rewordRemarkLabel),
-  ...mapKeywords('CLSD PARTLY', removeHyphen),
+  ...mapKeywords('CLSD PARTLY INSTL TEMPO', removeHyphen),
   WI: (token) => {
     if (!token.isAttached || token.previous.raw !== '-' || token.previous.previous.shape !== 'word') return;
     omit(token.previous);
@@ -176,6 +185,7 @@ export const PHRASE_RULES: Readonly<Record<string, PhraseRule>> = {
     removeHyphen(token);
     const { previous, next } = token;
     if (previous.previous.raw === 'OBST' && isOneOf(next, OBSTACLE_KINDS)) replaceSpace(next, ' on ');
+    if (next.raw === 'ALTN') replaceSpace(next, '; ');
   },
   ...mapKeywords('APN APRON', rewordAllSurfaces),
   HR: separateHoursLabel,

@@ -24,6 +24,7 @@ describe('quantities', () => {
 
 describe('coordinates', () => {
   it.each([
+    ['PSN 47112210N011334420E', 'Position 47°11′22.10″N 011°33′44.20″E'],
     ['PSN 4711227N 1130211E', 'Position 4711227N 1130211E'],
     ['PSN 471122N 01133144E', 'Position 471122N 01133144E'],
     ['PSN471122,10N0113344,20E', 'Position 47°11′22.10″N 011°33′44.20″E'],
@@ -40,6 +41,8 @@ describe('units and identifiers', () => {
     ['MAST (2.1NM NE 7CM) LGTD', 'Mast (2.1 NM north-east of 7CM) lighted'],
     ['DURATION 1HR20MIN', 'Duration 1 hour 20 minutes'],
     ['FREQ 119 .250 MHZ', 'Frequency 119 .250 MHz'],
+    ['MAINTAIN 220K', 'Maintain 220 kt'],
+    ['DME ILS12 U/S', 'DME ILS 12 unserviceable'],
     ['NO 737MAX', 'No 737 MAX'],
     ['CRANE 90 AGL/410 MSL', 'Crane 90 AGL/410 MSL'],
   ])('reads %s', (text, expected) => {
@@ -51,6 +54,8 @@ describe('times', () => {
   it.each([
     ['OPEN JUL 03 2200-04 0430', 'Open July 03 22:00 - July 04 04:30'],
     ['OPEN JUL 31 2200-01 0430', 'Open July 31 22:00 - 01 04:30'],
+    ['OPEN JUL 03:0900-1700', 'Open July 03: 09:00-17:00'],
+    ['OPEN 0900/1700UTC', 'Open 09:00-17:00 UTC'],
     ['OPEN MON 0900/1700', 'Open Monday 09:00-17:00'],
     ['OPEN AFTER 1900L (0100Z)', 'Open after 19:00 local time (01:00Z)'],
     ['OPEN 0900L-1700L', 'Open 09:00-17:00 local time'],

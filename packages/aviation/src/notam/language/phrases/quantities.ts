@@ -6,7 +6,7 @@ import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { renderCodeAsCoordinate, renderNumberAsCoordinate } from './coordinates';
 import { endsDistance } from './geometryPhrases';
 import { replaceSpace } from './phraseRule';
-import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock } from './times';
+import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock, rewordTimeSeparator } from './times';
 
 const SNOWBANK_SIDES: Readonly<Record<string, string>> = { L: 'left', R: 'right', LR: 'left and right' };
 const SUFFIXED_NUMBER_PATTERN = /^[\d.]+(?=[A-Z]+$)/;
@@ -40,6 +40,11 @@ function isNoticePeriod({ previous, next }: Token): boolean {
   return isOneOf(previous, 'PPR PN LEAST') || isOneOf(next, 'PPR PN PRIOR BEFORE BFR IN NOTICE');
 }
 
+/** `250K` after a word of a speed restriction. Elsewhere K may be thousands or part of a designator. */
+function isSpeed({ raw, previous }: Token): boolean {
+  return /^[12]\d0K$/.test(raw) && isOneOf(previous, 'AT MAINTAIN INTERCEPTING EXCEED SPEED');
+}
+
 /** Formats the FAA's navaid, radial and distance: `ABC230024.5`. */
 function formatRadialFix({ raw, previous }: Token): string | undefined {
   const parts = (raw.length === 9 || raw[9] === '.') && RADIAL_FIX_PATTERN.exec(raw);
@@ -71,6 +76,7 @@ function formatSuffixedNumber(token: Token, value: string, suffix: string): stri
   if (unit) return isProcedureName ? undefined : value + unit;
   if (suffix === 'MAY' || suffix === 'JUNE' || suffix === 'JULY') return `${value} ${toTitleCase(suffix)}`;
   if (suffix === 'MAX' && value === '737') return `${value} ${suffix}`;
+  if (suffix === 'K' && isSpeed(token)) return `${value} kt`;
   if (suffix === 'GR') return `${value} g`;
   if (suffix === 'IN') return `${value} inch`;
   if (ORDINAL_SUFFIXES.includes(suffix)) return value + suffix.toLowerCase();
@@ -132,6 +138,7 @@ export function renderCode(token: Token): void {
   // An airport identifier may be spelled like a quantity: `(8NM NE 3CM)`.
   const isOrigin = isBearingOrigin(token);
   token.text = time ?? (isOrigin ? undefined : formatCode(token)) ?? token.raw;
+  if (time) rewordTimeSeparator(token);
   if (time) token.role = 'time';
   else token.role = token.text === token.raw ? 'identifier' : 'text';
   if (isOrigin) token.gap = ' of ';
@@ -147,6 +154,7 @@ export function renderNumber(token: Token): void {
   if (raw.length === 4) time = formatTimeOfDay(token);
   else if (raw.length === DATE_TIME_LENGTH || raw.length === DATE_TIME_LENGTH + 2)
     time = formatDateTimeGroup(token);
+  if (time) rewordTimeSeparator(token);
   token.role = time ? 'time' : 'text';
   token.text = time ?? addLeadingZero(raw, token);
   if (token.isAttached) rewordSeparator(token);

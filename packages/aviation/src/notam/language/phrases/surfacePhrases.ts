@@ -5,7 +5,7 @@ import { omit, type PhraseRule, replaceSpace } from './phraseRule';
 
 const SNOW_OBSTRUCTIONS = 'SNOWBANKS SNOWDRIFTS SNOWPILES BERMS DRIFTS WINDROWS';
 const WORK_KINDS = `CONST SN SNOW GRASS MOWING OPN SFC HVY RESURFACING SURVEYING PAINTING STEEL RUBBER LINE CRACK
-  TRENCHING EXCAVATION ELECTRICAL SWEEPING PAVEMENT MAINT MEN`;
+  TRENCHING EXCAVATION ELECTRICAL SWEEPING PAVEMENT MAINT MEN IRREGULAR WILDLIFE`;
 const SURFACE_REMARKS = 'DEICED PLOWED SWEPT SANDED SCARIFIED BA REMAINDER OBS';
 
 /** Separates the parts of a surface report: `5/5/5 100 PCT WET DEICED SOLID 2FT BERMS BA GOOD`. */
@@ -57,6 +57,15 @@ function introduceReason(reason: Token): void {
   if (reason.gap === ' ' && isOneOf(reason.previous, 'CLSD U/S WITHDRAWN')) reason.gap = ' for ';
 }
 
+/** `TWY A SAFETY AREA IRREGULAR SFC EAST SIDE` has a subject, its condition and then the location. */
+const introduceSurfaceCondition: PhraseRule = (condition) => {
+  const { previous, next } = condition;
+  if (next.raw !== 'SFC') return;
+  const endsSubject = previous.role === 'identifier' || isOneOf(previous, 'AREA SIDE EDGE END RAMP SHOULDER');
+  if (endsSubject) replaceSpace(condition, ': ');
+  if (hasClass(next.next, WordClass.Direction)) replaceSpace(next.next, ', ');
+};
+
 /** `NR/NR/NR` reports none of the three runway thirds. */
 const mergeMissingValues: PhraseRule = (last) => {
   const first = last.previous.previous.previous.previous;
@@ -79,5 +88,6 @@ export const SURFACE_RULES: Readonly<Record<string, PhraseRule>> = {
     if (!isModifier(token)) introduceReason(token);
   },
   BARRICADED: separateMarkingStatus,
+  IRREGULAR: introduceSurfaceCondition,
   NR: mergeMissingValues,
 };

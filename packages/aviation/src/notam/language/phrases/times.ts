@@ -211,13 +211,20 @@ function isClock(token: Token): boolean {
   return !isYear || isInReportPeriod(previous.previous);
 }
 
+/** Rewords the slash or the colon that touches the formatted time `token`. */
+export function rewordTimeSeparator(token: Token): void {
+  const { previous, next } = token;
+  // The day of `MAY 14:1800` must not read as an hour.
+  if (previous.raw === ':' && token.gap === '') token.gap = ' ';
+  // `0900/1700` is a period, unless it is part of a longer list.
+  const followsStart = previous.raw === '/' && previous.previous.role === 'time' && next.raw !== '/';
+  const isPeriodEnd = followsStart && CLOCK_PATTERN.test(previous.previous.raw);
+  if (isPeriodEnd && !isOneOf(previous.previous.previous, '/ - AT')) previous.text = '-';
+}
+
 /** Formats the four digits of `token` if they are a time of day. */
 export function formatTimeOfDay(token: Token): string | undefined {
   if (!isClock(token)) return undefined;
-  const { previous, next } = token;
-  // `0900/1700` is a period, unless it is part of a longer list.
-  const followsStart = previous.raw === '/' && previous.previous.role === 'time' && next.raw !== '/';
-  if (followsStart && !isOneOf(previous.previous.previous, '/ - AT')) previous.text = '-';
   if (startsDatedPeriod(token)) separateDatedPeriod(token);
   return formatClock(token.raw);
 }
