@@ -2,6 +2,7 @@ import type { Clause } from '../clauses/clauses';
 import type { LexemeForm } from '../lexicon/lexicon';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { markSiteHeading } from './headings';
 import {
   isAcronymOfPrecedingWords,
   isBracketed,
@@ -23,7 +24,7 @@ const MAX_ENCLOSED_TOKEN_COUNT = 90;
 /** This many words after a position say where it is, even if all are English. */
 const MAX_ENGLISH_NAME_WORD_COUNT = 2;
 /** Contractions that mean something else in an address: `KG` is the Malay for village. */
-const ADDRESS_CONTRACTIONS = 'KG ST MT';
+const ADDRESS_CONTRACTIONS = 'KG LDG ST MT';
 const TERM_FORMS: readonly LexemeForm[] = ['contraction', 'acronym', 'literal'];
 
 /** Lists the words after `opening` up to its closing mark, unless they include a verb, or a figure that does not end an address. */
@@ -49,6 +50,7 @@ function isApostrophe({ isAttached, next }: Token): boolean {
 function isNameMember(word: Token, context: NameContext): boolean {
   if (word.raw.length === 1) return word.previous.raw === "'" && word.raw === 'S';
   if (isInnerParticle(word)) return true;
+  if (isOneOf(word, 'AROUND EXCLUDING INCLUDING INSIDE NEXT OUTSIDE')) return false;
   if (word.lexeme.form === 'contraction') return isOneOf(word, ADDRESS_CONTRACTIONS);
   return !hasClass(word, WordClass.Function) && classifyNameWord(word, context) !== 'code';
 }
@@ -72,7 +74,7 @@ function isAddressLabel(word: Token): boolean {
 
 function isPlaceName(opening: Token, words: readonly Token[], context: NameContext): boolean {
   const followsPosition = opening.previous.role === 'coordinate';
-  if (followsPosition && words.length <= MAX_ENGLISH_NAME_WORD_COUNT && opening.next.raw !== 'KG')
+  if (followsPosition && words.length <= MAX_ENGLISH_NAME_WORD_COUNT && !isVillagePrefix(opening.next))
     return words.every(({ lexeme }) => !TERM_FORMS.includes(lexeme.form));
   if (!words.some((word) => provesName(word, context) || (followsPosition && isAddressLabel(word))))
     return false;
@@ -90,6 +92,7 @@ function isDoubtful(word: Token, context: NameContext): boolean {
 /** Marks the words between parentheses or quotes that hold a place name, such as `(SPITAL TONGUES, NEWCASTLE)`. */
 export function markEnclosedName(opening: Token, clause: Clause, context: NameContext): void {
   if (hasClass(opening.next, WordClass.Function)) return;
+  if (opening.next.shape === 'code' && context.locations[0]?.startsWith('FA')) markSiteHeading(opening);
   if (opening.raw !== '(' && (opening.isAttached || opening.next.next.raw === opening.raw)) return;
   const words = listEnclosedWords(opening, clause);
   if (!words || !isPlaceName(opening, words, context) || isAcronymOfPrecedingWords(opening)) return;

@@ -1,6 +1,9 @@
+import { findToken } from '../clauses/clauses';
 import { splitWords } from '../lexicon/lexicon';
 import { WordClass, WORDS_BY_CLASS } from '../lexicon/wordClasses';
-import { hasClass, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { CANADIAN_CODE_PATTERN } from './headings';
+import { markFunctionWordNavaid, markLocationCode, markRoutePoints } from './labeledIdentifiers';
 import { isListedName, isProcedureNumber, markName, type NameContext, WAYPOINT_LENGTH } from './names';
 import {
   classifyNameWord,
@@ -19,12 +22,14 @@ export type NameRule = (token: Token, context: NameContext) => void;
 const MAX_NAME_TOKEN_COUNT = 5;
 const MAX_AERODROME_TOKEN_COUNT = 16;
 const MAX_PROCEDURE_WORD_COUNT = 3;
+const MAX_RESERVATION_OFFSET = 80;
 const AREA_DESIGNATOR_PATTERN = /^[A-Z]{2}(?:[DPR]|T[RS]A?)\d/;
-const ONE_WORD_NAMES = 'ANCHORAGE CAIRNS EMIRATES GANDER JERSEY PHOENIX SIGNATURE WELLINGTON';
+const ONE_WORD_NAMES = 'ANCHORAGE BLISS CAIRNS EMIRATES GANDER JERSEY PHOENIX SIGNATURE WELLINGTON';
 const FIXED_NAMES = `UNITED STATES, UNITED KINGDOM, UNITED NATIONS, UNITED ARAB, NORTH SEA, BLACK SEA, RED SEA, DEAD SEA,
   YELLOW SEA, CAPE TOWN, WESTERN CAPE, EASTERN CAPE, NORTHERN CAPE, MIDDLE EAST, EAST MIDLANDS, EAST SALE, THUNDER BAY,
   GOOSE BAY, RED ARROWS, TRANSPORT CANADA, FEDERAL AVIATION ADMINISTRATION, NEW JERSEY, NEW SOUTH WALES,
-  NORTHERN TERRITORY, TEL AVIV, JAN MAYEN, JET AVIATION, MILLION AIR, LANE AVIATION`;
+  NORTHERN TERRITORY, TEL AVIV, JAN MAYEN, JET AVIATION, PACIFIC OCEAN, ISLE OF MAN, WILL ROGERS, GLOBAL HAWK, KING AIR,
+  MILLION AIR, LANE AVIATION`;
 const GEOGRAPHIC_NOUNS =
   'ISLAND ISLANDS CITY COUNTY BAY LAKE RIVER GULF VALLEY BEACH COAST HILL HILLS CREEK SPRINGS HARBOUR HARBOR STRAIT REPUBLIC';
 
@@ -52,7 +57,7 @@ function isContentWord(token: Token): boolean {
 function markFixedName(first: Token, spellings: readonly string[]): void {
   if (first.next.raw !== spellings[1] || first.role === 'foreign') return;
   const words = [first, first.next, first.next.next].slice(0, spellings.length);
-  if (words.every(({ raw }, index) => raw === spellings[index])) for (const word of words) markName(word);
+  if (words.every(({ raw }, index) => raw === spellings[index])) markNameWords(words, true);
 }
 
 /** `COLD LAKE`, `GULF OF FINLAND` or `MARATHON AIRLINES`. */
@@ -94,6 +99,7 @@ function markNameAfterBearing({ previous, next }: Token, { locations }: NameCont
   if (!locations[0]?.startsWith('C') || !previous.raw.endsWith('NM') || next.role !== 'pending') return;
   const words: Token[] = [];
   for (let token = next, count = 0; !isOneOf(token, 'AD AERODROME'); token = token.next, count++) {
+    if (token.raw === '(' && CANADIAN_CODE_PATTERN.test(token.next.raw)) break;
     const isProse = token.shape === 'code' || isOneOf(token, 'EXTENDED FM RWY THR ,');
     if (isProse || count === MAX_AERODROME_TOKEN_COUNT) return;
     const isTerm = token.lexeme.form === 'contraction' ? !isOneOf(token, 'ST MT MET') : token.raw === 'AND';
@@ -109,12 +115,22 @@ function markMoaName({ previous }: Token): void {
   markWords(previous, 'previous', (token) => isMember(token) && !isOneOf(token, 'AIRSPACE TRAINING'));
 }
 
+/** The FAA's `DCC RED FLAG 26-1 STNR ALT RESERVATION` keeps its capitals. */
+function markReservationName({ next }: Token): void {
+  const isEnd = ({ raw, offset }: Token) => raw === 'STNR' || offset > MAX_RESERVATION_OFFSET;
+  const end = findToken(next, BOUNDARY, isEnd);
+  if (end?.raw !== 'STNR') return;
+  for (let token = next; token !== end; token = token.next)
+    if (token.shape === 'word') markName(token, token.raw);
+}
+
 /** Lists the words of the procedure name that ends at `last`. Common words belong to it only if it opens a phrase. */
 function listProcedureWords(last: Token): Token[] {
   const words: Token[] = [];
   let word = last;
-  while (isContentWord(word) && word.role !== 'term' && !isOneOf(word, 'EXPECT FILE USE')) {
-    if (words.push(word) > MAX_PROCEDURE_WORD_COUNT) return last.role === 'text' ? [] : [last];
+  while (isContentWord(word) && word.role !== 'term' && !isOneOf(word, 'EXPECT FILE USE DESIGNATOR')) {
+    if (words.push(word) > MAX_PROCEDURE_WORD_COUNT)
+      return last.role === 'text' && !isRareWord(last) ? [] : [last];
     if (word.gap === '\n') return words;
     word = isTightHyphen(word.previous) ? word.previous.previous : word.previous;
   }
@@ -126,16 +142,18 @@ function listProcedureWords(last: Token): Token[] {
 function markProcedureName(label: Token, { isRouteText }: NameContext): void {
   const { previous, next } = label;
   const isNumber = hasClass(label, WordClass.Numeral);
-  const isNamed = previous.role === 'name' || previous.role === 'identifier';
+  const isNamed =
+    previous.role === 'name' || previous.role === 'identifier' || (isRouteText && isRareWord(previous));
   const isLabel = isNumber
     ? isProcedureNumber(label) || (isNamed && next.raw === '(')
-    : isRouteText && (isNamed || isOneOf(next, 'NA NOT AND : ,'));
+    : isRouteText && (isNamed || isOneOf(next, 'NA NOT AND : ,') || next.next.raw === 'NA');
   const words = isLabel && (isRouteText || isNamed) ? listProcedureWords(previous) : [];
   for (const word of words) if (word.role !== 'identifier') markName(word, word.raw);
   if (!isNumber || words.length === 0) return;
   markName(label, label.raw);
   // The noun after it stays singular only after a numeral.
   label.classes = WordClass.Numeral;
+  if (hasClass(next, WordClass.Phonetic)) markName(next, next.raw);
 }
 
 /** Marks the words between one of `introducers` and `label`. */
@@ -177,11 +195,15 @@ const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
   [`${GEOGRAPHIC_NOUNS} AIRLINES`, markNameAtNoun],
   ['LAKE FORT CAPE MOUNT SAINT', markNameAfterPrefix],
   ['AT AD AERODROME AIRPORT CTA CTR TMA ATZ MATZ TWR TOWER APP APPROACH RADAR RADIO', markFacilityName],
-  ['RAMP APN APRON FIR AVIATION INTL', markFacilityName],
+  ['RAMP APN APRON FIR AVIATION INTL FBO VRP CLASS', markFacilityName],
   [WORDS_BY_CLASS.Navaid, markFacilityName],
   [WORDS_BY_CLASS.Navaid, markNavaidName],
   [WORDS_BY_CLASS.Direction, markNameAfterBearing],
+  [WORDS_BY_CLASS.Navaid, markFunctionWordNavaid],
+  ['DCT', markRoutePoints],
+  ['AIP FIR REGION', markLocationCode],
   ['MOA', markMoaName],
+  ['DCC', markReservationName],
   [`${WORDS_BY_CLASS.Numeral} TRANSITION TRANSITIONS`, markProcedureName],
   // The FAA's `USE TWIN FALLS ALTIMETER SETTING`, `COM MOBILE REMOTE COM A/G` and `SVC MERIDIAN APP`.
   ['ALTIMETER', (label, { isRouteText }) => isRouteText && markNameBetween('USE USING', label)],

@@ -4,14 +4,15 @@ import { WordClass } from '../lexicon/wordClasses';
 import { PROCEDURE_LABELS } from '../phrases/faaKeywords';
 import { isBearing } from '../senses/context';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, markVerbatim, type Token } from '../tokens';
-import { isUnlisted, markName } from './names';
+import { isProcedureNumber, isUnlisted, markName } from './names';
 import { isAbbreviationInName } from './nameWords';
 
 const MAX_HEADING_LENGTH = 120;
 const MAX_CANADIAN_HEADING_LENGTH = 80;
-const CANADIAN_CODE_PATTERN = /^C[A-Z]{2}\d$/;
+export const CANADIAN_CODE_PATTERN = /^C[A-Z]{2}\d$/;
 const MAX_INITIALS_LENGTH = 3;
-const HEADING_ACRONYMS = 'AFB DOD';
+const HEADING_ACRONYMS = 'AFB DOD IL';
+const SOUTHERN_LATITUDE_PATTERN = /^\d{6}(?:\.\d+)?S/;
 
 function markHeadingWord(token: Token): void {
   if (isOneOf(token, 'OF AND AT')) return;
@@ -28,8 +29,8 @@ function findHeadingEnd(start: Token, minCommaCount: number): Token | undefined 
   for (let token = start; token !== BOUNDARY && token.offset < MAX_HEADING_LENGTH; token = token.next) {
     if (hasDigits(token) || hasClass(token, WordClass.RunwayLabel | WordClass.Navaid)) return undefined;
     if (token.raw === ',') commaCount++;
-    const isState = hasClass(token, WordClass.UsState) || token.raw === 'MP';
-    if (token.previous.raw === ',' && token.next.raw.startsWith('.') && isState) {
+    const isState = token.previous.raw === ',' && (hasClass(token, WordClass.UsState) || token.raw === 'MP');
+    if (isState && (token.next.raw.startsWith('.') || isProcedureNumber(token.next.next))) {
       return commaCount >= minCommaCount ? token : undefined;
     }
   }
@@ -68,7 +69,10 @@ export function markProcedureHeading(first: Token): Token | undefined {
     if (isExpanded) markName(token, toTitleCase(token.lexeme.text.toUpperCase()));
     else markHeadingWord(token);
   }
-  return state.next.next;
+  if (state.next.shape === 'symbol') return state.next.next;
+  markVerbatim(state, 'identifier');
+  state.next.gap = '\n';
+  return state.next;
 }
 
 /** Returns the keyword of `NV..AIRSPACE RENO, NV..`, which opens an FAA flight restriction. */
@@ -88,6 +92,20 @@ export function markAirspaceHeading(first: Token): void {
     if (token.shape !== 'word' || token.raw === 'OF' || isBearing(token)) break;
     markHeadingWord(token);
   }
+}
+
+/** Marks the site with which a South African NOTAM opens, up to the parenthesis `opening` of its position. */
+export function markSiteHeading(opening: Token): void {
+  if (opening.offset > MAX_HEADING_LENGTH || !SOUTHERN_LATITUDE_PATTERN.test(opening.next.raw)) return;
+  const words: Token[] = [];
+  for (let token = opening.previous; token !== BOUNDARY; token = token.previous) {
+    const isProse = hasClass(token, WordClass.Function | WordClass.Geometry) && !isOneOf(token, 'AND OF');
+    if (isProse || hasDigits(token) || isOneOf(token, '. :')) return;
+    const { form } = token.lexeme;
+    const isTerm = form === 'contraction' || form === 'acronym' || isAbbreviationInName(token);
+    if (token.shape === 'word' && !isTerm) words.push(token);
+  }
+  words.forEach(markHeadingWord);
 }
 
 /** A Canadian NOTAM for a small aerodrome opens with a line of its identifier and name. */

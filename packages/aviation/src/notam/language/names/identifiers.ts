@@ -14,9 +14,15 @@ import {
   type NameContext,
   WAYPOINT_LENGTH,
 } from './names';
-import { isFunctionWordNavaid, isLocalizerIdentifier, isNavaidIdentifier } from './navaids';
+import {
+  isFunctionWordNavaid,
+  isLocalizerIdentifier,
+  isNavaidIdentifier,
+  isUnlabeledNavaid,
+  NAVAID_LIKE_WORDS,
+} from './navaids';
 import { isRareWord } from './rareWords';
-import { isWordLikeWaypoint } from './waypoints';
+import { isContractionLikeWaypoint, isInDottedRoute, isWordLikeWaypoint } from './waypoints';
 
 /** Whether the context proves `token` an identifier, even if it is spelled like a word or a contraction. */
 export type IdentifierRule = (token: Token, context: NameContext) => boolean;
@@ -103,7 +109,8 @@ function isEnclosedIdentifier(token: Token): boolean {
 function isHyphenatedIdentifier(token: Token): boolean {
   const { raw, next, isAttached } = token;
   const before = token.previous.previous;
-  if (isAttached && before.role === 'identifier' && isLocationCode(token)) return true;
+  const isInPageName = before.role === 'identifier' || (before.raw === '2' && before.previous.raw === 'AD');
+  if (isAttached && isInPageName && isLocationCode(token)) return true;
   const followsCode = isAttached && isUnlisted(before) && next.next.shape === 'number';
   const isInSerialNumber =
     (before.shape === 'number' || followsCode) && next.raw === '-' && hasDigits(next.next);
@@ -129,9 +136,10 @@ function isInAirportList(token: Token): boolean {
   return first.previous.raw === 'INCLUDE' && first.previous.previous.previous.raw === 'AFFECTED';
 }
 
-/** The chart `DEP-03`, the taxiway `OUT-5` or the type `AS-350`. */
+/** The chart `DEP-03`, the taxiway `OUT-5`, the type `AS-350` or the town `SEPT-ILES`. */
 function opensHyphenatedName(token: Token): boolean {
   const part = token.next.next;
+  if (hasClass(token, WordClass.Month)) return part.isAttached && part.lexeme.form === 'unlisted';
   const isSerial = part.isAttached && /^\d{1,3}[A-L]?$/.test(part.raw);
   return isSerial && (isOneOf(token, 'AD ARR AS CRS DEP DO OUT RQ') || isRareWord(token));
 }
@@ -139,6 +147,7 @@ function opensHyphenatedName(token: Token): boolean {
 function isShownByPunctuation(token: Token): boolean {
   const { previous, next } = token;
   if ((next.raw === ',' || next.raw === '.') && isInAirportList(token)) return true;
+  if (next.next.isAttached && isInDottedRoute(token)) return true;
   if (next.raw === '-' && next.isAttached && opensHyphenatedName(token)) return true;
   // `TWY INN-6 AND INT.` names no intersection.
   if (token.raw === 'INT' && next.raw === '.' && previous.raw === 'AND') return hasDigits(previous.previous);
@@ -179,7 +188,10 @@ function isShortIdentifier(token: Token, context: NameContext): boolean {
 /** Returns the rule for the kind of identifier that can be spelled like `lexeme`, if any. */
 export function findIdentifierRule({ raw, form }: Lexeme): IdentifierRule | undefined {
   if (raw.length > WAYPOINT_LENGTH || raw.length < 2) return undefined;
+  if (form === 'word' && raw.length === NAVAID_IDENTIFIER_LENGTH && NAVAID_LIKE_WORDS.includes(raw))
+    return (token, context) => isUnlabeledNavaid(token, context) || isShortIdentifier(token, context);
   if (raw.length < WAYPOINT_LENGTH) return isShortIdentifier;
+  if (form === 'contraction') return isContractionLikeWaypoint;
   return form === 'word' || form === 'name' ? isWordLikeWaypoint : undefined;
 }
 
@@ -187,7 +199,9 @@ export function findIdentifierRule({ raw, form }: Lexeme): IdentifierRule | unde
 export function recordIdentifier(token: Token, context: NameContext): void {
   const { raw, previous, next } = token;
   // An FAA procedure note uses `ALS` for both the navaid and the approach lights.
-  if (isUnlisted(token) || token.classes !== 0 || raw === 'ALS' || raw === 'NOW') return;
+  if (isUnlisted(token) || raw === 'ALS' || raw === 'NOW') return;
   const isBesideNavaid = (previous.classes | next.classes) & WordClass.Navaid;
-  if (raw.length === WAYPOINT_LENGTH || isBesideNavaid) (context.provenIdentifiers ??= new Set()).add(raw);
+  const isRouteNavaid = context.isRouteText && previous !== BOUNDARY && isOneOf(token, NAVAID_LIKE_WORDS);
+  const isProven = token.classes === 0 && (raw.length === WAYPOINT_LENGTH || isBesideNavaid);
+  if (isProven || isRouteNavaid) (context.provenIdentifiers ??= new Set()).add(raw);
 }

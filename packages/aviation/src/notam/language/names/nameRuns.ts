@@ -147,7 +147,7 @@ function isDoubtful(word: Token, words: readonly Token[], context: NameContext):
 
 function isKnownNamePart(word: Token, context: NameContext): boolean {
   const { form } = word.lexeme;
-  return form === 'name' || form === 'word' || word.raw === 'KG' || isAirportWord(word, context);
+  return form === 'name' || form === 'word' || isVillagePrefix(word) || isAirportWord(word, context);
 }
 
 /** Whether anything shows `words` to be a name rather than misspelt or foreign words. */

@@ -90,8 +90,10 @@ export function isPlacePrefix(token: Token): boolean {
   return isOneOf(token, 'LAKE FORT CAPE MOUNT SAINT ST SANTA') && token.previous.role !== 'name';
 }
 
-/** `KG` without a quantity is the Malay for village. */
-export function isVillagePrefix({ raw, previous }: Token): boolean {
+/** `KG` without a quantity is the Malay for village, and `LDG` in the address after a position for estate. */
+export function isVillagePrefix({ raw, previous, next }: Token): boolean {
+  if (raw === 'LDG')
+    return previous.raw === '(' && previous.previous.role === 'coordinate' && isUnlisted(next);
   return raw === 'KG' && (previous.raw === '(' || previous.raw === ',' || previous.role === 'coordinate');
 }
 

@@ -165,3 +165,49 @@ describe('names with short words', () => {
     expect(toPlainText(text)).toContain(expected);
   });
 });
+
+describe('identifiers without a type label', () => {
+  it.each([
+    ['INTERCEPT R140 LEG ONLY', 'R140 LEG only'],
+    ['TURN AT HUB 14 DME', 'HUB 14 DME'],
+    ['6NM TO PAD THEN PAD ALT 3000FT', 'to PAD then PAD altitude'],
+    ['CALL FOG ACC', 'FOG ACC'],
+    ['OSVAK DCT DO UL34 BIRKO', 'direct DO UL34'],
+    ['PROCEED TO BY NDB', 'to BY NDB'],
+    ['FILE OSVAK.L34.WATER..BIRKO', 'WATER'],
+    ['HURCN TWO ARRIVAL', 'HURCN TWO arrival'],
+    ['OTTER TWO RNAV STAR SUSPENDED', 'OTTER TWO RNAV STAR'],
+    ['OSVAK TWO BRAVO DEPARTURE', 'OSVAK TWO BRAVO departure'],
+    ['AVOID WEXCOMBE FIR (SKED)', '(SKED)'],
+  ])('keeps the identifier in %s', (text, expected) => {
+    expect(toPlainText(text, [], 'QPDXX')).toContain(expected);
+  });
+
+  it.each([
+    ['HOLD ON THE OUTBOUND LEG', 'outbound leg'],
+    ['TURN OVER SEA AND CLIMB', 'over sea'],
+    ['OSVAK DCT OR UL34', 'direct or UL34'],
+    ['INBOUND TRANSITION SUSPENDED', 'Inbound transition'],
+  ])('keeps the English word in %s', (text, expected) => {
+    expect(toPlainText(text, [], 'QPDXX')).toContain(expected);
+  });
+
+  it('keeps a location that is spelled like a contraction only beside a label', () => {
+    expect(toPlainText('EDGE LGTS U/S, SEE AD 2-LGTS', ['LGTS'])).toMatch(/^Edge lights .* 2-LGTS$/);
+  });
+});
+
+describe('names in headings and addresses', () => {
+  it.each([
+    ['BADGER RADIO CLUB, FREE STATE (280000S 0260000E): KITES', 'FABL', 'Badger Radio Club, Free State ('],
+    ['AREA BOUNDED BY (280000S 0260000E)', 'FABL', 'Area bounded by ('],
+    ['STAR WEXCOMBE INTL, SALEM, OR OSVAK ONE ARRIVAL', 'KXQZ', 'STAR: Wexcombe International, Salem, OR\n'],
+    ['AIRSPACE DCC BLUE FLAG LOW STNR ALT RESERVATION', 'KZLA', 'DCC BLUE FLAG LOW stationary'],
+    ['BLASTING 4NM S PINE CHANNEL (CXQ6)', 'CZVR', 'Pine Channel (CXQ6)'],
+    ['SEE AIP RPLC AD CHART', 'RPLC', 'AIP RPLC'],
+    ['KITE 030000N 1010000E (LDG TELUKAN)', 'WMFC', '(Ldg Telukan)'],
+    ['MAST (OUTSIDE WEXCOMBE)', 'EGLL', '(outside Wexcombe)'],
+  ])('capitalises only the name in %s', (text, location, expected) => {
+    expect(toPlainText(text, [location])).toContain(expected);
+  });
+});

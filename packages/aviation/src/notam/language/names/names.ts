@@ -11,6 +11,7 @@ export interface NameContext {
 }
 
 export const WAYPOINT_LENGTH = 5;
+export const FIX_PREPOSITIONS = 'TO FROM FM AT OVER VIA';
 const CALENDAR_NAMES = `JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER DECEMBER MONDAY TUESDAY WEDNESDAY
   THURSDAY FRIDAY SATURDAY SUNDAY`;
 
@@ -31,10 +32,12 @@ export function isNameLike(token: Token): boolean {
   );
 }
 
-/** `FOUR` in `COYOTE FOUR DEPARTURE` or `SHARK FOUR RNAV ARR`. */
+/** `FOUR` in `COYOTE FOUR DEPARTURE`, `SHARK FOUR RNAV STAR` or `JOG FOUR ALPHA ARR`. */
 export function isProcedureNumber({ classes, next }: Token): boolean {
   if (!(classes & WordClass.Numeral)) return false;
-  return isOneOf(next.raw === 'RNAV' ? next.next : next, 'DEPARTURE ARRIVAL DEP ARR');
+  if (next.raw === 'RNAV' && isOneOf(next.next, 'SID STAR')) return true;
+  const hasSuffix = next.raw === 'RNAV' || (next.lexeme.classes & WordClass.Phonetic) !== 0;
+  return isOneOf(hasSuffix ? next.next : next, 'DEPARTURE ARRIVAL DEP ARR');
 }
 
 export function markName(token: Token, text = toTitleCase(token.raw)): void {

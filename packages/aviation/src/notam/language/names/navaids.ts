@@ -1,6 +1,7 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { isUnlisted } from './names';
+import { FIX_PREPOSITIONS, isUnlisted, type NameContext } from './names';
+import { precedesProcedureSuffix } from './waypoints';
 
 /** Short words that keep their meaning before a navaid type, as in `NEW VOR`. */
 const WORDS_BEFORE_NAVAID = 'NEW OLD USE ADD SEE ONE TWO NOR NON SET AID BAY';
@@ -8,10 +9,34 @@ const WORDS_BEFORE_NAVAID = 'NEW OLD USE ADD SEE ONE TWO NOR NON SET AID BAY';
 const WORDS_AFTER_NAVAID = 'ARC FIX USE ADD SEE NEW OLD ONE TWO NON LOW AID MAP SET LEG DAY NOW END KEY';
 const CONTRACTIONS_BESIDE_NAVAID = `NAV IAP AMD FLW MIL CIV FRQ OPR CHG RDL RWY TWY TXL RTE AWY ACT AZM BC CH GP LLZ COM AD
   AP LDG REF INT APP TWR ANT SVC OPS PSN FAC STN PWR`;
+/** Three-letter words that a route or a procedure hardly uses as prose. */
+export const NAVAID_LIKE_WORDS = `AGE ARM ASH BAD BAG BAN BAR BAT BAY BED BIG BIN BOG BOX BUS CAP CAR COW CUE DAM DIG DIM DIP DOG DOT
+  DUG EVE EYE FAN FAR FOG GAS HAY HOT HUB HUT JAM JOB KIT LAW LEG LIP LOG LOT MAN MUD NET OIL PAD PIT RAW ROD SEA SKY SOD TAG
+  TIP TOE TON VAN WAR`;
+const RADIAL_PATTERN = /^R(?:DL)?[0-3]\d\d$/;
 const LOCALIZER_LABELS = 'ILS LOC LLZ LOCALIZER LOCALISER DME';
 
 function precedesRadial({ next }: Token): boolean {
   return next.raw === 'R' && next.next.raw === '-' && next.next.next.shape === 'number';
+}
+
+/** `R235`, `RDL 235` or `QDM 235` before the token. */
+function followsRadial({ previous }: Token): boolean {
+  if (previous.shape === 'number') return isOneOf(previous.previous, 'R RDL RADIAL QDM QDR');
+  return RADIAL_PATTERN.test(previous.raw);
+}
+
+/** Whether one of `NAVAID_LIKE_WORDS` is a navaid without its type: `R235 LEG`, `SEA 20 DME`, `DAM FIR` or `11NM TO PAD`. */
+export function isUnlabeledNavaid(token: Token, { isRouteText }: NameContext): boolean {
+  const { previous, next } = token;
+  if (followsRadial(token) || (next.shape === 'number' && next.next.raw === 'DME')) return true;
+  if (!isRouteText || previous.role === 'name' || (token.raw === 'SEA' && isOneOf(previous, 'AT OVER')))
+    return false;
+  if (RADIAL_PATTERN.test(next.raw) || precedesProcedureSuffix(token) || isOneOf(next, 'FIR ACC TMA'))
+    return true;
+  const endsPhrase =
+    next.shape === 'word' ? hasClass(next, WordClass.Function) || next.raw === 'THEN' : !hasDigits(next);
+  return endsPhrase && (isOneOf(previous, FIX_PREPOSITIONS) || isOneOf(previous, 'DCT DIRECT'));
 }
 
 /** Whether `token` is what follows the identifier of a navaid: its frequency, its channel, its name or its state. */

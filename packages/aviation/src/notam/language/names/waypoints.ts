@@ -16,7 +16,7 @@ const PROCEDURE_NOUNS = 'DEPARTURE DEPARTURES ARRIVAL ARRIVALS DEP ARR TRANSITIO
 const PROCEDURE_SUFFIX_PATTERN = /^\d[A-Z]$/;
 const AIRWAY_PATTERN = /^U?[ABGJL-NPQRTVWYZ]\d{1,3}[A-Z]?$/;
 
-function isAirway({ raw, shape }: Token): boolean {
+export function isAirway({ raw, shape }: Token): boolean {
   return shape === 'code' && AIRWAY_PATTERN.test(raw);
 }
 
@@ -34,10 +34,26 @@ function isJoinedToWaypoint({ previous, next }: Token): boolean {
   return next.raw === '-' && next.isAttached && isUnlistedWaypoint(next.next);
 }
 
+export function precedesProcedureSuffix({ next }: Token): boolean {
+  return next.shape === 'code' && PROCEDURE_SUFFIX_PATTERN.test(next.raw);
+}
+
+function isRouteElement(token: Token): boolean {
+  return token.shape === 'code' || token.role === 'identifier' || isUnlisted(token);
+}
+
+/** `THANK` in the FAA's route string `CHEDR.L458.THANK..PLING`. */
+export function isInDottedRoute({ previous, next }: Token): boolean {
+  const isBetweenDots = (next.raw === '.' || next.raw === '..') && isOneOf(previous, '. ..');
+  return isBetweenDots && next.next.isAttached && [previous.previous, next.next].every(isRouteElement);
+}
+
 /** `TULIP 1A`, or the FAA's `WHITE DEPARTURES` at the start of a phrase. */
-function namesProcedure({ previous, next }: Token): boolean {
-  if (next.shape === 'code') return PROCEDURE_SUFFIX_PATTERN.test(next.raw);
-  return previous.shape === 'symbol' && isOneOf(next, PROCEDURE_NOUNS);
+function namesProcedure(token: Token): boolean {
+  const { previous, next } = token;
+  const opensPhrase =
+    previous.shape === 'symbol' || (previous.raw === 'AND' && previous.previous.role === 'identifier');
+  return precedesProcedureSuffix(token) || (opensPhrase && isOneOf(next, PROCEDURE_NOUNS));
 }
 
 /** `TO ALGAE, LA`, where the FAA adds the state, or the offshore area, to a fix. */
@@ -84,14 +100,19 @@ function isRareWordFix(token: Token, { isRouteText }: NameContext): boolean {
 function isInRoutePosition(token: Token): boolean {
   const { previous, next } = token;
   // A known name without a label, unlike `CAIRO FIR` or `AIP INDIA`, has no other reason to be in a route.
-  if (isListedName(token) && isOneOf(previous, 'TO AT FROM FM VIA OVER'))
-    return next.shape !== 'word' || hasClass(next, WordClass.Function);
+  const endsPhrase = next.shape !== 'word' || next.raw === 'I' || hasClass(next, WordClass.Function);
+  if (endsPhrase && isListedName(token) && isOneOf(previous, 'TO AT FROM FM VIA OVER . ... :')) return true;
   if (previous.raw === ')' && isOneOf(previous.previous, 'IAF IF FAF')) return true;
   return (
     isOneOf(previous, FIX_INTRODUCERS) ||
     namesProcedure(token) ||
     (isOneOf(next, ', / AND OR TO') && isUnlistedWaypoint(next.next))
   );
+}
+
+/** Whether the five-letter contraction `token` is a waypoint, as in `HURCN FOUR DEPARTURE`. */
+export function isContractionLikeWaypoint(token: Token, { provenIdentifiers }: NameContext): boolean {
+  return provenIdentifiers?.has(token.raw) || isProcedureNumber(token.next) || isInDottedRoute(token);
 }
 
 /** Whether the five-letter word or name `token` is a waypoint, as in `WIDER INT`, `CHAMP ONE ARRIVAL` or `SID TULIP 1A`. */
@@ -107,6 +128,7 @@ export function isWordLikeWaypoint(token: Token, context: NameContext): boolean 
     isOneOf(next, FIX_LABELS) ||
     isFixWithState(token) ||
     isInTrack(token) ||
+    isInDottedRoute(token) ||
     isProcedureNumber(next) ||
     (previous.previous.raw === 'INSTEAD' && previous.previous.previous.role === 'identifier') ||
     (isRouteText && isInRoutePosition(token)) ||
