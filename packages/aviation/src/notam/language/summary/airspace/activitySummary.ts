@@ -78,11 +78,10 @@ function describeActivities(labels: readonly string[], notice: AirspaceNotice): 
   return notice.isForeign ? ACTIVITIES_BY_Q_SUBJECT[notice.qSubject] : undefined;
 }
 
-/** Returns the first state of the opening statement that changes or ends the activity. */
+/** Returns the state of the opening statement that ends the activity, or else one that changes it. */
 function findChange({ facts, end }: AirspaceNotice): Fact | undefined {
-  return facts.find(
-    ({ label, first }) => (label === 'changed' || ENDED_STATES.includes(label)) && precedes(first, end),
-  );
+  const states = facts.filter(({ type, first }) => type === 'state' && precedes(first, end));
+  return states.find(({ label }) => ENDED_STATES.includes(label)) ?? findLabel(states, 'changed');
 }
 
 /** Whether the opening statement bans the activity or gives an instruction, so that naming the activity would mislead. */

@@ -211,6 +211,11 @@ describe('activity summary', () => {
     ['GUN FIRING WILL TAKE PLACE WI XXD9', 'QWMLW', 'Gun firing will take place within XXD9'],
     [`GLIDER FIELD ${POSITION} NO LONGER ACTIVE`, 'QWGXX', 'Glider flying deactivated'],
     ['VOJASKE AKTIVNOSTI NA OBMOCJU JEZERA', 'QWELW', 'Military activity (text not in English)'],
+    [
+      'MODIFICATION : ARRET DEFINITIF DE LA VOLTIGE',
+      'QWBXX',
+      'Aerobatics site withdrawn (text not in English)',
+    ],
     ['AEROBATICS NR 12 WITHDRAWN', 'QWBXX', 'Aerobatics site withdrawn'],
     ['VOLTIGE SUR LA PISTE DE NUIT', 'QWBLW', 'Aerobatics (text not in English)'],
     [

@@ -45,7 +45,7 @@ const TRANSLATIONS: Readonly<Record<string, string>> = {
   vegetation: 'VEGETAL VEGETAUX',
   'wind farm': 'WINDFARM WINDPARK VINDPARK EOLIEN',
   'wind turbine': 'WINDTURBINE EOLIENNE PROPELLER TURBINA WIATROWEJ',
-  'wind turbines': 'WINDTURBINES EOLIENNES PROPELLERS WIATROWYCH',
+  'wind turbines': 'WINDTURBINES EOLIENNES PROPELLERS WIATROWYCH WIATROWE',
 };
 /** Nouns that are obstacles only after one of the given words. */
 const COMPOUND_HEADS: ReadonlyMap<string, string> = new Map([

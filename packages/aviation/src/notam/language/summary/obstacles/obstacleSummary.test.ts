@@ -88,6 +88,7 @@ describe('obstacle kind and state', () => {
       'QOBCE',
       'Obstacles with a new end date: cranes',
     ],
+    ['ECLAIRAGE DE LA MANCHE A AIR HORS SERVICE', 'QOLAS', expect.not.stringMatching(/^Obstacle light/)],
     ['WIP IN RWY STRIP, EQPT HGT 3M', 'QOBCE', expect.stringMatching(/^Work in progress in runway strip/)],
     [`CRANE ID 4 ${POSITION} LGT RED. CRANE WILL NOT OPR IN LVP`, 'QOBCE', 'Obstacle: crane'],
   ])('summarizes %s', (text, qCode, expected) => {

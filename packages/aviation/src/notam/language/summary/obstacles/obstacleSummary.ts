@@ -84,6 +84,7 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
 
     const state = STATES.get(token.raw);
     if (state && !isHypothetical(token) && (state !== 'present' || qCode !== 'QOLAS')) return state;
+    if (token.raw === 'MANCHE' && isOneOf(token.next, 'A AIR')) return 'other';
     if (token.raw === 'MISSING' && token.previous.raw.startsWith('MARK')) return 'markingMissing';
     if (token.raw === 'MISSING' && token.next.next.raw.startsWith('MARKING')) return 'markingMissing';
     if (isLightCode && statesUnlit(token)) return containsWord(first, 'ONLY', token) ? 'other' : 'unlit';
