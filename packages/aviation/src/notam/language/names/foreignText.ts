@@ -155,6 +155,7 @@ function markLabeledTranslation(clauses: readonly Clause[]): boolean {
 function markAllButEnglishClauses(clauses: readonly Clause[]): void {
   let isInForeignText = true;
   for (const clause of clauses) {
+    if (clause.first.raw === 'ENGLISH' && clause.first.next.raw === 'TEXT') return;
     const evidence = collectEvidence(clause.first, clause.end);
     isInForeignText = isForeign(evidence) || (isInForeignText && !isEnglish(evidence));
     if (isInForeignText) markClause(clause);

@@ -211,3 +211,9 @@ describe('names in headings and addresses', () => {
     expect(toPlainText(text, [location])).toContain(expected);
   });
 });
+
+it('decodes the text after an unpaired ENGLISH TEXT label', () => {
+  const text =
+    'PIAZZALE AEROPORTUALE NON DISPONIBILE, ORARIO OPERATIVO CAMBIA.\nENGLISH TEXT:\nAPN OPR HR CHG';
+  expect(toPlainText(text)).toMatch(/^PIAZZALE[^]*Apron operating hours/);
+});
