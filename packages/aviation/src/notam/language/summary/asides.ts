@@ -1,13 +1,15 @@
 import { findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { isCondition } from './details';
 import { isPosition } from './positions';
 import { isDenial } from './predicates';
 
 const MAX_ASIDE_TOKEN_COUNT = 50;
-const SURFACE_WORDS = 'GRASS GRAVEL TURF UNPAVED PAVED WATER GLIDER GLD EMERG EMERGENCY';
+/** A length or a time that repeats the one before it in another unit or time zone. */
+const CONVERSION_PATTERN = /^[\d.,]+(?:M|FT|KM|NM|L|LT|Z)$/;
 const LABEL_CLASSES = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.DesignatorLabel;
-const LIMITING_CLASSES = WordClass.Exception | WordClass.Negation | WordClass.Locator | WordClass.Section;
+const LIMITING_CLASSES = WordClass.Negation | WordClass.Locator | WordClass.Section;
 
 /** A parenthesis that a summary can leave out. */
 interface Aside {
@@ -40,30 +42,25 @@ function isCitationOrPosition(token: Token): boolean {
 }
 
 function isLimiting(token: Token): boolean {
-  return hasClass(token, LIMITING_CLASSES) || isDenial(token) || token.raw === 'ONLY';
+  return hasClass(token, LIMITING_CLASSES) || isDenial(token) || isCondition(token);
 }
 
-/** `CONTROL TOWER (TWR)`, `DCL (DEPARTURE CLEARANCE)` and `FL200 (6100M)` say one thing twice. */
-function isRestatement({ previous, next }: Token, closing: Token): boolean {
-  if (hasDigits(next)) return hasDigits(previous) && next.shape === 'code' && next.next === closing;
-  if (next.next === closing)
-    return !hasDigits(previous) && (next.lexeme.form !== 'word' || next.raw === previous.raw);
-  const isAcronym = previous.shape === 'word' && previous.text === previous.raw;
-  return isAcronym && next.lexeme.form === 'word' && previous.raw[0] === next.raw[0];
-}
-
-/** `RNAV (GPS)`, `OCA(H)`, `RWY 12 (GRASS)` and `STANDS (4, 5)` belong to the name before them. */
+/** `OCA(H)`, `ILS (CAT II)` and `STANDS (4, 5)` belong to the name before them. */
 function completesName({ gap, previous, next }: Token): boolean {
-  if (gap === '' || hasClass(previous, LABEL_CLASSES) || previous.raw === 'FUEL') return true;
-  if (hasDigits(previous) && isOneOf(next, SURFACE_WORDS)) return true;
-  return isOneOf(next, 'GPS RNP GNSS CAT SA');
+  return (
+    gap === '' || hasClass(previous, LABEL_CLASSES) || previous.raw === 'FUEL' || isOneOf(next, 'RNP CAT SA')
+  );
 }
 
 /** Describes the parenthesis at `opening`, or returns undefined when the meaning would change without it. */
 export function findAside(opening: Token, end: Token): Aside | undefined {
   const closing = findClosing(opening, end);
   if (!closing || (closing.next.isAttached && closing.next.shape === 'code')) return undefined;
+  if (findToken(opening, closing, isLimiting)) return undefined;
   if (findToken(opening, closing, isCitationOrPosition)) return { closing, isRedundant: true };
-  if (completesName(opening) || findToken(opening, closing, isLimiting)) return undefined;
-  return { closing, isRedundant: isRestatement(opening, closing) };
+  if (completesName(opening)) return undefined;
+  if (opening.next.next !== closing) return { closing, isRedundant: false };
+  // One word saves little room and often limits the noun before it, as in `APCH (LPV)`.
+  const isConversion = hasDigits(opening.previous) && CONVERSION_PATTERN.test(opening.next.raw);
+  return isConversion ? { closing, isRedundant: true } : undefined;
 }

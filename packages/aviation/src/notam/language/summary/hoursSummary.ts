@@ -8,6 +8,8 @@ import { joinWords } from './words';
 const HOURS_HEADING_PATTERN =
   /^(?:(?:temporary )?(?:amend(?:ed)?|changes? (?:\w+ ){0,2}(?:in|of|to)|new|revised|(?:the )?following) )?(.*?(?:hours of (?:services?|operations?)|schedule|(?:operating|operational|operations?|opening|service|working) hours(?: of service)?|(?<!\d )hours)(?: of [^:\d]{3,50}$)?)(?! a day)/i;
 const REDUNDANT_WORD_PATTERN = /^the | (?:amended|revised)/i;
+const OTHER_SCHEDULE_PATTERN =
+  /schedule(?! (?:as|is|are|of|for|changed|modified|amended|temporar\w+)\b)(?:d| [a-z])/i;
 const MAX_HEADING_LENGTH = 110;
 
 /** Whether `token` makes a sentence about hours say more than that they are new. */
@@ -25,6 +27,8 @@ export function summarizeHours({ words, first, end }: Statement): string | undef
   if (line.length > MAX_HEADING_LENGTH || (scheduleIndex < 0 && end.previous.raw === '.')) return undefined;
   if (findToken(first, words[scheduleIndex]?.token ?? end, isQualification)) return undefined;
   const heading = HOURS_HEADING_PATTERN.exec(line.replace(/ (?:is|are)(?: now)?$/, ''))?.[1];
+  // `SCHEDULE FLIGHTS SHALL` and `FIR SKED SECTOR` are not about hours.
+  if (OTHER_SCHEDULE_PATTERN.test(line)) return undefined;
   if (!heading || / (?:is|are|will|shall) /.test(heading)) return undefined;
   return `${heading.replace(REDUNDANT_WORD_PATTERN, '').replace('service hours of service', 'service hours')} changed`;
 }

@@ -13,10 +13,12 @@ export const OPEN_WORDS =
 /** Words that open the rest of the line above. */
 export const CONTINUATION_WORDS = 'FROM FM INSTEAD SFC GND AND OR UNLESS ONLY';
 /** Words that announce the next line even without a colon. */
-const ANNOUNCING_WORDS = 'FLW FOLLOWING FOLLOW FOLLOWS READ READS SAY SAYS ADD DELETE REPLACE';
+const ANNOUNCING_WORDS = 'FLW FOLLOWING FOLLOW FOLLOWS READ READS SAY SAYS ADD DELETE REPLACE NOW';
 const PROCEDURE_WORDS = 'ILS LOC RNP RNAV VOR NDB DME SID STAR';
 const RUNWAY_HEADING_PATTERN = /^runway [\dLRC/]+$/i;
 const LEVEL_BAND_PATTERN = /^from (?:surface|ground|FL ?\d|\d+ (?:ft|m)\b)/i;
+const DELETION_PATTERN = /^(?:remove|delete)(?: item| note| paragraph)? [\d.]+$/i;
+const EDIT_VERBS = 'ADD INSERT AMD AMEND DEL DELETE REMOVE REPLACE RENUMBER';
 const TIME_PATTERN = /\d:\d\d/;
 
 function getLastWord({ end }: Excerpt): Token {
@@ -68,6 +70,8 @@ function getSeparator(excerpt: Excerpt, next: Excerpt, isFirst: boolean): string
   const { first, end, text } = excerpt;
   const last = end.previous;
   const isSentence = last.raw === '.';
+  // The deleted wording must not read as a rule in force.
+  if (DELETION_PATTERN.test(text) && !isOneOf(next.first, EDIT_VERBS)) return ', which read: ';
   if (last.raw === ':') return ': ';
   if (!excerpt.hasPredicate && isDenial(next.first) && !(isSentence && text.includes(','))) return ' ';
   if (announcesText(excerpt) || (!isSentence && isIntroduction(excerpt) && !text.includes(': '))) return ': ';

@@ -13,6 +13,11 @@ import { DETAILS_SUFFIX } from './suffixes';
 const MAX_UNCUT_LENGTH = 330;
 /** A sentence without a verb describes something from this length on. */
 const MIN_DESCRIPTION_LENGTH = 70;
+/** An introduction that reports an event, whose list only gives the data. */
+const EVENT_PATTERN =
+  /installed|established|commissioned|into operation|in use|changed|modified|defined area/;
+/** A shorter event, such as "RFFS changed", says too little without its first items. */
+const MIN_EVENT_LENGTH = 30;
 /** Two common words name a topic; a heading with fewer is only the name of a place. */
 const TOPIC_PATTERN = / [a-z]{3,} [a-z]{2,}|^\w+ (?!aerodrome|airport|runway \d)[a-z]{3,}/;
 const OPEN_ENDING_PATTERN =
@@ -63,7 +68,10 @@ function quoteSentence(statements: readonly Statement[], index: number): Lead | 
 /** Quotes at least `minCount` statements of a list that is too long to quote whole. */
 function quoteFirstItems(statements: readonly Statement[], minCount: number): Lead | undefined {
   const isWhole = (excerpt: Excerpt): boolean => !isIntroduction(excerpt) && excerpt.text.includes(' ');
-  const text = quoteOpening(statements, (excerpt, index) => index + 1 >= minCount && isWhole(excerpt));
+  // A later position row opens the data of another item.
+  const canStopAfter = (excerpt: Excerpt, index: number): boolean =>
+    isWhole(excerpt) && (index + 1 === minCount || (index >= minCount && !statements[index]?.isPositionRow));
+  const text = quoteOpening(statements, canStopAfter);
   return text ? { text } : undefined;
 }
 
@@ -125,7 +133,8 @@ function quoteLead(statements: readonly Statement[]): Lead | undefined {
   const closed = closeLead(statements, index);
   if (!items || !closed) return items ?? closed;
   // The first items can pass for the whole list.
-  const isInformative = closed.text.length >= MIN_INFORMATIVE_LENGTH + DETAILS_SUFFIX.length;
+  const minLength = EVENT_PATTERN.test(closed.text) ? MIN_EVENT_LENGTH : MIN_INFORMATIVE_LENGTH;
+  const isInformative = closed.text.length >= minLength + DETAILS_SUFFIX.length;
   return isInformative && isSelfContained(statements, index, items) ? closed : items;
 }
 

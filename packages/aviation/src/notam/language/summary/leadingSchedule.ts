@@ -8,8 +8,11 @@ import type { Statement } from './statements';
 import { joinText, listMatches } from './wording';
 
 const LINKING_WORDS = 'AND BTN BETWEEN FM FROM TO TIL TILL UNTIL ON EXC EXCEPT';
+const SCHEDULE_WORDS = `UTC LOCAL PUBLIC HOLIDAY HOLIDAYS PLUS MINUS NEXT DAY JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST
+  SEPTEMBER OCTOBER NOVEMBER DECEMBER`;
 /** The end of a statement, or of its hours of service when a remark follows them. */
 const SCHEDULE_POSITION_PATTERN = /hours of service(?=, )|$/;
+const SUN_OFFSET_PATTERN = /^(?:PLUS|MINUS)\d+$/;
 const MAX_SCHEDULE_LENGTH = 90;
 
 /** A schedule on the first lines of a body, where item D was not labelled. */
@@ -20,13 +23,19 @@ interface LeadingSchedule {
 }
 
 function isScheduleToken(token: Token): boolean {
-  if (token.shape === 'symbol') return isOneOf(token, ', - / : ; .');
+  if (token.shape === 'symbol') return isOneOf(token, ', - / : ; . ( )');
+  if (token.shape === 'code') return token.role === 'time' || SUN_OFFSET_PATTERN.test(token.raw);
   if (token.shape === 'number') return token.next.gap !== '' || token.next.shape === 'symbol';
-  return startsSchedule(token) || isOneOf(token, LINKING_WORDS) || isOneOf(token, 'UTC LOCAL PUBLIC');
+  return startsSchedule(token) || isOneOf(token, LINKING_WORDS) || isOneOf(token, SCHEDULE_WORDS);
 }
 
 function isTime({ role, raw, next }: Token): boolean {
-  return role === 'time' || (raw.length === 4 && next.raw === '-' && next.next.shape === 'number');
+  return (
+    role === 'time' ||
+    raw === 'SR' ||
+    raw === 'SS' ||
+    (raw.length === 4 && next.raw === '-' && next.next.shape === 'number')
+  );
 }
 
 /** Separates the schedule that opens `clauses`; undefined when there is none, or when it is one of several. */

@@ -5,11 +5,11 @@ import { hasVerb, isDenial } from './predicates';
 import { DETAILS_SUFFIX } from './suffixes';
 
 const AS_FOLLOWS_PATTERN =
-  /,? (?:(?:details? |(?:the )?information )?(?:is |are )?as (?:follows?|following|FLWS|(?:per )?(?:details? |detailed |given |mentioned |set out )?below|under)|details?)$/;
+  /,? (?:(?:details? |(?:the )?information )?(?:is |are )?as (?:follows?|following|FLWS|(?:per )?(?:details? |detailed |given |mentioned |set out )?below|under)|details?|namely)$/;
 /** Nouns that say no more than "as follows" does. */
 const EMPTY_REFERENCE_PATTERN =
-  /,? (?:(?:with|in|at|on|to|by|as|of) (?:the )?(?:following|below(?= ))(?: (?:particulars|details|data|characteristics|properties|parameters|information|specifications?|coordinates|way|manner))?|(?:the )?following)$/;
-const FOLLOWING_PATTERN = /\b(?:the )?followings? ((?:[\w/-]+ ){0,3}?[\w/-]*[^\Wsui]s\b)?/i;
+  /,? (?:(?:with|in|at|on|to|by|as|of) (?:the )?(?:following|below(?= ))(?: (?:particulars|details|data|characteristics|properties|parameters|information|specifications?|coordinates|way|manner))?|(?:the )?following(?: characteristics)?)$/;
+const FOLLOWING_PATTERN = /\b(?:[Tt]he )?[Ff]ollowings? ((?:[\w/-]+ ){0,3}?[\w/-]*[^\Wsui]s\b)?/;
 const BOUNDARY_REFERENCE_PATTERN = / (?:bounded by|(?:with)?in coordinates)$/;
 const BARE_VERB_PATTERN =
   / (?:must|shall|should|can|may|to) (?:be )?(?:flight )?(?:route|routed|plan|file|use|managed|presented)$/;

@@ -45,6 +45,20 @@ describe('omitted coordinates, addresses and citations', () => {
       'WIP AT 401122N0801122W/OLD HANGAR',
       'Work in progress at a given position, old hangar',
     ],
+    ['a position that only locates', 'MOBILE RADAR DEPLOYED AT 401122N0801122W', 'Mobile radar deployed'],
+    [
+      'a new position',
+      'ARP COORD CHANGED TO 401122N0801122W',
+      'Aerodrome reference point coordinates changed',
+    ],
+    [
+      'rows that repeat the names of their introduction',
+      'COORD OF STANDS 4 AND 7 CHANGED AS FLW:\n- STAND 4 401122N0801122W\n- STAND 7 401123N0801124W',
+      'Coordinates of stands 4 and 7 changed (details in the text)',
+    ],
+    ['a cited title', 'AFIS H24.\nREF AIP AD 2.3 OPERATIONAL HOURS', 'AFIS 24 hours a day'],
+    ['a request to amend', 'PAR WITHDRAWN, AMEND AIP ACCORDINGLY', 'PAR withdrawn'],
+    ['a remark that nothing else changes', 'PAR WITHDRAWN. OTHER DATA UNCHANGED.', 'PAR withdrawn'],
     ['a replaced NOTAM', 'THIS NOTAM REPLACES B0042/26\nPAR U/S', 'PAR unserviceable'],
     ['a promise to publish', 'PAR WITHDRAWN. AIP WILL BE AMENDED.', 'PAR withdrawn'],
     ['a page number with a full stop', 'PAR U/S.\nREF AIP AD 2. EDDX-4, EDDX AD 2.19.', 'PAR unserviceable'],
@@ -55,6 +69,30 @@ describe('omitted coordinates, addresses and citations', () => {
 
 describe('long statements', () => {
   it.each([
+    [
+      'the position of a ban',
+      'QFAXX',
+      'FLYING AT 401122N0801122W BLW 500FT PROHIBITED',
+      'at a given position',
+    ],
+    [
+      'the heading in a citation',
+      'QMPXX',
+      'REF AIP AD 2.8 USE OF REMOTE STANDS:\nMAX SPAN 20M',
+      'Use of remote stands:',
+    ],
+    [
+      'the name after a citation',
+      'QNVAS',
+      'REF NOTAM B0042/26, BAKOL AND DENUX ARE AVBL',
+      'BAKOL and DENUX are',
+    ],
+    [
+      'the supplement that is extended',
+      'QFAXX',
+      'REF AIP SUP 7/26, FUEL, NEW END OF VALIDITY 30 JUN',
+      'AIP supplement 7/26: fuel',
+    ],
     [
       'the ban on autoland',
       undefined,

@@ -6,7 +6,7 @@ import { isPosition } from './positions';
 import { isVerb } from './predicates';
 import type { Statement } from './statements';
 
-const MAX_LABEL_WORD_COUNT = 6;
+const MAX_LABEL_WORD_COUNT = 8;
 const LABEL_PATTERN = /^(?:coordinates|position) of .*| (?:position|coordinates)$/i;
 /** Captures the noun and the designator of "stand 4A". */
 const NAME_PATTERN = /^(.* )?(\w*\d\w?)$/;
@@ -38,7 +38,15 @@ export function absorbPositionRow(statements: readonly Statement[], row: Stateme
   const previous = statements[statements.length - 1];
   if (!previous || !isPositionRow(row)) return false;
   if (previous.isPositionRow && appendName(previous, row)) return true;
-  row.isPositionRow = true;
   const name = row.text.replace(LABEL_PATTERN, '');
-  return name !== row.text && !NAME_PATTERN.test(name) && !statements.some(isIntroduction);
+  const isName = NAME_PATTERN.test(name);
+  if (!isName && name !== row.text && !statements.some(isIntroduction)) return true;
+  row.isPositionRow = true;
+  row.text = name;
+  // A label says nothing without its coordinates, unless it is a name that no earlier statement has.
+  const designator = NAME_PATTERN.exec(name)?.[2];
+  row.isQuotable &&=
+    designator !== undefined &&
+    !statements.some(({ words }) => words.some(({ token }) => token.raw === designator));
+  return false;
 }

@@ -94,7 +94,6 @@ export function describePosition(introducer: Token, isList: boolean): string {
   if (isOneOf(introducer, 'WI WITHIN IN INSIDE')) return 'a defined area';
   if (introducer.text.endsWith(' on')) return 'a given position';
   if (isOneOf(introducer, 'LOCATED CENTRE CENTER')) return 'at a given position';
-  if (introducer.raw === 'WITH') return 'given coordinates';
   if (introducer.raw === 'BOUNDING') return 'given points';
   if (isOneOf(introducer, 'IS ARE')) return 'as given';
   const needsObject =

@@ -1,6 +1,6 @@
-import { type Clause, findToken } from '../clauses/clauses';
+import { type Clause, containsWord, findToken } from '../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
-import { isCondition, isContactDetail } from './details';
+import { isContactDetail, isLimit } from './details';
 import { hasVerb, isDenial, isPredicate } from './predicates';
 import { isBareCitation } from './references';
 import { joinSource } from './wording';
@@ -15,6 +15,8 @@ const BOILERPLATE_PATTERN = new RegExp(
     // How the notice is filed.
     String.raw`THIS NOTAM (?:REPLACES|CANCELS|SUPERSEDES|IS ISSUED|WILL)|THE \w+ (?:VERSION )?OF THIS|(?:MIL )?NOTAM ISSUED|END PART|(?:[A-Z]{2,4}|\d{4}-\d+)-[\d/-]{3,}\w*\.?$`,
     String.raw`.* (?:NOTAM OFFICE|NOF) DISCLAIMS|THIS (?:AERONAUTICAL )?INFO\w* WILL BE|THE EXACT TIME OF NEXT`,
+    // A remark that nothing else changes.
+    String.raw`(?:ALL |THE )?(?:OTHERS?|REST)(?: \w+)? (?:REMAINS?(?: UNCHANGED)?|UNCHANGED)\W*$`,
     // Where the content is or will be published.
     String.raw`THIS (?:AIP )?SUP\w*(?: AIP)? IS AV|(?:THE )?AIP WILL BE|(?:\w+ ){1,3}WILL BE INC\w+ IN(?:TO)? (?:\w+ ){0,2}AI[PR]|INF\w* INCORP`,
   ].join('|')})`,
@@ -42,10 +44,6 @@ export function startsDisclaimer({ first, end }: Clause): boolean {
   return first.raw === 'THIS' && readOpening(first, end).startsWith('THIS NOTAM IS BEING DISSEMINATED');
 }
 
-function isLimit(token: Token): boolean {
-  return isDenial(token) || isCondition(token) || isOneOf(token, 'SHALL MUST');
-}
-
 function isStatementMark(token: Token): boolean {
   return isPredicate(token) || isLimit(token) || token.raw === ':';
 }
@@ -66,6 +64,7 @@ export function isOmissible(start: Token, end: Token, isFirst: boolean): boolean
   if (isFirst) return start.raw === 'THIS' && REPLACEMENT_PATTERN.test(joinSource(start, end));
   // The title in a closing citation can have any length.
   if (start.raw === 'REF' && end === BOUNDARY && !findToken(start, end, isStatementMark)) return true;
+  if (start.raw === 'REF' && containsWord(start, 'INCORPORATED', end)) return !findToken(start, end, isLimit);
   const opening = readOpening(start, end);
   if (CAUTION_PATTERN.test(opening)) return !findToken(start, end, isDenial);
   return (BOILERPLATE_PATTERN.test(opening) || isContactLine(start, end)) && !findToken(start, end, isLimit);

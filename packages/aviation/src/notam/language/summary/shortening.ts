@@ -7,7 +7,8 @@ import { appendDetailsSuffix, closeIntroduction, refersToList } from './lists';
 import { isDenial, isVerb } from './predicates';
 import type { Statement } from './statements';
 import { EXCEPTION_SUFFIX, MORE_SUFFIX } from './suffixes';
-import { joinWords, type Word } from './words';
+import type { Word } from './wordList';
+import { joinWords } from './words';
 
 const MAIN_VERBS =
   'AVBL AVAILABLE PROVIDED ESTABLISHED INSTL INSTALLED ACTIVATED DOWNGRADED DISPLACED LTD LIMITED';
@@ -86,7 +87,7 @@ function findCutIndex(words: readonly Word[], maxLength: number): number {
     else if (token.raw === ')') depth--;
     const isAfterOpenWord =
       (hasClass(token.previous, WordClass.Function) && token.raw !== ':') ||
-      isOneOf(token.previous, ', FLW FOLLOWS FOLLOWING');
+      isOneOf(token.previous, ', FLW FOLLOWS FOLLOWING RADIUS');
     if (depth === 0 && !awaitsVerb && index >= minIndex && !isAfterOpenWord && startsPhrase(token))
       cutIndex = index;
     if (isOneOf(token, 'THAT WHERE WHETHER IF WHEN AND'))
@@ -102,7 +103,7 @@ export function shortenStatement(statement: Statement, maxLength: number): strin
   if (statement.text.length <= maxLength) return statement.text;
   const words = removeAsides(statement);
   const whole = joinWords(words);
-  if (whole.length <= maxLength) return whole;
+  if (whole.length <= maxLength) return whole + MORE_SUFFIX;
   const cutIndex = findCutIndex(words, maxLength);
   if (cutIndex < 0) return undefined;
   const text = joinWords(words.slice(0, cutIndex));

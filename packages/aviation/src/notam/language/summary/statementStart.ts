@@ -3,7 +3,7 @@ import { isCanadianAerodromeLine } from '../names/headings';
 import { isFaaKeyword } from '../names/names';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import { startsReference } from './details';
-import { skipLeadingCitation } from './references';
+import { findCitedHeading, skipLeadingCitation } from './references';
 import { isOmissible } from './remarks';
 
 const CENTRE_PATTERN = /^Z[A-Z]{2}$/;
@@ -49,6 +49,8 @@ export function findStatementStart(clause: Clause, isFirst: boolean): Token | un
   )
     start = start.next;
   const isOnlyStatement = isFirst && end === BOUNDARY;
-  if (start === end || (!isOnlyStatement && isOmissible(start, end, isFirst))) return undefined;
+  if (start === end) return undefined;
+  if (!isOnlyStatement && isOmissible(start, end, isFirst))
+    return isFirst ? findCitedHeading(start, end) : undefined;
   return start.raw !== 'SEE' && startsReference(start) ? skipLeadingCitation(start, end) : start;
 }

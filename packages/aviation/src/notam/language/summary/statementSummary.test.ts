@@ -16,6 +16,7 @@ describe('first statement', () => {
     ['DLY 0600-1000\nATIS AVBL', 'ATIS available (daily 06:00-10:00)'],
     ['/KLO/ NAV VOR U/S', 'KLO VOR unserviceable'],
     ['STAND 4 COORD 401122N 0801122W', 'Stand 4 coordinates'],
+    ['AFIS HOURS OF SERVICE ARE NOW', 'AFIS hours of service changed'],
     ['STAND 4 NEW COORD 401122N 0801122W', 'Stand 4 new coordinates'],
     ['HELICOPTER POSITION H7 NOT AVBL', 'Helicopter position H7 not available'],
     ['TWY Q AVBL UP TO REFERENCE CODE D', 'Taxiway Q available up to reference code D'],
@@ -44,6 +45,8 @@ describe('first statement', () => {
 describe('leading schedule', () => {
   it.each([
     ['TUE-SAT 0715-1845\nAFIS HR OF SER', 'AFIS hours of service: Tuesday-Saturday 07:15-18:45'],
+    ['MAY 02-JUNE 09 0700-1100\nPAR U/S', 'PAR unserviceable (May 02-June 09 07:00-11:00)'],
+    ['SAT 0700-1100\nZAB SVC SALEM APP OPN', 'Salem approach open (Saturday 07:00-11:00)'],
     ['0715-1845\nPAR U/S. EXPECT DELAYS.', 'PAR unserviceable (07:15-18:45); expect delays'],
     [`${LONG_SCHEDULE.trim()}\nAFIS HR OF SER`, 'AFIS hours of service (times in the text)'],
   ])('follows the subject in %s', (text, expected) => {
@@ -57,9 +60,12 @@ describe('leading schedule', () => {
 
 describe('parentheses', () => {
   it.each([
+    ['SBAS NOT AVBL FOR APCH (LPV)', 'SBAS not available for approach (LPV)'],
+    ['VOR (Y) RWY 04 WITHDRAWN', 'VOR (Y) runway 04 withdrawn'],
+    ['PAR U/S (EXC MON, SEE AIP) FOR JETS', 'PAR unserviceable (except Monday, see AIP) for jets'],
     ['STANDS (4, 5) U/S', 'Stands (4, 5) unserviceable'],
     ['TWY Q (BTN Q1 AND Q2) LTD', 'Taxiway Q (between Q1 and Q2) limited'],
-    ['PRECISION APPROACH RADAR (PAR) U/S', 'Precision approach radar unserviceable'],
+    ['PAR U/S BLW FL100 (3050M)', 'PAR unserviceable below FL100'],
   ])('summarizes %s', (text, expected) => {
     expect(summarize(text)).toBe(expected);
   });
@@ -88,6 +94,11 @@ describe('lists', () => {
       'DECLARED DISTANCE CHANGES\nRWY TODA\n07 2100(1.5)',
       'Declared distances changed',
     ],
+    [
+      'the data of a new facility',
+      `NEW REMOTE PARKING AREA ESTABLISHED:${LONG_LIST}`,
+      'New remote parking area established (details in the text)',
+    ],
     ['hours of service', `TWR HR OF SER:${LONG_SCHEDULE}`, 'Tower hours of service changed'],
     [
       'a table',
@@ -113,6 +124,10 @@ describe('later statements', () => {
       'Threshold 07 moved 200 m; declared distances in the text',
     ],
     ['REF SUP 7/26.\nSTAND 4 FOR HEL ONLY. SUP CNL', 'AIP supplement 7/26 cancelled'],
+    [
+      'LOCAL RULES AMD\nDELETE 7. STAND 4 NOT AVBL AT NIGHT.',
+      'Local rules amended: delete 7, which read: stand 4 not available at night',
+    ],
     ['PAR U/S. PILOTS TO EXER CTN.', 'PAR unserviceable'],
     [`PAR U/S. EXC ${LONG_TAIL}GATE.`, 'PAR unserviceable (with exceptions)'],
     [`PAR U/S. SIGNS ${LONG_TAIL}GATE U/S.`, 'PAR unserviceable; other restrictions'],

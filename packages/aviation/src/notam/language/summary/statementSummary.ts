@@ -18,7 +18,7 @@ import { joinKeptWords, joinWords } from './words';
 
 /** The FAA keywords that only repeat the category of the card, after the identifier of an aid if there is one. */
 const CATEGORY_PREFIX_PATTERN =
-  /^(?:(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|Airspace:? (?=due )|Aerodrome:? (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there|to)\b(?! rescue| fire)))/;
+  /^(?:(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|Z[A-Z]{2} (?:service|communications) |Navigation (?=\/)|Airspace:? (?=due )|Aerodrome:? (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there|to)\b(?! rescue| fire)))/;
 const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
 /** An opening whose subject could belong to any facility. */
 const GENERIC_OPENING_PATTERN =
@@ -26,6 +26,10 @@ const GENERIC_OPENING_PATTERN =
 /** An opening that relies on the Q code or on an omitted citation for its subject. */
 const SUBJECTLESS_PATTERN =
   /^(?:(?:completely |temporarily |permanently |not )?(?:withdrawn|cancelled|suspended|unserviceable|available|closed|changed|extended|completed)(?:$|[;,]| (?:to|until|for|on|due)\b)|(?:cancel|delete) (?:item|paragraph) [\d.]+$|change to frequency|(?:[a-z]+days?|daily)\b[^;]*\d$)/i;
+/** A new end date, which belongs to the cited supplement and not to the facility in its title. */
+const VALIDITY_PATTERN = /^(?!.*supplement \w*\d).*(?:end of validity|expiry date)/i;
+/** A heading whose hours are in item D. */
+const OPEN_HOURS_PATTERN = /(hours[^:;]*?)(?: are| is)? now$/i;
 const GPS_TEST_PATTERN = /may not be available within an? (\d+ NM) radius .* NM radius at /i;
 const DISTANCE_HEADING_PATTERN = /^(.{0,30}declared distances?)/i;
 
@@ -112,8 +116,14 @@ function rewordOpening(quotation: string, first: Token, source: SummarySource): 
     ? quotation.replace(CATEGORY_PREFIX_PATTERN, '$1')
     : quotation;
   const text = line[0] === '/' ? line.replace(SLASHED_IDENTIFIER_PATTERN, '$1') : line;
+  if (text.endsWith(' now')) return text.replace(OPEN_HOURS_PATTERN, '$1 changed');
   const lacksSubject = SUBJECTLESS_PATTERN.test(text);
-  if (!lacksSubject && !GENERIC_OPENING_PATTERN.test(text)) return text;
+  if (
+    !lacksSubject &&
+    !GENERIC_OPENING_PATTERN.test(text) &&
+    !(source.first.raw === 'REF' && VALIDITY_PATTERN.test(text))
+  )
+    return text;
   const subject =
     findCitedSupplement(source.first, first) ?? (lacksSubject ? nameSubject(source) : undefined);
   return subject ? `${subject}: ${uncapitalize(text, first)}` : text;

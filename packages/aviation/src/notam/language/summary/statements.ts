@@ -2,6 +2,7 @@ import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { startsTranslation } from '../names/foreignText';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { isCondition } from './details';
 import type { Excerpt } from './excerpt';
 import { OPEN_WORDS } from './joining';
 import { appendSchedule, splitLeadingSchedule } from './leadingSchedule';
@@ -11,7 +12,8 @@ import { isBoundaryWord, isPosition } from './positions';
 import { hasVerb, isPredicate } from './predicates';
 import { startsDisclaimer } from './remarks';
 import { findStatementStart } from './statementStart';
-import { joinWords, listWords, type Word } from './words';
+import type { Word } from './wordList';
+import { joinWords, listWords } from './words';
 
 const MAX_STATEMENT_COUNT = 10;
 const DISTANCE_LABELS = 'TORA TODA ASDA LDA';
@@ -43,7 +45,6 @@ function continuesIn(next: Clause): boolean {
   const start = skipListMarker(next);
   if (isPosition(start) || start.role === 'link') return last.raw !== '.' || isBoundaryWord(last.previous);
   if (start !== first || hasClass(first, WordClass.Reference)) return false;
-  if (first.raw === 'TO' && first.next.raw === ':') return last.raw === 'CHANGED';
   if (last.raw === ',') return first.next.raw !== ':';
   if (isOneOf(last, '. : ;')) return false;
   const isVerbPhrase = hasClass(first, WordClass.Auxiliary) && !hasDigits(first.next);
@@ -81,7 +82,14 @@ function findEnglishIndex(clauses: readonly Clause[]): number {
 
 /** The full stop of `AD 2. EDDX-4` is part of a page number. */
 function endsSentence({ raw, previous }: Token): boolean {
-  return raw === '.' && !(previous.raw === '2' && previous.previous.raw === 'AD');
+  return raw === '.' && previous.raw !== 'AD2' && !(previous.raw === '2' && previous.previous.raw === 'AD');
+}
+
+function addsFact(first: Token, end: Token): boolean {
+  return (
+    startsSchedule(first) ||
+    findToken(first, end, (token) => isPredicate(token) || isCondition(token)) !== undefined
+  );
 }
 
 function listStatements(clauses: readonly Clause[]): StatementList {
@@ -91,9 +99,9 @@ function listStatements(clauses: readonly Clause[]): StatementList {
     const clause = clauses[index];
     if (!clause || (statements.length > 0 && (startsTranslation(clause) || startsDisclaimer(clause)))) break;
     const first = findStatementStart(clause, statements.length === 0);
-    // A line without a predicate under an omitted one is the rest of that citation or contact.
+    // A line without a fact under an omitted one is the rest of that citation or contact.
     const isRest: boolean = isAfterOmission && statements.length > 0 && !endsSentence(clause.first.previous);
-    isAfterOmission = !first || (isRest && !findToken(first, clause.end, isPredicate));
+    isAfterOmission = !first || (isRest && !addsFact(first, clause.end));
     if (!first || isAfterOmission) continue;
     if (statements.length === MAX_STATEMENT_COUNT) return { statements, isComplete: false };
     let { end } = clause;

@@ -5,101 +5,24 @@ import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { findAside } from './asides';
 import { isBareReason, isCondition, isContactDetail, startsReference, TELEPHONE_LABELS } from './details';
 import { uncapitalize } from './excerpt';
-import { describePosition, isBoundaryWord, isPosition, type PositionRun, readPositionRun } from './positions';
-import { isDenial, isPredicate, isVerb } from './predicates';
-import { isBareCitation } from './references';
+import { isPosition, readPositionRun } from './positions';
+import { isPositionTopic, replacePositions } from './positionWording';
+import { isDenial, isPredicate } from './predicates';
+import { isBareCitation, requestsAmendment } from './references';
+import { getLastToken, isSeparator, removeTrailing, type Word } from './wordList';
 
-const SEPARATORS = '.,;:-';
-const POSITION_ADJECTIVES = 'AVG APRX APPROX APPROXIMATE GEO GEOGRAPHIC GEOGRAPHICAL NXT NEXT';
-const MAX_TOPIC_WORD_COUNT = 5;
 /** The words of `FOR FURTHER DETAILS PLEASE CTC` before a citation or a contact. */
 const POINTER_WORDS = `FOR FURTHER MORE DETAILS PLEASE PLS CTC CONTACT CALL AT ON TO VIA BY FROM FM IN OR AND THE FLW
   FOLLOWING TEL PHONE E MAIL EMAIL NR NUMBER ADDRESS LINK IS ( +`;
 const ADDRESS_INTRODUCERS = 'AT ON TO VIA FROM FM CTC CONTACT';
-const DETAIL_WORDS = new Set(splitWords(`DUE OBS COOR ${TELEPHONE_LABELS}`));
+const DETAIL_WORDS = new Set(splitWords(`DUE OBS COOR AMEND AMD ${TELEPHONE_LABELS}`));
 const DETAIL_CLASSES = WordClass.Reference | WordClass.Geometry;
-
-/** A token that a summary keeps, with its text there and the space before it. */
-export interface Word {
-  token: Token;
-  text: string;
-}
-
-function getLastToken(words: readonly Word[]): Token {
-  return words[words.length - 1]?.token ?? BOUNDARY;
-}
-
-function isSeparator({ shape, text }: Token): boolean {
-  return shape === 'symbol' && SEPARATORS.includes(text.charAt(0));
-}
-
-function removeTrailing(words: Word[], isRemoved: (token: Token) => boolean): void {
-  while (words.length > 0 && isRemoved(getLastToken(words))) words.pop();
-}
-
-/** Rewords the end of `words`, such as `WI AN AREA BOUNDED BY`, so that it needs no points after it. */
-function closeBoundary(words: Word[], last: Token): boolean {
-  let index = words.length - 1;
-  while (index >= 0 && isBoundaryWord(words[index]?.token ?? BOUNDARY)) index--;
-  const head = words[index]?.token ?? BOUNDARY;
-  const isArea = isOneOf(head, 'AREA POLYGON');
-  if (isArea) {
-    words.length = index + 1;
-    do index--;
-    while (isOneOf(words[index]?.token ?? BOUNDARY, 'A AN THE FLW FOLLOWING'));
-  }
-  const hasPreposition = isOneOf(words[index]?.token ?? BOUNDARY, 'WI WITHIN IN INSIDE OVER');
-  if (!hasPreposition && !(isArea && isOneOf(head.previous, 'FLW FOLLOWING'))) return isArea;
-  if (!hasPreposition && !hasClass(words[index]?.token ?? BOUNDARY, WordClass.Function)) index++;
-  const preposition = words[index]?.token.raw === 'OVER' ? 'over' : 'in';
-  words.length = index;
-  words.push({ token: last, text: `${index > 0 ? ' ' : ''}${preposition} a defined area` });
-  return true;
-}
-
-/** Removes the `LOCATED AT` or `WITH` before a position that only identifies a subject, and returns whether it did. */
-function removeLocationPhrase(words: Word[], position: Token): boolean {
-  const introducer = getLastToken(words);
-  const isLocated = isOneOf(introducer, 'AT ON') && introducer.previous.raw === 'LOCATED';
-  const hasVerbAfter = isVerb(position.next.raw === ',' ? position.next.next : position.next);
-  if (introducer.raw !== 'WITH' && !(isLocated && hasVerbAfter)) return false;
-  words.length -= isLocated ? 2 : 1;
-  removeTrailing(words, isSeparator);
-  return true;
-}
-
-function replacePositions(words: Word[], { last, isList }: PositionRun): void {
-  // A point of a route, as in `BAKOL - 5012N 00812E - DENUX`.
-  const dash = getLastToken(words);
-  if (
-    !isList &&
-    dash.raw === '-' &&
-    dash.previous.role === 'identifier' &&
-    last.next.raw === '-' &&
-    last.next.next.shape === 'word'
-  ) {
-    words.push({ token: last, text: ' a given position' });
-    return;
-  }
-  removeTrailing(words, (token) => isSeparator(token) || isOneOf(token, POSITION_ADJECTIVES));
-  if (isList && closeBoundary(words, last)) return;
-  if (
-    isOneOf(words[words.length - 2]?.token ?? BOUNDARY, 'FLW FOLLOWING') &&
-    isBoundaryWord(getLastToken(words))
-  ) {
-    words.pop();
-    removeTrailing(words, (token) => isOneOf(token, 'THE FLW FOLLOWING'));
-  }
-  if (!isList && removeLocationPhrase(words, last)) return;
-  const phrase = describePosition(getLastToken(words), isList);
-  if (phrase) words.push({ token: last, text: ` ${phrase}` });
-}
 
 /** Omits the web or mail address at `first`, names its kind if `words` need an object, and returns its last token. */
 function replaceAddress(words: Word[], first: Token): Token {
   const last = findToken(first, BOUNDARY, ({ next }) => next.role !== 'link') ?? first;
   const isMail = findToken(first, last, (token) => isOneOf(token, '@ (')) !== undefined;
-  removeTrailing(words, isSeparator);
+  removeTrailing(words, (token) => isSeparator(token) || token.raw === 'EMAIL');
   if (isOneOf(getLastToken(words), ADDRESS_INTRODUCERS))
     words.push({ token: last, text: isMail ? ' an email address' : ' a website' });
   return last;
@@ -110,14 +33,21 @@ function continuesAfterContact(token: Token): boolean {
   return token.previous.raw !== '/' && (isPredicate(token) || isCondition(token) || token.raw === 'BEFORE');
 }
 
+function isInnerClosing({ raw, next }: Token): boolean {
+  return raw === ')' && next.shape === 'word' && next.gap !== '\n';
+}
+
 /** Whether the rest of a statement is a citation or a contact, and the words before it are complete without it. */
 function startsPointer(token: Token, end: Token, words: readonly Word[]): boolean {
   const { previous } = token;
   if (previous.raw === '(' || (token.isAttached && previous.raw === '.')) return false;
+  if (isOneOf(token, 'AMEND AMD')) return words.length > 0 && requestsAmendment(token, end);
   const isPointer = hasClass(token, WordClass.Reference)
     ? startsReference(token) && isBareCitation(token, end)
     : isContactDetail(token) && !findToken(token, end, continuesAfterContact);
-  if (!isPointer) return false;
+  // The statement goes on after a pointer in parentheses.
+  if (!isPointer || (words.some((word) => word.token.raw === '(') && findToken(token, end, isInnerClosing)))
+    return false;
   return isOneOf(previous, ', -') || words.some((word) => isPredicate(word.token));
 }
 
@@ -135,20 +65,6 @@ function startsCircumstance(token: Token, end: Token, words: readonly Word[]): b
 
 function introducesPointer(token: Token): boolean {
   return isSeparator(token) || isOneOf(token, POINTER_WORDS);
-}
-
-/** Whether the coordinates after `label` are all that the statement says, as in `STAND 4 COORD <position>`. */
-function isPositionTopic(label: Token, { last }: PositionRun, words: readonly Word[]): boolean {
-  const { previous } = label;
-  if (label.shape !== 'word' || words.length === 0 || (last.next.shape === 'word' && last.next.gap !== '\n'))
-    return false;
-  if (
-    previous.shape === 'symbol' ||
-    hasClass(previous, WordClass.Function) ||
-    (words.length === 1 && isOneOf(previous, POSITION_ADJECTIVES))
-  )
-    return false;
-  return words.length <= MAX_TOPIC_WORD_COUNT && !words.some(({ token }) => isVerb(token));
 }
 
 /** The slash of `<position>/BAKOL`. */
@@ -210,7 +126,7 @@ export function listWords(first: Token, end: Token): Word[] {
       if (!findToken(token.next, end, continuesAfterContact)) break;
     } else if (run) {
       if (isPositionTopic(token, run, words)) words.push({ token, text: ` ${token.text}` });
-      else replacePositions(words, run);
+      else replacePositions(words, run, end);
       token = run.last;
       if (words.length > 0 && introducesPlaceName(token.next)) {
         token = token.next;

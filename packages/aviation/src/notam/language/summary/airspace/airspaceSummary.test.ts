@@ -190,7 +190,7 @@ describe('activity summary', () => {
     [
       `JET AND UAS FLYING NEAR THE LAKE AT ${POSITION}`,
       'QWTLW',
-      'Jet and unmanned aircraft flying near the lake at a given position',
+      'Jet and unmanned aircraft flying near the lake',
     ],
     [`GLIDER AEROBATICS 2NM RADIUS OF ${POSITION}`, 'QWBLW', 'Glider aerobatics, radius 2 NM'],
     [`DATA SUBJECT TO QUERY. PJE WI ${POLYGON}`, 'QWPLW', 'Parachute jumping in a defined area'],
