@@ -25,7 +25,9 @@ describe('misspellings', () => {
     ['THRESHHOLD MOVED', 'Threshold moved'],
   ])('corrects %s', expectPlainText);
 
-  it.each(['NORTHEST', 'AERODROMO'])('does not guess at %s', (text) => expectPlainText(text, text));
+  it.each(['NORTHEST', 'AERODROMO', 'EXSITING'])('does not guess at %s', (text) =>
+    expectPlainText(text, text),
+  );
 });
 
 describe('coordinates', () => {
