@@ -19,6 +19,7 @@ const PREDICATES =
 /** The participles and prepositions that end a noun phrase, besides the function words. */
 const PHRASE_ENDERS = `INCLUDING EXCLUDING USING INTENDING ENTERING OVERFLYING DEPARTING ARRIVING OPERATING PERFORMING CARRYING
   ALONG THROUGH THRU OUTSIDE INSIDE AROUND TOWARDS BEYOND ACROSS ONTO`;
+const MAX_PHRASE_WORD_COUNT = 4;
 const DISTANCE_PATTERN = /^[\d.]*(?:NM|KM|FT|M|SM)$/;
 const DURATION_PATTERN = /^\d*(?:MINS?|HRS?|H|HOURS?|MINUTES|DAYS?)$/;
 
@@ -30,6 +31,15 @@ function getLead({ previous }: Token): Token {
 /** Returns the token after `token`, or the one after that if it is a colon. */
 export function getValue({ next }: Token): Token {
   return next.raw === ':' ? next.next : next;
+}
+
+/** Whether one of `words` is among the few words before `token`, as `DUE` in `DUE TO NEW VOR INSTL`. */
+export function hasInPhrase(token: Token, words: string): boolean {
+  let word = token.previous;
+  for (let count = 0; count < MAX_PHRASE_WORD_COUNT && word.shape === 'word'; count++, word = word.previous) {
+    if (isOneOf(word, words)) return true;
+  }
+  return false;
 }
 
 export function followsBe(token: Token): boolean {

@@ -9,7 +9,7 @@ import {
   precedesDigits,
   startsPhrase,
 } from './context';
-import { pluralize } from './nouns';
+import { isPlural, pluralize } from './nouns';
 import type { Reading, ReadingTable } from './readings';
 
 /** `AD 2.8` and `AIP AD` name a part of the AIP. */
@@ -31,18 +31,6 @@ function isMissingValue({ previous, next }: Token): boolean {
   if (hasDigits(value)) return false;
   const followsRunway = previous.role === 'identifier' && /^\d\d[LRC]?$/.test(previous.raw);
   return followsRunway || previous.raw === '/' || next.raw === '/';
-}
-
-function isLocalizer({ previous, next }: Token): boolean {
-  if (isOneOf(next, 'AT IN WI FLW FOLLOWING') || isDistance(next)) return false;
-  const following = next.lexeme.form === 'unlisted' ? next.next : next;
-  return (
-    previous.role === 'identifier' ||
-    isOneOf(previous, 'ILS NAV THE OF FOR IN') ||
-    hasClass(following, WordClass.RunwayLabel | WordClass.Outage | WordClass.Negation) ||
-    isOneOf(next, "' BC ONLY FREQ IDENT ANTENNA APCH APPROACH COURSE") ||
-    /^(?:\d\d[LRC]?$|1[01]\d\.)/.test(following.raw)
-  );
 }
 
 function isBoeing737({ raw }: Token): boolean {
@@ -72,6 +60,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: '', after: 'AERODROME', when: ({ next }) => next.shape === 'word' },
     { text: 'the aerodrome', when: ({ previous }) => isBearing(previous) },
     { text: 'AD', when: isAipSection },
+    { text: 'aerodromes', after: 'ALL OTHER BOTH THESE', when: isPlural },
   ],
   ALTN: [
     { text: 'ALTN', when: (token) => isDistance(getValue(token)) },
@@ -102,7 +91,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     },
   ],
   BA: [{ text: 'BA', when: ({ next }) => !isOneOf(next, 'GOOD MEDIUM POOR NIL') }],
-  BC: [{ text: 'back course', after: 'LOC DME' }],
   // The name of the Italian low flying zones.
   BOAT: [{ text: 'BOAT', after: 'ZONE' }],
   CAT: [
@@ -115,13 +103,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   CATS: [
     { text: 'categories', after: 'ALL' },
     { text: 'categories', when: ({ next }) => next.role === 'identifier' },
-  ],
-  CH: [
-    { text: 'channel', after: 'VIA SRY PRI SINGLE DUAL ALTN STBY STANDBY MAIN KHZ' },
-    {
-      text: 'CH',
-      when: ({ next }) => next.shape !== 'number' && !/^\d+[XY]$/.test(next.raw) && !isOneOf(next, ': /'),
-    },
   ],
   CONC: [
     { text: 'concentration', after: 'BIRD BIRDS HIGH' },
@@ -137,16 +118,17 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   DISP: [
     { text: 'DISP', when: ({ next }) => !hasClass(next, WordClass.RunwayLabel) && !isOneOf(next, 'BY TO') },
   ],
-  DRG: [{ text: 'DRG', when: ({ previous }) => hasClass(previous, WordClass.Navaid) }],
   DUR: [{ text: 'during', before: 'LDG TKOF DEP APCH THE THIS' }],
   EB: [{ text: 'EB', after: 'BULLETIN' }],
   EN: [readPrefix('en', 'ROUTE RTE')],
+  // After a frequency, ENG is the language.
+  ENG: [{ text: 'ENG', when: ({ previous }) => /^1\d\d\.\d/.test(previous.raw) }],
   ENR: [
     { text: 'ENR', after: 'AIP AND -' },
     { text: 'en-route', after: 'SERVICE SER SVC' },
-    { text: 'en-route', when: ({ next }) => next.lexeme.form === 'word' || next.raw === 'SUP' },
+    { text: 'en-route', when: ({ next }) => next.lexeme.form === 'word' || isOneOf(next, 'SUP WX') },
   ],
-  EXT: [{ text: 'extension', when: ({ next }) => hasDigits(next) || hasDigits(next.next) }],
+  EXT: [{ text: 'extension', when: (token) => token.next.raw === 'OF' || precedesDigits(token) }],
   FM: [{ text: 'FM', when: ({ previous }) => previous.previous.raw === 'TV' }],
   GEN: [{ text: 'general', before: 'AVIATION' }],
   HAS: [{ text: 'HAS', after: '/', when: precedesDigits }],
@@ -169,27 +151,20 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'local', before: 'TFC TIME EXER FLT FLTS ACFT AUTH REGULATIONS' },
     { text: 'location' },
   ],
-  // `ILS OR LOC Z` names a procedure, and some offices write LOC for "located" or "location".
-  LOC: [
-    { text: 'LOC', after: 'OR O - /' },
-    { text: 'LOC', before: '- / U V W X Y Z' },
-    { text: 'located', after: '. , OBST CRANE', before: 'AT IN' },
-    { text: 'located at', after: 'LGTD ELIMINATED', before: 'FLW FOLLOWING' },
-    { text: 'located', after: 'LGT CTN', before: 'A AT IN ON WI' },
-    { text: 'localiser', when: isLocalizer },
-  ],
   LONG: [
     { text: 'longitude', when: ({ previous }) => previous.raw === 'LAT' || previous.previous.raw === 'LAT' },
+    { text: 'longitude', when: ({ next }) => /^(?:\d{6}|0\d\d)/.test(next.raw) },
   ],
   MAG: [{ text: 'MAG', after: ', AND', when: ({ next }) => hasClass(next, WordClass.Navaid) }],
   MAX: [{ text: 'MAX', when: followsBoeing737 }],
-  MET: [{ text: 'met', after: 'BE IS ARE NOT BEEN', when: (token) => !isModifier(token) }],
-  MIL: [{ text: 'MIL', before: '-', when: ({ previous }) => hasClass(previous, WordClass.TaxiwayLabel) }],
-  MM: [
-    { text: 'middle marker', after: 'ILS' },
-    { text: 'middle marker', when: ({ next }) => hasClass(next, WordClass.Outage | WordClass.RunwayLabel) },
+  MET: [
+    { text: 'meteorological', when: isModifier },
+    { text: 'met', after: 'BE IS ARE NOT BEEN' },
+    { text: 'MET' },
   ],
+  MIL: [{ text: 'MIL', before: '-', when: ({ previous }) => hasClass(previous, WordClass.TaxiwayLabel) }],
   NA: [{ text: 'NA', when: precedesUnlistedWord }],
+  NB: [{ text: 'NB', before: ': .', when: startsPhrase }],
   NO: [
     { text: 'not', before: 'AVBL' },
     { text: 'No', before: '.', when: ({ next }) => hasDigits(next.next) },
@@ -198,7 +173,6 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'not reported', when: isMissingValue },
     { text: 'NR', after: 'TWY', when: ({ next }) => hasClass(next, WordClass.Closed | WordClass.Function) },
   ],
-  NXT: [{ text: 'next', before: 'DAY WEEK MONTH OBS UPDATE AVBL TO' }],
   OBS: [
     { text: 'obstacle', before: 'LGT LGTS LIGHT LIGHTS LIGHTING CRANE ERECTED' },
     { text: 'obstacle', after: 'PERM TEMP TEMPO EXISTING NEW' },
@@ -207,7 +181,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     // French and Spanish offices head a remark with "observations".
     { text: 'remark', before: ':', when: startsPhrase },
     // `MAST AT 1002 OBS` may state an obstacle or the time of an observation.
-    { text: 'OBS', when: (token) => token.previous.shape === 'number' && endsPhrase(token) },
+    { text: 'OBS', when: ({ previous, next }) => previous.shape === 'number' && next.raw !== 'AT' },
     { text: 'observation', before: 'OF' },
   ],
   ON: [{ text: 'ON', after: ',', when: (token) => endsPhrase(token) || token.next.raw === '(' }],
@@ -232,6 +206,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'receiver', after: '/', when: ({ previous }) => previous.previous.raw === 'TRANS' },
   ],
   RUN: [{ text: 'RUN', before: 'AIP' }],
+  SB: [{ text: 'SB', when: ({ previous, next }) => next.shape === 'code' || previous.raw === '(' }],
   SE: [{ text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) }],
   SOLO: [{ text: 'only for', after: 'AVBL' }],
   STD: [
@@ -247,6 +222,5 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'VOL', after: 'DE EN' },
     { text: 'VOL', before: 'LIBRE' },
   ],
-  WO: [{ text: 'WO', when: ({ previous }) => hasClass(previous, WordClass.Navaid) }],
   WS: [{ text: 'wind shear', before: 'DETECTION WARNING WRNG ALERT' }],
 };

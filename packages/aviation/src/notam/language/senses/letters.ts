@@ -41,7 +41,7 @@ function isArticle(token: Token): boolean {
 
 /** `3NM N`, `N SIDE`, or the closed length in `RWY 09/27 E 500FT CLSD`. */
 function isCompassPoint({ previous, next }: Token): boolean {
-  if (next.isAttached && next.shape === 'symbol' && next.raw !== ')') return false;
+  if (next.isAttached && next.shape === 'symbol' && !isOneOf(next, ') ,')) return false;
   if (isDistance(previous) || isOneOf(next, SIDE_NOUNS)) return true;
   // `S AND W OF`
   const hasSecondPoint = isOneOf(next, 'AND OR') && hasClass(next.next, WordClass.Direction);
@@ -77,6 +77,7 @@ function listCompassReadings(text: string): Reading[] {
   return [
     { text, when: isCompassPoint },
     { text: `${text} of`, after: '-', when: precedesTown },
+    { text: `${text} of`, after: 'REMAIN STAY LOCATED ERECTED INFIELD', before: 'TWY RWY THR APN' },
     {
       text: `${text} of`,
       after: 'WINDPARK WINDMILL WINDMILLS',
@@ -91,6 +92,7 @@ export const LETTER_READINGS: ReadingTable = {
   L: [{ text: 'locator', when: isLocator }],
   M: [{ text: 'm', when: isMetreSymbol }],
   N: listCompassReadings('north'),
+  R: [{ text: 'red', after: '/', when: ({ previous }) => previous.previous.raw === 'FLG' }],
   S: [
     { text: 's', after: "'", when: ({ previous }) => previous.isAttached },
     ...listCompassReadings('south'),

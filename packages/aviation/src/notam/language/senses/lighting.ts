@@ -6,13 +6,17 @@ import type { Reading, ReadingTable } from './readings';
 
 /** The words before `LGT` that name a row of lights. */
 const LIGHT_ROWS = `CL RCL C/L CENTERLINE CENTRELINE EDGE THR APCH APPROACH TDZ GUARD ID IDENT END RWY TWY APN APRON BAR
-  STOPBAR RAI FLG OFF ON GUIDANCE PAPI PAD SWY ALL FLW`;
+  STOPBAR RAI FLG OFF ON GUIDANCE PAPI PAD SWY ALL FLW IDENTIFICATION IDENTIFIER ENTRANCE HOLD CROSSBAR XBAR WBAR
+  WINGBAR CIRCLE TAXIWAY RUNWAY THRESHOLD SHOULDER BOUNDARY PERIMETER`;
+
+/** The first words of two-word names of rows: `CENTRE LINE`, `SEQUENCED FLASHING`, `LEAD IN`. */
+const LIGHT_ROW_QUALIFIERS = 'CENTRE CENTER SEQUENCED LDG LANDING TOUCHDOWN SHORT LEAD';
 
 /** `RWY 09 LGT`, `TWY-CL-LGT` or `CENTRE LINE LGT`. */
 function isLightRow({ previous, next }: Token): boolean {
   if (next.raw === 'IS') return false;
   const kind = previous.raw === '-' && previous.isAttached ? previous.previous : previous;
-  if (kind.raw === 'LINE') return isOneOf(kind.previous, 'CENTRE CENTER');
+  if (isOneOf(kind, 'LINE FLASHING AREA ZONE OPS IN')) return isOneOf(kind.previous, LIGHT_ROW_QUALIFIERS);
   if (kind.role !== 'identifier') return isOneOf(kind, LIGHT_ROWS);
   const label = isOneOf(kind.previous, '/ , AND') ? kind.previous.previous.previous : kind.previous;
   // In `SIGN FOR RWY 09 LGT`, the light is that of the sign.
@@ -40,6 +44,18 @@ function listIntensityReadings(level: string): Reading[] {
   ];
 }
 
+function followsDayAndNight({ previous }: Token): boolean {
+  return isOneOf(previous.previous, 'AND /') && isOneOf(previous.previous.previous, 'DAY NGT NIGHT');
+}
+
+/** Italian and Spanish offices call the marking and lighting of an obstacle its signal. */
+const OBSTACLE_SIGNAL: Reading[] = [
+  { text: 'marking/lighting', after: 'DAY NGT NIGHT', when: followsDayAndNight },
+  { text: 'lighting', after: 'NGT NIGHT' },
+  { text: 'marking', after: 'DAY' },
+  { text: 'marking/lighting', after: 'ICAO OBST OBSTACLE' },
+];
+
 /** The terms for lights and markings. */
 export const LIGHTING_READINGS: ReadingTable = {
   AGL: [{ text: 'AGL', when: isGroundLighting }],
@@ -51,10 +67,12 @@ export const LIGHTING_READINGS: ReadingTable = {
       when: (token) => startsPhrase(token) && token.next.next.raw === 'READ',
     },
     { text: 'light', before: 'EQPT', when: ({ previous }) => isOneOf(previous.previous, 'HVY HEAVY MEN') },
-    { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC = DAY NIL' },
+    { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC FACILITIES = DAY NIL' },
     { text: 'lighting', after: 'OTHER AD' },
     { text: 'lighting', before: ':', when: ({ previous }) => previous.raw !== 'OBST' },
     { text: 'lighted', after: 'NOT IS ARE BE' },
+    // The last cell of a row in an obstacle table follows the elevation.
+    { text: 'lighted', when: ({ previous }) => previous.shape === 'number' && /\.\d$/.test(previous.raw) },
     { text: 'lighted', before: 'AT', when: ({ next }) => isOneOf(next.next, 'NGT NIGHT') },
     { text: 'lighted', after: 'AND', when: ({ previous }) => isOneOf(previous.previous, 'MARKED MKD') },
     { text: 'lighting', after: 'AND / WO WITHOUT NO', when: (token) => !isModifier(token) },
@@ -66,13 +84,12 @@ export const LIGHTING_READINGS: ReadingTable = {
   LIH: listIntensityReadings('high'),
   LIL: listIntensityReadings('low'),
   LIM: listIntensityReadings('medium'),
-  // Italian and Spanish offices write SGL for the marking and lighting of an obstacle.
   SGL: [
-    { text: 'lighting', after: 'NGT NIGHT' },
-    { text: 'marking', after: 'DAY' },
-    { text: 'marking/lighting', after: 'ICAO OBST OBSTACLE' },
+    ...OBSTACLE_SIGNAL,
     { text: 'marking/lighting', after: 'NO', before: 'PROVIDED' },
     { text: 'marking', before: ':', when: startsPhrase },
   ],
+  SIGNAL: OBSTACLE_SIGNAL,
+  SIGNALS: OBSTACLE_SIGNAL,
   WBAR: [{ text: 'wing bar', before: 'LGT LGTS LIGHTS' }],
 };

@@ -83,6 +83,7 @@ export const MODIFIER_READINGS: ReadingTable = {
   ],
   IVO: [{ text: 'in the vicinity', before: 'OF' }],
   PERM: [{ text: 'permanently', when: modifiesPredicate }],
+  POSS: [{ text: 'possibly', before: 'LOST UNREL UNRELIABLE UNAVAILABLE' }],
   REST: [{ text: 'remaining', before: 'HR HRS HOURS', when: ({ previous }) => previous.raw !== 'CREW' }],
   SUBJ: [{ text: 'subject', before: 'TO :' }],
   TEMP: [
@@ -99,7 +100,7 @@ export const MODIFIER_READINGS: ReadingTable = {
   TIL: [
     { text: 'TIL', before: '-', when: ({ next }) => next.isAttached },
     { text: 'TIL', after: '-', when: ({ previous }) => previous.previous.text === 'TIL' },
-    { text: 'up to', when: ({ next }) => isDistance(next) || isOneOf(next, 'TWY THR INT CAT') },
+    { text: 'up to', when: ({ next }) => isDistance(next) || /^(?:FL\d*|TWY|THR|INT|CAT)$/.test(next.raw) },
   ],
   VCY: [
     {

@@ -1,6 +1,7 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
+  hasInPhrase,
   isDistance,
   isDuration,
   isExceptionNotice,
@@ -22,6 +23,7 @@ const EQUIPMENT = 'CRANE CRANES VEHICLE EQUIPMENT SENSOR ANEMOMETER CEILOMETER T
 const SURFACE_TREATMENTS = 'PLOWED SWEPT SANDED LIQUID SOLID';
 const MOVEMENTS_PATTERN = /^(?:arrival|departure|take-off|landing)s$/;
 const MAX_MODIFIER_COUNT = 3;
+const MAX_LINE_TOKEN_COUNT = 40;
 
 /** Returns the function word, symbol or number that opens the noun phrase of `noun`, or its earliest word in reach. */
 function findPhraseLead(noun: Token): Token {
@@ -46,11 +48,25 @@ function impliesSeveral(lead: Token): boolean {
   return raw === 'BTN' || raw === 'BETWEEN' || (raw === 'OF' && isOneOf(previous, 'ONE ANY EACH'));
 }
 
+function findNextLineStart(token: Token): Token | undefined {
+  let { next } = token;
+  for (let count = 0; count < MAX_LINE_TOKEN_COUNT; count++, next = next.next)
+    if (next.gap === '\n') return next;
+  return undefined;
+}
+
+/** Whether the two lines after that of `token` open alike, as the items of a list do. */
+function precedesList(token: Token): boolean {
+  const first = findNextLineStart(token);
+  const second = first && findNextLineStart(first);
+  return second !== undefined && (second.raw === first?.raw || second.raw === '2');
+}
+
 /** `ALL IFR DEP`, `PROC ARE` or `2 DEP PER HR`. */
 export function isPlural(token: Token): boolean {
   const { next } = token;
   if (hasDigits(next)) return false;
-  if (precedesPluralVerb(token)) return true;
+  if (precedesPluralVerb(next.raw === '/' ? next.next : token)) return true;
   const isRate = (isOneOf(next, 'IFR VFR') ? next.next : next).raw === 'PER';
   const isHead = isRate || !isModifier(token) || (next.raw === 'RWY' && hasDigits(next.next));
   if (!isHead || (next.isAttached && isOneOf(next, '- / ('))) return false;
@@ -63,7 +79,8 @@ export function isPlural(token: Token): boolean {
   const isProcedureName =
     hasClass(lead, WordClass.Numeral) && lead.next === token && isOneOf(token, 'ARR DEP');
   if (isProcedureName || lead.next.gap === '\n') return false;
-  if (isOneOf(previous, 'FLW FOLLOWING') && impliesSeveral(lead)) return true;
+  const isAnnounced = hasInPhrase(token, 'FLW FOLLOWING') && lead.previous.raw !== 'SEGMENT';
+  if (isAnnounced && (impliesSeveral(lead) || precedesList(token))) return true;
   return isOneOf(lead, PLURAL_QUANTIFIERS) || (isRate && lead.shape === 'number' && lead.raw !== '1');
 }
 
@@ -102,7 +119,7 @@ function isPermission(token: Token): boolean {
   const { previous } = token;
   if (isExceptionNotice(previous) || isNounPosition(token)) return true;
   const lead = isDuration(previous) ? previous.previous : previous;
-  return isOneOf(hasDigits(lead) ? lead.previous : lead, 'WITH WITHOUT BY ON UPON TO A OBTAIN');
+  return isOneOf(hasDigits(lead) ? lead.previous : lead, 'WITH WITHOUT BY ON UPON TO A OBTAIN OBTAINED GET');
 }
 
 /** Whether `token` describes the measure before it, as in `20M WID`, and introduces no other. */
@@ -147,6 +164,7 @@ export const NOUN_READINGS: ReadingTable = {
   ],
   AWY: pluralize('airways'),
   BLDG: pluralize('buildings'),
+  CERT: [{ text: 'certification', after: 'RWY TWY AD' }],
   COND: [{ text: 'condition', before: 'REPORT REPORTS REPORTING CODE CODES IS' }, { text: 'conditions' }],
   DIST: [
     { text: 'distances', after: 'DECLARED', when: (token) => !precedesDigits(token) },
@@ -167,7 +185,11 @@ export const NOUN_READINGS: ReadingTable = {
   HOL: [{ text: 'holiday', before: 'EVE' }, { text: 'holidays' }],
   HR: [{ text: 'hour', after: 'PER ONE AN HALF EVERY EACH' }, { text: 'hours' }],
   IDENT: [{ text: 'identification', before: 'LGT LGTS LIGHT LIGHTS BCN CODE CODES' }],
-  LDG: pluralize('landings'),
+  // In a Malaysian place name, LDG is an estate.
+  LDG: [
+    { text: 'LDG', after: '(', when: ({ next }) => next.lexeme.form === 'unlisted' },
+    ...pluralize('landings'),
+  ],
   LEN: [{ text: 'long', when: describesMeasure }],
   // `(LVP ONLY)` in a chart title is a misspelling of LPV.
   LVP: [

@@ -53,6 +53,10 @@ const OPERATE: Reading[] = inflect(
   { verb: 'operate', gerund: 'operating', plural: 'operators', noun: 'operation', other: 'operating' },
   [
     { text: 'operating', before: HOURS },
+    { text: 'operating', before: 'BUT', when: ({ next }) => isOneOf(next.next, 'GND GROUND') },
+    { text: 'operational', before: 'AIR', when: ({ next }) => isOneOf(next.next, 'TFC TRAFFIC') },
+    { text: 'operational', after: 'FOR EXC EXCEPT', before: 'AND FLT FLTS FLIGHTS TFC TRAFFIC' },
+    { text: 'operation', after: 'GNSS GPS' },
     {
       text: 'operational',
       before:
@@ -118,10 +122,17 @@ export const OPERATION_READINGS: ReadingTable = {
     { text: 'activity', when: (token) => startsPhrase(token) && token.next.raw === 'COORDINATED' },
     { text: 'activity', after: 'THIS THE OF', when: ({ next }) => !isOneOf(next, 'AREA AREAS AIRSPACE RWY') },
   ]),
+  // French offices write `MINIMA OPS`; the reading of OPS has both words, in English order.
+  MINIMA: [{ text: '', before: 'OPS', when: ({ next }) => next.gap === ' ' }],
+  MNM: [
+    { text: 'minima', after: 'WX', when: (token) => !isModifier(token) },
+    { text: 'minima', before: 'AMD AMENDED CHG CHANGED MODIFIED' },
+  ],
   OPER: OPERATE,
   OPR: OPERATE,
   OPS: [
-    { text: 'OPS', after: 'PANS MINIMA' },
+    { text: 'operating minima', after: 'MINIMA', when: ({ previous }) => previous.text === '' },
+    { text: 'OPS', after: 'PANS' },
     { text: 'OPS', when: ({ previous }) => isOneOf(previous.previous, 'PANS PAPI') },
     { text: 'operating', before: HOURS },
     { text: 'operation', after: 'IN INTO', when: (token) => !isModifier(token) },
@@ -135,6 +146,7 @@ export const OPERATION_READINGS: ReadingTable = {
   // `UA/A 451` names an upper and a lower airway.
   UA: [
     { text: 'UA', before: '/', when: ({ next }) => next.next.raw === 'A' },
+    { text: 'unmanned', before: 'ACFT AIRCRAFT' },
     { text: 'unmanned aerial', before: 'VEHICLE VEHICLES' },
     UNMANNED_ACTIVITY,
   ],

@@ -123,3 +123,48 @@ describe('terms that need a context', () => {
     ['HOLE AT THE EDGE OF A RAMP', 'Hole at the edge of A ramp'],
   ]);
 });
+
+describe('announcements and instructions', () => {
+  testReadings([
+    ['FLW YELLOW GUIDE LINES.', 'Follow yellow guide lines.'],
+    ['FLW INSTR DEP SUSPENDED', 'Following instrument departure suspended'],
+    [
+      'FLW PROC SUSPENDED:\n- VOR RWY 07\n- NDB RWY 25',
+      'Following procedures suspended:\n- VOR runway 07\n- NDB runway 25',
+    ],
+    ['FLW PROC SUSPENDED:\n- VOR RWY 07', 'Following procedure suspended:\n- VOR runway 07'],
+    ['SHOW WILL TAKE PLACE NXT COORD', 'Show will take place at the following coordinates'],
+  ]);
+});
+
+describe('terms with a misleading default', () => {
+  testReadings([
+    ['HOIST TRG WITH CH53', 'Hoist training with CH 53'],
+    ['TACAN CH53X U/S', 'TACAN channel 53X unserviceable'],
+    ['DELETE SN 040', 'Delete SN 040'],
+    ['COMPT SNW ON APN', 'Compacted snow on apron'],
+    ['AWAIT THE FLS', 'Await the FLS'],
+    ['ONLY EVEN FLS', 'Only even flight levels'],
+    ['SITE (LDG SEMBRONG)', 'Site (LDG Sembrong)'],
+    ['CLSD EXC OPR AIR TFC', 'Closed except operational air traffic'],
+    ['MOVE IF 9D TO THE NORTH', 'Move IF 9D to the north'],
+    ['REPORT CLR LVL', 'Report cleared level'],
+    ['NEW DE-ICING SKED CHANGES', 'New de-icing schedule changes'],
+    ['STATE IT UNDER RMK/', 'State it under RMK/'],
+    ['NO FUEL, MET, CUSTOMS', 'No fuel, MET, customs'],
+  ]);
+});
+
+describe('forms that depend on a neighbour', () => {
+  testReadings([
+    ['MAST, ICAO SIGNAL PROVIDED', 'Mast, ICAO marking/lighting provided'],
+    ['MAST, DAY AND NIGHT SIGNALS PROVIDED', 'Mast, day and night marking/lighting provided'],
+    ['SEQUENCED FLASHING LGT U/S', 'Sequenced flashing lights unserviceable'],
+    ['MAST LIL FLG/R', 'Mast low intensity flashing/red'],
+    ['CIRCLING MINIMA OPS RAISED', 'Circling operating minima raised'],
+    ['WX MNM RAISED', 'Weather minima raised'],
+    ['GLIDERS SHALL REMAIN W RWY 18', 'Gliders shall remain west of runway 18'],
+    ['ACFT SHALL CMB STRAIGHT AHEAD', 'Aircraft shall climb straight ahead'],
+    ['CLSD AT ALL OTHER AD', 'Closed at all other aerodromes'],
+  ]);
+});

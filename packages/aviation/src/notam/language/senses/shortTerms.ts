@@ -21,9 +21,11 @@ function statesHours(token: Token): boolean {
   return isOneOf(token.previous, 'AVBL : AIS ATS FUEL') && (endsPhrase(token) || token.next.raw === 'REF');
 }
 
-/** `IAF/IF` or `(IF)`. */
-function isApproachFix({ previous, next }: Token): boolean {
+/** `IAF/IF`, `(IF)` or `IF 11D`. */
+function isApproachFix(token: Token): boolean {
+  const { previous, next } = token;
   if (previous.raw === '/') return isOneOf(previous.previous, APPROACH_FIXES);
+  if (/^(?:D\d|[\d.]+D(?:ME)?$)/.test(next.raw) || precedesWaypoint(token)) return true;
   return isOneOf(next, ') / , . -') || isOneOf(previous, 'THE AT TO FM FROM OF BTN');
 }
 
@@ -32,6 +34,12 @@ function labelsCallSign({ previous, next }: Token): boolean {
   if (hasClass(previous, WordClass.TaxiwayLabel)) return false;
   const station = next.next.raw === '-' ? next.next.next : next.next;
   return isOneOf(next, ": ' CHANGED BECOMES") || (next.shape === 'word' && isOneOf(station, STATION_KINDS));
+}
+
+/** The beacon of `588 SN`, or the serial number of `SN 060`. */
+function isOutsideSnowReport({ previous, next }: Token): boolean {
+  if (isOneOf(previous, 'DRY WET COMPACTED OF')) return false;
+  return /^\d{3}$/.test(previous.raw) || /^\d{3}/.test(next.raw);
 }
 
 /** Whether `token` is in running text, and not in a code, a route or its own definition in brackets. */
@@ -47,6 +55,7 @@ function expand(text: string): Reading[] {
 
 /** Short terms that are also identifiers or English words, with the neighbours that show which they are. */
 export const SHORT_TERM_READINGS: ReadingTable = {
+  AER: [{ text: 'approach end of runway', when: precedesDigits }],
   AFIL: expand('filed in the air'),
   AGN: expand('aircraft group number'),
   AID: [{ text: 'aid', after: 'DIRECTIONAL' }],
@@ -62,7 +71,9 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   ],
   BND: [{ text: 'bound', after: 'IN OUT NORTH SOUTH EAST WEST' }],
   CAR: [{ text: 'CAR', when: ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM' }],
+  CARS: [{ text: 'CARS', before: ') HR HOURS OPR CLSD FREQ U/S' }],
   CGL: [{ text: 'circling guidance lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
+  COR: [{ text: 'correct', before: 'TO' }],
   CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
   CS: [
     { text: 'call sign', after: 'ACFT UNIT' },
@@ -75,9 +86,13 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'diversion', after: 'OR' },
   ],
   DOC: [{ text: 'Doc', when: precedesNumber }],
+  EOR: expand('end of runway'),
+  ESCAT: expand('emergency security control of air traffic'),
   EV: [{ text: 'every', when: (token) => precedesNumber(token) || hasClass(token.next, WordClass.Weekday) }],
   FAR: [{ text: 'FAR', when: (token) => precedesNumber(token) || token.next.raw === 'PART' }],
-  FNA: [{ text: 'final approach', before: 'RWY COURSE' }],
+  // FLS is also a flight suspension message and a landing system.
+  FLS: [{ text: 'FLS', when: ({ previous }) => !isOneOf(previous, 'ODD EVEN ALL AVBL CRUISING FLW') }],
+  FNA: [{ text: 'final approach', before: 'RWY COURSE AND' }],
   FR: [{ text: 'from', after: 'INCREASED REDUCED CHANGED', when: precedesDigits }],
   FRA: [{ text: 'free route airspace', before: 'RELEVANCE OPERATIONS OPS POINT POINTS' }],
   GA: [{ text: 'general aviation', before: 'RAMP APN APRON ACFT TFC FLT FLIGHTS TERMINAL PRKG PARKING' }],
@@ -106,17 +121,23 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   MAP: [
     { text: 'missed approach point', after: 'TO', when: precedesDigits },
     { text: 'MAP', after: 'LOC LNAV VOR NDB PERCENT AT FAF' },
-    { text: 'MAP', when: ({ previous }) => hasDigits(previous) },
+    { text: 'MAP', when: ({ previous }) => hasDigits(previous) || previous.raw === '(' },
   ],
   ME: [{ text: 'ME', when: ({ previous }) => !isOneOf(previous, '- FOLLOW FLW') }],
   MEHT: [{ text: 'minimum eye height over threshold', when: ({ next }) => next.raw !== ')' }],
   MSL: [{ text: 'above mean sea level', when: ({ previous }) => previous.raw.endsWith('FT') }],
   MX: [{ text: 'maintenance', when: ({ previous }) => previous.shape === 'word' }],
+  'N/A': [{ text: 'not authorised', after: 'TRANSITION APCH APPROACH' }],
   NC: [{ text: 'unchanged', after: 'REST' }],
   NUM: [{ text: 'number', when: precedesNumber }],
   OTP: [{ text: 'of the top', after: 'ALT HGT' }],
+  PAEW: expand('personnel and equipment working'),
   PAG: [{ text: 'page', before: 'AD GEN ENR' }],
+  // In Canada, PAL with a frequency is a peripheral station.
+  PAL: [{ text: 'PAL', when: precedesDigits }, ...expand('pilot-activated lighting')],
+  PAR: [{ text: 'paragraph', when: ({ next }) => /^\d\.\d/.test(next.raw) && !isDistance(next) }],
   PDG: expand('procedure design gradient'),
+  PER: [{ text: 'performance', before: ': CLASSIFICATION', after: 'FACILITY FAC MEETING' }],
   PLN: [{ text: 'flight plan', after: 'ACCEPT FILE FILED' }],
   POS: [{ text: 'position', when: ({ next }) => next.raw === ':' || /^\d{6}/.test(next.raw) }],
   PS: [{ text: 'plus', when: ({ next }) => isDuration(next) }],
@@ -125,10 +146,12 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   RAG: expand('runway arresting gear'),
   RAI: [{ text: 'runway alignment indicator', before: 'LGT LGTS LIGHTS U/S' }],
   RCF: expand('radio communication failure'),
+  RCH: [{ text: 'reaching', after: 'TO BFR BEFORE AFT AFTER UNTIL', when: precedesWaypoint }],
   RCR: expand('runway condition report'),
   REG: [{ text: 'registration', after: 'WITH ACFT' }],
   RET: expand('rapid exit taxiway'),
   RETIL: expand('rapid exit taxiway indicator lights'),
+  RMK: [{ text: 'RMK', after: `UNDER INSERT INCLUDE WITH ' "`, before: '/' }],
   ROC: [{ text: 'rate of climb', when: precedesDigits }],
   RT: [
     { text: 'right turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
@@ -144,13 +167,14 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'step-down fix', when: ({ next }) => /^D?\d+\.\d/.test(next.raw) || next.raw === 'IS' },
   ],
   SEC: [{ text: 'second', after: '/ BY PER', when: ({ previous }) => isDistance(previous.previous) }],
+  SEQ: [{ text: 'sequence', when: (token) => precedesNumber(token) || isOneOf(token.next, 'NR NUM') }],
   SEV: [{ text: 'several', when: ({ next }) => next.raw.endsWith('S') && !isOneOf(next, SEVERE_WEATHER) }],
   SFL: [{ text: 'sequenced flashing lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
   SIG: [{ text: 'significant', before: 'POINT POINTS OBST WX' }],
   SMC: expand('surface movement control'),
   SMR: [{ text: 'surface movement radar', when: ({ previous }) => previous.raw !== '-' }],
-  // A beacon's identifier follows its frequency.
-  SN: [{ text: 'SN', when: ({ previous }) => previous.shape === 'number' && previous.raw.length === 3 }],
+  SN: [{ text: 'SN', when: isOutsideSnowReport }],
+  SUPPL: [{ text: 'supplement', after: 'AIP IFR VFR' }],
   TAR: [
     { text: 'terminal area radar', after: 'SVC BY' },
     { text: 'terminal area radar', before: `REQUIRED ${EQUIPMENT_STATES}` },
@@ -158,7 +182,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   TGL: expand('touch-and-go landings'),
   TOS: expand('traffic orientation scheme'),
   TR: [
-    { text: 'track', after: 'MAG TAX THE ON' },
+    { text: 'track', after: 'MAG TAX TAXI THE ON' },
     { text: 'track', when: ({ next }) => /^\d{3}(?:DEG)?$/.test(next.raw) },
   ],
   TRANS: [{ text: 'transmitter', before: '/', when: ({ next }) => next.next.raw === 'REC' }],

@@ -3,6 +3,7 @@ import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   endsPhrase,
   getValue,
+  hasInPhrase,
   isDuration,
   isGerundPosition,
   isModifier,
@@ -13,23 +14,12 @@ import {
 import { pluralize } from './nouns';
 import { inflect, type Reading, type ReadingTable } from './readings';
 
-const TRAFFIC = 'ACFT AIRCRAFT TFC TRAFFIC FLT FLTS FLIGHT FLIGHTS';
+const TRAFFIC = 'A/C ACFT AIRCRAFT TFC TRAFFIC FLT FLTS FLIGHT FLIGHTS';
 const ATS_UNITS = 'ATC ATS TWR APP ACC AFIS FIS';
 const STATIONS = 'TWR APP ACC RDO RADIO';
-const INSTRUCTIONS = 'INSTR INSTRUCTION INSTRUCTIONS';
 /** The things that a notice demands, so that `REQ` after them means "required". */
 const PREREQUISITES = `PPR PN PERMISSION APPROVAL AUTH COOR COORD COORDINATION NOTICE BOOKING FPL TRANSPONDER XPDR DME
   GNSS GPS RADAR RDO RADIO`;
-const MAX_REASON_WORDS = 4;
-
-/** `DUE TO NEW VOR INSTL`. */
-function endsReason(token: Token): boolean {
-  let word = token.previous;
-  for (let count = 0; count < MAX_REASON_WORDS && word.shape === 'word'; count++, word = word.previous) {
-    if (word.raw === 'DUE' || word.raw === 'FOR') return true;
-  }
-  return false;
-}
 
 function precedesPosition(token: Token): boolean {
   const value = getValue(token);
@@ -47,8 +37,10 @@ function describesTraffic({ previous, next }: Token): boolean {
   const following = isOneOf(next, '/ AND OR') && isOneOf(next.next, 'ARR DEP') ? next.next.next : next;
   if (isOneOf(following, TRAFFIC) && following.gap !== '\n')
     return !isOneOf(previous, 'BFR BEFORE AFTER AFT');
-  const isSecond = isOneOf(previous, '/ AND OR') && isOneOf(previous.previous, 'ARR DEP');
-  if (isSecond) return /ing$/.test(previous.previous.text);
+  const partner = previous.previous.raw === 'TO' ? previous.previous.previous : previous.previous;
+  if (isOneOf(previous, '/ AND OR') && isOneOf(partner, 'ARR DEP')) return /ing$/.test(partner.text);
+  // `FOR EDDF DEP FM LOWW`
+  if (previous.role === 'identifier' && /^[A-Z]{4}$/.test(previous.raw)) return isOneOf(next, 'FM FROM');
   return (
     isOneOf(previous, TRAFFIC) &&
     (isOneOf(following, 'FM FROM TO AT RWY') || following.lexeme.form === 'unlisted')
@@ -97,7 +89,7 @@ export const VERB_READINGS: ReadingTable = {
       { text: 'AMD', when: ({ next }) => next.raw === 'U/S' },
       // A common misspelling of AND.
       { text: 'AMD', before: 'TWY', when: ({ previous }) => previous.role === 'identifier' },
-      { text: 'amend', before: 'EN ENR AIP THE FLW' },
+      { text: 'amend', before: 'EN ENR AIP THE FLW', when: (token) => !endsPhrase(token) },
       { text: 'amendment', after: 'AIP AIRAC' },
       { text: 'amended', before: 'AS', when: (token) => !startsPhrase(token) },
       { text: 'amend', when: (token) => token.lineBreakCount > 0 && !endsPhrase(token) },
@@ -123,12 +115,14 @@ export const VERB_READINGS: ReadingTable = {
     { verb: 'change', participle: 'changed', plural: 'changes', noun: 'change', predicate: 'changed' },
     [{ text: 'changes', after: 'FLW FOLLOWING WO WITHOUT NO' }],
   ),
-  CK: inflect({ participle: 'checked' }),
+  CK: inflect({ participle: 'checked' }, [{ text: 'checked', after: 'GND', before: 'ONLY' }]),
   CLR: inflect({ verb: 'clear' }, [
     { text: 'clear', before: 'OF THE' },
     { text: 'clear', after: 'REMAIN KEEP STAY' },
+    { text: 'cleared', before: 'FL LVL LEVEL ALT' },
     { text: 'cleared', after: 'IS ARE BE BEEN NOT UNLESS IF WHEN' },
   ]),
+  CMB: inflect({ verb: 'climb' }, [{ text: 'climb', before: 'GRADIENT STRAIGHT UNDER' }]),
   CMPL: inflect({ verb: 'complete', noun: 'completion' }, [{ text: 'completely', before: 'WITHDRAWN CLSD' }]),
   CNL: inflect({ verb: 'cancel', noun: 'cancellation', predicate: 'cancelled', opening: 'cancel' }),
   COOR: COORDINATE,
@@ -141,12 +135,13 @@ export const VERB_READINGS: ReadingTable = {
   DCMSN: inflect({ verb: 'decommission', noun: 'decommissioning', other: 'decommissioned' }),
   DEP: inflect({ verb: 'depart', gerund: 'departing' }, [
     { text: 'departing', when: describesTraffic },
+    { text: 'departures', before: 'WILL SHALL MUST', when: startsPhrase },
     ...pluralize('departures'),
   ]),
   DLA: inflect({ verb: 'delay', participle: 'delayed' }, pluralize('delays')),
   EQUIP: inflect({ verb: 'equip', participle: 'equipped' }),
   EXP: inflect({ verb: 'expect', participle: 'expected', other: 'expect' }, [
-    { text: 'expected', before: 'FLT TIME DURATION FLOATING AREA ALT HGT DATE' },
+    { text: 'expected', before: 'FLT TIME DURATION FLOATING AREA ALT HGT DATE ABV BLW' },
     { text: 'expected', before: 'TO', when: (token) => startsPhrase(token) && token.next.next.raw === 'BE' },
     { text: 'expected', after: 'DLA DELAY DELAYS THE' },
     {
@@ -155,24 +150,12 @@ export const VERB_READINGS: ReadingTable = {
     },
   ]),
   EXTD: inflect({ verb: 'extend', participle: 'extended', noun: 'extension' }),
-  FLW: inflect({ verb: 'follow' }, [
-    { text: 'follows', after: 'AS' },
-    { text: 'following', after: 'THE' },
-    { text: 'follow', before: `${INSTRUCTIONS} MARSHALLER ME THE` },
-    {
-      text: 'follow',
-      before: ATS_UNITS,
-      when: ({ next }) => next.raw === 'ATC' || isOneOf(next.next, INSTRUCTIONS),
-    },
-    { text: 'followed', before: 'BY' },
-    { text: 'follow', after: 'TO', when: ({ previous }) => previous.previous.raw === 'NOTAM' },
-  ]),
   FLY: [
     { text: 'flying', after: 'AVOID WHEN WHILE' },
     { text: 'flying', before: 'ACT INPR' },
   ],
   INSTL: inflect({ verb: 'install', participle: 'installed', noun: 'installation' }, [
-    { text: 'installation', when: endsReason },
+    { text: 'installation', when: (token) => hasInPhrase(token, 'DUE FOR') },
   ]),
   INTRP: inflect({ verb: 'interrupt', participle: 'interrupted', other: 'interruption' }),
   MNT: inflect(
@@ -229,7 +212,8 @@ export const VERB_READINGS: ReadingTable = {
   ]),
   SKED: inflect({ verb: 'schedule', participle: 'scheduled', other: 'schedule' }, [
     { text: 'schedule of', before: 'SER' },
-    { text: 'schedule', after: 'ATS AFIS ATC RFFS THESE' },
+    { text: 'schedule', after: 'ATS AFIS ATC RFFS THESE FLT' },
+    { text: 'schedule', before: 'CHANGE CHANGES CHG' },
     { text: 'scheduled', after: 'NON' },
     { text: 'scheduled', after: '-', when: ({ previous }) => previous.previous.raw === 'NON' },
     { text: 'scheduled', before: 'AND OR /', when: ({ next }) => isOneOf(next.next, 'NON NOT') },

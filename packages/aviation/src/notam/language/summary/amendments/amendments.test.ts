@@ -27,7 +27,7 @@ describe('procedure summary', () => {
       'a short list with its condition',
       'QPIAU',
       'FLW PROC NOT AVBL AT NGT:\n- ILS Z RWY 09\n- NDB RWY 09',
-      'Procedure not available at night: ILS Z runway 09; NDB runway 09',
+      'Procedures not available at night: ILS Z runway 09; NDB runway 09',
     ],
     [
       'the heading of a long list',
