@@ -156,6 +156,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'longitude', when: ({ next }) => /^(?:\d{6}|0\d\d)/.test(next.raw) },
   ],
   MAG: [{ text: 'MAG', after: ', AND', when: ({ next }) => hasClass(next, WordClass.Navaid) }],
+  MARSHALL: [{ text: 'marshaller', before: 'INSTRUCTION INSTRUCTIONS SIGNALS O/R AVBL' }],
   MAX: [{ text: 'MAX', when: followsBoeing737 }],
   MET: [
     { text: 'meteorological', when: isModifier },

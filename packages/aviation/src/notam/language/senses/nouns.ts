@@ -185,11 +185,7 @@ export const NOUN_READINGS: ReadingTable = {
   HOL: [{ text: 'holiday', before: 'EVE' }, { text: 'holidays' }],
   HR: [{ text: 'hour', after: 'PER ONE AN HALF EVERY EACH' }, { text: 'hours' }],
   IDENT: [{ text: 'identification', before: 'LGT LGTS LIGHT LIGHTS BCN CODE CODES' }],
-  // In a Malaysian place name, LDG is an estate.
-  LDG: [
-    { text: 'LDG', after: '(', when: ({ next }) => next.lexeme.form === 'unlisted' },
-    ...pluralize('landings'),
-  ],
+  LDG: pluralize('landings'),
   LEN: [{ text: 'long', when: describesMeasure }],
   // `(LVP ONLY)` in a chart title is a misspelling of LPV.
   LVP: [

@@ -145,7 +145,7 @@ describe('terms with a misleading default', () => {
     ['COMPT SNW ON APN', 'Compacted snow on apron'],
     ['AWAIT THE FLS', 'Await the FLS'],
     ['ONLY EVEN FLS', 'Only even flight levels'],
-    ['SITE (LDG SEMBRONG)', 'Site (LDG Sembrong)'],
+    ['FLW MARSHALL SIGNALS', 'Follow marshaller signals'],
     ['CLSD EXC OPR AIR TFC', 'Closed except operational air traffic'],
     ['MOVE IF 9D TO THE NORTH', 'Move IF 9D to the north'],
     ['REPORT CLR LVL', 'Report cleared level'],
