@@ -1,14 +1,14 @@
 import { containsWord, findToken } from '../clauses/clauses';
-import { excludesMinorTraffic } from '../closures/closureQualifiers';
-import { readRunways, skipWords } from '../closures/designators';
+import { readRunways } from '../closures/designators';
 import { WordClass } from '../lexicon/wordClasses';
 import { isOutage } from '../outages';
-import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, getWordSet, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
 import { isFireServiceDowngrade, isJetFuelOutage } from './groundServices';
 import { followsWord } from './operationalEffects';
+import { excludesAirlineTraffic } from './trafficBans';
 
-const LANDING_AID_CODE_PATTERN = /^QI[CGLSTU](?:A[SUW]|CT)$/;
+const LANDING_AID_CODE_PATTERN = /^QI[CGLNSTU](?:A[SUW]|CT)$/;
 /** The DME, a marker or a locator of an ILS. */
 const ILS_ACCESSORY_CODE_PATTERN = /^QI[DIMOXY]/;
 const DISTANCE_CODE_PATTERN = /^QMD(?:CH|XX|LT|TT)$/;
@@ -17,11 +17,15 @@ const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD';
 
 /** Surfaces that are no runway for aeroplanes. */
 const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT FATO PAD APN APRON RAMP TXWY TXWYS';
+const RUNWAY_ANNEX_WORDS = 'RESA STRIP SWY CWY TWY';
+const LENGTH_KEYWORDS = getWordSet(
+  'DISPLACED DOWNGRADED TORA TODA ASDA LDA CHANGED DTHR RELOCATED DECLAREES MESAFESI LENGTH LEN SHORTENED',
+);
 const SUBJECT_END_CLASSES = WordClass.RunwayLabel | WordClass.Closed | WordClass.Negation;
-const RUNWAY_NAME_WORDS = 'NORTH SOUTH EAST WEST PARALLEL SECONDARY GRASS UNPAVED';
 
 /** `U/S`, `ON TEST`, `DO NOT USE` or `NOT TO BE USED`. */
 function isUnusable(token: Token): boolean {
+  if (token.shape !== 'word') return false;
   if (token.raw === 'REMOVED') return token.previous.raw === 'COMPLETELY';
   if (token.raw === 'TEST') return isOneOf(token.previous, 'ON UNDER');
   if (token.raw === 'USED') return token.previous.raw === 'BE' && isOneOf(token.previous.previous, 'NOT TO');
@@ -32,22 +36,29 @@ function isForeign(first: Token): boolean {
   return findToken(first, BOUNDARY, ({ role }) => role === 'foreign') !== undefined;
 }
 
-/** Whether the last aid named before the first outage is the ILS, its localiser or its glide path. */
-function statesLandingAidOutage(first: Token, qCode: string): boolean {
-  const outage = findToken(first, BOUNDARY, isUnusable);
+/** `ILS AND DME`, and `ILS/DME` unless a channel shows that only the DME is meant. */
+function namesIlsWithOtherAid(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (raw === 'ILS' && next.raw === 'AND') return true;
+  const opensWithPair = previous === BOUNDARY && `${raw}${next.raw}${next.next.raw}`.startsWith('ILS/DME');
+  return opensWithPair && !findToken(token, BOUNDARY, (word) => word.raw.startsWith('CH'));
+}
+
+/** Whether the last aid named before `outage` is the ILS, its localiser or its glide path. */
+function statesLandingAidOutage(first: Token, outage: Token | undefined, qCode: string): boolean {
   if (!outage || isOneOf(first, 'OM MM IM OUTER MIDDLE INNER')) return false;
   // `CAT II/III NA` and `NOT USABLE FOR AUTOLAND` leave category I.
   if (outage.raw === 'NA' && isOneOf(outage.previous, 'II III II/III')) return false;
   if (outage.next.next.next.raw === 'AUTOLAND') return false;
   const aids = ILS_ACCESSORY_CODE_PATTERN.test(qCode)
-    ? 'LOC LLZ GP'
+    ? 'LOC LLZ GP LOCALIZER LOCALISER'
     : 'ILS LOC LLZ GP LOCALIZER LOCALISER GLIDE GLIDESLOPE';
   for (let token = outage; token !== BOUNDARY && token.raw !== '.'; token = token.previous) {
     // `GP LIMITATION: BLW 2DEG U/S`, `ILS HLDG PSN SIGN U/S` and `IN CASE OF ALS U/S` leave the aid in service.
     if (token.raw === 'LIMITATION' || (token.raw === 'SIGN' && token.previous.raw !== 'CALL')) return false;
     if (token.raw === 'CASE') return false;
     if (isOneOf(token, 'LGT LIGHT') && isOneOf(token.previous, 'ACTIVATION STATUS WARNING')) return false;
-    if (isOneOf(token, aids) || (token.raw === 'ILS' && token.next.raw === 'AND')) return true;
+    if (isOneOf(token, aids) || namesIlsWithOtherAid(token)) return true;
     const isOtherAid = isOneOf(token, 'IM MM OM MARKER') || hasClass(token, WordClass.Navaid);
     if (isOtherAid && !isOneOf(token.previous, '/ AND ,')) return false;
   }
@@ -55,43 +66,64 @@ function statesLandingAidOutage(first: Token, qCode: string): boolean {
 }
 
 function isLandingAidOutage(first: Token, qCode: string): boolean {
-  const isOutOfService = LANDING_AID_CODE_PATTERN.test(qCode) || statesLandingAidOutage(first, qCode);
+  const outage = findToken(first, BOUNDARY, isUnusable);
+  // The FAA also gives the code of the whole ILS to an outage of a marker or of runway lights.
+  const isAccessoryOutage =
+    outage !== undefined && isOneOf(outage.previous, 'OM MM IM LGT') && !followsWord(outage, 'AND , /');
+  const test =
+    outage && findToken(outage.next, BOUNDARY, (token) => token.raw === 'TEST' && isUnusable(token));
+  const isOutOfService =
+    (LANDING_AID_CODE_PATTERN.test(qCode) && !isAccessoryOutage) ||
+    statesLandingAidOutage(first, outage, qCode) ||
+    statesLandingAidOutage(first, test, qCode);
   return isOutOfService && !containsWord(first, MINOR_ILS_WORDS);
 }
 
 /** False for the adjective of `PAST THE DISPLACED THR` and `THR DISPLACED MARKINGS FADED`. */
 function statesDisplacement({ previous, next }: Token): boolean {
   if (isOneOf(previous, 'THE OF FM FROM AT BEFORE BFR AFTER AFT PAST BEYOND NEAR ABEAM')) return false;
-  return ![next, next.next].some((token) => isOneOf(token, 'MARKING MARKINGS LGT LGTS LIGHTS'));
+  return ![next, next.next].some((token) => isOneOf(token, 'MARKING MARKINGS LGT LGTS LIGHTS RESA'));
 }
 
-/** `LDA 2000M`, `TODA: 2500`, or the column heading `TORA TODA`. */
+/** `LDA 2000M`, `TODA: 2500`, `900M TORA`, `READ TORA`, or the column heading `TORA TODA`. */
 function statesDistance({ role, previous, next }: Token): boolean {
   // `LINE UP AT TWY C INT (TORA 2500M)` only quotes a published distance.
   if (role === 'foreign' || (previous.raw === '(' && isOneOf(previous.previous, 'INT INTERSECTION')))
     return false;
+  if (previous.raw === 'READ' || /^\d+(?:M|FT)$/.test(previous.raw)) return true;
   return isOneOf(next, 'TORA TODA ASDA LDA') || hasDigits(next) || hasDigits(next.next) || next.raw === '(';
+}
+
+/** `RWY 09/27 DIMENSIONS CHANGED` and `RWY 09/27 CHANGED TO 6000FT X 100FT`. */
+function changesDimensions(token: Token): boolean {
+  const { previous, next } = token;
+  const hasLabel = isOneOf(previous, 'DIMENSION DIMENSIONS');
+  const runway = hasLabel ? previous.previous : previous;
+  const isRunway = runway.raw === 'RWY' || (runway.role === 'identifier' && runway.previous.raw === '/');
+  return isRunway && (hasLabel || next.next.next.raw === 'X') && !followsWord(token, RUNWAY_ANNEX_WORDS);
 }
 
 /** `AVBL RWY LENGTH`, `USABLE LENGTH` and `RWY 09 THR RELOCATED`, but not the length of a strip or a safety area. */
 function statesShortening(token: Token): boolean {
+  if (token.raw === 'CHANGED') return changesDimensions(token);
+  if (token.raw === 'DTHR') return token.next.next.raw === 'READ';
   if (token.raw === 'RELOCATED') return isOneOf(token.previous, 'THR THRESHOLD');
   if (token.raw === 'DECLAREES') return token.previous.previous.raw === 'NOUVELLES';
   if (token.raw === 'MESAFESI') return token.previous.previous.raw === 'KULLANILABILIR';
   if (token.raw !== 'LENGTH' && token.raw !== 'LEN') return token.raw === 'SHORTENED';
   const attribute = token.previous.raw === 'RWY' ? token.previous.previous : token.previous;
   if (!isOneOf(attribute, 'AVBL AVAILABLE USABLE USEABLE REDUCED')) return false;
-  return !followsWord(token, 'RESA STRIP SWY CWY TWY');
+  return !followsWord(token, RUNWAY_ANNEX_WORDS);
 }
 
 function changesRunwayLength(first: Token, qCode: string): boolean {
   if (qCode === 'QMTCM') return true;
   const isCoded = DISTANCE_CODE_PATTERN.test(qCode);
-  if (isCoded && (containsWord(first, 'DECLARED TORA TODA ASDA LDA REDUCED') || isForeign(first)))
+  if (isCoded && (containsWord(first, 'DECLARED TORA TODA ASDA LDA REDUCED LONG LENGTH') || isForeign(first)))
     return true;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     const { raw } = token;
-    if (token.shape !== 'word') continue;
+    if (token.shape !== 'word' || !LENGTH_KEYWORDS.has(raw)) continue;
     if ((raw === 'DISPLACED' && statesDisplacement(token)) || statesShortening(token)) return true;
     // `RWY 09/27 DOWNGRADED TO TWY` leaves no length at all.
     if (raw === 'DOWNGRADED' && hasClass(token.next.next, WordClass.TaxiwayLabel)) return true;
@@ -101,31 +133,11 @@ function changesRunwayLength(first: Token, qCode: string): boolean {
   return false;
 }
 
-/** `SOUTH PARALLEL RWY CLSD` is not listed as a closure, since no designator tells it from the other runways. */
-function closesNamedRunway(first: Token): boolean {
-  const label = skipWords(first, RUNWAY_NAME_WORDS);
-  if (!isOneOf(label, 'RWY RUNWAY')) return false;
-  const { last } = readRunways(label);
-  const next = skipWords(last.next, '( GRASS )');
-  if ((label === first && next === last.next) || !isOneOf(next, 'CLSD CLOSED , AND')) return false;
-  const predicate = findToken(next, BOUNDARY, (token) => isOneOf(token, 'CLSD CLOSED .'));
-  return predicate !== undefined && predicate.raw !== '.' && !excludesMinorTraffic(predicate.next);
-}
-
 /** A runway that opens a closed list or is closed to take-off or landing, unless for training or VFR flights. */
 function closesRunwayInTurkish(first: Token): boolean {
   const verb = findToken(first, BOUNDARY, (token) => isOneOf(token, 'KAPALIDIR KAPATILMISTIR'));
   if (!verb || containsWord(first, 'EGITIM VFR', verb)) return false;
   return containsWord(first, 'INIS INISE KALKIS KALKISA', verb) || readRunways(first).last.next.raw === ',';
-}
-
-/** `ALL FLT OPS SUSPENDED` and `ALL FLIGHTS TO/FROM ZZZZ AD ARE PROHIBITED` at the start of the text. */
-function suspendsAllFlights(first: Token): boolean {
-  if (first.raw !== 'ALL' || !first.next.raw.startsWith('FL')) return false;
-  const token = skipWords(first.next, 'FLT FLTS FLIGHT FLIGHTS OPS OPERATIONS TO/FROM TO / FROM');
-  const predicate = skipWords(token.next.raw === 'AD' ? token.next : token, 'AD ARE TEMPO');
-  const isUnlimited = predicate.next === BOUNDARY || isOneOf(predicate.next, '. DUE');
-  return isUnlimited && isOneOf(predicate, 'SUSPENDED PROHIBITED');
 }
 
 /** Offices also give a closure code to notices that only mention a runway, so the text must agree. */
@@ -149,11 +161,13 @@ export function isCriticalNotice(
 ): boolean {
   if (isCodedClosure(first, qCode, hasRestriction)) return true;
   if (/^QM[AR]L/.test(qCode) && first.raw === 'RWY' && closesRunwayInTurkish(first)) return true;
-  if (category === 'runway') return changesRunwayLength(first, qCode) || closesNamedRunway(first);
   if (category === 'navigation') return isLandingAidOutage(first, qCode);
-  if (category === 'aerodrome' && suspendsAllFlights(first)) return true;
-  if (category === 'aerodrome' && !/^QF[HP]|TT$/.test(qCode) && changesRunwayLength(first, qCode))
-    return true;
+  if (category === 'runway' || (category === 'aerodrome' && !/^QF[HP]|TT$/.test(qCode))) {
+    if (changesRunwayLength(first, qCode) || excludesAirlineTraffic(first, qCode, hasRestriction))
+      return true;
+  }
+  if (category === 'lighting' && qCode === 'QMRXX')
+    return excludesAirlineTraffic(first, qCode, hasRestriction);
   if (category !== 'service' && category !== 'aerodrome' && category !== 'other') return false;
   if (!hasRestriction && first.raw !== 'NO' && !/^QF[FU]/.test(qCode)) return false;
   return isFireServiceDowngrade(first, qCode) || isJetFuelOutage(first, qCode);

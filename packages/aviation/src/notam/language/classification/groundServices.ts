@@ -1,23 +1,29 @@
 import { containsWord, findToken } from '../clauses/clauses';
 import { isOutage } from '../outages';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import { followsWord } from './operationalEffects';
 
 const FIRE_SERVICE_WORDS = 'RFFS RFF ARFF FIRE FIREFIGHTING';
 /** The last word of the name of the service, as opposed to one of its vehicles. */
 const FIRE_SERVICE_ENDINGS = 'RFFS RFF ARFF FIREFIGHTING FIGHTING';
 /** Fuel stays available when the notice is about one way of supplying it. */
-const FUEL_EQUIPMENT_WORDS = 'HYDRANT PUMP SELF STAND STANDS';
+const FUEL_EQUIPMENT_WORDS = 'HYDRANT PUMP SELF STAND STANDS PRKG';
 
-/** `CAT 7 TO CAT 5`. */
-function lowersCategory({ raw, previous, next }: Token): boolean {
+/** `CAT 7 TO CAT 5`, `LIMITED TO CAT 5` and `NIVEAU 5 MAXIMUM`. */
+function lowersCategory(token: Token): boolean {
+  const { raw, previous, next } = token;
+  if (raw === 'MAXIMUM') return previous.shape === 'number' && followsWord(token, 'CAT NIVEAU');
+  if (isOneOf(token, 'LIMITED LTD LIMITE')) return isOneOf(next.next, 'CAT CATEGORY LEVEL LVL NIVEAU');
   if (raw !== 'TO' || !isOneOf(previous.previous, 'CAT CATEGORY') || !isOneOf(next, 'CAT CATEGORY'))
     return false;
   return Number(next.next.raw) < Number(previous.raw);
 }
 
-/** `RFFS NOT AVBL` and `FIRE FIGHTING SERVICE U/S`. */
+/** `RFFS NOT AVBL`, `FIRE FIGHTING SERVICE CAT 6 U/S` and `RFFS WO CAT`. */
 function withdrawsFireService(token: Token): boolean {
+  if (isOneOf(token, 'WO WITHOUT SEM SIN')) return token.next.raw === 'CAT';
   if (!isOutage(token)) return false;
+  if (token.previous.previous.raw === 'CAT') return true;
   const name = isOneOf(token.previous, 'SER SVC SERVICE SERVICES') ? token.previous.previous : token.previous;
   return isOneOf(name, FIRE_SERVICE_ENDINGS);
 }
@@ -42,6 +48,8 @@ function isUnlimited(token: Token): boolean {
 function statesFuelOutage(token: Token): boolean {
   if (token.raw === 'YAKIT')
     return token.previous === BOUNDARY && containsWord(token, 'YAPILAMAMAKTADIR VERILEMEMEKTEDIR');
+  if (token.raw === 'FUELLING' && isOneOf(token.previous, ', :') && token.next.raw === ',')
+    return followsWord(token, 'NOT');
   if (token.raw !== 'FUEL' && token.raw !== 'REFUELLING' && token.raw !== 'REFUELING') return false;
   const { previous } = token;
   const lead = previous.raw === 'JET' ? previous.previous : previous;
@@ -58,10 +66,9 @@ function statesFuelOutage(token: Token): boolean {
 }
 
 export function isJetFuelOutage(first: Token, qCode: string): boolean {
-  if (qCode !== 'QFUAU' && !findToken(first, BOUNDARY, statesFuelOutage)) return false;
+  if (!/^QFUA[UW]$/.test(qCode) && !findToken(first, BOUNDARY, statesFuelOutage)) return false;
   if (containsWord(first, FUEL_EQUIPMENT_WORDS)) return false;
-  const namesOtherFuel = findToken(first, BOUNDARY, ({ raw }) =>
-    /^(?:AVGAS|MOGAS|100LL|UL91|JP4)$/.test(raw),
-  );
-  return !namesOtherFuel || findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('JET')) !== undefined;
+  const namesFuel = (pattern: RegExp): boolean =>
+    !!findToken(first, BOUNDARY, ({ raw }) => pattern.test(raw));
+  return !namesFuel(/^(?:AVGAS|MOGAS|100LL|UL91|JP4)$/) || namesFuel(/^(?:JET|JA$|AVTUR$)/);
 }

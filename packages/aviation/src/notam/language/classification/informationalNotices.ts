@@ -1,7 +1,8 @@
 import { containsWord, findToken } from '../clauses/clauses';
 import { splitWords } from '../lexicon/lexicon';
+import { WordClass } from '../lexicon/wordClasses';
 import { isOutage } from '../outages';
-import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, getWordSet, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
 import { followsWord } from './operationalEffects';
 
@@ -10,7 +11,7 @@ const CAUTION_CODE_PATTERN = /^Q(?:[PRGW]|MD|FF|..(?:A[CHPRSUW]|C[DFGMPT]|H|L))/
 /** Publications; bearing strength; and a facility that is restored, completed, installed or renamed. */
 const INFORMATION_CODE_PATTERN = /^Q(?:OA|MB|..(?:A[KO]|C[CINS]))/;
 /** The hours of an aerodrome or a service, the fire service, and a facility that is installed. */
-const SERVICE_CODE_PATTERN = /^Q(?:[FSOCN].AH|FF|A[CETZ](?:AH|CA)|[CILNS].CS)/;
+const SERVICE_CODE_PATTERN = /^Q(?:[FSOCN].AH|FF|A[CETZ](?:AH|CA)|[CILNS].CS|FMXX)/;
 
 /** Words of a new or restored facility, of an editorial correction, and of administrative details. */
 const INFORMATION_WORDS = new Set(
@@ -26,11 +27,17 @@ const LIMIT_WORDS = new Set(
 const SERVICE_WORDS = 'HR HOURS RFFS ARFF';
 /** Limits in English and French that are too rare to look for before a notice has other evidence. */
 const LIMIT_PATTERN =
-  /^(?:LIMITE|LIMITATION|RESTRICTION|OBLIGATOIRE|INTERDI|PROHIBI|FERMETURE|CLOSURES|INUTILIS|INDISPO|REGLEMENTE|DANGEREUSE|SUBJ$|MNM$|MINIMUM|LSALT|IRREGULAR|STD$)/;
+  /^(?:LIMITE|LIMITATION|RESTRICTION|OBLIGATOIRE|INTERDI|PROHIBI|FERMETURE|CLOSURES|INUTILIS|INDISPO|REGLEMENTE|DANGEREUSE|SUBJ$|MNM$|MINIMUM|LSALT|IRREGULAR|UNSERVICEAB|REQUIREMENTS|TROUEE|AGN$|STD$)/;
 const WORKS_WORDS = 'WORK WORKS CONSTRUCTION RECONSTRUCTION REHABILITATION TRAVAUX';
 const COMPLETION_WORDS = 'COMPLETED CMPL FINISHED COMPLETION CNL';
 /** Data that a crew sets or reads back, so that its correction is not editorial. */
 const OPERATIONAL_DATA_WORDS = 'FREQ FREQUENCY WAYPOINT WAYPOINTS CAT';
+const WITHDRAWAL_CODE_PATTERN = /^Q(?:[RW].(?:AW|CD|CN|XX)|[FINO].(?:LT|XX))/;
+const WITHDRAWAL_WORDS = getWordSet(
+  'WITHDRAWN DEACTIVATED CNL CANCELLED SUPPRIME SUPPRIMEE SUSPENDUE DESACTIVEE',
+);
+const WITHDRAWAL_LIMIT_WORDS =
+  'ACT ACTIVE ACTIVATED ESTABLISHED EXC EXCEPT SAUF NOT EXEMPTION EXEMPTIONS PERMISSION';
 const MAX_LIGHT_DISTANCE = 12;
 
 /** A later word is no longer about the subject of the notice. */
@@ -47,17 +54,41 @@ export function isCancellation(first: Token): boolean {
   return ending !== undefined && ending.next.next === BOUNDARY;
 }
 
-/** Whether a danger or restricted area is deactivated. A deactivated control zone is a caution: its service ends too. */
-export function isDeactivation(first: Token, qCode: string): boolean {
-  if (qCode ? !/^QR.CD/.test(qCode) : !isOneOf(first, 'DANGER RESTRICTED')) return false;
-  const verb = findToken(first, BOUNDARY, ({ raw }) => raw === 'DEACTIVATED');
-  if (!verb || containsWord(first, 'ACT ACTIVE ACTIVATED EXC EXCEPT')) return false;
-  return verb.next === BOUNDARY || isOneOf(verb.next, '. REF');
+/** Returns the verb that ends the only sentence of the text with `WITHDRAWN`, before any position or citation. */
+function findWithdrawalVerb(first: Token): Token | undefined {
+  for (let token = first; token !== BOUNDARY && token.offset < MAX_EVIDENCE_OFFSET; token = token.next) {
+    if (token.raw === '.' || token.classes & WordClass.Auxiliary) break;
+    if (token.shape !== 'word' || !WITHDRAWAL_WORDS.has(token.raw)) continue;
+    const rest = token.next.raw === '.' ? token.next.next : token.next;
+    return rest === BOUNDARY || isOneOf(rest, 'REF PSN') ? token : undefined;
+  }
+  return undefined;
+}
+
+/**
+ * Whether the text only ends a restricted area, an activity, a limitation or a supplement. A deactivated control zone
+ * is a caution: its service ends too. `classes` is the union for all tokens.
+ */
+export function isWithdrawal(first: Token, qCode: string, classes: number): boolean {
+  // `CNL`, `DEACTIVATED` and the French verbs have no word class.
+  const hasVerbClass = (classes & (WordClass.Outage | WordClass.Restriction)) !== 0;
+  if (!hasVerbClass && first.raw !== 'ACTIVITE' && !qCode.endsWith('CD') && qCode[1] !== 'I') return false;
+  if (qCode ? !WITHDRAWAL_CODE_PATTERN.test(qCode) : !isOneOf(first, 'DANGER RESTRICTED')) return false;
+  const verb = findWithdrawalVerb(first);
+  if (!verb || containsWord(first, WITHDRAWAL_LIMIT_WORDS, verb)) return false;
+  if (/^QR.CD/.test(qCode)) return true;
+  if (isOneOf(first.next, 'SUP SUPPLEMENT')) return verb.previous.raw === 'COMPLETELY';
+  const isHazard = !qCode || /^Q[RW]/.test(qCode);
+  if (isHazard && containsWord(first, 'DANGER RESTRICTED ACTIVITY ACTIVITE', verb)) return true;
+  // In `LIMITATION: PROC WITHDRAWN`, the withdrawal is the limitation.
+  const isSubject = verb.previous.raw === ')' || !containsWord(first, ':', verb);
+  return isSubject && containsWord(first, 'LIMITATION RESTRICTIONS', verb);
 }
 
 /** Whether `predicate` is an outage or `UNLIT`, and follows `OBSTRUCTION LIGHT` in its sentence. */
 export function isObstacleLightOutage(predicate: Token): boolean {
   if (predicate.raw !== 'UNLIT' && (!isOutage(predicate) || isOneOf(predicate, 'CLSD CLOSED'))) return false;
+  if (predicate.previous === BOUNDARY) return predicate.next.raw.startsWith('OBST');
   let token = predicate.previous;
   for (let count = 0; count < MAX_LIGHT_DISTANCE && token.raw !== '.'; count++, token = token.previous) {
     if (token.previous.raw.startsWith('OBST') && isOneOf(token, 'LGT LGTS LIGHT LIGHTS'))
@@ -72,7 +103,8 @@ function improvesService({ raw, previous, next }: Token): boolean {
     return isOneOf(previous, 'HR HRS HOURS OPERATION SER SERVICE') || next.raw === 'HR';
   if (raw === 'ADDN') return next.raw === 'HR' || next.next.raw === 'HR';
   if (raw === 'H24') return next === BOUNDARY || isOneOf(next, '. , REF INSTL');
-  return raw === 'UPGRADED' && previous.raw !== 'BE';
+  if (raw === 'UPGRADE') return previous.raw === 'FIGHTING';
+  return (raw === 'UPGRADED' || raw === 'YUKSELTILMISTIR') && previous.raw !== 'BE';
 }
 
 /** Whether the text only adds hours or raises the fire category. */
@@ -89,9 +121,16 @@ function isServiceImprovement(first: Token): boolean {
   return !findToken(first, BOUNDARY, isLimit);
 }
 
+function statesLimit({ raw, shape, previous }: Token): boolean {
+  if (raw === 'COURSE') return previous.raw !== 'DUE';
+  if (raw === 'ISSUED') return previous.raw === 'NOT';
+  if (raw === 'ACT' || raw === 'ACTIVATED') return previous.previous.raw === 'PHASE';
+  return shape === 'word' && LIMIT_PATTERN.test(raw);
+}
+
 /** Whether the text has a limit, unfinished works or corrected operational data, which outweigh any evidence. */
 function hasCounterevidence(first: Token): boolean {
-  if (findToken(first, BOUNDARY, ({ raw }) => LIMIT_PATTERN.test(raw))) return true;
+  if (findToken(first, BOUNDARY, statesLimit)) return true;
   if (containsWord(first, WORKS_WORDS) && !containsWord(first, COMPLETION_WORDS)) return true;
   return containsWord(first, 'READ LIRE') && containsWord(first, OPERATIONAL_DATA_WORDS);
 }
@@ -99,11 +138,14 @@ function hasCounterevidence(first: Token): boolean {
 /** `PAPI RWY 09 AVBL`, `TWY A PUT INTO OPR` and `SUP 4/26 CNL`, as opposed to `AVBL FOR CODE C`. */
 function statesNeutralFact(token: Token): boolean {
   if (token.raw === 'PUT') return token.next.raw === 'INTO';
-  if (token.raw === 'CPDLC') return token.next.raw === 'AVBL';
+  if (token.raw === 'IMPACT') return token.previous.raw === 'NO';
+  if (token.raw === 'AVBL' && followsWord(token, 'CPDLC')) return true;
   if (token.raw === 'CNL' || token.raw === 'CANCELLED') return followsWord(token, 'SUP');
   if (token.raw === 'AVBL' && token.previous.raw === 'NOW')
     return followsWord(token.previous.previous, 'AMDT AIRAC');
-  return token.next.next === BOUNDARY && isOneOf(token, 'AVBL AVAILABLE OPR OPERATIONAL OPN SERVICEABLE');
+  return (
+    token.next.next === BOUNDARY && isOneOf(token, 'AVBL AVAILABLE OPR OPERATIONAL OPN OPEN SERVICEABLE')
+  );
 }
 
 /**

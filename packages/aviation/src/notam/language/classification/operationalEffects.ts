@@ -1,9 +1,9 @@
-import { containsWord } from '../clauses/clauses';
+import { containsWord, findToken } from '../clauses/clauses';
 import { skipWords } from '../closures/designators';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../tokens';
 
-const PROHIBITION_CLASSES = WordClass.Restriction | WordClass.Negation | WordClass.Outage;
+export const PROHIBITION_CLASSES = WordClass.Restriction | WordClass.Negation | WordClass.Outage;
 const EFFECT_CLASSES = PROHIBITION_CLASSES | WordClass.Closed;
 const TAKEOFF_WORDS = 'TKOF TAKEOFF TAKEOFFS OFF OFFS';
 const LANDING_WORDS = 'LDG LANDING LANDINGS';
@@ -12,15 +12,18 @@ const BAN_FILLERS = 'TAKE - / AND OR OF ALL FIXED WING WINGS ACFT IS ARE';
 const PROCEDURE_WORDS = 'OCA OCH MDA MINIMA MINIMUMS ALTITUDES PROC PROCEDURE PROCEDURES';
 const OPERATION_WORDS = `${PROCEDURE_WORDS} CIRCLING APCH APPROACH DEP DEPARTURES RNP ILS TKOF LDG LANDING LANDINGS FLT OPS TAX`;
 const CHANGE_WORDS = getWordSet('RAISED RAISES INCREASED VARIATION IMPACTED IMPACTEES AFFECTED');
-const FLIGHT_PATH_WORDS = 'TKOF TAKE TAKEOFF TOFPA APCH APPROACH DEP DEPARTURE LDG LANDING';
-const PENETRATION_WORDS = getWordSet('PENETRATE PENETRATES PENETRATING INFRINGE INFRINGES INFRINGING');
+const FLIGHT_PATH_WORDS = 'TKOF TAKE TAKEOFF TOFPA APCH APPROACH DEP DEPARTURE LDG LANDING SEGMENT VSS';
+const PENETRATION_WORDS = getWordSet(
+  'PENETRATE PENETRATES PENETRATED PENETRATING INFRINGE INFRINGES INFRINGING',
+);
 const FUNNEL_WORDS = getWordSet('FUNNEL FUNNELS TROUEE TROUEES');
+const AFFECTED_PATH_PATTERN = /^(?:RWY|MSA$|SID$|STAR$|APCH$|APPROACH$|DEPARTURE$|CIRCLING$|SECTOR$|ATC$)/;
 const MIN_KEYWORD_LENGTH = 5;
 const MAX_PHRASE_LENGTH = 12;
 const MAX_CHANGE_DISTANCE = 3;
 
 /** Whether `token` starts `PROHIBITED`, `SUSPENDED` or `NOT ALLOWED`. */
-function isProhibition(token: Token): boolean {
+export function isProhibition(token: Token): boolean {
   if (token.raw === 'NOT') return isOneOf(token.next, 'ALLOWED PERMITTED AUTHORIZED AUTHORISED');
   return token.raw === 'PROHIBITED' || token.raw === 'FORBIDDEN' || token.raw === 'SUSPENDED';
 }
@@ -41,8 +44,9 @@ function bansMovements(predicate: Token): boolean {
   return hasTakeoff && hasLanding && (token.shape !== 'word' || token.next.lineBreakCount > 0);
 }
 
-/** `OCA RAISED` and `VARIATION OF OCA`, but not `OCA NOT AFFECTED` or the column heading `AREA AFFECTED`. */
+/** `OCA RAISED`, `WX MNM CHG` and `VARIATION OF OCA`, but not `OCA NOT AFFECTED` or the column heading `AREA AFFECTED`. */
 function changesProcedure(token: Token): boolean {
+  if (token.raw === 'CHG') return token.previous.raw === 'MNM';
   if (!CHANGE_WORDS.has(token.raw) || isOneOf(token.previous, 'NOT NO NON BE AREA')) return false;
   let [before, after] = [token.previous, token.next];
   for (let count = 0; count < MAX_CHANGE_DISTANCE; count++) {
@@ -88,9 +92,21 @@ function precedesFlightPath(token: Token): boolean {
   return false;
 }
 
+/** `PENETRATING TKOF SFC`, `INFRINGES VISUAL SEGMENT` and `APCH SFC PENETRATED`. */
+function penetratesFlightPath(token: Token): boolean {
+  if (token.raw !== 'PENETRATED') return precedesFlightPath(token);
+  return token.previous.raw !== 'NOT' && followsWord(token, FLIGHT_PATH_WORDS);
+}
+
+/** Whether a row of the table with the column heading `AREA AFFECTED` names a runway or a procedure. */
+function listsAffectedPath(heading: Token): boolean {
+  return findToken(heading, BOUNDARY, ({ raw }) => AFFECTED_PATH_PATTERN.test(raw)) !== undefined;
+}
+
 function describeKeyword(token: Token): string | undefined {
   const { raw } = token;
   if (raw === 'BLASTING') return 'blasting';
+  if (raw === 'KOORDINE') return 'prior coordination required';
   if (raw === 'CLOSE') return skipWords(token.next, '-').raw === 'IN' ? 'close-in for departures' : undefined;
   if (raw === 'STRIP' && (token.next.raw === 'RWY' || followsWord(token, 'RWY RUNWAY')))
     return followsWord(token, 'OUTSIDE OUT BEYOND') ? undefined : 'in the runway strip';
@@ -104,6 +120,7 @@ function describeKeyword(token: Token): string | undefined {
 export function assessObstacle(first: Token): { effect?: string; isHazard: boolean } {
   let isHazard = false;
   let hasWorks = false;
+  let tableHeading: Token | undefined;
   for (let token = first; token !== BOUNDARY; token = token.next) {
     if (token.shape !== 'word') continue;
     const { raw } = token;
@@ -112,12 +129,16 @@ export function assessObstacle(first: Token): { effect?: string; isHazard: boole
       effect = describePredicate(token);
       hasWorks ||= raw === 'WIP';
       isHazard ||= isOneOf(token, 'CTN CAUTION PENETRATE') && precedesFlightPath(token);
-    } else if (raw.length >= MIN_KEYWORD_LENGTH) {
+      isHazard ||= raw === 'NOT' && token.next.raw === 'RELIABLE';
+    } else if (raw.length >= MIN_KEYWORD_LENGTH || raw === 'CHG') {
       effect = describeKeyword(token);
-      isHazard ||= FUNNEL_WORDS.has(raw) || (PENETRATION_WORDS.has(raw) && precedesFlightPath(token));
+      isHazard ||= FUNNEL_WORDS.has(raw) || (PENETRATION_WORDS.has(raw) && penetratesFlightPath(token));
+      if (raw === 'AFFECTED' && token.previous.raw === 'AREA') tableHeading ??= token;
     }
     if (effect) return { effect, isHazard: true };
   }
+  if (tableHeading && listsAffectedPath(tableHeading) && !containsWord(first, 'DELETE WITHDRAWN REMOVED'))
+    return { effect: 'affects a procedure or flight path', isHazard: true };
   isHazard ||= hasWorks && containsWord(first, 'TWY TAXIWAY RWY RUNWAY RCL');
   const isRunwayWork = hasClass(first, WordClass.RunwayLabel) && containsWord(first, 'WIP INSAAT TRAVAUX');
   return isRunwayWork ? { effect: 'work in progress near the runway', isHazard: true } : { isHazard };

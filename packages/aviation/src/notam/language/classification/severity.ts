@@ -5,14 +5,10 @@ import { isOutage, OUTAGE_CLASSES } from '../outages';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import type { NotamCategory, NotamSeverity } from '../types';
 import { isCriticalNotice } from './criticalNotices';
-import {
-  isCancellation,
-  isDeactivation,
-  isInformational,
-  isObstacleLightOutage,
-} from './informationalNotices';
+import { isCancellation, isInformational, isObstacleLightOutage, isWithdrawal } from './informationalNotices';
 import { assessObstacle, statesMovementBan } from './operationalEffects';
 import { getSurfaceSeverity } from './surfaceSeverity';
+import { closesAerodromes } from './trafficBans';
 
 const RESTRICTION_CLASSES = WordClass.Restriction | OUTAGE_CLASSES | WordClass.Negation;
 /** Words after `NOT` that forbid or withdraw something. */
@@ -52,8 +48,8 @@ export function getSeverity(
   }
   const isTest = first.raw === 'TEST' && first.next.raw === 'NOTAM';
   if (qCode === 'QKKKK' || first.raw === 'CHECKLIST' || isTest || isCancellation(first)) return 'information';
-  if (category === 'airspace' && isDeactivation(first, qCode)) return 'information';
   if (category === 'obstacle') return getObstacleSeverity(first, qCode);
+  if (isWithdrawal(first, qCode, classes)) return 'information';
   let token = classes & (RESTRICTION_CLASSES | WordClass.SurfaceReport) ? first : BOUNDARY;
   for (; token !== BOUNDARY; token = token.next) {
     if (token.classes === 0) continue;
@@ -69,5 +65,5 @@ export function getSeverity(
     !findToken(token.next, BOUNDARY, isRestriction)
   )
     return 'information';
-  return statesMovementBan(first) ? 'critical' : 'caution';
+  return closesAerodromes(token) || statesMovementBan(first) ? 'critical' : 'caution';
 }
