@@ -31,15 +31,16 @@ const MALFORMED_RUNWAY_LINE = /(?:^| )(\d{8}) (\d\d[LRC]?)\b(?: ([0-6])\/([0-6])
 const GRF_VALIDITY_HOURS = 8;
 /** The European AIS Database wraps a report that was filed in the old format. */
 const QUOTED_LEGACY_REPORT = /\bQUOTE (B\).*?)\)? UNQUOTE\b/;
-/** The side and the distance in metres, as in "SNOW BANK LR22 FM CL". */
-const SNOWBANK_POSITION = /\b(SNOW ?BANKS?) (LR|L|R) ?(\d{1,3})\b/g;
+/** The side and the distance in metres, as in "SNOW BANK LR22 FM CL". A line break may follow the decimal point. */
+const SNOWBANK_POSITION = /\b(SNOW ?BANKS?) (LR|L|R) ?(\d{1,3}(?:\.\d|\. \d(?= FM\b))?)\b/g;
 const SIDE_NAMES: Record<string, string> = { L: 'LEFT', R: 'RIGHT', LR: 'LEFT AND RIGHT' };
 
 function expandSnowbanks(text: string): string {
   if (!text.includes('BANK')) return text;
   return text.replace(
     SNOWBANK_POSITION,
-    (_, label: string, side: string, distance: string) => `${label} ${SIDE_NAMES[side]}, ${distance}M`,
+    (_, label: string, side: string, distance: string) =>
+      `${label} ${SIDE_NAMES[side]}, ${distance.replace(' ', '')}M`,
   );
 }
 

@@ -31,6 +31,11 @@ describe('SNOWTAM in the Global Reporting Format', () => {
     expect(decodeSingleNotam(text).plainText).toContain('snow bank right, 18 m from');
   });
 
+  test('joins the distance of a snow bank that wraps after its decimal point', () => {
+    const text = SNOWTAM.replace('TWY Z POOR', 'RWY 15 SNOW BANK R18.\n5 FM CL');
+    expect(decodeSingleNotam(text).plainText).toContain('snow bank right, 18.5 m from');
+  });
+
   test('decodes a quoted report in the old format', () => {
     const text = `SWEF0211 EFHK 12312240
 (SNOWTAM 0211

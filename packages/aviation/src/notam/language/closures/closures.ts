@@ -147,7 +147,8 @@ function readListItems(
 ): StatedClosure[] {
   const firstItem = items[0];
   if (!firstItem || firstItem.designators.length === 0) return [];
-  const start = skipListMarker(clause);
+  const hasCommaMarker = clause.first.shape === 'number' && clause.first.next.raw === ',';
+  const start = hasCommaMarker ? clause.first.next : skipListMarker(clause);
   const opensClause =
     firstItem.first.offset <= (followsSectionWord(firstItem) ? start.next : start).next.offset;
   if (!isInline && !opensClause) return [];

@@ -104,7 +104,12 @@ function isLetterDesignator(token: Token, isFirst: boolean): boolean {
   const { form } = token.lexeme;
   if (token.raw.length > 3 || token.raw.includes('/')) return false;
   if (!isFirst && hasClass(token, WordClass.Direction) && PART_PATTERN.test(token.next.raw)) return false;
-  if (token.raw.length === 3) return form === 'unlisted' || form === 'glossary';
+  if (token.raw.length === 3) {
+    // In `BTN TWY A AND FBO RAMP`, the letters name an apron.
+    const noun = hasClass(token.next, WordClass.Direction) ? token.next.next : token.next;
+    if (!isFirst && isOneOf(noun, 'RAMP APN APRON')) return false;
+    return form === 'unlisted' || form === 'glossary';
+  }
   if (hasClass(token, WordClass.Function) || isOneOf(token, 'CL NR ID')) {
     return isFirst && token.raw !== 'IS' && isInDesignatorPosition(token);
   }
@@ -169,6 +174,13 @@ export function readTaxiways(first: Token): DesignatorList {
     } else if (isPhonetic && last.next.shape === 'number' && isTaxiwayDesignator(last.next, true)) {
       last = last.next;
       designator += markDesignator(last);
+    } else if (
+      last.next.raw === '-' &&
+      last.next.next.isAttached &&
+      isOneOf(last.next.next, 'NORTH SOUTH EAST WEST')
+    ) {
+      last = last.next.next;
+      designator += `-${markDesignator(last)}`;
     } else if (isRangeSeparator(last.next) && isTaxiwayDesignator(last.next.next, false)) {
       last = last.next.next;
       designator += `-${markDesignator(last)}`;

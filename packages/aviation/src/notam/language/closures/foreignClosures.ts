@@ -11,6 +11,7 @@ type Facility = Closure['facility'];
 interface Subject extends DesignatorList {
   facility: Facility;
   isUnpaved?: boolean;
+  extent?: ClosureExtent;
 }
 
 const RUNWAY_LABELS = 'RWY RWYS PISTE PISTES PISTA PISTAS PIST VPS PSS USS';
@@ -43,7 +44,7 @@ const REASON_WORDS = `CAUSE CAUSA RAISON POR DEBIDO DEVIDO WEGEN ZARADI ZBOG POW
 /** Offices give a closure code to a facility that these words only limit. */
 const LIMIT_WORDS = 'LIMITE LIMITEE LIMITES LIMITEES LIMITADA LIMITADO RESERVE RESERVEE RESERVES RESERVEES';
 const CONJUNCTIONS = ', / ET Y E I VE UND ORAZ';
-const TAXIWAY_PATTERN = /^(?!(?:DE|DU|DA|DO|LA|LE|NA|ZA|OD|JE|VE|ET)$)[A-Z]{1,2}(?:\d{1,2}[A-Z]?)?$/;
+const TAXIWAY_PATTERN = /^(?!(?:DE|DU|DA|DO|LA|LE|NA|ZA|OD|JE|VE|ET|EN)$)[A-Z]{1,2}(?:\d{1,2}[A-Z]?)?$/;
 
 function isClosedWord(token: Token): boolean {
   return token.raw === 'CLSD'
@@ -94,10 +95,15 @@ function readSubject(start: Token, label: Token): Subject | undefined {
   return subject.designators.length > 0 || isClosedWord(label.next) ? subject : undefined;
 }
 
-/** Reads the runways of `PISTE 09/27 ET PISTE 18/36`, of which `first` is the first. */
+/** Reads the subjects of `PISTE 09/27 ET PISTE 18/36`, of which `first` is the first. */
 function listSubjects(first: Subject): Subject[] {
-  const subjects = [first];
   let { last } = first;
+  if (last.raw === 'TAKSIYOLLARI' && last.next.raw === 'VE') {
+    // In `A, B TAKSIYOLLARI VE C TAKSIYOLUNUN ... KISMI`, the section belongs to the genitive alone.
+    const owner = readSubject(last.next.next, last.next.next);
+    if (owner?.last.raw === 'TAKSIYOLUNUN') return [{ ...first, extent: 'full' }, owner];
+  }
+  const subjects = [first];
   while (
     first.facility === 'runway' &&
     isOneOf(last.next, CONJUNCTIONS) &&
@@ -155,8 +161,8 @@ function readClosures(clause: Clause, codedFacility: Facility | undefined): Stat
     isClosedWord(skipWords(lastSubject.last.next, LINKING_WORDS));
   if (!isStated && firstSubject.facility !== codedFacility) return [];
   const isRestriction = !isStated && containsWord(label, LIMIT_WORDS, clause.end);
-  const extent = getExtent(clause, lastSubject);
-  return subjects.flatMap(({ facility, designators, isUnpaved }) =>
+  const sharedExtent = getExtent(clause, lastSubject);
+  return subjects.flatMap(({ facility, designators, isUnpaved, extent = sharedExtent }) =>
     (designators.length > 0 ? designators : [undefined]).map((designator) => ({
       facility,
       designator,

@@ -31,6 +31,13 @@ describe('closure summary', () => {
     ['RWY-07/25 CLSD', 'Runway 07/25 closed'],
     ['TWY K CLSD IN BAD WEATHER', 'Taxiway K closed in bad weather'],
     ['TWY K CLSD. CLSD AREA MARKED UP TO TWY L', 'Taxiway K closed'],
+    ['FLW TWY CLSD:\n1,TWY K.\n2.TWY L.', 'Taxiways K and L closed'],
+    ['TWY K-EAST CLSD', 'Taxiway K-EAST closed'],
+    ['TWY K CLSD.\nTWY L MAX WINGSPAN 30M.', 'Taxiway K closed (more in the text)'],
+    [
+      'K, L TAKSIYOLLARI VE M TAKSIYOLUNUN M1 ILE M2 ARASINDAKI KISMI KAPALIDIR',
+      'Taxiways K and L closed; taxiway M partly closed (text not in English)',
+    ],
   ])('summarizes %s', (text, expected) => {
     expect(summarize(text)).toBe(expected);
   });
@@ -44,6 +51,7 @@ describe('closure summary', () => {
 
 test.each([
   ['BRISTOL ATZ DEACTIVATED. AD CLSD', 'Bristol aerodrome closed'],
+  ['RWY 07/25 CLSD DLY 0200-0600', 'Runway 07/25 closed daily 02:00-06:00'],
   ['TWY K CLSD EAST RWY 07', 'Taxiway K partly closed'],
 ])('says where %s applies', (text, expected) => {
   expect(interpretNotamBody({ text, locations: ['EDDX'] }).summary).toBe(expected);

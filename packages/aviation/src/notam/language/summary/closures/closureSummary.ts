@@ -18,6 +18,7 @@ interface ClosureGroup {
 const FACILITY_ORDER = ['aerodrome', 'runway', 'taxiway'] as const;
 const MAX_LISTED_DESIGNATORS = 5;
 const MAX_CLOSURE_GROUPS = 3;
+const MAX_SEARCHED_CLAUSES = 20;
 const MAX_NAME_LENGTH = 26;
 const MAX_PREAMBLE_LENGTH = 130;
 const PREAMBLE_CLASSES = WordClass.Month | WordClass.Weekday | WordClass.Reference | WordClass.SurfaceReport;
@@ -106,11 +107,17 @@ function describeAerodrome({ facility, clause }: StatedClosure, opening: Token):
   return name.trim() + (facility === 'aerodrome' ? ' ' : ': ');
 }
 
+/** Returns the `DLY` of `CLSD DLY SS-SR`, which is no condition in a layout that has its schedule in the body. */
+function findSchedule({ predicate }: StatedClosure): Token | undefined {
+  return predicate && hasClass(predicate.next, WordClass.Weekday) ? predicate.next : undefined;
+}
+
 /** A condition whose words take more than `maxConditionLength` is only named by its kind. */
 function describeGroups(groups: readonly ClosureGroup[], maxConditionLength: number): string {
-  const conditions = groups.map(
-    ({ closure: { condition } }) => condition && describeCondition(condition, maxConditionLength),
-  );
+  const conditions = groups.map(({ closure }) => {
+    const condition = closure.condition ?? findSchedule(closure);
+    return condition && describeCondition(condition, maxConditionLength);
+  });
   // The facilities of one clause share its condition, which is then stated once.
   const isShared = conditions.every((condition) => condition?.text && condition.text === conditions[0]?.text);
   const phrases = groups.map((group, index) =>
@@ -170,7 +177,10 @@ function describeRest(
   const suffix = describeOtherStatements(closures, clauses, hidesClosure);
   const hasDistances = !suffix.includes('threshold') && clauses.some(announcesDistances);
   if (hasDistances) return `; declared distances changed${suffix}`;
-  return suffix || (isLateClosure(closures[0], clauses[0]) ? MORE_SUFFIX : '');
+  const limitsWingspan = ({ first, end }: Clause): boolean =>
+    !closures.some(({ clause }) => clause.end === end) && containsWord(first, 'WINGSPAN', end);
+  const hasMore = clauses.length > 1 && clauses.slice(0, MAX_SEARCHED_CLAUSES).some(limitsWingspan);
+  return suffix || (hasMore || isLateClosure(closures[0], clauses[0]) ? MORE_SUFFIX : '');
 }
 
 export function summarizeClosures(closures: readonly StatedClosure[], clauses: readonly Clause[]): string {
