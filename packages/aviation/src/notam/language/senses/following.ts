@@ -1,4 +1,5 @@
-import { hasDigits, isOneOf, type Token } from '../tokens';
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { isModifier, startsPhrase } from './context';
 import { inflect, type Reading, type ReadingTable } from './readings';
 
@@ -8,7 +9,8 @@ const MAX_OBJECT_TOKEN_COUNT = 6;
 
 /** Whether the sentence consists of `FLW` and its object, as `FLW YELLOW LINE.`, and so announces no list. */
 function isInstruction(token: Token): boolean {
-  if (!startsPhrase(token)) return false;
+  const opensLine = token.lineBreakCount > 0 && !hasClass(token.previous, WordClass.Function);
+  if (!opensLine && !startsPhrase(token)) return false;
   let word = token.next;
   for (let count = 0; count < MAX_OBJECT_TOKEN_COUNT && word.gap !== '\n'; count++, word = word.next) {
     const { next } = word;

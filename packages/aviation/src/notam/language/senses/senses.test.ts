@@ -127,6 +127,7 @@ describe('terms that need a context', () => {
 describe('announcements and instructions', () => {
   testReadings([
     ['FLW YELLOW GUIDE LINES.', 'Follow yellow guide lines.'],
+    ['MEN ON SITE\nFLW RAMP SIGNALS.', 'Men on site\nFollow ramp signals.'],
     ['FLW INSTR DEP SUSPENDED', 'Following instrument departure suspended'],
     [
       'FLW PROC SUSPENDED:\n- VOR RWY 07\n- NDB RWY 25',

@@ -174,7 +174,6 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   SMC: expand('surface movement control'),
   SMR: [{ text: 'surface movement radar', when: ({ previous }) => previous.raw !== '-' }],
   SN: [{ text: 'SN', when: isOutsideSnowReport }],
-  SUPPL: [{ text: 'supplement', after: 'AIP IFR VFR' }],
   TAR: [
     { text: 'terminal area radar', after: 'SVC BY' },
     { text: 'terminal area radar', before: `REQUIRED ${EQUIPMENT_STATES}` },
