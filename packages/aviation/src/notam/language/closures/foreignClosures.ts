@@ -44,7 +44,7 @@ const REASON_WORDS = `CAUSE CAUSA RAISON POR DEBIDO DEVIDO WEGEN ZARADI ZBOG POW
 /** Offices give a closure code to a facility that these words only limit. */
 const LIMIT_WORDS = 'LIMITE LIMITEE LIMITES LIMITEES LIMITADA LIMITADO RESERVE RESERVEE RESERVES RESERVEES';
 const CONJUNCTIONS = ', / ET Y E I VE UND ORAZ';
-const TAXIWAY_PATTERN = /^(?!(?:DE|DU|DA|DO|LA|LE|NA|ZA|OD|JE|VE|ET|EN)$)[A-Z]{1,2}(?:\d{1,2}[A-Z]?)?$/;
+const TAXIWAY_PATTERN = /^(?!(?:DE|DU|DA|DO|LA|LE|NA|ZA|OD|JE|VE|ET)$)[A-Z]{1,2}(?:\d{1,2}[A-Z]?)?$/;
 
 function isClosedWord(token: Token): boolean {
   return token.raw === 'CLSD'
@@ -56,7 +56,7 @@ function isClosedWord(token: Token): boolean {
 function readTaxiways(first: Token): DesignatorList {
   const list: DesignatorList = { designators: [], last: first.previous };
   let token = first.raw === "'" ? first.next : first;
-  while (TAXIWAY_PATTERN.test(token.raw) && token.next.raw !== '-') {
+  while (TAXIWAY_PATTERN.test(token.raw) && !isOneOf(token.next, '- GRAVIER HERBE')) {
     list.designators.push(token.raw);
     list.last = token;
     const separator = skipWords(token.next, "'");

@@ -38,6 +38,7 @@ describe('closure summary', () => {
       'K, L TAKSIYOLLARI VE M TAKSIYOLUNUN M1 ILE M2 ARASINDAKI KISMI KAPALIDIR',
       'Taxiways K and L closed; taxiway M partly closed (text not in English)',
     ],
+    ["TWY 'EN' FERMEE", 'Taxiway EN closed (text not in English)'],
   ])('summarizes %s', (text, expected) => {
     expect(summarize(text)).toBe(expected);
   });
