@@ -22,7 +22,8 @@ export function summarizeAmendment(source: SummarySource): string | undefined {
   const { first, category, qCode } = source;
   if (isTrigger(first)) return summarizeTrigger(source);
   if (category === 'obstacle') return undefined;
-  if (first.raw === 'CHART' && first.next.raw === 'CORRECT') return summarizeChartCorrection(first);
+  const keyword = first.raw === 'FDC' ? first.next : first;
+  if (keyword.raw === 'CHART' && keyword.next.raw === 'CORRECT') return summarizeChartCorrection(source);
   const procedureStart =
     source.procedureStart ?? (category === 'procedure' ? findLooseHeadingEnd(first) : undefined);
   const faaSummary = procedureStart

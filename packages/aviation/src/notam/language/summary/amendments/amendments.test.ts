@@ -87,7 +87,7 @@ describe('procedure summary', () => {
       'only the kind of procedure when a line names another',
       'QPOCH',
       'OCA RAISED AS FLW:\nLOC RWY 09: CAT A 500(400), CAT B 510(410), CAT C 520(420), CAT D 530(430)\nLNAV RWY 09: CAT A 600(500), CAT B 610(510), CAT C 620(520), CAT D 630(530)',
-      'Approach procedures for runway 09: minima raised',
+      'Certain approach procedures for runway 09: minima raised',
     ],
     [
       'a suffix when the parts do not cover the notice',
@@ -100,6 +100,36 @@ describe('procedure summary', () => {
       'QPOCH',
       'RNP RWY 09 OCA RAISED TO 500FT.\nDUE TO CRANE, ELEV 300FT',
       'RNP runway 09 OCA raised to 500 ft',
+    ],
+    [
+      'the line of minima and the cited approach',
+      'QPOCH',
+      'OCA RAISED RWY 09 LPV\nCAT A 500(400) RVR 1500M\nCAT B 510(410) RVR 1500M\nCAT C 520(420) RVR 1500M\nCAT D 530(430) RVR 1500M\nREF AIP AD 2 EDDX IAC RNP RWY 09',
+      'RNP approach runway 09: LPV minima raised',
+    ],
+    [
+      'a procedure that is cited between two changes',
+      'QPOCH',
+      'MINIMA CHANGED:\n1. REF AD 2 EDDX IAC RWY09 VOR\n- CAT A: READ MDA 600(500) INSTEAD OF 500(400)\n2. REF AD 2 EDDX IAC RWY27 VOR\n- CAT A: READ MDA 700(600) INSTEAD OF 650(550)\n- CAT B: READ MDA 710(610) INSTEAD OF 660(560)',
+      'VOR approach runways 09 and 27: minima changed',
+    ],
+    [
+      'no chart that only shows the changed procedure',
+      'QPOCH',
+      'CHART NDB RWY 09\nAMEND SRA RWY 09 MINIMA TO READ:\nCAT A 500(400) RVR 1500M, CAT B 510(410) RVR 1500M, CAT C 520(420) RVR 1500M',
+      'SRA approach runway 09: minima changed',
+    ],
+    [
+      'the new text of a long replacement',
+      'QPICH',
+      'VOR RWY 09 NOTE 4 PUBLISHED AS PILOTS SHALL REPORT ESTABLISHED ON THE FINAL TRACK TO TWR ON 118.100MHZ.\nSHOULD READ PILOTS SHALL REPORT ESTABLISHED ON THE FINAL TRACK TO TWR ON 118.105MHZ.',
+      'VOR runway 09 note 4, new text: pilots shall report established on the final track to tower on 118.105 MHz',
+    ],
+    [
+      'no date of a chart',
+      'QPIAU',
+      'CHART VOR RWY 09 DATE 11 MAY 21 IS SUSPENDED',
+      'Chart VOR runway 09 is suspended',
     ],
   ])('gives %s', (_, qCode, text, expected) => {
     expect(getSummary(text, qCode)).toBe(expected);
@@ -134,6 +164,34 @@ describe('FAA procedure summary', () => {
       'RNAV (GPS) RWY 7, ORIG...\nLPV DA NA; LNAV MDA 900/HAT 400.',
       'RNAV (GPS) runway 7: LPV not authorised; minima changed',
     ],
+    [
+      'LOC RWY 7, AMDT 2...\nS-7 MDA 900/HAT 400. ALTERNATE MINIMUMS: STANDARD EXCEPT CAT C 900-3. NA WHEN TOWER CLOSED.',
+      'LOC runway 7: minima and alternate minimums changed',
+    ],
+    [
+      'RNAV (GPS) RWY 7, ORIG...\nLP MINIMUMS NOT AVAILABLE. LNAV MDA 900/HAT 400.',
+      'RNAV (GPS) runway 7: LP minimums not available; minima changed',
+    ],
+    [
+      'VOR RWY 7, AMDT 2...\nPROCEDURE NA. DAILY 0900-1500L.',
+      'VOR runway 7: not authorised (at certain times)',
+    ],
+    [
+      'VOR RWY 7, AMDT 2...\nDELETE NOTE CIRCLING NA AT NIGHT.',
+      'VOR runway 7: delete note "circling not authorised at night"',
+    ],
+    [
+      'BAKOL TWO ARRIVAL...\nREMOVE NOTE: EXPECT RWY 7. REDUCE SPEED AT DENUX.',
+      'BAKOL TWO arrival: notes changed',
+    ],
+    [
+      'VOR RWY 7, AMDT 2...\nMISSED APPROACH: CLIMB TO 4000 AND HOLD. (DME REQUIRED), ABC NDB OUT OF SERVICE.',
+      'VOR runway 7: missed approach: climb to 4000 and hold (DME required)',
+    ],
+    [
+      'VOR RWY 7, AMDT 2...\nS-7 MDA 900/HAT 400. CHART NOTE: RADAR REQUIRED.',
+      'VOR runway 7: radar required; minima changed',
+    ],
     ['BAKOL TWO DEPARTURE...\nRWY 7, 400-2 OR NA.', 'BAKOL TWO departure: takeoff minimums changed'],
     [
       'ILS RWY 7 (SA CAT I), AMDT 2...\nILS RWY 25 (SA CAT I - II), AMDT 2...\nILS RWY 16 (CAT II), AMDT 1...\nILS RWY 34 (CAT II - III), AMDT 1...\nPROCEDURE NA.',
@@ -162,6 +220,7 @@ describe('route summary', () => {
       'AWY A1 BTN BAKOL AND DENUX CLSD.\nALTN RTE FOR WESTBOUND TFC: BAKOL DCT ELPIR DCT GOMAX DCT DENUX, MNM FL 200.\nALTN RTE FOR EASTBOUND TFC: DENUX DCT IBRUS DCT BAKOL.',
       'Segments of ATS route A1 closed',
     ],
+    ['ROUTE ZSE.\nV9 BAKOL, OR TO DENUX, OR MOCA NA.', 'Airway V9 from BAKOL to DENUX: MOCA not authorised'],
     ['FLW CHANGES TO ATS RTE M1: AVBL H24', 'Changes to ATS route M1: available 24 hours a day'],
   ])('summarizes %s', (text, expected) => {
     expect(getSummary(text, 'QARXX')).toBe(expected);
@@ -201,6 +260,14 @@ describe('correction summary', () => {
     [
       'REF AIP AD 2.13\nCOLUMN 2, TORA:\nREAD 2000 INSTEAD OF 2100',
       'AIP section amended: declared distances',
+    ],
+    [
+      'FDC CHART CORRECT U.S. GOVERNMENT IFR ENROUTE LOW ALTITUDE CHART L-2, PANEL A...\nDELETE FIX BAKOL ON V9.',
+      'Correction to US IFR chart L-2: delete fix BAKOL on V9',
+    ],
+    [
+      'NOISE ABATEMENT AMD\nREMOVE 3. CIRCUITS NOT PERMITTED AT NGT.',
+      'Noise abatement amended: remove item 3, which said: circuits not permitted at night',
     ],
     ['STAND 4 COORD TO READ 501234N 0081234E', 'Stand 4 coordinates amended'],
     ['AMD AIP AD 2.12 AS FLW:\nRWY 09 WID TO READ 45M', 'Runway 09 width to read 45 m'],

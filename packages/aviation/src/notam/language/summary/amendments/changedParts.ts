@@ -4,6 +4,7 @@ import {
   joinList,
   type LabelRule,
   listLabels,
+  listMatches,
   OUTAGE_PATTERN,
   removeDuplicates,
 } from '../wording';
@@ -19,9 +20,12 @@ const PARTS: readonly LabelRule[] = [
     MINIMA,
     /\b(?:MINIMAS?|MINIMUMS|MNM OPERATIONNELS|OC[AH]|MD[AH]|DA ?[(/]D?H)\b(?! \(MSA| MINIMUM \d)|\bCAT [A-D]\S* \d{3,4} ?\(\d+\)|\bVIS\b.*\d,?\d00 M/,
   ],
-  [MISSED_APPROACH, /(?:^(?:\w+ ){0,2}|CHANGES? TO )MISSED AP(?!.*GRAD)|MISSED AP\w+ (?:INSTR|PROC)/],
+  [MISSED_APPROACH, /(?:^(?:\w+ ){0,2}|CHANGES? TO )MISSED AP(?!.*GRAD)|MISSED AP\w+ (?:INSTR|PROC|TURN)/],
   // Beside minima, a gradient labels a row. On an approach chart, the design gradient can be a descent.
-  ['climb gradient', /^(?!.*(?:\b(?:OC[AH]|MINIMA|NOT CONSIDERED)\b|\d{3} ?\(\d+\))).*\bCLIMB GRAD/],
+  [
+    'climb gradient',
+    /^(?!.*(?:\b(?:OC[AH]|MINIMA|NOT CONSIDERED|THEORETICAL)\b|\d{3} ?\(\d+\))).*\bCLIMB GRAD/,
+  ],
   ['procedure design gradient', /\bPDG\b(?!.*CLIMB GRAD)/],
   ['close-in obstacles', /\bCLOSE-IN OBST/],
   ['minimum sector altitudes', /\b(?:MSA|(?:MINIMUM|MNM) SECTOR ALT\w*)\b/],
@@ -51,6 +55,10 @@ const CIRCLING_PATTERN = /\bCIRCLING\b|VM\(C\)/;
 const OTHER_MINIMA_PATTERN =
   /\b(?:STRAIGHT|ALTERNATE|S-I|[LV]NAV|LPV|DA|(?:ILS|LOC|VOR|NDB|RNP)\b.*\d{3} ?(?:FT ?)?\()/;
 
+/** The lines of minima on a chart, and the approaches whose minima have no line of their own. */
+const MINIMA_KIND_PATTERN =
+  /\b(?:LNAV[ /-]+VNAV|LNAV|LPV|CAT[ -]?(?:I+|[123])\b|III|LOC|LLZ|VOR|NDB|TACAN|GLS|PAR|SRA|CIRCL\w+|MV[LI]|GP)\b/g;
+
 export function statesOutage(source: string): boolean {
   return OUTAGE_PATTERN.test(source.replace(MINIMA_LINE_PATTERN, ''));
 }
@@ -74,11 +82,16 @@ function statesFact(line: string): boolean {
   return MANOEUVRE_PATTERN.test(line) || (hasPredicate(line) && !NO_FACT_PATTERN.test(line));
 }
 
-/** Whether circling is named before the first row of minima, and no other kind of minima is. */
-function changesCirclingOnly(source: string): boolean {
-  const circlingIndex = source.search(CIRCLING_PATTERN);
-  if (circlingIndex < 0 || OTHER_MINIMA_PATTERN.test(source)) return false;
-  return !/\d{3} ?(?:FT ?)?[(/]|(?:MINIMA|OC[AH]\S*) AND/.test(source.slice(0, circlingIndex));
+/** Names the line of minima that changes, if it stands before the first row and no other line is named. */
+function nameMinima(source: string): string {
+  const heading = source.replace(/(?:\d{3} ?(?:FT ?)?[(/]|(?:MINIMA|OC[AH]\S*) AND)[^]*/, '');
+  if (CIRCLING_PATTERN.test(heading) && !OTHER_MINIMA_PATTERN.test(source)) return `circling ${MINIMA}`;
+  const [kind = '', otherKind] = listMatches(source, MINIMA_KIND_PATTERN);
+  const isOnlyLine = !otherKind && heading.includes(kind) && !CIRCLING_PATTERN.test(source);
+  const isLine = kind.startsWith('CAT')
+    ? !/RN[PA]/.test(source)
+    : /^L[NP]/.test(kind) && !/ILS|NAV ONLY/.test(source);
+  return isOnlyLine && isLine ? `${kind} ${MINIMA}` : MINIMA;
 }
 
 /** An increase for inoperative lights is a note, and says nothing about the new minima. */
@@ -107,6 +120,8 @@ export function describeChangedParts(source: string, acceptsDetails: boolean): s
     !details.includes(OTHER_PART) &&
     !parts.includes(MISSED_APPROACH) &&
     otherLines.some((line) => line !== lines[0] && statesFact(line) && listChangedDetails(line).length === 0);
-  const isCircling = parts.includes(MINIMA) && changesCirclingOnly(source);
-  return (isCircling ? text.replace(MINIMA, 'circling minima') : text) + (omitsFact ? MORE_SUFFIX : '');
+  return (
+    (parts.includes(MINIMA) ? text.replace(MINIMA, nameMinima(source)) : text) +
+    (omitsFact ? MORE_SUFFIX : '')
+  );
 }

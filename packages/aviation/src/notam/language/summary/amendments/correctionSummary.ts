@@ -1,7 +1,7 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
 import { type Clause, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
-import { isOneOf, type Token } from '../../tokens';
+import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
@@ -9,6 +9,7 @@ import { CHANGE_PATTERN, joinList, joinSource, OUTAGE_PATTERN } from '../wording
 import { listCitedSections } from './citations';
 import { describeRunways } from './procedureNames';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
+import { summarizeReplacement } from './replacementSummary';
 import {
   FILING_PATTERN,
   hasPredicate,
@@ -30,7 +31,8 @@ const NEXT_ITEM_PATTERN = /(?:\w TO|[\w)] (?:SHOULD|SHALL)) READ|^AMEND /m;
 const BARE_INSTRUCTION_PATTERN = /^(?:read|to read|add|delete|where|change to)\b/i;
 /** Q codes whose subject is narrower than the AIP section that describes it. */
 const SPECIFIC_CODE_PATTERN = /^Q(?:[CILN]|M[^AR]|R[DPR])[A-Z]{2,3}$/;
-const INCOMPLETE_ITEM_PATTERN = /^(?:And|In|On|For|By|Point|Item)\b|following|AIRAC|^(?!AIC)[^a-z]*$/;
+const INCOMPLETE_ITEM_PATTERN =
+  /^(?:And|In|On|For|By|Point|Item)\b|following|AIRAC|aerodrome$|^(?!AIC)[^a-z]*$/;
 /** The words around the name of an item that only say to correct it. */
 const INSTRUCTION_WORDS = `READ READS TO SHOULD SHALL MUST BE NOW AMEND AMD AMENDED HAND CHANGE CHANGED MODIFIED AS FLW FOLLOWS
   FOLLOWING THE INSTEAD OF PUBLISHED WHERE IT SAYS PLEASE PLS IS ARE`;
@@ -91,9 +93,17 @@ export function labelInstruction(quote: string, statements: readonly Statement[]
 }
 
 /** Summarises the FAA's `CHART CORRECT U.S. GOVERNMENT IFR ENROUTE LOW ALTITUDE CHART L-1`. */
-export function summarizeChartCorrection(first: Token): string {
-  const kind = /\b[IV]FR\b/.exec(joinSource(first))?.[0];
-  return `Correction to a US government ${kind ? `${kind} ` : ''}chart`;
+export function summarizeChartCorrection({ first, clauses }: SummarySource): string {
+  const ellipsis = findToken(first, BOUNDARY, ({ raw }) => raw.startsWith('..'));
+  const heading = joinSource(first, ellipsis);
+  const kind = /\b(?:[IV]FR|HELICOPTER)\b/.exec(heading)?.[0].replace('HELICOPTER', 'helicopter');
+  const sheet = / [LH]-\d+/.exec(heading)?.[0] ?? '';
+  const title = `Correction to US ${kind ?? 'government'} chart${sheet}`;
+  const changes = listStatements(clauses).filter(
+    (change) => ellipsis && change.first.offset > ellipsis.offset,
+  );
+  const quote = quoteAmendment(changes) ?? quoteAmendmentOpening(changes);
+  return quote && changes[0] ? `${title}: ${uncapitalize(quote, changes[0].first)}` : title;
 }
 
 /** Names the item of a supplement in quotation marks, since its text, such as a closure, may not apply now. */
@@ -139,7 +149,10 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
   if (supplement && opening.includes('(CHANGE TO READ)'))
     return describeSupplementItem(supplement, statements);
   const quote =
-    quoteAmendment(statements) ?? quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
+    summarizeReplacement(statements) ??
+    quoteAmendment(statements) ??
+    quoteAmendmentOpening(statements) ??
+    describeCorrectedItem(statements);
   const [statement] = statements;
   const isInSupplement = supplement && statement && !statement.source.includes(supplement);
   if (quote && isInSupplement)

@@ -1,6 +1,6 @@
 import { findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
+import { hasClass, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { EXCEPTION_SUFFIX } from '../suffixes';
 import {
@@ -13,8 +13,8 @@ import {
   removeDuplicates,
 } from '../wording';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
+import { listSentences, type Sentence } from './faaSentences';
 import { describeTitles } from './faaTitles';
-import { NUMERAL } from './procedureNames';
 import { toStatement } from './statements';
 
 const MAX_RESTRICTIONS_LENGTH = 130;
@@ -25,19 +25,21 @@ const MAX_PART_COUNT = 3;
 const OTHER_PART = 'other data';
 
 const TITLE_PATTERN =
-  /\b(?:AMDT|ORIG)\b|^(?!.*\b(?:ACFT|AIRCRAFT)\b).*\.\.$|^\w+(?: \w+){1,3} (?:DEPARTURE|ARRIVAL)(?: ?\(\w+\))*[.:]?$/;
+  /\b(?:AMD?T|ORIG)\b|^(?!.*\b(?:ACFT|AIRCRAFT)\b).*\.\.$|^\w+(?: \w+){1,3} (?:DEPARTURE|ARRIVAL)(?: ?\(\w+\))*[.:]?$|\(RNAV\) (?:SID|STAR)\.$/;
 /** A line that ends like a title, and limits the change to some traffic. */
 const SCOPE_PATTERN = /^[^:]*\b(?:ACFT|AIRCRAFT)\b[^:]*\.\.$/;
-const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT A+UTH\w*|UNUSABLE|OTS|U\/S|NOT AVBL)\b/;
+const OUTAGE_PATTERN = /\b(?:NA|N\/A|NOT A+UTH\w*|UNUSABLE|OTS|U\/S|NOT AVBL|(?:NOT |UN)AVAILABLE)\b/;
 /** The cause of a change, or a remark on the paperwork. */
 const REMARK_PATTERN =
   /^\(|[,)] (?:AMDT \d|ORIG)|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
-const NUMERAL_PATTERN = new RegExp(`^${NUMERAL}$`);
-const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?(?:PLANVIEW |PROFILE )?NOTE ?:/;
-const INSTRUCTION_PATTERN = /^(?:DISREGARD|DELETE|CHANGE|ADD|CHART)\b/;
+const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?(?:PLANVIEW |PROFILE |(?:EQUIPMENT|PBN) REQUIREMENTS? )?NOTE ?:/;
+const DELETED_NOTE_PATTERN = /^(?:DELETE|REMOVE|DISREGARD) (?:\w+ )?NOTE\b/;
+/** A sentence such as `DAILY 0700-1900L`, which limits the sentences before it. */
+const SCHEDULE_PATTERN = /^(?:DAILY |DLY |[A-Z]{3}-[A-Z]{3} )?\d{4}-\d{4}(?:L|Z| UTC| LOCAL)?\b/;
+const INSTRUCTION_PATTERN = /^(?:DISREGARD|DELETE|REMOVE|CHANGE|ADD|CHART|CORRECT)\b/;
 /** An instruction, new minima, a standing note, or the alternative to a requirement. */
 const NO_RESTRICTION_PATTERN =
-  /^(?:DISREGARD|DELETE|CHANGE|VDP|IF UNABLE)|\d ?\/HA[TA]|HELICOPTER VIS|UNCOMPENSATED BARO|\d OR (?:DEPARTURE )?NA\b/;
+  /^(?:DISREGARD|DELETE|REMOVE|CHANGE|VDP|IF UNABLE)|\d ?\/HA[TA]|HELICOPTER VIS|UNCOMPENSATED BARO|\d OR (?:DEPARTURE )?NA\b/;
 /** A line of minima that is withdrawn in the sentence that raises another. */
 const WITHDRAWN_MINIMA_PATTERN = /^(LPV|LNAV\/VNAV|LP|RNP 0\.\d+)(?: M?DA)? NA(?: ALL CATS)?[,;?]/;
 const REASON_PATTERN = /,? DUE TO .*|, [\w-]+ (?:VOR|TACAN|NDB|DME|LOC|LOM|ILS).*/;
@@ -59,6 +61,7 @@ const PARTS: readonly LabelRule[] = [
   ['minimum safe altitude', /^MSA\b|MINIMUM SAFE ALT/],
   ['visual descent point', /^VDP\b/],
   ['terminal route', /^TERMINAL ROUTE/],
+  ['altitudes', /^(?!DELETE).*MINIMUM ALTITUDE/],
 ];
 
 /** Parts that are named only when the part that includes them does not change too. */
@@ -68,47 +71,6 @@ const INCLUDING_PARTS: Readonly<Record<string, string>> = {
   'visual descent point': 'minima',
   'climb gradient': 'takeoff minimums',
 };
-
-interface Sentence {
-  first: Token;
-  end: Token;
-  source: string;
-}
-
-function endsSentence({ raw, previous, next }: Token): boolean {
-  if (previous.raw === 'TRANSITION' && isOneOf(next, 'NA NOT')) return false;
-  // An ellipsis character can arrive as `&`.
-  if (raw === '&') return next.lineBreakCount > 0;
-  // The dot of a computer code, as in `(BAKOL.BAKOL2)`.
-  if (next.isAttached && next.next.raw === ')') return false;
-  return raw[0] === '.' && (raw.length > 1 || !next.isAttached || next.raw.length > 1);
-}
-
-/** The title `BAKOL TWO ARRIVAL` can run on into the change without its three dots. */
-function endsRouteTitle({ raw, previous, next }: Token): boolean {
-  const isKind = (raw === 'ARRIVAL' || raw === 'DEPARTURE') && NUMERAL_PATTERN.test(previous.raw);
-  return isKind && (next.raw === ':' || (next.shape === 'word' && !isOneOf(next, 'AMDT ORIG RNAV')));
-}
-
-/** The title `VOR RWY 7, AMDT 2` can lack its three dots too. */
-function endsAmendmentNumber({ raw, previous, next }: Token): boolean {
-  return next.shape === 'word' && (raw === 'ORIG' || (previous.raw === 'AMDT' && next.lineBreakCount > 0));
-}
-
-function listSentences(start: Token): Sentence[] {
-  const sentences: Sentence[] = [];
-  for (let first = start; first !== BOUNDARY;) {
-    const last = findToken(first, BOUNDARY, (token) =>
-      token.shape === 'symbol'
-        ? endsSentence(token)
-        : first === start && (endsRouteTitle(token) || endsAmendmentNumber(token)),
-    );
-    const end = last?.next ?? BOUNDARY;
-    if (last !== first) sentences.push({ first, end, source: joinSource(first, end) });
-    first = end.raw === ':' ? end.next : end;
-  }
-  return sentences;
-}
 
 function startsReason({ raw, next }: Token): boolean {
   if (raw !== ',') return raw === 'DUE';
@@ -138,7 +100,7 @@ function describeRestriction(first: Token, end: Token): string | undefined {
   const text = transitions
     ? `${transitions.replace(/\b(?:AND|TRANSITIONS?|DEPARTURES)\b/g, (word) => word.toLowerCase()).replace(/, ?/g, ', ')} not authorised`
     : quoteWords(first, cut)
-        .replace(/^(?:departure |arrival )?procedure:? (?=not|runway|take-?off|\w+ required)/, '')
+        .replace(/^(?:departure |arrival )?procedure:? (?=not|unavailable|runway|take-?off|\w+ required)/, '')
         .replace(/N\/A|not authorized/, 'not authorised');
   if (!text || text.length > MAX_EFFECT_LENGTH) return undefined;
   return text + (exception ? describeException(exception, end) : '');
@@ -146,7 +108,8 @@ function describeRestriction(first: Token, end: Token): string | undefined {
 
 /** Whether the sentence bars or requires something, as opposed to rewording a note or a minimum that does. */
 function isRestriction(source: string, part: string | undefined): boolean {
-  if (!OUTAGE_PATTERN.test(source) && (part || !source.includes('REQUIRED'))) return false;
+  const isRequirement = (!part || part === 'notes') && source.includes('REQUIRED');
+  if (!isRequirement && !OUTAGE_PATTERN.test(source)) return false;
   if (part === 'alternate minimums' && source.includes('STANDARD')) return false;
   if (part === 'notes' && !NEW_NOTE_PATTERN.test(source)) return false;
   return !NO_RESTRICTION_PATTERN.test(source);
@@ -176,10 +139,29 @@ function joinRestrictions(restrictions: readonly string[]): string {
   return text + ending;
 }
 
+/** Puts a deleted note in quotation marks, so that it does not read as a note in force. */
+function quoteSentence({ first, end, source }: Sentence): string {
+  const text = quoteWords(first, findToken(first, end, startsReason) ?? end)
+    .replace('. (', ' (')
+    .replace('. Not ', ', not ');
+  return DELETED_NOTE_PATTERN.test(source) ? text.replace(/\bnote:? (.+)/, 'note "$1"') : text;
+}
+
+/** Whether the sentence at `index` can be the rest of a deleted note. */
+function mayContinueDeletedNote(
+  { source }: Sentence,
+  index: number,
+  sentences: readonly Sentence[],
+): boolean {
+  const followsDeletion = DELETED_NOTE_PATTERN.test(sentences[index - 1]?.source ?? '');
+  return followsDeletion && !INSTRUCTION_PATTERN.test(source) && !source.includes(':');
+}
+
 /** Quotes all of `sentences` without their reasons; undefined when they are too long. */
 function quoteSentences(sentences: readonly Sentence[]): string | undefined {
+  if (sentences.some(mayContinueDeletedNote)) return undefined;
   const quote = sentences
-    .map(({ first, end }) => quoteWords(first, findToken(first, end, startsReason) ?? end))
+    .map(quoteSentence)
     .filter((text) => text)
     .join('; ');
   const losesException =
@@ -187,6 +169,14 @@ function quoteSentences(sentences: readonly Sentence[]): string | undefined {
   return quote && quote.length <= MAX_EFFECT_LENGTH && !losesException && !/\?|\d{6}|″/.test(quote)
     ? quote
     : undefined;
+}
+
+/** Returns the suffix for a schedule or an exception in `sources`. */
+function describeLimits(sources: readonly string[]): string {
+  // `STANDARD EXCEPT CAT D 800-2` is a value, not an exception to the notice.
+  const exceptions = describeExceptions(sources.join(' ').replace(/STANDARD\W+EXC/g, ''));
+  const hasSchedule = sources.some((source) => SCHEDULE_PATTERN.test(source));
+  return hasSchedule ? ` (at certain times${exceptions && ', with exceptions'})` : exceptions;
 }
 
 function describeEffects(allSentences: readonly Sentence[]): string {
@@ -207,14 +197,19 @@ function describeEffects(allSentences: readonly Sentence[]): string {
     if (withdrawn) restrictions.push(`${withdrawn} not authorised`);
   }
   const sources = allSentences.map(({ source }) => source);
-  const exceptions = describeExceptions(sources.filter((source) => source.startsWith('EXC')).join(' '));
+  const limits = describeLimits(
+    sources.filter((source) => /^(?:EXC|UNLESS)/.test(source) || SCHEDULE_PATTERN.test(source)),
+  );
   if (restrictions.length > 0) {
     const change = parts.every((part) => part === OTHER_PART) ? 'other changes' : describeParts(parts);
-    return joinRestrictions(restrictions) + (parts.length > 0 ? `; ${change}` : '') + exceptions;
+    return joinRestrictions(restrictions) + (parts.length > 0 ? `; ${change}` : '') + limits;
   }
   // The name of the part says enough for minima and obstacles, and too little for the rest.
   const quote = parts.some((part) => /minim|obstacle/.test(part)) ? undefined : quoteSentences(sentences);
-  return quote ? quote + exceptions : describeParts(parts) + describeExceptions(sources.join(' '));
+  if (quote) return quote + limits;
+  if (sources[0]?.startsWith('CORRECT ') && parts.every((part) => part === OTHER_PART))
+    return 'error on the published chart';
+  return describeParts(parts) + describeLimits(sources);
 }
 
 /** Summarises the text after the heading of an FAA procedure notice: the titles, then the changes. */

@@ -11,10 +11,12 @@ const SENTENCE_START_PATTERN = new RegExp(`\\. (?=${AIRWAY}[, ])`);
 /** `SALEM (SLM) VORTAC, OR R-090` or `BAKOL INT, OR`. */
 const POINT =
   "(?:[A-Z .'/-]+\\((\\w{2,3})\\) [A-Z/]+|([A-Z]{5})(?: INT| WP| FIX)?)(?:, [A-Z]{2})?(?: R-\\d+)?";
+const FIX_PATTERN = new RegExp(`^${AIRWAY} ${POINT} DME REQUIRED`);
 const SEGMENT_PATTERN = new RegExp(`^${POINT} TO ${POINT}[,.]? (.*)`);
 /** The state after the name of a point, in the plain text. */
 const STATE_PATTERN = /, (?:[A-Z]{2}|or|in)(?= |$)/g;
-const ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA|MAA)\b/g;
+const ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA|MAA)\b(?! NA\b)/g;
+const WITHDRAWN_ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA)(?= NA\b)/g;
 const PLAIN_ALTITUDE_PATTERN = /^(?:(?:GNSS )?(?:MEA|MOCA|MAA) \d+,? ?)+$/;
 
 export const RNAV_EXCEPTION_PATTERN =
@@ -25,11 +27,13 @@ export const RNAV_EXCEPTION = ' except with suitable RNAV and GPS';
 function describeEffect(sentences: string): string | undefined {
   const exception = RNAV_EXCEPTION_PATTERN.test(sentences) ? RNAV_EXCEPTION : describeExceptions(sentences);
   const altitudes = joinList(listMatches(sentences, ALTITUDE_PATTERN));
+  const withdrawn = joinList(listMatches(sentences, WITHDRAWN_ALTITUDE_PATTERN));
   const effects = [
     /(?<!MEA|MOCA|MCA|MRA) (?:NA|NOT AUTHORIZED)\b/.test(` ${sentences}`) && `not authorised${exception}`,
     /\bUNUSABLE/.test(sentences) && `unusable${exception}`,
     /(?<!OR )\bDME REQUIRED/.test(sentences) && `DME required${exception}`,
     /\bATC ASSIGNED ONLY/.test(sentences) && 'ATC assigned only',
+    withdrawn && `${withdrawn} not authorised`,
     altitudes && `${altitudes} changed`,
     /\b(?:CHANGE|CHART|ADD) COP|COP MOVED/.test(sentences) && 'changeover point changed',
   ].filter((effect) => effect);
@@ -75,5 +79,6 @@ export function summarizeFaaRoute(first: Token): string | undefined {
   }
   const quote = changes.length === 1 && quoteChange(first);
   if (quote) return `${label} ${quote}`;
-  return `${subject}: ${describeEffect(text)?.replace(/^(?:not authorised|unusable)/, 'partly $&') ?? 'published data amended'}`;
+  const fix = changes.length === 1 ? FIX_PATTERN.exec(text) : null;
+  return `${subject}${fix ? ` at ${fix[1] ?? fix[2]}` : ''}: ${describeEffect(text)?.replace(/^(?:not authorised|unusable)/, 'partly $&') ?? 'published data amended'}`;
 }

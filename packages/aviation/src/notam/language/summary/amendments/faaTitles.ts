@@ -13,7 +13,7 @@ const CATEGORIES: readonly LabelRule[] = [
   ['special authorisation', /SA CAT/],
   ['CAT II/III', /\(CAT II/],
 ];
-const TITLE_END_PATTERN = / ?,? (?:AMDT|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
+const TITLE_END_PATTERN = / ?,? (?:AMD?T|ORIG)\b.*|(?: \(\w+\.\w+\))?[ .:]+$/;
 const ROUTE_TITLE_PATTERN = /\b(?:DEPARTURE|ARRIVAL)\b(?! PROC)/;
 
 function endsHeading({ raw, lexeme, previous, next }: Token): boolean {
@@ -38,10 +38,10 @@ function formatTitle(source: string): string {
   return source
     .replace(TITLE_END_PATTERN, '')
     .replace(/^, /, '')
-    .replace(/^(?:TAKE.?OFF MINIMUMS AND.*)/, 'departures (ODP)')
+    .replace(/TAKE.?OFF MINIMUMS AND.*/, 'departures (ODP)')
     .replace(/\bRWY\b/g, 'runway')
     .replace(
-      /\b(?:OR|AND|DEPARTURE|ARRIVAL|VISUAL|COPTER|CONVERGING|DIVERSE VECTOR AREA|AIRPORT DIAGRAM|OBSTACLE)\b/g,
+      /\b(?:OR|AND|SPECIAL|DEPARTURE|ARRIVAL|VISUAL|COPTER|CONVERGING|DIVERSE VECTOR AREA|AIRPORT DIAGRAM|OBSTACLE)\b/g,
       (word) => word.toLowerCase(),
     );
 }

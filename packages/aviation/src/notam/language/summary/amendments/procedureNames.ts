@@ -5,18 +5,19 @@ const MAX_RUNWAY_COUNT = 3;
 
 export const NUMERAL = '(?:ONE|TWO|THREE|FOUR|FIVE|SIX|SEVEN|EIGHT|NINE)';
 const AID = '(?:ILS|LOC|LLZ|RNP|RNAV|D?VOR|NDB|TACAN|GLS|IGS|SRA|PAR|ASR)';
+const AID_PATTERN = new RegExp(`\\b${AID}\\b`, 'g');
 /** `ILS`, `VOR/DME Z` or `RNAV (GNSS) Y`. */
 const APPROACH_TYPE = `${AID}(?: ?\\((?:GNSS|GPS|RNP|[LW-Z])\\)|[/ ]DME| GNSS| AR| CAT[ -]I+)*(?:[ -][A-NP-Z]\\b)?(?: CAT[ -]I+)?`;
 const APPROACH_TYPES = `\\b${APPROACH_TYPE}(?:(?: O[RU]? | ?/ ?| AND |, ?| )${APPROACH_TYPE}){0,3}`;
 const RUNWAY =
   '\\d\\d?[LRC]?(?:(?: ?/ ?| AND | ET |, ?|-| (?=\\d\\d[LRC]))\\d\\d[LRC]?\\b(?![.(]\\d)|/[LRC]\\b)*\\b';
 const APPROACH_PATTERN = new RegExp(
-  `(?=[DGILNPRSTV])(?:(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (${APPROACH_TYPES}))`,
+  `(?=[DGILNPRSTV])(?:(${APPROACH_TYPES})(?: (?:APCH|APPROACH|PROC|PROCEDURE|IAP|FOR|I-\\w+))* (?:RWY|RUNWAY) (${RUNWAY})|RWY (${RUNWAY}) (?:FNA )?(${APPROACH_TYPES}))`,
   'g',
 );
 /** The rest of a name that `APPROACH_PATTERN` did not match, as in `RNP Y AND Z RWY 09`. */
 const LEFTOVER_PATTERN = new RegExp(
-  `\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24} (?:OR?|AND|ET|/) ?\\n)|\\n ?(?:/|OR|AND) (?:${AID}|CAT)\\b|\\b(?:[LW-Z]|ARA|[LV]NAV|LPV) RWY|\\b${AID} \\d\\d[LRC]?(?:\\n|$)`,
+  `\\b${AID}\\b(?:.{0,14}RWY|[^\\n:.]{0,24}(?: (?:OR?|AND|ET|/)|,) ?\\n)|RWY \\d{3}|\\n ?(?:/|OR|AND) (?:${AID}|CAT)\\b|\\b(?:[LW-Z]|ARA|[LV]NAV|LPV) RWY|\\b${AID} \\d\\d[LRC]?(?:\\n|$)`,
 );
 const RUNWAY_PATTERN = new RegExp(`\\b(?:RWYS?|RUNWAYS?|PISTES?) ${RUNWAY}`, 'g');
 /** `KLO 1A`, `BAKOL2B`, `BAKOL 2B/2C` or the `BAKOL TWO` of `BAKOL TWO DEP`. */
@@ -56,7 +57,7 @@ export function nameRunways(runways: readonly string[]): string {
 /** Returns ` for runways 09 and 27`, or nothing for a long list. */
 export function describeRunways(source: string): string {
   const runways = listRunways(source);
-  if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT) return '';
+  if (runways.length === 0 || runways.length > MAX_RUNWAY_COUNT || /RWY \d{3}/.test(source)) return '';
   return ` for ${nameRunways(runways)}`;
 }
 
@@ -90,6 +91,11 @@ function nameRoutes(kind: string, source: string, wholeSource: string): string |
     names.length === listMatches(wholeSource, ROUTE_NAME_PATTERN).length &&
     !/\b\d[A-Z]\b/.test(source.replace(ROUTE_NAME_PATTERN, ''));
   return isComplete ? `${kind}${names.length > 1 ? 's' : ''} ${joinList(names)}` : undefined;
+}
+
+/** Whether `name` is one approach that has every aid that `source` mentions. */
+export function isSameApproach(name: string, source: string): boolean {
+  return !name.includes('approaches') && listMatches(source, AID_PATTERN).every((aid) => name.includes(aid));
 }
 
 export function countProcedures(source: string): number {

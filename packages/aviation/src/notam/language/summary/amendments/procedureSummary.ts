@@ -8,10 +8,12 @@ import {
   countProcedures,
   describeRunways,
   findProcedureSubject,
+  isSameApproach,
   type ProcedureSubject,
   removeProcedureNames,
 } from './procedureNames';
 import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
+import { summarizeReplacement } from './replacementSummary';
 import { hasForeignText, joinSources, listStatements, type Statement } from './statements';
 
 /** A longer quotation gives way to a composed line, where one can be proved. */
@@ -28,12 +30,37 @@ const BARE_OUTAGE_PATTERN = /^(?:NOT? AVBL|NOT AVAILABLE|UNAVAILABLE|(SUSPENDED|
 /** Two instructions whose subjects were in the citations before them. */
 const DETACHED_INSTRUCTIONS_PATTERN = /^TO (?:READ|DELETE|ADD)\b[^]*^TO (?:READ|DELETE|ADD)\b/m;
 
-/** The chart that a notice cites names the procedure when its statements do not. */
-function findSubject(source: string, { first }: SummarySource): ProcedureSubject | undefined {
+/** The charts that a notice cites name the procedures when its statements name none, or only some. */
+function findSubject(
+  statements: readonly Statement[],
+  { first }: SummarySource,
+): ProcedureSubject | undefined {
   const wholeSource = joinSource(first);
+  const source = joinSources(statements);
   const stated = findProcedureSubject(source, wholeSource);
-  if (stated?.isNamed || (stated && describeRunways(source))) return stated;
-  return findProcedureSubject(wholeSource, wholeSource);
+  if (stated?.isNamed) {
+    const span = joinSource(statements[0]?.first ?? first, statements[statements.length - 1]?.end);
+    return countProcedures(span) > countProcedures(source) ? findProcedureSubject(span, wholeSource) : stated;
+  }
+  const cited = findProcedureSubject(wholeSource, wholeSource);
+  const runways = stated && describeRunways(source);
+  if (!runways) return cited;
+  const isSameProcedure =
+    runways === describeRunways(wholeSource) && isSameApproach(cited?.text ?? '', source);
+  return cited?.isNamed && isSameProcedure ? cited : stated;
+}
+
+/** The bare kind of procedure would read as all procedures of that kind. */
+function describeSubject({ text, isNamed }: ProcedureSubject, source: string): string {
+  return isNamed || /\bALL (?!CAT|OTHER|ACFT|VALUES)/.test(source) ? text : `certain ${text}`;
+}
+
+/** In `CHART VOR RWY 09` above `AMEND PAR RWY 09 MINIMA`, the chart only shows the procedure that changes. */
+function skipChartHeading(statements: readonly Statement[]): readonly Statement[] {
+  const index = statements.findIndex(({ source }) => CHANGE_PATTERN.test(source));
+  const isUnderChart =
+    statements[index - 1]?.source.includes('CHART') && countProcedures(statements[index]?.source ?? '') > 0;
+  return isUnderChart ? statements.slice(index) : statements;
 }
 
 function composeChange(
@@ -43,10 +70,10 @@ function composeChange(
 ): string | undefined {
   const source = joinSources(statements);
   const change = describeChangedParts(source, acceptsDetails);
-  const subject = change && findSubject(source, summarySource);
+  const subject = change && findSubject(skipChartHeading(statements), summarySource);
   if (!subject) return undefined;
   // The note on the language already says that the line is incomplete.
-  return `${subject.text}: ${hasForeignText(statements.slice(0, 1)) ? change.replace(MORE_SUFFIX, '') : change}`;
+  return `${describeSubject(subject, source)}: ${hasForeignText(statements.slice(0, 1)) ? change.replace(MORE_SUFFIX, '') : change}`;
 }
 
 /** Summarises a notice that has no words but the names of procedures and one outage. */
@@ -69,7 +96,7 @@ function quoteUnderList(statements: readonly Statement[], { first }: SummarySour
   const rest = statements.slice(index);
   const quote = quoteAmendment(rest) ?? quoteAmendmentOpening(rest);
   if (!subject || !quote) return undefined;
-  return `${subject.isNamed ? '' : 'certain '}${subject.text}: ${uncapitalize(quote, statement.first)}`;
+  return `${describeSubject(subject, list)}: ${uncapitalize(quote, statement.first)}`;
 }
 
 function isListHeading(source: string): boolean {
@@ -102,7 +129,9 @@ function nameCitedProcedure(source: string, { first }: SummarySource): string | 
   const wholeSource = joinSource(first);
   const subject = findProcedureSubject(wholeSource, wholeSource);
   if (subject?.isNamed && !/\b(?:ILS|RNP|RNAV)\b/.test(source)) return subject.text;
-  return subject && describeRunways(wholeSource).replace(' for ', '');
+  const runways = describeRunways(wholeSource);
+  const kind = /^(?:SID|STAR)(?=s for)/.exec(subject?.text ?? '')?.[0];
+  return subject && (kind ? `${kind} chart${runways}` : runways.replace(' for ', ''));
 }
 
 function completeQuote(
@@ -124,7 +153,7 @@ function describeAmendment(
   const source = joinSources(statements);
   const isCoded = hasForeignText(statements) && summarySource.qCode?.endsWith('CH');
   const isAmendment = (isCoded || CHANGE_PATTERN.test(source)) && !statesOutage(source);
-  const subject = isAmendment ? findSubject(source, summarySource) : undefined;
+  const subject = isAmendment ? findSubject(statements, summarySource) : undefined;
   return subject && `${subject.text}: published data amended`;
 }
 
@@ -138,7 +167,7 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
   const statements = listStatements(source.clauses);
   const text = joinSources(statements);
   const isInstrumentProcedure =
-    INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') || findSubject(text, source) !== undefined;
+    INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') || findSubject(statements, source) !== undefined;
   if (!isInstrumentProcedure) return undefined;
   if (DETACHED_INSTRUCTIONS_PATTERN.test(text)) return describeAmendment(statements, source);
   const wholeQuote = quoteAmendment(statements);
@@ -148,7 +177,7 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
     (isShortQuote(wholeQuote) ? undefined : composeChange(statements, source, false)) ??
     quoteUnderList(statements, source);
   if (composed) return composed;
-  const fullQuote = wholeQuote ?? quoteListHeading(statements);
+  const fullQuote = summarizeReplacement(statements) ?? wholeQuote ?? quoteListHeading(statements);
   const quote = fullQuote ?? quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
   const details =
     fullQuote || (isShortQuote(quote) && statements.length <= MAX_QUOTED_STATEMENT_COUNT)

@@ -13,7 +13,7 @@ const MAX_QUOTE_LENGTH = 210;
 const UNQUOTABLE_PATTERN = new RegExp(
   [
     String.raw`\d(?:\d{3}[\d.]*[NS](?:\b|\d)|\d{5}| \d+ \d+ \d|DEG\d+')`,
-    String.raw`\b(?=[A-Z])(?:[NS] ?\d{4}|CAT [DM]\w*\(H\)|(?:PAGES?|PARA) (?:NR |[A-Z]+[ -]?)?\d|(?:COLUMN|COL|LINE|ROW) \d|(?:DATED|ACCORDINGLY|WWW|HTTPS?)\b|(?:AD|ENR|GEN)[ -]?\d)`,
+    String.raw`\b(?=[A-Z])(?:[NS] ?\d{4}|CAT [DM]\w*\(H\)|(?:PAGES?|PARA) (?:NR |[A-Z]+[ -]?)?\d|(?:COLUMN|COL|LINE|ROW) \d|(?:DATED|ACCORDINGLY|WWW|HTTPS?)\b|(?:AD|ENR:?|GEN:?)[ -]?\d)`,
     String.raw`(?=[,.?/@(-])(?:,,|\.\.|[?@]|\(AT\)\w|/ /|--)`,
   ].join('|'),
 );
@@ -21,10 +21,13 @@ const UNQUOTABLE_PATTERN = new RegExp(
 const FRAGMENT_PATTERN = /^(?:INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|SHOULD|AND|OF|BY|IS|ARE)\b|^\d* ?\(/;
 /** Superseded text without the text that replaces it. */
 const OLD_TEXT_PATTERN =
-  /IT SAYS(?![^]*\b(?:SAY|READ|(?:SHOULD|MUST) BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
+  /(?:IT SAYS|PUBLISHED AS)(?![^]*\b(?:SAY|READ|(?:SHOULD|MUST) BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
 const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
 const REPLACEMENT_PATTERN =
-  /(^|[:;] |,? )where it says:? ([^;]{1,80}?)[,;:]? (?:it )?(?:must|should|shall) (?:say|read|be):? /gi;
+  /(^|[:;] |,? )whe(?:re|n) it says:? ([^;]{1,80}?)[,;:]? (?:it )?(?:must|should|shall) (?:say|read|be):? /gi;
+const LABELLED_VALUES_PATTERN = /((?:^|[:;] )read|should be): ([^:;]+?);? instead of:? /gi;
+/** The sentence after `REMOVE 15.` is the text of that item. */
+const REMOVED_ITEM_PATTERN = /\b(remove|delete) (\d+); (?!add|amend|remove|delete|insert)/i;
 
 function rewordReplacement(_: string, separator: string, oldText: string): string {
   return `${/^,? $/.test(separator) ? ': ' : separator}${oldText.startsWith("'") ? oldText : `"${oldText}"`} changed to `;
@@ -64,7 +67,11 @@ function tidyQuote(quote: string | undefined): string | undefined {
   if (!quote || !isBalanced(quote)) return undefined;
   const text = quote.includes(':') ? quote.replace(/,? as follows?:/g, ':').replace(/: - ?/g, ': ') : quote;
   const reworded = text.includes('it says') ? text.replace(REPLACEMENT_PATTERN, rewordReplacement) : text;
-  return reworded.replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '');
+  return reworded
+    .replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '')
+    .replace(': is ', ' is ')
+    .replace(LABELLED_VALUES_PATTERN, '$1 $2 instead of ')
+    .replace(REMOVED_ITEM_PATTERN, '$1 item $2, which said: ');
 }
 
 function isUnfinished(excerpt: Excerpt): boolean {

@@ -18,7 +18,7 @@ const MAX_CLAUSE_COUNT = 60;
 
 /** An instruction to whoever keeps the publication. */
 export const FILING_PATTERN =
-  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP\w* AND|DESIGNATED AIRSPACE|AMDT|CANADA AIR)|ASECNA AIP|AIP ASECNA|AIP DEP AND|ENR SUP AUSTRALIA|AUSTRALIAN DEFENCE|US DOD PROCEDURAL NOTAM\W*$|(?:ALL )?OTHER DATA|OTHERS REMAIN|THE REST UNCHANGED|THE \w+ VERSION|(?:RMK\W*)?THIS NOTAM|NOTAM WILL BE INC|INFO\w* (?:IS TO|WILL) BE)|^(?:HAND )?(?:AMEND(?:MENT)?|AMDT)\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
+  /^(?:(?:AMD|AMEND|MODIFY) (?:ENR SUP|EN.ROUTE SUP|INTEGRATED|AUSTRALIAN|DEP\w* AND|DESIGNATED AIRSPACE|AMDT|CANADA AIR)|CENOR FLIP VOL|ASECNA AIP|AIP ASECNA|AIP DEP AND|ENR SUP AUSTRALIA|AUSTRALIAN DEFENCE|US DOD PROCEDURAL NOTAM\W*$|(?:ALL )?OTHER DATA|OTHERS REMAIN|THE REST UNCHANGED|THE \w+ VERSION|(?:RMK\W*)?THIS NOTAM|NOTAM WILL BE INC|INFO\w* (?:IS TO|WILL) BE)|^(?:HAND )?(?:AMEND(?:MENT)?|AMDT)\W*$|^(?:AMEND|HAND AMEND|PLEASE|E?AIP).*ACCORDINGLY\W*$|^.{0,40}REFERS\W*$/;
 /** An introduction that names no subject. */
 const INTRODUCTION_PATTERN =
   /^(?:(?:CHANGE|AMEND|AMD) (?:THE )?FLW(?: DETAILS)?|(?:FLW|FOLLOWING) AMENDMENTS? (?:IS|ARE) MADE(?: 1)?|AND RELATED CHARTS.*)\W*$/;
@@ -54,7 +54,7 @@ function skipOpening(first: Token, end: Token, isFirstStatement: boolean): Token
   const isIntroduction = /\b(?:FLW|FOLLOWING) (?:AMDT|AMENDMENT|CHANGE)[^:]*:?$/.test(rest);
   if (isIntroduction || INTRODUCTION_PATTERN.test(rest)) return end;
   // An opening citation can end in the title of its section, which names the subject.
-  const isTitle = isFirstStatement && /^[A-Z]{3,}(?: [A-Z/]+| \d\d[LRC]?\b)+\W*$/.test(rest);
+  const isTitle = isFirstStatement && /^[A-Z]{3,}(?: [A-Z/][A-Z/-]*| \d\d[LRC]?\b)+\W*$/.test(rest);
   return isTitle || hasPredicate(rest) || source.startsWith('AMEND PUBLICATIONS:') ? start : end;
 }
 
@@ -98,7 +98,12 @@ export function toStatement(first: Token, end: Token, isListItem = false): State
 /** Whether a line after a closing reason or citation only extends it, with a height or more pages. */
 function continuesRemark({ first, source, isListItem }: Statement): boolean {
   const startsRunwayRow = first.lineBreakCount > 0 && source.includes('RWY');
-  return !(isListItem || startsRunwayRow || hasPredicate(source) || /\b(?:EXC|ONLY|FROM)|:/.test(source));
+  return !(
+    isListItem ||
+    startsRunwayRow ||
+    hasPredicate(source) ||
+    /\b(?:EXC|ONLY|FROM)|:|\d{3}\(\d+\)/.test(source)
+  );
 }
 
 /** Lists the statements of a notice up to its French translation. */
