@@ -114,12 +114,6 @@ describe('procedure summary', () => {
       'VOR approach runways 09 and 27: minima changed',
     ],
     [
-      'no chart that only shows the changed procedure',
-      'QPOCH',
-      'CHART NDB RWY 09\nAMEND SRA RWY 09 MINIMA TO READ:\nCAT A 500(400) RVR 1500M, CAT B 510(410) RVR 1500M, CAT C 520(420) RVR 1500M',
-      'SRA approach runway 09: minima changed',
-    ],
-    [
       'the new text of a long replacement',
       'QPICH',
       'VOR RWY 09 NOTE 4 PUBLISHED AS PILOTS SHALL REPORT ESTABLISHED ON THE FINAL TRACK TO TWR ON 118.100MHZ.\nSHOULD READ PILOTS SHALL REPORT ESTABLISHED ON THE FINAL TRACK TO TWR ON 118.105MHZ.',

@@ -7,7 +7,7 @@ export const CITATION_PATTERN =
   /^\(?(?:(?:REF|REFERS?|REFERENCE(?! (?:TEMP|POINT|CODE))|SEE|BKNZ|PAGES?)\b|HAND AM\w+\W+(?:REF|[A-Z]{4} AD ?\d)|(?:ITEM|PARA|TABLE|SECTION) (?:AD )?\d|(?:(?:HAND )?AMEND|AMD|MODIFY|MODIFIES|MODIFICATION|CORRECT|INSERT|IN ADDITION TO)\b.{0,24}\b(?:E?AIP|AIRAC|SUP|PUBLICATIONS?)\b|(?:\w+ )?E?-?AIP\b|AIRAC|(?:[A-Z]{4} |VAC |\d\d ?)?(?:AD|ENR|GEN)[ -]?\d)/;
 /** A citation or the date of a chart within a sentence, in the source or in the plain text. */
 const INLINE_CITATION_PATTERN =
-  / ?\((?:(?:ref|reference|see|AIP)\b|(?:AD|aerodrome|ENR|IAC)[ -]?\d)[^()]*\)|\(change to read\)|(?:^| )dated? \d+ \w+ \d+(?= (?:is|are) )| dated \d+ \w+ \d+|\b(?:AD|aerodrome) ?2\.[A-Z]{4}-[\d-]+ /gi;
+  / ?\((?:(?:ref|reference|see|AIP)\b|(?:AD|aerodrome|ENR|IAC)[ -]?\d)[^()]*\)|\(change to read\)|(?:^| )date(?:d|(?=.{6,20} is )) \d+ \w+ \d+|\b(?:AD|aerodrome) ?2\.[A-Z]{4}-[\d-]+ /gi;
 
 const CITATION_WORDS = `REF REFER REFERS REFERENCE SEE HAND AMEND AMD MODIFY MODIFICATION PUBLICATION PUBLICATIONS AIP EAIP AIPS
   AIRAC AMDT SUP SUPPLEMENT PAGE PAGES PART PARA ITEM SUBITEM SECTION SECN VOL BOOK NR DATED DT WEF EFF ENR GEN
@@ -65,7 +65,12 @@ export function skipCitation(first: Token, end: Token): Token {
 
 /** Most sentences have no citation, and the substring searches cost less than the pattern. */
 export function removeInlineCitations(text: string): string {
-  const mayCite = text.includes('(') || text.includes('2.') || /date/i.test(text);
+  const mayCite =
+    text.includes('(') ||
+    text.includes('2.') ||
+    text.includes('DATE') ||
+    text.includes('date') ||
+    text.startsWith('Date');
   return mayCite ? text.replace(INLINE_CITATION_PATTERN, '') : text;
 }
 

@@ -8,7 +8,13 @@ import type { SummarySource } from '../types';
 import { CHANGE_PATTERN, joinList, joinSource, OUTAGE_PATTERN } from '../wording';
 import { listCitedSections } from './citations';
 import { describeRunways } from './procedureNames';
-import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
+import {
+  prefixQuote,
+  quoteAmendment,
+  quoteAmendmentOpening,
+  quoteHeading,
+  quoteUnderLabel,
+} from './quotations';
 import { summarizeReplacement } from './replacementSummary';
 import {
   FILING_PATTERN,
@@ -83,13 +89,9 @@ export function describeCorrectedItem(statements: readonly Statement[]): string 
   return undefined;
 }
 
-function labelCorrection(quote: string, [statement]: readonly Statement[]): string {
-  return statement ? `Correction: ${uncapitalize(quote, statement.first)}` : quote;
-}
-
 /** Says that `quote` is a correction when it opens with a bare instruction. */
 export function labelInstruction(quote: string, statements: readonly Statement[]): string {
-  return BARE_INSTRUCTION_PATTERN.test(quote) ? labelCorrection(quote, statements) : quote;
+  return BARE_INSTRUCTION_PATTERN.test(quote) ? prefixQuote('Correction', quote, statements) : quote;
 }
 
 /** Summarises the FAA's `CHART CORRECT U.S. GOVERNMENT IFR ENROUTE LOW ALTITUDE CHART L-1`. */
@@ -99,11 +101,9 @@ export function summarizeChartCorrection({ first, clauses }: SummarySource): str
   const kind = /\b(?:[IV]FR|HELICOPTER)\b/.exec(heading)?.[0].replace('HELICOPTER', 'helicopter');
   const sheet = / [LH]-\d+/.exec(heading)?.[0] ?? '';
   const title = `Correction to US ${kind ?? 'government'} chart${sheet}`;
-  const changes = listStatements(clauses).filter(
-    (change) => ellipsis && change.first.offset > ellipsis.offset,
-  );
-  const quote = quoteAmendment(changes) ?? quoteAmendmentOpening(changes);
-  return quote && changes[0] ? `${title}: ${uncapitalize(quote, changes[0].first)}` : title;
+  const start = ellipsis?.offset ?? Infinity;
+  const changes = listStatements(clauses).filter((change) => change.first.offset > start);
+  return quoteUnderLabel(title, changes) ?? title;
 }
 
 /** Names the item of a supplement in quotation marks, since its text, such as a closure, may not apply now. */
@@ -153,14 +153,10 @@ export function summarizeCorrection(source: SummarySource): string | undefined {
     quoteAmendment(statements) ??
     quoteAmendmentOpening(statements) ??
     describeCorrectedItem(statements);
-  const [statement] = statements;
-  const isInSupplement = supplement && statement && !statement.source.includes(supplement);
-  if (quote && isInSupplement)
-    return `AIP supplement ${supplement} corrected: ${uncapitalize(quote, statement.first)}`;
-  if (quote)
-    return CHANGE_PATTERN.test(quote.toUpperCase())
-      ? labelInstruction(quote, statements)
-      : labelCorrection(quote, statements);
+  if (quote && supplement && !statements[0]?.source.includes(supplement))
+    return prefixQuote(`AIP supplement ${supplement} corrected`, quote, statements);
+  if (quote && CHANGE_PATTERN.test(quote.toUpperCase())) return labelInstruction(quote, statements);
+  if (quote) return prefixQuote('Correction', quote, statements);
   // `ATS PROVIDED ON 118.5 INSTEAD OF PUBLISHED` changes a service, not only the page that it cites.
   if (opening.includes('INSTEAD OF PUBLISHED') && !CORRECTION_VERB_PATTERN.test(opening)) return undefined;
   return supplement ? `Correction to AIP supplement ${supplement}` : describeCorrectedSubject(source);

@@ -34,6 +34,8 @@ const REMARK_PATTERN =
   /^\(|[,)] (?:AMDT \d|ORIG)|^(?:THIS IS|ALL OTHER|REASON|EXC|(?:TEMP\w*|PERM\w*) (?:CRANE|OBST|RIG|DRILL))|^[\w-]+ [A-Z/ ]+ (?:OUT OF SERVICE|OTS|U\/S|UNMONITORED)/;
 const NEW_NOTE_PATTERN = /^(?:ADD |CHART )?(?:PLANVIEW |PROFILE |(?:EQUIPMENT|PBN) REQUIREMENTS? )?NOTE ?:/;
 const DELETED_NOTE_PATTERN = /^(?:DELETE|REMOVE|DISREGARD) (?:\w+ )?NOTE\b/;
+/** The sentence after a deleted note can be the rest of that note, unless it is an instruction or has a label. */
+const UNDELIMITED_NOTE_PATTERN = /^(?:DELETE|REMOVE|DISREGARD) .*NOTE.*\n(?!DISREGARD|DELETE|CHA|ADD|.*:)/m;
 /** A sentence such as `DAILY 0700-1900L`, which limits the sentences before it. */
 const SCHEDULE_PATTERN = /^(?:DAILY |DLY |[A-Z]{3}-[A-Z]{3} )?\d{4}-\d{4}(?:L|Z| UTC| LOCAL)?\b/;
 const INSTRUCTION_PATTERN = /^(?:DISREGARD|DELETE|REMOVE|CHANGE|ADD|CHART|CORRECT)\b/;
@@ -61,7 +63,7 @@ const PARTS: readonly LabelRule[] = [
   ['minimum safe altitude', /^MSA\b|MINIMUM SAFE ALT/],
   ['visual descent point', /^VDP\b/],
   ['terminal route', /^TERMINAL ROUTE/],
-  ['altitudes', /^(?!DELETE).*MINIMUM ALTITUDE/],
+  ['altitudes', /MINIMUM ALTITUDE/],
 ];
 
 /** Parts that are named only when the part that includes them does not change too. */
@@ -147,19 +149,9 @@ function quoteSentence({ first, end, source }: Sentence): string {
   return DELETED_NOTE_PATTERN.test(source) ? text.replace(/\bnote:? (.+)/, 'note "$1"') : text;
 }
 
-/** Whether the sentence at `index` can be the rest of a deleted note. */
-function mayContinueDeletedNote(
-  { source }: Sentence,
-  index: number,
-  sentences: readonly Sentence[],
-): boolean {
-  const followsDeletion = DELETED_NOTE_PATTERN.test(sentences[index - 1]?.source ?? '');
-  return followsDeletion && !INSTRUCTION_PATTERN.test(source) && !source.includes(':');
-}
-
 /** Quotes all of `sentences` without their reasons; undefined when they are too long. */
 function quoteSentences(sentences: readonly Sentence[]): string | undefined {
-  if (sentences.some(mayContinueDeletedNote)) return undefined;
+  if (UNDELIMITED_NOTE_PATTERN.test(sentences.map(({ source }) => source).join('\n'))) return undefined;
   const quote = sentences
     .map(quoteSentence)
     .filter((text) => text)

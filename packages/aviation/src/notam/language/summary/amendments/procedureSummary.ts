@@ -1,4 +1,4 @@
-import { uncapitalize } from '../excerpt';
+import type { Token } from '../../tokens';
 import { MORE_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import { CHANGE_PATTERN, describeExceptions, joinSource, OUTAGE_PATTERN } from '../wording';
@@ -12,9 +12,15 @@ import {
   type ProcedureSubject,
   removeProcedureNames,
 } from './procedureNames';
-import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
+import {
+  prefixQuote,
+  quoteAmendment,
+  quoteAmendmentOpening,
+  quoteHeading,
+  quoteUnderLabel,
+} from './quotations';
 import { summarizeReplacement } from './replacementSummary';
-import { hasForeignText, joinSources, listStatements, type Statement } from './statements';
+import { hasForeignText, hasPredicate, joinSources, listStatements, type Statement } from './statements';
 
 /** A longer quotation gives way to a composed line, where one can be proved. */
 const MAX_PREFERRED_QUOTE_LENGTH = 130;
@@ -31,23 +37,20 @@ const BARE_OUTAGE_PATTERN = /^(?:NOT? AVBL|NOT AVAILABLE|UNAVAILABLE|(SUSPENDED|
 const DETACHED_INSTRUCTIONS_PATTERN = /^TO (?:READ|DELETE|ADD)\b[^]*^TO (?:READ|DELETE|ADD)\b/m;
 
 /** The charts that a notice cites name the procedures when its statements name none, or only some. */
-function findSubject(
-  statements: readonly Statement[],
-  { first }: SummarySource,
-): ProcedureSubject | undefined {
+function findSubject(statements: readonly Statement[], first: Token): ProcedureSubject | undefined {
   const wholeSource = joinSource(first);
   const source = joinSources(statements);
   const stated = findProcedureSubject(source, wholeSource);
   if (stated?.isNamed) {
     const span = joinSource(statements[0]?.first ?? first, statements[statements.length - 1]?.end);
-    return countProcedures(span) > countProcedures(source) ? findProcedureSubject(span, wholeSource) : stated;
+    const citesRunway = span.split('RWY').length > source.split('RWY').length;
+    return citesRunway ? findProcedureSubject(span, wholeSource) : stated;
   }
-  const cited = findProcedureSubject(wholeSource, wholeSource);
   const runways = stated && describeRunways(source);
-  if (!runways) return cited;
-  const isSameProcedure =
-    runways === describeRunways(wholeSource) && isSameApproach(cited?.text ?? '', source);
-  return cited?.isNamed && isSameProcedure ? cited : stated;
+  if (!runways) return findProcedureSubject(wholeSource, wholeSource);
+  const citesApproach = wholeSource.includes('IAC') && runways === describeRunways(wholeSource);
+  const cited = citesApproach ? findProcedureSubject(wholeSource, wholeSource) : undefined;
+  return cited?.isNamed && isSameApproach(cited.text, source) ? cited : stated;
 }
 
 /** The bare kind of procedure would read as all procedures of that kind. */
@@ -55,48 +58,38 @@ function describeSubject({ text, isNamed }: ProcedureSubject, source: string): s
   return isNamed || /\bALL (?!CAT|OTHER|ACFT|VALUES)/.test(source) ? text : `certain ${text}`;
 }
 
-/** In `CHART VOR RWY 09` above `AMEND PAR RWY 09 MINIMA`, the chart only shows the procedure that changes. */
-function skipChartHeading(statements: readonly Statement[]): readonly Statement[] {
-  const index = statements.findIndex(({ source }) => CHANGE_PATTERN.test(source));
-  const isUnderChart =
-    statements[index - 1]?.source.includes('CHART') && countProcedures(statements[index]?.source ?? '') > 0;
-  return isUnderChart ? statements.slice(index) : statements;
-}
-
 function composeChange(
   statements: readonly Statement[],
-  summarySource: SummarySource,
+  first: Token,
   acceptsDetails: boolean,
 ): string | undefined {
   const source = joinSources(statements);
   const change = describeChangedParts(source, acceptsDetails);
-  const subject = change && findSubject(skipChartHeading(statements), summarySource);
+  const subject = change && findSubject(statements, first);
   if (!subject) return undefined;
   // The note on the language already says that the line is incomplete.
   return `${describeSubject(subject, source)}: ${hasForeignText(statements.slice(0, 1)) ? change.replace(MORE_SUFFIX, '') : change}`;
 }
 
 /** Summarises a notice that has no words but the names of procedures and one outage. */
-function composeOutage(source: string, isQuotable: boolean): string | undefined {
+function composeOutage(source: string): string | undefined {
   const outage = statesOutage(source) && BARE_OUTAGE_PATTERN.exec(removeProcedureNames(source));
   const subject = outage && findProcedureSubject(source, source);
-  if (!subject || (!subject.isNamed && isQuotable)) return undefined;
+  if (!subject || !subject.isNamed) return undefined;
   const state = outage[1]?.toLowerCase() ?? 'not available';
-  if (!subject.isNamed) return `certain ${subject.text} ${state}`;
   return `${subject.text}${subject.text.includes('runway') ? '' : describeRunways(source)} ${state}`;
 }
 
 /** Puts one subject in place of an opening list of procedures, some of which can be within citations. */
 function quoteUnderList(statements: readonly Statement[], { first }: SummarySource): string | undefined {
-  const index = statements.findIndex(({ source }) => removeProcedureNames(source) !== '');
+  const index = statements.findIndex(
+    ({ source }) => hasPredicate(source) || removeProcedureNames(source) !== '',
+  );
   const statement = statements[index];
   const list = statement && index > 0 ? joinSource(first, statement.first) : '';
   if (!statement || countProcedures(list) < 2 || countProcedures(statement.source) > 0) return undefined;
   const subject = findProcedureSubject(list, list);
-  const rest = statements.slice(index);
-  const quote = quoteAmendment(rest) ?? quoteAmendmentOpening(rest);
-  if (!subject || !quote) return undefined;
-  return `${describeSubject(subject, list)}: ${uncapitalize(quote, statement.first)}`;
+  return subject && quoteUnderLabel(describeSubject(subject, list), statements.slice(index));
 }
 
 function isListHeading(source: string): boolean {
@@ -123,7 +116,7 @@ function quoteListHeading(statements: readonly Statement[]): string | undefined 
 }
 
 /** Names what the cited chart adds to `source`: the procedure, or only its runway when `source` has its type. */
-function nameCitedProcedure(source: string, { first }: SummarySource): string | undefined {
+function nameCitedProcedure(source: string, first: Token): string | undefined {
   if (/\b(?:RWY|RUNWAY|SID|STAR|ALL)/.test(source) || findProcedureSubject(source, source)?.isNamed)
     return undefined;
   const wholeSource = joinSource(first);
@@ -134,26 +127,12 @@ function nameCitedProcedure(source: string, { first }: SummarySource): string | 
   return subject && (kind ? `${kind} chart${runways}` : runways.replace(' for ', ''));
 }
 
-function completeQuote(
-  quote: string,
-  statements: readonly Statement[],
-  summarySource: SummarySource,
-): string {
-  const [statement] = statements;
-  const subject = nameCitedProcedure(joinSources(statements), summarySource);
-  if (statement && subject) return `${subject}: ${uncapitalize(quote, statement.first)}`;
-  return labelInstruction(quote, statements);
-}
-
 /** Says no more than that the data of a procedure changes, which an English text must state itself. */
-function describeAmendment(
-  statements: readonly Statement[],
-  summarySource: SummarySource,
-): string | undefined {
-  const source = joinSources(statements);
-  const isCoded = hasForeignText(statements) && summarySource.qCode?.endsWith('CH');
-  const isAmendment = (isCoded || CHANGE_PATTERN.test(source)) && !statesOutage(source);
-  const subject = isAmendment ? findSubject(statements, summarySource) : undefined;
+function describeAmendment(statements: readonly Statement[], source: SummarySource): string | undefined {
+  const text = joinSources(statements);
+  const isCoded = hasForeignText(statements) && source.qCode?.endsWith('CH');
+  const isAmendment = (isCoded || CHANGE_PATTERN.test(text)) && !statesOutage(text);
+  const subject = isAmendment ? findSubject(statements, source.first) : undefined;
   return subject && `${subject.text}: published data amended`;
 }
 
@@ -167,14 +146,15 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
   const statements = listStatements(source.clauses);
   const text = joinSources(statements);
   const isInstrumentProcedure =
-    INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') || findSubject(statements, source) !== undefined;
+    INSTRUMENT_PROCEDURE_PATTERN.test(source.qCode ?? '') ||
+    findSubject(statements, source.first) !== undefined;
   if (!isInstrumentProcedure) return undefined;
   if (DETACHED_INSTRUCTIONS_PATTERN.test(text)) return describeAmendment(statements, source);
   const wholeQuote = quoteAmendment(statements);
-  const outage = (!wholeQuote || statements.length > 1) && composeOutage(text, wholeQuote !== undefined);
+  const outage = (!wholeQuote || statements.length > 1) && composeOutage(text);
   if (outage) return outage;
   const composed =
-    (isShortQuote(wholeQuote) ? undefined : composeChange(statements, source, false)) ??
+    (isShortQuote(wholeQuote) ? undefined : composeChange(statements, source.first, false)) ??
     quoteUnderList(statements, source);
   if (composed) return composed;
   const fullQuote = summarizeReplacement(statements) ?? wholeQuote ?? quoteListHeading(statements);
@@ -182,8 +162,8 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
   const details =
     fullQuote || (isShortQuote(quote) && statements.length <= MAX_QUOTED_STATEMENT_COUNT)
       ? undefined
-      : composeChange(statements, source, true);
-  return (
-    details ?? (quote ? completeQuote(quote, statements, source) : describeAmendment(statements, source))
-  );
+      : composeChange(statements, source.first, true);
+  if (details || !quote) return details ?? describeAmendment(statements, source);
+  const subject = nameCitedProcedure(text, source.first);
+  return subject ? prefixQuote(subject, quote, statements) : labelInstruction(quote, statements);
 }

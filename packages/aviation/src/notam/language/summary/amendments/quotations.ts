@@ -1,6 +1,6 @@
 import { findToken } from '../../clauses/clauses';
 import { isOneOf } from '../../tokens';
-import type { Excerpt } from '../excerpt';
+import { type Excerpt, uncapitalize } from '../excerpt';
 import { announcesText, CONTINUATION_WORDS, joinExcerpts, OPEN_WORDS } from '../joining';
 import { MAX_OPENING_LENGTH, quoteExcerpts, quoteOpening } from '../quotation';
 import { hasBalancedParentheses, joinText } from '../wording';
@@ -25,9 +25,8 @@ const OLD_TEXT_PATTERN =
 const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
 const REPLACEMENT_PATTERN =
   /(^|[:;] |,? )whe(?:re|n) it says:? ([^;]{1,80}?)[,;:]? (?:it )?(?:must|should|shall) (?:say|read|be):? /gi;
-const LABELLED_VALUES_PATTERN = /((?:^|[:;] )read|should be): ([^:;]+?);? instead of:? /gi;
 /** The sentence after `REMOVE 15.` is the text of that item. */
-const REMOVED_ITEM_PATTERN = /\b(remove|delete) (\d+); (?!add|amend|remove|delete|insert)/i;
+const REMOVED_ITEM_PATTERN = /\bremove (\d+); (?!add|amend|remove|delete|insert)/;
 
 function rewordReplacement(_: string, separator: string, oldText: string): string {
   return `${/^,? $/.test(separator) ? ': ' : separator}${oldText.startsWith("'") ? oldText : `"${oldText}"`} changed to `;
@@ -62,16 +61,21 @@ function listExcerpts(statements: readonly Statement[], maxLength: number): Exce
   return (count < 0 ? statements : statements.slice(0, count)).map(toExcerpt);
 }
 
+function tidyLabels(quote: string): string {
+  const text = quote
+    .replace(/,? as follows?:/g, ':')
+    .replace(/: - ?/g, ': ')
+    .replace(': is ', ' is ')
+    .replace(': read: ', ': read ');
+  return text.includes('remove ') ? text.replace(REMOVED_ITEM_PATTERN, 'remove item $1, which said: ') : text;
+}
+
 /** Removes the words that announce a list which is in `quote`; undefined when it has an open bracket or quotation mark. */
 function tidyQuote(quote: string | undefined): string | undefined {
   if (!quote || !isBalanced(quote)) return undefined;
-  const text = quote.includes(':') ? quote.replace(/,? as follows?:/g, ':').replace(/: - ?/g, ': ') : quote;
+  const text = quote.includes(':') ? tidyLabels(quote) : quote;
   const reworded = text.includes('it says') ? text.replace(REPLACEMENT_PATTERN, rewordReplacement) : text;
-  return reworded
-    .replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '')
-    .replace(': is ', ' is ')
-    .replace(LABELLED_VALUES_PATTERN, '$1 $2 instead of ')
-    .replace(REMOVED_ITEM_PATTERN, '$1 item $2, which said: ');
+  return reworded.replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '');
 }
 
 function isUnfinished(excerpt: Excerpt): boolean {
@@ -128,4 +132,14 @@ export function quoteAmendmentOpening(
     return hasEnoughWords && isEnough(source) && !OLD_TEXT_PATTERN.test(source) && isBalanced(source);
   });
   return tidyQuote(opening);
+}
+
+export function prefixQuote(label: string, quote: string, [statement]: readonly Statement[]): string {
+  return `${label}: ${statement ? uncapitalize(quote, statement.first) : quote}`;
+}
+
+/** Quotes `statements`, or their opening, after `label` and a colon. */
+export function quoteUnderLabel(label: string, statements: readonly Statement[]): string | undefined {
+  const quote = quoteAmendment(statements) ?? quoteAmendmentOpening(statements);
+  return quote && prefixQuote(label, quote, statements);
 }

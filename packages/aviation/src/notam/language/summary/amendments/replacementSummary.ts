@@ -1,16 +1,14 @@
 import { findToken } from '../../clauses/clauses';
 import { isOneOf, type Token } from '../../tokens';
-import { uncapitalize } from '../excerpt';
 import { DETAILS_SUFFIX } from '../suffixes';
-import { quoteAmendment, quoteAmendmentOpening, quoteHeading } from './quotations';
+import { quoteHeading, quoteUnderLabel } from './quotations';
 import { hasPredicate, joinSources, type Statement, toStatement } from './statements';
 
 const MAX_HEADING_LENGTH = 90;
 /** A shorter correction is quoted whole, with its old and its new text. */
 const MAX_WHOLE_LENGTH = 150;
-const OLD_LABEL_PATTERN = /INSTEAD OF(?: ?:|\n)|IT SAYS|PUBLISHED AS\b/g;
-/** A quotation rewords this as `"old" changed to new`. */
-const SHORT_OLD_TEXT_PATTERN = /IT SAYS[^]{1,80}\bSAY\b/;
+/** A quotation rewords a short text after `IT SAYS` as `"old" changed to new`. */
+const OLD_LABEL_PATTERN = /(?=[IP])(?:INSTEAD OF(?: ?:|\n)|IT SAYS(?![^]{1,80}\bSAY\b)|PUBLISHED AS\b)/;
 /** The words of the labels `WHERE IT SAYS`, `INSTEAD OF`, `IT MUST SAY`, `SHOULD BE` and `TO READ`. */
 const LABEL_WORDS = 'WHERE IT SAYS INSTEAD OF PUBLISHED AS MUST SHOULD SHALL SAY BE TO READ CHANGE AMEND';
 
@@ -28,14 +26,13 @@ function findLabels(statements: readonly Statement[], isLabel: (token: Token) =>
   return statements.flatMap(({ first, end }) => findToken(first, end, isLabel) ?? []);
 }
 
-/** Returns the parts of `statements` after `start` and before the label that ends at or starts with `stop`. */
+/** Returns the parts of `statements` after `start` and before the label that contains `stop`. */
 function sliceStatements(statements: readonly Statement[], start?: Token, stop?: Token): Statement[] {
   let limit = stop;
   while (limit && isOneOf(limit.previous, LABEL_WORDS)) limit = limit.previous;
   return statements.flatMap(({ first, end, isListItem }) => {
-    const isInRange = (token: Token): boolean => !start || token.offset > start.offset;
     const isBeyond = (token: Token): boolean => limit !== undefined && token.offset >= limit.offset;
-    const sliceStart = findToken(first, end, isInRange);
+    const sliceStart = findToken(first, end, ({ offset }) => !start || offset > start.offset);
     if (!sliceStart || isBeyond(sliceStart)) return [];
     return toStatement(sliceStart, findToken(sliceStart, end, isBeyond) ?? end, isListItem) ?? [];
   });
@@ -44,8 +41,7 @@ function sliceStatements(statements: readonly Statement[], start?: Token, stop?:
 /** Summarises a long correction that has one old and one new text by the new text; undefined for any other. */
 export function summarizeReplacement(statements: readonly Statement[]): string | undefined {
   const source = joinSources(statements);
-  if (source.length <= MAX_WHOLE_LENGTH || source.match(OLD_LABEL_PATTERN)?.length !== 1) return undefined;
-  if (SHORT_OLD_TEXT_PATTERN.test(source)) return undefined;
+  if (source.length <= MAX_WHOLE_LENGTH || !OLD_LABEL_PATTERN.test(source)) return undefined;
   const [oldLabel, otherOldLabel] = findLabels(statements, isOldLabel);
   const [newLabel, otherNewLabel] = findLabels(statements, isNewLabel);
   if (!oldLabel || !newLabel || otherOldLabel || otherNewLabel) return undefined;
@@ -53,10 +49,8 @@ export function summarizeReplacement(statements: readonly Statement[]): string |
   const newText = sliceStatements(statements, newLabel, isOldFirst ? undefined : oldLabel);
   const names = sliceStatements(statements, undefined, isOldFirst ? oldLabel : newLabel);
   const heading = quoteHeading(names, MAX_HEADING_LENGTH);
-  const quote = quoteAmendment(newText) ?? quoteAmendmentOpening(newText);
-  if (!quote || !newText[0]) {
-    if (!heading?.includes(' ')) return isOldFirst ? `Published text replaced${DETAILS_SUFFIX}` : undefined;
-    return heading + (hasPredicate(joinSources(names)) ? DETAILS_SUFFIX : ' amended');
-  }
-  return `${heading ? `${heading}, new` : 'New'} text: ${uncapitalize(quote, newText[0].first)}`;
+  const quote = quoteUnderLabel(heading ? `${heading}, new text` : 'New text', newText);
+  if (quote) return quote;
+  if (!heading?.includes(' ')) return isOldFirst ? `Published text replaced${DETAILS_SUFFIX}` : undefined;
+  return heading + (hasPredicate(joinSources(names)) ? DETAILS_SUFFIX : ' amended');
 }
