@@ -114,10 +114,10 @@ describe('procedure summary', () => {
       'VOR approach runways 09 and 27: minima changed',
     ],
     [
-      'the new text of a long replacement',
+      'no superseded text of a long replacement',
       'QPICH',
       'VOR RWY 09 NOTE 4 PUBLISHED AS PILOTS SHALL REPORT ESTABLISHED ON THE FINAL TRACK TO TWR ON 118.100MHZ.\nSHOULD READ PILOTS SHALL REPORT ESTABLISHED ON THE FINAL TRACK TO TWR ON 118.105MHZ.',
-      'VOR runway 09 note 4, new text: pilots shall report established on the final track to tower on 118.105 MHz',
+      'VOR runway 09 note 4 amended',
     ],
     [
       'no date of a chart',
@@ -262,6 +262,10 @@ describe('correction summary', () => {
     [
       'NOISE ABATEMENT AMD\nREMOVE 3. CIRCUITS NOT PERMITTED AT NGT.',
       'Noise abatement amended: remove item 3, which said: circuits not permitted at night',
+    ],
+    [
+      'CIRCUIT TRAINING\nSHOULD BE: CIRCUITS ARE PERMITTED ON WORKING DAYS ONLY.\nINSTEAD OF: CIRCUITS ARE PERMITTED EVERY DAY FOR ACFT THAT ARE BASED AT THE AD AND HAVE A NOISE CERTIFICATE.',
+      'Correction: circuit training should be: circuits are permitted on working days only',
     ],
     ['STAND 4 COORD TO READ 501234N 0081234E', 'Stand 4 coordinates amended'],
     ['AMD AIP AD 2.12 AS FLW:\nRWY 09 WID TO READ 45M', 'Runway 09 width to read 45 m'],

@@ -120,8 +120,5 @@ export function describeChangedParts(source: string, acceptsDetails: boolean): s
     !details.includes(OTHER_PART) &&
     !parts.includes(MISSED_APPROACH) &&
     otherLines.some((line) => line !== lines[0] && statesFact(line) && listChangedDetails(line).length === 0);
-  return (
-    (parts.includes(MINIMA) ? text.replace(MINIMA, nameMinima(source)) : text) +
-    (omitsFact ? MORE_SUFFIX : '')
-  );
+  return text.replace(MINIMA, () => nameMinima(source)) + (omitsFact ? MORE_SUFFIX : '');
 }

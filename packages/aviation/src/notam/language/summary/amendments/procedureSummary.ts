@@ -20,7 +20,7 @@ import {
   quoteUnderLabel,
 } from './quotations';
 import { summarizeReplacement } from './replacementSummary';
-import { hasForeignText, hasPredicate, joinSources, listStatements, type Statement } from './statements';
+import { hasForeignText, joinSources, listStatements, type Statement } from './statements';
 
 /** A longer quotation gives way to a composed line, where one can be proved. */
 const MAX_PREFERRED_QUOTE_LENGTH = 130;
@@ -82,9 +82,8 @@ function composeOutage(source: string): string | undefined {
 
 /** Puts one subject in place of an opening list of procedures, some of which can be within citations. */
 function quoteUnderList(statements: readonly Statement[], { first }: SummarySource): string | undefined {
-  const index = statements.findIndex(
-    ({ source }) => hasPredicate(source) || removeProcedureNames(source) !== '',
-  );
+  if (statements.length < 2) return undefined;
+  const index = statements.findIndex(({ source }) => removeProcedureNames(source) !== '');
   const statement = statements[index];
   const list = statement && index > 0 ? joinSource(first, statement.first) : '';
   if (!statement || countProcedures(list) < 2 || countProcedures(statement.source) > 0) return undefined;

@@ -65,8 +65,7 @@ function tidyLabels(quote: string): string {
   const text = quote
     .replace(/,? as follows?:/g, ':')
     .replace(/: - ?/g, ': ')
-    .replace(': is ', ' is ')
-    .replace(': read: ', ': read ');
+    .replace(': is ', ' is ');
   return text.includes('remove ') ? text.replace(REMOVED_ITEM_PATTERN, 'remove item $1, which said: ') : text;
 }
 
