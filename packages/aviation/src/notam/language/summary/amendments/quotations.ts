@@ -22,11 +22,10 @@ const FRAGMENT_PATTERN = /^(?:INSTEAD|COMPLETELY|NOT|WITHDRAWN|SUSPENDED|SHOULD|
 /** Superseded text without the text that replaces it. */
 const OLD_TEXT_PATTERN =
   /(?:IT SAYS|PUBLISHED AS)(?![^]*\b(?:SAY|READ|(?:SHOULD|MUST) BE)\b)|^(?![^]*\bREAD\b)[^]*(?:^|\n|: ?)INSTEAD OF/;
+const POINT_LABEL_PATTERN = /(?:non-)?compulsory reporting point (?=[A-Z]{3})/g;
 const LIST_REFERENCE_PATTERN = /\b(?:FLW|FOLLOWING|UNCHANGED)\b/;
 const REPLACEMENT_PATTERN =
   /(^|[:;] |,? )whe(?:re|n) it says:? ([^;]{1,80}?)[,;:]? (?:it )?(?:must|should|shall) (?:say|read|be):? /gi;
-/** The sentence after `REMOVE 15.` is the text of that item. */
-const REMOVED_ITEM_PATTERN = /\bremove (\d+); (?!add|amend|remove|delete|insert)/;
 
 function rewordReplacement(_: string, separator: string, oldText: string): string {
   return `${/^,? $/.test(separator) ? ': ' : separator}${oldText.startsWith("'") ? oldText : `"${oldText}"`} changed to `;
@@ -42,8 +41,9 @@ function isQuotable(statement: Statement): boolean {
 }
 
 function toExcerpt({ first, end, source, isListItem }: Statement): Excerpt {
+  const text = removeInlineCitations(joinText(first, end)).replace(/^[ ,]+/, '');
   return {
-    text: removeInlineCitations(joinText(first, end)).replace(/^[ ,]+/, ''),
+    text: source.includes('SEGMENT') ? text.replace(POINT_LABEL_PATTERN, '') : text,
     first,
     end: isOneOf(end, '. : ,') ? end.next : end,
     hasPredicate: hasPredicate(source),
@@ -61,18 +61,15 @@ function listExcerpts(statements: readonly Statement[], maxLength: number): Exce
   return (count < 0 ? statements : statements.slice(0, count)).map(toExcerpt);
 }
 
-function tidyLabels(quote: string): string {
-  const text = quote
-    .replace(/,? as follows?:/g, ':')
-    .replace(/: - ?/g, ': ')
-    .replace(': is ', ' is ');
-  return text.includes('remove ') ? text.replace(REMOVED_ITEM_PATTERN, 'remove item $1, which said: ') : text;
-}
-
 /** Removes the words that announce a list which is in `quote`; undefined when it has an open bracket or quotation mark. */
 function tidyQuote(quote: string | undefined): string | undefined {
   if (!quote || !isBalanced(quote)) return undefined;
-  const text = quote.includes(':') ? tidyLabels(quote) : quote;
+  const text = quote.includes(':')
+    ? quote
+        .replace(/,? as follows?:/g, ':')
+        .replace(/: - ?/g, ': ')
+        .replace(': is ', ' is ')
+    : quote;
   const reworded = text.includes('it says') ? text.replace(REPLACEMENT_PATTERN, rewordReplacement) : text;
   return reworded.replace(/^(?:the )?follow(?:ing)? (?=[^:]*:|ATS route)/i, '');
 }

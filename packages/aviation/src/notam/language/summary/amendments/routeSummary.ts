@@ -13,6 +13,7 @@ const CLOSURE_PATTERN = /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|SUSPENDED)\b/;
 const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJUST\w*)\b/;
 /** The routes to fly instead, which have levels of their own, up to a line with the levels of the closure. */
 const ALTERNATIVE_TEXT_PATTERN = /\b(?:ALTN|ALTERNAT|RE-?ROUT)[^]*?(?=\n(?:FROM|VERT)|$)/g;
+const ALL_LEVELS_PATTERN = /(?:GND|SFC)(?: TO |-)(?:UNL|FL ?(?:4[6-9]|[5-9]\d)\d)/;
 const LEVEL_PATTERN = /\bFL ?\d|\d ?(?:FT|M)\b/;
 
 function nameRoutes(designators: readonly string[]): string {
@@ -43,7 +44,7 @@ function describeClosure(statements: readonly Statement[], source: string): stri
     /\b(?:SEGMENTS?|BTN|BETWEEN|PORTION|(?:FM|FROM) (?!SFC|GND)[A-Z]+ TO)\b|[A-Z)] ?- ?[A-Z]{3}/.test(source);
   const scope = /(?:CLSD|CLOSED|AVBL) FOR /.test(source) ? ' for some flights' : '';
   const closure = source.replace(ALTERNATIVE_TEXT_PATTERN, '');
-  const hasLevels = LEVEL_PATTERN.test(closure) && !/(?:GND|SFC)(?: TO |-)UNL/.test(closure);
+  const hasLevels = LEVEL_PATTERN.test(closure) && !ALL_LEVELS_PATTERN.test(closure);
   const limit = describeExceptions(closure) || (hasLevels ? ' at certain levels' : scope);
   return `${hasSegments ? 'segments of ' : ''}${nameRoutes(designators)} ${state}${limit}`;
 }
