@@ -1,12 +1,12 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { appendSymbol, BOUNDARY, getWordSet, type Token } from '../tokens';
-import { separateColumns } from './columns';
+import { removeRuledLine, separateColumns } from './columns';
 import { joinCutWord } from './cutWords';
 import { endsSentence } from './fullStops';
 import { startsInlineItem } from './inlineItems';
 import { classifyLineBreak, type Layout } from './lineBreaks';
 import { continuesLine, getEndOffset, isParagraphNumber, isScheduleRow } from './lineShapes';
-import { isLinkMarker, markLink } from './links';
+import { isLinkMarker, isRoutePoint, markLink } from './links';
 import { findListMarkerEnd, isOrderedMarker, recordMarker } from './listMarkers';
 import { startsNextField, startsSentence, startsSentenceOnLine } from './sentenceStarts';
 import { omitEnclosingDashes, tidyGapAfterSymbol, tidySymbol, trackParenthesis } from './spacing';
@@ -78,7 +78,7 @@ function separateToken(token: Token, clauseClasses: number, state: SplitState): 
   const { previous, shape, raw } = token;
   const { isSentenceEnded } = state;
   if (shape === 'symbol') tidySymbol(token);
-  else if (previous.shape === 'symbol') tidyGapAfterSymbol(token);
+  else if (previous.shape === 'symbol' && !isSentenceEnded) tidyGapAfterSymbol(token);
   if (previous.shape === 'boundary') return false;
   let isNewLine = false;
   // A mark that was omitted must not leave an empty line.
@@ -139,6 +139,7 @@ function createState(first: Token, wrapColumn: number): SplitState {
     listOrdinals: {},
     lastBullet: undefined,
     paddedLines: [],
+    underlinedLine: undefined,
     hasUnpunctuatedBreak: false,
     isProse: false,
     flowedLine: undefined,
@@ -188,6 +189,10 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
       (isAfterMark || (raw !== '/' && raw !== '-') || !token.isAttached || token === state.markerEnd);
     let startsClause = false;
     if (isMark || isAfterMark || lineBreakCount > 0) {
+      if (isMark && raw.length > 1 && token !== first && removeRuledLine(token, state)) {
+        token = token.previous;
+        continue;
+      }
       if (!isMark && !isAfterMark && repairCutLine(token, state)) {
         clauseClasses |= token.previous.classes;
         continue;
@@ -211,7 +216,10 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     }
     clauseClasses |= classes;
     isAfterMark = isMark;
-    if ((classes & linkClass || (isMark && raw === '@')) && isLinkMarker(token)) {
+    const mayBeLink = classes & linkClass || (isMark && raw === '@');
+    if (
+      mayBeLink ? isLinkMarker(token) : raw === '.' && token.previous.shape === 'code' && isRoutePoint(token)
+    ) {
       token = markLink(token);
       nextOffset = getEndOffset(token) + 1;
     } else if (isMark && raw !== ',' && raw !== '-') {
@@ -220,7 +228,7 @@ export function splitClauses(first: Token, wrapColumn: number): Clause[] {
     hasFieldOrList = state.hasFieldOrList;
   }
   clause.classes = clauseClasses;
-  if (state.paddedLines.length > 0) separateColumns(state.paddedLines);
+  if (state.paddedLines.length > 0) separateColumns(state);
   first.gap = '';
   if (state.parenthesisDepth > 0) closeParentheses(clause.first, state.parenthesisDepth);
   return clauses;

@@ -1,6 +1,7 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { continuesLine, findRowLatitude, getEndOffset } from './lineShapes';
+import type { Layout } from './lineBreaks';
+import { continuesLine, findRowLatitude, getEndOffset, linkTokens } from './lineShapes';
 
 /** The plain text is set in a proportional font, in which spaces cannot align columns. */
 const COLUMN_SEPARATOR = ' | ';
@@ -9,6 +10,8 @@ const MIN_CERTAIN_GAP = 3;
 const MIN_GAP_COUNT = 2;
 /** A longer line has lost its line breaks, and separators would merge its rows. */
 const MAX_ROW_TOKENS = 40;
+/** Authors align cells loosely, but a row whose span differs by more from the header's has other columns. */
+const MAX_CELL_SHIFT = 20;
 const COLUMN_HEADINGS = 'TORA TODA ASDA LDA RVR OCH VIS';
 const CELL_VALUE_PATTERN = /^[1-9]\d{2,3}M?$/;
 
@@ -21,6 +24,8 @@ function followsColumnGap(token: Token): boolean {
   const { previous } = token;
   if (getGapWidth(token) < 2 || token.gap !== ' ' || isOneOf(token, ': /') || isOneOf(previous, ': . , ; /'))
     return false;
+  // The item number of `1)  L512` is in no column.
+  if (previous.raw === ')' && previous.previous.lineBreakCount > 0) return false;
   const isPosition = /\d[NS]$/.test(previous.raw) && /\d[EW]$/.test(token.raw);
   return !isPosition && (continuesLine(previous) || previous.shape !== 'symbol');
 }
@@ -43,9 +48,9 @@ function listFollowingTokens(lineFirst: Token): Token[] {
   return tokens;
 }
 
-function hasColumnGaps(tokens: readonly Token[]): boolean {
+function hasColumnGaps(tokens: readonly Token[], minGapCount: number): boolean {
   const cells = tokens.filter(followsColumnGap);
-  if (cells.length < MIN_GAP_COUNT) return false;
+  if (cells.length < minGapCount) return false;
   const functionWordCount = tokens.filter((token) => hasClass(token, WordClass.Function)).length;
   return cells.filter((cell) => getGapWidth(cell) >= MIN_CERTAIN_GAP).length >= functionWordCount;
 }
@@ -53,6 +58,18 @@ function hasColumnGaps(tokens: readonly Token[]): boolean {
 /** Under a row, `C 1200(880) 2400` is a row too, although its values fill their columns. */
 function isFilledRow(tokens: readonly Token[]): boolean {
   return tokens.every(({ shape }) => shape !== 'word') && tokens.some(startsNarrowCell);
+}
+
+/** Unlinks the line of dashes or equals signs at `first`, if it is one, and returns whether it did. */
+export function removeRuledLine(first: Token, layout: Layout): boolean {
+  if (first.lineBreakCount === 0) return false;
+  let end = first;
+  while (end.raw.startsWith('--') || end.raw.startsWith('==')) end = end.next;
+  if (end === first || end.lineBreakCount === 0) return false;
+  // Two line breaks keep the lines around the rule apart.
+  linkTokens(first.previous, Object.assign(end, { lineBreakCount: 2 }));
+  layout.underlinedLine ??= layout.lineFirst;
+  return true;
 }
 
 function keepLineBreak(token: Token): void {
@@ -64,17 +81,20 @@ function joinWrappedLongitude(first: Token, last: Token): void {
   const longitude = last.next;
   const latitude = findRowLatitude(longitude, first);
   if (!latitude || latitude === last) return;
-  last.next = longitude.next;
-  if (last.next !== BOUNDARY) last.next.previous = last;
-  Object.assign(longitude, { previous: latitude, next: latitude.next, gap: ' ', lineBreakCount: 0 });
-  latitude.next.previous = longitude;
-  latitude.next = longitude;
+  linkTokens(last, longitude.next);
+  linkTokens(Object.assign(longitude, { gap: ' ', lineBreakCount: 0 }), latitude.next);
+  linkTokens(latitude, longitude);
 }
 
-function isRow(lineFirst: Token, tokens: readonly Token[]): boolean {
+function isRow(lineFirst: Token, tokens: readonly Token[], minGapCount: number): boolean {
   // The periods of a schedule and the numbers of a checklist are no columns.
   if (hasClass(lineFirst, WordClass.Weekday) || lineFirst.raw === 'YEAR') return false;
-  return tokens.length <= MAX_ROW_TOKENS && hasColumnGaps(tokens);
+  return tokens.length <= MAX_ROW_TOKENS && hasColumnGaps(tokens, minGapCount);
+}
+
+/** Returns the distance from the first to the last of `cells`, which does not depend on the indentation. */
+function getSpan(cells: readonly Token[]): number {
+  return (cells[cells.length - 1]?.offset ?? 0) - (cells[0]?.offset ?? 0);
 }
 
 /** Sets the separators of `rows`, each given by the first tokens of its cells after the first. */
@@ -89,20 +109,25 @@ function markCells(rows: readonly Token[][]): void {
     rows.length === 1
       ? !isWide || dataRows.length === 0
       : modelRows.some((cells) => cells.length !== model.length);
+  const [header = [], firstRow = []] = rows;
+  const isShifted =
+    header.length === firstRow.length && Math.abs(getSpan(header) - getSpan(firstRow)) > MAX_CELL_SHIFT;
   for (const cells of rows) {
     for (const cell of cells) {
       cell.gap = COLUMN_SEPARATOR;
-      cell.isRaggedCell = isRagged || cells.length !== model.length;
+      cell.isRaggedCell = isRagged || isShifted || cells.length !== model.length;
     }
   }
 }
 
 /** Separates the cells of the table whose first row is at `first`, and returns the first token after the table. */
-function separateTable(first: Token): Token {
+function separateTable(first: Token, isUnderlined: boolean): Token {
   const rows: Token[][] = [];
   let rowFirst = first;
   let tokens = listFollowingTokens(rowFirst);
-  while (isRow(rowFirst, tokens) || (rows.length > 0 && isFilledRow(tokens))) {
+  // A ruled line under the header proves a table of two columns.
+  const minGapCount = isUnderlined ? 1 : MIN_GAP_COUNT;
+  while (isRow(rowFirst, tokens, minGapCount) || (rows.length > 0 && isFilledRow(tokens))) {
     rows.push(tokens.filter((token) => followsColumnGap(token) || startsNarrowCell(token)));
     keepLineBreak(rowFirst);
     const last = tokens[tokens.length - 1] ?? rowFirst;
@@ -116,11 +141,11 @@ function separateTable(first: Token): Token {
 }
 
 /** Separates the columns of the tables that start at any of `paddedLines`, the first tokens of lines. */
-export function separateColumns(paddedLines: readonly Token[]): void {
+export function separateColumns({ paddedLines, underlinedLine }: Layout): void {
   let tableEndOffset = 0;
   for (const lineFirst of paddedLines) {
     if (lineFirst.offset < tableEndOffset) continue;
-    const tableEnd = separateTable(lineFirst);
+    const tableEnd = separateTable(lineFirst, lineFirst === underlinedLine);
     if (tableEnd === BOUNDARY) return;
     tableEndOffset = tableEnd.offset;
   }

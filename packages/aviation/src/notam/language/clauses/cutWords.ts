@@ -1,21 +1,31 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token, tokenize } from '../tokens';
+import { linkTokens } from './lineShapes';
 
 const COORDINATE_PATTERN = /^(?:\d{6}(?:\.\d+)?[NS]|[01]\d{6}(?:\.\d+)?[EW]|\d{6}[NS][01]\d{6}[EW])$/;
 const MIN_WORD_LENGTH = 3;
+const LABEL_CLASSES = WordClass.DesignatorLabel | WordClass.RunwayLabel | WordClass.TaxiwayLabel;
 
 /** Whether `part` is no word by itself. `other` is the other part: the letter of `B AND` is a designator. */
 function isFragment(part: Token, other: Token): boolean {
   if (part.raw.length === 1) return part.raw !== 'A' && other.raw !== 'AND';
+  if (part.raw === 'AS') return part.next.raw === '.';
   const { form } = part.lexeme;
   return form === 'unlisted' || (form === 'glossary' && other.raw !== 'TO');
+}
+
+/** Whether `tail` is the identifier after `head`, as in `5NM SW EAR` or `CAT E`. */
+function introducesIdentifier(head: Token, tail: Token): boolean {
+  if (hasClass(head, WordClass.Direction)) return /(?:^|\d)(?:NM|KM|SM)$/.test(head.previous.raw);
+  return tail.raw.length === 1 && hasClass(head, LABEL_CLASSES);
 }
 
 function mayBeCutWord(head: Token, tail: Token): boolean {
   if (tail.shape !== 'word' || !(isFragment(head, tail) || isFragment(tail, head))) return false;
   // The letter of `S-ILS` or `L'AXE` belongs to what follows it.
   const isPrefix = tail.next.isAttached && isOneOf(tail.next, "- '");
-  return !isPrefix && !hasClass(head, WordClass.Foreign) && !hasClass(tail, WordClass.Foreign);
+  if (isPrefix || hasClass(tail, WordClass.Foreign) || introducesIdentifier(head, tail)) return false;
+  return !hasClass(head, WordClass.Foreign) || hasClass(head, WordClass.Direction);
 }
 
 /** Returns the token that `head` and `tail` spell together, if it makes more sense than they do apart. */
@@ -42,7 +52,7 @@ export function joinCutWord(tail: Token): boolean {
   const whole = findWhole(head, tail);
   if (!whole) return false;
   const { raw, shape, lexeme, classes } = whole;
-  Object.assign(head, { raw, shape, lexeme, classes, text: raw, next });
-  if (next !== BOUNDARY) next.previous = head;
+  Object.assign(head, { raw, shape, lexeme, classes, text: raw });
+  linkTokens(head, next);
   return true;
 }

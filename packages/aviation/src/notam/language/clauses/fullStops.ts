@@ -24,18 +24,21 @@ function isKnownWord({ lexeme: { form } }: Token): boolean {
 
 /** The point of `JOHN F. KENNEDY` or `(H. STEVENS)`. */
 function isInitialPoint({ previous, next }: Token): boolean {
-  if (previous.shape !== 'word' || previous.raw.length > 1 || !isName(next)) return false;
+  if (!isName(next)) return false;
   const before = previous.previous;
   return isName(before) || before.raw === '(' || (before.raw === '/' && isName(before.previous));
 }
 
-/** Whether `token` goes on from a distance, as in `40 FT. TO 60 FT` or `90 FT. EAST OF RWY 09`. */
-function continuesDistance(token: Token): boolean {
+/** Whether `token` goes on from `contraction` and its point, as in `40 FT. TO 60 FT` or `ELEV. 90FT`. */
+function continuesContraction(contraction: Token, token: Token): boolean {
   const { raw, next } = token;
-  if (raw === '(') return isOneOf(next, 'AGL AMSL MSL');
-  if (raw === 'TO') return hasDigits(next);
+  if (token.shape === 'code')
+    return raw < 'A' && token.lineBreakCount === 0 && isOneOf(contraction, 'PSN ELEV HGT ALT');
+  if (raw === 'WITH' || raw === 'ON') return contraction.raw === (raw === 'ON' ? 'INT' : 'COOR');
+  if (contraction.raw !== 'FT') return isOneOf(token, 'OF IS ARE WILL AGL AMSL MSL');
   if (raw === 'FROM' || raw === 'FM') return !hasDigits(next) && !isOneOf(next, 'SFC GND');
-  return hasClass(token, WordClass.Direction) && next.raw === 'OF';
+  if (hasClass(token, WordClass.Direction)) return next.raw === 'OF';
+  return raw === 'TO' ? hasDigits(next) : isOneOf(raw === '(' ? next : token, 'OF IS ARE WILL AGL AMSL MSL');
 }
 
 /** Whether `token` is the point of an abbreviation inside a sentence, as in `REF. AIP` or `NR. 5`. */
@@ -43,10 +46,11 @@ export function isAbbreviationPoint(token: Token): boolean {
   const { raw, previous, next } = token;
   if (raw !== '.' || previous.shape !== 'word' || next === BOUNDARY) return false;
   if (!hasClass(previous, WordClass.Abbreviated)) {
-    if (previous.raw === 'INTL' && hasClass(next, WordClass.AerodromeLabel)) return true;
     const isShortened = previous.lexeme.form === 'contraction' || previous.raw === 'FT';
-    if (previous.raw === 'FT' && continuesDistance(next)) return true;
-    return isInitialPoint(token) || (isShortened && isOneOf(next, 'OF IS ARE WILL AGL AMSL MSL'));
+    return (
+      (previous.raw.length === 1 && isInitialPoint(token)) ||
+      (isShortened && continuesContraction(previous, next))
+    );
   }
   if (hasClass(previous, WordClass.UsState) && previous.previous.raw === ',') return false;
   if (isOneOf(previous, 'REF APRX APPROX ST MT MR INCL') || isOneOf(next, ': NR NO NUMBER')) return true;
@@ -95,6 +99,8 @@ function endsUnspacedSentence({ previous, next }: Token): boolean {
 export function endsSentence(token: Token): boolean {
   const { next } = token;
   if (next === BOUNDARY && token.previous.raw.length > 1) return true;
+  // The points of `(ABC..KXYZ)` mean "direct".
+  if (token.raw === '..' && token.isAttached && next.isAttached && next.next.raw === ')') return false;
   if (token.raw.length > 1) return !isLetterDelimiter(token) && next.raw !== ',';
   const isInsideWord =
     token.previous.shape === 'word'

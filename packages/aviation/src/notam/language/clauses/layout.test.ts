@@ -37,6 +37,14 @@ describe('tables', () => {
     expect(getLines('WORKS EXTENDED.\n-----\nNEW DATES FOLLOW')).toContain('New dates follow');
   });
 
+  it('separates two columns under a ruled header', () => {
+    expect(getLines('STAND    SPAN\n=====    ====\n12       36M')).toEqual(['Stand | span', '12 | 36 m']);
+  });
+
+  it('keeps an item number out of the columns', () => {
+    expect(getLines('    RWY   TORA   LDA\n1)  09    2400   2300')[1]).toBe('1) 09 | 2400 | 2300');
+  });
+
   it('separates the columns', () => {
     expect(getLines('RWY TORA  TODA   LDA\n09  2400  2500   2300')).toEqual([
       'Runway | TORA | TODA | LDA',
@@ -57,6 +65,10 @@ describe('tables', () => {
   it.each([
     ['prose', 'STAND 4 IS  NOT TO BE  USED AT NIGHT'],
     ['rows with more cells than the header', 'RWY   TORA   LDA\n09   2400   900   2300'],
+    [
+      'a cell far from its heading',
+      'OCA                                    A      B\nCLIMB   3 PER CENT                     900(400)',
+    ],
     ['padded colons', 'HGT   :   20M'],
     ['a checklist', 'YEAR=2030  0101  0102  0103  0104  0105  0106  0107'],
   ])('finds no columns in %s', (_, text) => {
@@ -70,6 +82,10 @@ describe('lines that were cut inside a word', () => {
   it.each([
     ['IS CHAN\nGED', 'is changed'],
     ['IS AT 5000\n00N 0100000E', '50°00′00″N'],
+    ['IS 2NM SW\nEAR', 'south-west of EAR'],
+    ['IS IN SE\nCT 4', 'sector 4'],
+    ['IS FOR CAT\nE', 'category E'],
+    ['ADJOINS ARE\nAS.', 'areas.'],
     ['AT TWY B\nAND TWY C', 'B and'],
   ])('reads %s', (ending, expected) => {
     expect(getPlainText(`${fullLine} ${ending}`)).toContain(expected);

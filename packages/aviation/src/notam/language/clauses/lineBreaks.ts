@@ -1,4 +1,4 @@
-import { BOUNDARY, hasDigits, type Token } from '../tokens';
+import { BOUNDARY, hasDigits, isOneOf, type Token } from '../tokens';
 import { isAbbreviationPoint, isSplitNumberPoint } from './fullStops';
 import { EdgeWeight, getEndWeight, getStartWeight } from './lineEdges';
 import {
@@ -37,6 +37,8 @@ export interface Layout {
   lastBullet: Token | undefined;
   /** The first token of each line that has a run of spaces, and so may be a table row. */
   paddedLines: Token[];
+  /** The first token of the first line that has a ruled line under it. */
+  underlinedLine: Token | undefined;
   /** Whether a statement or a row has ended without a full stop, a colon or a list marker after it. */
   hasUnpunctuatedBreak: boolean;
   /** Whether a full line has ended in the middle of a phrase, or a sentence in the middle of a line. */
@@ -92,10 +94,6 @@ function getWidthWeight(token: Token, width: number, layout: Layout): number {
   return width <= MAX_WRAP_COLUMN ? EdgeWeight.Neutral : EdgeWeight.Rare;
 }
 
-function isDash({ raw, isAttached }: Token): boolean {
-  return raw === '-' && !isAttached;
-}
-
 /** Whether the list marker from `token` to `markerEnd` opens an item and is not the end of a wrapped sentence. */
 function startsListItem(token: Token, markerEnd: Token, width: number, layout: Layout): boolean {
   const { previous } = token;
@@ -109,6 +107,7 @@ function startsListItem(token: Token, markerEnd: Token, width: number, layout: L
       return false;
     }
     if (layout.lastBullet || width <= MAX_WRAP_COLUMN || previous.shape === 'symbol') return true;
+    const isDash = ({ raw, isAttached }: Token): boolean => raw === '-' && !isAttached;
     // A full line that has a dash of its own can be wrapped before another.
     return !token.next.isAttached && (isFieldRow(token.next) || !findOnLine(layout.lineFirst, isDash));
   }
@@ -167,6 +166,13 @@ function classifyByWeight(token: Token, width: number, layout: Layout): LineBrea
   return hasRoom || hasClearEdges ? 'uncertain' : 'wrap';
 }
 
+/** Whether the blank line before `token` is what a second wrapping left of the space that ended a full line. */
+function isBlankLineInPhrase(token: Token, layout: Layout): boolean {
+  const { previous } = token;
+  const isOpenEnded = previous.shape === 'word' && getEndWeight(previous) === EdgeWeight.Never;
+  return isOpenEnded && getJoinedWidth(token, layout) > MAX_LINE_WIDTH && !findListMarkerEnd(token);
+}
+
 /** Tells why the line was broken before `token`, and records in `layout` what that shows. */
 export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
   const { previous } = token;
@@ -174,11 +180,13 @@ export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
   if (previous.shape === 'symbol') {
     if (previous.raw === ':') return token.raw === '/' ? 'wrap' : 'deliberate';
     if (previous.raw === '-' && previous.previous.raw === ':') return 'deliberate';
-    if (previous === layout.lineFirst && previous.raw.startsWith('---')) return 'deliberate';
     if (previous.raw === '.' && (isSplitNumberPoint(previous) || isAbbreviationPoint(previous)))
       return 'wrap';
   }
-  if (token.lineBreakCount > 1) return 'deliberate';
+  if (token.raw === 'RMK' && isOneOf(previous, 'BFR BEFORE')) return 'deliberate';
+  // Only a route string is an identifier at this stage.
+  if (previous.role === 'identifier') return 'deliberate';
+  if (token.lineBreakCount > 1) return isBlankLineInPhrase(token, layout) ? 'wrap' : 'deliberate';
   if (token.shape === 'code' && isLongitude(token)) {
     if (isLatitude(previous)) return 'wrap';
     if (findRowLatitude(token, layout.lineFirst)) return 'uncertain';

@@ -25,7 +25,7 @@ const LAST_WORD_WEIGHTS: WeightTable = [
     `${FOREIGN_FUNCTION_WORDS} LE LES LA UN UNE EN EL LOS LAS INCLUDING INCL EXCLUDING REGARDING CONCERNING USING
     REQUIRING ALONG AROUND ABOUT ACROSS THRU THROUGH TOWARDS ONTO UPON BEYOND BEHIND ABEAM ABM TILL UPTO PLUS THEN
     WHERE EITHER BOTH EVERY ALSO DOES CANNOT COULD WOULD WEF DATED IAW ACCORDING INSTEAD STRONGLY KINDLY PLEASE PLS
-    TAKE TAKING SEE REFER`,
+    TAKE TAKING SEE REFER MIGHT TYPICALLY`,
   ],
   [
     EdgeWeight.Rare,
@@ -39,7 +39,7 @@ const LAST_WORD_WEIGHTS: WeightTable = [
     ENHANCED ALTIMETER ALTERNATE CATS DISREGARD SURVEILLANCE VIS
     UP OUT STNR PBN TRAINING IRREGULAR CIRCLING MDA VISIBILITY EQUIPPED DIRECT DCT REGISTERED CRUISING
     COMPACTED RUSSIAN RESERVED SUBJ ADJ GEO MOCA DELETE ADD AMEND CARGO WING EXIT POWER PROFILE
-    CURRENT`,
+    CURRENT PRKG POTENTIAL EXISTING DIFFERENT VOLCANIC PROVIDE REPLACES ENSURE ARFF`,
   ],
   [EdgeWeight.Neutral, 'OFF IT BELOW BLW ABOVE ABV'],
   [EdgeWeight.Possible, 'ONLY'],
@@ -59,7 +59,7 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
     EdgeWeight.Never,
     `${FOREIGN_FUNCTION_WORDS} BEING REMAINS CLSD U/S UNSERVICEABLE AGL AMSL MSL FT NM KM MHZ KHZ DEG UTC INTL RGNL
     MUNI FLD TAKING DATED THRU INSTEAD INCLUDING INCL EXCLUDING REGARDING USING ALONG AROUND THROUGH TOWARDS BEYOND
-    TILL`,
+    TILL UPTO IS ARE BE`,
   ],
   [
     EdgeWeight.Rare,
@@ -67,12 +67,12 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
     PERMITTED ALLOWED PROHIBITED ESTABLISHED ACTIVATED INSTALLED ERECTED LOCATED CHANGED AMENDED ADJUSTED SUSPENDED
     WITHDRAWN LIMITED DOWNGRADED ADVISED ADZ DEFINED BOUNDED DELIMITED CENTRED CENTERED PENETRATING CLOCKWISE RADIUS CENTRE CENTER SIDE SYSTEM FACILITY PLACE ARP FIR NEXT COMPLETELY PARTLY PARTIALLY TEMPORARILY
     SETTING OUTSIDE MORE LESS UPON RESERVATION OPS AREAS FLYING VIEW COUNTY FIELD SM FEET BASIS
-    TOWARD O/R`,
+    TOWARD O/R PENETRATES`,
   ],
   [EdgeWeight.Neutral, 'ANY AN ONLY'],
   [
     EdgeWeight.Possible,
-    'ALTN INFRINGES THE ALL NO IT PSN HGT HEIGHT ELEV ELEVATION OBST RWY TWY CHANGE READ USE GND SFC',
+    'ALTN INFRINGES THE ALL NO IT PSN HGT HEIGHT ELEV ELEVATION OBST RWY TWY CHANGE READ USE GND SFC POSSIBLE',
   ],
   [
     EdgeWeight.Likely,
@@ -89,13 +89,15 @@ const STATEMENT_OPENERS = 'AFTER AFT BEFORE BFR DURING DRG WHEN FOR FROM FM IN O
 const PHRASE_LEADS: Readonly<Record<string, string>> = {
   APPROACH: 'INITIAL FINAL',
   CAUTION: 'EXERCISE EXER EXTREME USE',
+  CREWS: 'GROUND FLIGHT FLT ACFT AIR',
   END: 'APCH APPROACH DEP DEPARTURE',
   MINIMUMS: 'TAKEOFF FIX',
   NOTE: 'CHART REQUIREMENTS OBSTACLE PLANVIEW PROFILE VIEW',
   NOTES: 'OBSTACLE',
+  REF: 'FUA',
   TURN: 'LEFT RIGHT CLIMBING',
   VEHICLE: 'AIRCRAFT AERIAL',
-  POINTS: 'HLDG HOLDING',
+  POINTS: 'HLDG HOLDING CONTROL CTL',
 };
 
 const DAY_PATTERN = /^\d\d?(?:TH)?$/;
@@ -118,6 +120,7 @@ function getLastSymbolWeight({ raw, next }: Token): number {
 /** Whether `token` completes a phrase that ends a statement, such as `NOT AVBL` or `AS FLW`. */
 function endsClosingPhrase({ raw, previous, next }: Token): boolean {
   if (previous.raw === 'NOT') return raw === 'AVBL' || raw === 'AVAILABLE' || raw === 'USE';
+  if (previous.raw === 'BE') return raw === 'CLARIFIED' || raw === 'CONFIRMED';
   if (previous.raw === 'AS') return raw === 'FLW' || raw === 'FOLLOWS';
   if (previous.raw === 'AND') return raw === 'NIGHT' && next.shape === 'word' && hasDigits(next.next);
   if (previous.raw === ':') return raw === 'NO' || raw === 'YES';
@@ -165,6 +168,8 @@ function startsSchedule(token: Token): boolean {
 
 /** Whether the word `token` is too little for a statement: the last of its sentence, or the participle of `ISSUED BY`. */
 function isSentenceTail({ raw, lexeme, next }: Token): boolean {
+  if (lexeme.form === 'contraction')
+    return next.raw === '.' && raw !== 'CTN' && (next.next === BOUNDARY || next.next.lineBreakCount > 0);
   if (lexeme.form !== 'word') return false;
   return next === BOUNDARY || next.raw === '.' || (raw.endsWith('ED') && hasClass(next, WordClass.Function));
 }
@@ -178,9 +183,11 @@ function isSubjectAfterValue({ previous, next }: Token): boolean {
 }
 
 /** Whether `token` ends a set phrase that the line before began, such as `EXERCISE CAUTION` or `4HR PPR`. */
-function completesPhrase({ raw, previous }: Token): boolean {
+function completesPhrase({ raw, previous, next }: Token): boolean {
   const leads = PHRASE_LEADS[raw];
   if (leads !== undefined) return isOneOf(previous, leads);
+  if (raw === 'NR') return hasClass(previous, WordClass.DesignatorLabel);
+  if (raw === 'CHANGE') return next.raw === 'TO' && next.next.raw !== 'READ' && hasDigits(previous);
   // The FAA's `BCST (TIS-B) SER MAY NOT BE AVBL`.
   if (raw === 'SER' || raw === 'SERVICES')
     return previous.raw === ')' && previous.previous.raw.endsWith('S-B');
@@ -201,8 +208,9 @@ export function getStartWeight(token: Token): number {
     if (startsSchedule(token)) return EdgeWeight.Possible;
   }
   if (token.next.raw === 'OF' && hasClass(token, WordClass.Direction)) return EdgeWeight.Rare;
-  // After a verb, `THE` opens its object.
-  if (token.raw === 'THE' && token.previous.raw.endsWith('ING')) return EdgeWeight.Rare;
+  // After a verb or before the last word of a sentence, `THE` opens an object.
+  if (token.raw === 'THE' && (token.previous.raw.endsWith('ING') || token.next.next.raw === '.'))
+    return EdgeWeight.Rare;
   if (completesPhrase(token)) return EdgeWeight.Never;
   const weight = (firstWordWeights ??= indexWeights(FIRST_WORD_WEIGHTS)).get(token.raw);
   if (weight !== undefined) return weight;

@@ -18,6 +18,12 @@ export function getEndOffset(token: Token): number {
   return token.offset + token.raw.length;
 }
 
+/** Makes `next` follow `token`, which drops the tokens between them. */
+export function linkTokens(token: Token, next: Token): void {
+  token.next = next;
+  if (next !== BOUNDARY) next.previous = token;
+}
+
 export function continuesLine(token: Token): boolean {
   return token.lineBreakCount === 0 && token !== BOUNDARY;
 }
@@ -110,6 +116,7 @@ function isSameKind(one: Token, other: Token): boolean {
 function startsValueRun(first: Token): boolean {
   if (!hasDigits(first)) return false;
   const { next } = first;
+  if (next.raw === ',' && next.next.shape === 'word') return false;
   if (next.shape === 'symbol') return first.raw < 'A' || next.raw === '/' || next.raw === ',';
   return isSameKind(first, next) || (first.raw < 'A' && first.raw.length > MAX_SHORT_VALUE_LENGTH);
 }
@@ -179,10 +186,18 @@ function isAerodromeHeading({ shape, raw, previous }: Token): boolean {
   return previous === BOUNDARY && shape === 'code' && /^C[A-Z][A-Z\d]\d$/.test(raw);
 }
 
+/** Whether the word `token` opens the subject of a trigger notice, under a heading that ends with its date. */
+function followsTriggerDate(token: Token): boolean {
+  const { previous } = token;
+  const month = previous.previous.raw === '-' ? previous.previous.previous : previous.previous;
+  return token.shape === 'word' && hasClass(month, WordClass.Month) && !isOneOf(token, 'EST PUBLISHED');
+}
+
 /** Returns the weight of the shape of the line that starts at `token`: a labelled field, a row or plain text. */
 export function getShapeWeight(token: Token, lineFirst: Token, rowFirst: Token): number {
   if (repeatsRow(token, rowFirst)) return EdgeWeight.Certain;
-  if (isParagraphNumber(token)) return EdgeWeight.Certain;
+  if (isParagraphNumber(token) || (lineFirst.raw === 'TRIGGER' && followsTriggerDate(token)))
+    return EdgeWeight.Certain;
   if (isAerodromeHeading(lineFirst)) return EdgeWeight.Likely;
   if (endsValueRun(token, lineFirst) || repeatsValueRow(token, lineFirst)) return EdgeWeight.Strong;
   const colon = findLabelColon(token);

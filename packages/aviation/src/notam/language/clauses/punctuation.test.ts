@@ -45,6 +45,10 @@ describe('lines that lost their breaks', () => {
 describe('marks', () => {
   it.each([
     ['USE CAUTION? BIRDS', 'Use caution; birds'],
+    ['READ ?QUOT?NO ENTRY?QUOT?', 'Read "no entry"'],
+    ['SIGN ?NO ENTRY? MISSING', 'Sign "no entry" missing'],
+    ['SIGN ,,NO ENTRY,, MISSING', 'Sign "no entry" missing'],
+    ['APRON WET. )=', 'Apron wet.'],
     ['ICING BELOW 5?C', 'Icing below 5°C'],
     ['CHANGES:-\nNEW FENCE', 'Changes:\nNew fence'],
     ['ZONE ...D... OPEN', 'Zone D open'],

@@ -88,6 +88,8 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   CANCELED: startsCancellation,
   CAUTION: startsAdvice,
   CONTACT: followsState,
+  CRANE: ({ previous, next }) =>
+    previous.raw === 'LGTD' && previous.previous.raw === 'AND' && hasClass(next, WordClass.Auxiliary),
   CTC: followsState,
   CTN: startsAdvice,
   DO: ({ next }) => next.raw === 'NOT' && next.next.raw === 'USE',
@@ -120,12 +122,23 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
 
 /** These words are frequent, and open a sentence only at the start of a line. */
 const LINE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
+  ACTUAL: ({ previous }) => endsValue(previous),
+  AFTER: ({ previous, next }) => previous.shape === 'number' && next.next.raw === 'HOURS' && !hasDigits(next),
   BELOW: ({ previous, next }) => hasDigits(previous) && isOneOf(next, 'ANGLE ANGEL'),
+  END: ({ next }) => hasClass(next, WordClass.Geometry),
+  EXC: ({ previous }) => previous.raw === 'POSSIBLE',
+  FOR: ({ previous, next }) => previous.raw === 'FLYING' && next.next.raw === ',',
   IF: opensConditionalSentence,
+  MAX: ({ previous, next }) =>
+    isOneOf(next, 'HGT HEIGHT ELEV') && previous.raw !== ')' && endsValue(previous),
+  OTHER: ({ next }) => next.raw === 'TIMES',
+  OUT: ({ next }) => next.raw === 'OF' && next.next.raw === 'THESE',
   OPR: (token) => startsLine(token) && isOneOf(token.next, 'WILL CTC') && token.next.next.raw !== 'TAKE',
-  OUTSIDE: opensConditionalSentence,
+  OUTSIDE: (token) =>
+    (token.next.raw === 'THESE' && hasDigits(token.previous)) || opensConditionalSentence(token),
+  PILOT: ({ next }) => next.raw === 'RESPONSIBILITY',
   THE: (token) =>
-    (startsLine(token) && token.next.next.raw !== 'DAY') || isOneOf(token.next.next, 'WILL INCLUDES'),
+    (startsLine(token) && !isOneOf(token.next.next, 'DAY .')) || isOneOf(token.next.next, 'WILL INCLUDES'),
 };
 
 /** Whether the word `token`, which is the first of its line, opens a sentence by a rule for that position. */

@@ -1,11 +1,12 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { endsInitialism, isAbbreviationPoint, isLetterDelimiter, isSplitNumberPoint } from './fullStops';
-import { continuesLine, findOnLine } from './lineShapes';
+import { continuesLine, findOnLine, linkTokens } from './lineShapes';
 import { findListMarkerEnd } from './listMarkers';
 
 /** After a longer word, a hyphen at the end of a line is more often a dash. */
 const MAX_STEM_LENGTH = 5;
+const MAX_QUOTED_TOKENS = 12;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** `OCA(H)`, `720(367)` and `AREA(S)` are written without a space. */
@@ -26,6 +27,29 @@ function isPluralSuffix({ raw, previous, next }: Token): boolean {
 
 function omit(token: Token): void {
   token.gap = token.text = '';
+}
+
+/** Returns the mark that closes the quotation that `mark` opens, which is the next one with its spelling. */
+function findClosingMark(mark: Token): Token | undefined {
+  let end = mark.next;
+  if (end.shape !== 'word' || !end.isAttached) return undefined;
+  for (let count = 0; count < MAX_QUOTED_TOKENS && end.raw !== mark.raw && end.raw !== '.'; count++)
+    end = end.next;
+  return end.raw === mark.raw && end.isAttached ? end : undefined;
+}
+
+/** Restores the quotation marks of `?QUOT?`, `?TEXT?` or `,,TEXT,,` at `mark`, and returns whether it did. */
+function restoreQuotationMarks(mark: Token): boolean {
+  const end = findClosingMark(mark);
+  if (!end) return false;
+  if (mark.raw === ',') {
+    if (end.next.raw !== ',') return false;
+    [mark.previous, end.next].forEach(omit);
+    mark.gap = ' ';
+  } else if (mark.next.raw === 'QUOT' && mark.next.next === end) linkTokens(mark, end.next);
+  else if (mark.isAttached || (end.next.isAttached && end.next.shape !== 'symbol')) return false;
+  for (const token of [mark, end]) Object.assign(token, { raw: '"', text: '"' });
+  return true;
 }
 
 /** The teleprinter alphabet has no semicolon and no degree sign, so each arrives as `?`. */
@@ -51,7 +75,7 @@ export function tidySymbol(token: Token): void {
     case ':':
     case ';':
       token.gap = '';
-      if (previous.raw === raw) omit(token);
+      if (previous.raw === raw && !(raw === ',' && restoreQuotationMarks(token))) omit(token);
       break;
     case ')':
       token.gap = '';
@@ -75,9 +99,14 @@ export function tidySymbol(token: Token): void {
       else if (raw === '-' && token.isAttached && isOneOf(previous, '. :') && !token.next.isAttached)
         omit(token);
       break;
+    case '/':
+      // The wrapped `/25` of `07/25`.
+      if (token.lineBreakCount === 1 && token.next.isAttached && hasDigits(previous) && hasDigits(token.next))
+        token.gap = '';
+      break;
     case '?':
     case REPLACEMENT_CHARACTER:
-      restoreLostSymbol(token);
+      if (!restoreQuotationMarks(token)) restoreLostSymbol(token);
   }
 }
 
@@ -148,7 +177,11 @@ function tidyGapAfterPoint(token: Token): void {
 export function trackParenthesis(token: Token, depth: number, markerEnd: Token | undefined): number {
   if (token.raw === '(') return depth + 1;
   if (depth > 0) return depth - 1;
-  if (token !== markerEnd && (token.next === BOUNDARY || token.lineBreakCount > 0)) omit(token);
+  const { next } = token;
+  // The `=` of `)=` is the end-of-message signal.
+  const isSignalled = next.raw === '=' && (next.next.raw === '.' ? next.next : next).next === BOUNDARY;
+  if (isSignalled) [token, next, next.next].filter((mark) => mark !== BOUNDARY).forEach(omit);
+  else if (token !== markerEnd && (next === BOUNDARY || token.lineBreakCount > 0)) omit(token);
   return 0;
 }
 

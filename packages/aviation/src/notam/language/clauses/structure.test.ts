@@ -10,6 +10,12 @@ describe('wrapped lines', () => {
     ['a position', 'AREA:  500000N\n0100000E'],
     ['a condition', 'FOR INOP\nALS, INCREASE VIS'],
     ['a citation', 'FULL DETAILS OF THE NEW CIRCUIT PATTERN ARE IN THE CURRENT\nUK AIP'],
+    [
+      'a blank line in a phrase',
+      'THE NORTHERN APRON AND BOTH OF ITS ACCESS ROADS CAN BE USED ONLY WITH\n\nPERMISSION',
+    ],
+    ['a label of two words', 'MODEL FLYING BESIDE THE NORTHERN FENCE TAKES PLACE DAILY. FUA\nREF: 12'],
+    ['the last word of a sentence', 'FENCE 90M EAST OF RWY09/27\nCL.'],
     ['a correction', 'WHERE IT SAYS 100 IT MUST SAY 110'],
   ])('joins %s', (_, text) => {
     expect(getLines(text)).toHaveLength(1);
@@ -17,6 +23,8 @@ describe('wrapped lines', () => {
 
   it.each([
     ['THE BEARING STRENGTH OF THE WHOLE NORTHERN APRON IS NOW PCR 410/\nR/B/W/T', 'PCR 410/R/B/W/T'],
+    ['BIRDS ON RWY 09\n/27', '09/27'],
+    ['MAST ELEV. 90FT', 'elevation 90 ft'],
     ['SEE PAGE ENR 4.1\n-12', 'ENR 4.1-12'],
     ['MAST AT 40.123456,\n-70.654321', '40.123456, -70.654321'],
     ['VALID TILL 30 . 11 .2031', '30.11.2031'],
@@ -31,6 +39,14 @@ describe('rows and statements', () => {
   it.each([
     ['RMK: FLAG ON MAST\nFROM SFC TO 90FT AMSL', 'From surface to 90 ft above mean sea level'],
     ['- ABKOL A1 DEMIX\nFOR WESTBOUND:', 'For westbound:'],
+    ['- ABKOL A1 DEMIX,\nFOR WESTBOUND:', 'For westbound:'],
+    ['CHARTS:\nSID RWY 09,\nSTAR RWY 27', 'STAR runway 27'],
+    ['ROUTES:\nY1.THANK..KXYZ\nY2.ABKOL.L3.DEMIX', 'Y1.THANK..KXYZ'],
+    ['NOTAM SUBJECT TO QUERY - DATES TO BE CONFIRMED\nAPRON CLSD', 'Apron closed'],
+    ['TRIGGER NOTAM - PERM AIRAC AIP AMDT 07/31 WEF 10 JUL 2031\nNEW APRON', 'New apron'],
+    ['SUN 0800-1200\nOUT OF THESE HOURS NO FUEL', 'Out of these hours no fuel'],
+    ['AREA R1 ACT DUE MIL FLYING\nFOR ACCESS, CTC TWR', 'For access, contact tower'],
+    ['MAST FLAGGED AND LGTD CRANE WILL BE LOWERED', 'Crane will be lowered'],
     ['OVER WATER 900FT\nOVER HILLS 2000FT', 'Over hills 2000 ft'],
     ['HGT: 40FT AGL\nNOT LIGHTED', 'Not lighted'],
     ['FLOW MEASURES APPLY\nFOR SLOT DETAILS SEE WEBSITE', 'For slot details see website'],

@@ -1,7 +1,7 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import type { Layout, LineBreak } from './lineBreaks';
-import { EdgeWeight, isStatementOpener } from './lineEdges';
+import { EdgeWeight, getStartWeight, isStatementOpener } from './lineEdges';
 import {
   findOnLine,
   isFieldRow,
@@ -21,7 +21,7 @@ const MAX_HEADING_WIDTH = 32;
 /** Whether the line at `token` is the `FROM SFC TO 300FT AMSL` that gives the limits of the whole notice. */
 function isLimitsFooter(token: Token): boolean {
   const { raw, next } = token;
-  if (raw !== 'FROM' || !isOneOf(next, 'SFC GND') || next.next.raw !== 'TO') return false;
+  if (raw !== 'FROM' || !isOneOf(next, 'SFC GND') || !isOneOf(next.next, 'TO UP')) return false;
   return findOnLine(token, (last) => last.next === BOUNDARY && last.raw !== '.') !== undefined;
 }
 
@@ -94,12 +94,26 @@ export function classifyTiedBreak(token: Token, width: number, endWeight: number
   return 'wrap';
 }
 
+/** Whether the line before `token` is a whole item of a list that has one item and its comma on each line. */
+function isCommaListBreak(token: Token, layout: Layout): boolean {
+  const { lineFirst } = layout;
+  if (token.shape !== 'word' || layout.parenthesisDepth > 0 || layout.flowedLine === lineFirst) return false;
+  const isInnerComma = ({ raw, next }: Token): boolean => raw === ',' && next !== token;
+  const isItem =
+    (lineFirst === layout.rowFirst && isListedRow(lineFirst)) ||
+    (isOneOf(lineFirst.previous, ', :') && !findOnLine(lineFirst, isInnerComma));
+  return isItem && getStartWeight(token) >= EdgeWeight.Neutral && !isOneOf(token, 'THE A AN');
+}
+
 /** Classifies a break after a comma, which separates rows as well as the parts of a sentence. */
 export function classifyCommaBreak(token: Token, width: number, layout: Layout): LineBreak {
   const { lineFirst, rowFirst, wrapColumn } = layout;
   if (isFieldRow(token) && (isFieldRow(rowFirst) || (isScheduleRow(lineFirst) && width < wrapColumn)))
     return 'deliberate';
   if (isScheduleRow(token) && isScheduleRow(lineFirst)) return 'uncertain';
+  if (width >= wrapColumn) return 'wrap';
+  if (hasClass(token, WordClass.Function) && isListedRow(rowFirst) && startsHeading(token))
+    return 'deliberate';
   const isRow = repeatsRow(token, rowFirst) || repeatsRow(token, lineFirst) || isTableRow(token);
-  return isRow && width < wrapColumn ? 'uncertain' : 'wrap';
+  return isRow || isCommaListBreak(token, layout) ? 'uncertain' : 'wrap';
 }
