@@ -1,4 +1,5 @@
 import { getCategory } from './classification/category';
+import { findCriticalClause } from './classification/criticalClauses';
 import { getSeverity } from './classification/severity';
 import { splitClauses } from './clauses/clauses';
 import { findWrapColumn } from './clauses/lineBreaks';
@@ -61,6 +62,7 @@ export function interpretNotamBody({
   const { runways, taxiways } = listAffected(clauses, closures);
   const severity =
     runwayLimits.length > 0 ? 'critical' : getSeverity(first, qCode ?? '', category, closures, classes);
+  const criticalClause = severity === 'critical' ? undefined : findCriticalClause(clauses);
   const source = { first, category, clauses, closures, qCode, procedureStart, runways };
 
   return {
@@ -70,9 +72,9 @@ export function interpretNotamBody({
     wordCount,
     unknownWordCount,
     foreignWordCount,
-    summary: hasOwnSummary && closures.length === 0 ? '' : buildSummary(source, text.length),
+    summary: hasOwnSummary && closures.length === 0 ? '' : buildSummary(source, text.length, criticalClause),
     category,
-    severity,
+    severity: criticalClause ? 'critical' : severity,
     runways,
     taxiways,
     closures: closures.length > 0 ? closures.map(toClosure).concat(runwayLimits) : runwayLimits,

@@ -3,6 +3,7 @@ import type { StatedClosure } from '../closures/closures';
 import { WordClass } from '../lexicon/wordClasses';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import type { NotamCategory } from '../types';
+import { followsWord } from './operationalEffects';
 import { indexWords } from './wordIndex';
 
 /** Keyed by the two subject letters of a Q code, or by the first of them. */
@@ -48,11 +49,12 @@ const KEYWORD_WINDOW = 60;
 
 let keywordCategories: Map<string, NotamCategory> | undefined;
 
-/** `STAND 4 RESTRICTED` and `TAXI ROUTE` are not about airspace, and a late `OBSTACLE` is no subject. */
+/** `STAND 4 RESTRICTED` and `TAXI ROUTE` are not about airspace, and a cause or a late `OBSTACLE` is no subject. */
 function isOtherSense(token: Token): boolean {
   if (isOneOf(token, 'RESTRICTED PROHIBITED RESERVED DANGER'))
     return !isOneOf(token.next, 'AREA AREAS AIRSPACE ZONE') && !isOneOf(token.next.next, 'LAND ENTER');
   if (isOneOf(token, 'ROUTE RTE')) return isOneOf(token.previous, 'TAX TAXI TAXIING TOWING');
+  if (isOneOf(token, KEYWORDS.obstacle ?? '') && followsWord(token, 'DUE')) return true;
   return token.offset > KEYWORD_WINDOW && isOneOf(token, 'OBSTACLE OBSTACLES CRANE');
 }
 

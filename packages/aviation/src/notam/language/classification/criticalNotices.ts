@@ -48,8 +48,9 @@ function namesIlsWithOtherAid(token: Token): boolean {
 function statesLandingAidOutage(first: Token, outage: Token | undefined, qCode: string): boolean {
   if (!outage || isOneOf(first, 'OM MM IM OUTER MIDDLE INNER')) return false;
   // `CAT II/III NA` and `NOT USABLE FOR AUTOLAND` leave category I.
-  if (outage.raw === 'NA' && isOneOf(outage.previous, 'II III II/III')) return false;
-  if (outage.next.next.next.raw === 'AUTOLAND') return false;
+  if (outage.raw === 'NA' && isOneOf(outage.previous, 'II III II/III') && !containsWord(first, 'I', outage))
+    return false;
+  if (outage.next.next.raw === 'FOR' && outage.next.next.next.raw === 'AUTOLAND') return false;
   const aids = ILS_ACCESSORY_CODE_PATTERN.test(qCode)
     ? 'LOC LLZ GP LOCALIZER LOCALISER'
     : 'ILS LOC LLZ GP LOCALIZER LOCALISER GLIDE GLIDESLOPE';

@@ -32,6 +32,9 @@ const WORKS_WORDS = 'WORK WORKS CONSTRUCTION RECONSTRUCTION REHABILITATION TRAVA
 const COMPLETION_WORDS = 'COMPLETED CMPL FINISHED COMPLETION CNL';
 /** Data that a crew sets or reads back, so that its correction is not editorial. */
 const OPERATIONAL_DATA_WORDS = 'FREQ FREQUENCY WAYPOINT WAYPOINTS CAT';
+/** Only a Q code tells an editorial correction from one of a minimum, a track or a limit. */
+const UNCODED_EFFECT_WORDS = `READ INSTEAD LIRE MINIMA MINIMUMS OCA OCH MDA PDG SID STAR IAC IAP PROCEDURE PROCEDURES CIRCLING
+  CLEARANCE INTERRUPTION`;
 const WITHDRAWAL_CODE_PATTERN = /^Q(?:[RW].(?:AW|CD|CN|XX)|[FINO].(?:LT|XX))/;
 const WITHDRAWAL_WORDS = getWordSet(
   'WITHDRAWN DEACTIVATED CNL CANCELLED SUPPRIME SUPPRIMEE SUSPENDUE DESACTIVEE',
@@ -128,6 +131,11 @@ function statesLimit({ raw, shape, previous }: Token): boolean {
   return shape === 'word' && LIMIT_PATTERN.test(raw);
 }
 
+/** Whether a text without a Q code concerns a procedure or corrects published data. */
+export function hasUncodedEffect(first: Token, qCode: string): boolean {
+  return qCode === '' && containsWord(first, UNCODED_EFFECT_WORDS);
+}
+
 /** Whether the text has a limit, unfinished works or corrected operational data, which outweigh any evidence. */
 function hasCounterevidence(first: Token): boolean {
   if (findToken(first, BOUNDARY, statesLimit)) return true;
@@ -143,9 +151,9 @@ function statesNeutralFact(token: Token): boolean {
   if (token.raw === 'CNL' || token.raw === 'CANCELLED') return followsWord(token, 'SUP');
   if (token.raw === 'AVBL' && token.previous.raw === 'NOW')
     return followsWord(token.previous.previous, 'AMDT AIRAC');
-  return (
-    token.next.next === BOUNDARY && isOneOf(token, 'AVBL AVAILABLE OPR OPERATIONAL OPN OPEN SERVICEABLE')
-  );
+  const isFinalState =
+    token.next.next === BOUNDARY && isOneOf(token, 'AVBL AVAILABLE OPR OPERATIONAL OPN OPEN SERVICEABLE');
+  return isFinalState && !followsWord(token, 'NO NIL');
 }
 
 /**

@@ -5,7 +5,13 @@ import { isOutage, OUTAGE_CLASSES } from '../outages';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import type { NotamCategory, NotamSeverity } from '../types';
 import { isCriticalNotice } from './criticalNotices';
-import { isCancellation, isInformational, isObstacleLightOutage, isWithdrawal } from './informationalNotices';
+import {
+  hasUncodedEffect,
+  isCancellation,
+  isInformational,
+  isObstacleLightOutage,
+  isWithdrawal,
+} from './informationalNotices';
 import { assessObstacle, statesMovementBan } from './operationalEffects';
 import { getSurfaceSeverity } from './surfaceSeverity';
 import { closesAerodromes } from './trafficBans';
@@ -26,6 +32,7 @@ function isRestriction(token: Token): boolean {
 /** An obstacle matters to an airline only when the notice also restricts a procedure or reports another outage. */
 function getObstacleSeverity(first: Token, qCode: string): NotamSeverity {
   if (assessObstacle(first).isHazard) return statesMovementBan(first) ? 'critical' : 'caution';
+  if (hasUncodedEffect(first, qCode)) return 'caution';
   if (qCode.startsWith('QO') || isOneOf(first, 'MAST WIND WINDTURBINE WINDTURBINES')) return 'information';
   const subject = findToken(first, BOUNDARY, (token) => token.raw.startsWith('OBS') || isOutage(token));
   return subject && isOutage(subject) ? 'caution' : 'information';
@@ -58,7 +65,10 @@ export function getSeverity(
   }
   const hasRestriction = token !== BOUNDARY;
   if (isCriticalNotice(first, qCode, category, hasRestriction)) return 'critical';
-  if (!hasRestriction) return isInformational(first, qCode, category) ? 'information' : 'caution';
+  if (!hasRestriction)
+    return isInformational(first, qCode, category) && !hasUncodedEffect(first, qCode)
+      ? 'information'
+      : 'caution';
   if (
     category !== 'procedure' &&
     isObstacleLightOutage(token) &&

@@ -1,3 +1,4 @@
+import type { Clause } from '../clauses/clauses';
 import { capitalize } from '../render';
 import { summarizeAirspace } from './airspace/airspaceSummary';
 import { summarizeAmendment } from './amendments/amendmentSummary';
@@ -5,6 +6,7 @@ import { summarizeClosures } from './closures/closureSummary';
 import { summarizeForeignText } from './foreign/foreignSummary';
 import { findEnglishPart, opensInForeignLanguage } from './foreign/languageParts';
 import { summarizeObstacle } from './obstacles/obstacleSummary';
+import { quoteNotice } from './quotation';
 import { summarizeStatement } from './statementSummary';
 import { EXCEPTION_SUFFIX, LANGUAGE_SUFFIX, MORE_SUFFIX } from './suffixes';
 import { MAX_SUMMARIZED_LENGTH, truncateSource } from './truncation';
@@ -48,10 +50,19 @@ function summarizeNotice(source: SummarySource): string {
   );
 }
 
-/** Summarises a text of `textLength` characters. A closure counts wherever it stands, so its text is read whole. */
-export function buildSummary(source: SummarySource, textLength: number): string {
+/** A closure counts wherever it stands, so its text is read whole. */
+function summarizeWithinLimit(source: SummarySource, textLength: number): string {
   if (source.qCode === 'QKKKK' || source.first.raw === 'CHECKLIST') return 'Checklist of valid NOTAMs';
   if (textLength <= MAX_SUMMARIZED_LENGTH || source.closures.length > 0) return summarizeNotice(source);
   const summary = summarizeNotice(truncateSource(source));
   return summary.endsWith(')') || summary.endsWith(' the text') ? summary : summary + MORE_SUFFIX;
+}
+
+/** Summarises a text of `textLength` characters. The summary opens with `criticalClause` unless it quotes that. */
+export function buildSummary(source: SummarySource, textLength: number, criticalClause?: Clause): string {
+  // Quoted first, because summarising can unlink tokens.
+  const quotation = criticalClause && quoteNotice([criticalClause]);
+  const summary = summarizeWithinLimit(source, textLength);
+  if (!quotation || summary.toLowerCase().includes(quotation.toLowerCase())) return summary;
+  return `${capitalize(quotation)}. ${summary}`;
 }

@@ -19,7 +19,7 @@ describe('closure summary', () => {
     ['JUN 03 09 0100-0300 RWY 07/25 CLSD', 'At certain times, runway 07/25 closed'],
     ['TWY K AND APRON 2 CLSD', 'Taxiway K and apron 2 closed'],
     ['TWY K CLSD.\nSTAND 4 CLSD.', 'Taxiway K closed; other closures'],
-    ['TWY K CLSD.\nILS RWY 07 U/S.', 'Taxiway K closed; other restrictions'],
+    ['TWY K CLSD.\nILS RWY 07 U/S.', 'ILS runway 07 unserviceable. Taxiway K closed; other restrictions'],
     ['FIRST 300M OF RWY 07 CLSD.\nTHR RWY 07 DISPLACED.', 'Runway 07 partly closed; threshold displaced'],
     ['K, L VE M TAKSIYOLLARI KAPALIDIR', 'Taxiways K, L and M closed (text not in English)'],
     ['PISTE NON REVETUE 07/25 FERMEE', 'Unpaved runway 07/25 closed (text not in English)'],
