@@ -115,7 +115,8 @@ export function isPredicatePosition(token: Token): boolean {
 }
 
 export function precedesPluralVerb({ previous, next }: Token): boolean {
-  return isOneOf(next, PLURAL_VERBS) && previous.raw !== 'OF' && next.gap !== '\n';
+  const verb = next.raw === 'WHICH' ? next.next : next;
+  return isOneOf(verb, PLURAL_VERBS) && previous.raw !== 'OF' && next.gap !== '\n';
 }
 
 export function precedesDigits(token: Token): boolean {

@@ -19,6 +19,18 @@ describe('contractions that their context decides', () => {
     ['SEV CRANES ERECTED', 'Several cranes erected'],
     ['OBS: NIL', 'Remark: nil'],
     ['APCH LGT BCN U/S', 'Approach light beacon unserviceable'],
+    ['APN FRICTION\nPOOR:SPOT 2\nNR:TWY K', 'Apron friction\nPoor: spot 2\nNot reported: taxiway K'],
+    ['MAST LGTD F R', 'Mast lighted fixed red'],
+    ['PAPI GPA 3.2DEG', 'PAPI glide path angle 3.2°'],
+    ['MAST 90M EAST OF HRP', 'Mast 90 m east of heliport reference point'],
+    ['NDB C/S QJ U/S', 'NDB call sign QJ unserviceable'],
+    ['DME NOT CLBR', 'DME not calibrated'],
+    ['CLSD TO ALL TYP', 'Closed to all aircraft types'],
+    ['THR ID LGT U/S', 'Threshold identification lights unserviceable'],
+    ['FUEL PPR ONLY', 'Fuel with prior permission only'],
+    ['NEW MNM LPV', 'New minima LPV'],
+    ['DEP VFR TFC TO CALL', 'Departing VFR traffic to call'],
+    ['FILE A DEP FLIGHT PLAN', 'File a departure flight plan'],
   ])('expands %s', expectPlainText);
 
   it.each([
@@ -26,5 +38,8 @@ describe('contractions that their context decides', () => {
     ['TWY MIL-4 CLSD', 'Taxiway MIL-4 closed'],
     ['SEV WINDS', 'Severe winds'],
     ['REMOVE: AS', 'Remove: AS'],
+    ['SEE FLIP AP 3', 'See FLIP AP 3'],
+    ['AFFECTS SAR 77', 'Affects SAR 77'],
+    ['SEE FLIP C/S', 'See FLIP C/S'],
   ])('keeps the other sense in %s', expectPlainText);
 });

@@ -5,6 +5,7 @@ import {
   getValue,
   isBearing,
   isDistance,
+  isDuration,
   isModifier,
   precedesDigits,
   startsPhrase,
@@ -29,6 +30,9 @@ function isAipSection({ previous, next }: Token): boolean {
 function isMissingValue({ previous, next }: Token): boolean {
   const value = isOneOf(next, '. :') && next.next.lineBreakCount === 0 ? next.next : next;
   if (hasDigits(value)) return false;
+  // A friction report lists the surfaces without a value, as in `NR: TWY A` or `NR: N-APN`.
+  if (next.raw === ':' && isOneOf(value.next.raw === '-' ? value.next.next : value, 'TWY APN SPOT'))
+    return true;
   const followsRunway = previous.role === 'identifier' && /^\d\d[LRC]?$/.test(previous.raw);
   return followsRunway || previous.raw === '/' || next.raw === '/';
 }
@@ -77,9 +81,11 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     },
     { text: '', after: 'AD' },
     { text: 'AP', before: 'ILS NDB VOR RNAV RNP', when: startsPhrase },
+    // The area planning volume of the FLIP, and the aircraft parking/docking chart.
+    { text: 'AP', when: ({ previous, next }) => previous.raw === 'FLIP' || next.next.raw === 'DC' },
     ...pluralize('airports'),
   ],
-  APN: [{ text: '', before: 'APRON' }],
+  APN: [{ text: '', before: 'APRON APRN' }],
   APP: [{ text: 'APP', when: ({ next }) => next.shape === 'number' && next.raw.length < 3 }],
   APT: [{ text: 'APT', after: 'ID IDENT' }],
   AR: [{ text: 'AR', after: 'RNP' }],
@@ -133,7 +139,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
   GEN: [{ text: 'general', before: 'AVIATION' }],
   HAS: [{ text: 'HAS', after: '/', when: precedesDigits }],
   HELI: [{ text: 'heliport', after: '(', before: ')' }],
-  ID: [{ text: 'identifier', after: 'END' }, { text: 'ID' }],
+  ID: [{ text: 'identifier', after: 'END' }, readPrefix('identification', 'LGT LGTS LIGHTS'), { text: 'ID' }],
   // IM, NA, SE and VOL are also words of German, Slavic and Romance languages.
   IM: [
     { text: 'IM', when: precedesUnlistedWord },
@@ -147,6 +153,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'LCA', when: ({ next }) => next.next.raw === 'DME' },
     { text: 'location', after: 'AT AROUND THE' },
     { text: 'located', before: 'AT IN ON WI BTN NEAR' },
+    { text: 'at', before: 'PSN' },
     { text: 'located', when: ({ next }) => hasDigits(next) || hasClass(next, WordClass.Direction) },
     { text: 'local', before: 'TFC TIME EXER FLT FLTS ACFT AUTH REGULATIONS' },
     { text: 'location' },
@@ -200,6 +207,7 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
       text: 'radius',
       when: ({ next }) => isDistance(next) || next.next.raw === 'NM' || /^\d\d?NM$/.test(next.next.next.raw),
     },
+    { text: 'radius', when: ({ previous, gap }) => gap === ' ' && /^[\d.]*(?:NM|KM)$/.test(previous.raw) },
   ],
   RDR: [{ text: 'runway distance remaining', before: 'SIGN SIGNS MARKER MARKERS' }],
   REC: [
@@ -207,6 +215,8 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'receiver', after: '/', when: ({ previous }) => previous.previous.raw === 'TRANS' },
   ],
   RUN: [{ text: 'RUN', before: 'AIP' }],
+  // Argentina numbers its restricted areas as `SAR 104`.
+  SAR: [{ text: 'SAR', when: ({ next }) => /^\d{2,3}$/.test(next.raw) && !isDuration(next.next) }],
   SB: [{ text: 'SB', when: ({ previous, next }) => next.shape === 'code' || previous.raw === '(' }],
   SE: [{ text: 'SE', when: (token) => precedesUnlistedWord(token) && /[AE]R[AE]N?$/.test(token.next.raw) }],
   SOLO: [{ text: 'only for', after: 'AVBL' }],

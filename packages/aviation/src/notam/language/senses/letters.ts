@@ -1,6 +1,6 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { isDistance, isModifier, precedesWaypoint } from './context';
+import { endsPhrase, isDistance, isModifier, precedesWaypoint } from './context';
 import type { Reading, ReadingTable } from './readings';
 
 const ARTICLE_VERBS = `ADD NOTICE OBSERVE SEE EXPERIENCE ENCOUNTER ESTABLISH CREATE RECEIVE GIVE TRANSMIT REQUIRE REQUIRES
@@ -48,6 +48,7 @@ function isCompassPoint({ previous, next }: Token): boolean {
   if (hasSecondPoint) return isOneOf(next.next.next, SIDE_NOUNS);
   if (hasClass(previous, WordClass.Closed)) return hasDigits(next);
   if (!isDistance(next) || previous.raw === 'AND') return false;
+  if (previous.raw === 'RAMP' || previous.previous.raw === 'SAFETY') return true;
   return hasClass(next.next, WordClass.Closed) || next.next.raw === 'WIP';
 }
 
@@ -57,13 +58,15 @@ function precedesTown({ next }: Token): boolean {
   return isName && next.raw.length > 3 && isOneOf(next.next, '/ )');
 }
 
-/** `L ABC 325KHZ` or `L ABC FREQ 325 KHZ`. */
-function isLocator({ next }: Token): boolean {
+/** `L ABC 325KHZ`, `L ABC FREQ 325 KHZ` or `DUE TO L AB U/S`. */
+function isLocator({ previous, next }: Token): boolean {
   const frequency = next.next.raw === 'FREQ' ? next.next.next : next.next;
   return (
     next.shape === 'word' &&
     next.raw.length <= 3 &&
-    (frequency.raw.endsWith('KHZ') || frequency.next.raw === 'KHZ')
+    (frequency.raw.endsWith('KHZ') ||
+      frequency.next.raw === 'KHZ' ||
+      (previous.raw === 'TO' && next.lexeme.form === 'unlisted' && hasClass(frequency, WordClass.Outage)))
   );
 }
 
@@ -73,11 +76,18 @@ function isMetreSymbol({ previous, next, isAttached }: Token): boolean {
   return previous.raw === '(' && next.raw === ')' && isOneOf(previous.previous, MEASURES);
 }
 
+/** `FLG W`, `FLG/R/W`, `LGTD F R` or `LGT DAY W, NIGHT R`. */
+function isLightColor(token: Token): boolean {
+  const { text, raw } = token.previous.raw === '/' ? token.previous.previous : token.previous;
+  if (raw === 'DAY' || raw === 'NIGHT') return endsPhrase(token);
+  return raw === 'FLG' || (raw.length === 1 && (text === 'fixed' || text === 'red'));
+}
+
 function listCompassReadings(text: string): Reading[] {
   return [
     { text, when: isCompassPoint },
     { text: `${text} of`, after: '-', when: precedesTown },
-    { text: `${text} of`, after: 'REMAIN STAY LOCATED ERECTED INFIELD', before: 'TWY RWY THR APN' },
+    { text: `${text} of`, after: 'REMAIN STAY LOCATED ERECTED INFIELD MAST', before: 'TWY RWY THR APN' },
     {
       text: `${text} of`,
       after: 'WINDPARK WINDMILL WINDMILLS',
@@ -89,16 +99,18 @@ function listCompassReadings(text: string): Reading[] {
 /** The single letters that can be words. Otherwise they are designators. */
 export const LETTER_READINGS: ReadingTable = {
   A: [{ text: 'a', when: isArticle }],
+  F: [{ text: 'fixed', after: 'LGTD LGT', before: 'R W' }],
   L: [{ text: 'locator', when: isLocator }],
+  LO: [{ text: 'outer locator', when: isLocator }],
   M: [{ text: 'm', when: isMetreSymbol }],
   N: listCompassReadings('north'),
-  R: [{ text: 'red', after: '/', when: ({ previous }) => previous.previous.raw === 'FLG' }],
+  R: [{ text: 'red', when: isLightColor }],
   S: [
     { text: 's', after: "'", when: ({ previous }) => previous.isAttached },
     ...listCompassReadings('south'),
   ],
   E: listCompassReadings('east'),
-  W: [{ text: 'white', after: 'FLG' }, ...listCompassReadings('west')],
+  W: [{ text: 'white', when: isLightColor }, ...listCompassReadings('west')],
   X: [
     { text: 'cross', after: 'TO', when: precedesWaypoint },
     { text: '×', when: ({ previous, next }) => hasDigits(previous) && /^[\d.]+(?:M|FT)?$/.test(next.raw) },

@@ -1,6 +1,6 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { isDistance, isModifier, precedesDigits, startsPhrase } from './context';
+import { endsPhrase, isDistance, isModifier, precedesDigits, startsPhrase } from './context';
 import { pluralize } from './nouns';
 import type { Reading, ReadingTable } from './readings';
 
@@ -58,6 +58,7 @@ const OBSTACLE_SIGNAL: Reading[] = [
 
 /** The terms for lights and markings. */
 export const LIGHTING_READINGS: ReadingTable = {
+  ABN: [{ text: '(ABN)', after: 'BEACON BCN' }],
   AGL: [{ text: 'AGL', when: isGroundLighting }],
   LGT: [
     ...pluralize('lights'),
@@ -69,6 +70,7 @@ export const LIGHTING_READINGS: ReadingTable = {
     { text: 'light', before: 'EQPT', when: ({ previous }) => isOneOf(previous.previous, 'HVY HEAVY MEN') },
     { text: 'lighting', before: 'SYSTEM SYSTEMS EQPT FAC FACILITIES = DAY NIL' },
     { text: 'lighting', after: 'OTHER AD' },
+    { text: 'lighting', after: '-', when: (token) => token.previous.gap === '\n' && endsPhrase(token) },
     { text: 'lighting', before: ':', when: ({ previous }) => previous.raw !== 'OBST' },
     { text: 'lighted', after: 'NOT IS ARE BE' },
     // The last cell of a row in an obstacle table follows the elevation.

@@ -155,6 +155,8 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'altimeter', before: 'CHK CHECKPOINT SETTING' },
     { text: 'alternate', before: 'AD AP AERODROME AIRPORT RTE ROUTE ROUTING FREQ' },
     { text: 'alternate', after: 'AS' },
+    // Before the name of a system, ALT may be either.
+    { text: 'ALT', after: '. :', when: ({ next }) => next.lexeme.form === 'glossary' },
     ...pluralize('altitudes'),
   ],
   APCH: pluralize('approaches'),
@@ -184,12 +186,14 @@ export const NOUN_READINGS: ReadingTable = {
   ],
   HOL: [{ text: 'holiday', before: 'EVE' }, { text: 'holidays' }],
   HR: [{ text: 'hour', after: 'PER ONE AN HALF EVERY EACH' }, { text: 'hours' }],
+  IAP: [{ text: 'instrument approach', before: 'PROC PROCEDURE PROCEDURES' }],
   IDENT: [{ text: 'identification', before: 'LGT LGTS LIGHT LIGHTS BCN CODE CODES' }],
   LDG: pluralize('landings'),
   LEN: [{ text: 'long', when: describesMeasure }],
   // `(LVP ONLY)` in a chart title is a misspelling of LPV.
   LVP: [
     { text: 'LVP', after: '(', before: 'ONLY' },
+    { text: 'LVP', after: 'PROC' },
     { text: 'low-visibility', before: 'PROC PROCEDURE PROCEDURES OPS OPERATIONS COND CONDITIONS' },
   ],
   OBST: pluralize('obstacles'),
@@ -198,10 +202,11 @@ export const NOUN_READINGS: ReadingTable = {
     { text: 'with prior permission', after: 'EXC EXCEPT' },
     { text: 'prior permission', when: isPermission },
     { text: 'prior permission', after: 'FOR' },
+    { text: 'with prior permission', before: 'ONLY', when: ({ next }) => !isOneOf(next.next, 'FOR TO') },
     {
       text: 'prior permission',
       before:
-        'REQUIRED REQ MANDATORY APPROVED APPROVAL OBTAINED GRANTED REQUEST REQUESTS NR NUMBER NUMBERS FORM RULES',
+        'REQUIRED REQ RQ RQR RQRD MANDATORY APPROVED APPROVAL OBTAINED GRANTED REQUEST REQUESTS NR NUMBER NUMBERS FORM RULES',
     },
     { text: 'with prior permission', after: 'AVBL AVAILABLE', when: ({ gap }) => gap === ' ' },
   ],

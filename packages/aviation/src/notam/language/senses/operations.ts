@@ -55,12 +55,12 @@ const OPERATE: Reading[] = inflect(
     { text: 'operating', before: HOURS },
     { text: 'operating', before: 'BUT', when: ({ next }) => isOneOf(next.next, 'GND GROUND') },
     { text: 'operational', before: 'AIR', when: ({ next }) => isOneOf(next.next, 'TFC TRAFFIC') },
-    { text: 'operational', after: 'FOR EXC EXCEPT', before: 'AND FLT FLTS FLIGHTS TFC TRAFFIC' },
+    { text: 'operational', after: 'FOR EXC EXCEPT', before: 'AND MIL FLT FLTS FLIGHTS TFC TRAFFIC' },
     { text: 'operation', after: 'GNSS GPS' },
     {
       text: 'operational',
       before:
-        'REASON REASONS RQMNTS RQMTS LIMITATIONS REQUIREMENT REQUIREMENTS RESTRICTIONS CONSTRAINTS NEEDS STATUS BUT',
+        'REASON REASONS RQ RQMNTS RQMTS LIMITATIONS REQUIREMENT REQUIREMENTS RESTRICTIONS CONSTRAINTS NEEDS STATUS BUT',
     },
     { text: 'operational', after: 'YET FULLY NON REMAIN REMAINS' },
     {
@@ -112,6 +112,7 @@ export const OPERATION_READINGS: ReadingTable = {
     { text: 'activities', before: 'ARE' },
     { text: 'activities', after: ACTIVITY_KINDS, when: isPlural },
     { text: 'activity', after: ACTIVITY_KINDS },
+    { text: 'activity', when: ({ previous }) => previous.text === 'aircraft' },
     {
       text: 'activity',
       before: 'INCREASED INCREASES ANNOUNCED TAKING KNOWN INPR INFO INFORMATION PERIOD TIMINGS HR',
@@ -126,6 +127,9 @@ export const OPERATION_READINGS: ReadingTable = {
   MINIMA: [{ text: '', before: 'OPS', when: ({ next }) => next.gap === ' ' }],
   MNM: [
     { text: 'minima', after: 'WX', when: (token) => !isModifier(token) },
+    { text: 'minima', after: 'TKOF LDG AD', before: 'RWY RNP' },
+    { text: 'minima', before: 'LNAV LPV ILS' },
+    { text: 'minima', before: 'RNP LOC VOR NDB', when: ({ next }) => isOneOf(next.next, 'RWY X Y Z') },
     { text: 'minima', before: 'AMD AMENDED CHG CHANGED MODIFIED' },
   ],
   OPER: OPERATE,

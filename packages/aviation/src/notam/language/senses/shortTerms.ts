@@ -1,6 +1,14 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { endsPhrase, getValue, isDistance, isDuration, precedesDigits, precedesWaypoint } from './context';
+import {
+  endsPhrase,
+  getValue,
+  hasInPhrase,
+  isDistance,
+  isDuration,
+  precedesDigits,
+  precedesWaypoint,
+} from './context';
 import type { Reading, ReadingTable } from './readings';
 
 const APPROACH_FIXES = 'IAF FAF FAP MAPT';
@@ -18,13 +26,16 @@ function precedesNumber({ next }: Token): boolean {
 
 /** `AVBL HO` or `HOURS: HS`, but not the hot spot `HS 2`. */
 function statesHours(token: Token): boolean {
-  return isOneOf(token.previous, 'AVBL : AIS ATS FUEL') && (endsPhrase(token) || token.next.raw === 'REF');
+  return (
+    isOneOf(token.previous, 'AVBL : AIS ATS FUEL') &&
+    (endsPhrase(token) || isOneOf(token.next, 'REF AND INSTEAD'))
+  );
 }
 
 /** `IAF/IF`, `(IF)` or `IF 11D`. */
 function isApproachFix(token: Token): boolean {
   const { previous, next } = token;
-  if (previous.raw === '/') return isOneOf(previous.previous, APPROACH_FIXES);
+  if (previous.raw === '/') return isOneOf(previous.previous, APPROACH_FIXES) || precedesWaypoint(token);
   if (/^(?:D\d|[\d.]+D(?:ME)?$)/.test(next.raw) || precedesWaypoint(token)) return true;
   return isOneOf(next, ') / , . -') || isOneOf(previous, 'THE AT TO FM FROM OF BTN');
 }
@@ -55,6 +66,7 @@ function expand(text: string): Reading[] {
 
 /** Short terms that are also identifiers or English words, with the neighbours that show which they are. */
 export const SHORT_TERM_READINGS: ReadingTable = {
+  ACID: [{ text: 'ACID', when: ({ previous }) => previous.raw === '(' || previous.raw === 'THE' }],
   AER: [{ text: 'approach end of runway', when: precedesDigits }],
   AFIL: expand('filed in the air'),
   AGN: expand('aircraft group number'),
@@ -70,9 +82,12 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'AUTO', after: 'METAR' },
   ],
   BND: [{ text: 'bound', after: 'IN OUT NORTH SOUTH EAST WEST' }],
+  // In the title of a FLIP volume, C/S is Central and South America.
+  'C/S': [{ text: 'call sign', when: (token) => !hasInPhrase(token, 'FLIP') }],
   CAR: [{ text: 'CAR', when: ({ next }) => /^\d{2,3}\b/.test(next.raw) || next.raw === 'SAM' }],
   CARS: [{ text: 'CARS', before: ') HR HOURS OPR CLSD FREQ U/S' }],
   CGL: [{ text: 'circling guidance lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
+  CLBR: [{ text: 'calibrated', after: 'NOT BE BEEN' }],
   COR: [{ text: 'correct', before: 'TO' }],
   CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
   CS: [
@@ -101,18 +116,23 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'geographic', before: 'COORD COORDS COORDINATES PSN POINT' },
     { text: '(geographic)', after: 'COORD' },
   ],
+  GPA: expand('glide path angle'),
   GRAD: [
     { text: 'gradient', after: 'CLIMB DESCENT TODA' },
     { text: 'gradient', when: precedesDigits },
   ],
+  HBN: expand('hazard beacon'),
   HEAD: [{ text: 'head-of-state', after: ',', before: ', AND' }],
   HO: [{ text: 'as needed for operations', when: statesHours }],
+  HRP: expand('heliport reference point'),
   HS: [{ text: 'during scheduled operations', when: statesHours }],
   HX: [{ text: 'no specific hours', when: (token) => statesHours(token) || token.next.raw === ')' }],
   IF: [{ text: 'IF', when: isApproachFix }],
+  IGA: [{ text: 'international general aviation', after: 'FOR TO EXC' }],
   INS: [{ text: 'inch', when: followsFraction }],
   INST: [{ text: 'instrument', before: 'APCH APPROACH DEP PROC FLT' }],
   LDI: expand('landing direction indicator'),
+  LMT: [{ text: 'limit', after: 'DME UPPER LOWER' }],
   LT: [
     { text: 'left turns', after: ',', before: ',', when: ({ next }) => /^\d{3}/.test(next.next.raw) },
     { text: 'left turn', after: ',', before: ', ON TO DCT' },
@@ -124,6 +144,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'MAP', when: ({ previous }) => hasDigits(previous) || previous.raw === '(' },
   ],
   ME: [{ text: 'ME', when: ({ previous }) => !isOneOf(previous, '- FOLLOW FLW') }],
+  MED: [{ text: 'medical', before: 'FLT FLTS FLIGHTS EVAC' }],
   MEHT: [{ text: 'minimum eye height over threshold', when: ({ next }) => next.raw !== ')' }],
   MSL: [{ text: 'above mean sea level', when: ({ previous }) => previous.raw.endsWith('FT') }],
   MX: [{ text: 'maintenance', when: ({ previous }) => previous.shape === 'word' }],
@@ -137,13 +158,17 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   PAL: [{ text: 'PAL', when: precedesDigits }, ...expand('pilot-activated lighting')],
   PAR: [{ text: 'paragraph', when: ({ next }) => /^\d\.\d/.test(next.raw) && !isDistance(next) }],
   PDG: expand('procedure design gradient'),
-  PER: [{ text: 'performance', before: ': CLASSIFICATION', after: 'FACILITY FAC MEETING' }],
+  PER: [
+    { text: 'performance', before: ': CLASSIFICATION', after: 'FACILITY FAC MEETING' },
+    { text: 'per cent', before: 'UNTIL TIL UP TO DUE', when: followsFraction },
+  ],
   PLN: [{ text: 'flight plan', after: 'ACCEPT FILE FILED' }],
   POS: [{ text: 'position', when: ({ next }) => next.raw === ':' || /^\d{6}/.test(next.raw) }],
   PS: [{ text: 'plus', when: ({ next }) => isDuration(next) }],
+  PTD: [{ text: 'pilot-to-dispatcher radio', before: `FREQ ${EQUIPMENT_STATES}` }],
   RAC: [{ text: 'the rules of the air', after: 'WITH' }],
   RAD: [{ text: 'radius', when: (token) => isDistance(token.previous) || isDistance(getValue(token)) }],
-  RAG: expand('runway arresting gear'),
+  RAG: [{ text: 'runway arresting gear', before: '(' }, ...expand('runway arresting gear')],
   RAI: [{ text: 'runway alignment indicator', before: 'LGT LGTS LIGHTS U/S' }],
   RCF: expand('radio communication failure'),
   RCH: [{ text: 'reaching', after: 'TO BFR BEFORE AFT AFTER UNTIL', when: precedesWaypoint }],
@@ -158,13 +183,15 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'right turn', after: ',', before: ', ( ON TO DCT' },
   ],
   RTS: [{ text: 'routes', after: 'ABV ABOVE ATS FLW THESE' }],
+  SA: [{ text: 'sand', after: 'PATCHY FICON' }],
   SAN: [
     { text: 'air ambulance', before: 'FLT FLTS FLIGHT FLIGHTS HEL ACFT AVIATION' },
     { text: 'air ambulance', before: 'AND ,', when: ({ next }) => isOneOf(next.next, 'HUM SAR STATE') },
   ],
   SDF: [
     { text: 'step-down fix', when: ({ previous }) => previous.shape === 'word' && previous.raw !== 'OF' },
-    { text: 'step-down fix', when: ({ next }) => /^D?\d+\.\d/.test(next.raw) || next.raw === 'IS' },
+    { text: 'step-down fix', before: 'IS AT AND REMOVED POSITION CROSSING ALT' },
+    { text: 'step-down fix', when: ({ next }) => /^D?\d+\.\d/.test(next.raw) },
   ],
   SEC: [{ text: 'second', after: '/ BY PER', when: ({ previous }) => isDistance(previous.previous) }],
   SEQ: [{ text: 'sequence', when: (token) => precedesNumber(token) || isOneOf(token.next, 'NR NUM') }],
@@ -186,6 +213,10 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   ],
   TRANS: [{ text: 'transmitter', before: '/', when: ({ next }) => next.next.raw === 'REC' }],
   TRK: [{ text: 'track', when: ({ next }) => next.raw.length === 1 || hasDigits(next) }],
+  TYP: [
+    { text: 'types', before: 'OF' },
+    { text: 'aircraft types', after: 'ALL OF' },
+  ],
   ULM: expand('microlight'),
   UNA: [{ text: 'unable', after: 'IF' }],
   US: [
@@ -199,4 +230,5 @@ export const SHORT_TERM_READINGS: ReadingTable = {
     { text: 'variation', when: precedesDigits },
   ],
   VER: [{ text: 'vertical', before: 'LIMIT LIMITS HGT' }],
+  VERT: [{ text: 'overhead', after: 'PLACE' }],
 };

@@ -35,8 +35,9 @@ function precedesUnitName({ next }: Token): boolean {
 /** `DEP TFC`, `ARR AND DEP ACFT` or `ACFT DEP FM`. */
 function describesTraffic({ previous, next }: Token): boolean {
   const following = isOneOf(next, '/ AND OR') && isOneOf(next.next, 'ARR DEP') ? next.next.next : next;
-  if (isOneOf(following, TRAFFIC) && following.gap !== '\n')
-    return !isOneOf(previous, 'BFR BEFORE AFTER AFT');
+  const noun = isOneOf(following, 'IFR VFR') ? following.next : following;
+  if (isOneOf(noun, TRAFFIC) && following.gap !== '\n')
+    return !isOneOf(previous, 'BFR BEFORE AFTER AFT') && noun.next.raw !== 'PLAN';
   const partner = previous.previous.raw === 'TO' ? previous.previous.previous : previous.previous;
   if (isOneOf(previous, '/ AND OR') && isOneOf(partner, 'ARR DEP')) return /ing$/.test(partner.text);
   // `FOR EDDF DEP FM LOWW`
@@ -151,7 +152,7 @@ export const VERB_READINGS: ReadingTable = {
   ]),
   EXTD: inflect({ verb: 'extend', participle: 'extended', noun: 'extension' }),
   FLY: [
-    { text: 'flying', after: 'AVOID WHEN WHILE' },
+    { text: 'flying', after: 'AVOID WHEN WHILE GLD' },
     { text: 'flying', before: 'ACT INPR' },
   ],
   INSTL: inflect({ verb: 'install', participle: 'installed', noun: 'installation' }, [
@@ -180,6 +181,7 @@ export const VERB_READINGS: ReadingTable = {
     ...pluralize('movements'),
   ]),
   OPN: inflect({ noun: 'opening' }, [{ text: 'opening', before: 'HR HRS HOURS' }]),
+  PCD: [{ text: 'proceeding', after: TRAFFIC, before: 'TO OUT FM VIA' }],
   PUB: inflect({ verb: 'publish' }, [{ text: 'public', before: 'HOL HOLS HOLIDAY HOLIDAYS' }]),
   REF: [
     { text: 'refer', before: 'TO', when: ({ previous }) => !isOneOf(previous, 'WITH IN') },
@@ -198,6 +200,7 @@ export const VERB_READINGS: ReadingTable = {
       when: (token) => isPredicatePosition(token) && token.next.next.raw !== 'BE',
     },
     { text: 'required', after: 'NOT IF AS' },
+    { text: 'requests', after: 'ADDITIONAL ADDN ALL', before: 'FM FROM FOR' },
     { text: 'requested', after: 'IS ARE BE BEEN' },
     { text: 'requested', after: 'PILOTS CREWS OPERATORS ACFT', before: 'TO' },
   ]),
@@ -208,12 +211,13 @@ export const VERB_READINGS: ReadingTable = {
   // Australian offices write RQ for "require".
   RQ: inflect({ verb: 'require', participle: 'required', predicate: 'required', other: 'require' }, [
     { text: 'RQ', before: '-' },
+    { text: 'requirement', after: 'OPR OPERATIONAL' },
     { text: 'request', after: 'ON UPON BY AT PRIOR' },
   ]),
   SKED: inflect({ verb: 'schedule', participle: 'scheduled', other: 'schedule' }, [
     { text: 'schedule of', before: 'SER' },
     { text: 'schedule', after: 'ATS AFIS ATC RFFS THESE FLT' },
-    { text: 'schedule', before: 'CHANGE CHANGES CHG' },
+    { text: 'schedule', before: 'CHANGE CHANGES CHG INFO' },
     { text: 'scheduled', after: 'NON' },
     { text: 'scheduled', after: '-', when: ({ previous }) => previous.previous.raw === 'NON' },
     { text: 'scheduled', before: 'AND OR /', when: ({ next }) => isOneOf(next.next, 'NON NOT') },
