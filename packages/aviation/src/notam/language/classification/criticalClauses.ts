@@ -21,7 +21,7 @@ const JET_FUEL =
 
 /** Each matches the start of a clause whose tokens are joined by spaces. */
 const CRITICAL_WORDINGS = [
-  `(?:NAV )?(?:${AID_DETAIL} ){0,5}${AID}(?: (?:${AID}|${AID_DETAIL}|AND|/)){0,9} (?:${OUTAGE}|ON TEST)${UNLIMITED_END}`,
+  `(?:NAV )?(?:${AID_DETAIL} ){0,5}${AID}(?: (?:${AID}|${AID_DETAIL}|(?:AND|/)(?: DME)?)){0,9} (?:${OUTAGE}|ON TEST)${UNLIMITED_END}`,
   String.raw`${FIRE_SERVICE}(?: CAT| CATEGORY)?(?: \d+)? (?:(?:IS )?DOWNGRADED|REDUCED TO CAT|${OUTAGE}${UNLIMITED_END})`,
   `${JET_FUEL} ${OUTAGE}${UNLIMITED_END}`,
   `(?:NO|NIL) (?:${JET_FUEL}|${FIRE_SERVICE})(?: AVBL| AVAILABLE)?${UNLIMITED_END}`,

@@ -19,7 +19,7 @@ const MINOR_ILS_WORDS = 'UNMONITORED BEYOND HUD';
 const MINOR_SURFACE_WORDS = 'GLIDER ULM HLP HELIPAD HELIPORT FATO PAD APN APRON RAMP TXWY TXWYS';
 const RUNWAY_ANNEX_WORDS = 'RESA STRIP SWY CWY TWY';
 const LENGTH_KEYWORDS = getWordSet(
-  'DISPLACED DOWNGRADED TORA TODA ASDA LDA CHANGED DTHR RELOCATED DECLAREES MESAFESI LENGTH LEN SHORTENED',
+  'DISPLACED DOWNGRADED TORA TODA ASDA LDA CHANGED DECLARED DTHR RELOCATED DECLAREES MESAFESI LENGTH LEN SHORTENED',
 );
 const SUBJECT_END_CLASSES = WordClass.RunwayLabel | WordClass.Closed | WordClass.Negation;
 
@@ -27,9 +27,9 @@ const SUBJECT_END_CLASSES = WordClass.RunwayLabel | WordClass.Closed | WordClass
 function isUnusable(token: Token): boolean {
   if (token.shape !== 'word') return false;
   if (token.raw === 'REMOVED') return token.previous.raw === 'COMPLETELY';
-  if (token.raw === 'TEST') return isOneOf(token.previous, 'ON UNDER');
+  if (isOneOf(token, 'TEST CLBR GNDCK')) return isOneOf(token.previous, 'ON UNDER');
   if (token.raw === 'USED') return token.previous.raw === 'BE' && isOneOf(token.previous.previous, 'NOT TO');
-  return isOutage(token);
+  return token.raw === 'SHUTDOWN' || isOutage(token);
 }
 
 function isForeign(first: Token): boolean {
@@ -42,6 +42,12 @@ function namesIlsWithOtherAid(token: Token): boolean {
   if (raw === 'ILS' && next.raw === 'AND') return true;
   const opensWithPair = previous === BOUNDARY && `${raw}${next.raw}${next.next.raw}`.startsWith('ILS/DME');
   return opensWithPair && !findToken(token, BOUNDARY, (word) => word.raw.startsWith('CH'));
+}
+
+/** In `DME ASSOCIATED WITH ILS` and `LOCATOR AT OUTER MARKER ILS`, `ils` only identifies another aid. */
+function isIlsAttribute(ils: Token): boolean {
+  const { previous } = ils.previous.previous.raw === 'RWY' ? ils.previous.previous : ils;
+  return previous.raw === 'MARKER' || (previous.raw === 'WITH' && previous.previous.raw === 'ASSOCIATED');
 }
 
 /** Whether the last aid named before `outage` is the ILS, its localiser or its glide path. */
@@ -59,11 +65,17 @@ function statesLandingAidOutage(first: Token, outage: Token | undefined, qCode: 
     if (token.raw === 'LIMITATION' || (token.raw === 'SIGN' && token.previous.raw !== 'CALL')) return false;
     if (token.raw === 'CASE') return false;
     if (isOneOf(token, 'LGT LIGHT') && isOneOf(token.previous, 'ACTIVATION STATUS WARNING')) return false;
+    if (token.raw === 'ILS' && isIlsAttribute(token)) continue;
     if (isOneOf(token, aids) || namesIlsWithOtherAid(token)) return true;
     const isOtherAid = isOneOf(token, 'IM MM OM MARKER') || hasClass(token, WordClass.Navaid);
-    if (isOtherAid && !isOneOf(token.previous, '/ AND ,')) return false;
+    const connector = token.previous.raw === 'ASSOCIATED' ? token.previous.previous : token.previous;
+    if (isOtherAid && (!isOneOf(connector, '/ AND ,') || token.next.raw === 'PART')) return false;
   }
   return false;
+}
+
+function startsLandingAidCause({ raw, next }: Token): boolean {
+  return raw === 'DUE' && isOneOf(next.next, 'ILS LOC LLZ GP');
 }
 
 function isLandingAidOutage(first: Token, qCode: string): boolean {
@@ -91,6 +103,8 @@ function statesDistance({ role, previous, next }: Token): boolean {
   // `LINE UP AT TWY C INT (TORA 2500M)` only quotes a published distance.
   if (role === 'foreign' || (previous.raw === '(' && isOneOf(previous.previous, 'INT INTERSECTION')))
     return false;
+  if (previous.raw === 'BEYOND') return false;
+  if (next.raw === 'REDUCED' || isOneOf(next.next, 'READ CHANGED')) return true;
   if (previous.raw === 'READ' || /^\d+(?:M|FT)$/.test(previous.raw)) return true;
   return isOneOf(next, 'TORA TODA ASDA LDA') || hasDigits(next) || hasDigits(next.next) || next.raw === '(';
 }
@@ -107,6 +121,11 @@ function changesDimensions(token: Token): boolean {
 /** `AVBL RWY LENGTH`, `USABLE LENGTH` and `RWY 09 THR RELOCATED`, but not the length of a strip or a safety area. */
 function statesShortening(token: Token): boolean {
   if (token.raw === 'CHANGED') return changesDimensions(token);
+  if (token.raw === 'DECLARED')
+    return (
+      token.next.raw.startsWith('DIST') &&
+      (token.previous.raw === 'NEW' || isOneOf(token.next.next, 'CHANGED REDUCED'))
+    );
   if (token.raw === 'DTHR') return token.next.next.raw === 'READ';
   if (token.raw === 'RELOCATED') return isOneOf(token.previous, 'THR THRESHOLD');
   if (token.raw === 'DECLAREES') return token.previous.previous.raw === 'NOUVELLES';
@@ -163,13 +182,20 @@ export function isCriticalNotice(
   if (isCodedClosure(first, qCode, hasRestriction)) return true;
   if (/^QM[AR]L/.test(qCode) && first.raw === 'RWY' && closesRunwayInTurkish(first)) return true;
   if (category === 'navigation') return isLandingAidOutage(first, qCode);
+  if (category === 'procedure' && hasRestriction) {
+    const cause = findToken(first, BOUNDARY, startsLandingAidCause);
+    return cause !== undefined && isLandingAidOutage(cause, '');
+  }
   if (category === 'runway' || (category === 'aerodrome' && !/^QF[HP]|TT$/.test(qCode))) {
     if (changesRunwayLength(first, qCode) || excludesAirlineTraffic(first, qCode, hasRestriction))
       return true;
   }
-  if (category === 'lighting' && qCode === 'QMRXX')
-    return excludesAirlineTraffic(first, qCode, hasRestriction);
+  const mayStateBan = qCode
+    ? category === 'lighting' && qCode === 'QMRXX'
+    : category === 'lighting' || category === 'other';
+  if (mayStateBan && excludesAirlineTraffic(first, qCode, hasRestriction)) return true;
   if (category !== 'service' && category !== 'aerodrome' && category !== 'other') return false;
-  if (!hasRestriction && first.raw !== 'NO' && !/^QF[FU]/.test(qCode)) return false;
+  const isGroundService = qCode ? /^QF[FU]/.test(qCode) : category === 'service';
+  if (!hasRestriction && first.raw !== 'NO' && !isGroundService) return false;
   return isFireServiceDowngrade(first, qCode) || isJetFuelOutage(first, qCode);
 }

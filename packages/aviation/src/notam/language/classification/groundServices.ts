@@ -1,13 +1,14 @@
 import { containsWord, findToken } from '../clauses/clauses';
+import { WordClass } from '../lexicon/wordClasses';
 import { isOutage } from '../outages';
-import { BOUNDARY, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { followsWord } from './operationalEffects';
 
 const FIRE_SERVICE_WORDS = 'RFFS RFF ARFF FIRE FIREFIGHTING';
 /** The last word of the name of the service, as opposed to one of its vehicles. */
 const FIRE_SERVICE_ENDINGS = 'RFFS RFF ARFF FIREFIGHTING FIGHTING';
 /** Fuel stays available when the notice is about one way of supplying it. */
-const FUEL_EQUIPMENT_WORDS = 'HYDRANT PUMP SELF STAND STANDS PRKG';
+const FUEL_EQUIPMENT_WORDS = 'HYDRANT PRESSURE PUMP SELF STAND STANDS PRKG';
 
 /** `CAT 7 TO CAT 5`, `LIMITED TO CAT 5` and `NIVEAU 5 MAXIMUM`. */
 function lowersCategory(token: Token): boolean {
@@ -30,7 +31,7 @@ function withdrawsFireService(token: Token): boolean {
 
 export function isFireServiceDowngrade(first: Token, qCode: string): boolean {
   if (!qCode.startsWith('QFF') && !containsWord(first, FIRE_SERVICE_WORDS)) return false;
-  if (containsWord(first, 'DOWNGRADED DOWNGRADE')) return true;
+  if (containsWord(first, 'DOWNGRADED DOWNGRADE DOWNGRATED')) return true;
   if (containsWord(first, 'UNCHANGED')) return false;
   if (containsWord(first, 'REDUCED DECREASED') && containsWord(first, 'CAT CATEGORY INDEX LEVEL LVL'))
     return true;
@@ -41,7 +42,9 @@ export function isFireServiceDowngrade(first: Token, qCode: string): boolean {
 
 /** Whether a fuel outage that is followed by `token` applies to a visiting flight. */
 function isUnlimited(token: Token): boolean {
-  return token === BOUNDARY || isOneOf(token, '. DUE') || token.next.raw === 'VISITING';
+  if (token.raw === 'AT') return hasClass(token.next.next, WordClass.AerodromeLabel);
+  if (token.raw === 'EXC') return containsWord(token, 'HEL HEMS SAR BASED STATE MIL');
+  return token === BOUNDARY || isOneOf(token, '. DUE') || isOneOf(token.next, 'VISITING TRANSIENT');
 }
 
 /** `FUEL NOT AVBL` and `NO JET FUEL`, as opposed to `FUEL TRUCK U/S` and `FUEL NOT AVBL ON STAND 4`. */
@@ -61,7 +64,7 @@ function statesFuelOutage(token: Token): boolean {
   if (predicate.raw !== 'NOT' || !isOutage(predicate)) return false;
   return (
     isUnlimited(predicate.next.next) &&
-    (previous === BOUNDARY || isOneOf(previous, 'JET AP') || previous.previous.raw === 'JET')
+    (previous === BOUNDARY || isOneOf(previous, 'AP AERODROME') || followsWord(token, 'JET'))
   );
 }
 

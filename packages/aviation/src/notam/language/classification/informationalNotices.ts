@@ -12,6 +12,7 @@ const CAUTION_CODE_PATTERN = /^Q(?:[PRGW]|MD|FF|..(?:A[CHPRSUW]|C[DFGMPT]|H|L))/
 const INFORMATION_CODE_PATTERN = /^Q(?:OA|MB|..(?:A[KO]|C[CINS]))/;
 /** The hours of an aerodrome or a service, the fire service, and a facility that is installed. */
 const SERVICE_CODE_PATTERN = /^Q(?:[FSOCN].AH|FF|A[CETZ](?:AH|CA)|[CILNS].CS|FMXX)/;
+const SERVICE_CATEGORIES: readonly NotamCategory[] = ['aerodrome', 'service', 'communication', 'navigation'];
 
 /** Words of a new or restored facility, of an editorial correction, and of administrative details. */
 const INFORMATION_WORDS = new Set(
@@ -32,9 +33,14 @@ const WORKS_WORDS = 'WORK WORKS CONSTRUCTION RECONSTRUCTION REHABILITATION TRAVA
 const COMPLETION_WORDS = 'COMPLETED CMPL FINISHED COMPLETION CNL';
 /** Data that a crew sets or reads back, so that its correction is not editorial. */
 const OPERATIONAL_DATA_WORDS = 'FREQ FREQUENCY WAYPOINT WAYPOINTS CAT';
-/** Only a Q code tells an editorial correction from one of a minimum, a track or a limit. */
-const UNCODED_EFFECT_WORDS = `READ INSTEAD LIRE MINIMA MINIMUMS OCA OCH MDA PDG SID STAR IAC IAP PROCEDURE PROCEDURES CIRCLING
-  CLEARANCE INTERRUPTION`;
+const PROCEDURE_EFFECT_WORDS =
+  'MINIMA MINIMUMS OCA OCH MDA PDG SID STAR IAC IAP PROCEDURE PROCEDURES CIRCLING CLEARANCE CLEARENCE VSS INTERRUPTION';
+/** Subjects whose Q code is a caution even in a trigger notice. */
+const UNCODED_CAUTION_WORDS =
+  'DECLARED INSTRUMENT RESERVED DANGER WARNING EXER PARACHUTE UNMANNED UAS ACTIVE';
+/** Without a Q code, only these data tell an editorial correction from one of a minimum, a track or a limit. */
+const EDITORIAL_DATA_WORDS =
+  'PCN PCR STRENGTH RESISTANCE VARIATION DECLINATION CHARGES ADMINISTRATIVE MEHT SPACING';
 const WITHDRAWAL_CODE_PATTERN = /^Q(?:[RW].(?:AW|CD|CN|XX)|[FINO].(?:LT|XX))/;
 const WITHDRAWAL_WORDS = getWordSet(
   'WITHDRAWN DEACTIVATED CNL CANCELLED SUPPRIME SUPPRIMEE SUSPENDUE DESACTIVEE',
@@ -76,7 +82,7 @@ export function isWithdrawal(first: Token, qCode: string, classes: number): bool
   // `CNL`, `DEACTIVATED` and the French verbs have no word class.
   const hasVerbClass = (classes & (WordClass.Outage | WordClass.Restriction)) !== 0;
   if (!hasVerbClass && first.raw !== 'ACTIVITE' && !qCode.endsWith('CD') && qCode[1] !== 'I') return false;
-  if (qCode ? !WITHDRAWAL_CODE_PATTERN.test(qCode) : !isOneOf(first, 'DANGER RESTRICTED')) return false;
+  if (qCode && !WITHDRAWAL_CODE_PATTERN.test(qCode)) return false;
   const verb = findWithdrawalVerb(first);
   if (!verb || containsWord(first, WITHDRAWAL_LIMIT_WORDS, verb)) return false;
   if (/^QR.CD/.test(qCode)) return true;
@@ -107,7 +113,8 @@ function improvesService({ raw, previous, next }: Token): boolean {
   if (raw === 'ADDN') return next.raw === 'HR' || next.next.raw === 'HR';
   if (raw === 'H24') return next === BOUNDARY || isOneOf(next, '. , REF INSTL');
   if (raw === 'UPGRADE') return previous.raw === 'FIGHTING';
-  return (raw === 'UPGRADED' || raw === 'YUKSELTILMISTIR') && previous.raw !== 'BE';
+  if (raw !== 'UPGRADED') return raw === 'YUKSELTILMISTIR';
+  return previous.raw !== 'BE' && followsWord(next, 'RFFS RFF ARFF FIRE FIREFIGHTING CAT CATEGORY');
 }
 
 /** Whether the text only adds hours or raises the fire category. */
@@ -119,7 +126,7 @@ function isServiceImprovement(first: Token): boolean {
     (raw.length === 4 && next.raw === '-') || (raw.startsWith('CAT') && offset < evidence.offset);
   const isLimit = (token: Token): boolean =>
     (LIMIT_WORDS.has(token.raw) && !isOneOf(token, SERVICE_WORDS)) ||
-    isOneOf(token, 'EXC EXCEPT NO O/R REQ') ||
+    isOneOf(token, 'EXC EXCEPT NO O/R REQ ATIS') ||
     (evidence.raw === 'H24' && narrowsHours(token));
   return !findToken(first, BOUNDARY, isLimit);
 }
@@ -132,8 +139,12 @@ function statesLimit({ raw, shape, previous }: Token): boolean {
 }
 
 /** Whether a text without a Q code concerns a procedure or corrects published data. */
-export function hasUncodedEffect(first: Token, qCode: string): boolean {
-  return qCode === '' && containsWord(first, UNCODED_EFFECT_WORDS);
+export function hasUncodedEffect(first: Token, qCode: string, category: NotamCategory): boolean {
+  if (qCode !== '') return false;
+  if (containsWord(first, PROCEDURE_EFFECT_WORDS)) return true;
+  if (category === 'obstacle') return false;
+  if (containsWord(first, UNCODED_CAUTION_WORDS)) return true;
+  return containsWord(first, 'READ INSTEAD LIRE') && !containsWord(first, EDITORIAL_DATA_WORDS);
 }
 
 /** Whether the text has a limit, unfinished works or corrected operational data, which outweigh any evidence. */
@@ -146,6 +157,8 @@ function hasCounterevidence(first: Token): boolean {
 /** `PAPI RWY 09 AVBL`, `TWY A PUT INTO OPR` and `SUP 4/26 CNL`, as opposed to `AVBL FOR CODE C`. */
 function statesNeutralFact(token: Token): boolean {
   if (token.raw === 'PUT') return token.next.raw === 'INTO';
+  if (token.raw === 'NIL')
+    return followsWord(token, 'AIRAC') || isOneOf(token.next, 'AIRAC AIP NOTIFICATION');
   if (token.raw === 'IMPACT') return token.previous.raw === 'NO';
   if (token.raw === 'AVBL' && followsWord(token, 'CPDLC')) return true;
   if (token.raw === 'CNL' || token.raw === 'CANCELLED') return followsWord(token, 'SUP');
@@ -161,7 +174,8 @@ function statesNeutralFact(token: Token): boolean {
  * ways to list, so a notice that shows no such evidence is not informational.
  */
 export function isInformational(first: Token, qCode: string, category: NotamCategory): boolean {
-  if (SERVICE_CODE_PATTERN.test(qCode) && isServiceImprovement(first)) return true;
+  const isService = qCode ? SERVICE_CODE_PATTERN.test(qCode) : SERVICE_CATEGORIES.includes(category);
+  if (isService && isServiceImprovement(first)) return true;
   if (category === 'procedure' || CAUTION_CODE_PATTERN.test(qCode)) return false;
   const isTrigger = first.raw === 'TRIGGER' || qCode.endsWith('TT');
   if (category === 'airspace' && !isTrigger) return false;

@@ -133,6 +133,7 @@ export function assessObstacle(first: Token): { effect?: string; isHazard: boole
     } else if (raw.length >= MIN_KEYWORD_LENGTH || raw === 'CHG') {
       effect = describeKeyword(token);
       isHazard ||= FUNNEL_WORDS.has(raw) || (PENETRATION_WORDS.has(raw) && penetratesFlightPath(token));
+      isHazard ||= raw === 'FLIGHT' && token.next.raw === 'PATH' && isOneOf(token.previous, 'OFF TKOF');
       if (raw === 'AFFECTED' && token.previous.raw === 'AREA') tableHeading ??= token;
     }
     if (effect) return { effect, isHazard: true };

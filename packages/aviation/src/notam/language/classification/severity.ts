@@ -32,9 +32,11 @@ function isRestriction(token: Token): boolean {
 /** An obstacle matters to an airline only when the notice also restricts a procedure or reports another outage. */
 function getObstacleSeverity(first: Token, qCode: string): NotamSeverity {
   if (assessObstacle(first).isHazard) return statesMovementBan(first) ? 'critical' : 'caution';
-  if (hasUncodedEffect(first, qCode)) return 'caution';
+  if (hasUncodedEffect(first, qCode, 'obstacle')) return 'caution';
   if (qCode.startsWith('QO') || isOneOf(first, 'MAST WIND WINDTURBINE WINDTURBINES')) return 'information';
-  const subject = findToken(first, BOUNDARY, (token) => token.raw.startsWith('OBS') || isOutage(token));
+  const namesLight = (token: Token): boolean =>
+    token.raw.startsWith('OBS') || (qCode === '' && isOneOf(token, 'LGT LGTS LIGHT LIGHTS LIGHTING'));
+  const subject = findToken(first, BOUNDARY, (token) => namesLight(token) || isOutage(token));
   return subject && isOutage(subject) ? 'caution' : 'information';
 }
 
@@ -66,7 +68,7 @@ export function getSeverity(
   const hasRestriction = token !== BOUNDARY;
   if (isCriticalNotice(first, qCode, category, hasRestriction)) return 'critical';
   if (!hasRestriction)
-    return isInformational(first, qCode, category) && !hasUncodedEffect(first, qCode)
+    return isInformational(first, qCode, category) && !hasUncodedEffect(first, qCode, category)
       ? 'information'
       : 'caution';
   if (

@@ -12,8 +12,10 @@ const SCOPE_WORDS = `TAKE - / AND OR OF ON ALL THE FIXED WING WINGS ACFT IS ARE 
   NGT NIGHT TIME APCH APPROCHE ET DE NUIT`;
 const AIRLINE_WORDS = 'COMMERCIAL COMMERCIAUX SCHEDULED SKED';
 const RESERVATION_WORDS = 'RESERVED RESERVE RESERVEE';
-const PRIVILEGED_TRAFFIC_WORDS = `BASED BASE BASES GLIDER GLIDERS PLANEURS ULM ULTRA HEL HELICOPTERS HELICOPTERES MIL MILITARY`;
+const PRIVILEGED_TRAFFIC_WORDS = `BASED BASE BASES GLIDER GLIDERS PLANEURS ULM ULTRA HEL HELICOPTERS HELICOPTERES MIL MILITARY TAXIWAY`;
 const RUNWAY_NAME_WORDS = 'NORTH SOUTH EAST WEST PARALLEL SECONDARY GRASS UNPAVED TRAVNATA';
+const RUNWAY_DESCRIPTION_WORDS =
+  'ALL THE GRASS ASPH UNPAVED EMERGENCY WATERLANE AIRPLANES PORTION AND OF AIRFIELD IS ARE';
 const MAX_SUBJECT_LENGTH = 16;
 
 /** Whether the words from one of `delimiters` up to `predicate` name movements without narrowing them. */
@@ -62,7 +64,8 @@ function skipFacility(first: Token): Token {
 
 /** `RESERVED FOR HOME BASED ACFT` and `AVBL FOR GLIDERS ONLY` at `predicate`. */
 function reservesFacility(predicate: Token): boolean {
-  if (!isOneOf(predicate, RESERVATION_WORDS) && !isOneOf(predicate, 'AVBL AVAILABLE ONLY')) return false;
+  if (!isOneOf(predicate, RESERVATION_WORDS) && !isOneOf(predicate, 'AVBL AVAILABLE USABLE ONLY'))
+    return false;
   const end = findToken(predicate, BOUNDARY, (token) => isOneOf(token, '. DUE EXC'));
   const isExclusive = isOneOf(predicate, RESERVATION_WORDS) || containsWord(predicate, 'ONLY', end);
   if (!isExclusive || containsWord(predicate, 'PPR CIV CIVIL', end)) return false;
@@ -77,9 +80,31 @@ function closesNamedRunway(first: Token, next: Token): boolean {
   return predicate !== undefined && predicate.raw !== '.' && !excludesMinorTraffic(predicate.next);
 }
 
+/** `ALL GRASS RUNWAYS CLSD` and `RWY 09/27 (EMERGENCY RWY) CLSD`, whose subject has only runways and their names. */
+function closesDescribedRunway(first: Token): boolean {
+  const predicate = findToken(
+    first,
+    BOUNDARY,
+    (token) => hasClass(token, WordClass.Closed) || token.raw === '.',
+  );
+  if (!predicate || predicate.raw === '.' || excludesMinorTraffic(predicate.next)) return false;
+  let hasRunway = false;
+  for (let token = predicate.previous; token !== BOUNDARY && token.raw !== ','; token = token.previous) {
+    const isName =
+      token.shape !== 'word' ||
+      token.role === 'name' ||
+      token.role === 'identifier' ||
+      token.role === 'unknown';
+    if (isOneOf(token, 'RWY RWYS RUNWAY RUNWAYS')) hasRunway = true;
+    else if (!isName && !isOneOf(token, RUNWAY_DESCRIPTION_WORDS)) return false;
+  }
+  return hasRunway && !isOneOf(predicate.next, 'WHEN IF');
+}
+
 /** Opening hours that list no period, as `AD OPR HR: DAILY CLSD`. */
 function listsNoOpeningHours(first: Token, qCode: string): boolean {
-  if (qCode !== 'QFAAH' || findToken(first, BOUNDARY, hasDigits)) return false;
+  const namesHours = qCode ? qCode === 'QFAAH' : isOneOf(first.next.next, 'HR HOURS');
+  if (!namesHours || findToken(first, BOUNDARY, hasDigits)) return false;
   const state = findToken(first, BOUNDARY, (token) => isOneOf(token, 'CLSD CLOSED KAPALI KAPALIDIR'));
   return state !== undefined && followsWord(state, 'DAILY DLY GUN');
 }
@@ -88,11 +113,12 @@ function listsNoOpeningHours(first: Token, qCode: string): boolean {
 export function excludesAirlineTraffic(first: Token, qCode: string, hasRestriction: boolean): boolean {
   const predicate = skipFacility(first);
   if (closesNamedRunway(first, predicate) || listsNoOpeningHours(first, qCode)) return true;
+  if (hasRestriction && closesDescribedRunway(first)) return true;
   if (isOneOf(predicate, 'WITHDRAWN DECOMMISSIONED')) return true;
   if (qCode === 'QMRAW' && predicate.raw === 'AND') return true;
   if (first.raw === 'DISCONTINUATION') return containsWord(first, 'RECEIVING');
   if (reservesFacility(predicate)) return !containsWord(first, AIRLINE_WORDS);
-  if (!hasRestriction && qCode.charAt(3) !== 'L') return false;
+  if (!hasRestriction && qCode !== '' && qCode.charAt(3) !== 'L') return false;
   // A heading such as `VFR TFC:` narrows the ban, unless it names the facility.
   const ban = findToken(first, BOUNDARY, (token) => startsBan(token, predicate === BOUNDARY ? '.' : '. :'));
   return ban !== undefined && !containsWord(ban, AIRLINE_WORDS);
