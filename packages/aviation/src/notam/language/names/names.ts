@@ -12,8 +12,9 @@ export interface NameContext {
 
 export const WAYPOINT_LENGTH = 5;
 export const FIX_PREPOSITIONS = 'TO FROM FM AT OVER VIA';
-const CALENDAR_NAMES = `JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER DECEMBER MONDAY TUESDAY WEDNESDAY
-  THURSDAY FRIDAY SATURDAY SUNDAY`;
+export const MONTH_NAMES =
+  'JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER';
+const CALENDAR_NAMES = `${MONTH_NAMES} MONDAY TUESDAY WEDNESDAY THURSDAY FRIDAY SATURDAY SUNDAY`;
 
 export function isUnlisted({ shape, lexeme }: Token): boolean {
   return shape === 'word' && (lexeme.form === 'unlisted' || lexeme.form === 'glossary');

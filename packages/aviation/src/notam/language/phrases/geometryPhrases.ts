@@ -45,6 +45,8 @@ function writeRangeSeparator(separator: Token): void {
 export const rewordHeightRange: PhraseRule = (dash) => {
   const { previous, next } = dash;
   if (next.shape === 'symbol' || previous.role === 'coordinate' || previous.role === 'time') return;
+  // `200FT-1600M` is a ceiling and a visibility.
+  if (previous.raw.endsWith('FT') && next.raw.endsWith('M')) return;
   const followsLowerLimit =
     previous.shape === 'code' ? LOWER_LIMIT_PATTERN.test(previous.raw) : isOneOf(previous, DATUMS);
   if (followsLowerLimit && dash.gap !== '\n' && startsHeight(next, false)) writeRangeSeparator(dash);

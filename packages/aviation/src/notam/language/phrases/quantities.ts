@@ -2,8 +2,10 @@ import { getLexeme, toTitleCase } from '../lexicon/lexicon';
 import { UNITS } from '../lexicon/terms';
 import { WordClass } from '../lexicon/wordClasses';
 import { isBearingOrigin } from '../names/names';
+import { isLetter } from '../tokenEnds';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { renderCodeAsCoordinate, renderNumberAsCoordinate } from './coordinates';
+import { isLengthLikeDesignator } from './designators';
 import { endsDistance } from './geometryPhrases';
 import { replaceSpace } from './phraseRule';
 import { formatDateTimeGroup, formatTimeOfDay, formatZonedClock, rewordTimeSeparator } from './times';
@@ -15,6 +17,7 @@ const DURATION_PATTERN = /^(\d\d?)HR?(\d\d)MIN$/;
 const SIZE_PATTERN = /^([\d.]+)(M|FT)?X([\d.]+)(M|FT)$/;
 const RADIAL_FIX_PATTERN = /^([A-Z]{3})([0-2]\d\d|3[0-5]\d|360)0{0,2}(\d{1,3}(?:\.\d)?)$/;
 const DECIMALS_PATTERN = /^\d\d?(?:NM|KM|M|FT|DEG)$|^\d+MHZ$/;
+const VHF_MEGAHERTZ_PATTERN = /^1[0-3]\d$/;
 const DATE_TIME_LENGTH = 10;
 const ORDINAL_SUFFIXES = ['ST', 'ND', 'RD', 'TH'];
 
@@ -26,13 +29,6 @@ export function formatUnit(unit: string, value: string): string | undefined {
   if (unit === 'MIN' || unit === 'MINS') return ` minute${plural}`;
   if (unit === 'HR' || unit === 'HRS') return ` hour${plural}`;
   return unit === 'SEC' ? ` second${plural}` : undefined;
-}
-
-/** `2M` in `SID KLO 2M` or `DESIGNATION 2M, 2N`. */
-function isBesideProcedureName({ previous, next }: Token): boolean {
-  if (previous.role === 'identifier' || isOneOf(previous, 'DESIGNATION DESIGNATOR DESIGNATORS')) return true;
-  const sibling = previous.raw === ',' ? previous.previous : next.next;
-  return (previous.raw === ',' || next.raw === ',') && /^\d[A-LN-Z]$/.test(sibling.raw);
 }
 
 /** `24H` in `PPR 24H` or `48H BEFORE`, as opposed to a stand or a procedure. */
@@ -72,8 +68,7 @@ function formatPrefixedCode(token: Token): string | undefined {
 
 function formatSuffixedNumber(token: Token, value: string, suffix: string): string | undefined {
   const unit = formatUnit(suffix, value);
-  const isProcedureName = value.length === 1 && suffix === 'M' && isBesideProcedureName(token);
-  if (unit) return isProcedureName ? undefined : value + unit;
+  if (unit) return suffix === 'M' && isLengthLikeDesignator(token) ? undefined : value + unit;
   if (suffix === 'MAY' || suffix === 'JUNE' || suffix === 'JULY') return `${value} ${toTitleCase(suffix)}`;
   if (suffix === 'MAX' && value === '737') return `${value} ${suffix}`;
   if (suffix === 'K' && isSpeed(token)) return `${value} kt`;
@@ -107,17 +102,32 @@ function formatCode(token: Token): string | undefined {
   return `${size[1]}${formatUnit(size[2] ?? '', '') ?? ''} × ${size[3]}${formatUnit(size[4] ?? '', '')}`;
 }
 
-/** Writes the decimal comma of `5,9NM` or `109,950MHZ` as a point; three decimals may otherwise be thousands. */
-function rewordSeparator(token: Token): void {
-  const { raw, shape, previous, next } = token;
-  // The tokenizer takes the point of `(.5NM` for punctuation.
-  if (shape === 'code' && previous.raw === '.' && previous.previous.raw === '(') previous.text = '0.';
-  if (previous.raw !== ',' || !previous.isAttached) return;
-  const whole = previous.previous;
-  if (whole.role === 'time') token.gap = ' ';
-  const isWholePart = whole.shape === 'number' && whole.role === 'text' && whole.previous.raw !== ',';
+/** `5,9NM`, `0,125NM`, `109,950MHZ` or `FREQ 118,205`. Three decimals may otherwise be thousands. */
+function isDecimalPart({ raw, shape, next }: Token, whole: Token): boolean {
+  const isInList = whole.previous.raw === ',' && hasDigits(whole.previous.previous);
+  if (whole.shape !== 'number' || whole.role !== 'text' || isInList || whole.raw.includes('.')) return false;
   const decimals = shape === 'number' ? raw + next.raw : raw;
-  if (isWholePart && !whole.raw.includes('.') && DECIMALS_PATTERN.test(decimals)) previous.text = '.';
+  if (DECIMALS_PATTERN.test(decimals) || (whole.raw === '0' && /^\d{3}[NK]?M$/.test(decimals))) return true;
+  const hasFrequencyLabel = isOneOf(whole.previous, 'FREQ FREQUENCY CHANNEL') || next.raw === 'CHANNEL';
+  return hasFrequencyLabel && shape === 'number' && VHF_MEGAHERTZ_PATTERN.test(whole.raw);
+}
+
+/** Rewords the punctuation mark that touches the number or the code `token`. */
+function rewordSeparator(token: Token): void {
+  const { raw, shape, previous } = token;
+  const whole = previous.previous;
+  // The tokenizer takes the point of `(.5NM` for punctuation.
+  if (shape === 'code' && previous.raw === '.' && whole.raw === '(') previous.text = '0.';
+  if (!previous.isAttached) return;
+  // The dash of `0113344E-26M` is no minus sign.
+  if (previous.raw === '-' && whole.role === 'coordinate' && endsDistance(token))
+    previous.gap = token.gap = ' ';
+  if (previous.raw !== ',') return;
+  // The comma of `THR 16,910M` does not separate thousands.
+  const followsRunway =
+    hasClass(whole.previous, WordClass.RunwayLabel) && whole.raw.length === 2 && /^\d{3}M$/.test(raw);
+  if (whole.role === 'time' || followsRunway || isLetter(raw.charCodeAt(0))) token.gap = ' ';
+  else if (isDecimalPart(token, whole)) previous.text = '.';
 }
 
 /** `240DEG 900M`. */

@@ -1,5 +1,6 @@
 import { formatUtcDateTime } from '../../../time/format';
 import { WordClass } from '../lexicon/wordClasses';
+import { MONTH_NAMES } from '../names/names';
 import { endsPhrase } from '../senses/context';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import { replaceSpace } from './phraseRule';
@@ -33,7 +34,7 @@ function isCalendarWord(token: Token): boolean {
 /** Whether `last` ends a date: `MAY 12` or `12 MAY`. */
 function endsDate(last: Token): boolean {
   const [month, day] = last.shape === 'number' ? [last.previous, last] : [last, last.previous];
-  return hasClass(month, WordClass.Month) && DAY_PATTERN.test(day.raw);
+  return (hasClass(month, WordClass.Month) || isOneOf(month, MONTH_NAMES)) && DAY_PATTERN.test(day.raw);
 }
 
 export function formatDateTimeGroup(token: Token): string | undefined {
@@ -45,7 +46,7 @@ export function formatDateTimeGroup(token: Token): string | undefined {
     previous.previous.role === 'time' ||
     previous.role === 'time' ||
     DATE_TIME_PATTERN.test(next.raw) ||
-    isOneOf(previous.previous, 'AS OBS') ||
+    isOneOf(previous.previous, 'AS OBS OBSERVATION TIME') ||
     (isOneOf(next, '- /') && DATE_TIME_PATTERN.test(next.next.raw)) ||
     (token.raw.length === 12 && token.raw.startsWith('20'));
   const parts = isTimeContext && DATE_TIME_PATTERN.exec(token.raw);
@@ -117,7 +118,8 @@ function isPeriod(start: Token, end: Token): boolean {
   if (end.shape !== 'number' || isOneOf(end.next, TIME_ZONES) || hasClass(end.next, WordClass.Weekday))
     return true;
   if (lead.shape === 'number' && lead.previous.raw === 'CAT') return true;
-  if (lead.role === 'time' || hasClass(lead, WordClass.Weekday)) return true;
+  const followsTime = (lead.raw === 'AND' ? lead.previous : lead).role === 'time';
+  if (followsTime || hasClass(lead, WordClass.Weekday)) return true;
   if (YEAR_PATTERN.test(start.raw) && YEAR_PATTERN.test(end.raw)) return false;
   if (isCalendarWord(lead) || hasClass(lead, WordClass.Closed) || isOneOf(lead, TIME_LABELS)) return true;
   if (next.shape === 'symbol' && (isDayOfMonth(lead) || isOneOf(lead, 'BTN BETWEEN'))) return true;
@@ -202,6 +204,8 @@ function isClock(token: Token): boolean {
   if (isOneOf(next, TIME_ZONES) || (next.raw === 'TO' && !isYear && hasClass(next.next, WordClass.Weekday)))
     return true;
   if (raw[0] === '0' && isOneOf(previous, 'AT TO FM FROM TIME TIMES')) return true;
+  // The end of `FM 0600 ON 02 MAY 2027 TO 2200 ON 07 MAY 2027`.
+  if (previous.raw === 'TO' && next.raw === 'ON' && YEAR_PATTERN.test(previous.previous.raw)) return true;
   if (previous.raw === 'OF' && previous.previous.raw === 'TIME') return true;
   if (isOneOf(previous, 'BEFORE BFR AFTER UNTIL TIL TILL'))
     return raw[0] === '0' || (!isYear && /[03]0$/.test(raw) && endsPhrase(token));
