@@ -3,7 +3,14 @@ import { splitWords } from '../lexicon/lexicon';
 import { WordClass, WORDS_BY_CLASS } from '../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { CANADIAN_CODE_PATTERN } from './headings';
-import { markFunctionWordNavaid, markLocationCode, markRoutePoints } from './labeledIdentifiers';
+import {
+  enableRouteText,
+  markFuelBrand,
+  markOffshoreAreas,
+  markFunctionWordNavaid,
+  markLocationCode,
+  markRoutePoints,
+} from './labeledIdentifiers';
 import { isListedName, isProcedureNumber, markName, type NameContext, WAYPOINT_LENGTH } from './names';
 import {
   classifyNameWord,
@@ -191,6 +198,7 @@ function markExerciseName({ previous, next }: Token): void {
 }
 
 const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
+  ['SID SIDS STAR STARS AWY IAC IAF MEA RNAV RNP DCT WPT', enableRouteText],
   [ONE_WORD_NAMES, markWord],
   [`${GEOGRAPHIC_NOUNS} AIRLINES`, markNameAtNoun],
   ['LAKE FORT CAPE MOUNT SAINT', markNameAfterPrefix],
@@ -209,6 +217,8 @@ const RULES_BY_WORDS: readonly (readonly [string, NameRule])[] = [
   ['ALTIMETER', (label, { isRouteText }) => isRouteText && markNameBetween('USE USING', label)],
   ['REMOTE APP', (label) => markNameBetween('COM SVC', label)],
   ['AREA', markAreaName],
+  ['AREAS', markOffshoreAreas],
+  ['CARD CARDS', markFuelBrand],
   ['EXER EXERCISE', markExerciseName],
 ];
 

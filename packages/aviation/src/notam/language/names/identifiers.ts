@@ -87,6 +87,14 @@ function isNoticeLocation(token: Token, locations: readonly string[]): boolean {
   return form !== 'word' || previous === BOUNDARY || isBracketed(token) || next.raw === 'AIRPORT';
 }
 
+/** Whether the bracketed `token` continues a list of places with their codes: `ALPHA (ABCD), BRAVO (SKED)`. */
+function continuesLocationList({ raw, previous }: Token): boolean {
+  const comma = previous.previous.previous;
+  if (raw.length !== LOCATION_CODE_LENGTH || comma.raw !== ',') return false;
+  const code = comma.previous.previous;
+  return code.raw.length === LOCATION_CODE_LENGTH && isUnlisted(code) && isBracketed(code);
+}
+
 function isEnclosedIdentifier(token: Token): boolean {
   const { raw, previous, next } = token;
   if (isQuoted(token)) return true;
@@ -96,6 +104,7 @@ function isEnclosedIdentifier(token: Token): boolean {
     hasClass(previous.previous, WordClass.Navaid) ||
     hasClass(next.next, WordClass.Navaid) ||
     isAcronymOfPrecedingWords(previous) ||
+    continuesLocationList(token) ||
     // `POTOMAC (PCT)` is a code.
     (previous.previous.role === 'name' &&
       raw.length <= 3 &&
@@ -111,6 +120,9 @@ function isHyphenatedIdentifier(token: Token): boolean {
   const before = token.previous.previous;
   const isInPageName = before.role === 'identifier' || (before.raw === '2' && before.previous.raw === 'AD');
   if (isAttached && isInPageName && isLocationCode(token)) return true;
+  // A reporting point in a route such as `LFXA-RW-LFXB`.
+  const isRoutePoint = isAttached && raw.length === 2 && raw !== 'AD' && isOneOf(next, '- (');
+  if (isRoutePoint && next.isAttached && isUnlisted(before) && isLocationCode(before)) return true;
   const followsCode = isAttached && isUnlisted(before) && next.next.shape === 'number';
   const isInSerialNumber =
     (before.shape === 'number' || followsCode) && next.raw === '-' && hasDigits(next.next);

@@ -1,5 +1,6 @@
-import { isOneOf, markVerbatim, type Token } from '../tokens';
-import { FIX_PREPOSITIONS, isBracketed, type NameContext } from './names';
+import { WordClass } from '../lexicon/wordClasses';
+import { hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
+import { FIX_PREPOSITIONS, isBracketed, markName, type NameContext } from './names';
 import { isAirway } from './waypoints';
 
 const MAX_NAVAID_IDENTIFIER_LENGTH = 3;
@@ -34,4 +35,24 @@ export function markLocationCode({ next }: Token, { locations }: NameContext): v
   const code = next.raw === '(' ? next.next : next;
   const isContraction = code.lexeme.form === 'contraction' && code.raw.length === LOCATION_CODE_LENGTH;
   if (isContraction && (isBracketed(code) || locations.includes(code.raw))) markVerbatim(code, 'identifier');
+}
+
+/** Reads the text after the route or procedure term `label` as route text, since a briefing may omit the Q code. */
+export function enableRouteText(label: Token, context: NameContext): void {
+  if (label.role === 'term') context.isRouteText = true;
+}
+
+/** `TOTAL CARD` or `'TOTAL' CARD` names a fuel supplier. */
+export function markFuelBrand({ previous }: Token): void {
+  const brand = previous.shape === 'symbol' ? previous.previous : previous;
+  if (brand.raw === 'TOTAL') markName(brand, brand.raw);
+}
+
+/** The FAA's `GULF OF AMERICA AREAS OF EAST BREAKS, GARDEN BANKS.` */
+export function markOffshoreAreas({ previous, next }: Token): void {
+  if (next.raw !== 'OF' || previous.previous.previous.raw !== 'GULF') return;
+  for (let word = next.next; word.shape === 'word' || word.raw === ','; word = word.next) {
+    if (word.role === 'pending' && word.raw !== 'AND') markName(word);
+    if (hasClass(word.next, WordClass.Function) && word.next.raw !== 'AND') return;
+  }
 }

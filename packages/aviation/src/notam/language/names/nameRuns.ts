@@ -79,7 +79,10 @@ function opensName(word: Token, context: NameContext): boolean {
   if (isVillagePrefix(word)) return true;
   if (word.lexeme.form !== 'word' || word.role !== 'text' || word.next.gap === '\n') return false;
   if (hasClass(word, WordClass.Direction) || word.raw === 'CENTRAL')
-    return isOneOf(word.next, NAMES_AFTER_DIRECTION);
+    return (
+      isOneOf(word.next, NAMES_AFTER_DIRECTION) ||
+      (isOneOf(word, 'NORTH SOUTH EAST WEST') && isOneOf(word.previous, 'AT IN OF THE FOLLOWING'))
+    );
   if (word.raw === 'NEW') return isListedName(word.next);
   if (hasClass(word, WordClass.PlaceNoun) || isOneOf(word, NAME_OPENERS)) return true;
   // `MARINA` in `MARINA DI PISA`.

@@ -217,3 +217,18 @@ it('decodes the text after an unpaired ENGLISH TEXT label', () => {
     'PIAZZALE AEROPORTUALE NON DISPONIBILE, ORARIO OPERATIVO CAMBIA.\nENGLISH TEXT:\nAPN OPR HR CHG';
   expect(toPlainText(text)).toMatch(/^PIAZZALE[^]*Apron operating hours/);
 });
+
+describe('names in a notice without a Q code', () => {
+  it.each([
+    ['STAR OSVAK 2K, CANDY 2K NOT AVBL', 'CANDY 2K'],
+    ['WI CARACAS (SVZM), ANDES (SKED) AND LIMA (SPIM)', '(SKED)'],
+    ['FLYPAST ALONG LFPO-RW-LFPG', 'LFPO-RW-LFPG'],
+    ['NDB UP IS ON TEST', 'NDB UP is'],
+    ['NDB UP TO 20NM ONLY', 'NDB up to'],
+    ['FUEL PAYMENT BY TOTAL CARD', 'TOTAL card'],
+    ['GULF OF AMERICA AREAS OF WEST SHOALS, GREEN BANKS ARE AFFECTED', 'West Shoals, Green Banks are'],
+    ['KITES AT NORTH WEXCOMBE', 'North Wexcombe'],
+  ])('capitalises only the name in %s', (text, expected) => {
+    expect(toPlainText(text)).toContain(expected);
+  });
+});

@@ -61,6 +61,7 @@ export function isFunctionWordNavaid(token: Token): boolean {
   if (raw.length > 3) return false;
   if (hasClass(next, WordClass.Navaid))
     return raw === 'AS' && token.lineBreakCount > 0 && precedesRadial(next);
+  if (raw === 'UP' && token.previous.raw === 'NDB') return !isOneOf(next, 'TO UNTIL TIL');
   if (next.raw === '/') return isUnlisted(next.next) || next.next.lexeme.form === 'name';
   return isOneOf(token, 'AN AS BE DO IT NO PER UP') && hasDigits(next) && describesNavaid(next);
 }
