@@ -3,7 +3,7 @@ import { findToken } from '../../clauses/clauses';
 import { isLocator } from '../../closures/mentions';
 import { splitWords } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
-import { isOneOf, type Token } from '../../tokens';
+import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
 
 export interface ObstacleKind {
@@ -101,6 +101,13 @@ function isLandmark(noun: Token): boolean {
   return false;
 }
 
+/** A digit is a count only at the start of the text or after `PRESENCE OF`, and elsewhere the number of a row. */
+function isCount(token: Token): boolean {
+  const { raw, previous } = token;
+  if (token.shape !== 'number') return isOneOf(token, COUNT_WORDS);
+  return /^[2-9]$/.test(raw) && (previous === BOUNDARY || previous.previous.raw === 'PRESENCE');
+}
+
 /** Reads the name that starts at `first`; `TOWER CRANE` and `WIND TURBINE FARM` end at their last noun. */
 function readKind(first: Token): ObstacleKind {
   let noun = first;
@@ -117,7 +124,7 @@ function readKind(first: Token): ObstacleKind {
     if (!name.startsWith(modifier.raw.toLowerCase())) name = `${modifier.raw.toLowerCase()} ${name}`;
     modifier = modifier.previous;
   }
-  const isCounted = !isPlural && name.endsWith('crane') && isOneOf(modifier, COUNT_WORDS);
+  const isCounted = !isPlural && /(?:crane|mast)$/.test(name) && isCount(modifier);
   return { name: isCounted ? `${name}s` : name, isPlural: isPlural || isCounted, noun };
 }
 

@@ -1,9 +1,11 @@
 import { indexWords } from '../../classification/wordIndex';
 import { containsWord, findToken } from '../../clauses/clauses';
 import { BOUNDARY, hasDigits, isOneOf, type Token } from '../../tokens';
+import { findNearby } from '../airspace/notice';
 import { hasBalancedParentheses, joinText } from '../wording';
 
-export const LIGHT_WORDS = 'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE';
+export const LIGHT_WORDS =
+  'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE OSWIETLENIE SWIATLA SWIATLO LAMBASI LAMBALARI';
 export const SIGNAL_WORDS = `${LIGHT_WORDS} SGL SIGNAL SIGNALS`;
 const SURFACE_NOUNS = 'SFC SURFACE SURFACES AREA AREAS ZONE PATH FUNNEL';
 /** Without one of these, a noun of `SURFACE_NOUNS` is the ground or the site of the obstacle. */
@@ -11,7 +13,9 @@ const SURFACE_KINDS =
   'HORIZONTAL CONICAL TRANSITION TRANSITIONAL APCH APPROACH TKOF TAKE TAKEOFF LIMITATION CLEAR';
 /** The words of `RWY 09 INNER HORIZONTAL SFC` other than the runway number. */
 const SURFACE_WORDS = `${SURFACE_NOUNS} THE AND OF RWY - / INNER OUTER HORIZONTAL CONICAL TRANSITION TRANSITIONAL APCH APPROACH
-  TKOF TAKE OFF TAKEOFF CLIMB FLT FLIGHT OBST OBSTACLE LIMITATION CLEARANCE CLEAR PROTECTION VISUAL SEGMENT PRIMARY LATERAL ( TOFPA )`;
+  TKOF TAKE OFF TAKEOFF CLIMB FLT FLIGHT OBST OBSTACLE LIMITATION CLEARANCE CLEAR PROTECTION VISUAL SEGMENT PRIMARY LATERAL ( TOFPA ) PANS OPS`;
+/** The length of `MARKED WITH OBST LGT`. */
+const MAX_MARKING_TOKEN_COUNT = 4;
 /** The words that relate an obstacle to a surface, keyed by their wording in the summary. */
 const SURFACE_RELATIONS = indexWords({
   penetrating: 'PENETRATE PENETRATES PENETRATING INFRINGE INFRINGES INFRINGING IMPACTING',
@@ -19,7 +23,8 @@ const SURFACE_RELATIONS = indexWords({
   in: 'IN WI WITHIN AT',
 });
 
-const UNNAMED_PENETRATION = 'penetrating obstacle limitation surfaces';
+/** Covers obstacle limitation surfaces and those of PANS-OPS, which the text may not tell apart. */
+const UNNAMED_PENETRATION = 'penetrating protected surfaces';
 
 /** Whether `NGT SGL` or `LGT` stands before `token`, and not the day marking alone. */
 function followsNightSignal({ previous }: Token): boolean {
@@ -28,8 +33,16 @@ function followsNightSignal({ previous }: Token): boolean {
   return qualifier.raw !== 'DAY' || qualifier.previous.raw === 'AND';
 }
 
+function namesLight(token: Token): boolean {
+  return isOneOf(token, 'LGT LIGHTS LGTD LIGHTED LIT');
+}
+
 export function statesUnlit(token: Token): boolean {
   const { raw, previous, next } = token;
+  if (raw === 'NOT' && next.raw === 'MARKED')
+    return (
+      isOneOf(next.next, 'WITH OR NOR') && findNearby(next, MAX_MARKING_TOKEN_COUNT, namesLight) !== undefined
+    );
   if (raw === 'NOT')
     return next.raw === 'PROVIDED' ? followsNightSignal(token) : isOneOf(next, 'LGTD LIGHTED LIT');
   if (raw === 'NON') return next.raw.startsWith('BALISE') || next.next.raw === 'LGTD';

@@ -5,6 +5,26 @@ const POSITION = '401122N0801122W';
 const summarize = (text: string, qCode?: string): string =>
   interpretNotamBody({ text, qCode, locations: ['EDDX'] }).summary;
 
+describe('obstacle summary without a Q code', () => {
+  it.each([
+    [`OBST LGT U/S ON OBST (MAST) ${POSITION} HGT 9M`, 'Obstacle light unserviceable: mast, height 9 m'],
+    [`OBST BCN U/S ${POSITION} HGT 9M`, 'Obstacle light unserviceable: height 9 m'],
+    [`NEW CRANE ERECTED AT ${POSITION}`, 'Obstacle: crane'],
+    [`3 MAST AT ${POSITION} HGT 9M`, 'Obstacles: masts, height 9 m'],
+    [`CRANE ${POSITION} HGT 9M NOT MARKED WITH LIGHTS`, 'Obstacle: crane, height 9 m, not lighted'],
+    [
+      `CRANE ${POSITION} HGT 9M INFRINGES PANS OPS SFC`,
+      'Obstacle: crane, height 9 m, penetrating PANS OPS surface',
+    ],
+    [
+      `CRANE ${POSITION} HGT 9M INFRINGES GRADIENT`,
+      'Obstacle: crane, height 9 m, penetrating protected surfaces',
+    ],
+  ])('summarizes %s', (text, expected) => {
+    expect(summarize(text)).toEqual(expected);
+  });
+});
+
 describe('obstacle height', () => {
   it.each([
     ['900FT (200FT AGL)', '200 ft above ground level'],
@@ -87,6 +107,11 @@ describe('obstacle kind and state', () => {
       'REF AIP SUP 99/26, CRANES. END DATE REVISED AS 01 JUN 2027',
       'QOBCE',
       'Obstacles with a new end date: cranes',
+    ],
+    [
+      `PANNE DU BALISAGE DU PYLONE ${POSITION} HAUTEUR 9M`,
+      'QOBXX',
+      expect.stringMatching(/^Obstacle light unserviceable: pylon/),
     ],
     ['ECLAIRAGE DE LA MANCHE A AIR HORS SERVICE', 'QOLAS', expect.not.stringMatching(/^Obstacle light/)],
     ['WIP IN RWY STRIP, EQPT HGT 3M', 'QOBCE', expect.stringMatching(/^Work in progress in runway strip/)],

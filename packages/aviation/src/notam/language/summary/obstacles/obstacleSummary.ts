@@ -35,6 +35,8 @@ const STATES = indexWords<ObstacleState>({
   changed: 'CHANGED CHG READ MODIFY MODIFICATION UPDATED AMENDED CORRECTED UPDATE LIRE',
   other: 'REMOVING DECOMMISSIONING DECOMMISSIONED DISMANTLING RELOCATED BLASTING',
 });
+/** Tokens of another language have no word class, so `U/S` is listed too. */
+const FOREIGN_OUTAGE_WORDS = new Set(['U/S', 'HS', 'PANNE', 'INEXISTANT', 'NIESPRAWNE', 'CALISMIYOR']);
 const MAX_LISTED_KINDS = 3;
 const MAX_LIST_ITEM_LENGTH = 25;
 const SPAN_PATTERN = /line$|cable|fence|bridge|catenary/;
@@ -49,10 +51,11 @@ function findTranslationStart(clauses: readonly Clause[]): Token {
 function isEquipmentOutage(token: Token): boolean {
   if (token.raw === 'OUT' && isOneOf(token.previous, LIGHT_WORDS)) return true;
   if (token.raw === 'HORS') return token.next.raw === 'SERVICE';
+  if (token.classes === 0) return FOREIGN_OUTAGE_WORDS.has(token.raw);
   return (
     isOutage(token) &&
     token.next.raw !== 'OPR' &&
-    token.next.next.raw !== 'OBST' &&
+    !(token.raw === 'NOT' && token.next.next.raw === 'OBST') &&
     !hasClass(token, WordClass.Closed)
   );
 }
@@ -76,9 +79,16 @@ function mayNameLight(token: Token): boolean {
   return token.role === 'foreign' || isOneOf(token, SIGNAL_WORDS) || isOneOf(token, 'LGTD LIT BEACON BCN');
 }
 
+/** Whether the text opens with `OBST LGT`, `MULTIPLE OBST BCN` or the like, as a notice with the Q code `QOL` does. */
+function opensWithLight(first: Token): boolean {
+  const noun = isOneOf(first, 'ALL MULTIPLE') ? first.next : first;
+  const light = isOneOf(noun, 'OBST OBSTACLE OBSTRUCTION') ? noun.next : noun;
+  return isOneOf(light, 'LGT LGTS LIGHTS LIGHTING BCN BEACON') || (light !== noun && light.raw === 'LIGHT');
+}
+
 /** The first word that gives a state decides; without one, the Q code does. */
 function findState(first: Token, end: Token, qCode: string | undefined): ObstacleState {
-  const isLightCode = qCode?.startsWith('QOL') ?? false;
+  const isAboutLight = qCode ? qCode.startsWith('QOL') : opensWithLight(first);
   for (let token = first; token !== end && token.raw !== 'RMK'; token = token.next) {
     if (token.shape !== 'word') continue;
 
@@ -87,14 +97,14 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
     if (token.raw === 'MANCHE' && isOneOf(token.next, 'A AIR')) return 'other';
     if (token.raw === 'MISSING' && token.previous.raw.startsWith('MARK')) return 'markingMissing';
     if (token.raw === 'MISSING' && token.next.next.raw.startsWith('MARKING')) return 'markingMissing';
-    if (isLightCode && statesUnlit(token)) return containsWord(first, 'ONLY', token) ? 'other' : 'unlit';
-    if (state || (token.classes === 0 && token.raw !== 'HORS') || !isEquipmentOutage(token)) continue;
-    const hasLight = isLightCode || containsWord(first, LIGHT_WORDS, token);
+    if (isAboutLight && statesUnlit(token)) return containsWord(first, 'ONLY', token) ? 'other' : 'unlit';
+    if (state || !isEquipmentOutage(token)) continue;
+    const hasLight = isAboutLight || containsWord(first, LIGHT_WORDS, token.raw === 'PANNE' ? end : token);
     return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
   }
   if (qCode === 'QOLAS') return findToken(first, end, mayNameLight) ? 'lightOut' : 'present';
   if (qCode === 'QOBCH') return 'changed';
-  return qCode === undefined || (!isLightCode && /^Q(?:OBCE|..XX)/.test(qCode)) ? 'present' : 'other';
+  return !isAboutLight && /^(?:$|QOBCE|Q..XX)/.test(qCode ?? '') ? 'present' : 'other';
 }
 
 /** `CRANE` in `EXCAVATOR, CRANE`. */
@@ -127,7 +137,7 @@ function listKinds(names: readonly string[]): string {
 
 function describeLightOutage(first: Token, end: Token, isPlural: boolean): string {
   const lights = isPlural || containsWord(first, 'LGTS LIGHTS', end) ? 'lights' : 'light';
-  return `Obstacle ${lights} ${containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT', end) ? 'partly ' : ''}unserviceable`;
+  return `Obstacle ${lights} ${containsWord(first, 'PARTLY PARTIALLY PARTIELLEMENT CZESCIOWO', end) ? 'partly ' : ''}unserviceable`;
 }
 
 /** Without a position, a short English text says more than a summary that lacks the kind or the height. */
@@ -167,6 +177,11 @@ function findAmendedData(first: Token, end: Token): Token | undefined {
   return verb?.previous.raw === 'TO' && !containsWord(verb, 'INSTEAD', end) ? verb : undefined;
 }
 
+/** Whether the text gives the data of an obstacle, and does not only mention one. */
+function listsObstacle(first: Token, end: Token): boolean {
+  return containsWord(first, 'ERECTED TYPE SUP', end) || findToken(first, end, isPosition) !== undefined;
+}
+
 /** Composes the state, the kind and the height, as "Obstacle light unserviceable: mast, height 90 m". */
 function describeObstacle({ first, clauses, qCode }: SummarySource): string | undefined {
   const translationStart = findTranslationStart(clauses);
@@ -182,7 +197,8 @@ function describeObstacle({ first, clauses, qCode }: SummarySource): string | un
   if (isStanding && isIncomplete && isShortProse(first, clauses)) return undefined;
   const isCoded = qCode?.startsWith('QO') ?? false;
   const opensWithKind = kinds[0]?.noun === (first.raw === 'OBST' ? first.next : first);
-  const isDescribed = heights.length > 0 || (kinds.length > 0 && (isCoded || opensWithKind));
+  const isSubject = isCoded || opensWithKind || (!qCode && listsObstacle(first, end));
+  const isDescribed = heights.length > 0 || (kinds.length > 0 && isSubject);
   if (!isDescribed && (state === 'present' || (!isCoded && state === 'changed'))) return undefined;
   const names = selectKinds(kinds, heights);
   // A cable has a height at each end.
