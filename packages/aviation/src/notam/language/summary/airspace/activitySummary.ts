@@ -2,7 +2,13 @@ import { findToken } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
 import { joinList } from '../wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
-import { describeAerodromeEffect, describeChange, describeLimitChange, describeRouteEffect } from './effects';
+import {
+  describeAerodromeEffect,
+  describeChange,
+  describeLimitChange,
+  describeRouteEffect,
+  RESTRICTION_SUFFIX,
+} from './effects';
 import {
   type Fact,
   findCue,
@@ -106,7 +112,9 @@ function announcesActivity(notice: AirspaceNotice): boolean {
   if (start.raw === 'AIRSPACE') return GENERIC_Q_SUBJECTS.includes(qSubject) || codedKind !== undefined;
   if (!findFact(facts, 'activity', end)) return false;
   if (codedKind) return qCondition === 'CA' || qCondition === 'LW';
-  return GENERIC_Q_SUBJECTS.includes(qSubject) && findPosition(notice, end) !== undefined;
+  // A form names the activity in its heading, and the area in a later line.
+  const areaEnd = findFact(facts, 'area', end) || findFact(facts, 'condition', end) ? end : BOUNDARY;
+  return GENERIC_Q_SUBJECTS.includes(qSubject) && findPosition(notice, areaEnd) !== undefined;
 }
 
 /** Unmanned aircraft have many names and asides, which one wording replaces unless other aircraft take part. */
@@ -134,7 +142,7 @@ function describeEffect(notice: AirspaceNotice): string {
   return (
     describeAerodromeEffect(notice) ||
     describeRouteEffect(notice) ||
-    (isRestricted ? ', with flight restrictions' : describeLimitChange(notice))
+    (isRestricted ? RESTRICTION_SUFFIX : describeLimitChange(notice))
   );
 }
 

@@ -85,6 +85,13 @@ export function findQuotedName(first: Token): string | undefined {
   return `'${name.trim()}'`;
 }
 
+/** Returns the name of `RESERVED AREA (SALEM):`, where `opening` is the parenthesis. */
+function readEnclosedName(opening: Token): string | undefined {
+  const closing =
+    opening.raw === '(' && findNearby(opening, MAX_QUOTED_TOKEN_COUNT, ({ raw }) => raw === ')');
+  return closing && closing.next.raw === ':' ? readAreaName(opening.next, closing, []) : undefined;
+}
+
 /** Lists the areas of `DANGER AREAS ACT: EGD1A, EGD1B`, which are named after their state. */
 function listLaterDesignators(state: Fact | undefined): Designator[] {
   const isIntroduction = (token: Token): boolean =>
@@ -157,10 +164,13 @@ export function describeAreaSubject(
   const designators = earlier.length > 0 ? earlier : later;
   if (!area && designators.length === 0) return notice.isForeign ? notice.codedKind : undefined;
   const kind = area?.label ?? findCommonKind(designators) ?? notice.codedKind ?? 'area';
-  const isPlural = designators.length > 0 ? designators.length > 1 : area?.end.previous.raw === 'AREAS';
+  // `TSA2A (XXTSA2A)` is one area.
+  const hasSecondArea = designators.slice(1).some(({ text }) => !text.endsWith(designators[0]?.text ?? ''));
+  const isPlural = designators.length > 0 ? hasSecondArea : area?.end.previous.raw === 'AREAS';
   const isNamedBeforeState = subjectEnd === state?.first && later.length === 0;
   const statedName = isNamedBeforeState ? readStatedName(notice, state, earlier.length > 0) : undefined;
-  const quotedName = area && designators.length === 0 ? findQuotedName(area.end) : undefined;
+  const quotedName =
+    area && designators.length === 0 ? (findQuotedName(area.end) ?? readEnclosedName(area.end)) : undefined;
   const name =
     (statedName ?? quotedName ?? joinDesignators(designators)) || (isPlural ? '' : readLabelledName(notice));
   return `${kind}${isPlural ? 's' : ''} ${name}`.trimEnd();

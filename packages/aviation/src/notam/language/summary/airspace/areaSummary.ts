@@ -1,11 +1,13 @@
 import { containsWord } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
+import { isPosition } from '../positions';
 import { quoteNotice } from '../quotation';
+import { EXCEPTION_SUFFIX } from '../suffixes';
 import { readActivityPhrase } from './activityPhrase';
 import { describeAreaSubject } from './areaName';
 import { bansOnlyUnmannedAircraft, describeScope } from './areaScope';
 import { joinDesignators, listDesignators, readDesignator } from './designators';
-import { describeChange, describeLimitChange, describeRouteEffect } from './effects';
+import { describeChange, describeLimitChange, describeRouteEffect, RESTRICTION_SUFFIX } from './effects';
 import {
   describeExemption,
   type Fact,
@@ -35,7 +37,7 @@ const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {
   AW: 'withdrawn',
 };
 
-const BANNING_KIND_PATTERN = /prohibited|restricted/;
+const BANNING_KIND_PATTERN = /prohibited|restrict|no-fly/;
 const MAX_EXAMPLE_COUNT = 3;
 const MODAL_WORDS = 'NOT NO SHALL MUST SHOULD MAY CAN IF WHEN AFFECTED AVBL';
 /** Routes and pages can be numbered like areas. */
@@ -60,11 +62,18 @@ function contradictsActivation(facts: readonly Fact[]): boolean {
   return label === 'changed' || ENDED_STATES.includes(label);
 }
 
+/** The `ACT` of `DANGER AREA: <positions>. ACT.`, which ends the opening statement in a sentence of its own. */
+function isActivationAfterBoundary({ label, first: { previous }, end }: Fact): boolean {
+  const boundaryEnd = previous.shape === 'symbol' ? previous.previous : previous;
+  return label === 'activated' && isPosition(boundaryEnd) && (end === BOUNDARY || end.raw === '.');
+}
+
 /** Returns the state that the text gives, or else the Q code. In `ACT CNL` and `ACT HR CHG` the second word decides. */
 function getStateLabel(
   { end, facts, qCondition }: AirspaceNotice,
   state: Fact | undefined,
 ): string | undefined {
+  if (!state && facts.some(isActivationAfterBoundary)) return 'activated';
   const codedState = STATES_BY_Q_CONDITION[qCondition];
   if (!state && qCondition === 'CA') return contradictsActivation(facts) ? undefined : codedState;
   if (!state) return hasLabel(facts, 'changed') ? 'changed' : codedState;
@@ -85,23 +94,28 @@ function isAboutArea(notice: AirspaceNotice, area: Fact | undefined, state: Fact
   if (!area && !state && !(isForeign && isCodedAsArea)) return false;
   if (!area && (ROUTE_Q_SUBJECTS.includes(qSubject) || findWord(start, NON_AREA_WORDS, state?.first ?? end)))
     return false;
+  const activity = isCodedAsArea ? undefined : findFact(facts, 'activity', area?.first ?? end);
+  // In `SALEM AIRSPACE R123 ACT DUE MIL FLYING`, the activity is only the reason.
+  const isReason =
+    activity?.first.previous.raw === 'DUE' && listDesignators(start, activity.first).length > 0;
   const isAboutActivity =
-    !isCodedAsArea &&
-    findFact(facts, 'activity', area?.first ?? end) &&
-    area?.label !== MILITARY_OPERATIONS_AREA &&
-    !readDesignator(start);
+    activity && !isReason && area?.label !== MILITARY_OPERATIONS_AREA && !readDesignator(start);
   if (isAboutActivity || hasOtherPredicate(notice, state)) return false;
   if (state) return true;
   if (isForeign) return isCodedAsArea;
-  const isDefinition =
-    start.raw === 'AIRSPACE' || DEFINING_Q_CONDITIONS.includes(qCondition) || notice.positions.length > 0;
+  const hasLimits = notice.positions.length > 0 || (area?.first === start && containsWord(start, 'LATERAL'));
+  const isDefinition = start.raw === 'AIRSPACE' || DEFINING_Q_CONDITIONS.includes(qCondition) || hasLimits;
   return isDefinition && (qSubject === '' || isCodedAsArea || qSubject[0] === 'W');
 }
 
 function describeAreaEffect(notice: AirspaceNotice, subject: string): string {
-  const exemption = describeExemption(notice.facts, BANNING_KIND_PATTERN.test(subject));
+  const isBanImplied = BANNING_KIND_PATTERN.test(subject);
+  const exemption = describeExemption(notice.facts, isBanImplied);
   if (bansOnlyUnmannedAircraft(notice)) return `, unmanned flights restricted${exemption}`;
-  return (describeRouteEffect(notice) || describeLimitChange(notice)) + exemption;
+  const effect = describeRouteEffect(notice) || describeLimitChange(notice);
+  // An exemption needs its ban, which the kind of a reserved or danger area does not imply.
+  const hasUnstatedBan = !effect && !isBanImplied && hasLabel(notice.facts, 'ban');
+  return hasUnstatedBan ? RESTRICTION_SUFFIX + exemption.replace(EXCEPTION_SUFFIX, '') : effect + exemption;
 }
 
 /** Composes the kind, the name and the state of a restricted, danger or reserved area. */
@@ -143,14 +157,21 @@ function describeAreaList({ start, clauses }: AirspaceNotice): string {
   return `several areas activated${purpose}${examples.length > 0 ? `, including ${joinDesignators(examples)}` : ''}`;
 }
 
+/** Whether the text cites a supplement and lists its areas under a heading such as `RESERVED AREAS:`. */
+function listsSupplementAreas({ clauses, facts }: AirspaceNotice): boolean {
+  const citation = clauses[0];
+  if (citation?.first.raw !== 'REF' || !containsWord(citation.first, 'SUP', citation.end)) return false;
+  return facts.some(({ type, end }) => type === 'area' && end.raw === ':' && end.previous.raw.endsWith('S'));
+}
+
 /** Summarises by the Q code a text that defines an area and says nothing that could contradict the code. */
 export function summarizeCodedArea(notice: AirspaceNotice): string | undefined {
   const { start, end, facts, codedKind, qCondition } = notice;
-  if (!codedKind || qCondition !== 'CA' || findFact(facts, 'condition', end)) return undefined;
-  if (contradictsActivation(facts)) return undefined;
+  const isActivation = qCondition ? codedKind && qCondition === 'CA' : listsSupplementAreas(notice);
+  if (!isActivation || findFact(facts, 'condition', end) || contradictsActivation(facts)) return undefined;
   if (findWord(start, 'AREAS ZONES') && findWord(start, 'ACTIVATED ACTIVATION'))
     return describeAreaList(notice);
-  if (findFact(facts, 'state', end) || !findPosition(notice)) return undefined;
+  if (!codedKind || findFact(facts, 'state', end) || !findPosition(notice)) return undefined;
   const area = findFact(facts, 'area');
   // Without an area in the text, the Q code alone must not replace a text that says more.
   if (!area && !findPosition(notice, end) && !isOneOf(start, 'GND SFC')) return undefined;

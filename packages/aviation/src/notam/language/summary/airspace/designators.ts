@@ -6,7 +6,7 @@ import { findNearby } from './notice';
 
 /** `EGD009B`, `LF-R68`, `SBR 245`, `EN D354`, `OP/R-126`, `W110` or `TRA 38Z`: the first group is the kind. */
 const DESIGNATOR_PATTERN =
-  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|AR(?=\d{3})|[RDP]|[WM](?! ))[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:[/-][A-Z]\d?\b)?(?![A-Z\d.]\w)/;
+  /^(?:[A-Z]{2}[-/ ]?(?=[RDPT]))?(TRA|TSA|TR|TS|AR(?=\d{3})|[RDP]|[WM](?! ))[- ]?\d{1,4}(?:[A-Z][A-Z\d]{0,5})?(?:[/-][A-Z]\d?\b|\([A-Z]\))?(?![A-Z\d.]\w)/;
 /** Contractions that look like a country prefix and a kind, as in `SUP 12`. */
 const OTHER_LABELS =
   'SUP AIP AMD ENR ARP APR MAR SEP TWR CTR FIR UIR VOR APP DEP ARR VFR IFR THR WED RAD CDR';
@@ -66,7 +66,8 @@ export function readDesignator(first: Token): Designator | undefined {
     source += (token.isAttached ? '' : ' ') + token.raw;
   }
   const match = DESIGNATOR_PATTERN.exec(source);
-  if (!match) return undefined;
+  // `RNP 33` would read as the prohibited area 33 of the state `RN`.
+  if (!match || source.startsWith('RNP')) return undefined;
   const text = match[0];
   let end = first;
   for (let remaining = text.replaceAll(' ', '').length; remaining > 0; end = end.next)

@@ -7,6 +7,8 @@ import { describeExemption, type Fact, findFact, findLabel, hasLabel } from './f
 import { ROUTE_WORDS } from './keywords';
 import { type AirspaceNotice, findClause, joinStatement } from './notice';
 
+export const RESTRICTION_SUFFIX = ', with flight restrictions';
+
 /** The name of the changed aspect reads better than a long list of hours or limits. */
 const MAX_ASPECT_QUOTATION_LENGTH = 120;
 const MAX_OUTAGE_COUNT = 3;
