@@ -60,7 +60,7 @@ function hasCondition(clauseClasses: number): boolean {
 
 /** Handles the line break before `token` and returns whether it starts a clause. */
 function readLineBreak(token: Token, clauseClasses: number, state: SplitState): boolean {
-  const lineBreak = state.isSentenceEnded ? 'deliberate' : classifyLineBreak(token, state);
+  const lineBreak = state.isSentenceEnded ? 'deliberate' : classifyLineBreak(token, clauseClasses, state);
   if (
     lineBreak === 'deliberate' ||
     (token.shape === 'word' && (startsSentenceOnLine(token) || startsUnpunctuatedClause(token, state)))

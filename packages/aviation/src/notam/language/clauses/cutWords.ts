@@ -1,8 +1,10 @@
 import { WordClass } from '../lexicon/wordClasses';
-import { BOUNDARY, hasClass, isOneOf, type Token, tokenize } from '../tokens';
+import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token, tokenize } from '../tokens';
 import { linkTokens } from './lineShapes';
 
 const COORDINATE_PATTERN = /^(?:\d{6}(?:\.\d+)?[NS]|[01]\d{6}(?:\.\d+)?[EW]|\d{6}[NS][01]\d{6}[EW])$/;
+/** A value that was cut before its decimal point or inside its unit: `118 .350` or `127.4M HZ`. */
+const CUT_VALUE_PATTERN = /^(?:\d+|\d{6}(?:\.\d+)?[NS]\d{7}) \.\d|\d[MK] HZ$/;
 const MIN_WORD_LENGTH = 3;
 const LABEL_CLASSES = WordClass.DesignatorLabel | WordClass.RunwayLabel | WordClass.TaxiwayLabel;
 
@@ -30,6 +32,8 @@ function mayBeCutWord(head: Token, tail: Token): boolean {
 
 /** Returns the token that `head` and `tail` spell together, if it makes more sense than they do apart. */
 function findWhole(head: Token, tail: Token): Token | undefined {
+  if (hasDigits(head) && CUT_VALUE_PATTERN.test(`${head.raw} ${tail.raw}`))
+    return tokenize(head.raw + tail.raw);
   if (head.shape === 'number') {
     const isCut = tail.shape === 'code' && COORDINATE_PATTERN.test(head.raw + tail.raw);
     return isCut ? tokenize(head.raw + tail.raw) : undefined;
@@ -44,7 +48,7 @@ function findWhole(head: Token, tail: Token): Token | undefined {
 }
 
 /**
- * Merges `tail` into the token before it if the line was cut inside a word or a coordinate, as in `CHAN` and `GED`.
+ * Merges `tail` into the token before it if the line was cut inside a word or a value, as in `CHAN` and `GED`.
  * Returns whether `tail` was unlinked.
  */
 export function joinCutWord(tail: Token): boolean {

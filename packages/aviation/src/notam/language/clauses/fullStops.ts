@@ -11,6 +11,9 @@ export function isSplitNumberPoint({ raw, isAttached, previous, next }: Token): 
   if (next.shape === 'code')
     return previous.shape === 'number' && previous.raw.length >= 6 && /^\d{1,3}[NSEW]$/.test(next.raw);
   if (next.lineBreakCount === 0) return !isAttached && previous.raw.length === 2 && next.next.raw[0] === '.';
+  // The last value of the row `6.3 6.3 7.6.` is no list marker.
+  if (/^\d\.\d \d \d$/.test(`${previous.previous.raw} ${previous.raw} ${next.raw}`))
+    return next.next.next.lineBreakCount > 0;
   return next.raw.length === 1 && /\d$/.test(previous.raw) && isOneOf(next.next, 'FM FROM');
 }
 
@@ -34,6 +37,8 @@ function continuesContraction(contraction: Token, token: Token): boolean {
   const { raw, next } = token;
   if (token.shape === 'code')
     return raw < 'A' && token.lineBreakCount === 0 && isOneOf(contraction, 'PSN ELEV HGT ALT');
+  if (token.shape === 'number' && contraction.raw === 'EFF') return hasClass(next, WordClass.Month);
+  if (hasClass(contraction, WordClass.Month)) return /^20\d\d$/.test(raw) && hasDigits(contraction.previous);
   if (raw === 'WITH' || raw === 'ON') return contraction.raw === (raw === 'ON' ? 'INT' : 'COOR');
   if (contraction.raw !== 'FT') return isOneOf(token, 'OF IS ARE WILL AGL AMSL MSL');
   if (raw === 'FROM' || raw === 'FM') return !hasDigits(next) && !isOneOf(next, 'SFC GND');

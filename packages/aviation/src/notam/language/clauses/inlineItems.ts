@@ -13,7 +13,8 @@ function isInlineBullet({ isAttached, previous, next }: Token, layout: Layout): 
   if (!lastBullet) return false;
   const repeatsItem = next.raw === lastBullet.next.raw && next.lexeme.form !== 'unlisted';
   if (rowFirst.raw === '-') return repeatsItem && next.isAttached;
-  return repeatsItem || next.isAttached || previous.raw === ',' || isFieldRow(next);
+  if (repeatsItem || next.isAttached || previous.raw === ',') return true;
+  return lastBullet.lineBreakCount === 0 && isFieldRow(next);
 }
 
 /** Whether a list item starts at `token` in the middle of a line, as the `2.` of `1. TWY A CLSD 2. TWY B CLSD` does. */

@@ -91,3 +91,23 @@ describe('lines that were cut inside a word', () => {
     expect(getPlainText(`${fullLine} ${ending}`)).toContain(expected);
   });
 });
+
+describe('wrapped values and marks', () => {
+  const fullLine = 'DURING THE WORKS ON THE NORTHERN APRON ALL CREWS SHALL CALL GROUND ON';
+
+  it.each([
+    [`${fullLine} 121\n.675 MHZ`, '121.675 MHz'],
+    [`${fullLine} 121.675M\nHZ`, '121.675 MHz'],
+    ['DIST TO READ 4.1 4.1 5.\n2.\nSEE CHART', '4.1 4.1 5.2.'],
+    ['CRANE 900M BEFORE THR 27,450M NORTH OF CENTRELINE', '27, 450 m'],
+    ['CHART EFF. 12 MAR 2030 WITHDRAWN', 'effective 12 March'],
+    ['CHART DATED 12 AUG. 2030 WITHDRAWN', '12 August 2030'],
+    ['STAND 4 FOR ACFT WITH SPAN\nNO MORE THAN 30M', 'span no more'],
+    ['OLD ATIS\nFREQ 120.125 WITHDRAWN', 'ATIS frequency'],
+    ['LEVELS:\n- ROUTE ONE\nMEA: ABKOL - DEMIX: 2000FT', 'ABKOL - DEMIX'],
+    ['NEW STANDS\nSUP IS POSTED ONLINE', '\nSupplement'],
+    ['NEW STANDS\nAVBL FM AIS WEBSITE', '\nAvailable'],
+  ])('renders %j with %j', (text, expected) => {
+    expect(getPlainText(text)).toContain(expected);
+  });
+});

@@ -22,6 +22,7 @@ import {
   isOrderedMarker,
   type ListOrdinals,
 } from './listMarkers';
+import { isInsideLocation } from './locations';
 import { classifyCommaBreak, classifyTiedBreak } from './tiedBreaks';
 
 /** What the text before a line break shows about the layout of the notice. */
@@ -174,7 +175,7 @@ function isBlankLineInPhrase(token: Token, layout: Layout): boolean {
 }
 
 /** Tells why the line was broken before `token`, and records in `layout` what that shows. */
-export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
+export function classifyLineBreak(token: Token, clauseClasses: number, layout: Layout): LineBreak {
   const { previous } = token;
   if (layout.parenthesisDepth > 0 && closesParenthesis(token, layout.lineFirst)) return 'wrap';
   if (previous.shape === 'symbol') {
@@ -198,6 +199,7 @@ export function classifyLineBreak(token: Token, layout: Layout): LineBreak {
     const mayBeItem = isOrderedMarker(token) && markerEnd.raw !== '.' && layout.parenthesisDepth === 0;
     return mayBeItem && getEndWeight(previous) >= EdgeWeight.Neutral ? 'uncertain' : 'wrap';
   }
+  if (isInsideLocation(token, clauseClasses)) return 'wrap';
   if (previous.raw === ',') return classifyCommaBreak(token, width, layout);
   if (width < SHORT_LINE_WIDTH && token.shape === 'word' && startsNextPeriod(token, layout.rowFirst))
     return 'deliberate';

@@ -59,7 +59,7 @@ const FIRST_WORD_WEIGHTS: WeightTable = [
     EdgeWeight.Never,
     `${FOREIGN_FUNCTION_WORDS} BEING REMAINS CLSD U/S UNSERVICEABLE AGL AMSL MSL FT NM KM MHZ KHZ DEG UTC INTL RGNL
     MUNI FLD TAKING DATED THRU INSTEAD INCLUDING INCL EXCLUDING REGARDING USING ALONG AROUND THROUGH TOWARDS BEYOND
-    TILL UPTO IS ARE BE`,
+    TILL UPTO IS ARE BE REQUIRING HEAVIER SAYS`,
   ],
   [
     EdgeWeight.Rare,
@@ -89,14 +89,18 @@ const STATEMENT_OPENERS = 'AFTER AFT BEFORE BFR DURING DRG WHEN FOR FROM FM IN O
 const PHRASE_LEADS: Readonly<Record<string, string>> = {
   APPROACH: 'INITIAL FINAL',
   CAUTION: 'EXERCISE EXER EXTREME USE',
+  CODE: 'ACFT AIRCRAFT ICAO',
   CREWS: 'GROUND FLIGHT FLT ACFT AIR',
   END: 'APCH APPROACH DEP DEPARTURE',
+  FREQ: 'ATIS D-ATIS',
   MINIMUMS: 'TAKEOFF FIX',
   NOTE: 'CHART REQUIREMENTS OBSTACLE PLANVIEW PROFILE VIEW',
   NOTES: 'OBSTACLE',
   REF: 'FUA',
+  RWY: 'GRASS UNPAVED PAVED VCY',
   TURN: 'LEFT RIGHT CLIMBING',
   VEHICLE: 'AIRCRAFT AERIAL',
+  VEHICLES: 'AIRCRAFT AERIAL',
   POINTS: 'HLDG HOLDING CONTROL CTL',
 };
 
@@ -184,13 +188,15 @@ function isSubjectAfterValue({ previous, next }: Token): boolean {
 
 /** Whether `token` ends a set phrase that the line before began, such as `EXERCISE CAUTION` or `4HR PPR`. */
 function completesPhrase({ raw, previous, next }: Token): boolean {
+  if (next.raw === ':' && (raw === 'CODE' || raw === 'FREQ')) return false;
   const leads = PHRASE_LEADS[raw];
   if (leads !== undefined) return isOneOf(previous, leads);
+  if (raw === 'NO') return isOneOf(next, 'MORE LESS') && next.next.raw === 'THAN';
   if (raw === 'NR') return hasClass(previous, WordClass.DesignatorLabel);
   if (raw === 'CHANGE') return next.raw === 'TO' && next.next.raw !== 'READ' && hasDigits(previous);
   // The FAA's `BCST (TIS-B) SER MAY NOT BE AVBL`.
   if (raw === 'SER' || raw === 'SERVICES')
-    return previous.raw === ')' && previous.previous.raw.endsWith('S-B');
+    return previous.raw === 'MAINT' || (previous.raw === ')' && previous.previous.raw.endsWith('S-B'));
   return (raw === 'PPR' || raw === 'PN') && /(?:HRS?|MIN)$/.test(previous.raw);
 }
 

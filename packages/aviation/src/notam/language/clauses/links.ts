@@ -1,12 +1,10 @@
-import { WordClass } from '../lexicon/wordClasses';
-import { hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
+import { isOneOf, markVerbatim, type Token } from '../tokens';
 
 const AIRWAY_PATTERN = /^(?:U?[A-Z]|RTE)\d{1,3}$/;
 
-/** Whether `token` shows that it is part of a web or mail address. */
+/** Whether `token`, which is `@` or has the class `Link`, shows that it is part of a web or mail address. */
 export function isLinkMarker(token: Token): boolean {
   if (token.shape === 'symbol') return token.isAttached && token.raw === '@';
-  if (!hasClass(token, WordClass.Link)) return false;
   if (isOneOf(token, 'WWW HTTP HTTPS')) return token.next.isAttached;
   return token.isAttached && token.previous.raw === '.' && token.previous.isAttached;
 }

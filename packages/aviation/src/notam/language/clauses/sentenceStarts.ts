@@ -82,6 +82,9 @@ const opensConditionalSentence: SentenceStartRule = (token) =>
   token.previous.previous.raw === '-' &&
   findOnLine(token, ({ raw }) => raw === ',') !== undefined;
 
+/** After `FALSE INDICATIONS POSSIBLE`, an exception belongs to an earlier statement. */
+const startsDetachedException: SentenceStartRule = ({ previous }) => previous.raw === 'POSSIBLE';
+
 const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   AMD: startsAmendment,
   AMEND: startsAmendment,
@@ -107,7 +110,8 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   OPS: ({ next }) => next.raw === 'COOR' && next.next.raw === 'TWR',
   PILOTS: startsInstruction,
   REF: ({ previous, next }) =>
-    (isOneOf(next, PUBLICATIONS) || next.next.raw === 'AIP') && !isOneOf(previous, 'DETAILS INFO UNIT'),
+    (isOneOf(next, PUBLICATIONS) || next.next.raw === 'AIP') &&
+    !isOneOf(previous, 'DETAILS INFO INFORMATION UNIT'),
   REFER: ({ previous, next }) =>
     isFinalWord(previous) && previous.lexeme.form !== 'name' && next.shape === 'word',
   RMK: ({ next }) => next.raw === ':' || next.raw === '/',
@@ -124,9 +128,11 @@ const SENTENCE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
 const LINE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   ACTUAL: ({ previous }) => endsValue(previous),
   AFTER: ({ previous, next }) => previous.shape === 'number' && next.next.raw === 'HOURS' && !hasDigits(next),
+  AVBL: ({ next }) => next.raw === 'FM' && next.next.next.raw === 'WEBSITE',
   BELOW: ({ previous, next }) => hasDigits(previous) && isOneOf(next, 'ANGLE ANGEL'),
   END: ({ next }) => hasClass(next, WordClass.Geometry),
-  EXC: ({ previous }) => previous.raw === 'POSSIBLE',
+  EXC: startsDetachedException,
+  EXCEPT: startsDetachedException,
   FOR: ({ previous, next }) => previous.raw === 'FLYING' && next.next.raw === ',',
   IF: opensConditionalSentence,
   MAX: ({ previous, next }) =>
@@ -137,6 +143,7 @@ const LINE_START_RULES: Readonly<Record<string, SentenceStartRule>> = {
   OUTSIDE: (token) =>
     (token.next.raw === 'THESE' && hasDigits(token.previous)) || opensConditionalSentence(token),
   PILOT: ({ next }) => next.raw === 'RESPONSIBILITY',
+  SUP: ({ next }) => next.raw === 'IS' && next.next.raw === 'POSTED',
   THE: (token) =>
     (startsLine(token) && !isOneOf(token.next.next, 'DAY .')) || isOneOf(token.next.next, 'WILL INCLUDES'),
 };

@@ -150,6 +150,12 @@ export function tidyGapAfterSymbol(token: Token): void {
     case ';':
       if (token.shape === 'word' || previous.previous.shape !== 'number' || !previous.isAttached)
         token.gap = ' ';
+      // The comma of `THR 16,450M` follows a designator and groups no thousands.
+      else if (
+        previous.previous.previous.raw === 'THR' &&
+        /^\d\d,\d{3}M$/.test(`${previous.previous.raw},${token.raw}`)
+      )
+        token.gap = ' ';
       break;
     case ')':
       if (token.shape === 'word' && previous.previous.raw !== 'AT') token.gap = ' ';
