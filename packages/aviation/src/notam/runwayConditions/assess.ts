@@ -10,7 +10,7 @@ const MAX_UNCONTAMINATED_PERCENT = 25;
 const MAX_CONDITIONS_LENGTH = 130;
 const SNOW_CLOSURE = /\bSNOCLO|\bSNOW\s?(?:CLSD|CLOSED)\b/;
 const UNCLEARED_EDGES = /\b(?:REMAINDER|REMAINING\s+WIDTH)\s+(?!(?:DRY|WET)(?:\.|\s+OBS))/;
-const LOW_FRICTION_INDEX = /\bCRFI \S+ -?\d+C (\.[012]\d)\b/;
+const LOW_FRICTION_INDEX = /\bCRFI (\S+) -?\d+C (\.[012]\d)\b/;
 const OUTAGE_REMARK = /\b(?:U\/S|UNSERVICEABLE|UNAVAILABLE|NOT\s+(?:AVBL|AVAILABLE)|NO\s+(?:JET\s+)?FUEL)\b/;
 const MAX_OUTAGE_REMARKS = 2;
 
@@ -51,11 +51,16 @@ function summarizeSurface(condition: RunwayCondition): string {
 }
 
 /** Returns what the remarks add to the surface: uncleared edges, and a Canadian friction index below 0.30. */
-function summarizeRemarks(text: string): string[] {
-  const lowIndex = text.includes('CRFI') ? LOW_FRICTION_INDEX.exec(text)?.[1] : undefined;
+function summarizeRemarks(text: string, runwayCount: number): string[] {
+  const nameRunways = (runways: string[]): string =>
+    runways.length > 0 && runways.length < runwayCount ? ` on runway ${runways.join(' and runway ')}` : '';
+  const narrowRunways = text
+    .split(/\bRSC\s+(?=\d\d)/)
+    .flatMap((report) => (UNCLEARED_EDGES.test(report) ? (/^\d\d[LRC]?\b\S*/.exec(report) ?? []) : []));
+  const [, runway = '', lowIndex] = (text.includes('CRFI') && LOW_FRICTION_INDEX.exec(text)) || [];
   return [
-    ...(UNCLEARED_EDGES.test(text) ? ['Not cleared to full width'] : []),
-    ...(lowIndex ? [`Low friction index (0${lowIndex})`] : []),
+    ...(UNCLEARED_EDGES.test(text) ? [`Not cleared to full width${nameRunways(narrowRunways)}`] : []),
+    ...(lowIndex ? [`Low friction index (0${lowIndex})${nameRunways([runway])}`] : []),
   ];
 }
 
@@ -119,7 +124,7 @@ export function assessRunwayConditions(
     severities.add(outage.severity);
     sentences.push(outage.summary);
   }
-  const remarks = summarizeRemarks(text);
+  const remarks = summarizeRemarks(text, conditions.length);
   if (remarks.length > 0) severities.add('caution');
   sentences.push(...remarks);
   if (hasHazard(text)) {

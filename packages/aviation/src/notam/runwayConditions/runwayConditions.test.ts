@@ -160,6 +160,11 @@ describe('FICON and RSC', () => {
       'Runway 09/27: dry. Not cleared to full width',
       'caution',
     ],
+    [
+      'RSC 09/27 DRY. 90FT WIDTH. REMAINING WIDTH WET SNOW.\nRSC 18/36 WET.',
+      'Runway 09/27: dry; runway 18/36: wet. Not cleared to full width on runway 09/27',
+      'caution',
+    ],
     ['RSC 09/27 DRY. LOOSE ICE ON TWY A.', 'Runway 09/27: dry. Loose ice on taxiway A', 'caution'],
     [
       'RSC 09/27 DRY. ICE ON TWY A. TWY B POOR.',
