@@ -1,7 +1,7 @@
-import type { Clause } from '../clauses/clauses';
+import { type Clause, findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
-import { isLocator } from './mentions';
+import { isLocator, type Mention } from './mentions';
 
 /** What limits a closure. */
 export interface Qualifiers {
@@ -30,6 +30,30 @@ const MAX_NARROWED_PHRASE_LENGTH = 14;
 const CONCESSION_WORDS = 'PPR PRR PN O/R EMERG EMERGENCY NOTICE MIN COOR HEL';
 const PERMISSION_WORDS =
   'AVBL AVAILABLE ACCOMMODATED ALLOWED PERMITTED OPENED REOPENED REACTIVATION ACCEPTED';
+
+/** Returns the last token of `CLSD`, `NOT AVBL` or `U/S` at `token`. */
+export function findPredicateEnd(token: Token): Token | undefined {
+  if (hasClass(token, WordClass.Closed)) {
+    const { previous } = token;
+    const isPossibility = previous.raw === 'BE' && isOneOf(previous.previous, 'MAY CAN COULD MIGHT');
+    const isAdjective = isOneOf(token.next, 'MARKINGS MARKERS SIGN SIGNS') && token.next.lineBreakCount === 0;
+    return previous.raw === 'NOT' || isPossibility || isAdjective ? undefined : token;
+  }
+  if (token.raw === 'NOT') return isOneOf(token.next, 'AVBL AVAILABLE USABLE') ? token.next : undefined;
+  const isOutage = hasClass(token, WordClass.Outage);
+  return isOutage && isOneOf(token, 'U/S UNSERVICEABLE UNAVAILABLE UNUSABLE') ? token : undefined;
+}
+
+/** Returns the first token of `nextSubject` if it has its own predicate, as in `TWY A CLSD TWY B NORTH OF C CLSD`. */
+export function findStatementEnd(nextSubject: Mention | undefined, { end }: Clause): Token {
+  if (!nextSubject || nextSubject.designators.length === 0) return end;
+  let token = nextSubject.first;
+  for (let count = 0; token !== end && count < MAX_LOOKAROUND; token = token.next, count++) {
+    if (hasClass(token, WordClass.Exception | WordClass.Reference)) break;
+    if (findPredicateEnd(token)) return nextSubject.first;
+  }
+  return end;
+}
 
 /** The `VFR` of `CLSD VFR OPS`, which lacks its `TO`. */
 export function isBareFlightRules({ raw, previous }: Token): boolean {
@@ -126,6 +150,7 @@ export function readQualifiers(predicate: Token, end: Token, hasScheduleItem: bo
       qualifiers.condition ??= token;
       break;
     }
+    if (token.raw === 'REMARK') qualifiers.hasException ||= hasClass(token.next.next, WordClass.Exception);
     if (hasClass(token, WordClass.Closed | WordClass.Reference) || isOneOf(token, ': VALIDITY')) break;
     if (token.raw === ',' && isInReason) qualifiers.hasException ||= admitsTraffic(token.next, end);
     if (qualifiers.condition) continue;
@@ -182,6 +207,10 @@ export function excludesMinorTraffic(condition: Token): boolean {
 
 /** Whether `clause` admits some traffic to what an earlier clause closes: `RMK: EXC SAR` or `AVBL 30MIN PN`. */
 export function statesException({ first, end, classes }: Clause): boolean {
+  // In `(1) CROSSING AVBL (2) EXC SAR`, the items share one clause.
+  const opensItem = (token: Token): boolean =>
+    token.previous.raw === ')' && hasClass(token, WordClass.Exception);
+  if (classes & WordClass.Exception && first.raw === '(' && findToken(first, end, opensItem)) return true;
   if (classes & WordClass.Closed && first.raw !== 'RMK') return false;
   if (first.raw === 'RMK' && classes & WordClass.Exception) return true;
   let start = first;

@@ -1,5 +1,5 @@
 import { type Clause, containsWord, findToken, skipListMarker } from '../clauses/clauses';
-import { WordClass } from '../lexicon/wordClasses';
+import { FACILITY_LABELS, WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { isSectionMarker, isSectionWord, MAX_LOOKAROUND, REASON_WORDS } from './closureQualifiers';
 import type { Mention } from './mentions';
@@ -13,8 +13,8 @@ export interface SubjectReading {
 
 const FILLER_WORDS =
   'TEMPO TEMPORARILY TEMPORARY PERM PERMANENTLY COMPLETELY FULLY NOW ALSO STILL SNOW ALL THE WI';
-/** Words after the designator that describe a paved runway, as in `RWY 09/27 (ASPH) CLSD`. */
-const RUNWAY_TYPE_WORDS = 'ASPH ASPHALT CONC CONCRETE PAVED';
+/** Surfaces that a closure may list beside its facilities. */
+const OTHER_SURFACE_WORDS = 'APN APRON APRONS RAMP STAND STANDS GATE GATES BAY BAYS SPOT SPOTS PAD HELIPAD';
 /** Words that may open the next subject of a list, as in `TWY A, ACFT STAND TXL B`. */
 const NEXT_SUBJECT_WORDS = 'AND ACFT STAND RAPID EXIT';
 /** Words before the label that do not make something else the subject. A grass runway may share its designator. */
@@ -67,6 +67,20 @@ function hasContentWord(first: Token, limit: Token): boolean {
   );
 }
 
+/** Whether `STAND 4` or `CARGO APRON` starts at `first`, and continues no list such as `ABM STAND 3, STAND 4`. */
+function opensOtherSurface(first: Token, mention: Mention): boolean {
+  if (first.role === 'identifier' || hasClass(first, FACILITY_LABELS)) return false;
+  const noun = [first, first.next].find((token) => isOneOf(token, OTHER_SURFACE_WORDS));
+  const isLabel = ({ raw, next }: Token): boolean => raw === noun?.raw && next.role === 'identifier';
+  return noun !== undefined && !findToken(mention.last, first, isLabel);
+}
+
+/** Whether the words from `first` up to `end` name a stand or an apron outside a condition. */
+export function namesOtherSurface(first: Token, end: Token): boolean {
+  if (end.offset - first.offset > MAX_EQUIPMENT_DISTANCE) return false;
+  return containsWord(first, OTHER_SURFACE_WORDS, end) && !containsWord(first, CONDITION_WORDS, end);
+}
+
 /**
  * Reads the words between `mention` and `limit`. Returns undefined when they make something else the subject,
  * as `PAPI` in `RWY 09 PAPI U/S`.
@@ -76,6 +90,7 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
   let isPartial = false;
   let hasOtherSubject = false;
   let isInLocation = false;
+  let expectsSecondLimit = false;
   let token = mention.last.next;
   for (let count = 0; token !== limit && count < MAX_LOOKAROUND; token = token.next, count++) {
     if (token.shape === 'boundary' || token.raw === 'DUE') break;
@@ -83,18 +98,23 @@ export function readSubjectTail(mention: Mention, limit: Token): SubjectReading 
     if (isInLocation) {
       if (isOneOf(token, EQUIPMENT_WORDS)) return undefined;
       isPartial = true;
+      // The first conjunction after `BTN` joins the limits; any other may add a subject.
+      if (isOneOf(token, CONJUNCTIONS) && !expectsSecondLimit)
+        hasOtherSubject ||= opensOtherSurface(token.next, mention);
+      else if (isOneOf(token, 'BTN BTW BTWN BETWEEN AND &'))
+        expectsSecondLimit = !isOneOf(token, CONJUNCTIONS);
     } else if (namesPart(token)) {
       isPartial = true;
     } else if (isOneOf(token, CONJUNCTIONS)) {
       // Another subject follows. Only a closure is sure to apply to both.
-      if (!isStrict) return { isPartial, hasOtherSubject: hasContentWord(token.next, limit) };
+      if (!isStrict || token.next.raw === 'ASSOCIATED')
+        return { isPartial, hasOtherSubject: hasContentWord(token.next, limit) };
     } else if (token.shape === 'code' && mention.facility === 'runway' && isMistypedEnd(token)) {
       hasOtherSubject = true;
     } else if (token.shape === 'word' || (token.shape === 'code' && mention.facility === 'runway')) {
       // An identifier may continue a list of taxiways, but `RWY 09 A4 CLSD` closes no runway.
       const continuesList = token.role === 'identifier' && !isStrict && mention.facility !== 'runway';
-      const isRunwayType = token.previous.raw === '(' && isOneOf(token, RUNWAY_TYPE_WORDS);
-      if (!continuesList && !isRunwayType && !isFiller(token)) return undefined;
+      if (!continuesList && !isFiller(token)) return undefined;
     }
   }
   return { isPartial, hasOtherSubject };
@@ -140,7 +160,7 @@ export function readSubjectHead(
     return whole;
   if ([previous, previous.previous].some((word) => isOneOf(word, CONDITION_WORDS))) return undefined;
   if (isOneOf(clause.first, CONDITION_WORDS)) return undefined;
-  if (mention.facility === 'runway' && isOneOf(previous, ', : -') && isOneOf(previous.previous, ANNEX_WORDS))
+  if (mention.facility === 'runway' && previous.raw !== 'AND' && isOneOf(previous.previous, ANNEX_WORDS))
     return undefined;
   if (clause.first.raw === 'IN' && isOneOf(clause.first.next, 'CASE EVENT')) return undefined;
   const owner = previous.raw === 'OF' ? previous.previous : previous;
@@ -152,12 +172,18 @@ export function readSubjectHead(
   if (hasClass(previous, WordClass.Closed) || previous.previous.raw === 'NOT') return whole;
   const isOutsideName = ({ role, raw }: Token): boolean => role !== 'name' && raw !== 'INTL';
   if (mention.facility === 'aerodrome' && !findToken(clause.first, token, isOutsideName)) return whole;
-  if (isStrict) return isOneOf(previous, ', : -') && !namesEquipment(clause, previous) ? whole : undefined;
+  const followsReason = isOneOf(previous, REASON_WORDS) && isOneOf(previous.previous, 'DUE TO');
+  const opensStatement = followsReason || isOneOf(previous, ', : -');
+  if (isStrict) return opensStatement && !namesEquipment(clause, previous) ? whole : undefined;
   if (previous.raw === 'AND')
     return { isPartial: false, hasOtherSubject: !hasClass(previous.previous, WordClass.Closed) };
-  return !isEnglishWord(previous) || previous.raw === 'UTC' || isOneOf(previous, REASON_WORDS)
-    ? whole
-    : undefined;
+  const endsSchedule = previous.raw === 'UTC' || (previous.raw === 'HOL' && previous.previous.raw === 'EXC');
+  if (endsSchedule || isOneOf(previous, REASON_WORDS)) return whole;
+  const followsDesignator = previous.role === 'identifier' && mention.facility === 'taxiway';
+  if (isEnglishWord(previous) && !followsDesignator) return undefined;
+  // `RAMP 1, TWY A CLSD` may also close the ramp.
+  const isListed = followsDesignator || previous.raw === ',';
+  return { isPartial: false, hasOtherSubject: isListed && namesOtherSurface(clause.first, token) };
 }
 
 /** Whether a runway may only say where its neighbour is, as in `TWY A (RWY 09)` and `RWY 09: TWY A`. */

@@ -2,13 +2,21 @@ import { type Clause, containsWord, skipListMarker } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import type { Closure } from '../types';
-import { excludesMinorTraffic, type Qualifiers, readQualifiers, statesException } from './closureQualifiers';
+import {
+  excludesMinorTraffic,
+  findPredicateEnd,
+  findStatementEnd,
+  type Qualifiers,
+  readQualifiers,
+  statesException,
+} from './closureQualifiers';
 import {
   followsSectionWord,
   isOutagePredicate,
   isPrefixOf,
   locatesTaxiway,
   namesEquipment,
+  namesOtherSurface,
   readSubjectHead,
   readSubjectTail,
 } from './closureSubjects';
@@ -40,22 +48,10 @@ export interface StatedClosure extends Closure {
 }
 
 const PREDICATE_CLASSES = WordClass.Closed | WordClass.Outage | WordClass.Negation;
+const RUNWAY_USE_CLASSES = WordClass.RunwayLabel | WordClass.Exception;
 const MAX_CANCELLATION_DISTANCE = 4;
 const MAX_HEADING_LENGTH = 60;
 const MAX_COMPARED_CLOSURES = 40;
-
-/** Returns the last token of `CLSD`, `NOT AVBL` or `U/S` at `token`. */
-function findPredicateEnd(token: Token): Token | undefined {
-  if (hasClass(token, WordClass.Closed)) {
-    const { previous } = token;
-    const isPossibility = previous.raw === 'BE' && isOneOf(previous.previous, 'MAY CAN COULD MIGHT');
-    const isAdjective = isOneOf(token.next, 'MARKINGS MARKERS SIGN SIGNS') && token.next.lineBreakCount === 0;
-    return previous.raw === 'NOT' || isPossibility || isAdjective ? undefined : token;
-  }
-  if (token.raw === 'NOT') return isOneOf(token.next, 'AVBL AVAILABLE USABLE') ? token.next : undefined;
-  const isOutage = hasClass(token, WordClass.Outage);
-  return isOutage && isOneOf(token, 'U/S UNSERVICEABLE UNAVAILABLE UNUSABLE') ? token : undefined;
-}
 
 /** Whether the text only cites the closure to end it, as in `ITEM 2 (TWY A CLSD) CNL`. */
 function isCancelled(predicateEnd: Token, end: Token): boolean {
@@ -110,18 +106,21 @@ function readSubjects(
     const tail = readSubjectTail(subject, next?.first ?? limit);
     if (!tail) {
       // In `TWY A RUNUP PAD, TWY B CLSD`, the other taxiways of the list are still closed.
-      if (isStrict || next?.facility !== 'taxiway' || next.first.previous.raw !== ',') return [];
+      const precedesTaxiway = next?.facility === 'taxiway' && next.first.previous.raw === ',';
+      if (isStrict || !(precedesTaxiway || subject.last.next.raw === 'GRASS')) return [];
       hasUnreadSubject = true;
       continue;
     }
     const isUnnamed = subject.designators.length === 0 && subject.facility !== 'aerodrome';
+    if (isUnnamed && subject.first.previous.raw === 'ASSOCIATED') break;
     if (isStrict && isUnnamed && subject.first !== clause.first) return [];
     const sharesSection = qualifiers.isPartial && subject.facility === named[named.length - 1]?.facility;
     const isPartial = head.isPartial || tail.isPartial || followsSectionWord(subject) || sharesSection;
-    const hasOtherSubject = hasUnreadSubject || head.hasOtherSubject || tail.hasOtherSubject;
+    const hasOtherSubject = head.hasOtherSubject || tail.hasOtherSubject;
     for (const closure of createClosures(subject, clause, qualifiers, isPartial, hasOtherSubject))
       closures.push(closure);
   }
+  if (hasUnreadSubject) for (const closure of closures) closure.hasOtherSubject = true;
   return closures;
 }
 
@@ -162,6 +161,11 @@ function readListItems(
 
 /** Whether `clause` opens with a facility that none of `closures` closes, as in `RWY 09 CLSD. TWY A AVBL PPR`. */
 function hasOwnSubject(clause: AnalyzedClause, closures: readonly StatedClosure[]): boolean {
+  const { first, end, classes } = clause;
+  // `HEL MAY LAND ON THE APRON` is no exception to the closure of a runway.
+  const isOffRunway = closures[closures.length - 1]?.facility === 'runway' && !(classes & RUNWAY_USE_CLASSES);
+  if (isOffRunway && containsWord(first, 'HEL HELICOPTER', end) && containsWord(first, 'APN APRON', end))
+    return true;
   const mention = clause.mentions[0];
   if (mention?.first !== skipListMarker(clause)) return false;
   const designator = mention.designators[0];
@@ -218,7 +222,8 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
       // In `TWY A US, RWY 09 U/S`, the taxiway has a predicate of its own.
       if (candidates[firstIndex + 1]?.first.previous.previous.raw === 'US') firstIndex++;
       const subjects = candidates.slice(firstIndex, candidateIndex);
-      const qualifiers = readQualifiers(predicateEnd, clause.end, hasScheduleItem);
+      const statementEnd = findStatementEnd(candidates[candidateIndex], clause);
+      const qualifiers = readQualifiers(predicateEnd, statementEnd, hasScheduleItem);
       if (!hasIntroduction && introducesList(token, subjects, clause)) {
         hasIntroduction = true;
         const isPartial = subjects[0] !== undefined && followsSectionWord(subjects[0]);
@@ -233,7 +238,12 @@ export function findClosures(clauses: readonly AnalyzedClause[], hasScheduleItem
       if (isCancelled(predicateEnd, clause.end)) continue;
       if (subjects[0]?.facility === 'aerodrome' && isOpeningHoursRow(clause, clauses[0])) continue;
       qualifiers.predicate = token;
-      for (const closure of readSubjects(subjects, token, clause, qualifiers)) closures.push(closure);
+      const stated = readSubjects(subjects, token, clause, qualifiers);
+      const preceding = closures[closures.length - 1];
+      // `TWY A CLSD, STAND 4 CLSD`.
+      if (stated.length === 0 && preceding?.clause === clause && preceding.predicate)
+        preceding.hasOtherSubject ||= namesOtherSurface(preceding.predicate, token);
+      for (const closure of stated) closures.push(closure);
     }
     if (!listQualifiers || hasPredicate) continue;
     const items = candidates.slice(candidateIndex);

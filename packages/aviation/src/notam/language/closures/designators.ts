@@ -8,16 +8,19 @@ export interface DesignatorList {
 }
 
 const RUNWAY_END_PATTERN = /^(?:0?[1-9]|[12]\d|3[0-6])[LRCTGW]?$/;
-const TAXIWAY_CODE_PATTERN = /^(?:[A-Z]{1,3}\d{1,3}[A-Z]{0,2}|\d{1,2}[A-LN-Z]?)$/;
+const TAXIWAY_CODE_PATTERN = /^(?:(?:[A-Z]{1,3}|INTL|LINK)\d{1,3}[A-Z]{0,2}|\d{1,2}[A-LN-Z]?)$/;
 const OTHER_CODE_PATTERN = /^(?:\d{1,3}[A-Z]|[A-Z]{1,2}\d{1,3}[A-Z]?)$/;
 /** Bounds the look-ahead from each letter of a list, which keeps the time linear. */
 const MAX_LETTER_LIST_LENGTH = 60;
+const SIDES = 'L R C';
 const MEASUREMENT_WORDS = 'FT M KM NM PCT PERCENT PER MIN HR DEG';
 const LIST_SEPARATORS = ', AND & OR /';
 /** Includes "and" in other languages; after a taxiway, these may be designators. */
 const RUNWAY_SEPARATORS = `${LIST_SEPARATORS} ET Y UND`;
 /** After a compass point, as in `W 500FT` or `N OF`. */
 const PART_PATTERN = /^(?:OF|SIDE|END|\d+(?:FT|M))$/;
+/** An unpaved runway is not among these, because it may share the designator of a paved one. */
+const RUNWAY_TYPE_WORDS = 'ASPH ASPHALT CONC CONCRETE PAVED EMERG EMERGENCY MAIN WATERLANE';
 const MAX_SKIPPED_WORD_COUNT = 8;
 
 /** Returns the first token from `first` that is not one of `words`; see `isOneOf`. */
@@ -35,10 +38,6 @@ function isReciprocal(designator: string, other: Token): boolean {
   return isRunwayEnd(other) && Math.abs(parseInt(other.raw, 10) - parseInt(designator, 10)) === 18;
 }
 
-function isSide({ raw }: Token): boolean {
-  return raw === 'L' || raw === 'R' || raw === 'C';
-}
-
 function isQuantity(token: Token): boolean {
   return (
     token.shape === 'number' &&
@@ -51,14 +50,14 @@ export function readRunway(first: Token): DesignatorList {
   let designator = first.raw;
   let last = first;
   markVerbatim(first, 'identifier');
-  if (first.shape === 'number' && isSide(first.next) && first.next.next.raw !== '-') {
+  if (first.shape === 'number' && isOneOf(first.next, SIDES) && first.next.next.raw !== '-') {
     last = first.next;
     designator += last.raw;
     markVerbatim(last, 'identifier');
   }
   if (last.next.raw !== '/' && last.next.raw !== '-') return { designators: [designator], last };
   const other = hasClass(last.next.next, WordClass.RunwayLabel) ? last.next.next.next : last.next.next;
-  if (isSide(other)) {
+  if (isOneOf(other, SIDES)) {
     markVerbatim(other, 'identifier');
     return { designators: [designator, designator.replace(/\D$/, '') + other.raw], last: other };
   }
@@ -81,6 +80,13 @@ export function readRunways(label: Token): DesignatorList {
     candidate = last.next.next.raw === 'AND' ? last.next.next.next : last.next.next;
   }
   return list;
+}
+
+/** Returns the last token of `(CONC)`, `ASPH` or `(EMERGENCY RWY)` after the designator `last`, or else `last`. */
+export function findRunwayTypeEnd(last: Token): Token {
+  const type = skipWords(last.next, '(');
+  if (!isOneOf(type, RUNWAY_TYPE_WORDS)) return last;
+  return type === last.next ? type : skipWords(type.next, 'RWY RUNWAY )').previous;
 }
 
 /** Returns the first token of `09/27` in `09/27 RWY CLSD`, unless the pair belongs to an earlier word. */
@@ -222,8 +228,9 @@ export function markOtherDesignators(label: Token): void {
   let candidate = first;
   while (isOtherDesignator(candidate, candidate === first)) {
     const mayBeMetres = candidate.shape === 'code' && /^\d+M$/.test(candidate.raw);
-    if (mayBeMetres && (candidate !== first || isOneOf(label, 'PSN POSITION POINT AREA ZONE SECTION PART')))
-      return;
+    const isListed = isRangeSeparator(candidate.previous) || isOneOf(candidate.next, ', - AND CLSD CLOSED');
+    const mayBeDistance = candidate !== first || isOneOf(label, 'PSN POSITION POINT AREA ZONE SECTION PART');
+    if (mayBeMetres && mayBeDistance && !(isStand && isListed)) return;
     markVerbatim(candidate, 'identifier');
     if (candidate.previous.raw === ',' && isStand) candidate.gap ||= ' ';
     if (!isOneOf(candidate.next, ', AND & OR / - TO THRU')) return;

@@ -5,6 +5,7 @@ import type { Closure } from '../types';
 import {
   type DesignatorList,
   findLeadingRunway,
+  findRunwayTypeEnd,
   isTaxiwayDesignator,
   markOtherDesignators,
   readRunway,
@@ -36,9 +37,13 @@ export function isLocator({ raw, classes, previous, next }: Token): boolean {
   );
 }
 
-/** `ECHO` in `ECHO TWY CLSD`. */
-function isLeadingDesignator(token: Token): boolean {
-  return hasClass(token, WordClass.Phonetic) && token.role === 'pending';
+/** Returns the `AIRFIELD` of `RUNWAYS OF ALPHAVILLE AIRFIELD`, or else `label`. */
+function findOwnerEnd(label: Token): Token {
+  if (label.next.raw !== 'OF') return label;
+  const name = label.next.next;
+  return (
+    [name, name.next, name.next.next].find((token) => hasClass(token, WordClass.AerodromeLabel)) ?? label
+  );
 }
 
 function readMention(label: Token, isLandmark: boolean): Mention {
@@ -51,13 +56,16 @@ function readMention(label: Token, isLandmark: boolean): Mention {
   const start = (isNumberLabel || next.raw === ':') && next.next.lineBreakCount === 0 ? next.next : next;
   const { designators, last } = isRunway ? readRunways(label) : readTaxiways(start);
   const facility = isRunway ? 'runway' : 'taxiway';
-  if (!isRunway && designators.length === 0 && isLeadingDesignator(label.previous)) {
+  const followsPhonetic = hasClass(label.previous, WordClass.Phonetic) && label.previous.role === 'pending';
+  if (!isRunway && designators.length === 0 && followsPhonetic) {
     const leading = readTaxiways(label.previous);
     return { facility, first: label.previous, last: label, designators: leading.designators, isLandmark };
   }
   const first = isRunway && designators.length === 0 && findLeadingRunway(label);
   if (first) return { facility, first, last: label, designators: readRunway(first).designators, isLandmark };
-  return { facility, first: label, last: designators.length > 0 ? last : label, designators, isLandmark };
+  if (designators.length === 0)
+    return { facility, first: label, last: findOwnerEnd(label), designators, isLandmark };
+  return { facility, first: label, last: isRunway ? findRunwayTypeEnd(last) : last, designators, isLandmark };
 }
 
 /** Reads the taxiways that continue a list after a parenthesis, as `Q5` in `TWY Q(BTN A AND B) Q5`. */

@@ -8,13 +8,9 @@ const MOVEMENT_WORDS = 'TKOF LDG DEP ARR TAKEOFF TAKE LANDING LANDINGS DEPARTURE
 const PROHIBITION_WORDS = 'PROHIBITED FORBIDDEN';
 const MOVEMENT_PHRASE_WORDS = `${MOVEMENT_WORDS} - / OFF AND ON`;
 
-function skipCopula(first: Token): Token {
-  return first.raw === 'IS' || first.raw === 'ARE' ? first.next : first;
-}
-
 /** `AVBL FOR TKOF ONLY`, `DEP ONLY`, `LTD TO LDG ONLY`, `LDG PROHIBITED` and `FORBIDDEN FOR LDG` after the runway. */
 function isFollowedByLimit({ last }: Mention): boolean {
-  const predicate = skipCopula(last.next);
+  const predicate = skipWords(last.next, 'IS ARE');
   if (predicate.shape !== 'word') return false;
   if (isOneOf(predicate, PROHIBITION_WORDS)) {
     return isOneOf(predicate.next, 'TO FOR') && isOneOf(predicate.next.next, MOVEMENT_WORDS);
@@ -32,7 +28,7 @@ function isFollowedByLimit({ last }: Mention): boolean {
 /** `LDG RWY 27L PROHIBITED` and `TKOF AND LDG ON RWY 27L UNAVAILABLE`. */
 function isObjectOfProhibition({ first, last }: Mention, start: Token): boolean {
   if (!isOneOf(start, MOVEMENT_WORDS) || skipWords(start, MOVEMENT_PHRASE_WORDS) !== first) return false;
-  const predicate = skipCopula(last.next);
+  const predicate = skipWords(last.next, 'IS ARE');
   return (
     isOneOf(predicate, PROHIBITION_WORDS) || (first.previous.raw === 'ON' && predicate.raw === 'UNAVAILABLE')
   );

@@ -32,6 +32,12 @@ describe('closure summary', () => {
     ['TWY K CLSD IN BAD WEATHER', 'Taxiway K closed in bad weather'],
     ['TWY K CLSD. CLSD AREA MARKED UP TO TWY L', 'Taxiway K closed'],
     ['FLW TWY CLSD:\n1,TWY K.\n2.TWY L.', 'Taxiways K and L closed'],
+    ['TWY K CLSD, STAND 4 CLSD', 'Taxiway K closed, stand 4 closed'],
+    ['APRON 2, TWY K CLSD', 'Apron 2, taxiway K closed'],
+    ['TWY K BTN L AND M, STAND 4 CLSD', 'Taxiway K between L and M, stand 4 closed'],
+    ['TWY K ABM STAND 3, STAND 4 CLSD', 'Taxiway K partly closed'],
+    ['TWY K CLSD.\nTOWING VIA TWY L FORBIDDEN.', 'Taxiway K closed (more in the text)'],
+    ['STANDS 4, 12M-15M CLSD', 'Stands 4, 12M-15M closed'],
     ['TWY K-EAST CLSD', 'Taxiway K-EAST closed'],
     ['TWY K CLSD.\nTWY L MAX WINGSPAN 30M.', 'Taxiway K closed (more in the text)'],
     [

@@ -13,6 +13,7 @@ import { describeCondition } from './closureCondition';
 interface ClosureGroup {
   closure: StatedClosure;
   designators: Set<string>;
+  hasUnnamed: boolean;
 }
 
 const FACILITY_ORDER = ['aerodrome', 'runway', 'taxiway'] as const;
@@ -44,8 +45,9 @@ function groupClosures(closures: readonly StatedClosure[]): ClosureGroup[] {
     for (const closure of closures) {
       if (closure.facility !== facility) continue;
       const key = `${facility} ${closure.extent} ${closure.condition?.offset} ${closure.isUnpaved} ${closure.isTaxilane}`;
-      const group = groups.get(key) ?? { closure, designators: new Set() };
+      const group = groups.get(key) ?? { closure, designators: new Set(), hasUnnamed: false };
       if (closure.designator) group.designators.add(closure.designator);
+      else group.hasUnnamed = true;
       groups.set(key, group);
     }
   }
@@ -177,9 +179,9 @@ function describeRest(
   const suffix = describeOtherStatements(closures, clauses, hidesClosure);
   const hasDistances = !suffix.includes('threshold') && clauses.some(announcesDistances);
   if (hasDistances) return `; declared distances changed${suffix}`;
-  const limitsWingspan = ({ first, end }: Clause): boolean =>
-    !closures.some(({ clause }) => clause.end === end) && containsWord(first, 'WINGSPAN', end);
-  const hasMore = clauses.length > 1 && clauses.slice(0, MAX_SEARCHED_CLAUSES).some(limitsWingspan);
+  const statesLimit = ({ first, end }: Clause): boolean =>
+    !closures.some(({ clause }) => clause.end === end) && containsWord(first, 'WINGSPAN FORBIDDEN', end);
+  const hasMore = clauses.length > 1 && clauses.slice(0, MAX_SEARCHED_CLAUSES).some(statesLimit);
   return suffix || (hasMore || isLateClosure(closures[0], clauses[0]) ? MORE_SUFFIX : '');
 }
 
@@ -189,7 +191,9 @@ export function summarizeClosures(closures: readonly StatedClosure[], clauses: r
   const groups = groupClosures(closures);
   const shownGroups = groups.slice(0, MAX_CLOSURE_GROUPS);
   const hidesClosure =
-    groups.length > shownGroups.length || closures.some(({ hasOtherSubject }) => hasOtherSubject);
+    groups.length > shownGroups.length ||
+    closures.some(({ hasOtherSubject }) => hasOtherSubject) ||
+    shownGroups.some(({ designators, hasUnnamed }) => hasUnnamed && designators.size > 0);
   const suffix = describeRest(closures, clauses, hidesClosure);
   let text = '';
   for (const maxConditionLength of CONDITION_LENGTHS) {
