@@ -5,7 +5,7 @@ import { findNearby } from '../airspace/notice';
 import { hasBalancedParentheses, joinText } from '../wording';
 
 export const LIGHT_WORDS =
-  'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE OSWIETLENIE SWIATLA SWIATLO LAMBASI LAMBALARI';
+  'LGT LGTS LIGHT LIGHTS LIGHTING BALISAGE OSWIETLENIE SWIATLA SWIATLO SVETELNE LAMBASI LAMBALARI';
 export const SIGNAL_WORDS = `${LIGHT_WORDS} SGL SIGNAL SIGNALS`;
 const SURFACE_NOUNS = 'SFC SURFACE SURFACES AREA AREAS ZONE PATH FUNNEL';
 /** Without one of these, a noun of `SURFACE_NOUNS` is the ground or the site of the obstacle. */

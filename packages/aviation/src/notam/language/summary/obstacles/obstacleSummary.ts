@@ -51,6 +51,7 @@ function findTranslationStart(clauses: readonly Clause[]): Token {
 function isEquipmentOutage(token: Token): boolean {
   if (token.raw === 'OUT' && isOneOf(token.previous, LIGHT_WORDS)) return true;
   if (token.raw === 'HORS') return token.next.raw === 'SERVICE';
+  if (token.raw === 'MIMO') return token.next.raw === 'PREVADZKY';
   if (token.classes === 0) return FOREIGN_OUTAGE_WORDS.has(token.raw);
   return (
     isOutage(token) &&
