@@ -3,6 +3,7 @@ import { capitalize } from '../render';
 import { summarizeAirspace } from './airspace/airspaceSummary';
 import { summarizeAmendment } from './amendments/amendmentSummary';
 import { summarizeClosures } from './closures/closureSummary';
+import { inferForeignCategory } from './foreign/foreignCategory';
 import { summarizeForeignText } from './foreign/foreignSummary';
 import { findEnglishPart, opensInForeignLanguage } from './foreign/languageParts';
 import { summarizeObstacle } from './obstacles/obstacleSummary';
@@ -29,11 +30,13 @@ function summarizeText(source: SummarySource): string {
 }
 
 function summarizeForeignNotice(source: SummarySource): string {
-  const { category, closures, qCode = '' } = source;
+  const { closures, qCode = '' } = source;
   if (qCode.endsWith('TT')) return summarizeForeignText(source);
-  if (closures.length > 0 || category === 'obstacle' || AREA_CODE_PATTERN.test(qCode))
-    return summarizeText(source);
-  const amendment = AMENDMENT_CODE_PATTERN.test(qCode) ? summarizeAmendment(source) : undefined;
+  const category = inferForeignCategory(source);
+  const isArea = qCode ? AREA_CODE_PATTERN.test(qCode) : category === 'airspace';
+  if (closures.length > 0 || category === 'obstacle' || isArea) return summarizeText({ ...source, category });
+  const isProcedure = qCode ? AMENDMENT_CODE_PATTERN.test(qCode) : category === 'procedure';
+  const amendment = isProcedure ? summarizeAmendment(source) : undefined;
   return amendment ?? summarizeForeignText(source);
 }
 

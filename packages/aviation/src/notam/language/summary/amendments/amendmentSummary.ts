@@ -5,7 +5,7 @@ import { summarizeFaaProcedure } from './faaProcedureSummary';
 import { summarizeFaaRoute } from './faaRouteSummary';
 import { findLooseHeadingEnd } from './faaTitles';
 import { summarizeProcedure } from './procedureSummary';
-import { summarizeRoute } from './routeSummary';
+import { isRouteNotice, summarizeRoute } from './routeSummary';
 import { summarizeTrigger } from './triggerSummary';
 
 function isTrigger({ raw, next }: Token): boolean {
@@ -19,7 +19,7 @@ function mayBeFaaRoute({ raw, next }: Token): boolean {
 
 /** Summarises a notice that changes a procedure, a route or a publication; undefined for any other. */
 export function summarizeAmendment(source: SummarySource): string | undefined {
-  const { first, category, qCode } = source;
+  const { first, category } = source;
   if (isTrigger(first)) return summarizeTrigger(source);
   if (category === 'obstacle') return undefined;
   const keyword = first.raw === 'FDC' ? first.next : first;
@@ -31,6 +31,5 @@ export function summarizeAmendment(source: SummarySource): string | undefined {
     : mayBeFaaRoute(first) && summarizeFaaRoute(first);
   if (faaSummary) return faaSummary;
   if (category === 'procedure') return summarizeProcedure(source) ?? summarizeCorrection(source);
-  const isRoute = qCode?.startsWith('QAR') || qCode?.startsWith('QAN');
-  return (isRoute ? summarizeRoute(source) : undefined) ?? summarizeCorrection(source);
+  return (isRouteNotice(source) ? summarizeRoute(source) : undefined) ?? summarizeCorrection(source);
 }

@@ -1,5 +1,7 @@
+import { findToken } from '../../clauses/clauses';
+import { BOUNDARY } from '../../tokens';
 import type { SummarySource } from '../types';
-import { CHANGE_PATTERN, describeExceptions, joinList, listMatches } from '../wording';
+import { CHANGE_PATTERN, describeExceptions, joinList, joinSource, listMatches } from '../wording';
 import { quoteAmendment, quoteAmendmentOpening } from './quotations';
 import { joinSources, listStatements, type Statement } from './statements';
 
@@ -15,6 +17,17 @@ const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJ
 const ALTERNATIVE_TEXT_PATTERN = /\b(?:ALTN|ALTERNAT|RE-?ROUT)[^]*?(?=\n(?:FROM|VERT)|$)/g;
 const ALL_LEVELS_PATTERN = /(?:GND|SFC)(?: TO |-)(?:UNL|FL ?(?:4[6-9]|[5-9]\d)\d)/;
 const LEVEL_PATTERN = /\bFL ?\d|\d ?(?:FT|M)\b/;
+/** An opening whose subject is a route. */
+const ROUTE_OPENING_PATTERN =
+  /^\(?(?:(?:THE|FLW|FOLLOWING|SEGMENTS?|PORTION|OF) )*(?:(?:ATS|RNAV|CONDITIONAL) (?:RTE|ROUTE)|AWY|AIRWAY|CDR|TDM TRK)S?\b/;
+const MAX_OPENING_LENGTH = 40;
+
+export function isRouteNotice({ first, category, qCode }: SummarySource): boolean {
+  if (qCode) return qCode.startsWith('QAR') || qCode.startsWith('QAN');
+  if (category !== 'airspace' && category !== 'other') return false;
+  const end = findToken(first, BOUNDARY, ({ offset }) => offset > MAX_OPENING_LENGTH);
+  return ROUTE_OPENING_PATTERN.test(joinSource(first, end));
+}
 
 function nameRoutes(designators: readonly string[]): string {
   if (designators.length > MAX_ROUTE_COUNT) return 'several ATS routes';
