@@ -7,7 +7,7 @@ import { isDenial } from './predicates';
 
 const MAX_ASIDE_TOKEN_COUNT = 50;
 /** A length or a time that repeats the one before it in another unit or time zone. */
-const CONVERSION_PATTERN = /^[\d.,]+(?:M|FT|KM|NM|L|LT|Z)$/;
+const CONVERSION_PATTERN = /^[\d.,]+(M|FT|KM|NM|L|LT|Z)$/;
 const LABEL_CLASSES = WordClass.RunwayLabel | WordClass.TaxiwayLabel | WordClass.DesignatorLabel;
 const LIMITING_CLASSES = WordClass.Negation | WordClass.Locator | WordClass.Section;
 
@@ -52,6 +52,12 @@ function completesName({ gap, previous, next }: Token): boolean {
   );
 }
 
+/** False for a second value in the same unit, such as the height in `OCA 1200FT (800FT)`. */
+function isConversion({ previous, next }: Token): boolean {
+  const unit = CONVERSION_PATTERN.exec(next.raw)?.[1];
+  return unit !== undefined && hasDigits(previous) && unit !== CONVERSION_PATTERN.exec(previous.raw)?.[1];
+}
+
 /** Describes the parenthesis at `opening`, or returns undefined when the meaning would change without it. */
 export function findAside(opening: Token, end: Token): Aside | undefined {
   const closing = findClosing(opening, end);
@@ -61,6 +67,5 @@ export function findAside(opening: Token, end: Token): Aside | undefined {
   if (completesName(opening)) return undefined;
   if (opening.next.next !== closing) return { closing, isRedundant: false };
   // One word saves little room and often limits the noun before it, as in `APCH (LPV)`.
-  const isConversion = hasDigits(opening.previous) && CONVERSION_PATTERN.test(opening.next.raw);
-  return isConversion ? { closing, isRedundant: true } : undefined;
+  return isConversion(opening) ? { closing, isRedundant: true } : undefined;
 }

@@ -3,6 +3,7 @@ import { isOneOf, type Token } from '../tokens';
 import { startsSchedule } from './lists';
 import { isDenial } from './predicates';
 import type { Statement } from './statements';
+import { joinSource } from './wording';
 import { joinWords } from './words';
 
 const HOURS_HEADING_PATTERN =
@@ -10,6 +11,8 @@ const HOURS_HEADING_PATTERN =
 const REDUNDANT_WORD_PATTERN = /^the | (?:amended|revised)/i;
 const OTHER_SCHEDULE_PATTERN =
   /schedule(?! (?:as|is|are|of|for|changed|modified|amended|temporar\w+)\b)(?:d| [a-z])/i;
+const DAY_OUTAGE_PATTERN = /\d NOT AVBL/;
+const HOURS_PATTERN = /\d{4}|\d:\d|\b(?:H24|SR|SS|HJ|HN|O\/R)\b/;
 const MAX_HEADING_LENGTH = 110;
 
 /** Whether `token` makes a sentence about hours say more than that they are new. */
@@ -18,6 +21,12 @@ function isQualification(token: Token): boolean {
     isDenial(token) ||
     isOneOf(token, 'OUTSIDE DURING DRG AFTER PPR PN MAY ONLY EXTENDED REDUCED EXCEPTION ADD QUIET')
   );
+}
+
+/** Whether the schedule after `first` has days with `NOT AVBL` and no hours. */
+function listsOnlyOutages(first: Token): boolean {
+  const source = joinSource(first);
+  return DAY_OUTAGE_PATTERN.test(source) && !HOURS_PATTERN.test(source);
 }
 
 /** Returns "Tower hours of service changed" when `statement` is such a heading or starts with one. */
@@ -30,5 +39,8 @@ export function summarizeHours({ words, first, end }: Statement): string | undef
   // `SCHEDULE FLIGHTS SHALL` and `FIR SKED SECTOR` are not about hours.
   if (OTHER_SCHEDULE_PATTERN.test(line)) return undefined;
   if (!heading || / (?:is|are|will|shall) /.test(heading)) return undefined;
-  return `${heading.replace(REDUNDANT_WORD_PATTERN, '').replace('service hours of service', 'service hours')} changed`;
+  const subject = heading
+    .replace(REDUNDANT_WORD_PATTERN, '')
+    .replace('service hours of service', 'service hours');
+  return listsOnlyOutages(first) ? `${subject}: not available on certain days` : `${subject} changed`;
 }

@@ -7,7 +7,7 @@ import { isDenial } from './predicates';
 import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH } from './quotation';
 import { isMainVerb } from './shortening';
 import type { Statement } from './statements';
-import { DETAILS_SUFFIX, EXCEPTION_SUFFIX, MORE_SUFFIX } from './suffixes';
+import { DETAILS_SUFFIX, EXCEPTION_SUFFIX, MORE_SUFFIX, RESTRICTIONS_SUFFIX } from './suffixes';
 
 const LIMIT_WORDS =
   'LTD LIMITED RESTRICTED ALLOWED PERMITTED ONLY WINGSPAN PPR PN O/R DISPLACED REDUCED DOWNGRADED';
@@ -45,8 +45,7 @@ function isRestrictive(statement: Statement): boolean {
 function describeOmitted(omitted: readonly Statement[], text: string): string {
   if (text.includes('(with ') || text.endsWith(DETAILS_SUFFIX)) return '';
   if (omitted[0] && statesException(omitted[0])) return EXCEPTION_SUFFIX;
-  if (omitted.some((statement) => statement.isQuotable && findDenial(statement)))
-    return '; other restrictions';
+  if (omitted.some((statement) => statement.isQuotable && findDenial(statement))) return RESTRICTIONS_SUFFIX;
   if (!/distances|TORA|LDA/.test(text) && omitted.some(({ first, end }) => containsWord(first, 'TORA', end)))
     return '; declared distances in the text';
   return omitted.length > 0 ? MORE_SUFFIX : '';

@@ -2,12 +2,13 @@ import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf } from '../tokens';
 import type { Excerpt } from './excerpt';
 import { isHeading, isIntroduction, joinExcerpts } from './joining';
-import { appendDetailsSuffix, closeIntroduction, startsSchedule } from './lists';
+import { appendDetailsSuffix, closeIntroduction, refersToList, startsSchedule } from './lists';
 import { isDenial } from './predicates';
 import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH, quoteOpening } from './quotation';
 import { isMainVerb, shortenStatement } from './shortening';
 import type { Statement, StatementList } from './statements';
 import { DETAILS_SUFFIX } from './suffixes';
+import { joinWords } from './words';
 
 /** A sentence that cannot be shortened is still better than a composed line up to this length. */
 const MAX_UNCUT_LENGTH = 330;
@@ -75,13 +76,25 @@ function quoteFirstItems(statements: readonly Statement[], minCount: number): Le
   return text ? { text } : undefined;
 }
 
+/** Returns the predicate on the line after the `items` of `THE FLW SECTIONS: 6.2, 6.3, ARE NOT IN EFFECT`, or ''. */
+function quoteListPredicate(introduction: Statement, items: readonly Statement[]): string {
+  if (!refersToList(introduction.text) || introduction.words.some(isMainVerb)) return '';
+  const words = items.find((item) => item.hasPredicate || item.end.previous.raw === '.')?.words ?? [];
+  const index = words.findIndex(isMainVerb);
+  const verb = words[index]?.token;
+  const startsLine = verb && verb.lineBreakCount > 0 && isOneOf(verb, 'IS ARE WILL');
+  return startsLine && index > 0 && verb.previous.raw === ',' ? ` ${joinWords(words.slice(index))}` : '';
+}
+
 /** Rewords the introduction at `index` so that it stands without its list. */
 function closeLead(statements: readonly Statement[], index: number): Lead | undefined {
   const introduction = statements[index];
   if (!introduction || (!introduction.hasPredicate && !TOPIC_PATTERN.test(introduction.text)))
     return undefined;
   const line = joinExcerpts(statements.slice(0, index + 1));
-  const text = closeIntroduction(line, introduction.first, introduction.end);
+  const text =
+    closeIntroduction(line, introduction.first, introduction.end) +
+    quoteListPredicate(introduction, statements.slice(index + 1));
   if (text.length > MAX_OPENING_LENGTH || !text.includes(' ') || OPEN_ENDING_PATTERN.test(text))
     return undefined;
   return { text: appendDetailsSuffix(text) };

@@ -3,6 +3,7 @@ import type { StatedClosure } from '../closures/closures';
 import { WordClass } from '../lexicon/wordClasses';
 import { isOutage } from '../outages';
 import { hasClass, isOneOf, type Token } from '../tokens';
+import { RESTRICTIONS_SUFFIX } from './suffixes';
 
 const SURFACE_WORDS = `STAND STANDS SPOT SPOTS BAY BAYS GATE GATES APN APRON APRONS RAMP PRKG PARKING PSN TWY TWYS TAXIWAY TAXIWAYS
   TXL TAXILANE RWY RUNWAY EXIT LINK INT INTERSECTION JUNCTION HELIPAD FATO PAD RTE`;
@@ -70,5 +71,5 @@ export function describeOtherStatements(
   ) {
     return `${threshold}; other closures`;
   }
-  return threshold || (others.some(statesRestriction) ? '; other restrictions' : '');
+  return threshold || (others.some(statesRestriction) ? RESTRICTIONS_SUFFIX : '');
 }

@@ -10,6 +10,7 @@ const CITATION_WORDS = `TO OF AND PAGE PAGES PART ITEM ITEMS PARA PARAGRAPH SECT
   AMDT AMENDMENT NR NUMBER DATED DATE DT EFF EFFECTIVE WEF AD ENR MIL MILITARY FLIGHT THE`;
 /** Verbs that a citation uses of the page itself. */
 const CITATION_VERBS = 'AMD AMEND AMENDED AFFECTED';
+const PREDICATE_ADVERBS = 'HEREBY COMPLETELY TEMPORARILY PERMANENTLY';
 
 /** The title of a cited section has no more words than this. */
 const MAX_TITLE_WORD_COUNT = 12;
@@ -118,7 +119,7 @@ export function skipLeadingCitation(reference: Token, end: Token): Token {
   if (subject && subject !== text) return subject;
   // The citation is the subject of `REF SUP 4/26, IS EXTENDED` and `REF SUP 4/26 HEREBY CNL`.
   if ((isVerb(text) || isOneOf(text, 'HR HOURS')) && !isOneOf(text.previous, ', :')) return reference.next;
-  if (text.raw === 'HEREBY' || hasClass(text, WordClass.Auxiliary)) return reference.next;
+  if (isOneOf(text, PREDICATE_ADVERBS) || hasClass(text, WordClass.Auxiliary)) return reference.next;
   if (isOneOf(text.previous, ', :')) return text;
   if (text.previous.raw === 'ITEM' && text.next.raw === ':') return skipItemNumbers(text.next);
   if (isOneOf(text.previous.previous, ', :') && text.previous.shape === 'word') return text.previous;

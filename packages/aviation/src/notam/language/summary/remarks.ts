@@ -13,7 +13,7 @@ const BOILERPLATE_PATTERN = new RegExp(
     // A pointer to more information.
     String.raw`(?:FOR )?(?:FURTHER|MORE|ADDITIONAL|ADDN) (?:INFO|DETAIL)|FOR (?:INFO|DETAIL|LATEST)|LATEST PUBLICATIONS|\w+ AIP(?:,| INSERT| MODIF| AMEND)`,
     // How the notice is filed.
-    String.raw`THIS NOTAM (?:REPLACES|CANCELS|SUPERSEDES|IS ISSUED|WILL)|THE \w+ (?:VERSION )?OF THIS|(?:MIL )?NOTAM ISSUED|END PART|(?:[A-Z]{2,4}|\d{4}-\d+)-[\d/-]{3,}\w*\.?$`,
+    String.raw`THIS NOTAM (?:REPLACES|CANCELS|SUPERSEDES|IS ISSUED|WILL)|THE \w+ (?:VERSION )?OF THIS|(?:MIL )?NOTAM (?:ISSUED|WILL BE INC)|END PART|(?:[A-Z]{2,4}|\d{4}-\d+)-[\d/-]{3,}\w*\.?$`,
     String.raw`.* (?:NOTAM OFFICE|NOF) DISCLAIMS|THIS (?:AERONAUTICAL )?INFO\w* WILL BE|THE EXACT TIME OF NEXT`,
     // A remark that nothing else changes.
     String.raw`(?:ALL |THE )?(?:OTHERS?|REST)(?: \w+)? (?:REMAINS?(?: UNCHANGED)?|UNCHANGED)\W*$`,
@@ -29,14 +29,8 @@ const REPLACEMENT_PATTERN = /^THIS NOTAM REPLACES (?:\w+ ){0,3}\w+\/\d+\.?$/;
 const MAX_OPENING_TOKEN_COUNT = 9;
 
 function readOpening(start: Token, end: Token): string {
-  let text = '';
-  for (
-    let token = start, count = 0;
-    token !== end && token !== BOUNDARY && count < MAX_OPENING_TOKEN_COUNT;
-    token = token.next, count++
-  )
-    text += token.isAttached || count === 0 ? token.raw : ` ${token.raw}`;
-  return text;
+  let tokenCount = 0;
+  return joinSource(start, findToken(start, end, () => ++tokenCount > MAX_OPENING_TOKEN_COUNT) ?? end);
 }
 
 /** Whether `clause` starts the closing disclaimer of an office that publishes a notice for another. */

@@ -20,6 +20,8 @@ import { joinKeptWords, joinWords } from './words';
 const CATEGORY_PREFIX_PATTERN =
   /^(?:(?:(\w+ )– )?(?:Navigation|Service|Communications?): \1?|Z[A-Z]{2} (?:service|communications) |Navigation (?=\/)|Airspace:? (?=due )|Aerodrome:? (?=(?:aircraft|all|attention|caution|due|no|pilots|the|there|to)\b(?! rescue| fire)))/;
 const SLASHED_IDENTIFIER_PATTERN = /^\/(\w+)\//;
+/** The identifier and the FAA keyword in `SALEM /SLM/ NAV VOR`. */
+const NAMED_AID_PATTERN = / \/(\w{2,3})\/ navigation /;
 /** An opening whose subject could belong to any facility. */
 const GENERIC_OPENING_PATTERN =
   /^(?:certain )?(?:(?:new|temporary|additional|operational) )?(?:restrictions?|limitations?|requirements?|changes|procedures?|conditions?|information|data|phases?|fase|task|active phase|stages?|works?(?= completed| finished)) /i;
@@ -115,7 +117,10 @@ function rewordOpening(quotation: string, first: Token, source: SummarySource): 
   const line = CATEGORY_PREFIX_PATTERN.test(quotation)
     ? quotation.replace(CATEGORY_PREFIX_PATTERN, '$1')
     : quotation;
-  const text = line[0] === '/' ? line.replace(SLASHED_IDENTIFIER_PATTERN, '$1') : line;
+  const text =
+    line[0] === '/'
+      ? line.replace(SLASHED_IDENTIFIER_PATTERN, '$1')
+      : line.replace(NAMED_AID_PATTERN, ' ($1) ');
   if (text.endsWith(' now')) return text.replace(OPEN_HOURS_PATTERN, '$1 changed');
   const lacksSubject = SUBJECTLESS_PATTERN.test(text);
   if (
@@ -124,8 +129,9 @@ function rewordOpening(quotation: string, first: Token, source: SummarySource): 
     !(source.first.raw === 'REF' && VALIDITY_PATTERN.test(text))
   )
     return text;
-  const subject =
-    findCitedSupplement(source.first, first) ?? (lacksSubject ? nameSubject(source) : undefined);
+  // Without a Q code, the category can come from a keyword of another sentence.
+  const codedSubject = lacksSubject && source.qCode ? nameSubject(source) : undefined;
+  const subject = findCitedSupplement(source.first, first) ?? codedSubject;
   return subject ? `${subject}: ${uncapitalize(text, first)}` : text;
 }
 

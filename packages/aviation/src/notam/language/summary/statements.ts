@@ -24,7 +24,7 @@ const AREA_LABEL_PATTERN = /^(?:area|zone|sector|polygon)(?: \w{1,2})?$/i;
 const PARAGRAPH_NUMBER_PATTERN = /^\d(?:\.\d+)*$/;
 /** A line made only of words that any notice could start with. */
 const VAGUE_PATTERN =
-  /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|all concerned|publications?|notes|the|following|caution|advised|attention|airmen|notice|note|new|add(?: in)?|modify|in|additional|should be|correction|(?:page|item) \S+(?!\S))[ :-]*)+$/i;
+  /^(?:(?:hand|by|AIP will be amended|amendments?|amend|changes?|to|read|na[vw](?:igation(?:al)?)? warning|US DOD procedural NOTAM|all concerned|publications?|notes|the|following|caution|advised|attention|airmen|notice|note|new|add(?: in)?|modify|in|additional|should be|correction|(?:page|item) \S+(?!\S))[ :-]*)+$/i;
 
 export interface Statement extends Excerpt {
   words: readonly Word[];
@@ -47,6 +47,7 @@ function continuesIn(next: Clause): boolean {
   if (start !== first || hasClass(first, WordClass.Reference)) return false;
   if (last.raw === ',') return first.next.raw !== ':';
   if (isOneOf(last, '. : ;')) return false;
+  if (last.raw === 'ACC' && first.raw === 'SECTOR') return true;
   const isVerbPhrase = hasClass(first, WordClass.Auxiliary) && !hasDigits(first.next);
   return (
     isVerbPhrase || isOneOf(first, 'AND OR (') || isOneOf(last, OPEN_WORDS) || isOneOf(last, 'CTC CONTACT')
@@ -80,14 +81,16 @@ function findEnglishIndex(clauses: readonly Clause[]): number {
   return Math.max(0, index);
 }
 
-/** The full stop of `AD 2. EDDX-4` is part of a page number. */
+/** The full stops of `AD 2. EDDX-4` and `EFF. 11 MAY` are part of a citation. */
 function endsSentence({ raw, previous }: Token): boolean {
-  return raw === '.' && previous.raw !== 'AD2' && !(previous.raw === '2' && previous.previous.raw === 'AD');
+  if (raw !== '.' || previous.raw === 'EFF') return false;
+  return previous.raw !== 'AD2' && !(previous.raw === '2' && previous.previous.raw === 'AD');
 }
 
 function addsFact(first: Token, end: Token): boolean {
   return (
     startsSchedule(first) ||
+    first.raw === 'CHANGE' ||
     findToken(first, end, (token) => isPredicate(token) || isCondition(token)) !== undefined
   );
 }

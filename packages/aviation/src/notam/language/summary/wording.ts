@@ -55,7 +55,7 @@ export function findLabel(text: string, rules: readonly LabelRule[]): string | u
 export const CHANGE_PATTERN =
   /\b(?:CHANGE[DS]?|CHG|AMEND\w*|AMD|MODIF\w+|READS?|LIRE|INSTEAD|RPLCD?|REPLACED?|RENAMED|REVISED|CORRECT(?:ED|IONS?)?|INCREASED?|INCR|RAISED|UPDATED?|ADD(?:ED)?|INSERT|DELETE|REMOVE|SAYS?|ADJUST\w*)\b/;
 export const OUTAGE_PATTERN =
-  /\b(?:NOT? (?:AVBL|AVAILABLE|AUTH\w*|USABLE|USE|TO BE USED)|U\/S|(?<!-)NA|SUSPEND\w+|WITHDRAWN|UNUSABLE|UNAVAILABLE|UNSERVICEABLE|PROHIBITED|CLSD|CLOSED)\b/;
+  /\b(?:NOT? (?:AVBL|AVAILABLE|AUTH\w*|USABLE|USE|TO BE USED)|U\/S|(?<!-)NA|SUSPEND\w+|WITHDRAWN|UNUSABLE|UNAVAILABLE|UNSERVICEABLE|PROHIBITED|FORBIDDEN|CLSD|CLOSED)\b/;
 
 export function describeExceptions(text: string): string {
   const mayExcept = text.includes('EXC') || text.includes('UNLESS');

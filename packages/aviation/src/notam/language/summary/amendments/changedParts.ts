@@ -24,7 +24,7 @@ const PARTS: readonly LabelRule[] = [
   // Beside minima, a gradient labels a row. On an approach chart, the design gradient can be a descent.
   [
     'climb gradient',
-    /^(?!.*(?:\b(?:OC[AH]|MINIMA|NOT CONSIDERED|THEORETICAL)\b|\d{3} ?\(\d+\))).*\bCLIMB GRAD/,
+    /^(?!.*(?:\b(?:OC[AH]|MINIMA|NOT CONSIDERED|THEORETICAL)\b|\d{3} ?\(\d+\))).*\b(?:CLIMB|ADDITIONAL) GRAD/,
   ],
   ['procedure design gradient', /\bPDG\b(?!.*CLIMB GRAD)/],
   ['close-in obstacles', /\bCLOSE-IN OBST/],

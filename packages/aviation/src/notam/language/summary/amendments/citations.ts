@@ -48,6 +48,8 @@ function isCitationPart(token: Token, linkCount = 0): boolean {
   if (token.raw === 'PAC' || (token.previous.raw === 'PAC' && token.raw.length === 1)) return true;
   if (token.raw === 'LINE') return token.next.shape === 'number';
   if (token.shape === 'symbol') return !isOneOf(token, `( ' "`) || token.next.raw === 'WEF';
+  // The designator in `EDD21A/C` starts the subject.
+  if (token.shape === 'code' && token.next.raw === '/' && token.next.next.raw.length === 1) return false;
   if (hasDigits(token) || hasClass(token, WordClass.Month) || isPublisher(token)) return true;
   const { previous, next } = token;
   // The last part of a page name, as in `AD2-EDDX-ADC` or `AD 2.24 APDC,`.

@@ -15,7 +15,7 @@ const FIX_PATTERN = new RegExp(`^${AIRWAY} ${POINT} DME REQUIRED`);
 const SEGMENT_PATTERN = new RegExp(`^${POINT} TO ${POINT}[,.]? (.*)`);
 /** The state after the name of a point, in the plain text. */
 const STATE_PATTERN = /, (?:[A-Z]{2}|or|in)(?= |$)/g;
-const ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA|MAA)\b(?! NA\b)/g;
+const ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA|MAA)\b(?! (?:NA|GAP)\b)/g;
 const WITHDRAWN_ALTITUDE_PATTERN = /\b(?:MEA|MOCA|MCA|MRA)(?= NA\b)/g;
 const PLAIN_ALTITUDE_PATTERN = /^(?:(?:GNSS )?(?:MEA|MOCA|MAA) \d+,? ?)+$/;
 
@@ -35,6 +35,7 @@ function describeEffect(sentences: string): string | undefined {
     /\bATC ASSIGNED ONLY/.test(sentences) && 'ATC assigned only',
     withdrawn && `${withdrawn} not authorised`,
     altitudes && `${altitudes} changed`,
+    sentences.includes('MEA GAP') && 'gap in navigation signal coverage (MEA gap)',
     /\b(?:CHANGE|CHART|ADD) COP|COP MOVED/.test(sentences) && 'changeover point changed',
   ].filter((effect) => effect);
   const text = effects.join('; ');

@@ -30,6 +30,9 @@ const ROUTE_NAME_PATTERN = new RegExp(
 const LIST_WORD_PATTERN =
   /\b(?:(?:IAC|SID|STAR)[ -]?\d+(?: ?[A-Z]\b)?|AD ?2[ .-][A-Z]{4}[ -]*\d+|SIDS?|STARS?|IA[CP]S?|INSTR(?:UMENT)?|APCH|APPROACH(?:ES)?|PROC(?:EDURES?)?|CHARTS?|THE|FLW|FOLLOWING|AND|FOR|IS|ARE)\b/g;
 
+/** The start or the end of a route, which stands for any procedure. */
+const PLACEHOLDER_PATTERN = /RELEVANT\s(?:SID|STAR)\b/g;
+
 const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
   ['SID', new RegExp(`\\b(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|INSTR|${NUMERAL}) DEP)`)],
@@ -66,6 +69,8 @@ function nameApproaches(source: string): string | undefined {
   if (!source.includes('RWY') && !source.includes('RUNWAY')) return undefined;
   const typesByRunway = new Map<string, string[]>();
   for (const match of source.matchAll(APPROACH_PATTERN)) {
+    // The former name of an approach is not a second approach.
+    if (source.endsWith('IN PLACE OF ', match.index)) continue;
     const runway = (match[2] ?? match[3] ?? '').replace(/ (?:AND|ET) /g, ' and ');
     const type = (match[1] ?? match[4] ?? '').replace(/ O[RU]? /g, ' or ').replace(/ AND /g, ' and ');
     typesByRunway.set(runway, removeDuplicates([...(typesByRunway.get(runway) ?? []), type]));
@@ -115,7 +120,7 @@ function pluralizeKind(kind: string): string {
 
 /** Names the procedures of `source`, or their kind and runways when the names are many or not recognised. */
 export function findProcedureSubject(source: string, wholeSource: string): ProcedureSubject | undefined {
-  const statedKinds = listLabels(source, KINDS);
+  const statedKinds = listLabels(source.replace(PLACEHOLDER_PATTERN, ''), KINDS);
   const approaches = (statedKinds[0] ?? APPROACH) === APPROACH ? nameApproaches(source) : undefined;
   const kind = statedKinds[0] ?? (approaches && APPROACH);
   if (!kind) return undefined;

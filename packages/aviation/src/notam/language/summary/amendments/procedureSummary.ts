@@ -1,5 +1,5 @@
 import type { Token } from '../../tokens';
-import { MORE_SUFFIX } from '../suffixes';
+import { MORE_SUFFIX, RESTRICTIONS_SUFFIX } from '../suffixes';
 import type { SummarySource } from '../types';
 import { CHANGE_PATTERN, describeExceptions, joinSource, OUTAGE_PATTERN } from '../wording';
 import { describeChangedParts, statesOutage } from './changedParts';
@@ -64,6 +64,8 @@ function composeChange(
   acceptsDetails: boolean,
 ): string | undefined {
   const source = joinSources(statements);
+  // A change under a later cited page can belong to a procedure that no statement names.
+  if (statements.some(({ first: start }) => start.raw === 'PAGE')) return undefined;
   const change = describeChangedParts(source, acceptsDetails);
   const subject = change && findSubject(statements, first);
   if (!subject) return undefined;
@@ -135,6 +137,13 @@ function describeAmendment(statements: readonly Statement[], source: SummarySour
   return subject && `${subject.text}: published data amended`;
 }
 
+/** Quotes the opening of a change, and says so when the omitted text takes something out of use. */
+function quoteProcedureOpening(statements: readonly Statement[]): string | undefined {
+  const quote = quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
+  const hidesOutage = quote && statesOutage(joinSources(statements)) && !statesOutage(quote.toUpperCase());
+  return hidesOutage ? quote.replace(MORE_SUFFIX, RESTRICTIONS_SUFFIX) : quote;
+}
+
 function isShortQuote(quote: string | undefined): boolean {
   return quote !== undefined && quote.length <= MAX_PREFERRED_QUOTE_LENGTH;
 }
@@ -157,7 +166,7 @@ export function summarizeProcedure(source: SummarySource): string | undefined {
     quoteUnderList(statements, source);
   if (composed) return composed;
   const fullQuote = summarizeReplacement(statements) ?? wholeQuote ?? quoteListHeading(statements);
-  const quote = fullQuote ?? quoteAmendmentOpening(statements) ?? describeCorrectedItem(statements);
+  const quote = fullQuote ?? quoteProcedureOpening(statements);
   const details =
     fullQuote || (isShortQuote(quote) && statements.length <= MAX_QUOTED_STATEMENT_COUNT)
       ? undefined

@@ -55,7 +55,10 @@ function skipOpening(first: Token, end: Token, isFirstStatement: boolean): Token
   if (isIntroduction || INTRODUCTION_PATTERN.test(rest)) return end;
   // An opening citation can end in the title of its section, which names the subject.
   const isTitle = isFirstStatement && /^[A-Z]{3,}(?: [A-Z/][A-Z/-]*| \d\d[LRC]?\b)+\W*$/.test(rest);
-  return isTitle || hasPredicate(rest) || source.startsWith('AMEND PUBLICATIONS:') ? start : end;
+  if (isTitle || hasPredicate(rest) || source.startsWith('AMEND PUBLICATIONS:')) return start;
+  // A later list item can name the subject of the line under it, which must not pass for part of the item before.
+  const headsLine = first.previous.raw === '-' && end.shape === 'word' && end.previous.shape === 'word';
+  return headsLine && !isFirstStatement ? first : end;
 }
 
 /** Returns where a closing reason or citation starts. A main clause, an exception or text after a colon is no part of it. */

@@ -59,6 +59,8 @@ function findSubjectStart(first: Token): Token {
 /** `THIS AIP SUP IS AVBL`, `AIRAC IS POSTED` or `AVBL FM OUR WEBSITE`. */
 function startsAvailability({ raw, previous, next }: Token): boolean {
   if (raw === 'THIS') return isOneOf(next, 'AIP AIRAC SUP') && !hasClass(previous, WordClass.Function);
+  if (raw === 'FOR') return isOneOf(next, 'DETAILS LATEST');
+  if (raw === 'SUP' && next.raw === 'AVBL') return true;
   if (raw === 'AVBL') return next.next.next.raw === 'WEBSITE';
   return (next.raw === 'IS' && next.next.raw === 'POSTED') || (raw === 'CE' && next.raw === 'SUP');
 }
@@ -138,6 +140,6 @@ export function summarizeTrigger({ first, clauses, qCode }: SummarySource): stri
   const quote = isPageList ? undefined : quoteSubject(statements);
   const subject = quote ?? describeSections(sections) ?? describeSubject(qCode);
   if (subject) return `${title}: ${subject}`;
-  if (statements.length === 0) return joinText(first, start).replace(/\W+$/, '');
+  if (start === BOUNDARY) return joinText(first, start).replace(/\W+$/, '');
   return hasForeignText(statements) ? title : title + MORE_SUFFIX;
 }
