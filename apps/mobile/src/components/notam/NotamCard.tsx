@@ -116,8 +116,9 @@ export const NotamCard = memo(function NotamCard({
   const [isDecoded, setIsDecoded] = useRecyclingState(!startsUndecoded, [notam]);
   const [isOriginalVisible, setIsOriginalVisible] = useRecyclingState(false, [notam]);
   const heading = createNotamHeading(notam, at);
-  // The Decode button must reveal something, so a card that starts undecoded keeps the repetition.
-  const isPlainTextTitle = !startsUndecoded && notam.plainText.replace(/\.$/, '') === notam.summary;
+  // The Decode button must reveal something, and the underline of a link would replace a strike-through.
+  const isPlainTextTitle =
+    !startsUndecoded && !heading.isSuperseded && notam.plainText.replace(/\.$/, '') === notam.summary;
   return (
     <Card color={heading.isHighlighted ? colors.danger : undefined} style={styles.card}>
       <NotamHeading notam={notam} heading={heading} isPlainTextTitle={isPlainTextTitle} />
