@@ -115,7 +115,10 @@ function indexWeights(table: WeightTable): Map<string, number> {
 let lastWordWeights: Map<string, number> | undefined;
 let firstWordWeights: Map<string, number> | undefined;
 
-function getLastSymbolWeight({ raw, next }: Token): number {
+function getLastSymbolWeight({ raw, isAttached, previous, next }: Token): number {
+  // The plus sign of `FL100+` means "or above" and joins nothing.
+  if (raw === '+' && isAttached && previous.shape === 'code' && next.shape === 'word')
+    return EdgeWeight.Possible;
   if (raw === ';' || raw === '?' || raw === '!') return EdgeWeight.Certain;
   if (raw === '/' && next.shape === 'word') return EdgeWeight.Neutral;
   return ',-/(&+='.includes(raw) ? EdgeWeight.Never : EdgeWeight.Possible;

@@ -45,6 +45,7 @@ describe('rows and statements', () => {
     ['NOTAM SUBJECT TO QUERY - DATES TO BE CONFIRMED\nAPRON CLSD', 'Apron closed'],
     ['TRIGGER NOTAM - PERM AIRAC AIP AMDT 07/31 WEF 10 JUL 2031\nNEW APRON', 'New apron'],
     ['SUN 0800-1200\nOUT OF THESE HOURS NO FUEL', 'Out of these hours no fuel'],
+    ['CROSS ABKOL AT FL070+\nREF AIP ENR 3', 'Reference AIP ENR 3'],
     ['AREA R1 ACT DUE MIL FLYING\nFOR ACCESS, CTC TWR', 'For access, contact tower'],
     ['MAST FLAGGED AND LGTD CRANE WILL BE LOWERED', 'Crane will be lowered'],
     ['OVER WATER 900FT\nOVER HILLS 2000FT', 'Over hills 2000 ft'],

@@ -11,6 +11,7 @@ describe('quantities', () => {
     ['FREQ 118.705MHZ', 'Frequency 118.705 MHz'],
     ['SFC-1500FT AMSL, FL095', 'Surface to 1500 ft above mean sea level, FL095'],
     ['RADIUS .5NM, BRG 090 DEG', 'Radius 0.5 NM, bearing 090°'],
+    ['WIP:\n1.120M - 340M FM THR', 'Work in progress:\n1. 120 m - 340 m from threshold'],
     ['WEF 04SEP2027', 'With effect from 04 Sep 2027'],
     ['FROM JUNE 5, 2027 LOCAL', 'From June 5, 2027 local'],
     ['OBS AT MAY 12 2030', 'Observed at May 12 20:30'],

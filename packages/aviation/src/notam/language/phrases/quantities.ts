@@ -88,9 +88,15 @@ function addLeadingZero(value: string, { previous }: Token): string {
   return value[0] === '.' && (previous.shape !== 'number' || value.length < 4) ? `0${value}` : value;
 }
 
+/** A list number without its space. In `1.250M - 400M`, a range from 1.25 m or 1,250 m is implausible. */
+function opensNumberedRange({ raw, lineBreakCount, next }: Token): boolean {
+  return lineBreakCount > 0 && next.raw === '-' && /^[1-9]\.\d{3}M \d{3}M$/.test(`${raw} ${next.next.raw}`);
+}
+
 function formatCode(token: Token): string | undefined {
   const { raw } = token;
   if (raw.charCodeAt(0) > 57) return formatPrefixedCode(token);
+  if (opensNumberedRange(token)) return `${raw.slice(0, 2)} ${raw.slice(2, -1)} m`;
   const value = SUFFIXED_NUMBER_PATTERN.exec(raw)?.[0];
   if (value) return formatSuffixedNumber(token, addLeadingZero(value, token), raw.slice(value.length));
   const duration = DURATION_PATTERN.exec(raw);

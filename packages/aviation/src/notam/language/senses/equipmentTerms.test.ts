@@ -36,6 +36,9 @@ describe('contractions that their context decides', () => {
   it.each([
     ['TWY CS: 23M', 'Taxiway CS: 23 m'],
     ['TWY MIL-4 CLSD', 'Taxiway MIL-4 closed'],
+    ['AWY N7 (MIL-ABKOL) CLSD', 'Airway N7 (MIL-ABKOL) closed'],
+    ['NO FUEL AT PERM (USPP)', 'No fuel at Perm (USPP)'],
+    ['SEND CDA AFTER CLD', 'Send CDA after CLD'],
     ['SEV WINDS', 'Severe winds'],
     ['REMOVE: AS', 'Remove: AS'],
     ['SEE FLIP AP 3', 'See FLIP AP 3'],

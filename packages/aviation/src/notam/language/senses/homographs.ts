@@ -1,4 +1,5 @@
 import { WordClass } from '../lexicon/wordClasses';
+import { isUnlistedWaypoint } from '../names/waypoints';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   endsPhrase,
@@ -170,7 +171,12 @@ export const HOMOGRAPH_READINGS: ReadingTable = {
     { text: 'met', after: 'BE IS ARE NOT BEEN' },
     { text: 'MET' },
   ],
-  MIL: [{ text: 'MIL', before: '-', when: ({ previous }) => hasClass(previous, WordClass.TaxiwayLabel) }],
+  MIL: [
+    { text: 'MIL', before: '-', when: ({ previous }) => hasClass(previous, WordClass.TaxiwayLabel) },
+    // The navaid of a route segment such as `(MIL-ABKOL)`.
+    { text: 'MIL', before: '-', when: ({ next }) => isUnlistedWaypoint(next.next) },
+    { text: 'MIL', after: '-', when: ({ previous }) => isUnlistedWaypoint(previous.previous) },
+  ],
   NA: [{ text: 'NA', when: precedesUnlistedWord }],
   NB: [{ text: 'NB', before: ': .', when: startsPhrase }],
   NO: [

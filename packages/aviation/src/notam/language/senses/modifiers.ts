@@ -1,4 +1,5 @@
 import { FACILITY_LABELS, WordClass } from '../lexicon/wordClasses';
+import { isLocationCode } from '../names/identifiers';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 import {
   endsPhrase,
@@ -82,7 +83,11 @@ export const MODIFIER_READINGS: ReadingTable = {
     { text: 'effect', after: 'WITH IN INTO IMMEDIATE' },
   ],
   IVO: [{ text: 'in the vicinity', before: 'OF' }],
-  PERM: [{ text: 'permanently', when: modifiesPredicate }],
+  PERM: [
+    { text: 'permanently', when: modifiesPredicate },
+    // The city, with its location code.
+    { text: 'Perm', before: '(', when: ({ next }) => isLocationCode(next.next) },
+  ],
   POSS: [{ text: 'possibly', before: 'LOST UNREL UNRELIABLE UNAVAILABLE' }],
   REST: [{ text: 'remaining', before: 'HR HRS HOURS', when: ({ previous }) => previous.raw !== 'CREW' }],
   SUBJ: [{ text: 'subject', before: 'TO :' }],

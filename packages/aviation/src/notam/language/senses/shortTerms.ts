@@ -11,6 +11,7 @@ import {
 } from './context';
 import type { Reading, ReadingTable } from './readings';
 
+const MAX_MESSAGE_DISTANCE = 12;
 const APPROACH_FIXES = 'IAF FAF FAP MAPT';
 const STATION_KINDS = 'ATIS CONTROL INFORMATION RADAR RADIO TOWER';
 const SEVERE_WEATHER = 'TS WS DS SS WINDS GUSTS STORMS THUNDERSTORMS DOWNDRAFTS CONDITIONS DELAYS';
@@ -65,6 +66,15 @@ function expand(text: string): Reading[] {
 }
 
 /** Short terms that are also identifiers or English words, with the neighbours that show which they are. */
+/** A departure clearance by data link has the messages RCD, CLD and CDA. */
+function isDataLinkMessage(token: Token): boolean {
+  let word = token.previous;
+  for (let count = 0; count < MAX_MESSAGE_DISTANCE; count++, word = word.previous) {
+    if (isOneOf(word, 'DCL RCD CDA')) return true;
+  }
+  return isOneOf(token.next, 'MSG MESSAGE');
+}
+
 export const SHORT_TERM_READINGS: ReadingTable = {
   ACID: [{ text: 'ACID', when: ({ previous }) => previous.raw === '(' || previous.raw === 'THE' }],
   AER: [{ text: 'approach end of runway', when: precedesDigits }],
@@ -88,6 +98,7 @@ export const SHORT_TERM_READINGS: ReadingTable = {
   CARS: [{ text: 'CARS', before: ') HR HOURS OPR CLSD FREQ U/S' }],
   CGL: [{ text: 'circling guidance lights', before: `FOR RWY ${EQUIPMENT_STATES}` }],
   CLBR: [{ text: 'calibrated', after: 'NOT BE BEEN' }],
+  CLD: [{ text: 'CLD', when: isDataLinkMessage }],
   COR: [{ text: 'correct', before: 'TO' }],
   CRP: [{ text: 'compulsory reporting point', when: precedesWaypoint }],
   CS: [
