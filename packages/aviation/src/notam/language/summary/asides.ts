@@ -42,7 +42,12 @@ function isCitationOrPosition(token: Token): boolean {
 }
 
 function isLimiting(token: Token): boolean {
-  return hasClass(token, LIMITING_CLASSES) || isDenial(token) || isCondition(token);
+  return (
+    hasClass(token, LIMITING_CLASSES) ||
+    isDenial(token) ||
+    isCondition(token) ||
+    isOneOf(token, 'INT INTERSECTION')
+  );
 }
 
 /** `OCA(H)`, `ILS (CAT II)` and `STANDS (4, 5)` belong to the name before them. */

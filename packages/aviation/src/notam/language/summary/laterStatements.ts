@@ -3,6 +3,7 @@ import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, type Token } from '../tokens';
 import { uncapitalize } from './excerpt';
 import { isSentence, type Lead } from './lead';
+import { refersToList } from './lists';
 import { isDenial } from './predicates';
 import { MAX_OPENING_LENGTH, MAX_QUOTATION_LENGTH, MIN_INFORMATIVE_LENGTH } from './quotation';
 import { isMainVerb } from './shortening';
@@ -51,9 +52,21 @@ function describeOmitted(omitted: readonly Statement[], text: string): string {
   return omitted.length > 0 ? MORE_SUFFIX : '';
 }
 
+/** Whether a list after the first is introduced by a denial, as in `FLW PROC U/S:`. */
+function hasLaterOutageList(statements: readonly Statement[]): boolean {
+  return statements
+    .filter(({ text }) => refersToList(text))
+    .slice(1)
+    .some(findDenial);
+}
+
 /** Adds the sentences after `lead` while they fit and either restrict or complete a short line, and then a suffix. */
 export function appendLaterStatements(lead: Lead, statements: readonly Statement[]): string {
-  if (lead.statementCount === undefined) return lead.text;
+  if (lead.statementCount === undefined)
+    return (
+      lead.text +
+      (lead.text.endsWith(DETAILS_SUFFIX) && hasLaterOutageList(statements) ? RESTRICTIONS_SUFFIX : '')
+    );
   const isCut = lead.text.endsWith(MORE_SUFFIX);
   let text = lead.text.replace(MORE_SUFFIX, '');
   let index = lead.statementCount;

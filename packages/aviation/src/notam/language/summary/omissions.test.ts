@@ -139,3 +139,35 @@ describe('long statements', () => {
     expect(summarize(text, qCode)).toContain(expected);
   });
 });
+
+describe('facts that a summary keeps', () => {
+  it.each([
+    ['the plus of a level', 'QPDCH', 'SID BAKOL 2A RWY 09: ALTITUDE AT BAKOL IS FL080+', 'FL080+'],
+    [
+      'the segment in a route heading',
+      'QARXX',
+      'ROUTE ZSE SPECIAL OR ROUTE ZK901 BAKOL TO DEMIX MEA 5100FT. REASON: NEW TOWER.',
+      'BAKOL to DEMIX',
+    ],
+    [
+      'a route whose requirement is suspended',
+      'QARCH',
+      'ATS RTE L901 BTN BAKOL AND DEMIX IS AVBL EASTBOUND ONLY.\nPRIOR APPROVAL REQUIREMENT SUSPENDED FOR ATS ROUTE L901 AND ATS ROUTE L902.\nALL DEP TO THE NORTH SHOULD FILE L902 BAKOL.',
+      'eastbound only',
+    ],
+    [
+      'the intersection of a taxiway',
+      'QLXAS',
+      `TWY CL LGT FOR TWY ${'A1 (BTN B AND C), '.repeat(9)}D (INT OF F) U/S`,
+      'D (intersection of F)',
+    ],
+    [
+      'a second list with an outage',
+      'QNMXX',
+      `VOR/DME BKL 113.2 CH79X OPR WITH FLW LIMITATIONS:\n- VOR RANGE UP TO 40 KM,\n- DME RANGE UP TO 20 KM.\nFLW PROC U/S:\n${'- VOR Z RWY 09 AND VOR Y RWY 27\n'.repeat(5)}`,
+      'other restrictions',
+    ],
+  ])('keeps %s', (_, qCode, text, expected) => {
+    expect(summarize(text, qCode)).toContain(expected);
+  });
+});

@@ -3,6 +3,7 @@ import { isCanadianAerodromeLine } from '../names/headings';
 import { isFaaKeyword } from '../names/names';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import { startsReference } from './details';
+import { hasVerb } from './predicates';
 import { findCitedHeading, skipLeadingCitation } from './references';
 import { isOmissible } from './remarks';
 
@@ -17,7 +18,7 @@ function isFilingLine(clause: Clause): boolean {
   if (raw === 'DUPLICATE' || raw === 'QUOTE') return true;
   if (next.raw === 'TEXT') return raw === 'ENGLISH' || raw === 'NOTAM';
   const keyword = first.role === 'identifier' ? next : first;
-  return keyword.raw === 'ROUTE' && CENTRE_PATTERN.test(keyword.next.raw);
+  return keyword.raw === 'ROUTE' && CENTRE_PATTERN.test(keyword.next.raw) && !hasVerb(keyword, end);
 }
 
 /** The `JFK` of `JFK RWY 04L CLSD`. */

@@ -11,7 +11,8 @@ const MAX_PREFERRED_QUOTE_LENGTH = 150;
 const MAX_OPENING_STATEMENT_COUNT = 3;
 /** `A909`, `UL601` or `M/UM860`; not `H24`, a flight level, a NOTAM number, a radial or a track. */
 const DESIGNATOR_PATTERN = /\b(?!H24)(?:[A-Z]\/)?(?:[UK]?[ABGHJLMNPQRTVWYZ])\d{1,3}[A-Z]?\b(?![/.]\d)/g;
-const CLOSURE_PATTERN = /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|SUSPENDED)\b/;
+const CLOSURE_PATTERN =
+  /\b(?:CLSD|CLOSED|NOT (?:AVBL|AVAILABLE)|(?<!REQUIREMENTS? |RESTRICTIONS? )SUSPENDED)\b/;
 const ALTERNATIVE_PATTERN = /\b(?:ALTN|ALTERNAT\w+|RE-?ROUT\w+|VIA|DCT|SHALL|ADJUST\w*)\b/;
 /** The routes to fly instead, which have levels of their own, up to a line with the levels of the closure. */
 const ALTERNATIVE_TEXT_PATTERN = /\b(?:ALTN|ALTERNAT|RE-?ROUT)[^]*?(?=\n(?:FROM|VERT)|$)/g;

@@ -78,8 +78,8 @@ function findClosing(first: Token, end: Token): Token {
 }
 
 function isClosingSymbol(token: Token): boolean {
-  // The dash in `READ 220 INSTEAD OF -` is a value.
-  return `)'"%`.includes(token.raw) || (token.raw === '-' && token.previous.raw === 'OF');
+  // The dash in `READ 220 INSTEAD OF -` is a value, and the plus of `FL100+` means "or above".
+  return `)'"%+`.includes(token.raw) || (token.raw === '-' && token.previous.raw === 'OF');
 }
 
 function trimEnd(first: Token, end: Token): Token {

@@ -110,6 +110,18 @@ describe('summary of a text in another language', () => {
     ],
     ['AJOUTER : LE ROULAGE DE NUIT EST INTERDIT.', 'QFAXX', 'Aerodrome: published restrictions changed'],
     ['PREAVIS OBLIGATOIRE POUR LES DOUANES.', 'QFZAP', 'Customs: prior notice required'],
+    ['PISTE 17/35 INTERDITE SI LE SOL EST GELE.', 'QMRLT', 'Runway 17/35 closed under certain conditions'],
+    [
+      "DECOLLAGE 35R INTERDIT EN L'ABSENCE DE VIGIE.",
+      'QMRLT',
+      'Runway 35R take-off prohibited under certain conditions',
+    ],
+    ['VDF 121.105MHZ HORS SERVICE.', 'QNXAS', 'VHF direction finder unserviceable'],
+    [
+      'RWY 17 ILS CATEGORY III HIZMETI VERILMEMEKTEDIR.\nRWY 35 ILS CATEGORY III HIZMETI VERILMEMEKTEDIR.',
+      'QIUAS',
+      'ILS CAT III runway 17 not available; other runways affected',
+    ],
     ['ARRET DEFINITIF DES MESSAGES TAF.', 'QFMXX', 'TAF discontinued'],
     [
       'IL EST DEMANDE AUX TRANSPORTEURS AERIENS FRANCAIS DE NE PAS PENETRER DANS LA PARTIE NORD DE LA FIR ALPHA (XXAA).',

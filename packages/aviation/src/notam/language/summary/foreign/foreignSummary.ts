@@ -19,6 +19,7 @@ import {
   describeCodedSubject,
   describeFrequency,
   describeLocation,
+  describeRunways,
   findNamedSubject,
   findSurfaceSubject,
   listServiceUnits,
@@ -101,6 +102,13 @@ function summarizeCodedSubject(state: PhraseMatch, notice: ForeignNotice): strin
     : `${subject}: a facility or service is ${description}`;
 }
 
+/** Whether the text up to its last outage names a runway that the first statement does not. */
+function repeatsOutageOnOtherRunway({ statement, text }: ForeignNotice): boolean {
+  const runways = describeRunways(statement);
+  const laterOutage = runways && listPhrases(text, OUTAGES).slice(1).pop();
+  return laterOutage ? runways !== describeRunways(text.slice(0, laterOutage.start)) : false;
+}
+
 function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   const { statement, qCode } = notice;
   // The subject comes before a verb, and after a noun such as `MODIFICATION`.
@@ -112,8 +120,10 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   const named = findNamedSubject(subjectText, qCode) ?? describeFrequency(subjectText);
   const isPart =
     isOutage(state) && !description.startsWith('partly') && namesPartOfClass(statement.slice(0, state.start));
-  if (named)
-    return joinState(isPart ? `some ${named}` : named, description.replace(/^closed/, 'not available'));
+  if (named) {
+    const line = joinState(isPart ? `some ${named}` : named, description.replace(/^closed/, 'not available'));
+    return line + (repeatsOutageOnOtherRunway(notice) ? '; other runways affected' : '');
+  }
   const surface = findSurfaceSubject(subjectText, qCode);
   const isLocation = qCode === 'QFAXX' && !/^(?:AD|AERODROME) /.test(statement);
   if (!surface || isLocation) return summarizeCodedSubject(state, notice);

@@ -57,7 +57,7 @@ export function describeState(state: PhraseMatch, notice: ForeignNotice): string
     /^(?:on prior|open to|unreliable|reserved)/.test(wording) &&
     findPhrase(notice.statement, LIMITS)?.wording;
   if (limit === 'in part' && wording !== 'on prior request') return `partly ${wording}`;
-  return limit === 'at certain times' || limit === 'at night' ? `${wording} ${limit}` : wording;
+  return limit && /^(?:at certain|at night|under)/.test(limit) ? `${wording} ${limit}` : wording;
 }
 
 /** A state that is a phrase of its own follows a colon. */

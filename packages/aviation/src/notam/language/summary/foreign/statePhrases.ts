@@ -82,8 +82,9 @@ export const STATES: readonly PhraseRow[] = [
 export const LIMITS: readonly PhraseRow[] = [
   [
     'at certain times',
-    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND SI DE_JOUR (?:LUN|MAR|MERCRE|JEU|VENDRE|SAME)DIS? DIMANCHES? SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS (?:ENTRE|BTN)_\\d\\d[H:]?\\d\\d_(?:ET|Y|AND) \\d{4}Z?-\\d{4}Z?_ARASI\\w*(?!_\\d)',
+    'EN_DEHORS HORS_(?:HOR\\w*|ATS) PENDANT LORSQUE QUAND DE_JOUR (?:LUN|MAR|MERCRE|JEU|VENDRE|SAME)DIS? DIMANCHES? SAATLER\\w*_(?:HARIC|DISI|ARASI|SONRASI)\\w+ DURANTE PODCZAS (?:ENTRE|BTN)_\\d\\d[H:]?\\d\\d_(?:ET|Y|AND) \\d{4}Z?-\\d{4}Z?_ARASI\\w*(?!_\\d)',
   ],
+  ['under certain conditions', "SI EN_CAS EN_(?:L')?ABSENCE"],
   ['at night', 'DE_NUIT GECE'],
   ['at the pump', 'EN_POSTE_FIXE EN_LIBRE.SERVICE'],
   ['in low visibility', 'PAR_RVR'],

@@ -20,7 +20,7 @@ const RUNWAY_SEPARATOR =
 const LISTED_RUNWAY_PATTERN = new RegExp(RUNWAY, 'g');
 const MAX_RUNWAY_COUNT = 4;
 const RUNWAY_PATTERN = new RegExp(
-  `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET) ?(NON |EN HERBE )?(?:REVETUE )?(${RUNWAY}(?:${RUNWAY_SEPARATOR}${RUNWAY})*)`,
+  `\\b(?:RWY|PISTES?|PISTA|VPS|THR|SEUIL|QFU|PAPI(?: EN)?|ILS|DME ATT|D'ARRET|(?:ATTERRISSAGE|DECOLLAGE)S?(?= \\d\\d[LRC])) ?(NON |EN HERBE )?(?:REVETUE )?(${RUNWAY}(?:${RUNWAY_SEPARATOR}${RUNWAY})*)`,
   'g',
 );
 /** Turkish puts the designator first. */
@@ -38,7 +38,7 @@ const IDENTIFIER_AFTER_PATTERN =
   /^ '?(?!RWY|DME|VOR|CAT|ATT|NON?\b|NE\b|DE\b|ET\b|EN\b|VE\b)([A-Z]{2,3})\b(?!\/)/;
 const IDENTIFIER_BEFORE_PATTERN =
   /(?:^|, )(?!L[AE] |DU |EL )([A-Z]{2,4}) (?:FREQ [\d.]+ ?[KM]HZ |\d+[XY] )?$/;
-const ILS_CATEGORY_PATTERN = /^ (CAT (?:I{1,3}|[1-3])(?:\/I{2,3})?)\b/;
+const ILS_CATEGORY_PATTERN = /^ CAT(?:EGOR(?:Y|IE|IA))? ((?:I{1,3}|[1-3])(?:\/I{2,3})?)\b/;
 const CONJUNCTION_PATTERN = / (?:ET|VE|Y|ORAZ) (.*)/;
 const FREQUENCY_PATTERN = /\b(\d{3}[.,]\d{1,3}) ?MHZ/g;
 const FUEL_GRADE_PATTERN = /\b(?:JET[ -]A-?1|AVGAS(?: 100LL)?|100LL|JP-?\d|SP ?98|UL ?91|100-130)\b/g;
@@ -92,7 +92,8 @@ function describeNavaid(statement: string, { wording, start, end }: PhraseMatch)
     wording === 'ILS' ? findPhrase(rest, NAVAIDS)?.wording.replace(/^DME/, 'ILS DME') : undefined;
   if (wording.startsWith('ILS')) {
     const category = ILS_CATEGORY_PATTERN.exec(statement.slice(end))?.[1];
-    return [component?.startsWith('ILS') ? component : wording, category, runways].filter(Boolean).join(' ');
+    const name = component?.startsWith('ILS') ? component : wording;
+    return [name, category && `CAT ${category}`, runways].filter(Boolean).join(' ');
   }
   const identifier =
     IDENTIFIER_BEFORE_PATTERN.exec(statement.slice(0, start)) ??

@@ -60,6 +60,7 @@ export const FACILITIES: readonly PhraseRow[] = [
   ['terminal services', 'TERMINAL_HIZMET\\w+'],
   ['backup power', 'ALIMENTATION_ELECTRIQUE'],
   ['data link departure clearance', 'DCL CLEARANCE_DEPART DATALINK_DEPARTURE'],
+  ['VHF direction finder', 'VDF GONIO\\w*'],
   ['CPDLC', 'CPDLC'],
   ['digital ATIS', 'DIGITAL_ATIS D-ATIS'],
   ['ATIS', 'ATIS'],
