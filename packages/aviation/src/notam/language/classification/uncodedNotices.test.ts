@@ -23,6 +23,7 @@ describe('a notice without a Q code', () => {
     ['LOC RWY 14 ON CLBR', 'navigation', 'critical'],
     ['ALL GRASS RUNWAYS CLOSED', 'runway', 'critical'],
     ['RWY 14/32 (EMERGENCY RWY) CLSD', 'runway', 'critical'],
+    ['RWY 14 NOT AVBL FOR LOW VIS OPS', 'runway', 'caution'],
     ['RWY 14 TURN PAD CLSD', 'runway', 'caution'],
     ['RWY 14/32 USABLE ONLY AS TAXIWAY', 'runway', 'critical'],
     ['AMEND: RWY 14 TODA TO READ 2100', 'runway', 'critical'],

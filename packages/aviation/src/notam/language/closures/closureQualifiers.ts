@@ -198,6 +198,8 @@ export function excludesMinorTraffic(condition: Token): boolean {
       token.gap === '\n'
     )
       return false;
+    // `FOR LOW VISIBILITY OPS` leaves the facility open in other weather.
+    if (count === 0 && token.raw === 'LOW' && isOneOf(token.next, 'VIS VISIBILITY')) return true;
     if (token.raw === 'CODE' && isOneOf(token.next, 'E F')) return true;
     const words = count < MAX_TRAFFIC_PHRASE_LENGTH ? MINOR_TRAFFIC_WORDS : 'WINGSPAN TRG TRAINING';
     if (isOneOf(token, words) && !isListedWithMajorTraffic(token)) return true;

@@ -98,6 +98,8 @@ function addLabel(pending: Reference[], reference: Reference, token: Token): Ref
   if (isDatum(reference)) return previous.raw === ')' && hasDigits(previous.previous) ? [] : [reference];
   if (reference === 'elevation' && isOneOf(previous, BASE_WORDS) && token.lineBreakCount === 0)
     return ['base'];
+  // The Turkish `KOT YUKSEKLIGI` is the elevation of the ground.
+  if (previous.raw === 'KOT') return ['base'];
   if (pending.length > 0 && token.previous.raw === '/') return [...pending, reference];
   const isQualified = isDatum(pending[0]) || token.previous.raw === 'NADMORSKA';
   return isQualified ? pending : [reference];

@@ -3,6 +3,7 @@ import { indexWords } from '../../classification/wordIndex';
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { startsFrenchTranslation } from '../../names/foreignText';
+import { isCanadianAerodromeLine } from '../../names/headings';
 import { isOutage } from '../../outages';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
@@ -98,7 +99,11 @@ function findState(first: Token, end: Token, qCode: string | undefined): Obstacl
     if (token.raw === 'MANCHE' && isOneOf(token.next, 'A AIR')) return 'other';
     if (token.raw === 'MISSING' && token.previous.raw.startsWith('MARK')) return 'markingMissing';
     if (token.raw === 'MISSING' && token.next.next.raw.startsWith('MARKING')) return 'markingMissing';
-    if (isAboutLight && statesUnlit(token)) return containsWord(first, 'ONLY', token) ? 'other' : 'unlit';
+    if ((isAboutLight || !qCode) && statesUnlit(token)) {
+      // After `ONLY`, some of the obstacles are lit.
+      if (containsWord(first, 'ONLY', token)) return 'other';
+      if (isAboutLight) return 'unlit';
+    }
     if (state || !isEquipmentOutage(token)) continue;
     const hasLight = isAboutLight || containsWord(first, LIGHT_WORDS, token.raw === 'PANNE' ? end : token);
     return hasLight && !token.raw.startsWith('UNREL') ? 'lightOut' : 'other';
@@ -193,7 +198,9 @@ function describeObstacle({ first, clauses, qCode }: SummarySource): string | un
   const isStanding = !['removed', 'changed', 'extended', 'cancelled'].includes(state);
   const dataStart = isStanding ? first : state === 'changed' && findAmendedData(first, end);
   const heights = dataStart ? selectHeights(readMeasurements(dataStart, end)) : [];
-  const kinds = findObstacleKinds(first, end);
+  // The aerodrome name in `CZZ1 ALPHA WINDFARM (HELI)` is no obstacle.
+  const kindStart = clauses[0] && isCanadianAerodromeLine(clauses[0]) ? clauses[0].end : first;
+  const kinds = findObstacleKinds(kindStart, end);
   const isIncomplete = heights.length === 0 || (kinds.length === 0 && state === 'present');
   if (isStanding && isIncomplete && isShortProse(first, clauses)) return undefined;
   const isCoded = qCode?.startsWith('QO') ?? false;
