@@ -52,10 +52,11 @@ export function findLabel(text: string, rules: readonly LabelRule[]): string | u
   return rules.find(([, pattern]) => pattern.test(text))?.[0];
 }
 
+// The look-ahead `(?=[A-Z])` skips the alternatives at each word end, which is faster on Hermes.
 export const CHANGE_PATTERN =
-  /\b(?:CHANGE[DS]?|CHG|AMEND\w*|AMD|MODIF\w+|READS?|LIRE|INSTEAD|RPLCD?|REPLACED?|RENAMED|REVISED|CORRECT(?:ED|IONS?)?|INCREASED?|INCR|RAISED|UPDATED?|ADD(?:ED)?|INSERT|DELETE|REMOVE|SAYS?|ADJUST\w*)\b/;
+  /\b(?=[A-Z])(?:CHANGE[DS]?|CHG|AMEND\w*|AMD|MODIF\w+|READS?|LIRE|INSTEAD|RPLCD?|REPLACED?|RENAMED|REVISED|CORRECT(?:ED|IONS?)?|INCREASED?|INCR|RAISED|UPDATED?|ADD(?:ED)?|INSERT|DELETE|REMOVE|SAYS?|ADJUST\w*)\b/;
 export const OUTAGE_PATTERN =
-  /\b(?:NOT? (?:AVBL|AVAILABLE|AUTH\w*|USABLE|USE|TO BE USED)|U\/S|(?<!-)NA|SUSPEND\w+|WITHDRAWN|UNUSABLE|UNAVAILABLE|UNSERVICEABLE|PROHIBITED|FORBIDDEN|CLSD|CLOSED)\b/;
+  /\b(?=[A-Z])(?:NOT? (?:AVBL|AVAILABLE|AUTH\w*|USABLE|USE|TO BE USED)|U\/S|(?<!-)NA|SUSPEND\w+|WITHDRAWN|UNUSABLE|UNAVAILABLE|UNSERVICEABLE|PROHIBITED|FORBIDDEN|CLSD|CLOSED)\b/;
 
 export function describeExceptions(text: string): string {
   const mayExcept = text.includes('EXC') || text.includes('UNLESS');

@@ -107,8 +107,8 @@ export function listWords(first: Token, end: Token): Word[] {
   let hasParenthesis = false;
   const endOffset = end === BOUNDARY ? Infinity : end.offset;
   for (let token = first; token !== BOUNDARY && token.offset < endOffset; token = token.next) {
-    if (words.length > 0 && isAlwaysKept(token)) {
-      words.push({ token, text: getRunningText(token) });
+    if ((words.length > 0 || token.shape !== 'symbol') && isAlwaysKept(token)) {
+      words.push({ token, text: words.length > 0 ? getRunningText(token) : token.text });
       continue;
     }
     hasParenthesis ||= token.raw === '(' || token.raw === ')';

@@ -35,11 +35,16 @@ const PLACEHOLDER_PATTERN = /RELEVANT\s(?:SID|STAR)\b/g;
 
 const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
-  ['SID', new RegExp(`\\b(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|INSTR|${NUMERAL}) DEP)`)],
-  ['STAR', new RegExp(`\\b(?:STARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR)`)],
+  [
+    'SID',
+    new RegExp(
+      `\\b(?=[AEFINOST])(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|INSTR|${NUMERAL}) DEP)`,
+    ),
+  ],
+  ['STAR', new RegExp(`\\b(?=[EFNOST])(?:STARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR)`)],
   [
     APPROACH,
-    /\b(?:(?<!TO )IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*|RWY \w+ APCH)\b/,
+    /\b(?=[A-Z])(?:(?<!TO )IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*|RWY \w+ APCH)\b/,
   ],
 ];
 

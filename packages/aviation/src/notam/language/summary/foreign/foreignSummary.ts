@@ -127,8 +127,9 @@ function summarizeState(state: PhraseMatch, notice: ForeignNotice): string {
   const surface = findSurfaceSubject(subjectText, qCode);
   const isLocation = qCode === 'QFAXX' && !/^(?:AD|AERODROME) /.test(statement);
   if (!surface || isLocation) return summarizeCodedSubject(state, notice);
-  const closureCount = listPhrases(notice.text, OUTAGES).filter(({ wording }) => wording === 'closed').length;
-  const hasOtherClosure = state.wording === 'closed' && closureCount > 1;
+  const hasOtherClosure =
+    state.wording === 'closed' &&
+    listPhrases(notice.text, OUTAGES).filter(({ wording }) => wording === 'closed').length > 1;
   return joinSurfaceState(surface, state, notice) + (hasOtherClosure ? '; other closures' : '');
 }
 

@@ -1,3 +1,5 @@
+import { splitWords } from '../../lexicon/lexicon';
+
 /** An English wording, and the space-separated regular expressions that mean it. `_` stands for a space. */
 export type PhraseRow = readonly [wording: string, phrases: string];
 
@@ -13,8 +15,8 @@ const tablePatterns = new Map<readonly PhraseRow[], RegExp>();
 function getTablePattern(table: readonly PhraseRow[]): RegExp {
   let pattern = tablePatterns.get(table);
   if (!pattern) {
-    const groups = table.map(([, phrases]) => `(${phrases.replace(/\s+/g, '|').replace(/_/g, ' ')})`);
-    pattern = new RegExp(`\\b(?:${groups.join('|')})\\b`);
+    const groups = table.map(([, phrases]) => `(${splitWords(phrases).join('|')})`);
+    pattern = new RegExp(`\\b(?=\\w)(?:${groups.join('|').split('_').join(' ')})\\b`);
     tablePatterns.set(table, pattern);
   }
   return pattern;
