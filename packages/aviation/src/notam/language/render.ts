@@ -9,13 +9,14 @@ import { isBearingOrigin, isListedName, markName, type NameContext } from './nam
 import { resolveUnlistedWord } from './names/unlistedWords';
 import { PHRASE_RULES, type PhraseRule, rewordBearing, rewordHeightRange } from './phrases/phrases';
 import { formatUnit, renderCode, renderNumber } from './phrases/quantities';
-import { SENSE_RULES, type SenseRule } from './senses/senseRules';
+import { type Reading, selectReading } from './senses/readings';
+import { READINGS_BY_TERM } from './senses/senseRules';
 import { markVerbatim, type Token, type TokenRole } from './tokens';
 
 /** What the renderer needs of a spelling, decided once so that an ordinary word takes few comparisons. */
 export interface WordRules {
   identifier: IdentifierRule | undefined;
-  sense: SenseRule | undefined;
+  readings: readonly Reading[] | undefined;
   phrase: PhraseRule | undefined;
   name: NameRule | undefined;
   /** The role of a word or a term that has one reading. */
@@ -24,13 +25,13 @@ export interface WordRules {
 
 function findWordRules(lexeme: Lexeme): WordRules {
   const { raw, form, text, abbreviation } = lexeme;
-  const sense = SENSE_RULES[raw];
+  const readings = READINGS_BY_TERM[raw];
   const hasOneReading =
-    !sense && text !== '' && (form === 'word' || form === 'contraction' || form === 'acronym');
+    !readings && text !== '' && (form === 'word' || form === 'contraction' || form === 'acronym');
   const role = abbreviation ? 'term' : 'text';
   return {
     identifier: findIdentifierRule(lexeme),
-    sense,
+    readings,
     phrase: PHRASE_RULES[raw],
     name: findNameRule(raw),
     fixedRole: hasOneReading ? role : undefined,
@@ -54,9 +55,9 @@ function renderUnit(token: Token): boolean {
 }
 
 /** Renders a word whose reading depends on its neighbours. */
-function renderAmbiguousWord(token: Token, senseRule: SenseRule | undefined, context: NameContext): void {
+function renderAmbiguousWord(token: Token, readings: WordRules['readings'], context: NameContext): void {
   const { form, text, abbreviation } = token.lexeme;
-  const sense = senseRule?.(token);
+  const sense = readings && selectReading(readings, token);
   if (sense === undefined && (form === 'unlisted' || form === 'glossary')) {
     if (!markNameRun(token, context)) resolveUnlistedWord(token, context);
   } else if (sense === undefined && form === 'name') {
@@ -73,7 +74,11 @@ function renderAmbiguousWord(token: Token, senseRule: SenseRule | undefined, con
   }
 }
 
-function renderWord(token: Token, { identifier, sense, fixedRole }: WordRules, context: NameContext): void {
+function renderWord(
+  token: Token,
+  { identifier, readings, fixedRole }: WordRules,
+  context: NameContext,
+): void {
   if (token.previous.shape === 'number' && renderUnit(token)) return;
   if (identifier?.(token, context)) {
     if (isBearingOrigin(token)) token.gap = ' of ';
@@ -82,7 +87,7 @@ function renderWord(token: Token, { identifier, sense, fixedRole }: WordRules, c
   } else if (fixedRole) {
     token.text = token.lexeme.text;
     token.role = fixedRole;
-  } else renderAmbiguousWord(token, sense, context);
+  } else renderAmbiguousWord(token, readings, context);
 }
 
 /** Sets the text and the role of every token of `clause`. */

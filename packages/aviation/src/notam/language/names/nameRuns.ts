@@ -159,11 +159,18 @@ function isProvenName(words: readonly Token[], context: NameContext): boolean {
   const last = words[words.length - 1];
   if (!first || !last) return false;
   if (words.every((word) => classifyNameWord(word, context) === 'particle')) return false;
-  return (
-    words.some((word) => isKnownNamePart(word, context)) ||
-    precedesLabel(last) ||
-    followsPlaceIntroduction(first)
-  );
+  for (const word of words) if (isKnownNamePart(word, context)) return true;
+  return precedesLabel(last) || followsPlaceIntroduction(first);
+}
+
+/** Whether initial capitals are certainly right for `words`. */
+function isCertainName(words: readonly Token[], context: NameContext): boolean {
+  let hasDoubtfulWord = false;
+  for (const word of words) {
+    if (isDivisionSuffix(word)) return true;
+    hasDoubtfulWord ||= isDoubtful(word, words, context);
+  }
+  return !hasDoubtfulWord && isProvenName(words, context);
 }
 
 /** `ABKAR-OSVUP` is a route rather than one name, so each of its words is decided alone. */
@@ -193,9 +200,7 @@ function findRareNeighbor(
 export function markNameRun(token: Token, context: NameContext): boolean {
   if (classifyNameWord(token, context) === 'code') return false;
   const words = listRunWords(token, context);
-  const isCapitalized =
-    words.some(isDivisionSuffix) ||
-    (isProvenName(words, context) && !words.some((word) => isDoubtful(word, words, context)));
+  const isCapitalized = isCertainName(words, context);
   const prefix = findRareNeighbor(words[0] ?? token, 'previous', isCapitalized);
   const last = words[words.length - 1] ?? token;
   const suffix = last.raw === 'S' ? undefined : findRareNeighbor(last, 'next', isCapitalized);

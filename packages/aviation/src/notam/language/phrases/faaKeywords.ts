@@ -118,10 +118,9 @@ function skipLocation(first: Token): Token {
     first.text = next.next.text = '';
     return next.next.next;
   }
+  if (first.role !== 'identifier' || first.raw.length !== 3) return first;
   const isKeyword = isFaaKeyword(next) || isOneOf(next, PROCEDURE_LABELS) || next.raw === 'ROUTE';
-  const isLocation =
-    first.role === 'identifier' && first.raw.length === 3 && (isKeyword || next.next.raw === '..');
-  return isLocation ? next : first;
+  return isKeyword || next.next.raw === '..' ? next : first;
 }
 
 /** Punctuates the rendered opening of an FAA notice: its location, its states and its keyword. */

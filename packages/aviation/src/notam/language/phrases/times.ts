@@ -33,7 +33,8 @@ function isCalendarWord(token: Token): boolean {
 
 /** Whether `last` ends a date: `MAY 12` or `12 MAY`. */
 function endsDate(last: Token): boolean {
-  const [month, day] = last.shape === 'number' ? [last.previous, last] : [last, last.previous];
+  const month = last.shape === 'number' ? last.previous : last;
+  const day = month === last ? last.previous : last;
   return (hasClass(month, WordClass.Month) || isOneOf(month, MONTH_NAMES)) && DAY_PATTERN.test(day.raw);
 }
 

@@ -1,4 +1,3 @@
-import type { Token } from '../tokens';
 import { CALENDAR_READINGS } from './calendar';
 import { FOLLOWING_READINGS } from './following';
 import { HOMOGRAPH_READINGS } from './homographs';
@@ -8,12 +7,9 @@ import { MODIFIER_READINGS } from './modifiers';
 import { NAVAID_READINGS } from './navaids';
 import { NOUN_READINGS } from './nouns';
 import { OPERATION_READINGS } from './operations';
-import { type ReadingTable, selectReading } from './readings';
+import type { ReadingTable } from './readings';
 import { SHORT_TERM_READINGS } from './shortTerms';
 import { VERB_READINGS } from './verbs';
-
-/** Returns the wording of an ambiguous token in its context, or undefined for its default wording. */
-export type SenseRule = (token: Token) => string | undefined;
 
 export const READING_TABLES: readonly ReadingTable[] = [
   CALENDAR_READINGS,
@@ -30,9 +26,4 @@ export const READING_TABLES: readonly ReadingTable[] = [
 ];
 
 /** The terms whose wording depends on their neighbours. */
-export const SENSE_RULES: Readonly<Record<string, SenseRule>> = Object.fromEntries(
-  READING_TABLES.flatMap((table) => Object.entries(table)).map(([term, readings]) => [
-    term,
-    (token: Token) => selectReading(readings, token),
-  ]),
-);
+export const READINGS_BY_TERM = Object.assign({}, ...READING_TABLES) as ReadingTable;
