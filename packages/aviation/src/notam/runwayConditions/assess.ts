@@ -8,10 +8,11 @@ const CLEAR_SURFACE = /^(?:dry|wet|damp|clear and dry|wet or water patches)$/;
 /** Up to this coverage, the Global Reporting Format does not count a third as contaminated. */
 const MAX_UNCONTAMINATED_PERCENT = 25;
 const MAX_CONDITIONS_LENGTH = 130;
-const SNOW_CLOSURE = /\bSNOCLO|\bSNOW\s?(?:CLSD|CLOSED)\b/;
+const SNOW_CLOSURE = /\bSNO(?:CLO|W\s?(?:CLSD|CLOSED)\b)/;
 const UNCLEARED_EDGES = /\b(?:REMAINDER|REMAINING\s+WIDTH)\s+(?!(?:DRY|WET)(?:\.|\s+OBS))/;
 const LOW_FRICTION_INDEX = /\bCRFI (\S+) -?\d+C (\.[012]\d)\b/;
-const OUTAGE_REMARK = /\b(?:U\/S|UNSERVICEABLE|UNAVAILABLE|NOT\s+(?:AVBL|AVAILABLE)|NO\s+(?:JET\s+)?FUEL)\b/;
+const OUTAGE_REMARK =
+  /\b(?=[NU])(?:U\/S|UNSERVICEABLE|UNAVAILABLE|NOT\s+(?:AVBL|AVAILABLE)|NO\s+(?:JET\s+)?FUEL)\b/;
 const MAX_OUTAGE_REMARKS = 2;
 
 function isExtensiveIce({ description = '', coveragePercent = 100 }: Contaminant): boolean {
@@ -54,14 +55,16 @@ function summarizeSurface(condition: RunwayCondition): string {
 function summarizeRemarks(text: string, runwayCount: number): string[] {
   const nameRunways = (runways: string[]): string =>
     runways.length > 0 && runways.length < runwayCount ? ` on runway ${runways.join(' and runway ')}` : '';
-  const narrowRunways = text
-    .split(/\bRSC\s+(?=\d\d)/)
-    .flatMap((report) => (UNCLEARED_EDGES.test(report) ? (/^\d\d[LRC]?\b\S*/.exec(report) ?? []) : []));
-  const [, runway = '', lowIndex] = (text.includes('CRFI') && LOW_FRICTION_INDEX.exec(text)) || [];
-  return [
-    ...(UNCLEARED_EDGES.test(text) ? [`Not cleared to full width${nameRunways(narrowRunways)}`] : []),
-    ...(lowIndex ? [`Low friction index (0${lowIndex})${nameRunways([runway])}`] : []),
-  ];
+  const remarks: string[] = [];
+  if (text.includes('REMAIN') && UNCLEARED_EDGES.test(text)) {
+    const narrowRunways = text
+      .split(/\bRSC\s+(?=\d\d)/)
+      .flatMap((report) => (UNCLEARED_EDGES.test(report) ? (/^\d\d[LRC]?\b\S*/.exec(report) ?? []) : []));
+    remarks.push(`Not cleared to full width${nameRunways(narrowRunways)}`);
+  }
+  const friction = text.includes('CRFI') && LOW_FRICTION_INDEX.exec(text);
+  if (friction) remarks.push(`Low friction index (0${friction[2]})${nameRunways([friction[1] ?? ''])}`);
+  return remarks;
 }
 
 /** Interprets each remark such as `NO FUEL` or `PAPI U/S` as a notice of its own. Closures are reported apart. */
@@ -116,7 +119,7 @@ export function assessRunwayConditions(
     severities.add(interpretation.severity);
 
     sentences.unshift(interpretation.summary);
-  } else if (SNOW_CLOSURE.test(text)) {
+  } else if (text.includes('SNO') && SNOW_CLOSURE.test(text)) {
     severities.add('critical');
     sentences.unshift('Snow closure');
   }
@@ -127,10 +130,9 @@ export function assessRunwayConditions(
   const remarks = summarizeRemarks(text, conditions.length);
   if (remarks.length > 0) severities.add('caution');
   sentences.push(...remarks);
-  if (hasHazard(text)) {
+  if (severities.size === 1 && severities.has('information') && hasHazard(text)) {
     // "Dry" alone would hide the reason for the severity.
-    if (sentences.length === 1 && severities.size === 1 && severities.has('information'))
-      sentences.push(describeHazards(text, interpretation.plainText));
+    if (sentences.length === 1) sentences.push(describeHazards(text, interpretation.plainText));
     severities.add('caution');
   }
   return {

@@ -1,5 +1,6 @@
 import { UNDECODED_SURFACE } from './describe';
 import type { Contaminant, RunwayCondition, RunwayThird } from './types';
+import { collapseWhitespace } from './whitespace';
 
 const RUNWAY = String.raw`(\d\d[LRC]?(?:/\d\d[LRC]?)?)`;
 /** The runway must open its sentence: in "TWY B BTN TWY A AND RWY 12 FICON" the report is for the taxiway. */
@@ -41,7 +42,7 @@ function readSurfaces(text: string): Contaminant[][] {
 /** Finds the runway reports in a US FICON or a Canadian RSC notice. */
 export function findFieldConditions(body: string): RunwayCondition[] {
   if (!body.includes('FICON') && !body.includes('RSC')) return [];
-  const text = body.replace(/\s+/g, ' ');
+  const text = collapseWhitespace(body);
   const conditions: RunwayCondition[] = [];
   REPORT_START.lastIndex = 0;
   for (let match = REPORT_START.exec(text); match; match = REPORT_START.exec(text)) {

@@ -1,6 +1,7 @@
 import { describeRunwayCondition, UNDECODED_SURFACE } from './describe';
 import { parseLegacySnowtam } from './legacySnowtam';
 import type { RunwayCondition, RunwayThird, SnowtamReport } from './types';
+import { collapseWhitespace } from './whitespace';
 
 /** Longer descriptions precede those that they start with. */
 const SURFACES = [
@@ -79,7 +80,7 @@ function addFreeText(report: SnowtamReport, text: string): void {
 
 /** Parses the body of a SNOWTAM in the Global Reporting Format. */
 export function parseGrfSnowtam(body: string): SnowtamReport {
-  const text = body.replace(/\s+/g, ' ');
+  const text = collapseWhitespace(body);
   const quotation = text.includes('UNQUOTE') ? QUOTED_LEGACY_REPORT.exec(text) : null;
   if (quotation) {
     const legacyReport = parseLegacySnowtam(quotation[1] ?? '');

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from './whitespace';
+
 /** The remarks of a runway report that call for caution, each with its name in a summary. */
 const HAZARDS: readonly (readonly [source: string, name: string])[] = [
   [String.raw`(?:SNOW\s?)?BANKS?`, 'snowbanks'],
@@ -17,9 +19,12 @@ const HAZARDS: readonly (readonly [source: string, name: string])[] = [
   ['CLSD|CLOSED', 'a closure'],
   ['CAUTION|CTN', 'caution advised'],
 ];
-/** The first alternative consumes treatments, so that their `ICE` is no hazard. Group N matches `HAZARDS[N - 1]`. */
+/**
+ * The look-ahead skips the alternatives where no word starts. The first ones consume treatments, so that their `ICE`
+ * is no hazard. Group N matches `HAZARDS[N - 1]`.
+ */
 const HAZARD_PATTERN = new RegExp(
-  String.raw`\b(?:(?:ANTI|DE)[ -]ICE|ICE PREVENTION|${HAZARDS.map(([source]) => `(${source})`).join('|')})\b`,
+  String.raw`\b(?=[A-Z]{2})(?:(?:ANTI|DE)[ -]ICE|ICE PREVENTION|${HAZARDS.map(([source]) => `(${source})`).join('|')})\b`,
   'g',
 );
 const BANK_HEIGHT_PATTERN = /\b(\d+) ?(FT|IN) (SNOWBANKS|WINDROWS|BERMS)\b/;
@@ -50,7 +55,7 @@ export function describeHazards(text: string, plainText: string): string {
   // A sentence with a time is a report line, which repeats the surface or lists taxiways.
   if (sentence && others.length === 0 && sentence.length <= MAX_QUOTATION_LENGTH && !/\d:\d/.test(sentence))
     return sentence.replace(/^Remarks?: (.)/, (_, letter: string) => letter.toUpperCase());
-  const [, height, unit, banks = ''] = BANK_HEIGHT_PATTERN.exec(text.replace(/\s+/g, ' ')) ?? [];
+  const [, height, unit, banks = ''] = BANK_HEIGHT_PATTERN.exec(collapseWhitespace(text)) ?? [];
   const names = listHazards(text).map((name) =>
     name === banks.toLowerCase() ? `${height} ${unit === 'FT' ? 'ft' : 'inch'} ${name}` : name,
   );

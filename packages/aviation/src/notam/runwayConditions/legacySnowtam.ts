@@ -1,5 +1,6 @@
 import { describeRunwayCondition, formatObservationTime } from './describe';
 import type { RunwayThird, SnowtamReport } from './types';
+import { collapseWhitespace } from './whitespace';
 
 /** Item F, indexed by deposit code. */
 const DEPOSITS = [
@@ -113,7 +114,7 @@ function describeItem(letter: string, value: string): SnowtamReport['passages'] 
 
 /** Parses items B to T of a SNOWTAM in the format used until November 2021. */
 export function parseLegacySnowtam(body: string): SnowtamReport {
-  const [preamble = '', ...pieces] = body.replace(/\s+/g, ' ').split(/(?:^| )([B-HJ-NPRST])\) ?/);
+  const [preamble = '', ...pieces] = collapseWhitespace(body).split(/(?:^| )([B-HJ-NPRST])\) ?/);
   const report: SnowtamReport = {
     runwayConditions: [],
     observationTimes: [],
