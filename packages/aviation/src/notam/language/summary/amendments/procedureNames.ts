@@ -37,11 +37,9 @@ const APPROACH = 'approach';
 const KINDS: readonly LabelRule[] = [
   [
     'SID',
-    new RegExp(
-      `\\b(?=[AEFINOST])(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|INSTR|${NUMERAL}) DEP)`,
-    ),
+    new RegExp(`\\b(?=[A-Z])(?:SIDS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|ALL|IFR|INSTR|${NUMERAL}) DEP)`),
   ],
-  ['STAR', new RegExp(`\\b(?=[EFNOST])(?:STARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR)`)],
+  ['STAR', new RegExp(`\\b(?=[A-Z])(?:STARS?\\b|(?:STANDARD(?: INSTRUMENT| INSTR)?|${NUMERAL}) ARR)`)],
   [
     APPROACH,
     /\b(?=[A-Z])(?:(?<!TO )IA[CP]S?|OC[AH]|MD[AH]|LNAV|LPV|CIRCLING|ILS|(?:INSTR\w*|MISSED) AP\w+|AP\w+ PROC\w*|RWY \w+ APCH)\b/,
