@@ -86,7 +86,7 @@ describe('splitting a paste', () => {
   test('keeps the limits under a final paragraph that resembles a heading', () => {
     const notice = createIcaoNotam({ e: 'PJE\n\nNOTAM DESK 0100 200\nF) SFC G) FL100' });
 
-    expect(decodeNotams(`${notice}\n\n${FAA_NOTAM}`)[0].upperLimit).toBe('FL100');
+    expect(decodeNotams(`${notice}\n\n${FAA_NOTAM}`)[0]?.upperLimit).toBe('FL100');
   });
 
   test('keeps the datum of item G when it wraps to the next line', () => {
