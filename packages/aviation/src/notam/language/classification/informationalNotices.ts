@@ -1,5 +1,4 @@
 import { containsWord, findToken } from '../clauses/clauses';
-import { splitWords } from '../lexicon/lexicon';
 import { WordClass } from '../lexicon/wordClasses';
 import { isOutage } from '../outages';
 import { BOUNDARY, getWordSet, isOneOf, type Token } from '../tokens';
@@ -15,15 +14,13 @@ const SERVICE_CODE_PATTERN = /^Q(?:[FSOCN].AH|FF|A[CETZ](?:AH|CA)|[CILNS].CS|FMX
 const SERVICE_CATEGORIES: readonly NotamCategory[] = ['aerodrome', 'service', 'communication', 'navigation'];
 
 /** Words of a new or restored facility, of an editorial correction, and of administrative details. */
-const INFORMATION_WORDS = new Set(
-  splitWords(`INSTALLED INSTL COMMISSIONED RESUMED RESTORED COMPLETED CMPL RENAMED READ INSTEAD LIRE PCN PCR VARIATION
-    CHARGE CHARGES FEES LED FINISHED CERTIFICATE CERTIFIED TELEPHONE PHONE FAX EMAIL`),
-);
+const INFORMATION_WORDS =
+  getWordSet(`INSTALLED INSTL COMMISSIONED RESUMED RESTORED COMPLETED CMPL RENAMED READ INSTEAD LIRE PCN PCR VARIATION
+    CHARGE CHARGES FEES LED FINISHED CERTIFICATE CERTIFIED TELEPHONE PHONE FAX EMAIL`);
 /** Words of a limit, a duty or a defect, which outweigh the words above. */
-const LIMIT_WORDS = new Set(
-  splitWords(`ONLY SHALL MUST REQUIRED MANDATORY PPR PN MAX MAXIMUM WINGSPAN MINIMA MEA MOCA MCA MSA OCA MDA CLOSURE DLA DELAYS MISSING
-    OBSC OBSCURED UNLIT DAMAGED DEGRADED FAILURE TEST RFFS ARFF PROHIBIT SECURITY DISPL INCORRECT ERASED HR HOURS EXERCISE`),
-);
+const LIMIT_WORDS =
+  getWordSet(`ONLY SHALL MUST REQUIRED MANDATORY PPR PN MAX MAXIMUM WINGSPAN MINIMA MEA MOCA MCA MSA OCA MDA CLOSURE DLA DELAYS MISSING
+    OBSC OBSCURED UNLIT DAMAGED DEGRADED FAILURE TEST RFFS ARFF PROHIBIT SECURITY DISPL INCORRECT ERASED HR HOURS EXERCISE`);
 /** The words of `LIMIT_WORDS` that only name the subject when hours are extended or the fire service is upgraded. */
 const SERVICE_WORDS = 'HR HOURS RFFS ARFF';
 /** Limits in English and French that are too rare to look for before a notice has other evidence. */

@@ -144,7 +144,3 @@ export function assessObstacle(first: Token): { effect?: string; isHazard: boole
   const isRunwayWork = hasClass(first, WordClass.RunwayLabel) && containsWord(first, 'WIP INSAAT TRAVAUX');
   return isRunwayWork ? { effect: 'work in progress near the runway', isHazard: true } : { isHazard };
 }
-
-export function describeObstacleEffect(first: Token): string | undefined {
-  return assessObstacle(first).effect;
-}

@@ -249,11 +249,15 @@ export function findToken(first: Token, end: Token, predicate: (token: Token) =>
   return undefined;
 }
 
-/** Whether a token from `first` up to but excluding `end` is one of `words`; see `isOneOf`. */
-export function containsWord(first: Token, words: string, end = BOUNDARY): boolean {
+/** Returns the first token from `first` up to but excluding `end` that is one of `words`; see `isOneOf`. */
+export function findWord(first: Token, words: string, end = BOUNDARY): Token | undefined {
   const wordSet = getWordSet(words);
   for (let token = first; token !== end && token !== BOUNDARY; token = token.next) {
-    if (token.shape !== 'number' && token.shape !== 'code' && wordSet.has(token.raw)) return true;
+    if (token.shape !== 'number' && token.shape !== 'code' && wordSet.has(token.raw)) return token;
   }
-  return false;
+  return undefined;
+}
+
+export function containsWord(first: Token, words: string, end = BOUNDARY): boolean {
+  return findWord(first, words, end) !== undefined;
 }

@@ -4,6 +4,8 @@ import { findListMarkerEnd } from './listMarkers';
 
 /** A longer word is not a part of an address, a page name or a route. */
 const MAX_IDENTIFIER_LENGTH = 6;
+/** Words that do not open a sentence after a contraction and its point. */
+const CONTINUATION_WORDS = 'OF IS ARE WILL AGL AMSL MSL';
 
 /** Whether the point `token` is inside a coordinate, a distance or a date that white space has split. */
 export function isSplitNumberPoint({ raw, isAttached, previous, next }: Token): boolean {
@@ -40,10 +42,10 @@ function continuesContraction(contraction: Token, token: Token): boolean {
   if (token.shape === 'number' && contraction.raw === 'EFF') return hasClass(next, WordClass.Month);
   if (hasClass(contraction, WordClass.Month)) return /^20\d\d$/.test(raw) && hasDigits(contraction.previous);
   if (raw === 'WITH' || raw === 'ON') return contraction.raw === (raw === 'ON' ? 'INT' : 'COOR');
-  if (contraction.raw !== 'FT') return isOneOf(token, 'OF IS ARE WILL AGL AMSL MSL');
+  if (contraction.raw !== 'FT') return isOneOf(token, CONTINUATION_WORDS);
   if (raw === 'FROM' || raw === 'FM') return !hasDigits(next) && !isOneOf(next, 'SFC GND');
   if (hasClass(token, WordClass.Direction)) return next.raw === 'OF';
-  return raw === 'TO' ? hasDigits(next) : isOneOf(raw === '(' ? next : token, 'OF IS ARE WILL AGL AMSL MSL');
+  return raw === 'TO' ? hasDigits(next) : isOneOf(raw === '(' ? next : token, CONTINUATION_WORDS);
 }
 
 /** Whether `token` is the point of an abbreviation inside a sentence, as in `REF. AIP` or `NR. 5`. */

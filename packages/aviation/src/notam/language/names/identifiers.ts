@@ -11,7 +11,9 @@ import {
   isProcedureNumber,
   isQuoted,
   isUnlisted,
+  LOCATION_CODE_LENGTH,
   type NameContext,
+  NAVAID_IDENTIFIER_LENGTH,
   WAYPOINT_LENGTH,
 } from './names';
 import {
@@ -27,8 +29,6 @@ import { isContractionLikeWaypoint, isInDottedRoute, isWordLikeWaypoint } from '
 /** Whether the context proves `token` an identifier, even if it is spelled like a word or a contraction. */
 export type IdentifierRule = (token: Token, context: NameContext) => boolean;
 
-const NAVAID_IDENTIFIER_LENGTH = 3;
-const LOCATION_CODE_LENGTH = 4;
 const MAX_AIRPORT_LIST_LENGTH = 40;
 /** Outside the FAA's area, a word such as `STP` before `RWY` is no location. */
 const NON_FAA_LOCATION_PATTERN = /^[^KPT][A-Z]{3}$/;

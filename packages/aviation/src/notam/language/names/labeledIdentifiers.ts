@@ -1,10 +1,14 @@
 import { WordClass } from '../lexicon/wordClasses';
 import { hasClass, isOneOf, markVerbatim, type Token } from '../tokens';
-import { FIX_PREPOSITIONS, isBracketed, markName, type NameContext } from './names';
+import {
+  FIX_PREPOSITIONS,
+  isBracketed,
+  LOCATION_CODE_LENGTH,
+  markName,
+  type NameContext,
+  NAVAID_IDENTIFIER_LENGTH,
+} from './names';
 import { isAirway } from './waypoints';
-
-const MAX_NAVAID_IDENTIFIER_LENGTH = 3;
-const LOCATION_CODE_LENGTH = 4;
 
 function isRouteConnector(token: Token): boolean {
   return token.raw === 'DCT' || isAirway(token);
@@ -14,7 +18,7 @@ function isRouteConnector(token: Token): boolean {
 export function markRoutePoints(direct: Token): void {
   for (const side of ['previous', 'next'] as const) {
     const point = direct[side];
-    const isShortWord = point.shape === 'word' && point.raw.length <= MAX_NAVAID_IDENTIFIER_LENGTH;
+    const isShortWord = point.shape === 'word' && point.raw.length <= NAVAID_IDENTIFIER_LENGTH;
     if (
       isShortWord &&
       isRouteConnector(point[side]) &&

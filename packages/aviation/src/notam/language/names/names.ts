@@ -10,11 +10,14 @@ export interface NameContext {
   provenIdentifiers?: Set<string>;
 }
 
+export const NAVAID_IDENTIFIER_LENGTH = 3;
+export const LOCATION_CODE_LENGTH = 4;
 export const WAYPOINT_LENGTH = 5;
 export const FIX_PREPOSITIONS = 'TO FROM FM AT OVER VIA';
 export const MONTH_NAMES =
   'JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER';
 const CALENDAR_NAMES = `${MONTH_NAMES} MONDAY TUESDAY WEDNESDAY THURSDAY FRIDAY SATURDAY SUNDAY`;
+const FAA_CENTRE_PATTERN = /^Z[A-Z]{2}$/;
 
 export function isUnlisted({ shape, lexeme }: Token): boolean {
   return shape === 'word' && (lexeme.form === 'unlisted' || lexeme.form === 'glossary');
@@ -78,4 +81,9 @@ export function isBearingOrigin({ previous, next, raw }: Token): boolean {
 /** The keywords with which the text of an FAA domestic NOTAM starts. */
 export function isFaaKeyword(token: Token): boolean {
   return isOneOf(token, 'RWY TWY APRON AD OBST NAV COM SVC AIRSPACE');
+}
+
+/** An FAA control centre such as `ZMA`. */
+export function isFaaCentre({ raw }: Token): boolean {
+  return raw[0] === 'Z' && FAA_CENTRE_PATTERN.test(raw);
 }

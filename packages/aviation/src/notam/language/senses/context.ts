@@ -1,4 +1,5 @@
 import { WordClass } from '../lexicon/wordClasses';
+import { isUnlistedWaypoint } from '../names/waypoints';
 import { hasClass, hasDigits, isOneOf, type Token } from '../tokens';
 
 const ADVERBS = `NOT ONLY ALSO STILL NOW THEN ALWAYS HEREBY TEMPO TEMPORARILY PERMANENTLY STRICTLY IMMEDIATELY
@@ -124,7 +125,7 @@ export function precedesDigits(token: Token): boolean {
 }
 
 export function precedesWaypoint({ next }: Token): boolean {
-  return next.shape === 'word' && next.raw.length === 5 && next.lexeme.form === 'unlisted';
+  return next.shape === 'word' && isUnlistedWaypoint(next);
 }
 
 export function isDistance({ raw }: Token): boolean {

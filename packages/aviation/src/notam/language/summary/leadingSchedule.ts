@@ -1,5 +1,6 @@
 import { type Clause, findToken } from '../clauses/clauses';
 import { WordClass } from '../lexicon/wordClasses';
+import { MONTH_NAMES } from '../names/names';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
 import { uncapitalize } from './excerpt';
 import { isIntroduction } from './joining';
@@ -8,8 +9,7 @@ import type { Statement } from './statements';
 import { joinText, listMatches } from './wording';
 
 const LINKING_WORDS = 'AND BTN BETWEEN FM FROM TO TIL TILL UNTIL ON EXC EXCEPT';
-const SCHEDULE_WORDS = `UTC LOCAL PUBLIC HOLIDAY HOLIDAYS PLUS MINUS NEXT DAY JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST
-  SEPTEMBER OCTOBER NOVEMBER DECEMBER`;
+const SCHEDULE_WORDS = `UTC LOCAL PUBLIC HOLIDAY HOLIDAYS PLUS MINUS NEXT DAY ${MONTH_NAMES}`;
 /** The end of a statement, or of its hours of service when a remark follows them. */
 const SCHEDULE_POSITION_PATTERN = /hours of service(?=, )|$/;
 const SUN_OFFSET_PATTERN = /^(?:PLUS|MINUS)\d+$/;

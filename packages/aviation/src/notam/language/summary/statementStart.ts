@@ -1,13 +1,12 @@
 import { type Clause, findToken, skipListMarker } from '../clauses/clauses';
 import { isCanadianAerodromeLine } from '../names/headings';
-import { isFaaKeyword } from '../names/names';
+import { isFaaCentre, isFaaKeyword } from '../names/names';
 import { BOUNDARY, isOneOf, type Token } from '../tokens';
 import { startsReference } from './details';
 import { hasVerb } from './predicates';
 import { findCitedHeading, skipLeadingCitation } from './references';
 import { isOmissible } from './remarks';
 
-const CENTRE_PATTERN = /^Z[A-Z]{2}$/;
 const Q_CODE_PATTERN = /^Q[A-Z]{2}XX$/;
 
 /** `NJ..`, `ROUTE ZDC ZNY.`, `CNS4 ALEXANDRIA` and `ENGLISH TEXT` only say how a notice is filed. */
@@ -18,7 +17,7 @@ function isFilingLine(clause: Clause): boolean {
   if (raw === 'DUPLICATE' || raw === 'QUOTE') return true;
   if (next.raw === 'TEXT') return raw === 'ENGLISH' || raw === 'NOTAM';
   const keyword = first.role === 'identifier' ? next : first;
-  return keyword.raw === 'ROUTE' && CENTRE_PATTERN.test(keyword.next.raw) && !hasVerb(keyword, end);
+  return keyword.raw === 'ROUTE' && isFaaCentre(keyword.next) && !hasVerb(keyword, end);
 }
 
 /** The `JFK` of `JFK RWY 04L CLSD`. */

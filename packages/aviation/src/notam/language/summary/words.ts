@@ -1,7 +1,6 @@
 import { findToken } from '../clauses/clauses';
-import { splitWords } from '../lexicon/lexicon';
 import { WordClass } from '../lexicon/wordClasses';
-import { BOUNDARY, hasClass, isOneOf, type Token } from '../tokens';
+import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../tokens';
 import { findAside } from './asides';
 import { isBareReason, isCondition, isContactDetail, startsReference, TELEPHONE_LABELS } from './details';
 import { uncapitalize } from './excerpt';
@@ -15,7 +14,7 @@ import { getLastToken, isSeparator, removeTrailing, type Word } from './wordList
 const POINTER_WORDS = `FOR FURTHER MORE DETAILS PLEASE PLS CTC CONTACT CALL AT ON TO VIA BY FROM FM IN OR AND THE FLW
   FOLLOWING TEL PHONE E MAIL EMAIL NR NUMBER ADDRESS LINK IS ( +`;
 const ADDRESS_INTRODUCERS = 'AT ON TO VIA FROM FM CTC CONTACT';
-const DETAIL_WORDS = new Set(splitWords(`DUE OBS COOR AMEND AMD ${TELEPHONE_LABELS}`));
+const DETAIL_WORDS = getWordSet(`DUE OBS COOR AMEND AMD ${TELEPHONE_LABELS}`);
 const DETAIL_CLASSES = WordClass.Reference | WordClass.Geometry;
 
 /** Omits the web or mail address at `first`, names its kind if `words` need an object, and returns its last token. */

@@ -1,4 +1,4 @@
-import { findToken } from '../../clauses/clauses';
+import { findToken, findWord } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
 import { joinList } from '../wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
@@ -22,7 +22,7 @@ import {
 } from './facts';
 import { ACTIVITIES_BY_Q_SUBJECT, ENDED_STATES, FIRING_ACTIVITY, UNMANNED_ACTIVITY } from './keywords';
 import { describeExtent, describeRadius, hasBarePosition } from './location';
-import { type AirspaceNotice, findWord } from './notice';
+import type { AirspaceNotice } from './notice';
 import { describePlace } from './places';
 
 /** An activity that is named later than this is a remark and not the subject. */

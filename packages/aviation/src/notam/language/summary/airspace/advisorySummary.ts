@@ -1,4 +1,4 @@
-import { type Clause, containsWord, findToken } from '../../clauses/clauses';
+import { type Clause, containsWord, findToken, findWord } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { EXCEPTION_SUFFIX } from '../suffixes';
@@ -6,7 +6,7 @@ import { joinList, joinSource } from '../wording';
 import { describeExemption, type Fact, findCue, hasLabel, listLabels, precedes } from './facts';
 import { FIRING_ACTIVITY } from './keywords';
 import { describeExtent } from './location';
-import { type AirspaceNotice, findClause, findNearby, findWord, joinStatement } from './notice';
+import { type AirspaceNotice, findClause, findNearby, joinStatement } from './notice';
 import { joinPlaceName } from './places';
 
 const MAX_QUALIFIER_COUNT = 4;

@@ -1,10 +1,11 @@
+import { findWord } from '../../clauses/clauses';
 import { toTitleCase } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { type Designator, joinDesignators, listDesignators, readDesignator } from './designators';
 import { type Fact, findFact, findPosition, precedes } from './facts';
 import { LIGHTS_OUT_TRAINING } from './keywords';
-import { type AirspaceNotice, findNearby, findWord } from './notice';
+import { type AirspaceNotice, findNearby } from './notice';
 
 /** Consonants only, or a Roman numeral. */
 const UNPRONOUNCEABLE_PATTERN = /^(?:[^AEIOU]+|[IVX]+)$/;

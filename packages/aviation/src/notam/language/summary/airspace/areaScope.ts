@@ -1,11 +1,11 @@
-import { containsWord } from '../../clauses/clauses';
+import { containsWord, findWord } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { joinList } from '../wording';
 import { readActivityPhrase, startsTakePlace } from './activityPhrase';
 import { type Fact, findCue, findFact, hasLabel, listLabels, precedes } from './facts';
 import { FALLING_DEBRIS, SPACE_LAUNCH, UNMANNED_ACTIVITY, VOLCANIC_ACTIVITY } from './keywords';
-import { type AirspaceNotice, findClause, findNearby, findWord } from './notice';
+import { type AirspaceNotice, findClause, findNearby } from './notice';
 
 /** These are the reason for an area wherever the text names them. */
 const HAZARDS = [FALLING_DEBRIS, SPACE_LAUNCH, VOLCANIC_ACTIVITY];

@@ -1,4 +1,4 @@
-import { containsWord } from '../../clauses/clauses';
+import { containsWord, findWord } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf } from '../../tokens';
 import { isPosition } from '../positions';
 import { quoteNotice } from '../quotation';
@@ -26,7 +26,7 @@ import {
   UNMANNED_ACTIVITY,
 } from './keywords';
 import { describeExtent, describeRadius } from './location';
-import { type AirspaceNotice, findWord } from './notice';
+import type { AirspaceNotice } from './notice';
 import { describePlace } from './places';
 
 const STATES_BY_Q_CONDITION: Readonly<Record<string, string>> = {

@@ -1,3 +1,4 @@
+import { findWord } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
@@ -6,7 +7,7 @@ import { joinText } from '../wording';
 import { describeRouteEffect } from './effects';
 import { describeExemption, type Fact, findPosition, hasLabel, precedes } from './facts';
 import { describeExtent } from './location';
-import { type AirspaceNotice, findNearby, findWord } from './notice';
+import { type AirspaceNotice, findNearby } from './notice';
 
 const MAX_TRAFFIC_TOKEN_COUNT = 8;
 

@@ -1,8 +1,8 @@
-import { findToken } from '../../clauses/clauses';
+import { findToken, findWord } from '../../clauses/clauses';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import type { SummarySource } from '../types';
 import { findCue, precedes } from './facts';
-import { type AirspaceNotice, findWord } from './notice';
+import type { AirspaceNotice } from './notice';
 
 const LOCATION_PATTERN = /^U[A-Z]{3}$/;
 

@@ -1,11 +1,11 @@
-import { findToken } from '../../clauses/clauses';
+import { findToken, findWord } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
 import { findAirspaceHeading } from '../../names/headings';
 import { BOUNDARY, hasClass, type Token } from '../../tokens';
 import { joinList, joinText } from '../wording';
 import { VOLCANIC_ACTIVITY } from './keywords';
 import { describeRadius, describeVerticalRange } from './location';
-import { type AirspaceNotice, findWord } from './notice';
+import type { AirspaceNotice } from './notice';
 import { joinPlaceName } from './places';
 
 const BROADCAST_SERVICE_PATTERN = /\b(?:ADS-[BR]|[TF]IS-B)\b/g;

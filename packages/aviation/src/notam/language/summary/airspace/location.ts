@@ -1,9 +1,9 @@
-import { findToken } from '../../clauses/clauses';
+import { findToken, findWord } from '../../clauses/clauses';
 import { BOUNDARY, hasDigits, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
 import { joinText } from '../wording';
 import { findCue, findPosition } from './facts';
-import { type AirspaceNotice, findWord } from './notice';
+import type { AirspaceNotice } from './notice';
 import { readLabel } from './places';
 
 const AREA_START_WORDS = 'AREA WI CIRCLE RADIUS SECTOR BOUNDED';

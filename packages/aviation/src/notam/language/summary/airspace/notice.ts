@@ -1,7 +1,8 @@
 import { type Clause, skipListMarker } from '../../clauses/clauses';
 import { findListMarkerEnd } from '../../clauses/listMarkers';
 import { WordClass } from '../../lexicon/wordClasses';
-import { BOUNDARY, getWordSet, hasClass, isOneOf, type Token } from '../../tokens';
+import { isFaaCentre } from '../../names/names';
+import { BOUNDARY, hasClass, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import type { SummarySource } from '../types';
 import { type Fact, precedes, scanText, type TextScan } from './facts';
@@ -26,8 +27,6 @@ const MAX_PREAMBLE_CLAUSE_COUNT = 2;
 const TIME_LENGTH = 4;
 const MIN_FOREIGN_WORD_COUNT = 2;
 const HEADING_WORDS = 'NAVIGATION NAWIGATION NAVIGATIONAL NAV WARNING WRNG TO ALL CONCERNED CONCERNS';
-/** The FAA opens with the centre: `ZMA AIRSPACE`, `ZMA W168`. */
-const FAA_CENTRE_PATTERN = /^Z[A-Z]{2}$/;
 
 function isSchedulePart(token: Token): boolean {
   const { raw, shape } = token;
@@ -43,7 +42,7 @@ function skipSchedule(first: Token): Token {
 }
 
 function skipHeading(first: Token): Token {
-  const { raw, next } = first;
+  const { next } = first;
   if (
     (next.raw === 'WARNING' || next.raw === 'WRNG') &&
     isOneOf(first, 'NAVIGATION NAWIGATION NAVIGATIONAL NAV')
@@ -52,7 +51,8 @@ function skipHeading(first: Token): Token {
     while (token.shape === 'symbol' || isOneOf(token, HEADING_WORDS)) token = token.next;
     return token;
   }
-  return raw[0] === 'Z' && FAA_CENTRE_PATTERN.test(raw) ? next : first;
+  // The FAA opens with the centre: `ZMA AIRSPACE`, `ZMA W168`.
+  return isFaaCentre(first) ? next : first;
 }
 
 function isCitation({ first, end }: Clause, facts: readonly Fact[]): boolean {
@@ -94,15 +94,6 @@ export function readAirspaceNotice({ first, clauses, qCode = '' }: SummarySource
 /** Returns the clause that holds `token`. */
 export function findClause({ clauses }: AirspaceNotice, token: Token): Clause | undefined {
   return clauses.find(({ end }) => precedes(token, end));
-}
-
-/** Returns the first of the space-separated `words` from `first` up to but excluding `end`. */
-export function findWord(first: Token, words: string, end = BOUNDARY): Token | undefined {
-  const wordSet = getWordSet(words);
-  for (let token = first; token !== end && token.shape !== 'boundary'; token = token.next) {
-    if (token.shape === 'word' && wordSet.has(token.raw)) return token;
-  }
-  return undefined;
 }
 
 /** Joins the plain text of the tokens on one line, without parentheses, list markers and the final punctuation. */

@@ -1,11 +1,11 @@
-import { findToken } from '../../clauses/clauses';
+import { findToken, findWord } from '../../clauses/clauses';
 import { toTitleCase } from '../../lexicon/lexicon';
 import { WordClass } from '../../lexicon/wordClasses';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { isPosition } from '../positions';
 import { findQuotedName } from './areaName';
 import { readDesignator } from './designators';
-import { type AirspaceNotice, findNearby, findWord } from './notice';
+import { type AirspaceNotice, findNearby } from './notice';
 
 const MAX_PLACE_TOKEN_COUNT = 10;
 const MAX_AIRSPACE_NAME_TOKEN_COUNT = 4;

@@ -1,9 +1,9 @@
-import { findToken } from '../../clauses/clauses';
+import { findToken, findWord } from '../../clauses/clauses';
 import { toTitleCase } from '../../lexicon/lexicon';
 import { BOUNDARY, isOneOf, type Token } from '../../tokens';
 import { findFact } from './facts';
 import { VOLCANIC_ACTIVITY } from './keywords';
-import { type AirspaceNotice, findWord } from './notice';
+import type { AirspaceNotice } from './notice';
 
 function isName(token: Token): boolean {
   return (

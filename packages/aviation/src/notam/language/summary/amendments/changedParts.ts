@@ -12,7 +12,7 @@ import { hasPredicate } from './statements';
 
 const MINIMA = 'minima';
 const MISSED_APPROACH = 'missed approach';
-const OTHER_PART = 'other data';
+export const OTHER_PART = 'other data';
 
 /** The parts of a procedure whose new values are too many to quote. */
 const PARTS: readonly LabelRule[] = [

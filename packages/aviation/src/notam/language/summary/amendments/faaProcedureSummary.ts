@@ -12,6 +12,7 @@ import {
   type LabelRule,
   removeDuplicates,
 } from '../wording';
+import { OTHER_PART } from './changedParts';
 import { RNAV_EXCEPTION, RNAV_EXCEPTION_PATTERN } from './faaRouteSummary';
 import { listSentences, type Sentence } from './faaSentences';
 import { describeTitles } from './faaTitles';
@@ -22,7 +23,6 @@ const MAX_EXCEPTION_LENGTH = 90;
 const MAX_TITLE_LENGTH = 100;
 const MAX_EFFECT_LENGTH = 170;
 const MAX_PART_COUNT = 3;
-const OTHER_PART = 'other data';
 
 const TITLE_PATTERN =
   /\b(?:AMD?T|ORIG)\b|^(?!.*\b(?:ACFT|AIRCRAFT)\b).*\.\.$|^\w+(?: \w+){1,3} (?:DEPARTURE|ARRIVAL)(?: ?\(\w+\))*[.:]?$|\(RNAV\) (?:SID|STAR)\.$/;

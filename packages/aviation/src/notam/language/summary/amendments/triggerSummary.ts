@@ -1,6 +1,7 @@
 import { describeQCode } from '../../../../abbreviations/qCodes';
 import { type Clause, findToken, skipListMarker } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
+import { MONTH_NAMES } from '../../names/names';
 import { BOUNDARY, hasClass, hasDigits, isOneOf, type Token } from '../../tokens';
 import { uncapitalize } from '../excerpt';
 import { MORE_SUFFIX } from '../suffixes';
@@ -18,7 +19,7 @@ const MAX_INTERRUPTION_LENGTH = 45;
 
 const HEADER_WORDS = `TRIGGER NOTAM PERM PERMANENT AIRAC AIP MILAIP AIC AMDT AMENDMENT SUP SUPP SUPPLEMENT NR NO WEF EFF
   EFFECTIVE DATE DATED FORCE VALID FM FROM TO TIL TILL UNTIL FURTHER NOTICE UFN UNL EST UTC CONTAINS MODIFIED MODIFIE
-  JANUARY FEBRUARY MARCH APRIL JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER ABOUT REGARDING EXPECTED`;
+  ${MONTH_NAMES} ABOUT REGARDING EXPECTED`;
 const PUBLICATIONS: readonly LabelRule[] = [
   ['AIP supplement', /\bSUP/],
   ['AIP amendment', /\bAM(?:DT|END)|\bPERM AIP AIRAC/],

@@ -1,4 +1,4 @@
-import { describeObstacleEffect } from '../../classification/operationalEffects';
+import { assessObstacle } from '../../classification/operationalEffects';
 import { indexWords } from '../../classification/wordIndex';
 import { type Clause, containsWord, findToken } from '../../clauses/clauses';
 import { WordClass } from '../../lexicon/wordClasses';
@@ -220,7 +220,7 @@ function describeObstacle({ first, clauses, qCode }: SummarySource): string | un
   const noun =
     isPlural && ['present', 'removed', 'unlit', 'extended'].includes(state) ? 'Obstacles' : 'Obstacle';
   const heading = state === 'lightOut' ? describeLightOutage(first, end, isPlural) : noun + HEADINGS[state];
-  const effect = describeObstacleEffect(first);
+  const { effect } = assessObstacle(first);
   return (details.length > 0 ? `${heading}: ${details.join(', ')}` : heading) + (effect ? `; ${effect}` : '');
 }
 
